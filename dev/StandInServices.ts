@@ -1,0 +1,8 @@
+import type { SystemServices } from '@/services/Services';
+
+import type { SimulatedDevice } from './simulatedDevice';
+
+/** The services of the dev host or the fake, with the controls that tests use on both. */
+export interface StandInServices extends SystemServices {
+  device: SimulatedDevice;
+}

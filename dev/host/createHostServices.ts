@@ -1,0 +1,23 @@
+import { join } from 'node:path';
+
+import type { ProcessTable } from '../ProcessTable';
+import { createSimulatedDevice } from '../simulatedDevice';
+import type { StandInServices } from '../StandInServices';
+import { createHostFileSystemService } from './services/hostFileSystemService';
+import { createHostKeyValueService } from './services/hostKeyValueService';
+import { createHostProcessService } from './services/hostProcessService';
+import { createHostToolchainService } from './services/hostToolchainService';
+
+/** Services backed by this computer's files and tools. `processTable` receives every process. */
+export function createHostServices(
+  dataDirectory: string,
+  processTable: ProcessTable,
+): StandInServices {
+  return {
+    process: createHostProcessService(processTable),
+    fileSystem: createHostFileSystemService(),
+    keyValue: createHostKeyValueService(join(dataDirectory, 'records.json')),
+    toolchain: createHostToolchainService(dataDirectory),
+    device: createSimulatedDevice(),
+  };
+}

@@ -1,0 +1,139 @@
+const js = require('@eslint/js');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const { createTypeScriptImportResolver } = require('eslint-import-resolver-typescript');
+const { importX } = require('eslint-plugin-import-x');
+const jest = require('eslint-plugin-jest');
+const reactHooks = require('eslint-plugin-react-hooks');
+const typescript = require('typescript-eslint');
+
+const SHIPPED_FILES = ['index.ts', '{app,src}/**/*.{ts,tsx}', 'modules/*/{index.ts,src/**}'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**/*.{ts,tsx}'];
+
+/** A layer may import only the layers after it. */
+const LAYERS = [
+  'app',
+  'src/components',
+  'src/hooks',
+  'src/stores',
+  'src/api',
+  'src/services',
+  'src/lib',
+];
+
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: layer,
+  from: LAYERS.slice(0, index + 1),
+  message: `Imports point one way: ${LAYERS.join(' → ')}.`,
+}));
+
+const platformZones = [
+  {
+    target: ['index.ts', 'app', 'src', 'modules'],
+    from: ['dev', 'tests', 'bench', 'scripts', 'toolchain'],
+    message: 'Shipped code must not import development code.',
+  },
+  {
+    target: LAYERS.filter((layer) => layer !== 'src/services'),
+    from: ['src/services/android', 'modules'],
+    message: 'Only index.ts imports the Android services.',
+  },
+];
+
+const nodeImports = { regex: '^node:', message: 'Hermes has no Node.js modules.' };
+const reactImports = {
+  regex: '^(react|expo|@react-native)',
+  message: 'Stores, API clients and lib/ run without React and Expo.',
+};
+
+module.exports = defineConfig(
+  globalIgnores([
+    'android',
+    '.cache',
+    '.peacrab',
+    'test-results',
+    '**/{.expo,dist,target}',
+    'src/styles/uniwind-types.d.ts',
+  ]),
+  js.configs.recommended,
+  {
+    files: ['**/*.js'],
+    languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [typescript.configs.strictTypeChecked, typescript.configs.stylisticTypeChecked],
+    plugins: { 'import-x': importX, 'react-hooks': reactHooks },
+    languageOptions: { parserOptions: { project: 'tsconfig.json', tsconfigRootDir: __dirname } },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/resolver-next': [createTypeScriptImportResolver()],
+    },
+    rules: {
+      eqeqeq: 'error',
+      'max-lines': ['error', 300],
+      'no-nested-ternary': 'error',
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/no-import-type-side-effects': 'error',
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-duplicates': ['error', { 'prefer-inline': true }],
+      'import-x/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
+      'react-hooks/exhaustive-deps': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+    },
+  },
+  {
+    files: SHIPPED_FILES,
+    ignores: TEST_FILES,
+    rules: {
+      'import-x/no-restricted-paths': ['error', { zones: [...layerZones, ...platformZones] }],
+      'no-console': 'error',
+      'no-restricted-imports': ['error', { patterns: [nodeImports] }],
+      // Node.js and Chromium have these globals, so no test would show that Hermes lacks them.
+      'no-restricted-globals': [
+        'error',
+        ...['__DEV__', 'Buffer', 'WebAssembly', 'crypto', 'document', 'process', 'window'],
+      ],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Intl', property: 'Segmenter', message: 'Use unicode-segmenter on Hermes.' },
+        { object: 'Platform', message: 'Pass platform differences in as a service.' },
+        { object: 'AbortSignal', message: 'React Native has no static AbortSignal methods.' },
+        { property: 'throwIfAborted', message: 'React Native has no throwIfAborted.' },
+        { property: 'toSorted', message: 'Hermes has no toSorted.' },
+      ],
+    },
+  },
+  {
+    files: ['src/{stores,api,lib}/**/*.ts'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: [nodeImports, reactImports] }] },
+  },
+  {
+    files: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': 'off',
+      '@typescript-eslint/no-non-null-assertion': 'off',
+      // Jest's asymmetric matchers, such as expect.any, are typed as any.
+      '@typescript-eslint/no-unsafe-assignment': 'off',
+    },
+  },
+  {
+    files: ['**/*.test.{ts,tsx}'],
+    extends: [jest.configs['flat/recommended']],
+    rules: { 'jest/expect-expect': ['error', { assertFunctionNames: ['expect*'] }] },
+  },
+);

@@ -1,0 +1,77 @@
+/** Packages that publish only ES modules, Flow or TypeScript, which Jest cannot load as they are. */
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@gorhom',
+  '@iconify-icons',
+  '@shopify/flash-list',
+  'get-east-asian-width',
+  'httpxy',
+  'nanoid',
+  'standard-navigation',
+  'uniwind',
+];
+
+const sharedOptions = {
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@(dev|modules|tests|toolchain)/(.*)$': '<rootDir>/$1/$2',
+  },
+  modulePathIgnorePatterns: ['<rootDir>/(\\.cache|\\.peacrab|android|toolchain/dist)/'],
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+};
+
+/** A project whose tests need no React. */
+function defineNodeProject(displayName, testPatterns) {
+  return {
+    ...sharedOptions,
+    displayName,
+    testMatch: testPatterns.map((pattern) => `<rootDir>/${pattern}`),
+    transform: { '\\.(ts|m?js)$': '@swc/jest' },
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup/common.ts'],
+  };
+}
+
+/** A project that renders screens under the Android preset, on the services of `backendModule`. */
+function defineScreenProject(displayName, backendModule, testPatterns) {
+  return {
+    ...sharedOptions,
+    displayName,
+    preset: 'jest-expo/android',
+    testMatch: testPatterns.map((pattern) => `<rootDir>/${pattern}`),
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/tests/support/setup/emptyStylesheet.ts',
+      '^(@gorhom/bottom-sheet|react-native-gesture-handler)$': '<rootDir>/node_modules/$1/src',
+      ...sharedOptions.moduleNameMapper,
+    },
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/setup/common.ts',
+      '<rootDir>/tests/support/setup/screens.ts',
+      `<rootDir>/${backendModule}`,
+    ],
+  };
+}
+
+module.exports = {
+  // Real compilers on two cores are slow. Timings belong in benchmarks, not in this limit.
+  testTimeout: 180_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    defineNodeProject('unit', ['{src,dev,modules,scripts,toolchain}/**/*.test.ts']),
+    defineScreenProject('screens', 'tests/support/setup/fakeBackend.ts', [
+      '{src,dev,modules}/**/*.test.tsx',
+      'tests/acceptance/**/*.test.tsx',
+    ]),
+    defineNodeProject('integration', ['tests/integration/**/*.test.ts']),
+    defineScreenProject('integration-screens', 'tests/support/setup/hostBackend.ts', [
+      'tests/{acceptance,integration}/**/*.test.tsx',
+    ]),
+    defineNodeProject('android', ['tests/android/**/*.test.ts']),
+    defineNodeProject('runtime', ['tests/runtime/**/*.test.ts']),
+    defineScreenProject('runtime-screens', 'tests/support/setup/sandboxBackend.ts', [
+      'tests/runtime/**/*.test.tsx',
+    ]),
+    defineNodeProject('release', ['tests/release/**/*.test.ts']),
+  ],
+};

@@ -1,0 +1,39 @@
+/** Absolute paths of everything that the app stores. */
+export interface AppDirectories {
+  data: string;
+  /** One directory per project. */
+  workspace: string;
+  cargoHome: string;
+  /** Clones and imports in progress, and directories being deleted. Emptied at start. */
+  staging: string;
+  /** Holds `<project id>/`: logs, recovery copies and packages. Removed with the project. */
+  projectData: string;
+  /** Holds `<project id>/`: whatever can be rebuilt. Evicted when storage runs low. */
+  projectCache: string;
+}
+
+export function getAppDirectories(dataDirectory: string): AppDirectories {
+  return {
+    data: dataDirectory,
+    workspace: `${dataDirectory}/workspace`,
+    cargoHome: `${dataDirectory}/cargo`,
+    staging: `${dataDirectory}/staging`,
+    projectData: `${dataDirectory}/project-data`,
+    projectCache: `${dataDirectory}/project-cache`,
+  };
+}
+
+export function getProjectDirectory(
+  directories: AppDirectories,
+  project: { rootPath: string },
+): string {
+  return `${directories.data}/${project.rootPath}`;
+}
+
+export function getProjectDataDirectory(directories: AppDirectories, projectId: string): string {
+  return `${directories.projectData}/${projectId}`;
+}
+
+export function getProjectCacheDirectory(directories: AppDirectories, projectId: string): string {
+  return `${directories.projectCache}/${projectId}`;
+}

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+export const projectSchema = z.object({
+  id: z.string().min(1),
+  name: z.string().min(1),
+  /** Relative to the data directory, whose location Android can change. */
+  rootPath: z.string().min(1),
+  kind: z.enum(['bin', 'lib', 'gui']),
+  source: z.enum(['new', 'clone', 'import']),
+  remoteUrl: z.string().optional(),
+  createdAt: z.iso.datetime(),
+  lastOpenedAt: z.iso.datetime(),
+  lastBuildStatus: z.enum(['none', 'building', 'success', 'failed']),
+  depsFetched: z.boolean(),
+  /** No cargo, git or language server command runs in a project until this is true. */
+  isTrusted: z.boolean(),
+});
+
+export type Project = z.infer<typeof projectSchema>;
+export type ProjectKind = Project['kind'];
+export type BuildStatus = Project['lastBuildStatus'];

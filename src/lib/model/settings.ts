@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+export const THEME_NAMES = ['ember', 'tide', 'moss', 'graphite'] as const;
+export const TAB_WIDTHS = [2, 4, 8] as const;
+export const MIN_FONT_SIZE = 10;
+export const MAX_FONT_SIZE = 24;
+export const MAX_AUTO_SAVE_DELAY_SEC = 60;
+
+/** Every field has a default, so a record stored before a field existed still parses. */
+export const settingsSchema = z.object({
+  themeName: z.enum(THEME_NAMES).default('ember'),
+  mode: z.enum(['light', 'dark', 'system']).default('system'),
+  fontSize: z.int().min(MIN_FONT_SIZE).max(MAX_FONT_SIZE).default(14),
+  tabWidth: z.literal(TAB_WIDTHS).default(4),
+  /** 0 turns auto-save off. */
+  autoSaveDelaySec: z.int().min(0).max(MAX_AUTO_SAVE_DELAY_SEC).default(2),
+  stickyScroll: z.boolean().default(true),
+  softWrap: z.boolean().default(true),
+  formatOnSave: z.boolean().default(false),
+  keyboardComposition: z.boolean().default(false),
+  backgroundBuild: z.boolean().default(true),
+  setupDone: z.boolean().default(false),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+export type ThemeName = Settings['themeName'];
+
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});

@@ -1,0 +1,14 @@
+import type { Unsubscribe } from '@/lib/emitter';
+
+export interface DeviceService {
+  getTotalMemoryBytes: () => Promise<number>;
+  getFreeStorageBytes: () => Promise<number>;
+  isOnline: () => Promise<boolean>;
+  isBatterySaverOn: () => Promise<boolean>;
+  onLowMemory: (listener: () => void) => Unsubscribe;
+  /** Keeps child processes running with the screen off. A second call replaces the text. */
+  startForegroundService: (notificationText: string) => Promise<void>;
+  stopForegroundService: () => Promise<void>;
+  /** Fires when the user taps Stop in the foreground service's notification. */
+  onStopRequest: (listener: () => void) => Unsubscribe;
+}

@@ -1,0 +1,22 @@
+import type { ComponentType } from 'react';
+
+import type { DeviceService } from './DeviceService';
+import type { FileSystemService } from './FileSystemService';
+import type { KeyboardInputProps } from './KeyboardInput';
+import type { KeyValueService } from './KeyValueService';
+import type { ProcessService } from './ProcessService';
+import type { ToolchainService } from './ToolchainService';
+
+/** The services that need no React, which is all that stores and API clients use. */
+export interface SystemServices {
+  process: ProcessService;
+  fileSystem: FileSystemService;
+  keyValue: KeyValueService;
+  toolchain: ToolchainService;
+  device: DeviceService;
+}
+
+/** Everything that the app needs from its platform. An entry point passes it to `registerApp`. */
+export interface Services extends SystemServices {
+  KeyboardInput: ComponentType<KeyboardInputProps>;
+}
