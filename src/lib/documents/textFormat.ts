@@ -1,0 +1,95 @@
+import { type ChangeDesc, MapMode, RangeSet, RangeValue, Text } from '@codemirror/state';
+
+import { UserError } from '@/lib/errors';
+import { encodeUtf8 } from '@/lib/utf8';
+
+const BOM = '\uFEFF';
+
+/** What a file's bytes hold beyond its document, in which every line break is one `\n`. */
+export interface TextFormat {
+  hasBom: boolean;
+  /** The ending of most lines, and of every new line. */
+  lineEnding: '\n' | '\r\n';
+  /** Offsets of the line breaks that have the other ending. */
+  minorityLineBreaks: RangeSet<RangeValue>;
+}
+
+export interface FormattedText {
+  content: Text;
+  textFormat: TextFormat;
+}
+
+/** Stays directly before its line break, and is removed with it. */
+class LineBreakMarker extends RangeValue {
+  override startSide = 1;
+  override endSide = 1;
+  override mapMode = MapMode.TrackAfter;
+}
+
+const LINE_BREAK_MARKER = new LineBreakMarker();
+
+/** Splits at LF and CRLF. A lone CR is an ordinary character, as it is to rustc. */
+export function createDocument(text: string): Text {
+  return Text.of(text.includes('\r') ? text.split(/\r?\n/) : text.split('\n'));
+}
+
+function detectLineEndings(text: string): Omit<TextFormat, 'hasBom'> {
+  if (!text.includes('\r\n')) return { lineEnding: '\n', minorityLineBreaks: RangeSet.of([]) };
+
+  const lfOffsets: number[] = [];
+  const crlfOffsets: number[] = [];
+  for (let index = text.indexOf('\n'); index !== -1; index = text.indexOf('\n', index + 1)) {
+    const documentOffset = index - crlfOffsets.length;
+    if (text[index - 1] === '\r') crlfOffsets.push(documentOffset - 1);
+    else lfOffsets.push(documentOffset);
+  }
+  const isMostlyCrlf = crlfOffsets.length > lfOffsets.length;
+  const minorityOffsets = isMostlyCrlf ? lfOffsets : crlfOffsets;
+  return {
+    lineEnding: isMostlyCrlf ? '\r\n' : '\n',
+    minorityLineBreaks: RangeSet.of(
+      minorityOffsets.map((offset) => LINE_BREAK_MARKER.range(offset)),
+    ),
+  };
+}
+
+function decodeUtf8Strictly(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true, ignoreBOM: true }).decode(bytes);
+  } catch {
+    throw new UserError('It is not UTF-8 text.');
+  }
+}
+
+/** Throws a `UserError` for bytes that `encodeText` could not reproduce or that are not text. */
+export function decodeText(bytes: Uint8Array): FormattedText {
+  if (bytes.includes(0)) throw new UserError('It is a binary or UTF-16 file, not UTF-8 text.');
+  const decodedText = decodeUtf8Strictly(bytes);
+  const hasBom = decodedText.startsWith(BOM);
+  const text = hasBom ? decodedText.slice(BOM.length) : decodedText;
+  return { content: createDocument(text), textFormat: { hasBom, ...detectLineEndings(text) } };
+}
+
+function restoreLineEndings({ content, textFormat }: FormattedText): string {
+  const { lineEnding, minorityLineBreaks } = textFormat;
+  const text = content.toString();
+  if (lineEnding === '\n' && minorityLineBreaks.size === 0) return text;
+
+  const minorityEnding = lineEnding === '\n' ? '\r\n' : '\n';
+  const minorityOffsets = new Set<number>();
+  minorityLineBreaks.between(0, content.length, (offset) => {
+    minorityOffsets.add(offset);
+  });
+  return text.replace(/\n/g, (_lineBreak, offset: number) =>
+    minorityOffsets.has(offset) ? minorityEnding : lineEnding,
+  );
+}
+
+export function encodeText(text: FormattedText): Uint8Array {
+  return encodeUtf8((text.textFormat.hasBom ? BOM : '') + restoreLineEndings(text));
+}
+
+export function mapTextFormat(textFormat: TextFormat, changes: ChangeDesc): TextFormat {
+  if (textFormat.minorityLineBreaks.size === 0) return textFormat;
+  return { ...textFormat, minorityLineBreaks: textFormat.minorityLineBreaks.map(changes) };
+}

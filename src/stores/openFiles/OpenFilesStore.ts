@@ -1,0 +1,69 @@
+import type { Transaction, TransactionSpec } from '@codemirror/state';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { FileOperation } from '@/lib/documents/FileOperation';
+import type { OpenFile } from '@/lib/documents/OpenFile';
+import type { Unsubscribe } from '@/lib/emitter';
+import type { FileLocation } from '@/lib/model/position';
+
+/** Listeners run synchronously after the store has changed, and `file` is the new state. */
+export type OpenFileEvent =
+  | { type: 'opened' | 'saved' | 'closed'; file: OpenFile }
+  /** `changed` is a transaction that changed the text, and `selected` is any other. */
+  | { type: 'changed' | 'selected'; file: OpenFile; transaction: Transaction }
+  | { type: 'renamed'; file: OpenFile; oldPath: string };
+
+export interface OpenFilesData {
+  /** The open files of every project by id, in tab order. */
+  files: Readonly<Record<string, OpenFile>>;
+  /** Always a file of the active project. */
+  activeFileId: string | null;
+  /** True while the active project's tabs are being read from storage. */
+  isRestoring: boolean;
+  /** Where the jumps in the active project began, oldest first. */
+  jumpHistory: readonly FileLocation[];
+}
+
+/**
+ * An action that resolves to a boolean or to null reports its own failure to the user and never
+ * rejects.
+ */
+export interface OpenFilesActions {
+  /** Opens `path` in the active project and activates its tab. Resolves to the file's id. */
+  openFile: (path: string) => Promise<string | null>;
+  /** Jumps to `location`, selects `selectionLength` code units there and records the origin. */
+  openLocation: (location: FileLocation, selectionLength?: number) => Promise<string | null>;
+  /** Returns to where the last jump began. */
+  jumpBack: () => Promise<void>;
+  activateFile: (fileId: string) => void;
+  /** Asks Save / Discard / Cancel for a dirty file. Resolves to whether the tab closed. */
+  closeFile: (fileId: string) => Promise<boolean>;
+
+  /** Synchronous. Ignores a closed file, and a text change in a read-only file. */
+  dispatchTransaction: (fileId: string, transaction: Transaction | TransactionSpec) => void;
+  undoEdit: (fileId: string) => void;
+  redoEdit: (fileId: string) => void;
+  /** Applies all of `operations` in the active project, or rejects and changes nothing. */
+  applyFileOperations: (operations: readonly FileOperation[]) => Promise<void>;
+  formatFile: (fileId: string) => Promise<boolean>;
+
+  /** The Save command. It formats first when format on save is on. */
+  saveFile: (fileId: string) => Promise<boolean>;
+  /** Saves every dirty file of the project, or rejects with a `UserError` that names one. */
+  saveProjectFiles: (projectId: string) => Promise<void>;
+  /** Reloads clean tabs whose file changed on disk, and marks dirty ones as conflicts. */
+  checkDiskChanges: () => Promise<void>;
+  resolveConflict: (fileId: string, keptVersion: 'editor' | 'disk') => Promise<boolean>;
+  /** Writes tabs, cursors and unsaved text now. Call it when the app leaves the foreground. */
+  flushSession: () => Promise<void>;
+
+  onFileEvent: (listener: (event: OpenFileEvent) => void) => Unsubscribe;
+  /** Fires when files may have been created, moved or deleted. */
+  onDiskChange: (listener: () => void) => Unsubscribe;
+  /** Stops timers and subscriptions without writing anything. */
+  dispose: () => void;
+}
+
+export type OpenFilesState = OpenFilesData & OpenFilesActions;
+
+export type OpenFilesStore = StoreApi<OpenFilesState>;
