@@ -1,0 +1,24 @@
+import type { Architecture } from './manifest';
+
+/** Where one installation of the toolchain is. Both paths are absolute and canonical. */
+export interface RuntimeLayout {
+  architecture: Architecture;
+  /** The directory that the archive was extracted into. */
+  rootDirectory: string;
+  /** The dynamic loader in the app's native library directory, the only file that may execute. */
+  loaderPath: string;
+}
+
+/** Paths relative to `rootDirectory`. */
+export const LAUNCHER_PATH = 'usr/lib/peacrab/launcher';
+export const PRELOAD_LIBRARY_PATH = 'usr/lib/peacrab/libpreload.so';
+
+export const GNU_TRIPLES: Record<Architecture, string> = {
+  arm64: 'aarch64-linux-gnu',
+  amd64: 'x86_64-linux-gnu',
+};
+
+/** Returns the directory of the shared libraries, relative to `rootDirectory`. */
+export function getLibraryDirectory(architecture: Architecture): string {
+  return `usr/lib/${GNU_TRIPLES[architecture]}`;
+}
