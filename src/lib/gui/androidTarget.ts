@@ -1,0 +1,45 @@
+/** The compile target of GUI projects. Other projects compile for the toolchain's own glibc. */
+export const ANDROID_TARGET = 'aarch64-linux-android';
+
+/** The largest page size of an Android kernel. Segments and APK entries are aligned to it. */
+export const ANDROID_PAGE_SIZE = 16_384;
+
+/** The platform libraries that every app links. The toolchain holds an empty stub of each. */
+export const PLATFORM_LIBRARIES = [
+  'c',
+  'm',
+  'dl',
+  'log',
+  'android',
+  'nativewindow',
+  'EGL',
+  'GLESv2',
+  'GLESv3',
+  'vulkan',
+  'jnigraphics',
+  'aaudio',
+  'OpenSLES',
+  'mediandk',
+  'z',
+];
+
+export const STARTUP_OBJECT_NAME = 'startup.o';
+
+const LINKER_ARGS = [
+  `-l:${STARTUP_OBJECT_NAME}`,
+  `-zmax-page-size=${ANDROID_PAGE_SIZE}`,
+  `-zcommon-page-size=${ANDROID_PAGE_SIZE}`,
+  // The start-up object registers exit and fork handlers that cannot be unregistered.
+  '-znodelete',
+  // An empty stub resolves no symbol, so --as-needed would drop its DT_NEEDED entry.
+  '--no-as-needed',
+  ...PLATFORM_LIBRARIES.map((name) => `-l${name}`),
+];
+
+/** Makes cargo link for `ANDROID_TARGET`. The linker finds the stubs beside the standard library. */
+export const ANDROID_TARGET_ENVIRONMENT = {
+  CARGO_TARGET_AARCH64_LINUX_ANDROID_LINKER: 'rust-lld',
+  CARGO_TARGET_AARCH64_LINUX_ANDROID_RUSTFLAGS: LINKER_ARGS.map((arg) => `-Clink-arg=${arg}`).join(
+    ' ',
+  ),
+};
