@@ -1,0 +1,82 @@
+import type { CopyOptions, CopySize } from '@/services/DocumentService';
+import type { DirectoryEntry, FileSystemService } from '@/services/FileSystemService';
+
+import { createPosixError } from '../posixError';
+
+/** Android's shared storage replaces these characters in a name. */
+const UNSTORABLE_CHARACTER_PATTERN = /["*:<>?\\|]/;
+
+export type CopyFile = (sourcePath: string, destinationPath: string) => Promise<void>;
+
+export interface TreeCopy extends CopyOptions {
+  sourcePath: string;
+  destinationPath: string;
+  isToStorage: boolean;
+}
+
+interface CopyContext {
+  fileSystem: FileSystemService;
+  copyFile: CopyFile;
+  isCancelled: () => boolean;
+  onProgress: (copiedSize: CopySize) => void;
+}
+
+function assertStorable(entries: DirectoryEntry[]): void {
+  const foldedNames = new Set<string>();
+  for (const { name, isSymlink } of entries) {
+    const isTaken = foldedNames.has(name.toLowerCase());
+    if (isSymlink || isTaken || UNSTORABLE_CHARACTER_PATTERN.test(name)) {
+      throw createPosixError('EINVAL', name);
+    }
+    foldedNames.add(name.toLowerCase());
+  }
+}
+
+/** Copies a file or a tree by the rules of `DocumentService`. */
+export async function copyTree(copy: TreeCopy, context: CopyContext): Promise<void> {
+  const { exclusion, maxByteCount = Infinity, maxEntryCount = Infinity } = copy;
+  const { fileSystem } = context;
+  const copiedSize = { entryCount: 0, byteCount: 0 };
+
+  async function isExcluded(directory: string, name: string): Promise<boolean> {
+    if (name !== exclusion?.directoryName) return false;
+    const markerPath = `${directory}/${name}/${exclusion.markerFileName}`;
+    return directory === copy.sourcePath || (await fileSystem.getFileInfo(markerPath)) !== null;
+  }
+
+  async function copyDirectory(sourcePath: string, destinationPath: string): Promise<void> {
+    const entries = [];
+    for (const entry of await fileSystem.listDirectory(sourcePath)) {
+      if (!(await isExcluded(sourcePath, entry.name))) entries.push(entry);
+    }
+    if (copy.isToStorage) assertStorable(entries);
+    await fileSystem.createDirectory(destinationPath);
+    for (const { name } of entries) {
+      await copyEntry(`${sourcePath}/${name}`, `${destinationPath}/${name}`);
+    }
+  }
+
+  async function copyEntry(sourcePath: string, destinationPath: string): Promise<void> {
+    const info = await fileSystem.getFileInfo(sourcePath);
+    if (info === null) throw createPosixError('ENOENT', sourcePath);
+    copiedSize.entryCount++;
+    if (info.kind === 'file') copiedSize.byteCount += info.sizeBytes;
+    if (copiedSize.entryCount > maxEntryCount) throw createPosixError('E2BIG', sourcePath);
+    if (copiedSize.byteCount > maxByteCount) throw createPosixError('EFBIG', sourcePath);
+
+    context.onProgress({ ...copiedSize });
+    if (context.isCancelled()) throw createPosixError('ECANCELED', sourcePath);
+    if (info.kind === 'directory') await copyDirectory(sourcePath, destinationPath);
+    else await context.copyFile(sourcePath, destinationPath);
+  }
+
+  if ((await fileSystem.getFileInfo(copy.destinationPath)) !== null) {
+    throw createPosixError(copy.isToStorage ? 'EINVAL' : 'EEXIST', copy.destinationPath);
+  }
+  try {
+    await copyEntry(copy.sourcePath, copy.destinationPath);
+  } catch (error) {
+    await fileSystem.deletePath(copy.destinationPath);
+    throw error;
+  }
+}
