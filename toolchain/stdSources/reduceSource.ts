@@ -1,9 +1,39 @@
-import { formatStdDocReference } from '@/lib/language/stdDocReference';
+import { DOC_TEMPLATE, listTemplateParameters, STRING_LITERAL } from '@/lib/language/docComment';
+import { type DocCommentLocation, formatStdDocReference } from '@/lib/language/stdDocReference';
 
-/** Two or more consecutive lines of `///` comments, or of `//!` comments. */
-const DOC_COMMENT_PATTERN = /^ *(\/\/[/!])(?!\/).*(?:\n *\1(?!\/).*)+/gm;
+const OUTER_DOC_LINE = ` *(?:///(?!/).*|${DOC_TEMPLATE})`;
+const INNER_DOC_LINE = ' *//!.*';
 
-/** A comment with half of a code block continues in a `#[doc = ...]` attribute. */
+const DOC_COMMENT_PATTERN = new RegExp(
+  [OUTER_DOC_LINE, INNER_DOC_LINE].map((line) => `^${line}(?:\n${line})+`).join('|'),
+  'gm',
+);
+
+/** Attributes that only the compiler acts on. The server reads `unstable` and `deprecated`. */
+const COMPILER_ATTRIBUTE_NAMES = [
+  'allow',
+  'cold',
+  'inline',
+  'must_use',
+  'rustc_const_stable',
+  'rustc_const_unstable',
+  'stable',
+  'track_caller',
+];
+
+const COMPILER_ATTRIBUTE_PATTERN = new RegExp(
+  String.raw`^ *#\[(?:${COMPILER_ATTRIBUTE_NAMES.join('|')})\b(?:[^[\]"]|${STRING_LITERAL})*\]$`,
+  'gm',
+);
+
+/** Leaves out a line that opens or closes a block comment or a string. */
+const LINE_COMMENT_PATTERN = /^ *\/\/(?![/!])[^*"\n]*$/gm;
+
+function keepLineBreaks(text: string): string {
+  return text.replace(/[^\n]/g, '');
+}
+
+/** A comment with half of a code block continues in an attribute, and has to stay with it. */
 function isSelfContained(comment: string, precedingText: string): boolean {
   const fenceCount = comment.match(/^ *\/\/[/!] *```/gm)?.length ?? 0;
   return fenceCount % 2 === 0 && !precedingText.endsWith(']\n');
@@ -15,16 +45,34 @@ function showsMacroBrackets(comment: string, source: string): boolean {
   return invocations.some(([, name = '']) => source.includes(`macro_rules! ${name} `));
 }
 
-/** Replaces doc comments with references to them. All code keeps its line and column. */
-export function reduceSource(source: string, relativePath: string): string {
-  return source.replace(DOC_COMMENT_PATTERN, (comment, marker: string, index: number) => {
+function formatDocLine(comment: string, location: DocCommentLocation): string {
+  const parameterNames = listTemplateParameters(comment);
+  if (parameterNames.length === 0) {
+    const marker = comment.trimStart().startsWith('//!') ? '//!' : '///';
+    return `${marker} ${formatStdDocReference({ ...location, bindings: {} })}`;
+  }
+  // The server expands the enclosing macro, and so fills in each parameter's value.
+  const bindings = Object.fromEntries(
+    parameterNames.map((name) => [name, `", stringify!($${name}), "`]),
+  );
+  return `#[doc = concat!("${formatStdDocReference({ ...location, bindings })}")]`;
+}
+
+function replaceDocComments(source: string, relativePath: string): string {
+  return source.replace(DOC_COMMENT_PATTERN, (comment, index: number) => {
     const precedingText = source.slice(0, index);
     if (!isSelfContained(comment, precedingText) || showsMacroBrackets(comment, source)) {
       return comment;
     }
     const startByte = Buffer.byteLength(precedingText);
     const endByte = startByte + Buffer.byteLength(comment);
-    const lineBreaks = comment.replace(/[^\n]/g, '');
-    return `${lineBreaks}${marker} ${formatStdDocReference({ relativePath, startByte, endByte })}`;
+    return keepLineBreaks(comment) + formatDocLine(comment, { relativePath, startByte, endByte });
   });
+}
+
+/** Removes the text that the server need not hold in memory. Code keeps its line and column. */
+export function reduceSource(source: string, relativePath: string): string {
+  return replaceDocComments(source, relativePath)
+    .replace(COMPILER_ATTRIBUTE_PATTERN, keepLineBreaks)
+    .replace(LINE_COMMENT_PATTERN, '');
 }
