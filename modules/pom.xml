@@ -1,0 +1,121 @@
+<?xml version="1.0" encoding="UTF-8"?>
+<!--
+  Compiles and tests each module's `core` package on a JVM, and lints all Kotlin, with no Android
+  SDK. Gradle builds the app from the same sources, so its dependency versions must match these.
+-->
+<project xmlns="http://maven.apache.org/POM/4.0.0">
+  <modelVersion>4.0.0</modelVersion>
+
+  <groupId>dev.peacrab</groupId>
+  <artifactId>module-cores</artifactId>
+  <version>0.1.0</version>
+
+  <properties>
+    <project.build.sourceEncoding>UTF-8</project.build.sourceEncoding>
+    <!-- The version with which React Native builds the app. -->
+    <kotlin.version>2.1.20</kotlin.version>
+    <buildDirectory>${project.basedir}/target</buildDirectory>
+  </properties>
+
+  <dependencies>
+    <dependency>
+      <groupId>org.jetbrains.kotlin</groupId>
+      <artifactId>kotlin-stdlib</artifactId>
+      <version>${kotlin.version}</version>
+    </dependency>
+    <dependency>
+      <groupId>org.apache.commons</groupId>
+      <artifactId>commons-compress</artifactId>
+      <version>1.28.0</version>
+    </dependency>
+    <dependency>
+      <groupId>com.github.luben</groupId>
+      <artifactId>zstd-jni</artifactId>
+      <version>1.5.7-6</version>
+    </dependency>
+    <dependency>
+      <groupId>org.jetbrains.kotlin</groupId>
+      <artifactId>kotlin-test-junit5</artifactId>
+      <version>${kotlin.version}</version>
+      <scope>test</scope>
+    </dependency>
+  </dependencies>
+
+  <build>
+    <directory>${buildDirectory}</directory>
+    <plugins>
+      <plugin>
+        <groupId>org.jetbrains.kotlin</groupId>
+        <artifactId>kotlin-maven-plugin</artifactId>
+        <version>${kotlin.version}</version>
+        <executions>
+          <execution>
+            <id>compile</id>
+            <goals>
+              <goal>compile</goal>
+            </goals>
+            <configuration>
+              <sourceDirs>
+                <sourceDir>toolchain/android/src/main/java/dev/peacrab/toolchain/core</sourceDir>
+                <sourceDir>keyboard-input/android/src/main/java/dev/peacrab/keyboardinput/core</sourceDir>
+              </sourceDirs>
+              <args>
+                <arg>-Werror</arg>
+                <!-- Android 11 lacks most additions since Java 8, such as readAllBytes. -->
+                <arg>-Xjdk-release=1.8</arg>
+              </args>
+            </configuration>
+          </execution>
+          <execution>
+            <id>test-compile</id>
+            <goals>
+              <goal>test-compile</goal>
+            </goals>
+            <configuration>
+              <sourceDirs>
+                <sourceDir>toolchain/android/src/test/java</sourceDir>
+                <sourceDir>keyboard-input/android/src/test/java</sourceDir>
+              </sourceDirs>
+              <jvmTarget>17</jvmTarget>
+              <args>
+                <arg>-Werror</arg>
+              </args>
+            </configuration>
+          </execution>
+        </executions>
+      </plugin>
+      <plugin>
+        <artifactId>maven-surefire-plugin</artifactId>
+        <version>3.5.3</version>
+        <configuration>
+          <!-- As on Android, file names are UTF-8. -->
+          <environmentVariables>
+            <LC_ALL>C.UTF-8</LC_ALL>
+          </environmentVariables>
+          <systemPropertyVariables>
+            <junit.jupiter.execution.timeout.default>120s</junit.jupiter.execution.timeout.default>
+          </systemPropertyVariables>
+        </configuration>
+      </plugin>
+      <plugin>
+        <artifactId>maven-dependency-plugin</artifactId>
+        <version>3.8.1</version>
+        <configuration>
+          <outputFile>${buildDirectory}/classpath.txt</outputFile>
+        </configuration>
+      </plugin>
+      <plugin>
+        <groupId>com.github.gantsign.maven</groupId>
+        <artifactId>ktlint-maven-plugin</artifactId>
+        <version>3.5.0</version>
+        <configuration>
+          <sourceRoots>
+            <sourceRoot>${project.basedir}/toolchain/android/src</sourceRoot>
+            <sourceRoot>${project.basedir}/keyboard-input/android/src</sourceRoot>
+          </sourceRoots>
+          <includeTestSources>false</includeTestSources>
+        </configuration>
+      </plugin>
+    </plugins>
+  </build>
+</project>
