@@ -44,6 +44,7 @@ export function createSimulatedDevice(): SimulatedDevice {
     isOnline: () => Promise.resolve(state.isOnline),
     isBatterySaverOn: () => Promise.resolve(state.isBatterySaverOn),
     onLowMemory: lowMemory.subscribe,
+    requestNotificationPermission: () => Promise.resolve(),
     startForegroundService: setNotificationText,
     stopForegroundService: () => setNotificationText(null),
     onStopRequest: stopRequest.subscribe,

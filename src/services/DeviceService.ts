@@ -6,6 +6,8 @@ export interface DeviceService {
   isOnline: () => Promise<boolean>;
   isBatterySaverOn: () => Promise<boolean>;
   onLowMemory: (listener: () => void) => Unsubscribe;
+  /** Resolves whatever the user answers: the service also runs with its notification hidden. */
+  requestNotificationPermission: () => Promise<void>;
   /** Keeps child processes running with the screen off. A second call replaces the text. */
   startForegroundService: (notificationText: string) => Promise<void>;
   stopForegroundService: () => Promise<void>;

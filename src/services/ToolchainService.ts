@@ -1,3 +1,6 @@
+import type { Unsubscribe } from '@/lib/emitter';
+import type { ToolchainManifest } from '@/lib/runtime/manifest';
+
 import type { Environment } from './ProcessService';
 
 export interface ToolchainLayout {
@@ -5,9 +8,28 @@ export interface ToolchainLayout {
   dataDirectory: string;
   /** The variables that every child process needs on this platform, such as `PATH` and `HOME`. */
   baseEnvironment: Environment;
+  /** Holds the `reduced/` and `full/` standard library sources that the language server reads. */
+  stdSourceDirectory: string;
+}
+
+export interface ToolchainBundle {
+  manifest: ToolchainManifest;
+  /** Where processes expect the extracted archive. */
+  rootDirectory: string;
 }
 
 export interface ToolchainService {
   /** Constant for the life of the app process, and available before the toolchain is extracted. */
   getLayout: () => Promise<ToolchainLayout>;
+  /** Describes the archive in the app. Null when the tools are already part of the system. */
+  getBundle: () => Promise<ToolchainBundle | null>;
+  /**
+   * Extracts the archive into a new directory and flushes it to storage. Rejects with `ENOSPC` on
+   * a full disk and `EBADMSG` on a hash mismatch, and then leaves a partial directory.
+   */
+  extractArchive: (outputDirectory: string) => Promise<void>;
+  /** Makes a pending `extractArchive` reject with `ECANCELED`. */
+  cancelExtraction: () => void;
+  /** `fraction` grows from 0 to 1. */
+  onExtractionProgress: (listener: (fraction: number) => void) => Unsubscribe;
 }

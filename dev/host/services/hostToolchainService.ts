@@ -1,9 +1,13 @@
 import { mkdir, realpath } from 'node:fs/promises';
 import { homedir } from 'node:os';
-import { join } from 'node:path';
+import { delimiter, join } from 'node:path';
+
+import { noop, once } from 'es-toolkit';
 
 import type { Environment } from '@/services/ProcessService';
-import type { ToolchainService } from '@/services/ToolchainService';
+import type { ToolchainLayout, ToolchainService } from '@/services/ToolchainService';
+
+import { prepareLanguageServer } from '../prepareLanguageServer';
 
 /** What the computer's tools need to find each other, a proxy and its certificates. */
 const INHERITED_VARIABLE_PATTERN =
@@ -14,22 +18,31 @@ function getInheritedVariables(): Environment {
   return Object.fromEntries(entries.filter(([name]) => INHERITED_VARIABLE_PATTERN.test(name)));
 }
 
+async function createLayout(dataDirectory: string): Promise<ToolchainLayout> {
+  await mkdir(join(dataDirectory, 'home'), { recursive: true });
+  const canonicalDirectory = await realpath(dataDirectory);
+  const environment: Environment = {
+    HOME: join(canonicalDirectory, 'home'),
+    LANG: 'C.UTF-8',
+    TERM: 'xterm-256color',
+    RUSTUP_HOME: join(homedir(), '.rustup'),
+    ...getInheritedVariables(),
+  };
+  const { binDirectory, stdSourceDirectory } = await prepareLanguageServer(environment);
+  return {
+    dataDirectory: canonicalDirectory,
+    baseEnvironment: { ...environment, PATH: [binDirectory, environment.PATH].join(delimiter) },
+    stdSourceDirectory,
+  };
+}
+
 /** Uses the computer's own Rust and git, with a private home directory. */
 export function createHostToolchainService(dataDirectory: string): ToolchainService {
   return {
-    async getLayout() {
-      await mkdir(join(dataDirectory, 'home'), { recursive: true });
-      const canonicalDirectory = await realpath(dataDirectory);
-      return {
-        dataDirectory: canonicalDirectory,
-        baseEnvironment: {
-          HOME: join(canonicalDirectory, 'home'),
-          LANG: 'C.UTF-8',
-          TERM: 'xterm-256color',
-          RUSTUP_HOME: join(homedir(), '.rustup'),
-          ...getInheritedVariables(),
-        },
-      };
-    },
+    getLayout: once(() => createLayout(dataDirectory)),
+    getBundle: () => Promise.resolve(null),
+    extractArchive: () => Promise.reject(new Error('The dev host has no toolchain archive')),
+    cancelExtraction: noop,
+    onExtractionProgress: () => noop,
   };
 }

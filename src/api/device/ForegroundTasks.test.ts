@@ -1,0 +1,85 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
+import { createSimulatedDevice } from '@dev/simulatedDevice';
+
+import { createForegroundTasks } from './ForegroundTasks';
+
+function createFixture() {
+  const device = createSimulatedDevice();
+  return { device, tasks: createForegroundTasks(device) };
+}
+
+function createTask(label: string) {
+  return { label, onStopRequest: jest.fn() };
+}
+
+test('names every held task in the notification', async () => {
+  const { device, tasks } = createFixture();
+
+  tasks.holdTask(createTask('Building hello'));
+  tasks.holdTask(createTask('Cloning demo'));
+  await flushPromises();
+
+  expect(device.state.notificationText).toBe('Building hello, Cloning demo');
+});
+
+test('keeps the service when one of two holders releases twice', async () => {
+  const { device, tasks } = createFixture();
+  const task = createTask('Terminal');
+  const releaseTask = tasks.holdTask(task);
+  tasks.holdTask(task);
+
+  releaseTask();
+  releaseTask();
+  await flushPromises();
+
+  expect(device.state.notificationText).toBe('Terminal');
+});
+
+test('stops the service when the last operation fails', async () => {
+  const { device, tasks } = createFixture();
+
+  const result = tasks.runTask(createTask('Cloning demo'), async () => {
+    await flushPromises();
+    throw new Error('offline');
+  });
+  await expect(result).rejects.toThrow('offline');
+  await flushPromises();
+
+  expect(device.state.notificationText).toBeNull();
+});
+
+test('does not stop the service when one task directly replaces another', async () => {
+  const { device, tasks } = createFixture();
+  const stopService = jest.spyOn(device, 'stopForegroundService');
+  const releaseTask = tasks.holdTask(createTask('Building hello'));
+  await flushPromises();
+
+  releaseTask();
+  tasks.holdTask(createTask('Testing hello'));
+  await flushPromises();
+
+  expect(stopService).not.toHaveBeenCalled();
+});
+
+test('forwards Stop only to the tasks that are still held', () => {
+  const { device, tasks } = createFixture();
+  const heldTask = createTask('Building hello');
+  const releasedTask = createTask('Cloning demo');
+  tasks.holdTask(heldTask);
+  tasks.holdTask(releasedTask)();
+
+  device.emitStopRequest();
+
+  expect(heldTask.onStopRequest).toHaveBeenCalledTimes(1);
+  expect(releasedTask.onStopRequest).not.toHaveBeenCalled();
+});
+
+test('runs the operation when Android refuses the service', async () => {
+  const { device, tasks } = createFixture();
+  jest.spyOn(device, 'startForegroundService').mockRejectedValue(new Error('in background'));
+
+  const result = tasks.runTask(createTask('Building hello'), () => flushPromises('built'));
+
+  await expect(result).resolves.toBe('built');
+});
