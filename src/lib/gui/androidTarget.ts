@@ -23,6 +23,9 @@ export const PLATFORM_LIBRARIES = [
   'z',
 ];
 
+/** The name under which both rustup and the bundled toolchain provide lld. */
+export const ANDROID_LINKER = 'rust-lld';
+
 export const STARTUP_OBJECT_NAME = 'startup.o';
 
 const LINKER_ARGS = [
@@ -38,7 +41,7 @@ const LINKER_ARGS = [
 
 /** Makes cargo link for `ANDROID_TARGET`. The linker finds the stubs beside the standard library. */
 export const ANDROID_TARGET_ENVIRONMENT = {
-  CARGO_TARGET_AARCH64_LINUX_ANDROID_LINKER: 'rust-lld',
+  CARGO_TARGET_AARCH64_LINUX_ANDROID_LINKER: ANDROID_LINKER,
   CARGO_TARGET_AARCH64_LINUX_ANDROID_RUSTFLAGS: LINKER_ARGS.map((arg) => `-Clink-arg=${arg}`).join(
     ' ',
   ),
