@@ -1,0 +1,131 @@
+import {
+  type ClipboardEvent,
+  type CSSProperties,
+  type KeyboardEvent,
+  type ReactElement,
+  type SyntheticEvent,
+  useImperativeHandle,
+  useRef,
+} from 'react';
+
+import type {
+  KeyboardAction,
+  KeyboardEventPayload,
+  KeyboardInputProps,
+} from '@/services/KeyboardInput';
+
+import {
+  applyKeyboardContext,
+  diffKeyboardBuffers,
+  EMPTY_KEYBOARD_BUFFER,
+} from '../keyboardBuffer';
+
+const NAMED_KEY_PATTERN = /^(Arrow.+|Page.+|F\d+|Tab|Escape|Home|End|Enter|Backspace|Delete)$/;
+
+const HIDDEN_STYLE: CSSProperties = {
+  position: 'absolute',
+  top: 0,
+  left: 0,
+  width: 1,
+  height: 1,
+  opacity: 0,
+  pointerEvents: 'none',
+};
+
+/** AltGr produces text, although Windows reports it as Ctrl with Alt. */
+function isChord(event: KeyboardEvent): boolean {
+  const hasModifier = event.ctrlKey || event.metaKey || event.altKey;
+  return hasModifier && event.key.length === 1 && !event.getModifierState('AltGraph');
+}
+
+/** On Android only another text field takes focus. A browser moves it on every press. */
+function preventFocusLoss(event: MouseEvent): void {
+  const isTextField = event.target instanceof Element && event.target.matches('input, textarea');
+  if (!isTextField) event.preventDefault();
+}
+
+/** Implements the `KeyboardInput` contract with a hidden textarea. */
+export function BrowserKeyboardInput({
+  ref,
+  accessibilityLabel,
+  onInput,
+}: KeyboardInputProps): ReactElement {
+  const textareaRef = useRef<HTMLTextAreaElement>(null);
+  const bufferRef = useRef(EMPTY_KEYBOARD_BUFFER);
+  const sequenceNumberRef = useRef(0);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      showKeyboard: () => textareaRef.current?.focus({ preventScroll: true }),
+      hideKeyboard: () => textareaRef.current?.blur(),
+      setContext(context) {
+        const textarea = textareaRef.current;
+        if (textarea === null || context.sequenceNumber !== sequenceNumberRef.current) return;
+        const buffer = applyKeyboardContext(bufferRef.current, context);
+        if (buffer === bufferRef.current) return;
+        bufferRef.current = buffer;
+        textarea.value = buffer.text;
+        textarea.setSelectionRange(buffer.selectionStart, buffer.selectionEnd);
+      },
+    }),
+    [],
+  );
+
+  function emitEvents(payloads: KeyboardEventPayload[]): void {
+    const firstNumber = sequenceNumberRef.current + 1;
+    sequenceNumberRef.current += payloads.length;
+    payloads.forEach((payload, index) =>
+      onInput({ ...payload, sequenceNumber: firstNumber + index }),
+    );
+  }
+
+  function handleInput(event: SyntheticEvent<HTMLTextAreaElement, InputEvent>): void {
+    const { value: text, selectionStart, selectionEnd } = event.currentTarget;
+    const { isComposing, data } = event.nativeEvent;
+    const composingRange =
+      isComposing && data ? { start: selectionEnd - data.length, end: selectionEnd } : null;
+    const previousBuffer = bufferRef.current;
+    bufferRef.current = { text, selectionStart, selectionEnd, composingRange };
+    emitEvents(diffKeyboardBuffers(previousBuffer, bufferRef.current));
+  }
+
+  function handleKeyDown(event: KeyboardEvent): void {
+    const isNamedKey = NAMED_KEY_PATTERN.test(event.key);
+    if (event.nativeEvent.isComposing || !(isNamedKey || isChord(event))) return;
+    event.preventDefault();
+    emitEvents([
+      {
+        type: 'key',
+        key: isNamedKey ? event.key : event.key.toLowerCase(),
+        isCtrlPressed: event.ctrlKey || event.metaKey,
+        isAltPressed: event.altKey,
+        isShiftPressed: event.shiftKey,
+      },
+    ]);
+  }
+
+  function handleClipboardEvent(event: ClipboardEvent, action: KeyboardAction['action']): void {
+    event.preventDefault();
+    emitEvents([{ type: 'action', action }]);
+  }
+
+  return (
+    <textarea
+      ref={textareaRef}
+      aria-label={accessibilityLabel}
+      autoCapitalize="off"
+      autoComplete="off"
+      autoCorrect="off"
+      spellCheck={false}
+      style={HIDDEN_STYLE}
+      onInput={handleInput}
+      onKeyDown={handleKeyDown}
+      onCopy={(event) => handleClipboardEvent(event, 'copy')}
+      onCut={(event) => handleClipboardEvent(event, 'cut')}
+      onPaste={(event) => handleClipboardEvent(event, 'paste')}
+      onFocus={() => document.addEventListener('mousedown', preventFocusLoss)}
+      onBlur={() => document.removeEventListener('mousedown', preventFocusLoss)}
+    />
+  );
+}

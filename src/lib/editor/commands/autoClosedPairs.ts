@@ -1,0 +1,39 @@
+import {
+  type ChangeDesc,
+  type EditorState,
+  MapMode,
+  StateEffect,
+  StateField,
+} from '@codemirror/state';
+
+/** The offsets of a typed opener and of the closer that the editor added for it. */
+interface AutoClosedPair {
+  openerOffset: number;
+  closerOffset: number;
+}
+
+export const addAutoClosedPair = StateEffect.define<AutoClosedPair>();
+
+/** Returns no pair when `changes` delete either character. */
+function mapPair(pair: AutoClosedPair, changes: ChangeDesc): AutoClosedPair[] {
+  const openerOffset = changes.mapPos(pair.openerOffset, 1, MapMode.TrackAfter);
+  const closerOffset = changes.mapPos(pair.closerOffset, 1, MapMode.TrackAfter);
+  return openerOffset === null || closerOffset === null ? [] : [{ openerOffset, closerOffset }];
+}
+
+/** The pairs around the cursor. Typing steps over their closers, and never over the user's own. */
+export const autoClosedPairsField = StateField.define<AutoClosedPair[]>({
+  create: () => [],
+  update: (pairs, { changes, effects, newSelection }) => {
+    const { head } = newSelection.main;
+    return [
+      ...pairs.flatMap((pair) => mapPair(pair, changes)),
+      ...effects.flatMap((effect) => (effect.is(addAutoClosedPair) ? [effect.value] : [])),
+    ].filter(({ openerOffset, closerOffset }) => openerOffset < head && head <= closerOffset);
+  },
+});
+
+/** Returns the innermost auto-closed pair around the cursor. */
+export function getAutoClosedPair(state: EditorState): AutoClosedPair | undefined {
+  return state.field(autoClosedPairsField).at(-1);
+}

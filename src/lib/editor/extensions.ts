@@ -1,0 +1,10 @@
+import type { Extension } from '@codemirror/state';
+
+import { autoClosedPairsField } from './commands/autoClosedPairs';
+import { decorationFields } from './decorations';
+import { getLanguageByPath, languageFacet } from './syntax/languages';
+
+/** Returns what the code view and its commands need in the `EditorState` of the file at `path`. */
+export function createEditorExtensions(path: string): Extension {
+  return [languageFacet.of(getLanguageByPath(path)), decorationFields, autoClosedPairsField];
+}

@@ -1,0 +1,77 @@
+import type { EditorState, Line, Text } from '@codemirror/state';
+
+import { INITIAL_LINE_STATE, type Language, type LineState, type TokenKind } from './Language';
+import { languageFacet } from './languages';
+import { maskLiterals } from './tokenizeLine';
+
+type NodeScanner<Result> = (node: Text, language: Language, startState: LineState) => Result;
+
+/**
+ * A document is a tree of immutable nodes, and an edit replaces only the nodes that it touches.
+ * Caching by node and start state therefore makes a scan incremental, with nothing to invalidate.
+ */
+export function memoizeNodeScanner<Result>(scanNode: NodeScanner<Result>): NodeScanner<Result> {
+  const cache = new WeakMap<Text, { language: Language; startState: LineState; result: Result }>();
+  return (node, language, startState) => {
+    const entry = cache.get(node);
+    if (entry?.startState === startState && entry.language === language) return entry.result;
+    const result = scanNode(node, language, startState);
+    cache.set(node, { language, startState, result });
+    return result;
+  };
+}
+
+const getLineEndStates = memoizeNodeScanner((leaf, language, startState) => {
+  let state = startState;
+  return leaf.toJSON().map((text) => {
+    state = language.scanLiterals(text, state).endState;
+    return state;
+  });
+});
+
+export const getEndState: NodeScanner<LineState> = memoizeNodeScanner(
+  (node, language, startState) =>
+    node.children === null
+      ? (getLineEndStates(node, language, startState).at(-1) ?? startState)
+      : node.children.reduce((state, child) => getEndState(child, language, state), startState),
+);
+
+/** Scans no further than the leaf that holds `line`. */
+export function getLineState(editorState: EditorState, line: Line): LineState {
+  const language = editorState.facet(languageFacet);
+  let node = editorState.doc;
+  let lineIndex = line.number - 1;
+  let state = INITIAL_LINE_STATE;
+  while (node.children !== null) {
+    for (const child of node.children) {
+      node = child;
+      if (lineIndex < child.lines) break;
+      lineIndex -= child.lines;
+      state = getEndState(child, language, state);
+    }
+  }
+  return getLineEndStates(node, language, state)[lineIndex - 1] ?? state;
+}
+
+export interface SyntaxContext {
+  /** The line up to the offset. */
+  textBefore: string;
+  /** The same text with strings and comments replaced by spaces. */
+  codeBefore: string;
+  /** The kind of literal into which text at the offset would go, or null in code. */
+  literalKind: TokenKind | null;
+}
+
+export function getSyntaxContext(editorState: EditorState, offset: number): SyntaxContext {
+  const line = editorState.doc.lineAt(offset);
+  const textBefore = line.text.slice(0, offset - line.from);
+  // The appended space belongs to a literal only when that literal is still open.
+  const { literals } = editorState
+    .facet(languageFacet)
+    .scanLiterals(`${textBefore} `, getLineState(editorState, line));
+  return {
+    textBefore,
+    codeBefore: maskLiterals(textBefore, literals).slice(0, textBefore.length),
+    literalKind: literals.find(({ to }) => to > textBefore.length)?.kind ?? null,
+  };
+}

@@ -1,0 +1,77 @@
+import { getColumnAtOffset, isPrintableAscii, splitCells } from './cells';
+
+export interface WrapOptions {
+  columnCount: number;
+  tabWidth: number;
+}
+
+/** The part of a line that one row shows. `from` and `to` are offsets in the line. */
+export interface WrappedRow {
+  from: number;
+  to: number;
+  startColumn: number;
+  endColumn: number;
+}
+
+/** Less than an indentation level, so that a continuation does not look like a nested line. */
+const HANGING_INDENT_COLUMN_COUNT = 2;
+
+/** Returns the end of the longest text at `from` that fits a row, and at least one grapheme. */
+function findRowLimit(
+  text: string,
+  from: number,
+  startColumn: number,
+  { columnCount, tabWidth }: WrapOptions,
+): number {
+  const asciiLimit = Math.min(text.length, from + columnCount - startColumn);
+  // The code unit after the limit is included because it may be a combining mark.
+  if (isPrintableAscii(text.slice(from, asciiLimit + 1))) return asciiLimit;
+  for (const cell of splitCells(text.slice(from), { tabWidth, startColumn })) {
+    if (cell.offset > 0 && cell.column + cell.columnCount > columnCount) return from + cell.offset;
+  }
+  return text.length;
+}
+
+function isBreakOpportunity(text: string, offset: number): boolean {
+  const before = text.charAt(offset - 1);
+  const after = text.charAt(offset);
+  // Only between two ASCII characters is every offset a grapheme boundary.
+  if (after === ' ' || after > '~' || before > '~') return false;
+  if (after === '.') return before !== '.';
+  if (before === ':') return after !== ':';
+  return before === ' ' || before === ',' || (before === '(' && after !== ')');
+}
+
+/** Prefers a break between tokens, unless that would leave the row two thirds empty. */
+function findRowEnd(text: string, from: number, limit: number): number {
+  if (limit === text.length) return limit;
+  const minimumEnd = from + (limit - from) / 3;
+  for (let offset = limit; offset > minimumEnd; offset--) {
+    if (isBreakOpportunity(text, offset)) {
+      return text.slice(from, offset).trim() === '' ? limit : offset;
+    }
+  }
+  return limit;
+}
+
+function getHangingColumn(text: string, options: WrapOptions): number {
+  const indentation = text.slice(0, text.length - text.trimStart().length);
+  const indentColumn = getColumnAtOffset(indentation, indentation.length, options);
+  return Math.min(indentColumn + HANGING_INDENT_COLUMN_COUNT, Math.floor(options.columnCount / 2));
+}
+
+/** Splits a line into at least one row. Rows after the first hang below the line's indentation. */
+export function wrapLine(text: string, options: WrapOptions): WrappedRow[] {
+  const { tabWidth } = options;
+  const rows: WrappedRow[] = [];
+  let from = 0;
+  let startColumn = 0;
+  do {
+    if (rows.length === 1) startColumn = getHangingColumn(text, options);
+    const to = findRowEnd(text, from, findRowLimit(text, from, startColumn, options));
+    const endColumn = getColumnAtOffset(text.slice(from, to), to - from, { tabWidth, startColumn });
+    rows.push({ from, to, startColumn, endColumn });
+    from = to;
+  } while (from < text.length);
+  return rows;
+}
