@@ -16,5 +16,6 @@ export type FileOperation =
       expectedVersion?: number;
     }
   | { type: 'create'; path: string }
+  | { type: 'createDirectory'; path: string }
   | { type: 'rename'; path: string; newPath: string }
   | { type: 'delete'; path: string };

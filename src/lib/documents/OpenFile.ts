@@ -5,7 +5,7 @@ import type { TextRange } from '@/lib/model/position';
 import type { TextFormat } from './textFormat';
 
 /** What undo and redo restore besides the text. */
-export interface EditContext {
+interface EditContext {
   selection: EditorSelection;
   textFormat: TextFormat;
 }
@@ -35,6 +35,8 @@ export interface OpenFile {
   /** Always `editorState.doc`. Line breaks are `\n` and there is no BOM: see `textFormat`. */
   content: Text;
   savedContent: Text;
+  /** Checksum of the bytes last read or written. Other bytes on disk are an outside change. */
+  savedChecksum: number;
   textFormat: TextFormat;
   isDirty: boolean;
   /** True for a file outside its project, such as the source of std or of a dependency. */

@@ -61,13 +61,16 @@ function decodeUtf8Strictly(bytes: Uint8Array): string {
   }
 }
 
+export function parseText(rawText: string): FormattedText {
+  const hasBom = rawText.startsWith(BOM);
+  const text = hasBom ? rawText.slice(BOM.length) : rawText;
+  return { content: createDocument(text), textFormat: { hasBom, ...detectLineEndings(text) } };
+}
+
 /** Throws a `UserError` for bytes that `encodeText` could not reproduce or that are not text. */
 export function decodeText(bytes: Uint8Array): FormattedText {
   if (bytes.includes(0)) throw new UserError('It is a binary or UTF-16 file, not UTF-8 text.');
-  const decodedText = decodeUtf8Strictly(bytes);
-  const hasBom = decodedText.startsWith(BOM);
-  const text = hasBom ? decodedText.slice(BOM.length) : decodedText;
-  return { content: createDocument(text), textFormat: { hasBom, ...detectLineEndings(text) } };
+  return parseText(decodeUtf8Strictly(bytes));
 }
 
 function restoreLineEndings({ content, textFormat }: FormattedText): string {
@@ -85,8 +88,12 @@ function restoreLineEndings({ content, textFormat }: FormattedText): string {
   );
 }
 
+export function serializeText(text: FormattedText): string {
+  return (text.textFormat.hasBom ? BOM : '') + restoreLineEndings(text);
+}
+
 export function encodeText(text: FormattedText): Uint8Array {
-  return encodeUtf8((text.textFormat.hasBom ? BOM : '') + restoreLineEndings(text));
+  return encodeUtf8(serializeText(text));
 }
 
 export function mapTextFormat(textFormat: TextFormat, changes: ChangeDesc): TextFormat {

@@ -53,6 +53,8 @@ export interface OpenFilesActions {
   saveProjectFiles: (projectId: string) => Promise<void>;
   /** Reloads clean tabs whose file changed on disk, and marks dirty ones as conflicts. */
   checkDiskChanges: () => Promise<void>;
+  /** `checkDiskChanges` for the active file alone, cheap enough to poll. */
+  checkActiveFile: () => Promise<void>;
   resolveConflict: (fileId: string, keptVersion: 'editor' | 'disk') => Promise<boolean>;
   /** Writes tabs, cursors and unsaved text now. Call it when the app leaves the foreground. */
   flushSession: () => Promise<void>;

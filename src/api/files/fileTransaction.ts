@@ -1,0 +1,70 @@
+import { basename, dirname } from 'pathe';
+
+import { createId } from '@/lib/createId';
+import { UserError } from '@/lib/errors';
+
+import type { System } from '../System';
+
+/** Each method creates missing parent directories, and none replaces an existing path. */
+export interface FileTransaction {
+  createFile: (path: string) => Promise<void>;
+  createDirectory: (path: string) => Promise<void>;
+  movePath: (sourcePath: string, destinationPath: string) => Promise<void>;
+  deletePath: (path: string) => Promise<void>;
+}
+
+/** Runs `task`, and reverts its changes to the file system when it rejects. */
+export async function runFileTransaction(
+  { fileSystem, directories }: Pick<System, 'fileSystem' | 'directories'>,
+  task: (transaction: FileTransaction) => Promise<void>,
+): Promise<void> {
+  const rollbackSteps: (() => Promise<void>)[] = [];
+  const stagedPaths: string[] = [];
+
+  async function prepareNewPath(path: string): Promise<void> {
+    if ((await fileSystem.getFileInfo(path)) !== null) {
+      throw new UserError(`“${basename(path)}” already exists.`);
+    }
+    const parentPath = dirname(path);
+    const parentInfo = await fileSystem.getFileInfo(parentPath);
+    if (parentInfo === null) {
+      await createDirectory(parentPath);
+    } else if (parentInfo.kind !== 'directory') {
+      throw new UserError(`“${basename(parentPath)}” is not a folder.`);
+    }
+  }
+
+  async function createFile(path: string): Promise<void> {
+    await prepareNewPath(path);
+    await fileSystem.writeFileAtomically(path, new Uint8Array());
+    rollbackSteps.push(() => fileSystem.deletePath(path));
+  }
+
+  async function createDirectory(path: string): Promise<void> {
+    await prepareNewPath(path);
+    await fileSystem.createDirectory(path);
+    rollbackSteps.push(() => fileSystem.deletePath(path));
+  }
+
+  async function movePath(sourcePath: string, destinationPath: string): Promise<void> {
+    await prepareNewPath(destinationPath);
+    await fileSystem.movePath(sourcePath, destinationPath);
+    rollbackSteps.push(() => fileSystem.movePath(destinationPath, sourcePath));
+  }
+
+  async function deletePath(path: string): Promise<void> {
+    const stagedPath = `${directories.staging}/${createId()}`;
+    await movePath(path, stagedPath);
+    stagedPaths.push(stagedPath);
+  }
+
+  try {
+    await task({ createFile, createDirectory, movePath, deletePath });
+  } catch (error) {
+    // A failed step ends the rollback, since a later one could delete a file that was not moved back.
+    for (const revertStep of rollbackSteps.reverse()) await revertStep();
+    throw error;
+  }
+  // The task has taken effect, and whatever remains in staging is deleted at the next start.
+  await Promise.allSettled(stagedPaths.map((path) => fileSystem.deletePath(path)));
+}

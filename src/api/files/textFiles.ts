@@ -1,0 +1,73 @@
+import { buf as computeCrc32 } from 'crc-32';
+
+import type { SavedText } from '@/lib/documents/fileState';
+import { decodeText, encodeText, type FormattedText } from '@/lib/documents/textFormat';
+import { UserError } from '@/lib/errors';
+import type { FileSystemService } from '@/services/FileSystemService';
+
+/** A file is decoded on the JavaScript thread, which a larger one would block for seconds. */
+const MAX_FILE_SIZE_MB = 5;
+export const MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MB * 1024 * 1024;
+
+/** The code view keeps a list item for every line. */
+const MAX_LINE_COUNT = 200_000;
+
+interface FileBytes {
+  bytes: Uint8Array;
+  checksum: number;
+}
+
+function checkFileSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_FILE_SIZE_BYTES) {
+    throw new UserError(`It is larger than the editor’s limit of ${MAX_FILE_SIZE_MB} MB.`);
+  }
+}
+
+function checkLineCount({ content }: FormattedText): void {
+  if (content.lines > MAX_LINE_COUNT) {
+    const limit = MAX_LINE_COUNT.toLocaleString('en-US');
+    throw new UserError(`It is longer than the editor’s limit of ${limit} lines.`);
+  }
+}
+
+/** Resolves to null for a missing file. Throws a `UserError` for one that the editor refuses. */
+export async function readFileBytes(
+  fileSystem: FileSystemService,
+  path: string,
+): Promise<FileBytes | null> {
+  const fileInfo = await fileSystem.getFileInfo(path);
+  if (fileInfo === null) return null;
+  if (fileInfo.kind !== 'file') throw new UserError('It is not a regular file.');
+  checkFileSize(fileInfo.sizeBytes);
+  const bytes = await fileSystem.readFile(path);
+  return { bytes, checksum: computeCrc32(bytes) };
+}
+
+export function decodeFileBytes({ bytes, checksum }: FileBytes): SavedText {
+  const text = decodeText(bytes);
+  checkLineCount(text);
+  return { ...text, checksum };
+}
+
+export async function readTextFile(
+  fileSystem: FileSystemService,
+  path: string,
+): Promise<SavedText> {
+  const fileBytes = await readFileBytes(fileSystem, path);
+  if (fileBytes === null) throw new UserError('The file no longer exists.');
+  return decodeFileBytes(fileBytes);
+}
+
+/** Resolves to the checksum of the written bytes. */
+export async function writeTextFile(
+  fileSystem: FileSystemService,
+  path: string,
+  text: FormattedText,
+): Promise<number> {
+  const bytes = encodeText(text);
+  // Past a limit, the editor could not open the file again.
+  checkFileSize(bytes.length);
+  checkLineCount(text);
+  await fileSystem.writeFileAtomically(path, bytes);
+  return computeCrc32(bytes);
+}

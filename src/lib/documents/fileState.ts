@@ -1,0 +1,79 @@
+import { EditorState, type Text } from '@codemirror/state';
+import { extname } from 'pathe';
+
+import { createEditorExtensions } from '@/lib/editor/extensions';
+
+import type { OpenFile } from './OpenFile';
+import { getPositionAtOffset } from './positions';
+import type { FormattedText } from './textFormat';
+
+/** The text of a file as it is on disk. */
+export interface SavedText extends FormattedText {
+  checksum: number;
+}
+
+export type FileIdentity = Pick<OpenFile, 'id' | 'projectId' | 'path' | 'isReadOnly'>;
+
+type DerivedField = 'content' | 'isDirty' | 'version' | 'cursorLine' | 'cursorCol';
+
+function createEditorState({ path, isReadOnly }: FileIdentity, content: Text): EditorState {
+  return EditorState.create({
+    doc: content,
+    extensions: [createEditorExtensions(path), EditorState.readOnly.of(isReadOnly)],
+  });
+}
+
+export function createOpenFile(identity: FileIdentity, savedText: SavedText): OpenFile {
+  return {
+    ...identity,
+    editorState: createEditorState(identity, savedText.content),
+    content: savedText.content,
+    savedContent: savedText.content,
+    savedChecksum: savedText.checksum,
+    textFormat: savedText.textFormat,
+    isDirty: false,
+    conflict: null,
+    version: 1,
+    cursorLine: 0,
+    cursorCol: 0,
+    undoStack: [],
+    redoStack: [],
+    isTyping: false,
+  };
+}
+
+/** Sets `fields` and recomputes the fields that derive from them. */
+export function updateOpenFile(
+  file: OpenFile,
+  fields: Partial<Omit<OpenFile, DerivedField>>,
+): OpenFile {
+  const updatedFile = { ...file, ...fields };
+  const { doc: content, selection } = updatedFile.editorState;
+  const cursor = getPositionAtOffset(content, selection.main.head);
+  updatedFile.content = content;
+  // `eq` compares lengths first and skips shared subtrees, so a keystroke does not scan the file.
+  updatedFile.isDirty = updatedFile.conflict !== null || !content.eq(updatedFile.savedContent);
+  updatedFile.version = content === file.content ? file.version : file.version + 1;
+  updatedFile.cursorLine = cursor.line;
+  updatedFile.cursorCol = cursor.column;
+  return updatedFile;
+}
+
+export function markFileSaved(
+  file: OpenFile,
+  { content, checksum }: Omit<SavedText, 'textFormat'>,
+): OpenFile {
+  return updateOpenFile(file, { savedContent: content, savedChecksum: checksum, conflict: null });
+}
+
+export function setFilePath(file: OpenFile, path: string): OpenFile {
+  if (extname(path) === extname(file.path)) return { ...file, path };
+  // The extension selects the language, which is part of the state's configuration.
+  const { selection } = file.editorState;
+  const { state } = createEditorState({ ...file, path }, file.content).update({ selection });
+  return { ...file, path, editorState: state };
+}
+
+export function isFormattable(file: OpenFile): boolean {
+  return !file.isReadOnly && file.path.endsWith('.rs');
+}

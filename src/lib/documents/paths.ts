@@ -1,0 +1,17 @@
+/** Both paths must be normalized. A directory is not inside itself. */
+export function isInsideDirectory(path: string, directory: string): boolean {
+  return path.startsWith(`${directory}/`);
+}
+
+export function isSameOrInside(path: string, ancestorPath: string): boolean {
+  return path === ancestorPath || isInsideDirectory(path, ancestorPath);
+}
+
+/** Returns where `path` is after the file or directory `sourcePath` has moved. */
+export function mapPathThroughMove(
+  path: string,
+  sourcePath: string,
+  destinationPath: string,
+): string {
+  return isSameOrInside(path, sourcePath) ? destinationPath + path.slice(sourcePath.length) : path;
+}

@@ -1,0 +1,96 @@
+import { noop } from 'es-toolkit';
+
+import { createSessionStorage } from '@/api/files/SessionStorage';
+import { getProjectDirectory } from '@/lib/appDirectories';
+import { mapPathThroughMove } from '@/lib/documents/paths';
+import type { Project } from '@/lib/model/project';
+
+import { findProject } from '../projects/ProjectsState';
+import type { OpenFilesContext } from './OpenFilesContext';
+import { readSession } from './readSession';
+import { createSessionWriter } from './SessionWriter';
+
+/**
+ * Makes the tabs follow their project as it is opened, renamed and deleted. A project's tabs stay
+ * in memory while another project is active, so that they keep their undo history.
+ */
+export interface ProjectTabs {
+  /** Reads the project's stored tabs and unsaved text, once. */
+  restoreProject: (projectId: string) => Promise<void>;
+  showActiveProject: () => Promise<void>;
+  flushSession: () => Promise<void>;
+  dispose: () => void;
+}
+
+export function createProjectTabs(
+  context: OpenFilesContext,
+  checkDiskChanges: () => Promise<void>,
+): ProjectTabs {
+  const { system, feedback, projects, table, enqueueDiskTask } = context;
+  const storage = createSessionStorage(system);
+  const sessionWriter = createSessionWriter(context, storage);
+
+  async function restoreTabs(projectId: string): Promise<void> {
+    if (sessionWriter.hasProject(projectId)) return;
+    const { files, activeFile, recoveredFiles } = await readSession(context, storage, projectId);
+    sessionWriter.addProject(projectId, activeFile?.id ?? null, recoveredFiles);
+    for (const file of files) table.putFile(file, 'opened');
+  }
+
+  async function showTabs(projectId: string): Promise<void> {
+    try {
+      await restoreTabs(projectId);
+    } catch (error) {
+      feedback.getState().reportError('Cannot restore tabs', error);
+    }
+    if (projects.getState().activeProjectId !== projectId) return;
+    const files = table.listProjectFiles(projectId);
+    const lastActiveFileId = sessionWriter.getLastActiveFileId(projectId);
+    const activeFile = files.find((file) => file.id === lastActiveFileId) ?? files[0];
+    table.setState({ activeFileId: activeFile?.id ?? null, isRestoring: false });
+  }
+
+  async function showActiveProject(): Promise<void> {
+    const { activeProjectId } = projects.getState();
+    table.setState({ activeFileId: null, isRestoring: activeProjectId !== null, jumpHistory: [] });
+    if (activeProjectId === null) return;
+    await enqueueDiskTask(() => showTabs(activeProjectId));
+    await checkDiskChanges();
+  }
+
+  function moveTabs(oldProject: Project, project: Project): void {
+    const oldDirectory = getProjectDirectory(system.directories, oldProject);
+    const directory = getProjectDirectory(system.directories, project);
+    for (const file of table.listProjectFiles(project.id)) {
+      table.moveFile(file.id, mapPathThroughMove(file.path, oldDirectory, directory));
+    }
+  }
+
+  function closeTabs(project: Project): void {
+    for (const file of table.listProjectFiles(project.id)) table.removeFile(file.id);
+    // A record that stays behind is small, and no project has its id.
+    sessionWriter.removeProject(project.id).catch(noop);
+  }
+
+  const subscriptions = [
+    projects.subscribe((state, previousState) => {
+      for (const project of state.projects) {
+        const oldProject = findProject(previousState, project.id);
+        if (oldProject && oldProject.rootPath !== project.rootPath) moveTabs(oldProject, project);
+      }
+      if (state.activeProjectId !== previousState.activeProjectId) void showActiveProject();
+    }),
+    projects.getState().onProjectClosing(() => enqueueDiskTask(sessionWriter.flushSession)),
+    projects.getState().onProjectRemoved(closeTabs),
+  ];
+
+  return {
+    restoreProject: (projectId) => enqueueDiskTask(() => restoreTabs(projectId)),
+    showActiveProject,
+    flushSession: sessionWriter.flushSession,
+    dispose() {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      sessionWriter.dispose();
+    },
+  };
+}

@@ -1,0 +1,134 @@
+import { isEqual } from 'es-toolkit';
+import { relative } from 'pathe';
+
+import type { SessionStorage, TabsRecord } from '@/api/files/SessionStorage';
+import type { OpenFile } from '@/lib/documents/OpenFile';
+import { serializeText } from '@/lib/documents/textFormat';
+import { createSerialQueue } from '@/lib/serialQueue';
+
+import { type OpenFilesContext, resolveProjectDirectory } from './OpenFilesContext';
+import { selectActiveFile } from './selectors';
+
+/** The most typing that a crash in the foreground can lose. Further typing does not extend it. */
+const FLUSH_DELAY_MS = 500;
+
+interface ProjectSession {
+  activeFileId: string | null;
+  storedRecord?: TabsRecord;
+}
+
+/** Keeps the stored tabs, cursors and recovery copies up to date with the open files. */
+export interface SessionWriter {
+  /** Starts storing a project's tabs. Before they are restored, that would erase them. */
+  addProject: (projectId: string, activeFileId: string | null, recoveredFiles: OpenFile[]) => void;
+  hasProject: (projectId: string) => boolean;
+  /** Returns the file that was active when the project last was. */
+  getLastActiveFileId: (projectId: string) => string | null;
+  removeProject: (projectId: string) => Promise<void>;
+  /** Never rejects. A failure is reported once, until a flush succeeds. */
+  flushSession: () => Promise<void>;
+  dispose: () => void;
+}
+
+function hasSameRecoveryCopy(file: OpenFile, copiedFile: OpenFile | undefined): boolean {
+  return (
+    file.content === copiedFile?.content &&
+    file.path === copiedFile.path &&
+    file.savedChecksum === copiedFile.savedChecksum
+  );
+}
+
+export function createSessionWriter(
+  context: OpenFilesContext,
+  storage: SessionStorage,
+): SessionWriter {
+  const { feedback, table } = context;
+  // Separate from the disk queue, so that a slow save does not delay a recovery copy.
+  const enqueueWrite = createSerialQueue();
+  const sessions = new Map<string, ProjectSession>();
+  /** Each file that has a recovery copy, by id, as it was when the copy was written. */
+  const copiedFiles = new Map<string, OpenFile>();
+  let flushTimer: ReturnType<typeof setTimeout> | undefined;
+  let isFailing = false;
+
+  function getRelativePath(file: OpenFile): string {
+    return relative(resolveProjectDirectory(context, file.projectId), file.path);
+  }
+
+  async function writeRecoveryCopy(file: OpenFile): Promise<void> {
+    if (!file.isDirty || hasSameRecoveryCopy(file, copiedFiles.get(file.id))) return;
+    await storage.writeRecoveryCopy(file.projectId, file.id, {
+      path: getRelativePath(file),
+      text: serializeText(file),
+      savedChecksum: file.savedChecksum,
+      writtenAt: new Date().toISOString(),
+    });
+    copiedFiles.set(file.id, file);
+  }
+
+  async function deleteObsoleteCopy({ id, projectId }: OpenFile): Promise<void> {
+    if (table.getFile(id)?.isDirty) return;
+    await storage.deleteRecoveryCopy(projectId, id);
+    copiedFiles.delete(id);
+  }
+
+  async function writeTabsRecord(projectId: string, session: ProjectSession): Promise<void> {
+    const files = table.listProjectFiles(projectId);
+    const activeFile = files.find((file) => file.id === session.activeFileId);
+    const record = {
+      tabs: files.map((file) => ({
+        path: getRelativePath(file),
+        cursorLine: file.cursorLine,
+        cursorCol: file.cursorCol,
+      })),
+      activePath: activeFile === undefined ? null : getRelativePath(activeFile),
+    };
+    if (isEqual(record, session.storedRecord)) return;
+    await storage.tabsRecords.writeRecord(projectId, record);
+    session.storedRecord = record;
+  }
+
+  async function writeChanges(): Promise<void> {
+    const results = await Promise.allSettled([
+      ...Object.values(table.getState().files).map(writeRecoveryCopy),
+      ...[...copiedFiles.values()].map(deleteObsoleteCopy),
+      ...[...sessions].map(([projectId, session]) => writeTabsRecord(projectId, session)),
+    ]);
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure !== undefined && !isFailing) {
+      feedback.getState().reportError('Cannot back up open files', failure.reason);
+    }
+    isFailing = failure !== undefined;
+  }
+
+  function flushSession(): Promise<void> {
+    clearTimeout(flushTimer);
+    flushTimer = undefined;
+    return enqueueWrite(writeChanges);
+  }
+
+  const unsubscribe = table.onStateChange(() => {
+    const activeFile = selectActiveFile(table.getState());
+    const session = activeFile && sessions.get(activeFile.projectId);
+    if (activeFile && session) session.activeFileId = activeFile.id;
+    flushTimer ??= setTimeout(() => void flushSession(), FLUSH_DELAY_MS);
+  });
+
+  return {
+    addProject(projectId, activeFileId, recoveredFiles) {
+      sessions.set(projectId, { activeFileId });
+      for (const file of recoveredFiles) copiedFiles.set(file.id, file);
+    },
+    hasProject: (projectId) => sessions.has(projectId),
+    getLastActiveFileId: (projectId) => sessions.get(projectId)?.activeFileId ?? null,
+    removeProject(projectId) {
+      sessions.delete(projectId);
+      return enqueueWrite(() => storage.tabsRecords.deleteRecord(projectId));
+    },
+    flushSession,
+    dispose() {
+      unsubscribe();
+      clearTimeout(flushTimer);
+    },
+  };
+}

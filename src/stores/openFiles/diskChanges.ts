@@ -1,0 +1,115 @@
+import { isEqual } from 'es-toolkit';
+import { basename } from 'pathe';
+
+import { decodeFileBytes, readFileBytes } from '@/api/files/textFiles';
+import { applyTransaction } from '@/lib/documents/editHistory';
+import { markFileSaved, type SavedText, updateOpenFile } from '@/lib/documents/fileState';
+import type { DiskConflict, OpenFile } from '@/lib/documents/OpenFile';
+import { replaceContent } from '@/lib/documents/replaceContent';
+import { UserError } from '@/lib/errors';
+import type { FileInfo } from '@/services/FileSystemService';
+
+import type { FileTable } from './FileTable';
+import { type OpenFilesContext, resolveProjectDirectory } from './OpenFilesContext';
+import type { OpenFilesActions } from './OpenFilesStore';
+import { selectActiveFile } from './selectors';
+
+type DiskState =
+  | { type: 'unchanged' }
+  | { type: 'text'; savedText: SavedText }
+  | { type: 'unavailable'; conflict: DiskConflict; reason: string };
+
+async function readDiskState({ system }: OpenFilesContext, file: OpenFile): Promise<DiskState> {
+  try {
+    // Timestamps miss a change that keeps the size within one clock tick, so this compares bytes.
+    const fileBytes = await readFileBytes(system.fileSystem, file.path);
+    if (fileBytes === null) {
+      return { type: 'unavailable', conflict: 'deleted', reason: 'It was moved or deleted.' };
+    }
+    const isUnchanged = fileBytes.checksum === file.savedChecksum && file.conflict === null;
+    return isUnchanged
+      ? { type: 'unchanged' }
+      : { type: 'text', savedText: decodeFileBytes(fileBytes) };
+  } catch (error) {
+    if (!(error instanceof UserError)) throw error;
+    return { type: 'unavailable', conflict: 'changed', reason: error.message };
+  }
+}
+
+/** Reloading is an undo step, so the replaced text stays within reach. */
+export function reloadFile(table: FileTable, file: OpenFile, savedText: SavedText): void {
+  const transaction = replaceContent(file.editorState, savedText.content, 'reload');
+  const reloadedFile = applyTransaction(file, transaction, Date.now(), savedText.textFormat);
+  const { content } = reloadedFile;
+  table.applyUpdate({ file: markFileSaved(reloadedFile, { ...savedText, content }), transaction });
+}
+
+function applyDiskText(table: FileTable, file: OpenFile, savedText: SavedText): void {
+  if (savedText.checksum === file.savedChecksum) {
+    // The outside change behind the conflict has been reverted.
+    table.putFile(markFileSaved(file, savedText));
+  } else if (!file.isDirty || savedText.content.eq(file.content)) {
+    reloadFile(table, file, savedText);
+  } else {
+    table.putFile(updateOpenFile(file, { conflict: 'changed' }));
+  }
+}
+
+/** Brings a tab up to date with its file, and never drops unsaved text. Call it in a disk task. */
+export async function synchronizeFile(context: OpenFilesContext, fileId: string): Promise<void> {
+  const { system, feedback, table } = context;
+  const fileBeforeRead = table.getFile(fileId);
+  if (fileBeforeRead === undefined) return;
+  const projectDirectory = resolveProjectDirectory(context, fileBeforeRead.projectId);
+  const diskState = await readDiskState(context, fileBeforeRead);
+  if (diskState.type === 'unchanged') return;
+
+  // While a project is being renamed, all of its files are missing and none is deleted.
+  if ((await system.fileSystem.getFileInfo(projectDirectory)) === null) {
+    throw new UserError('The project’s folder was moved or deleted.');
+  }
+
+  const file = table.getFile(fileId);
+  if (file === undefined) return;
+  if (diskState.type === 'text') {
+    applyDiskText(table, file, diskState.savedText);
+  } else if (file.isDirty) {
+    table.putFile(updateOpenFile(file, { conflict: diskState.conflict }));
+  } else {
+    table.removeFile(fileId);
+    feedback.getState().showToast(`Closed ${basename(file.path)}: ${diskState.reason}`);
+  }
+}
+
+/** A file that cannot be read is left as it is: the next save checks it again and reports. */
+export function createDiskCheckActions(
+  context: OpenFilesContext,
+  emitDiskChange: () => void,
+): Pick<OpenFilesActions, 'checkDiskChanges' | 'checkActiveFile'> {
+  const { system, projects, table, enqueueDiskTask } = context;
+  let lastPoll: { path: string; fileInfo: FileInfo | null } | undefined;
+
+  async function checkFiles(files: readonly OpenFile[]): Promise<void> {
+    await Promise.allSettled(
+      files.map((file) => enqueueDiskTask(() => synchronizeFile(context, file.id))),
+    );
+  }
+
+  return {
+    async checkDiskChanges() {
+      const { activeProjectId } = projects.getState();
+      if (activeProjectId === null) return;
+      await checkFiles(table.listProjectFiles(activeProjectId));
+      emitDiskChange();
+    },
+    async checkActiveFile() {
+      const file = selectActiveFile(table.getState());
+      if (file === undefined) return;
+      const fileInfo = await system.fileSystem.getFileInfo(file.path).catch(() => null);
+      const poll = { path: file.path, fileInfo };
+      if (isEqual(poll, lastPoll)) return;
+      lastPoll = poll;
+      await checkFiles([file]);
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import { Transaction, type TransactionSpec } from '@codemirror/state';
+
+import { formatRustSource } from '@/api/rustfmt/formatRustSource';
+import {
+  applyTransaction,
+  type FileUpdate,
+  redoLastEdit,
+  undoLastEdit,
+} from '@/lib/documents/editHistory';
+import { isFormattable } from '@/lib/documents/fileState';
+import type { OpenFile } from '@/lib/documents/OpenFile';
+import { replaceContent } from '@/lib/documents/replaceContent';
+import { createDocument } from '@/lib/documents/textFormat';
+import { UserError } from '@/lib/errors';
+
+import { type OpenFilesContext, resolveProjectDirectory } from './OpenFilesContext';
+import type { OpenFilesActions } from './OpenFilesStore';
+
+export function createEditActions(
+  context: OpenFilesContext,
+): Pick<OpenFilesActions, 'dispatchTransaction' | 'undoEdit' | 'redoEdit' | 'formatFile'> {
+  const { system, feedback, table } = context;
+
+  function dispatchTransaction(fileId: string, input: Transaction | TransactionSpec): void {
+    const file = table.getFile(fileId);
+    if (file === undefined) return;
+    const transaction = input instanceof Transaction ? input : file.editorState.update(input);
+    if (file.isReadOnly && transaction.docChanged) return;
+    table.applyUpdate({ file: applyTransaction(file, transaction, Date.now()), transaction });
+  }
+
+  function moveInHistory(fileId: string, getUpdate: (file: OpenFile) => FileUpdate | null): void {
+    const file = table.getFile(fileId);
+    const update = file && getUpdate(file);
+    if (update) table.applyUpdate(update);
+  }
+
+  async function applyRustfmt({ id, projectId, path, content }: OpenFile): Promise<void> {
+    const projectDirectory = resolveProjectDirectory(context, projectId);
+    const source = { projectDirectory, path, text: content.toString() };
+    const formattedContent = createDocument(await formatRustSource(system, source));
+    const file = table.getFile(id);
+    if (file === undefined || formattedContent.eq(file.content)) return;
+    if (file.content !== content) throw new UserError('the text changed while formatting');
+    dispatchTransaction(id, replaceContent(file.editorState, formattedContent, 'format'));
+  }
+
+  return {
+    dispatchTransaction,
+    undoEdit: (fileId) => moveInHistory(fileId, undoLastEdit),
+    redoEdit: (fileId) => moveInHistory(fileId, redoLastEdit),
+    async formatFile(fileId) {
+      const file = table.getFile(fileId);
+      if (file === undefined || !isFormattable(file)) return false;
+      try {
+        await applyRustfmt(file);
+        return true;
+      } catch (error) {
+        feedback.getState().reportError('Cannot format', error);
+        return false;
+      }
+    },
+  };
+}

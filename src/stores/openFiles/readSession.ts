@@ -1,0 +1,109 @@
+import { orderBy, uniq, uniqBy } from 'es-toolkit';
+import { basename, resolve } from 'pathe';
+
+import type { RecoveryCopy, SessionStorage, TabsRecord } from '@/api/files/SessionStorage';
+import { readTextFile } from '@/api/files/textFiles';
+import { createOpenFile, markFileSaved, updateOpenFile } from '@/lib/documents/fileState';
+import type { OpenFile } from '@/lib/documents/OpenFile';
+import { getOffsetAtPosition } from '@/lib/documents/positions';
+import { parseText } from '@/lib/documents/textFormat';
+
+import { loadFile, type OpenFilesContext, resolveProjectDirectory } from './OpenFilesContext';
+
+/** A project that has never been opened shows the first of these that it has. */
+const INITIAL_FILE_PATHS = ['src/main.rs', 'src/lib.rs', 'Cargo.toml', 'README.md'];
+
+interface Session {
+  files: OpenFile[];
+  activeFile: OpenFile | undefined;
+  /** The files whose text comes from a recovery copy. */
+  recoveredFiles: OpenFile[];
+}
+
+function restoreCursor(file: OpenFile, tab: TabsRecord['tabs'][number] | undefined): OpenFile {
+  if (tab === undefined) return file;
+  const anchor = getOffsetAtPosition(file.content, { line: tab.cursorLine, column: tab.cursorCol });
+  const { state } = file.editorState.update({ selection: { anchor } });
+  return updateOpenFile(file, { editorState: state });
+}
+
+/** Reads a project's tabs and unsaved text. A part that fails is reported, and left in storage. */
+export async function readSession(
+  context: OpenFilesContext,
+  storage: SessionStorage,
+  projectId: string,
+): Promise<Session> {
+  const { fileSystem } = context.system;
+  const projectDirectory = resolveProjectDirectory(context, projectId);
+  const resolvePath = (relativePath: string): string => resolve(projectDirectory, relativePath);
+
+  async function reportFailure<Value>(
+    summary: string,
+    task: Promise<Value>,
+  ): Promise<Value | null> {
+    try {
+      return await task;
+    } catch (error) {
+      context.feedback.getState().reportError(summary, error);
+      return null;
+    }
+  }
+
+  async function readTabsRecord(): Promise<TabsRecord | null> {
+    const storedRecord = await storage.tabsRecords.readRecord(projectId);
+    if (storedRecord !== null) return storedRecord;
+    for (const path of INITIAL_FILE_PATHS) {
+      if ((await fileSystem.getFileInfo(resolvePath(path))) === null) continue;
+      return { tabs: [{ path, cursorLine: 0, cursorCol: 0 }], activePath: path };
+    }
+    return null;
+  }
+
+  async function recoverFile(id: string, copy: RecoveryCopy): Promise<OpenFile> {
+    const path = resolvePath(copy.path);
+    const identity = { id, projectId, path, isReadOnly: false };
+    const file = createOpenFile(identity, {
+      ...parseText(copy.text),
+      checksum: copy.savedChecksum,
+    });
+    const savedText = await readTextFile(fileSystem, path).catch(() => null);
+    if (savedText?.checksum === copy.savedChecksum || savedText?.content.eq(file.content)) {
+      return markFileSaved(file, savedText);
+    }
+    // The disk check that follows a restore tells a deleted file from a changed one.
+    return updateOpenFile(file, { conflict: 'changed' });
+  }
+
+  async function recoverFiles(): Promise<OpenFile[]> {
+    const copies: (RecoveryCopy & { fileId: string })[] = [];
+    for (const fileId of await storage.listRecoveryCopies(projectId)) {
+      const reading = storage.readRecoveryCopy(projectId, fileId);
+      const copy = await reportFailure('Cannot recover unsaved text', reading);
+      if (copy !== null) copies.push({ ...copy, fileId });
+    }
+    // A file has two copies when an earlier start could not read the first.
+    const newestCopies = uniqBy(orderBy(copies, ['writtenAt'], ['desc']), ({ path }) => path);
+    return Promise.all(newestCopies.map((copy) => recoverFile(copy.fileId, copy)));
+  }
+
+  async function reopenFile(path: string): Promise<OpenFile | null> {
+    const fileInfo = await fileSystem.getFileInfo(path);
+    return fileInfo === null ? null : loadFile(context, projectId, path);
+  }
+
+  const record = await reportFailure('Cannot restore tabs', readTabsRecord());
+  const recoveredFiles = (await reportFailure('Cannot recover unsaved text', recoverFiles())) ?? [];
+  const tabsByPath = new Map(record?.tabs.map((tab) => [resolvePath(tab.path), tab]));
+
+  const files: OpenFile[] = [];
+  for (const path of uniq([...tabsByPath.keys(), ...recoveredFiles.map((file) => file.path)])) {
+    const file =
+      recoveredFiles.find((recoveredFile) => recoveredFile.path === path) ??
+      (await reportFailure(`Cannot open ${basename(path)}`, reopenFile(path)));
+    if (file !== null) files.push(restoreCursor(file, tabsByPath.get(path)));
+  }
+
+  const activePath = record?.activePath && resolvePath(record.activePath);
+  const activeFile = files.find((file) => file.path === activePath) ?? files[0];
+  return { files, activeFile, recoveredFiles };
+}
