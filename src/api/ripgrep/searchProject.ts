@@ -1,0 +1,117 @@
+import { sortBy } from 'es-toolkit';
+
+import { createLineBuffer } from '@/lib/cargo/LineBuffer';
+import { UserError } from '@/lib/errors';
+import { type LineResult, parseRipgrepLine } from '@/lib/search/ripgrepOutput';
+import { INVALID_REGEX_MESSAGE, type SearchQuery } from '@/lib/search/SearchQuery';
+import { createUtf8StreamDecoder, decodeUtf8, encodeUtf8 } from '@/lib/utf8';
+
+import { MAX_FILE_SIZE_BYTES } from '../files/textFiles';
+import type { ProcessRunner } from '../process/ProcessRunner';
+import { PROJECT_FILE_ARGS, RIPGREP_ERROR_EXIT_CODE } from './listProjectFiles';
+
+/** The search stops at either limit, which bounds the parsing done on the JavaScript thread. */
+const MAX_RESULT_COUNT = 1_000;
+const MAX_OUTPUT_BYTES = 4 * 1024 * 1024;
+
+interface SearchRequest {
+  projectDirectory: string;
+  query: SearchQuery;
+  /** Text that is searched in place of the file on disk, by relative path. */
+  unsavedTexts: ReadonlyMap<string, string>;
+  abortSignal: AbortSignal;
+}
+
+export interface ProjectSearchResult {
+  /** Sorted by `path`, which is relative to the project's directory. */
+  files: { path: string; lines: LineResult[] }[];
+  resultCount: number;
+  /** True when the search stopped at a limit. */
+  isTruncated: boolean;
+}
+
+function getQueryArgs(query: SearchQuery): string[] {
+  return [
+    '--json',
+    '--crlf',
+    `--max-filesize=${MAX_FILE_SIZE_BYTES}`,
+    query.isCaseSensitive ? '--case-sensitive' : '--ignore-case',
+    ...(query.isWholeWord ? ['--word-regexp'] : []),
+    ...(query.isRegex ? [] : ['--fixed-strings']),
+    '--',
+    query.text,
+  ];
+}
+
+function createSearchError(exitCode: number, stderr: string): UserError {
+  if (stderr.includes('regex')) return new UserError(INVALID_REGEX_MESSAGE);
+  return new UserError(stderr.trim() || `rg exited with code ${exitCode}`);
+}
+
+export async function searchProject(
+  processRunner: ProcessRunner,
+  { projectDirectory, query, unsavedTexts, abortSignal }: SearchRequest,
+): Promise<ProjectSearchResult> {
+  const linesByPath = new Map<string, LineResult[]>();
+  const totals = { resultCount: 0, isTruncated: false };
+  let outputByteCount = 0;
+
+  function addResult(path: string, result: LineResult): void {
+    totals.isTruncated ||= totals.resultCount === MAX_RESULT_COUNT;
+    if (totals.isTruncated) return;
+    const lines = linesByPath.get(path) ?? [];
+    lines.push(result);
+    linesByPath.set(path, lines);
+    totals.resultCount++;
+  }
+
+  /** Searches `stdinText`, or the project's directory when that is null. */
+  async function runRipgrep(stdinText: string | null, onResult: typeof addResult): Promise<void> {
+    const lineBuffer = createLineBuffer();
+    const decodeChunk = createUtf8StreamDecoder();
+    let stderr = '';
+
+    function parseChunk(bytes: Uint8Array): void {
+      lineBuffer.appendText(decodeChunk(bytes));
+      for (let line = lineBuffer.takeLine(); line !== null; line = lineBuffer.takeLine()) {
+        const match = parseRipgrepLine(line);
+        if (match !== null) onResult(match.path, match.result);
+      }
+    }
+
+    const args = [...PROJECT_FILE_ARGS, ...getQueryArgs(query), stdinText === null ? '.' : '-'];
+    const child = await processRunner.startProcess(
+      { program: 'rg', args, cwd: projectDirectory, abortSignal },
+      {
+        onStdout(bytes) {
+          outputByteCount += bytes.length;
+          totals.isTruncated ||= outputByteCount > MAX_OUTPUT_BYTES;
+          if (totals.isTruncated) child.killProcess();
+          else parseChunk(bytes);
+        },
+        onStderr(bytes) {
+          stderr += decodeUtf8(bytes);
+        },
+      },
+    );
+    if (stdinText !== null) child.write(encodeUtf8(stdinText));
+    child.closeStdin();
+
+    const exitCode = await child.exitCode;
+    // One unreadable file gives the error code too, and leaves the other results valid.
+    const isUsable = exitCode === RIPGREP_ERROR_EXIT_CODE && totals.resultCount > 0;
+    if (exitCode >= RIPGREP_ERROR_EXIT_CODE && !isUsable && !totals.isTruncated) {
+      throw createSearchError(exitCode, stderr);
+    }
+  }
+
+  for (const [path, text] of unsavedTexts) {
+    await runRipgrep(text, (_stdinPath, result) => addResult(path, result));
+  }
+  await runRipgrep(null, (path, result) => {
+    if (!unsavedTexts.has(path)) addResult(path, result);
+  });
+
+  const files = [...linesByPath].map(([path, lines]) => ({ path, lines }));
+  return { files: sortBy(files, ['path']), ...totals };
+}

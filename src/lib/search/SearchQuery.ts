@@ -1,0 +1,15 @@
+export interface SearchQuery {
+  text: string;
+  isCaseSensitive: boolean;
+  isWholeWord: boolean;
+  isRegex: boolean;
+}
+
+export const EMPTY_SEARCH_QUERY: SearchQuery = {
+  text: '',
+  isCaseSensitive: false,
+  isWholeWord: false,
+  isRegex: false,
+};
+
+export const INVALID_REGEX_MESSAGE = 'Invalid regular expression';

@@ -1,0 +1,187 @@
+import { dirname } from 'pathe';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { System } from '@/api/System';
+import { getProjectDirectory } from '@/lib/appDirectories';
+import { isInsideDirectory, isSameOrInside } from '@/lib/documents/paths';
+import { describeError } from '@/lib/errors';
+import { resolveEntryPath } from '@/lib/fileTree/resolveEntryPath';
+import {
+  createTreeEntries,
+  flattenTree,
+  type TreeEntry,
+  type TreeRow,
+} from '@/lib/fileTree/treeRows';
+import { createSerialQueue } from '@/lib/serialQueue';
+
+import type { FeedbackStore } from '../feedback/feedbackStore';
+import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
+import { selectActiveFile } from '../openFiles/selectors';
+import { type ProjectsStore, selectActiveProject } from '../projects/ProjectsState';
+
+interface FileTreeState {
+  isDrawerOpen: boolean;
+  /** The visible rows of the active project, or null before they are loaded. */
+  rows: readonly TreeRow[] | null;
+  /** Why the project's directory could not be listed. */
+  errorMessage: string | null;
+  /** Opening expands the tree down to the active file. */
+  openDrawer: () => void;
+  closeDrawer: () => void;
+  toggleDrawer: () => void;
+  /** Lists the expanded directories again, and expands those above `revealedPath`. */
+  refreshTree: (revealedPath?: string) => Promise<void>;
+  toggleDirectory: (directory: string) => Promise<void>;
+  /** Asks first, and reports its own failure. The other changes reject, for their form to show. */
+  deleteEntry: (entry: TreeEntry) => Promise<void>;
+  createFile: (directory: string, typedName: string) => Promise<void>;
+  createDirectory: (directory: string, typedName: string) => Promise<void>;
+  renameEntry: (entry: TreeEntry, typedName: string) => Promise<void>;
+  moveEntry: (entry: TreeEntry, destinationDirectory: string) => Promise<void>;
+}
+
+export type FileTreeStore = StoreApi<FileTreeState>;
+
+export function createFileTreeStore({
+  system,
+  feedback,
+  projects,
+  openFiles,
+}: {
+  system: System;
+  feedback: FeedbackStore;
+  projects: ProjectsStore;
+  openFiles: OpenFilesStore;
+}): FileTreeStore {
+  const { applyFileOperations, onDiskChange, openFile } = openFiles.getState();
+  const enqueueListing = createSerialQueue();
+  /** The entries of each expanded directory. No other directory is ever read. */
+  const listings = new Map<string, TreeEntry[]>();
+
+  function getRootDirectory(): string | undefined {
+    const project = selectActiveProject(projects.getState());
+    return project && getProjectDirectory(system.directories, project);
+  }
+
+  async function loadListing(directory: string): Promise<void> {
+    try {
+      const listing = await system.fileSystem.listDirectory(directory);
+      listings.set(directory, createTreeEntries(directory, listing));
+    } catch (error) {
+      listings.delete(directory);
+      throw error;
+    }
+  }
+
+  async function reloadListings(rootDirectory: string, revealedPath: string): Promise<void> {
+    const directories = new Set(listings.keys());
+    let ancestorPath = dirname(revealedPath);
+    while (isInsideDirectory(ancestorPath, rootDirectory)) {
+      directories.add(ancestorPath);
+      ancestorPath = dirname(ancestorPath);
+    }
+    const subdirectories = [...directories].filter((path) =>
+      isInsideDirectory(path, rootDirectory),
+    );
+    // A subdirectory that fails has usually been deleted. It collapses, and a tap gives the cause.
+    await Promise.all([
+      loadListing(rootDirectory),
+      Promise.allSettled(subdirectories.map(loadListing)),
+    ]);
+  }
+
+  function confirmDeletion({ path, name, isDirectory }: TreeEntry): Promise<boolean> {
+    const hasUnsavedText = Object.values(openFiles.getState().files).some(
+      (file) => file.isDirty && isSameOrInside(file.path, path),
+    );
+    const subject = isDirectory ? 'The folder and everything in it' : 'The file';
+    const unsavedNote = hasUnsavedText ? ', including your unsaved changes' : '';
+    return feedback.getState().requestConfirmation({
+      title: `Delete “${name}”?`,
+      message: `${subject} will be deleted${unsavedNote}. This cannot be undone.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+  }
+
+  return createStore<FileTreeState>()((set, get) => {
+    function publishRows(): void {
+      const rootDirectory = getRootDirectory();
+      if (rootDirectory === undefined || !listings.has(rootDirectory)) return;
+      set({ rows: flattenTree(rootDirectory, listings), errorMessage: null });
+    }
+
+    async function movePath(path: string, newPath: string): Promise<void> {
+      if (newPath === path) return;
+      await applyFileOperations([{ type: 'rename', path, newPath }]);
+      await get().refreshTree(newPath);
+    }
+
+    onDiskChange(() => {
+      if (get().isDrawerOpen) void get().refreshTree();
+    });
+
+    projects.subscribe((state, previousState) => {
+      if (state.activeProjectId === previousState.activeProjectId) return;
+      listings.clear();
+      set({ isDrawerOpen: false, rows: null, errorMessage: null });
+    });
+
+    return {
+      isDrawerOpen: false,
+      rows: null,
+      errorMessage: null,
+      openDrawer() {
+        set({ isDrawerOpen: true });
+        void get().refreshTree(selectActiveFile(openFiles.getState())?.path);
+      },
+      closeDrawer: () => set({ isDrawerOpen: false }),
+      toggleDrawer: () => (get().isDrawerOpen ? get().closeDrawer() : get().openDrawer()),
+      async refreshTree(revealedPath) {
+        const rootDirectory = getRootDirectory();
+        if (rootDirectory === undefined) return;
+        try {
+          await enqueueListing(() => reloadListings(rootDirectory, revealedPath ?? rootDirectory));
+          publishRows();
+        } catch (error) {
+          set({ errorMessage: describeError(error) });
+        }
+      },
+      async toggleDirectory(directory) {
+        try {
+          await enqueueListing(async () => {
+            if (listings.has(directory)) listings.delete(directory);
+            else await loadListing(directory);
+          });
+          publishRows();
+        } catch (error) {
+          feedback.getState().reportError('Cannot open the folder', error);
+        }
+      },
+      async deleteEntry(entry) {
+        if (!(await confirmDeletion(entry))) return;
+        try {
+          await applyFileOperations([{ type: 'delete', path: entry.path }]);
+        } catch (error) {
+          feedback.getState().reportError(`Cannot delete ${entry.name}`, error);
+        }
+        await get().refreshTree();
+      },
+      async createFile(directory, typedName) {
+        const path = resolveEntryPath(directory, typedName);
+        await applyFileOperations([{ type: 'create', path }]);
+        await openFile(path);
+        get().closeDrawer();
+      },
+      async createDirectory(directory, typedName) {
+        const path = resolveEntryPath(directory, typedName);
+        await applyFileOperations([{ type: 'createDirectory', path }]);
+        await get().refreshTree(path);
+      },
+      renameEntry: async ({ path }, typedName) =>
+        movePath(path, resolveEntryPath(dirname(path), typedName)),
+      moveEntry: ({ path, name }, destinationDirectory) =>
+        movePath(path, `${destinationDirectory}/${name}`),
+    };
+  });
+}

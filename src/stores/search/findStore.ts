@@ -1,0 +1,204 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { OpenFile } from '@/lib/documents/OpenFile';
+import type { OffsetRange } from '@/lib/documents/positions';
+import { setMarks } from '@/lib/editor/decorations';
+import { describeError } from '@/lib/errors';
+import { findMatches } from '@/lib/search/findMatches';
+import { expandReplacement, type TextMatch } from '@/lib/search/lineMatcher';
+import {
+  findAdjacentMatch,
+  findSelectedIndex,
+  type MatchDirection,
+} from '@/lib/search/matchNavigation';
+import { EMPTY_SEARCH_QUERY, type SearchQuery } from '@/lib/search/SearchQuery';
+
+import type { FeedbackStore } from '../feedback/feedbackStore';
+import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
+import { selectActiveFile } from '../openFiles/selectors';
+import { createLatestTaskRunner } from './LatestTaskRunner';
+
+/** A search reads the whole file, so it waits for a pause in the typing of code. */
+const EDIT_SEARCH_DELAY_MS = 300;
+
+/** Marks are mapped on every keystroke. With more matches, only the selected one is marked. */
+const MAX_MARK_COUNT = 5_000;
+
+/** A longer selection is not meant as a query. */
+const MAX_INITIAL_QUERY_LENGTH = 200;
+
+interface FindState {
+  isOpen: boolean;
+  query: SearchQuery;
+  replacement: string;
+  /** The active file's matches. While `isSearching`, they are those of an earlier text or query. */
+  matches: readonly TextMatch[];
+  isSearching: boolean;
+  /** Index of the match that is selected in the editor, or -1. */
+  selectedIndex: number;
+  errorMessage: string | null;
+  /** Starts from the selected text, when there is any. */
+  openFind: () => void;
+  closeFind: () => void;
+  updateQuery: (changes: Partial<SearchQuery>) => void;
+  setReplacement: (replacement: string) => void;
+  selectMatch: (direction: MatchDirection) => void;
+  /** Replaces the selected match and selects the next. With none selected, it only selects. */
+  replaceMatch: () => void;
+  replaceAllMatches: () => void;
+  dispose: () => void;
+}
+
+export type FindStore = StoreApi<FindState>;
+
+function getInitialQueryText({ editorState }: OpenFile): string | undefined {
+  const { from, to, empty } = editorState.selection.main;
+  if (empty || to - from > MAX_INITIAL_QUERY_LENGTH) return undefined;
+  const selectedText = editorState.sliceDoc(from, to);
+  return selectedText.includes('\n') ? undefined : selectedText;
+}
+
+/** Find and replace in the active file. */
+export function createFindStore({
+  feedback,
+  openFiles,
+}: {
+  feedback: FeedbackStore;
+  openFiles: OpenFilesStore;
+}): FindStore {
+  const { dispatchTransaction, onFileEvent } = openFiles.getState();
+  const taskRunner = createLatestTaskRunner();
+  const getActiveFile = (): OpenFile | undefined => selectActiveFile(openFiles.getState());
+
+  function markRanges(
+    fileId: string,
+    background: 'match' | 'activeMatch',
+    ranges: readonly OffsetRange[],
+  ): void {
+    const marks = ranges.map(({ from, to }) => ({ from, to, style: { background } }));
+    dispatchTransaction(fileId, setMarks(`find.${background}`, marks));
+  }
+
+  function clearMarks(fileId: string | null): void {
+    if (fileId === null) return;
+    markRanges(fileId, 'match', []);
+    markRanges(fileId, 'activeMatch', []);
+  }
+
+  return createStore<FindState>()((set, get) => {
+    /** Returns the active file only while `matches` describes its text. */
+    const getSearchedFile = (): OpenFile | undefined =>
+      get().isSearching ? undefined : getActiveFile();
+
+    function updateSelectedIndex(): void {
+      const file = getSearchedFile();
+      if (file === undefined) return;
+      const selection = file.editorState.selection.main;
+      const selectedIndex = findSelectedIndex(get().matches, selection);
+      set({ selectedIndex });
+      markRanges(file.id, 'activeMatch', selectedIndex === -1 ? [] : [selection]);
+    }
+
+    function scheduleSearch(delayMs: number, direction?: MatchDirection): void {
+      set({ isSearching: true });
+      taskRunner.scheduleTask(delayMs, async (abortSignal) => {
+        const file = getActiveFile();
+        if (file === undefined) return;
+        const outcome = await findMatches(file.content, get().query, abortSignal).then(
+          (matches) => ({ matches: matches ?? [], errorMessage: null }),
+          (error: unknown) => ({ matches: [], errorMessage: describeError(error) }),
+        );
+        if (abortSignal.aborted) return;
+        set({ ...outcome, isSearching: false });
+        markRanges(
+          file.id,
+          'match',
+          outcome.matches.length > MAX_MARK_COUNT ? [] : outcome.matches,
+        );
+        if (direction !== undefined) get().selectMatch(direction);
+        updateSelectedIndex();
+      });
+    }
+
+    function createChange(match: TextMatch): OffsetRange & { insert: string } {
+      return {
+        from: match.from,
+        to: match.to,
+        insert: expandReplacement(get().replacement, match),
+      };
+    }
+
+    onFileEvent((event) => {
+      if (!get().isOpen || event.file.id !== getActiveFile()?.id) return;
+      if (event.type === 'changed') scheduleSearch(EDIT_SEARCH_DELAY_MS);
+      if (event.type === 'selected' && event.transaction.selection) updateSelectedIndex();
+    });
+
+    openFiles.subscribe(({ activeFileId }, previousState) => {
+      if (!get().isOpen || activeFileId === previousState.activeFileId) return;
+      clearMarks(previousState.activeFileId);
+      if (activeFileId === null) get().closeFind();
+      else scheduleSearch(0);
+    });
+
+    return {
+      isOpen: false,
+      query: EMPTY_SEARCH_QUERY,
+      replacement: '',
+      matches: [],
+      isSearching: false,
+      selectedIndex: -1,
+      errorMessage: null,
+      openFind() {
+        const file = getActiveFile();
+        if (file === undefined) return;
+        const text = getInitialQueryText(file) ?? get().query.text;
+        set({ isOpen: true, query: { ...get().query, text } });
+        scheduleSearch(0);
+      },
+      closeFind() {
+        taskRunner.cancelTask();
+        set({ isOpen: false, matches: [], isSearching: false, selectedIndex: -1 });
+        clearMarks(openFiles.getState().activeFileId);
+      },
+      updateQuery(changes) {
+        set({ query: { ...get().query, ...changes } });
+        scheduleSearch(0, 'current');
+      },
+      setReplacement: (replacement) => set({ replacement }),
+      selectMatch(direction) {
+        const file = getSearchedFile();
+        if (file === undefined) {
+          scheduleSearch(0, direction);
+          return;
+        }
+        const match = findAdjacentMatch(get().matches, file.editorState.selection.main, direction);
+        if (match === undefined) return;
+        const selection = { anchor: match.from, head: match.to };
+        dispatchTransaction(file.id, { selection, userEvent: 'select.jump', scrollIntoView: true });
+      },
+      replaceMatch() {
+        const file = getSearchedFile();
+        const match = get().matches[get().selectedIndex];
+        if (file === undefined || match === undefined) {
+          get().selectMatch('current');
+          return;
+        }
+        const changes = createChange(match);
+        const selection = { anchor: changes.from + changes.insert.length };
+        dispatchTransaction(file.id, { changes, selection, userEvent: 'input.replace' });
+        scheduleSearch(0, 'next');
+      },
+      replaceAllMatches() {
+        const file = getSearchedFile();
+        const changes = get().matches.map(createChange);
+        if (file === undefined || file.isReadOnly || changes.length === 0) return;
+        dispatchTransaction(file.id, { changes, userEvent: 'input.replace' });
+        scheduleSearch(0);
+        const noun = changes.length === 1 ? 'match' : 'matches';
+        feedback.getState().showToast(`Replaced ${changes.length} ${noun}`);
+      },
+      dispose: taskRunner.cancelTask,
+    };
+  });
+}
