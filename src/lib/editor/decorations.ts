@@ -1,7 +1,6 @@
 import {
   type EditorState,
   type Extension,
-  MapMode,
   type Range,
   RangeSet,
   RangeValue,
@@ -42,7 +41,6 @@ export interface GutterMarker {
 class Decoration<Value> extends RangeValue {
   override startSide = 1;
   override endSide: number;
-  override mapMode = MapMode.Simple;
   readonly value: Value;
 
   constructor(value: Value, isPoint: boolean) {

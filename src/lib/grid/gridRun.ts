@@ -4,7 +4,6 @@ export interface GridStyle {
   color?: string;
   backgroundColor?: string;
   isBold?: boolean;
-  isItalic?: boolean;
   isUnderlined?: boolean;
 }
 

@@ -91,6 +91,7 @@ export function getVisualRow(
   rowIndex: number,
   options: WrapOptions,
 ): WrappedRow | undefined {
+  if (rowIndex >= getGridSize(doc, options).rowCount) return undefined;
   const { rows, startOffset, startRow } = findLeaf(doc, options, (_, endRow) => rowIndex < endRow);
   const row = rows[rowIndex - startRow];
   return row && { ...row, from: startOffset + row.from, to: startOffset + row.to };
@@ -110,7 +111,7 @@ export function getGridPosition(
       ? rows.findIndex(({ to }) => leafOffset <= to)
       : rows.findLastIndex(({ from }) => from <= leafOffset);
   const row = rows[rowIndex];
-  if (row === undefined) {
+  if (row === undefined || offset > doc.length) {
     throw new RangeError(`Offset is outside the document: offset=${offset}, length=${doc.length}`);
   }
   const text = doc.sliceString(startOffset + row.from, startOffset + row.to);
