@@ -49,7 +49,6 @@ module.exports = defineConfig(
   globalIgnores([
     'android',
     '.cache',
-    '.peacrab',
     'test-results',
     '**/{.expo,dist,target}',
     'src/styles/uniwind-types.d.ts',

@@ -1,5 +1,7 @@
+import { copyFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import { createSimulatedDocuments } from '../documents/simulatedDocuments';
 import type { ProcessTable } from '../ProcessTable';
 import { createSimulatedDevice } from '../simulatedDevice';
 import type { StandInServices } from '../StandInServices';
@@ -13,11 +15,13 @@ export function createHostServices(
   dataDirectory: string,
   processTable: ProcessTable,
 ): StandInServices {
+  const fileSystem = createHostFileSystemService();
   return {
     process: createHostProcessService(processTable),
-    fileSystem: createHostFileSystemService(),
+    fileSystem,
     keyValue: createHostKeyValueService(join(dataDirectory, 'records.json')),
     toolchain: createHostToolchainService(dataDirectory),
     device: createSimulatedDevice(),
+    documents: createSimulatedDocuments(fileSystem, dataDirectory, copyFile),
   };
 }

@@ -2,23 +2,27 @@ import { type AppDirectories, getAppDirectories } from '@/lib/appDirectories';
 import type { SystemServices } from '@/services/Services';
 
 import { getToolEnvironment } from './cargo/toolEnvironment';
+import { createForegroundTasks, type ForegroundTasks } from './device/ForegroundTasks';
 import { createProcessRunner, type ProcessRunner } from './process/ProcessRunner';
 
 /** What API clients and stores are built on. Each takes the members that it needs. */
 export interface System extends Omit<SystemServices, 'process'> {
   directories: AppDirectories;
   processRunner: ProcessRunner;
+  foregroundTasks: ForegroundTasks;
 }
 
 export async function createSystem(services: SystemServices): Promise<System> {
   const { dataDirectory, baseEnvironment } = await services.toolchain.getLayout();
   const directories = getAppDirectories(dataDirectory);
-  const toolEnvironment = getToolEnvironment(baseEnvironment, directories);
+  const totalMemoryBytes = await services.device.getTotalMemoryBytes();
+  const toolEnvironment = getToolEnvironment(baseEnvironment, directories, totalMemoryBytes);
   await services.fileSystem.createDirectory(directories.workspace);
   await services.fileSystem.createDirectory(directories.staging);
   return {
     ...services,
     directories,
     processRunner: createProcessRunner(services.process, toolEnvironment),
+    foregroundTasks: createForegroundTasks(services.device),
   };
 }

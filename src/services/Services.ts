@@ -1,10 +1,12 @@
 import type { ComponentType } from 'react';
 
 import type { DeviceService } from './DeviceService';
+import type { DocumentService } from './DocumentService';
 import type { FileSystemService } from './FileSystemService';
 import type { KeyboardInputProps } from './KeyboardInput';
 import type { KeyValueService } from './KeyValueService';
 import type { ProcessService } from './ProcessService';
+import type { SoftKeyboardService } from './SoftKeyboardService';
 import type { ToolchainService } from './ToolchainService';
 
 /** The services that need no React, which is all that stores and API clients use. */
@@ -14,9 +16,11 @@ export interface SystemServices {
   keyValue: KeyValueService;
   toolchain: ToolchainService;
   device: DeviceService;
+  documents: DocumentService;
 }
 
 /** Everything that the app needs from its platform. An entry point passes it to `registerApp`. */
 export interface Services extends SystemServices {
   KeyboardInput: ComponentType<KeyboardInputProps>;
+  softKeyboard: SoftKeyboardService;
 }

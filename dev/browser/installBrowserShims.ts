@@ -1,0 +1,38 @@
+import { BackHandler, TextInput } from 'react-native';
+
+/** A browser has no Back key, so this one stands in for it. */
+const BACK_KEY = 'F4';
+
+type BackListener = () => boolean | null | undefined;
+
+const backListeners = new Set<BackListener>();
+
+Object.assign(BackHandler, {
+  addEventListener(_eventName: string, listener: BackListener) {
+    backListeners.add(listener);
+    return { remove: () => backListeners.delete(listener) };
+  },
+});
+
+window.addEventListener(
+  'keydown',
+  (event) => {
+    if (event.key !== BACK_KEY) return;
+    event.stopPropagation();
+    const isHandled = [...backListeners].reverse().some((listener) => listener());
+    if (!isHandled) window.history.back();
+  },
+  { capture: true },
+);
+
+// The bottom sheet calls this React Native function, which react-native-web lacks.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+// Android views have no focus ring or permanent scrollbar, and a long press selects no label.
+const style = document.createElement('style');
+style.textContent = `
+  * { scrollbar-width: none; -webkit-tap-highlight-color: transparent; }
+  body { user-select: none; }
+  input, textarea { outline: none; }
+`;
+document.head.append(style);

@@ -1,0 +1,36 @@
+import { decode, encode } from '@msgpack/msgpack';
+
+import type { SystemServices } from '@/services/Services';
+
+export const TOKEN_PATH = '/dev-host/token';
+export const SERVICES_PATH = '/dev-host/services';
+
+export type ServiceName = keyof SystemServices;
+
+/** `call` invokes a method. `subscribe` invokes an `onX` method, with a listener as last argument. */
+export type ClientMessage =
+  | {
+      type: 'call' | 'subscribe';
+      id: number;
+      service: ServiceName;
+      method: string;
+      args: unknown[];
+    }
+  | { type: 'unsubscribe'; id: number };
+
+export type HostMessage =
+  | { type: 'result'; id: number; value?: unknown }
+  | { type: 'error'; id: number; message: string; code?: unknown }
+  | { type: 'event'; id: number; args: unknown[] };
+
+export function encodeMessage(message: ClientMessage | HostMessage): Uint8Array<ArrayBuffer> {
+  return encode(message, { ignoreUndefined: true }).slice();
+}
+
+export function decodeClientMessage(bytes: Uint8Array): ClientMessage {
+  return decode(bytes) as ClientMessage;
+}
+
+export function decodeHostMessage(bytes: Uint8Array): HostMessage {
+  return decode(bytes) as HostMessage;
+}

@@ -1,0 +1,30 @@
+import { dirname } from 'pathe';
+
+import { UserError } from '@/lib/errors';
+
+import type { CommandResult, ProcessRunner } from '../process/ProcessRunner';
+
+/** cargo refuses keywords and names such as `test` and `build`, which are valid project names. */
+const RESERVED_NAME_PATTERN = /invalid package name|cannot be used as a package name/;
+
+/** Runs `cargo new` to create `directory`. A reserved `name` gives the crate `<name>-app`. */
+export async function createCargoPackage(
+  processRunner: ProcessRunner,
+  directory: string,
+  name: string,
+  kind: 'bin' | 'lib',
+): Promise<void> {
+  function runCargoNew(crateName: string): Promise<CommandResult> {
+    return processRunner.runCommand({
+      program: 'cargo',
+      args: ['new', `--${kind}`, '--vcs', 'git', '--color=never', '--name', crateName, directory],
+      cwd: dirname(directory),
+    });
+  }
+
+  let result = await runCargoNew(name);
+  if (result.exitCode !== 0 && RESERVED_NAME_PATTERN.test(result.stderr)) {
+    result = await runCargoNew(`${name}-app`);
+  }
+  if (result.exitCode !== 0) throw new UserError(result.stderr.trim());
+}

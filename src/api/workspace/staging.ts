@@ -1,0 +1,28 @@
+import { createId } from '@/lib/createId';
+
+import type { System } from '../System';
+
+type StagingSystem = Pick<System, 'directories' | 'fileSystem'>;
+
+/** Runs `task` with a new empty directory, and deletes whatever remains of it afterwards. */
+export async function runInStagingDirectory<Result>(
+  { directories, fileSystem }: StagingSystem,
+  task: (directory: string) => Promise<Result>,
+): Promise<Result> {
+  const directory = `${directories.staging}/${createId()}`;
+  await fileSystem.createDirectory(directory);
+  try {
+    return await task(directory);
+  } finally {
+    await fileSystem.deletePath(directory);
+  }
+}
+
+/** Lists what an earlier app process left behind. Call it before any operation starts. */
+export async function listStagingPaths({
+  directories,
+  fileSystem,
+}: StagingSystem): Promise<string[]> {
+  const entries = await fileSystem.listDirectory(directories.staging);
+  return entries.map((entry) => `${directories.staging}/${entry.name}`);
+}

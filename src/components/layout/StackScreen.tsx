@@ -1,0 +1,31 @@
+import arrowLeftLine from '@iconify-icons/ri/arrow-left-line';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { navigateBack } from '@/hooks/navigation';
+
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+
+interface StackScreenProps {
+  title: string;
+  /** Controls at the end of the bar. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen above the tabs, with Back and a title. */
+export function StackScreen({ title, actions, children }: StackScreenProps): ReactNode {
+  return (
+    <View className="flex-1 bg-background">
+      <View className="min-h-13 flex-row items-center gap-1 border-b border-border px-1">
+        <IconButton icon={arrowLeftLine} label="Back" tone="foreground" onPress={navigateBack} />
+        <Text role="heading" variant="title" numberOfLines={1} className="flex-1">
+          {title}
+        </Text>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}

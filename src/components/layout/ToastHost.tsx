@@ -1,0 +1,44 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { ToastContainer } from 'react-native-root-toast';
+
+import { useAppStore } from '@/hooks/useApp';
+import { useTheme } from '@/hooks/useTheme';
+import { FONT_FAMILIES } from '@/theme/fonts';
+
+/** Below the top bar. The bottom of the screen belongs to the keyboard and its keys. */
+const TOP_OFFSET = 60;
+const MIN_DURATION_MS = 3_000;
+const DURATION_PER_CHARACTER_MS = 60;
+
+/** Shows the feedback store's latest toast, for as long as it takes to read. */
+export function ToastHost(): ReactNode {
+  const toast = useAppStore('feedback', (state) => state.toast);
+  const [dismissedToast, setDismissedToast] = useState<typeof toast>(null);
+  const { colors } = useTheme();
+
+  useEffect(() => {
+    if (toast === null) return undefined;
+    const durationMs = Math.max(MIN_DURATION_MS, toast.message.length * DURATION_PER_CHARACTER_MS);
+    const timer = setTimeout(() => setDismissedToast(toast), durationMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (toast === null || toast === dismissedToast) return null;
+  return (
+    <ToastContainer
+      visible
+      duration={0}
+      position={TOP_OFFSET}
+      opacity={1}
+      shadow={false}
+      backgroundColor={colors.foreground}
+      textColor={colors.background}
+      textStyle={{ fontFamily: FONT_FAMILIES.sansMedium, fontSize: 14 }}
+      containerStyle={{ borderRadius: 10, paddingHorizontal: 16, paddingVertical: 12 }}
+      hideOnPress={false}
+      onPress={() => setDismissedToast(toast)}
+    >
+      {toast.message}
+    </ToastContainer>
+  );
+}

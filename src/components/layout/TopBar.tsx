@@ -1,0 +1,53 @@
+import codeLine from '@iconify-icons/ri/code-s-slash-line';
+import gitBranchLine from '@iconify-icons/ri/git-branch-line';
+import settingsLine from '@iconify-icons/ri/settings-3-line';
+import sideBarLine from '@iconify-icons/ri/side-bar-line';
+import stackLine from '@iconify-icons/ri/stack-line';
+import terminalLine from '@iconify-icons/ri/terminal-box-line';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useActiveProject } from '@/hooks/useActiveProject';
+import { useAppStore } from '@/hooks/useApp';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+
+import { IconButton } from '../ui/IconButton';
+import { Logo } from '../ui/Logo';
+import { Text } from '../ui/Text';
+import { TopBarTab } from './TopBarTab';
+
+const TABS = [
+  { routeName: 'index', path: '/', label: 'Projects', icon: stackLine },
+  { routeName: 'editor', path: '/editor', label: 'Editor', icon: codeLine },
+  { routeName: 'terminal', path: '/terminal', label: 'Terminal', icon: terminalLine },
+  { routeName: 'git', path: '/git', label: 'Git', icon: gitBranchLine },
+  { routeName: 'settings', path: '/settings', label: 'Settings', icon: settingsLine },
+] as const;
+
+/** Hidden while the keyboard is open, which leaves more lines for code. */
+export function TopBar({ activeRouteName }: { activeRouteName: string | undefined }): ReactNode {
+  const project = useActiveProject();
+  const toggleDrawer = useAppStore('fileTree', (state) => state.toggleDrawer);
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+
+  if (isKeyboardOpen) return null;
+  return (
+    <View className="h-13 flex-row items-center border-b border-border bg-background px-1">
+      {project !== undefined && activeRouteName === 'editor' ? (
+        <IconButton icon={sideBarLine} label="Files" tone="foreground" onPress={toggleDrawer} />
+      ) : (
+        <View className="w-11 items-center">
+          <Logo size={28} />
+        </View>
+      )}
+      <Text variant="header" numberOfLines={1} className="flex-1">
+        {project?.name ?? 'Peacrab'}
+      </Text>
+      <View role="tablist" className="flex-row self-stretch">
+        {TABS.map(({ routeName, ...tab }) => (
+          <TopBarTab key={routeName} {...tab} isActive={routeName === activeRouteName} />
+        ))}
+      </View>
+    </View>
+  );
+}

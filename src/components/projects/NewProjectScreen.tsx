@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { showTab } from '@/hooks/navigation';
+import { useApp, useAppStore } from '@/hooks/useApp';
+import { describeError } from '@/lib/errors';
+import { type ProjectKind, projectSchema } from '@/lib/model/project';
+import { createProjectNameSchema } from '@/lib/validation/projectName';
+
+import { FormScreen } from '../layout/FormScreen';
+import { Button } from '../ui/Button';
+import { Field } from '../ui/Field';
+import { Notice } from '../ui/Notice';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { FormTextField } from '../ui/TextField';
+import { PROJECT_KINDS } from './projectKinds';
+
+const KIND_OPTIONS = projectSchema.shape.kind.options.map((kind) => ({
+  value: kind,
+  label: PROJECT_KINDS[kind].label,
+}));
+
+export function NewProjectScreen(): ReactNode {
+  const { stores } = useApp();
+  const projects = useAppStore('projects', (state) => state.projects);
+  const [kind, setKind] = useState<ProjectKind>('bin');
+  const nameSchema = createProjectNameSchema(projects.map((project) => project.name));
+  const form = useForm({
+    resolver: zodResolver(z.object({ name: nameSchema })),
+    defaultValues: { name: '' },
+  });
+  const { errors, isSubmitting } = form.formState;
+
+  const submitForm = form.handleSubmit(async ({ name }) => {
+    try {
+      await stores.projects
+        .getState()
+        .createProject({ name, packageKind: kind === 'bin' ? 'bin' : 'lib' });
+      showTab('/editor');
+    } catch (error) {
+      form.setError('root', { message: describeError(error) });
+    }
+  });
+
+  return (
+    <FormScreen
+      title="New Project"
+      subtitle="Cargo sets up the files and a Git repository."
+      footer={<Button label="Create" isBusy={isSubmitting} onPress={() => void submitForm()} />}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Project name"
+        hint="Lowercase letters, digits, - and _."
+        placeholder="hello"
+        isMonospace
+        autoFocus
+      />
+      <Field label="Kind" hint={PROJECT_KINDS[kind].description}>
+        <SegmentedControl label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+      </Field>
+      {errors.root?.message !== undefined && (
+        <Notice tone="error" title="Cannot create the project" message={errors.root.message} />
+      )}
+    </FormScreen>
+  );
+}

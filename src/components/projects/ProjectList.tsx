@@ -1,0 +1,80 @@
+import deleteBinLine from '@iconify-icons/ri/delete-bin-line';
+import editLine from '@iconify-icons/ri/edit-line';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useState } from 'react';
+
+import { showTab } from '@/hooks/navigation';
+import { useApp, useAppStore } from '@/hooks/useApp';
+import { useDeleteProject } from '@/hooks/useDeleteProject';
+import type { Project } from '@/lib/model/project';
+
+import { Menu, type MenuItem, useMenu } from '../ui/Menu';
+import { PromptDialog } from '../ui/PromptDialog';
+import { ProjectRow } from './ProjectRow';
+
+interface ProjectListProps {
+  projects: readonly Project[];
+  nowMs: number;
+}
+
+export function ProjectList({ projects, nowMs }: ProjectListProps): ReactNode {
+  const { openProject, renameProject } = useApp().stores.projects.getState();
+  const activeProjectId = useAppStore('projects', (state) => state.activeProjectId);
+  const deleteProject = useDeleteProject();
+  const { anchor, openMenu, closeMenu } = useMenu();
+  const [menuProject, setMenuProject] = useState<Project | null>(null);
+  const [projectToRename, setProjectToRename] = useState<Project | null>(null);
+
+  function getMenuItems(project: Project): MenuItem[] {
+    return [
+      { label: 'Rename', icon: editLine, onSelect: () => setProjectToRename(project) },
+      {
+        label: 'Delete',
+        icon: deleteBinLine,
+        isDestructive: true,
+        onSelect: () => void deleteProject(project),
+      },
+    ];
+  }
+
+  return (
+    <>
+      <FlashList
+        data={projects}
+        keyExtractor={(project) => project.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item: project }) => (
+          <ProjectRow
+            project={project}
+            isActive={project.id === activeProjectId}
+            nowMs={nowMs}
+            onOpen={() => {
+              openProject(project.id);
+              showTab('/editor');
+            }}
+            onOpenMenu={(event) => {
+              setMenuProject(project);
+              openMenu(event);
+            }}
+          />
+        )}
+      />
+      {menuProject && (
+        <Menu anchor={anchor} items={getMenuItems(menuProject)} onClose={closeMenu} />
+      )}
+      {projectToRename && (
+        <PromptDialog
+          title="Rename project"
+          label="Project name"
+          hint="The crate keeps the name that Cargo.toml gives it."
+          initialValue={projectToRename.name}
+          confirmLabel="Rename"
+          onSubmit={async (name) => {
+            if (name.trim() !== projectToRename.name) await renameProject(projectToRename.id, name);
+          }}
+          onClose={() => setProjectToRename(null)}
+        />
+      )}
+    </>
+  );
+}

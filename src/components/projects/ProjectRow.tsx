@@ -1,0 +1,83 @@
+import checkboxCircleLine from '@iconify-icons/ri/checkbox-circle-line';
+import closeCircleLine from '@iconify-icons/ri/close-circle-line';
+import hammerLine from '@iconify-icons/ri/hammer-line';
+import moreLine from '@iconify-icons/ri/more-2-line';
+import { clsx } from 'clsx';
+import { formatDistance } from 'date-fns/formatDistance';
+import type { ReactNode } from 'react';
+import { type GestureResponderEvent, Pressable, View } from 'react-native';
+
+import { playHaptic } from '@/hooks/haptics';
+import type { BuildStatus, Project } from '@/lib/model/project';
+
+import { Badge } from '../ui/Badge';
+import { Icon, type IconData } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Text, type Tone } from '../ui/Text';
+import { PROJECT_KINDS } from './projectKinds';
+
+const BUILD_STATUSES: Record<BuildStatus, { label: string; tone: Tone; icon?: IconData }> = {
+  none: { label: 'Not built', tone: 'mutedForeground' },
+  building: { label: 'Building', tone: 'info', icon: hammerLine },
+  success: { label: 'Success', tone: 'success', icon: checkboxCircleLine },
+  failed: { label: 'Failed', tone: 'error', icon: closeCircleLine },
+};
+
+interface ProjectRowProps {
+  project: Project;
+  isActive: boolean;
+  nowMs: number;
+  onOpen: () => void;
+  onOpenMenu: (event: GestureResponderEvent) => void;
+}
+
+export function ProjectRow({
+  project,
+  isActive,
+  nowMs,
+  onOpen,
+  onOpenMenu,
+}: ProjectRowProps): ReactNode {
+  const kind = PROJECT_KINDS[project.kind];
+  const status = BUILD_STATUSES[project.lastBuildStatus];
+  return (
+    <View
+      className={clsx(
+        'flex-row items-center border-b border-border pr-1',
+        isActive && 'bg-surface',
+      )}
+    >
+      <Pressable
+        role="button"
+        aria-label={`${project.name}, ${kind.label}, ${status.label}`}
+        className="flex-1 flex-row items-center gap-3 py-3 pl-4 active:opacity-60"
+        onPress={onOpen}
+        onLongPress={(event) => {
+          playHaptic('medium');
+          onOpenMenu(event);
+        }}
+      >
+        <Icon icon={kind.icon} tone={isActive ? 'accent' : 'mutedForeground'} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row items-center gap-2">
+            <Text variant="header" numberOfLines={1} className="shrink">
+              {project.name}
+            </Text>
+            <Badge label={kind.label} />
+            {!project.isTrusted && <Badge label="Not trusted" tone="warning" />}
+          </View>
+          <View className="flex-row items-center gap-1">
+            <Text variant="caption" tone="mutedForeground" numberOfLines={1} className="flex-1">
+              {formatDistance(project.lastOpenedAt, nowMs)} ago
+            </Text>
+            {status.icon && <Icon icon={status.icon} size={16} tone={status.tone} />}
+            <Text variant="caption" tone={status.tone}>
+              {status.label}
+            </Text>
+          </View>
+        </View>
+      </Pressable>
+      <IconButton icon={moreLine} label={`Actions for ${project.name}`} onPress={onOpenMenu} />
+    </View>
+  );
+}

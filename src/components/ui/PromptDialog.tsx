@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { type TextInputProps, View } from 'react-native';
+
+import { describeError } from '@/lib/errors';
+
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { FormTextField } from './TextField';
+
+interface PromptDialogProps extends Pick<
+  TextInputProps,
+  'inputMode' | 'placeholder' | 'secureTextEntry'
+> {
+  title: string;
+  label: string;
+  hint?: string;
+  initialValue?: string;
+  confirmLabel: string;
+  /** The dialog closes when this succeeds, and shows its error under the field otherwise. */
+  onSubmit: (value: string) => void | Promise<void>;
+  onClose: () => void;
+}
+
+/** Asks for one line of text, while it is mounted. */
+export function PromptDialog({
+  title,
+  initialValue = '',
+  confirmLabel,
+  onSubmit,
+  onClose,
+  ...fieldProps
+}: PromptDialogProps): ReactNode {
+  const form = useForm({ defaultValues: { value: initialValue } });
+
+  const submitForm = form.handleSubmit(async ({ value }) => {
+    try {
+      await onSubmit(value);
+      onClose();
+    } catch (error) {
+      form.setError('value', { message: describeError(error) });
+    }
+  });
+
+  // Android opens the keyboard only for a field that takes focus after its window is shown.
+  return (
+    <Dialog title={title} onCancel={onClose} onShow={() => form.setFocus('value')}>
+      <FormTextField
+        {...fieldProps}
+        control={form.control}
+        name="value"
+        isMonospace
+        selectTextOnFocus
+        submitBehavior="submit"
+        onSubmitEditing={() => void submitForm()}
+      />
+      <View className="flex-row gap-3">
+        <Button label="Cancel" variant="outline" className="flex-1" onPress={onClose} />
+        <Button
+          label={confirmLabel}
+          className="flex-1"
+          isBusy={form.formState.isSubmitting}
+          onPress={() => void submitForm()}
+        />
+      </View>
+    </Dialog>
+  );
+}

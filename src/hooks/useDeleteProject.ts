@@ -1,0 +1,26 @@
+import type { Project } from '@/lib/model/project';
+
+import { useApp } from './useApp';
+
+const DELETE_MESSAGE =
+  'Its files, build runs and packages are removed from this phone. Copies saved to storage stay.';
+
+/** Returns a function that deletes a project after the user confirms it. */
+export function useDeleteProject(): (project: Project) => Promise<void> {
+  const { stores } = useApp();
+  const { requestConfirmation, reportError } = stores.feedback.getState();
+
+  return async (project) => {
+    try {
+      const isConfirmed = await requestConfirmation({
+        title: `Delete “${project.name}”?`,
+        message: DELETE_MESSAGE,
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      });
+      if (isConfirmed) await stores.projects.getState().deleteProject(project.id);
+    } catch (error) {
+      reportError(`Cannot delete ${project.name}`, error);
+    }
+  };
+}

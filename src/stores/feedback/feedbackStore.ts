@@ -1,0 +1,70 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { describeError } from '@/lib/errors';
+
+interface DialogChoice<Value extends string> {
+  value: Value;
+  label: string;
+  isDestructive?: boolean;
+}
+
+interface ChoiceRequest<Value extends string> {
+  title: string;
+  message: string;
+  /** The main choice comes first. The dialog adds Cancel. */
+  choices: readonly DialogChoice<Value>[];
+}
+
+interface ConfirmationRequest {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+}
+
+interface PendingDialog extends ChoiceRequest<string> {
+  /** Closes the dialog with one of its choices' values, or with null for Cancel. */
+  submitChoice: (value: string | null) => void;
+}
+
+interface FeedbackState {
+  /** The latest toast. Each is a new object, so a repeated message shows again. */
+  toast: { message: string } | null;
+  /** The first one is on screen. */
+  dialogs: readonly PendingDialog[];
+  showToast: (message: string) => void;
+  /** Shows `<summary>: <cause>`, such as "Cannot save main.rs: The phone is out of storage…". */
+  reportError: (summary: string, error: unknown) => void;
+  /** Resolves to null when the user cancels. */
+  requestChoice: <Value extends string>(request: ChoiceRequest<Value>) => Promise<Value | null>;
+  /** Shows a dialog whose one choice has the value `confirm`. */
+  requestConfirmation: (request: ConfirmationRequest) => Promise<boolean>;
+}
+
+export type FeedbackStore = StoreApi<FeedbackState>;
+
+/** Toasts and dialogs, for the stores that have to tell or ask the user something. */
+export function createFeedbackStore(): FeedbackStore {
+  return createStore<FeedbackState>()((set, get) => ({
+    toast: null,
+    dialogs: [],
+    showToast: (message) => set({ toast: { message } }),
+    reportError: (summary, error) => get().showToast(`${summary}: ${describeError(error)}`),
+    requestChoice<Value extends string>(request: ChoiceRequest<Value>) {
+      return new Promise<Value | null>((resolve) => {
+        const dialog: PendingDialog = {
+          ...request,
+          submitChoice(value) {
+            set({ dialogs: get().dialogs.filter((candidate) => candidate !== dialog) });
+            resolve(request.choices.find((choice) => choice.value === value)?.value ?? null);
+          },
+        };
+        set({ dialogs: [...get().dialogs, dialog] });
+      });
+    },
+    async requestConfirmation({ title, message, confirmLabel, isDestructive }) {
+      const choices = [{ value: 'confirm', label: confirmLabel, isDestructive }];
+      return (await get().requestChoice({ title, message, choices })) !== null;
+    },
+  }));
+}

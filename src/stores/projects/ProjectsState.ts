@@ -1,0 +1,56 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { StagedProject } from '@/api/workspace/Workspace';
+import type { Unsubscribe } from '@/lib/emitter';
+import type { Project } from '@/lib/model/project';
+
+export interface NewProjectRequest {
+  name: string;
+  packageKind: 'bin' | 'lib';
+  /** Writes a template over the output of `cargo new`, before the project joins the workspace. */
+  applyTemplate?: (directory: string) => Promise<void>;
+}
+
+export type ProjectChanges = Partial<Omit<Project, 'id' | 'name' | 'rootPath'>>;
+
+export type ProjectClosingListener = (
+  project: Project,
+  reason: 'rename' | 'delete',
+) => Promise<void>;
+
+export interface ProjectsState {
+  /** The most recently opened comes first. */
+  projects: readonly Project[];
+  /** The project that the Editor, Terminal and Git tabs show. */
+  activeProjectId: string | null;
+  /** Finds the directories that were added, removed or changed outside the app's own screens. */
+  refreshProjects: () => Promise<void>;
+  /** Runs `cargo new` and opens the project. */
+  createProject: (request: NewProjectRequest) => Promise<Project>;
+  /** Moves a staged directory into the workspace and opens the project. */
+  addProject: (stagedProject: StagedProject) => Promise<Project>;
+  openProject: (projectId: string) => void;
+  /** Applies `changes` at once, and resolves when they are stored. A failure shows a toast. */
+  updateProject: (projectId: string, changes: ProjectChanges) => Promise<void>;
+  renameProject: (projectId: string, name: string) => Promise<void>;
+  deleteProject: (projectId: string) => Promise<void>;
+  /** Resolves to true for a trusted project. Any other project shows the confirmation first. */
+  requestTrust: (projectId: string) => Promise<boolean>;
+  /**
+   * Listeners stop their processes and finish their writes before a project's directory moves;
+   * a rejection cancels the move. `activeProjectId` is then null until a rename has finished.
+   */
+  onProjectClosing: (listener: ProjectClosingListener) => Unsubscribe;
+  /** Fires when a project has left the workspace, for listeners to delete their own records. */
+  onProjectRemoved: (listener: (project: Project) => void) => Unsubscribe;
+}
+
+export type ProjectsStore = StoreApi<ProjectsState>;
+
+export function findProject(state: ProjectsState, projectId: string | null): Project | undefined {
+  return state.projects.find((project) => project.id === projectId);
+}
+
+export function selectActiveProject(state: ProjectsState): Project | undefined {
+  return findProject(state, state.activeProjectId);
+}

@@ -1,0 +1,183 @@
+import { differenceBy, orderBy } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
+
+import type { System } from '@/api/System';
+import { createCargoPackage } from '@/api/workspace/createCargoPackage';
+import { detectProjectKind } from '@/api/workspace/detectProjectKind';
+import { runInStagingDirectory } from '@/api/workspace/staging';
+import { createWorkspace } from '@/api/workspace/Workspace';
+import { getProjectDirectory } from '@/lib/appDirectories';
+import { createEmitter } from '@/lib/emitter';
+import { UserError } from '@/lib/errors';
+import type { Project } from '@/lib/model/project';
+import { createSerialQueue } from '@/lib/serialQueue';
+
+import type { FeedbackStore } from '../feedback/feedbackStore';
+import {
+  findProject,
+  type ProjectClosingListener,
+  type ProjectsState,
+  type ProjectsStore,
+  selectActiveProject,
+} from './ProjectsState';
+
+const TRUST_MESSAGE =
+  'Building a project, code intelligence and Git can all run code that came with it. ' +
+  'That code can read and change your other projects. Continue only if you trust its authors.';
+
+function sortProjects(projects: readonly Project[]): Project[] {
+  return orderBy(projects, ['lastOpenedAt'], ['desc']);
+}
+
+/** A build cannot outlive the app process that started it. */
+function resetInterruptedBuild(project: Project): Project {
+  return project.lastBuildStatus === 'building'
+    ? { ...project, lastBuildStatus: 'failed' }
+    : project;
+}
+
+export async function createProjectsStore({
+  system,
+  feedback,
+}: {
+  system: System;
+  feedback: FeedbackStore;
+}): Promise<ProjectsStore> {
+  const workspace = createWorkspace(system);
+  const enqueueOperation = createSerialQueue();
+  const closingListeners = new Set<ProjectClosingListener>();
+  const projectRemoved = createEmitter<Project>();
+  const initialProjects = sortProjects((await workspace.listProjects()).map(resetInterruptedBuild));
+
+  return createStore<ProjectsState>()((set, get) => {
+    function getProject(projectId: string): Project {
+      const project = findProject(get(), projectId);
+      if (project === undefined) throw new UserError('The project no longer exists.');
+      return project;
+    }
+
+    function setProjectFields(projectId: string, fields: Partial<Project>): void {
+      const projects = get().projects.map((project) =>
+        project.id === projectId ? { ...project, ...fields } : project,
+      );
+      set({ projects: sortProjects(projects) });
+    }
+
+    function removeProject(removedProject: Project): void {
+      set(({ projects, activeProjectId }) => ({
+        projects: projects.filter((project) => project.id !== removedProject.id),
+        activeProjectId: activeProjectId === removedProject.id ? null : activeProjectId,
+      }));
+      projectRemoved.emitEvent(removedProject);
+    }
+
+    async function synchronizeProjects(): Promise<void> {
+      const listedProjects = await workspace.listProjects();
+      differenceBy(get().projects, listedProjects, ({ id }) => id).forEach(removeProject);
+      const addedProjects = differenceBy(listedProjects, get().projects, ({ id }) => id);
+      if (addedProjects.length > 0) {
+        set({ projects: sortProjects([...get().projects, ...addedProjects]) });
+      }
+    }
+
+    async function runWhileClosed(
+      projectId: string,
+      reason: 'rename' | 'delete',
+      operation: () => Promise<void>,
+    ): Promise<void> {
+      const wasActive = get().activeProjectId === projectId;
+      try {
+        for (const listener of closingListeners) await listener(getProject(projectId), reason);
+        if (wasActive) set({ activeProjectId: null });
+        await enqueueOperation(operation);
+      } finally {
+        const shouldReopen = wasActive && get().activeProjectId === null;
+        if (shouldReopen && findProject(get(), projectId)) set({ activeProjectId: projectId });
+      }
+    }
+
+    return {
+      projects: initialProjects,
+      activeProjectId: initialProjects[0]?.id ?? null,
+
+      async refreshProjects() {
+        await enqueueOperation(synchronizeProjects);
+        const project = selectActiveProject(get());
+        if (project === undefined) return;
+        const directory = getProjectDirectory(system.directories, project);
+        const kind = await detectProjectKind(system.fileSystem, directory);
+        if (kind !== null && kind !== project.kind) await get().updateProject(project.id, { kind });
+      },
+
+      async createProject({ name, packageKind, applyTemplate }) {
+        const validName = await workspace.validateName(name);
+        return runInStagingDirectory(system, async (stagingDirectory) => {
+          const directory = `${stagingDirectory}/${validName}`;
+          await createCargoPackage(system.processRunner, directory, validName, packageKind);
+          await applyTemplate?.(directory);
+          return get().addProject({ directory, name: validName, source: 'new' });
+        });
+      },
+
+      addProject: (stagedProject) =>
+        enqueueOperation(async () => {
+          // Drops any record left by a directory of the same name that the terminal deleted.
+          await synchronizeProjects();
+          const project = await workspace.addProject(stagedProject);
+          set({ projects: [project, ...get().projects], activeProjectId: project.id });
+          return project;
+        }),
+
+      openProject(projectId) {
+        set({ activeProjectId: projectId });
+        void get().updateProject(projectId, { lastOpenedAt: new Date().toISOString() });
+      },
+
+      async updateProject(projectId, changes) {
+        setProjectFields(projectId, changes);
+        try {
+          await enqueueOperation(async () => {
+            const project = findProject(get(), projectId);
+            if (project !== undefined) await workspace.saveProject(project);
+          });
+        } catch (error) {
+          feedback.getState().reportError('Cannot save project details', error);
+        }
+      },
+
+      async renameProject(projectId, newName) {
+        await workspace.validateName(newName);
+        await runWhileClosed(projectId, 'rename', async () => {
+          const { name, rootPath } = await workspace.renameProject(getProject(projectId), newName);
+          setProjectFields(projectId, { name, rootPath });
+        });
+      },
+
+      deleteProject: (projectId) =>
+        runWhileClosed(projectId, 'delete', async () => {
+          const project = getProject(projectId);
+          await workspace.deleteProject(project);
+          removeProject(project);
+        }),
+
+      async requestTrust(projectId) {
+        const project = getProject(projectId);
+        if (project.isTrusted) return true;
+        const isTrusted = await feedback.getState().requestConfirmation({
+          title: `Trust “${project.name}”?`,
+          message: TRUST_MESSAGE,
+          confirmLabel: 'Trust project',
+        });
+        if (isTrusted) await get().updateProject(projectId, { isTrusted });
+        return isTrusted;
+      },
+
+      onProjectClosing(listener) {
+        closingListeners.add(listener);
+        return () => closingListeners.delete(listener);
+      },
+
+      onProjectRemoved: projectRemoved.subscribe,
+    };
+  });
+}

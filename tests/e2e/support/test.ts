@@ -1,0 +1,56 @@
+import { mkdtemp, realpath, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { test as baseTest, expect } from '@playwright/test';
+
+import { type AppRuntime, startApp } from '@/stores/startApp';
+import { createHostServices } from '@dev/host/createHostServices';
+import { startDevHost } from '@dev/host/startDevHost';
+import { createProcessTable } from '@dev/ProcessTable';
+import { createSimulatedDevice, type SimulatedDevice } from '@dev/simulatedDevice';
+
+interface Peacrab {
+  dataDirectory: string;
+  device: SimulatedDevice;
+  /** Skips first-run setup, then runs `prepareApp` on the stores in Node, before the page opens. */
+  prepareData: <Fixture>(prepareApp?: (app: AppRuntime) => Promise<Fixture>) => Promise<Fixture>;
+  /** Opens or relaunches the app, with the simulated soft keyboard. */
+  openApp: (path?: string) => Promise<void>;
+}
+
+/** Gives each test its own dev host and data directory, and fails it on an uncaught page error. */
+export const test = baseTest.extend<{ peacrab: Peacrab }>({
+  peacrab: async ({ page }, runTest) => {
+    const dataDirectory = await realpath(await mkdtemp(join(tmpdir(), 'peacrab-e2e-')));
+    const device = createSimulatedDevice();
+    const host = await startDevHost({
+      port: 0,
+      bundlerUrl: String(process.env.PEACRAB_BUNDLER_URL),
+      createServices: (table) => ({ ...createHostServices(dataDirectory, table), device }),
+    });
+    const pageErrors: Error[] = [];
+    page.on('pageerror', (error) => pageErrors.push(error));
+    // Fast Refresh would reload the page when a source file is saved during a test.
+    await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
+
+    await runTest({
+      dataDirectory,
+      device,
+      async prepareData<Fixture>(prepareApp?: (app: AppRuntime) => Promise<Fixture>) {
+        const app = await startApp(createHostServices(dataDirectory, createProcessTable()));
+        await app.stores.settings.getState().updateSettings({ setupDone: true });
+        const fixture = (await prepareApp?.(app)) as Fixture;
+        await app.dispose();
+        return fixture;
+      },
+      async openApp(path = '/') {
+        await page.goto(`${host.url}${path}?keyboard`);
+      },
+    });
+
+    host.stopHost();
+    await rm(dataDirectory, { recursive: true, force: true, maxRetries: 5 });
+    expect(pageErrors.filter(({ message }) => !message.includes('dev host'))).toEqual([]);
+  },
+});

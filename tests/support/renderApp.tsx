@@ -1,0 +1,66 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/build/testing-library/mock-config';
+
+import { AppRoot } from '@/components/layout/AppRoot';
+import { createEmitter } from '@/lib/emitter';
+import type { AppRuntime } from '@/stores/startApp';
+import type { StandInServices } from '@dev/StandInServices';
+
+import { createBackendServices } from './backend';
+import { startTestApp } from './testApp';
+import { TestKeyboardInput } from './TestKeyboardInput';
+
+interface RenderOptions<Fixture> {
+  /** Defaults to new services of the Jest project's backend. */
+  services?: StandInServices;
+  /** Shows first-run setup instead of skipping it. */
+  isFirstRun?: boolean;
+  /** Runs before the first render. Its result is returned as `fixture`. */
+  prepareApp?: (app: AppRuntime) => Promise<Fixture>;
+}
+
+/** Renders the real routes, starting on Projects. */
+export async function renderApp<Fixture = undefined>(options: RenderOptions<Fixture> = {}) {
+  const services = options.services ?? (await createBackendServices());
+  const app = await startTestApp(services);
+  if (!options.isFirstRun) await app.stores.settings.getState().updateSettings({ setupDone: true });
+  const fixture = (await options.prepareApp?.(app)) as Fixture;
+
+  let keyboardHeight = 0;
+  const keyboardHeightChanged = createEmitter();
+  const { unmount } = render(
+    <AppRoot
+      runtime={app}
+      routes={getMockContext('./app')}
+      KeyboardInput={TestKeyboardInput}
+      softKeyboard={{
+        getHeight: () => keyboardHeight,
+        onHeightChange: keyboardHeightChanged.subscribe,
+      }}
+    />,
+  );
+
+  return {
+    ...app,
+    services,
+    fixture,
+    setKeyboardHeight(height: number) {
+      keyboardHeight = height;
+      act(keyboardHeightChanged.emitEvent);
+    },
+    /** Ends the app as Android would. `renderApp({ services })` then relaunches it. */
+    async killApp() {
+      await act(app.dispose);
+      unmount();
+    },
+  };
+}
+
+/** Waits for an enabled control and presses it. */
+export async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}

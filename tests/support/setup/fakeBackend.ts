@@ -1,0 +1,5 @@
+import { createFakeServices } from '@dev/fake/createFakeServices';
+
+import { setBackend } from '../backend';
+
+setBackend(createFakeServices);

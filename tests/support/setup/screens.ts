@@ -1,0 +1,31 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { configure } from '@testing-library/react-native';
+
+jest.mock('react-native-worklets', () =>
+  jest.requireActual<object>('react-native-worklets/src/mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual<object>('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+);
+
+// expo-linking reads the URL scheme from the manifest of a native build.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual<object>('expo-linking'),
+  createURL: (path: string) => `peacrab://${path}`,
+  addEventListener: () => ({ remove: jest.fn() }),
+}));
+
+// FlashList's own jestSetup refers to an export that the package lacks.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 412, height: 660 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 412, height: 660 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 412, height: 22 }),
+}));
+
+configure({ asyncUtilTimeout: 20_000 });
