@@ -1,16 +1,15 @@
+import type { CargoArtifact } from '@/lib/cargo/CargoOutputParser';
 import type { CargoWorkspace } from '@/lib/cargo/workspace';
-import type { Project } from '@/lib/model/project';
+import type { BuildStatus, Project } from '@/lib/model/project';
 import type { Environment } from '@/services/ProcessService';
 
-export interface CargoArtifact {
-  targetName: string;
-  /** Absolute paths of the files that the compiler wrote. */
-  filePaths: string[];
-  /** True when cargo reused the files of an earlier build. */
-  isFresh: boolean;
+export interface RunCargoOptions {
+  env?: Environment;
+  /** Called when the build has succeeded, unless everything was up to date. */
+  onCompiled?: (durationMs: number) => void;
 }
 
-/** What the queue lends a job for the length of its run. */
+/** The operations available to a job during its run. */
 export interface BuildContext {
   project: Project;
   projectDirectory: string;
@@ -18,20 +17,30 @@ export interface BuildContext {
   abortSignal: AbortSignal;
   /** Shows `label` as the current step. Throws once the run has been stopped. */
   startStep: (label: string) => void;
+  /** Shows `label` as a step in which the user's code runs and nothing compiles. */
+  reportProgramStart: (label: string) => void;
+  /** Replaces `BuildRun.command`, for a job that learns its arguments from the workspace. */
+  setCommand: (command: string) => void;
   /** Appends `text`, which may hold ANSI colors, to the output and the log. */
   writeOutput: (text: string) => void;
   readWorkspace: () => Promise<CargoWorkspace>;
+  /** Downloads missing dependencies, or throws when offline. Later calls share the first one. */
+  ensureDependencies: () => Promise<void>;
   /**
-   * Fetches missing dependencies, then streams a compiling cargo command to the output. `args`
-   * starts with the subcommand and has no message format. Throws unless the exit code is 0.
+   * Streams a cargo command to the output, and throws unless its exit code is 0. `args` starts with
+   * the subcommand. A subcommand that compiles first waits for `ensureDependencies`.
    */
-  runCargo: (args: readonly string[], env?: Environment) => Promise<CargoArtifact[]>;
+  runCargo: (args: readonly string[], options?: RunCargoOptions) => Promise<CargoArtifact[]>;
 }
 
 /** The work behind one BuildRun. */
 export interface BuildJob {
   /** Stored as `BuildRun.command`. */
   command: string;
+  /** The project's `lastBuildStatus` after a successful run. The default is `success`. */
+  successStatus?: BuildStatus;
+  /** Any other job ends the project's background build, whose file lock would delay it. */
+  adoptsBackgroundBuild?: boolean;
   /** The run succeeds when this resolves. A rejection's message becomes the run's failure. */
   runJob: (context: BuildContext) => Promise<void>;
 }

@@ -1,4 +1,8 @@
+import { compact } from 'es-toolkit';
+
 import type { AppDirectories } from '@/lib/appDirectories';
+import { chooseJobCount } from '@/lib/cargo/jobCount';
+import { ANDROID_TARGET_ENVIRONMENT } from '@/lib/gui/androidTarget';
 import type { Environment } from '@/services/ProcessService';
 
 /**
@@ -8,6 +12,15 @@ import type { Environment } from '@/services/ProcessService';
 export function getToolEnvironment(
   baseEnvironment: Environment,
   directories: AppDirectories,
+  totalMemoryBytes: number,
 ): Environment {
-  return { ...baseEnvironment, CARGO_HOME: directories.cargoHome };
+  return {
+    ...baseEnvironment,
+    ...ANDROID_TARGET_ENVIRONMENT,
+    PATH: compact([baseEnvironment.PATH, `${directories.cargoHome}/bin`]).join(':'),
+    CARGO_HOME: directories.cargoHome,
+    CARGO_BUILD_JOBS: String(chooseJobCount(totalMemoryBytes, 0)),
+    // Cargo otherwise deletes crates unused for three months, which breaks offline builds.
+    CARGO_CACHE_AUTO_CLEAN_FREQUENCY: 'never',
+  };
 }

@@ -1,0 +1,53 @@
+import { dirname } from 'pathe';
+
+import { getErrorMessage } from '@/lib/errors';
+
+import type { FakeProgram } from '../FakeProgram';
+import { replayBuild } from './cargo/build';
+import { runCargoEdit, runCargoFetch, runCargoMetadata } from './cargo/dependencies';
+import { runCargoRun, runCargoTest } from './cargo/execute';
+import { findOption, formatStatus } from './cargo/fakePackage';
+import { runCargoNew } from './cargoNew';
+
+const ERROR_EXIT_CODE = 101;
+
+const runCargoBuild: FakeProgram = (context) => {
+  replayBuild(context);
+  return 0;
+};
+
+const runCargoClean: FakeProgram = async ({ cwd, fileSystem, writeStderr }) => {
+  const fileCount = fileSystem.listFilePaths(`${cwd}/target`).length;
+  await fileSystem.deletePath(`${cwd}/target`);
+  writeStderr(formatStatus('Removed', `${fileCount} files`));
+  return 0;
+};
+
+const SUBCOMMANDS = new Map([
+  ['add', runCargoEdit],
+  ['build', runCargoBuild],
+  ['check', runCargoBuild],
+  ['clean', runCargoClean],
+  ['clippy', runCargoBuild],
+  ['fetch', runCargoFetch],
+  ['metadata', runCargoMetadata],
+  ['new', runCargoNew],
+  ['remove', runCargoEdit],
+  ['run', runCargoRun],
+  ['rustc', runCargoBuild],
+  ['test', runCargoTest],
+]);
+
+export const runFakeCargo: FakeProgram = async (context) => {
+  const [name = ''] = context.args;
+  const manifestPath = findOption(context.args, '--manifest-path');
+  const cwd = manifestPath === undefined ? context.cwd : dirname(manifestPath);
+  try {
+    const runSubcommand = SUBCOMMANDS.get(name);
+    if (runSubcommand === undefined) throw new Error(`no such command: \`${name}\``);
+    return await runSubcommand({ ...context, cwd });
+  } catch (error) {
+    context.writeStderr(`error: ${getErrorMessage(error)}\n`);
+    return ERROR_EXIT_CODE;
+  }
+};

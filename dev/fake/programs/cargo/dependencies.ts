@@ -1,0 +1,65 @@
+import { parse as parseToml, stringify as stringifyToml, type TomlTable } from 'smol-toml';
+
+import type { FakeProgram, FakeProgramContext } from '../../FakeProgram';
+import { formatStatus, readFakePackage } from './fakePackage';
+
+const REGISTRY_SOURCE = 'registry+https://github.com/rust-lang/crates.io-index';
+
+function getCratePath({ env }: FakeProgramContext, name: string): string {
+  return `${env.CARGO_HOME ?? ''}/registry/cache/${name}.crate`;
+}
+
+/** Every crate name exists in the fake registry. Throws with cargo's message when it is offline. */
+export function fetchCrates(context: FakeProgramContext): void {
+  const { args, deviceState, fileSystem, writeStderr } = context;
+  for (const { name } of readFakePackage(context).dependencies) {
+    if (fileSystem.hasPath(getCratePath(context, name))) continue;
+    if (args.includes('--offline')) {
+      throw new Error(
+        `no matching package named \`${name}\` found\nAs a reminder, you're using offline mode (--offline)`,
+      );
+    }
+    if (!deviceState.isOnline) {
+      throw new Error(`failed to get \`${name}\`\n\nCaused by:\n  [6] Could not resolve hostname`);
+    }
+    fileSystem.writeText(getCratePath(context, name), name);
+    writeStderr(formatStatus('Downloaded', `${name} v1.0.0`));
+  }
+}
+
+export const runCargoFetch: FakeProgram = (context) => {
+  fetchCrates(context);
+  return 0;
+};
+
+export const runCargoMetadata: FakeProgram = (context) => {
+  const { dependencies, features, name, targets, version } = readFakePackage(context);
+  const id = `path+file://${context.cwd}#${version}`;
+  const dependencyDefaults = { rename: null, kind: null, target: null, source: REGISTRY_SOURCE };
+  const cargoPackage = {
+    id,
+    name,
+    version,
+    features,
+    targets,
+    manifest_path: `${context.cwd}/Cargo.toml`,
+    default_run: null,
+    dependencies: dependencies.map((dependency) => ({ ...dependency, ...dependencyDefaults })),
+  };
+  context.writeStdout(
+    JSON.stringify({ packages: [cargoPackage], workspace_default_members: [id] }),
+  );
+  return 0;
+};
+
+/** Stands in for `cargo add` and `cargo remove`, which both take the crate last. */
+export const runCargoEdit: FakeProgram = ({ args, cwd, fileSystem }) => {
+  const [name = '', version = '1.0.0'] = (args.at(-1) ?? '').split('@');
+  const manifest = parseToml(fileSystem.readText(`${cwd}/Cargo.toml`));
+  const dependencies = {
+    ...(manifest.dependencies as TomlTable | undefined),
+    [name]: args[0] === 'add' ? version : undefined,
+  };
+  fileSystem.writeText(`${cwd}/Cargo.toml`, stringifyToml({ ...manifest, dependencies }));
+  return 0;
+};

@@ -1,0 +1,68 @@
+import { basename, relative } from 'pathe';
+import { parse as parseToml } from 'smol-toml';
+import { z } from 'zod';
+
+import type { FakeProgramContext } from '../../FakeProgram';
+
+const dependencyTableSchema = z
+  .record(z.string(), z.union([z.string(), z.object({ version: z.string().default('*') })]))
+  .default({});
+
+const manifestSchema = z.object({
+  package: z.object({ name: z.string(), version: z.string().default('0.0.0') }),
+  dependencies: dependencyTableSchema,
+  features: z.record(z.string(), z.array(z.string())).default({}),
+});
+
+const TARGET_KINDS_BY_PATTERN: [RegExp, string][] = [
+  [/^src\/lib\.rs$/, 'lib'],
+  [/^src\/(main|bin\/[^/]+)\.rs$/, 'bin'],
+  [/^examples\/[^/]+\.rs$/, 'example'],
+  [/^tests\/[^/]+\.rs$/, 'test'],
+];
+
+interface FakeTarget {
+  name: string;
+  kind: string[];
+  src_path: string;
+}
+
+/** The fake knows single packages with cargo's default layout, and no workspaces. */
+export interface FakePackage {
+  name: string;
+  version: string;
+  features: Record<string, string[]>;
+  dependencies: { name: string; req: string }[];
+  targets: FakeTarget[];
+  /** Relative to the package. */
+  sourcePaths: string[];
+}
+
+export function readFakePackage({ cwd, fileSystem }: FakeProgramContext): FakePackage {
+  const manifest = manifestSchema.parse(parseToml(fileSystem.readText(`${cwd}/Cargo.toml`)));
+  const sourcePaths = fileSystem
+    .listFilePaths(cwd)
+    .map((path) => relative(cwd, path))
+    .filter((path) => path.endsWith('.rs'));
+
+  const targets = sourcePaths.flatMap((path) => {
+    const kind = TARGET_KINDS_BY_PATTERN.find(([pattern]) => pattern.test(path))?.[1];
+    const name = /^src\/\w+\.rs$/.test(path) ? manifest.package.name : basename(path, '.rs');
+    return kind === undefined ? [] : [{ name, kind: [kind], src_path: `${cwd}/${path}` }];
+  });
+  const dependencies = Object.entries(manifest.dependencies).map(([name, value]) => ({
+    name,
+    req: `^${typeof value === 'string' ? value : value.version}`,
+  }));
+  return { ...manifest.package, features: manifest.features, dependencies, targets, sourcePaths };
+}
+
+/** Returns the value of `--name VALUE` or `--name=VALUE`. */
+export function findOption(args: readonly string[], name: string): string | undefined {
+  const words = args.flatMap((arg) => (arg.startsWith(`${name}=`) ? arg.split('=') : [arg]));
+  return words.includes(name) ? words[words.indexOf(name) + 1] : undefined;
+}
+
+export function formatStatus(verb: string, detail: string): string {
+  return `\x1b[1m\x1b[92m${verb.padStart(12)}\x1b[0m ${detail}\n`;
+}

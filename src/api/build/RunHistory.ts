@@ -1,0 +1,83 @@
+import { relative } from 'pathe';
+
+import { getProjectDataDirectory } from '@/lib/appDirectories';
+import { createId } from '@/lib/createId';
+import { createEmitter, type Unsubscribe } from '@/lib/emitter';
+import { describeError } from '@/lib/errors';
+import { type BuildRun, buildRunSchema, isRunActive } from '@/lib/model/buildRun';
+import { replayEvents, type RunOutput } from '@/lib/output/OutputBuffer';
+import { createFailureEvent } from '@/lib/output/outputEvent';
+
+import { createRecordCollection } from '../records/RecordCollection';
+import type { System } from '../System';
+import { readLogEvents } from './runLog';
+import { createRunRecorder, type RunRecorder } from './RunRecorder';
+
+const INTERRUPTION_MESSAGE = 'Peacrab was closed before this run finished.';
+
+/** The stored BuildRun records and their logs. */
+export interface RunHistory {
+  /** A run that was active when the app died is returned as failed, with no `endedAt`. */
+  readRuns: () => Promise<BuildRun[]>;
+  createRun: (projectId: string, command: string) => BuildRun;
+  saveRun: (run: BuildRun) => Promise<void>;
+  deleteRun: (run: BuildRun) => Promise<void>;
+  startRecording: (run: BuildRun) => RunRecorder;
+  /** Follows the run's recorder while it has one, and otherwise reads its log once. */
+  watchOutput: (run: BuildRun, listener: (output: RunOutput) => void) => Unsubscribe;
+}
+
+export function createRunHistory({
+  directories,
+  fileSystem,
+  keyValue,
+}: Pick<System, 'directories' | 'fileSystem' | 'keyValue'>): RunHistory {
+  const records = createRecordCollection(keyValue, 'buildRuns', buildRunSchema);
+  const getLogPath = (run: BuildRun): string => `${directories.data}/${run.logPath}`;
+  const recordersByRunId = new Map<string, RunRecorder>();
+
+  async function readOutput(run: BuildRun): Promise<RunOutput> {
+    const events = await readLogEvents(fileSystem, getLogPath(run)).catch((error: unknown) => [
+      createFailureEvent(`Cannot read this run’s log. ${describeError(error)}`),
+    ]);
+    if (run.endedAt === undefined) events.push(createFailureEvent(INTERRUPTION_MESSAGE));
+    return replayEvents(events);
+  }
+
+  return {
+    async readRuns() {
+      const runs = await records.readAllRecords();
+      return runs.map((run) => (isRunActive(run) ? { ...run, state: 'failed' } : run));
+    },
+    createRun(projectId, command) {
+      const id = createId();
+      const logDirectory = `${getProjectDataDirectory(directories, projectId)}/logs`;
+      const logPath = relative(directories.data, `${logDirectory}/${id}.jsonl`);
+      const startedAt = new Date().toISOString();
+      return { id, projectId, command, startedAt, state: 'queued', logPath };
+    },
+    saveRun: (run) => records.writeRecord(run.id, run),
+    async deleteRun(run) {
+      await fileSystem.deletePath(getLogPath(run));
+      await records.deleteRecord(run.id);
+    },
+    startRecording(run) {
+      const recorder = createRunRecorder(fileSystem, getLogPath(run));
+      recordersByRunId.set(run.id, recorder);
+      return {
+        ...recorder,
+        async finishRecording() {
+          await recorder.finishRecording();
+          recordersByRunId.delete(run.id);
+        },
+      };
+    },
+    watchOutput(run, listener) {
+      const recorder = recordersByRunId.get(run.id);
+      if (recorder !== undefined) return recorder.watchOutput(listener);
+      const outputRead = createEmitter<RunOutput>();
+      void readOutput(run).then(outputRead.emitEvent);
+      return outputRead.subscribe(listener);
+    },
+  };
+}

@@ -1,0 +1,97 @@
+import { join as joinArguments } from 'shlex';
+
+import { parseEnvironment, type RunConfiguration } from '@/lib/cargo/runConfiguration';
+import { getPackageArgs, isRunTargetAmbiguous, planRun } from '@/lib/cargo/runTarget';
+import { getTestSelectionArgs, type TestSelection } from '@/lib/cargo/testTargets';
+import type { CargoWorkspace } from '@/lib/cargo/workspace';
+
+import { getCompileTarget } from '../cargo/compileTarget';
+import type { BackgroundBuilder } from './BackgroundBuilder';
+import type { BuildContext, BuildJob, RunCargoOptions } from './BuildJob';
+
+export type CargoSubcommand = 'build' | 'test' | 'clippy';
+
+const AMBIGUOUS_TARGET_NOTE =
+  'This project has several programs. To start another, choose Run target in the menu.\n';
+
+/** The two commands are independent, and both delay the first output. */
+async function prepareWorkspace(context: BuildContext): Promise<CargoWorkspace> {
+  const [workspace] = await Promise.all([context.readWorkspace(), context.ensureDependencies()]);
+  return workspace;
+}
+
+async function runResolvedCommand(
+  context: BuildContext,
+  args: string[],
+  options: RunCargoOptions,
+): Promise<void> {
+  context.setCommand(joinArguments(['cargo', ...args]));
+  await context.runCargo(args, options);
+}
+
+export function createRunJob(
+  configuration: RunConfiguration,
+  backgroundBuilder: BackgroundBuilder,
+): BuildJob {
+  async function runJob(context: BuildContext): Promise<void> {
+    const workspace = await prepareWorkspace(context);
+    const { runArgs, buildArgs } = planRun(workspace, configuration);
+    const env = parseEnvironment(configuration.environmentText);
+    if (isRunTargetAmbiguous(workspace, configuration)) context.writeOutput(AMBIGUOUS_TARGET_NOTE);
+
+    context.startStep('Building');
+    await backgroundBuilder.adoptBuild(context.project.id, context.abortSignal);
+    await runResolvedCommand(context, runArgs, {
+      env,
+      onCompiled(durationMs) {
+        backgroundBuilder.recordBuild(context.project.id, { args: buildArgs, env }, durationMs);
+      },
+    });
+  }
+  return { command: 'cargo run', adoptsBackgroundBuild: true, runJob };
+}
+
+function getSubcommandArgs(subcommand: CargoSubcommand, compileTarget: string | null): string[] {
+  // Tests have to run here, so they are never compiled for another target.
+  if (subcommand === 'test') return ['--no-fail-fast'];
+  if (compileTarget !== null) return ['--lib', '--target', compileTarget];
+  return subcommand === 'clippy' ? ['--all-targets'] : [];
+}
+
+export function createSubcommandJob(
+  subcommand: CargoSubcommand,
+  configuration: RunConfiguration,
+): BuildJob {
+  async function runJob(context: BuildContext): Promise<void> {
+    const args = [
+      subcommand,
+      ...getSubcommandArgs(subcommand, getCompileTarget(context.project)),
+      ...getPackageArgs(await prepareWorkspace(context), configuration),
+    ];
+    await runResolvedCommand(context, args, {
+      env: parseEnvironment(configuration.environmentText),
+    });
+  }
+  return { command: `cargo ${subcommand}`, runJob };
+}
+
+export function createTestSelectionJob(
+  selection: TestSelection,
+  configuration: RunConfiguration,
+): BuildJob {
+  async function runJob(context: BuildContext): Promise<void> {
+    const args = getTestSelectionArgs(await prepareWorkspace(context), configuration, selection);
+    await runResolvedCommand(context, args, {
+      env: parseEnvironment(configuration.environmentText),
+    });
+  }
+  return { command: 'cargo test', runJob };
+}
+
+export const CLEAN_JOB: BuildJob = {
+  command: 'cargo clean',
+  successStatus: 'none',
+  async runJob(context) {
+    await context.runCargo(['clean']);
+  },
+};

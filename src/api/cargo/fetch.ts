@@ -1,0 +1,71 @@
+import { explainBuildError } from '@/lib/cargo/explainFailure';
+import { UserError } from '@/lib/errors';
+import type { Project } from '@/lib/model/project';
+import type { OutputEvent } from '@/lib/output/outputEvent';
+
+import type { System } from '../System';
+import { getCompileTarget } from './compileTarget';
+import type { CargoOptions } from './runCargoCommand';
+import { streamCargo } from './streamCargo';
+
+const NOT_FETCHED_MESSAGE = 'Dependencies not fetched; connect once to download them';
+
+/** Cargo's default of three retries takes 11 s to report a connection that is down. */
+export const NETWORK_ENVIRONMENT = { CARGO_NET_RETRY: '1' };
+
+/** libcurl's codes for a failed proxy or host lookup, connection, timeout, handshake or read. */
+const CURL_NETWORK_ERROR_PATTERN = /^\s*\[(5|6|7|28|35|52|56)\] /m;
+const GIT_NETWORK_ERROR_PATTERN = /^\s*failed to (resolve address|connect to)/m;
+
+export type DependencyStatus = 'fetched' | 'missing' | 'downloaded';
+
+interface FetchListener {
+  onStatus: (status: DependencyStatus) => void;
+  onDownloadStart: () => void;
+  onOutputEvent: (event: OutputEvent) => void;
+}
+
+export function isNetworkFailure(errorText: string): boolean {
+  return CURL_NETWORK_ERROR_PATTERN.test(errorText) || GIT_NETWORK_ERROR_PATTERN.test(errorText);
+}
+
+function describeFetchError(errorText: string): string {
+  if (isNetworkFailure(errorText)) return NOT_FETCHED_MESSAGE;
+  const cause = /^error: (.*)/m.exec(errorText)?.[1] ?? 'it was stopped';
+  return explainBuildError(errorText) ?? `Cargo cannot fetch the dependencies: ${cause}`;
+}
+
+/**
+ * Asks cargo whether the project's dependencies are present, and downloads them if not. Reports
+ * no status when cargo fails for a reason that no download fixes, such as a bad manifest.
+ */
+export async function fetchMissingDependencies(
+  { device, processRunner }: Pick<System, 'device' | 'processRunner'>,
+  project: Pick<Project, 'kind'>,
+  options: CargoOptions,
+  listener: FetchListener,
+): Promise<void> {
+  // Unlike a build, a fetch includes dev-dependencies. The target leaves out other platforms'.
+  const args = ['fetch', `--target=${getCompileTarget(project) ?? 'host-tuple'}`];
+  const check = await processRunner.runCommand({
+    ...options,
+    program: 'cargo',
+    args: [...args, '--offline'],
+  });
+  if (check.exitCode === 0) {
+    listener.onStatus('fetched');
+    return;
+  }
+  if (!/--offline|offline mode/.test(check.stderr)) return;
+
+  listener.onStatus('missing');
+  if (!(await device.isOnline())) throw new UserError(NOT_FETCHED_MESSAGE);
+  listener.onDownloadStart();
+  const { exitCode, errorText } = await streamCargo(
+    processRunner,
+    { ...options, args, env: NETWORK_ENVIRONMENT },
+    { onEvent: listener.onOutputEvent },
+  );
+  if (exitCode !== 0) throw new UserError(describeFetchError(errorText));
+  listener.onStatus('downloaded');
+}

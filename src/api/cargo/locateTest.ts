@@ -1,0 +1,25 @@
+import { findTests } from '@/lib/cargo/findTests';
+import { listTestCandidates } from '@/lib/cargo/testTargets';
+import type { FileLocation } from '@/lib/model/position';
+import { decodeUtf8 } from '@/lib/utf8';
+
+import type { System } from '../System';
+import { readWorkspace } from './readWorkspace';
+
+/** Finds the function of a test whose failure names no line, as when it returns `Err`. */
+export async function locateTest(
+  { fileSystem, processRunner }: Pick<System, 'fileSystem' | 'processRunner'>,
+  projectDirectory: string,
+  testName: string,
+): Promise<FileLocation | null> {
+  const workspace = await readWorkspace(processRunner, { cwd: projectDirectory });
+  for (const { filePath, testPath } of listTestCandidates(workspace, testName)) {
+    if ((await fileSystem.getFileInfo(filePath))?.kind !== 'file') continue;
+    const items = findTests(decodeUtf8(await fileSystem.readFile(filePath)));
+    const test = items.find(
+      ({ kind, testPaths }) => kind === 'function' && testPaths[0] === testPath,
+    );
+    if (test !== undefined) return { path: filePath, line: test.line, column: 0 };
+  }
+  return null;
+}

@@ -1,0 +1,74 @@
+import { sum } from 'es-toolkit';
+
+import { type AppDirectories, getProjectDirectory } from '@/lib/appDirectories';
+import type { Project } from '@/lib/model/project';
+
+import type { System } from '../System';
+import { listEvictableCaches } from './evictCaches';
+
+const BYTES_PER_BLOCK = 1024;
+
+/** Cargo writes these into its output directory. Without one, `target` holds the user's files. */
+const BUILD_OUTPUT_MARKERS = ['CACHEDIR.TAG', '.rustc_info.json'];
+
+export interface StorageUsage {
+  freeBytes: number;
+  /** Null when the app did not install the tools. */
+  toolchainBytes: number | null;
+  dependencyCacheBytes: number;
+  /** The language server's caches of closed projects. */
+  analysisCacheBytes: number;
+  buildOutputs: { project: Project; sizeBytes: number }[];
+}
+
+/** Leaves out the rest of cargo's home: the user's configuration and installed programs. */
+export function getDependencyCachePaths({ cargoHome }: AppDirectories): string[] {
+  return [`${cargoHome}/registry`, `${cargoHome}/git`];
+}
+
+/** Returns the project's `target` directory, or nothing when cargo has not made one. */
+export async function listBuildOutputPaths(
+  { directories, fileSystem }: Pick<System, 'directories' | 'fileSystem'>,
+  project: Project,
+): Promise<string[]> {
+  const targetDirectory = `${getProjectDirectory(directories, project)}/target`;
+  for (const marker of BUILD_OUTPUT_MARKERS) {
+    if (await fileSystem.getFileInfo(`${targetDirectory}/${marker}`)) return [targetDirectory];
+  }
+  return [];
+}
+
+/** `du` exits with 1 when a path is missing or vanishes, but still prints the other totals. */
+async function measurePaths(system: System, paths: readonly string[]): Promise<number> {
+  if (paths.length === 0) return 0;
+  const { stdout } = await system.processRunner.runCommand({
+    program: 'du',
+    args: ['-sk', '--', ...paths],
+    cwd: system.directories.data,
+  });
+  return sum((stdout.match(/^\d+(?=\t)/gm) ?? []).map(Number)) * BYTES_PER_BLOCK;
+}
+
+/** Measures one directory at a time, to stay within Android's limit on child processes. */
+export async function measureStorageUsage(
+  system: System,
+  projects: readonly Project[],
+  openProjectId: string | null,
+): Promise<StorageUsage> {
+  const buildOutputs: StorageUsage['buildOutputs'] = [];
+  for (const project of projects) {
+    const sizeBytes = await measurePaths(system, await listBuildOutputPaths(system, project));
+    if (sizeBytes > 0) buildOutputs.push({ project, sizeBytes });
+  }
+  const bundle = await system.toolchain.getBundle();
+  return {
+    freeBytes: await system.device.getFreeStorageBytes(),
+    toolchainBytes: bundle?.manifest.archive.unpackedSizeBytes ?? null,
+    dependencyCacheBytes: await measurePaths(system, getDependencyCachePaths(system.directories)),
+    analysisCacheBytes: await measurePaths(
+      system,
+      await listEvictableCaches(system, openProjectId),
+    ),
+    buildOutputs,
+  };
+}

@@ -1,0 +1,147 @@
+import { stripAnsi } from '@/lib/output/ansiLines';
+import type { OutputEvent } from '@/lib/output/outputEvent';
+
+import {
+  type CargoMessage,
+  convertDiagnostic,
+  isErrorDiagnostic,
+  parseCargoMessage,
+  renderDiagnostic,
+} from './cargoMessage';
+import { createLineBuffer } from './LineBuffer';
+
+/** Holds a failed build script's whole report. Only the end of a longer text is kept. */
+const MAX_ERROR_TEXT_LENGTH = 100_000;
+
+const PROGRESS_PATTERN = /^\s*Building \[.*\] (\d+)\/(\d+)/;
+const PROGRAM_START_PATTERN = /^( {5}Running| {3}Doc-tests) /;
+
+export interface BuildProgress {
+  completedUnitCount: number;
+  totalUnitCount: number;
+}
+
+export interface CargoArtifact {
+  targetName: string;
+  /** Absolute paths of the files that the compiler wrote. */
+  filePaths: string[];
+  /** True when cargo reused the files of an earlier build. */
+  isFresh: boolean;
+}
+
+export interface CargoOutputListener {
+  onEvent: (event: OutputEvent) => void;
+  onProgress?: (progress: BuildProgress) => void;
+  /** The build succeeded after compiling at least one crate. */
+  onCompiled?: () => void;
+  /** Cargo has started the program or the first test binary. */
+  onProgramStart?: () => void;
+  onProgramStdout?: (text: string) => void;
+}
+
+export interface CargoSummary {
+  artifacts: CargoArtifact[];
+  /** Cargo's own stderr and the compiler's errors, without colors. */
+  errorText: string;
+  hasProgramStarted: boolean;
+}
+
+export interface CargoOutputParser {
+  appendStdout: (text: string) => void;
+  appendStderr: (text: string) => void;
+  finishParsing: () => CargoSummary;
+}
+
+/**
+ * Separates cargo's output from that of the program it starts. Stdout is cargo's JSON up to
+ * `build-finished`, and stderr is cargo's status lines up to `Running`. The two pipes can be read
+ * in either order, so the program's output is held until both have reached that point.
+ */
+export function createCargoOutputParser(listener: CargoOutputListener): CargoOutputParser {
+  const stdout = createLineBuffer();
+  const stderr = createLineBuffer();
+  const summary: CargoSummary = { artifacts: [], errorText: '', hasProgramStarted: false };
+  let isStdoutFromCargo = true;
+  let isStderrFromCargo = true;
+
+  function emitText(text: string): void {
+    if (text !== '') listener.onEvent({ type: 'text', text });
+  }
+
+  function recordErrorText(text: string): void {
+    summary.errorText = (summary.errorText + stripAnsi(text)).slice(-MAX_ERROR_TEXT_LENGTH);
+  }
+
+  function handleMessage(cargoMessage: CargoMessage): void {
+    if (cargoMessage.reason === 'compiler-message') {
+      const diagnostic = cargoMessage.message;
+      if (isErrorDiagnostic(diagnostic)) recordErrorText(`${renderDiagnostic(diagnostic)}\n`);
+      listener.onEvent(convertDiagnostic(diagnostic));
+    } else if (cargoMessage.reason === 'compiler-artifact') {
+      const { target, filenames, fresh } = cargoMessage;
+      summary.artifacts.push({ targetName: target.name, filePaths: filenames, isFresh: fresh });
+    } else if (cargoMessage.reason === 'build-finished') {
+      isStdoutFromCargo = false;
+      const hasCompiled = summary.artifacts.some((artifact) => !artifact.isFresh);
+      if (cargoMessage.success && hasCompiled) listener.onCompiled?.();
+    }
+  }
+
+  function handleStdoutLine(line: string): void {
+    const cargoMessage = parseCargoMessage(line);
+    if (cargoMessage === null) emitText(line);
+    else handleMessage(cargoMessage);
+  }
+
+  function handleProgressLine(line: string): void {
+    const match = PROGRESS_PATTERN.exec(stripAnsi(line));
+    if (match === null) return;
+    listener.onProgress?.({
+      completedUnitCount: Number(match[1]),
+      totalUnitCount: Number(match[2]),
+    });
+  }
+
+  function handleStatusLine(line: string): void {
+    emitText(line);
+    recordErrorText(line);
+    if (PROGRAM_START_PATTERN.test(stripAnsi(line))) isStderrFromCargo = false;
+  }
+
+  function forwardProgramOutput(): void {
+    if (isStdoutFromCargo || isStderrFromCargo) return;
+    if (!summary.hasProgramStarted) listener.onProgramStart?.();
+    summary.hasProgramStarted = true;
+    const stdoutText = stdout.takeRemainder();
+    emitText(stdoutText);
+    listener.onProgramStdout?.(stdoutText);
+    emitText(stderr.takeRemainder());
+  }
+
+  return {
+    appendStdout(text) {
+      stdout.appendText(text);
+      while (isStdoutFromCargo) {
+        const line = stdout.takeLine();
+        if (line === null) break;
+        handleStdoutLine(line);
+      }
+      forwardProgramOutput();
+    },
+    appendStderr(text) {
+      stderr.appendText(text);
+      while (isStderrFromCargo) {
+        const line = stderr.takeLine();
+        if (line === null) break;
+        if (line.endsWith('\r')) handleProgressLine(line);
+        else handleStatusLine(line);
+      }
+      forwardProgramOutput();
+    },
+    finishParsing() {
+      emitText(stdout.takeRemainder());
+      handleStatusLine(stderr.takeRemainder());
+      return summary;
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+import type { OutputEvent } from '@/lib/output/outputEvent';
+
+import { findWorkspaceSpan, getSpanRange, spanSchema } from './rustcSpan';
+
+/** A message about generated code can run to megabytes, which no screen can show. */
+const MAX_RENDERED_LENGTH = 20_000;
+
+const diagnosticSchema = z.object({
+  level: z.string(),
+  message: z.string(),
+  rendered: z.string().nullish(),
+  spans: z.array(spanSchema),
+});
+
+const cargoMessageSchema = z.discriminatedUnion('reason', [
+  z.object({ reason: z.literal('compiler-message'), message: diagnosticSchema }),
+  z.object({
+    reason: z.literal('compiler-artifact'),
+    target: z.object({ name: z.string() }),
+    filenames: z.array(z.string()),
+    fresh: z.boolean(),
+  }),
+  z.object({ reason: z.literal('build-script-executed') }),
+  z.object({ reason: z.literal('build-finished'), success: z.boolean() }),
+]);
+
+type Diagnostic = z.infer<typeof diagnosticSchema>;
+export type CargoMessage = z.infer<typeof cargoMessageSchema>;
+
+/** Returns null for a line that is not one of cargo's JSON messages, such as a macro's print. */
+export function parseCargoMessage(line: string): CargoMessage | null {
+  try {
+    return cargoMessageSchema.parse(JSON.parse(line));
+  } catch {
+    return null;
+  }
+}
+
+export function isErrorDiagnostic({ level }: Diagnostic): boolean {
+  return level.startsWith('error');
+}
+
+export function renderDiagnostic({ level, message, rendered }: Diagnostic): string {
+  return (rendered ?? `${level}: ${message}`).trimEnd();
+}
+
+/** A diagnostic without a span, such as a linker error, has nothing to link to and becomes text. */
+export function convertDiagnostic(diagnostic: Diagnostic): OutputEvent {
+  const rendered = renderDiagnostic(diagnostic);
+  const primarySpan = diagnostic.spans.find((span) => span.is_primary);
+  if (primarySpan === undefined) return { type: 'text', text: `${rendered}\n` };
+  const span = findWorkspaceSpan(primarySpan);
+  const { startLine, startCol } = getSpanRange(span);
+  return {
+    type: 'message',
+    message: {
+      isError: isErrorDiagnostic(diagnostic),
+      rendered: rendered.slice(0, MAX_RENDERED_LENGTH),
+      location: { path: span.file_name, line: startLine, column: startCol },
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import type { RunFailure } from '@/lib/output/outputEvent';
+
+import type { CargoSummary } from './CargoOutputParser';
+
+const SIGKILL_EXIT_CODE = 137;
+
+const KILLED_COMPILER_FAILURE: RunFailure = {
+  message:
+    'Android stopped the compiler, most likely because the phone ran low on memory. Building one crate at a time needs less.',
+  canRetryWithOneJob: true,
+};
+
+const PROGRAM_MESSAGES_BY_EXIT_CODE: Record<number, string> = {
+  134: 'The program aborted.',
+  [SIGKILL_EXIT_CODE]: 'Android stopped the program, most likely for using too much memory.',
+  139: 'The program crashed with a segmentation fault.',
+};
+
+function describeMissingLibrary(name: string): string {
+  return `This project needs the system library “${name}”, which Peacrab does not include. Look for a pure Rust or “vendored” feature of the crate that uses it.`;
+}
+
+function describeNewerRust(requirement: string): string {
+  return `This project needs a newer Rust than Peacrab has: ${requirement}.`;
+}
+
+/** The first pattern that matches explains the failure. `getMessage` receives its groups. */
+const BUILD_FAILURE_CAUSES: { pattern: RegExp; getMessage: (...groups: string[]) => string }[] = [
+  {
+    pattern:
+      /rustc (\S+) is not supported by the following packages?:\s+(\S+) requires rustc (\S+)/,
+    getMessage: (installedVersion, packageName, requiredVersion) =>
+      describeNewerRust(`${packageName} requires ${requiredVersion}, not ${installedVersion}`),
+  },
+  {
+    pattern: /this version of Cargo is older than the `(\d+)` edition/,
+    getMessage: (edition) => describeNewerRust(`it uses the ${edition} edition`),
+  },
+  {
+    pattern: /lock file version `(\d+)` was found/,
+    getMessage: (version) => describeNewerRust(`its Cargo.lock has version ${version}`),
+  },
+  {
+    pattern: /error\[E0554\]|requires a nightly version of Cargo/,
+    getMessage: () => 'This project needs nightly Rust. Peacrab has the stable release.',
+  },
+  { pattern: /The system library `(.+?)` required by crate/, getMessage: describeMissingLibrary },
+  { pattern: /pkg-config(?: --\S+)+ '?([\w.+-]+)/, getMessage: describeMissingLibrary },
+  { pattern: /Could not find directory of (OpenSSL)/, getMessage: describeMissingLibrary },
+  {
+    pattern: /(?:unable to find library|cannot find) -l([\w.+-]+)/,
+    getMessage: describeMissingLibrary,
+  },
+  {
+    pattern: /fatal error: (\S+): No such file or directory/,
+    getMessage: (header) =>
+      `This project needs the C header “${header}”, from a system library that Peacrab does not include.`,
+  },
+];
+
+export function explainBuildError(errorText: string): string | undefined {
+  for (const { pattern, getMessage } of BUILD_FAILURE_CAUSES) {
+    const match = pattern.exec(errorText);
+    if (match !== null) return getMessage(...match.slice(1));
+  }
+  return undefined;
+}
+
+/** Returns null when the output needs no explanation, as with a compiler error or a panic. */
+export function explainFailure(
+  exitCode: number,
+  { errorText, hasProgramStarted }: Pick<CargoSummary, 'errorText' | 'hasProgramStarted'>,
+): RunFailure | null {
+  const wasKilled = exitCode === SIGKILL_EXIT_CODE || /SIGKILL|signal 9 \[Killed\]/.test(errorText);
+  if (wasKilled && !hasProgramStarted) return KILLED_COMPILER_FAILURE;
+  const message = hasProgramStarted
+    ? PROGRAM_MESSAGES_BY_EXIT_CODE[exitCode]
+    : explainBuildError(errorText);
+  return message === undefined ? null : { message, canRetryWithOneJob: false };
+}

@@ -1,0 +1,66 @@
+import { split } from 'shlex';
+import { z } from 'zod';
+
+import { getErrorMessage, UserError } from '@/lib/errors';
+
+/** Keeps the record small, and far below the kernel's limit on one argument. */
+const MAX_TEXT_LENGTH = 4_000;
+
+const VARIABLE_PATTERN = /^([A-Za-z_]\w*)=(.*)$/s;
+
+/** Splits at spaces outside quotes, as a shell does. Nothing is expanded or redirected. */
+export function parseArguments(text: string): string[] {
+  try {
+    return split(text);
+  } catch {
+    throw new UserError('Close the quote, or put a backslash before it.');
+  }
+}
+
+/** Parses `NAME=value` pairs, separated and quoted like arguments. */
+export function parseEnvironment(text: string): Record<string, string> {
+  const entries = parseArguments(text).map((assignment): [string, string] => {
+    const [, name, value = ''] = VARIABLE_PATTERN.exec(assignment) ?? [];
+    if (name === undefined) {
+      throw new UserError(`Write “${assignment}” as NAME=value, and quote a value with spaces.`);
+    }
+    return [name, value];
+  });
+  return Object.fromEntries(entries);
+}
+
+function createTextSchema(parseText: (text: string) => unknown): z.ZodString {
+  return z
+    .string()
+    .max(MAX_TEXT_LENGTH, { error: `Use at most ${MAX_TEXT_LENGTH} characters.`, abort: true })
+    .superRefine((text, context) => {
+      try {
+        parseText(text);
+      } catch (error) {
+        context.addIssue(getErrorMessage(error));
+      }
+    });
+}
+
+export const runConfigurationSchema = z.object({
+  /** Null, or a name that the workspace no longer has, selects the default. So does `target`. */
+  packageName: z.string().nullable(),
+  target: z.object({ kind: z.enum(['bin', 'example']), name: z.string() }).nullable(),
+  argumentsText: createTextSchema(parseArguments),
+  environmentText: createTextSchema(parseEnvironment),
+  features: z.array(z.string()),
+  usesDefaultFeatures: z.boolean(),
+  profile: z.enum(['debug', 'release']),
+});
+
+export type RunConfiguration = z.infer<typeof runConfigurationSchema>;
+
+export const DEFAULT_RUN_CONFIGURATION: RunConfiguration = {
+  packageName: null,
+  target: null,
+  argumentsText: '',
+  environmentText: '',
+  features: [],
+  usesDefaultFeatures: true,
+  profile: 'debug',
+};

@@ -1,0 +1,102 @@
+import { intersection, union } from 'es-toolkit';
+
+import { UserError } from '@/lib/errors';
+
+import { parseArguments, type RunConfiguration } from './runConfiguration';
+import type { CargoPackage, CargoTarget, CargoWorkspace } from './workspace';
+
+export type Executable = CargoTarget & { kind: 'bin' | 'example' };
+
+export function listExecutables(cargoPackage: CargoPackage): Executable[] {
+  return cargoPackage.targets.filter(
+    (target): target is Executable => target.kind === 'bin' || target.kind === 'example',
+  );
+}
+
+function listBinaries(cargoPackage: CargoPackage): Executable[] {
+  return listExecutables(cargoPackage).filter((target) => target.kind === 'bin');
+}
+
+/** Falls back to the first default member, preferring one with a binary. */
+export function selectPackage(workspace: CargoWorkspace, packageName: string | null): CargoPackage {
+  const { packages, defaultPackageIds } = workspace;
+  const defaultPackages = packages.filter(({ id }) => defaultPackageIds.includes(id));
+  const selectedPackage =
+    packages.find(({ name }) => name === packageName) ??
+    defaultPackages.find((candidate) => listBinaries(candidate).length > 0) ??
+    defaultPackages[0] ??
+    packages[0];
+  if (selectedPackage === undefined) throw new UserError('This workspace has no packages.');
+  return selectedPackage;
+}
+
+/** Falls back to the package's main binary. A library has none. */
+export function selectExecutable(
+  cargoPackage: CargoPackage,
+  target: RunConfiguration['target'],
+): Executable | undefined {
+  const binaries = listBinaries(cargoPackage);
+  const defaultName = cargoPackage.defaultBinaryName ?? cargoPackage.name;
+  return (
+    listExecutables(cargoPackage).find(
+      ({ kind, name }) => kind === target?.kind && name === target.name,
+    ) ??
+    binaries.find(({ name }) => name === defaultName) ??
+    binaries[0]
+  );
+}
+
+/** True when Run has to pick one of several binaries, where plain `cargo run` would fail. */
+export function isRunTargetAmbiguous(
+  workspace: CargoWorkspace,
+  { packageName, target }: RunConfiguration,
+): boolean {
+  const hasDefault = selectPackage(workspace, packageName).defaultBinaryName !== null;
+  const hasChoice = packageName !== null || target !== null;
+  return !hasChoice && !hasDefault && workspace.packages.flatMap(listBinaries).length > 1;
+}
+
+/** Selects a package with the configured profile, and those configured features that it has. */
+export function getPackageArgs(
+  workspace: CargoWorkspace,
+  configuration: RunConfiguration,
+  requiredFeatures: readonly string[] = [],
+): string[] {
+  const cargoPackage = selectPackage(workspace, configuration.packageName);
+  const chosenFeatures = intersection(configuration.features, cargoPackage.featureNames);
+  const features = union(chosenFeatures, requiredFeatures);
+  const args: string[] = [];
+  if (workspace.packages.length > 1) args.push('--package', cargoPackage.name);
+  if (configuration.profile === 'release') args.push('--release');
+  if (!configuration.usesDefaultFeatures) args.push('--no-default-features');
+  if (features.length > 0) args.push('--features', features.join(','));
+  return args;
+}
+
+export interface RunPlan {
+  runArgs: string[];
+  /** Compiles exactly what `runArgs` compiles, and runs nothing. */
+  buildArgs: string[];
+}
+
+/** Plans what Run does: start the selected executable, or test a package that has none. */
+export function planRun(workspace: CargoWorkspace, configuration: RunConfiguration): RunPlan {
+  const cargoPackage = selectPackage(workspace, configuration.packageName);
+  const executable = selectExecutable(cargoPackage, configuration.target);
+  const packageArgs = getPackageArgs(workspace, configuration, executable?.requiredFeatures);
+  const programArgs = parseArguments(configuration.argumentsText);
+  const trailingArgs = programArgs.length > 0 ? ['--', ...programArgs] : [];
+
+  if (executable === undefined) {
+    return {
+      runArgs: ['test', '--no-fail-fast', ...packageArgs, ...trailingArgs],
+      buildArgs: ['test', '--no-run', ...packageArgs],
+    };
+  }
+  const isOnlyBinary = executable.kind === 'bin' && listBinaries(cargoPackage).length === 1;
+  const targetArgs = isOnlyBinary ? [] : [`--${executable.kind}`, executable.name];
+  return {
+    runArgs: ['run', ...packageArgs, ...targetArgs, ...trailingArgs],
+    buildArgs: ['build', ...packageArgs, ...targetArgs],
+  };
+}

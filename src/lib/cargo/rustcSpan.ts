@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+import type { TextRange } from '@/lib/model/position';
+
+export const spanSchema = z.object({
+  file_name: z.string(),
+  line_start: z.int(),
+  line_end: z.int().optional(),
+  column_start: z.int().default(1),
+  column_end: z.int().optional(),
+  is_primary: z.boolean().default(true),
+  label: z.string().nullish(),
+  suggested_replacement: z.string().nullish(),
+  /** The source lines that the span touches. */
+  text: z.array(z.object({ text: z.string() })).default([]),
+  get expansion() {
+    return z.object({ span: spanSchema }).nullish();
+  },
+});
+
+export type Span = z.infer<typeof spanSchema>;
+
+/** A span in std or a dependency has an absolute path, and one in generated code has `<name>`. */
+export function isWorkspaceSpan(span: Span): boolean {
+  return !/^[/<]/.test(span.file_name);
+}
+
+/** Follows macro expansions out of std and dependencies. */
+export function findWorkspaceSpan(span: Span): Span {
+  return !isWorkspaceSpan(span) && span.expansion ? findWorkspaceSpan(span.expansion.span) : span;
+}
+
+/** rustc counts columns from 1, in code points. */
+function convertColumn(rustcColumn: number, lineText = ''): number {
+  const codePointCount = rustcColumn - 1;
+  if (!/[\uD800-\uDBFF]/.test(lineText)) return codePointCount;
+  return Array.from(lineText).slice(0, codePointCount).join('').length;
+}
+
+export function getSpanRange(span: Span): TextRange {
+  return {
+    startLine: span.line_start - 1,
+    startCol: convertColumn(span.column_start, span.text[0]?.text),
+    endLine: (span.line_end ?? span.line_start) - 1,
+    endCol: convertColumn(span.column_end ?? span.column_start, span.text.at(-1)?.text),
+  };
+}

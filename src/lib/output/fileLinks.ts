@@ -1,0 +1,46 @@
+import { compact } from 'es-toolkit';
+
+import type { SourceLocation } from './outputEvent';
+
+/** `startIndex` and `endIndex` delimit the link in its text. */
+export interface FileLink extends SourceLocation {
+  startIndex: number;
+  endIndex: number;
+}
+
+/** A word with an optional `:line:column`. Matching every word keeps the scan linear. */
+const WORD_PATTERN = /([^\s:"'`<>()|,=[][^\s:"'`<>()|,=]*)(?::(\d{1,9})(?::(\d{1,9}))?)?/g;
+
+/** In a compiler message, a panic and a backtrace the path is delimited, so it can hold spaces. */
+const DELIMITED_PATTERN = /(^\s*(?:-->|:::|at) | panicked at )(.+?):(\d{1,9}):(\d{1,9})/;
+
+const EXTENSION_PATTERN = /\.[a-z]\w{0,7}$/i;
+
+/** `//host` is the rest of a URL, and `/rustc/<commit>` is a directory only where std was built. */
+const NON_FILE_PATTERN = /^\/(\/|rustc\/)/;
+
+function createLink(startIndex: number, fields: (string | undefined)[]): FileLink[] {
+  const [path = '', line, column] = fields;
+  if (line === undefined || !EXTENSION_PATTERN.test(path) || NON_FILE_PATTERN.test(path)) return [];
+  return [
+    {
+      startIndex,
+      endIndex: startIndex + compact(fields).join(':').length,
+      path,
+      line: Math.max(0, Number(line) - 1),
+      column: Math.max(0, Number(column ?? 1) - 1),
+    },
+  ];
+}
+
+/** Finds each `path:line` and `path:line:column` in one line of a tool's output. */
+export function findFileLinks(text: string): FileLink[] {
+  const delimitedMatch = DELIMITED_PATTERN.exec(text);
+  if (delimitedMatch !== null) {
+    const [, prefix = '', ...fields] = delimitedMatch;
+    return createLink(delimitedMatch.index + prefix.length, fields);
+  }
+  return [...text.matchAll(WORD_PATTERN)].flatMap((match) =>
+    createLink(match.index, match.slice(1)),
+  );
+}

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+/** Like `FileLocation`, but `path` is relative to the project directory unless it is outside. */
+const sourceLocationSchema = z.object({ path: z.string(), line: z.int(), column: z.int() });
+
+const compilerMessageSchema = z.object({
+  isError: z.boolean(),
+  /** The compiler's own layout of the message, with ANSI colors. */
+  rendered: z.string(),
+  location: sourceLocationSchema,
+});
+
+const testResultSchema = z.object({
+  /** Position among the run's results. A later event with the same index replaces the result. */
+  index: z.int(),
+  name: z.string(),
+  outcome: z.enum(['passed', 'failed', 'ignored']),
+  /** What a failed test printed, including its panic message. */
+  output: z.string(),
+  location: sourceLocationSchema.nullable(),
+});
+
+const runFailureSchema = z.object({ message: z.string(), canRetryWithOneJob: z.boolean() });
+
+/** A run's output is a sequence of these. Its log stores them, one JSON object a line. */
+export const outputEventSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('text'), text: z.string() }),
+  z.object({ type: z.literal('message'), message: compilerMessageSchema }),
+  z.object({ type: z.literal('test'), result: testResultSchema }),
+  z.object({ type: z.literal('failure'), failure: runFailureSchema }),
+]);
+
+export type SourceLocation = z.infer<typeof sourceLocationSchema>;
+export type CompilerMessage = z.infer<typeof compilerMessageSchema>;
+export type TestResult = z.infer<typeof testResultSchema>;
+export type RunFailure = z.infer<typeof runFailureSchema>;
+export type OutputEvent = z.infer<typeof outputEventSchema>;
+
+export function createFailureEvent(message: string): OutputEvent {
+  return { type: 'failure', failure: { message, canRetryWithOneJob: false } };
+}

@@ -1,0 +1,202 @@
+import { keyBy, noop, omit, sortBy } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
+
+import { createBackgroundBuilder } from '@/api/build/BackgroundBuilder';
+import type { BuildJob } from '@/api/build/BuildJob';
+import { createBuildQueue } from '@/api/build/BuildQueue';
+import { executeJob } from '@/api/build/executeJob';
+import { createRunHistory } from '@/api/build/RunHistory';
+import type { RunRecorder } from '@/api/build/RunRecorder';
+import { evictCachesIfStorageIsLow } from '@/api/storage/evictCaches';
+import type { System } from '@/api/System';
+import { chooseJobCount } from '@/lib/cargo/jobCount';
+import { createEmitter } from '@/lib/emitter';
+import { type BuildRun, isRunActive } from '@/lib/model/buildRun';
+import type { BuildStatus, Project } from '@/lib/model/project';
+
+import type { DependenciesStore } from '../cargo/dependenciesStore';
+import { confirmFreeStorage } from '../device/confirmFreeStorage';
+import type { FeedbackStore } from '../feedback/feedbackStore';
+import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
+import { findProject, type ProjectsStore } from '../projects/ProjectsState';
+import {
+  type BuildsState,
+  type BuildsStore,
+  listProjectRuns,
+  type RunActivity,
+} from './BuildsState';
+import { createRunObserver } from './createRunObserver';
+
+/** Older runs are deleted with their logs. */
+const MAX_RUNS_PER_PROJECT = 20;
+
+interface BuildsDependencies {
+  system: System;
+  feedback: FeedbackStore;
+  projects: ProjectsStore;
+  openFiles: OpenFilesStore;
+  dependencies: DependenciesStore;
+  getTerminalCount: () => number;
+}
+
+interface RunRequest {
+  runId: string;
+  project: Project;
+  job: BuildJob;
+  recorder: RunRecorder;
+}
+
+export async function createBuildsStore({
+  system,
+  feedback,
+  projects,
+  openFiles,
+  dependencies,
+  getTerminalCount,
+}: BuildsDependencies): Promise<BuildsStore> {
+  const history = createRunHistory(system);
+  const queue = createBuildQueue();
+  const backgroundBuilder = createBackgroundBuilder(system.processRunner);
+  const runEnded = createEmitter<BuildRun>();
+  const jobsByRunId = new Map<string, BuildJob>();
+  const singleJobProjectIds = new Set<string>();
+  const totalMemoryBytes = await system.device.getTotalMemoryBytes();
+  const storedRuns = sortBy(await history.readRuns(), ['startedAt']);
+  let isDisposed = false;
+
+  function reportHistoryError(error: unknown): void {
+    feedback.getState().reportError('Cannot update the run history', error);
+  }
+
+  function saveRun(run: BuildRun): void {
+    store.setState(({ runs }) => ({ runs: { ...runs, [run.id]: run } }));
+    history.saveRun(run).catch(reportHistoryError);
+    if (!isRunActive(run)) runEnded.emitEvent(run);
+  }
+
+  function updateRun(runId: string, changes: Partial<BuildRun>): void {
+    const run = store.getState().runs[runId];
+    if (run !== undefined) saveRun({ ...run, ...changes });
+  }
+
+  function deleteRun(run: BuildRun): void {
+    store.setState(({ runs }) => ({ runs: omit(runs, [run.id]) }));
+    jobsByRunId.delete(run.id);
+    history.deleteRun(run).catch(reportHistoryError);
+  }
+
+  function setActivity(runId: string, activity: RunActivity): void {
+    if (store.getState().runs[runId]?.state !== 'running') return;
+    store.setState(({ activities }) => ({ activities: { ...activities, [runId]: activity } }));
+  }
+
+  function setBuildStatus(projectId: string, lastBuildStatus: BuildStatus): void {
+    void projects.getState().updateProject(projectId, { lastBuildStatus });
+  }
+
+  async function endRun(request: RunRequest, result: Partial<BuildRun>): Promise<void> {
+    const { runId, project, recorder } = request;
+    await recorder.finishRecording();
+    if (isDisposed) return;
+    store.setState(({ activities }) => ({ activities: omit(activities, [runId]) }));
+    updateRun(runId, { ...result, endedAt: new Date().toISOString() });
+    const excessRuns = listProjectRuns(store.getState(), project.id).slice(MAX_RUNS_PER_PROJECT);
+    excessRuns.filter((run) => !isRunActive(run)).forEach(deleteRun);
+  }
+
+  async function executeRun(request: RunRequest, abortSignal: AbortSignal): Promise<void> {
+    const { runId, project, job, recorder } = request;
+    const earlierStatus = findProject(projects.getState(), project.id)?.lastBuildStatus ?? 'none';
+    if (!job.adoptsBackgroundBuild) backgroundBuilder.cancelBuild();
+    updateRun(runId, { state: 'running', startedAt: new Date().toISOString() });
+    setBuildStatus(project.id, 'building');
+
+    const result = await executeJob(job, {
+      system,
+      project,
+      abortSignal,
+      jobCount: store.getState().getJobCount(project.id),
+      observer: {
+        ...createRunObserver(recorder, (activity) => setActivity(runId, activity)),
+        onCommandChange: (command) => updateRun(runId, { command }),
+        onDependencyStatus: (status) => dependencies.getState().recordStatus(project.id, status),
+      },
+    });
+    if (isDisposed) return;
+
+    // Stopping a program that is already running leaves a successful build.
+    const wasBuilt =
+      result.state === 'succeeded' || store.getState().activities[runId]?.hasProgramStarted;
+    if (result.state === 'failed') setBuildStatus(project.id, 'failed');
+    else setBuildStatus(project.id, wasBuilt ? (job.successStatus ?? 'success') : earlierStatus);
+    await endRun(request, result);
+    // Cargo writes Cargo.lock, and the program can write anything.
+    void openFiles.getState().checkDiskChanges();
+  }
+
+  function stopProjectRuns(projectId: string): Promise<void> {
+    return queue.stopRuns((entry) => entry.projectId === projectId);
+  }
+
+  function enqueueJob(project: Project, job: BuildJob): string {
+    const run = history.createRun(project.id, job.command);
+    const request = { runId: run.id, project, job, recorder: history.startRecording(run) };
+    const releaseTask = system.foregroundTasks.holdTask({
+      label: `Building or running ${project.name}`,
+      onStopRequest: () => void stopProjectRuns(project.id),
+    });
+    jobsByRunId.set(run.id, job);
+    saveRun(run);
+    queue.enqueueRun({
+      runId: run.id,
+      projectId: project.id,
+      executeRun: (abortSignal) => executeRun(request, abortSignal).finally(releaseTask),
+      cancelRun: () => endRun(request, { state: 'cancelled' }).finally(releaseTask),
+    });
+    return run.id;
+  }
+
+  async function prepareBuild(project: Project): Promise<boolean> {
+    try {
+      if (!(await projects.getState().requestTrust(project.id))) return false;
+      await evictCachesIfStorageIsLow(system, projects.getState().activeProjectId);
+      await openFiles.getState().saveProjectFiles(project.id);
+      return await confirmFreeStorage(system.device, feedback);
+    } catch (error) {
+      feedback.getState().reportError('Cannot build', error);
+      return false;
+    }
+  }
+
+  const store: BuildsStore = createStore<BuildsState>()((_set, get) => ({
+    runs: keyBy(storedRuns, (run) => run.id),
+    activities: {},
+    backgroundBuilder,
+    prepareBuild,
+    startBuild: async (project, job) =>
+      (await prepareBuild(project)) ? enqueueJob(project, job) : null,
+    stopRun: (runId) => queue.stopRuns((entry) => entry.runId === runId),
+    findJob: (runId) => jobsByRunId.get(runId),
+    limitToOneJob: (projectId) => singleJobProjectIds.add(projectId),
+    getJobCount: (projectId) =>
+      singleJobProjectIds.has(projectId) ? 1 : chooseJobCount(totalMemoryBytes, getTerminalCount()),
+    watchOutput(runId, listener) {
+      const run = get().runs[runId];
+      return run === undefined ? noop : history.watchOutput(run, listener);
+    },
+    onRunEnd: runEnded.subscribe,
+    dispose() {
+      isDisposed = true;
+      void queue.stopRuns(() => true);
+    },
+  }));
+
+  projects.getState().onProjectClosing(async (project) => {
+    await Promise.all([backgroundBuilder.forgetBuild(project.id), stopProjectRuns(project.id)]);
+  });
+  projects.getState().onProjectRemoved((project) => {
+    listProjectRuns(store.getState(), project.id).forEach(deleteRun);
+    void stopProjectRuns(project.id);
+  });
+  return store;
+}

@@ -1,0 +1,117 @@
+import { omit } from 'es-toolkit';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { BuildJob } from '@/api/build/BuildJob';
+import {
+  type CargoSubcommand,
+  CLEAN_JOB,
+  createRunJob,
+  createSubcommandJob,
+  createTestSelectionJob,
+} from '@/api/build/cargoJobs';
+import { readWorkspace } from '@/api/cargo/readWorkspace';
+import { createRecordCollection } from '@/api/records/RecordCollection';
+import type { System } from '@/api/System';
+import { getProjectDirectory } from '@/lib/appDirectories';
+import {
+  DEFAULT_RUN_CONFIGURATION,
+  type RunConfiguration,
+  runConfigurationSchema,
+} from '@/lib/cargo/runConfiguration';
+import type { TestSelection } from '@/lib/cargo/testTargets';
+import type { CargoWorkspace } from '@/lib/cargo/workspace';
+import { UserError } from '@/lib/errors';
+import type { Project } from '@/lib/model/project';
+
+import type { BuildsStore } from '../builds/BuildsState';
+import type { FeedbackStore } from '../feedback/feedbackStore';
+import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
+import type { ProjectsStore } from '../projects/ProjectsState';
+
+const recordSchema = z.object({ projectId: z.string(), configuration: runConfigurationSchema });
+
+/** Each action that starts a run resolves to its id, or to null when the user declined. */
+interface RunTargetsState {
+  /** By project id. A project without an entry has the default. */
+  configurations: Readonly<Record<string, RunConfiguration>>;
+  updateConfiguration: (projectId: string, changes: Partial<RunConfiguration>) => Promise<void>;
+  /** Reads the packages to choose from, after asking for trust and saving dirty manifests. */
+  loadWorkspace: (project: Project) => Promise<CargoWorkspace>;
+  runProject: (project: Project) => Promise<string | null>;
+  runSubcommand: (project: Project, subcommand: CargoSubcommand) => Promise<string | null>;
+  runTests: (project: Project, selection: TestSelection) => Promise<string | null>;
+  cleanProject: (project: Project) => Promise<string | null>;
+}
+
+export type RunTargetsStore = StoreApi<RunTargetsState>;
+
+export function selectConfiguration(state: RunTargetsState, projectId: string): RunConfiguration {
+  return state.configurations[projectId] ?? DEFAULT_RUN_CONFIGURATION;
+}
+
+/** What each project runs, and the commands that run it. */
+export async function createRunTargetsStore({
+  system,
+  feedback,
+  projects,
+  openFiles,
+  builds,
+}: {
+  system: System;
+  feedback: FeedbackStore;
+  projects: ProjectsStore;
+  openFiles: OpenFilesStore;
+  builds: BuildsStore;
+}): Promise<RunTargetsStore> {
+  const records = createRecordCollection(system.keyValue, 'runConfigurations', recordSchema);
+  const storedRecords = await records.readAllRecords();
+  const { backgroundBuilder, startBuild } = builds.getState();
+
+  function reportRecordError(error: unknown): void {
+    feedback.getState().reportError('Cannot save the run target', error);
+  }
+
+  function getConfiguration(project: Project): RunConfiguration {
+    return selectConfiguration(store.getState(), project.id);
+  }
+
+  function createProjectJob(project: Project): BuildJob {
+    return createRunJob(getConfiguration(project), backgroundBuilder);
+  }
+
+  const store = createStore<RunTargetsState>()((set, get) => ({
+    configurations: Object.fromEntries(
+      storedRecords.map(({ projectId, configuration }) => [projectId, configuration]),
+    ),
+    async updateConfiguration(projectId, changes) {
+      const configuration = { ...selectConfiguration(get(), projectId), ...changes };
+      set({ configurations: { ...get().configurations, [projectId]: configuration } });
+      void backgroundBuilder.forgetBuild(projectId);
+      await records.writeRecord(projectId, { projectId, configuration }).catch(reportRecordError);
+    },
+    async loadWorkspace(project) {
+      if (!(await projects.getState().requestTrust(project.id))) {
+        throw new UserError('Cargo runs only in a project that you trust.');
+      }
+      await openFiles.getState().saveProjectFiles(project.id);
+      const cwd = getProjectDirectory(system.directories, project);
+      return readWorkspace(system.processRunner, { cwd });
+    },
+    runProject: (project) => startBuild(project, createProjectJob(project)),
+    runSubcommand: (project, subcommand) =>
+      startBuild(project, createSubcommandJob(subcommand, getConfiguration(project))),
+    runTests: (project, selection) =>
+      startBuild(project, createTestSelectionJob(selection, getConfiguration(project))),
+    cleanProject(project) {
+      void backgroundBuilder.forgetBuild(project.id);
+      return startBuild(project, CLEAN_JOB);
+    },
+  }));
+
+  projects.getState().onProjectRemoved(({ id }) => {
+    store.setState(({ configurations }) => ({ configurations: omit(configurations, [id]) }));
+    records.deleteRecord(id).catch(reportRecordError);
+  });
+  return store;
+}
