@@ -4,6 +4,7 @@ import type { OpenFile } from '@/lib/documents/OpenFile';
 import type { OffsetRange } from '@/lib/documents/positions';
 import { setMarks } from '@/lib/editor/decorations';
 import { describeError } from '@/lib/errors';
+import { formatCount } from '@/lib/formatCount';
 import { findMatches } from '@/lib/search/findMatches';
 import { expandReplacement, type TextMatch } from '@/lib/search/lineMatcher';
 import {
@@ -16,7 +17,7 @@ import { EMPTY_SEARCH_QUERY, type SearchQuery } from '@/lib/search/SearchQuery';
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { selectActiveFile } from '../openFiles/selectors';
-import { createLatestTaskRunner } from './LatestTaskRunner';
+import { createLatestTaskRunner } from '@/lib/LatestTaskRunner';
 
 /** A search reads the whole file, so it waits for a pause in the typing of code. */
 const EDIT_SEARCH_DELAY_MS = 300;
@@ -195,8 +196,9 @@ export function createFindStore({
         if (file === undefined || file.isReadOnly || changes.length === 0) return;
         dispatchTransaction(file.id, { changes, userEvent: 'input.replace' });
         scheduleSearch(0);
-        const noun = changes.length === 1 ? 'match' : 'matches';
-        feedback.getState().showToast(`Replaced ${changes.length} ${noun}`);
+        feedback
+          .getState()
+          .showToast(`Replaced ${formatCount(changes.length, 'match', 'matches')}`);
       },
       dispose: taskRunner.cancelTask,
     };

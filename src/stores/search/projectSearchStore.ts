@@ -11,7 +11,7 @@ import { EMPTY_SEARCH_QUERY, type SearchQuery } from '@/lib/search/SearchQuery';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { selectProjectFiles } from '../openFiles/selectors';
 import { type ProjectsStore, selectActiveProject } from '../projects/ProjectsState';
-import { createLatestTaskRunner } from './LatestTaskRunner';
+import { createLatestTaskRunner } from '@/lib/LatestTaskRunner';
 
 /** Longer than the pause between two keystrokes, so that typing a word starts one process. */
 const SEARCH_DELAY_MS = 250;
