@@ -1,0 +1,137 @@
+import * as lsp from 'vscode-languageserver-protocol';
+
+import { createByteConnection } from '@/api/lsp/connection';
+import { decodeRange } from '@/api/lsp/conversions';
+import { SERVER_STATUS_NOTIFICATION } from '@/api/lsp/runLanguageServer';
+import { getOffsetRange } from '@/lib/documents/positions';
+import { createDocument } from '@/lib/documents/textFormat';
+import { convertPathToUri, convertUriToPath } from '@/lib/language/fileUri';
+
+import type { FakeProgram } from '../../FakeProgram';
+// Recorded from rust-analyzer 1.96, with fewer capabilities and completions.
+import frames from './recordings/frames.json';
+
+/** The one error that the fake detects. */
+const TYPE_ERROR_PATTERN = /(?<=: i32 = )"[^"]*"/g;
+
+function createRange(line: number, from: number, to: number): lsp.Range {
+  return lsp.Range.create(line, from, line, to);
+}
+
+function findRanges(text: string, pattern: RegExp): lsp.Range[] {
+  return text
+    .split('\n')
+    .flatMap((lineText, line) =>
+      [...lineText.matchAll(pattern)].map((match) =>
+        createRange(line, match.index, match.index + match[0].length),
+      ),
+    );
+}
+
+function applyChange(text: string, change: lsp.TextDocumentContentChangeEvent): string {
+  if (!('range' in change)) return change.text;
+  const { from, to } = getOffsetRange(createDocument(text), decodeRange(change.range));
+  return text.slice(0, from) + change.text + text.slice(to);
+}
+
+/**
+ * Replays recorded frames at the requested position: the fields of one struct after a dot, and the
+ * signature and documentation of `add`. It finds definitions and references by their text.
+ */
+export const runRustAnalyzer: FakeProgram = async (context) => {
+  const { cwd, fileSystem } = context;
+  const { connection, receiveBytes } = createByteConnection(context.writeStdout);
+  const openTexts = new Map<string, string>();
+  context.onStdin(receiveBytes);
+
+  function readText(uri: string): string {
+    return openTexts.get(uri) ?? fileSystem.readText(convertUriToPath(uri));
+  }
+
+  function splitLine({ textDocument, position }: lsp.TextDocumentPositionParams): [string, string] {
+    const lineText = readText(textDocument.uri).split('\n')[position.line] ?? '';
+    return [lineText.slice(0, position.character), lineText.slice(position.character)];
+  }
+
+  function getWord(params: lsp.TextDocumentPositionParams): string {
+    const [textBefore, textAfter] = splitLine(params);
+    return textBefore.replace(/^.*\W/, '') + textAfter.replace(/\W.*$/, '');
+  }
+
+  function findLocations(pattern: string): lsp.Location[] {
+    return fileSystem
+      .listFilePaths(`${cwd}/src`)
+      .map(convertPathToUri)
+      .flatMap((uri) =>
+        findRanges(readText(uri), new RegExp(pattern, 'g')).map((range) => ({ uri, range })),
+      );
+  }
+
+  function listDiagnostics(uri: string): object[] {
+    const ranges = findRanges(readText(uri), TYPE_ERROR_PATTERN);
+    return ranges.map((range) => ({ ...frames.diagnostic, range }));
+  }
+
+  function setText({ uri, version }: lsp.VersionedTextDocumentIdentifier, text: string): void {
+    openTexts.set(uri, text);
+    const params = { uri, version, diagnostics: listDiagnostics(uri) };
+    void connection.sendNotification(lsp.PublishDiagnosticsNotification.method, params);
+  }
+
+  function listCompletions(params: lsp.TextDocumentPositionParams): object | null {
+    const prefix = /(?<=\.)\w*$/.exec(splitLine(params)[0]);
+    if (prefix === null) return null;
+    const range = createRange(params.position.line, prefix.index, params.position.character);
+    return frames.completion.items.map((item) => ({
+      ...item,
+      textEdit: { ...item.textEdit, range },
+    }));
+  }
+
+  function answerRequest(method: string, params: lsp.TextDocumentPositionParams): object | null {
+    switch (method) {
+      case lsp.InitializeRequest.method:
+        return frames.initialize;
+      case lsp.DocumentDiagnosticRequest.method:
+        return { kind: 'full', items: listDiagnostics(params.textDocument.uri) };
+      case lsp.CompletionRequest.method:
+        return listCompletions(params);
+      case lsp.SignatureHelpRequest.method:
+        return /\badd\([^)]*$/.test(splitLine(params)[0]) ? frames.signatureHelp : null;
+      case lsp.HoverRequest.method:
+        return getWord(params) === 'add' ? frames.hover : null;
+      case lsp.DeclarationRequest.method:
+      case lsp.DefinitionRequest.method:
+        return findLocations(String.raw`(?<=(fn|struct) )(?=\w)${getWord(params)}(?!\w)`);
+      case lsp.ReferencesRequest.method:
+        return findLocations(String.raw`\b(?=\w)${getWord(params)}(?!\w)`);
+      default:
+        return null;
+    }
+  }
+
+  connection.onRequest((method, params) =>
+    answerRequest(method, params as lsp.TextDocumentPositionParams),
+  );
+  connection.onRequest(lsp.CompletionResolveRequest.method, (item: lsp.CompletionItem) =>
+    item.label === frames.resolvedCompletion.label ? frames.resolvedCompletion : item,
+  );
+  connection.onNotification(lsp.InitializedNotification.type, () => {
+    for (const status of frames.serverStatuses) {
+      void connection.sendNotification(SERVER_STATUS_NOTIFICATION.method, status);
+    }
+  });
+  connection.onNotification(lsp.DidOpenTextDocumentNotification.type, ({ textDocument }) => {
+    setText(textDocument, textDocument.text);
+  });
+  connection.onNotification(lsp.DidChangeTextDocumentNotification.type, (params) => {
+    const { textDocument, contentChanges } = params;
+    setText(textDocument, contentChanges.reduce(applyChange, readText(textDocument.uri)));
+  });
+  connection.onNotification(lsp.DidCloseTextDocumentNotification.type, ({ textDocument }) => {
+    openTexts.delete(textDocument.uri);
+  });
+
+  await context.stdinText;
+  return 0;
+};

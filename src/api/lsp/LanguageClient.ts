@@ -1,0 +1,95 @@
+import * as lsp from 'vscode-languageserver-protocol';
+
+import { convertPathToUri, convertUriToPath } from '@/lib/language/fileUri';
+import type { FileLocation } from '@/lib/model/position';
+
+import { createDocumentSync, type DocumentSync } from './DocumentSync';
+import type { StdSources } from './StdSources';
+
+/** The server abandons its requests whenever any file changes, also one that is not open. */
+const MAX_ATTEMPT_COUNT = 3;
+
+const ABANDONED_REQUEST_CODES: number[] = [
+  lsp.LSPErrorCodes.ContentModified,
+  lsp.LSPErrorCodes.RequestCancelled,
+  lsp.LSPErrorCodes.ServerCancelled,
+  lsp.ErrorCodes.PendingResponseRejected,
+];
+
+/** An initialized server. The functions in `requests/` build on it. */
+export interface LanguageClient {
+  capabilities: lsp.ServerCapabilities;
+  documents: DocumentSync;
+  /**
+   * Resolves to null when `abortSignal` fires, the server ends, or it keeps abandoning the request.
+   * An abandoned request is repeated only while the documents are as `params` assumed.
+   */
+  sendRequest: <Params, Result>(
+    type: lsp.RequestType<Params, Result, unknown>,
+    params: NoInfer<lsp.RequestParam<Params>>,
+    abortSignal?: AbortSignal,
+  ) => Promise<Result | null>;
+  /** Makes the server read the manifests again, and find newly downloaded dependencies. */
+  reloadWorkspace: () => Promise<void>;
+  encodeDocument: (path: string) => lsp.TextDocumentIdentifier;
+  encodeLocation: (location: FileLocation) => lsp.TextDocumentPositionParams;
+  decodeUri: (uri: string) => string;
+  expandDocumentation: StdSources['expandDocumentation'];
+}
+
+function isAbandonedRequestError(error: unknown): boolean {
+  return error instanceof lsp.ResponseError && ABANDONED_REQUEST_CODES.includes(error.code);
+}
+
+export function createLanguageClient(
+  connection: lsp.MessageConnection,
+  capabilities: lsp.ServerCapabilities,
+  stdSources: StdSources,
+): LanguageClient {
+  const documents = createDocumentSync(connection);
+  let isDisposed = false;
+  connection.onDispose(() => {
+    isDisposed = true;
+    documents.dispose();
+  });
+
+  function encodeDocument(path: string): lsp.TextDocumentIdentifier {
+    return { uri: convertPathToUri(stdSources.getServerPath(path)) };
+  }
+
+  const sendRequest: LanguageClient['sendRequest'] = async (type, params, abortSignal) => {
+    const cancellation = new lsp.CancellationTokenSource();
+    const cancelRequest = (): void => cancellation.cancel();
+    const isCancelled = (): boolean => isDisposed || abortSignal?.aborted === true;
+    const changeCount = documents.getChangeCount();
+
+    for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
+      if (isCancelled() || documents.getChangeCount() !== changeCount) break;
+      documents.flushChanges();
+      abortSignal?.addEventListener('abort', cancelRequest);
+      try {
+        const result = await connection.sendRequest(type, params, cancellation.token);
+        return isCancelled() ? null : result;
+      } catch (error) {
+        if (!isAbandonedRequestError(error)) throw error;
+      } finally {
+        abortSignal?.removeEventListener('abort', cancelRequest);
+      }
+    }
+    return null;
+  };
+
+  return {
+    capabilities,
+    documents,
+    sendRequest,
+    reloadWorkspace: () => connection.sendRequest('rust-analyzer/reloadWorkspace'),
+    encodeDocument,
+    encodeLocation: ({ path, line, column }) => ({
+      textDocument: encodeDocument(path),
+      position: { line, character: column },
+    }),
+    decodeUri: (uri) => stdSources.getUserPath(convertUriToPath(uri)),
+    expandDocumentation: stdSources.expandDocumentation,
+  };
+}

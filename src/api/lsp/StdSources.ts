@@ -1,0 +1,61 @@
+import { parseDocComment } from '@/lib/language/docComment';
+import { findStdDocReferences, formatStdDocReference } from '@/lib/language/stdDocReference';
+import { decodeUtf8 } from '@/lib/utf8';
+
+import type { System } from '../System';
+
+/** Matches `std::arch`, `core::simd` and `std::{arch, ...}`, in grep's extended syntax. */
+const SIMD_PATH_PATTERN = String.raw`\b(std|core)::(\{.*)?\b(arch|simd)\b`;
+
+/**
+ * The standard library as the server and the user see it. The server usually reads a reduced copy
+ * in which all code has the same position, and the user always reads the full one.
+ */
+export interface StdSources {
+  serverDirectory: string;
+  getServerPath: (userPath: string) => string;
+  getUserPath: (serverPath: string) => string;
+  /** Replaces each reference to a doc comment in the server's Markdown with that comment. */
+  expandDocumentation: (markdown: string) => Promise<string>;
+}
+
+async function checkUsesSimd(system: System, projectDirectory: string): Promise<boolean> {
+  const { exitCode } = await system.processRunner.runCommand({
+    program: 'grep',
+    args: ['-rqE', '--include=*.rs', '--exclude-dir=target', SIMD_PATH_PATTERN, '.'],
+    cwd: projectDirectory,
+  });
+  return exitCode === 0;
+}
+
+function replaceDirectory(path: string, oldDirectory: string, newDirectory: string): string {
+  return path.startsWith(`${oldDirectory}/`)
+    ? newDirectory + path.slice(oldDirectory.length)
+    : path;
+}
+
+export async function chooseStdSources(
+  system: System,
+  projectDirectory: string,
+): Promise<StdSources> {
+  const { stdSourceDirectory } = await system.toolchain.getLayout();
+  const fullDirectory = `${stdSourceDirectory}/full`;
+  const usesSimd = await checkUsesSimd(system, projectDirectory);
+  const serverDirectory = usesSimd ? fullDirectory : `${stdSourceDirectory}/reduced`;
+
+  return {
+    serverDirectory,
+    getServerPath: (path) => replaceDirectory(path, fullDirectory, serverDirectory),
+    getUserPath: (path) => replaceDirectory(path, serverDirectory, fullDirectory),
+    async expandDocumentation(markdown) {
+      let expandedMarkdown = markdown;
+      for (const reference of findStdDocReferences(markdown)) {
+        const { relativePath, startByte, endByte, bindings } = reference;
+        const source = await system.fileSystem.readFile(`${fullDirectory}/${relativePath}`);
+        const text = parseDocComment(decodeUtf8(source.subarray(startByte, endByte)), bindings);
+        expandedMarkdown = expandedMarkdown.replace(formatStdDocReference(reference), () => text);
+      }
+      return expandedMarkdown;
+    },
+  };
+}

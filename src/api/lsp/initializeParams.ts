@@ -1,0 +1,80 @@
+import type * as lsp from 'vscode-languageserver-protocol';
+
+import { convertPathToUri } from '@/lib/language/fileUri';
+
+import type { AnalysisTarget } from './AnalysisTarget';
+
+/** File watching is absent on purpose: the server then watches the project by itself. */
+export const CLIENT_CAPABILITIES: lsp.ClientCapabilities = {
+  general: { positionEncodings: ['utf-16'] },
+  workspace: {
+    // Without `resourceOperations`, one action that creates a file fails the whole request.
+    workspaceEdit: { documentChanges: true, resourceOperations: ['create', 'rename', 'delete'] },
+  },
+  textDocument: {
+    publishDiagnostics: { versionSupport: true },
+    completion: {
+      completionItem: {
+        snippetSupport: true,
+        labelDetailsSupport: true,
+        documentationFormat: ['markdown'],
+        // The server offers auto-imports only to a client that resolves their edits.
+        resolveSupport: { properties: ['documentation', 'detail', 'additionalTextEdits'] },
+      },
+    },
+    signatureHelp: {
+      signatureInformation: {
+        activeParameterSupport: true,
+        parameterInformation: { labelOffsetSupport: true },
+      },
+    },
+    hover: { contentFormat: ['markdown'] },
+    documentSymbol: { hierarchicalDocumentSymbolSupport: true },
+    rename: { prepareSupport: true },
+    codeAction: {
+      codeActionLiteralSupport: { codeActionKind: { valueSet: ['quickfix', 'refactor'] } },
+      dataSupport: true,
+      resolveSupport: { properties: ['edit'] },
+    },
+    semanticTokens: {
+      requests: { full: true },
+      formats: ['relative'],
+      tokenTypes: [],
+      tokenModifiers: [],
+      // The server then leaves out most of what the editor's tokenizer already colors.
+      augmentsSyntaxTokens: true,
+    },
+  },
+  experimental: { serverStatusNotification: true, snippetTextEdit: true },
+};
+
+export function createInitializeParams(target: AnalysisTarget): lsp.InitializeParams {
+  const rootUri = convertPathToUri(target.projectDirectory);
+  return {
+    processId: null,
+    clientInfo: { name: 'Peacrab' },
+    rootUri,
+    workspaceFolders: [{ uri: rootUri, name: 'project' }],
+    capabilities: CLIENT_CAPABILITIES,
+    initializationOptions: {
+      linkedProjects: [`${target.projectDirectory}/Cargo.toml`],
+      cargo: { target: target.compileTarget, targetDir: `${target.cacheDirectory}/server-target` },
+      // The app runs the compiler itself, on unsaved text too.
+      checkOnSave: false,
+      // Priming analyzes every crate up front, and each thread holds memory of its own.
+      cachePriming: { enable: false },
+      numThreads: 2,
+      diagnostics: { disabled: ['inactive-code'] },
+      hover: {
+        links: { enable: false },
+        memoryLayout: { enable: false },
+        dropGlue: { enable: false },
+      },
+      signatureInfo: { documentation: { enable: false } },
+      semanticHighlighting: {
+        operator: { enable: false },
+        doc: { comment: { inject: { enable: false } } },
+      },
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import * as lsp from 'vscode-languageserver-protocol';
+
+import type { Completion } from '@/lib/language/completion';
+import type { SymbolKind } from '@/lib/language/symbolKind';
+import type { FileLocation } from '@/lib/model/position';
+
+import { decodeMarkup, decodeRange, decodeTemplate, decodeTextEdit } from '../conversions';
+import type { LanguageClient } from '../LanguageClient';
+
+const SYMBOL_KINDS: Partial<Record<lsp.CompletionItemKind, SymbolKind>> = {
+  [lsp.CompletionItemKind.Method]: 'function',
+  [lsp.CompletionItemKind.Function]: 'function',
+  [lsp.CompletionItemKind.Struct]: 'type',
+  [lsp.CompletionItemKind.Enum]: 'type',
+  [lsp.CompletionItemKind.TypeParameter]: 'type',
+  [lsp.CompletionItemKind.Interface]: 'trait',
+  [lsp.CompletionItemKind.EnumMember]: 'variant',
+  [lsp.CompletionItemKind.Field]: 'field',
+  [lsp.CompletionItemKind.Constant]: 'constant',
+  [lsp.CompletionItemKind.Value]: 'constant',
+  [lsp.CompletionItemKind.Module]: 'module',
+  [lsp.CompletionItemKind.Keyword]: 'keyword',
+  [lsp.CompletionItemKind.Snippet]: 'snippet',
+};
+
+function decodeCompletion(client: LanguageClient, item: lsp.CompletionItem): Completion {
+  // rust-analyzer gives every item a plain edit, since `insertReplaceSupport` is not announced.
+  const { range, newText } = item.textEdit as lsp.TextEdit;
+  return {
+    label: item.label,
+    kind: SYMBOL_KINDS[item.kind ?? lsp.CompletionItemKind.Text] ?? 'variable',
+    typeText: item.labelDetails?.description,
+    importPath: /\(use (.+)\)/.exec(item.labelDetails?.detail ?? '')?.[1],
+    filterText: item.filterText ?? item.label,
+    sortText: item.sortText ?? item.label,
+    range: decodeRange(range),
+    template: decodeTemplate(newText, item.insertTextFormat),
+    additionalEdits: item.additionalTextEdits?.map(decodeTextEdit) ?? [],
+    async resolveDetails(abortSignal) {
+      const { type } = lsp.CompletionResolveRequest;
+      const resolvedItem = await client.sendRequest(type, item, abortSignal);
+      if (resolvedItem === null) return null;
+      return {
+        documentation: await client.expandDocumentation(decodeMarkup(resolvedItem.documentation)),
+        additionalEdits: resolvedItem.additionalTextEdits?.map(decodeTextEdit) ?? [],
+      };
+    },
+  };
+}
+
+/** The items are neither filtered nor sorted. */
+export async function requestCompletions(
+  client: LanguageClient,
+  location: FileLocation,
+  abortSignal?: AbortSignal,
+): Promise<Completion[]> {
+  const params = client.encodeLocation(location);
+  const result = await client.sendRequest(lsp.CompletionRequest.type, params, abortSignal);
+  const items = Array.isArray(result) ? result : result?.items;
+  return items?.map((item) => decodeCompletion(client, item)) ?? [];
+}

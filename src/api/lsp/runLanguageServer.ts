@@ -1,0 +1,124 @@
+import * as lsp from 'vscode-languageserver-protocol';
+
+import { UserError } from '@/lib/errors';
+import { convertUriToPath } from '@/lib/language/fileUri';
+import type { Diagnostic } from '@/lib/model/diagnostic';
+import { createUtf8StreamDecoder } from '@/lib/utf8';
+
+import type { System } from '../System';
+import { type AnalysisTarget, prepareCompileTarget } from './AnalysisTarget';
+import { createByteConnection } from './connection';
+import { decodeDiagnostic } from './conversions';
+import { createInitializeParams } from './initializeParams';
+import { createLanguageClient, type LanguageClient } from './LanguageClient';
+import { chooseStdSources } from './StdSources';
+
+const SIGKILL_EXIT_CODE = 137;
+
+/** Enough of the server's stderr for a panic message. */
+const MAX_STDERR_LENGTH = 500;
+
+export interface ServerStatus {
+  health: 'ok' | 'warning' | 'error';
+  /** False while the server loads the project, which it does again after a manifest changes. */
+  quiescent: boolean;
+  message?: string;
+}
+
+export const SERVER_STATUS_NOTIFICATION = new lsp.NotificationType<ServerStatus>(
+  'experimental/serverStatus',
+);
+
+export interface PublishedDiagnostics {
+  path: string;
+  /** Of the document that they describe. Undefined when it is not open. */
+  version: number | undefined;
+  diagnostics: Diagnostic[];
+}
+
+export interface ServerListener {
+  onInitialized: (client: LanguageClient) => void;
+  onStatus: (status: ServerStatus) => void;
+  onDiagnostics: (published: PublishedDiagnostics) => void;
+  /** The last call. The client must not be used after it. */
+  onDisconnected: () => void;
+}
+
+function createExitError(exitCode: number, stderr: string): UserError {
+  return new UserError(
+    exitCode === SIGKILL_EXIT_CODE
+      ? 'Android ended rust-analyzer, most likely because the phone ran low on memory.'
+      : `rust-analyzer exited with code ${exitCode}. ${stderr.trim()}`.trim(),
+  );
+}
+
+/**
+ * Runs one rust-analyzer process, and settles when it has exited. It resolves when `abortSignal`
+ * ended the process, and otherwise rejects with the cause.
+ */
+export async function runLanguageServer(
+  system: System,
+  target: AnalysisTarget,
+  listener: ServerListener,
+  abortSignal: AbortSignal,
+): Promise<void> {
+  await prepareCompileTarget(system, target);
+  const stdSources = await chooseStdSources(system, target.projectDirectory);
+  const { connection, receiveBytes } = createByteConnection((bytes) => server.write(bytes));
+  const decodeStderr = createUtf8StreamDecoder();
+  let stderr = '';
+  let protocolError: Error | undefined;
+
+  const server = await system.processRunner.startProcess(
+    {
+      program: 'rust-analyzer',
+      args: [],
+      cwd: target.projectDirectory,
+      abortSignal,
+      env: {
+        RUST_SRC_PATH: stdSources.serverDirectory,
+        // Downloads belong to builds, where the user sees them.
+        CARGO_NET_OFFLINE: 'true',
+        // glibc otherwise keeps freed memory in one arena per thread.
+        MALLOC_ARENA_MAX: '1',
+      },
+    },
+    {
+      onStdout: receiveBytes,
+      onStderr: (bytes) => (stderr = (stderr + decodeStderr(bytes)).slice(-MAX_STDERR_LENGTH)),
+    },
+  );
+
+  function handleProtocolError(error: Error): void {
+    protocolError ??= error;
+    server.killProcess();
+  }
+
+  async function initializeServer(): Promise<void> {
+    const params = createInitializeParams(target);
+    const { capabilities } = await connection.sendRequest(lsp.InitializeRequest.type, params);
+    void connection.sendNotification(lsp.InitializedNotification.type, {});
+    listener.onInitialized(createLanguageClient(connection, capabilities, stdSources));
+  }
+
+  connection.onError(([error]) => handleProtocolError(error));
+  connection.onNotification(SERVER_STATUS_NOTIFICATION, listener.onStatus);
+  connection.onNotification(lsp.PublishDiagnosticsNotification.type, (params) => {
+    listener.onDiagnostics({
+      path: convertUriToPath(params.uri),
+      version: params.version,
+      diagnostics: params.diagnostics.map((diagnostic) => decodeDiagnostic(params.uri, diagnostic)),
+    });
+  });
+  initializeServer().catch((error: unknown) => handleProtocolError(error as Error));
+
+  const disconnectServer = (): void => connection.dispose();
+  connection.onDispose(listener.onDisconnected);
+  abortSignal.addEventListener('abort', disconnectServer);
+  if (abortSignal.aborted) disconnectServer();
+
+  const exitCode = await server.exitCode;
+  abortSignal.removeEventListener('abort', disconnectServer);
+  disconnectServer();
+  if (!abortSignal.aborted) throw protocolError ?? createExitError(exitCode, stderr);
+}

@@ -1,0 +1,37 @@
+import type { FileOperation } from '@/lib/documents/FileOperation';
+
+import type { TextRange } from './position';
+
+/** The most severe comes first. */
+export const SEVERITIES = ['error', 'warning', 'info', 'hint'] as const;
+
+export type Severity = (typeof SEVERITIES)[number];
+
+/** A change that the compiler suggests. It applies only to the text that the compiler saw. */
+export interface DiagnosticFix {
+  title: string;
+  operations: FileOperation[];
+}
+
+export interface Diagnostic {
+  fileUri: string;
+  range: TextRange;
+  severity: Severity;
+  message: string;
+  code?: string;
+  /** The compiler's whole report, with source excerpts and notes. */
+  fullMessage?: string;
+  fixes?: DiagnosticFix[];
+}
+
+/** Keeps the order within each severity. */
+export function sortBySeverity(diagnostics: readonly Diagnostic[]): Diagnostic[] {
+  return SEVERITIES.flatMap((severity) =>
+    diagnostics.filter((diagnostic) => diagnostic.severity === severity),
+  );
+}
+
+/** Equal for two reports of one problem. */
+export function getDiagnosticKey({ fileUri, range, message }: Diagnostic): string {
+  return `${fileUri}:${range.startLine}:${range.startCol}:${message}`;
+}

@@ -1,0 +1,28 @@
+import type { AnalysisTarget } from '@/api/lsp/AnalysisTarget';
+import type { System } from '@/api/System';
+import type { DiagnosticCollection } from '@/lib/language/DiagnosticCollection';
+
+import type { BuildsStore } from '../builds/BuildsState';
+import type { DependenciesStore } from '../cargo/dependenciesStore';
+import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
+import type { ProjectsStore } from '../projects/ProjectsState';
+import type { DiagnosticsData } from './DiagnosticsState';
+import type { LanguageServerStore } from './LanguageServerState';
+
+export interface DiagnosticsDependencies {
+  system: System;
+  projects: ProjectsStore;
+  openFiles: OpenFilesStore;
+  builds: BuildsStore;
+  dependencies: DependenciesStore;
+  languageServer: LanguageServerStore;
+}
+
+/** What the two sources of diagnostics share while one project is analyzed. */
+export interface DiagnosticsSession extends DiagnosticsDependencies {
+  target: AnalysisTarget;
+  collection: DiagnosticCollection;
+  /** Shows the collection's changes in the store and in the editor. */
+  publishChanges: () => void;
+  setState: (fields: Partial<DiagnosticsData>) => void;
+}

@@ -1,0 +1,45 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { OpenFile } from '@/lib/documents/OpenFile';
+import type { Diagnostic } from '@/lib/model/diagnostic';
+
+export interface DiagnosticsData {
+  projectId: string | null;
+  /** Keyed by absolute path. Each list is in text order, and none is empty. */
+  diagnosticsByPath: ReadonlyMap<string, readonly Diagnostic[]>;
+  /** True from an edit until the positions in `diagnosticsByPath` have followed it. */
+  isTyping: boolean;
+  /** True from a change until the compiler has checked it. Its fixes are then out of date. */
+  isChecking: boolean;
+  /** Why the compiler could not check the project, or null. */
+  checkError: unknown;
+}
+
+interface DiagnosticsState extends DiagnosticsData {
+  dispose: () => Promise<void>;
+}
+
+export type DiagnosticsStore = StoreApi<DiagnosticsState>;
+
+export const EMPTY_DIAGNOSTICS: DiagnosticsData = {
+  projectId: null,
+  diagnosticsByPath: new Map(),
+  isTyping: false,
+  isChecking: false,
+  checkError: null,
+};
+
+export function selectHasErrors(state: DiagnosticsData, projectId: string): boolean {
+  const diagnostics = state.projectId === projectId ? [...state.diagnosticsByPath.values()] : [];
+  return diagnostics.flat().some((diagnostic) => diagnostic.severity === 'error');
+}
+
+/** Returns a new array with the diagnostics that touch the cursor's line. */
+export function selectLineDiagnostics(
+  { diagnosticsByPath }: Pick<DiagnosticsData, 'diagnosticsByPath'>,
+  { path, cursorLine }: Pick<OpenFile, 'path' | 'cursorLine'>,
+): Diagnostic[] {
+  return (diagnosticsByPath.get(path) ?? []).filter(
+    ({ range }) => range.startLine <= cursorLine && cursorLine <= range.endLine,
+  );
+}

@@ -1,0 +1,33 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { AnalysisTarget } from '@/api/lsp/AnalysisTarget';
+import type { LanguageClient } from '@/api/lsp/LanguageClient';
+import type { PublishedDiagnostics } from '@/api/lsp/runLanguageServer';
+import type { Unsubscribe } from '@/lib/emitter';
+import { UserError } from '@/lib/errors';
+
+/** `paused` follows a low-memory warning, and `stopped` follows repeated crashes. */
+type LanguageServerStatus = 'off' | 'indexing' | 'ready' | 'paused' | 'stopped';
+
+export interface LanguageServerState {
+  /** The active project, once it is trusted and the editor has shown it. */
+  target: AnalysisTarget | null;
+  status: LanguageServerStatus;
+  /** Why the server stopped, or what it failed to load. */
+  statusMessage: string | null;
+  client: LanguageClient | null;
+  /** Lets the server start for the project, now or when it becomes trusted. */
+  requestServer: (projectId: string) => void;
+  restartServer: () => void;
+  onDiagnostics: (listener: (published: PublishedDiagnostics) => void) => Unsubscribe;
+  dispose: () => Promise<void>;
+}
+
+export type LanguageServerStore = StoreApi<LanguageServerState>;
+
+export function getRunningClient({ client, status }: LanguageServerState): LanguageClient {
+  if (client !== null) return client;
+  throw new UserError(
+    status === 'off' ? 'Trust the project first.' : 'Code intelligence is not running.',
+  );
+}

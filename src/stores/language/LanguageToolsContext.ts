@@ -1,0 +1,88 @@
+import type { LanguageClient } from '@/api/lsp/LanguageClient';
+import type { System } from '@/api/System';
+import type { OpenFile } from '@/lib/documents/OpenFile';
+import { hasSameTextAndSelection } from '@/lib/language/sourceFile';
+
+import type { FeedbackStore } from '../feedback/feedbackStore';
+import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
+import { selectActiveFile } from '../openFiles/selectors';
+import type { DiagnosticsStore } from './DiagnosticsState';
+import { getRunningClient, type LanguageServerStore } from './LanguageServerState';
+import type { LanguageToolsStore } from './LanguageToolsState';
+
+export interface LanguageToolsDependencies {
+  system: System;
+  feedback: FeedbackStore;
+  openFiles: OpenFilesStore;
+  languageServer: LanguageServerStore;
+  diagnostics: DiagnosticsStore;
+}
+
+type Query<Result> = (
+  client: LanguageClient,
+  file: OpenFile,
+  abortSignal: AbortSignal,
+) => Promise<Result>;
+
+export interface LanguageToolsContext extends LanguageToolsDependencies {
+  setState: LanguageToolsStore['setState'];
+  /**
+   * Runs `query` on the active file once indexing has ended. Resolves to undefined after reporting
+   * a failure, and when the user has typed, moved the cursor or begun another query meanwhile.
+   */
+  runQuery: <Result>(failureSummary: string, query: Query<Result>) => Promise<Result | undefined>;
+}
+
+function waitForIndexing(languageServer: LanguageServerStore): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = languageServer.subscribe(checkStatus);
+    function checkStatus(): void {
+      if (languageServer.getState().status === 'indexing') return;
+      unsubscribe();
+      resolve();
+    }
+    checkStatus();
+  });
+}
+
+export function createLanguageToolsContext(
+  dependencies: LanguageToolsDependencies,
+  setState: LanguageToolsStore['setState'],
+): LanguageToolsContext {
+  const { feedback, openFiles, languageServer } = dependencies;
+  let cancelQuery: (() => void) | undefined;
+
+  function beginQuery(file: OpenFile): AbortController {
+    cancelQuery?.();
+    const abortController = new AbortController();
+    cancelQuery = () => abortController.abort();
+    const unsubscribe = openFiles.subscribe((state) => {
+      if (!hasSameTextAndSelection(file, selectActiveFile(state))) abortController.abort();
+    });
+    abortController.signal.addEventListener('abort', () => {
+      unsubscribe();
+      setState({ isWaiting: false });
+    });
+    setState({ isWaiting: true });
+    return abortController;
+  }
+
+  const runQuery: LanguageToolsContext['runQuery'] = async (failureSummary, query) => {
+    const file = selectActiveFile(openFiles.getState());
+    if (file === undefined) return undefined;
+    const abortController = beginQuery(file);
+    const { signal } = abortController;
+    try {
+      await waitForIndexing(languageServer);
+      const result = await query(getRunningClient(languageServer.getState()), file, signal);
+      return signal.aborted ? undefined : result;
+    } catch (error) {
+      if (!signal.aborted) feedback.getState().reportError(failureSummary, error);
+      return undefined;
+    } finally {
+      abortController.abort();
+    }
+  };
+
+  return { ...dependencies, setState, runQuery };
+}

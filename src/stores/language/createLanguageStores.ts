@@ -1,0 +1,37 @@
+import type { FeedbackStore } from '../feedback/feedbackStore';
+import type { SettingsStore } from '../settings/settingsStore';
+import { type CompletionStore, createCompletionStore } from './completionStore';
+import type { DiagnosticsDependencies } from './DiagnosticsSession';
+import type { DiagnosticsStore } from './DiagnosticsState';
+import { createDiagnosticsStore } from './diagnosticsStore';
+import type { LanguageServerStore } from './LanguageServerState';
+import { createLanguageServerStore } from './languageServerStore';
+import type { LanguageToolsStore } from './LanguageToolsState';
+import { createLanguageToolsStore } from './languageToolsStore';
+import { createSignatureHelpStore, type SignatureHelpStore } from './signatureHelpStore';
+
+export interface LanguageStores {
+  languageServer: LanguageServerStore;
+  diagnostics: DiagnosticsStore;
+  completion: CompletionStore;
+  signatureHelp: SignatureHelpStore;
+  languageTools: LanguageToolsStore;
+}
+
+interface LanguageDependencies extends Omit<DiagnosticsDependencies, 'languageServer'> {
+  feedback: FeedbackStore;
+  settings: SettingsStore;
+}
+
+export function createLanguageStores(dependencies: LanguageDependencies): LanguageStores {
+  const languageServer = createLanguageServerStore(dependencies);
+  const diagnostics = createDiagnosticsStore({ ...dependencies, languageServer });
+  const featureDependencies = { ...dependencies, languageServer, diagnostics };
+  return {
+    languageServer,
+    diagnostics,
+    completion: createCompletionStore(featureDependencies),
+    signatureHelp: createSignatureHelpStore(featureDependencies),
+    languageTools: createLanguageToolsStore(featureDependencies),
+  };
+}

@@ -1,0 +1,99 @@
+import { lowerCase } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
+
+import { explainErrorCode } from '@/api/lsp/check/explainErrorCode';
+import { requestDocumentation } from '@/api/lsp/requests/documentation';
+import { requestLocations } from '@/api/lsp/requests/navigation';
+import { requestEnclosingRanges, requestOutline } from '@/api/lsp/requests/structure';
+import { getOffsetRange } from '@/lib/documents/positions';
+import { getSelectionStart } from '@/lib/language/sourceFile';
+
+import { createLanguageToolsContext, type LanguageToolsDependencies } from './LanguageToolsContext';
+import type { LanguagePanel, LanguageToolsState, LanguageToolsStore } from './LanguageToolsState';
+import { createRefactoringActions } from './refactoringActions';
+
+/** The language features that the user asks for, and the panel that shows their result. */
+export function createLanguageToolsStore(
+  dependencies: LanguageToolsDependencies,
+): LanguageToolsStore {
+  const { system, feedback, openFiles } = dependencies;
+  const { showToast, reportError } = feedback.getState();
+
+  return createStore<LanguageToolsState>()((set, get) => {
+    const context = createLanguageToolsContext(dependencies, set);
+    const { runQuery } = context;
+    const showPanel = (panel: LanguagePanel): void => set({ panel });
+
+    return {
+      ...createRefactoringActions(context),
+      panel: null,
+      isWaiting: false,
+      showPanel,
+
+      closePanel() {
+        const { panel } = get();
+        set({ panel: panel?.type === 'documentation' ? (panel.previousPanel ?? null) : null });
+      },
+
+      async jumpToLocation(location) {
+        set({ panel: null });
+        await openFiles.getState().openLocation(location);
+      },
+
+      async navigateToSymbol(kind) {
+        const locations = await runQuery(
+          `Cannot find the ${lowerCase(kind)}`,
+          (client, file, signal) => requestLocations(client, kind, getSelectionStart(file), signal),
+        );
+        if (locations === undefined) return;
+        if (locations[0] === undefined) showToast(`No ${lowerCase(kind)} found`);
+        else if (locations.length > 1 || kind === 'references') {
+          showPanel({ type: 'locations', kind, locations });
+        } else await get().jumpToLocation(locations[0]);
+      },
+
+      async showDocumentation() {
+        const markdown = await runQuery('Cannot show documentation', (client, file, signal) =>
+          requestDocumentation(client, getSelectionStart(file), signal),
+        );
+        if (markdown === null) showToast('No documentation here');
+        else if (markdown) showPanel({ type: 'documentation', title: 'Documentation', markdown });
+      },
+
+      async showOutline() {
+        const entries = await runQuery('Cannot show the outline', (client, file, signal) =>
+          requestOutline(client, file.path, signal),
+        );
+        if (entries) showPanel({ type: 'outline', entries });
+      },
+
+      async showExplanation(diagnostic) {
+        const { code = '' } = diagnostic;
+        const previousPanel: LanguagePanel = { type: 'problems', expandedDiagnostic: diagnostic };
+        try {
+          const markdown = await explainErrorCode(system, code);
+          showPanel({ type: 'documentation', title: `Error ${code}`, markdown, previousPanel });
+        } catch (error) {
+          reportError('Cannot explain the error', error);
+        }
+      },
+
+      async expandSelection() {
+        const range = await runQuery(
+          'Cannot expand the selection',
+          async (client, file, signal) => {
+            const selection = file.editorState.selection.main;
+            const ranges = await requestEnclosingRanges(client, getSelectionStart(file), signal);
+            return ranges
+              .map((textRange) => getOffsetRange(file.content, textRange))
+              .filter(({ from, to }) => from <= selection.from && to >= selection.to)
+              .find(({ from, to }) => to - from > selection.to - selection.from);
+          },
+        );
+        const { activeFileId, dispatchTransaction } = openFiles.getState();
+        if (range === undefined || activeFileId === null) return;
+        dispatchTransaction(activeFileId, { selection: { anchor: range.from, head: range.to } });
+      },
+    };
+  });
+}

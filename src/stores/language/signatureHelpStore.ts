@@ -1,0 +1,87 @@
+import type { Transaction } from '@codemirror/state';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { requestSignature, type Signature } from '@/api/lsp/requests/signatureHelp';
+import type { OpenFile } from '@/lib/documents/OpenFile';
+import type { Unsubscribe } from '@/lib/emitter';
+import { getSelectionStart, isRustFile } from '@/lib/language/sourceFile';
+import { createLatestTaskRunner } from '@/lib/LatestTaskRunner';
+
+import type { OpenFileEvent, OpenFilesStore } from '../openFiles/OpenFilesStore';
+import type { LanguageServerStore } from './LanguageServerState';
+
+/** An open popup follows the cursor without a request at every keystroke. */
+const REFRESH_DELAY_MS = 150;
+
+interface SignatureHelpState {
+  /** Of the call around the cursor. */
+  signature: Signature | null;
+  closeSignature: () => void;
+  dispose: () => void;
+}
+
+export type SignatureHelpStore = StoreApi<SignatureHelpState>;
+
+/** True after `(` or `,` was typed, and after a completion that ends inside a call. */
+function startsArgument(transaction: Transaction): boolean {
+  const { from } = transaction.newSelection.main;
+  const previousCharacter = transaction.newDoc.sliceString(from - 1, from);
+  return transaction.isUserEvent('input') && /[(,]/.test(previousCharacter);
+}
+
+export function createSignatureHelpStore({
+  openFiles,
+  languageServer,
+}: {
+  openFiles: OpenFilesStore;
+  languageServer: LanguageServerStore;
+}): SignatureHelpStore {
+  const runner = createLatestTaskRunner();
+  /** Set while the popup is open or its first request is pending. */
+  let followedFileId: string | null = null;
+
+  const store = createStore<SignatureHelpState>()(() => ({
+    signature: null,
+    closeSignature,
+    dispose() {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      closeSignature();
+    },
+  }));
+
+  function closeSignature(): void {
+    if (followedFileId === null) return;
+    followedFileId = null;
+    runner.cancelTask();
+    store.setState({ signature: null });
+  }
+
+  function scheduleRequest(file: OpenFile, delayMs: number): void {
+    followedFileId = file.id;
+    runner.scheduleTask(delayMs, async (abortSignal) => {
+      const { client } = languageServer.getState();
+      const request = client && requestSignature(client, getSelectionStart(file), abortSignal);
+      const signature = await request?.catch(() => null);
+      if (abortSignal.aborted) return;
+      if (signature) store.setState({ signature });
+      else closeSignature();
+    });
+  }
+
+  function handleFileEvent(event: OpenFileEvent): void {
+    if ((event.type !== 'changed' && event.type !== 'selected') || !isRustFile(event.file)) return;
+    const { file, transaction } = event;
+    const hasCursorMoved = transaction.docChanged || transaction.selection !== undefined;
+    if (startsArgument(transaction)) scheduleRequest(file, 0);
+    else if (hasCursorMoved && file.id === followedFileId) scheduleRequest(file, REFRESH_DELAY_MS);
+  }
+
+  const subscriptions: Unsubscribe[] = [
+    openFiles.getState().onFileEvent(handleFileEvent),
+    openFiles.subscribe(({ activeFileId }) => {
+      if (activeFileId !== followedFileId) closeSignature();
+    }),
+  ];
+
+  return store;
+}

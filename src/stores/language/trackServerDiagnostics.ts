@@ -1,0 +1,72 @@
+import { debounce } from 'es-toolkit';
+
+import { requestDiagnostics } from '@/api/lsp/requests/diagnostics';
+import type { PublishedDiagnostics } from '@/api/lsp/runLanguageServer';
+import type { Unsubscribe } from '@/lib/emitter';
+
+import { selectFileByPath } from '../openFiles/selectors';
+import type { DiagnosticsSession } from './DiagnosticsSession';
+
+/** Leaves the server time to publish by itself, which makes the request unnecessary. */
+const REQUEST_DELAY_MS = 500;
+
+/**
+ * Accepts the server's diagnostics only for the current text. The server publishes a list only when
+ * it differs from the last one, so a list that was dropped or edited over is requested again.
+ */
+export function trackServerDiagnostics({
+  openFiles,
+  languageServer,
+  collection,
+  publishChanges,
+}: DiagnosticsSession): Unsubscribe {
+  const pathsWithDiagnostics = new Set<string>();
+  const outdatedPaths = new Set<string>();
+  const scheduleRequests = debounce(() => {
+    for (const path of outdatedPaths) void requestCurrentDiagnostics(path);
+  }, REQUEST_DELAY_MS);
+
+  function markOutdated(path: string): void {
+    outdatedPaths.add(path);
+    scheduleRequests();
+  }
+
+  function receiveDiagnostics({ path, version, diagnostics }: PublishedDiagnostics): void {
+    const file = selectFileByPath(openFiles.getState(), path);
+    if (version !== undefined && version !== file?.version) {
+      markOutdated(path);
+      return;
+    }
+    outdatedPaths.delete(path);
+    if (diagnostics.length > 0) pathsWithDiagnostics.add(path);
+    else pathsWithDiagnostics.delete(path);
+    collection.setServerDiagnostics(path, diagnostics);
+    publishChanges();
+  }
+
+  async function requestCurrentDiagnostics(path: string): Promise<void> {
+    const { client } = languageServer.getState();
+    const file = selectFileByPath(openFiles.getState(), path);
+    if (client === null || file === undefined) return;
+    // After a failure the path stays outdated, and the next edit repeats the request.
+    const diagnostics = await requestDiagnostics(client, path).catch(() => null);
+    if (diagnostics !== null) receiveDiagnostics({ path, version: file.version, diagnostics });
+  }
+
+  const subscriptions = [
+    languageServer.getState().onDiagnostics(receiveDiagnostics),
+    languageServer.subscribe(({ client }) => {
+      if (client !== null) return;
+      collection.clearServerDiagnostics();
+      publishChanges();
+    }),
+    openFiles.getState().onFileEvent(({ type, file: { path } }) => {
+      const isAffected = pathsWithDiagnostics.has(path) || outdatedPaths.has(path);
+      if (type === 'changed' && isAffected) markOutdated(path);
+    }),
+  ];
+  return () => {
+    for (const unsubscribe of subscriptions) unsubscribe();
+    scheduleRequests.cancel();
+  };
+}
