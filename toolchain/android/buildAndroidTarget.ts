@@ -5,6 +5,7 @@ import { basename, join } from 'node:path';
 import { z } from 'zod';
 
 import {
+  ANDROID_LIBRARY_DIRECTORY,
   ANDROID_LINKER,
   ANDROID_TARGET,
   PLATFORM_LIBRARIES,
@@ -70,7 +71,7 @@ function listStandardLibraryFiles(cargoOutput: string): string[] {
  */
 export async function buildAndroidTarget(options: AndroidTargetOptions): Promise<void> {
   const { workDirectory, outputSysroot } = options;
-  const libraryDirectory = join(outputSysroot, 'lib/rustlib', ANDROID_TARGET, 'lib');
+  const libraryDirectory = join(outputSysroot, ANDROID_LIBRARY_DIRECTORY);
 
   function runTool(program: 'cargo' | 'rustc', args: string[]): Promise<string> {
     return options.runTool(program, args, { cwd: workDirectory, env: UNSTABLE_ENVIRONMENT });

@@ -26,9 +26,14 @@ export const PLATFORM_LIBRARIES = [
 /** The name under which both rustup and the bundled toolchain provide lld. */
 export const ANDROID_LINKER = 'rust-lld';
 
+/** Relative to rustc's sysroot. */
+export const ANDROID_LIBRARY_DIRECTORY = `lib/rustlib/${ANDROID_TARGET}/lib`;
+
 export const STARTUP_OBJECT_NAME = 'startup.o';
 
 const LINKER_ARGS = [
+  // The stubs are beside the standard library. On a phone, /usr maps into the toolchain.
+  `-L/usr/${ANDROID_LIBRARY_DIRECTORY}`,
   `-l:${STARTUP_OBJECT_NAME}`,
   `-zmax-page-size=${ANDROID_PAGE_SIZE}`,
   `-zcommon-page-size=${ANDROID_PAGE_SIZE}`,
@@ -39,7 +44,7 @@ const LINKER_ARGS = [
   ...PLATFORM_LIBRARIES.map((name) => `-l${name}`),
 ];
 
-/** Makes cargo link for `ANDROID_TARGET`. The linker finds the stubs beside the standard library. */
+/** Makes cargo link for `ANDROID_TARGET`. It has no effect on other targets. */
 export const ANDROID_TARGET_ENVIRONMENT = {
   CARGO_TARGET_AARCH64_LINUX_ANDROID_LINKER: ANDROID_LINKER,
   CARGO_TARGET_AARCH64_LINUX_ANDROID_RUSTFLAGS: LINKER_ARGS.map((arg) => `-Clink-arg=${arg}`).join(

@@ -1,0 +1,7 @@
+import templateFiles from '@/lib/gui/templateFiles.json';
+
+import { readTemplates } from './readTemplates';
+
+test('templateFiles.json matches templates/, as `npm run build:assets` generates it', () => {
+  expect(templateFiles).toEqual(readTemplates());
+});

@@ -1,0 +1,16 @@
+export const MISSING_ENTRY_POINT_MESSAGE =
+  'This project has no Android entry point. Add the android-activity crate with its “native-activity” feature, and this function in src/lib.rs: #[unsafe(no_mangle)] fn android_main(app: android_activity::AndroidApp)';
+
+/** Explanations of the build errors that only the Android target has. */
+export const ANDROID_FAILURE_CAUSES = [
+  {
+    pattern:
+      /symbol not found: (?:ANativeActivity_onCreate|android_main)|"native-activity" must be enabled/,
+    getMessage: (): string => MISSING_ENTRY_POINT_MESSAGE,
+  },
+  {
+    pattern: /failed to find tool "aarch64-linux-android/i,
+    getMessage: (): string =>
+      'A dependency compiles C or C++ for Android, which Peacrab cannot do. Look for a pure Rust feature of that crate, and use “native-activity” instead of “game-activity”.',
+  },
+];
