@@ -1,0 +1,64 @@
+import { getVersionCode, type PackageOptions } from '../model/packageOptions';
+import { encodeBinaryXml, type XmlElement } from './binaryXml';
+import { ICON_RESOURCE_ID } from './resourceTable';
+
+/** Android 11 is the first whose libc exports the unwinder that Rust panics need. */
+const MIN_SDK_VERSION = 30;
+const TARGET_SDK_VERSION = 36;
+
+/** `@android:style/Theme.DeviceDefault.NoActionBar` */
+const THEME_RESOURCE_ID = 0x01030129;
+
+// winit runs one event loop per process, so Android must never create a second activity in it.
+const SINGLE_TASK_LAUNCH_MODE = 2;
+const ALL_CONFIG_CHANGES = 0xd000ffff;
+
+/** NativeActivity loads the library named `main` unless its metadata names another. */
+export const LIBRARY_ENTRY_NAME = 'lib/arm64-v8a/libmain.so';
+
+const ACTIVITY: XmlElement = {
+  name: 'activity',
+  attributes: {
+    name: 'android.app.NativeActivity',
+    exported: true,
+    launchMode: SINGLE_TASK_LAUNCH_MODE,
+    configChanges: ALL_CONFIG_CHANGES,
+  },
+  children: [
+    {
+      name: 'intent-filter',
+      children: [
+        { name: 'action', attributes: { name: 'android.intent.action.MAIN' } },
+        { name: 'category', attributes: { name: 'android.intent.category.LAUNCHER' } },
+      ],
+    },
+  ],
+};
+
+export function encodeManifest(options: PackageOptions, hasIcon: boolean): Uint8Array {
+  const { label, packageId, version, variant } = options;
+  return encodeBinaryXml({
+    name: 'manifest',
+    attributes: { package: packageId, versionCode: getVersionCode(version), versionName: version },
+    children: [
+      {
+        name: 'uses-sdk',
+        attributes: { minSdkVersion: MIN_SDK_VERSION, targetSdkVersion: TARGET_SDK_VERSION },
+      },
+      // The preview has Peacrab's network access, and an app must behave the same once installed.
+      { name: 'uses-permission', attributes: { name: 'android.permission.INTERNET' } },
+      {
+        name: 'application',
+        attributes: {
+          label,
+          ...(hasIcon && { icon: { resourceId: ICON_RESOURCE_ID } }),
+          theme: { resourceId: THEME_RESOURCE_ID },
+          debuggable: variant === 'debug',
+          hasCode: false,
+          extractNativeLibs: false,
+        },
+        children: [ACTIVITY],
+      },
+    ],
+  });
+}
