@@ -1,0 +1,1 @@
+export { PackageFormScreen as default } from '@/components/packaging/PackageFormScreen';

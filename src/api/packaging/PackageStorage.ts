@@ -1,0 +1,107 @@
+import { orderBy } from 'es-toolkit';
+import { basename, dirname, relative } from 'pathe';
+
+import { getProjectDataDirectory } from '@/lib/appDirectories';
+import { createId } from '@/lib/createId';
+import { type PackageArtifact, packageArtifactSchema } from '@/lib/model/packageArtifact';
+import { type PackageOptions, packageOptionsSchema } from '@/lib/model/packageOptions';
+
+import { createRecordCollection } from '../records/RecordCollection';
+import type { System } from '../System';
+
+interface SignedApk {
+  path: string;
+  sizeBytes: number;
+  options: PackageOptions;
+}
+
+/** What Build & Package keeps for each project: the form's values, the icon and the APKs. */
+export interface PackageStorage {
+  readOptions: (projectId: string) => Promise<PackageOptions | null>;
+  writeOptions: (projectId: string, options: PackageOptions) => Promise<void>;
+  readIcon: (projectId: string) => Promise<Uint8Array | null>;
+  /** Null removes the icon. */
+  writeIcon: (projectId: string, icon: Uint8Array | null) => Promise<void>;
+  /** Lists the artifacts of all projects. The newest comes first. */
+  listArtifacts: () => Promise<PackageArtifact[]>;
+  /** Moves the APK into the project's data directory, keeping its file name. */
+  addArtifact: (projectId: string, apk: SignedApk) => Promise<PackageArtifact>;
+  deleteArtifact: (artifact: PackageArtifact) => Promise<void>;
+  getArtifactPath: (artifact: PackageArtifact) => string;
+  /** The project's files are deleted with its data directory. */
+  deleteProjectRecords: (projectId: string) => Promise<void>;
+}
+
+export function createPackageStorage({
+  directories,
+  fileSystem,
+  keyValue,
+}: Pick<System, 'directories' | 'fileSystem' | 'keyValue'>): PackageStorage {
+  const optionRecords = createRecordCollection(keyValue, 'packageOptions', packageOptionsSchema);
+  const artifactRecords = createRecordCollection(keyValue, 'artifacts', packageArtifactSchema);
+
+  function getIconPath(projectId: string): string {
+    return `${getProjectDataDirectory(directories, projectId)}/icon.png`;
+  }
+
+  function getArtifactPath(artifact: PackageArtifact): string {
+    return `${directories.data}/${artifact.filePath}`;
+  }
+
+  /** Each APK has its own directory, because two builds of one version have the same file name. */
+  function getArtifactDirectory(projectId: string, artifactId: string): string {
+    return `${getProjectDataDirectory(directories, projectId)}/packages/${artifactId}`;
+  }
+
+  async function addArtifact(projectId: string, apk: SignedApk): Promise<PackageArtifact> {
+    const id = createId();
+    const directory = getArtifactDirectory(projectId, id);
+    const path = `${directory}/${basename(apk.path)}`;
+    const artifact: PackageArtifact = {
+      ...apk.options,
+      id,
+      projectId,
+      filePath: relative(directories.data, path),
+      sizeBytes: apk.sizeBytes,
+      createdAt: new Date().toISOString(),
+    };
+    await fileSystem.createDirectory(directory);
+    try {
+      await fileSystem.movePath(apk.path, path);
+      await artifactRecords.writeRecord(id, artifact);
+    } catch (error) {
+      await fileSystem.deletePath(directory);
+      throw error;
+    }
+    return artifact;
+  }
+
+  return {
+    readOptions: optionRecords.readRecord,
+    writeOptions: optionRecords.writeRecord,
+    async readIcon(projectId) {
+      const path = getIconPath(projectId);
+      return (await fileSystem.getFileInfo(path)) === null ? null : fileSystem.readFile(path);
+    },
+    async writeIcon(projectId, icon) {
+      const path = getIconPath(projectId);
+      if (icon === null) return fileSystem.deletePath(path);
+      await fileSystem.createDirectory(dirname(path));
+      return fileSystem.writeFileAtomically(path, icon);
+    },
+    listArtifacts: async () =>
+      orderBy(await artifactRecords.readAllRecords(), ['createdAt'], ['desc']),
+    addArtifact,
+    async deleteArtifact({ id, projectId }) {
+      await fileSystem.deletePath(getArtifactDirectory(projectId, id));
+      await artifactRecords.deleteRecord(id);
+    },
+    getArtifactPath,
+    async deleteProjectRecords(projectId) {
+      for (const artifact of await artifactRecords.readAllRecords()) {
+        if (artifact.projectId === projectId) await artifactRecords.deleteRecord(artifact.id);
+      }
+      await optionRecords.deleteRecord(projectId);
+    },
+  };
+}

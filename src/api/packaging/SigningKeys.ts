@@ -1,0 +1,83 @@
+import { isEqual } from 'es-toolkit';
+
+import { encodeCertificate, encodeCertificateBody } from '@/lib/apk/certificate';
+import { UserError } from '@/lib/errors';
+import type { PackageVariant } from '@/lib/model/packageOptions';
+import { createSerialQueue } from '@/lib/serialQueue';
+import type { PackagingPrimitives, SigningKey } from '@/services/PackagingService';
+
+import type { System } from '../System';
+
+const COMMON_NAMES = { debug: 'Peacrab Debug', release: 'Peacrab Release' };
+
+/** One key per variant, shared by all projects. Each is a PKCS #12 file in app storage. */
+export interface SigningKeys {
+  /** Generates the key on first use. */
+  getKey: (variant: PackageVariant) => Promise<SigningKey>;
+  /** Resolves to true when storing `key` would replace a different, readable release key. */
+  conflictsWithReleaseKey: (key: SigningKey) => Promise<boolean>;
+  storeReleaseKey: (key: SigningKey) => Promise<void>;
+}
+
+export async function generateSigningKey(
+  primitives: PackagingPrimitives,
+  variant: PackageVariant,
+): Promise<SigningKey> {
+  const keyPair = await primitives.generateKeyPair();
+  const body = encodeCertificateBody(COMMON_NAMES[variant], keyPair.publicKey);
+  const signature = await primitives.signBytes(keyPair.privateKey, body);
+  return { ...keyPair, certificate: encodeCertificate(body, signature) };
+}
+
+export function createSigningKeys({
+  directories,
+  fileSystem,
+  packaging,
+}: Pick<System, 'directories' | 'fileSystem' | 'packaging'>): SigningKeys {
+  const keyDirectory = `${directories.data}/keys`;
+  // Two projects that build at once must not each generate a key.
+  const runExclusively = createSerialQueue();
+
+  function getKeyPath(variant: PackageVariant): string {
+    return `${keyDirectory}/${variant}.p12`;
+  }
+
+  async function hasKeyFile(variant: PackageVariant): Promise<boolean> {
+    return (await fileSystem.getFileInfo(getKeyPath(variant))) !== null;
+  }
+
+  /** Resolves to null when the file is missing or cannot be decrypted. */
+  async function readKey(variant: PackageVariant): Promise<SigningKey | null> {
+    if (!(await hasKeyFile(variant))) return null;
+    const keyStore = await fileSystem.readFile(getKeyPath(variant));
+    return packaging.decodeKeyStore(keyStore, await packaging.getKeyStorePassword());
+  }
+
+  async function writeKey(variant: PackageVariant, key: SigningKey): Promise<void> {
+    const password = await packaging.getKeyStorePassword();
+    const keyStore = await packaging.encodeKeyStore(key.privateKey, key.certificate, password);
+    await fileSystem.createDirectory(keyDirectory);
+    await fileSystem.writeFileAtomically(getKeyPath(variant), keyStore);
+  }
+
+  async function getKey(variant: PackageVariant): Promise<SigningKey> {
+    const storedKey = await readKey(variant);
+    if (storedKey !== null) return storedKey;
+    // A new release key would silently produce APKs that cannot update the earlier ones.
+    if (variant === 'release' && (await hasKeyFile(variant))) {
+      throw new UserError('The release key can no longer be read. Restore it from a backup.');
+    }
+    const key = await generateSigningKey(packaging, variant);
+    await writeKey(variant, key);
+    return key;
+  }
+
+  return {
+    getKey: (variant) => runExclusively(() => getKey(variant)),
+    async conflictsWithReleaseKey(key) {
+      const releaseKey = await readKey('release');
+      return releaseKey !== null && !isEqual(releaseKey.certificate, key.certificate);
+    },
+    storeReleaseKey: (key) => runExclusively(() => writeKey('release', key)),
+  };
+}

@@ -1,0 +1,66 @@
+import { parseEnvironment, type RunConfiguration } from '@/lib/cargo/runConfiguration';
+import { getPackageArgs, selectPackage } from '@/lib/cargo/runTarget';
+import type { CargoPackage, CargoWorkspace } from '@/lib/cargo/workspace';
+import { UserError } from '@/lib/errors';
+import { MISSING_ENTRY_POINT_MESSAGE } from '@/lib/gui/androidFailures';
+import { ANDROID_TARGET } from '@/lib/gui/androidTarget';
+import type { PackagingService } from '@/services/PackagingService';
+
+import type { BuildContext } from '../build/BuildJob';
+
+const LINKER_ARGS = [
+  '-soname=libmain.so',
+  // A shared library links with undefined symbols, and would fail only at launch. An alias needs
+  // its symbol to be defined, which turns a missing entry point into a build error.
+  '--defsym=required_activity_entry=ANativeActivity_onCreate',
+  '--defsym=required_main_entry=android_main',
+];
+
+function dependsOnAndroid({ dependencies }: CargoPackage): boolean {
+  return dependencies.some(
+    ({ name, platform }) =>
+      name === 'android-activity' || platform === 'cfg(target_os = "android")',
+  );
+}
+
+/** A workspace often has one package for computers and another for Android. */
+function selectAndroidPackage(workspace: CargoWorkspace, packageName: string | null): CargoPackage {
+  const defaultName = workspace.packages.find(dependsOnAndroid)?.name ?? null;
+  return selectPackage(workspace, packageName ?? defaultName);
+}
+
+/** Builds the project as the shared library that NativeActivity loads, and resolves to its path. */
+export async function compileAndroidLibrary(
+  packaging: PackagingService,
+  context: BuildContext,
+  configuration: RunConfiguration,
+): Promise<string> {
+  const workspace = await context.readWorkspace();
+  const cargoPackage = selectAndroidPackage(workspace, configuration.packageName);
+  const libraryTarget = cargoPackage.targets.find((target) => target.kind === 'lib');
+  if (libraryTarget === undefined) throw new UserError(MISSING_ENTRY_POINT_MESSAGE);
+
+  await packaging.prepareAndroidTarget();
+  const artifacts = await context.runCargo(
+    [
+      'rustc',
+      '--lib',
+      '--crate-type',
+      'cdylib',
+      '--target',
+      ANDROID_TARGET,
+      ...getPackageArgs(workspace, { ...configuration, packageName: cargoPackage.name }),
+      '--',
+      ...LINKER_ARGS.map((arg) => `-Clink-arg=${arg}`),
+    ],
+    { env: parseEnvironment(configuration.environmentText) },
+  );
+
+  const libraryPath = artifacts
+    .flatMap((artifact) => artifact.filePaths)
+    .find((path) => path.endsWith(`/lib${libraryTarget.name}.so`));
+  if (libraryPath === undefined) {
+    throw new Error(`Cargo reported no shared library: targetName=${libraryTarget.name}`);
+  }
+  return libraryPath;
+}

@@ -1,0 +1,146 @@
+import { omit } from 'es-toolkit';
+import { basename } from 'pathe';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { BuildJob } from '@/api/build/BuildJob';
+import { createPackageJob, type PackageStep } from '@/api/packaging/packageJob';
+import { createPackageStorage } from '@/api/packaging/PackageStorage';
+import { pickFileBytes } from '@/api/packaging/pickFileBytes';
+import { createSigningKeys } from '@/api/packaging/SigningKeys';
+import type { System } from '@/api/System';
+import { MAX_ICON_BYTE_COUNT, validateIcon } from '@/lib/apk/icon';
+import type { PackageArtifact } from '@/lib/model/packageArtifact';
+import { getDefaultPackageOptions, type PackageOptions } from '@/lib/model/packageOptions';
+import type { Project } from '@/lib/model/project';
+
+import type { BuildsStore } from '../builds/BuildsState';
+import { type RunTargetsStore, selectConfiguration } from '../cargo/runTargetsStore';
+import type { FeedbackStore } from '../feedback/feedbackStore';
+import type { ProjectsStore } from '../projects/ProjectsState';
+import type { ExportStore } from '../transfer/exportStore';
+import { createReleaseKeyActions, type ReleaseKeyActions } from './releaseKeyActions';
+
+const APK_MIME_TYPE = 'application/vnd.android.package-archive';
+
+interface PackagingState extends ReleaseKeyActions {
+  /** The artifacts of all projects. The newest comes first. */
+  artifacts: readonly PackageArtifact[];
+  /** Each project's latest job since the app started. A retry runs the same job again. */
+  latestJobs: Readonly<Record<string, { job: BuildJob; step: PackageStep }>>;
+  readOptions: (project: Pick<Project, 'id' | 'name'>) => Promise<PackageOptions>;
+  saveOptions: (projectId: string, options: PackageOptions) => Promise<void>;
+  readIcon: (projectId: string) => Promise<Uint8Array | null>;
+  /** Opens the picker. Rejects with a `UserError` for a file that cannot be an icon. */
+  chooseIcon: (projectId: string) => Promise<void>;
+  removeIcon: (projectId: string) => Promise<void>;
+  /** Resolves to the queued run's id, or to null when the user declined. */
+  startPackaging: (project: Project, options: PackageOptions) => Promise<string | null>;
+  shareArtifact: (artifact: PackageArtifact) => Promise<void>;
+  saveArtifact: (artifact: PackageArtifact) => Promise<boolean>;
+  installArtifact: (artifact: PackageArtifact) => Promise<void>;
+  /** Asks for confirmation first. */
+  deleteArtifact: (artifact: PackageArtifact) => Promise<void>;
+}
+
+export type PackagingStore = StoreApi<PackagingState>;
+
+interface PackagingDependencies {
+  system: System;
+  feedback: FeedbackStore;
+  projects: ProjectsStore;
+  builds: BuildsStore;
+  runTargets: RunTargetsStore;
+  exports: ExportStore;
+}
+
+export async function createPackagingStore(
+  dependencies: PackagingDependencies,
+): Promise<PackagingStore> {
+  const { system, feedback, projects, builds, runTargets } = dependencies;
+  const { documents } = system;
+  const { reportError, requestConfirmation } = feedback.getState();
+  const storage = createPackageStorage(system);
+  const signingKeys = createSigningKeys(system);
+  const storedArtifacts = await storage.listArtifacts();
+
+  function reportFailure(summary: string, operation: Promise<void>): Promise<void> {
+    return operation.catch((error: unknown) => reportError(summary, error));
+  }
+
+  async function startPackaging(project: Project, options: PackageOptions): Promise<string | null> {
+    function setStep(step: PackageStep): void {
+      store.setState(({ latestJobs }) => ({
+        latestJobs: { ...latestJobs, [project.id]: { job, step } },
+      }));
+    }
+
+    const job = createPackageJob({
+      system,
+      storage,
+      signingKeys,
+      options,
+      configuration: selectConfiguration(runTargets.getState(), project.id),
+      onStepStart: setStep,
+      onArtifact: (artifact) =>
+        store.setState(({ artifacts }) => ({ artifacts: [artifact, ...artifacts] })),
+    });
+    setStep('compile');
+    await store.getState().saveOptions(project.id, options);
+    return builds.getState().startBuild(project, job);
+  }
+
+  async function removeArtifact(artifact: PackageArtifact): Promise<void> {
+    await storage.deleteArtifact(artifact);
+    store.setState(({ artifacts }) => ({
+      artifacts: artifacts.filter(({ id }) => id !== artifact.id),
+    }));
+  }
+
+  const store = createStore<PackagingState>()(() => ({
+    ...createReleaseKeyActions({ ...dependencies, signingKeys }),
+    artifacts: storedArtifacts,
+    latestJobs: {},
+    readOptions: async ({ id, name }) =>
+      (await storage.readOptions(id)) ?? getDefaultPackageOptions(name),
+    saveOptions: (projectId, options) =>
+      reportFailure('Cannot save the package details', storage.writeOptions(projectId, options)),
+    readIcon: storage.readIcon,
+    async chooseIcon(projectId) {
+      const icon = await pickFileBytes(system, 'image/png', MAX_ICON_BYTE_COUNT);
+      if (icon === null) return;
+      validateIcon(icon);
+      await storage.writeIcon(projectId, icon);
+    },
+    removeIcon: (projectId) => storage.writeIcon(projectId, null),
+    startPackaging,
+    shareArtifact: (artifact) =>
+      reportFailure(
+        'Cannot share',
+        documents.shareFile(storage.getArtifactPath(artifact), APK_MIME_TYPE),
+      ),
+    saveArtifact: (artifact) =>
+      dependencies.exports
+        .getState()
+        .saveFile(storage.getArtifactPath(artifact), basename(artifact.filePath)),
+    installArtifact: (artifact) =>
+      reportFailure('Cannot install', documents.installPackage(storage.getArtifactPath(artifact))),
+    async deleteArtifact(artifact) {
+      const isConfirmed = await requestConfirmation({
+        title: `Delete ${artifact.label} ${artifact.version}?`,
+        message: 'The installed app and copies that you saved or shared are kept.',
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      });
+      if (isConfirmed) await reportFailure('Cannot delete the package', removeArtifact(artifact));
+    },
+  }));
+
+  projects.getState().onProjectRemoved(({ id }) => {
+    store.setState(({ artifacts, latestJobs }) => ({
+      artifacts: artifacts.filter((artifact) => artifact.projectId !== id),
+      latestJobs: omit(latestJobs, [id]),
+    }));
+    void reportFailure('Cannot delete the package list', storage.deleteProjectRecords(id));
+  });
+  return store;
+}
