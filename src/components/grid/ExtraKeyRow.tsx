@@ -106,12 +106,11 @@ function renderKey(extraKey: ExtraKey): ReactNode {
 /** The row of keys that a phone keyboard lacks. */
 export function ExtraKeyRow({ keys, pinnedKeys }: ExtraKeyRowProps): ReactNode {
   return (
-    <View className="flex-row bg-surface">
+    <View className="flex-row bg-surface pl-0.5">
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="px-0.5"
       >
         {keys.map(renderKey)}
       </ScrollView>

@@ -56,7 +56,7 @@ export function getLineState(editorState: EditorState, line: Line): LineState {
 export interface SyntaxContext {
   /** The line up to the offset. */
   textBefore: string;
-  /** The same text with strings and comments replaced by spaces. */
+  /** The same text with comments replaced by spaces. */
   codeBefore: string;
   /** The kind of literal into which text at the offset would go, or null in code. */
   literalKind: TokenKind | null;
@@ -69,9 +69,10 @@ export function getSyntaxContext(editorState: EditorState, offset: number): Synt
   const { literals } = editorState
     .facet(languageFacet)
     .scanLiterals(`${textBefore} `, getLineState(editorState, line));
+  const comments = literals.filter(({ kind }) => kind === 'comment');
   return {
     textBefore,
-    codeBefore: maskLiterals(textBefore, literals).slice(0, textBefore.length),
+    codeBefore: maskLiterals(textBefore, comments).slice(0, textBefore.length),
     literalKind: literals.find(({ to }) => to > textBefore.length)?.kind ?? null,
   };
 }

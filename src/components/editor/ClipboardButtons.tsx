@@ -1,0 +1,43 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import type { CommandItem } from '@/hooks/editor/useCommands';
+import { playHaptic } from '@/hooks/haptics';
+
+interface ClipboardButtonsProps {
+  items: readonly CommandItem[];
+  /** Runs before the pressed item's command. */
+  onPress: () => void;
+}
+
+/** Cut, Copy, Paste and Select all, side by side. */
+export function ClipboardButtons({ items, onPress }: ClipboardButtonsProps): ReactNode {
+  return (
+    <View className="grow flex-row">
+      {items.map(({ id, label, icon, isDisabled, onSelect }) => (
+        <Pressable
+          key={id}
+          role="menuitem"
+          disabled={isDisabled}
+          className={clsx(
+            'h-12 flex-1 items-center justify-center active:bg-muted',
+            isDisabled && 'opacity-40',
+          )}
+          onPress={() => {
+            playHaptic('light');
+            onPress();
+            onSelect();
+          }}
+        >
+          <Icon icon={icon} size={18} tone="foreground" />
+          <Text numberOfLines={1} adjustsFontSizeToFit className="text-[11px] leading-4">
+            {label}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}

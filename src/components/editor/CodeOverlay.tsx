@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useEditorContext } from '@/hooks/editor/editorContext';
+
+import { Cursor } from './Cursor';
+import { GutterButtons } from './GutterButtons';
+import { SelectionHandles } from './SelectionHandles';
+
+/** What is drawn over the code and scrolls with it. */
+export function CodeOverlay(): ReactNode {
+  const { gutterWidth } = useEditorContext().geometry;
+  return (
+    <>
+      <GutterButtons />
+      <View
+        pointerEvents="box-none"
+        className="absolute inset-y-0 right-0"
+        style={{ left: gutterWidth }}
+      >
+        <Cursor />
+        <SelectionHandles />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { isEqual } from 'es-toolkit';
+import { type ReactNode, useCallback } from 'react';
+import { View } from 'react-native';
+
+import { SelectionHighlight } from '@/components/grid/SelectionHighlight';
+import { useEditorContext } from '@/hooks/editor/editorContext';
+import { useEditorState } from '@/hooks/editor/useEditorState';
+import { useCursorPosition, useSelectionPositions } from '@/hooks/editor/useSelectionPositions';
+import { getGridPosition } from '@/lib/editor/layout/visualRows';
+import { findBracketPairAtCursor } from '@/lib/editor/syntax/brackets';
+import { getCellRectangle, type GridPosition } from '@/lib/grid/geometry';
+
+function CurrentRowHighlight(): ReactNode {
+  const { metrics } = useEditorContext().geometry;
+  const { top, height } = getCellRectangle(useCursorPosition(), metrics);
+  return <View className="absolute inset-x-0 bg-current-line" style={{ top, height }} />;
+}
+
+function BracketHighlight(): ReactNode {
+  const { metrics, wrapOptions } = useEditorContext().geometry;
+  const positions = useEditorState<GridPosition[]>(
+    useCallback(
+      (state) =>
+        findBracketPairAtCursor(state).map((offset) =>
+          getGridPosition(state.doc, offset, wrapOptions),
+        ),
+      [wrapOptions],
+    ),
+    isEqual,
+  );
+  return positions.map((position, index) => (
+    <View
+      key={index}
+      testID="matching-bracket"
+      className="absolute rounded-xs border border-border bg-selection"
+      style={getCellRectangle(position, metrics)}
+    />
+  ));
+}
+
+/** The fills behind the code. They are not part of a row, so moving the cursor renders no row. */
+export function CodeUnderlay(): ReactNode {
+  const { metrics, gutterWidth, wrapOptions } = useEditorContext().geometry;
+  const selection = useSelectionPositions();
+  return (
+    <>
+      {selection === null && <CurrentRowHighlight />}
+      <View className="absolute inset-y-0 right-0" style={{ left: gutterWidth }}>
+        {selection === null ? (
+          <BracketHighlight />
+        ) : (
+          <SelectionHighlight
+            {...selection}
+            columnCount={wrapOptions.columnCount}
+            metrics={metrics}
+          />
+        )}
+      </View>
+    </>
+  );
+}

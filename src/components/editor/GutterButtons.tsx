@@ -1,0 +1,79 @@
+import playFill from '@iconify-icons/ri/play-fill';
+import { isEqual } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { useEditorContext, useEditorView } from '@/hooks/editor/editorContext';
+import { useEditorState } from '@/hooks/editor/useEditorState';
+import { playHaptic } from '@/hooks/haptics';
+import { findGutterMarkers } from '@/lib/editor/decorations';
+import { getCursorAtGridPosition, getGridPosition } from '@/lib/editor/layout/visualRows';
+import { getPositionAtPoint } from '@/lib/grid/geometry';
+
+const BUTTON_HEIGHT = 44;
+
+/** The buttons are higher than a row, so they are drawn over the rows instead of inside one. */
+function RunButtons(): ReactNode {
+  const { metrics, wrapOptions } = useEditorContext().geometry;
+  const pageHeight = useEditorView(({ viewport }) => Math.max(viewport.height, BUTTON_HEIGHT));
+  const pageIndex = useEditorView(({ viewport }) => Math.floor(viewport.top / pageHeight));
+  const buttons = useEditorState((state) => {
+    const { doc } = state;
+    const getPageOffset = (index: number): number =>
+      getCursorAtGridPosition(
+        doc,
+        getPositionAtPoint({ x: 0, y: index * pageHeight }, metrics),
+        wrapOptions,
+      ).head;
+    const nearbyRange = { from: getPageOffset(pageIndex - 1), to: getPageOffset(pageIndex + 2) };
+    return findGutterMarkers(state, nearbyRange)
+      .filter(({ kind }) => kind === 'run')
+      .map(({ offset, label, onPress }) => ({
+        row: getGridPosition(doc, doc.lineAt(offset).from, wrapOptions).row,
+        label,
+        onPress,
+      }));
+  }, isEqual);
+
+  return buttons.map(({ row, label, onPress }, index) => (
+    <Pressable
+      key={index}
+      role="button"
+      aria-label={label}
+      className="absolute inset-x-0 h-11 justify-center rounded-lg pl-0.5 active:bg-muted/50"
+      style={{ top: (row + 0.5) * metrics.rowHeight - BUTTON_HEIGHT / 2 }}
+      onPress={() => {
+        playHaptic('medium');
+        onPress?.();
+      }}
+    >
+      <Icon icon={playFill} size={16} tone="success" />
+    </Pressable>
+  ));
+}
+
+/** Makes the gutter tappable: a line number puts the cursor at the start of its row. */
+export function GutterButtons(): ReactNode {
+  const { editor, geometry } = useEditorContext();
+
+  function selectRowStart(y: number): void {
+    const { doc, readOnly } = editor.getState();
+    const position = getPositionAtPoint({ x: 0, y }, geometry.metrics);
+    const { head } = getCursorAtGridPosition(doc, position, geometry.wrapOptions);
+    editor.dispatchTransaction({ selection: { anchor: head }, userEvent: 'select.pointer' });
+    if (!readOnly) editor.showKeyboard();
+  }
+
+  return (
+    <View className="absolute inset-y-0 left-0" style={{ width: geometry.gutterWidth }}>
+      <Pressable
+        aria-hidden
+        focusable={false}
+        className="flex-1"
+        onPress={({ nativeEvent }) => selectRowStart(nativeEvent.locationY)}
+      />
+      <RunButtons />
+    </View>
+  );
+}

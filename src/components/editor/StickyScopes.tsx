@@ -1,0 +1,64 @@
+import { type ReactNode, useCallback } from 'react';
+import { Pressable, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
+
+import { useEditorContext, useEditorView } from '@/hooks/editor/editorContext';
+import { useEditorState } from '@/hooks/editor/useEditorState';
+import { useAppStore } from '@/hooks/useApp';
+import { findStickyRows, getStickyRowLimit } from '@/lib/editor/layout/stickyRows';
+import { getCursorAtGridPosition } from '@/lib/editor/layout/visualRows';
+
+import { CodeRow } from './CodeRow';
+
+/** Pins the first row of each block that has scrolled past the top. Tapping one jumps to it. */
+export function StickyScopes(): ReactNode {
+  const { editor, geometry } = useEditorContext();
+  const { metrics, wrapOptions } = geometry;
+  const isEnabled = useAppStore('settings', (settings) => settings.stickyScroll);
+  const scrollLeft = useEditorView(({ viewport }) => viewport.left);
+  const topRowIndex = useEditorView(({ viewport }) => Math.round(viewport.top / metrics.rowHeight));
+  const rowLimit = useEditorView(({ viewport }) =>
+    isEnabled ? getStickyRowLimit(viewport.height / metrics.rowHeight) : 0,
+  );
+  const rows = useEditorState<number[]>(
+    useCallback(
+      (state) => findStickyRows(state, topRowIndex, rowLimit, wrapOptions),
+      [topRowIndex, rowLimit, wrapOptions],
+    ),
+    shallow,
+  );
+  if (rows.length === 0) return null;
+
+  function jumpToRow(row: number): void {
+    const { head } = getCursorAtGridPosition(
+      editor.getState().doc,
+      { row, column: 0 },
+      wrapOptions,
+    );
+    editor.dispatchTransaction({
+      selection: { anchor: head },
+      scrollIntoView: true,
+      userEvent: 'select.jump',
+    });
+  }
+
+  return (
+    <View
+      role="group"
+      aria-label="Enclosing scopes"
+      className="absolute inset-x-0 top-0 border-b border-border bg-surface"
+    >
+      {rows.map((row, depth) => (
+        <Pressable
+          key={depth}
+          role="button"
+          className="active:bg-muted"
+          style={{ marginLeft: -scrollLeft }}
+          onPress={() => jumpToRow(row)}
+        >
+          <CodeRow rowIndex={row} />
+        </Pressable>
+      ))}
+    </View>
+  );
+}

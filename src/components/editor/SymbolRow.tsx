@@ -1,0 +1,64 @@
+import arrowDownLine from '@iconify-icons/ri/arrow-down-line';
+import arrowLeftLine from '@iconify-icons/ri/arrow-left-line';
+import arrowRightLine from '@iconify-icons/ri/arrow-right-line';
+import arrowUpLine from '@iconify-icons/ri/arrow-up-line';
+import { memo, type ReactNode } from 'react';
+
+import { type ExtraKey, ExtraKeyRow } from '@/components/grid/ExtraKeyRow';
+import type { IconData } from '@/components/ui/Icon';
+import { useEditorContext, useEditorView } from '@/hooks/editor/editorContext';
+
+/** Roughly by frequency in Rust code. Closers come last, because pairing types them. */
+const SYMBOLS = '( { ; " = & :: ! _ -> < > [ | ? => # \' : * ) } ]'.split(' ');
+
+/** Holding one of the first keys types a related symbol, which saves scrolling the row. */
+const ALTERNATE_SYMBOLS: Record<string, string> = {
+  '(': '<',
+  '{': '[',
+  ';': ':',
+  '"': "'",
+  '=': '=>',
+  '&': '|',
+  '::': '->',
+  '!': '?',
+  _: '#',
+};
+
+/** The keys for Rust that a phone keyboard hides on its other pages, or lacks. */
+export const SymbolRow = memo(function SymbolRow(): ReactNode {
+  const { actions, viewStore } = useEditorContext();
+  const isSelecting = useEditorView((state) => state.isSelecting);
+  const areLineToolsVisible = useEditorView((state) => state.areLineToolsVisible);
+  if (areLineToolsVisible) return null;
+
+  function createSymbolKey(symbol: string): ExtraKey {
+    const text = ALTERNATE_SYMBOLS[symbol];
+    return {
+      label: symbol,
+      onPress: () => actions.typeText(symbol),
+      alternate: text === undefined ? undefined : { text, onPress: () => actions.typeText(text) },
+    };
+  }
+
+  function createArrowKey(direction: string, icon: IconData): ExtraKey {
+    const onPress = (): void => actions.pressArrowKey(`Arrow${direction}`);
+    return { label: `${direction} arrow`, icon, isRepeating: true, onPress };
+  }
+
+  return (
+    <ExtraKeyRow
+      keys={[
+        { label: 'Tab', onPress: () => actions.pressKey('Tab') },
+        ...SYMBOLS.map(createSymbolKey),
+        {
+          label: 'Select',
+          isLatched: isSelecting,
+          onPress: () => viewStore.setState({ isSelecting: !isSelecting }),
+        },
+        createArrowKey('Up', arrowUpLine),
+        createArrowKey('Down', arrowDownLine),
+      ]}
+      pinnedKeys={[createArrowKey('Left', arrowLeftLine), createArrowKey('Right', arrowRightLine)]}
+    />
+  );
+});

@@ -1,0 +1,92 @@
+import { EditorSelection, type SelectionRange } from '@codemirror/state';
+import { useMemo } from 'react';
+import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+
+import { getCursorAtGridPosition } from '@/lib/editor/layout/visualRows';
+import { getPositionAtPoint, type Point } from '@/lib/grid/geometry';
+import { createTapCounter } from '@/lib/grid/tapCounter';
+
+import { playHaptic } from '../haptics';
+import { type EditorContextValue, useEditorContext, useEditorView } from './editorContext';
+
+interface Touch extends Point {
+  absoluteX: number;
+  absoluteY: number;
+}
+
+const LONG_PRESS_DURATION_MS = 400;
+const MAX_TAP_DISTANCE = 12;
+
+function createTapGestures(
+  { editor, geometry, viewStore }: EditorContextValue,
+  excludedWidth: number,
+): ComposedGesture {
+  const countTap = createTapCounter();
+
+  function getCursorAtTouch({ x, y }: Touch): SelectionRange {
+    const { viewport } = viewStore.getState();
+    const point = { x: x + viewport.left - geometry.gutterWidth, y: y + viewport.top };
+    const position = getPositionAtPoint(point, geometry.metrics);
+    return getCursorAtGridPosition(editor.getState().doc, position, geometry.wrapOptions);
+  }
+
+  function selectRange(range: SelectionRange): void {
+    editor.dispatchTransaction({
+      selection: EditorSelection.create([range]),
+      userEvent: 'select.pointer',
+    });
+  }
+
+  function handleTap(touch: Touch): void {
+    const state = editor.getState();
+    // Later taps start from the selection: the first may have opened the keyboard and moved the text.
+    const { from } = state.selection.main;
+    const line = state.doc.lineAt(from);
+    const tapCount = countTap({ x: touch.absoluteX, y: touch.absoluteY }, Date.now());
+    if (tapCount === 1) selectRange(getCursorAtTouch(touch));
+    else if (tapCount === 2) selectRange(state.wordAt(from) ?? state.selection.main);
+    else selectRange(EditorSelection.range(line.from, line.to));
+    if (!state.readOnly) editor.showKeyboard();
+  }
+
+  function handleLongPress(touch: Touch): void {
+    const state = editor.getState();
+    const selection = state.selection.main;
+    const cursor = getCursorAtTouch(touch);
+    const isInSelection =
+      !selection.empty && cursor.head >= selection.from && cursor.head <= selection.to;
+    selectRange(isInSelection ? selection : (state.wordAt(cursor.head) ?? cursor));
+    viewStore.setState({
+      menuAnchor: { x: touch.absoluteX, y: touch.absoluteY + geometry.metrics.rowHeight },
+    });
+    playHaptic('medium');
+  }
+
+  return Gesture.Race(
+    Gesture.Tap()
+      .withTestId('code-tap')
+      .runOnJS(true)
+      .hitSlop({ left: -excludedWidth })
+      .maxDistance(MAX_TAP_DISTANCE)
+      .onStart(handleTap),
+    Gesture.LongPress()
+      .withTestId('code-long-press')
+      .runOnJS(true)
+      .hitSlop({ left: -excludedWidth })
+      .minDuration(LONG_PRESS_DURATION_MS)
+      .onStart(handleLongPress),
+  );
+}
+
+/** One tap places the cursor, two select a word, three a line. A long press opens the menu. */
+export function useTapGestures(): ComposedGesture {
+  const context = useEditorContext();
+  // A gesture cancels the press of any button beneath it, so the gutter is left out.
+  const visibleGutterWidth = useEditorView(({ viewport }) =>
+    Math.max(0, context.geometry.gutterWidth - viewport.left),
+  );
+  return useMemo(
+    () => createTapGestures(context, visibleGutterWidth),
+    [context, visibleGutterWidth],
+  );
+}

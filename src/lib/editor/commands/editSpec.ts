@@ -1,0 +1,31 @@
+import type { TransactionSpec } from '@codemirror/state';
+
+import type { OffsetRange } from '@/lib/documents/positions';
+
+/** Undo merges the first three with their neighbors. Each of the others is a step of its own. */
+type EditEvent =
+  | 'input.type'
+  | 'delete.backward'
+  | 'delete.forward'
+  | 'input.paste'
+  | 'input.command'
+  | 'delete.cut';
+
+/** Replaces `range` with both texts and puts the cursor between them. */
+export function replaceRange(
+  userEvent: EditEvent,
+  { from, to }: OffsetRange,
+  textBeforeCursor = '',
+  textAfterCursor = '',
+): TransactionSpec {
+  return {
+    changes: { from, to, insert: textBeforeCursor + textAfterCursor },
+    selection: { anchor: from + textBeforeCursor.length },
+    scrollIntoView: true,
+    userEvent,
+  };
+}
+
+export function pasteText(range: OffsetRange, text: string): TransactionSpec {
+  return replaceRange('input.paste', range, text.replace(/\r\n?/g, '\n'));
+}

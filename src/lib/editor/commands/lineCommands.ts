@@ -1,0 +1,98 @@
+import type { ChangeSpec, EditorState, Line, TransactionSpec } from '@codemirror/state';
+import { range } from 'es-toolkit';
+
+import type { OffsetRange } from '@/lib/documents/positions';
+import { getColumnAtOffset } from '@/lib/grid/cells';
+
+import type { Direction } from '../boundaries';
+import { getIndentation, getIndentUnit, removeIndentLevel } from '../indentation';
+import { getAutoClosedPair } from './autoClosedPairs';
+import { replaceRange } from './editSpec';
+
+/** A selection that ends at the start of a line does not include that line. */
+export function getSelectedLineRange({ doc, selection }: EditorState): OffsetRange {
+  const { from, to, empty } = selection.main;
+  return { from: doc.lineAt(from).from, to: doc.lineAt(empty ? to : to - 1).to };
+}
+
+/** Leaves out blank lines, unless the selection has no others. */
+export function getSelectedLines(state: EditorState): Line[] {
+  const { doc } = state;
+  const { from, to } = getSelectedLineRange(state);
+  const lineNumbers = range(doc.lineAt(from).number, doc.lineAt(to).number + 1);
+  const lines = lineNumbers.map((lineNumber) => doc.line(lineNumber));
+  const textLines = lines.filter((line) => line.text.trim() !== '');
+  return textLines.length > 0 ? textLines : lines;
+}
+
+/** Keeps the selection on the same text, and the cursor after anything inserted at it. */
+export function editLines(state: EditorState, changeSpec: ChangeSpec): TransactionSpec {
+  const changes = state.changes(changeSpec);
+  const selection = state.selection.map(changes, 1);
+  return { changes, selection, scrollIntoView: true, userEvent: 'input.command' };
+}
+
+export function indentLines(state: EditorState, tabWidth: number): TransactionSpec {
+  const insert = getIndentUnit(state.doc, state.doc.lineAt(state.selection.main.from), tabWidth);
+  return editLines(
+    state,
+    getSelectedLines(state).map(({ from }) => ({ from, insert })),
+  );
+}
+
+export function outdentLines(state: EditorState, tabWidth: number): TransactionSpec {
+  const changes = getSelectedLines(state).map(({ from, text }) => {
+    const indentation = getIndentation(text);
+    const keptLength = removeIndentLevel(indentation, tabWidth).length;
+    return { from: from + keptLength, to: from + indentation.length };
+  });
+  return editLines(state, changes);
+}
+
+/** Indents a selection, leaves an auto-closed pair, or advances to the next tab stop. */
+export function insertTab(state: EditorState, tabWidth: number): TransactionSpec {
+  const { head, empty } = state.selection.main;
+  if (!empty) return indentLines(state, tabWidth);
+  if (getAutoClosedPair(state)?.closerOffset === head) {
+    return { selection: { anchor: head + 1 }, scrollIntoView: true, userEvent: 'select.keyboard' };
+  }
+  const line = state.doc.lineAt(head);
+  const column = getColumnAtOffset(line.text, head - line.from, { tabWidth });
+  const text = getIndentUnit(state.doc, line, tabWidth).slice(0, tabWidth - (column % tabWidth));
+  return replaceRange('input.type', state.selection.main, text);
+}
+
+export function moveLines(state: EditorState, direction: Direction): TransactionSpec {
+  const { doc } = state;
+  const { from, to } = getSelectedLineRange(state);
+  if (direction < 0 ? from === 0 : to === doc.length) return {};
+  const neighbor = doc.lineAt(direction < 0 ? from - 1 : to + 1);
+  const changes =
+    direction < 0
+      ? [
+          { from: neighbor.from, to: from },
+          { from: to, insert: `\n${neighbor.text}` },
+        ]
+      : [
+          { from, insert: `${neighbor.text}\n` },
+          { from: to, to: neighbor.to },
+        ];
+  const shiftOffset = (offset: number): number =>
+    Math.min(doc.length, offset + direction * (neighbor.length + 1));
+  const { anchor, head } = state.selection.main;
+  const selection = { anchor: shiftOffset(anchor), head: shiftOffset(head) };
+  return { ...editLines(state, changes), selection };
+}
+
+/** The copy goes above, so the selection ends up in the lower of the two. */
+export function duplicateLines(state: EditorState): TransactionSpec {
+  const { from, to } = getSelectedLineRange(state);
+  return editLines(state, { from, insert: `${state.sliceDoc(from, to)}\n` });
+}
+
+export function deleteLines(state: EditorState): TransactionSpec {
+  const { from, to } = getSelectedLineRange(state);
+  const isLastLine = to === state.doc.length;
+  const deletedRange = isLastLine ? { from: Math.max(0, from - 1), to } : { from, to: to + 1 };
+  return replaceRange('input.command', deletedRange);
+}

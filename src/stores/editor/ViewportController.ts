@@ -1,0 +1,109 @@
+import type { EditorSelection, Transaction } from '@codemirror/state';
+
+import type { TextTarget } from '@/lib/editor/commands/EditorCommand';
+import {
+  clampScrollPosition,
+  type EditorGeometry,
+  getCursorRectangle,
+  getRevealPosition,
+  isRowVisible,
+} from '@/lib/editor/layout/editorGeometry';
+import { getCursorAtGridPosition } from '@/lib/editor/layout/visualRows';
+import type { Point, Rectangle } from '@/lib/grid/geometry';
+
+import type { EditorViewStore } from './editorViewStore';
+
+/** A scroll position in terms of the text, so that it survives a change of font size or width. */
+export interface ScrollSnapshot {
+  topOffset: number;
+  selection: EditorSelection;
+  isCursorVisible: boolean;
+}
+
+/** Decides where the code view scrolls. */
+export interface ViewportController {
+  handleTransaction: (transaction: Transaction) => void;
+  handleResize: (width: number, height: number) => void;
+  handleScroll: (position: { left: number } | { top: number }) => void;
+  takeSnapshot: () => ScrollSnapshot;
+  /** Centers the cursor when there is no snapshot, or when the selection has changed since. */
+  restoreSnapshot: (snapshot: ScrollSnapshot | undefined) => void;
+}
+
+/** The share of the remaining distance that each step of a handle drag scrolls. */
+const DRAG_SCROLL_RATIO = 0.3;
+
+export function createViewportController(
+  { getState }: TextTarget,
+  viewStore: EditorViewStore,
+  geometry: EditorGeometry,
+  scrollViewTo: (position: Point) => void,
+): ViewportController {
+  const getViewport = (): Rectangle => viewStore.getState().viewport;
+  const getCursorCell = (): Rectangle =>
+    getCursorRectangle(getState().doc, getState().selection.main, geometry);
+  const isCursorVisible = (): boolean => isRowVisible(getCursorCell(), getViewport());
+
+  function updateViewport(fields: Partial<Rectangle>): void {
+    viewStore.setState({ viewport: { ...getViewport(), ...fields } });
+  }
+
+  function scrollTo(requestedPosition: Point): void {
+    const position = clampScrollPosition(
+      requestedPosition,
+      getState().doc,
+      geometry,
+      getViewport(),
+    );
+    updateViewport({ left: position.x, top: position.y });
+    scrollViewTo(position);
+  }
+
+  function revealCursor(distanceRatio = 1): void {
+    const { left, top } = getViewport();
+    const { x, y } = getRevealPosition(getCursorCell(), geometry, getViewport());
+    const target = clampScrollPosition({ x, y }, getState().doc, geometry, getViewport());
+    if (Math.abs(target.x - left) < 1 && Math.abs(target.y - top) < 1) return;
+    scrollTo({
+      x: left + (target.x - left) * distanceRatio,
+      y: top + (target.y - top) * distanceRatio,
+    });
+  }
+
+  function centerCursor(): void {
+    const { top, height } = getCursorCell();
+    scrollTo({ x: 0, y: top - Math.floor(getViewport().height / height / 2) * height });
+    revealCursor();
+  }
+
+  return {
+    handleScroll: updateViewport,
+    handleTransaction(transaction) {
+      if (!transaction.scrollIntoView) return;
+      if (transaction.isUserEvent('select.pointer')) revealCursor(DRAG_SCROLL_RATIO);
+      else if (transaction.isUserEvent('select.jump') && !isCursorVisible()) centerCursor();
+      else revealCursor();
+    },
+    handleResize(width, height) {
+      const wasCursorVisible = isCursorVisible();
+      updateViewport({ width, height });
+      if (wasCursorVisible) revealCursor();
+    },
+    takeSnapshot() {
+      const { doc, selection } = getState();
+      const row = Math.round(getViewport().top / geometry.metrics.rowHeight);
+      const topOffset = getCursorAtGridPosition(doc, { row, column: 0 }, geometry.wrapOptions).head;
+      return { topOffset, selection, isCursorVisible: isCursorVisible() };
+    },
+    restoreSnapshot(snapshot) {
+      const { doc, selection } = getState();
+      if (!snapshot?.selection.eq(selection)) {
+        centerCursor();
+        return;
+      }
+      const head = Math.min(snapshot.topOffset, doc.length);
+      scrollTo({ x: 0, y: getCursorRectangle(doc, { head, assoc: 1 }, geometry).top });
+      if (snapshot.isCursorVisible) revealCursor();
+    },
+  };
+}

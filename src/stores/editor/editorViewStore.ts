@@ -1,0 +1,44 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { BUILT_IN_COMMANDS } from '@/lib/editor/commands/commandTable';
+import type { EditorCommand } from '@/lib/editor/commands/EditorCommand';
+import type { Point, Rectangle } from '@/lib/grid/geometry';
+
+/** Returns true to consume the key. */
+export type KeyInterceptor = (shortcut: string) => boolean;
+
+/** The state of the code view that is not part of any document. */
+export interface EditorViewState {
+  /** The visible part of the content. */
+  viewport: Rectangle;
+  /** The command table, by contributor. */
+  commandsBySource: Record<string, readonly EditorCommand[]>;
+  keyInterceptors: readonly KeyInterceptor[];
+  areHandlesVisible: boolean;
+  isDraggingHandle: boolean;
+  /** Where the long-press menu is open, in window coordinates. */
+  menuAnchor: Point | null;
+  areLineToolsVisible: boolean;
+  /** While this is set, the arrow keys and the toolbar drag extend the selection. */
+  isSelecting: boolean;
+}
+
+export type EditorViewStore = StoreApi<EditorViewState>;
+
+/** `width` and `height` estimate the viewport until it has been laid out. */
+export function createEditorViewStore(width: number, height: number): EditorViewStore {
+  return createStore<EditorViewState>(() => ({
+    viewport: { left: 0, top: 0, width, height },
+    commandsBySource: { builtIn: BUILT_IN_COMMANDS },
+    keyInterceptors: [],
+    areHandlesVisible: false,
+    isDraggingHandle: false,
+    menuAnchor: null,
+    areLineToolsVisible: false,
+    isSelecting: false,
+  }));
+}
+
+export function selectCommands({ commandsBySource }: EditorViewState): EditorCommand[] {
+  return Object.values(commandsBySource).flat();
+}

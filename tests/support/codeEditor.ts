@@ -1,0 +1,43 @@
+import { act } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/src/jestUtils';
+
+import { getOffsetAtPosition } from '@/lib/documents/positions';
+import {
+  getCursorRectangle,
+  getGutterWidth,
+  getWrapColumnCount,
+} from '@/lib/editor/layout/editorGeometry';
+import type { CellMetrics } from '@/lib/grid/geometry';
+import { selectActiveFile } from '@/stores/openFiles/selectors';
+import type { AppRuntime } from '@/stores/startApp';
+
+type App = Pick<AppRuntime, 'stores'>;
+
+/** Jest lays nothing out, so the editor keeps the default font's nominal metrics. */
+const METRICS: CellMetrics = { fontSize: 14, cellWidth: 8.4, rowHeight: 22 };
+
+function touchCode(gestureId: string, { stores }: App, line: number, column: number) {
+  const { content } = selectActiveFile(stores.openFiles.getState())!;
+  const { tabWidth, softWrap } = stores.settings.getState();
+  const gutterWidth = getGutterWidth(content.lines, METRICS);
+  const textWidth = Dimensions.get('window').width - gutterWidth;
+  const wrapOptions = { tabWidth, columnCount: getWrapColumnCount(textWidth, METRICS, softWrap) };
+  const { left: x, top: y } = getCursorRectangle(
+    content,
+    { head: getOffsetAtPosition(content, { line, column }), assoc: 1 },
+    { metrics: METRICS, gutterWidth, wrapOptions, isWrapped: softWrap },
+  );
+  act(() =>
+    fireGestureHandler(getByGestureTestId(gestureId), [{ x, y, absoluteX: x, absoluteY: y }]),
+  );
+}
+
+/** Taps a 0-based position in the active file, which must be scrolled to its top. */
+export function tapCode(app: App, line: number, column: number) {
+  touchCode('code-tap', app, line, column);
+}
+
+export function longPressCode(app: App, line: number, column: number) {
+  touchCode('code-long-press', app, line, column);
+}
