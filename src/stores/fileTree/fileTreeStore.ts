@@ -132,7 +132,7 @@ export function createFileTreeStore({
       rows: null,
       errorMessage: null,
       openDrawer() {
-        set({ isDrawerOpen: true });
+        set({ isDrawerOpen: true, rows: null });
         void get().refreshTree(selectActiveFile(openFiles.getState())?.path);
       },
       closeDrawer: () => set({ isDrawerOpen: false }),

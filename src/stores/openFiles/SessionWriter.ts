@@ -13,6 +13,7 @@ import { selectActiveFile } from './selectors';
 const FLUSH_DELAY_MS = 500;
 
 interface ProjectSession {
+  projectId: string;
   activeFileId: string | null;
   storedRecord?: TabsRecord;
 }
@@ -28,6 +29,12 @@ export interface SessionWriter {
   /** Never rejects. A failure is reported once, until a flush succeeds. */
   flushSession: () => Promise<void>;
   dispose: () => void;
+}
+
+/** Unlike `Promise.all`, it rejects only after every task has ended. */
+async function waitForAll(tasks: Promise<void>[]): Promise<void> {
+  await Promise.allSettled(tasks);
+  await Promise.all(tasks);
 }
 
 function hasSameRecoveryCopy(file: OpenFile, copiedFile: OpenFile | undefined): boolean {
@@ -72,8 +79,8 @@ export function createSessionWriter(
     copiedFiles.delete(id);
   }
 
-  async function writeTabsRecord(projectId: string, session: ProjectSession): Promise<void> {
-    const files = table.listProjectFiles(projectId);
+  async function writeTabsRecord(session: ProjectSession, allFiles: OpenFile[]): Promise<void> {
+    const files = allFiles.filter((file) => file.projectId === session.projectId);
     const activeFile = files.find((file) => file.id === session.activeFileId);
     const record = {
       tabs: files.map((file) => ({
@@ -84,21 +91,28 @@ export function createSessionWriter(
       activePath: activeFile === undefined ? null : getRelativePath(activeFile),
     };
     if (isEqual(record, session.storedRecord)) return;
-    await storage.tabsRecords.writeRecord(projectId, record);
+    await storage.tabsRecords.writeRecord(session.projectId, record);
     session.storedRecord = record;
   }
 
+  /**
+   * Records follow the copies and describe the same moment. One that named a moved file before its
+   * copy did would reopen that file without its unsaved text.
+   */
   async function writeChanges(): Promise<void> {
-    const results = await Promise.allSettled([
-      ...Object.values(table.getState().files).map(writeRecoveryCopy),
-      ...[...copiedFiles.values()].map(deleteObsoleteCopy),
-      ...[...sessions].map(([projectId, session]) => writeTabsRecord(projectId, session)),
-    ]);
-    const failure = results.find((result) => result.status === 'rejected');
-    if (failure !== undefined && !isFailing) {
-      feedback.getState().reportError('Cannot back up open files', failure.reason);
+    const files = Object.values(table.getState().files);
+    const projectSessions = [...sessions.values()];
+    try {
+      await waitForAll([
+        ...files.map(writeRecoveryCopy),
+        ...[...copiedFiles.values()].map(deleteObsoleteCopy),
+      ]);
+      await waitForAll(projectSessions.map((session) => writeTabsRecord(session, files)));
+      isFailing = false;
+    } catch (error) {
+      if (!isFailing) feedback.getState().reportError('Cannot back up open files', error);
+      isFailing = true;
     }
-    isFailing = failure !== undefined;
   }
 
   function flushSession(): Promise<void> {
@@ -116,7 +130,7 @@ export function createSessionWriter(
 
   return {
     addProject(projectId, activeFileId, recoveredFiles) {
-      sessions.set(projectId, { activeFileId });
+      sessions.set(projectId, { projectId, activeFileId });
       for (const file of recoveredFiles) copiedFiles.set(file.id, file);
     },
     hasProject: (projectId) => sessions.has(projectId),

@@ -30,6 +30,8 @@ const MAX_INITIAL_QUERY_LENGTH = 200;
 
 interface FindState {
   isOpen: boolean;
+  /** True while keys go to one of the find bar's fields instead of the code. */
+  hasFocus: boolean;
   query: SearchQuery;
   replacement: string;
   /** The active file's matches. While `isSearching`, they are those of an earlier text or query. */
@@ -41,6 +43,7 @@ interface FindState {
   /** Starts from the selected text, when there is any. */
   openFind: () => void;
   closeFind: () => void;
+  setFocus: (hasFocus: boolean) => void;
   updateQuery: (changes: Partial<SearchQuery>) => void;
   setReplacement: (replacement: string) => void;
   selectMatch: (direction: MatchDirection) => void;
@@ -144,6 +147,7 @@ export function createFindStore({
 
     return {
       isOpen: false,
+      hasFocus: false,
       query: EMPTY_SEARCH_QUERY,
       replacement: '',
       matches: [],
@@ -159,9 +163,10 @@ export function createFindStore({
       },
       closeFind() {
         taskRunner.cancelTask();
-        set({ isOpen: false, matches: [], isSearching: false, selectedIndex: -1 });
+        set({ isOpen: false, hasFocus: false, matches: [], isSearching: false, selectedIndex: -1 });
         clearMarks(openFiles.getState().activeFileId);
       },
+      setFocus: (hasFocus) => set({ hasFocus }),
       updateQuery(changes) {
         set({ query: { ...get().query, ...changes } });
         scheduleSearch(0, 'current');
@@ -196,9 +201,7 @@ export function createFindStore({
         if (file === undefined || file.isReadOnly || changes.length === 0) return;
         dispatchTransaction(file.id, { changes, userEvent: 'input.replace' });
         scheduleSearch(0);
-        feedback
-          .getState()
-          .showToast(`Replaced ${formatCount(changes.length, 'match', 'matches')}`);
+        feedback.getState().showToast(`Replaced ${formatCount(changes.length, 'occurrence')}`);
       },
       dispose: taskRunner.cancelTask,
     };

@@ -1,0 +1,1 @@
+export { GoToFileScreen as default } from '@/components/search/GoToFileScreen';

@@ -1,0 +1,1 @@
+export { ProjectSearchScreen as default } from '@/components/search/ProjectSearchScreen';

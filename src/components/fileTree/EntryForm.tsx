@@ -1,0 +1,66 @@
+import { dirname, relative } from 'pathe';
+import type { ReactNode } from 'react';
+
+import { useApp } from '@/hooks/useApp';
+import type { TreeEntry } from '@/lib/fileTree/treeRows';
+
+import { PromptDialog } from '../ui/PromptDialog';
+import { MoveSheet } from './MoveSheet';
+
+export type EntryFormRequest =
+  | { type: 'createFile' | 'createDirectory'; directory: string }
+  | { type: 'rename' | 'move'; entry: TreeEntry };
+
+interface EntryFormProps {
+  request: EntryFormRequest;
+  projectDirectory: string;
+  onClose: () => void;
+}
+
+/** Asks for the name or destination that a change to the tree needs. */
+export function EntryForm({ request, projectDirectory, onClose }: EntryFormProps): ReactNode {
+  const { createDirectory, createFile, renameEntry } = useApp().stores.fileTree.getState();
+  const describeDirectory = (directory: string): string =>
+    `In ${relative(dirname(projectDirectory), directory)}`;
+
+  switch (request.type) {
+    case 'createFile':
+      return (
+        <PromptDialog
+          title="New file"
+          label="File name"
+          placeholder={request.directory === projectDirectory ? 'src/parser.rs' : 'parser.rs'}
+          hint={describeDirectory(request.directory)}
+          confirmLabel="Create"
+          onSubmit={(name) => createFile(request.directory, name)}
+          onClose={onClose}
+        />
+      );
+    case 'createDirectory':
+      return (
+        <PromptDialog
+          title="New folder"
+          label="Folder name"
+          hint={describeDirectory(request.directory)}
+          confirmLabel="Create"
+          onSubmit={(name) => createDirectory(request.directory, name)}
+          onClose={onClose}
+        />
+      );
+    case 'rename':
+      return (
+        <PromptDialog
+          title={request.entry.isDirectory ? 'Rename folder' : 'Rename file'}
+          label="New name"
+          initialValue={request.entry.name}
+          confirmLabel="Rename"
+          onSubmit={(name) => renameEntry(request.entry, name)}
+          onClose={onClose}
+        />
+      );
+    case 'move':
+      return (
+        <MoveSheet entry={request.entry} projectDirectory={projectDirectory} onClose={onClose} />
+      );
+  }
+}

@@ -1,0 +1,120 @@
+import deleteLine from '@iconify-icons/ri/delete-bin-line';
+import editLine from '@iconify-icons/ri/edit-line';
+import fileAddLine from '@iconify-icons/ri/file-add-line';
+import fileSearchLine from '@iconify-icons/ri/file-search-line';
+import folderAddLine from '@iconify-icons/ri/folder-add-line';
+import folderTransferLine from '@iconify-icons/ri/folder-transfer-line';
+import searchLine from '@iconify-icons/ri/search-line';
+import { router } from 'expo-router';
+import { dirname } from 'pathe';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { useApp, useAppStore } from '@/hooks/useApp';
+import type { TreeEntry } from '@/lib/fileTree/treeRows';
+
+import { IconButton } from '../ui/IconButton';
+import { Menu, type MenuItem, useMenu } from '../ui/Menu';
+import { Text } from '../ui/Text';
+import { Drawer } from './Drawer';
+import { EntryForm, type EntryFormRequest } from './EntryForm';
+import { FileTreeList } from './FileTreeList';
+
+function FileTree({ projectDirectory }: { projectDirectory: string }): ReactNode {
+  const { deleteEntry } = useApp().stores.fileTree.getState();
+  const { anchor, openMenu, closeMenu } = useMenu();
+  const [menuEntry, setMenuEntry] = useState<TreeEntry>();
+  const [formRequest, setFormRequest] = useState<EntryFormRequest>();
+
+  function getMenuItems(entry: TreeEntry): MenuItem[] {
+    const directory = entry.isDirectory ? entry.path : dirname(entry.path);
+    return [
+      {
+        label: 'New file',
+        icon: fileAddLine,
+        onSelect: () => setFormRequest({ type: 'createFile', directory }),
+      },
+      {
+        label: 'New folder',
+        icon: folderAddLine,
+        onSelect: () => setFormRequest({ type: 'createDirectory', directory }),
+      },
+      {
+        label: 'Rename',
+        icon: editLine,
+        onSelect: () => setFormRequest({ type: 'rename', entry }),
+      },
+      {
+        label: 'Move',
+        icon: folderTransferLine,
+        onSelect: () => setFormRequest({ type: 'move', entry }),
+      },
+      {
+        label: 'Delete',
+        icon: deleteLine,
+        isDestructive: true,
+        onSelect: () => void deleteEntry(entry),
+      },
+    ];
+  }
+
+  return (
+    <>
+      <View className="flex-row items-center border-b border-border pr-1 pl-4">
+        <Text
+          role="heading"
+          variant="overline"
+          tone="mutedForeground"
+          numberOfLines={1}
+          className="flex-1"
+        >
+          Files
+        </Text>
+        <IconButton
+          icon={fileSearchLine}
+          label="Go to File"
+          onPress={() => router.push('/go-to-file')}
+        />
+        <IconButton
+          icon={searchLine}
+          label="Search Project"
+          onPress={() => router.push('/search')}
+        />
+        <IconButton
+          icon={folderAddLine}
+          label="New folder"
+          onPress={() => setFormRequest({ type: 'createDirectory', directory: projectDirectory })}
+        />
+        <IconButton
+          icon={fileAddLine}
+          label="New file"
+          onPress={() => setFormRequest({ type: 'createFile', directory: projectDirectory })}
+        />
+      </View>
+      <FileTreeList
+        onMenuRequest={(entry, event) => {
+          setMenuEntry(entry);
+          openMenu(event);
+        }}
+      />
+      {menuEntry && <Menu anchor={anchor} items={getMenuItems(menuEntry)} onClose={closeMenu} />}
+      {formRequest && (
+        <EntryForm
+          request={formRequest}
+          projectDirectory={projectDirectory}
+          onClose={() => setFormRequest(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+export function FileTreeDrawer({ projectDirectory }: { projectDirectory: string }): ReactNode {
+  const { closeDrawer } = useApp().stores.fileTree.getState();
+  const isOpen = useAppStore('fileTree', (state) => state.isDrawerOpen);
+  return (
+    <Drawer isOpen={isOpen} onClose={closeDrawer}>
+      <FileTree projectDirectory={projectDirectory} />
+    </Drawer>
+  );
+}

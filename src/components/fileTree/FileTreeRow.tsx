@@ -1,0 +1,82 @@
+import arrowDownLine from '@iconify-icons/ri/arrow-down-s-line';
+import arrowRightLine from '@iconify-icons/ri/arrow-right-s-line';
+import moreLine from '@iconify-icons/ri/more-2-line';
+import clsx from 'clsx';
+import type { ReactNode } from 'react';
+import { type GestureResponderEvent, Pressable, View } from 'react-native';
+
+import { playHaptic } from '@/hooks/haptics';
+import { useApp, useAppStore } from '@/hooks/useApp';
+import type { TreeEntry, TreeRow } from '@/lib/fileTree/treeRows';
+import { selectActiveFile } from '@/stores/openFiles/selectors';
+
+import { DirectoryIcon, FileIcon } from '../files/FileIcon';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+
+const INDENT_WIDTH = 14;
+/** Deeper rows stop moving right, so that their names keep some room. */
+const MAX_INDENT_DEPTH = 8;
+
+interface FileTreeRowProps extends TreeRow {
+  onMenuRequest: (entry: TreeEntry, event: GestureResponderEvent) => void;
+}
+
+export function FileTreeRow({
+  entry,
+  depth,
+  isExpanded,
+  onMenuRequest,
+}: FileTreeRowProps): ReactNode {
+  const { fileTree, openFiles } = useApp().stores;
+  const isActive = useAppStore(
+    'openFiles',
+    (state) => selectActiveFile(state)?.path === entry.path,
+  );
+
+  async function openEntry(): Promise<void> {
+    playHaptic('selection');
+    if (entry.isDirectory) await fileTree.getState().toggleDirectory(entry.path);
+    else if (await openFiles.getState().openFile(entry.path)) fileTree.getState().closeDrawer();
+  }
+
+  return (
+    <View className={clsx('flex-row items-center pr-1', isActive && 'bg-selection')}>
+      <Pressable
+        role="button"
+        aria-label={entry.name}
+        aria-selected={isActive}
+        aria-expanded={entry.isDirectory ? isExpanded : undefined}
+        className="min-h-11 flex-1 flex-row items-center gap-1.5 pl-2 active:bg-muted"
+        onPress={() => void openEntry()}
+        onLongPress={(event) => {
+          playHaptic('medium');
+          onMenuRequest(entry, event);
+        }}
+      >
+        <View
+          className="w-4"
+          style={{ marginLeft: Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH }}
+        >
+          {entry.isDirectory && (
+            <Icon icon={isExpanded ? arrowDownLine : arrowRightLine} size={16} />
+          )}
+        </View>
+        {entry.isDirectory ? (
+          <DirectoryIcon isExpanded={isExpanded} />
+        ) : (
+          <FileIcon path={entry.path} />
+        )}
+        <Text numberOfLines={1} ellipsizeMode="middle" className="ml-0.5 flex-1 text-[15px]">
+          {entry.name}
+        </Text>
+      </Pressable>
+      <IconButton
+        icon={moreLine}
+        label={`Actions for ${entry.name}`}
+        onPress={(event) => onMenuRequest(entry, event)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,105 @@
+import arrowUpLine from '@iconify-icons/ri/arrow-up-line';
+import folderLine from '@iconify-icons/ri/folder-line';
+import { dirname, relative } from 'pathe';
+import { type ReactNode, useCallback, useState } from 'react';
+import { View } from 'react-native';
+
+import { useApp } from '@/hooks/useApp';
+import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { describeError } from '@/lib/errors';
+import { createTreeEntries, type TreeEntry } from '@/lib/fileTree/treeRows';
+
+import { Button } from '../ui/Button';
+import { ErrorState } from '../ui/ErrorState';
+import { IconButton } from '../ui/IconButton';
+import { LoadingState } from '../ui/LoadingState';
+import { Row } from '../ui/Row';
+import { Sheet } from '../ui/Sheet';
+import { SheetList } from '../ui/SheetList';
+import { Text } from '../ui/Text';
+
+interface SubdirectoryListProps {
+  directory: string;
+  excludedPath: string;
+  onSelect: (directory: string) => void;
+}
+
+function SubdirectoryList({ directory, excludedPath, onSelect }: SubdirectoryListProps): ReactNode {
+  const { fileSystem } = useApp().system;
+  const listing = useAsyncValue(
+    useCallback(() => fileSystem.listDirectory(directory), [fileSystem, directory]),
+  );
+
+  if (listing.status === 'loading') return <LoadingState message="Listing folders…" />;
+  if (listing.status === 'failed') {
+    const message = describeError(listing.error);
+    return (
+      <ErrorState title="Cannot list folders" message={message} onRetry={listing.reloadValue} />
+    );
+  }
+  const subdirectories = createTreeEntries(directory, listing.value).filter(
+    ({ isDirectory, path }) => isDirectory && path !== excludedPath,
+  );
+  return (
+    <SheetList
+      data={subdirectories}
+      keyExtractor={({ path }) => path}
+      ListEmptyComponent={
+        <Text tone="mutedForeground" className="p-6 text-center">
+          No folders in here.
+        </Text>
+      }
+      renderItem={({ item }) => (
+        <Row
+          title={item.name}
+          aria-label={`Open folder ${item.name}`}
+          icon={folderLine}
+          onPress={() => onSelect(item.path)}
+        />
+      )}
+    />
+  );
+}
+
+interface MoveSheetProps {
+  entry: TreeEntry;
+  projectDirectory: string;
+  onClose: () => void;
+}
+
+export function MoveSheet({ entry, projectDirectory, onClose }: MoveSheetProps): ReactNode {
+  const { feedback, fileTree } = useApp().stores;
+  const [directory, setDirectory] = useState(projectDirectory);
+
+  async function moveEntry(): Promise<void> {
+    try {
+      await fileTree.getState().moveEntry(entry, directory);
+      onClose();
+    } catch (error) {
+      feedback.getState().reportError(`Cannot move ${entry.name}`, error);
+    }
+  }
+
+  return (
+    <Sheet isOpen title={`Move “${entry.name}”`} onClose={onClose}>
+      <View className="flex-row items-center gap-2 border-b border-border py-2 pr-3 pl-1">
+        <IconButton
+          icon={arrowUpLine}
+          label="Parent folder"
+          isDisabled={directory === projectDirectory}
+          onPress={() => setDirectory(dirname(directory))}
+        />
+        <Text variant="mono" numberOfLines={1} ellipsizeMode="head" className="flex-1">
+          {relative(dirname(projectDirectory), directory)}
+        </Text>
+        <Button
+          label="Move here"
+          size="medium"
+          isDisabled={directory === dirname(entry.path)}
+          onPress={() => void moveEntry()}
+        />
+      </View>
+      <SubdirectoryList directory={directory} excludedPath={entry.path} onSelect={setDirectory} />
+    </Sheet>
+  );
+}

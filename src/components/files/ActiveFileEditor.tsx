@@ -1,0 +1,35 @@
+import { memo, type ReactNode } from 'react';
+
+import { useAppStore } from '@/hooks/useApp';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+
+import { CodeEditor } from '../editor/CodeEditor';
+import { EditorProvider } from '../editor/EditorProvider';
+import { EditorToolbar } from '../editor/EditorToolbar';
+import { SymbolRow } from '../editor/SymbolRow';
+import { FindBar } from '../search/FindBar';
+import { FileCommands } from './FileCommands';
+import { FileStatusBanner } from './FileStatusBanner';
+
+function CodeKeyboardRow(): ReactNode {
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const isFindFocused = useAppStore('find', (state) => state.hasFocus);
+  return isKeyboardOpen && !isFindFocused && <SymbolRow />;
+}
+
+export const ActiveFileEditor = memo(function ActiveFileEditor({
+  fileId,
+}: {
+  fileId: string;
+}): ReactNode {
+  return (
+    <EditorProvider fileId={fileId}>
+      <FileStatusBanner fileId={fileId} />
+      <FindBar />
+      <CodeEditor />
+      <EditorToolbar />
+      <CodeKeyboardRow />
+      <FileCommands fileId={fileId} />
+    </EditorProvider>
+  );
+});

@@ -1,0 +1,38 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useDiskSync } from '@/hooks/files/useDiskSync';
+import { useEditorBackHandler } from '@/hooks/files/useEditorBackHandler';
+import { useProjectDirectory } from '@/hooks/files/useProjectDirectory';
+import { useAppStore } from '@/hooks/useApp';
+
+import { FileTreeDrawer } from '../fileTree/FileTreeDrawer';
+import { NoProjectState } from '../layout/NoProjectState';
+import { ActiveFileEditor } from './ActiveFileEditor';
+import { FileTabs } from './FileTabs';
+import { NoFileState } from './NoFileState';
+
+export function EditorScreen(): ReactNode {
+  const isFocused = useIsFocused();
+  const projectDirectory = useProjectDirectory();
+  const projectId = useAppStore('projects', (state) => state.activeProjectId);
+  const fileId = useAppStore('openFiles', (state) => state.activeFileId);
+  const isDrawerOpen = useAppStore('fileTree', (state) => state.isDrawerOpen);
+  useDiskSync(isFocused);
+  useEditorBackHandler(isFocused);
+
+  if (projectId === null || projectDirectory === undefined) {
+    return <NoProjectState message="Open a project to edit its files." />;
+  }
+  return (
+    <View className="flex-1 bg-background">
+      {/* Never flattened: Android would otherwise re-parent the code view when the drawer opens. */}
+      <View collapsable={false} aria-hidden={isDrawerOpen} className="flex-1">
+        {fileId !== null && <FileTabs projectId={projectId} />}
+        {fileId === null ? <NoFileState /> : <ActiveFileEditor fileId={fileId} />}
+      </View>
+      <FileTreeDrawer projectDirectory={projectDirectory} />
+    </View>
+  );
+}

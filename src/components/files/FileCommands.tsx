@@ -1,0 +1,125 @@
+import undoLine from '@iconify-icons/ri/arrow-go-back-line';
+import redoLine from '@iconify-icons/ri/arrow-go-forward-line';
+import arrowLeftLine from '@iconify-icons/ri/arrow-left-line';
+import closeLine from '@iconify-icons/ri/close-line';
+import fileSearchLine from '@iconify-icons/ri/file-search-line';
+import hashtag from '@iconify-icons/ri/hashtag';
+import magicLine from '@iconify-icons/ri/magic-line';
+import saveLine from '@iconify-icons/ri/save-line';
+import searchEyeLine from '@iconify-icons/ri/search-eye-line';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useCommands } from '@/hooks/editor/useCommands';
+import { useApp, useAppStore } from '@/hooks/useApp';
+import { isFormattable } from '@/lib/documents/fileState';
+
+import { GoToLineDialog } from '../search/GoToLineDialog';
+
+/** Adds the commands that act on a whole file to the command table. */
+export function FileCommands({ fileId }: { fileId: string }): ReactNode {
+  const actions = useApp().stores.openFiles.getState();
+  const [isLineDialogOpen, setIsLineDialogOpen] = useState(false);
+  const { canUndo, canRedo, canFormat } = useAppStore(
+    'openFiles',
+    useShallow(({ files }) => {
+      const file = files[fileId];
+      return {
+        canUndo: file !== undefined && file.undoStack.length > 0,
+        canRedo: file !== undefined && file.redoStack.length > 0,
+        canFormat: file !== undefined && isFormattable(file),
+      };
+    }),
+  );
+
+  useCommands([
+    {
+      id: 'undo',
+      label: 'Undo',
+      icon: undoLine,
+      shortcuts: ['Ctrl+Z'],
+      placement: 'toolbar',
+      order: 10,
+      isEnabled: canUndo,
+      runCommand: () => actions.undoEdit(fileId),
+    },
+    {
+      id: 'redo',
+      label: 'Redo',
+      icon: redoLine,
+      shortcuts: ['Ctrl+Shift+Z', 'Ctrl+Y'],
+      placement: 'toolbar',
+      order: 20,
+      isEnabled: canRedo,
+      runCommand: () => actions.redoEdit(fileId),
+    },
+    {
+      id: 'format',
+      label: 'Format',
+      icon: magicLine,
+      shortcuts: ['Alt+Shift+F'],
+      placement: 'toolbar',
+      order: 30,
+      isEnabled: canFormat,
+      runCommand: () => void actions.formatFile(fileId),
+    },
+    {
+      id: 'save',
+      label: 'Save',
+      icon: saveLine,
+      shortcuts: ['Ctrl+S'],
+      placement: 'toolbar',
+      order: 40,
+      changesText: true,
+      runCommand: () => void actions.saveFile(fileId),
+    },
+    {
+      id: 'goToLine',
+      label: 'Go to Line',
+      icon: hashtag,
+      shortcuts: ['Ctrl+G'],
+      placement: 'menu',
+      order: 12,
+      runCommand: () => setIsLineDialogOpen(true),
+    },
+    {
+      id: 'goToFile',
+      label: 'Go to File',
+      icon: fileSearchLine,
+      shortcuts: ['Ctrl+P'],
+      placement: 'menu',
+      order: 13,
+      runCommand: () => router.push('/go-to-file'),
+    },
+    {
+      id: 'searchProject',
+      label: 'Search Project',
+      icon: searchEyeLine,
+      shortcuts: ['Ctrl+Shift+F'],
+      placement: 'menu',
+      order: 14,
+      runCommand: () => router.push('/search'),
+    },
+    {
+      id: 'closeTab',
+      label: 'Close tab',
+      icon: closeLine,
+      shortcuts: ['Ctrl+W'],
+      runCommand: () => void actions.closeFile(fileId),
+    },
+    {
+      id: 'jumpBack',
+      label: 'Go Back',
+      icon: arrowLeftLine,
+      shortcuts: ['Alt+ArrowLeft'],
+      runCommand: () => void actions.jumpBack(),
+    },
+  ]);
+
+  return (
+    isLineDialogOpen && (
+      <GoToLineDialog fileId={fileId} onClose={() => setIsLineDialogOpen(false)} />
+    )
+  );
+}

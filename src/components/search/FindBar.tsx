@@ -1,0 +1,187 @@
+import arrowDownLine from '@iconify-icons/ri/arrow-down-s-line';
+import arrowUpLine from '@iconify-icons/ri/arrow-up-s-line';
+import closeLine from '@iconify-icons/ri/close-line';
+import equalizerLine from '@iconify-icons/ri/equalizer-line';
+import findReplaceLine from '@iconify-icons/ri/find-replace-line';
+import searchLine from '@iconify-icons/ri/search-line';
+import { type ReactNode, useRef, useState } from 'react';
+import { type TextInput, View } from 'react-native';
+
+import { useCommands } from '@/hooks/editor/useCommands';
+import { useEditor } from '@/hooks/editor/useEditor';
+import { useApp, useAppStore } from '@/hooks/useApp';
+
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Input, type InputProps } from '../ui/Input';
+import { Text } from '../ui/Text';
+import { SearchOptions } from './SearchOptions';
+
+function FindInput(props: InputProps): ReactNode {
+  const { setFocus } = useApp().stores.find.getState();
+  return (
+    <Input
+      {...props}
+      placeholder={props.label}
+      isMonospace
+      className="flex-1"
+      submitBehavior="submit"
+      onFocus={() => setFocus(true)}
+      onBlur={() => setFocus(false)}
+    />
+  );
+}
+
+function MatchCount(): ReactNode {
+  const matchCount = useAppStore('find', (state) => state.matches.length);
+  const selectedIndex = useAppStore('find', (state) => state.selectedIndex);
+  const matchNumber = selectedIndex + 1;
+  return (
+    <Text
+      aria-live="polite"
+      aria-label={matchCount === 0 ? 'No matches' : `Match ${matchNumber} of ${matchCount}`}
+      variant="caption"
+      tone={matchCount === 0 ? 'error' : 'mutedForeground'}
+      className="pl-2"
+    >
+      {`${matchNumber}/${matchCount}`}
+    </Text>
+  );
+}
+
+function ReplaceRow(): ReactNode {
+  const { setReplacement, replaceMatch, replaceAllMatches } = useApp().stores.find.getState();
+  const replacement = useAppStore('find', (state) => state.replacement);
+  const isDisabled = useAppStore(
+    'find',
+    (state) => state.isSearching || state.matches.length === 0,
+  );
+  return (
+    <View className="flex-row items-center gap-2 pr-2">
+      <FindInput
+        label="Replace with"
+        value={replacement}
+        onChangeText={setReplacement}
+        onSubmitEditing={replaceMatch}
+      />
+      <Button
+        label="Replace"
+        variant="outline"
+        size="medium"
+        isDisabled={isDisabled}
+        onPress={replaceMatch}
+      />
+      <Button
+        label="All"
+        accessibilityLabel="Replace all"
+        variant="outline"
+        size="medium"
+        isDisabled={isDisabled}
+        onPress={replaceAllMatches}
+      />
+    </View>
+  );
+}
+
+/** Adds the Find and Replace commands, and shows their bar once one has run. */
+export function FindBar(): ReactNode {
+  const { stores, softKeyboard } = useApp();
+  const { openFind, closeFind, updateQuery, selectMatch } = stores.find.getState();
+  const editor = useEditor();
+  const isReadOnly = useAppStore('openFiles', (state) => state.files[editor.fileId]?.isReadOnly);
+  const isOpen = useAppStore('find', (state) => state.isOpen);
+  const query = useAppStore('find', (state) => state.query);
+  const errorMessage = useAppStore('find', (state) => state.errorMessage);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+
+  function showBar(includesReplace: boolean): void {
+    // An option that is on has to be visible, or it would hide matches for no apparent reason.
+    setIsExpanded(includesReplace || query.isCaseSensitive || query.isWholeWord || query.isRegex);
+    openFind();
+    inputRef.current?.focus();
+  }
+
+  function hideBar(): void {
+    if (softKeyboard.getHeight() > 0) editor.showKeyboard();
+    closeFind();
+  }
+
+  useCommands([
+    {
+      id: 'find',
+      label: 'Find',
+      icon: searchLine,
+      shortcuts: ['Ctrl+F'],
+      placement: 'menu',
+      order: 10,
+      runCommand: () => showBar(false),
+    },
+    {
+      id: 'replace',
+      label: 'Replace',
+      icon: findReplaceLine,
+      shortcuts: ['Ctrl+H'],
+      placement: 'menu',
+      order: 11,
+      changesText: true,
+      runCommand: () => showBar(true),
+    },
+    {
+      id: 'findNext',
+      label: 'Next match',
+      icon: arrowDownLine,
+      shortcuts: ['F3'],
+      isEnabled: isOpen,
+      runCommand: () => selectMatch('next'),
+    },
+    {
+      id: 'findPrevious',
+      label: 'Previous match',
+      icon: arrowUpLine,
+      shortcuts: ['Shift+F3'],
+      isEnabled: isOpen,
+      runCommand: () => selectMatch('previous'),
+    },
+  ]);
+
+  if (!isOpen) return null;
+  return (
+    <View className="gap-1 border-b border-border bg-surface py-1 pl-2">
+      <View className="flex-row items-center">
+        <FindInput
+          ref={inputRef}
+          label="Find"
+          isInvalid={errorMessage !== null}
+          autoFocus
+          selectTextOnFocus
+          value={query.text}
+          enterKeyHint="search"
+          onChangeText={(text) => updateQuery({ text })}
+          onSubmitEditing={() => selectMatch('next')}
+        />
+        {query.text !== '' && <MatchCount />}
+        <IconButton
+          icon={arrowUpLine}
+          label="Previous match"
+          onPress={() => selectMatch('previous')}
+        />
+        <IconButton icon={arrowDownLine} label="Next match" onPress={() => selectMatch('next')} />
+        <IconButton
+          icon={equalizerLine}
+          label="Replace and options"
+          isSelected={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+        <IconButton icon={closeLine} label="Close find" onPress={hideBar} />
+      </View>
+      {errorMessage !== null && (
+        <Text role="alert" variant="caption" tone="error">
+          {errorMessage}
+        </Text>
+      )}
+      {isExpanded && !isReadOnly && <ReplaceRow />}
+      {isExpanded && <SearchOptions query={query} onChange={updateQuery} />}
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import searchLine from '@iconify-icons/ri/search-line';
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+
+import { useProjectDirectory } from '@/hooks/files/useProjectDirectory';
+import { showTab } from '@/hooks/navigation';
+import { useApp, useAppStore } from '@/hooks/useApp';
+import type { LineResult } from '@/lib/search/ripgrepOutput';
+
+import { NoProjectState } from '../layout/NoProjectState';
+import { StackScreen } from '../layout/StackScreen';
+import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
+import { Input } from '../ui/Input';
+import { Spinner } from '../ui/Spinner';
+import { SearchOptions } from './SearchOptions';
+import { SearchResultList } from './SearchResultList';
+
+function SearchOutcome({ projectDirectory }: { projectDirectory: string }): ReactNode {
+  const { fileTree, openFiles, projectSearch } = useApp().stores;
+  const result = useAppStore('projectSearch', (state) => state.result);
+  const errorMessage = useAppStore('projectSearch', (state) => state.errorMessage);
+
+  async function openResult(path: string, { line, column, length }: LineResult): Promise<void> {
+    const location = { path: `${projectDirectory}/${path}`, line, column };
+    if ((await openFiles.getState().openLocation(location, length)) === null) return;
+    fileTree.getState().closeDrawer();
+    showTab('/editor');
+  }
+
+  if (errorMessage !== null) {
+    const { refreshResult } = projectSearch.getState();
+    return <ErrorState title="Cannot search" message={errorMessage} onRetry={refreshResult} />;
+  }
+  if (result === null) {
+    return (
+      <EmptyState
+        icon={searchLine}
+        title="Search every file"
+        message="Unsaved changes are included. Build output and ignored files are not."
+      />
+    );
+  }
+  if (result.resultCount === 0 && !result.isTruncated) {
+    return (
+      <EmptyState
+        icon={searchLine}
+        title="No results"
+        message="Try other text, or turn an option off."
+      />
+    );
+  }
+  return (
+    <SearchResultList
+      result={result}
+      onSelect={(path, lineResult) => void openResult(path, lineResult)}
+    />
+  );
+}
+
+export function ProjectSearchScreen(): ReactNode {
+  const { refreshResult, updateQuery } = useApp().stores.projectSearch.getState();
+  const projectDirectory = useProjectDirectory();
+  const query = useAppStore('projectSearch', (state) => state.query);
+  const isSearching = useAppStore('projectSearch', (state) => state.isSearching);
+
+  // The query is kept between visits, and the files can have changed since the last one.
+  useEffect(refreshResult, [refreshResult]);
+
+  if (projectDirectory === undefined) {
+    return <NoProjectState message="Open a project to search its files." />;
+  }
+  const spinner = (
+    <View className="px-3">
+      <Spinner label="Searching" />
+    </View>
+  );
+  return (
+    <StackScreen title="Search Project" actions={isSearching && spinner}>
+      <View className="gap-1 border-b border-border px-3 pt-3 pb-1">
+        <Input
+          label="Search text"
+          placeholder="Search text"
+          isMonospace
+          autoFocus={query.text === ''}
+          selectTextOnFocus
+          value={query.text}
+          enterKeyHint="search"
+          onChangeText={(text) => updateQuery({ text })}
+          onSubmitEditing={refreshResult}
+        />
+        <SearchOptions query={query} onChange={updateQuery} />
+      </View>
+      <SearchOutcome projectDirectory={projectDirectory} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,24 @@
+import { relative } from 'pathe';
+import { useCallback } from 'react';
+
+import { listProjectFiles } from '@/api/ripgrep/listProjectFiles';
+import { isInsideDirectory } from '@/lib/documents/paths';
+import { createPathRanker, type PathRanker } from '@/lib/search/pathRanker';
+
+import { useApp } from '../useApp';
+import { useAsyncValue } from '../useAsyncValue';
+
+/** Lists the project's files once, with the open ones first. */
+export function usePathRanker(
+  projectDirectory: string,
+): ReturnType<typeof useAsyncValue<PathRanker>> {
+  const { stores, system } = useApp();
+  const loadRanker = useCallback(async () => {
+    const paths = await listProjectFiles(system.processRunner, projectDirectory);
+    const openPaths = Object.values(stores.openFiles.getState().files)
+      .filter((file) => isInsideDirectory(file.path, projectDirectory))
+      .map((file) => relative(projectDirectory, file.path));
+    return createPathRanker(paths, openPaths);
+  }, [stores, system, projectDirectory]);
+  return useAsyncValue(loadRanker);
+}
