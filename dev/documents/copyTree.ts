@@ -1,4 +1,4 @@
-import type { CopyOptions, CopySize } from '@/services/DocumentService';
+import type { CopyOptions } from '@/services/DocumentService';
 import type { DirectoryEntry, FileSystemService } from '@/services/FileSystemService';
 
 import { createPosixError } from '../posixError';
@@ -18,7 +18,7 @@ interface CopyContext {
   fileSystem: FileSystemService;
   copyFile: CopyFile;
   isCancelled: () => boolean;
-  onProgress: (copiedSize: CopySize) => void;
+  onProgress: (byteCount: number) => void;
 }
 
 function assertStorable(entries: DirectoryEntry[]): void {
@@ -36,7 +36,8 @@ function assertStorable(entries: DirectoryEntry[]): void {
 export async function copyTree(copy: TreeCopy, context: CopyContext): Promise<void> {
   const { exclusion, maxByteCount = Infinity, maxEntryCount = Infinity } = copy;
   const { fileSystem } = context;
-  const copiedSize = { entryCount: 0, byteCount: 0 };
+  let entryCount = 0;
+  let byteCount = 0;
 
   async function isExcluded(directory: string, name: string): Promise<boolean> {
     if (name !== exclusion?.directoryName) return false;
@@ -59,12 +60,12 @@ export async function copyTree(copy: TreeCopy, context: CopyContext): Promise<vo
   async function copyEntry(sourcePath: string, destinationPath: string): Promise<void> {
     const info = await fileSystem.getFileInfo(sourcePath);
     if (info === null) throw createPosixError('ENOENT', sourcePath);
-    copiedSize.entryCount++;
-    if (info.kind === 'file') copiedSize.byteCount += info.sizeBytes;
-    if (copiedSize.entryCount > maxEntryCount) throw createPosixError('E2BIG', sourcePath);
-    if (copiedSize.byteCount > maxByteCount) throw createPosixError('EFBIG', sourcePath);
+    entryCount++;
+    if (info.kind === 'file') byteCount += info.sizeBytes;
+    if (entryCount > maxEntryCount) throw createPosixError('E2BIG', sourcePath);
+    if (byteCount > maxByteCount) throw createPosixError('EFBIG', sourcePath);
 
-    context.onProgress({ ...copiedSize });
+    context.onProgress(byteCount);
     if (context.isCancelled()) throw createPosixError('ECANCELED', sourcePath);
     if (info.kind === 'directory') await copyDirectory(sourcePath, destinationPath);
     else await context.copyFile(sourcePath, destinationPath);

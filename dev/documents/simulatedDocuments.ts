@@ -1,7 +1,7 @@
 import { basename, dirname } from 'pathe';
 
 import { createEmitter } from '@/lib/emitter';
-import type { CopySize, DocumentService, StorageDocument } from '@/services/DocumentService';
+import type { DocumentService, StorageDocument } from '@/services/DocumentService';
 import type { FileSystemService } from '@/services/FileSystemService';
 
 import { type CopyFile, copyTree, type TreeCopy } from './copyTree';
@@ -42,7 +42,7 @@ export function createSimulatedDocuments(
     fileSystem.appendFile(destinationPath, await fileSystem.readFile(sourcePath)),
 ): SimulatedDocuments {
   const state: DocumentState = { pickedPath: null, sharedFiles: [], installedPackagePaths: [] };
-  const progress = createEmitter<{ copyId: string; copiedSize: CopySize }>();
+  const progress = createEmitter<{ copyId: string; byteCount: number }>();
   const runningCopyIds = new Set<string>();
 
   function pickDocument(isDirectory: boolean): Promise<StorageDocument | null> {
@@ -57,7 +57,7 @@ export function createSimulatedDocuments(
       fileSystem,
       copyFile,
       isCancelled: () => !runningCopyIds.has(copyId),
-      onProgress: (copiedSize) => progress.emitEvent({ copyId, copiedSize }),
+      onProgress: (byteCount) => progress.emitEvent({ copyId, byteCount }),
     }).finally(() => runningCopyIds.delete(copyId));
   }
 
@@ -86,7 +86,7 @@ export function createSimulatedDocuments(
     cancelCopy: (copyId) => runningCopyIds.delete(copyId),
     onCopyProgress: (copyId, listener) =>
       progress.subscribe((event) => {
-        if (event.copyId === copyId) listener(event.copiedSize);
+        if (event.copyId === copyId) listener(event.byteCount);
       }),
     shareFile(path, mimeType) {
       state.sharedFiles.push({ path, mimeType });

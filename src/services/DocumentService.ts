@@ -8,14 +8,8 @@ export interface StorageDocument {
   isDirectory: boolean;
 }
 
-export interface CopySize {
-  /** Files and directories. */
-  entryCount: number;
-  byteCount: number;
-}
-
 /** Skips an entry named `directoryName` that is at the top level or holds `markerFileName`. */
-export interface CopyExclusion {
+interface CopyExclusion {
   directoryName: string;
   markerFileName: string;
 }
@@ -25,7 +19,7 @@ export interface CopyOptions {
   copyId: string;
   /** The copy rejects with `EFBIG` before it writes more bytes. */
   maxByteCount?: number;
-  /** The copy rejects with `E2BIG` before it creates more entries. */
+  /** The copy rejects with `E2BIG` past this many files and directories. */
   maxEntryCount?: number;
   exclusion?: CopyExclusion;
 }
@@ -59,7 +53,7 @@ export interface DocumentService {
   /** Makes the running copy reject with `ECANCELED`. */
   cancelCopy: (copyId: string) => void;
   /** Reports the total copied so far, a few times per second. */
-  onCopyProgress: (copyId: string, listener: (copiedSize: CopySize) => void) => Unsubscribe;
+  onCopyProgress: (copyId: string, listener: (byteCount: number) => void) => Unsubscribe;
   /** Opens the share sheet. The receiving app can read `path` later, so keep the file. */
   shareFile: (path: string, mimeType: string) => Promise<void>;
   /** Hands the APK at `path` to the system installer. */
