@@ -1,0 +1,1 @@
+export { GitScreen as default } from '@/components/git/GitScreen';

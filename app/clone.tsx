@@ -1,0 +1,1 @@
+export { CloneScreen as default } from '@/components/transfer/CloneScreen';

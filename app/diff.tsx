@@ -1,0 +1,1 @@
+export { DiffScreen as default } from '@/components/git/DiffScreen';

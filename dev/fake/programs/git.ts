@@ -1,0 +1,21 @@
+import type { FakeProgram } from '../FakeProgram';
+import { runFakeClone } from './git/clone';
+import { type FakeGitCommand, loadGitContext } from './git/FakeRepository';
+import { READ_COMMANDS } from './git/readCommands';
+import { WRITE_COMMANDS } from './git/writeCommands';
+
+const COMMANDS: Record<string, FakeGitCommand> = {
+  ...READ_COMMANDS,
+  ...WRITE_COMMANDS,
+  'ls-remote': () => '0\trefs/heads/main\n',
+};
+
+/** The git commands that the app runs, on linear histories of text files. */
+export const runFakeGit: FakeProgram = async (context) => {
+  const args = context.args.slice(context.args[0] === '-c' ? 2 : 0);
+  if (args[0] === 'clone') return runFakeClone(context);
+  const runCommand = COMMANDS[args[0] ?? ''];
+  if (runCommand === undefined) throw new Error(`Unknown command: args=${args.join(' ')}`);
+  context.writeStdout(await runCommand(loadGitContext(context)));
+  return 0;
+};

@@ -1,0 +1,95 @@
+import { union } from 'es-toolkit';
+
+import { createId } from '@/lib/createId';
+
+import type { FakeProgramContext } from '../../FakeProgram';
+
+const STATE_PATH = '.git/fake-repository.json';
+
+/** Text by path, relative to the repository. */
+export type FileTexts = Record<string, string>;
+
+export interface FakeCommit {
+  hash: string;
+  message: string;
+  authorName: string;
+  authoredAtSec: number;
+  files: FileTexts;
+  isPushed: boolean;
+}
+
+export interface FakeRepository {
+  branchName: string;
+  /** Each branch's commits, newest first. */
+  branches: Record<string, FakeCommit[]>;
+}
+
+export interface FakeGitContext extends FakeProgramContext {
+  repository: FakeRepository;
+  /** The current branch's commits, newest first. */
+  commits: FakeCommit[];
+  committedFiles: FileTexts;
+  workingFiles: FileTexts;
+}
+
+/** Returns stdout. A thrown error becomes stderr and exit code 1. */
+export type FakeGitCommand = (context: FakeGitContext) => string | Promise<string>;
+
+export function createCommit(message: string, authorName: string, files: FileTexts): FakeCommit {
+  const authoredAtSec = Math.floor(Date.now() / 1000);
+  return { hash: createId(), message, authorName, authoredAtSec, files, isPushed: false };
+}
+
+export function saveRepository(
+  { fileSystem, cwd }: Pick<FakeProgramContext, 'fileSystem' | 'cwd'>,
+  repository: FakeRepository,
+): void {
+  fileSystem.writeText(`${cwd}/${STATE_PATH}`, JSON.stringify(repository));
+}
+
+export function loadGitContext(context: FakeProgramContext): FakeGitContext {
+  const { fileSystem, cwd } = context;
+  const repository: FakeRepository = fileSystem.hasPath(`${cwd}/${STATE_PATH}`)
+    ? (JSON.parse(fileSystem.readText(`${cwd}/${STATE_PATH}`)) as FakeRepository)
+    : { branchName: 'master', branches: {} };
+  const commits = repository.branches[repository.branchName] ?? [];
+  const workingEntries = fileSystem
+    .listFilePaths(cwd)
+    .map((path) => path.slice(cwd.length + 1))
+    .filter((path) => !/^(\.git|target)\//.test(path))
+    .map((path) => [path, fileSystem.readText(`${cwd}/${path}`)] as const);
+  return {
+    ...context,
+    repository,
+    commits,
+    committedFiles: commits[0]?.files ?? {},
+    workingFiles: Object.fromEntries(workingEntries),
+  };
+}
+
+export function listChangedPaths(oldFiles: FileTexts, newFiles: FileTexts): string[] {
+  return union(Object.keys(oldFiles), Object.keys(newFiles)).filter(
+    (path) => oldFiles[path] !== newFiles[path],
+  );
+}
+
+export function parsePathspec(pathspec = ''): string {
+  return pathspec.replace(/^(:\(literal\)|\.\/)/, '');
+}
+
+export function findOption(args: readonly string[], name: string): string | undefined {
+  return args.find((arg) => arg.startsWith(`${name}=`))?.slice(name.length + 1);
+}
+
+/** Makes each of `paths` in the working tree match `files`. */
+export async function checkOutPaths(
+  { fileSystem, cwd }: Pick<FakeProgramContext, 'fileSystem' | 'cwd'>,
+  files: FileTexts,
+  paths: readonly string[],
+): Promise<void> {
+  for (const path of paths) {
+    const text = files[path];
+    if (text === undefined) await fileSystem.deletePath(`${cwd}/${path}`);
+    else fileSystem.writeText(`${cwd}/${path}`, text);
+  }
+}

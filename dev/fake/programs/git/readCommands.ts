@@ -1,0 +1,123 @@
+import { createPatch, diffLines } from 'diff';
+import { sumBy } from 'es-toolkit';
+
+import {
+  type FakeGitCommand,
+  type FakeGitContext,
+  type FileTexts,
+  findOption,
+  listChangedPaths,
+  parsePathspec,
+} from './FakeRepository';
+
+function getStatusLetter(path: string, oldFiles: FileTexts, newFiles: FileTexts): string {
+  if (!(path in oldFiles)) return 'A';
+  return path in newFiles ? 'M' : 'D';
+}
+
+function formatChange(
+  args: readonly string[],
+  path: string,
+  oldFiles: FileTexts,
+  newFiles: FileTexts,
+): string {
+  if (args.includes('--name-status'))
+    return `${getStatusLetter(path, oldFiles, newFiles)}\0${path}\0`;
+  const oldText = oldFiles[path] ?? '';
+  const newText = newFiles[path] ?? '';
+  if (!args.includes('--numstat')) return createPatch(path, oldText, newText);
+  const parts = diffLines(oldText, newText);
+  const addedCount = sumBy(parts, (part) => (part.added ? part.count : 0));
+  const removedCount = sumBy(parts, (part) => (part.removed ? part.count : 0));
+  return `${addedCount}\t${removedCount}\t${path}\0`;
+}
+
+function getPathArgs(args: readonly string[]): string[] {
+  return args.slice(args.indexOf('--') + 1).map(parsePathspec);
+}
+
+function formatChanges(args: readonly string[], oldFiles: FileTexts, newFiles: FileTexts): string {
+  const requestedPaths = getPathArgs(args);
+  return listChangedPaths(oldFiles, newFiles)
+    .filter((path) => requestedPaths.length === 0 || requestedPaths.includes(path))
+    .map((path) => formatChange(args, path, oldFiles, newFiles))
+    .join('');
+}
+
+export function formatCommit({ args, commits }: FakeGitContext, index: number): string {
+  return formatChanges(args, commits[index + 1]?.files ?? {}, commits[index]?.files ?? {});
+}
+
+const printStatus: FakeGitCommand = ({ repository, commits, committedFiles, workingFiles }) => {
+  const changes = listChangedPaths(committedFiles, workingFiles).map((path) => {
+    const letter = getStatusLetter(path, committedFiles, workingFiles);
+    return letter === 'A' ? `? ${path}` : `1 .${letter} N... 100644 100644 100644 0 0 ${path}`;
+  });
+  const headHash = commits[0]?.hash ?? '(initial)';
+  return [
+    `# branch.oid ${headHash}`,
+    `# branch.head ${repository.branchName}`,
+    ...changes,
+    '',
+  ].join('\0');
+};
+
+const printLineCounts: FakeGitCommand = ({ args, workingFiles }) =>
+  getPathArgs(args)
+    .map((path) => `${path}\0${workingFiles[path]?.trimEnd().split('\n').length ?? 0}\n`)
+    .join('');
+
+const printLog: FakeGitCommand = ({ args, commits }) =>
+  commits
+    .slice(0, Number(findOption(args, '--max-count')))
+    .map(({ hash, authorName, authoredAtSec, message }) => {
+      const [subject, ...bodyLines] = message.split('\n');
+      return [
+        hash,
+        hash.slice(0, 7),
+        '',
+        authorName,
+        authoredAtSec,
+        subject,
+        bodyLines.join('\n'),
+        '',
+      ].join('\0');
+    })
+    .join('');
+
+/** A blob's hash is the index of its file in the last commit. */
+const printTreeEntry: FakeGitCommand = ({ args, committedFiles }) => {
+  const path = parsePathspec(args.at(-1));
+  const index = Object.keys(committedFiles).indexOf(path);
+  return index === -1 ? '' : `100644 blob ${index}\t${path}\n`;
+};
+
+const printBlob: FakeGitCommand = ({ args, committedFiles }) =>
+  Object.values(committedFiles)[Number(args.at(-1))] ?? '';
+
+const printBranches: FakeGitCommand = ({ repository }) =>
+  Object.keys(repository.branches)
+    .map((name) => `refs/heads/${name}\n`)
+    .join('');
+
+const printCommit: FakeGitCommand = (context) =>
+  formatCommit(
+    context,
+    context.commits.findIndex(({ hash }) => context.args.includes(hash)),
+  );
+
+export const READ_COMMANDS: Record<string, FakeGitCommand> = {
+  status: printStatus,
+  diff: ({ args, committedFiles, workingFiles }) =>
+    formatChanges(args, committedFiles, workingFiles),
+  grep: printLineCounts,
+  log: printLog,
+  show: printCommit,
+  'rev-list': ({ args, commits }) => {
+    const isCountingUnpushed = args.includes('--remotes') && !args.includes('--merges');
+    return `${commits.filter(({ isPushed }) => isCountingUnpushed && !isPushed).length}\n`;
+  },
+  'ls-tree': printTreeEntry,
+  'cat-file': printBlob,
+  'for-each-ref': printBranches,
+};

@@ -1,0 +1,19 @@
+import { createId } from '@/lib/createId';
+
+import type { System } from '../System';
+
+/**
+ * Returns a path for a file that is made only to be shared. The receiving app can read it at any
+ * time, so it stays until the next such file is made or the app restarts.
+ */
+export async function createSharedFilePath(
+  { directories, fileSystem }: Pick<System, 'directories' | 'fileSystem'>,
+  fileName: string,
+): Promise<string> {
+  const sharedDirectory = `${directories.staging}/shared`;
+  // A new URI each time, so that an earlier receiver's permission does not cover this file.
+  const directory = `${sharedDirectory}/${createId()}`;
+  await fileSystem.deletePath(sharedDirectory);
+  await fileSystem.createDirectory(directory);
+  return `${directory}/${fileName}`;
+}

@@ -1,0 +1,26 @@
+import { createId } from '@/lib/createId';
+import { formatBytes } from '@/lib/formatBytes';
+import type { TransferContext } from '@/lib/model/transfer';
+import type { DocumentService } from '@/services/DocumentService';
+
+/** Connects the copy that `startCopy` begins to the progress and cancellation of `context`. */
+export async function runCopy<Result>(
+  documents: DocumentService,
+  { abortSignal, onProgress }: TransferContext,
+  startCopy: (copyId: string) => Promise<Result>,
+): Promise<Result> {
+  if (abortSignal.aborted) throw new Error('Copy was cancelled before it started');
+  const copyId = createId();
+  const cancelCopy = (): void => documents.cancelCopy(copyId);
+  onProgress({ label: 'Copying', fraction: null });
+  const unsubscribe = documents.onCopyProgress(copyId, (byteCount) => {
+    onProgress({ label: `Copying, ${formatBytes(byteCount)} so far`, fraction: null });
+  });
+  abortSignal.addEventListener('abort', cancelCopy);
+  try {
+    return await startCopy(copyId);
+  } finally {
+    abortSignal.removeEventListener('abort', cancelCopy);
+    unsubscribe();
+  }
+}

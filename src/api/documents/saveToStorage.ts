@@ -1,0 +1,59 @@
+import { parse as parsePath } from 'pathe';
+
+import { BUILD_OUTPUT } from '@/lib/archive/buildOutput';
+import { UserError } from '@/lib/errors';
+import type { TransferContext } from '@/lib/model/transfer';
+import { findUniqueName } from '@/lib/uniqueName';
+import type { DocumentService, StorageDocument } from '@/services/DocumentService';
+
+import { runCopy } from './runCopy';
+
+export interface SaveDestination {
+  directory: StorageDocument;
+  /** The documents that the user agreed to replace. Any other is kept. */
+  replacedDocuments: readonly StorageDocument[];
+}
+
+/** Ignores case, as Android's shared storage does. */
+export function findDocument(
+  candidates: readonly StorageDocument[],
+  name: string,
+): StorageDocument | undefined {
+  return candidates.find((candidate) => candidate.name.toLowerCase() === name.toLowerCase());
+}
+
+/**
+ * Copies a file, or a directory without its build output, and resolves to the name that it got.
+ * A replaced copy is deleted only after the new one is complete.
+ */
+export async function saveToStorage(
+  documents: DocumentService,
+  source: { path: string; name: string },
+  { directory, replacedDocuments }: SaveDestination,
+  context: TransferContext,
+): Promise<string> {
+  const siblings = await documents.listDocuments(directory.uri);
+  const { name: stem, ext: extension } = parsePath(source.name);
+  const uniqueName = findUniqueName(
+    stem,
+    extension,
+    (name) => findDocument(siblings, name) !== undefined,
+  );
+  const uri = await runCopy(documents, context, (copyId) =>
+    documents.copyToStorage(source.path, directory.uri, uniqueName, {
+      copyId,
+      exclusion: BUILD_OUTPUT,
+    }),
+  );
+
+  const replacedDocument = findDocument(replacedDocuments, source.name);
+  // With no clash left, the replaced document's URI can now be that of the new copy.
+  if (replacedDocument === undefined || uniqueName === source.name) return uniqueName;
+  try {
+    await documents.deleteDocument(replacedDocument.uri);
+    await documents.renameDocument(uri, source.name);
+  } catch {
+    throw new UserError(`${source.name} could not be replaced. The new copy is ${uniqueName}.`);
+  }
+  return source.name;
+}

@@ -1,0 +1,53 @@
+import { getProjectDirectory } from '@/lib/appDirectories';
+import type { Project } from '@/lib/model/project';
+
+import { createCommandFailure } from '../process/commandFailure';
+import type { System } from '../System';
+
+interface GitOptions {
+  stdin?: Uint8Array;
+  /** For commands whose exit code 1 means "no match" or "the files differ". */
+  allowsExitCodeOne?: boolean;
+}
+
+export interface Repository {
+  directory: string;
+  /** Whether the project has a `.git` of its own. */
+  isInitialized: () => Promise<boolean>;
+  /** Resolves to stdout, and rejects with git's explanation when the command fails. */
+  runGit: (args: readonly string[], options?: GitOptions) => Promise<string>;
+}
+
+export type RepositorySystem = Pick<System, 'directories' | 'fileSystem' | 'processRunner'>;
+
+export function openRepository(system: RepositorySystem, project: Project): Repository {
+  const directory = getProjectDirectory(system.directories, project);
+  const env = {
+    // A project without a valid `.git` must not act on a repository above it.
+    GIT_CEILING_DIRECTORIES: system.directories.workspace,
+    // A background `git status` must not make a command in the terminal fail on the index lock.
+    GIT_OPTIONAL_LOCKS: '0',
+  };
+
+  async function runGit(args: readonly string[], options: GitOptions = {}): Promise<string> {
+    // `.git/config` can make any git command run a program.
+    if (!project.isTrusted) throw new Error(`Project is not trusted: name=${project.name}`);
+    const { exitCode, stdout, stderr } = await system.processRunner.runCommand(
+      { program: 'git', args, cwd: directory, env },
+      options.stdin,
+    );
+    if (exitCode === 0 || (exitCode === 1 && options.allowsExitCodeOne)) return stdout;
+    throw createCommandFailure('Git reported a problem:', stdout + stderr);
+  }
+
+  return {
+    directory,
+    isInitialized: async () => (await system.fileSystem.getFileInfo(`${directory}/.git`)) !== null,
+    runGit,
+  };
+}
+
+/** Keeps git from reading `*`, `[` or a leading `:` in `path` as a pattern. */
+export function toPathspec(path: string): string {
+  return `:(literal)${path}`;
+}

@@ -1,0 +1,55 @@
+import { UserError } from '@/lib/errors';
+import { type Commit, LOG_FORMAT, parseLog } from '@/lib/git/log';
+import { type FileChange, type LineCounts, parseNameStatus, parseNumstat } from '@/lib/git/status';
+
+import type { Repository } from './Repository';
+
+/** Excludes the commits that any remote is known to have. */
+const NOT_PUSHED = ['--not', '--remotes'];
+
+/** The commits of the current branch that exist only on this phone. */
+export const UNPUSHED_REVISIONS = ['HEAD', ...NOT_PUSHED];
+
+export interface CommitFiles {
+  changes: FileChange[];
+  lineCounts: ReadonlyMap<string, LineCounts>;
+}
+
+/** Requires a commit on the current branch. */
+export async function readCommits({ runGit }: Repository, maxCount: number): Promise<Commit[]> {
+  const formatArgs = ['-z', `--format=${LOG_FORMAT}`, '--no-show-signature'];
+  return parseLog(await runGit(['log', ...formatArgs, `--max-count=${maxCount}`]));
+}
+
+export async function readCommitFiles({ runGit }: Repository, hash: string): Promise<CommitFiles> {
+  const args = ['--format=', '--first-parent', '--no-show-signature', '--no-renames', '-z', hash];
+  return {
+    changes: parseNameStatus(await runGit(['show', '--name-status', ...args, '--'])),
+    lineCounts: new Map(parseNumstat(await runGit(['show', '--numstat', ...args, '--']))),
+  };
+}
+
+export async function countCommits(
+  { runGit }: Repository,
+  revisions: readonly string[],
+): Promise<number> {
+  // HEAD is missing until its branch has a commit.
+  return Number(await runGit(['rev-list', '--count', '--ignore-missing', ...revisions, '--']));
+}
+
+export function countUnpushedCommitsOfAllBranches(repository: Repository): Promise<number> {
+  return countCommits(repository, ['--branches', ...UNPUSHED_REVISIONS]);
+}
+
+/** Writes `revisions` as one file that `git am` applies. */
+export async function writePatch(
+  repository: Repository,
+  revisions: readonly string[],
+  outputPath: string,
+): Promise<void> {
+  // format-patch silently leaves out merges, and with them any conflict resolution.
+  if ((await countCommits(repository, ['--merges', ...revisions])) > 0) {
+    throw new UserError('A patch cannot hold a merge commit. Share the project as a zip instead.');
+  }
+  await repository.runGit(['format-patch', '--root', `--output=${outputPath}`, ...revisions, '--']);
+}

@@ -1,0 +1,65 @@
+import { parseArchiveEntry } from '@/lib/archive/archiveEntry';
+import { createArchiveScanner } from '@/lib/archive/ArchiveScanner';
+import { createByteLimitError } from '@/lib/archive/importRules';
+import type { TransferContext } from '@/lib/model/transfer';
+
+import type { ProcessRunner } from '../process/ProcessRunner';
+import { getExcludeArgs, runBsdtar } from './runBsdtar';
+
+const EXTRACT_ARGS = [
+  '--no-same-owner',
+  '--no-same-permissions',
+  // A zip's times have no zone, and a time in the future makes cargo rebuild on every run.
+  '--modification-time',
+  // Without a passphrase, bsdtar prompts for that of an encrypted zip.
+  '--passphrase=none',
+];
+
+interface Extraction {
+  archivePath: string;
+  /** An empty directory, which the caller deletes after a failure. */
+  outputDirectory: string;
+  maxByteCount: number;
+}
+
+/** Unpacks one project, and resolves to its directory, at or below `outputDirectory`. */
+export async function extractArchive(
+  processRunner: ProcessRunner,
+  { archivePath, outputDirectory: cwd, maxByteCount }: Extraction,
+  { abortSignal, onProgress }: TransferContext,
+): Promise<string> {
+  onProgress({ label: 'Checking the archive', fraction: null });
+  const scanner = createArchiveScanner(maxByteCount);
+  await runBsdtar(processRunner, {
+    args: ['--numeric-owner', '-tvf', archivePath],
+    cwd,
+    abortSignal,
+    failureSummary: 'This file is damaged, or is not a .zip, .tar.gz or .crate archive.',
+    onStdoutLine: (line) => scanner.addEntry(parseArchiveEntry(line)),
+  });
+  const plan = scanner.createPlan();
+
+  /** The listing of a zip without a central directory has no sizes, so the output is measured. */
+  async function checkOutputSize(): Promise<void> {
+    const { stdout } = await processRunner.runCommand({
+      program: 'du',
+      args: ['-sk', '--', cwd],
+      cwd,
+    });
+    const byteCount = parseInt(stdout, 10) * 1024;
+    if (byteCount > maxByteCount) throw createByteLimitError(maxByteCount);
+    onProgress({ label: 'Unpacking', fraction: Math.min(1, byteCount / plan.diskUsageBytes) });
+  }
+
+  await runBsdtar(processRunner, {
+    args: [...EXTRACT_ARGS, ...getExcludeArgs(plan.excludedPaths), '-xf', archivePath],
+    cwd,
+    abortSignal,
+    failureSummary: 'The archive could not be unpacked.',
+    onPoll: checkOutputSize,
+  });
+  if (plan.needsPermissions) {
+    await processRunner.runCommand({ program: 'chmod', args: ['-R', 'u+rwX', cwd], cwd: '/' });
+  }
+  return plan.rootPath === '' ? cwd : `${cwd}/${plan.rootPath}`;
+}

@@ -1,0 +1,86 @@
+import { delay } from 'es-toolkit';
+
+import { UserError } from '@/lib/errors';
+import { createUtf8StreamDecoder } from '@/lib/utf8';
+
+import { createCommandFailure } from '../process/commandFailure';
+import type { Command, ProcessRunner } from '../process/ProcessRunner';
+
+/** Short enough that what is written between two polls fits in the storage that imports reserve. */
+const POLL_INTERVAL_MS = 200;
+
+/** bsdtar reports each entry that fails, and the last ones are enough. */
+const MAX_STDERR_LENGTH = 4_000;
+
+/** An error from either callback kills bsdtar and becomes the result of the run. */
+interface BsdtarRun extends Omit<Command, 'program'> {
+  failureSummary: string;
+  onStdoutLine?: (line: string) => void;
+  /** Called at intervals while bsdtar runs, and once after it has exited. */
+  onPoll?: () => Promise<void>;
+}
+
+async function pollUntilExit(
+  exitCode: Promise<number>,
+  onPoll: () => Promise<void>,
+): Promise<void> {
+  const exited = exitCode.then(() => true);
+  let hasExited = false;
+  while (!hasExited) {
+    hasExited = await Promise.race([exited, delay(POLL_INTERVAL_MS).then(() => false)]);
+    await onPoll();
+  }
+}
+
+/**
+ * bsdtar reads and writes every archive. unzip is not used because it garbles non-ASCII names in
+ * zips made on Windows or in Java, and writes past the size that an entry declares.
+ */
+export async function runBsdtar(
+  processRunner: ProcessRunner,
+  { failureSummary, onStdoutLine, onPoll, ...command }: BsdtarRun,
+): Promise<void> {
+  const decodeStdout = createUtf8StreamDecoder();
+  const decodeStderr = createUtf8StreamDecoder();
+  const callbackErrors: unknown[] = [];
+  let partialLine = '';
+  let stderr = '';
+
+  function failRun(error: unknown): void {
+    callbackErrors.push(error);
+    child.killProcess();
+  }
+
+  function onStdout(bytes: Uint8Array): void {
+    const lines = (partialLine + decodeStdout(bytes)).split('\n');
+    partialLine = lines.pop() ?? '';
+    try {
+      for (const line of lines) onStdoutLine?.(line);
+    } catch (error) {
+      failRun(error);
+    }
+  }
+
+  function onStderr(bytes: Uint8Array): void {
+    stderr = (stderr + decodeStderr(bytes)).slice(-MAX_STDERR_LENGTH);
+  }
+
+  const child = await processRunner.startProcess(
+    { ...command, program: 'bsdtar' },
+    { onStdout, onStderr },
+  );
+  child.closeStdin();
+  if (onPoll !== undefined) await pollUntilExit(child.exitCode, onPoll).catch(failRun);
+  const exitCode = await child.exitCode;
+
+  if (callbackErrors.length > 0) throw callbackErrors[0];
+  if (stderr.includes('Incorrect passphrase')) {
+    throw new UserError('This archive has a password. Unpack it first, then import the folder.');
+  }
+  if (exitCode !== 0) throw createCommandFailure(failureSummary, stderr);
+}
+
+/** Returns the arguments that leave out exactly `paths` and what is below them. */
+export function getExcludeArgs(paths: readonly string[]): string[] {
+  return paths.map((path) => `--exclude=^${path.replace(/[*?[$]/g, '\\$&')}`);
+}

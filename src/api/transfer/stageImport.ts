@@ -1,0 +1,61 @@
+import { BUILD_OUTPUT } from '@/lib/archive/buildOutput';
+import {
+  createByteLimitError,
+  createEntryLimitError,
+  createMissingManifestError,
+  getMaxImportByteCount,
+  MANIFEST_FILE_NAME,
+  MAX_IMPORT_ENTRY_COUNT,
+} from '@/lib/archive/importRules';
+import { hasErrorCode } from '@/lib/errors';
+import type { TransferContext } from '@/lib/model/transfer';
+import type { StorageDocument } from '@/services/DocumentService';
+
+import { runCopy } from '../documents/runCopy';
+import type { System } from '../System';
+import { extractArchive } from './extractArchive';
+
+type ImportSystem = Pick<System, 'device' | 'documents' | 'fileSystem' | 'processRunner'>;
+
+async function copyWithinLimits(
+  { device, documents }: ImportSystem,
+  uri: string,
+  destinationPath: string,
+  context: TransferContext,
+): Promise<void> {
+  const maxByteCount = getMaxImportByteCount(await device.getFreeStorageBytes());
+  const rules = { maxByteCount, maxEntryCount: MAX_IMPORT_ENTRY_COUNT, exclusion: BUILD_OUTPUT };
+  try {
+    await runCopy(documents, context, (copyId) =>
+      documents.copyFromStorage(uri, destinationPath, { copyId, ...rules }),
+    );
+  } catch (error) {
+    if (hasErrorCode(error, 'EFBIG')) throw createByteLimitError(maxByteCount);
+    if (hasErrorCode(error, 'E2BIG')) throw createEntryLimitError();
+    throw error;
+  }
+}
+
+/** Brings a picked directory or archive into `stagingDirectory`, and resolves to the project. */
+export async function stageImport(
+  system: ImportSystem,
+  source: StorageDocument,
+  stagingDirectory: string,
+  context: TransferContext,
+): Promise<string> {
+  const outputDirectory = `${stagingDirectory}/project`;
+  if (source.isDirectory) {
+    const entries = await system.documents.listDocuments(source.uri);
+    if (!entries.some(({ name }) => name === MANIFEST_FILE_NAME))
+      throw createMissingManifestError();
+    await copyWithinLimits(system, source.uri, outputDirectory, context);
+    return outputDirectory;
+  }
+
+  const archivePath = `${stagingDirectory}/archive`;
+  await copyWithinLimits(system, source.uri, archivePath, context);
+  await system.fileSystem.createDirectory(outputDirectory);
+  const maxByteCount = getMaxImportByteCount(await system.device.getFreeStorageBytes());
+  const extraction = { archivePath, outputDirectory, maxByteCount };
+  return extractArchive(system.processRunner, extraction, context);
+}

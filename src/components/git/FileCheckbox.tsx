@@ -1,0 +1,35 @@
+import checkboxBlankLine from '@iconify-icons/ri/checkbox-blank-line';
+import checkboxFill from '@iconify-icons/ri/checkbox-fill';
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
+
+import { playHaptic } from '@/hooks/haptics';
+
+import { Icon } from '../ui/Icon';
+
+interface FileCheckboxProps {
+  path: string;
+  isChecked: boolean;
+  onToggle: () => void;
+}
+
+export function FileCheckbox({ path, isChecked, onToggle }: FileCheckboxProps): ReactNode {
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={`Include ${path}`}
+      aria-checked={isChecked}
+      className="w-11 items-center justify-center active:bg-muted"
+      onPress={() => {
+        playHaptic('selection');
+        onToggle();
+      }}
+    >
+      <Icon
+        icon={isChecked ? checkboxFill : checkboxBlankLine}
+        size={24}
+        tone={isChecked ? 'accent' : 'mutedForeground'}
+      />
+    </Pressable>
+  );
+}

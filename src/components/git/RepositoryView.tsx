@@ -1,0 +1,42 @@
+import refreshLine from '@iconify-icons/ri/refresh-line';
+import { type ReactNode, useEffect } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import type { Repository } from '@/api/git/Repository';
+import { useApp } from '@/hooks/useApp';
+import type { GitStatus } from '@/lib/git/status';
+
+import { IconButton } from '../ui/IconButton';
+import { BranchChip } from './BranchChip';
+import { ChangesCard } from './ChangesCard';
+import { CommitCard } from './CommitCard';
+import { HistoryCard } from './HistoryCard';
+import { UnsavedFilesNotice } from './UnsavedFilesNotice';
+
+interface RepositoryViewProps {
+  projectId: string;
+  repository: Repository;
+  status: GitStatus;
+}
+
+export function RepositoryView({ projectId, repository, status }: RepositoryViewProps): ReactNode {
+  const { refreshDetails, refreshStatus } = useApp().stores.git.getState();
+
+  useEffect(() => void refreshDetails(), [refreshDetails, status]);
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="w-full max-w-2xl gap-3 self-center p-3"
+    >
+      <View className="flex-row items-center justify-between gap-3">
+        <BranchChip repository={repository} branchName={status.branchName} />
+        <IconButton icon={refreshLine} label="Refresh" onPress={() => void refreshStatus()} />
+      </View>
+      <UnsavedFilesNotice projectId={projectId} />
+      <ChangesCard projectId={projectId} changes={status.changes} />
+      {status.changes.length > 0 && <CommitCard projectId={projectId} changes={status.changes} />}
+      <HistoryCard repository={repository} />
+    </ScrollView>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useAppStore } from '@/hooks/useApp';
+
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Spinner } from '../ui/Spinner';
+import { Text } from '../ui/Text';
+
+/** Shows the running clone, import or export. */
+export function TransferDialog(): ReactNode {
+  const transfer = useAppStore('transfer', (state) => state.transfer);
+  const cancelTransfer = useAppStore('transfer', (state) => state.cancelTransfer);
+  if (transfer === null) return null;
+
+  const { label, fraction } = transfer.progress;
+  return (
+    <Dialog title={transfer.title} onCancel={cancelTransfer}>
+      <View className="flex-row items-center gap-3">
+        <Text tone="mutedForeground" numberOfLines={1} className="flex-1">
+          {label}
+        </Text>
+        {fraction === null ? (
+          <Spinner />
+        ) : (
+          <Text variant="mono">{Math.round(fraction * 100)}%</Text>
+        )}
+      </View>
+      <ProgressBar label={transfer.title} fraction={fraction ?? 0} />
+      <Button label="Cancel" variant="outline" onPress={cancelTransfer} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,150 @@
+import { sumBy, takeWhile } from 'es-toolkit';
+
+import { UserError } from '@/lib/errors';
+
+import type { ArchiveEntry } from './archiveEntry';
+import { BUILD_OUTPUT } from './buildOutput';
+import { assertWithinLimits, createMissingManifestError, MANIFEST_FILE_NAME } from './importRules';
+
+/** The phone's file system allocates whole blocks, which many small files make significant. */
+const BLOCK_SIZE_BYTES = 4096;
+const MACOS_METADATA_DIRECTORY = '__MACOSX';
+const MACOS_METADATA_FILE_PATTERN = /^(\._|\.DS_Store$)/;
+
+export interface ExtractionPlan {
+  /** The project's directory inside the archive. Empty when nothing wraps the project. */
+  rootPath: string;
+  excludedPaths: string[];
+  diskUsageBytes: number;
+  /** Whether the owner could not read, change or delete some entry as the archive stores it. */
+  needsPermissions: boolean;
+}
+
+/** Checks an archive's listing in one pass. It keeps totals, so memory does not grow by entry. */
+export interface ArchiveScanner {
+  /** Throws a `UserError` as soon as the archive is known to be unsafe or too large. */
+  addEntry: (entry: ArchiveEntry) => void;
+  /** Throws a `UserError` unless the entries are one project that can be unpacked safely. */
+  createPlan: () => ExtractionPlan;
+}
+
+/** Totals of entries that are all unpacked or all skipped. */
+interface EntryGroup {
+  entryCount: number;
+  byteCount: number;
+  /** The symlink that points highest up the tree, and the depth of the directory it reaches. */
+  outermostLink: { path: string; depth: number };
+  hasBuildMarker: boolean;
+}
+
+function createEntryGroup(): EntryGroup {
+  const outermostLink = { path: '', depth: Infinity };
+  return { entryCount: 0, byteCount: 0, outermostLink, hasBuildMarker: false };
+}
+
+function splitPath(path: string): string[] {
+  return path.split('/').filter((segment) => segment !== '' && segment !== '.');
+}
+
+function isOutsideArchive(path: string): boolean {
+  return /^\/|(^|\/)\.\.(\/|$)/.test(path);
+}
+
+/** A `..` after a name counts as leaving the archive, because that name can be a link too. */
+function getLinkDepth(linkSegments: string[], linkTarget: string): number {
+  const targetSegments = splitPath(linkTarget);
+  const parentCount = takeWhile(targetSegments, (segment) => segment === '..').length;
+  if (linkTarget.startsWith('/') || targetSegments.includes('..', parentCount)) return -1;
+  return linkSegments.length - 1 - parentCount;
+}
+
+function createEscapeError(path: string): UserError {
+  return new UserError(`This archive is unsafe: “${path}” points outside the project.`);
+}
+
+export function createArchiveScanner(maxByteCount: number): ArchiveScanner {
+  const sourceGroup = createEntryGroup();
+  // Whether a `target` directory is build output is known only at the end of the listing.
+  const groupsByTargetPath = new Map<string, EntryGroup>();
+  const manifestDirectories = new Set<string>();
+  const symlinkPaths = new Set<string>();
+  let rootSegments: string[] | undefined;
+  let needsPermissions = false;
+
+  function assertSupported({ type, path, linkTarget }: ArchiveEntry): void {
+    if (isOutsideArchive(path)) throw createEscapeError(path);
+    if (type === 'hardLink') {
+      // A hard link to a symlink would repeat its relative target in another directory.
+      const isSymlinkCopy = symlinkPaths.has(splitPath(linkTarget).join('/'));
+      if (isSymlinkCopy || isOutsideArchive(linkTarget)) throw createEscapeError(path);
+    }
+    if (type === 'other') {
+      throw new UserError(`This archive holds “${path}”, which is not a file or a folder.`);
+    }
+  }
+
+  function getGroup(segments: string[]): EntryGroup {
+    const targetDepth = segments.indexOf(BUILD_OUTPUT.directoryName) + 1;
+    if (targetDepth === 0) return sourceGroup;
+    const targetPath = segments.slice(0, targetDepth).join('/');
+    const group = groupsByTargetPath.get(targetPath) ?? createEntryGroup();
+    group.hasBuildMarker ||= segments[targetDepth] === BUILD_OUTPUT.markerFileName;
+    groupsByTargetPath.set(targetPath, group);
+    return group;
+  }
+
+  /** The root is the deepest directory that holds every file. */
+  function narrowRoot(fileSegments: string[]): void {
+    const fileName = fileSegments.at(-1) ?? '';
+    if (MACOS_METADATA_FILE_PATTERN.test(fileName)) return;
+    const directorySegments = fileSegments.slice(0, -1);
+    if (fileName === MANIFEST_FILE_NAME) manifestDirectories.add(directorySegments.join('/'));
+    rootSegments = takeWhile(
+      rootSegments ?? directorySegments,
+      (segment, index) => segment === directorySegments[index],
+    );
+  }
+
+  function addEntry(entry: ArchiveEntry): void {
+    assertSupported(entry);
+    const segments = splitPath(entry.path);
+    if (segments[0] === MACOS_METADATA_DIRECTORY) return;
+    if (entry.type !== 'directory') narrowRoot(segments);
+    needsPermissions ||= !entry.permissions.startsWith(entry.type === 'directory' ? 'rwx' : 'rw');
+
+    const group = getGroup(segments);
+    group.entryCount++;
+    group.byteCount += Math.ceil(entry.sizeBytes / BLOCK_SIZE_BYTES) * BLOCK_SIZE_BYTES;
+    if (entry.type === 'symlink') {
+      symlinkPaths.add(segments.join('/'));
+      const depth = getLinkDepth(segments, entry.linkTarget);
+      if (depth < group.outermostLink.depth) group.outermostLink = { path: entry.path, depth };
+    }
+    assertWithinLimits(sourceGroup, maxByteCount);
+  }
+
+  function createPlan(): ExtractionPlan {
+    const rootPath = rootSegments?.join('/') ?? '';
+    if (rootSegments === undefined || !manifestDirectories.has(rootPath)) {
+      throw createMissingManifestError();
+    }
+    const rootTargetPath = [...rootSegments, BUILD_OUTPUT.directoryName].join('/');
+    const excludedPaths = [MACOS_METADATA_DIRECTORY, rootTargetPath];
+    const groups = [sourceGroup];
+    for (const [targetPath, group] of groupsByTargetPath) {
+      if (targetPath === rootTargetPath) continue;
+      if (group.hasBuildMarker) excludedPaths.push(targetPath);
+      else groups.push(group);
+    }
+
+    for (const { outermostLink } of groups) {
+      if (outermostLink.depth < rootSegments.length) throw createEscapeError(outermostLink.path);
+    }
+    const entryCount = sumBy(groups, (group) => group.entryCount);
+    const byteCount = sumBy(groups, (group) => group.byteCount);
+    assertWithinLimits({ entryCount, byteCount }, maxByteCount);
+    return { rootPath, excludedPaths, diskUsageBytes: byteCount, needsPermissions };
+  }
+
+  return { addEntry, createPlan };
+}

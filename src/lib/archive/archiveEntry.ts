@@ -1,0 +1,36 @@
+/** `-rw-r--r--  0 1000   1000   42 Jan  7 21:13 demo/Cargo.toml`. A device's size is `1,3`. */
+const LISTING_LINE_PATTERN = /^(\S)(\S{9})\S? +\d+ +\S+ +\S+ +([\d,]+) +\S+ +\S+ +\S+ (.*)$/s;
+
+const LINK_SEPARATORS: Readonly<Record<string, string>> = { l: ' -> ', h: ' link to ' };
+
+const ENTRY_TYPES: Readonly<Record<string, ArchiveEntry['type']>> = {
+  '-': 'file',
+  d: 'directory',
+  l: 'symlink',
+  h: 'hardLink',
+};
+
+export interface ArchiveEntry {
+  type: 'file' | 'directory' | 'symlink' | 'hardLink' | 'other';
+  /** As bsdtar prints it, with backslashes and control characters escaped. */
+  path: string;
+  /** Empty unless the entry is a link. */
+  linkTarget: string;
+  sizeBytes: number;
+  /** Such as `rw-r--r--`. */
+  permissions: string;
+}
+
+/** Parses one line of `bsdtar --numeric-owner -tv`. */
+export function parseArchiveEntry(line: string): ArchiveEntry {
+  const [, typeLetter = '', permissions = '', size = '', text] =
+    LISTING_LINE_PATTERN.exec(line) ?? [];
+  if (text === undefined) {
+    throw new Error(`Archive listing has an unknown format: line=${JSON.stringify(line)}`);
+  }
+  const separator = LINK_SEPARATORS[typeLetter];
+  const [path = '', linkTarget = '', ...extraParts] = separator ? text.split(separator) : [text];
+  // A second separator makes it impossible to tell where a link points.
+  const type = extraParts.length > 0 ? 'other' : (ENTRY_TYPES[typeLetter] ?? 'other');
+  return { type, path, linkTarget, sizeBytes: parseInt(size, 10), permissions };
+}

@@ -1,0 +1,38 @@
+import { UserError } from '@/lib/errors';
+
+export const MANIFEST_FILE_NAME = 'Cargo.toml';
+export const MAX_IMPORT_ENTRY_COUNT = 100_000;
+const MAX_IMPORT_BYTE_COUNT = 2 * 1024 ** 3;
+
+/** Storage that an import leaves free, so that open files can still be saved. */
+const RESERVED_BYTE_COUNT = 100 * 1024 ** 2;
+
+export function getMaxImportByteCount(freeStorageBytes: number): number {
+  return Math.min(MAX_IMPORT_BYTE_COUNT, Math.max(0, freeStorageBytes - RESERVED_BYTE_COUNT));
+}
+
+export function createMissingManifestError(): UserError {
+  return new UserError(
+    `No ${MANIFEST_FILE_NAME} found. Choose a folder or archive that has one at its top level.`,
+  );
+}
+
+export function createEntryLimitError(): UserError {
+  return new UserError('This project has more than 100,000 files, the limit for an import.');
+}
+
+export function createByteLimitError(maxByteCount: number): UserError {
+  return new UserError(
+    maxByteCount < MAX_IMPORT_BYTE_COUNT
+      ? 'This project does not fit in the free storage on your phone.'
+      : 'This project is larger than 2 GB, the limit for an import.',
+  );
+}
+
+export function assertWithinLimits(
+  size: { entryCount: number; byteCount: number },
+  maxByteCount: number,
+): void {
+  if (size.entryCount > MAX_IMPORT_ENTRY_COUNT) throw createEntryLimitError();
+  if (size.byteCount > maxByteCount) throw createByteLimitError(maxByteCount);
+}

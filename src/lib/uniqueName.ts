@@ -1,0 +1,10 @@
+/** Returns `stem + extension`, or the first of `stem-2`, `stem-3`… that is not taken. */
+export function findUniqueName(
+  stem: string,
+  extension: string,
+  isTaken: (name: string) => boolean,
+): string {
+  let name = stem + extension;
+  for (let number = 2; isTaken(name); number++) name = `${stem}-${number}${extension}`;
+  return name;
+}

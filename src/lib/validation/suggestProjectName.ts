@@ -1,0 +1,19 @@
+import { deburr } from 'es-toolkit';
+
+import { findUniqueName } from '@/lib/uniqueName';
+
+import { MAX_PROJECT_NAME_LENGTH } from './projectName';
+
+/** Leaves room for a suffix up to `-999`. */
+const MAX_STEM_LENGTH = MAX_PROJECT_NAME_LENGTH - 4;
+
+/** Converts the name of a repository, folder or archive to a valid project name that is free. */
+export function suggestProjectName(sourceName: string, existingNames: readonly string[]): string {
+  const stem = deburr(sourceName)
+    .toLowerCase()
+    .replace(/\.(zip|tar\.gz|tgz|crate)$/, '')
+    .replace(/[^a-z0-9_]+/g, '-')
+    .replace(/^[^a-z]+|-$/g, '')
+    .slice(0, MAX_STEM_LENGTH);
+  return findUniqueName(stem || 'project', '', (name) => existingNames.includes(name));
+}

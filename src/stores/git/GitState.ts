@@ -1,0 +1,36 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Repository } from '@/api/git/Repository';
+import type { Commit } from '@/lib/git/log';
+import type { GitStatus, LineCounts } from '@/lib/git/status';
+
+export type RepositoryState =
+  /** Not read yet, or not allowed to be read: no project is open, or it is not trusted. */
+  | { kind: 'unknown' }
+  | { kind: 'uninitialized' }
+  | { kind: 'failed'; error: unknown }
+  | { kind: 'ready'; repository: Repository; status: GitStatus };
+
+/** What only the Git tab shows, and so is read only while it is on screen. */
+export interface RepositoryDetails {
+  lineCounts: ReadonlyMap<string, LineCounts>;
+  commits: readonly Commit[];
+  hasMoreCommits: boolean;
+  unpushedCommitCount: number;
+}
+
+/** The active project's repository. The actions never reject: a failure becomes its state. */
+export interface GitState {
+  repositoryState: RepositoryState;
+  details: RepositoryDetails | null;
+  refreshStatus: () => Promise<void>;
+  refreshDetails: () => Promise<void>;
+  showMoreCommits: () => Promise<void>;
+  dispose: () => void;
+}
+
+export type GitStore = StoreApi<GitState>;
+
+export function selectHasChanges({ repositoryState }: GitState): boolean {
+  return repositoryState.kind === 'ready' && repositoryState.status.changes.length > 0;
+}

@@ -1,0 +1,99 @@
+import { createStore } from 'zustand/vanilla';
+
+import { readLineCounts, readStatus } from '@/api/git/changes';
+import { countCommits, readCommits, UNPUSHED_REVISIONS } from '@/api/git/history';
+import { openRepository, type Repository } from '@/api/git/Repository';
+import type { System } from '@/api/System';
+import type { GitStatus } from '@/lib/git/status';
+import { createSerialQueue } from '@/lib/serialQueue';
+
+import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
+import { type ProjectsStore, selectActiveProject } from '../projects/ProjectsState';
+import type { GitState, GitStore, RepositoryDetails, RepositoryState } from './GitState';
+import { trackChangedLines } from './trackChangedLines';
+
+const COMMIT_PAGE_SIZE = 20;
+
+async function readRepositoryState(repository: Repository): Promise<RepositoryState> {
+  if (!(await repository.isInitialized())) return { kind: 'uninitialized' };
+  return { kind: 'ready', repository, status: await readStatus(repository) };
+}
+
+async function readDetails(
+  repository: Repository,
+  status: GitStatus,
+  commitCount: number,
+): Promise<RepositoryDetails> {
+  const commits = status.headHash === null ? [] : await readCommits(repository, commitCount + 1);
+  return {
+    lineCounts: await readLineCounts(repository, status),
+    commits: commits.slice(0, commitCount),
+    hasMoreCommits: commits.length > commitCount,
+    unpushedCommitCount: await countCommits(repository, UNPUSHED_REVISIONS),
+  };
+}
+
+export function createGitStore({
+  system,
+  projects,
+  openFiles,
+}: {
+  system: System;
+  projects: ProjectsStore;
+  openFiles: OpenFilesStore;
+}): GitStore {
+  const enqueueRead = createSerialQueue();
+  let commitCount = COMMIT_PAGE_SIZE;
+
+  /** Drops the result when another project has been opened meanwhile. */
+  function updateState(
+    readState: (repository: Repository) => Promise<Partial<GitState>>,
+  ): Promise<void> {
+    return enqueueRead(async () => {
+      const project = selectActiveProject(projects.getState());
+      if (!project?.isTrusted) return;
+      // Screens reload their data when the identity of the repository changes.
+      const { repositoryState } = store.getState();
+      const repository =
+        repositoryState.kind === 'ready'
+          ? repositoryState.repository
+          : openRepository(system, project);
+      const state = await readState(repository).catch((error: unknown): Partial<GitState> => ({
+        repositoryState: { kind: 'failed', error },
+      }));
+      if (projects.getState().activeProjectId === project.id) store.setState(state);
+    });
+  }
+
+  const store = createStore<GitState>()((_set, get) => ({
+    repositoryState: { kind: 'unknown' },
+    details: null,
+
+    refreshStatus: () =>
+      updateState(async (repository) => ({
+        repositoryState: await readRepositoryState(repository),
+      })),
+
+    refreshDetails: () =>
+      updateState(async (repository) => {
+        const { repositoryState } = get();
+        if (repositoryState.kind !== 'ready') return { details: null };
+        return { details: await readDetails(repository, repositoryState.status, commitCount) };
+      }),
+
+    showMoreCommits() {
+      commitCount += COMMIT_PAGE_SIZE;
+      return get().refreshDetails();
+    },
+
+    dispose: () => stopTrackingLines(),
+  }));
+
+  const stopTrackingLines = trackChangedLines(store, openFiles);
+  projects.subscribe((state, previousState) => {
+    if (state.activeProjectId === previousState.activeProjectId) return;
+    commitCount = COMMIT_PAGE_SIZE;
+    store.setState({ repositoryState: { kind: 'unknown' }, details: null });
+  });
+  return store;
+}

@@ -1,0 +1,29 @@
+import { findDocument, type SaveDestination } from '@/api/documents/saveToStorage';
+import type { DocumentService } from '@/services/DocumentService';
+
+import type { FeedbackStore } from '../feedback/feedbackStore';
+
+/** Asks where to save `names`, and what to do about clashes. Resolves to null on Cancel. */
+export async function chooseDestination(
+  documents: DocumentService,
+  feedback: FeedbackStore,
+  names: readonly string[],
+): Promise<SaveDestination | null> {
+  const directory = await documents.pickDirectory();
+  if (directory === null) return null;
+  const siblings = await documents.listDocuments(directory.uri);
+  const clashes = names.flatMap((name) => findDocument(siblings, name) ?? []);
+  if (clashes.length === 0) return { directory, replacedDocuments: [] };
+
+  const clashNames = clashes.map(({ name }) => `“${name}”`).join(', ');
+  const choice = await feedback.getState().requestChoice({
+    title: 'Keep both or replace?',
+    message: `${directory.name} already has ${clashNames}. Replacing deletes what is there now.`,
+    choices: [
+      { value: 'keepBoth', label: 'Keep both' },
+      { value: 'replace', label: 'Replace', isDestructive: true },
+    ],
+  });
+  if (choice === null) return null;
+  return { directory, replacedDocuments: choice === 'replace' ? clashes : [] };
+}
