@@ -12,6 +12,7 @@ export interface RuntimeLayout {
 /** Paths relative to `rootDirectory`. */
 export const LAUNCHER_PATH = 'usr/lib/peacrab/launcher';
 export const PRELOAD_LIBRARY_PATH = 'usr/lib/peacrab/libpreload.so';
+export const STD_SOURCE_PATH = 'usr/share/peacrab/std';
 
 export const GNU_TRIPLES: Record<Architecture, string> = {
   arm64: 'aarch64-linux-gnu',

@@ -1,0 +1,78 @@
+import type { PackageSet } from './downloadPackages';
+
+/** The major versions in Debian's package and directory names. */
+export const GCC_VERSION = 14;
+/** The LLVM that rustc links, so that lld needs no second copy of that 150 MB library. */
+export const LLVM_VERSION = 22;
+
+/** Backports replaces its packages, so an exact version cannot be pinned. */
+const MINIMUM_RUST_VERSION = '1.99';
+
+export const TOOLCHAIN_PACKAGES: PackageSet = {
+  name: 'toolchain',
+  requirements: [
+    // Rust
+    `rustc (>= ${MINIMUM_RUST_VERSION})`,
+    'cargo',
+    'rust-analyzer',
+    'rust-clippy',
+    'rust-src',
+    'rustfmt',
+    // Linking, and crates that contain C
+    `lld-${LLVM_VERSION}`,
+    'binutils',
+    'gcc',
+    'libc6-dev',
+    'libssl-dev',
+    'make',
+    'pkgconf',
+    // Git over HTTPS
+    'ca-certificates',
+    'git',
+    // The terminal, and the commands that the app runs
+    'bash',
+    'coreutils',
+    'dash',
+    'debianutils',
+    'diffutils',
+    'findutils',
+    'grep',
+    'gzip',
+    'less',
+    'libarchive-tools',
+    'mawk',
+    'nano',
+    'ncurses-bin',
+    'procps',
+    'ripgrep',
+    'sed',
+    'tar',
+    'unzip',
+    'zip',
+    // Data: license texts, the C.UTF-8 locale and terminfo
+    'base-files',
+    'libc-bin',
+    'ncurses-base',
+  ],
+  excludedGlobs: [
+    // Used only by maintainer scripts
+    '{debconf,init-system-helpers}',
+    // Perl, which only git's rarely used commands need
+    '{perl*,libperl*,*-perl,libgdbm*}',
+    // Manuals, LDAP authentication, and gcc's sanitizers and profiler
+    '{git-man,libsasl2-modules-db,libdb5*}',
+    'lib{asan,hwasan,lsan,tsan,ubsan,cc1-,gprofng,itm}[0-9]*',
+  ],
+};
+
+/** The tools that the About screen lists, each with the package that gives its version. */
+export const TOOL_PACKAGE_NAMES = {
+  Rust: 'rustc',
+  Cargo: 'cargo',
+  'rust-analyzer': 'rust-analyzer',
+  LLD: `lld-${LLVM_VERSION}`,
+  GCC: 'gcc',
+  Git: 'git',
+  Bash: 'bash',
+  glibc: 'libc6',
+};

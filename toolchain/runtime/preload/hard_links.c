@@ -1,0 +1,102 @@
+// Android denies hard links, so link makes a copy. Like a link, the copy appears whole or not at
+// all, never replaces a file, and has the mode and timestamps of its source.
+
+#include <errno.h>
+#include <fcntl.h>
+#include <stdio.h>
+#include <stdlib.h>
+#include <string.h>
+#include <sys/sendfile.h>
+#include <sys/stat.h>
+#include <unistd.h>
+
+#include "interpose.h"
+#include "path_mapping.h"
+
+// A path with the directory that it is relative to.
+struct location {
+  int directory_fd;
+  const char *path;
+};
+
+// The functions below return 0 or an errno value.
+
+static int copy_open_file(int source_fd, int target_fd, const struct stat *status) {
+  ssize_t byte_count;
+  do {
+    byte_count = sendfile(target_fd, source_fd, NULL, status->st_size);
+  } while (byte_count > 0);
+
+  const struct timespec times[] = {status->st_atim, status->st_mtim};
+  if (byte_count < 0 || fchmod(target_fd, status->st_mode) != 0 ||
+      futimens(target_fd, times) != 0) {
+    return errno;
+  }
+  return 0;
+}
+
+static int publish_copy(int source_fd, const struct stat *status, struct location target) {
+  char temporary_path[MAPPED_PATH_SIZE];
+  int directory_length = basename(target.path) - target.path;
+  snprintf(temporary_path, sizeof temporary_path, "%.*s.link-%08x", directory_length, target.path,
+           arc4random());
+
+  int directory_fd = target.directory_fd;
+  int fd = openat(directory_fd, temporary_path, O_WRONLY | O_CREAT | O_EXCL | O_CLOEXEC, S_IWUSR);
+  if (fd < 0) {
+    return errno;
+  }
+  int error = copy_open_file(source_fd, fd, status);
+  close(fd);
+  if (error == 0 &&
+      renameat2(directory_fd, temporary_path, directory_fd, target.path, RENAME_NOREPLACE) != 0) {
+    error = errno;
+  }
+  if (error != 0) {
+    unlinkat(directory_fd, temporary_path, 0);
+  }
+  return error;
+}
+
+static int copy_regular_file(struct location source, const struct stat *status,
+                             struct location target) {
+  int source_fd = openat(source.directory_fd, source.path, O_RDONLY | O_CLOEXEC);
+  if (source_fd < 0) {
+    return errno;
+  }
+  int error = publish_copy(source_fd, status, target);
+  close(source_fd);
+  return error;
+}
+
+static int copy_symlink(struct location source, struct location target) {
+  char content[PATH_MAX] = "";
+  if (readlinkat(source.directory_fd, source.path, content, sizeof content - 1) < 0) {
+    return errno;
+  }
+  return symlinkat(content, target.directory_fd, target.path) == 0 ? 0 : errno;
+}
+
+static int copy_entry(struct location source, struct location target, int link_flags) {
+  struct stat status;
+  int stat_flags = link_flags & AT_SYMLINK_FOLLOW ? 0 : AT_SYMLINK_NOFOLLOW;
+  if (fstatat(source.directory_fd, source.path, &status, stat_flags) != 0) {
+    return errno;
+  }
+  if (S_ISLNK(status.st_mode)) {
+    return copy_symlink(source, target);
+  }
+  return S_ISREG(status.st_mode) ? copy_regular_file(source, &status, target) : EPERM;
+}
+
+INTERPOSE int linkat(int source_directory_fd, const char *source_path, int target_directory_fd,
+                     const char *target_path, int flags) {
+  struct location source = {source_directory_fd, source_path};
+  struct location target = {target_directory_fd, target_path};
+  int error = copy_entry(source, target, flags);
+  return error == 0 ? 0 : fail_with_errno(error);
+}
+
+INTERPOSE int link(const char *source_path, const char *target_path) {
+  return linkat(AT_FDCWD, source_path, AT_FDCWD, target_path, 0);
+}
