@@ -7,6 +7,7 @@ export interface RunCargoOptions {
   env?: Environment;
   /** Called when the build has succeeded, unless everything was up to date. */
   onCompiled?: (durationMs: number) => void;
+  onTestResult?: () => void;
 }
 
 /** The operations available to a job during its run. */

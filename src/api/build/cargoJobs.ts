@@ -4,6 +4,9 @@ import { parseEnvironment, type RunConfiguration } from '@/lib/cargo/runConfigur
 import { getPackageArgs, isRunTargetAmbiguous, planRun } from '@/lib/cargo/runTarget';
 import { getTestSelectionArgs, type TestSelection } from '@/lib/cargo/testTargets';
 import type { CargoWorkspace } from '@/lib/cargo/workspace';
+import { UserError } from '@/lib/errors';
+import { ANDROID_TARGET } from '@/lib/gui/androidTarget';
+import type { PackagingService } from '@/services/PackagingService';
 
 import { getCompileTarget } from '../cargo/compileTarget';
 import type { BackgroundBuilder } from './BackgroundBuilder';
@@ -13,6 +16,9 @@ export type CargoSubcommand = 'build' | 'test' | 'clippy';
 
 const AMBIGUOUS_TARGET_NOTE =
   'This project has several programs. To start another, choose Run target in the menu.\n';
+
+const NO_TEST_MESSAGE =
+  'No test ran. Check that a “mod” line declares this file, and that the test’s features are on.';
 
 /** The two commands are independent, and both delay the first output. */
 async function prepareWorkspace(context: BuildContext): Promise<CargoWorkspace> {
@@ -61,6 +67,7 @@ function getSubcommandArgs(subcommand: CargoSubcommand, compileTarget: string | 
 export function createSubcommandJob(
   subcommand: CargoSubcommand,
   configuration: RunConfiguration,
+  packaging: PackagingService,
 ): BuildJob {
   async function runJob(context: BuildContext): Promise<void> {
     const args = [
@@ -68,6 +75,7 @@ export function createSubcommandJob(
       ...getSubcommandArgs(subcommand, getCompileTarget(context.project)),
       ...getPackageArgs(await prepareWorkspace(context), configuration),
     ];
+    if (args.includes(ANDROID_TARGET)) await packaging.prepareAndroidTarget();
     await runResolvedCommand(context, args, {
       env: parseEnvironment(configuration.environmentText),
     });
@@ -81,9 +89,13 @@ export function createTestSelectionJob(
 ): BuildJob {
   async function runJob(context: BuildContext): Promise<void> {
     const args = getTestSelectionArgs(await prepareWorkspace(context), configuration, selection);
+    let resultCount = 0;
     await runResolvedCommand(context, args, {
       env: parseEnvironment(configuration.environmentText),
+      onTestResult: () => resultCount++,
     });
+    // Cargo reports success for a filter that matches nothing.
+    if (resultCount === 0) throw new UserError(NO_TEST_MESSAGE);
   }
   return { command: 'cargo test', runJob };
 }

@@ -2,10 +2,8 @@ import { once } from 'es-toolkit';
 
 import { getProjectDirectory } from '@/lib/appDirectories';
 import type { BuildProgress, CargoArtifact } from '@/lib/cargo/CargoOutputParser';
-import { explainBuildError, explainFailure } from '@/lib/cargo/explainFailure';
+import { explainFailure } from '@/lib/cargo/explainFailure';
 import { createTestOutputParser } from '@/lib/cargo/testOutput';
-import type { CargoWorkspace } from '@/lib/cargo/workspace';
-import { UserError } from '@/lib/errors';
 import type { Project } from '@/lib/model/project';
 import type { OutputEvent } from '@/lib/output/outputEvent';
 
@@ -41,7 +39,10 @@ function createProgramListener(observer: BuildObserver): Partial<CargoListener> 
   return { onProgramStart: (input) => observer.onProgramStart('Running', input) };
 }
 
-function createTestListener(observer: BuildObserver): Partial<CargoListener> {
+function createTestListener(
+  observer: BuildObserver,
+  onTestResult?: () => void,
+): Partial<CargoListener> {
   return {
     onProgramStart(input) {
       // A test that reads stdin would otherwise wait without end.
@@ -50,6 +51,7 @@ function createTestListener(observer: BuildObserver): Partial<CargoListener> {
     },
     onProgramStdout: createTestOutputParser((result) => {
       observer.onOutputEvent({ type: 'test', result });
+      onTestResult?.();
     }),
   };
 }
@@ -79,7 +81,7 @@ export function createBuildContext(options: BuildContextOptions): BuildContext {
 
   async function runCargo(
     [subcommand = '', ...args]: readonly string[],
-    { env, onCompiled }: RunCargoOptions = {},
+    { env, onCompiled, onTestResult }: RunCargoOptions = {},
   ): Promise<CargoArtifact[]> {
     const isCompiling = subcommand !== 'clean';
     if (isCompiling) await ensureDependencies();
@@ -92,24 +94,15 @@ export function createBuildContext(options: BuildContextOptions): BuildContext {
       env: { ...env, CARGO_BUILD_JOBS: String(jobCount) },
     };
     const { exitCode, ...summary } = await streamCargo(processRunner, command, {
-      ...(subcommand === 'test' ? createTestListener(observer) : createProgramListener(observer)),
+      ...(subcommand === 'test'
+        ? createTestListener(observer, onTestResult)
+        : createProgramListener(observer)),
       onEvent: observer.onOutputEvent,
       onProgress: observer.onProgress,
       onCompiled: () => onCompiled?.(Date.now() - startTimeMs),
     });
     if (exitCode !== 0) throw new CargoExitError(exitCode, explainFailure(exitCode, summary));
     return summary.artifacts;
-  }
-
-  /** Cargo's error goes to the output, where its line in Cargo.toml becomes a link. */
-  async function readProjectWorkspace(): Promise<CargoWorkspace> {
-    try {
-      return await readWorkspace(processRunner, cargoOptions);
-    } catch (error) {
-      if (!(error instanceof UserError) || abortSignal.aborted) throw error;
-      writeOutput(`error: ${error.message}\n`);
-      throw new UserError(explainBuildError(error.message) ?? 'Cargo cannot read Cargo.toml.');
-    }
   }
 
   return {
@@ -120,7 +113,7 @@ export function createBuildContext(options: BuildContextOptions): BuildContext {
     reportProgramStart: observer.onProgramStart,
     setCommand: observer.onCommandChange,
     writeOutput,
-    readWorkspace: readProjectWorkspace,
+    readWorkspace: () => readWorkspace(processRunner, cargoOptions),
     ensureDependencies,
     runCargo,
   };

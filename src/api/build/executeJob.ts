@@ -1,7 +1,9 @@
+import { explainBuildError } from '@/lib/cargo/explainFailure';
 import { describeError, getErrorMessage, UserError } from '@/lib/errors';
 import type { BuildRun } from '@/lib/model/buildRun';
 import { createFailureEvent, type OutputEvent } from '@/lib/output/outputEvent';
 
+import { CargoCommandError } from '../cargo/runCargoCommand';
 import type { BuildJob } from './BuildJob';
 import { CargoExitError } from './CargoExitError';
 import { type BuildContextOptions, createBuildContext } from './createBuildContext';
@@ -9,6 +11,13 @@ import { type BuildContextOptions, createBuildContext } from './createBuildConte
 function getFailureEvents(error: unknown): OutputEvent[] {
   if (error instanceof CargoExitError) {
     return error.failure === null ? [] : [{ type: 'failure', failure: error.failure }];
+  }
+  if (error instanceof CargoCommandError) {
+    // In the output, the error's line in Cargo.toml becomes a link.
+    return [
+      { type: 'text', text: `error: ${error.message}\n` },
+      createFailureEvent(explainBuildError(error.message) ?? 'Cargo cannot load this project.'),
+    ];
   }
   if (error instanceof UserError) return [createFailureEvent(error.message)];
   // A system error, such as a failed spawn, names its path only in the original text.

@@ -1,11 +1,11 @@
-import { explainBuildError } from '@/lib/cargo/explainFailure';
-import { UserError } from '@/lib/errors';
+import { explainBuildError, isMissingDependencyFailure } from '@/lib/cargo/explainFailure';
+import { getErrorMessage, UserError } from '@/lib/errors';
 import type { Project } from '@/lib/model/project';
 import type { OutputEvent } from '@/lib/output/outputEvent';
 
 import type { System } from '../System';
 import { getCompileTarget } from './compileTarget';
-import type { CargoOptions } from './runCargoCommand';
+import { type CargoOptions, runCargoCommand } from './runCargoCommand';
 import { streamCargo } from './streamCargo';
 
 const NOT_FETCHED_MESSAGE = 'Dependencies not fetched; connect once to download them';
@@ -35,10 +35,7 @@ function describeFetchError(errorText: string): string {
   return explainBuildError(errorText) ?? `Cargo cannot fetch the dependencies: ${cause}`;
 }
 
-/**
- * Asks cargo whether the project's dependencies are present, and downloads them if not. Reports
- * no status when cargo fails for a reason that no download fixes, such as a bad manifest.
- */
+/** Asks cargo whether the project's dependencies are present, and downloads them if not. */
 export async function fetchMissingDependencies(
   { device, processRunner }: Pick<System, 'device' | 'processRunner'>,
   project: Pick<Project, 'kind'>,
@@ -47,16 +44,13 @@ export async function fetchMissingDependencies(
 ): Promise<void> {
   // Unlike a build, a fetch includes dev-dependencies. The target leaves out other platforms'.
   const args = ['fetch', `--target=${getCompileTarget(project) ?? 'host-tuple'}`];
-  const check = await processRunner.runCommand({
-    ...options,
-    program: 'cargo',
-    args: [...args, '--offline'],
-  });
-  if (check.exitCode === 0) {
+  try {
+    await runCargoCommand(processRunner, [...args, '--offline'], options);
     listener.onStatus('fetched');
     return;
+  } catch (error) {
+    if (!isMissingDependencyFailure(getErrorMessage(error))) throw error;
   }
-  if (!/--offline|offline mode/.test(check.stderr)) return;
 
   listener.onStatus('missing');
   if (!(await device.isOnline())) throw new UserError(NOT_FETCHED_MESSAGE);

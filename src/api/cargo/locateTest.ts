@@ -1,5 +1,6 @@
 import { findTests } from '@/lib/cargo/findTests';
 import { listTestCandidates } from '@/lib/cargo/testTargets';
+import { UserError } from '@/lib/errors';
 import type { FileLocation } from '@/lib/model/position';
 import { decodeUtf8 } from '@/lib/utf8';
 
@@ -11,7 +12,7 @@ export async function locateTest(
   { fileSystem, processRunner }: Pick<System, 'fileSystem' | 'processRunner'>,
   projectDirectory: string,
   testName: string,
-): Promise<FileLocation | null> {
+): Promise<FileLocation> {
   const workspace = await readWorkspace(processRunner, { cwd: projectDirectory });
   for (const { filePath, testPath } of listTestCandidates(workspace, testName)) {
     if ((await fileSystem.getFileInfo(filePath))?.kind !== 'file') continue;
@@ -21,5 +22,5 @@ export async function locateTest(
     );
     if (test !== undefined) return { path: filePath, line: test.line, column: 0 };
   }
-  return null;
+  throw new UserError('A macro generates it, or it has been renamed.');
 }

@@ -1,4 +1,5 @@
 import { type CargoWorkspace, parseCargoMetadata } from '@/lib/cargo/workspace';
+import { UserError } from '@/lib/errors';
 
 import type { ProcessRunner } from '../process/ProcessRunner';
 import { type CargoOptions, runCargoCommand } from './runCargoCommand';
@@ -9,5 +10,7 @@ export async function readWorkspace(
   options: CargoOptions,
 ): Promise<CargoWorkspace> {
   const args = ['metadata', '--no-deps', '--offline', '--format-version=1'];
-  return parseCargoMetadata(await runCargoCommand(processRunner, args, options));
+  const workspace = parseCargoMetadata(await runCargoCommand(processRunner, args, options));
+  if (workspace.packages.length === 0) throw new UserError('This workspace has no packages.');
+  return workspace;
 }

@@ -4,7 +4,10 @@ import type { Command, ProcessRunner } from '../process/ProcessRunner';
 
 export type CargoOptions = Pick<Command, 'cwd' | 'env' | 'abortSignal'>;
 
-/** Resolves to the stdout of a short cargo command, or rejects with cargo's own error message. */
+/** Its message is cargo's own, which can span many lines. */
+export class CargoCommandError extends UserError {}
+
+/** Resolves to the stdout of a short cargo command, or rejects with a `CargoCommandError`. */
 export async function runCargoCommand(
   processRunner: ProcessRunner,
   args: readonly string[],
@@ -18,5 +21,7 @@ export async function runCargoCommand(
   });
   if (exitCode === 0) return stdout;
   const errorMessage = /^error: (.*)/ms.exec(stderr)?.[1]?.trim();
-  throw new UserError(errorMessage ?? `Cargo stopped with exit code ${exitCode}. ${stderr}`.trim());
+  throw new CargoCommandError(
+    errorMessage ?? `Cargo stopped with exit code ${exitCode}. ${stderr}`.trim(),
+  );
 }

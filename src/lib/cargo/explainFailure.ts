@@ -1,8 +1,12 @@
+import { ANDROID_FAILURE_CAUSES } from '@/lib/gui/androidFailures';
 import type { RunFailure } from '@/lib/output/outputEvent';
 
 import type { CargoSummary } from './CargoOutputParser';
 
-const SIGKILL_EXIT_CODE = 137;
+export const SIGKILL_EXIT_CODE = 137;
+
+/** How cargo reports a killed rustc or build script, and how gcc reports a killed linker. */
+const KILLED_CHILD_PATTERN = /signal: 9[, (]+SIGKILL|signal 9 \[Killed\]/;
 
 const KILLED_COMPILER_FAILURE: RunFailure = {
   message:
@@ -26,6 +30,7 @@ function describeNewerRust(requirement: string): string {
 
 /** The first pattern that matches explains the failure. `getMessage` receives its groups. */
 const BUILD_FAILURE_CAUSES: { pattern: RegExp; getMessage: (...groups: string[]) => string }[] = [
+  ...ANDROID_FAILURE_CAUSES,
   {
     pattern:
       /rustc (\S+) is not supported by the following packages?:\s+(\S+) requires rustc (\S+)/,
@@ -58,6 +63,11 @@ const BUILD_FAILURE_CAUSES: { pattern: RegExp; getMessage: (...groups: string[])
   },
 ];
 
+/** Tests the stderr of a command that ran with `--offline`. */
+export function isMissingDependencyFailure(stderr: string): boolean {
+  return /--offline|offline mode/.test(stderr);
+}
+
 export function explainBuildError(errorText: string): string | undefined {
   for (const { pattern, getMessage } of BUILD_FAILURE_CAUSES) {
     const match = pattern.exec(errorText);
@@ -71,7 +81,7 @@ export function explainFailure(
   exitCode: number,
   { errorText, hasProgramStarted }: Pick<CargoSummary, 'errorText' | 'hasProgramStarted'>,
 ): RunFailure | null {
-  const wasKilled = exitCode === SIGKILL_EXIT_CODE || /SIGKILL|signal 9 \[Killed\]/.test(errorText);
+  const wasKilled = exitCode === SIGKILL_EXIT_CODE || KILLED_CHILD_PATTERN.test(errorText);
   if (wasKilled && !hasProgramStarted) return KILLED_COMPILER_FAILURE;
   const message = hasProgramStarted
     ? PROGRAM_MESSAGES_BY_EXIT_CODE[exitCode]

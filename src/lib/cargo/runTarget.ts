@@ -1,7 +1,5 @@
 import { intersection, union } from 'es-toolkit';
 
-import { UserError } from '@/lib/errors';
-
 import { parseArguments, type RunConfiguration } from './runConfiguration';
 import type { CargoPackage, CargoTarget, CargoWorkspace } from './workspace';
 
@@ -26,7 +24,7 @@ export function selectPackage(workspace: CargoWorkspace, packageName: string | n
     defaultPackages.find((candidate) => listBinaries(candidate).length > 0) ??
     defaultPackages[0] ??
     packages[0];
-  if (selectedPackage === undefined) throw new UserError('This workspace has no packages.');
+  if (selectedPackage === undefined) throw new Error('workspace.packages is empty');
   return selectedPackage;
 }
 

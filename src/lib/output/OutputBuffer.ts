@@ -1,4 +1,4 @@
-import { createAnsiLineParser, type StyledSpan } from './ansiLines';
+import { createAnsiLineParser, joinSpans, stripAnsi, type StyledSpan } from './ansiLines';
 import type { CompilerMessage, OutputEvent, RunFailure, TestResult } from './outputEvent';
 
 /** Bounds the memory that a run's output takes on screen. Older rows are dropped. */
@@ -80,4 +80,10 @@ export function replayEvents(events: readonly OutputEvent[]): RunOutput {
     if (index >= firstNeededIndex || event.type !== 'text') buffer.applyEvent(event);
   }
   return buffer.getOutput();
+}
+
+export function getPlainText({ rows }: RunOutput): string {
+  return rows
+    .map((row) => (row.kind === 'line' ? joinSpans(row.spans) : stripAnsi(row.message.rendered)))
+    .join('\n');
 }

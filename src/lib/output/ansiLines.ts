@@ -105,3 +105,7 @@ export function parseAnsiLines(text: string): (readonly StyledSpan[])[] {
   createAnsiLineParser((spans) => lines.push(spans)).appendText(`${text}\n`);
   return lines;
 }
+
+export function joinSpans(spans: readonly StyledSpan[]): string {
+  return spans.map((span) => span.text).join('');
+}

@@ -44,3 +44,7 @@ export function findFileLinks(text: string): FileLink[] {
     createLink(match.index, match.slice(1)),
   );
 }
+
+export function formatLocation({ path, line, column }: SourceLocation): string {
+  return `${path}:${line + 1}:${column + 1}`;
+}

@@ -1,4 +1,4 @@
-import type { StyledSpan } from './ansiLines';
+import { joinSpans, type StyledSpan } from './ansiLines';
 import { type FileLink, findFileLinks } from './fileLinks';
 
 export interface LinkedSpan extends StyledSpan {
@@ -18,7 +18,7 @@ function linkSpan({ text, style }: StyledSpan, offset: number, links: FileLink[]
 
 /** Splits the spans of one line where its file links start and end. */
 export function linkSpans(spans: readonly StyledSpan[]): LinkedSpan[] {
-  const links = findFileLinks(spans.map((span) => span.text).join(''));
+  const links = findFileLinks(joinSpans(spans));
   const linkedSpans: LinkedSpan[] = [];
   let offset = 0;
   for (const span of spans) {

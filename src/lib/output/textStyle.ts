@@ -6,7 +6,6 @@ export interface TextStyle {
   background?: AnsiColor;
   isBold?: boolean;
   isDim?: boolean;
-  isItalic?: boolean;
   isUnderlined?: boolean;
 }
 
@@ -18,10 +17,8 @@ const BASE_COLOR_COUNT = 8;
 const STYLE_CHANGES_BY_CODE: Record<number, TextStyle> = {
   1: { isBold: true },
   2: { isDim: true },
-  3: { isItalic: true },
   4: { isUnderlined: true },
   22: { isBold: false, isDim: false },
-  23: { isItalic: false },
   24: { isUnderlined: false },
   39: { foreground: undefined },
   49: { background: undefined },

@@ -42,6 +42,7 @@ export interface BuildsState {
   getJobCount: (projectId: string) => number;
   /** Follows the output of an active run, or reads the log of an ended one. */
   watchOutput: (runId: string, listener: (output: RunOutput) => void) => Unsubscribe;
+  readOutput: (runId: string) => Promise<RunOutput>;
   onRunEnd: (listener: (run: BuildRun) => void) => Unsubscribe;
   dispose: () => void;
 }

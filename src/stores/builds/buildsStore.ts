@@ -13,6 +13,7 @@ import { chooseJobCount } from '@/lib/cargo/jobCount';
 import { createEmitter } from '@/lib/emitter';
 import { type BuildRun, isRunActive } from '@/lib/model/buildRun';
 import type { BuildStatus, Project } from '@/lib/model/project';
+import type { RunOutput } from '@/lib/output/OutputBuffer';
 
 import type { DependenciesStore } from '../cargo/dependenciesStore';
 import { confirmFreeStorage } from '../device/confirmFreeStorage';
@@ -183,6 +184,12 @@ export async function createBuildsStore({
     watchOutput(runId, listener) {
       const run = get().runs[runId];
       return run === undefined ? noop : history.watchOutput(run, listener);
+    },
+    readOutput(runId) {
+      let unsubscribe = noop;
+      return new Promise<RunOutput>((resolve) => {
+        unsubscribe = get().watchOutput(runId, resolve);
+      }).finally(() => unsubscribe());
     },
     onRunEnd: runEnded.subscribe,
     dispose() {

@@ -10,7 +10,9 @@ import {
   createSubcommandJob,
   createTestSelectionJob,
 } from '@/api/build/cargoJobs';
+import { locateTest } from '@/api/cargo/locateTest';
 import { readWorkspace } from '@/api/cargo/readWorkspace';
+import { createPreviewJob } from '@/api/packaging/previewJob';
 import { createRecordCollection } from '@/api/records/RecordCollection';
 import type { System } from '@/api/System';
 import { getProjectDirectory } from '@/lib/appDirectories';
@@ -22,12 +24,13 @@ import {
 import type { TestSelection } from '@/lib/cargo/testTargets';
 import type { CargoWorkspace } from '@/lib/cargo/workspace';
 import { UserError } from '@/lib/errors';
+import type { FileLocation } from '@/lib/model/position';
 import type { Project } from '@/lib/model/project';
 
 import type { BuildsStore } from '../builds/BuildsState';
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
-import type { ProjectsStore } from '../projects/ProjectsState';
+import { findProject, type ProjectsStore } from '../projects/ProjectsState';
 
 const recordSchema = z.object({ projectId: z.string(), configuration: runConfigurationSchema });
 
@@ -37,10 +40,12 @@ interface RunTargetsState {
   configurations: Readonly<Record<string, RunConfiguration>>;
   updateConfiguration: (projectId: string, changes: Partial<RunConfiguration>) => Promise<void>;
   /** Reads the packages to choose from, after asking for trust and saving dirty manifests. */
-  loadWorkspace: (project: Project) => Promise<CargoWorkspace>;
+  loadWorkspace: (projectId: string) => Promise<CargoWorkspace>;
   runProject: (project: Project) => Promise<string | null>;
   runSubcommand: (project: Project, subcommand: CargoSubcommand) => Promise<string | null>;
   runTests: (project: Project, selection: TestSelection) => Promise<string | null>;
+  /** Finds the function of a test from a run's results. Shows a toast when it resolves to null. */
+  locateTest: (project: Project, testName: string) => Promise<FileLocation | null>;
   cleanProject: (project: Project) => Promise<string | null>;
 }
 
@@ -77,7 +82,9 @@ export async function createRunTargetsStore({
   }
 
   function createProjectJob(project: Project): BuildJob {
-    return createRunJob(getConfiguration(project), backgroundBuilder);
+    return project.kind === 'gui'
+      ? createPreviewJob(system.packaging, getConfiguration(project))
+      : createRunJob(getConfiguration(project), backgroundBuilder);
   }
 
   const store = createStore<RunTargetsState>()((set, get) => ({
@@ -90,8 +97,9 @@ export async function createRunTargetsStore({
       void backgroundBuilder.forgetBuild(projectId);
       await records.writeRecord(projectId, { projectId, configuration }).catch(reportRecordError);
     },
-    async loadWorkspace(project) {
-      if (!(await projects.getState().requestTrust(project.id))) {
+    async loadWorkspace(projectId) {
+      const project = findProject(projects.getState(), projectId);
+      if (project === undefined || !(await projects.getState().requestTrust(project.id))) {
         throw new UserError('Cargo runs only in a project that you trust.');
       }
       await openFiles.getState().saveProjectFiles(project.id);
@@ -100,9 +108,20 @@ export async function createRunTargetsStore({
     },
     runProject: (project) => startBuild(project, createProjectJob(project)),
     runSubcommand: (project, subcommand) =>
-      startBuild(project, createSubcommandJob(subcommand, getConfiguration(project))),
+      startBuild(
+        project,
+        createSubcommandJob(subcommand, getConfiguration(project), system.packaging),
+      ),
     runTests: (project, selection) =>
       startBuild(project, createTestSelectionJob(selection, getConfiguration(project))),
+    async locateTest(project, testName) {
+      try {
+        return await locateTest(system, getProjectDirectory(system.directories, project), testName);
+      } catch (error) {
+        feedback.getState().reportError(`Cannot find ${testName}`, error);
+        return null;
+      }
+    },
     cleanProject(project) {
       void backgroundBuilder.forgetBuild(project.id);
       return startBuild(project, CLEAN_JOB);

@@ -1,0 +1,97 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { useApp } from '@/hooks/useApp';
+import type { DependencyRequest } from '@/lib/cargo/dependencyRequest';
+import { selectPackage } from '@/lib/cargo/runTarget';
+import type { CargoDependency, CargoWorkspace } from '@/lib/cargo/workspace';
+import type { Project } from '@/lib/model/project';
+import { selectConfiguration } from '@/stores/cargo/runTargetsStore';
+
+import { PackageChips } from '../run/PackageChips';
+import { WorkspaceLoader } from '../run/WorkspaceLoader';
+import { Section } from '../ui/Section';
+import { Sheet } from '../ui/Sheet';
+import { AddDependencyForm } from './AddDependencyForm';
+import { DependencyRow } from './DependencyRow';
+import { OfflineDownload } from './OfflineDownload';
+
+interface DependencyEditorProps {
+  project: Project;
+  workspace: CargoWorkspace;
+  onChange: () => void;
+}
+
+function DependencyEditor({ project, workspace, onChange }: DependencyEditorProps): ReactNode {
+  const { dependencies, feedback, runTargets } = useApp().stores;
+  const [packageName, setPackageName] = useState(
+    selectConfiguration(runTargets.getState(), project.id).packageName,
+  );
+  const cargoPackage = selectPackage(workspace, packageName);
+  const dependencyCount = cargoPackage.dependencies.length;
+
+  async function addDependency(request: DependencyRequest): Promise<void> {
+    await dependencies.getState().addDependency(project, cargoPackage, request).finally(onChange);
+  }
+
+  async function removeDependency(dependency: CargoDependency): Promise<void> {
+    const isConfirmed = await feedback.getState().requestConfirmation({
+      title: `Remove “${dependency.name}”?`,
+      message: 'Its entry is deleted from Cargo.toml. Code that uses it will no longer build.',
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    try {
+      await dependencies.getState().removeDependency(project, cargoPackage, dependency);
+    } catch (error) {
+      feedback.getState().reportError(`Cannot remove ${dependency.name}`, error);
+    }
+    onChange();
+  }
+
+  return (
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <View className="gap-6 px-4 pt-4">
+        <PackageChips
+          workspace={workspace}
+          selectedName={cargoPackage.name}
+          onSelect={setPackageName}
+        />
+        <AddDependencyForm onAdd={addDependency} />
+      </View>
+      <Section
+        title="In Cargo.toml"
+        footer={dependencyCount === 0 ? 'No dependencies yet. Add one by its name.' : undefined}
+      >
+        {cargoPackage.dependencies.map((dependency) => (
+          <DependencyRow
+            key={[dependency.name, dependency.kind, dependency.platform].join()}
+            dependency={dependency}
+            onRemove={() => void removeDependency(dependency)}
+          />
+        ))}
+      </Section>
+      {dependencyCount > 0 && <OfflineDownload key={dependencyCount} project={project} />}
+    </BottomSheetScrollView>
+  );
+}
+
+interface DependenciesSheetProps {
+  project: Project;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function DependenciesSheet({ project, isOpen, onClose }: DependenciesSheetProps): ReactNode {
+  return (
+    <Sheet isOpen={isOpen} isTall title="Dependencies" onClose={onClose}>
+      <WorkspaceLoader projectId={project.id}>
+        {(workspace, reloadWorkspace) => (
+          <DependencyEditor project={project} workspace={workspace} onChange={reloadWorkspace} />
+        )}
+      </WorkspaceLoader>
+    </Sheet>
+  );
+}

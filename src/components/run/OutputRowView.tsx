@@ -1,0 +1,30 @@
+import { memo, type ReactNode } from 'react';
+
+import { useOpenLocation } from '@/hooks/useOpenLocation';
+import { joinSpans, parseAnsiLines } from '@/lib/output/ansiLines';
+import { formatLocation } from '@/lib/output/fileLinks';
+import { linkSpans } from '@/lib/output/linkSpans';
+import type { OutputRow } from '@/lib/output/OutputBuffer';
+import type { CompilerMessage } from '@/lib/output/outputEvent';
+
+import { LinkCard } from './LinkCard';
+import { StyledText } from './StyledText';
+
+function CompilerMessageCard({ message }: { message: CompilerMessage }): ReactNode {
+  const openLocation = useOpenLocation();
+  const [titleSpans = [], ...lines] = parseAnsiLines(message.rendered);
+  const linkLabel = formatLocation(message.location);
+  return (
+    <LinkCard
+      title={<StyledText spans={titleSpans} />}
+      linkLabel={linkLabel}
+      lines={lines.filter((spans) => joinSpans(spans).trim() !== `--> ${linkLabel}`)}
+      onPress={() => void openLocation(message.location)}
+    />
+  );
+}
+
+export const OutputRowView = memo(function OutputRowView({ row }: { row: OutputRow }): ReactNode {
+  if (row.kind === 'message') return <CompilerMessageCard message={row.message} />;
+  return <StyledText spans={linkSpans(row.spans)} />;
+});

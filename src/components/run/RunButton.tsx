@@ -1,0 +1,79 @@
+import boxLine from '@iconify-icons/ri/box-3-line';
+import equalizerLine from '@iconify-icons/ri/equalizer-line';
+import fileListLine from '@iconify-icons/ri/file-list-2-line';
+import playFill from '@iconify-icons/ri/play-fill';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { useCommands } from '@/hooks/editor/useCommands';
+import { useEditor } from '@/hooks/editor/useEditor';
+import { useActiveProject } from '@/hooks/useActiveProject';
+import { useApp } from '@/hooks/useApp';
+import { showRunOutput } from '@/hooks/useRuns';
+import { useTestMarkers } from '@/hooks/useTestMarkers';
+
+import { DependenciesSheet } from '../dependencies/DependenciesSheet';
+import { IconButton } from '../ui/IconButton';
+import type { RunSheetName } from './RunMenu';
+import { RunTargetSheet } from './RunTargetSheet';
+
+/** The Editor's Run button, with the menu commands and gutter buttons that also start cargo. */
+export function RunButton(): ReactNode {
+  const { runProject } = useApp().stores.runTargets.getState();
+  const project = useActiveProject();
+  const editor = useEditor();
+  const [openSheet, setOpenSheet] = useState<RunSheetName | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  function startRun(): void {
+    editor.hideKeyboard();
+    if (project) void runProject(project).then(showRunOutput);
+  }
+
+  function showSheet(sheetName: RunSheetName): void {
+    editor.hideKeyboard();
+    setOpenSheet(sheetName);
+  }
+
+  useTestMarkers();
+  useCommands([
+    { id: 'run', label: 'Run', icon: playFill, shortcuts: ['Ctrl+R'], runCommand: startRun },
+    {
+      id: 'runOutput',
+      label: 'Run Output',
+      icon: fileListLine,
+      placement: 'menu',
+      order: 70,
+      runCommand: () => router.navigate('/run'),
+    },
+    {
+      id: 'runTarget',
+      label: 'Run target',
+      icon: equalizerLine,
+      placement: 'menu',
+      order: 71,
+      runCommand: () => showSheet('target'),
+    },
+    {
+      id: 'dependencies',
+      label: 'Dependencies',
+      icon: boxLine,
+      placement: 'menu',
+      order: 72,
+      runCommand: () => showSheet('dependencies'),
+    },
+  ]);
+
+  if (!project) return null;
+  return (
+    <>
+      <IconButton icon={playFill} label="Run" tone="accent" haptic="medium" onPress={startRun} />
+      <RunTargetSheet project={project} isOpen={openSheet === 'target'} onClose={closeSheet} />
+      <DependenciesSheet
+        project={project}
+        isOpen={openSheet === 'dependencies'}
+        onClose={closeSheet}
+      />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
+
+import type { BuildRun } from '@/lib/model/buildRun';
+
+import { Sheet } from '../ui/Sheet';
+import { SheetList } from '../ui/SheetList';
+import { RunSummary } from './RunSummary';
+
+interface RunHistorySheetProps {
+  isOpen: boolean;
+  runs: readonly BuildRun[];
+  selectedRunId: string | undefined;
+  onSelect: (runId: string) => void;
+  onClose: () => void;
+}
+
+export function RunHistorySheet({
+  isOpen,
+  runs,
+  selectedRunId,
+  onSelect,
+  onClose,
+}: RunHistorySheetProps): ReactNode {
+  return (
+    <Sheet isOpen={isOpen} title="Earlier runs" onClose={onClose}>
+      <SheetList
+        data={runs}
+        keyExtractor={(run) => run.id}
+        renderItem={({ item: run }) => (
+          <Pressable
+            role="button"
+            aria-selected={run.id === selectedRunId}
+            className={clsx(
+              'border-b border-border px-4 py-3 active:bg-muted',
+              run.id === selectedRunId && 'bg-selection',
+            )}
+            onPress={() => {
+              onSelect(run.id);
+              onClose();
+            }}
+          >
+            <RunSummary run={run} />
+          </Pressable>
+        )}
+      />
+    </Sheet>
+  );
+}

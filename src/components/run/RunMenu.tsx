@@ -1,0 +1,84 @@
+import androidLine from '@iconify-icons/ri/android-line';
+import boxLine from '@iconify-icons/ri/box-3-line';
+import brushLine from '@iconify-icons/ri/brush-2-line';
+import equalizerLine from '@iconify-icons/ri/equalizer-line';
+import fileCopyLine from '@iconify-icons/ri/file-copy-line';
+import flaskLine from '@iconify-icons/ri/flask-line';
+import hammerLine from '@iconify-icons/ri/hammer-line';
+import historyLine from '@iconify-icons/ri/history-line';
+import lightbulbLine from '@iconify-icons/ri/lightbulb-line';
+import moreLine from '@iconify-icons/ri/more-2-line';
+import { setStringAsync } from 'expo-clipboard';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useApp } from '@/hooks/useApp';
+import type { Project } from '@/lib/model/project';
+import { getPlainText } from '@/lib/output/OutputBuffer';
+
+import { IconButton } from '../ui/IconButton';
+import { Menu, type MenuItem, useMenu } from '../ui/Menu';
+
+export type RunSheetName = 'target' | 'dependencies' | 'history';
+
+interface RunMenuProps {
+  project: Project;
+  /** The run on screen. */
+  runId: string | undefined;
+  onOpenSheet: (sheetName: RunSheetName) => void;
+}
+
+export function RunMenu({ project, runId, onOpenSheet }: RunMenuProps): ReactNode {
+  const { builds, feedback, runTargets } = useApp().stores;
+  const { cleanProject, runSubcommand } = runTargets.getState();
+  const { anchor, openMenu, closeMenu } = useMenu();
+
+  async function copyOutput(): Promise<void> {
+    if (runId === undefined) return;
+    try {
+      await setStringAsync(getPlainText(await builds.getState().readOutput(runId)));
+      feedback.getState().showToast('Output copied');
+    } catch (error) {
+      feedback.getState().reportError('Cannot copy the output', error);
+    }
+  }
+
+  const packageItem: MenuItem = {
+    label: 'Build & Package',
+    icon: androidLine,
+    onSelect: () => router.navigate('/package'),
+  };
+  const items: MenuItem[] = [
+    ...(project.kind === 'gui' ? [packageItem] : []),
+    { label: 'Build', icon: hammerLine, onSelect: () => void runSubcommand(project, 'build') },
+    { label: 'Test', icon: flaskLine, onSelect: () => void runSubcommand(project, 'test') },
+    { label: 'Clippy', icon: lightbulbLine, onSelect: () => void runSubcommand(project, 'clippy') },
+    { label: 'Run target', icon: equalizerLine, onSelect: () => onOpenSheet('target') },
+    { label: 'Dependencies', icon: boxLine, onSelect: () => onOpenSheet('dependencies') },
+    {
+      label: 'Earlier runs',
+      icon: historyLine,
+      isDisabled: runId === undefined,
+      onSelect: () => onOpenSheet('history'),
+    },
+    {
+      label: 'Copy output',
+      icon: fileCopyLine,
+      isDisabled: runId === undefined,
+      onSelect: () => void copyOutput(),
+    },
+    {
+      label: 'Clean',
+      icon: brushLine,
+      isDestructive: true,
+      onSelect: () => void cleanProject(project),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton icon={moreLine} label="Cargo commands" onPress={openMenu} />
+      <Menu anchor={anchor} items={items} onClose={closeMenu} />
+    </>
+  );
+}

@@ -1,0 +1,130 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { zodResolver } from '@hookform/resolvers/zod';
+import playLine from '@iconify-icons/ri/play-line';
+import { xor } from 'es-toolkit';
+import { type ReactNode, useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { useApp } from '@/hooks/useApp';
+import { runConfigurationSchema } from '@/lib/cargo/runConfiguration';
+import { listExecutables, selectExecutable, selectPackage } from '@/lib/cargo/runTarget';
+import type { CargoWorkspace } from '@/lib/cargo/workspace';
+import type { Project } from '@/lib/model/project';
+import { selectConfiguration } from '@/stores/cargo/runTargetsStore';
+
+import { Button } from '../ui/Button';
+import { Field } from '../ui/Field';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { FormTextField } from '../ui/TextField';
+import { ChipGroup } from './ChipGroup';
+import { PackageChips } from './PackageChips';
+
+const PROFILE_OPTIONS = [
+  { value: 'debug', label: 'Debug' },
+  { value: 'release', label: 'Release' },
+] as const;
+
+interface RunTargetFormProps {
+  project: Project;
+  workspace: CargoWorkspace;
+  onRun: () => void;
+}
+
+/** Stores each valid change at once, so closing the sheet loses nothing. */
+export function RunTargetForm({ project, workspace, onRun }: RunTargetFormProps): ReactNode {
+  const { runTargets } = useApp().stores;
+  const { control, handleSubmit, setValue, subscribe, watch } = useForm({
+    resolver: zodResolver(runConfigurationSchema),
+    mode: 'onTouched',
+    defaultValues: selectConfiguration(runTargets.getState(), project.id),
+  });
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => {
+          const { data } = runConfigurationSchema.safeParse(values);
+          if (data) void runTargets.getState().updateConfiguration(project.id, data);
+        },
+      }),
+    [subscribe, runTargets, project.id],
+  );
+
+  const { packageName, target, features, usesDefaultFeatures, profile } = watch();
+  const cargoPackage = selectPackage(workspace, packageName);
+  const selectedExecutable = selectExecutable(cargoPackage, target);
+  const isPreviewed = project.kind === 'gui';
+
+  const targetChips = listExecutables(cargoPackage).map((executable) => ({
+    label: executable.kind === 'bin' ? executable.name : `example ${executable.name}`,
+    isChecked: executable === selectedExecutable,
+    onPress: () => setValue('target', { kind: executable.kind, name: executable.name }),
+  }));
+  if (selectExecutable(cargoPackage, null) === undefined) {
+    const isChecked = selectedExecutable === undefined;
+    targetChips.unshift({ label: 'tests', isChecked, onPress: () => setValue('target', null) });
+  }
+
+  const featureChips = cargoPackage.featureNames.map((name) =>
+    name === 'default'
+      ? {
+          label: name,
+          isChecked: usesDefaultFeatures,
+          onPress: () => setValue('usesDefaultFeatures', !usesDefaultFeatures),
+        }
+      : {
+          label: name,
+          isChecked: features.includes(name),
+          onPress: () => setValue('features', xor(features, [name])),
+        },
+  );
+
+  return (
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <View className="gap-6 p-4">
+        <PackageChips
+          workspace={workspace}
+          selectedName={cargoPackage.name}
+          onSelect={(name) => setValue('packageName', name)}
+        />
+        {!isPreviewed && <ChipGroup label="Target" role="radio" chips={targetChips} />}
+        <Field label="Profile" hint="Release takes longer to build, and runs faster.">
+          <SegmentedControl
+            label="Profile"
+            options={PROFILE_OPTIONS}
+            value={profile}
+            onChange={(value) => setValue('profile', value)}
+          />
+        </Field>
+        {featureChips.length > 0 && (
+          <ChipGroup label="Features" role="checkbox" chips={featureChips} />
+        )}
+        {!isPreviewed && (
+          <>
+            <FormTextField
+              control={control}
+              name="argumentsText"
+              label="Arguments"
+              placeholder={'frog "my poem.txt"'}
+              isMonospace
+            />
+            <FormTextField
+              control={control}
+              name="environmentText"
+              label="Environment variables"
+              placeholder="RUST_BACKTRACE=1 IGNORE_CASE=1"
+              isMonospace
+            />
+          </>
+        )}
+        <Button
+          label="Run this target"
+          icon={playLine}
+          haptic="medium"
+          onPress={() => void handleSubmit(onRun)()}
+        />
+      </View>
+    </BottomSheetScrollView>
+  );
+}

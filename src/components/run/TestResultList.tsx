@@ -1,0 +1,82 @@
+import checkboxCircleLine from '@iconify-icons/ri/checkbox-circle-line';
+import closeCircleLine from '@iconify-icons/ri/close-circle-line';
+import indeterminateCircleLine from '@iconify-icons/ri/indeterminate-circle-line';
+import { FlashList } from '@shopify/flash-list';
+import { partition } from 'es-toolkit';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useActiveProject } from '@/hooks/useActiveProject';
+import { useApp } from '@/hooks/useApp';
+import { useOpenLocation } from '@/hooks/useOpenLocation';
+import { parseAnsiLines } from '@/lib/output/ansiLines';
+import { formatLocation } from '@/lib/output/fileLinks';
+import type { TestResult } from '@/lib/output/outputEvent';
+
+import { Icon, type IconData } from '../ui/Icon';
+import { Text, type Tone } from '../ui/Text';
+import { LinkCard } from './LinkCard';
+
+const CONTENT_STYLE = { paddingHorizontal: 12, paddingVertical: 8 };
+
+const OUTCOME_ICONS: Record<TestResult['outcome'], { icon: IconData; tone: Tone }> = {
+  passed: { icon: checkboxCircleLine, tone: 'success' },
+  failed: { icon: closeCircleLine, tone: 'error' },
+  ignored: { icon: indeterminateCircleLine, tone: 'mutedForeground' },
+};
+
+function TestName({ result: { name, outcome } }: { result: TestResult }): ReactNode {
+  return (
+    <View accessible aria-label={`${name} ${outcome}`} className="flex-row gap-2 py-1">
+      <Icon {...OUTCOME_ICONS[outcome]} />
+      <Text variant="mono" className="flex-1">
+        {name}
+      </Text>
+    </View>
+  );
+}
+
+function TestFailure({ result }: { result: TestResult }): ReactNode {
+  const { runTargets } = useApp().stores;
+  const project = useActiveProject();
+  const openLocation = useOpenLocation();
+
+  async function openFailure(): Promise<void> {
+    const location =
+      result.location ??
+      (project && (await runTargets.getState().locateTest(project, result.name)));
+    if (location) await openLocation(location);
+  }
+
+  return (
+    <LinkCard
+      title={<TestName result={result} />}
+      linkLabel={result.location ? formatLocation(result.location) : 'Go to test'}
+      lines={result.output === '' ? [] : parseAnsiLines(result.output)}
+      onPress={() => void openFailure()}
+    />
+  );
+}
+
+function renderResult({ item }: { item: TestResult }): ReactElement {
+  if (item.outcome === 'failed') return <TestFailure result={item} />;
+  return (
+    <View className="px-3 py-1">
+      <TestName result={item} />
+    </View>
+  );
+}
+
+/** Lists the failures first. */
+export function TestResultList({ results }: { results: readonly TestResult[] }): ReactNode {
+  return (
+    <FlashList
+      data={partition(results, ({ outcome }) => outcome === 'failed').flat()}
+      renderItem={renderResult}
+      keyExtractor={(result) => String(result.index)}
+      getItemType={(result) => result.outcome}
+      contentContainerStyle={CONTENT_STYLE}
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { resolve } from 'pathe';
+import { useCallback } from 'react';
+
+import { getProjectDirectory } from '@/lib/appDirectories';
+import type { SourceLocation } from '@/lib/output/outputEvent';
+import { selectActiveProject } from '@/stores/projects/ProjectsState';
+
+import { showTab } from './navigation';
+import { useApp } from './useApp';
+
+/** Returns a function that shows a location from a tool's output in the Editor. */
+export function useOpenLocation(): (location: SourceLocation) => Promise<void> {
+  const { stores, system } = useApp();
+  return useCallback(
+    async ({ path, line, column }) => {
+      const project = selectActiveProject(stores.projects.getState());
+      if (project === undefined) return;
+      const absolutePath = resolve(getProjectDirectory(system.directories, project), path);
+      const { openLocation } = stores.openFiles.getState();
+      if ((await openLocation({ path: absolutePath, line, column })) !== null) showTab('/editor');
+    },
+    [stores, system],
+  );
+}

@@ -1,0 +1,56 @@
+import { debounce } from 'es-toolkit';
+import { useEffect } from 'react';
+
+import { findTests, type TestItem } from '@/lib/cargo/findTests';
+import type { OpenFile } from '@/lib/documents/OpenFile';
+import { type GutterMarker, setGutterMarkers } from '@/lib/editor/decorations';
+import type { AppStores } from '@/stores/createAppStores';
+import { findProject } from '@/stores/projects/ProjectsState';
+
+import { useApp, useAppStore } from './useApp';
+import { showRunOutput } from './useRuns';
+
+/** The scan reads the whole file, so it waits for a pause. Markers follow the text meanwhile. */
+const SCAN_DELAY_MS = 800;
+
+function runTestItem(stores: AppStores, fileId: string, { testPaths }: TestItem): void {
+  const file = stores.openFiles.getState().files[fileId];
+  const project = file && findProject(stores.projects.getState(), file.projectId);
+  if (!project) return;
+  const { runTests } = stores.runTargets.getState();
+  void runTests(project, { filePath: file.path, testPaths }).then(showRunOutput);
+}
+
+function createTestMarkers(stores: AppStores, file: OpenFile): GutterMarker[] {
+  return findTests(file.content.toString()).map((item) => ({
+    offset: file.content.line(item.line + 1).from,
+    kind: 'run',
+    label: item.kind === 'module' ? `Run tests in ${item.name}` : `Run test ${item.name}`,
+    onPress: () => runTestItem(stores, file.id, item),
+  }));
+}
+
+/** Keeps a gutter button on each test and test module of the active file. */
+export function useTestMarkers(): void {
+  const { stores } = useApp();
+  const fileId = useAppStore('openFiles', (state) => state.activeFileId);
+
+  useEffect(() => {
+    function updateMarkers(): void {
+      const { files, dispatchTransaction } = stores.openFiles.getState();
+      const file = fileId === null ? undefined : files[fileId];
+      if (file === undefined || file.isReadOnly || !file.path.endsWith('.rs')) return;
+      dispatchTransaction(file.id, setGutterMarkers('tests', createTestMarkers(stores, file)));
+    }
+
+    const scheduleUpdate = debounce(updateMarkers, SCAN_DELAY_MS);
+    const unsubscribe = stores.openFiles.getState().onFileEvent(({ type, file }) => {
+      if (file.id === fileId && (type === 'changed' || type === 'renamed')) scheduleUpdate();
+    });
+    scheduleUpdate();
+    return () => {
+      scheduleUpdate.cancel();
+      unsubscribe();
+    };
+  }, [stores, fileId]);
+}

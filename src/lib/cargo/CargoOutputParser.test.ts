@@ -1,0 +1,102 @@
+import fc from 'fast-check';
+
+import { createOutputBuffer, getPlainText } from '@/lib/output/OutputBuffer';
+import recordedMessages from '@dev/fake/programs/cargo/recordings/messages.json';
+import { splitIntoChunks } from '@tests/support/splitIntoChunks';
+
+import { createCargoOutputParser } from './CargoOutputParser';
+
+const formatLine = (message: object) => `${JSON.stringify(message)}\n`;
+const BUILD_FINISHED_LINE = formatLine(recordedMessages.buildSucceeded);
+const RUNNING_LINE = '     Running `demo`\n';
+
+function createFixture() {
+  const { applyEvent, getOutput } = createOutputBuffer();
+  const listener = { onEvent: applyEvent, onProgress: jest.fn(), onCompiled: jest.fn() };
+  const getText = () => getPlainText(getOutput());
+  return { parser: createCargoOutputParser(listener), listener, getOutput, getText };
+}
+
+function parseMessageLocation(span: object) {
+  const { parser, getOutput } = createFixture();
+  const message = { level: 'error', message: 'mismatched types', spans: [span] };
+  parser.appendStdout(formatLine({ reason: 'compiler-message', message }));
+  const [row] = getOutput().rows;
+  return row?.kind === 'message' ? row.message.location : undefined;
+}
+
+test('decodes a JSON line however it is split', () => {
+  fc.assert(
+    fc.property(fc.array(fc.nat()), (offsets) => {
+      const { parser, getOutput } = createFixture();
+      const line = formatLine(recordedMessages.mismatchedTypes);
+
+      splitIntoChunks(line, offsets).forEach(parser.appendStdout);
+
+      expect(getOutput().rows).toMatchObject([
+        { message: { isError: true, location: { path: 'src/main.rs', line: 1, column: 17 } } },
+      ]);
+    }),
+  );
+});
+
+test('links a span that has only a file and a line', () => {
+  const location = parseMessageLocation({ file_name: 'src/main.rs', line_start: 5 });
+
+  expect(location).toEqual({ path: 'src/main.rs', line: 4, column: 0 });
+});
+
+test('links an error inside a std macro to the call in the project', () => {
+  const location = parseMessageLocation({
+    file_name: '/rustc/5980761/library/core/src/macros/mod.rs',
+    line_start: 40,
+    expansion: { span: { file_name: 'src/lib.rs', line_start: 3, column_start: 5 } },
+  });
+
+  expect(location).toEqual({ path: 'src/lib.rs', line: 2, column: 4 });
+});
+
+test('reports the progress bar instead of showing it', () => {
+  const { parser, listener, getText } = createFixture();
+
+  parser.appendStderr('\x1b[1m    Building\x1b[0m [===>   ] 8/15: rand  \r\x1b[K   Compiling a\n');
+
+  expect(listener.onProgress).toHaveBeenCalledWith({ completedUnitCount: 8, totalUnitCount: 15 });
+  expect(getText()).toBe('   Compiling a');
+});
+
+test('shows what a procedural macro prints during the build', () => {
+  const { parser, getText } = createFixture();
+
+  parser.appendStdout('expanding {"a": 1}\n');
+
+  expect(getText()).toBe('expanding {"a": 1}');
+});
+
+test('does not take JSON that the program prints for a cargo message', () => {
+  const { parser, getText } = createFixture();
+
+  parser.appendStderr(RUNNING_LINE);
+  parser.appendStdout(BUILD_FINISHED_LINE + BUILD_FINISHED_LINE);
+
+  expect(getText()).toBe(RUNNING_LINE + BUILD_FINISHED_LINE.trim());
+});
+
+test('shows the program’s output after cargo’s when stdout is read first', () => {
+  const { parser, getText } = createFixture();
+
+  parser.appendStdout(`${BUILD_FINISHED_LINE}Guess: `);
+  parser.appendStderr(RUNNING_LINE);
+
+  expect(getText()).toBe(`${RUNNING_LINE}Guess: `);
+});
+
+test('does not report a compilation when every artifact is fresh', () => {
+  const { parser, listener } = createFixture();
+
+  parser.appendStdout(
+    formatLine({ ...recordedMessages.artifact, fresh: true }) + BUILD_FINISHED_LINE,
+  );
+
+  expect(listener.onCompiled).not.toHaveBeenCalled();
+});

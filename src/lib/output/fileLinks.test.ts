@@ -1,0 +1,24 @@
+import { findFileLinks } from './fileLinks';
+
+test.each([
+  [' --> src/main.rs:2:18', ['src/main.rs:2:18']],
+  [' --> src/my notes/#1 [é].rs:2:18', ['src/my notes/#1 [é].rs:2:18']],
+  ["thread 'main' (7) panicked at src/main.rs:4:5:", ['src/main.rs:4:5']],
+  ['             at ./src/lib.rs:10:9', ['./src/lib.rs:10:9']],
+  ['[src/main.rs:3:5] value = 1', ['src/main.rs:3:5']],
+  ['a.rs:1 and (Cargo.toml:7:1)', ['a.rs:1', 'Cargo.toml:7:1']],
+  ['             at /rustc/5980761/library/core/src/panicking.rs:80:14', []],
+  ['Listening on 127.0.0.1:7878 at 12:30:45', []],
+  ['https://example.com:8080/', []],
+])('finds the links in %j', (text, expectedTexts) => {
+  const linkTexts = findFileLinks(text).map((link) => text.slice(link.startIndex, link.endIndex));
+
+  expect(linkTexts).toEqual(expectedTexts);
+});
+
+test('reports lines and columns from 0', () => {
+  expect(findFileLinks('src/a.rs:3:5 src/b.rs:7')).toMatchObject([
+    { path: 'src/a.rs', line: 2, column: 4 },
+    { path: 'src/b.rs', line: 6, column: 0 },
+  ]);
+});

@@ -1,0 +1,145 @@
+import type { DependencyRequest } from '@/lib/cargo/dependencyRequest';
+import {
+  formatManifest,
+  GREETING_PROJECT_FILES,
+  NOT_FETCHED_MESSAGE,
+  startLoopbackRegistry,
+} from '@tests/support/loopbackRegistry';
+import { createRunFixture } from '@tests/support/runs';
+import { answerDialog } from '@tests/support/testApp';
+import { createTestHostServices } from '@tests/support/testServices';
+
+async function createFixture(files: Record<string, string> = {}) {
+  const fixture = await createRunFixture(await createTestHostServices(), files);
+  const { stores, project } = fixture;
+  const loadPackage = async () =>
+    (await stores.runTargets.getState().loadWorkspace(project.id)).packages[0]!;
+  return {
+    ...fixture,
+    ...(await startLoopbackRegistry(fixture.system)),
+    loadPackage,
+    async addCrate(fields: Partial<DependencyRequest>) {
+      const request = { crate: 'greeting', features: '', kind: 'normal' as const, ...fields };
+      await stores.dependencies.getState().addDependency(project, await loadPackage(), request);
+    },
+  };
+}
+
+async function createFixtureWithAddedDependency() {
+  const fixture = await createFixture();
+  await fixture.stores.dependencies.getState().downloadDependencies(fixture.project);
+  await fixture.writeText('Cargo.toml', GREETING_PROJECT_FILES['Cargo.toml']);
+  return fixture;
+}
+
+async function createFixtureWithClearedCache() {
+  const fixture = await createFixture(GREETING_PROJECT_FILES);
+  await fixture.stores.dependencies.getState().downloadDependencies(fixture.project);
+  await Promise.all([
+    fixture.stores.storage.getState().clearDependencyCache(),
+    answerDialog(fixture, 'confirm'),
+  ]);
+  return fixture;
+}
+
+describe.each([
+  ['a dependency is added', createFixtureWithAddedDependency],
+  ['the cache is cleared', createFixtureWithClearedCache],
+])('when %s after depsFetched became true', (_title, createStaleFixture) => {
+  test('Run fetches online', async () => {
+    const { runToEnd, getProject } = await createStaleFixture();
+
+    expect(await runToEnd()).toMatchObject({
+      state: 'succeeded',
+      text: expect.stringContaining('Downloaded greeting'),
+    });
+    expect(getProject().depsFetched).toBe(true);
+  });
+
+  test('Run shows the message offline', async () => {
+    const { services, runToEnd, getProject } = await createStaleFixture();
+    services.device.state.isOnline = false;
+
+    expect((await runToEnd()).failure?.message).toBe(NOT_FETCHED_MESSAGE);
+    expect(getProject().depsFetched).toBe(false);
+  });
+});
+
+test('shows the message when the phone is online but the registry is unreachable', async () => {
+  const { stopRegistry, runToEnd } = await createFixture(GREETING_PROJECT_FILES);
+  stopRegistry();
+
+  expect((await runToEnd()).failure?.message).toBe(NOT_FETCHED_MESSAGE);
+});
+
+test('names a dependency that the registry does not have', async () => {
+  const { runToEnd } = await createFixture({
+    'Cargo.toml': formatManifest('hello', '[dependencies]\nabsent = "1"'),
+  });
+
+  expect((await runToEnd()).failure?.message).toContain('no matching package named `absent`');
+});
+
+test('does not report a download as complete when a path dependency is missing', async () => {
+  const { stores, project } = await createFixture({
+    'Cargo.toml': formatManifest('hello', '[dependencies]\nabsent = { path = "absent" }'),
+  });
+
+  await expect(stores.dependencies.getState().downloadDependencies(project)).rejects.toThrow(
+    '`absent`',
+  );
+});
+
+test('fetches when a project becomes trusted', async () => {
+  const { stores, project } = await createFixture(GREETING_PROJECT_FILES);
+  const { updateProject } = stores.projects.getState();
+  await updateProject(project.id, { isTrusted: false });
+  const fetchedProjectId = new Promise(stores.dependencies.getState().onDependenciesFetched);
+
+  await updateProject(project.id, { isTrusted: true });
+
+  expect(await fetchedProjectId).toBe(project.id);
+});
+
+test('adds a crate with its features to the chosen section', async () => {
+  const { addCrate, readText } = await createFixture();
+
+  await addCrate({ features: 'loud', kind: 'dev' });
+
+  expect(await readText('Cargo.toml')).toContain(
+    '[dev-dependencies]\ngreeting = { version = "1.0.0", features = ["loud"] }',
+  );
+});
+
+test.each([
+  ['an unknown crate', { crate: 'absent' }, true, 'There is no crate “absent”'],
+  ['an unknown feature', { features: 'quiet' }, true, 'unrecognized feature'],
+  ['a new crate offline', {}, false, 'Connect to the internet to add “greeting”'],
+])(
+  'refuses %s and leaves the manifest unchanged',
+  async (_title, fields, isOnline, expectedPhrase) => {
+    const { services, addCrate, readText } = await createFixture();
+    const manifest = await readText('Cargo.toml');
+    services.device.state.isOnline = isOnline;
+
+    await expect(addCrate(fields)).rejects.toThrow(expectedPhrase);
+
+    expect(await readText('Cargo.toml')).toBe(manifest);
+  },
+);
+
+test('removes a renamed dependency of one platform', async () => {
+  const { stores, project, loadPackage } = await createFixture({
+    'Cargo.toml': formatManifest(
+      'hello',
+      `[target.'cfg(target_os="android")'.dependencies]\nalias = { package = "greeting", version = "1" }`,
+    ),
+  });
+  const cargoPackage = await loadPackage();
+
+  await stores.dependencies
+    .getState()
+    .removeDependency(project, cargoPackage, cargoPackage.dependencies[0]!);
+
+  expect((await loadPackage()).dependencies).toEqual([]);
+});
