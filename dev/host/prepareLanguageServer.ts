@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, realpathSync } from 'node:fs';
-import { mkdir, mkdtemp, readdir, readFile, rename, rm, symlink } from 'node:fs/promises';
+import { mkdir, readdir, readFile, symlink } from 'node:fs/promises';
 import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
 
@@ -9,6 +9,8 @@ import { uniq } from 'es-toolkit';
 
 import type { Environment } from '@/services/ProcessService';
 import { writeStdSources } from '@toolchain/stdSources/writeStdSources';
+
+import { ensureCacheEntry } from './ensureCacheEntry';
 
 const REPOSITORY_DIRECTORY = realpathSync(join(__dirname, '../..'));
 const CACHE_DIRECTORY = join(REPOSITORY_DIRECTORY, '.cache/language-server');
@@ -72,21 +74,11 @@ async function computeCacheKey(
 
 async function writeCacheEntry(
   { serverPath, libraryDirectory }: LanguageServerInstallation,
-  entryDirectory: string,
+  directory: string,
 ): Promise<void> {
-  await mkdir(CACHE_DIRECTORY, { recursive: true });
-  const stagingDirectory = await mkdtemp(join(CACHE_DIRECTORY, 'staging-'));
-  try {
-    await mkdir(join(stagingDirectory, 'bin'));
-    if (serverPath) await symlink(serverPath, join(stagingDirectory, 'bin/rust-analyzer'));
-    if (libraryDirectory) await writeStdSources(libraryDirectory, join(stagingDirectory, 'std'));
-    await rename(stagingDirectory, entryDirectory);
-  } catch (error) {
-    // Parallel test workers race to write the same entry, and any one of them may win.
-    if (!existsSync(entryDirectory)) throw error;
-  } finally {
-    await rm(stagingDirectory, { recursive: true, force: true });
-  }
+  await mkdir(join(directory, 'bin'));
+  if (serverPath) await symlink(serverPath, join(directory, 'bin/rust-analyzer'));
+  if (libraryDirectory) await writeStdSources(libraryDirectory, join(directory, 'std'));
 }
 
 /**
@@ -98,7 +90,7 @@ export async function prepareLanguageServer(
 ): Promise<{ binDirectory: string; stdSourceDirectory: string }> {
   const installation = await findLanguageServer(environment);
   const entryDirectory = join(CACHE_DIRECTORY, await computeCacheKey(installation, environment));
-  if (!existsSync(entryDirectory)) await writeCacheEntry(installation, entryDirectory);
+  await ensureCacheEntry(entryDirectory, (directory) => writeCacheEntry(installation, directory));
   return {
     binDirectory: join(entryDirectory, 'bin'),
     stdSourceDirectory: join(entryDirectory, 'std'),

@@ -6,8 +6,9 @@ import { runRustc } from './rustc/rustc';
 
 const GREP_NO_MATCH_EXIT_CODE = 1;
 
-/** Lists the files outside `target/` in the format that the shadow copy asks for. */
-const runFind: FakeProgram = async ({ cwd, fileSystem, writeStdout }) => {
+/** Answers only the shadow copy's listing of the files outside `target/`. */
+const runFind: FakeProgram = async ({ args, cwd, fileSystem, writeStdout }) => {
+  if (!args.includes('-printf')) return 0;
   for (const path of fileSystem.listFilePaths(cwd)) {
     const info = await fileSystem.getFileInfo(path);
     if (info === null || path.startsWith(`${cwd}/target/`)) continue;

@@ -31,7 +31,7 @@ export interface DocumentSync {
 }
 
 /** The protocol applies changes in sequence, so the last one in the text is listed first. */
-export function encodeChanges({
+function encodeChanges({
   changes,
   startState,
 }: Transaction): lsp.TextDocumentContentChangePartial[] {

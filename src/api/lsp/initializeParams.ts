@@ -5,7 +5,7 @@ import { convertPathToUri } from '@/lib/language/fileUri';
 import type { AnalysisTarget } from './AnalysisTarget';
 
 /** File watching is absent on purpose: the server then watches the project by itself. */
-export const CLIENT_CAPABILITIES: lsp.ClientCapabilities = {
+const CLIENT_CAPABILITIES: lsp.ClientCapabilities = {
   general: { positionEncodings: ['utf-16'] },
   workspace: {
     // Without `resourceOperations`, one action that creates a file fails the whole request.

@@ -92,7 +92,8 @@ export function createLanguageToolsStore(
         );
         const { activeFileId, dispatchTransaction } = openFiles.getState();
         if (range === undefined || activeFileId === null) return;
-        dispatchTransaction(activeFileId, { selection: { anchor: range.from, head: range.to } });
+        const selection = { anchor: range.from, head: range.to };
+        dispatchTransaction(activeFileId, { selection, userEvent: 'select' });
       },
     };
   });

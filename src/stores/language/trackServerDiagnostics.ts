@@ -11,8 +11,9 @@ import type { DiagnosticsSession } from './DiagnosticsSession';
 const REQUEST_DELAY_MS = 500;
 
 /**
- * Accepts the server's diagnostics only for the current text. The server publishes a list only when
- * it differs from the last one, so a list that was dropped or edited over is requested again.
+ * Accepts the server's diagnostics only for the current text of a fully loaded project. The server
+ * publishes a list only when it differs from the last one, so a list that was dropped or edited
+ * over is requested again.
  */
 export function trackServerDiagnostics({
   openFiles,
@@ -33,7 +34,8 @@ export function trackServerDiagnostics({
 
   function receiveDiagnostics({ path, version, diagnostics }: PublishedDiagnostics): void {
     const file = selectFileByPath(openFiles.getState(), path);
-    if (version !== undefined && version !== file?.version) {
+    const isStale = version !== undefined && version !== file?.version;
+    if (isStale || languageServer.getState().status !== 'ready') {
       markOutdated(path);
       return;
     }
@@ -45,9 +47,9 @@ export function trackServerDiagnostics({
   }
 
   async function requestCurrentDiagnostics(path: string): Promise<void> {
-    const { client } = languageServer.getState();
+    const { client, status } = languageServer.getState();
     const file = selectFileByPath(openFiles.getState(), path);
-    if (client === null || file === undefined) return;
+    if (client === null || status !== 'ready' || file === undefined) return;
     // After a failure the path stays outdated, and the next edit repeats the request.
     const diagnostics = await requestDiagnostics(client, path).catch(() => null);
     if (diagnostics !== null) receiveDiagnostics({ path, version: file.version, diagnostics });
@@ -55,7 +57,8 @@ export function trackServerDiagnostics({
 
   const subscriptions = [
     languageServer.getState().onDiagnostics(receiveDiagnostics),
-    languageServer.subscribe(({ client }) => {
+    languageServer.subscribe(({ client, status }) => {
+      if (status === 'ready') scheduleRequests();
       if (client !== null) return;
       collection.clearServerDiagnostics();
       publishChanges();

@@ -113,8 +113,10 @@ export const runRustAnalyzer: FakeProgram = async (context) => {
   connection.onRequest((method, params) =>
     answerRequest(method, params as lsp.TextDocumentPositionParams),
   );
-  connection.onRequest(lsp.CompletionResolveRequest.method, (item: lsp.CompletionItem) =>
-    item.label === frames.resolvedCompletion.label ? frames.resolvedCompletion : item,
+  connection.onRequest(lsp.CompletionResolveRequest.type, (item) =>
+    item.label === frames.resolvedCompletion.label
+      ? (frames.resolvedCompletion as lsp.CompletionItem)
+      : item,
   );
   connection.onNotification(lsp.InitializedNotification.type, () => {
     for (const status of frames.serverStatuses) {

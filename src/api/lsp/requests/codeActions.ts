@@ -10,7 +10,7 @@ import { decodeWorkspaceEdit } from './workspaceEdit';
 export interface CodeAction {
   title: string;
   isQuickFix: boolean;
-  /** Resolves to null when the request was dropped. */
+  /** Resolves to null when the text has changed since the action was listed. */
   resolveOperations: () => Promise<RefactoringOperation[] | null>;
 }
 
@@ -26,6 +26,7 @@ export async function requestCodeActions(
     // rust-analyzer finds the diagnostics in the range by itself.
     context: { diagnostics: [] },
   };
+  const changeCount = client.documents.getChangeCount();
   const actions = await client.sendRequest(lsp.CodeActionRequest.type, params, abortSignal);
 
   // The server sends no bare `Command`, since `codeActionLiteralSupport` is announced.
@@ -33,6 +34,7 @@ export async function requestCodeActions(
     title: action.title,
     isQuickFix: action.kind === lsp.CodeActionKind.QuickFix,
     async resolveOperations() {
+      if (client.documents.getChangeCount() !== changeCount) return null;
       const resolvedAction = await client.sendRequest(lsp.CodeActionResolveRequest.type, action);
       return resolvedAction?.edit ? decodeWorkspaceEdit(client, resolvedAction.edit) : null;
     },

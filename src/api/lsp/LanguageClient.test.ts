@@ -1,0 +1,105 @@
+import { type ChangeSpec, EditorState } from '@codemirror/state';
+import { identity } from 'es-toolkit';
+import * as lsp from 'vscode-languageserver-protocol';
+
+import { registerCleanup } from '@tests/support/cleanup';
+
+import { type ByteConnection, createByteConnection } from './connection';
+import { createLanguageClient } from './LanguageClient';
+
+const PATH = '/demo/main.rs';
+const QUERY = new lsp.RequestType<object, string, unknown>('query');
+
+function createFixture() {
+  const server: ByteConnection = createByteConnection((bytes) => receiveBytes(bytes));
+  const { connection, receiveBytes } = createByteConnection(server.receiveBytes);
+  registerCleanup(() => connection.dispose());
+  const client = createLanguageClient(
+    connection,
+    {},
+    {
+      serverDirectory: '/std',
+      getServerPath: identity,
+      getUserPath: identity,
+      expandDocumentation: jest.fn(),
+    },
+  );
+  let state = EditorState.create({ doc: 'a\nb' });
+  let version = 1;
+  client.documents.openDocument({ path: PATH, content: state.doc, version });
+
+  function editText(changes: ChangeSpec) {
+    const transaction = state.update({ changes });
+    state = transaction.state;
+    version++;
+    client.documents.changeDocument({ path: PATH, content: state.doc, version }, transaction);
+  }
+  return { client, connection, server: server.connection, editText };
+}
+
+function createContentModifiedError() {
+  return new lsp.ResponseError(lsp.LSPErrorCodes.ContentModified, 'content modified');
+}
+
+test('sends pending edits before a request, as one incremental change', async () => {
+  const { client, server, editText } = createFixture();
+  const handleChange = jest.fn();
+  server.onNotification(lsp.DidChangeTextDocumentNotification.type, handleChange);
+  server.onRequest(QUERY, () => 'answer');
+  editText({ from: 0, insert: '🦀' });
+  editText([
+    { from: 2, to: 3 },
+    { from: 5, insert: 'c' },
+  ]);
+
+  await client.sendRequest(QUERY, {});
+
+  expect(handleChange).toHaveBeenCalledWith({
+    textDocument: { uri: `file://${PATH}`, version: 3 },
+    contentChanges: [
+      { range: lsp.Range.create(0, 0, 0, 0), text: '🦀' },
+      { range: lsp.Range.create(1, 1, 1, 1), text: 'c' },
+      { range: lsp.Range.create(0, 2, 0, 3), text: '' },
+    ],
+  });
+});
+
+test('cancels an aborted request and drops its answer', async () => {
+  const { client, server } = createFixture();
+  const abortController = new AbortController();
+  server.onRequest(QUERY, async (_params, token) => {
+    abortController.abort();
+    await new Promise((resolve) => token.onCancellationRequested(resolve));
+    return 'late answer';
+  });
+
+  expect(await client.sendRequest(QUERY, {}, abortController.signal)).toBeNull();
+});
+
+test('repeats a request that the server abandoned', async () => {
+  const { client, server } = createFixture();
+  const answers = [createContentModifiedError(), 'answer'];
+  server.onRequest(QUERY, () => answers.shift()!);
+
+  expect(await client.sendRequest(QUERY, {})).toBe('answer');
+});
+
+test('does not repeat a request whose positions an edit has outdated', async () => {
+  const { client, server, editText } = createFixture();
+  const answers = [createContentModifiedError(), 'answer'];
+  server.onRequest(QUERY, () => answers.shift()!);
+
+  const request = client.sendRequest(QUERY, {});
+  editText({ from: 0, insert: 'x' });
+
+  expect(await request).toBeNull();
+});
+
+test('resolves a pending request to null when the server ends', async () => {
+  const { client, connection } = createFixture();
+
+  const request = client.sendRequest(QUERY, {});
+  connection.dispose();
+
+  expect(await request).toBeNull();
+});

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+
+import type { CodeAction } from '@/api/lsp/requests/codeActions';
+import { useAppStore } from '@/hooks/useApp';
+
+import { SheetList } from '../ui/SheetList';
+import { CodeActionRow } from './CodeActionRow';
+
+export function CodeActionList({ actions }: { actions: readonly CodeAction[] }): ReactNode {
+  const applyCodeAction = useAppStore('languageTools', (state) => state.applyCodeAction);
+  return (
+    <SheetList
+      data={actions}
+      renderItem={({ item }) => (
+        <CodeActionRow
+          title={item.title}
+          isQuickFix={item.isQuickFix}
+          className="border-b px-4 py-3"
+          onPress={() => void applyCodeAction(item)}
+        />
+      )}
+    />
+  );
+}

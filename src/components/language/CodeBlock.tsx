@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+
+import { HighlightedCode } from '../editor/HighlightedCode';
+import { Text } from '../ui/Text';
+
+const FONT_SIZE = 13;
+
+/** Lines do not wrap. The gesture handler's scroll view can be dragged sideways inside a sheet. */
+export function CodeBlock({ code, isRust }: { code: string; isRust: boolean }): ReactNode {
+  return (
+    <View className="overflow-hidden rounded-lg border border-border bg-background">
+      <ScrollView horizontal>
+        <View className="px-3 py-2">
+          {isRust ? (
+            <HighlightedCode code={code} fontSize={FONT_SIZE} />
+          ) : (
+            <Text selectable variant="mono" className="text-xs leading-5">
+              {code}
+            </Text>
+          )}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

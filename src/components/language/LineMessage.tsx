@@ -1,0 +1,45 @@
+import arrowRightSLine from '@iconify-icons/ri/arrow-right-s-line';
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
+
+import { useCursorAnchor } from '@/hooks/editor/useCursorAnchor';
+import { useAppStore } from '@/hooks/useApp';
+import type { Diagnostic } from '@/lib/model/diagnostic';
+
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { MessageText } from './MessageText';
+import { SeverityIcon } from './SeverityIcon';
+
+/** Room for the card's three lines, and for the handle under the cursor. */
+const REQUIRED_HEIGHT = 120;
+
+/** The problem on the cursor's line, at whichever edge of the code view is clear of the cursor. */
+export function LineMessage({ diagnostic }: { diagnostic: Diagnostic }): ReactNode {
+  const showPanel = useAppStore('languageTools', (state) => state.showPanel);
+  const cursor = useCursorAnchor();
+  if (cursor === null) return null;
+
+  const fitsBelow = cursor.viewportHeight - cursor.bottom >= REQUIRED_HEIGHT;
+  if (!fitsBelow && cursor.top < REQUIRED_HEIGHT) return null;
+  return (
+    <Card className={clsx('absolute inset-x-2 shadow-lg', fitsBelow ? 'bottom-2' : 'top-2')}>
+      <Pressable
+        role="button"
+        accessibilityHint={`Shows the details of the ${diagnostic.severity}`}
+        className="min-h-11 flex-row items-center gap-2 py-1.5 pr-2 pl-3 active:bg-muted"
+        onPress={() => showPanel({ type: 'problems', expandedDiagnostic: diagnostic })}
+      >
+        <SeverityIcon severity={diagnostic.severity} />
+        <MessageText
+          message={diagnostic.message}
+          variant="caption"
+          numberOfLines={3}
+          className="flex-1"
+        />
+        <Icon icon={arrowRightSLine} size={18} />
+      </Pressable>
+    </Card>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { useAppStore } from '@/hooks/useApp';
+import { formatLocation } from '@/lib/language/formatLocation';
+
+import { Text } from '../ui/Text';
+
+export function LocationLabel({ path, line }: { path: string; line: number }): ReactNode {
+  const projectDirectory = useAppStore('languageServer', (state) => state.target?.projectDirectory);
+  return (
+    <Text
+      variant="mono"
+      tone="mutedForeground"
+      numberOfLines={1}
+      ellipsizeMode="head"
+      className="text-xs"
+    >
+      {formatLocation(path, line, projectDirectory ?? '/')}
+    </Text>
+  );
+}

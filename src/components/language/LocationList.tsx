@@ -1,0 +1,64 @@
+import type { Text as Document } from '@codemirror/state';
+import { memoize } from 'es-toolkit';
+import { type ReactNode, useCallback, useMemo } from 'react';
+import { Pressable } from 'react-native';
+
+import { useApp, useAppStore } from '@/hooks/useApp';
+import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { decodeText } from '@/lib/documents/textFormat';
+import { highlightCode } from '@/lib/editor/syntax/highlightCode';
+import { rustLanguage } from '@/lib/editor/syntax/rust';
+import type { FileLocation } from '@/lib/model/position';
+import { selectFileByPath } from '@/stores/openFiles/selectors';
+
+import { HighlightedLine } from '../editor/HighlightedCode';
+import { SheetList } from '../ui/SheetList';
+import { Text } from '../ui/Text';
+import { LocationLabel } from './LocationLabel';
+
+interface LocationRowProps {
+  location: FileLocation;
+  readContent: (path: string) => Promise<Document>;
+}
+
+function LocationRow({ location, readContent }: LocationRowProps): ReactNode {
+  const { path, line } = location;
+  const jumpToLocation = useAppStore('languageTools', (state) => state.jumpToLocation);
+  const preview = useAsyncValue(
+    useCallback(async () => {
+      const { text } = (await readContent(path)).line(line + 1);
+      return highlightCode(text.trim(), rustLanguage).flat();
+    }, [readContent, path, line]),
+  );
+  return (
+    <Pressable
+      role="button"
+      className="gap-1 border-b border-border px-4 py-3 active:bg-muted"
+      onPress={() => void jumpToLocation(location)}
+    >
+      <Text variant="mono" numberOfLines={1} className="min-h-5">
+        {preview.status === 'loaded' && <HighlightedLine spans={preview.value} />}
+      </Text>
+      <LocationLabel path={path} line={line} />
+    </Pressable>
+  );
+}
+
+/** Reads only the files of visible rows: a std trait has implementations in hundreds of files. */
+export function LocationList({ locations }: { locations: readonly FileLocation[] }): ReactNode {
+  const { system, stores } = useApp();
+  const readContent = useMemo(
+    () =>
+      memoize(async (path: string) => {
+        const openFile = selectFileByPath(stores.openFiles.getState(), path);
+        return (openFile ?? decodeText(await system.fileSystem.readFile(path))).content;
+      }),
+    [system, stores],
+  );
+  return (
+    <SheetList
+      data={locations}
+      renderItem={({ item }) => <LocationRow location={item} readContent={readContent} />}
+    />
+  );
+}

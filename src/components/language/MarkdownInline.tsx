@@ -1,0 +1,32 @@
+import type { MarkedToken, Token } from 'marked';
+import type { ReactNode } from 'react';
+import { Text } from 'react-native';
+
+function InlineToken({ token }: { token: MarkedToken }): ReactNode {
+  switch (token.type) {
+    case 'codespan':
+      return <Text className="font-mono-semibold">{token.text}</Text>;
+    case 'strong':
+    case 'em':
+      return (
+        <Text className="font-sans-semibold">
+          <MarkdownInline tokens={token.tokens} />
+        </Text>
+      );
+    case 'link':
+    case 'del':
+      return <MarkdownInline tokens={token.tokens} />;
+    case 'text':
+    case 'escape':
+      return token.text.replace(/\s*\n\s*/g, ' ');
+    case 'br':
+      return '\n';
+    default:
+      return null;
+  }
+}
+
+/** Spans for use inside a `Text`. Links are plain text: most lead to pages that are not offline. */
+export function MarkdownInline({ tokens = [] }: { tokens?: readonly Token[] }): ReactNode {
+  return tokens.map((token, index) => <InlineToken key={index} token={token as MarkedToken} />);
+}

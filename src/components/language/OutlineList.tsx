@@ -1,0 +1,42 @@
+import nodeTree from '@iconify-icons/ri/node-tree';
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
+
+import type { OutlineEntry } from '@/api/lsp/requests/structure';
+import { useAppStore } from '@/hooks/useApp';
+
+import { EmptyState } from '../ui/EmptyState';
+import { SheetList } from '../ui/SheetList';
+import { SymbolLabel } from './SymbolLabel';
+
+const INDENT_WIDTH = 16;
+
+export function OutlineList({ entries }: { entries: readonly OutlineEntry[] }): ReactNode {
+  const jumpToLocation = useAppStore('languageTools', (state) => state.jumpToLocation);
+
+  if (entries.length === 0) {
+    return (
+      <EmptyState
+        icon={nodeTree}
+        title="Nothing to list"
+        message="The functions, types and modules of this file appear here."
+      />
+    );
+  }
+  return (
+    <SheetList
+      data={entries}
+      renderItem={({ item: { name, kind, detail, depth, location } }) => (
+        <Pressable
+          role="button"
+          aria-label={`${name}, ${kind}`}
+          className="min-h-11 flex-row items-center gap-2 border-b border-border pr-4 active:bg-muted"
+          style={{ paddingLeft: (depth + 1) * INDENT_WIDTH }}
+          onPress={() => void jumpToLocation(location)}
+        >
+          <SymbolLabel kind={kind} name={name} detail={detail} />
+        </Pressable>
+      )}
+    />
+  );
+}

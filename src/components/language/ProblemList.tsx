@@ -1,0 +1,62 @@
+import checkboxCircleLine from '@iconify-icons/ri/checkbox-circle-line';
+import questionLine from '@iconify-icons/ri/question-line';
+import { type ReactNode, useState } from 'react';
+
+import { useAnalysisNotice } from '@/hooks/language/useAnalysisNotice';
+import { useProblems } from '@/hooks/language/useProblems';
+import { useAppStore } from '@/hooks/useApp';
+import { type Diagnostic, getDiagnosticKey } from '@/lib/model/diagnostic';
+
+import { EmptyState } from '../ui/EmptyState';
+import { LoadingState } from '../ui/LoadingState';
+import { Notice } from '../ui/Notice';
+import { SheetList } from '../ui/SheetList';
+import { ProblemRow } from './ProblemRow';
+
+function NoProblemsState({ notice }: { notice: string | null }): ReactNode {
+  const isChecking = useAppStore('diagnostics', (state) => state.isChecking);
+  if (notice !== null) {
+    return <EmptyState icon={questionLine} title="Not fully checked" message={notice} />;
+  }
+  if (isChecking) return <LoadingState message="Checking your code" />;
+  return (
+    <EmptyState
+      icon={checkboxCircleLine}
+      tone="success"
+      title="No problems"
+      message="Errors and warnings appear here as you type."
+    />
+  );
+}
+
+export function ProblemList({ initialDiagnostic }: { initialDiagnostic?: Diagnostic }): ReactNode {
+  const problems = useProblems();
+  const notice = useAnalysisNotice();
+  const [expandedKey, setExpandedKey] = useState(
+    initialDiagnostic && getDiagnosticKey(initialDiagnostic),
+  );
+  const [initialIndex] = useState(() =>
+    initialDiagnostic ? problems.findIndex((item) => getDiagnosticKey(item) === expandedKey) : 0,
+  );
+
+  if (problems.length === 0) return <NoProblemsState notice={notice} />;
+  return (
+    <>
+      {notice !== null && <Notice variant="banner" tone="warning" message={notice} />}
+      <SheetList
+        data={problems}
+        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+        renderItem={({ item }) => {
+          const key = getDiagnosticKey(item);
+          return (
+            <ProblemRow
+              diagnostic={item}
+              isExpanded={key === expandedKey}
+              onToggle={() => setExpandedKey(key === expandedKey ? undefined : key)}
+            />
+          );
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import checkboxCircleLine from '@iconify-icons/ri/checkbox-circle-line';
+import questionLine from '@iconify-icons/ri/question-line';
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
+
+import { playHaptic } from '@/hooks/haptics';
+import { useAnalysisNotice } from '@/hooks/language/useAnalysisNotice';
+import { useProblems } from '@/hooks/language/useProblems';
+import { useAppStore } from '@/hooks/useApp';
+import type { Severity } from '@/lib/model/diagnostic';
+
+import { Icon } from '../ui/Icon';
+import { Spinner } from '../ui/Spinner';
+import { Text } from '../ui/Text';
+import { SeverityIcon } from './SeverityIcon';
+
+/** Two digits fit beside the icon. */
+const MAX_SHOWN_COUNT = 99;
+
+function StatusIcon({ severity }: { severity: Severity | undefined }): ReactNode {
+  const isIndexing = useAppStore('languageServer', (state) => state.status === 'indexing');
+  const isWaiting = useAppStore('languageTools', (state) => state.isWaiting);
+  const notice = useAnalysisNotice();
+  if (isIndexing || isWaiting) return <Spinner label={isIndexing ? 'Indexing' : 'Searching'} />;
+  if (severity !== undefined) return <SeverityIcon severity={severity} />;
+  return <Icon icon={notice === null ? checkboxCircleLine : questionLine} />;
+}
+
+export function ProblemsButton(): ReactNode {
+  const problems = useProblems();
+  const showPanel = useAppStore('languageTools', (state) => state.showPanel);
+  return (
+    <Pressable
+      role="button"
+      aria-label="Problems"
+      aria-valuetext={String(problems.length)}
+      className="h-11 min-w-11 flex-row items-center justify-center gap-0.5 rounded-lg active:bg-muted"
+      onPress={() => {
+        playHaptic('light');
+        showPanel({ type: 'problems' });
+      }}
+    >
+      <StatusIcon severity={problems[0]?.severity} />
+      {problems.length > 0 && (
+        <Text variant="label" maxFontSizeMultiplier={1.2}>
+          {problems.length > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : problems.length}
+        </Text>
+      )}
+    </Pressable>
+  );
+}

@@ -1,0 +1,102 @@
+import bookOpenLine from '@iconify-icons/ri/book-open-line';
+import box3Line from '@iconify-icons/ri/box-3-line';
+import editLine from '@iconify-icons/ri/edit-line';
+import expandLeftRightLine from '@iconify-icons/ri/expand-left-right-line';
+import focus3Line from '@iconify-icons/ri/focus-3-line';
+import lightbulbLine from '@iconify-icons/ri/lightbulb-line';
+import linksLine from '@iconify-icons/ri/links-line';
+import listUnordered from '@iconify-icons/ri/list-unordered';
+import mapPinLine from '@iconify-icons/ri/map-pin-line';
+import nodeTree from '@iconify-icons/ri/node-tree';
+import restartLine from '@iconify-icons/ri/restart-line';
+import stackLine from '@iconify-icons/ri/stack-line';
+
+import type { EditorCommand } from '@/lib/editor/commands/EditorCommand';
+import { isRustFile } from '@/lib/language/sourceFile';
+import { selectActiveFile } from '@/stores/openFiles/selectors';
+
+import { useCommands } from '../editor/useCommands';
+import { useApp, useAppStore } from '../useApp';
+
+const NAVIGATION_COMMANDS = [
+  { id: 'definition', label: 'Go to Definition', icon: focus3Line, shortcuts: ['F12'] },
+  { id: 'declaration', label: 'Go to Declaration', icon: mapPinLine },
+  { id: 'typeDefinition', label: 'Go to Type Definition', icon: box3Line },
+  { id: 'implementation', label: 'Go to Implementation', icon: stackLine, shortcuts: ['Ctrl+F12'] },
+  { id: 'references', label: 'Find References', icon: linksLine, shortcuts: ['Shift+F12'] },
+] as const;
+
+/** Adds the language features to the editor's menus and shortcuts while a Rust file is active. */
+export function useLanguageCommands(): void {
+  const { stores } = useApp();
+  const tools = stores.languageTools.getState();
+  const isRust = useAppStore('openFiles', (state) => isRustFile(selectActiveFile(state)));
+
+  const commands: EditorCommand[] = [
+    {
+      id: 'codeActions',
+      label: 'Code Actions',
+      icon: lightbulbLine,
+      shortcuts: ['Ctrl+.', 'Alt+Enter'],
+      placement: 'symbol',
+      changesText: true,
+      runCommand: () => void tools.showCodeActions(),
+    },
+    {
+      id: 'documentation',
+      label: 'Documentation',
+      icon: bookOpenLine,
+      shortcuts: ['Ctrl+Q'],
+      placement: 'symbol',
+      runCommand: () => void tools.showDocumentation(),
+    },
+    ...NAVIGATION_COMMANDS.map((command) => ({
+      ...command,
+      placement: 'symbol' as const,
+      runCommand: () => void tools.navigateToSymbol(command.id),
+    })),
+    {
+      id: 'renameSymbol',
+      label: 'Rename Symbol',
+      icon: editLine,
+      shortcuts: ['F2'],
+      placement: 'symbol',
+      changesText: true,
+      runCommand: () => void tools.showRenamePrompt(),
+    },
+    {
+      id: 'expandSelection',
+      label: 'Expand Selection',
+      icon: expandLeftRightLine,
+      shortcuts: ['Alt+Shift+ArrowRight'],
+      placement: 'symbol',
+      runCommand: () => void tools.expandSelection(),
+    },
+    {
+      id: 'outline',
+      label: 'Outline',
+      icon: nodeTree,
+      shortcuts: ['Ctrl+Shift+O'],
+      placement: 'menu',
+      order: 60,
+      runCommand: () => void tools.showOutline(),
+    },
+    {
+      id: 'restartLanguageServer',
+      label: 'Restart analysis',
+      icon: restartLine,
+      placement: 'menu',
+      order: 900,
+      runCommand: stores.languageServer.getState().restartServer,
+    },
+    {
+      id: 'openCompletions',
+      label: 'Show completions',
+      icon: listUnordered,
+      shortcuts: ['Ctrl+Space'],
+      changesText: true,
+      runCommand: stores.completion.getState().openCompletions,
+    },
+  ];
+  useCommands(isRust ? commands : []);
+}

@@ -1,0 +1,64 @@
+import {
+  advancePastDebounces,
+  createFakeLanguageSession,
+} from '@tests/support/fakeLanguageSession';
+
+async function startSession() {
+  const session = await createFakeLanguageSession();
+  await session.startServer();
+  await session.setText('s$0');
+  const listLabels = () =>
+    session.stores.completion.getState().completions.map(({ label }) => label);
+  return { ...session, listLabels };
+}
+
+test('filters an answer by what was typed while it was pending', async () => {
+  const session = await startSession();
+
+  session.typeText('.cou');
+  await advancePastDebounces();
+
+  expect(session.listLabels()).toEqual(['count']);
+});
+
+test('drops an answer for a name that the user has left', async () => {
+  const session = await startSession();
+  session.typeText('.');
+  jest.advanceTimersByTime(0);
+
+  session.typeText('; ');
+  await advancePastDebounces();
+
+  expect(session.listLabels()).toEqual([]);
+});
+
+test('closes when the cursor moves', async () => {
+  const session = await startSession();
+  session.typeText('.');
+  await advancePastDebounces();
+
+  const { dispatchTransaction } = session.stores.openFiles.getState();
+  dispatchTransaction(session.getActiveFile().id, { selection: { anchor: 0 } });
+
+  expect(session.listLabels()).toEqual([]);
+});
+
+test('closes when another tab becomes active', async () => {
+  const session = await startSession();
+  session.typeText('.');
+  await advancePastDebounces();
+
+  await session.openFile('Cargo.toml');
+
+  expect(session.listLabels()).toEqual([]);
+});
+
+test('stays closed in a file that is not Rust', async () => {
+  const session = await startSession();
+  await session.setText('package.$0', 'Cargo.toml');
+
+  session.typeText('co');
+  await advancePastDebounces();
+
+  expect(session.listLabels()).toEqual([]);
+});

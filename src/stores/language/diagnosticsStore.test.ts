@@ -1,0 +1,98 @@
+import { findGutterMarkers } from '@/lib/editor/decorations';
+import {
+  advancePastDebounces,
+  createFakeLanguageSession,
+} from '@tests/support/fakeLanguageSession';
+import { createTestProject } from '@tests/support/testApp';
+
+import { selectHasErrors } from './DiagnosticsState';
+
+const TYPE_ERROR = 'let y: i32 = "a";\n';
+
+async function startSession(files?: Record<string, string>) {
+  const session = await createFakeLanguageSession(files);
+  await session.startServer();
+  function listMarkerLabels(path: string) {
+    const { editorState, content } = session.getFile(path);
+    return findGutterMarkers(editorState, { from: 0, to: content.length }).map(
+      ({ label }) => label,
+    );
+  }
+  return { ...session, listMarkerLabels };
+}
+
+test('lists once an error that the server and the compiler both report', async () => {
+  const session = await startSession();
+
+  session.typeText(TYPE_ERROR);
+  await advancePastDebounces();
+
+  expect(session.describeErrors()).toEqual(['src/main.rs E0308 "a"']);
+  expect(selectHasErrors(session.stores.diagnostics.getState(), session.project.id)).toBe(true);
+});
+
+test('checks once after a burst of typing', async () => {
+  const session = await startSession();
+  const earlierCheckCount = session.listChecks().length;
+
+  for (const character of TYPE_ERROR) {
+    session.typeText(character);
+    await jest.advanceTimersByTimeAsync(300);
+  }
+  await advancePastDebounces();
+
+  expect(session.listChecks()).toHaveLength(earlierCheckCount + 1);
+});
+
+test('postpones the check until a build ends', async () => {
+  const session = await startSession();
+  const earlierCheckCount = session.listChecks().length;
+  const finishBuild = await session.startBuild();
+
+  session.typeText(TYPE_ERROR);
+  await advancePastDebounces();
+  expect(session.listChecks()).toHaveLength(earlierCheckCount);
+
+  await finishBuild();
+  expect(session.listChecks()).toHaveLength(earlierCheckCount + 1);
+});
+
+test('interrupts a running check for a build, and repeats it afterwards', async () => {
+  const session = await createFakeLanguageSession();
+  session.services.process.programs.set('cargo', ({ stdinText }) => stdinText.then(() => 0));
+  await session.startServer();
+
+  const finishBuild = await session.startBuild();
+  await finishBuild();
+
+  expect(session.listChecks()).toMatchObject([{ receivedSignals: ['INT'] }, { exitCode: null }]);
+});
+
+test('shows the errors of the server while the check is postponed', async () => {
+  const session = await startSession();
+  await session.startBuild();
+
+  session.typeText(TYPE_ERROR);
+  await advancePastDebounces();
+
+  expect(session.listDiagnostics()).toMatchObject([
+    { message: "expected i32, found &'static str" },
+  ]);
+});
+
+test('marks the errors of a file when it is opened', async () => {
+  const session = await startSession({ 'src/lib.rs': `\n${TYPE_ERROR}` });
+
+  await session.openFile('src/lib.rs');
+
+  expect(session.listMarkerLabels('src/lib.rs')).toEqual(['Error on line 2']);
+});
+
+test('clears the errors of a project when another one opens', async () => {
+  const session = await startSession({ 'src/main.rs': TYPE_ERROR });
+
+  await createTestProject(session, 'other');
+
+  expect(session.listDiagnostics()).toEqual([]);
+  expect(session.listMarkerLabels('src/main.rs')).toEqual([]);
+});

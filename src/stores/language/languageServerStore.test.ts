@@ -1,0 +1,163 @@
+import {
+  advancePastDebounces,
+  createFakeLanguageSession,
+} from '@tests/support/fakeLanguageSession';
+import { createTestProject } from '@tests/support/testApp';
+
+async function startSession() {
+  const session = await createFakeLanguageSession();
+  await session.startServer();
+  return session;
+}
+
+describe('start', () => {
+  test('waits until the editor shows the project', async () => {
+    const session = await createFakeLanguageSession();
+
+    await advancePastDebounces();
+
+    expect(session.listServers()).toEqual([]);
+  });
+
+  test('reports indexing until the server has loaded the project', async () => {
+    const { project, getServerState } = await createFakeLanguageSession();
+
+    getServerState().requestServer(project.id);
+    expect(getServerState().status).toBe('indexing');
+
+    await advancePastDebounces();
+    expect(getServerState().status).toBe('ready');
+  });
+
+  test('runs no program in a project until it is trusted', async () => {
+    const session = await createFakeLanguageSession();
+    const { updateProject } = session.stores.projects.getState();
+    await updateProject(session.project.id, { isTrusted: false });
+    const earlierSpawnCount = session.services.process.spawnRecords.length;
+
+    await session.startServer();
+    session.typeText('s.co');
+    await advancePastDebounces();
+    expect(session.services.process.spawnRecords).toHaveLength(earlierSpawnCount);
+
+    await updateProject(session.project.id, { isTrusted: true });
+    await advancePastDebounces();
+    expect(session.getServerState().status).toBe('ready');
+  });
+
+  test('waits for the exit of the server of the previous project', async () => {
+    const session = await startSession();
+    const { pid } = session.listServers()[0]!;
+    // A process with paused output has its exit reported late.
+    session.services.process.pauseOutput(pid);
+
+    const { project } = await createTestProject(session, 'other');
+    session.getServerState().requestServer(project.id);
+    await advancePastDebounces();
+    expect(session.listServers()).toHaveLength(1);
+
+    session.services.process.resumeOutput(pid);
+    await advancePastDebounces();
+    expect(session.listServers()).toMatchObject([{ exitCode: 130 }, { exitCode: null }]);
+  });
+});
+
+describe('after a crash', () => {
+  test('restarts three times', async () => {
+    const session = await startSession();
+
+    await session.crashServer(3);
+
+    expect(session.getServerState().status).toBe('ready');
+  });
+
+  test('stops with the cause at the fourth in five minutes', async () => {
+    const session = await startSession();
+
+    await session.crashServer(4);
+
+    expect(session.getServerState()).toMatchObject({
+      status: 'stopped',
+      statusMessage: expect.stringContaining('low on memory'),
+    });
+  });
+
+  test('does not count restarts older than five minutes', async () => {
+    const session = await startSession();
+    await session.crashServer(3);
+    await jest.advanceTimersByTimeAsync(5 * 60_000);
+
+    await session.crashServer();
+
+    expect(session.getServerState().status).toBe('ready');
+  });
+
+  test('allows three more restarts after Restart', async () => {
+    const session = await startSession();
+    await session.crashServer(4);
+
+    session.getServerState().restartServer();
+    await advancePastDebounces();
+    await session.crashServer(3);
+
+    expect(session.getServerState().status).toBe('ready');
+  });
+
+  test('gives the new server the unsaved text', async () => {
+    const session = await startSession();
+    await session.setText('fn unsaved() { $0unsaved() }');
+
+    await session.crashServer();
+    await session.tools.navigateToSymbol('definition');
+
+    expect(session.getMarkedText()).toBe('fn $0unsaved() { unsaved() }');
+  });
+
+  test('shows what a server that cannot start wrote to stderr', async () => {
+    const session = await createFakeLanguageSession();
+    session.services.process.programs.set('rust-analyzer', ({ writeStderr }) => {
+      writeStderr('invalid sysroot\n');
+      return 2;
+    });
+
+    await session.startServer();
+
+    expect(session.getServerState().statusMessage).toBe(
+      'rust-analyzer exited with code 2. invalid sysroot',
+    );
+  });
+});
+
+describe('on low memory', () => {
+  test('ends the server and lets the build go on', async () => {
+    const session = await startSession();
+    await session.startBuild();
+
+    session.services.device.emitLowMemory();
+    await advancePastDebounces();
+
+    expect(session.getServerState().status).toBe('paused');
+    expect(session.listServers()).toMatchObject([{ exitCode: 130 }]);
+    expect(Object.values(session.stores.builds.getState().runs)).toMatchObject([
+      { state: 'running' },
+    ]);
+  });
+
+  test('starts again when the build ends', async () => {
+    const session = await startSession();
+    const finishBuild = await session.startBuild();
+    session.services.device.emitLowMemory();
+
+    await finishBuild();
+
+    expect(session.getServerState().status).toBe('ready');
+  });
+});
+
+test('the server has exited when its project is deleted', async () => {
+  const session = await startSession();
+
+  await session.stores.projects.getState().deleteProject(session.project.id);
+
+  expect(session.listServers()).toMatchObject([{ exitCode: 130 }]);
+});
