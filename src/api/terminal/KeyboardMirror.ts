@@ -1,0 +1,81 @@
+import type { KeyPress } from '@/lib/terminal/keyEncoding';
+import type { KeyboardContext, KeyboardEdit, KeyboardSelection } from '@/services/KeyboardInput';
+
+/** Gives Backspace something to delete, and a slide along the space bar somewhere to go. */
+const PADDING = ' '.repeat(32);
+
+/** Typed text beyond this is forgotten, so that the context stays small. */
+const MAX_TEXT_LENGTH = 256;
+
+/**
+ * A soft keyboard edits a text field, and a terminal takes key presses. The mirror holds the text
+ * that the keyboard believes in, and turns each change of it into the keys that make that change.
+ */
+export interface KeyboardMirror {
+  applyEdit: (edit: KeyboardEdit) => KeyPress[];
+  applySelection: (selection: KeyboardSelection) => KeyPress[];
+  /** Call it when anything but the keyboard's own edits has changed the terminal's input line. */
+  resetText: () => void;
+  getContext: () => Omit<KeyboardContext, 'sequenceNumber'>;
+}
+
+function repeatKey(key: string, count: number): KeyPress[] {
+  return Array.from({ length: count }, () => ({ key }));
+}
+
+/** Sends only the difference, so that a word that is being composed reaches the program once. */
+function getReplacementKeys(deletedText: string, insertedText: string): KeyPress[] {
+  const deleted = Array.from(deletedText);
+  const inserted = Array.from(insertedText);
+  let sharedCount = 0;
+  while (sharedCount < deleted.length && deleted[sharedCount] === inserted[sharedCount]) {
+    sharedCount++;
+  }
+  return [
+    ...repeatKey('Backspace', deleted.length - sharedCount),
+    ...inserted.slice(sharedCount).map((key) => ({ key: key === '\n' ? 'Enter' : key })),
+  ];
+}
+
+export function createKeyboardMirror(): KeyboardMirror {
+  // Ends at the terminal's cursor. The keyboard's selection is its last `selectedLength` units.
+  let text = PADDING;
+  let selectedLength = 0;
+
+  function resetText(): void {
+    text = PADDING;
+    selectedLength = 0;
+  }
+
+  return {
+    resetText,
+
+    applyEdit({ deletedBeforeLength, insertedText, composingRange }) {
+      const keptLength = Math.max(0, text.length - selectedLength - deletedBeforeLength);
+      const keys = getReplacementKeys(text.slice(keptLength), insertedText);
+      text = text.slice(0, keptLength) + insertedText;
+      selectedLength = 0;
+      const isStale =
+        text.includes('\n') || !text.startsWith(PADDING) || text.length > MAX_TEXT_LENGTH;
+      if (isStale && composingRange === null) resetText();
+      return keys;
+    },
+
+    applySelection({ anchorOffset, headOffset }) {
+      const cursorShift = Math.max(anchorOffset, headOffset) - selectedLength;
+      if (cursorShift === 0) {
+        // Swipe-to-delete selects backwards from the cursor. Only its edit deletes.
+        selectedLength = Math.abs(headOffset - anchorOffset);
+        return [];
+      }
+      resetText();
+      return repeatKey(cursorShift < 0 ? 'ArrowLeft' : 'ArrowRight', Math.abs(cursorShift));
+    },
+
+    getContext: () => ({
+      textBefore: text.slice(0, text.length - selectedLength),
+      selectedText: text.slice(text.length - selectedLength),
+      textAfter: PADDING,
+    }),
+  };
+}

@@ -1,0 +1,69 @@
+import addLine from '@iconify-icons/ri/add-line';
+import clipboardLine from '@iconify-icons/ri/clipboard-line';
+import closeLine from '@iconify-icons/ri/close-line';
+import stopCircleLine from '@iconify-icons/ri/stop-circle-line';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { TerminalInput } from '@/hooks/terminal/useTerminalInput';
+import type { TerminalSelection } from '@/hooks/terminal/useTerminalSelection';
+import { useActiveProject } from '@/hooks/useActiveProject';
+import { useApp } from '@/hooks/useApp';
+import type { TerminalSession } from '@/stores/terminal/terminalStore';
+
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { SessionTabs } from './SessionTabs';
+
+interface SessionBarProps {
+  session: TerminalSession;
+  input: TerminalInput;
+  selection: TerminalSelection;
+}
+
+function SelectionActions({ input, selection }: SessionBarProps): ReactNode {
+  return (
+    <>
+      <Button label="Copy" variant="ghost" size="medium" onPress={selection.copySelection} />
+      <Button label="Paste" variant="ghost" size="medium" onPress={input.pasteClipboard} />
+      <Button label="Select all" variant="ghost" size="medium" onPress={selection.selectAll} />
+      <View className="flex-1" />
+      <IconButton icon={closeLine} label="Clear selection" onPress={selection.clearSelection} />
+    </>
+  );
+}
+
+function SessionActions({ session, input }: SessionBarProps): ReactNode {
+  const { startSession, requestCloseSession } = useApp().stores.terminal.getState();
+  const project = useActiveProject();
+  return (
+    <>
+      <SessionTabs />
+      {session.isBusy && (
+        <IconButton
+          icon={stopCircleLine}
+          label="Send Ctrl-C"
+          tone="error"
+          onPress={() => input.pressKey({ key: 'c', isCtrlPressed: true })}
+        />
+      )}
+      {session.state === 'running' && (
+        <IconButton icon={clipboardLine} label="Paste" onPress={input.pasteClipboard} />
+      )}
+      <IconButton icon={addLine} label="New session" onPress={() => void startSession(project)} />
+      <IconButton
+        icon={closeLine}
+        label="Close session"
+        onPress={() => void requestCloseSession(session)}
+      />
+    </>
+  );
+}
+
+export function SessionBar(props: SessionBarProps): ReactNode {
+  return (
+    <View className="flex-row items-center border-b border-border bg-surface pr-1">
+      {props.selection.range ? <SelectionActions {...props} /> : <SessionActions {...props} />}
+    </View>
+  );
+}

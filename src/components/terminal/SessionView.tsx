@@ -1,0 +1,82 @@
+import arrowDownLine from '@iconify-icons/ri/arrow-down-line';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { View } from 'react-native';
+
+import { useOpenLink } from '@/hooks/terminal/useOpenLink';
+import { useTerminalInput } from '@/hooks/terminal/useTerminalInput';
+import { useTerminalResize } from '@/hooks/terminal/useTerminalResize';
+import { useTerminalScroll } from '@/hooks/terminal/useTerminalScroll';
+import { useTerminalSelection } from '@/hooks/terminal/useTerminalSelection';
+import { useApp, useAppStore } from '@/hooks/useApp';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { useCellMetrics } from '@/hooks/useCellMetrics';
+import type { GridPosition } from '@/lib/grid/geometry';
+import { containsPosition, findRowLinks } from '@/lib/terminal/bufferText';
+import type { TerminalSession } from '@/stores/terminal/terminalStore';
+
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { SessionBar } from './SessionBar';
+import { TerminalKeys } from './TerminalKeys';
+import { TerminalOutput } from './TerminalOutput';
+
+export function SessionView({ session }: { session: TerminalSession }): ReactNode {
+  const { pty } = session;
+  const { KeyboardInput, softKeyboard } = useApp();
+  const allowsComposition = useAppStore('settings', (state) => state.keyboardComposition);
+  const metrics = useCellMetrics(useAppStore('settings', (state) => state.fontSize));
+  const handleLayout = useTerminalResize(metrics);
+  const openLink = useOpenLink(session.cwd);
+  const scroll = useTerminalScroll(pty.emulator, metrics.rowHeight);
+  const selection = useTerminalSelection(pty.emulator);
+  const input = useTerminalInput(pty, selection, () => {
+    selection.clearSelection();
+    scroll.followOutput();
+  });
+  useBackHandler(selection.range !== null, selection.clearSelection);
+
+  // The keyboard stays open when the user switches sessions.
+  const adoptKeyboard = useEffectEvent(() => {
+    if (softKeyboard.getHeight() > 0) input.showKeyboard();
+  });
+  useEffect(() => adoptKeyboard(), []);
+
+  function handleTap(position: GridPosition): void {
+    const links = findRowLinks(pty.emulator.getBuffer(), position.row);
+    const link = links.find((candidate) => containsPosition(candidate, position));
+    if (selection.range !== null) selection.clearSelection();
+    else if (link !== undefined) void openLink(link);
+    else input.showKeyboard();
+  }
+
+  return (
+    <View className="flex-1">
+      <SessionBar session={session} input={input} selection={selection} />
+      <View className="mx-2 mt-1 flex-1" onLayout={handleLayout}>
+        <TerminalOutput
+          pty={pty}
+          metrics={metrics}
+          scroll={scroll}
+          selection={selection}
+          onTap={handleTap}
+        />
+        {!scroll.isFollowingOutput && (
+          <Card className="absolute right-1 bottom-3">
+            <IconButton icon={arrowDownLine} label="Scroll to end" onPress={scroll.followOutput} />
+          </Card>
+        )}
+      </View>
+      {session.state === 'running' && (
+        <View className="border-t border-border">
+          <TerminalKeys input={input} />
+          <KeyboardInput
+            ref={input.keyboardRef}
+            accessibilityLabel="Terminal input"
+            allowsComposition={allowsComposition}
+            onInput={input.handleKeyboardEvent}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

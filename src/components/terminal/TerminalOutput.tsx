@@ -1,0 +1,128 @@
+import { clamp } from 'es-toolkit';
+import { type ReactNode, useCallback, useRef } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import type { PtySession } from '@/api/terminal/PtySession';
+import { playHaptic } from '@/hooks/haptics';
+import { useFrame } from '@/hooks/terminal/useFrame';
+import type { TerminalScroll } from '@/hooks/terminal/useTerminalScroll';
+import type { TerminalSelection } from '@/hooks/terminal/useTerminalSelection';
+import {
+  type CellMetrics,
+  getPositionAtPoint,
+  type GridPosition,
+  type Point,
+} from '@/lib/grid/geometry';
+
+import { GridList } from '../grid/GridList';
+import { SelectionHandle } from '../grid/SelectionHandle';
+import { SelectionHighlight } from '../grid/SelectionHighlight';
+import { TerminalCursor } from './TerminalCursor';
+import { TerminalRow } from './TerminalRow';
+
+const SELECTION_EDGES = ['start', 'end'] as const;
+
+/** A touch that moves further is a scroll. */
+const MAX_TAP_DISTANCE = 10;
+
+interface TerminalOutputProps {
+  pty: PtySession;
+  metrics: CellMetrics;
+  scroll: TerminalScroll;
+  selection: TerminalSelection;
+  onTap: (position: GridPosition) => void;
+}
+
+export function TerminalOutput({
+  pty,
+  metrics,
+  scroll,
+  selection,
+  onTap,
+}: TerminalOutputProps): ReactNode {
+  const { emulator } = pty;
+  const { range } = selection;
+  const rowCount = useFrame(emulator, (frame) => frame.rowCount);
+  const columnCount = useFrame(emulator, (frame) => frame.columnCount);
+  const isAlternateScreen = useFrame(emulator, (frame) => frame.isAlternateScreen);
+  const draggedRowCountRef = useRef(0);
+
+  const renderRow = useCallback(
+    (row: number) => <TerminalRow emulator={emulator} row={row} metrics={metrics} />,
+    [emulator, metrics],
+  );
+
+  function getTouchedCell({ x, y }: Point): GridPosition {
+    const { row, column } = getPositionAtPoint({ x, y: y + scroll.getScrollOffset() }, metrics);
+    return { row: clamp(row, 0, rowCount - 1), column: Math.floor(column) };
+  }
+
+  const tap = Gesture.Tap()
+    .withTestId('terminal-tap')
+    .runOnJS(true)
+    .maxDistance(MAX_TAP_DISTANCE)
+    .onStart((point) => onTap(getTouchedCell(point)));
+
+  const longPress = Gesture.LongPress()
+    .withTestId('terminal-long-press')
+    .runOnJS(true)
+    .onStart((point) => {
+      playHaptic('medium');
+      selection.selectWord(getTouchedCell(point));
+    });
+
+  // A full-screen program has no scrollback, so a drag becomes its arrow keys.
+  const arrowDrag = Gesture.Pan()
+    .runOnJS(true)
+    .enabled(isAlternateScreen)
+    .onStart(() => (draggedRowCountRef.current = 0))
+    .onUpdate(({ translationY }) => {
+      const stepCount = Math.round(translationY / metrics.rowHeight) - draggedRowCountRef.current;
+      const key = stepCount > 0 ? 'ArrowUp' : 'ArrowDown';
+      draggedRowCountRef.current += stepCount;
+      pty.sendKeys(Array.from({ length: Math.abs(stepCount) }, () => ({ key })));
+    });
+
+  return (
+    <GestureDetector gesture={Gesture.Race(tap, longPress, arrowDrag)} touchAction="pan-y">
+      <View collapsable={false} aria-label="Terminal output" className="flex-1">
+        <GridList
+          ref={scroll.attachList}
+          rowCount={rowCount}
+          metrics={metrics}
+          renderRow={renderRow}
+          paddingBottom={metrics.rowHeight}
+          onScroll={scroll.handleScroll}
+          underlay={
+            <>
+              {range && (
+                <SelectionHighlight {...range} columnCount={columnCount} metrics={metrics} />
+              )}
+            </>
+          }
+          overlay={
+            <>
+              <TerminalCursor emulator={emulator} metrics={metrics} />
+              {range &&
+                SELECTION_EDGES.map((edge) => (
+                  <SelectionHandle
+                    key={edge}
+                    side={edge}
+                    position={range[edge]}
+                    metrics={metrics}
+                    accessibilityLabel={`Selection ${edge}`}
+                    getScrollPosition={() => ({ x: 0, y: scroll.getScrollOffset() })}
+                    onDrag={(position) => {
+                      selection.moveEdge(edge, position);
+                      scroll.revealRow(position.row);
+                    }}
+                  />
+                ))}
+            </>
+          }
+        />
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,117 @@
+import './defineNavigatorFields';
+
+import { Unicode11Addon } from '@xterm/addon-unicode11';
+import { type IBuffer, type IModes, Terminal } from '@xterm/headless';
+
+import { createEmitter, type Unsubscribe } from '../emitter';
+import { createFrameReader, type TerminalFrame } from './frameReader';
+import { parseShellReport, SHELL_REPORT_OSC_CODE, type ShellReport } from './shellIntegration';
+
+const SCROLLBACK_LINE_COUNT = 5_000;
+
+/** xterm yields to the event loop only between writes, and parses about 1 MB/s on Hermes. */
+const MAX_WRITE_BYTES = 4 * 1024;
+
+/** Unparsed output above this pauses the process. It bounds memory, and the delay of Ctrl-C. */
+const MAX_PENDING_BYTES = 64 * 1024;
+
+const FRAME_INTERVAL_MS = 16;
+
+/** Nobody can read output that outruns the parser, so time goes to parsing instead of drawing. */
+const BACKLOG_FRAME_INTERVAL_MS = 200;
+
+interface GridSize {
+  columnCount: number;
+  rowCount: number;
+}
+
+interface EmulatorOptions {
+  size: GridSize;
+  /** The terminal's answer to a query from the program, such as the cursor position. */
+  onReply: (text: string) => void;
+  onShellReport: (report: ShellReport) => void;
+  onBackpressureChange: (shouldPause: boolean) => void;
+}
+
+/** A terminal screen with scrollback, which announces its changes once per frame. */
+export interface Emulator {
+  writeOutput: (bytes: Uint8Array) => void;
+  /** Resolves when all earlier output is in the buffer. */
+  flushOutput: () => Promise<void>;
+  resizeScreen: (size: GridSize) => void;
+  getBuffer: () => IBuffer;
+  getModes: () => IModes;
+  getFrame: () => TerminalFrame;
+  subscribe: (listener: () => void) => Unsubscribe;
+  dispose: () => void;
+}
+
+export function createEmulator(options: EmulatorOptions): Emulator {
+  const terminal = new Terminal({
+    cols: options.size.columnCount,
+    rows: options.size.rowCount,
+    scrollback: SCROLLBACK_LINE_COUNT,
+    allowProposedApi: true,
+    logLevel: 'off',
+  });
+  terminal.loadAddon(new Unicode11Addon());
+  terminal.unicode.activeVersion = '11';
+  terminal.onData(options.onReply);
+  terminal.parser.registerOscHandler(SHELL_REPORT_OSC_CODE, (payload) => {
+    const report = parseShellReport(payload);
+    if (report !== null) options.onShellReport(report);
+    return true;
+  });
+
+  const readFrame = createFrameReader(terminal);
+  const frameChanged = createEmitter();
+  let frame = readFrame();
+  let frameTimeMs = 0;
+  let frameTimer: ReturnType<typeof setTimeout> | undefined;
+  let pendingByteCount = 0;
+  let isPaused = false;
+
+  function publishFrame(): void {
+    frameTimer = undefined;
+    // Parsing the backlog schedules another frame.
+    if (pendingByteCount > 0 && Date.now() - frameTimeMs < BACKLOG_FRAME_INTERVAL_MS) return;
+    frame = readFrame();
+    frameTimeMs = Date.now();
+    frameChanged.emitEvent();
+  }
+
+  function scheduleFrame(): void {
+    frameTimer ??= setTimeout(publishFrame, FRAME_INTERVAL_MS);
+  }
+
+  function addPendingBytes(byteCount: number): void {
+    pendingByteCount += byteCount;
+    const shouldPause = pendingByteCount > (isPaused ? MAX_PENDING_BYTES / 2 : MAX_PENDING_BYTES);
+    if (shouldPause === isPaused) return;
+    isPaused = shouldPause;
+    options.onBackpressureChange(shouldPause);
+  }
+
+  terminal.onWriteParsed(scheduleFrame);
+  terminal.onResize(scheduleFrame);
+
+  return {
+    writeOutput(bytes) {
+      addPendingBytes(bytes.length);
+      for (let offset = 0; offset < bytes.length; offset += MAX_WRITE_BYTES) {
+        const chunk = bytes.subarray(offset, offset + MAX_WRITE_BYTES);
+        terminal.write(chunk, () => addPendingBytes(-chunk.length));
+      }
+    },
+    flushOutput: () => new Promise((resolve) => terminal.write('', resolve)),
+    resizeScreen: ({ columnCount, rowCount }) => terminal.resize(columnCount, rowCount),
+    getBuffer: () => terminal.buffer.active,
+    getModes: () => terminal.modes,
+    getFrame: () => frame,
+    subscribe: frameChanged.subscribe,
+    dispose() {
+      clearTimeout(frameTimer);
+      terminal.dispose();
+    },
+  };
+}

@@ -1,0 +1,197 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Command } from '@/api/process/ProcessRunner';
+import type { System } from '@/api/System';
+import { type PtySession, startPtySession } from '@/api/terminal/PtySession';
+import { prepareShellCommand } from '@/api/terminal/shellCommand';
+import { getProjectDirectory } from '@/lib/appDirectories';
+import { createId } from '@/lib/createId';
+import { UserError } from '@/lib/errors';
+import type { Project } from '@/lib/model/project';
+import { createSerialQueue } from '@/lib/serialQueue';
+import type { PtySize } from '@/services/ProcessService';
+
+import type { FeedbackStore } from '../feedback/feedbackStore';
+import type { ProjectsStore } from '../projects/ProjectsState';
+
+/** Android kills child processes beyond 32 on the whole device, and builds need their share. */
+const MAX_SESSION_COUNT = 5;
+
+/** A phone in portrait, until the Terminal tab has measured itself. */
+const INITIAL_SIZE: PtySize = { columnCount: 46, rowCount: 24 };
+
+type SessionCommand = Omit<Command, 'cwd'>;
+
+export interface TerminalSession {
+  id: string;
+  projectId?: string;
+  cwd: string;
+  state: 'running' | 'exited';
+  /** True while a command or background job runs. */
+  isBusy: boolean;
+  /** Its emulator holds the scrollback. */
+  pty: PtySession;
+}
+
+interface TerminalState {
+  sessions: readonly TerminalSession[];
+  activeSessionId: string | null;
+  /**
+   * Starts `command`, or else a shell, in the project's directory or in the workspace.
+   * Resolves to false when the user declines to trust the project, or after showing an error.
+   */
+  startSession: (project: Project | undefined, command?: SessionCommand) => Promise<boolean>;
+  selectSession: (sessionId: string) => void;
+  closeSession: (sessionId: string) => void;
+  /** Asks first when a command is running. */
+  requestCloseSession: (session: TerminalSession) => Promise<void>;
+  resizeSessions: (size: PtySize) => void;
+  dispose: () => void;
+}
+
+export type TerminalStore = StoreApi<TerminalState>;
+
+interface Dependencies {
+  system: System;
+  feedback: FeedbackStore;
+  projects: ProjectsStore;
+}
+
+export function selectRunningSessionCount({ sessions }: TerminalState): number {
+  return sessions.filter((session) => session.state === 'running').length;
+}
+
+export function selectActiveSession(state: TerminalState): TerminalSession | undefined {
+  return state.sessions.find((session) => session.id === state.activeSessionId);
+}
+
+/** An idle prompt needs no wake lock, so the foreground service runs only for busy sessions. */
+function holdForegroundTaskWhileBusy(store: TerminalStore, { foregroundTasks }: System): void {
+  const getBusySessions = (): TerminalSession[] =>
+    store.getState().sessions.filter((session) => session.isBusy);
+  let releaseTask: (() => void) | null = null;
+
+  function interruptCommands(): void {
+    for (const { pty } of getBusySessions()) pty.sendKeys([{ key: 'c', isCtrlPressed: true }]);
+  }
+
+  store.subscribe(() => {
+    if (getBusySessions().length > 0) {
+      const label = 'Running a terminal command';
+      releaseTask ??= foregroundTasks.holdTask({ label, onStopRequest: interruptCommands });
+    } else {
+      releaseTask?.();
+      releaseTask = null;
+    }
+  });
+}
+
+export function createTerminalStore({ system, feedback, projects }: Dependencies): TerminalStore {
+  const enqueueStart = createSerialQueue();
+  let size = INITIAL_SIZE;
+
+  const store = createStore<TerminalState>()((set, get) => {
+    function updateSession(sessionId: string, changes: Partial<TerminalSession>): void {
+      const sessions = get().sessions.map((session) =>
+        session.id === sessionId ? { ...session, ...changes } : session,
+      );
+      set({ sessions });
+    }
+
+    function freeSessionSlot(): void {
+      if (get().sessions.length < MAX_SESSION_COUNT) return;
+      const exitedSession = get().sessions.find((session) => session.state === 'exited');
+      if (exitedSession === undefined) {
+        throw new UserError(`${MAX_SESSION_COUNT} sessions is the limit. Close one first.`);
+      }
+      get().closeSession(exitedSession.id);
+    }
+
+    async function addSession(project?: Project, command?: SessionCommand): Promise<void> {
+      freeSessionSlot();
+      const { directories, processRunner } = system;
+      const id = createId();
+      const cwd = project ? getProjectDirectory(directories, project) : directories.workspace;
+      const fullCommand = { ...(command ?? (await prepareShellCommand(system))), cwd };
+      const pty = await startPtySession(processRunner, fullCommand, size, (report) => {
+        updateSession(id, report);
+      });
+      // The view can have been measured while the process was starting.
+      pty.resizeScreen(size);
+      const isBusy = command !== undefined;
+      const session: TerminalSession = {
+        id,
+        projectId: project?.id,
+        cwd,
+        state: 'running',
+        isBusy,
+        pty,
+      };
+      set({ sessions: [...get().sessions, session], activeSessionId: id });
+      void pty.exitCode.then(() => updateSession(id, { state: 'exited', isBusy: false }));
+    }
+
+    return {
+      sessions: [],
+      activeSessionId: null,
+
+      async startSession(project, command) {
+        try {
+          if (project && !(await projects.getState().requestTrust(project.id))) return false;
+          await enqueueStart(() => addSession(project, command));
+          return true;
+        } catch (error) {
+          feedback.getState().reportError('Cannot start a session', error);
+          return false;
+        }
+      },
+
+      selectSession: (activeSessionId) => set({ activeSessionId }),
+
+      closeSession(sessionId) {
+        const { sessions, activeSessionId } = get();
+        sessions.find((session) => session.id === sessionId)?.pty.dispose();
+        const remainingSessions = sessions.filter((session) => session.id !== sessionId);
+        const lastSessionId = remainingSessions.at(-1)?.id ?? null;
+        set({
+          sessions: remainingSessions,
+          activeSessionId: activeSessionId === sessionId ? lastSessionId : activeSessionId,
+        });
+      },
+
+      async requestCloseSession({ id, isBusy }) {
+        const isConfirmed =
+          !isBusy ||
+          (await feedback.getState().requestConfirmation({
+            title: 'Close this session?',
+            message: 'A command is still running in it, and will be ended.',
+            confirmLabel: 'End and close',
+            isDestructive: true,
+          }));
+        if (isConfirmed) get().closeSession(id);
+      },
+
+      resizeSessions(newSize) {
+        size = newSize;
+        for (const { pty } of get().sessions) pty.resizeScreen(size);
+      },
+
+      dispose() {
+        for (const { id } of get().sessions) get().closeSession(id);
+      },
+    };
+  });
+
+  holdForegroundTaskWhileBusy(store, system);
+
+  // A shell follows its directory through a rename, so only a delete ends it.
+  projects.getState().onProjectClosing(async (project, reason) => {
+    if (reason !== 'delete') return;
+    const { sessions, closeSession } = store.getState();
+    const projectSessions = sessions.filter((session) => session.projectId === project.id);
+    for (const { id } of projectSessions) closeSession(id);
+    await Promise.all(projectSessions.map(({ pty }) => pty.exitCode));
+  });
+
+  return store;
+}
