@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   '@gorhom',
   '@iconify-icons',
   '@shopify/flash-list',
+  'fuzzysort',
   'get-east-asian-width',
   'httpxy',
   'marked',

@@ -2,13 +2,16 @@ import type { ReactNode } from 'react';
 
 import { AppFrame } from '@/components/layout/AppFrame';
 import { RootStack } from '@/components/layout/RootStack';
+import { SetupGate } from '@/components/setup/SetupGate';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/layout/ErrorScreen';
 
 export default function RootLayout(): ReactNode {
   return (
     <AppFrame>
-      <RootStack />
+      <SetupGate>
+        <RootStack />
+      </SetupGate>
     </AppFrame>
   );
 }

@@ -2,6 +2,7 @@ import './browser/installBrowserShims';
 
 import { registerApp } from '@/registerApp';
 
+import { createBrowserDocuments } from './browser/browserDocuments';
 import { BrowserKeyboardInput } from './browser/BrowserKeyboardInput';
 import { simulatedKeyboard } from './browser/simulatedKeyboard';
 import { createFakeServices } from './fake/createFakeServices';
@@ -12,6 +13,7 @@ const systemServices =
 
 registerApp({
   ...systemServices,
+  documents: createBrowserDocuments(systemServices),
   KeyboardInput: BrowserKeyboardInput,
   softKeyboard: simulatedKeyboard,
 });

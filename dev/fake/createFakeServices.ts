@@ -3,14 +3,25 @@ import { createSimulatedDevice } from '../simulatedDevice';
 import type { StandInServices } from '../StandInServices';
 import { createFakeFileSystem, type FakeFileSystem } from './fakeFileSystem';
 import { createFakeKeyValueService } from './fakeKeyValueService';
+import { createFakePackagingService } from './fakePackagingService';
 import { createFakeProcessService, type FakeProcessService } from './fakeProcessService';
 import { createFakeToolchainService, type FakeToolchainService } from './fakeToolchainService';
-import { runCargoNew } from './programs/cargoNew';
+import { runFakeBash } from './programs/bash';
+import { runFakeBsdtar } from './programs/bsdtar';
+import { runFakeCargo } from './programs/cargo';
+import { runFakeDu } from './programs/du';
+import { runFakeGit } from './programs/git';
+import { LANGUAGE_PROGRAMS } from './programs/languagePrograms';
 import { runRipgrep } from './programs/ripgrep';
 import { runRustfmt } from './programs/rustfmt';
 
 const PROGRAMS = {
-  cargo: runCargoNew,
+  ...LANGUAGE_PROGRAMS,
+  bash: runFakeBash,
+  bsdtar: runFakeBsdtar,
+  cargo: runFakeCargo,
+  du: runFakeDu,
+  git: runFakeGit,
   rg: runRipgrep,
   rustfmt: runRustfmt,
 };
@@ -32,5 +43,6 @@ export function createFakeServices(): FakeServices {
     toolchain: createFakeToolchainService(fileSystem),
     device,
     documents: createSimulatedDocuments(fileSystem, '/data'),
+    packaging: createFakePackagingService(fileSystem),
   };
 }

@@ -7,6 +7,7 @@ import { createSimulatedDevice } from '../simulatedDevice';
 import type { StandInServices } from '../StandInServices';
 import { createHostFileSystemService } from './services/hostFileSystemService';
 import { createHostKeyValueService } from './services/hostKeyValueService';
+import { createHostPackagingService } from './services/hostPackagingService';
 import { createHostProcessService } from './services/hostProcessService';
 import { createHostToolchainService } from './services/hostToolchainService';
 
@@ -16,12 +17,14 @@ export function createHostServices(
   processTable: ProcessTable,
 ): StandInServices {
   const fileSystem = createHostFileSystemService();
+  const toolchain = createHostToolchainService(dataDirectory);
   return {
     process: createHostProcessService(processTable),
     fileSystem,
     keyValue: createHostKeyValueService(join(dataDirectory, 'records.json')),
-    toolchain: createHostToolchainService(dataDirectory),
+    toolchain,
     device: createSimulatedDevice(),
     documents: createSimulatedDocuments(fileSystem, dataDirectory, copyFile),
+    packaging: createHostPackagingService(toolchain),
   };
 }

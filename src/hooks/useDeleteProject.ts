@@ -1,4 +1,5 @@
 import type { Project } from '@/lib/model/project';
+import { describeLocalWork } from '@/stores/git/describeLocalWork';
 
 import { useApp } from './useApp';
 
@@ -7,14 +8,15 @@ const DELETE_MESSAGE =
 
 /** Returns a function that deletes a project after the user confirms it. */
 export function useDeleteProject(): (project: Project) => Promise<void> {
-  const { stores } = useApp();
+  const { system, stores } = useApp();
   const { requestConfirmation, reportError } = stores.feedback.getState();
 
   return async (project) => {
     try {
+      const warning = await describeLocalWork(system, stores.openFiles, project);
       const isConfirmed = await requestConfirmation({
         title: `Delete “${project.name}”?`,
-        message: DELETE_MESSAGE,
+        message: warning === null ? DELETE_MESSAGE : `${warning}\n\n${DELETE_MESSAGE}`,
         confirmLabel: 'Delete',
         isDestructive: true,
       });

@@ -5,6 +5,7 @@ import type { DocumentService } from './DocumentService';
 import type { FileSystemService } from './FileSystemService';
 import type { KeyboardInputProps } from './KeyboardInput';
 import type { KeyValueService } from './KeyValueService';
+import type { PackagingService } from './PackagingService';
 import type { ProcessService } from './ProcessService';
 import type { SoftKeyboardService } from './SoftKeyboardService';
 import type { ToolchainService } from './ToolchainService';
@@ -17,6 +18,7 @@ export interface SystemServices {
   toolchain: ToolchainService;
   device: DeviceService;
   documents: DocumentService;
+  packaging: PackagingService;
 }
 
 /** Everything that the app needs from its platform. An entry point passes it to `registerApp`. */

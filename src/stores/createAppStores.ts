@@ -1,16 +1,35 @@
 import type { System } from '@/api/System';
 
+import type { BuildsStore } from './builds/BuildsState';
+import { createBuildsStore } from './builds/buildsStore';
+import { createDependenciesStore, type DependenciesStore } from './cargo/dependenciesStore';
+import { createRunTargetsStore, type RunTargetsStore } from './cargo/runTargetsStore';
+import { createSetupStore, type SetupStore } from './setup/setupStore';
+import { createFeedbackStore, type FeedbackStore } from './feedback/feedbackStore';
+import { createFileTreeStore, type FileTreeStore } from './fileTree/fileTreeStore';
+import { createGitActionsStore, type GitActionsStore } from './git/gitActionsStore';
+import type { GitStore } from './git/GitState';
+import { createGitStore } from './git/gitStore';
+import { createLanguageStores, type LanguageStores } from './language/createLanguageStores';
 import { createOpenFilesStore } from './openFiles/createOpenFilesStore';
 import type { OpenFilesStore } from './openFiles/OpenFilesStore';
-import { createFileTreeStore, type FileTreeStore } from './fileTree/fileTreeStore';
-import { createFindStore, type FindStore } from './search/findStore';
-import { createProjectSearchStore, type ProjectSearchStore } from './search/projectSearchStore';
-import { createFeedbackStore, type FeedbackStore } from './feedback/feedbackStore';
+import { createPackagingStore, type PackagingStore } from './packaging/packagingStore';
 import type { ProjectsStore } from './projects/ProjectsState';
 import { createProjectsStore } from './projects/projectsStore';
+import { createFindStore, type FindStore } from './search/findStore';
+import { createProjectSearchStore, type ProjectSearchStore } from './search/projectSearchStore';
 import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
+import { createStorageStore, type StorageStore } from './storage/storageStore';
+import {
+  createTerminalStore,
+  selectRunningSessionCount,
+  type TerminalStore,
+} from './terminal/terminalStore';
+import { createExportStore, type ExportStore } from './transfer/exportStore';
+import { createImportStore, type ImportStore } from './transfer/importStore';
+import { createTransferStore, type TransferStore } from './transfer/transferStore';
 
-export interface AppStores {
+export interface AppStores extends LanguageStores {
   feedback: FeedbackStore;
   settings: SettingsStore;
   projects: ProjectsStore;
@@ -18,6 +37,18 @@ export interface AppStores {
   fileTree: FileTreeStore;
   find: FindStore;
   projectSearch: ProjectSearchStore;
+  terminal: TerminalStore;
+  dependencies: DependenciesStore;
+  builds: BuildsStore;
+  runTargets: RunTargetsStore;
+  storage: StorageStore;
+  git: GitStore;
+  gitActions: GitActionsStore;
+  transfer: TransferStore;
+  imports: ImportStore;
+  exports: ExportStore;
+  packaging: PackagingStore;
+  setup: SetupStore;
 }
 
 /** Each store receives the earlier stores that it depends on, so dependencies form no cycle. */
@@ -25,9 +56,69 @@ export async function createAppStores(system: System): Promise<AppStores> {
   const feedback = createFeedbackStore();
   const settings = await createSettingsStore({ system, feedback });
   const projects = await createProjectsStore({ system, feedback });
+
   const openFiles = createOpenFilesStore({ system, feedback, settings, projects });
   const fileTree = createFileTreeStore({ system, feedback, projects, openFiles });
   const find = createFindStore({ feedback, openFiles });
   const projectSearch = createProjectSearchStore({ system, projects, openFiles });
-  return { projectSearch, find, fileTree, openFiles, feedback, settings, projects };
+
+  const terminal = createTerminalStore({ system, feedback, projects });
+  const dependencies = createDependenciesStore({ system, projects, openFiles });
+  const builds = await createBuildsStore({
+    system,
+    feedback,
+    projects,
+    openFiles,
+    dependencies,
+    getTerminalCount: () => selectRunningSessionCount(terminal.getState()),
+  });
+  const language = createLanguageStores({
+    system,
+    feedback,
+    settings,
+    projects,
+    openFiles,
+    builds,
+    dependencies,
+  });
+  const runTargets = await createRunTargetsStore({ system, feedback, projects, openFiles, builds });
+  const storage = createStorageStore({ system, feedback, projects, dependencies, builds });
+
+  const git = createGitStore({ system, projects, openFiles });
+  const gitActions = createGitActionsStore({ system, feedback, projects, openFiles, git });
+  const transfer = createTransferStore({ system });
+  const imports = createImportStore({ system, feedback, projects, transfer });
+  const exportStore = createExportStore({ system, feedback, openFiles, transfer });
+  const packaging = await createPackagingStore({
+    system,
+    feedback,
+    projects,
+    builds,
+    runTargets,
+    exports: exportStore,
+  });
+
+  const setup = await createSetupStore({ system, feedback, settings });
+  return {
+    setup,
+    feedback,
+    settings,
+    projects,
+    openFiles,
+    fileTree,
+    find,
+    projectSearch,
+    terminal,
+    dependencies,
+    builds,
+    ...language,
+    runTargets,
+    storage,
+    git,
+    gitActions,
+    transfer,
+    imports,
+    exports: exportStore,
+    packaging,
+  };
 }

@@ -97,5 +97,6 @@ export function connectToHost(): SystemServices {
     toolchain: createProxy('toolchain'),
     device: createProxy('device'),
     documents: createProxy('documents'),
+    packaging: createProxy('packaging'),
   };
 }

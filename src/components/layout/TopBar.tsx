@@ -7,9 +7,11 @@ import terminalLine from '@iconify-icons/ri/terminal-box-line';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useGitSync } from '@/hooks/git/useGitSync';
 import { useActiveProject } from '@/hooks/useActiveProject';
 import { useAppStore } from '@/hooks/useApp';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { selectHasChanges } from '@/stores/git/GitState';
 
 import { IconButton } from '../ui/IconButton';
 import { Logo } from '../ui/Logo';
@@ -29,6 +31,8 @@ export function TopBar({ activeRouteName }: { activeRouteName: string | undefine
   const project = useActiveProject();
   const toggleDrawer = useAppStore('fileTree', (state) => state.toggleDrawer);
   const isKeyboardOpen = useKeyboardHeight() > 0;
+  const hasGitChanges = useAppStore('git', selectHasChanges);
+  useGitSync(activeRouteName);
 
   if (isKeyboardOpen) return null;
   return (
@@ -45,7 +49,14 @@ export function TopBar({ activeRouteName }: { activeRouteName: string | undefine
       </Text>
       <View role="tablist" className="flex-row self-stretch">
         {TABS.map(({ routeName, ...tab }) => (
-          <TopBarTab key={routeName} {...tab} isActive={routeName === activeRouteName} />
+          <TopBarTab
+            key={routeName}
+            {...tab}
+            isActive={routeName === activeRouteName}
+            dotDescription={
+              routeName === 'git' && hasGitChanges ? 'Uncommitted changes' : undefined
+            }
+          />
         ))}
       </View>
     </View>

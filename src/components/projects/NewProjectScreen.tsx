@@ -3,13 +3,16 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { applyTemplate } from '@/api/packaging/applyTemplate';
 import { showTab } from '@/hooks/navigation';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { describeError } from '@/lib/errors';
+import type { TemplateName } from '@/lib/gui/templates';
 import { type ProjectKind, projectSchema } from '@/lib/model/project';
 import { createProjectNameSchema } from '@/lib/validation/projectName';
 
 import { FormScreen } from '../layout/FormScreen';
+import { TemplatePicker } from '../packaging/TemplatePicker';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { Notice } from '../ui/Notice';
@@ -23,9 +26,10 @@ const KIND_OPTIONS = projectSchema.shape.kind.options.map((kind) => ({
 }));
 
 export function NewProjectScreen(): ReactNode {
-  const { stores } = useApp();
+  const { system, stores } = useApp();
   const projects = useAppStore('projects', (state) => state.projects);
   const [kind, setKind] = useState<ProjectKind>('bin');
+  const [templateName, setTemplateName] = useState<TemplateName>('egui');
   const nameSchema = createProjectNameSchema(projects.map((project) => project.name));
   const form = useForm({
     resolver: zodResolver(z.object({ name: nameSchema })),
@@ -37,7 +41,14 @@ export function NewProjectScreen(): ReactNode {
     try {
       await stores.projects
         .getState()
-        .createProject({ name, packageKind: kind === 'bin' ? 'bin' : 'lib' });
+        .createProject({
+          name,
+          packageKind: kind === 'bin' ? 'bin' : 'lib',
+          applyTemplate:
+            kind === 'gui'
+              ? (directory) => applyTemplate(system.fileSystem, templateName, directory)
+              : undefined,
+        });
       showTab('/editor');
     } catch (error) {
       form.setError('root', { message: describeError(error) });
@@ -62,6 +73,7 @@ export function NewProjectScreen(): ReactNode {
       <Field label="Kind" hint={PROJECT_KINDS[kind].description}>
         <SegmentedControl label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />
       </Field>
+      {kind === 'gui' && <TemplatePicker value={templateName} onChange={setTemplateName} />}
       {errors.root?.message !== undefined && (
         <Notice tone="error" title="Cannot create the project" message={errors.root.message} />
       )}

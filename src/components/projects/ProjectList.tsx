@@ -1,6 +1,10 @@
+import androidLine from '@iconify-icons/ri/android-line';
 import deleteBinLine from '@iconify-icons/ri/delete-bin-line';
+import downloadLine from '@iconify-icons/ri/download-2-line';
 import editLine from '@iconify-icons/ri/edit-line';
+import shareLine from '@iconify-icons/ri/share-line';
 import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { showTab } from '@/hooks/navigation';
@@ -18,7 +22,9 @@ interface ProjectListProps {
 }
 
 export function ProjectList({ projects, nowMs }: ProjectListProps): ReactNode {
-  const { openProject, renameProject } = useApp().stores.projects.getState();
+  const { stores } = useApp();
+  const { openProject, renameProject } = stores.projects.getState();
+  const { saveProject, shareProject } = stores.exports.getState();
   const activeProjectId = useAppStore('projects', (state) => state.activeProjectId);
   const deleteProject = useDeleteProject();
   const { anchor, openMenu, closeMenu } = useMenu();
@@ -26,8 +32,19 @@ export function ProjectList({ projects, nowMs }: ProjectListProps): ReactNode {
   const [projectToRename, setProjectToRename] = useState<Project | null>(null);
 
   function getMenuItems(project: Project): MenuItem[] {
+    const packageItem: MenuItem = {
+      label: 'Build & Package',
+      icon: androidLine,
+      onSelect: () => {
+        openProject(project.id);
+        router.navigate('/package');
+      },
+    };
     return [
       { label: 'Rename', icon: editLine, onSelect: () => setProjectToRename(project) },
+      { label: 'Save to storage', icon: downloadLine, onSelect: () => void saveProject(project) },
+      { label: 'Share', icon: shareLine, onSelect: () => void shareProject(project) },
+      ...(project.kind === 'gui' ? [packageItem] : []),
       {
         label: 'Delete',
         icon: deleteBinLine,

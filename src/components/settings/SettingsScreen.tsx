@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
+import { AboutSection } from '../about/AboutSection';
+import { ReleaseKeySection } from '../packaging/ReleaseKeySection';
+import { StorageSection } from '../storage/StorageSection';
+import { BackupSection } from '../transfer/BackupSection';
 import { AppearanceSection } from './AppearanceSection';
 import { EditorSection } from './EditorSection';
 
@@ -9,6 +13,10 @@ export function SettingsScreen(): ReactNode {
     <ScrollView contentContainerClassName="pb-8">
       <AppearanceSection />
       <EditorSection />
+      <BackupSection />
+      <ReleaseKeySection />
+      <AboutSection />
+      <StorageSection />
     </ScrollView>
   );
 }
