@@ -14,6 +14,7 @@ import { DirectoryIcon, FileIcon } from '../files/FileIcon';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { ProblemCount } from './ProblemCount';
 
 const INDENT_WIDTH = 14;
 /** Deeper rows stop moving right, so that their names keep some room. */
@@ -71,6 +72,7 @@ export function FileTreeRow({
         <Text numberOfLines={1} ellipsizeMode="middle" className="ml-0.5 flex-1 text-[15px]">
           {entry.name}
         </Text>
+        {!isExpanded && <ProblemCount entry={entry} />}
       </Pressable>
       <IconButton
         icon={moreLine}

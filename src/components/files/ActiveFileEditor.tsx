@@ -7,6 +7,11 @@ import { CodeEditor } from '../editor/CodeEditor';
 import { EditorProvider } from '../editor/EditorProvider';
 import { EditorToolbar } from '../editor/EditorToolbar';
 import { SymbolRow } from '../editor/SymbolRow';
+import { LanguageBanner } from '../language/LanguageBanner';
+import { LanguageOverlays } from '../language/LanguageOverlays';
+import { LanguageTools } from '../language/LanguageTools';
+import { ProblemsButton } from '../language/ProblemsButton';
+import { RunButton } from '../run/RunButton';
 import { FindBar } from '../search/FindBar';
 import { FileCommands } from './FileCommands';
 import { FileStatusBanner } from './FileStatusBanner';
@@ -24,12 +29,19 @@ export const ActiveFileEditor = memo(function ActiveFileEditor({
 }): ReactNode {
   return (
     <EditorProvider fileId={fileId}>
+      <LanguageBanner />
       <FileStatusBanner fileId={fileId} />
       <FindBar />
-      <CodeEditor />
-      <EditorToolbar />
+      <CodeEditor>
+        <LanguageOverlays />
+      </CodeEditor>
+      <EditorToolbar>
+        <ProblemsButton />
+        <RunButton />
+      </EditorToolbar>
       <CodeKeyboardRow />
       <FileCommands fileId={fileId} />
+      <LanguageTools />
     </EditorProvider>
   );
 });

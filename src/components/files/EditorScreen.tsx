@@ -9,6 +9,7 @@ import { useAppStore } from '@/hooks/useApp';
 
 import { FileTreeDrawer } from '../fileTree/FileTreeDrawer';
 import { NoProjectState } from '../layout/NoProjectState';
+import { ProjectNotices } from '../transfer/ProjectNotices';
 import { ActiveFileEditor } from './ActiveFileEditor';
 import { FileTabs } from './FileTabs';
 import { NoFileState } from './NoFileState';
@@ -30,6 +31,7 @@ export function EditorScreen(): ReactNode {
       {/* Never flattened: Android would otherwise re-parent the code view when the drawer opens. */}
       <View collapsable={false} aria-hidden={isDrawerOpen} className="flex-1">
         {fileId !== null && <FileTabs projectId={projectId} />}
+        <ProjectNotices />
         {fileId === null ? <NoFileState /> : <ActiveFileEditor fileId={fileId} />}
       </View>
       <FileTreeDrawer projectDirectory={projectDirectory} />
