@@ -48,7 +48,10 @@ export function createSimulatedKeyboard(onInput: (event: KeyboardInputEvent) => 
   function deleteSurroundingText(beforeLength: number, afterLength: number) {
     const { text, selectionStart, selectionEnd } = buffer;
     buffer = applyKeyboardContext(buffer, {
-      textBefore: text.slice(0, Math.max(0, selectionStart - beforeLength)),
+      // Like the Android view, this leaves no half of a surrogate pair.
+      textBefore: text
+        .slice(0, Math.max(0, selectionStart - beforeLength))
+        .replace(/[\uD800-\uDBFF]$/, ''),
       selectedText: text.slice(selectionStart, selectionEnd),
       textAfter: text.slice(selectionEnd + afterLength),
       sequenceNumber,

@@ -1,24 +1,46 @@
+import type { EditorState } from '@codemirror/state';
 import fc from 'fast-check';
 
-const TEXT_UNITS = [
-  'a',
-  'fn ',
-  ' ',
-  '\t',
-  '{',
-  'é',
-  '漢',
-  '\n',
-  '\n',
-  '\r\n',
-  '\r\n',
-  '\r',
-  '\uFEFF',
-];
+interface RandomEdit {
+  offsetSeed: number;
+  deletedLength: number;
+  insert: string;
+}
 
-/** Text with mixed line endings, lone CRs and BOMs. Each character is one UTF-16 code unit. */
-export const rawTextArbitrary = fc.string({
-  unit: fc.constantFrom(...TEXT_UNITS),
-  maxLength: 30,
-  size: 'max',
-});
+export function createTextArbitrary(fragments: string[], maxFragmentCount: number) {
+  return fc.string({
+    unit: fc.constantFrom(...fragments),
+    maxLength: maxFragmentCount,
+    size: 'max',
+  });
+}
+
+/** Up to 1,500 lines, which CodeMirror stores as a tree of one to three levels. */
+export function createDocumentArbitrary(fragments: string[]) {
+  const lines = fc.array(createTextArbitrary(fragments, 12), {
+    minLength: 1,
+    maxLength: 50,
+    size: 'max',
+  });
+  return fc
+    .tuple(lines, fc.constantFrom(1, 3, 30))
+    .map(([texts, repeatCount]) => Array<string>(repeatCount).fill(texts.join('\n')).join('\n'));
+}
+
+export function createEditsArbitrary(fragments: string[]) {
+  const edit = fc.record<RandomEdit>({
+    offsetSeed: fc.nat(),
+    deletedLength: fc.constantFrom(0, 1, 5, 500),
+    insert: createTextArbitrary([...fragments, '\n'], 3),
+  });
+  return fc.array(edit, { minLength: 1, maxLength: 4 });
+}
+
+export function applyRandomEdit(
+  state: EditorState,
+  { offsetSeed, deletedLength, insert }: RandomEdit,
+) {
+  const from = offsetSeed % (state.doc.length + 1);
+  const to = Math.min(state.doc.length, from + deletedLength);
+  return state.update({ changes: { from, to, insert } }).state;
+}

@@ -5,6 +5,5 @@ import { FONT_FAMILIES } from '@/theme/fonts';
 export const GRID_TEXT_STYLE: TextStyle = {
   position: 'absolute',
   fontFamily: FONT_FAMILIES.mono,
-  fontVariant: ['no-common-ligatures'],
   includeFontPadding: false,
 };

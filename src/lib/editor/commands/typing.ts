@@ -9,9 +9,8 @@ import { replaceRange } from './editSpec';
 
 /** A pair is closed only before these characters, or at the end of the document. */
 const PAIR_FOLLOWER_PATTERN = /^[\s)\]},;]?$/;
-/** A word that is not a string prefix. A quote after it is more likely to close a string. */
-const WORD_END_PATTERN = /\w$/;
-const STRING_PREFIX_PATTERN = /\b(?:[bc]|[bc]?r)$/;
+/** A quote is paired after a string prefix, but not after another word or a raw string's `#`. */
+const STRING_START_PATTERN = /(?:^|[^\w#])[bc]?r?$/;
 
 /** `'` has no closer, because in Rust it starts a lifetime more often than a character. */
 function getCloser(text: string): string | undefined {
@@ -32,6 +31,13 @@ function surroundSelection(state: EditorState, opener: string): TransactionSpec 
   };
 }
 
+/** A closer is only text when it is escaped, in a character literal or in a comment. */
+function closesPair(state: EditorState, closer: string): boolean {
+  const { textBefore, literalKind } = getSyntaxContext(state, state.selection.main.head);
+  if (closer === '"') return !isEscaped(textBefore, textBefore.length);
+  return literalKind === null;
+}
+
 /** On a blank line, this also reaches a closer that Enter has moved to the next line. */
 function stepOverCloser(state: EditorState, text: string): TransactionSpec | null {
   const { head, empty } = state.selection.main;
@@ -41,8 +47,7 @@ function stepOverCloser(state: EditorState, text: string): TransactionSpec | nul
   if (state.sliceDoc(head, to).trimStart() !== text) return null;
   const line = state.doc.lineAt(head);
   if (head === pair.closerOffset) {
-    if (isEscaped(line.text, head - line.from)) return null;
-    return replaceRange('input.type', { from: head, to }, text);
+    return closesPair(state, text) ? replaceRange('input.type', { from: head, to }, text) : null;
   }
   if (line.text.trim() !== '') return null;
   const closerText = state.sliceDoc(state.doc.lineAt(to).from, to);
@@ -66,13 +71,8 @@ function dedentCloser(state: EditorState, text: string, tabWidth: number): Trans
 function shouldClosePair(state: EditorState, opener: string): boolean {
   const { head } = state.selection.main;
   const { textBefore, literalKind } = getSyntaxContext(state, head);
-  if (literalKind !== null) {
-    // Braces are paired for the placeholders of a format string that is being typed.
-    return opener === '{' && getAutoClosedPair(state)?.closerOffset === head;
-  }
-  if (textBefore.endsWith("'") || textBefore.endsWith('\\')) return false;
-  const followsWord = WORD_END_PATTERN.test(textBefore) && !STRING_PREFIX_PATTERN.test(textBefore);
-  if (opener === '"' && followsWord) return false;
+  if (literalKind !== null) return false;
+  if (opener === '"' && !STRING_START_PATTERN.test(textBefore)) return false;
   return PAIR_FOLLOWER_PATTERN.test(state.sliceDoc(head, head + 1));
 }
 

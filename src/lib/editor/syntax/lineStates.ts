@@ -65,14 +65,16 @@ export interface SyntaxContext {
 export function getSyntaxContext(editorState: EditorState, offset: number): SyntaxContext {
   const line = editorState.doc.lineAt(offset);
   const textBefore = line.text.slice(0, offset - line.from);
-  // The appended space belongs to a literal only when that literal is still open.
+  // The appended space belongs to a literal only when that literal is still open. The apostrophe
+  // completes a character literal, which is not recognized without its end.
   const { literals } = editorState
     .facet(languageFacet)
-    .scanLiterals(`${textBefore} `, getLineState(editorState, line));
+    .scanLiterals(`${textBefore} '`, getLineState(editorState, line));
+  const { length } = textBefore;
   const comments = literals.filter(({ kind }) => kind === 'comment');
   return {
     textBefore,
-    codeBefore: maskLiterals(textBefore, comments).slice(0, textBefore.length),
-    literalKind: literals.find(({ to }) => to > textBefore.length)?.kind ?? null,
+    codeBefore: maskLiterals(textBefore, comments).slice(0, length),
+    literalKind: literals.find(({ from, to }) => from < length && to > length)?.kind ?? null,
   };
 }

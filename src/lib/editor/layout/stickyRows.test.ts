@@ -1,0 +1,40 @@
+import { parseMarkedText } from '@tests/support/markedText';
+
+import { findStickyRows } from './stickyRows';
+
+const LINES = [
+  'impl Parser {',
+  '    fn parse<T>(',
+  '        input: &str,',
+  '    ) -> T',
+  '    where',
+  '        T: Default,',
+  '    {',
+  '        let brace = "{"; // {',
+  '        first();',
+  '        second();',
+  '    }',
+  '}',
+  'fn main() {',
+  '}',
+];
+
+function getStickyLines(topLine: string, rowLimit = 3) {
+  const state = parseMarkedText(LINES.join('\n'));
+  const topRowIndex = LINES.findIndex((line) => line.includes(topLine));
+  return findStickyRows(state, topRowIndex, rowLimit, { columnCount: 80, tabWidth: 4 }).map(
+    (row) => LINES[row],
+  );
+}
+
+test('shows the first line of each enclosing scope', () => {
+  expect(getStickyLines('first')).toEqual(['impl Parser {', '    fn parse<T>(']);
+});
+
+test('keeps the outermost scopes when there are too many', () => {
+  expect(getStickyLines('first', 1)).toEqual(['impl Parser {']);
+});
+
+test('shows nothing while the header itself is at the top', () => {
+  expect(getStickyLines('fn main')).toEqual([]);
+});

@@ -1,0 +1,101 @@
+import { getCursorRectangle } from '@/lib/editor/layout/editorGeometry';
+import { openTestEditor } from '@tests/support/testEditor';
+
+import { createViewportController } from './ViewportController';
+
+/** The viewport is 400 dp, or 20 rows, high. */
+async function openViewport(text = 'a\n'.repeat(200), geometryFields = {}) {
+  const { editor, viewStore, ...testEditor } = await openTestEditor(text);
+  const geometry = { ...testEditor.geometry, ...geometryFields };
+  const scrollViewTo = jest.fn();
+  const controller = createViewportController(editor, viewStore, geometry, scrollViewTo);
+  editor.onTransaction(controller.handleTransaction);
+  return {
+    ...testEditor,
+    controller,
+    scrollViewTo,
+    selectLine: (lineNumber: number, userEvent = 'select.keyboard') => {
+      const anchor = editor.getState().doc.line(lineNumber).from;
+      editor.dispatchTransaction({ selection: { anchor }, scrollIntoView: true, userEvent });
+    },
+    getCursorOnScreen: () => {
+      const { doc, selection } = editor.getState();
+      const { viewport } = viewStore.getState();
+      const cell = getCursorRectangle(doc, selection.main, geometry);
+      return { x: cell.left - viewport.left, row: (cell.top - viewport.top) / cell.height };
+    },
+  };
+}
+
+test('does not scroll for a cursor that is well in view', async () => {
+  const { selectLine, scrollViewTo } = await openViewport();
+
+  selectLine(10);
+
+  expect(scrollViewTo).not.toHaveBeenCalled();
+});
+
+test('keeps two rows below a cursor that moves down', async () => {
+  const { selectLine, getCursorOnScreen } = await openViewport();
+
+  selectLine(50);
+
+  expect(getCursorOnScreen().row).toBe(17);
+});
+
+test('keeps a cursor that moves up below the sticky rows', async () => {
+  const { selectLine, getCursorOnScreen } = await openViewport();
+  selectLine(100);
+
+  selectLine(50);
+
+  expect(getCursorOnScreen().row).toBe(2);
+});
+
+test('centers the target of a jump', async () => {
+  const { selectLine, getCursorOnScreen } = await openViewport();
+
+  selectLine(100, 'select.jump');
+
+  expect(getCursorOnScreen().row).toBe(10);
+});
+
+test('keeps the cursor above a keyboard that opens', async () => {
+  const { controller, selectLine, getCursorOnScreen } = await openViewport();
+  selectLine(17);
+
+  controller.handleResize(400, 200);
+
+  expect(getCursorOnScreen().row).toBe(8);
+});
+
+test('a resize does not return to a cursor that the user has scrolled away from', async () => {
+  const { controller, scrollViewTo } = await openViewport();
+  controller.handleScroll({ top: 2_000 });
+
+  controller.handleResize(400, 360);
+
+  expect(scrollViewTo).not.toHaveBeenCalled();
+});
+
+test('follows the cursor sideways without soft wrap', async () => {
+  const { actions, getCursorOnScreen } = await openViewport('a'.repeat(100), {
+    isWrapped: false,
+    wrapOptions: { columnCount: 1_000, tabWidth: 4 },
+  });
+
+  actions.pressKey('End');
+
+  expect(getCursorOnScreen().x).toBe(360);
+});
+
+test('a snapshot restores the scroll position', async () => {
+  const { controller, scrollViewTo } = await openViewport();
+  controller.handleScroll({ top: 2_000 });
+  const snapshot = controller.takeSnapshot();
+  controller.handleScroll({ top: 0 });
+
+  controller.restoreSnapshot(snapshot);
+
+  expect(scrollViewTo).toHaveBeenLastCalledWith({ x: 0, y: 2_000 });
+});
