@@ -1,9 +1,10 @@
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, readdir, readFile, rename, rm } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { delimiter, join, resolve } from 'node:path';
 import { promisify } from 'node:util';
+
+import { ensureCacheEntry } from '@dev/host/ensureCacheEntry';
 
 const runProgram = promisify(execFile);
 
@@ -39,19 +40,9 @@ async function hashCoreSources(): Promise<string> {
 /** Compiles the cores and their tests once for each version of the sources. */
 async function compileCores(): Promise<string> {
   const outputDirectory = join(CACHE_DIRECTORY, await hashCoreSources());
-  if (existsSync(outputDirectory)) return outputDirectory;
-
-  await mkdir(CACHE_DIRECTORY, { recursive: true });
-  const buildDirectory = await mkdtemp(`${outputDirectory}-`);
-  try {
-    const goals = ['test-compile', 'dependency:build-classpath'];
-    await runMaven([`-DbuildDirectory=${buildDirectory}`, ...goals]);
-    await rename(buildDirectory, outputDirectory);
-  } catch (error) {
-    await rm(buildDirectory, { recursive: true });
-    // Another Jest worker can have finished the same build first.
-    if (!existsSync(outputDirectory)) throw error;
-  }
+  await ensureCacheEntry(outputDirectory, (buildDirectory) =>
+    runMaven([`-DbuildDirectory=${buildDirectory}`, 'test-compile', 'dependency:build-classpath']),
+  );
   return outputDirectory;
 }
 
