@@ -39,6 +39,7 @@ export function createSimulatedDevice(): SimulatedDevice {
     state,
     emitLowMemory: lowMemory.emitEvent,
     emitStopRequest: stopRequest.emitEvent,
+    getDescription: () => Promise.resolve('Simulated phone'),
     getTotalMemoryBytes: () => Promise.resolve(state.totalMemoryBytes),
     getFreeStorageBytes: () => Promise.resolve(state.freeStorageBytes),
     isOnline: () => Promise.resolve(state.isOnline),

@@ -30,7 +30,9 @@ export const FAKE_MANIFEST: ToolchainManifest = {
 
 const ARCHIVE_FILES = [
   { path: 'usr/bin/cargo', text: '' },
+  { path: 'usr/lib/libc.so.6', text: '' },
   { path: 'usr/share/doc/git/copyright', text: 'Copyright: 2005-2024 Linus Torvalds and others\n' },
+  { path: 'usr/share/common-licenses/GPL-2', text: 'GNU GENERAL PUBLIC LICENSE\n' },
 ];
 
 interface FakeToolchainState {
@@ -57,6 +59,7 @@ export function createFakeToolchainService(fileSystem: FakeFileSystem): FakeTool
         baseEnvironment: { HOME: '/data/home', PATH: '/usr/bin', TERM: 'xterm-256color' },
         stdSourceDirectory: '/usr/share/peacrab/std',
       }),
+    getToolVersions: () => Promise.resolve(FAKE_MANIFEST.tools),
     getBundle: () =>
       Promise.resolve(
         state.manifest && { manifest: state.manifest, rootDirectory: FAKE_ROOT_DIRECTORY },

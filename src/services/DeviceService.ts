@@ -1,6 +1,8 @@
 import type { Unsubscribe } from '@/lib/emitter';
 
 export interface DeviceService {
+  /** The model and system version, for bug reports. */
+  getDescription: () => Promise<string>;
   getTotalMemoryBytes: () => Promise<number>;
   getFreeStorageBytes: () => Promise<number>;
   isOnline: () => Promise<boolean>;

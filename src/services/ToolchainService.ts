@@ -12,6 +12,8 @@ export interface ToolchainLayout {
   stdSourceDirectory: string;
 }
 
+export type ToolVersion = ToolchainManifest['tools'][number];
+
 export interface ToolchainBundle {
   manifest: ToolchainManifest;
   /** Where processes expect the extracted archive. */
@@ -21,6 +23,7 @@ export interface ToolchainBundle {
 export interface ToolchainService {
   /** Constant for the life of the app process, and available before the toolchain is extracted. */
   getLayout: () => Promise<ToolchainLayout>;
+  getToolVersions: () => Promise<ToolVersion[]>;
   /** Describes the archive in the app. Null when the tools are already part of the system. */
   getBundle: () => Promise<ToolchainBundle | null>;
   /**

@@ -1,17 +1,21 @@
+import { execFile } from 'node:child_process';
 import { mkdir, realpath } from 'node:fs/promises';
 import { homedir } from 'node:os';
 import { delimiter, join } from 'node:path';
+import { promisify } from 'node:util';
 
 import { noop, once } from 'es-toolkit';
 
 import type { Environment } from '@/services/ProcessService';
-import type { ToolchainLayout, ToolchainService } from '@/services/ToolchainService';
+import type { ToolchainLayout, ToolchainService, ToolVersion } from '@/services/ToolchainService';
 
 import { prepareLanguageServer } from '../prepareLanguageServer';
 
 /** What the computer's tools need to find each other, a proxy and its certificates. */
 const INHERITED_VARIABLE_PATTERN =
   /^(PATH|TMPDIR|RUSTUP_\w+|SSL_CERT_(FILE|DIR)|GIT_SSL_CAINFO|CURL_CA_BUNDLE|(HTTPS?|NO)_PROXY)$/i;
+
+const TOOL_NAMES = ['rustc', 'cargo', 'rust-analyzer', 'rustfmt', 'git'];
 
 function getInheritedVariables(): Environment {
   const entries = Object.entries(process.env as Environment);
@@ -36,10 +40,25 @@ async function createLayout(dataDirectory: string): Promise<ToolchainLayout> {
   };
 }
 
+async function readToolVersion(name: string, environment: Environment): Promise<ToolVersion> {
+  try {
+    const env = environment as NodeJS.ProcessEnv;
+    const { stdout } = await promisify(execFile)(name, ['--version'], { env });
+    return { name, version: /\d+\.\d+\.\d+/.exec(stdout)?.[0] ?? stdout.trim() };
+  } catch {
+    return { name, version: 'not installed' };
+  }
+}
+
 /** Uses the computer's own Rust and git, with a private home directory. */
 export function createHostToolchainService(dataDirectory: string): ToolchainService {
+  const getLayout = once(() => createLayout(dataDirectory));
   return {
-    getLayout: once(() => createLayout(dataDirectory)),
+    getLayout,
+    async getToolVersions() {
+      const { baseEnvironment } = await getLayout();
+      return Promise.all(TOOL_NAMES.map((name) => readToolVersion(name, baseEnvironment)));
+    },
     getBundle: () => Promise.resolve(null),
     extractArchive: () => Promise.reject(new Error('The dev host has no toolchain archive')),
     cancelExtraction: noop,

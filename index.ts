@@ -1,0 +1,4 @@
+import { registerApp } from '@/registerApp';
+import { createAndroidServices } from '@/services/android/createAndroidServices';
+
+registerApp(createAndroidServices());

@@ -1,0 +1,65 @@
+import { buildBaseEnvironment } from '@/lib/runtime/baseEnvironment';
+import { type RuntimeLayout, STD_SOURCE_PATH } from '@/lib/runtime/layout';
+import {
+  ARCHIVE_FILE_NAME,
+  LOADER_FILE_NAME,
+  MANIFEST_FILE_NAME,
+  type ToolchainManifest,
+  toolchainManifestSchema,
+} from '@/lib/runtime/manifest';
+import type { ToolchainModule } from '@modules/toolchain/src/ToolchainModule';
+
+import type { FileSystemService } from '../FileSystemService';
+import type { ToolchainLayout, ToolchainService } from '../ToolchainService';
+
+export function getRuntimeLayout(native: ToolchainModule): RuntimeLayout {
+  return {
+    architecture: 'arm64',
+    rootDirectory: `${native.dataDirectory}/toolchain`,
+    loaderPath: `${native.nativeLibraryDirectory}/${LOADER_FILE_NAME}`,
+  };
+}
+
+export function createAndroidToolchainService(
+  native: ToolchainModule,
+  fileSystem: FileSystemService,
+): ToolchainService {
+  const { rootDirectory } = getRuntimeLayout(native);
+
+  async function getLayout(): Promise<ToolchainLayout> {
+    const homeDirectory = `${native.dataDirectory}/home`;
+    await fileSystem.createDirectory(homeDirectory);
+    return {
+      dataDirectory: native.dataDirectory,
+      baseEnvironment: buildBaseEnvironment({
+        rootDirectory,
+        homeDirectory,
+        dnsPort: await native.startDnsForwarder(),
+        timezoneOffsetMinutes: new Date().getTimezoneOffset(),
+      }),
+      stdSourceDirectory: `${rootDirectory}/${STD_SOURCE_PATH}`,
+    };
+  }
+
+  async function readManifest(): Promise<ToolchainManifest> {
+    const json = await native.readAssetText(MANIFEST_FILE_NAME);
+    return toolchainManifestSchema.parse(JSON.parse(json));
+  }
+
+  return {
+    getLayout,
+    getToolVersions: async () => (await readManifest()).tools,
+    getBundle: async () => ({ manifest: await readManifest(), rootDirectory }),
+    async extractArchive(outputDirectory) {
+      const { sizeBytes, sha256 } = (await readManifest()).archive;
+      await native.extractArchive(ARCHIVE_FILE_NAME, sizeBytes, sha256, outputDirectory);
+    },
+    cancelExtraction: () => native.cancelExtraction(),
+    onExtractionProgress(listener) {
+      const subscription = native.addListener('onExtractionProgress', ({ percent }) => {
+        listener(percent / 100);
+      });
+      return () => subscription.remove();
+    },
+  };
+}
