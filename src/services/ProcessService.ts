@@ -36,7 +36,7 @@ export interface ProcessService {
   write: (pid: number, bytes: Uint8Array) => void;
   /** Closes stdin after the queued writes. */
   closeStdin: (pid: number) => void;
-  /** Sends `signal` to the whole process group. */
+  /** Sends `signal` to the whole process group. On a pty, `KILL` ends the whole session. */
   signal: (pid: number, signal: ProcessSignal) => void;
   resizePty: (pid: number, size: PtySize) => void;
   /** Stops reading output, which blocks the process once its pipe fills and delays `onExit`. */

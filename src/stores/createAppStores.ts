@@ -5,6 +5,10 @@ import { createBuildsStore } from './builds/buildsStore';
 import { createDependenciesStore, type DependenciesStore } from './cargo/dependenciesStore';
 import { createRunTargetsStore, type RunTargetsStore } from './cargo/runTargetsStore';
 import { createSetupStore, type SetupStore } from './setup/setupStore';
+import {
+  createBackgroundBuildStore,
+  type BackgroundBuildStore,
+} from './cargo/backgroundBuildStore';
 import { createFeedbackStore, type FeedbackStore } from './feedback/feedbackStore';
 import { createFileTreeStore, type FileTreeStore } from './fileTree/fileTreeStore';
 import { createGitActionsStore, type GitActionsStore } from './git/gitActionsStore';
@@ -49,6 +53,7 @@ export interface AppStores extends LanguageStores {
   exports: ExportStore;
   packaging: PackagingStore;
   setup: SetupStore;
+  backgroundBuild: BackgroundBuildStore;
 }
 
 /** Each store receives the earlier stores that it depends on, so dependencies form no cycle. */
@@ -81,7 +86,14 @@ export async function createAppStores(system: System): Promise<AppStores> {
     builds,
     dependencies,
   });
-  const runTargets = await createRunTargetsStore({ system, feedback, projects, openFiles, builds });
+  const runTargets = await createRunTargetsStore({
+    system,
+    feedback,
+    projects,
+    openFiles,
+    builds,
+    terminal,
+  });
   const storage = createStorageStore({ system, feedback, projects, dependencies, builds });
 
   const git = createGitStore({ system, projects, openFiles });
@@ -99,7 +111,17 @@ export async function createAppStores(system: System): Promise<AppStores> {
   });
 
   const setup = await createSetupStore({ system, feedback, settings });
+  const backgroundBuild = createBackgroundBuildStore({
+    system,
+    settings,
+    projects,
+    openFiles,
+    builds,
+    terminal,
+    diagnostics: language.diagnostics,
+  });
   return {
+    backgroundBuild,
     setup,
     feedback,
     settings,

@@ -7,6 +7,7 @@ import type { AppRuntime } from '@/stores/startApp';
 import type { StandInServices } from '@dev/StandInServices';
 
 import { createBackendServices } from './backend';
+import { registerCleanup } from './cleanup';
 import { startTestApp } from './testApp';
 import { TestKeyboardInput } from './TestKeyboardInput';
 
@@ -39,6 +40,8 @@ export async function renderApp<Fixture = undefined>(options: RenderOptions<Fixt
       }}
     />,
   );
+
+  registerCleanup(unmount);
 
   return {
     ...app,

@@ -1,4 +1,4 @@
-import { spawn as spawnChild } from 'node:child_process';
+import { spawn as spawnChild, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { access } from 'node:fs/promises';
 import { constants } from 'node:os';
@@ -82,7 +82,11 @@ function startPtyProcess(table: ProcessTable, launch: Launch, size: PtySize): nu
   const reporter = table.registerProcess(pty.pid, {
     write: (bytes) => pty.write(Buffer.from(bytes) as unknown as string),
     closeStdin: () => pty.write(END_OF_TRANSMISSION),
-    signal: (signal) => signalProcessGroup(pty.pid, signal),
+    signal(signal) {
+      // A shell gives each job its own process group, inside the session that it leads.
+      if (signal === 'KILL') spawnSync('pkill', ['-KILL', '-s', String(pty.pid)]);
+      signalProcessGroup(pty.pid, signal);
+    },
     resizePty: ({ columnCount, rowCount }) => pty.resize(columnCount, rowCount),
     setSourcePaused: (isPaused) => (isPaused ? pty.pause() : pty.resume()),
   });

@@ -92,7 +92,6 @@ export function createEmulator(options: EmulatorOptions): Emulator {
     options.onBackpressureChange(shouldPause);
   }
 
-  terminal.onWriteParsed(scheduleFrame);
   terminal.onResize(scheduleFrame);
 
   return {
@@ -100,7 +99,10 @@ export function createEmulator(options: EmulatorOptions): Emulator {
       addPendingBytes(bytes.length);
       for (let offset = 0; offset < bytes.length; offset += MAX_WRITE_BYTES) {
         const chunk = bytes.subarray(offset, offset + MAX_WRITE_BYTES);
-        terminal.write(chunk, () => addPendingBytes(-chunk.length));
+        terminal.write(chunk, () => {
+          addPendingBytes(-chunk.length);
+          scheduleFrame();
+        });
       }
     },
     flushOutput: () => new Promise((resolve) => terminal.write('', resolve)),

@@ -1,0 +1,75 @@
+import { createFakeServices } from '@dev/fake/createFakeServices';
+import { startTestSession } from '@tests/support/terminal';
+import { answerDialog, createTestProject, startTestApp } from '@tests/support/testApp';
+import { waitUntil } from '@tests/support/waitUntil';
+
+async function createFixture() {
+  const services = createFakeServices();
+  const app = await startTestApp(services);
+  const { project } = await createTestProject(app);
+  const getShells = () => services.process.spawnRecords.filter(({ program }) => program === 'bash');
+  return { services, app, project, getShells, ...app.stores };
+}
+
+test('starts in the workspace when no project is open', async () => {
+  const app = await startTestApp(createFakeServices());
+
+  const { getSession } = await startTestSession(app);
+
+  expect(getSession().cwd).toBe(app.system.directories.workspace);
+});
+
+test('refuses a sixth session and names the limit', async () => {
+  const { terminal, feedback, project } = await createFixture();
+
+  await Promise.all(Array.from({ length: 6 }, () => terminal.getState().startSession(project)));
+
+  expect(terminal.getState().sessions).toHaveLength(5);
+  expect(feedback.getState().toast?.message).toContain('5 sessions is the limit');
+});
+
+test('replaces an exited session at the limit', async () => {
+  const { app, terminal, project } = await createFixture();
+  const { enterLine, getSession } = await startTestSession(app, project);
+  for (let index = 0; index < 4; index++) await terminal.getState().startSession(project);
+  enterLine('exit');
+  await waitUntil(() => getSession().state === 'exited');
+
+  expect(await terminal.getState().startSession(project)).toBe(true);
+});
+
+test('starts no shell in a project that the user declines to trust', async () => {
+  const { app, terminal, projects, project, getShells } = await createFixture();
+  await projects.getState().updateProject(project.id, { isTrusted: false });
+
+  await Promise.all([terminal.getState().startSession(project), answerDialog(app, null)]);
+
+  expect(getShells()).toEqual([]);
+});
+
+test('reports a shell that cannot start', async () => {
+  const { services, terminal, feedback, project } = await createFixture();
+  services.process.programs.delete('bash');
+
+  await terminal.getState().startSession(project);
+
+  expect(feedback.getState().toast?.message).toContain('Cannot start a session');
+});
+
+test('ends the sessions of a deleted project', async () => {
+  const { app, projects, project, getShells } = await createFixture();
+  await startTestSession(app, project);
+
+  await projects.getState().deleteProject(project.id);
+
+  expect(getShells()).toMatchObject([{ exitCode: 137 }]);
+});
+
+test('keeps a session through a project rename', async () => {
+  const { app, projects, project } = await createFixture();
+  const { getSession } = await startTestSession(app, project);
+
+  await projects.getState().renameProject(project.id, 'renamed');
+
+  expect(getSession().state).toBe('running');
+});

@@ -1,0 +1,124 @@
+import { isProcessAlive } from '../support/isProcessAlive';
+import { startTestSession } from '../support/terminal';
+import { createTestProject, startTestApp } from '../support/testApp';
+import { createTestHostServices } from '../support/testServices';
+import { waitUntil } from '../support/waitUntil';
+
+async function startShell() {
+  const services = await createTestHostServices();
+  const app = await startTestApp(services);
+  const files = await createTestProject(app);
+  return { app, device: services.device, files, ...(await startTestSession(app, files.project)) };
+}
+
+test('starts in the project directory', async () => {
+  const { enterLine, waitForText } = await startShell();
+
+  enterLine('ls');
+
+  expect(await waitForText(/src\n/)).toContain('Cargo.toml');
+});
+
+test('shows the exit code of a failed command in the prompt', async () => {
+  const { enterLine, waitForText } = await startShell();
+
+  enterLine('(exit 7)');
+
+  expect(await waitForText(/\n.*\$$/)).toMatch(/\[7\] hello \$$/);
+});
+
+test('follows the working directory of the shell', async () => {
+  const { enterLine, waitForText, getSession, files } = await startShell();
+
+  enterLine('cd src');
+  await waitForText(/src \$$/);
+
+  expect(getSession().cwd).toBe(`${files.directory}/src`);
+});
+
+test('shows the exit code when the shell exits', async () => {
+  const { enterLine, getSession, readText } = await startShell();
+
+  enterLine('exit 3');
+  await waitUntil(() => getSession().state === 'exited');
+
+  expect(readText()).toMatch(/\n\[process exited 3\]$/);
+});
+
+test('keeps 5,000 lines of scrollback during yes, until Ctrl-C returns the prompt', async () => {
+  const { enterLine, pressCtrl, waitForText, pty } = await startShell();
+
+  enterLine('yes');
+  await waitUntil(() => pty.emulator.getFrame().trimmedRowCount > 10_000);
+  pressCtrl('c');
+  await waitForText(/\[130\] hello \$$/);
+
+  expect(pty.emulator.getBuffer().baseY).toBe(5_000);
+});
+
+test('edits a file in nano', async () => {
+  const { enterLine, pressCtrl, waitForText, files } = await startShell();
+
+  enterLine('nano note.txt');
+  await waitForText(/\^X Exit/);
+  enterLine('grüße 日本');
+  pressCtrl('s');
+  await waitForText(/Wrote/);
+
+  expect(await files.readText('note.txt')).toMatch(/^grüße 日本\n/);
+});
+
+test('pages in less on the alternate screen, and restores the shell after it', async () => {
+  const { enterLine, waitForText, pty } = await startShell();
+
+  enterLine('seq 500 | less');
+  await waitForText(/^1\n2\n/);
+  pty.sendKeys([{ key: 'ArrowDown' }]);
+  await waitForText(/^2\n3\n/);
+  pty.sendKeys([{ key: 'q' }]);
+
+  expect(await waitForText(/\nhello \$$/)).toMatch(/seq 500 \| less\nhello \$$/);
+});
+
+test('tells programs the new size after a resize', async () => {
+  const { app, enterLine, waitForText } = await startShell();
+
+  app.stores.terminal.getState().resizeSessions({ columnCount: 90, rowCount: 12 });
+  enterLine('stty size');
+
+  expect(await waitForText(/\d+ \d+\n/)).toContain('12 90');
+});
+
+test('runs pasted lines only after Enter', async () => {
+  const { pty, enterLine, waitForText } = await startShell();
+
+  pty.pasteText('echo one\necho two');
+  enterLine('');
+
+  expect(await waitForText(/\ntwo\n/)).toContain('echo one\necho two\none\ntwo');
+});
+
+test('holds the foreground service for a command, which its Stop action interrupts', async () => {
+  const { device, enterLine, waitForText } = await startShell();
+
+  enterLine("bash -c 'echo started; sleep 600'");
+  await waitForText(/\nstarted/);
+  await waitUntil(() => device.state.notificationText !== null);
+  device.emitStopRequest();
+  await waitUntil(() => device.state.notificationText === null);
+
+  expect(await waitForText(/\$$/)).toContain('[130]');
+});
+
+test.each([
+  ['foreground', "bash -c 'echo pid=$$; exec sleep 600'"],
+  ['background', 'sleep 600 & echo pid=$!'],
+])('ends a %s job when its session closes', async (_kind, commandLine) => {
+  const { app, id, enterLine, waitForText } = await startShell();
+  enterLine(commandLine);
+  const pid = Number(/pid=(\d+)/.exec(await waitForText(/pid=\d+/))![1]);
+
+  app.stores.terminal.getState().closeSession(id);
+
+  await expect(waitUntil(() => !isProcessAlive(pid), 20_000)).resolves.toBeUndefined();
+});
