@@ -1,0 +1,1 @@
+export { LicenseScreen as default } from '@/components/about/LicenseScreen';

@@ -1,0 +1,56 @@
+import { UserError } from '@/lib/errors';
+import { encodeUtf8 } from '@/lib/utf8';
+
+import type { System } from '../System';
+import { runInStagingDirectory } from '../workspace/staging';
+
+type TestProgramSystem = Pick<System, 'directories' | 'fileSystem' | 'processRunner'>;
+
+/** The build takes seconds. A tool that hangs must not keep the user in setup. */
+const TIMEOUT_MS = 180_000;
+
+const EXPECTED_OUTPUT = 'Hello from Peacrab';
+
+const PACKAGE_FILES = {
+  // The workspace table keeps cargo from looking for one in a parent directory.
+  'Cargo.toml': '[package]\nname = "check"\nversion = "0.1.0"\nedition = "2021"\n\n[workspace]\n',
+  'src/main.rs': `fn main() {\n    println!("${EXPECTED_OUTPUT}");\n}\n`,
+};
+
+async function writePackage({ fileSystem }: TestProgramSystem, directory: string): Promise<void> {
+  await fileSystem.createDirectory(`${directory}/src`);
+  for (const [path, text] of Object.entries(PACKAGE_FILES)) {
+    await fileSystem.writeFileAtomically(`${directory}/${path}`, encodeUtf8(text));
+  }
+}
+
+async function runPackage(
+  { processRunner }: TestProgramSystem,
+  cwd: string,
+  abortSignal: AbortSignal,
+): Promise<void> {
+  const controller = new AbortController();
+  const stopProgram = (): void => controller.abort();
+  const timer = setTimeout(stopProgram, TIMEOUT_MS);
+  abortSignal.addEventListener('abort', stopProgram);
+
+  const args = ['run', '--offline'];
+  const { exitCode, stdout, stderr } = await processRunner
+    .runCommand({ program: 'cargo', args, cwd, abortSignal: controller.signal })
+    .finally(() => clearTimeout(timer));
+  if (exitCode !== 0 || stdout.trim() !== EXPECTED_OUTPUT) {
+    throw new Error(`cargo run failed: exitCode=${exitCode}\n${stderr}${stdout}`);
+  }
+}
+
+/** Proves that cargo, rustc and the linker start on this device, and that their output runs. */
+export function runTestProgram(system: TestProgramSystem, abortSignal: AbortSignal): Promise<void> {
+  return runInStagingDirectory(system, async (directory) => {
+    await writePackage(system, directory);
+    try {
+      await runPackage(system, directory, abortSignal);
+    } catch (error) {
+      throw new UserError('A test program could not be compiled and run.', { cause: error });
+    }
+  });
+}
