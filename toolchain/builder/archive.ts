@@ -20,6 +20,7 @@ const WINDOW_LOG = 27;
 const TAR_END_MARKER = new Uint8Array(1024);
 
 const FILE_SYSTEM_BLOCK_BYTES = 4096;
+const FRAME_FILE_NAME = 'frame.zst';
 
 /** A tree that becomes one zstd frame of the archive. No file may be in two layers. */
 export interface Layer {
@@ -33,15 +34,18 @@ async function listLayerEntries({ directory, excludedGlobs = [] }: Layer): Promi
   return (await listTree(directory)).filter((entry) => !isExcluded(entry.path));
 }
 
-/** Writes the layer's entries without an end marker. Equal trees give equal bytes. */
-async function writeTarEntries(layer: Layer, tarPath: string): Promise<void> {
+/** Writes `entries` without an end marker. Equal trees give equal bytes. */
+async function writeTarEntries(
+  directory: string,
+  entries: readonly TreeEntry[],
+  tarPath: string,
+): Promise<void> {
   const listPath = `${tarPath}.list`;
-  const entries = await listLayerEntries(layer);
   await writeFile(listPath, entries.map((entry) => entry.path).join('\0'));
   await runProgram('tar', [
     '--create',
     `--file=${tarPath}`,
-    `--directory=${layer.directory}`,
+    `--directory=${directory}`,
     '--format=gnu',
     '--blocking-factor=1',
     '--hard-dereference',
@@ -53,34 +57,24 @@ async function writeTarEntries(layer: Layer, tarPath: string): Promise<void> {
     '--null',
     `--files-from=${listPath}`,
   ]);
+  await rm(listPath);
   await truncate(tarPath, (await stat(tarPath)).size - TAR_END_MARKER.length);
 }
 
-/** Replaces the file at `path` with `<path>.zst`. */
-async function compressFile(path: string, level: number): Promise<void> {
-  await runProgram('zstd', [`-${level}`, `--long=${WINDOW_LOG}`, '--threads=0', '--rm', path]);
-}
-
-async function compressLayer(layer: Layer, architecture: Architecture): Promise<string> {
+/** Returns the zstd frame of the file at `path`. It is cached by the file's content. */
+async function compressFile(
+  name: string,
+  path: string,
+  architecture: Architecture,
+): Promise<Buffer> {
+  const flags = [`-${COMPRESSION_LEVELS[architecture]}`, `--long=${WINDOW_LOG}`, '--threads=0'];
   const directory = await runCachedStep({
-    name: `${layer.name}-frame-${architecture}`,
-    inputs: [layer],
-    sourcePaths: ['toolchain/builder/archive.ts'],
-    async writeOutput(outputDirectory) {
-      const tarPath = join(outputDirectory, 'layer.tar');
-      await writeTarEntries(layer, tarPath);
-      await compressFile(tarPath, COMPRESSION_LEVELS[architecture]);
-    },
+    name: `${name}-frame-${architecture}`,
+    inputs: [await hashFile(path), flags],
+    writeOutput: (outputDirectory) =>
+      runProgram('zstd', [...flags, path, '-o', join(outputDirectory, FRAME_FILE_NAME)]),
   });
-  return join(directory, 'layer.tar.zst');
-}
-
-async function appendEndMarker(archivePath: string): Promise<void> {
-  const markerPath = `${archivePath}.end`;
-  await writeFile(markerPath, TAR_END_MARKER);
-  await compressFile(markerPath, 1);
-  await appendFile(archivePath, await readFile(`${markerPath}.zst`));
-  await rm(`${markerPath}.zst`);
+  return readFile(join(directory, FRAME_FILE_NAME));
 }
 
 function getStorageBytes({ sizeBytes }: TreeEntry): number {
@@ -96,13 +90,19 @@ export async function writeArchive(
   architecture: Architecture,
   archivePath: string,
 ): Promise<ToolchainManifest['archive']> {
+  const tarPath = `${archivePath}.part`;
   let unpackedSizeBytes = 0;
   await writeFile(archivePath, '');
   for (const layer of layers) {
-    await appendFile(archivePath, await readFile(await compressLayer(layer, architecture)));
-    unpackedSizeBytes += sumBy(await listLayerEntries(layer), getStorageBytes);
+    const entries = await listLayerEntries(layer);
+    await writeTarEntries(layer.directory, entries, tarPath);
+    await appendFile(archivePath, await compressFile(layer.name, tarPath, architecture));
+    unpackedSizeBytes += sumBy(entries, getStorageBytes);
   }
-  await appendEndMarker(archivePath);
+  await writeFile(tarPath, TAR_END_MARKER);
+  await appendFile(archivePath, await compressFile('end-marker', tarPath, architecture));
+  await rm(tarPath);
+
   const { size: sizeBytes } = await stat(archivePath);
   return { sha256: await hashFile(archivePath), sizeBytes, unpackedSizeBytes };
 }

@@ -1,4 +1,4 @@
-import { copyFile, readFile, rm, writeFile } from 'node:fs/promises';
+import { copyFile, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import {
@@ -75,7 +75,6 @@ export async function buildToolchain(architecture: Architecture): Promise<BuiltT
   });
 
   const outputDirectory = join(PROJECT_DIRECTORY, 'toolchain/dist', architecture);
-  await rm(outputDirectory, { recursive: true, force: true });
   await linkTrees([cachedDirectory], outputDirectory);
   const manifestText = await readFile(join(outputDirectory, MANIFEST_FILE_NAME), 'utf8');
   return { outputDirectory, manifest: toolchainManifestSchema.parse(JSON.parse(manifestText)) };

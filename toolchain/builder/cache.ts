@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, readdir, rename, rm, stat } from 'node:fs/promises';
+import { readdir, rm, stat } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
+
+import { ensureCacheEntry } from '@dev/host/ensureCacheEntry';
 
 import { hashFile, listTree } from './fileTree';
 
@@ -49,18 +50,10 @@ export async function runCachedStep(step: BuildStep): Promise<string> {
   const stepDirectory = join(step.cacheDirectory ?? CACHE_DIRECTORY, step.name);
   const key = await computeKey(step);
   const outputDirectory = join(stepDirectory, key);
-  if (existsSync(outputDirectory)) return outputDirectory;
-
-  process.stderr.write(`Building ${step.name}\n`);
-  await mkdir(stepDirectory, { recursive: true });
-  await removeOtherOutputs(stepDirectory, key);
-  const partialDirectory = await mkdtemp(`${outputDirectory}-`);
-  try {
-    await step.writeOutput(partialDirectory);
-    // Another process can have finished the same step first.
-    if (!existsSync(outputDirectory)) await rename(partialDirectory, outputDirectory);
-  } finally {
-    await rm(partialDirectory, { recursive: true, force: true });
-  }
+  await ensureCacheEntry(outputDirectory, async (directory) => {
+    process.stderr.write(`Building ${step.name}\n`);
+    await removeOtherOutputs(stepDirectory, key);
+    await step.writeOutput(directory);
+  });
   return outputDirectory;
 }

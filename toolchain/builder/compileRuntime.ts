@@ -1,17 +1,11 @@
-import { cp, mkdir, readdir } from 'node:fs/promises';
+import { cp, mkdir } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 import { getLibraryDirectory, LAUNCHER_PATH, PRELOAD_LIBRARY_PATH } from '@/lib/runtime/layout';
 
-import { getSysrootFlags, runCompiler, type Sysroot } from './crossCompiler';
+import { getSysrootFlags, listCSourceFiles, runCompiler, type Sysroot } from './crossCompiler';
 
 const RUNTIME_DIRECTORY = join(__dirname, '../runtime');
-
-async function listSourceFiles(componentName: string): Promise<string[]> {
-  const directory = join(RUNTIME_DIRECTORY, componentName);
-  const fileNames = await readdir(directory);
-  return fileNames.filter((name) => name.endsWith('.c')).map((name) => join(directory, name));
-}
 
 async function compileComponent(
   sysroot: Sysroot,
@@ -23,8 +17,8 @@ async function compileComponent(
   await runCompiler(sysroot.architecture, [
     ...getSysrootFlags(sysroot),
     ...flags,
-    ...(await listSourceFiles(componentName)),
-    ...(await listSourceFiles('common')),
+    ...(await listCSourceFiles(join(RUNTIME_DIRECTORY, componentName))),
+    ...(await listCSourceFiles(join(RUNTIME_DIRECTORY, 'common'))),
     `-o${outputPath}`,
   ]);
 }

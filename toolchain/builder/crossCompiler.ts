@@ -1,3 +1,6 @@
+import { readdir } from 'node:fs/promises';
+import { join } from 'node:path';
+
 import { getLibraryDirectory, GNU_TRIPLES } from '@/lib/runtime/layout';
 import type { Architecture } from '@/lib/runtime/manifest';
 
@@ -11,6 +14,11 @@ const COMMON_FLAGS = ['-O2', '-D_GNU_SOURCE', '-Wall', '-Wextra', '-Wshadow', '-
 export interface Sysroot {
   architecture: Architecture;
   directory: string;
+}
+
+export async function listCSourceFiles(directory: string): Promise<string[]> {
+  const fileNames = await readdir(directory);
+  return fileNames.filter((name) => name.endsWith('.c')).map((name) => join(directory, name));
 }
 
 export function runCompiler(architecture: Architecture, args: readonly string[]): Promise<string> {

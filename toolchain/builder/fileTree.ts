@@ -40,7 +40,13 @@ export async function linkTrees(
 ): Promise<void> {
   await mkdir(outputDirectory, { recursive: true });
   for (const sourceDirectory of sourceDirectories) {
-    await runProgram('cp', ['--archive', '--link', `${sourceDirectory}/.`, outputDirectory]);
+    await runProgram('cp', [
+      '--archive',
+      '--link',
+      '--force',
+      `${sourceDirectory}/.`,
+      outputDirectory,
+    ]);
   }
 }
 

@@ -1,0 +1,5 @@
+import { startLocalMachine } from '@tests/support/sandbox/localMachine';
+
+import { defineRuntimeChecks } from './checks/defineRuntimeChecks';
+
+defineRuntimeChecks(startLocalMachine);

@@ -1,0 +1,39 @@
+import { join } from 'node:path';
+
+import { STD_SOURCE_PATH } from '@/lib/runtime/layout';
+import { createAndroidProcessService } from '@/services/android/androidProcessService';
+import { createHostServices } from '@dev/host/createHostServices';
+import { createProcessTable } from '@dev/ProcessTable';
+import type { StandInServices } from '@dev/StandInServices';
+
+import { prepareBaseEnvironment } from './baseEnvironment';
+import { shareHostCertificates, startLocalMachine } from './localMachine';
+
+/**
+ * The dev host's services, except that processes are the archive's tools, started by the phone's
+ * `ProcessService` inside the sandbox. Its files and processes end with the current test.
+ */
+export async function createSandboxServices(): Promise<StandInServices> {
+  const machine = await startLocalMachine();
+  const { layout, manifest, dataDirectory, processModule } = machine;
+  const toolchainLayout = {
+    dataDirectory,
+    baseEnvironment: {
+      ...(await prepareBaseEnvironment(machine)),
+      ...(await shareHostCertificates(machine)),
+    },
+    stdSourceDirectory: join(layout.rootDirectory, STD_SOURCE_PATH),
+  };
+  const services = createHostServices(dataDirectory, createProcessTable());
+  return {
+    ...services,
+    process: createAndroidProcessService(processModule, layout),
+    toolchain: {
+      ...services.toolchain,
+      getLayout: () => Promise.resolve(toolchainLayout),
+      getToolVersions: () => Promise.resolve(manifest.tools),
+    },
+    // The archive includes the Android target.
+    packaging: { ...services.packaging, prepareAndroidTarget: () => Promise.resolve() },
+  };
+}

@@ -1,0 +1,45 @@
+import { copyFile, mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { once } from 'es-toolkit';
+
+import { HOST_ARCHITECTURE } from '@toolchain/builder/crossCompiler';
+
+import { registerCleanup } from '../cleanup';
+import { createNodeProcessModule } from '../nodeProcessModule';
+import {
+  describeInstallation,
+  installToolchain,
+  SANDBOX_CACHE_DIRECTORY,
+} from './installToolchain';
+import type { SandboxMachine } from './SandboxMachine';
+
+/** With an empty cache, the first call downloads and builds the archive. */
+export const INSTALL_TIMEOUT_MS = 30 * 60_000;
+
+export const installLocalToolchain = once(() => installToolchain(HOST_ARCHITECTURE));
+
+/** This computer, with a new data directory. Its files and processes end with the current test. */
+export async function startLocalMachine(): Promise<SandboxMachine> {
+  if (process.getuid?.() !== 0) throw new Error('The sandbox needs root to mount its file system');
+  const { installDirectory, manifest } = await installLocalToolchain();
+  const dataDirectory = await mkdtemp(join(SANDBOX_CACHE_DIRECTORY, 'data-'));
+  registerCleanup(() => rm(dataDirectory, { recursive: true, force: true }));
+  await mkdir(join(dataDirectory, 'home'));
+
+  const { layout, sandboxCommand } = describeInstallation(
+    HOST_ARCHITECTURE,
+    installDirectory,
+    dataDirectory,
+  );
+  const processModule = createNodeProcessModule((argv) => [...sandboxCommand, ...argv]);
+  registerCleanup(processModule.closeEveryStdin);
+  return { layout, manifest, dataDirectory, processModule, forwardPort: () => Promise.resolve() };
+}
+
+/** Returns the variable that makes cargo trust what this computer trusts, such as a registry mirror. */
+export async function shareHostCertificates({ dataDirectory }: SandboxMachine) {
+  const bundlePath = join(dataDirectory, 'host-certificates.crt');
+  await copyFile('/etc/ssl/certs/ca-certificates.crt', bundlePath);
+  return { CARGO_HTTP_CAINFO: bundlePath };
+}
