@@ -67,11 +67,10 @@ export function GutterButtons(): ReactNode {
 
   return (
     <View className="absolute inset-y-0 left-0" style={{ width: geometry.gutterWidth }}>
-      <Pressable
-        aria-hidden
-        focusable={false}
+      <View
         className="flex-1"
-        onPress={({ nativeEvent }) => selectRowStart(nativeEvent.locationY)}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={({ nativeEvent }) => selectRowStart(nativeEvent.locationY)}
       />
       <RunButtons />
     </View>
