@@ -80,13 +80,13 @@ export async function searchProject(
     }
 
     const args = [...PROJECT_FILE_ARGS, ...getQueryArgs(query), stdinText === null ? '.' : '-'];
-    const child = await processRunner.startProcess(
+    const startedProcess = processRunner.startProcess(
       { program: 'rg', args, cwd: projectDirectory, abortSignal },
       {
         onStdout(bytes) {
           outputByteCount += bytes.length;
           totals.isTruncated ||= outputByteCount > MAX_OUTPUT_BYTES;
-          if (totals.isTruncated) child.killProcess();
+          if (totals.isTruncated) void startedProcess.then(({ killProcess }) => killProcess());
           else parseChunk(bytes);
         },
         onStderr(bytes) {
@@ -94,6 +94,7 @@ export async function searchProject(
         },
       },
     );
+    const child = await startedProcess;
     if (stdinText !== null) child.write(encodeUtf8(stdinText));
     child.closeStdin();
 

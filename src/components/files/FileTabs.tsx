@@ -56,6 +56,7 @@ export function FileTabs({ projectId }: { projectId: string }): ReactNode {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="always"
+        onLayout={revealActiveTab}
         onContentSizeChange={revealActiveTab}
       >
         {fileIds.map((fileId, index) => (
