@@ -1,5 +1,6 @@
 const DIALOG_STYLE = [
   'width: min(360px, 90vw)',
+  'margin: auto',
   'padding: 16px',
   'box-sizing: border-box',
   'border: 0',

@@ -9,10 +9,10 @@ export async function runCopy<Result>(
   { abortSignal, onProgress }: TransferContext,
   startCopy: (copyId: string) => Promise<Result>,
 ): Promise<Result> {
+  onProgress({ label: 'Copying', fraction: null });
   if (abortSignal.aborted) throw new Error('Copy was cancelled before it started');
   const copyId = createId();
   const cancelCopy = (): void => documents.cancelCopy(copyId);
-  onProgress({ label: 'Copying', fraction: null });
   const unsubscribe = documents.onCopyProgress(copyId, (byteCount) => {
     onProgress({ label: `Copying, ${formatBytes(byteCount)} so far`, fraction: null });
   });

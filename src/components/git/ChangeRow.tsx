@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { basename, dirname } from 'pathe';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -23,6 +24,7 @@ interface ChangeRowProps {
 
 export function ChangeRow({ change, lineCounts, checkbox, onPress }: ChangeRowProps): ReactNode {
   const { letter, tone } = STATUS_LETTERS[change.kind];
+  const directory = dirname(change.path);
   const { addedCount = 0, removedCount = 0 } = lineCounts ?? {};
   return (
     <View className="flex-row border-t border-border">
@@ -40,9 +42,22 @@ export function ChangeRow({ change, lineCounts, checkbox, onPress }: ChangeRowPr
         <Text variant="mono" tone={tone} className="font-mono-semibold">
           {letter}
         </Text>
-        <Text variant="mono" numberOfLines={1} ellipsizeMode="head" className="flex-1">
-          {change.path}
-        </Text>
+        <View className="flex-1 py-1.5 pl-1">
+          <Text variant="mono" numberOfLines={1}>
+            {basename(change.path)}
+          </Text>
+          {directory !== '.' && (
+            <Text
+              variant="mono"
+              tone="mutedForeground"
+              numberOfLines={1}
+              ellipsizeMode="head"
+              className="text-xs"
+            >
+              {directory}
+            </Text>
+          )}
+        </View>
         {addedCount > 0 && (
           <Text variant="mono" tone="success">
             +{addedCount}

@@ -42,6 +42,9 @@ export function IdentityDialog({ onSaved, onCancel }: IdentityDialogProps): Reac
         label="Name"
         autoCapitalize="words"
         autoComplete="name"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('email')}
       />
       <FormTextField
         control={form.control}
@@ -50,6 +53,7 @@ export function IdentityDialog({ onSaved, onCancel }: IdentityDialogProps): Reac
         hint="Git puts both in each commit. You are asked only once."
         inputMode="email"
         autoComplete="email"
+        onSubmitEditing={() => void submitForm()}
       />
       {errors.root?.message !== undefined && <Notice tone="error" message={errors.root.message} />}
       <View className="flex-row gap-3">

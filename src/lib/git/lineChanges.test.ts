@@ -1,0 +1,47 @@
+import { range } from 'es-toolkit';
+import fc from 'fast-check';
+
+import { computeLineChanges } from './lineChanges';
+
+/** Each character is one line. The result has the first letter of each line's mark. */
+function drawMarks(base: string, current: string) {
+  const marks = Array.from(current, () => '.');
+  for (const { lineIndex, kind } of computeLineChanges(base.split(''), current.split(''))) {
+    marks[lineIndex] = kind[0]!;
+  }
+  return marks.join('');
+}
+
+test.each([
+  ['123', '123', '...'],
+  ['123', '1xy23', '.aa..'],
+  ['123', '1x3', '.m.'],
+  ['123', '13', '.d'],
+  ['123', '1', 'd'],
+  ['12345', 'x12y45', 'a..m..'],
+])('marks the change from %s to %s as %s', (base, current, expectedMarks) => {
+  expect(drawMarks(base, current)).toBe(expectedMarks);
+});
+
+test('marks one range when there are too many edits to compare', () => {
+  const createLines = (prefix: string) => [
+    'first',
+    ...range(500).map((index) => prefix + String(index)),
+    'last',
+  ];
+
+  const changes = computeLineChanges(createLines('old'), createLines('new'));
+
+  expect(changes).toEqual(range(1, 501).map((lineIndex) => ({ lineIndex, kind: 'modified' })));
+});
+
+test('the lines that are not added or modified appear in the base, in order', () => {
+  const texts = fc.string({ unit: fc.constantFrom('1', '2', '3'), minLength: 1 });
+  fc.assert(
+    fc.property(texts, texts, (base, current) => {
+      const marks = drawMarks(base, current);
+      const keptLines = current.split('').filter((_line, index) => '.d'.includes(marks[index]!));
+      expect(base).toMatch(new RegExp(keptLines.join('.*')));
+    }),
+  );
+});

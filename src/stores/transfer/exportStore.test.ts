@@ -1,0 +1,117 @@
+import { unzipSync } from 'fflate';
+
+import { decodeUtf8 } from '@/lib/utf8';
+import { createFakeServices } from '@dev/fake/createFakeServices';
+import { createPosixError } from '@dev/posixError';
+import { cancelAtStep, pickEmptyDirectory } from '@tests/support/git/transfers';
+import { answerDialog, createTestProject, startTestApp } from '@tests/support/testApp';
+
+async function startExporter(storedFiles: Record<string, string> = {}) {
+  const services = createFakeServices();
+  const { fileSystem } = services;
+  const app = await startTestApp(services);
+  const storageDirectory = await pickEmptyDirectory(services);
+  const actions = app.stores.exports.getState();
+  fileSystem.writeText('/source', 'new');
+  for (const [path, text] of Object.entries(storedFiles))
+    fileSystem.writeText(`${storageDirectory}/${path}`, text);
+  return {
+    app,
+    services,
+    actions,
+    saveOverClash: (choice: string | null) =>
+      Promise.all([actions.saveFile('/source', 'a.zip'), answerDialog(app, choice)]),
+    readStorage: () =>
+      Object.fromEntries(
+        fileSystem
+          .listFilePaths(storageDirectory)
+          .map((path) => [path.slice(storageDirectory.length + 1), fileSystem.readText(path)]),
+      ),
+  };
+}
+
+test('Cancel at a name clash writes nothing', async () => {
+  const { saveOverClash, readStorage } = await startExporter({ 'a.zip': 'old' });
+
+  await saveOverClash(null);
+
+  expect(readStorage()).toEqual({ 'a.zip': 'old' });
+});
+
+test('Keep both numbers the new copy, ignoring case as storage does', async () => {
+  const { saveOverClash, readStorage } = await startExporter({ 'A.zip': 'old' });
+
+  await saveOverClash('keepBoth');
+
+  expect(readStorage()).toEqual({ 'A.zip': 'old', 'a-2.zip': 'new' });
+});
+
+test('no old bytes remain when a shorter file replaces a longer one', async () => {
+  const { saveOverClash, readStorage } = await startExporter({ 'a.zip': 'much longer text' });
+
+  await saveOverClash('replace');
+
+  expect(readStorage()).toEqual({ 'a.zip': 'new' });
+});
+
+test('no old files remain when a directory replaces another', async () => {
+  const { app, actions, readStorage } = await startExporter({ 'hello/src/old.rs': '' });
+  const save = actions.saveProject((await createTestProject(app)).project);
+
+  await answerDialog(app, 'directory');
+  await answerDialog(app, 'replace');
+  await save;
+
+  expect(Object.keys(readStorage()).filter((path) => path.endsWith('.rs'))).toEqual([
+    'hello/src/main.rs',
+  ]);
+});
+
+test('a replacement that fails keeps the earlier copy', async () => {
+  const { app, services, saveOverClash, readStorage } = await startExporter({ 'a.zip': 'old' });
+  jest
+    .spyOn(services.documents, 'copyToStorage')
+    .mockRejectedValue(createPosixError('ENOSPC', 'a'));
+
+  await saveOverClash('replace');
+
+  expect(readStorage()).toEqual({ 'a.zip': 'old' });
+  expect(app.stores.feedback.getState().toast?.message).toMatch(
+    /^Cannot save a.zip: .*out of storage/,
+  );
+});
+
+test('a replacement that is cancelled keeps the earlier copy', async () => {
+  const { app, saveOverClash, readStorage } = await startExporter({ 'a.zip': 'old' });
+  cancelAtStep(app, 'Copying');
+
+  await saveOverClash('replace');
+
+  expect(readStorage()).toEqual({ 'a.zip': 'old' });
+});
+
+test('saves one zip for each project', async () => {
+  const { app, actions, readStorage } = await startExporter();
+  await createTestProject(app, 'first');
+  await createTestProject(app, 'second');
+
+  await actions.saveProjectsAsZips(app.stores.projects.getState().projects);
+
+  expect(Object.keys(readStorage())).toEqual(['first.zip', 'second.zip']);
+});
+
+test('a shared zip has the edits that were not saved', async () => {
+  const { app, services, actions } = await startExporter();
+  const { project, directory } = await createTestProject(app);
+  const { openFile, dispatchTransaction } = app.stores.openFiles.getState();
+  dispatchTransaction((await openFile(`${directory}/src/main.rs`))!, {
+    changes: { from: 0, insert: '// Edit\n' },
+  });
+
+  await actions.shareProject(project);
+
+  const files = unzipSync(
+    await services.fileSystem.readFile(services.documents.state.sharedFiles[0]!.path),
+  );
+  expect(decodeUtf8(files['hello/src/main.rs']!)).toContain('// Edit');
+});

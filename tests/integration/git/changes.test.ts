@@ -1,0 +1,236 @@
+import { chmodSync, rmSync } from 'node:fs';
+
+import { readDiff } from '@/api/git/diff';
+import { findGutterMarkers } from '@/lib/editor/decorations';
+import { selectActiveFile } from '@/stores/openFiles/selectors';
+import { startCommittedRepository, startEmptyRepository } from '@tests/support/git/gitProject';
+import { commitAllFiles, readTree, runHostGit, writeFiles } from '@tests/support/git/hostFiles';
+import { answerDialog } from '@tests/support/testApp';
+import { waitUntil } from '@tests/support/waitUntil';
+
+type Fixture = Awaited<ReturnType<typeof startCommittedRepository>>;
+
+async function insertUnsavedLine({ app, directory }: Fixture) {
+  const { openFile, dispatchTransaction } = app.stores.openFiles.getState();
+  await app.stores.settings.getState().updateSettings({ autoSaveDelaySec: 0 });
+  dispatchTransaction((await openFile(`${directory}/a.txt`))!, {
+    changes: { from: 4, insert: 'new\n' },
+  });
+}
+
+async function readFirstDiff({ readGitTab }: Fixture) {
+  const { repository, changes } = await readGitTab();
+  return readDiff(repository, { change: changes[0]!, commitHash: null });
+}
+
+async function discardFirstChange(
+  { app, actions, readGitTab }: Fixture,
+  answer: string | null = 'confirm',
+) {
+  const { changes } = await readGitTab();
+  await Promise.all([actions.discardChange(changes[0]!), answerDialog(app, answer)]);
+}
+
+describe('status', () => {
+  test('lists each changed file with its line counts', async () => {
+    const { directory, readGitTab } = await startCommittedRepository();
+    writeFiles(directory, { 'a.txt': 'one\n2\n3\n', 'new dir/é.rs': 'x\ny' });
+    rmSync(`${directory}/b.txt`);
+
+    const { changes, lineCounts } = await readGitTab();
+
+    expect(changes.map((change) => ({ ...change, ...lineCounts.get(change.path) }))).toEqual([
+      { path: 'a.txt', kind: 'modified', addedCount: 2, removedCount: 1 },
+      { path: 'b.txt', kind: 'deleted', addedCount: 0, removedCount: 1 },
+      { path: 'new dir/é.rs', kind: 'untracked', addedCount: 2, removedCount: 0 },
+    ]);
+  });
+
+  test('does not use a repository above a project whose own is broken', async () => {
+    const { app, directory, readGitTab } = await startEmptyRepository();
+    runHostGit(app.system.directories.data, 'init');
+    rmSync(`${directory}/.git/HEAD`);
+
+    await expect(readGitTab()).rejects.toThrow('not a git repository');
+  });
+
+  test('a new repository ignores build output', async () => {
+    const { actions, directory, readGitTab, writeText } = await startEmptyRepository();
+    for (const name of ['.git', '.gitignore']) rmSync(`${directory}/${name}`, { recursive: true });
+    await writeText('target/artifact', '');
+
+    await actions.initializeRepository();
+
+    expect((await readGitTab()).changes.map(({ path }) => path)).not.toContain('target/artifact');
+  });
+
+  test('the gutter marks a line that is not saved yet', async () => {
+    const fixture = await startCommittedRepository();
+    const getMarkers = () =>
+      findGutterMarkers(selectActiveFile(fixture.app.stores.openFiles.getState())!.editorState, {
+        from: 0,
+        to: 12,
+      });
+    await fixture.readGitTab();
+
+    await insertUnsavedLine(fixture);
+
+    await waitUntil(() => getMarkers().length > 0);
+    expect(getMarkers()).toMatchObject([{ offset: 4, kind: 'added' }]);
+  });
+});
+
+describe('diff', () => {
+  test('shows the lines of a modified file, whatever the color settings', async () => {
+    const fixture = await startCommittedRepository();
+    fixture.runGit('config', 'color.ui', 'always');
+    await fixture.writeText('a.txt', 'one\n2\n');
+
+    expect(await readFirstDiff(fixture)).toEqual([
+      { kind: 'note', text: 'From line 1' },
+      { kind: 'context', lineNumber: 1, text: 'one' },
+      { kind: 'removed', lineNumber: 2, text: 'two' },
+      { kind: 'added', lineNumber: 2, text: '2' },
+    ]);
+  });
+
+  test('shows a new file as added lines', async () => {
+    const fixture = await startCommittedRepository();
+    await fixture.writeText('-new "é".rs', 'x\n');
+
+    expect(await readFirstDiff(fixture)).toContainEqual({
+      kind: 'added',
+      lineNumber: 1,
+      text: 'x',
+    });
+  });
+
+  test.each([
+    ['binary', '\0'],
+    ['oversized', 'x\n'.repeat(3_000_000)],
+  ])('shows a note for a file that is %s', async (_description, text) => {
+    const fixture = await startCommittedRepository();
+    await fixture.writeText('data', text);
+
+    expect((await readFirstDiff(fixture))[0]?.text).toContain('binary or larger than 5 MB');
+  });
+
+  test('shows a change of mode', async () => {
+    const fixture = await startCommittedRepository();
+    chmodSync(`${fixture.directory}/a.txt`, 0o755);
+
+    expect((await readFirstDiff(fixture))[0]?.text).toContain('from 100644 to 100755');
+  });
+});
+
+describe('commit', () => {
+  test('makes the first commit of a repository', async () => {
+    const { actions, runGit } = await startEmptyRepository();
+
+    await actions.commitFiles(['a.txt'], '#1 Add a');
+
+    expect(runGit('log', '--format=%an <%ae>: %s', '--name-only')).toBe(
+      'Ada <ada@example.com>: #1 Add a\n\na.txt',
+    );
+  });
+
+  test('leaves out a staged file that was not chosen', async () => {
+    const { actions, runGit, writeText } = await startCommittedRepository();
+    await writeText('a.txt', 'staged\n');
+    runGit('add', 'a.txt');
+    runGit('rm', 'b.txt');
+
+    await actions.commitFiles(['b.txt'], 'Delete b');
+
+    expect(runGit('status', '--short')).toBe('M  a.txt');
+  });
+
+  test('does not read a file name as a pattern', async () => {
+    const { actions, directory, runGit } = await startCommittedRepository();
+    writeFiles(directory, { '[a].txt': 'new\n', 'a.txt': 'changed\n' });
+
+    await actions.commitFiles(['[a].txt'], 'Add one file');
+
+    expect(runGit('status', '--short')).toBe(' M a.txt');
+  });
+
+  test('includes edits that were not saved', async () => {
+    const fixture = await startCommittedRepository();
+    await insertUnsavedLine(fixture);
+
+    await fixture.actions.commitFiles(['a.txt'], 'Add a line');
+
+    expect(fixture.runGit('show', 'HEAD:a.txt')).toBe('one\nnew\ntwo');
+  });
+
+  test('keeps the message when a hook refuses the commit', async () => {
+    const { app, actions, directory, project } = await startCommittedRepository();
+    writeFiles(directory, {
+      'a.txt': '',
+      '.git/hooks/pre-commit': '#!/bin/sh\necho Run rustfmt\nexit 1',
+    });
+    chmodSync(`${directory}/.git/hooks/pre-commit`, 0o755);
+    actions.updateDraft(project.id, { message: 'Empty a' });
+
+    await expect(actions.commitFiles(['a.txt'], 'Empty a')).rejects.toThrow('Run rustfmt');
+
+    expect(app.stores.gitActions.getState().draftsByProjectId[project.id]?.message).toBe('Empty a');
+  });
+
+  test('asks for a branch when HEAD is detached', async () => {
+    const { actions, runGit, writeText } = await startCommittedRepository();
+    runGit('switch', '--detach');
+    await writeText('a.txt', '');
+
+    await expect(actions.commitFiles(['a.txt'], 'Empty a')).rejects.toThrow('not on a branch');
+  });
+
+  test('refuses a file with conflict markers', async () => {
+    const { actions, directory, runGit, writeText } = await startCommittedRepository();
+    await writeText('a.txt', 'stashed\n');
+    runGit('stash');
+    commitAllFiles(directory, 'Change a', { 'a.txt': 'committed\n' });
+    expect(() => runGit('stash', 'pop')).toThrow('Command failed');
+
+    await expect(actions.commitFiles(['a.txt'], 'Merge')).rejects.toThrow('merge conflicts');
+  });
+});
+
+describe('discard', () => {
+  test.each<[string, (fixture: Fixture) => unknown]>([
+    ['modified', ({ writeText }) => writeText('src/main.rs', '')],
+    ['deleted', ({ runGit }) => runGit('rm', 'src/main.rs')],
+    ['untracked', ({ writeText }) => writeText('src/*.rs', '')],
+    [
+      'staged new',
+      ({ runGit, writeText }) => writeText('src/a.rs', '').then(() => runGit('add', '.')),
+    ],
+  ])('undoes a %s file', async (_kind, changeFile) => {
+    const fixture = await startCommittedRepository();
+    const expectedTree = readTree(`${fixture.directory}/src`);
+    await changeFile(fixture);
+
+    await discardFirstChange(fixture);
+
+    expect(readTree(`${fixture.directory}/src`)).toEqual(expectedTree);
+  });
+
+  test('changes nothing without confirmation', async () => {
+    const fixture = await startCommittedRepository();
+    await fixture.writeText('a.txt', 'changed');
+
+    await discardFirstChange(fixture, null);
+
+    expect(await fixture.readText('a.txt')).toBe('changed');
+  });
+
+  test('keeps a directory that has replaced the deleted file', async () => {
+    const fixture = await startCommittedRepository();
+    rmSync(`${fixture.directory}/a.txt`);
+    await fixture.writeText('a.txt/new.rs', 'new');
+
+    await discardFirstChange(fixture);
+
+    expect(await fixture.readText('a.txt/new.rs')).toBe('new');
+  });
+});

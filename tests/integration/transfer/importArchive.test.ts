@@ -1,0 +1,176 @@
+import { execFileSync } from 'node:child_process';
+import { chmodSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+
+import {
+  createTarGzip,
+  createUnfinishedZip,
+  createZip,
+  createZipSymlink,
+} from '@tests/support/git/archives';
+import { readTree, writeFiles } from '@tests/support/git/hostFiles';
+import { cancelAtStep, expectNoProjectFiles, importPath } from '@tests/support/git/transfers';
+import { createTemporaryDirectory } from '@tests/support/temporaryDirectory';
+import { startTestApp } from '@tests/support/testApp';
+import { createTestHostServices } from '@tests/support/testServices';
+
+const MIB = 1024 ** 2;
+
+/** Leaves 5 MB for an import, above the storage that it keeps in reserve. */
+const LOW_FREE_STORAGE_BYTES = 105 * MIB;
+
+async function startImporter() {
+  const services = await createTestHostServices();
+  const app = await startTestApp(services);
+  const archivePath = `${await createTemporaryDirectory()}/download`;
+  return {
+    app,
+    deviceState: services.device.state,
+    directory: `${app.system.directories.workspace}/demo`,
+    importArchive: (bytes: Uint8Array) => {
+      writeFileSync(archivePath, bytes);
+      return importPath(app, archivePath);
+    },
+  };
+}
+
+test.each([
+  ['a zip without a wrapper', createZip({ 'Cargo.toml': 'x', 'target/debug/a': 'x' })],
+  ['a zip from macOS', createZip({ 'demo/Cargo.toml': 'x', '__MACOSX/demo/._Cargo.toml': 'x' })],
+  ['a zip with backslashes', createZip({ 'demo\\Cargo.toml': 'x', 'demo\\target\\a': 'x' })],
+  [
+    'a wrapper with pattern characters',
+    createZip({ '-a [1]/Cargo.toml': 'x', '-a [1]/target/a': 'x' }),
+  ],
+  ['a tarball of "."', createTarGzip({ './Cargo.toml': 'x', './target/a': 'x' })],
+  ['a crate', createTarGzip({ 'demo-0.1.0/Cargo.toml': 'x' })],
+])('imports only the project from %s', async (_description, archive) => {
+  const { directory, importArchive } = await startImporter();
+
+  await importArchive(archive);
+
+  expect(readTree(directory)).toEqual({ 'Cargo.toml': 'x' });
+});
+
+test.each(['src/target/mod.rs', 'targets.json', 'größe мир.rs', 'a -> b #%.rs'])(
+  'keeps the file %s',
+  async (path) => {
+    const { directory, importArchive } = await startImporter();
+
+    await importArchive(createZip({ 'Cargo.toml': 'x', [path]: 'text' }));
+
+    expect(readTree(directory)[path]).toBe('text');
+  },
+);
+
+test('makes a read-only project editable', async () => {
+  const { directory, importArchive } = await startImporter();
+  const cwd = await createTemporaryDirectory();
+  writeFiles(cwd, { 'Cargo.toml': 'x' });
+  chmodSync(`${cwd}/Cargo.toml`, 0o400);
+
+  await importArchive(execFileSync('bsdtar', ['-czf', '-', '.'], { cwd }));
+
+  expect(statSync(`${directory}/Cargo.toml`).mode & 0o700).toBe(0o600);
+});
+
+test.each<[string, (outsideDirectory: string) => Uint8Array]>([
+  ['a ../ entry in a zip', () => createZip({ 'Cargo.toml': 'x', '../../escaped': 'x' })],
+  [
+    'a ../ entry in a tarball',
+    () => createTarGzip({ 'Cargo.toml': 'x', 'a/../../../escaped': 'x' }),
+  ],
+  ['an absolute path', (outside) => createTarGzip({ 'Cargo.toml': 'x', [`${outside}/a`]: 'x' })],
+  [
+    'a link to another project',
+    () => createZip({ 'Cargo.toml': 'x', a: createZipSymlink('../other') }),
+  ],
+  [
+    'a file behind a link',
+    (outside) => createZip({ 'Cargo.toml': 'x', a: createZipSymlink(outside), 'a/b': 'x' }),
+  ],
+])('refuses %s and writes nothing', async (_description, createArchive) => {
+  const { app, importArchive } = await startImporter();
+  const outsideDirectory = await createTemporaryDirectory();
+
+  await expect(importArchive(createArchive(outsideDirectory))).rejects.toThrow('points outside');
+
+  expect(readdirSync(outsideDirectory)).toEqual([]);
+  await expectNoProjectFiles(app);
+});
+
+test('refuses a link that leaves the project by way of another link', async () => {
+  const { importArchive } = await startImporter();
+  const links = { here: createZipSymlink('.'), 'here/up': createZipSymlink('..') };
+
+  await expect(importArchive(createZip({ 'Cargo.toml': 'x', ...links }))).rejects.toThrow(
+    'could not be unpacked',
+  );
+});
+
+test('refuses an archive past the limit before it unpacks anything', async () => {
+  const { app, deviceState, importArchive } = await startImporter();
+  deviceState.freeStorageBytes = LOW_FREE_STORAGE_BYTES;
+  const startProcess = jest.spyOn(app.system.processRunner, 'startProcess');
+  const archive = createZip({ 'Cargo.toml': 'x', zeros: new Uint8Array(6 * MIB) });
+
+  await expect(importArchive(archive)).rejects.toThrow('does not fit in the free storage');
+
+  expect(startProcess.mock.calls.flatMap(([command]) => command.args)).not.toContain('-xf');
+});
+
+test('refuses a zip whose entry is larger than it declares', async () => {
+  const { app, importArchive } = await startImporter();
+  const archive = Buffer.from(createZip({ 'Cargo.toml': new Uint8Array(6 * MIB) }));
+  const localSizeOffset = 22;
+  const centralSizeOffset = archive.indexOf('PK\x01\x02') + 24;
+  for (const offset of [localSizeOffset, centralSizeOffset]) archive.writeUInt32LE(100, offset);
+
+  await expect(importArchive(archive)).rejects.toThrow('could not be unpacked');
+
+  await expectNoProjectFiles(app);
+});
+
+test('stops a zip that declares no sizes once it passes the limit', async () => {
+  const { deviceState, importArchive } = await startImporter();
+  deviceState.freeStorageBytes = LOW_FREE_STORAGE_BYTES;
+
+  const archive = createUnfinishedZip('Cargo.toml', new Uint8Array(6 * MIB));
+
+  await expect(importArchive(archive)).rejects.toThrow('does not fit in the free storage');
+});
+
+test('explains a file that is not an archive', async () => {
+  const { importArchive } = await startImporter();
+
+  await expect(importArchive(Buffer.from('%PDF-1.7'))).rejects.toThrow('is not a .zip');
+});
+
+test('explains a zip with a password', async () => {
+  const { importArchive } = await startImporter();
+  const cwd = await createTemporaryDirectory();
+  writeFiles(cwd, { 'Cargo.toml': 'x' });
+  const args = [
+    '--format=zip',
+    '--options=encryption=aes256',
+    '--passphrase=secret',
+    '-cf',
+    '-',
+    'Cargo.toml',
+  ];
+
+  await expect(importArchive(execFileSync('bsdtar', args, { cwd }))).rejects.toThrow(
+    'has a password',
+  );
+});
+
+test.each(['Copying', 'Checking', 'Unpacking'])(
+  'Cancel during “%s” leaves no partial project',
+  async (step) => {
+    const { app, importArchive } = await startImporter();
+    cancelAtStep(app, step);
+
+    expect(await importArchive(createZip({ 'Cargo.toml': 'x' }))).toBeNull();
+
+    await expectNoProjectFiles(app);
+  },
+);

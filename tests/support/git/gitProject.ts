@@ -1,0 +1,38 @@
+import { createTestProject, startTestApp } from '../testApp';
+import { createTestHostServices } from '../testServices';
+import { commitAllFiles, runHostGit } from './hostFiles';
+
+/** Starts the app on real git, with a new project on the branch `main` and no commit. */
+export async function startEmptyRepository() {
+  const services = await createTestHostServices();
+  const app = await startTestApp(services);
+  const testProject = await createTestProject(app, 'hello', {
+    'a.txt': 'one\ntwo\n',
+    'b.txt': 'b\n',
+  });
+  const actions = app.stores.gitActions.getState();
+  const runGit = (...args: string[]) => runHostGit(testProject.directory, ...args);
+  runGit('symbolic-ref', 'HEAD', 'refs/heads/main');
+  await actions.saveIdentity({ name: 'Ada', email: 'ada@example.com' });
+
+  /** Returns what the Git tab would show now. */
+  async function readGitTab() {
+    await app.stores.git.getState().refreshStatus();
+    await app.stores.git.getState().refreshDetails();
+    const { repositoryState, details } = app.stores.git.getState();
+    if (repositoryState.kind === 'failed') throw repositoryState.error;
+    if (repositoryState.kind !== 'ready')
+      throw new Error(`Repository is not ready: kind=${repositoryState.kind}`);
+    return { repository: repositoryState.repository, ...repositoryState.status, ...details! };
+  }
+
+  return { ...testProject, app, services, actions, runGit, readGitTab };
+}
+
+/** As `startEmptyRepository`, with every file committed and pushed. */
+export async function startCommittedRepository() {
+  const fixture = await startEmptyRepository();
+  commitAllFiles(fixture.directory, 'Initial commit');
+  fixture.runGit('remote', 'add', '--fetch', 'origin', '.');
+  return fixture;
+}

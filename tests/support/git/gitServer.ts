@@ -1,0 +1,109 @@
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, readFileSync } from 'node:fs';
+import * as http from 'node:http';
+import * as https from 'node:https';
+import type { AddressInfo } from 'node:net';
+import { basename, join } from 'node:path';
+
+import type { StandInServices } from '@dev/StandInServices';
+
+import { registerCleanup } from '../cleanup';
+import { createTemporaryDirectory } from '../temporaryDirectory';
+import { commitAllFiles, runHostGit } from './hostFiles';
+
+const STATUS_CODES: Record<string, number> = { private: 401, forbidden: 403 };
+
+export const DEMO_FILES = {
+  'Cargo.toml': '[package]\nname = "demo"\nversion = "0.1.0"\nedition = "2021"\n',
+  'src/main.rs': 'fn main() {\n    println!("Hello, world!");\n}\n',
+};
+
+function createCertificate(directory: string) {
+  const keyPath = join(directory, 'key.pem');
+  const certificatePath = join(directory, 'certificate.pem');
+  const keyArgs = [
+    '-newkey',
+    'ec',
+    '-pkeyopt',
+    'ec_paramgen_curve:P-256',
+    '-nodes',
+    '-keyout',
+    keyPath,
+  ];
+  const subjectArgs = ['-subj', '/CN=127.0.0.1', '-addext', 'subjectAltName=IP:127.0.0.1'];
+  execFileSync('openssl', ['req', '-x509', ...keyArgs, ...subjectArgs, '-out', certificatePath], {
+    stdio: 'pipe',
+  });
+  return { certificatePath, key: readFileSync(keyPath), cert: readFileSync(certificatePath) };
+}
+
+async function listenOnLoopback(server: http.Server) {
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  registerCleanup(() => server.close().closeAllConnections());
+  return `127.0.0.1:${(server.address() as AddressInfo).port}`;
+}
+
+/** Answers the two requests of git's smart HTTP protocol. */
+function serveRepository(
+  directory: string,
+  request: http.IncomingMessage,
+  response: http.ServerResponse,
+) {
+  const isAdvertisement = request.method === 'GET';
+  const args = ['upload-pack', '--stateless-rpc', ...(isAdvertisement ? ['--advertise-refs'] : [])];
+  const child = spawn('git', [...args, directory]);
+  response.setHeader(
+    'Content-Type',
+    `application/x-git-upload-pack-${isAdvertisement ? 'advertisement' : 'result'}`,
+  );
+  if (isAdvertisement) response.write('001e# service=git-upload-pack\n0000');
+  else request.pipe(child.stdin);
+  child.stdout.pipe(response);
+}
+
+/**
+ * Starts a loopback HTTPS server and makes `services` trust it, so call it before the app starts.
+ * `private` answers 401, `forbidden` 403 and an unknown name 404. `stalled` never answers, and
+ * `insecure` redirects to `demo` over HTTP.
+ */
+export async function startGitServer(services: StandInServices) {
+  const rootDirectory = await createTemporaryDirectory();
+  const layout = await services.toolchain.getLayout();
+  const { certificatePath, ...tlsOptions } = createCertificate(layout.dataDirectory);
+  const requestedNames: string[] = [];
+
+  const handleRequest: http.RequestListener = (request, response) => {
+    const url = request.url ?? '';
+    const name = basename(url.split('/')[2] ?? '', '.git');
+    const directory = join(rootDirectory, name);
+    requestedNames.push(name);
+    if (name === 'stalled') return;
+    if (name === 'insecure') {
+      response.writeHead(302, { Location: `http://${httpHost}${url.replace(name, 'demo')}` }).end();
+    } else if (existsSync(directory)) {
+      serveRepository(directory, request, response);
+    } else {
+      response.writeHead(STATUS_CODES[name] ?? 404, { 'WWW-Authenticate': 'Basic' }).end();
+    }
+  };
+  const httpHost = await listenOnLoopback(http.createServer(handleRequest));
+  const httpsHost = await listenOnLoopback(https.createServer(tlsOptions, handleRequest));
+
+  const baseEnvironment = {
+    ...layout.baseEnvironment,
+    GIT_SSL_CAINFO: certificatePath,
+    no_proxy: '127.0.0.1',
+  };
+  services.toolchain.getLayout = () => Promise.resolve({ ...layout, baseEnvironment });
+
+  return {
+    requestedNames,
+    getUrl: (name: string) => `https://${httpsHost}/owner/${name}`,
+    addRepository(name: string, files: Record<string, string> = DEMO_FILES) {
+      runHostGit(rootDirectory, 'init', '--initial-branch=main', name);
+      commitAllFiles(join(rootDirectory, name), 'Initial commit', files);
+      return join(rootDirectory, name);
+    },
+  };
+}
