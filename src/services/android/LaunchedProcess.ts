@@ -66,7 +66,7 @@ async function readStatus(
   }
 }
 
-/** A listener's exception is reported as uncaught, and must not end the stream for the others. */
+/** A listener's exception becomes an unhandled rejection, so that the exit is still reported. */
 function emitWithoutThrowing<Event>(emitter: Emitter<Event>, event: Event): void {
   try {
     emitter.emitEvent(event);
