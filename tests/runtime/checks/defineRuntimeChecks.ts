@@ -3,6 +3,8 @@ import { openSandbox, type Sandbox } from '@tests/support/sandbox/Sandbox';
 import type { SandboxMachine } from '@tests/support/sandbox/SandboxMachine';
 
 import { defineCargoChecks } from './cargoChecks';
+import { defineHttpsChecks } from './httpsChecks';
+import { defineLanguageServerChecks } from './languageServerChecks';
 import { defineLibcChecks } from './libcChecks';
 import { defineNegativeControls } from './negativeControls';
 import { defineShellChecks } from './shellChecks';
@@ -21,6 +23,8 @@ export function defineRuntimeChecks(startMachine: () => Promise<SandboxMachine>)
 
   describe('the sandbox', () => defineNegativeControls(getSandbox));
   describe('cargo', () => defineCargoChecks(getSandbox));
+  describe('rust-analyzer', () => defineLanguageServerChecks(getSandbox));
+  describe('HTTPS by host name', () => defineHttpsChecks(getSandbox));
   describe('the shell', () => defineShellChecks(getSandbox));
   describe('a terminal', () => defineTerminalChecks(getSandbox));
   describe('libc', () => defineLibcChecks(getSandbox));

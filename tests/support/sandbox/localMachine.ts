@@ -20,7 +20,7 @@ export const INSTALL_TIMEOUT_MS = 30 * 60_000;
 export const installLocalToolchain = once(() => installToolchain(HOST_ARCHITECTURE));
 
 /** This computer, with a new data directory. Its files and processes end with the current test. */
-export async function startLocalMachine(): Promise<SandboxMachine> {
+export async function startLocalMachine() {
   if (process.getuid?.() !== 0) throw new Error('The sandbox needs root to mount its file system');
   const { installDirectory, manifest } = await installLocalToolchain();
   const dataDirectory = await mkdtemp(join(SANDBOX_CACHE_DIRECTORY, 'data-'));
@@ -34,7 +34,13 @@ export async function startLocalMachine(): Promise<SandboxMachine> {
   );
   const processModule = createNodeProcessModule((argv) => [...sandboxCommand, ...argv]);
   registerCleanup(processModule.closeEveryStdin);
-  return { layout, manifest, dataDirectory, processModule, forwardPort: () => Promise.resolve() };
+  return {
+    layout,
+    manifest,
+    dataDirectory,
+    processModule,
+    forwardPort: () => Promise.resolve(),
+  } satisfies SandboxMachine;
 }
 
 /** Returns the variable that makes cargo trust what this computer trusts, such as a registry mirror. */
