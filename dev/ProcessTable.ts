@@ -93,10 +93,18 @@ export function createProcessTable(): ProcessTable {
       for (const entry of entries.values()) entry.controls.signal('KILL');
     },
     service: {
-      write: (pid, bytes) => entries.get(pid)?.controls.write(bytes),
-      closeStdin: (pid) => entries.get(pid)?.controls.closeStdin(),
-      signal: (pid, signal) => entries.get(pid)?.controls.signal(signal),
-      resizePty: (pid, size) => entries.get(pid)?.controls.resizePty?.(size),
+      write: (pid, bytes) => {
+        entries.get(pid)?.controls.write(bytes);
+      },
+      closeStdin: (pid) => {
+        entries.get(pid)?.controls.closeStdin();
+      },
+      signal: (pid, signal) => {
+        entries.get(pid)?.controls.signal(signal);
+      },
+      resizePty: (pid, size) => {
+        entries.get(pid)?.controls.resizePty?.(size);
+      },
       pauseOutput: (pid) => setPaused(pid, true),
       resumeOutput: (pid) => setPaused(pid, false),
       onStdout: (pid, listener) =>

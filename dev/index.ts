@@ -1,4 +1,5 @@
 import './browser/installBrowserShims';
+import './browser/installTouchShims';
 
 import { registerApp } from '@/registerApp';
 

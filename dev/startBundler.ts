@@ -1,8 +1,8 @@
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { type AddressInfo, createServer } from 'node:net';
 import { createInterface } from 'node:readline';
 import { setTimeout as delay } from 'node:timers/promises';
+
+import { findFreePort } from './findFreePort';
 
 const POLL_INTERVAL_MS = 200;
 
@@ -16,14 +16,6 @@ const OFFLINE_VARIABLES = {
 interface Bundler {
   url: string;
   stopBundler: () => void;
-}
-
-async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
 }
 
 function isBundlerReady(url: string): Promise<boolean> {

@@ -25,6 +25,12 @@ window.addEventListener(
   { capture: true },
 );
 
+// On Android a tap on a button leaves the focus, and so the keyboard, in the text field.
+window.addEventListener('mousedown', (event) => {
+  const isTextField = event.target instanceof Element && event.target.matches('input, textarea');
+  if (!isTextField) event.preventDefault();
+});
+
 // The bottom sheet calls this React Native function, which react-native-web lacks.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 

@@ -61,7 +61,8 @@ export async function renderApp<Fixture = undefined>(options: RenderOptions<Fixt
 
 /** Waits for an enabled control and presses it. */
 export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const control = await screen.findByRole(role, { name, disabled: false });
+  fireEvent.press(control, { nativeEvent: { pageX: 0, pageY: 0 } });
 }
 
 export async function fillField(label: string, text: string) {

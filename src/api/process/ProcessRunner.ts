@@ -22,10 +22,13 @@ export interface Command {
   abortSignal?: AbortSignal;
 }
 
+/** Output can arrive before `startProcess` resolves, so a listener is given its process. */
+type OutputListener = (bytes: Uint8Array, child: RunningProcess) => void;
+
 export interface StreamOptions {
   pty?: PtySize;
-  onStdout?: (bytes: Uint8Array) => void;
-  onStderr?: (bytes: Uint8Array) => void;
+  onStdout?: OutputListener;
+  onStderr?: OutputListener;
 }
 
 export interface RunningProcess {
@@ -67,8 +70,8 @@ function attachProcess(
 
   const exitCode = new Promise<number>((resolve) => {
     const subscriptions = [
-      service.onStdout(pid, (bytes) => onStdout?.(bytes)),
-      service.onStderr(pid, (bytes) => onStderr?.(bytes)),
+      service.onStdout(pid, (bytes) => onStdout?.(bytes, child)),
+      service.onStderr(pid, (bytes) => onStderr?.(bytes, child)),
       service.onExit(pid, (code) => {
         hasExited = true;
         clearTimeout(killTimer);
@@ -88,7 +91,7 @@ function attachProcess(
     }
   }
 
-  return {
+  const child: RunningProcess = {
     exitCode,
     write: (bytes) => service.write(pid, bytes),
     closeStdin: () => service.closeStdin(pid),
@@ -104,6 +107,7 @@ function attachProcess(
     },
     killProcess: () => sendSignal('KILL'),
   };
+  return child;
 }
 
 export function createProcessRunner(
@@ -146,9 +150,9 @@ export function createProcessRunner(
     const isOverLimit = (): boolean =>
       output.stdout.length + output.stderr.length > MAX_COLLECTED_OUTPUT_LENGTH;
 
-    function createCollector(stream: keyof typeof output): (bytes: Uint8Array) => void {
+    function createCollector(stream: keyof typeof output): OutputListener {
       const decodeChunk = createUtf8StreamDecoder();
-      return (bytes) => {
+      return (bytes, child) => {
         if (isOverLimit()) child.killProcess();
         else output[stream] += decodeChunk(bytes);
       };

@@ -1,0 +1,121 @@
+import { createFakeServices } from '@dev/fake/createFakeServices';
+import { answerDialog, createTestProject, startTestApp } from '@tests/support/testApp';
+
+async function createFixture() {
+  const services = createFakeServices();
+  const app = await startTestApp(services);
+  const { project, directory } = await createTestProject(app);
+
+  async function relaunchApp() {
+    await app.dispose();
+    return (await startTestApp(services)).stores.projects.getState();
+  }
+
+  return {
+    ...services,
+    app,
+    project,
+    directory,
+    getState: app.stores.projects.getState,
+    relaunchApp,
+  };
+}
+
+test('lists the most recently opened project first, also after a relaunch', async () => {
+  const { app, project, getState, relaunchApp } = await createFixture();
+  const other = await createTestProject(app, 'other');
+  await getState().updateProject(project.id, { lastOpenedAt: '2020-01-01T00:00:00.000Z' });
+
+  getState().openProject(project.id);
+  await getState().updateProject(other.project.id, { lastOpenedAt: '2021-01-01T00:00:00.000Z' });
+
+  expect((await relaunchApp()).projects).toMatchObject([{ name: 'hello' }, { name: 'other' }]);
+});
+
+test('lists a directory without a record as an untrusted import', async () => {
+  const { fileSystem, getState } = await createFixture();
+  fileSystem.writeText('/data/workspace/from-terminal/Cargo.toml', '');
+
+  await getState().refreshProjects();
+
+  expect(getState().projects).toContainEqual(
+    expect.objectContaining({ name: 'from-terminal', source: 'import', isTrusted: false }),
+  );
+});
+
+test('drops a project whose directory is gone', async () => {
+  const { fileSystem, directory, getState } = await createFixture();
+  await fileSystem.deletePath(directory);
+
+  await getState().refreshProjects();
+
+  expect(getState()).toMatchObject({ projects: [], activeProjectId: null });
+});
+
+test('leaves no files when cargo new fails', async () => {
+  const { process, fileSystem, getState } = await createFixture();
+  process.programs.set('cargo', ({ args, writeStderr }) => {
+    fileSystem.writeText(`${args.at(-1)!}/Cargo.toml`, '');
+    writeStderr('error: No space left on device');
+    return 101;
+  });
+
+  await expect(getState().createProject({ name: 'partial', packageKind: 'bin' })).rejects.toThrow(
+    'No space',
+  );
+
+  expect(fileSystem.listFilePaths('/data').join()).not.toContain('partial');
+});
+
+test('keeps the record of a project whose rename was interrupted after the move', async () => {
+  const { fileSystem, project, getState, relaunchApp } = await createFixture();
+  const { movePath } = fileSystem;
+  jest.spyOn(fileSystem, 'movePath').mockImplementationOnce(async (...paths) => {
+    await movePath(...paths);
+    throw new Error('killed');
+  });
+
+  await expect(getState().renameProject(project.id, 'renamed')).rejects.toThrow('killed');
+
+  expect((await relaunchApp()).projects).toMatchObject([
+    { id: project.id, name: 'renamed', isTrusted: true },
+  ]);
+});
+
+test('reopens the active project after a rename', async () => {
+  const { project, getState } = await createFixture();
+
+  await getState().renameProject(project.id, 'renamed');
+
+  expect(getState().activeProjectId).toBe(project.id);
+});
+
+test('deletes the data and the cache of a project with it', async () => {
+  const { fileSystem, project, getState } = await createFixture();
+  fileSystem.writeText(`/data/project-data/${project.id}/log`, '');
+  fileSystem.writeText(`/data/project-cache/${project.id}/output`, '');
+
+  await getState().deleteProject(project.id);
+
+  expect(fileSystem.listFilePaths('/data').join()).not.toMatch(/hello|project-|staging/);
+});
+
+test('marks a build that the app did not outlive as failed', async () => {
+  const { project, getState, relaunchApp } = await createFixture();
+
+  await getState().updateProject(project.id, { lastBuildStatus: 'building' });
+
+  expect((await relaunchApp()).projects).toMatchObject([{ lastBuildStatus: 'failed' }]);
+});
+
+test.each([
+  ['confirm', true],
+  [null, false],
+])('stores the answer %s to the trust confirmation', async (answer, isTrusted) => {
+  const { app, project, getState, relaunchApp } = await createFixture();
+  await getState().updateProject(project.id, { isTrusted: false });
+
+  await Promise.all([getState().requestTrust(project.id), answerDialog(app, answer)]);
+
+  expect((await relaunchApp()).projects).toMatchObject([{ isTrusted }]);
+});

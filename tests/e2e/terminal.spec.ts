@@ -1,0 +1,62 @@
+import { expect, type Page } from '@playwright/test';
+
+import { createTestProject } from '../support/testApp';
+import { test } from './support/test';
+import { getCenter, performDrag, performLongPress, tapControl } from './support/touch';
+
+function getRow(page: Page, text: string) {
+  return page.getByLabel('Terminal output').getByText(text, { exact: true });
+}
+
+async function enterLine(page: Page, line: string) {
+  await page.keyboard.insertText(line);
+  await page.keyboard.press('Enter');
+}
+
+test.beforeEach(async ({ page, peacrab }) => {
+  await peacrab.prepareData(createTestProject);
+  await peacrab.openApp('/terminal');
+  await expect(getRow(page, 'hello $')).toBeVisible();
+  await page.getByLabel('Terminal output').tap();
+});
+
+test('the Ctrl key and c interrupt a program that floods the screen', async ({ page }) => {
+  await enterLine(page, 'yes');
+  await expect(getRow(page, 'y').first()).toBeVisible();
+
+  await tapControl(page, 'Ctrl');
+  await page.keyboard.type('c');
+
+  await expect(getRow(page, '[130] hello $')).toBeInViewport();
+});
+
+test('a drag scrolls back, and the button returns to the end', async ({ page }) => {
+  await enterLine(page, 'seq 300');
+  await expect(getRow(page, '300')).toBeInViewport();
+
+  await performDrag(page, { x: 200, y: 100 }, { x: 200, y: 500 });
+  await expect(getRow(page, '270')).toBeInViewport();
+  await tapControl(page, 'Scroll to end');
+
+  await expect(getRow(page, '300')).toBeInViewport();
+});
+
+test('a long press selects a word to copy and paste', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await enterLine(page, 'ls');
+
+  await performLongPress(page, await getCenter(getRow(page, 'src')));
+  await tapControl(page, 'Copy');
+  await tapControl(page, 'Paste');
+
+  await expect(getRow(page, 'hello $ src')).toBeVisible();
+});
+
+test('a tap on a file link opens the Editor', async ({ page }) => {
+  await enterLine(page, 'echo Cargo.toml:$((1 + 1))');
+
+  const { x, y } = await getCenter(getRow(page, 'Cargo.toml:2'));
+  await page.touchscreen.tap(x, y);
+
+  await expect(page.getByRole('tab', { name: 'Cargo.toml', selected: true })).toBeVisible();
+});

@@ -1,0 +1,14 @@
+import { createTestProject, startTestApp } from '../support/testApp';
+import { createTestHostServices } from '../support/testServices';
+
+test.each(['test', 'fn', 'build'])(
+  'gives the project %s a crate name that cargo accepts',
+  async (name) => {
+    const app = await startTestApp(await createTestHostServices());
+
+    const { project, readText } = await createTestProject(app, name);
+
+    expect(project.name).toBe(name);
+    expect(await readText('Cargo.toml')).toContain(`name = "${name}-app"`);
+  },
+);
