@@ -38,12 +38,6 @@ function isChord(event: KeyboardEvent): boolean {
   return hasModifier && event.key.length === 1 && !event.getModifierState('AltGraph');
 }
 
-/** On Android only another text field takes focus. A browser moves it on every press. */
-function preventFocusLoss(event: MouseEvent): void {
-  const isTextField = event.target instanceof Element && event.target.matches('input, textarea');
-  if (!isTextField) event.preventDefault();
-}
-
 /** Implements the `KeyboardInput` contract with a hidden textarea. */
 export function BrowserKeyboardInput({
   ref,
@@ -124,8 +118,6 @@ export function BrowserKeyboardInput({
       onCopy={(event) => handleClipboardEvent(event, 'copy')}
       onCut={(event) => handleClipboardEvent(event, 'cut')}
       onPaste={(event) => handleClipboardEvent(event, 'paste')}
-      onFocus={() => document.addEventListener('mousedown', preventFocusLoss)}
-      onBlur={() => document.removeEventListener('mousedown', preventFocusLoss)}
     />
   );
 }

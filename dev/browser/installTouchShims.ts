@@ -1,29 +1,22 @@
 // Gives touches the Android behavior that the app's gestures rely on.
 
-/** The shortest long press that the app recognizes. */
-const LONG_PRESS_DURATION_MS = 400;
+const CLICKABLE_SELECTOR = 'a, button, input, label, textarea, [role="button"], [tabindex]';
 
-let touchStartTimestamp = 0;
-
+// The browser would take a pinch for its own zoom.
 document.addEventListener(
   'touchstart',
   (event) => {
-    touchStartTimestamp = event.timeStamp;
-    // The browser would take a pinch for its own zoom.
     if (event.touches.length > 1 && event.cancelable) event.preventDefault();
   },
   { capture: true, passive: false },
 );
 
-// The browser would end a long press with a click on the menu that it has just opened.
+// The browser would end a gesture with a click on the menu or keyboard that it has just opened.
 document.addEventListener(
   'touchend',
   (event) => {
-    const touch = event.changedTouches.item(0);
-    if (touch === null || !event.cancelable) return;
-    const isLongPress = event.timeStamp - touchStartTimestamp >= LONG_PRESS_DURATION_MS;
-    const isCovered = document.elementFromPoint(touch.clientX, touch.clientY) !== event.target;
-    if (isLongPress && isCovered) event.preventDefault();
+    const isGesture = event.target instanceof Element && !event.target.closest(CLICKABLE_SELECTOR);
+    if (isGesture && event.cancelable) event.preventDefault();
   },
   { capture: true },
 );

@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/src/jestUtils';
 
 import { getOffsetAtPosition } from '@/lib/documents/positions';
@@ -28,9 +29,8 @@ function touchCode(gestureId: string, { stores }: App, line: number, column: num
     { head: getOffsetAtPosition(content, { line, column }), assoc: 1 },
     { metrics: METRICS, gutterWidth, wrapOptions, isWrapped: softWrap },
   );
-  act(() =>
-    fireGestureHandler(getByGestureTestId(gestureId), [{ x, y, absoluteX: x, absoluteY: y }]),
-  );
+  const event = { state: State.ACTIVE, x, y, absoluteX: x, absoluteY: y };
+  act(() => fireGestureHandler(getByGestureTestId(gestureId), [event]));
 }
 
 /** Taps a 0-based position in the active file, which must be scrolled to its top. */

@@ -9,6 +9,8 @@ import { getCursorAtGridPosition } from '@/lib/editor/layout/visualRows';
 import type { GridPosition } from '@/lib/grid/geometry';
 
 const HANDLE_LABELS = { start: 'Selection start', end: 'Selection end', cursor: 'Cursor handle' };
+/** The same as in Android's text fields. */
+const CURSOR_HANDLE_TIMEOUT_MS = 4_000;
 
 interface HandleProps {
   side: keyof typeof HANDLE_LABELS;
@@ -60,10 +62,23 @@ function Handle({ side, position }: HandleProps): ReactNode {
   );
 }
 
+/** It covers code, so it goes away when it is not used. */
+function CursorHandle(): ReactNode {
+  const { viewStore } = useEditorContext();
+  const position = useCursorPosition();
+  const isDragging = useEditorView((state) => state.isDraggingHandle);
+  useEffect(() => {
+    if (isDragging) return undefined;
+    const hideHandle = (): void => viewStore.setState({ areHandlesVisible: false });
+    const timeout = setTimeout(hideHandle, CURSOR_HANDLE_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
+  }, [viewStore, isDragging, position]);
+  return <Handle side="cursor" position={position} />;
+}
+
 function VisibleHandles(): ReactNode {
   const selection = useSelectionPositions();
-  const cursorPosition = useCursorPosition();
-  if (selection === null) return <Handle side="cursor" position={cursorPosition} />;
+  if (selection === null) return <CursorHandle />;
   return (
     <>
       <Handle side="start" position={selection.start} />

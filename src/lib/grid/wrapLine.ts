@@ -15,6 +15,8 @@ export interface WrappedRow {
 
 /** Less than an indentation level, so that a continuation does not look like a nested line. */
 const HANGING_INDENT_COLUMN_COUNT = 2;
+/** Enough for any emoji. Hermes copies a slice, so a row must not slice the rest of a long line. */
+const MAX_LENGTH_PER_COLUMN = 8;
 
 /** Returns the end of the longest text at `from` that fits a row, and at least one grapheme. */
 function findRowLimit(
@@ -26,10 +28,11 @@ function findRowLimit(
   const asciiLimit = Math.min(text.length, from + columnCount - startColumn);
   // The code unit after the limit is included because it may be a combining mark.
   if (isPrintableAscii(text.slice(from, asciiLimit + 1))) return asciiLimit;
-  for (const cell of splitCells(text.slice(from), { tabWidth, startColumn })) {
+  const candidateText = text.slice(from, from + columnCount * MAX_LENGTH_PER_COLUMN);
+  for (const cell of splitCells(candidateText, { tabWidth, startColumn })) {
     if (cell.offset > 0 && cell.column + cell.columnCount > columnCount) return from + cell.offset;
   }
-  return text.length;
+  return from + candidateText.length;
 }
 
 function isBreakOpportunity(text: string, offset: number): boolean {

@@ -20,7 +20,7 @@ export interface Token {
   kind: TokenKind;
 }
 
-/** The opening delimiters that are unclosed at the start of a line, such as `r#"`. */
+/** The opener of the literal that is unclosed at the start of a line, such as `r#"`. */
 export type LineState = string;
 
 export const INITIAL_LINE_STATE: LineState = '';

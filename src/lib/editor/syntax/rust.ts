@@ -32,7 +32,7 @@ function readBlockComment(text: string, offset: number, startDepth: number): Lit
   while (depth > 0) {
     const delimiter = findMatch(COMMENT_DELIMITER_PATTERN, text, to);
     if (delimiter === null) {
-      return { kind: 'comment', to: text.length, endState: COMMENT_OPENER.repeat(depth) };
+      return { kind: 'comment', to: text.length, endState: `${COMMENT_OPENER}${depth}` };
     }
     depth += delimiter[0] === COMMENT_OPENER ? 1 : -1;
     to = getMatchEnd(delimiter);
@@ -51,7 +51,9 @@ function readLiteral(text: string, offset: number, opener: string): LiteralEnd {
   if (opener === '//') return { kind: 'comment', to: text.length };
   if (opener.endsWith("'")) return { kind: 'string', to: offset };
   if (opener.endsWith('"')) return readString(text, offset, opener);
-  return readBlockComment(text, offset, opener.length / COMMENT_OPENER.length);
+  // A comment that continues from an earlier line has its nesting depth after the opener.
+  const depth = opener === COMMENT_OPENER ? 1 : Number(opener.slice(COMMENT_OPENER.length));
+  return readBlockComment(text, offset, depth);
 }
 
 function classifyName(match: RegExpExecArray): TokenKind | null {

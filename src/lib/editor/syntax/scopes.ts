@@ -6,6 +6,8 @@ import { findOpenBrackets } from './brackets';
 
 /** Bounds the search for the first line of a signature that spans several. */
 const MAX_HEADER_LINE_COUNT = 40;
+/** More than are ever shown. It bounds the work in a file with many unclosed braces. */
+const MAX_SCOPE_DEPTH = 6;
 const CONTINUATION_PATTERN = /^\s*(?:[){>\]]|where\b|$)/;
 
 /** In formatted code, a header starts at the indentation of the line that holds its brace. */
@@ -22,6 +24,8 @@ function findHeaderLine({ doc }: EditorState, braceLine: Line): Line {
 
 /** Returns the start offset of the header line of each block around `offset`, outermost first. */
 export function findScopeHeaders(state: EditorState, offset: number): number[] {
-  const braceLines = findOpenBrackets(state, offset, '{').map((brace) => state.doc.lineAt(brace));
+  const braceLines = findOpenBrackets(state, offset, '{')
+    .slice(0, MAX_SCOPE_DEPTH)
+    .map((brace) => state.doc.lineAt(brace));
   return uniq(braceLines.map((braceLine) => findHeaderLine(state, braceLine).from));
 }
