@@ -5,7 +5,12 @@ import {
 } from '@/lib/cargo/CargoOutputParser';
 import { createUtf8StreamDecoder } from '@/lib/utf8';
 
-import type { Command, ProcessRunner, RunningProcess } from '../process/ProcessRunner';
+import type {
+  Command,
+  ProcessRunner,
+  RunningProcess,
+  StreamOptions,
+} from '../process/ProcessRunner';
 
 /** Output is paused after this much, so that touches are handled while a program floods it. */
 const OUTPUT_BURST_BYTES = 64 * 1024;
@@ -35,14 +40,15 @@ export async function streamCargo(
   command: Omit<Command, 'program'>,
   listener: CargoListener,
 ): Promise<CargoResult> {
+  let programInput: ProgramInput;
   const parser = createCargoOutputParser({
     ...listener,
-    onProgramStart: () => listener.onProgramStart?.(child),
+    onProgramStart: () => listener.onProgramStart?.(programInput),
   });
   let burstByteCount = 0;
   let resumeTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function throttleOutput(byteCount: number): void {
+  function throttleOutput(child: RunningProcess, byteCount: number): void {
     burstByteCount += byteCount;
     if (burstByteCount < OUTPUT_BURST_BYTES || resumeTimer !== undefined) return;
     child.pauseOutput();
@@ -53,10 +59,11 @@ export async function streamCargo(
     }, OUTPUT_PAUSE_MS);
   }
 
-  function createStreamReader(appendText: (text: string) => void): (bytes: Uint8Array) => void {
+  function createStreamReader(appendText: (text: string) => void): StreamOptions['onStdout'] {
     const decodeChunk = createUtf8StreamDecoder();
-    return (bytes) => {
-      throttleOutput(bytes.length);
+    return (bytes, child) => {
+      programInput = child;
+      throttleOutput(child, bytes.length);
       appendText(decodeChunk(bytes));
     };
   }

@@ -8,10 +8,12 @@ import hammerLine from '@iconify-icons/ri/hammer-line';
 import historyLine from '@iconify-icons/ri/history-line';
 import lightbulbLine from '@iconify-icons/ri/lightbulb-line';
 import moreLine from '@iconify-icons/ri/more-2-line';
+import terminalLine from '@iconify-icons/ri/terminal-line';
 import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { showTab } from '@/hooks/navigation';
 import { useApp } from '@/hooks/useApp';
 import type { Project } from '@/lib/model/project';
 import { getPlainText } from '@/lib/output/OutputBuffer';
@@ -30,7 +32,7 @@ interface RunMenuProps {
 
 export function RunMenu({ project, runId, onOpenSheet }: RunMenuProps): ReactNode {
   const { builds, feedback, runTargets } = useApp().stores;
-  const { cleanProject, runSubcommand } = runTargets.getState();
+  const { cleanProject, runInTerminal, runSubcommand } = runTargets.getState();
   const { anchor, openMenu, closeMenu } = useMenu();
 
   async function copyOutput(): Promise<void> {
@@ -43,13 +45,22 @@ export function RunMenu({ project, runId, onOpenSheet }: RunMenuProps): ReactNod
     }
   }
 
+  async function showRunInTerminal(): Promise<void> {
+    if (await runInTerminal(project)) showTab('/terminal');
+  }
+
   const packageItem: MenuItem = {
     label: 'Build & Package',
     icon: androidLine,
     onSelect: () => router.navigate('/package'),
   };
+  const terminalItem: MenuItem = {
+    label: 'Run in terminal',
+    icon: terminalLine,
+    onSelect: () => void showRunInTerminal(),
+  };
   const items: MenuItem[] = [
-    ...(project.kind === 'gui' ? [packageItem] : []),
+    project.kind === 'gui' ? packageItem : terminalItem,
     { label: 'Build', icon: hammerLine, onSelect: () => void runSubcommand(project, 'build') },
     { label: 'Test', icon: flaskLine, onSelect: () => void runSubcommand(project, 'test') },
     { label: 'Clippy', icon: lightbulbLine, onSelect: () => void runSubcommand(project, 'clippy') },

@@ -12,6 +12,7 @@ import { type DiagnosticsStore, selectHasErrors } from '../language/DiagnosticsS
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { findProject, type ProjectsStore } from '../projects/ProjectsState';
 import type { SettingsStore } from '../settings/settingsStore';
+import type { TerminalStore } from '../terminal/terminalStore';
 
 /** Merges the saves of several files, and lets a Run that caused them reach the queue first. */
 export const BACKGROUND_BUILD_DELAY_MS = 300;
@@ -28,6 +29,7 @@ interface BackgroundBuildDependencies {
   openFiles: OpenFilesStore;
   builds: BuildsStore;
   diagnostics: DiagnosticsStore;
+  terminal: TerminalStore;
 }
 
 /** Decides when the background builder runs. */
@@ -38,6 +40,7 @@ export function createBackgroundBuildStore({
   openFiles,
   builds,
   diagnostics,
+  terminal,
 }: BackgroundBuildDependencies): BackgroundBuildStore {
   const { device } = system;
   const { backgroundBuilder, getJobCount } = builds.getState();
@@ -49,9 +52,15 @@ export function createBackgroundBuildStore({
     return !(await device.isBatterySaverOn()) && !(await checkFreeStorage(device)).isLow;
   }
 
+  /** A command in the terminal would have to wait for the build's lock on `target`. */
+  function isTerminalBusy(): boolean {
+    return terminal.getState().sessions.some((session) => session.isBusy);
+  }
+
   function canProjectBuild(projectId: string): boolean {
     return (
       !selectHasErrors(diagnostics.getState(), projectId) &&
+      !isTerminalBusy() &&
       !selectIsBuilding(builds.getState()) &&
       !listProjectRuns(builds.getState(), projectId).some(isRunActive)
     );
@@ -97,6 +106,9 @@ export function createBackgroundBuildStore({
     // The user's own build makes the pending one unnecessary.
     builds.subscribe((state, previousState) => {
       if (selectIsBuilding(state) && !selectIsBuilding(previousState)) savedProjectId = null;
+    }),
+    terminal.subscribe(() => {
+      if (isTerminalBusy()) backgroundBuilder.cancelBuild();
     }),
     device.onLowMemory(() => {
       pausedUntilMs = Date.now() + LOW_MEMORY_PAUSE_MS;

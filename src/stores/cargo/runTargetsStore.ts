@@ -18,9 +18,11 @@ import type { System } from '@/api/System';
 import { getProjectDirectory } from '@/lib/appDirectories';
 import {
   DEFAULT_RUN_CONFIGURATION,
+  parseEnvironment,
   type RunConfiguration,
   runConfigurationSchema,
 } from '@/lib/cargo/runConfiguration';
+import { planRun } from '@/lib/cargo/runTarget';
 import type { TestSelection } from '@/lib/cargo/testTargets';
 import type { CargoWorkspace } from '@/lib/cargo/workspace';
 import { UserError } from '@/lib/errors';
@@ -31,6 +33,7 @@ import type { BuildsStore } from '../builds/BuildsState';
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { findProject, type ProjectsStore } from '../projects/ProjectsState';
+import type { TerminalStore } from '../terminal/terminalStore';
 
 const recordSchema = z.object({ projectId: z.string(), configuration: runConfigurationSchema });
 
@@ -42,6 +45,8 @@ interface RunTargetsState {
   /** Reads the packages to choose from, after asking for trust and saving dirty manifests. */
   loadWorkspace: (projectId: string) => Promise<CargoWorkspace>;
   runProject: (project: Project) => Promise<string | null>;
+  /** Gives the program a pty instead of a BuildRun. Resolves to whether the session started. */
+  runInTerminal: (project: Project) => Promise<boolean>;
   runSubcommand: (project: Project, subcommand: CargoSubcommand) => Promise<string | null>;
   runTests: (project: Project, selection: TestSelection) => Promise<string | null>;
   /** Finds the function of a test from a run's results. Shows a toast when it resolves to null. */
@@ -62,16 +67,18 @@ export async function createRunTargetsStore({
   projects,
   openFiles,
   builds,
+  terminal,
 }: {
   system: System;
   feedback: FeedbackStore;
   projects: ProjectsStore;
   openFiles: OpenFilesStore;
   builds: BuildsStore;
+  terminal: TerminalStore;
 }): Promise<RunTargetsStore> {
   const records = createRecordCollection(system.keyValue, 'runConfigurations', recordSchema);
   const storedRecords = await records.readAllRecords();
-  const { backgroundBuilder, startBuild } = builds.getState();
+  const { backgroundBuilder, prepareBuild, startBuild } = builds.getState();
 
   function reportRecordError(error: unknown): void {
     feedback.getState().reportError('Cannot save the run target', error);
@@ -107,6 +114,20 @@ export async function createRunTargetsStore({
       return readWorkspace(system.processRunner, { cwd });
     },
     runProject: (project) => startBuild(project, createProjectJob(project)),
+    async runInTerminal(project) {
+      if (!(await prepareBuild(project))) return false;
+      try {
+        const configuration = getConfiguration(project);
+        return await terminal.getState().startSession(project, {
+          program: 'cargo',
+          args: planRun(await get().loadWorkspace(project.id), configuration).runArgs,
+          env: parseEnvironment(configuration.environmentText),
+        });
+      } catch (error) {
+        feedback.getState().reportError('Cannot run', error);
+        return false;
+      }
+    },
     runSubcommand: (project, subcommand) =>
       startBuild(
         project,
