@@ -1,4 +1,4 @@
-import { chmod, lstat, stat, symlink, utimes } from 'node:fs/promises';
+import { chmod, lstat, readdir, stat, symlink, utimes } from 'node:fs/promises';
 
 import {
   type EditingSession,
@@ -39,16 +39,21 @@ test('a symlink stays a link, and its target gets the text', async () => {
   expect(await session.disk.readText('real.rs')).toBe('text edited');
 });
 
-test.each(['my dir/a b.rs', 'a#1.rs', '100%25.rs', '[x].rs', '-rf.rs', 'модуль/漢字.rs'])(
-  'the path %j opens and saves',
-  async (path) => {
-    const session = await startProject({ [path]: 'text' });
+test.each([
+  'my dir/a b.rs',
+  'a#1.rs',
+  '100%25.rs',
+  '[x].rs',
+  '-rf.rs',
+  'a\\b.rs',
+  'модуль/漢字.rs',
+])('the path %j opens and saves', async (path) => {
+  const session = await startProject({ [path]: 'text' });
 
-    await appendAndSave(session, path);
+  await appendAndSave(session, path);
 
-    expect(await session.disk.readText(path)).toBe('text edited');
-  },
-);
+  expect(await session.disk.readText(path)).toBe('text edited');
+});
 
 test('an outside change that keeps the size and timestamp is not overwritten', async () => {
   const session = await startProject({ 'a.rs': 'one' });
@@ -60,4 +65,12 @@ test('an outside change that keeps the size and timestamp is not overwritten', a
   await appendAndSave(session, path);
 
   expect(await session.disk.readText(path)).toBe('two');
+});
+
+test('deleting a file whose name is a backslash leaves the rest of its directory', async () => {
+  const { actions, disk } = await startProject({ 'src/main.rs': '', 'src/\\': 'stray' });
+
+  await actions.applyFileOperations([{ type: 'delete', path: disk.resolvePath('src/\\') }]);
+
+  expect(await readdir(disk.resolvePath('src'))).toEqual(['main.rs']);
 });

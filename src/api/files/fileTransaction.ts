@@ -1,6 +1,7 @@
-import { basename, dirname } from 'pathe';
+import { basename } from 'pathe';
 
 import { createId } from '@/lib/createId';
+import { getParentDirectory } from '@/lib/documents/paths';
 import { UserError } from '@/lib/errors';
 
 import type { System } from '../System';
@@ -25,7 +26,7 @@ export async function runFileTransaction(
     if ((await fileSystem.getFileInfo(path)) !== null) {
       throw new UserError(`“${basename(path)}” already exists.`);
     }
-    const parentPath = dirname(path);
+    const parentPath = getParentDirectory(path);
     const parentInfo = await fileSystem.getFileInfo(parentPath);
     if (parentInfo === null) {
       await createDirectory(parentPath);

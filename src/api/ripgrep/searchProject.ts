@@ -80,13 +80,13 @@ export async function searchProject(
     }
 
     const args = [...PROJECT_FILE_ARGS, ...getQueryArgs(query), stdinText === null ? '.' : '-'];
-    const startedProcess = processRunner.startProcess(
+    const child = await processRunner.startProcess(
       { program: 'rg', args, cwd: projectDirectory, abortSignal },
       {
-        onStdout(bytes) {
+        onStdout(bytes, { killProcess }) {
           outputByteCount += bytes.length;
           totals.isTruncated ||= outputByteCount > MAX_OUTPUT_BYTES;
-          if (totals.isTruncated) void startedProcess.then(({ killProcess }) => killProcess());
+          if (totals.isTruncated) killProcess();
           else parseChunk(bytes);
         },
         onStderr(bytes) {
@@ -94,7 +94,6 @@ export async function searchProject(
         },
       },
     );
-    const child = await startedProcess;
     if (stdinText !== null) child.write(encodeUtf8(stdinText));
     child.closeStdin();
 

@@ -1,3 +1,20 @@
+/**
+ * Resolves `.` and `..` in an absolute path. pathe's `normalize` reads a backslash as a separator,
+ * which would make a file named `\` the directory that holds it.
+ */
+export function normalizePath(path: string): string {
+  const segments: string[] = [];
+  for (const segment of path.split('/')) {
+    if (segment === '..') segments.pop();
+    else if (segment !== '.' && segment !== '') segments.push(segment);
+  }
+  return `/${segments.join('/')}`;
+}
+
+export function getParentDirectory(path: string): string {
+  return normalizePath(`${path}/..`);
+}
+
 /** Both paths must be normalized. A directory is not inside itself. */
 export function isInsideDirectory(path: string, directory: string): boolean {
   return path.startsWith(`${directory}/`);

@@ -1,9 +1,8 @@
-import { dirname } from 'pathe';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { System } from '@/api/System';
 import { getProjectDirectory } from '@/lib/appDirectories';
-import { isInsideDirectory, isSameOrInside } from '@/lib/documents/paths';
+import { getParentDirectory, isInsideDirectory, isSameOrInside } from '@/lib/documents/paths';
 import { describeError } from '@/lib/errors';
 import { resolveEntryPath } from '@/lib/fileTree/resolveEntryPath';
 import {
@@ -75,10 +74,10 @@ export function createFileTreeStore({
 
   async function reloadListings(rootDirectory: string, revealedPath: string): Promise<void> {
     const directories = new Set(listings.keys());
-    let ancestorPath = dirname(revealedPath);
+    let ancestorPath = getParentDirectory(revealedPath);
     while (isInsideDirectory(ancestorPath, rootDirectory)) {
       directories.add(ancestorPath);
-      ancestorPath = dirname(ancestorPath);
+      ancestorPath = getParentDirectory(ancestorPath);
     }
     const subdirectories = [...directories].filter((path) =>
       isInsideDirectory(path, rootDirectory),
@@ -179,7 +178,7 @@ export function createFileTreeStore({
         await get().refreshTree(path);
       },
       renameEntry: async ({ path }, typedName) =>
-        movePath(path, resolveEntryPath(dirname(path), typedName)),
+        movePath(path, resolveEntryPath(getParentDirectory(path), typedName)),
       moveEntry: ({ path, name }, destinationDirectory) =>
         movePath(path, `${destinationDirectory}/${name}`),
     };

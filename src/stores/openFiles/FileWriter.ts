@@ -1,8 +1,9 @@
-import { basename, dirname } from 'pathe';
+import { basename } from 'pathe';
 
 import { readTextFile, writeTextFile } from '@/api/files/textFiles';
 import { markFileSaved } from '@/lib/documents/fileState';
 import type { DiskConflict, OpenFile } from '@/lib/documents/OpenFile';
+import { getParentDirectory } from '@/lib/documents/paths';
 import { describeError, UserError } from '@/lib/errors';
 
 import { reloadFile, synchronizeFile } from './diskChanges';
@@ -63,7 +64,7 @@ export function createFileWriter(
   }
 
   async function recreateFile(file: OpenFile): Promise<void> {
-    await fileSystem.createDirectory(dirname(file.path));
+    await fileSystem.createDirectory(getParentDirectory(file.path));
     await overwriteFile(file);
   }
 

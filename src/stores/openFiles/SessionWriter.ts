@@ -3,6 +3,7 @@ import { relative } from 'pathe';
 
 import type { SessionStorage, TabsRecord } from '@/api/files/SessionStorage';
 import type { OpenFile } from '@/lib/documents/OpenFile';
+import { isInsideDirectory } from '@/lib/documents/paths';
 import { serializeText } from '@/lib/documents/textFormat';
 import { createSerialQueue } from '@/lib/serialQueue';
 
@@ -58,8 +59,12 @@ export function createSessionWriter(
   let flushTimer: ReturnType<typeof setTimeout> | undefined;
   let isFailing = false;
 
-  function getRelativePath(file: OpenFile): string {
-    return relative(resolveProjectDirectory(context, file.projectId), file.path);
+  function getRelativePath({ projectId, path }: OpenFile): string {
+    const directory = resolveProjectDirectory(context, projectId);
+    // `relative` would turn a backslash in the name of a user's file into a slash.
+    return isInsideDirectory(path, directory)
+      ? path.slice(directory.length + 1)
+      : relative(directory, path);
   }
 
   async function writeRecoveryCopy(file: OpenFile): Promise<void> {

@@ -1,12 +1,17 @@
 import { ChangeSet, type Text } from '@codemirror/state';
 import { sortBy } from 'es-toolkit';
-import { basename, normalize } from 'pathe';
+import { basename } from 'pathe';
 
 import { type FileTransaction, runFileTransaction } from '@/api/files/fileTransaction';
 import { applyTransaction } from '@/lib/documents/editHistory';
 import type { FileOperation, TextEdit } from '@/lib/documents/FileOperation';
 import type { OpenFile } from '@/lib/documents/OpenFile';
-import { isInsideDirectory, isSameOrInside, mapPathThroughMove } from '@/lib/documents/paths';
+import {
+  isInsideDirectory,
+  isSameOrInside,
+  mapPathThroughMove,
+  normalizePath,
+} from '@/lib/documents/paths';
 import { getOffsetRange } from '@/lib/documents/positions';
 import { createDocument } from '@/lib/documents/textFormat';
 import { UserError } from '@/lib/errors';
@@ -77,7 +82,7 @@ export async function applyFileOperations(
   const drafts = context.table.listProjectFiles(projectId).map((file) => createDraft(file, true));
 
   function validatePath(rawPath: string): string {
-    const path = normalize(rawPath).replace(/\/$/, '');
+    const path = normalizePath(rawPath);
     if (!isInsideDirectory(path, projectDirectory)) {
       throw new UserError(`${basename(path)} is outside the project.`);
     }

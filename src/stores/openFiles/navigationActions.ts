@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit';
-import { basename, normalize } from 'pathe';
+import { basename } from 'pathe';
 
+import { normalizePath } from '@/lib/documents/paths';
 import { getOffsetAtPosition } from '@/lib/documents/positions';
 import type { FileLocation } from '@/lib/model/position';
 
@@ -35,7 +36,9 @@ export function createNavigationActions(
     const { activeProjectId } = projects.getState();
     if (activeProjectId === null) return null;
     try {
-      const fileId = await enqueueDiskTask(() => findOrAddTab(activeProjectId, normalize(path)));
+      const fileId = await enqueueDiskTask(() =>
+        findOrAddTab(activeProjectId, normalizePath(path)),
+      );
       activateFile(fileId);
       return fileId;
     } catch (error) {

@@ -1,10 +1,11 @@
 import { orderBy, uniq, uniqBy } from 'es-toolkit';
-import { basename, resolve } from 'pathe';
+import { basename } from 'pathe';
 
 import type { RecoveryCopy, SessionStorage, TabsRecord } from '@/api/files/SessionStorage';
 import { readTextFile } from '@/api/files/textFiles';
 import { createOpenFile, markFileSaved, updateOpenFile } from '@/lib/documents/fileState';
 import type { OpenFile } from '@/lib/documents/OpenFile';
+import { normalizePath } from '@/lib/documents/paths';
 import { getOffsetAtPosition } from '@/lib/documents/positions';
 import { parseText } from '@/lib/documents/textFormat';
 
@@ -35,7 +36,8 @@ export async function readSession(
 ): Promise<Session> {
   const { fileSystem } = context.system;
   const projectDirectory = resolveProjectDirectory(context, projectId);
-  const resolvePath = (relativePath: string): string => resolve(projectDirectory, relativePath);
+  const resolvePath = (relativePath: string): string =>
+    normalizePath(`${projectDirectory}/${relativePath}`);
 
   async function reportFailure<Value>(
     summary: string,
