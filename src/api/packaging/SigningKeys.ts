@@ -20,7 +20,7 @@ export interface SigningKeys {
 }
 
 export async function generateSigningKey(
-  primitives: PackagingPrimitives,
+  primitives: Pick<PackagingPrimitives, 'generateKeyPair' | 'signBytes'>,
   variant: PackageVariant,
 ): Promise<SigningKey> {
   const keyPair = await primitives.generateKeyPair();

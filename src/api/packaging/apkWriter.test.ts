@@ -1,0 +1,68 @@
+import { open as openApk } from '@devicefarmer/adbkit-apkreader';
+import fc from 'fast-check';
+
+import type { PackageOptions } from '@/lib/model/packageOptions';
+import { createFakeFileSystem } from '@dev/fake/fakeFileSystem';
+import { createFakePackagingService } from '@dev/fake/fakePackagingService';
+import { nodeCryptoPrimitives } from '@dev/packaging/nodeCrypto';
+import { SAMPLE_OPTIONS } from '@tests/support/packaging/sampleApk';
+
+import { assembleApk, signApk } from './apkWriter';
+import { generateSigningKey } from './SigningKeys';
+
+const keyPromise = generateSigningKey(nodeCryptoPrimitives, 'debug');
+
+async function writeApk(overrides: Partial<PackageOptions> = {}) {
+  const fileSystem = createFakeFileSystem();
+  const primitives = createFakePackagingService(fileSystem);
+  fileSystem.writeText('/libapp.so', 'library');
+  const unsignedApk = await assembleApk(primitives, '/demo.apk', {
+    options: { ...SAMPLE_OPTIONS, ...overrides },
+    libraryPath: '/libapp.so',
+    icon: null,
+  });
+  const sizeBytes = await signApk(primitives, unsignedApk, await keyPromise);
+  const bytes = Buffer.from(await fileSystem.readFile('/demo.apk'));
+  return { sizeBytes, bytes, manifest: await (await openApk(bytes)).readManifest() };
+}
+
+test('reports the size of the signed file', async () => {
+  const { sizeBytes, bytes } = await writeApk();
+
+  expect(sizeBytes).toBe(bytes.length);
+});
+
+test('declares a launcher NativeActivity without code, for Android 11 and later', async () => {
+  expect((await writeApk()).manifest).toMatchObject({
+    usesSdk: { minSdkVersion: 30 },
+    application: {
+      hasCode: false,
+      launcherActivities: [{ name: 'android.app.NativeActivity', exported: true }],
+    },
+  });
+});
+
+test.each([
+  ['debug', true],
+  ['release', false],
+] as const)('the %s variant has debuggable=%s', async (variant, debuggable) => {
+  expect((await writeApk({ variant })).manifest).toMatchObject({ application: { debuggable } });
+});
+
+test.each(['@string/name', '?attr', '123', 'true', '#fff', '<b>"&', 'label'])(
+  'keeps the label %s as text',
+  async (label) => {
+    expect((await writeApk({ label })).manifest).toMatchObject({ application: { label } });
+  },
+);
+
+test('keeps a label in any script', async () => {
+  const labels = fc.string({ unit: 'grapheme', minLength: 1, maxLength: 50 });
+
+  await fc.assert(
+    fc.asyncProperty(labels, async (label) => {
+      expect((await writeApk({ label })).manifest).toMatchObject({ application: { label } });
+    }),
+    { numRuns: 40 },
+  );
+});

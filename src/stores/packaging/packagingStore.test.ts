@@ -1,0 +1,180 @@
+import { createFakeServices } from '@dev/fake/createFakeServices';
+import { createPosixError } from '@dev/posixError';
+import { pickEmptyDirectory } from '@tests/support/git/transfers';
+import { buildPackage, createGuiProject, setPickedFile } from '@tests/support/packaging/guiProject';
+import { SAMPLE_ICON, SAMPLE_OPTIONS } from '@tests/support/packaging/sampleApk';
+import { createRunDriver } from '@tests/support/runs';
+import { answerDialog, startTestApp } from '@tests/support/testApp';
+import { waitUntil } from '@tests/support/waitUntil';
+
+async function createFixture() {
+  const services = createFakeServices();
+  const app = await startTestApp(services);
+  const project = await createGuiProject(app);
+  const { getState } = app.stores.packaging;
+  return {
+    ...createRunDriver(app, project),
+    services,
+    app,
+    project,
+    getState,
+    startPackaging: async () => (await getState().startPackaging(project, SAMPLE_OPTIONS))!,
+    listApkPaths: () =>
+      services.fileSystem
+        .listFilePaths(app.system.directories.data)
+        .filter((path) => path.endsWith('.apk')),
+    relaunchApp: async () => {
+      await app.dispose();
+      return (await startTestApp(services)).stores.packaging.getState();
+    },
+  };
+}
+
+test('a build records an artifact with the size of its file', async () => {
+  const { app, project, services } = await createFixture();
+
+  const { artifact, apkPath } = await buildPackage(app, project);
+
+  const { sizeBytes } = (await services.fileSystem.getFileInfo(apkPath))!;
+  expect(artifact).toMatchObject({ ...SAMPLE_OPTIONS, projectId: project.id, sizeBytes });
+});
+
+test.each([
+  ['debug', 'release', false],
+  ['release', 'debug', true],
+] as const)(
+  'the %s variant overrides the %s profile of the run target',
+  async (variant, profile, isRelease) => {
+    const { app, project, services } = await createFixture();
+    await app.stores.runTargets.getState().updateConfiguration(project.id, { profile });
+
+    await buildPackage(app, project, { variant });
+
+    const compilation = services.process.spawnRecords.find(({ args }) => args.includes('rustc'))!;
+    expect(compilation.args.includes('--release')).toBe(isRelease);
+  },
+);
+
+test('building one version twice keeps both files', async () => {
+  const { app, project, listApkPaths } = await createFixture();
+
+  await buildPackage(app, project);
+  await buildPackage(app, project);
+
+  expect(listApkPaths()).toHaveLength(2);
+});
+
+test('artifacts survive a relaunch', async () => {
+  const { app, project, relaunchApp } = await createFixture();
+  const { artifact } = await buildPackage(app, project);
+
+  expect((await relaunchApp()).artifacts).toEqual([artifact]);
+});
+
+test('the options of a build survive a relaunch', async () => {
+  const { app, project, relaunchApp } = await createFixture();
+  await buildPackage(app, project);
+
+  expect(await (await relaunchApp()).readOptions(project)).toEqual(SAMPLE_OPTIONS);
+});
+
+test('the chosen icon is in the APK', async () => {
+  const { app, project, services, getState } = await createFixture();
+  await setPickedFile(services, SAMPLE_ICON);
+  await getState().chooseIcon(project.id);
+
+  const { apkPath } = await buildPackage(app, project);
+
+  expect(
+    Buffer.from(await services.fileSystem.readFile(apkPath)).includes(Buffer.from(SAMPLE_ICON)),
+  ).toBe(true);
+});
+
+test('a file that is no PNG leaves the earlier icon', async () => {
+  const { project, services, getState } = await createFixture();
+  await setPickedFile(services, SAMPLE_ICON);
+  await getState().chooseIcon(project.id);
+  await setPickedFile(services, Uint8Array.of(1, 2, 3));
+
+  await expect(getState().chooseIcon(project.id)).rejects.toThrow('not a PNG image');
+  expect(await getState().readIcon(project.id)).toHaveLength(SAMPLE_ICON.length);
+});
+
+test('a build waits in the queue while the preview is open', async () => {
+  const { services, startRun, startPackaging, getRun, waitForRunEnd } = await createFixture();
+  await startRun();
+  await waitUntil(() => services.packaging.getPreviewLibraryPath() !== undefined);
+
+  const runId = await startPackaging();
+
+  expect(getRun(runId).state).toBe('queued');
+  services.packaging.exitPreview(0);
+  expect((await waitForRunEnd(runId)).state).toBe('succeeded');
+});
+
+test('Stop during the signing leaves no APK', async () => {
+  const { services, startPackaging, stopRun, waitForRunEnd, listApkPaths } = await createFixture();
+  const { digestBytes } = services.packaging;
+  jest.spyOn(services.packaging, 'digestBytes').mockImplementation((bytes) => {
+    void stopRun(runId);
+    return digestBytes(bytes);
+  });
+
+  const runId = await startPackaging();
+
+  expect((await waitForRunEnd(runId)).state).toBe('cancelled');
+  expect(listApkPaths()).toEqual([]);
+});
+
+test('a full disk fails the build with its cause and leaves no APK', async () => {
+  const { services, startPackaging, waitForRunEnd, listApkPaths } = await createFixture();
+  jest
+    .spyOn(services.packaging, 'writeFileAt')
+    .mockRejectedValue(createPosixError('ENOSPC', 'demo.apk'));
+
+  const { failure } = await waitForRunEnd(await startPackaging());
+
+  expect(failure?.message).toContain('out of storage');
+  expect(listApkPaths()).toEqual([]);
+});
+
+test('Save to storage copies the APK under its id, version and variant', async () => {
+  const { app, project, services, getState } = await createFixture();
+  const { artifact } = await buildPackage(app, project);
+  const directory = await pickEmptyDirectory(services);
+
+  await getState().saveArtifact(artifact);
+
+  expect(services.fileSystem.listFilePaths(directory)).toEqual([
+    `${directory}/com.example.demo-1.2.3-debug.apk`,
+  ]);
+});
+
+test.each([
+  ['confirm', 0],
+  [null, 1],
+])('answering %s to Delete leaves %d artifacts', async (answer, expectedCount) => {
+  const { app, project, getState, listApkPaths, relaunchApp } = await createFixture();
+  const { artifact } = await buildPackage(app, project);
+
+  await Promise.all([getState().deleteArtifact(artifact), answerDialog(app, answer)]);
+
+  expect(listApkPaths()).toHaveLength(expectedCount);
+  expect((await relaunchApp()).artifacts).toHaveLength(expectedCount);
+});
+
+test('deleting the project deletes its artifacts and their records', async () => {
+  const { app, project, services, getState, listApkPaths } = await createFixture();
+  await buildPackage(app, project);
+
+  await app.stores.projects.getState().deleteProject(project.id);
+
+  await waitUntil(
+    async () =>
+      !(await services.keyValue.getAllKeys()).some((key) =>
+        /^(artifacts|packageOptions)\//.test(key),
+      ),
+  );
+  await waitUntil(() => listApkPaths().length === 0);
+  expect(getState().artifacts).toEqual([]);
+});

@@ -1,0 +1,85 @@
+import { createSigningKeys } from '@/api/packaging/SigningKeys';
+import { createFakeServices } from '@dev/fake/createFakeServices';
+import { pickEmptyDirectory } from '@tests/support/git/transfers';
+import { buildPackage, createGuiProject } from '@tests/support/packaging/guiProject';
+import { answerDialog, startTestApp } from '@tests/support/testApp';
+
+const PASSWORD = 'correct horse';
+
+async function startDevice() {
+  const services = createFakeServices();
+  const app = await startTestApp(services);
+  const { backUpReleaseKey, restoreReleaseKey } = app.stores.packaging.getState();
+  return {
+    services,
+    app,
+    restoreReleaseKey,
+    getReleaseKey: () => createSigningKeys(app.system).getKey('release'),
+    createBackup: async () => {
+      const directory = await pickEmptyDirectory(services);
+      await backUpReleaseKey(PASSWORD);
+      return services.fileSystem.readFile(`${directory}/peacrab-release-key.p12`);
+    },
+  };
+}
+
+test('a wrong password restores nothing', async () => {
+  const backup = await (await startDevice()).createBackup();
+  const device = await startDevice();
+
+  await expect(device.restoreReleaseKey(backup, 'wrong password')).rejects.toThrow(
+    'The password is wrong',
+  );
+});
+
+test('restoring the current key asks nothing', async () => {
+  const device = await startDevice();
+
+  await device.restoreReleaseKey(await device.createBackup(), PASSWORD);
+
+  expect(device.app.stores.feedback.getState().toast?.message).toBe('Release key restored');
+});
+
+test('a different key is replaced after confirmation', async () => {
+  const [oldDevice, device] = [await startDevice(), await startDevice()];
+  const backup = await oldDevice.createBackup();
+  await device.getReleaseKey();
+
+  await Promise.all([
+    device.restoreReleaseKey(backup, PASSWORD),
+    answerDialog(device.app, 'confirm'),
+  ]);
+
+  expect(await device.getReleaseKey()).toEqual(await oldDevice.getReleaseKey());
+});
+
+test('a different key is kept when the user cancels', async () => {
+  const backup = await (await startDevice()).createBackup();
+  const device = await startDevice();
+  const key = await device.getReleaseKey();
+
+  await Promise.all([device.restoreReleaseKey(backup, PASSWORD), answerDialog(device.app, null)]);
+
+  expect(await device.getReleaseKey()).toEqual(key);
+});
+
+test('no key or password reaches an argument, the environment, a log or another file', async () => {
+  const { app, services, createBackup, getReleaseKey } = await startDevice();
+  await createBackup();
+  await buildPackage(app, await createGuiProject(app), { variant: 'release' });
+
+  const privateKey = Buffer.from((await getReleaseKey()).privateKey);
+  const secrets = [
+    PASSWORD,
+    await services.packaging.getKeyStorePassword(),
+    privateKey.toString('base64'),
+    privateKey.toString('hex'),
+    privateKey.join(','),
+  ];
+  const fileTexts = services.fileSystem
+    .listFilePaths(app.system.directories.data)
+    .map(services.fileSystem.readText);
+  const exposedText = [JSON.stringify(services.process.spawnRecords), ...fileTexts].join('\n');
+
+  expect(secrets.filter((secret) => exposedText.includes(secret))).toEqual([]);
+});

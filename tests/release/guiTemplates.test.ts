@@ -1,0 +1,126 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { difference, uniq } from 'es-toolkit';
+
+import { getProjectDirectory } from '@/lib/appDirectories';
+import type { Project } from '@/lib/model/project';
+import type { AppRuntime } from '@/stores/startApp';
+
+import { detachCleanups } from '../support/cleanup';
+import {
+  buildPackage,
+  createGuiProject,
+  setPickedFile,
+  TEMPLATE_BUILD_TIMEOUT_MS,
+} from '../support/packaging/guiProject';
+import {
+  computeSha256Hex,
+  createCorruptedCopy,
+  readApkDataOffsets,
+  readApkLibrary,
+  readApkManifest,
+  verifyApkSignature,
+} from '../support/packaging/inspectApk';
+import { SAMPLE_ICON, SAMPLE_OPTIONS } from '../support/packaging/sampleApk';
+import { createSandboxServices } from '../support/sandbox/createSandboxServices';
+import { INSTALL_TIMEOUT_MS, installLocalToolchain } from '../support/sandbox/localMachine';
+import { startTestApp } from '../support/testApp';
+import { waitUntil } from '../support/waitUntil';
+
+const CHECKED_SYMBOLS = readFileSync(join(__dirname, 'checkedAndroidSymbols.txt'), 'utf8')
+  .replace(/^#.*/gm, '')
+  .split(/\s+/);
+
+beforeAll(installLocalToolchain, INSTALL_TIMEOUT_MS);
+
+describe.each(['canvas', 'egui', 'slint'] as const)('the %s template', (templateName) => {
+  let app: AppRuntime;
+  let project: Project;
+  let runCleanups: () => Promise<void>;
+
+  beforeAll(async () => {
+    const services = await createSandboxServices();
+    app = await startTestApp(services);
+    // For egui and Slint, this is also the name of a dependency.
+    project = await createGuiProject(app, templateName, templateName);
+    await app.stores.dependencies.getState().downloadDependencies(project);
+    await setPickedFile(services, SAMPLE_ICON);
+    await app.stores.packaging.getState().chooseIcon(project.id);
+    runCleanups = detachCleanups();
+  }, TEMPLATE_BUILD_TIMEOUT_MS);
+
+  afterAll(() => runCleanups());
+
+  describe.each(['debug', 'release'] as const)('as a %s package', (variant) => {
+    let apkPath: string;
+
+    beforeAll(async () => {
+      ({ apkPath } = await buildPackage(app, project, { variant }));
+    }, TEMPLATE_BUILD_TIMEOUT_MS);
+
+    test('has a signature that an independent verifier accepts', async () => {
+      expect(await verifyApkSignature(apkPath)).toMatchObject({ schemeVersion: 2 });
+    });
+
+    test('is rejected once a bit of its library has flipped', async () => {
+      const corruptedPath = await createCorruptedCopy(apkPath, 100_000);
+
+      await expect(verifyApkSignature(corruptedPath)).rejects.toThrow('Digest mismatch');
+    });
+
+    test('has the id, label, version and icon that were chosen', async () => {
+      const { packageId, label, version } = SAMPLE_OPTIONS;
+      const iconSha256 = computeSha256Hex(SAMPLE_ICON);
+
+      expect(await readApkManifest(apkPath)).toMatchObject({
+        packageId,
+        label,
+        version,
+        iconSha256,
+      });
+    });
+
+    test('has an arm64 library that exports the entry point', async () => {
+      expect(await readApkLibrary(apkPath)).toMatchObject({
+        machine: 'EM_AARCH64',
+        exportedSymbols: expect.arrayContaining(['ANativeActivity_onCreate']),
+      });
+    });
+
+    test('aligns the library and its segments to 16 KB', async () => {
+      const offsets = await readApkDataOffsets(apkPath);
+      const { segmentAlignments } = await readApkLibrary(apkPath);
+
+      expect(offsets['lib/arm64-v8a/libmain.so']! % 16_384).toBe(0);
+      expect(uniq(segmentAlignments)).toEqual([16_384]);
+    });
+
+    test('imports only symbols that Android 11 exports', async () => {
+      const { requiredSymbols } = await readApkLibrary(apkPath);
+
+      expect(requiredSymbols).toContain('malloc');
+      expect(difference(requiredSymbols, CHECKED_SYMBOLS)).toEqual([]);
+    });
+  });
+
+  test(
+    'shows no problems in the editor',
+    async () => {
+      const { openFiles, languageServer, diagnostics } = app.stores;
+      await openFiles
+        .getState()
+        .openFile(`${getProjectDirectory(app.system.directories, project)}/src/lib.rs`);
+
+      languageServer.getState().requestServer(project.id);
+      await waitUntil(
+        () => languageServer.getState().status === 'ready' && !diagnostics.getState().isChecking,
+        TEMPLATE_BUILD_TIMEOUT_MS,
+      );
+
+      expect(diagnostics.getState()).toMatchObject({ projectId: project.id, checkError: null });
+      expect([...diagnostics.getState().diagnosticsByPath.values()]).toEqual([]);
+    },
+    TEMPLATE_BUILD_TIMEOUT_MS,
+  );
+});

@@ -1,0 +1,3 @@
+declare module '@devicefarmer/adbkit-apkreader' {
+  export function open(apk: Buffer): Promise<{ readManifest: () => Promise<unknown> }>;
+}

@@ -1,0 +1,53 @@
+import { applyTemplate } from '@/api/packaging/applyTemplate';
+import type { TemplateName } from '@/lib/gui/templates';
+import { isRunActive } from '@/lib/model/buildRun';
+import type { PackageOptions } from '@/lib/model/packageOptions';
+import type { Project } from '@/lib/model/project';
+import type { AppRuntime } from '@/stores/startApp';
+import type { StandInServices } from '@dev/StandInServices';
+
+import { createRunDriver } from '../runs';
+import { waitUntil } from '../waitUntil';
+import { SAMPLE_OPTIONS } from './sampleApk';
+
+/** A template has up to 200 dependencies to download and compile. */
+export const TEMPLATE_BUILD_TIMEOUT_MS = 40 * 60_000;
+
+export function createGuiProject(
+  { system, stores }: AppRuntime,
+  templateName: TemplateName = 'canvas',
+  name = 'demo',
+) {
+  return stores.projects.getState().createProject({
+    name,
+    packageKind: 'lib',
+    applyTemplate: (directory) => applyTemplate(system.fileSystem, templateName, directory),
+  });
+}
+
+/** Runs Build & Package to its end. Rejects, with the log, unless it succeeds. */
+export async function buildPackage(
+  app: AppRuntime,
+  project: Project,
+  overrides: Partial<PackageOptions> = {},
+) {
+  const { packaging } = app.stores;
+  const runId = await packaging
+    .getState()
+    .startPackaging(project, { ...SAMPLE_OPTIONS, ...overrides });
+  const { getRun, waitForRunEnd } = createRunDriver(app, project);
+  await waitUntil(() => !isRunActive(getRun(runId!)), TEMPLATE_BUILD_TIMEOUT_MS);
+  const result = await waitForRunEnd(runId);
+  if (result.state !== 'succeeded')
+    throw new Error(`Packaging failed: failure=${JSON.stringify(result.failure)}\n${result.text}`);
+  const artifact = packaging.getState().artifacts[0]!;
+  return { artifact, apkPath: `${app.system.directories.data}/${artifact.filePath}` };
+}
+
+/** Makes the simulated picker return a file with the content `bytes`. */
+export async function setPickedFile({ documents, fileSystem }: StandInServices, bytes: Uint8Array) {
+  const path = `${documents.storageDirectory}/picked-file`;
+  await fileSystem.createDirectory(documents.storageDirectory);
+  await fileSystem.writeFileAtomically(path, bytes);
+  documents.state.pickedPath = path;
+}

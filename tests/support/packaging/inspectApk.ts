@@ -1,0 +1,64 @@
+import { execFile } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { readFile, writeFile } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+import { promisify } from 'node:util';
+
+import { ensureCacheEntry } from '@dev/host/ensureCacheEntry';
+
+const runProgram = promisify(execFile);
+
+const SCRIPT_PATH = join(__dirname, 'inspect_apk.py');
+const REQUIREMENTS_PATH = join(__dirname, 'requirements.txt');
+
+interface LibraryReport {
+  machine: string;
+  segmentAlignments: number[];
+  exportedSymbols: string[];
+  requiredSymbols: string[];
+}
+
+export function computeSha256Hex(bytes: Uint8Array) {
+  return createHash('sha256').update(bytes).digest('hex');
+}
+
+async function runInspector(command: string, apkPath: string): Promise<unknown> {
+  const requirementsHash = computeSha256Hex(await readFile(REQUIREMENTS_PATH));
+  const packageDirectory = resolve('.cache/apk-inspector', requirementsHash.slice(0, 16));
+  await ensureCacheEntry(packageDirectory, (directory) =>
+    runProgram('python3', ['-m', 'pip', 'install', '--target', directory, '-r', REQUIREMENTS_PATH]),
+  );
+  const { stdout } = await runProgram('python3', [SCRIPT_PATH, command, apkPath], {
+    env: { ...process.env, PYTHONPATH: packageDirectory },
+  });
+  return JSON.parse(stdout);
+}
+
+/** Rejects unless the signature is valid. */
+export async function verifyApkSignature(apkPath: string) {
+  return (await runInspector('signature', apkPath)) as {
+    schemeVersion: number;
+    certificateHex: string;
+  };
+}
+
+export function readApkManifest(apkPath: string) {
+  return runInspector('manifest', apkPath);
+}
+
+/** Resolves to the offset of each entry's data, by entry name. Rejects for a wrong CRC. */
+export async function readApkDataOffsets(apkPath: string) {
+  return (await runInspector('offsets', apkPath)) as Record<string, number>;
+}
+
+export async function readApkLibrary(apkPath: string) {
+  return (await runInspector('library', apkPath)) as LibraryReport;
+}
+
+/** Copies the APK with one bit flipped. A negative `offset` counts from the end. */
+export async function createCorruptedCopy(apkPath: string, offset: number) {
+  const bytes = await readFile(apkPath);
+  const copyPath = `${apkPath}.corrupted`;
+  await writeFile(copyPath, bytes.with(offset, bytes.at(offset)! ^ 1));
+  return copyPath;
+}
