@@ -1,7 +1,7 @@
 import { createSerialQueue } from '@/lib/serialQueue';
 import type { DeviceService } from '@/services/DeviceService';
 
-export interface ForegroundTask {
+interface ForegroundTask {
   /** Shown in the notification, such as "Building hello". */
   label: string;
   /** Called when the user taps Stop in the notification. */
