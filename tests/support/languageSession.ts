@@ -8,12 +8,10 @@ import type { LanguagePanel } from '@/stores/language/LanguageToolsState';
 import { selectActiveFile, selectFileByPath } from '@/stores/openFiles/selectors';
 
 import { detachCleanups } from './cleanup';
+import { formatMarkedText, parseMarkedText } from './markedText';
 import { createTestProject, startTestApp } from './testApp';
 import { createTestHostServices } from './testServices';
 import { waitUntil } from './waitUntil';
-
-/** One marks the cursor, and two mark a selection. */
-const CURSOR_MARKER = '$0';
 
 /** Opens `src/main.rs` of a new project "demo" with auto-save off, and starts no server yet. */
 export async function createLanguageSession(
@@ -54,22 +52,12 @@ export async function createLanguageSession(
     /** Replaces the text of a buffer without saving it, and activates its tab. */
     setText: async (markedText: string, path = 'src/main.rs') => {
       await openFile(`${fixture.directory}/${path}`);
-      const parts = markedText.split(CURSOR_MARKER);
-      const anchor = parts[0]!.length;
+      const { doc, selection } = parseMarkedText(markedText);
       const { id, content } = getActiveFile();
-      dispatchTransaction(id, {
-        changes: { from: 0, to: content.length, insert: parts.join('') },
-        selection: { anchor, head: parts.length === 3 ? anchor + parts[1]!.length : anchor },
-      });
+      dispatchTransaction(id, { changes: { from: 0, to: content.length, insert: doc }, selection });
     },
 
-    getMarkedText: () => {
-      const { editorState } = getActiveFile();
-      const { from, to } = editorState.selection.main;
-      const selectedParts = from === to ? [] : [editorState.sliceDoc(from, to)];
-      const parts = [editorState.sliceDoc(0, from), ...selectedParts, editorState.sliceDoc(to)];
-      return parts.join(CURSOR_MARKER);
-    },
+    getMarkedText: () => formatMarkedText(getActiveFile().editorState),
 
     typeText: (text: string) => {
       for (const character of text) {

@@ -10,7 +10,7 @@ import { encodeRange } from './conversions';
 /** Each `didChange` restarts the server's analysis, so a burst of keystrokes is sent as one. */
 const CHANGE_DEBOUNCE_MS = 200;
 
-export interface SyncedDocument {
+interface SyncedDocument {
   path: string;
   content: Text;
   version: number;
@@ -24,6 +24,7 @@ export interface DocumentSync {
   closeDocument: (path: string) => void;
   /** Saving a manifest or a build script makes the server load it again. */
   notifySaved: (path: string) => void;
+  isDocumentOpen: (path: string) => boolean;
   flushChanges: () => void;
   /** Grows with every change of any open document. */
   getChangeCount: () => number;
@@ -57,6 +58,7 @@ export function createDocumentSync(connection: lsp.MessageConnection): DocumentS
   }
 
   return {
+    isDocumentOpen: (path) => openPaths.has(path),
     flushChanges,
     getChangeCount: () => changeCount,
     openDocument({ path, content, version }) {

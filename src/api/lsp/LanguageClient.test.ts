@@ -2,6 +2,7 @@ import { type ChangeSpec, EditorState } from '@codemirror/state';
 import { identity } from 'es-toolkit';
 import * as lsp from 'vscode-languageserver-protocol';
 
+import { createFakeFileSystem } from '@dev/fake/fakeFileSystem';
 import { registerCleanup } from '@tests/support/cleanup';
 
 import { type ByteConnection, createByteConnection } from './connection';
@@ -14,16 +15,17 @@ function createFixture() {
   const server: ByteConnection = createByteConnection((bytes) => receiveBytes(bytes));
   const { connection, receiveBytes } = createByteConnection(server.receiveBytes);
   registerCleanup(() => connection.dispose());
-  const client = createLanguageClient(
+  const client = createLanguageClient({
     connection,
-    {},
-    {
+    capabilities: {},
+    fileSystem: createFakeFileSystem(),
+    stdSources: {
       serverDirectory: '/std',
       getServerPath: identity,
       getUserPath: identity,
       expandDocumentation: jest.fn(),
     },
-  );
+  });
   let state = EditorState.create({ doc: 'a\nb' });
   let version = 1;
   client.documents.openDocument({ path: PATH, content: state.doc, version });

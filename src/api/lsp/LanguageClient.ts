@@ -1,8 +1,11 @@
 import * as lsp from 'vscode-languageserver-protocol';
 
+import { decodeText } from '@/lib/documents/textFormat';
 import { convertPathToUri, convertUriToPath } from '@/lib/language/fileUri';
-import type { FileLocation } from '@/lib/model/position';
+import type { FileLocation, TextRange } from '@/lib/model/position';
+import type { FileSystemService } from '@/services/FileSystemService';
 
+import { decodeRange } from './conversions';
 import { createDocumentSync, type DocumentSync } from './DocumentSync';
 import type { StdSources } from './StdSources';
 
@@ -34,18 +37,32 @@ export interface LanguageClient {
   encodeDocument: (path: string) => lsp.TextDocumentIdentifier;
   encodeLocation: (location: FileLocation) => lsp.TextDocumentPositionParams;
   decodeUri: (uri: string) => string;
+  /** For a file that may not be open. The server reads it from disk, and counts a BOM as a column. */
+  decodeFileRange: (path: string, range: lsp.Range) => Promise<TextRange>;
   expandDocumentation: StdSources['expandDocumentation'];
+}
+
+interface LanguageClientOptions {
+  connection: lsp.MessageConnection;
+  capabilities: lsp.ServerCapabilities;
+  stdSources: StdSources;
+  fileSystem: FileSystemService;
 }
 
 function isAbandonedRequestError(error: unknown): boolean {
   return error instanceof lsp.ResponseError && ABANDONED_REQUEST_CODES.includes(error.code);
 }
 
-export function createLanguageClient(
-  connection: lsp.MessageConnection,
-  capabilities: lsp.ServerCapabilities,
-  stdSources: StdSources,
-): LanguageClient {
+function skipBom({ line, character }: lsp.Position): lsp.Position {
+  return { line, character: line === 0 ? Math.max(character - 1, 0) : character };
+}
+
+export function createLanguageClient({
+  connection,
+  capabilities,
+  stdSources,
+  fileSystem,
+}: LanguageClientOptions): LanguageClient {
   const documents = createDocumentSync(connection);
   let isDisposed = false;
   connection.onDispose(() => {
@@ -55,6 +72,14 @@ export function createLanguageClient(
 
   function encodeDocument(path: string): lsp.TextDocumentIdentifier {
     return { uri: convertPathToUri(stdSources.getServerPath(path)) };
+  }
+
+  async function decodeFileRange(path: string, range: lsp.Range): Promise<TextRange> {
+    const canFollowBom = range.start.line === 0 && !documents.isDocumentOpen(path);
+    // An edit can refer to a file that an earlier step of it has yet to create.
+    const isOnDisk = canFollowBom && (await fileSystem.getFileInfo(path)) !== null;
+    const hasBom = isOnDisk && decodeText(await fileSystem.readFile(path)).textFormat.hasBom;
+    return decodeRange(hasBom ? { start: skipBom(range.start), end: skipBom(range.end) } : range);
   }
 
   const sendRequest: LanguageClient['sendRequest'] = async (type, params, abortSignal) => {
@@ -90,6 +115,7 @@ export function createLanguageClient(
       position: { line, character: column },
     }),
     decodeUri: (uri) => stdSources.getUserPath(convertUriToPath(uri)),
+    decodeFileRange,
     expandDocumentation: stdSources.expandDocumentation,
   };
 }

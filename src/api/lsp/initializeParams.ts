@@ -69,6 +69,7 @@ export function createInitializeParams(target: AnalysisTarget): lsp.InitializePa
         links: { enable: false },
         memoryLayout: { enable: false },
         dropGlue: { enable: false },
+        maxSubstitutionLength: 'hide',
       },
       signatureInfo: { documentation: { enable: false } },
       semanticHighlighting: {

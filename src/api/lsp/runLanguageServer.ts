@@ -1,5 +1,6 @@
 import * as lsp from 'vscode-languageserver-protocol';
 
+import { SIGKILL_EXIT_CODE } from '@/lib/cargo/explainFailure';
 import { UserError } from '@/lib/errors';
 import { convertUriToPath } from '@/lib/language/fileUri';
 import type { Diagnostic } from '@/lib/model/diagnostic';
@@ -13,10 +14,11 @@ import { createInitializeParams } from './initializeParams';
 import { createLanguageClient, type LanguageClient } from './LanguageClient';
 import { chooseStdSources } from './StdSources';
 
-const SIGKILL_EXIT_CODE = 137;
+/** Enough of the end of the server's stderr for a panic message and its backtrace. */
+const MAX_STDERR_LENGTH = 20_000;
 
-/** Enough of the server's stderr for a panic message. */
-const MAX_STDERR_LENGTH = 500;
+/** The cause is shown in a banner above the code. */
+const MAX_CAUSE_LENGTH = 160;
 
 export interface ServerStatus {
   health: 'ok' | 'warning' | 'error';
@@ -45,10 +47,14 @@ export interface ServerListener {
 }
 
 function createExitError(exitCode: number, stderr: string): UserError {
+  if (exitCode === SIGKILL_EXIT_CODE) {
+    return new UserError(
+      'Android ended rust-analyzer, most likely because the phone ran low on memory.',
+    );
+  }
+  const cause = /panicked at .*\n(.+)/.exec(stderr)?.[1] ?? stderr.trim().split('\n').at(-1) ?? '';
   return new UserError(
-    exitCode === SIGKILL_EXIT_CODE
-      ? 'Android ended rust-analyzer, most likely because the phone ran low on memory.'
-      : `rust-analyzer exited with code ${exitCode}. ${stderr.trim()}`.trim(),
+    `rust-analyzer exited with code ${exitCode}. ${cause.slice(0, MAX_CAUSE_LENGTH)}`.trim(),
   );
 }
 
@@ -98,7 +104,9 @@ export async function runLanguageServer(
     const params = createInitializeParams(target);
     const { capabilities } = await connection.sendRequest(lsp.InitializeRequest.type, params);
     void connection.sendNotification(lsp.InitializedNotification.type, {});
-    listener.onInitialized(createLanguageClient(connection, capabilities, stdSources));
+    listener.onInitialized(
+      createLanguageClient({ connection, capabilities, stdSources, fileSystem: system.fileSystem }),
+    );
   }
 
   connection.onError(([error]) => handleProtocolError(error));

@@ -72,8 +72,13 @@ function DocumentationSummary(): ReactNode {
   );
 }
 
+interface CompletionPopupProps {
+  isAboveCursor: boolean;
+  hasSummary: boolean;
+}
+
 /** The summary is on the side away from the cursor, so that no row moves when it arrives. */
-export function CompletionPopup({ isAboveCursor }: { isAboveCursor: boolean }): ReactNode {
+export function CompletionPopup({ isAboveCursor, hasSummary }: CompletionPopupProps): ReactNode {
   const completions = useAppStore('completion', (state) => state.completions);
   const selectedIndex = useAppStore('completion', (state) => state.selectedIndex);
   const closeCompletions = useAppStore('completion', (state) => state.closeCompletions);
@@ -102,7 +107,7 @@ export function CompletionPopup({ isAboveCursor }: { isAboveCursor: boolean }): 
           renderItem={({ item, index }) => <CompletionRow completion={item} index={index} />}
         />
       </View>
-      <DocumentationSummary />
+      {hasSummary && <DocumentationSummary />}
     </Card>
   );
 }

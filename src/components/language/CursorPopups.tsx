@@ -30,8 +30,13 @@ export function CursorPopups(): ReactNode {
   const left = clamp((nameStart ?? cursor).left, EDGE_MARGIN, viewportWidth - width - EDGE_MARGIN);
   const isListAbove = viewportHeight - bottom < Math.min(top, MAX_COMPLETION_LIST_HEIGHT);
   const isSignatureAbove = top >= SIGNATURE_HEIGHT;
-  const list = hasCompletions && <CompletionPopup isAboveCursor={isListAbove} />;
-  const signaturePopup = signature && <SignaturePopup signature={signature} />;
+  // On a small screen the completions get all the room there is.
+  const isCompact = Math.max(top, viewportHeight - bottom) < MAX_COMPLETION_LIST_HEIGHT;
+  const list = hasCompletions && (
+    <CompletionPopup isAboveCursor={isListAbove} hasSummary={!isCompact} />
+  );
+  const isSignatureHidden = signature === null || (hasCompletions && isCompact);
+  const signaturePopup = !isSignatureHidden && <SignaturePopup signature={signature} />;
 
   return (
     <>

@@ -23,12 +23,14 @@ const LOCATION_TITLES: Record<NavigationKind, string> = {
 
 function getSheetProps(panel: Exclude<LanguagePanel, { type: 'rename' }>): {
   title: string;
+  isTall?: boolean;
   children: ReactNode;
 } {
   switch (panel.type) {
     case 'problems':
       return {
         title: 'Problems',
+        isTall: panel.expandedDiagnostic !== undefined,
         children: <ProblemList initialDiagnostic={panel.expandedDiagnostic} />,
       };
     case 'locations':
@@ -39,7 +41,11 @@ function getSheetProps(panel: Exclude<LanguagePanel, { type: 'rename' }>): {
     case 'codeActions':
       return { title: 'Code Actions', children: <CodeActionList actions={panel.actions} /> };
     case 'documentation':
-      return { title: panel.title, children: <DocumentationList markdown={panel.markdown} /> };
+      return {
+        title: panel.title,
+        isTall: panel.previousPanel !== undefined,
+        children: <DocumentationList markdown={panel.markdown} />,
+      };
     case 'outline':
       return { title: 'Outline', children: <OutlineList entries={panel.entries} /> };
   }

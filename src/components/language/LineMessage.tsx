@@ -12,8 +12,8 @@ import { Icon } from '../ui/Icon';
 import { MessageText } from './MessageText';
 import { SeverityIcon } from './SeverityIcon';
 
-/** Room for the card's three lines, and for the handle under the cursor. */
-const REQUIRED_HEIGHT = 120;
+/** With less room beside the cursor's row, the card shows one line instead of three. */
+const FULL_CARD_HEIGHT = 88;
 
 /** The problem on the cursor's line, at whichever edge of the code view is clear of the cursor. */
 export function LineMessage({ diagnostic }: { diagnostic: Diagnostic }): ReactNode {
@@ -21,10 +21,11 @@ export function LineMessage({ diagnostic }: { diagnostic: Diagnostic }): ReactNo
   const cursor = useCursorAnchor();
   if (cursor === null) return null;
 
-  const fitsBelow = cursor.viewportHeight - cursor.bottom >= REQUIRED_HEIGHT;
-  if (!fitsBelow && cursor.top < REQUIRED_HEIGHT) return null;
+  const heightBelow = cursor.viewportHeight - cursor.bottom;
+  const isBelow = heightBelow >= Math.min(cursor.top, FULL_CARD_HEIGHT);
+  const lineCount = Math.max(cursor.top, heightBelow) >= FULL_CARD_HEIGHT ? 3 : 1;
   return (
-    <Card className={clsx('absolute inset-x-2 shadow-lg', fitsBelow ? 'bottom-2' : 'top-2')}>
+    <Card className={clsx('absolute inset-x-2 shadow-lg', isBelow ? 'bottom-2' : 'top-2')}>
       <Pressable
         role="button"
         accessibilityHint={`Shows the details of the ${diagnostic.severity}`}
@@ -35,7 +36,7 @@ export function LineMessage({ diagnostic }: { diagnostic: Diagnostic }): ReactNo
         <MessageText
           message={diagnostic.message}
           variant="caption"
-          numberOfLines={3}
+          numberOfLines={lineCount}
           className="flex-1"
         />
         <Icon icon={arrowRightSLine} size={18} />

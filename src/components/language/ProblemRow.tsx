@@ -24,7 +24,6 @@ function ProblemDetails({ diagnostic }: { diagnostic: Diagnostic }): ReactNode {
   const isChecking = useAppStore('diagnostics', (state) => state.isChecking);
   return (
     <View className="gap-2 px-4 pb-3">
-      <CodeBlock code={fullMessage ?? message} isRust={false} />
       {!isChecking &&
         fixes.map((fix, index) => (
           <CodeActionRow
@@ -35,6 +34,7 @@ function ProblemDetails({ diagnostic }: { diagnostic: Diagnostic }): ReactNode {
             onPress={() => void applyCompilerFix(fix)}
           />
         ))}
+      <CodeBlock code={fullMessage ?? message} isRust={false} />
       {isExplainableCode(code) && (
         <Button
           label={`Explain ${code}`}

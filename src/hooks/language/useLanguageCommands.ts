@@ -93,7 +93,7 @@ export function useLanguageCommands(): void {
       id: 'openCompletions',
       label: 'Show completions',
       icon: listUnordered,
-      shortcuts: ['Ctrl+Space'],
+      shortcuts: ['Ctrl+ '],
       changesText: true,
       runCommand: stores.completion.getState().openCompletions,
     },

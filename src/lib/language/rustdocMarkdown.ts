@@ -13,9 +13,11 @@ export function parseRustdocMarkdown(markdown: string): MarkedToken[] {
   return tokens.filter(({ type }) => type !== 'space' && type !== 'def');
 }
 
-/** Returns the spans of the first paragraph. */
+/** Returns the spans of the first paragraph. Of the rest, only link definitions are parsed. */
 export function getSummaryTokens(markdown: string): Token[] {
-  const [paragraph] = parseRustdocMarkdown(markdown.trim().split('\n\n', 1).join(''));
+  const [firstBlock] = markdown.trim().split('\n\n', 1);
+  const linkDefinitions = markdown.match(/^\[.+\]: .+$/gm) ?? [];
+  const [paragraph] = parseRustdocMarkdown([firstBlock, '', ...linkDefinitions].join('\n'));
   return paragraph?.type === 'paragraph' ? paragraph.tokens : [];
 }
 

@@ -43,7 +43,8 @@ function startSession(
       if (diagnostics.length > 0) diagnosticsByPath.set(path, diagnostics);
       else diagnosticsByPath.delete(path);
     }
-    store.setState({ diagnosticsByPath, isTyping: false });
+    if (changes.length > 0) store.setState({ diagnosticsByPath });
+    store.setState({ isTyping: false });
     for (const [path] of changes) decorateFile(path);
   }
 

@@ -113,10 +113,10 @@ describe('after a crash', () => {
     expect(session.getMarkedText()).toBe('fn $0unsaved() { unsaved() }');
   });
 
-  test('shows what a server that cannot start wrote to stderr', async () => {
+  test('shows the panic message of the server without its backtrace', async () => {
     const session = await createFakeLanguageSession();
     session.services.process.programs.set('rust-analyzer', ({ writeStderr }) => {
-      writeStderr('invalid sysroot\n');
+      writeStderr("thread 'main' panicked at main.rs:1:1:\ninvalid sysroot\nstack backtrace:\n");
       return 2;
     });
 

@@ -10,7 +10,7 @@ import {
 import { runWithRestarts } from '@/api/lsp/runWithRestarts';
 import type { System } from '@/api/System';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
-import { describeError } from '@/lib/errors';
+import { getErrorMessage } from '@/lib/errors';
 import { createSerialQueue } from '@/lib/serialQueue';
 
 import { type BuildsStore, selectIsBuilding } from '../builds/BuildsState';
@@ -83,7 +83,7 @@ export function createLanguageServerStore({
       });
     } catch (error) {
       if (abortSignal.aborted) return;
-      store.setState({ status: 'stopped', statusMessage: describeError(error) });
+      store.setState({ status: 'stopped', statusMessage: getErrorMessage(error) });
     }
   }
 

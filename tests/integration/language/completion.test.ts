@@ -32,7 +32,7 @@ test('completes a method of std and selects its argument', async () => {
 
   await completeName('.pu', 'push');
 
-  expect(session.getMarkedText()).toContain('v.push($0value$0)');
+  expect(session.getMarkedText()).toContain('v.push($1value$0)');
 });
 
 test('shows the whole documentation of a std method', async () => {
@@ -72,7 +72,7 @@ test('moves to the next argument with Tab', async () => {
   const { id, editorState } = session.getActiveFile();
   session.stores.openFiles.getState().dispatchTransaction(id, selectNextTabStop(editorState)!);
 
-  expect(session.getMarkedText()).toContain('add(1, $0right$0)');
+  expect(session.getMarkedText()).toContain('add(1, $1right$0)');
 });
 
 test('indents a postfix snippet to its line', async () => {

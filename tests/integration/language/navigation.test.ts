@@ -121,13 +121,13 @@ test('outlines a file with its nesting', async () => {
 });
 
 test('expands the selection one syntax node at a time', async () => {
-  await session.setText('fn main() { 1 + $02$0 * 3; }');
+  await session.setText('fn main() { 1 + $12$0 * 3; }');
 
   await session.tools.expandSelection();
-  expect(session.getMarkedText()).toBe('fn main() { 1 + $02 * 3$0; }');
+  expect(session.getMarkedText()).toBe('fn main() { 1 + $12 * 3$0; }');
 
   await session.tools.expandSelection();
-  expect(session.getMarkedText()).toBe('fn main() { $01 + 2 * 3$0; }');
+  expect(session.getMarkedText()).toBe('fn main() { $11 + 2 * 3$0; }');
 });
 
 test('colors names by what they refer to', async () => {

@@ -4,7 +4,11 @@ import { type SharedLanguageSession, startSharedSession } from '@tests/support/l
 let session: SharedLanguageSession;
 
 beforeAll(async () => {
-  session = await startSharedSession({ 'src/lib.rs': '', 'src/shapes.rs': 'pub struct Dot;\n' });
+  session = await startSharedSession({
+    'src/lib.rs': '',
+    'src/windows.rs': '\uFEFFpub fn old() {\r\n    old();\r\n}\r\n',
+    'src/shapes.rs': 'pub struct Dot;\n',
+  });
 });
 
 afterAll(() => session.endSession());
@@ -32,12 +36,12 @@ test.each([
   },
   {
     title: /^Extract into function/,
-    code: 'fn main() { let a = $01 + 2$0; }',
+    code: 'fn main() { let a = $11 + 2$0; }',
     expected: 'let a = fun_name();',
   },
   {
     title: /^Remove (all )?(the )?unused imports/,
-    code: '$0use std::{fmt, io};$0\nfn run(_: io::Error) {}',
+    code: '$1use std::{fmt, io};$0\nfn run(_: io::Error) {}',
     expected: 'use std::io;',
   },
 ])('applies the code action $title', async ({ title, code, expected }) => {
@@ -47,11 +51,11 @@ test.each([
 });
 
 test('puts the cursor on the name that an extraction introduces', async () => {
-  const code = 'fn main() {\n    drop($0"$1 \\\\"$0);\n}';
+  const code = 'fn main() {\n    drop($1"$2 \\\\"$0);\n}';
 
   await session.tools.applyCodeAction(await findCodeAction(code, /^Extract into variable/));
 
-  expect(session.getMarkedText()).toMatch(/let \$0\w+ = "\$1 \\\\";/);
+  expect(session.getMarkedText()).toMatch(/let \$0\w+ = "\$2 \\\\";/);
 });
 
 test('offers the fix of the compiler among the code actions', async () => {
@@ -74,7 +78,7 @@ test('creates a file for a code action', async () => {
 });
 
 test('changes nothing when the text was edited after the actions were listed', async () => {
-  const action = await findCodeAction('fn main() { $01 + 2$0; }', /^Extract into variable/);
+  const action = await findCodeAction('fn main() { $11 + 2$0; }', /^Extract into variable/);
   session.typeText('3');
 
   await session.tools.applyCodeAction(action);
@@ -100,6 +104,16 @@ test('renames across files, with one undo step in each', async () => {
 
   expect(session.getFile('src/main.rs').content.toString()).not.toContain('greet');
   expect(session.getFile('src/lib.rs').content.toString()).toBe('pub fn greet() { greet() }');
+});
+
+test('renames in a closed file with a BOM and CRLF', async () => {
+  await session.setText('mod windows;\nfn main() { windows::$0old(); }');
+
+  await renameSymbol('new');
+
+  expect(session.getFile('src/windows.rs').content.toString()).toBe(
+    'pub fn new() {\n    new();\n}\n',
+  );
 });
 
 test('renames the file of a module', async () => {

@@ -27,6 +27,9 @@ const FIND_ARGS = [
 /** A file's change time on disk, or the text of its buffer. */
 type Revision = string | Text;
 
+/** Keyed by the path relative to the project. */
+type Revisions = ReadonlyMap<string, Revision>;
+
 /**
  * A private copy of a project in which open buffers replace their files. It holds no symlink to the
  * project: a write would pass through it, and cargo would miss changes behind it.
@@ -64,7 +67,7 @@ export function createShadowCopy(system: System, target: AnalysisTarget): Shadow
   const { projectDirectory } = target;
   const parentDirectory = `${target.cacheDirectory}/shadow`;
   const directory = `${parentDirectory}/${basename(projectDirectory)}`;
-  let copiedRevisions: ReadonlyMap<string, Revision> | null = null;
+  let copiedRevisions: Revisions | null = null;
 
   async function runTool(program: string, args: string[]): Promise<void> {
     const result = await processRunner.runCommand({ program, args, cwd: projectDirectory });
@@ -81,19 +84,23 @@ export function createShadowCopy(system: System, target: AnalysisTarget): Shadow
   }
 
   /** Copies get the current time as their mtime, which is how cargo notices them. */
-  async function writeRevisions(revisions: [string, Revision][]): Promise<void> {
-    const diskPaths: string[] = [];
-    for (const [relativePath, revision] of revisions) {
-      if (typeof revision === 'string') {
-        diskPaths.push(relativePath);
-      } else {
-        const path = `${directory}/${relativePath}`;
-        await fileSystem.createDirectory(dirname(path));
-        await fileSystem.writeFileAtomically(path, encodeUtf8(revision.toString()));
-      }
+  async function writeChanges(revisions: Revisions, oldRevisions: Revisions): Promise<void> {
+    for (const relativePath of oldRevisions.keys()) {
+      if (!revisions.has(relativePath)) await fileSystem.deletePath(`${directory}/${relativePath}`);
     }
-    for (const batch of chunk(diskPaths, COPY_BATCH_SIZE)) {
+    const changes = [...revisions].filter(
+      ([path, revision]) => oldRevisions.get(path) !== revision,
+    );
+    // A new file is copied even when a buffer replaces it, to get its directory and its mode.
+    const copiedPaths = changes
+      .filter(([path, revision]) => typeof revision === 'string' || !oldRevisions.has(path))
+      .map(([path]) => path);
+    for (const batch of chunk(copiedPaths, COPY_BATCH_SIZE)) {
       await runTool('cp', ['--parents', '--force', '--', ...batch, directory]);
+    }
+    for (const [path, revision] of changes) {
+      if (typeof revision === 'string') continue;
+      await fileSystem.writeFileAtomically(`${directory}/${path}`, encodeUtf8(revision.toString()));
     }
   }
 
@@ -111,12 +118,7 @@ export function createShadowCopy(system: System, target: AnalysisTarget): Shadow
       await fileSystem.createDirectory(directory);
       await linkSiblingProjects();
     }
-    for (const relativePath of oldRevisions?.keys() ?? []) {
-      if (!revisions.has(relativePath)) await fileSystem.deletePath(`${directory}/${relativePath}`);
-    }
-    await writeRevisions(
-      [...revisions].filter(([path, value]) => oldRevisions?.get(path) !== value),
-    );
+    await writeChanges(revisions, oldRevisions ?? new Map());
     copiedRevisions = revisions;
   }
 

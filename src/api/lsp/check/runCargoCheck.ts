@@ -1,3 +1,4 @@
+import { isMissingDependencyFailure, SIGKILL_EXIT_CODE } from '@/lib/cargo/explainFailure';
 import { createLineBuffer } from '@/lib/cargo/LineBuffer';
 import { UserError } from '@/lib/errors';
 import { parseCargoFailure, parseCompilerDiagnostic } from '@/lib/language/compilerDiagnostics';
@@ -13,8 +14,6 @@ const MAX_DIAGNOSTIC_COUNT = 10_000;
 
 /** Holds the report of a failed build script. */
 const MAX_STDERR_LENGTH = 100_000;
-
-const SIGKILL_EXIT_CODE = 137;
 
 export class MissingDependenciesError extends UserError {}
 
@@ -70,7 +69,7 @@ export async function runCargoCheck(
   if (exitCode === SIGKILL_EXIT_CODE || stderr.includes('SIGKILL')) {
     throw new UserError('Android stopped the compiler, most likely to free memory.');
   }
-  if (/--offline|offline mode/.test(stderr))
+  if (isMissingDependencyFailure(stderr))
     throw new MissingDependenciesError('Some dependencies are not downloaded yet.');
   if (stderr.includes('could not compile')) return diagnostics;
   const report = stderr.split(shadowDirectory).join(target.projectDirectory);

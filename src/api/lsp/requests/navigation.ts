@@ -29,11 +29,13 @@ export async function requestLocations(
       : await client.sendRequest(REQUEST_TYPES[kind], params, abortSignal);
 
   // The server sends no `LocationLink`, since `linkSupport` is not announced.
-  const locations = ([result ?? []].flat() as lsp.Location[]).map(({ uri, range }) => ({
-    path: client.decodeUri(uri),
-    line: range.start.line,
-    column: range.start.character,
-  }));
+  const locations = await Promise.all(
+    ([result ?? []].flat() as lsp.Location[]).map(async ({ uri, range }) => {
+      const path = client.decodeUri(uri);
+      const { startLine, startCol } = await client.decodeFileRange(path, range);
+      return { path, line: startLine, column: startCol };
+    }),
+  );
   const distinctLocations = uniqBy(locations, (target) => JSON.stringify(target));
   return sortBy(distinctLocations, ['path', 'line', 'column']);
 }

@@ -1,0 +1,50 @@
+import { expect } from '@playwright/test';
+
+import { createTestProject } from '@tests/support/testApp';
+
+import { test } from './support/test';
+import { getCenter, performLongPress, tapControl } from './support/touch';
+
+const MAIN = `fn main() {
+    let name = String::new();
+    drop(name);
+    println!("{name}");
+    // End.
+}
+`;
+
+test('on a small phone: fix a borrow error, rename, and complete beside the cursor', async ({
+  page,
+  peacrab,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  const { readText } = await peacrab.prepareData((app) =>
+    createTestProject(app, 'hello', { 'src/main.rs': MAIN }),
+  );
+  await peacrab.openApp('/editor');
+
+  await tapControl(page, 'Problems');
+  await tapControl(page, 'Show details');
+  await tapControl(page, /^Consider cloning/);
+  await expect(page.getByLabel('Error on line 4')).toBeHidden();
+
+  await performLongPress(page, await getCenter(page.getByText('main', { exact: true })));
+  await tapControl(page, 'Rename Symbol', 'menuitem');
+  await page.getByLabel('New name').fill('start');
+  await tapControl(page, 'Rename');
+  await expect.poll(() => readText('src/main.rs')).toMatch(/fn start.*drop\(name\.clone\(\)\)/s);
+
+  await page.touchscreen.tap(340, (await getCenter(page.getByText('// End.'))).y);
+  await page.keyboard.type('\nname.capa');
+  await page.getByRole('menuitem', { name: 'capacity()' }).waitFor();
+  const popup = (await page.getByRole('menu', { name: 'Completions' }).boundingBox())!;
+  const typedName = (await page.getByText('capa', { exact: true }).boundingBox())!;
+  const toolbar = (await page.getByRole('button', { name: 'Undo' }).boundingBox())!;
+  const isAboveCursor = popup.y + popup.height <= typedName.y;
+  const isBelowCursor = popup.y >= typedName.y + typedName.height;
+  expect(isAboveCursor || isBelowCursor).toBe(true);
+  expect(popup.y + popup.height).toBeLessThanOrEqual(toolbar.y);
+
+  await tapControl(page, 'capacity()', 'menuitem');
+  await expect.poll(() => readText('src/main.rs')).toContain('name.capacity()');
+});
