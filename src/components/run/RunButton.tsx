@@ -1,3 +1,4 @@
+import androidLine from '@iconify-icons/ri/android-line';
 import boxLine from '@iconify-icons/ri/box-3-line';
 import equalizerLine from '@iconify-icons/ri/equalizer-line';
 import fileListLine from '@iconify-icons/ri/file-list-2-line';
@@ -11,11 +12,21 @@ import { useActiveProject } from '@/hooks/useActiveProject';
 import { useApp } from '@/hooks/useApp';
 import { showRunOutput } from '@/hooks/useRuns';
 import { useTestMarkers } from '@/hooks/useTestMarkers';
+import type { EditorCommand } from '@/lib/editor/commands/EditorCommand';
 
 import { DependenciesSheet } from '../dependencies/DependenciesSheet';
 import { IconButton } from '../ui/IconButton';
 import type { RunSheetName } from './RunMenu';
 import { RunTargetSheet } from './RunTargetSheet';
+
+const PACKAGE_COMMAND: EditorCommand = {
+  id: 'package',
+  label: 'Build & Package',
+  icon: androidLine,
+  placement: 'menu',
+  order: 69,
+  runCommand: () => router.navigate('/package'),
+};
 
 /** The Editor's Run button, with the menu commands and gutter buttons that also start cargo. */
 export function RunButton(): ReactNode {
@@ -62,6 +73,7 @@ export function RunButton(): ReactNode {
       order: 72,
       runCommand: () => showSheet('dependencies'),
     },
+    ...(project?.kind === 'gui' ? [PACKAGE_COMMAND] : []),
   ]);
 
   if (!project) return null;

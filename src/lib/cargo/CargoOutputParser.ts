@@ -4,6 +4,7 @@ import type { OutputEvent } from '@/lib/output/outputEvent';
 import {
   type CargoMessage,
   convertDiagnostic,
+  type Diagnostic,
   isErrorDiagnostic,
   parseCargoMessage,
   renderDiagnostic,
@@ -61,6 +62,7 @@ export function createCargoOutputParser(listener: CargoOutputListener): CargoOut
   const stdout = createLineBuffer();
   const stderr = createLineBuffer();
   const summary: CargoSummary = { artifacts: [], errorText: '', hasProgramStarted: false };
+  const reportedDiagnostics = new Set<string>();
   let isStdoutFromCargo = true;
   let isStderrFromCargo = true;
 
@@ -72,11 +74,18 @@ export function createCargoOutputParser(listener: CargoOutputListener): CargoOut
     summary.errorText = (summary.errorText + stripAnsi(text)).slice(-MAX_ERROR_TEXT_LENGTH);
   }
 
+  /** Cargo repeats a diagnostic for each target that compiles its file. */
+  function handleDiagnostic(diagnostic: Diagnostic): void {
+    const rendered = renderDiagnostic(diagnostic);
+    if (reportedDiagnostics.has(rendered)) return;
+    reportedDiagnostics.add(rendered);
+    if (isErrorDiagnostic(diagnostic)) recordErrorText(`${rendered}\n`);
+    listener.onEvent(convertDiagnostic(diagnostic));
+  }
+
   function handleMessage(cargoMessage: CargoMessage): void {
     if (cargoMessage.reason === 'compiler-message') {
-      const diagnostic = cargoMessage.message;
-      if (isErrorDiagnostic(diagnostic)) recordErrorText(`${renderDiagnostic(diagnostic)}\n`);
-      listener.onEvent(convertDiagnostic(diagnostic));
+      handleDiagnostic(cargoMessage.message);
     } else if (cargoMessage.reason === 'compiler-artifact') {
       const { target, filenames, fresh } = cargoMessage;
       summary.artifacts.push({ targetName: target.name, filePaths: filenames, isFresh: fresh });

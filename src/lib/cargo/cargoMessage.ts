@@ -26,7 +26,7 @@ const cargoMessageSchema = z.discriminatedUnion('reason', [
   z.object({ reason: z.literal('build-finished'), success: z.boolean() }),
 ]);
 
-type Diagnostic = z.infer<typeof diagnosticSchema>;
+export type Diagnostic = z.infer<typeof diagnosticSchema>;
 export type CargoMessage = z.infer<typeof cargoMessageSchema>;
 
 /** Returns null for a line that is not one of cargo's JSON messages, such as a macro's print. */

@@ -1,0 +1,56 @@
+import { expect } from '@playwright/test';
+
+import { ECHO_SOURCE } from '../support/runs';
+import { createTestProject } from '../support/testApp';
+import { test } from './support/test';
+import { tapControl } from './support/touch';
+
+test('check 1: creates a project, changes its message and runs it', async ({ page, peacrab }) => {
+  await peacrab.prepareData();
+  await peacrab.openApp();
+  await tapControl(page, 'New');
+  await page.getByRole('textbox', { name: 'Project name' }).fill('hello');
+  await tapControl(page, 'Create');
+
+  const literal = '"Hello, world!"';
+  const box = (await page
+    .getByLabel('Code editor')
+    .getByText(literal, { exact: true })
+    .boundingBox())!;
+  const cellWidth = box.width / literal.length;
+  await page.touchscreen.tap(box.x + literal.indexOf('world') * cellWidth, box.y + box.height / 2);
+  await page.getByRole('button', { name: 'Left arrow' }).waitFor();
+  await page.keyboard.insertText('small ');
+  await tapControl(page, 'Run');
+
+  await expect(page.getByRole('log').getByText('Hello, small world!')).toBeInViewport();
+  await expect(page.getByText('Success').filter({ visible: true })).toBeVisible();
+});
+
+test('answers a program with the soft keyboard', async ({ page, peacrab }) => {
+  await peacrab.prepareData((app) =>
+    createTestProject(app, 'hello', { 'src/main.rs': ECHO_SOURCE }),
+  );
+  await peacrab.openApp('/run');
+  await tapControl(page, 'Run');
+
+  await tapControl(page, 'Program input', 'textbox');
+  await page.keyboard.type('42\n');
+
+  await expect(page.getByText('You guessed: 42.')).toBeInViewport();
+});
+
+test('follows long output to its last line, and stops the program', async ({ page, peacrab }) => {
+  const source = `fn main() {
+    for number in 1..=200_000 { println!("line {number}"); }
+    std::thread::park();
+  }`;
+  await peacrab.prepareData((app) => createTestProject(app, 'hello', { 'src/main.rs': source }));
+  await peacrab.openApp('/run');
+
+  await tapControl(page, 'Run');
+  await expect(page.getByText('line 200000')).toBeInViewport();
+
+  await tapControl(page, 'Stop');
+  await expect(page.getByText('Cancelled')).toBeVisible();
+});
