@@ -74,7 +74,7 @@ module.exports = {
     defineNodeProject('android', ['tests/android/**/*.test.ts']),
     defineNodeProject('runtime', ['tests/runtime/**/*.test.ts']),
     defineScreenProject('runtime-screens', 'tests/support/setup/sandboxBackend.ts', [
-      'tests/acceptance/{01,02,09,11}-*.test.tsx',
+      'tests/acceptance/{01,02,09,11,12}-*.test.tsx',
     ]),
     defineNodeProject('release', ['tests/release/**/*.test.ts']),
   ],

@@ -34,6 +34,21 @@ window.addEventListener('mousedown', (event) => {
 // The bottom sheet calls this React Native function, which react-native-web lacks.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
+// react-native-web calls the onLayout that a view had one timeout earlier. FlashList can have
+// recycled that cell since, and then throws for the old index. Android calls the current handler.
+window.addEventListener(
+  'error',
+  (event) => {
+    const isStaleLayout =
+      event.message.includes('not enough layouts') &&
+      !String((event.error as Error).stack).includes('renderWithHooks');
+    if (!isStaleLayout) return;
+    event.preventDefault();
+    event.stopImmediatePropagation();
+  },
+  { capture: true },
+);
+
 // Android views have no focus ring or permanent scrollbar, and a long press selects no label.
 const style = document.createElement('style');
 style.textContent = `
