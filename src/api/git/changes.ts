@@ -82,7 +82,9 @@ export async function commitFiles(
   if (untrackedFiles.length > 0) {
     await runOnFiles(repository, ['add', '--intent-to-add'], untrackedFiles);
   }
-  await runOnFiles(repository, ['commit', '--only', `--message=${message}`], changes);
+  // A detached garbage collection would be killed when git exits, and leave its locks behind.
+  const args = ['-c', 'gc.autoDetach=false', 'commit', '--only', `--message=${message}`];
+  await runOnFiles(repository, args, changes);
 }
 
 function getDiscardArgs({ kind }: FileChange): string[] {

@@ -59,7 +59,7 @@ export async function extractArchive(
     onPoll: checkOutputSize,
   });
   if (plan.needsPermissions) {
-    await processRunner.runCommand({ program: 'chmod', args: ['-R', 'u+rwX', cwd], cwd: '/' });
+    await processRunner.runCommand({ program: 'chmod', args: ['-R', 'u+rwX', '.'], cwd });
   }
   return plan.rootPath === '' ? cwd : `${cwd}/${plan.rootPath}`;
 }

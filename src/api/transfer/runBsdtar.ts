@@ -4,7 +4,7 @@ import { UserError } from '@/lib/errors';
 import { createUtf8StreamDecoder } from '@/lib/utf8';
 
 import { createCommandFailure } from '../process/commandFailure';
-import type { Command, ProcessRunner } from '../process/ProcessRunner';
+import type { Command, ProcessRunner, RunningProcess } from '../process/ProcessRunner';
 
 /** Short enough that what is written between two polls fits in the storage that imports reserve. */
 const POLL_INTERVAL_MS = 200;
@@ -46,18 +46,18 @@ export async function runBsdtar(
   let partialLine = '';
   let stderr = '';
 
-  function failRun(error: unknown): void {
+  function failRun(error: unknown, child: RunningProcess): void {
     callbackErrors.push(error);
     child.killProcess();
   }
 
-  function onStdout(bytes: Uint8Array): void {
+  function onStdout(bytes: Uint8Array, child: RunningProcess): void {
     const lines = (partialLine + decodeStdout(bytes)).split('\n');
     partialLine = lines.pop() ?? '';
     try {
       for (const line of lines) onStdoutLine?.(line);
     } catch (error) {
-      failRun(error);
+      failRun(error, child);
     }
   }
 
@@ -70,7 +70,9 @@ export async function runBsdtar(
     { onStdout, onStderr },
   );
   child.closeStdin();
-  if (onPoll !== undefined) await pollUntilExit(child.exitCode, onPoll).catch(failRun);
+  if (onPoll !== undefined) {
+    await pollUntilExit(child.exitCode, onPoll).catch((error: unknown) => failRun(error, child));
+  }
   const exitCode = await child.exitCode;
 
   if (callbackErrors.length > 0) throw callbackErrors[0];

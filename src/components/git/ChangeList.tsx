@@ -4,8 +4,8 @@ import { type ReactNode, useState } from 'react';
 import { useAppStore } from '@/hooks/useApp';
 import type { FileChange, LineCounts } from '@/lib/git/status';
 
-import { ChangeRow } from './ChangeRow';
 import { CardButton } from './CardButton';
+import { ChangeRow } from './ChangeRow';
 
 /** The list is part of a card and is not virtualized, while a change can touch thousands of files. */
 const PAGE_SIZE = 50;

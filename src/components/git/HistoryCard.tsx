@@ -6,9 +6,9 @@ import { useAppStore } from '@/hooks/useApp';
 import { formatCount } from '@/lib/formatCount';
 
 import { Button } from '../ui/Button';
+import { CardButton } from './CardButton';
 import { CommitRow } from './CommitRow';
 import { GitCard } from './GitCard';
-import { CardButton } from './CardButton';
 
 export function HistoryCard({ repository }: { repository: Repository }): ReactNode {
   const details = useAppStore('git', (state) => state.details);

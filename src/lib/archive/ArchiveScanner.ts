@@ -11,7 +11,7 @@ const BLOCK_SIZE_BYTES = 4096;
 const MACOS_METADATA_DIRECTORY = '__MACOSX';
 const MACOS_METADATA_FILE_PATTERN = /^(\._|\.DS_Store$)/;
 
-export interface ExtractionPlan {
+interface ExtractionPlan {
   /** The project's directory inside the archive. Empty when nothing wraps the project. */
   rootPath: string;
   excludedPaths: string[];

@@ -43,11 +43,8 @@ export const cloneUrlSchema = z
   .refine((text) => /^https:/i.test(text) || !SCHEME_PATTERN.test(text), SCHEME_MESSAGE)
   .regex(/^https:\/\/[^\s/\\][^\s\\]*$/i, INVALID_URL_MESSAGE)
   .refine((text) => !/^https:\/\/[^/]*@/i.test(text), CREDENTIALS_MESSAGE)
-  .transform((text, context) => {
-    const source = parseHttpsUrl(text);
-    if (source === null) context.addIssue(INVALID_URL_MESSAGE);
-    return source ?? z.NEVER;
-  });
+  .transform(parseHttpsUrl)
+  .refine((source) => source !== null, INVALID_URL_MESSAGE);
 
 /** Returns the branch or tag in `git ls-remote` output with which `pagePath` starts. */
 export function findPageRef(pagePath: string, lsRemoteOutput: string): string | undefined {

@@ -3,7 +3,7 @@ import { parsePatch, type StructuredPatch, type StructuredPatchHunk } from 'diff
 /** A row is one wrapping text view, which a minified file would make too tall to lay out. */
 const MAX_ROW_LENGTH = 2_000;
 
-export interface DiffLine {
+interface DiffLine {
   kind: 'context' | 'added' | 'removed';
   /** 1-based; in the old file for a removed line, and in the new file otherwise. */
   lineNumber: number;

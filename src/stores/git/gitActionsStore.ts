@@ -76,6 +76,7 @@ export function createGitActionsStore({
   git: GitStore;
 }): GitActionsStore {
   const enqueueOperation = createSerialQueue();
+  // A project is not renamed or deleted in the middle of a git command.
   projects.getState().onProjectClosing(() => enqueueOperation(() => Promise.resolve()));
 
   async function runOperation<Result>(operation: Operation<Result>): Promise<Result> {

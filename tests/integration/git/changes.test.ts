@@ -147,7 +147,7 @@ describe('commit', () => {
 
   test('does not read a file name as a pattern', async () => {
     const { actions, directory, runGit } = await startCommittedRepository();
-    writeFiles(directory, { '[a].txt': 'new\n', 'a.txt': 'changed\n' });
+    writeFiles(directory, { '[a].txt': 'new\n', 'a.txt': 'changed text\n' });
 
     await actions.commitFiles(['[a].txt'], 'Add one file');
 
@@ -187,7 +187,7 @@ describe('commit', () => {
 
   test('refuses a file with conflict markers', async () => {
     const { actions, directory, runGit, writeText } = await startCommittedRepository();
-    await writeText('a.txt', 'stashed\n');
+    await writeText('a.txt', 'stashed text\n');
     runGit('stash');
     commitAllFiles(directory, 'Change a', { 'a.txt': 'committed\n' });
     expect(() => runGit('stash', 'pop')).toThrow('Command failed');

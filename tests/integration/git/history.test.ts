@@ -44,7 +44,7 @@ describe('history', () => {
 describe('patch', () => {
   test('git am recreates the unpushed commits, binary files included', async () => {
     const { actions, directory, runGit, services } = await startCommittedRepository();
-    commitAllFiles(directory, 'Change a', { 'a.txt': 'changed\n' });
+    commitAllFiles(directory, 'Change a', { 'a.txt': 'changed text\n' });
     commitAllFiles(directory, 'Add data', { data: '\0\x01' });
     const expectedLog = runGit('log', '--format=%s %T');
 
@@ -84,7 +84,7 @@ describe('branches', () => {
   async function startWithFeatureBranch() {
     const fixture = await startCommittedRepository();
     await fixture.actions.createBranch('feature');
-    commitAllFiles(fixture.directory, 'Change a', { 'a.txt': 'feature\n' });
+    commitAllFiles(fixture.directory, 'Change a', { 'a.txt': 'feature text\n' });
     return fixture;
   }
 

@@ -18,7 +18,7 @@ async function startAppAndServer() {
     remoteDirectory,
     directory: `${app.system.directories.workspace}/demo`,
     getNotices: () => Object.values(app.stores.imports.getState().noticesByProjectId).flat(),
-    addSubmodule(url: string) {
+    addSubmodule: (url: string) => {
       runHostGit(remoteDirectory, 'clone', server.addRepository('library'));
       commitAllFiles(remoteDirectory, 'Add a submodule', {
         '.gitmodules': `[submodule "library"]\npath = library\nurl = ${url}\n`,

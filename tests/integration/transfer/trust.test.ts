@@ -15,7 +15,9 @@ import { waitUntil } from '@tests/support/waitUntil';
 
 /** Imports a project with four files that each write a marker when a tool obeys them. */
 async function importMarkerProject() {
-  const markerDirectory = await createTemporaryDirectory();
+  const services = await createTestHostServices();
+  const markerDirectory = `${(await services.toolchain.getLayout()).dataDirectory}/markers`;
+  await services.fileSystem.createDirectory(markerDirectory);
   const sourceDirectory = await createTemporaryDirectory();
   runHostGit(sourceDirectory, 'init');
   commitAllFiles(sourceDirectory, 'Initial commit', {
@@ -33,7 +35,6 @@ async function importMarkerProject() {
     `touch ${markerDirectory}/git-config; false`,
   );
 
-  const services = await createTestHostServices();
   const spawn = jest.spyOn(services.process, 'spawn');
   const app = await startTestApp(services);
   const project = (await importPath(app, sourceDirectory))!;
