@@ -8,6 +8,7 @@ const USER_MESSAGES_BY_ERROR_CODE = {
   ENOENT: 'The file or folder no longer exists.',
   EEXIST: 'A file or folder with that name already exists.',
   EACCES: 'Peacrab has no permission to use that file.',
+  EAGAIN: 'That folder is still loading. Wait a moment and try again.',
   ENAMETOOLONG: 'That name is too long.',
 };
 

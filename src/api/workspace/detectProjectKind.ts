@@ -6,6 +6,9 @@ import type { ProjectKind } from '@/lib/model/project';
 import { decodeUtf8 } from '@/lib/utf8';
 import type { FileSystemService } from '@/services/FileSystemService';
 
+/** A cloned manifest can be of any size, and it is parsed on the JavaScript thread. */
+const MAX_MANIFEST_BYTES = 1024 * 1024;
+
 const GUI_CRATE_NAMES = ['android-activity', 'eframe', 'iced', 'macroquad', 'slint', 'winit'];
 
 /** A virtual workspace has the first of these kinds that one of its members has. */
@@ -27,8 +30,11 @@ async function readManifest(
   fileSystem: FileSystemService,
   directory: string,
 ): Promise<Manifest | null> {
+  const path = join(directory, 'Cargo.toml');
   try {
-    const bytes = await fileSystem.readFile(join(directory, 'Cargo.toml'));
+    const info = await fileSystem.getFileInfo(path);
+    if (info?.kind !== 'file' || info.sizeBytes > MAX_MANIFEST_BYTES) return null;
+    const bytes = await fileSystem.readFile(path);
     return manifestSchema.parse(parseToml(decodeUtf8(bytes)));
   } catch {
     return null;
