@@ -21,7 +21,7 @@ interface EntryFormProps {
 export function EntryForm({ request, projectDirectory, onClose }: EntryFormProps): ReactNode {
   const { createDirectory, createFile, renameEntry } = useApp().stores.fileTree.getState();
   const describeDirectory = (directory: string): string =>
-    `In ${relative(dirname(projectDirectory), directory)}`;
+    `Inside ${relative(dirname(projectDirectory), directory)}/`;
 
   switch (request.type) {
     case 'createFile':

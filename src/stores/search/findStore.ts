@@ -5,6 +5,7 @@ import type { OffsetRange } from '@/lib/documents/positions';
 import { setMarks } from '@/lib/editor/decorations';
 import { describeError } from '@/lib/errors';
 import { formatCount } from '@/lib/formatCount';
+import { createLatestTaskRunner } from '@/lib/LatestTaskRunner';
 import { findMatches } from '@/lib/search/findMatches';
 import { expandReplacement, type TextMatch } from '@/lib/search/lineMatcher';
 import {
@@ -17,7 +18,6 @@ import { EMPTY_SEARCH_QUERY, type SearchQuery } from '@/lib/search/SearchQuery';
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { selectActiveFile } from '../openFiles/selectors';
-import { createLatestTaskRunner } from '@/lib/LatestTaskRunner';
 
 /** A search reads the whole file, so it waits for a pause in the typing of code. */
 const EDIT_SEARCH_DELAY_MS = 300;

@@ -5,13 +5,13 @@ import { type ProjectSearchResult, searchProject } from '@/api/ripgrep/searchPro
 import type { System } from '@/api/System';
 import { getProjectDirectory } from '@/lib/appDirectories';
 import { describeError } from '@/lib/errors';
+import { createLatestTaskRunner } from '@/lib/LatestTaskRunner';
 import type { Project } from '@/lib/model/project';
 import { EMPTY_SEARCH_QUERY, type SearchQuery } from '@/lib/search/SearchQuery';
 
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { selectProjectFiles } from '../openFiles/selectors';
 import { type ProjectsStore, selectActiveProject } from '../projects/ProjectsState';
-import { createLatestTaskRunner } from '@/lib/LatestTaskRunner';
 
 /** Longer than the pause between two keystrokes, so that typing a word starts one process. */
 const SEARCH_DELAY_MS = 250;
