@@ -13,15 +13,20 @@ import { showRunOutput } from './useRuns';
 /** The scan reads the whole file, so it waits for a pause. Markers follow the text meanwhile. */
 const SCAN_DELAY_MS = 800;
 
-function runTestItem(stores: AppStores, fileId: string, { testPaths }: TestItem): void {
+/** Scanning a longer file would hold up the next keystroke for more than 100 ms. */
+const MAX_SCANNED_LENGTH = 300_000;
+
+function runTestItem(stores: AppStores, fileId: string, { kind, testPaths }: TestItem): void {
   const file = stores.openFiles.getState().files[fileId];
   const project = file && findProject(stores.projects.getState(), file.projectId);
   if (!project) return;
   const { runTests } = stores.runTargets.getState();
-  void runTests(project, { filePath: file.path, testPaths }).then(showRunOutput);
+  const selection = { filePath: file.path, testPaths, includesIgnored: kind === 'function' };
+  void runTests(project, selection).then(showRunOutput);
 }
 
 function createTestMarkers(stores: AppStores, file: OpenFile): GutterMarker[] {
+  if (file.content.length > MAX_SCANNED_LENGTH) return [];
   return findTests(file.content.toString()).map((item) => ({
     offset: file.content.line(item.line + 1).from,
     kind: 'run',

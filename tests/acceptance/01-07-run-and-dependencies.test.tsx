@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { selectActiveFile } from '@/stores/openFiles/selectors';
 import type { AppRuntime } from '@/stores/startApp';
@@ -119,6 +119,16 @@ describe('Run', () => {
     expect(await screen.findByText('Please input your guess.')).toBeOnTheScreen();
   });
 
+  test('Run in terminal shows the program in the Terminal tab', async () => {
+    await openProject();
+    await pressControl('Run');
+
+    await chooseCargoCommand('Run in terminal');
+
+    const terminalOutput = within(await screen.findByLabelText('Terminal output'));
+    expect(await terminalOutput.findByText(/Hello/)).toBeOnTheScreen();
+  });
+
   test('runs the example chosen under Run target', async () => {
     await openProject({ 'examples/demo.rs': 'fn main() { println!("From the example"); }' });
     await pressControl('Run');
@@ -145,7 +155,7 @@ describe('tests', () => {
 
     await pressControl('Run tests in tests');
     await screen.findByText('1 passed, 1 failed');
-    await pressControl(/src\/main\.rs:7:9$/, 'link');
+    await pressControl(/^tests::fails/, 'link');
 
     await expectEditorCursor(app, 6, 8);
   });

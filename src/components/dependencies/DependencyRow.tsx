@@ -10,8 +10,9 @@ import { Row } from '../ui/Row';
 const KIND_LABELS = { normal: null, dev: 'tests', build: 'build script' };
 
 function describeSource({ source, versionRequirement }: CargoDependency): string {
-  if (source === null) return 'local path';
-  return source.startsWith('git+') ? 'Git' : versionRequirement.replace(/^\^/, '');
+  if (source === null) return 'Local folder';
+  if (source.startsWith('git+')) return 'Git repository';
+  return `Version ${versionRequirement.replace(/^\^/, '')}`;
 }
 
 interface DependencyRowProps {

@@ -21,7 +21,7 @@ export function FailureNotice({
   const job = failure.canRetryWithOneJob ? findJob(runId) : undefined;
 
   return (
-    <View className="gap-2 p-3">
+    <View className="gap-2 px-3 pt-3 pb-1">
       <Notice tone="error" message={failure.message} />
       {project && job && (
         <Button

@@ -7,6 +7,7 @@ import { linkSpans } from '@/lib/output/linkSpans';
 import type { OutputRow } from '@/lib/output/OutputBuffer';
 import type { CompilerMessage } from '@/lib/output/outputEvent';
 
+import { Text } from '../ui/Text';
 import { LinkCard } from './LinkCard';
 import { StyledText } from './StyledText';
 
@@ -16,7 +17,12 @@ function CompilerMessageCard({ message }: { message: CompilerMessage }): ReactNo
   const linkLabel = formatLocation(message.location);
   return (
     <LinkCard
-      title={<StyledText spans={titleSpans} />}
+      title={
+        <>
+          <StyledText spans={titleSpans} />
+          {message.label !== null && <Text variant="caption">{message.label}</Text>}
+        </>
+      }
       linkLabel={linkLabel}
       lines={lines.filter((spans) => joinSpans(spans).trim() !== `--> ${linkLabel}`)}
       onPress={() => void openLocation(message.location)}

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { useAppStore } from '@/hooks/useApp';
 import { useRunOutput } from '@/hooks/useRuns';
 import type { TestResult } from '@/lib/output/outputEvent';
 
@@ -10,32 +11,36 @@ import { FailureNotice } from './FailureNotice';
 import { OutputList } from './OutputList';
 import { TestResultList } from './TestResultList';
 
-function summarizeTestResults(results: readonly TestResult[]): string {
-  const countOutcome = (outcome: TestResult['outcome']): number =>
-    results.filter((result) => result.outcome === outcome).length;
-  return `${countOutcome('passed')} passed, ${countOutcome('failed')} failed`;
+function countResults(results: readonly TestResult[], outcome: TestResult['outcome']): number {
+  return results.filter((result) => result.outcome === outcome).length;
 }
 
 /** A run's output, its test results if it has any, and the reason for its failure. */
 export function RunLog({ runId }: { runId: string }): ReactNode {
   const output = useRunOutput(runId);
-  const [view, setView] = useState<'tests' | 'output'>('tests');
+  const hasFailed = useAppStore('builds', (state) => state.runs[runId]?.state === 'failed');
+  const [selectedView, setSelectedView] = useState<'tests' | 'output'>();
   if (output === null) return <LoadingState message="Reading the log…" />;
 
   const { rows, testResults, failure } = output;
   const hasTests = testResults.length > 0;
+  const passedCount = countResults(testResults, 'passed');
+  const failedCount = countResults(testResults, 'failed');
+  // A test binary that crashes reports no failed test, so only the output shows the cause.
+  const view = selectedView ?? (hasFailed && failedCount === 0 ? 'output' : 'tests');
   return (
     <View key={runId} className="flex-1">
+      {failure && <FailureNotice runId={runId} failure={failure} />}
       {hasTests && (
         <View className="px-3 pt-3">
           <SegmentedControl
             label="View"
             options={[
-              { value: 'tests', label: summarizeTestResults(testResults) },
+              { value: 'tests', label: `${passedCount} passed, ${failedCount} failed` },
               { value: 'output', label: 'Full output' },
             ]}
             value={view}
-            onChange={setView}
+            onChange={setSelectedView}
           />
         </View>
       )}
@@ -44,7 +49,6 @@ export function RunLog({ runId }: { runId: string }): ReactNode {
       ) : (
         <OutputList rows={rows} />
       )}
-      {failure && <FailureNotice runId={runId} failure={failure} />}
     </View>
   );
 }

@@ -62,7 +62,15 @@ test('reports the progress bar instead of showing it', () => {
   parser.appendStderr('\x1b[1m    Building\x1b[0m [===>   ] 8/15: rand  \r\x1b[K   Compiling a\n');
 
   expect(listener.onProgress).toHaveBeenCalledWith({ completedUnitCount: 8, totalUnitCount: 15 });
-  expect(getText()).toBe('   Compiling a');
+  expect(getText()).toBe('Compiling a');
+});
+
+test('leaves the package’s directory out of a status line', () => {
+  const { parser, getText } = createFixture();
+
+  parser.appendStderr('\x1b[1m\x1b[92m   Compiling\x1b[0m demo v0.1.0 (/data/workspace/demo)\n');
+
+  expect(getText()).toBe('Compiling demo v0.1.0');
 });
 
 test('shows what a procedural macro prints during the build', () => {
@@ -79,7 +87,7 @@ test('does not take JSON that the program prints for a cargo message', () => {
   parser.appendStderr(RUNNING_LINE);
   parser.appendStdout(BUILD_FINISHED_LINE + BUILD_FINISHED_LINE);
 
-  expect(getText()).toBe(RUNNING_LINE + BUILD_FINISHED_LINE.trim());
+  expect(getText()).toBe((RUNNING_LINE + BUILD_FINISHED_LINE).trim());
 });
 
 test('shows the program’s output after cargo’s when stdout is read first', () => {
@@ -88,7 +96,7 @@ test('shows the program’s output after cargo’s when stdout is read first', (
   parser.appendStdout(`${BUILD_FINISHED_LINE}Guess: `);
   parser.appendStderr(RUNNING_LINE);
 
-  expect(getText()).toBe(`${RUNNING_LINE}Guess: `);
+  expect(getText()).toBe('Running `demo`\nGuess: ');
 });
 
 test('does not report a compilation when every artifact is fresh', () => {

@@ -14,6 +14,9 @@ import { createLineBuffer } from './LineBuffer';
 /** Holds a failed build script's whole report. Only the end of a longer text is kept. */
 const MAX_ERROR_TEXT_LENGTH = 100_000;
 
+/** Cargo right-aligns verbs such as `Compiling` in 12 columns, and adds a space. */
+const VERB_FIELD_WIDTH = 13;
+
 const PROGRESS_PATTERN = /^\s*Building \[.*\] (\d+)\/(\d+)/;
 const PROGRAM_START_PATTERN = /^( {5}Running| {3}Doc-tests) /;
 
@@ -51,6 +54,13 @@ export interface CargoOutputParser {
   appendStdout: (text: string) => void;
   appendStderr: (text: string) => void;
   finishParsing: () => CargoSummary;
+}
+
+/** Removes the padding before the verb and a package's directory, which would wrap on a phone. */
+function shortenStatusLine(line: string): string {
+  const verbField = stripAnsi(line).slice(0, VERB_FIELD_WIDTH);
+  if (!/^ +[A-Z][\w-]+ $/.test(verbField)) return line;
+  return line.replace(/ +/, '').replace(/ \(\/.*\)$/m, '');
 }
 
 /**
@@ -112,7 +122,7 @@ export function createCargoOutputParser(listener: CargoOutputListener): CargoOut
   }
 
   function handleStatusLine(line: string): void {
-    emitText(line);
+    emitText(shortenStatusLine(line));
     recordErrorText(line);
     if (PROGRAM_START_PATTERN.test(stripAnsi(line))) isStderrFromCargo = false;
   }

@@ -58,6 +58,7 @@ export function convertDiagnostic(diagnostic: Diagnostic): OutputEvent {
     message: {
       isError: isErrorDiagnostic(diagnostic),
       rendered: rendered.slice(0, MAX_RENDERED_LENGTH),
+      label: primarySpan.label ?? null,
       location: { path: span.file_name, line: startLine, column: startCol },
     },
   };

@@ -11,6 +11,8 @@ import type { CargoTarget, CargoWorkspace } from './workspace';
 export interface TestSelection {
   filePath: string;
   testPaths: readonly string[];
+  /** Also runs tests marked `#[ignore]`. */
+  includesIgnored?: boolean;
 }
 
 function isTestable(target: CargoTarget): boolean {
@@ -50,7 +52,7 @@ function getTargetArgs({ kind, name }: CargoTarget): string[] {
 export function getTestSelectionArgs(
   workspace: CargoWorkspace,
   configuration: RunConfiguration,
-  { filePath, testPaths }: TestSelection,
+  { filePath, testPaths, includesIgnored }: TestSelection,
 ): string[] {
   const [owner] = findClosestOwners(workspace.packages, filePath, (item) => item.manifestPath);
   const targets = findOwningTargets(owner?.targets.filter(isTestable) ?? [], filePath);
@@ -67,6 +69,7 @@ export function getTestSelectionArgs(
     ),
     ...targets.flatMap(getTargetArgs),
     '--',
+    ...(includesIgnored ? ['--include-ignored'] : []),
     '--exact',
     ...testPaths.map((testPath) => [...modulePath, testPath].join('::')),
   ];

@@ -30,6 +30,7 @@ test('continues a color on the next line', () => {
 test.each([
   ['replaces a line after a carriage return', '10%\r100%', ['100%']],
   ['keeps a line that ends with CRLF', 'one\r\ntwo', ['one', 'two']],
+  ['aligns text after a tab', 'a\t1\nbcd\t2', ['a       1', 'bcd     2']],
   ['drops cursor movement', '\x1b[2J\x1b[1;1H\x1b[?25lboard', ['board']],
   ['keeps only the text of a hyperlink', '\x1b]8;;file:///a\x1b\\name\x1b]8;;\x1b\\', ['name']],
 ])('%s', (_title, text, expectedLines) => {

@@ -15,14 +15,17 @@ export interface AnsiLineParser {
 /** A longer line continues on a new one, so that a limit on lines also bounds memory. */
 export const MAX_LINE_LENGTH = 1_000;
 
+/** Android's text view has no tab stops, so a tab becomes spaces, as many as in a terminal. */
+const TAB_WIDTH = 8;
+
 const CSI_PATTERN = /\x1b\[([0-?]{0,64})[ -/]?([@-~])/;
 const OSC_PATTERN = /\x1b\][^\x07\x1b\n]{0,2048}(?:\x07|\x1b\\)/;
 /** `tput sgr0` selects a character set before it resets the style. */
 const CHARACTER_SET_PATTERN = /\x1b\([0-~]/;
-const NON_TAB_CONTROL_PATTERN = /[\x00-\x08\x0a-\x1f]/;
+const C0_CONTROL_PATTERN = /[\x00-\x1f]/;
 
 const CONTROL_PATTERN = new RegExp(
-  [CSI_PATTERN, OSC_PATTERN, CHARACTER_SET_PATTERN, NON_TAB_CONTROL_PATTERN]
+  [CSI_PATTERN, OSC_PATTERN, CHARACTER_SET_PATTERN, C0_CONTROL_PATTERN]
     .map((pattern) => pattern.source)
     .join('|'),
   'g',
@@ -35,7 +38,7 @@ const LOW_SURROGATE_PATTERN = /[\udc00-\udfff]/;
 
 /** Removes escape sequences and controls other than tab and line feed. */
 export function stripAnsi(text: string): string {
-  return text.replace(CONTROL_PATTERN, (control) => (control === '\n' ? control : ''));
+  return text.replace(CONTROL_PATTERN, (control) => (/^[\t\n]$/.test(control) ? control : ''));
 }
 
 /** Splits a stream into styled lines. Text after a carriage return replaces its line. */
@@ -79,6 +82,8 @@ export function createAnsiLineParser(
 
   function applyControl([control, parameters = '', finalByte]: RegExpExecArray): void {
     if (control === '\n') endLine();
+    else if (control === '\t')
+      appendPrintableText(' '.repeat(TAB_WIDTH - (lineLength % TAB_WIDTH)));
     else if (control === '\r') isAfterCarriageReturn = true;
     else if (finalByte === 'm') style = applySgrParameters(style, parameters);
   }

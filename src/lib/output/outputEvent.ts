@@ -7,6 +7,8 @@ const compilerMessageSchema = z.object({
   isError: z.boolean(),
   /** The compiler's own layout of the message, with ANSI colors. */
   rendered: z.string(),
+  /** The text beside the carets, such as "expected `i32`, found `&str`". */
+  label: z.string().nullable(),
   location: sourceLocationSchema,
 });
 

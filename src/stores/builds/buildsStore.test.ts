@@ -10,7 +10,7 @@ import { waitUntil } from '@tests/support/waitUntil';
 
 import { selectIsBuilding } from './BuildsState';
 
-function createFixture(mainSource = 'fn main() {}', cargoProgram: FakeProgram = runFakeCargo) {
+function createFixture(mainSource = 'fn main() {}', cargoProgram = runFakeCargo) {
   const services = createFakeServices();
   services.process.programs.set('cargo', cargoProgram);
   return createRunFixture(services, { 'src/main.rs': mainSource });

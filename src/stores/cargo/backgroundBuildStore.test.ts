@@ -124,6 +124,16 @@ test('stops for a user’s command', async () => {
   expect(listBuilds()).toMatchObject([{ receivedSignals: ['INT'] }]);
 });
 
+test('stops for a command in the terminal', async () => {
+  const { stores, project, durationsMs, saveEdit, listBuilds } = await createFixture();
+  durationsMs.test = BUILD_DURATION_MS;
+  await saveEdit();
+
+  await stores.terminal.getState().startSession(project, { program: 'cargo', args: ['test'] });
+
+  expect(listBuilds()).toMatchObject([{ receivedSignals: ['INT'] }]);
+});
+
 test('stops for a Run that saves newer text', async () => {
   const { saveEdit, editFile, startRun, listBuilds } = await createFixture();
   await saveEdit();

@@ -72,6 +72,21 @@ test('runs only the selected test, not others whose names contain its name', asy
   expect(testResults).toMatchObject([{ name: 'shapes::has_area', outcome: 'passed' }]);
 });
 
+test('runs an ignored test on request', async () => {
+  const { runTargets, project, directory, waitForRunEnd } = await createFixture({
+    'src/main.rs': 'fn main() {} #[test] #[ignore] fn is_slow() {}',
+  });
+  const selection = {
+    filePath: `${directory}/src/main.rs`,
+    testPaths: ['is_slow'],
+    includesIgnored: true,
+  };
+
+  const { testResults } = await waitForRunEnd(await runTargets.runTests(project, selection));
+
+  expect(testResults).toMatchObject([{ outcome: 'passed' }]);
+});
+
 test('fails a selected test whose file no module declares', async () => {
   const { runTargets, project, directory, waitForRunEnd } = await createFixture({
     'src/orphan.rs': '#[test] fn works() {}',
@@ -126,6 +141,14 @@ test('lists build output in Storage until Clean removes it', async () => {
   expect((await measureUsage()).buildOutputs).toEqual([]);
 });
 
+test('compiles nothing on Run after Run in terminal', async () => {
+  const { stores, runTargets, project, runToEnd } = await createFixture();
+  await runTargets.runInTerminal(project);
+  await waitUntil(() => stores.terminal.getState().sessions[0]?.state === 'exited');
+
+  expect((await runToEnd()).text).toMatch(/^Finished /);
+});
+
 test('compiles nothing on Run after a background build', async () => {
   const { stores, directory, readText, runToEnd } = await createFixture();
   const { openFile, dispatchTransaction, saveFile } = stores.openFiles.getState();
@@ -140,5 +163,5 @@ test('compiles nothing on Run after a background build', async () => {
 
   const { text } = await runToEnd();
 
-  expect(text).toMatch(/^\s+Finished .*\n\s+Running .*\nHello, prebuilt world!$/);
+  expect(text).toMatch(/^Finished .*\nRunning .*\nHello, prebuilt world!$/);
 });
