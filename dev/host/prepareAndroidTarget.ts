@@ -5,8 +5,6 @@ import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-import { stringify as stringifyToml } from 'smol-toml';
-
 import { UserError } from '@/lib/errors';
 import {
   ANDROID_LIBRARY_DIRECTORY,
@@ -19,6 +17,7 @@ import {
   type AndroidTargetOptions,
   buildAndroidTarget,
 } from '@toolchain/android/buildAndroidTarget';
+import { stringify as stringifyToml } from 'smol-toml';
 
 import { ensureCacheEntry } from './ensureCacheEntry';
 

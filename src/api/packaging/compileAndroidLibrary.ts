@@ -37,8 +37,8 @@ export async function compileAndroidLibrary(
 ): Promise<string> {
   const workspace = await context.readWorkspace();
   const cargoPackage = selectAndroidPackage(workspace, configuration.packageName);
-  const libraryTarget = cargoPackage.targets.find((target) => target.kind === 'lib');
-  if (libraryTarget === undefined) throw new UserError(MISSING_ENTRY_POINT_MESSAGE);
+  const hasLibrary = cargoPackage.targets.some((target) => target.kind === 'lib');
+  if (!hasLibrary) throw new UserError(MISSING_ENTRY_POINT_MESSAGE);
 
   await packaging.prepareAndroidTarget();
   const artifacts = await context.runCargo(
@@ -56,11 +56,12 @@ export async function compileAndroidLibrary(
     { env: parseEnvironment(configuration.environmentText) },
   );
 
+  // Procedural macros are shared libraries too, but cargo reports the project's own last.
   const libraryPath = artifacts
     .flatMap((artifact) => artifact.filePaths)
-    .find((path) => path.endsWith(`/lib${libraryTarget.name}.so`));
+    .findLast((path) => path.endsWith('.so'));
   if (libraryPath === undefined) {
-    throw new Error(`Cargo reported no shared library: targetName=${libraryTarget.name}`);
+    throw new Error(`Cargo reported no shared library: packageName=${cargoPackage.name}`);
   }
   return libraryPath;
 }
