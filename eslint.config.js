@@ -104,7 +104,16 @@ module.exports = defineConfig(
       // Node.js and Chromium have these globals, so no test would show that Hermes lacks them.
       'no-restricted-globals': [
         'error',
-        ...['__DEV__', 'Buffer', 'WebAssembly', 'crypto', 'document', 'process', 'window'],
+        ...[
+          '__DEV__',
+          'Buffer',
+          'Iterator',
+          'WebAssembly',
+          'crypto',
+          'document',
+          'process',
+          'window',
+        ],
       ],
       'no-restricted-properties': [
         'error',

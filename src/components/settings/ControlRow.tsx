@@ -14,7 +14,7 @@ export function ControlRow({ title, valueText, children }: ControlRowProps): Rea
   return (
     <View className="gap-2 border-b border-border px-4 py-3">
       <View className="flex-row justify-between">
-        <Text>{title}</Text>
+        <Text className="shrink">{title}</Text>
         <Text tone="mutedForeground">{valueText}</Text>
       </View>
       {children}

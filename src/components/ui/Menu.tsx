@@ -88,10 +88,11 @@ export function Menu({ anchor, items, onClose, header }: MenuProps): ReactNode {
   // Two shrinkable spacers put the menu at the anchor, and give way where it would leave the screen.
   return (
     <Portal>
+      {/* On Android, gestures pass through a view that has no background. */}
       <Pressable
         role="button"
         aria-label="Close menu"
-        className="absolute inset-0"
+        className="absolute inset-0 bg-black/5"
         onPress={onClose}
       />
       <View pointerEvents="box-none" className="absolute inset-2 flex-row">
