@@ -1,4 +1,5 @@
 import './browser/installBrowserShims';
+import './browser/installScreenShims';
 import './browser/installTouchShims';
 
 import { registerApp } from '@/registerApp';
