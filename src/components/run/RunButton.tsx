@@ -16,8 +16,6 @@ import type { EditorCommand } from '@/lib/editor/commands/EditorCommand';
 
 import { DependenciesSheet } from '../dependencies/DependenciesSheet';
 import { IconButton } from '../ui/IconButton';
-import type { RunSheetName } from './RunMenu';
-import { RunTargetSheet } from './RunTargetSheet';
 
 const PACKAGE_COMMAND: EditorCommand = {
   id: 'package',
@@ -33,17 +31,16 @@ export function RunButton(): ReactNode {
   const { runProject } = useApp().stores.runTargets.getState();
   const project = useActiveProject();
   const editor = useEditor();
-  const [openSheet, setOpenSheet] = useState<RunSheetName | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function startRun(): void {
     editor.hideKeyboard();
     if (project) void runProject(project).then(showRunOutput);
   }
 
-  function showSheet(sheetName: RunSheetName): void {
+  function showDependencies(): void {
     editor.hideKeyboard();
-    setOpenSheet(sheetName);
+    setIsSheetOpen(true);
   }
 
   useTestMarkers();
@@ -63,7 +60,7 @@ export function RunButton(): ReactNode {
       icon: equalizerLine,
       placement: 'menu',
       order: 71,
-      runCommand: () => showSheet('target'),
+      runCommand: () => router.navigate('/run-target'),
     },
     {
       id: 'dependencies',
@@ -71,7 +68,7 @@ export function RunButton(): ReactNode {
       icon: boxLine,
       placement: 'menu',
       order: 72,
-      runCommand: () => showSheet('dependencies'),
+      runCommand: showDependencies,
     },
     ...(project?.kind === 'gui' ? [PACKAGE_COMMAND] : []),
   ]);
@@ -80,11 +77,10 @@ export function RunButton(): ReactNode {
   return (
     <>
       <IconButton icon={playFill} label="Run" tone="accent" haptic="medium" onPress={startRun} />
-      <RunTargetSheet project={project} isOpen={openSheet === 'target'} onClose={closeSheet} />
       <DependenciesSheet
         project={project}
-        isOpen={openSheet === 'dependencies'}
-        onClose={closeSheet}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
       />
     </>
   );

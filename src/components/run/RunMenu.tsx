@@ -21,7 +21,7 @@ import { getPlainText } from '@/lib/output/OutputBuffer';
 import { IconButton } from '../ui/IconButton';
 import { Menu, type MenuItem, useMenu } from '../ui/Menu';
 
-export type RunSheetName = 'target' | 'dependencies' | 'history';
+export type RunSheetName = 'dependencies' | 'history';
 
 interface RunMenuProps {
   project: Project;
@@ -64,7 +64,7 @@ export function RunMenu({ project, runId, onOpenSheet }: RunMenuProps): ReactNod
     { label: 'Build', icon: hammerLine, onSelect: () => void runSubcommand(project, 'build') },
     { label: 'Test', icon: flaskLine, onSelect: () => void runSubcommand(project, 'test') },
     { label: 'Clippy', icon: lightbulbLine, onSelect: () => void runSubcommand(project, 'clippy') },
-    { label: 'Run target', icon: equalizerLine, onSelect: () => onOpenSheet('target') },
+    { label: 'Run target', icon: equalizerLine, onSelect: () => router.navigate('/run-target') },
     { label: 'Dependencies', icon: boxLine, onSelect: () => onOpenSheet('dependencies') },
     {
       label: 'Earlier runs',

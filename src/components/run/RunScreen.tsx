@@ -19,7 +19,6 @@ import { RunHistorySheet } from './RunHistorySheet';
 import { RunLog } from './RunLog';
 import { RunMenu, type RunSheetName } from './RunMenu';
 import { RunSummary } from './RunSummary';
-import { RunTargetSheet } from './RunTargetSheet';
 import { StdinBar } from './StdinBar';
 
 const TITLE = 'Run Output';
@@ -112,7 +111,6 @@ function ProjectRunScreen({ project }: { project: Project }): ReactNode {
           message={`Tap Run to build ${project.name} and see its output here.`}
         />
       )}
-      <RunTargetSheet project={project} isOpen={openSheet === 'target'} onClose={closeSheet} />
       <DependenciesSheet
         project={project}
         isOpen={openSheet === 'dependencies'}

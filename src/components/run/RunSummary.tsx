@@ -1,5 +1,7 @@
 import { clsx } from 'clsx';
-import { differenceInMilliseconds, format, isToday } from 'date-fns';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { format } from 'date-fns/format';
+import { isToday } from 'date-fns/isToday';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -38,7 +40,7 @@ export function RunSummary({ run }: { run: BuildRun }): ReactNode {
   const { label, dotClassName } = STATE_STYLES[run.state];
   const progress = activity?.progress;
   return (
-    <View className="gap-0.5">
+    <View className="gap-1">
       <View className="flex-row items-center gap-2">
         <View className={clsx('size-2 rounded-full', dotClassName)} />
         <Text aria-live="polite" variant="label">

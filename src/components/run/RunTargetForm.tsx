@@ -1,10 +1,9 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { zodResolver } from '@hookform/resolvers/zod';
 import playLine from '@iconify-icons/ri/play-line';
 import { xor } from 'es-toolkit';
 import { type ReactNode, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { useApp } from '@/hooks/useApp';
 import { runConfigurationSchema } from '@/lib/cargo/runConfiguration';
@@ -28,13 +27,13 @@ const PROFILE_OPTIONS = [
 interface RunTargetFormProps {
   project: Project;
   workspace: CargoWorkspace;
-  onRun: () => void;
+  onRun: () => Promise<void>;
 }
 
-/** Stores each valid change at once, so closing the sheet loses nothing. */
+/** Stores each valid change at once, so going back loses nothing. */
 export function RunTargetForm({ project, workspace, onRun }: RunTargetFormProps): ReactNode {
   const { runTargets } = useApp().stores;
-  const { control, handleSubmit, setValue, subscribe, watch } = useForm({
+  const { control, formState, handleSubmit, setValue, subscribe, watch } = useForm({
     resolver: zodResolver(runConfigurationSchema),
     mode: 'onTouched',
     defaultValues: selectConfiguration(runTargets.getState(), project.id),
@@ -81,50 +80,53 @@ export function RunTargetForm({ project, workspace, onRun }: RunTargetFormProps)
   );
 
   return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-      <View className="gap-6 p-4">
-        <PackageChips
-          workspace={workspace}
-          selectedName={cargoPackage.name}
-          onSelect={(name) => setValue('packageName', name)}
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="w-full max-w-xl grow gap-6 self-center p-6"
+    >
+      <PackageChips
+        workspace={workspace}
+        selectedName={cargoPackage.name}
+        onSelect={(name) => setValue('packageName', name)}
+      />
+      {!isPreviewed && <ChipGroup label="Target" role="radio" chips={targetChips} />}
+      <Field label="Profile" hint="Release takes longer to build, and runs faster.">
+        <SegmentedControl
+          label="Profile"
+          options={PROFILE_OPTIONS}
+          value={profile}
+          onChange={(value) => setValue('profile', value)}
         />
-        {!isPreviewed && <ChipGroup label="Target" role="radio" chips={targetChips} />}
-        <Field label="Profile" hint="Release takes longer to build, and runs faster.">
-          <SegmentedControl
-            label="Profile"
-            options={PROFILE_OPTIONS}
-            value={profile}
-            onChange={(value) => setValue('profile', value)}
+      </Field>
+      {featureChips.length > 0 && (
+        <ChipGroup label="Features" role="checkbox" chips={featureChips} />
+      )}
+      {!isPreviewed && (
+        <>
+          <FormTextField
+            control={control}
+            name="argumentsText"
+            label="Arguments"
+            placeholder={'frog "my poem.txt"'}
+            isMonospace
           />
-        </Field>
-        {featureChips.length > 0 && (
-          <ChipGroup label="Features" role="checkbox" chips={featureChips} />
-        )}
-        {!isPreviewed && (
-          <>
-            <FormTextField
-              control={control}
-              name="argumentsText"
-              label="Arguments"
-              placeholder={'frog "my poem.txt"'}
-              isMonospace
-            />
-            <FormTextField
-              control={control}
-              name="environmentText"
-              label="Environment variables"
-              placeholder="RUST_BACKTRACE=1 IGNORE_CASE=1"
-              isMonospace
-            />
-          </>
-        )}
-        <Button
-          label="Run this target"
-          icon={playLine}
-          haptic="medium"
-          onPress={() => void handleSubmit(onRun)()}
-        />
-      </View>
-    </BottomSheetScrollView>
+          <FormTextField
+            control={control}
+            name="environmentText"
+            label="Environment variables"
+            placeholder="RUST_BACKTRACE=1 IGNORE_CASE=1"
+            isMonospace
+          />
+        </>
+      )}
+      <Button
+        label="Run this target"
+        icon={playLine}
+        haptic="medium"
+        className="mt-auto"
+        isBusy={formState.isSubmitting}
+        onPress={() => void handleSubmit(onRun)()}
+      />
+    </ScrollView>
   );
 }

@@ -18,7 +18,7 @@ async function createFixture(mainSource = 'fn main() {}') {
       services.fileSystem
         .listFilePaths(system.directories.projectData)
         .filter((path) => path.endsWith('.jsonl')),
-    async relaunchApp() {
+    relaunchApp: async () => {
       await fixture.dispose();
       return createRunDriver(await startTestApp(services), project);
     },

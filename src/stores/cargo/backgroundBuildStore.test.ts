@@ -36,7 +36,7 @@ async function createFixture() {
     ...fixture,
     durationsMs,
     editFile,
-    async saveEdit(path?: string) {
+    saveEdit: async (path?: string) => {
       await saveFile(await editFile(path));
       await jest.advanceTimersByTimeAsync(BACKGROUND_BUILD_DELAY_MS);
     },

@@ -18,7 +18,7 @@ async function createFixture(files: Record<string, string> = {}) {
     ...fixture,
     ...(await startLoopbackRegistry(fixture.system)),
     loadPackage,
-    async addCrate(fields: Partial<DependencyRequest>) {
+    addCrate: async (fields: Partial<DependencyRequest>) => {
       const request = { crate: 'greeting', features: '', kind: 'normal' as const, ...fields };
       await stores.dependencies.getState().addDependency(project, await loadPackage(), request);
     },

@@ -1,0 +1,1 @@
+export { RunTargetScreen as default } from '@/components/run/RunTargetScreen';
