@@ -1,24 +1,22 @@
+import { Keyboard } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 
-import { createEmitter } from '@/lib/emitter';
-
 import type { SoftKeyboardService } from '../SoftKeyboardService';
+import { createKeyboardHeightTracker } from './KeyboardHeightTracker';
 
 export function createAndroidSoftKeyboardService(): SoftKeyboardService {
-  const heightChanged = createEmitter();
-  let height = 0;
-
-  function setHeight(newHeight: number): void {
-    if (newHeight === height) return;
-    height = newHeight;
-    heightChanged.emitEvent();
-  }
+  const { service, recordShow, recordHide } = createKeyboardHeightTracker();
 
   // A Will event starts the layout early. The Did event corrects it after a cancelled animation.
-  KeyboardEvents.addListener('keyboardWillShow', (event) => setHeight(event.height));
-  KeyboardEvents.addListener('keyboardDidShow', (event) => setHeight(event.height));
-  KeyboardEvents.addListener('keyboardWillHide', () => setHeight(0));
-  KeyboardEvents.addListener('keyboardDidHide', () => setHeight(0));
+  KeyboardEvents.addListener('keyboardWillShow', (event) => recordShow(event.height));
+  KeyboardEvents.addListener('keyboardDidShow', (event) => recordShow(event.height));
+  KeyboardEvents.addListener('keyboardWillHide', recordHide);
+  KeyboardEvents.addListener('keyboardDidHide', recordHide);
 
-  return { getHeight: () => height, onHeightChange: heightChanged.subscribe };
+  // keyboard-controller misses a change that has no animation, as after a switch of apps.
+  // React Native reports those, but its height excludes the navigation bar.
+  Keyboard.addListener('keyboardDidShow', () => recordShow());
+  Keyboard.addListener('keyboardDidHide', recordHide);
+
+  return service;
 }
