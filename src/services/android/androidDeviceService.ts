@@ -2,7 +2,6 @@ import { refresh as refreshNetworkState } from '@react-native-community/netinfo'
 import { noop } from 'es-toolkit';
 import Constants from 'expo-constants';
 import * as Device from 'expo-device';
-import { Paths } from 'expo-file-system';
 import { AppRegistry, PermissionsAndroid } from 'react-native';
 
 import { requireDeviceModule } from '@modules/toolchain/src/DeviceModule';
@@ -36,7 +35,7 @@ export function createAndroidDeviceService(): DeviceService {
   return {
     getDescription: () => Promise.resolve(describeDevice()),
     getTotalMemoryBytes: () => Promise.resolve(Device.totalMemory ?? 0),
-    getFreeStorageBytes: () => Promise.resolve(Paths.availableDiskSpace),
+    getFreeStorageBytes: () => device.getFreeStorageBytes(),
     // An unknown state counts as online, so that the tool tries and reports its own error.
     isOnline: async () => (await refreshNetworkState()).isConnected !== false,
     isBatterySaverOn: () => device.isBatterySaverOn(),

@@ -1,16 +1,14 @@
 import { createEmitter } from '@/lib/emitter';
-import type { DeviceModule } from '@modules/toolchain/src/DeviceModule';
 import { registerCleanup } from '@tests/support/cleanup';
 
-import { subscribeToLowMemory } from './lowMemory';
+import { type MemoryModule, subscribeToLowMemory } from './lowMemory';
 
 jest.useFakeTimers();
 
 function createSubscription(pollResults: boolean[] = []) {
   const trimMemory = createEmitter<{ level: number }>();
-  const native: DeviceModule = {
+  const native: MemoryModule = {
     isMemoryLow: () => Promise.resolve(pollResults.shift() ?? false),
-    isBatterySaverOn: () => Promise.resolve(false),
     addListener: (_eventName, onEvent) => ({ remove: trimMemory.subscribe(onEvent) }),
   };
   const listener = jest.fn();

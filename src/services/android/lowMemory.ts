@@ -10,7 +10,9 @@ const WARNING_TRIM_LEVELS = { runningLow: 10, runningCritical: 15, moderate: 60,
 /** Android 14 and later deliver none of those levels, so the system's flag is polled as well. */
 const POLL_INTERVAL_MS = 5_000;
 
-export function subscribeToLowMemory(native: DeviceModule, listener: () => void): Unsubscribe {
+export type MemoryModule = Pick<DeviceModule, 'isMemoryLow' | 'addListener'>;
+
+export function subscribeToLowMemory(native: MemoryModule, listener: () => void): Unsubscribe {
   let wasMemoryLow = false;
 
   async function pollMemory(): Promise<void> {
