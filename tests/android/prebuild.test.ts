@@ -66,6 +66,10 @@ describe('the generated project', () => {
     });
   });
 
+  test('keeps a left-to-right layout in every locale', () => {
+    expect(getMainApplicationOrThrow(manifest).$['android:supportsRtl']).toBe('false');
+  });
+
   test('declares a private foreground service for a special use', () => {
     expect(getMainApplicationOrThrow(manifest).service).toMatchObject([
       {
