@@ -16,8 +16,9 @@ const tabsRecordSchema = z.object({
   activePath: z.string().nullable(),
 });
 
-/** It names its own file, so that it is restored even when the tabs record is lost or behind. */
+/** It names its own project and file, so that it can be restored without any record. */
 const recoveryCopySchema = z.object({
+  projectName: z.string(),
   path: z.string(),
   /** The unsaved text, with the file's own line endings and BOM. */
   text: z.string(),

@@ -1,3 +1,5 @@
+import { relative } from 'pathe';
+
 /**
  * Resolves `.` and `..` in an absolute path. pathe's `normalize` reads a backslash as a separator,
  * which would make a file named `\` the directory that holds it.
@@ -22,6 +24,13 @@ export function isInsideDirectory(path: string, directory: string): boolean {
 
 export function isSameOrInside(path: string, ancestorPath: string): boolean {
   return path === ancestorPath || isInsideDirectory(path, ancestorPath);
+}
+
+/** pathe's `relative` serves only outside `directory`, since it turns a backslash into a slash. */
+export function getRelativePath(directory: string, path: string): string {
+  return isInsideDirectory(path, directory)
+    ? path.slice(directory.length + 1)
+    : relative(directory, path);
 }
 
 /** Returns where `path` is after the file or directory `sourcePath` has moved. */

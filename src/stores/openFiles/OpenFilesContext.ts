@@ -6,6 +6,7 @@ import { createOpenFile } from '@/lib/documents/fileState';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import { isInsideDirectory } from '@/lib/documents/paths';
 import { UserError } from '@/lib/errors';
+import type { Project } from '@/lib/model/project';
 import type { SerialQueue } from '@/lib/serialQueue';
 
 import type { FeedbackStore } from '../feedback/feedbackStore';
@@ -31,13 +32,17 @@ export interface OpenFilesContext extends OpenFilesDependencies {
   enqueueDiskTask: SerialQueue;
 }
 
-export function resolveProjectDirectory(
-  { system, projects }: OpenFilesDependencies,
-  projectId: string,
-): string {
+export function getProject({ projects }: OpenFilesDependencies, projectId: string): Project {
   const project = findProject(projects.getState(), projectId);
   if (project === undefined) throw new UserError('The project no longer exists.');
-  return getProjectDirectory(system.directories, project);
+  return project;
+}
+
+export function resolveProjectDirectory(
+  dependencies: OpenFilesDependencies,
+  projectId: string,
+): string {
+  return getProjectDirectory(dependencies.system.directories, getProject(dependencies, projectId));
 }
 
 /** Reads a file into an `OpenFile` that is not yet in the table. */

@@ -8,6 +8,7 @@ import type { Project } from '@/lib/model/project';
 import { findProject } from '../projects/ProjectsState';
 import type { OpenFilesContext } from './OpenFilesContext';
 import { readSession } from './readSession';
+import { recoverOrphanedText } from './recoverOrphanedText';
 import { createSessionWriter } from './SessionWriter';
 
 /**
@@ -17,7 +18,8 @@ import { createSessionWriter } from './SessionWriter';
 export interface ProjectTabs {
   /** Reads the project's stored tabs and unsaved text, once. */
   restoreProject: (projectId: string) => Promise<void>;
-  showActiveProject: () => Promise<void>;
+  /** Restores what the last app process left. Call it once. */
+  restoreAtStartup: () => Promise<void>;
   flushSession: () => Promise<void>;
   dispose: () => void;
 }
@@ -58,6 +60,10 @@ export function createProjectTabs(
     await checkDiskChanges();
   }
 
+  function enqueueRecovery(): Promise<void> {
+    return enqueueDiskTask(() => recoverOrphanedText(context, storage));
+  }
+
   function moveTabs(oldProject: Project, project: Project): void {
     const oldDirectory = getProjectDirectory(system.directories, oldProject);
     const directory = getProjectDirectory(system.directories, project);
@@ -70,6 +76,7 @@ export function createProjectTabs(
     for (const file of table.listProjectFiles(project.id)) table.removeFile(file.id);
     // A record that stays behind is small, and no project has its id.
     sessionWriter.removeProject(project.id).catch(noop);
+    void enqueueRecovery();
   }
 
   const subscriptions = [
@@ -86,7 +93,9 @@ export function createProjectTabs(
 
   return {
     restoreProject: (projectId) => enqueueDiskTask(() => restoreTabs(projectId)),
-    showActiveProject,
+    async restoreAtStartup() {
+      await Promise.all([showActiveProject(), enqueueRecovery()]);
+    },
     flushSession: sessionWriter.flushSession,
     dispose() {
       for (const unsubscribe of subscriptions) unsubscribe();

@@ -1,13 +1,12 @@
 import { isEqual } from 'es-toolkit';
-import { relative } from 'pathe';
 
 import type { SessionStorage, TabsRecord } from '@/api/files/SessionStorage';
 import type { OpenFile } from '@/lib/documents/OpenFile';
-import { isInsideDirectory } from '@/lib/documents/paths';
+import { getRelativePath } from '@/lib/documents/paths';
 import { serializeText } from '@/lib/documents/textFormat';
 import { createSerialQueue } from '@/lib/serialQueue';
 
-import { type OpenFilesContext, resolveProjectDirectory } from './OpenFilesContext';
+import { getProject, type OpenFilesContext, resolveProjectDirectory } from './OpenFilesContext';
 import { selectActiveFile } from './selectors';
 
 /** The most typing that a crash in the foreground can lose. Further typing does not extend it. */
@@ -59,18 +58,15 @@ export function createSessionWriter(
   let flushTimer: ReturnType<typeof setTimeout> | undefined;
   let isFailing = false;
 
-  function getRelativePath({ projectId, path }: OpenFile): string {
-    const directory = resolveProjectDirectory(context, projectId);
-    // `relative` would turn a backslash in the name of a user's file into a slash.
-    return isInsideDirectory(path, directory)
-      ? path.slice(directory.length + 1)
-      : relative(directory, path);
+  function getStoredPath({ projectId, path }: OpenFile): string {
+    return getRelativePath(resolveProjectDirectory(context, projectId), path);
   }
 
   async function writeRecoveryCopy(file: OpenFile): Promise<void> {
     if (!file.isDirty || hasSameRecoveryCopy(file, copiedFiles.get(file.id))) return;
     await storage.writeRecoveryCopy(file.projectId, file.id, {
-      path: getRelativePath(file),
+      projectName: getProject(context, file.projectId).name,
+      path: getStoredPath(file),
       text: serializeText(file),
       savedChecksum: file.savedChecksum,
       writtenAt: new Date().toISOString(),
@@ -80,7 +76,8 @@ export function createSessionWriter(
 
   async function deleteObsoleteCopy({ id, projectId }: OpenFile): Promise<void> {
     if (table.getFile(id)?.isDirty) return;
-    await storage.deleteRecoveryCopy(projectId, id);
+    // The copies of a removed project are left to `recoverOrphanedText`.
+    if (sessions.has(projectId)) await storage.deleteRecoveryCopy(projectId, id);
     copiedFiles.delete(id);
   }
 
@@ -89,11 +86,11 @@ export function createSessionWriter(
     const activeFile = files.find((file) => file.id === session.activeFileId);
     const record = {
       tabs: files.map((file) => ({
-        path: getRelativePath(file),
+        path: getStoredPath(file),
         cursorLine: file.cursorLine,
         cursorCol: file.cursorCol,
       })),
-      activePath: activeFile === undefined ? null : getRelativePath(activeFile),
+      activePath: activeFile === undefined ? null : getStoredPath(activeFile),
     };
     if (isEqual(record, session.storedRecord)) return;
     await storage.tabsRecords.writeRecord(session.projectId, record);

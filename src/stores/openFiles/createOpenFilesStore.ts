@@ -25,7 +25,7 @@ export function createOpenFilesStore(dependencies: OpenFilesDependencies): OpenF
     const projectTabs = createProjectTabs(context, diskCheckActions.checkDiskChanges);
     const saveActions = createSaveActions(context, projectTabs, editActions.formatFile);
     trackJumpHistory(table);
-    void projectTabs.showActiveProject();
+    void projectTabs.restoreAtStartup();
 
     return {
       files: {},
