@@ -1,8 +1,7 @@
-import { dirname } from 'pathe';
 import { parse as parseToml } from 'smol-toml';
 import { z } from 'zod';
 
-import { isSameOrInside } from '@/lib/documents/paths';
+import { getParentDirectory, isSameOrInside } from '@/lib/documents/paths';
 import { UserError } from '@/lib/errors';
 import { decodeUtf8 } from '@/lib/utf8';
 import type { FileSystemService } from '@/services/FileSystemService';
@@ -45,10 +44,10 @@ export async function findEdition(
   path: string,
 ): Promise<string> {
   const manifests: Manifest[] = [];
-  let directory = dirname(path);
+  let directory = getParentDirectory(path);
   while (isSameOrInside(directory, projectDirectory)) {
     manifests.push(await readManifest(fileSystem, directory));
-    directory = dirname(directory);
+    directory = getParentDirectory(directory);
   }
 
   const nearestPackage = manifests.find((manifest) => manifest.package)?.package;

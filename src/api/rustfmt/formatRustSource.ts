@@ -1,5 +1,4 @@
-import { dirname } from 'pathe';
-
+import { getParentDirectory } from '@/lib/documents/paths';
 import { UserError } from '@/lib/errors';
 import { encodeUtf8 } from '@/lib/utf8';
 
@@ -38,7 +37,7 @@ export async function formatRustSource(
     program: 'rustfmt',
     args: ['--edition', edition, '--emit', 'stdout', '--color', 'never'],
     // For stdin, rustfmt looks for rustfmt.toml from its working directory upward.
-    cwd: dirname(path),
+    cwd: getParentDirectory(path),
     abortSignal: abortController.signal,
   };
   const result = await processRunner

@@ -1,7 +1,7 @@
-import { dirname, relative } from 'pathe';
 import type { ReactNode } from 'react';
 
 import { useApp } from '@/hooks/useApp';
+import { getParentDirectory, getRelativePath } from '@/lib/documents/paths';
 import type { TreeEntry } from '@/lib/fileTree/treeRows';
 
 import { PromptDialog } from '../ui/PromptDialog';
@@ -21,7 +21,7 @@ interface EntryFormProps {
 export function EntryForm({ request, projectDirectory, onClose }: EntryFormProps): ReactNode {
   const { createDirectory, createFile, renameEntry } = useApp().stores.fileTree.getState();
   const describeDirectory = (directory: string): string =>
-    `Inside ${relative(dirname(projectDirectory), directory)}/`;
+    `Inside ${getRelativePath(getParentDirectory(projectDirectory), directory)}/`;
 
   switch (request.type) {
     case 'createFile':

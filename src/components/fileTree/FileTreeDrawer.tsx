@@ -6,11 +6,11 @@ import folderAddLine from '@iconify-icons/ri/folder-add-line';
 import folderTransferLine from '@iconify-icons/ri/folder-transfer-line';
 import searchLine from '@iconify-icons/ri/search-line';
 import { router } from 'expo-router';
-import { dirname } from 'pathe';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { useApp, useAppStore } from '@/hooks/useApp';
+import { getParentDirectory } from '@/lib/documents/paths';
 import type { TreeEntry } from '@/lib/fileTree/treeRows';
 
 import { IconButton } from '../ui/IconButton';
@@ -27,7 +27,7 @@ function FileTree({ projectDirectory }: { projectDirectory: string }): ReactNode
   const [formRequest, setFormRequest] = useState<EntryFormRequest>();
 
   function getMenuItems(entry: TreeEntry): MenuItem[] {
-    const directory = entry.isDirectory ? entry.path : dirname(entry.path);
+    const directory = entry.isDirectory ? entry.path : getParentDirectory(entry.path);
     return [
       {
         label: 'New file',

@@ -1,11 +1,11 @@
 import arrowUpLine from '@iconify-icons/ri/arrow-up-line';
 import folderLine from '@iconify-icons/ri/folder-line';
-import { dirname, relative } from 'pathe';
 import { type ReactNode, useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { useApp } from '@/hooks/useApp';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { getParentDirectory, getRelativePath } from '@/lib/documents/paths';
 import { describeError } from '@/lib/errors';
 import { createTreeEntries, type TreeEntry } from '@/lib/fileTree/treeRows';
 
@@ -87,15 +87,15 @@ export function MoveSheet({ entry, projectDirectory, onClose }: MoveSheetProps):
           icon={arrowUpLine}
           label="Parent folder"
           isDisabled={directory === projectDirectory}
-          onPress={() => setDirectory(dirname(directory))}
+          onPress={() => setDirectory(getParentDirectory(directory))}
         />
         <Text variant="mono" numberOfLines={1} ellipsizeMode="head" className="flex-1">
-          {relative(dirname(projectDirectory), directory)}
+          {getRelativePath(getParentDirectory(projectDirectory), directory)}
         </Text>
         <Button
           label="Move here"
           size="medium"
-          isDisabled={directory === dirname(entry.path)}
+          isDisabled={directory === getParentDirectory(entry.path)}
           onPress={() => void moveEntry()}
         />
       </View>

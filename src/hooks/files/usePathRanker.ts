@@ -1,8 +1,7 @@
-import { relative } from 'pathe';
 import { useCallback } from 'react';
 
 import { listProjectFiles } from '@/api/ripgrep/listProjectFiles';
-import { isInsideDirectory } from '@/lib/documents/paths';
+import { getRelativePath, isInsideDirectory } from '@/lib/documents/paths';
 import { createPathRanker, type PathRanker } from '@/lib/search/pathRanker';
 
 import { useApp } from '../useApp';
@@ -17,7 +16,7 @@ export function usePathRanker(
     const paths = await listProjectFiles(system.processRunner, projectDirectory);
     const openPaths = Object.values(stores.openFiles.getState().files)
       .filter((file) => isInsideDirectory(file.path, projectDirectory))
-      .map((file) => relative(projectDirectory, file.path));
+      .map((file) => getRelativePath(projectDirectory, file.path));
     return createPathRanker(paths, openPaths);
   }, [stores, system, projectDirectory]);
   return useAsyncValue(loadRanker);

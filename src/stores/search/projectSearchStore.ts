@@ -1,9 +1,9 @@
-import { relative } from 'pathe';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type ProjectSearchResult, searchProject } from '@/api/ripgrep/searchProject';
 import type { System } from '@/api/System';
 import { getProjectDirectory } from '@/lib/appDirectories';
+import { getRelativePath } from '@/lib/documents/paths';
 import { describeError } from '@/lib/errors';
 import { createLatestTaskRunner } from '@/lib/LatestTaskRunner';
 import type { Project } from '@/lib/model/project';
@@ -50,7 +50,7 @@ export function createProjectSearchStore({
     const unsavedTexts = new Map(
       selectProjectFiles(openFiles.getState(), project.id)
         .filter((file) => file.isDirty)
-        .map((file) => [relative(projectDirectory, file.path), file.content.toString()]),
+        .map((file) => [getRelativePath(projectDirectory, file.path), file.content.toString()]),
     );
     const request = { projectDirectory, query, unsavedTexts, abortSignal };
     return searchProject(system.processRunner, request);
