@@ -103,8 +103,10 @@ export function FindBar(): ReactNode {
   }
 
   function hideBar(): void {
-    if (softKeyboard.getHeight() > 0) editor.showKeyboard();
+    const isKeyboardOpen = softKeyboard.getHeight() > 0;
     closeFind();
+    // Android hides the keyboard when the focused field unmounts, so the editor asks afterwards.
+    if (isKeyboardOpen && !isReadOnly) requestAnimationFrame(editor.showKeyboard);
   }
 
   useCommands([

@@ -142,6 +142,24 @@ test('marks the matches until it closes', async () => {
   expect(listBackgrounds()).toEqual([]);
 });
 
+test('keeps its regex when it is opened again on one of the matches', async () => {
+  const { find, store } = await startFind('x = 12', { text: '\\d+', isRegex: true });
+
+  find.openFind();
+
+  expect(store.getState().query.text).toBe('\\d+');
+});
+
+test('matches the selected text literally although Regex is on', async () => {
+  const session = await startFind('f(a) fa f(a)', { text: '', isRegex: true });
+  session.actions.dispatchTransaction(session.fileId, { selection: { anchor: 0, head: 4 } });
+
+  session.find.openFind();
+  await session.waitForSearch();
+
+  expect(session.listMatchOffsets()).toEqual([0, 8]);
+});
+
 test('opens with the selected text as its query', async () => {
   const { actions, fileId, find, store } = await startFind('let count', { text: '' });
   actions.dispatchTransaction(fileId, { selection: { anchor: 4, head: 9 } });

@@ -1,3 +1,4 @@
+import { escapeRegExp } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { OpenFile } from '@/lib/documents/OpenFile';
@@ -40,7 +41,7 @@ interface FindState {
   /** Index of the match that is selected in the editor, or -1. */
   selectedIndex: number;
   errorMessage: string | null;
-  /** Starts from the selected text, when there is any. */
+  /** Starts from the selected text, unless that is a match of the query on screen. */
   openFind: () => void;
   closeFind: () => void;
   setFocus: (hasFocus: boolean) => void;
@@ -55,11 +56,13 @@ interface FindState {
 
 export type FindStore = StoreApi<FindState>;
 
-function getInitialQueryText({ editorState }: OpenFile): string | undefined {
+/** Returns a query text that matches the selection. */
+function getInitialQueryText({ editorState }: OpenFile, isRegex: boolean): string | undefined {
   const { from, to, empty } = editorState.selection.main;
   if (empty || to - from > MAX_INITIAL_QUERY_LENGTH) return undefined;
   const selectedText = editorState.sliceDoc(from, to);
-  return selectedText.includes('\n') ? undefined : selectedText;
+  if (selectedText.includes('\n')) return undefined;
+  return isRegex ? escapeRegExp(selectedText) : selectedText;
 }
 
 /** Find and replace in the active file. */
@@ -157,8 +160,9 @@ export function createFindStore({
       openFind() {
         const file = getActiveFile();
         if (file === undefined) return;
-        const text = getInitialQueryText(file) ?? get().query.text;
-        set({ isOpen: true, query: { ...get().query, text } });
+        const { query, selectedIndex } = get();
+        const text = selectedIndex === -1 ? getInitialQueryText(file, query.isRegex) : undefined;
+        set({ isOpen: true, query: { ...query, text: text ?? query.text } });
         scheduleSearch(0);
       },
       closeFind() {
