@@ -40,6 +40,21 @@ describe('a clean tab', () => {
     expect(await disk.readText(MAIN)).toBe('a\nb\n');
   });
 
+  test('keeps line endings that changed on disk through undo and redo', async () => {
+    const { actions, disk, fileId, typeText } = await startEditing({ [MAIN]: 'a\r\n' });
+    typeText(fileId, 'b');
+    await actions.saveFile(fileId);
+    await disk.writeFile(MAIN, 'a\nb');
+    await actions.checkDiskChanges();
+
+    actions.undoEdit(fileId);
+    actions.redoEdit(fileId);
+    typeText(fileId, 'c');
+    await actions.saveFile(fileId);
+
+    expect(await disk.readText(MAIN)).toBe('a\nbc');
+  });
+
   test('keeps text typed while the changed file is being read', async () => {
     const { actions, disk, fileId, getFile, services, typeText } = await startEditing({
       [MAIN]: '',

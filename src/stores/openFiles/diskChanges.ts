@@ -6,6 +6,7 @@ import { applyTransaction } from '@/lib/documents/editHistory';
 import { markFileSaved, type SavedText, updateOpenFile } from '@/lib/documents/fileState';
 import type { DiskConflict, OpenFile } from '@/lib/documents/OpenFile';
 import { replaceContent } from '@/lib/documents/replaceContent';
+import { serializeText } from '@/lib/documents/textFormat';
 import { UserError } from '@/lib/errors';
 import type { FileInfo } from '@/services/FileSystemService';
 
@@ -39,7 +40,11 @@ async function readDiskState({ system }: OpenFilesContext, file: OpenFile): Prom
 /** Reloading is an undo step, so the replaced text stays within reach. */
 export function reloadFile(table: FileTable, file: OpenFile, savedText: SavedText): void {
   const transaction = replaceContent(file.editorState, savedText.content, 'reload');
-  const reloadedFile = applyTransaction(file, transaction, Date.now(), savedText.textFormat);
+  // New line endings alone make no undo step, so any earlier step would restore the old endings.
+  const isHistoryStale =
+    !transaction.docChanged && serializeText(file) !== serializeText(savedText);
+  const baseFile = isHistoryStale ? { ...file, undoStack: [], redoStack: [] } : file;
+  const reloadedFile = applyTransaction(baseFile, transaction, Date.now(), savedText.textFormat);
   const { content } = reloadedFile;
   table.applyUpdate({ file: markFileSaved(reloadedFile, { ...savedText, content }), transaction });
 }
