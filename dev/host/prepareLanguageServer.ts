@@ -1,20 +1,24 @@
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, realpathSync } from 'node:fs';
-import { mkdir, readdir, readFile, symlink } from 'node:fs/promises';
+import { mkdir, readFile, symlink } from 'node:fs/promises';
 import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
 
-import { uniq } from 'es-toolkit';
-
 import type { Environment } from '@/services/ProcessService';
 import { writeStdSources } from '@toolchain/stdSources/writeStdSources';
+import { uniq } from 'es-toolkit';
 
 import { ensureCacheEntry } from './ensureCacheEntry';
 
 const REPOSITORY_DIRECTORY = realpathSync(join(__dirname, '../..'));
 const CACHE_DIRECTORY = join(REPOSITORY_DIRECTORY, '.cache/language-server');
-const GENERATOR_DIRECTORY = join(REPOSITORY_DIRECTORY, 'toolchain/stdSources');
+const GENERATOR_PATHS = [
+  'src/lib/language/docComment.ts',
+  'src/lib/language/stdDocReference.ts',
+  'toolchain/stdSources/reduceSource.ts',
+  'toolchain/stdSources/writeStdSources.ts',
+];
 const DEBIAN_SYSROOT = '/usr';
 
 /** rustup installs both parts as components, and Debian as packages. Either can be missing. */
@@ -66,8 +70,8 @@ async function computeCacheKey(
 ): Promise<string> {
   const rustcVersion = await readOutput('rustc', ['--version'], environment);
   const hash = createHash('sha256').update(JSON.stringify([installation, rustcVersion]));
-  for (const fileName of (await readdir(GENERATOR_DIRECTORY)).sort()) {
-    hash.update(await readFile(join(GENERATOR_DIRECTORY, fileName)));
+  for (const path of GENERATOR_PATHS) {
+    hash.update(await readFile(join(REPOSITORY_DIRECTORY, path)));
   }
   return hash.digest('hex').slice(0, 16);
 }

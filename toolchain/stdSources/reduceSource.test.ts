@@ -13,11 +13,15 @@ test('a reference locates its doc comment after text that is not ASCII', () => {
   const { startByte, endByte } = findStdDocReferences(reduceSource(source, PATH))[0]!;
 
   const comment = Buffer.from(source).subarray(startByte, endByte).toString();
-  expect(parseDocComment(comment, {})).toBe('Größe.\n\nMore.');
+  expect(parseDocComment(comment, [])).toBe('Größe.\n\nMore.');
 });
 
 test.each([
   ['an attribute that the server reads', '#[unstable(feature = "a", issue = "1")]\nfn a() {}'],
+  [
+    'an attribute that a macro takes',
+    'implement! {\n    #[stable(since = "1")]\n    impl Debug for A {}\n}',
+  ],
   ['half of a code block', '/// Text.\n/// ```\n#[doc = include_str!("a.rs")]\n/// a\n/// ```\n'],
   ['the brackets of a macro', '/// Example:\n/// vec![1]\nmacro_rules! vec {}'],
 ])('keeps %s', (_description, source) => {

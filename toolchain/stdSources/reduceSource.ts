@@ -1,5 +1,9 @@
 import { DOC_TEMPLATE, listTemplateParameters, STRING_LITERAL } from '@/lib/language/docComment';
-import { type DocCommentLocation, formatStdDocReference } from '@/lib/language/stdDocReference';
+import {
+  type DocCommentLocation,
+  formatReferenceTemplate,
+  formatStdDocReference,
+} from '@/lib/language/stdDocReference';
 
 const OUTER_DOC_LINE = ` *(?:///(?!/).*|${DOC_TEMPLATE})`;
 const INNER_DOC_LINE = ' *//!.*';
@@ -21,8 +25,12 @@ const COMPILER_ATTRIBUTE_NAMES = [
   'track_caller',
 ];
 
+const ATTRIBUTE_END = String.raw`(?:[^[\]"]|${STRING_LITERAL})*\]`;
+const FUNCTION_START = String.raw`(?:\s*#\[${ATTRIBUTE_END})*\s*(?:(?:pub|const|unsafe) )*fn `;
+
+/** Only before a function: several macros require an attribute on their other arguments. */
 const COMPILER_ATTRIBUTE_PATTERN = new RegExp(
-  String.raw`^ *#\[(?:${COMPILER_ATTRIBUTE_NAMES.join('|')})\b(?:[^[\]"]|${STRING_LITERAL})*\]$`,
+  String.raw`^ *#\[(?:${COMPILER_ATTRIBUTE_NAMES.join('|')})\b${ATTRIBUTE_END}$(?=${FUNCTION_START})`,
   'gm',
 );
 
@@ -46,16 +54,10 @@ function showsMacroBrackets(comment: string, source: string): boolean {
 }
 
 function formatDocLine(comment: string, location: DocCommentLocation): string {
-  const parameterNames = listTemplateParameters(comment);
-  if (parameterNames.length === 0) {
-    const marker = comment.trimStart().startsWith('//!') ? '//!' : '///';
-    return `${marker} ${formatStdDocReference({ ...location, bindings: {} })}`;
-  }
-  // The server expands the enclosing macro, and so fills in each parameter's value.
-  const bindings = Object.fromEntries(
-    parameterNames.map((name) => [name, `", stringify!($${name}), "`]),
-  );
-  return `#[doc = concat!("${formatStdDocReference({ ...location, bindings })}")]`;
+  const parameters = listTemplateParameters(comment);
+  if (parameters.length > 0) return formatReferenceTemplate(location, parameters);
+  const marker = comment.trimStart().startsWith('//!') ? '//!' : '///';
+  return `${marker} ${formatStdDocReference(location)}`;
 }
 
 function replaceDocComments(source: string, relativePath: string): string {

@@ -1,15 +1,19 @@
 import { mkdir, readdir, readFile, symlink, writeFile } from 'node:fs/promises';
 import { dirname, join, relative } from 'node:path';
 
+import { intersection } from 'es-toolkit';
+
 import { reduceSource } from './reduceSource';
 
-/** The crates that user code can name, and those that they re-export from. */
-const CRATE_NAMES = ['alloc', 'core', 'proc_macro', 'std', 'std_detect', 'test'];
+/** The crates that code for stable Rust can name. */
+const CRATE_NAMES = ['alloc', 'core', 'proc_macro', 'std'];
 
-/** The sources of `std::arch` and `std::simd`, which cost the server over 100 MB. */
-const SIMD_DIRECTORY_NAMES = ['portable-simd', 'stdarch'];
+/** The sources of `std::arch` and `std::simd`, which cost the server over 100 MB, and of `test`. */
+const OMITTED_DIRECTORY_NAMES = ['portable-simd', 'std_detect', 'stdarch', 'test'];
 
-const TEST_PATH_PATTERN = /\/(tests|benches)(\/|\.rs$)/;
+/** Tests, and std's private platform layer except for the parts that public items come from. */
+const OMITTED_PATH_PATTERN =
+  /\/(tests|benches)(\/|\.rs$)|^std\/src\/sys\/(?!mod\.rs|alloc|env_consts|thread_local)/;
 
 async function writeReducedCrate(
   libraryDirectory: string,
@@ -19,7 +23,7 @@ async function writeReducedCrate(
   const entries = await readdir(join(libraryDirectory, crateName, 'src'), { recursive: true });
   const relativePaths = entries
     .map((entry) => `${crateName}/src/${entry}`)
-    .filter((path) => path.endsWith('.rs') && !TEST_PATH_PATTERN.test(path));
+    .filter((path) => path.endsWith('.rs') && !OMITTED_PATH_PATTERN.test(path));
   for (const relativePath of relativePaths) {
     const source = await readFile(join(libraryDirectory, relativePath), 'utf8');
     const outputPath = join(reducedDirectory, relativePath);
@@ -38,14 +42,16 @@ export async function writeStdSources(
   outputDirectory: string,
 ): Promise<void> {
   const fullDirectory = join(outputDirectory, 'full');
-  const libraryEntries = await readdir(libraryDirectory);
-  const crateNames = CRATE_NAMES.filter((name) => libraryEntries.includes(name));
+  const linkedNames = intersection(await readdir(libraryDirectory), [
+    ...CRATE_NAMES,
+    ...OMITTED_DIRECTORY_NAMES,
+  ]);
 
   await mkdir(fullDirectory, { recursive: true });
-  for (const name of [...crateNames, ...SIMD_DIRECTORY_NAMES]) {
+  for (const name of linkedNames) {
     await symlink(relative(fullDirectory, join(libraryDirectory, name)), join(fullDirectory, name));
   }
-  for (const crateName of crateNames) {
+  for (const crateName of CRATE_NAMES) {
     await writeReducedCrate(libraryDirectory, join(outputDirectory, 'reduced'), crateName);
   }
 }

@@ -30,3 +30,7 @@ export function getAnalysisTarget(directories: AppDirectories, project: Project)
 export async function prepareCompileTarget(system: System, target: AnalysisTarget): Promise<void> {
   if (target.compileTarget !== null) await system.packaging.prepareAndroidTarget();
 }
+
+export function getTargetArgs({ compileTarget }: AnalysisTarget): string[] {
+  return compileTarget === null ? [] : ['--target', compileTarget];
+}

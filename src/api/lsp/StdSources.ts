@@ -1,5 +1,5 @@
 import { parseDocComment } from '@/lib/language/docComment';
-import { findStdDocReferences, formatStdDocReference } from '@/lib/language/stdDocReference';
+import { findStdDocReferences } from '@/lib/language/stdDocReference';
 import { decodeUtf8 } from '@/lib/utf8';
 
 import type { System } from '../System';
@@ -50,10 +50,10 @@ export async function chooseStdSources(
     async expandDocumentation(markdown) {
       let expandedMarkdown = markdown;
       for (const reference of findStdDocReferences(markdown)) {
-        const { relativePath, startByte, endByte, bindings } = reference;
+        const { relativePath, startByte, endByte, values } = reference;
         const source = await system.fileSystem.readFile(`${fullDirectory}/${relativePath}`);
-        const text = parseDocComment(decodeUtf8(source.subarray(startByte, endByte)), bindings);
-        expandedMarkdown = expandedMarkdown.replace(formatStdDocReference(reference), () => text);
+        const text = parseDocComment(decodeUtf8(source.subarray(startByte, endByte)), values);
+        expandedMarkdown = expandedMarkdown.replace(reference.text, () => text);
       }
       return expandedMarkdown;
     },

@@ -48,17 +48,21 @@ const CLIENT_CAPABILITIES: lsp.ClientCapabilities = {
   experimental: { serverStatusNotification: true, snippetTextEdit: true },
 };
 
-export function createInitializeParams(target: AnalysisTarget): lsp.InitializeParams {
-  const rootUri = convertPathToUri(target.projectDirectory);
+export function createInitializeParams(
+  target: AnalysisTarget,
+  excludedDirectories: readonly string[],
+): lsp.InitializeParams {
   return {
     processId: null,
     clientInfo: { name: 'Peacrab' },
-    rootUri,
-    workspaceFolders: [{ uri: rootUri, name: 'project' }],
+    // eslint-disable-next-line @typescript-eslint/no-deprecated -- The protocol still requires it.
+    rootUri: null,
+    workspaceFolders: [{ uri: convertPathToUri(target.projectDirectory), name: 'project' }],
     capabilities: CLIENT_CAPABILITIES,
     initializationOptions: {
       linkedProjects: [`${target.projectDirectory}/Cargo.toml`],
       cargo: { target: target.compileTarget, targetDir: `${target.cacheDirectory}/server-target` },
+      files: { exclude: excludedDirectories },
       // The app runs the compiler itself, on unsaved text too.
       checkOnSave: false,
       // Priming analyzes every crate up front, and each thread holds memory of its own.

@@ -1,3 +1,4 @@
+import { isSubset } from 'es-toolkit';
 import * as lsp from 'vscode-languageserver-protocol';
 
 import { SIGKILL_EXIT_CODE } from '@/lib/cargo/explainFailure';
@@ -10,6 +11,7 @@ import type { System } from '../System';
 import { type AnalysisTarget, prepareCompileTarget } from './AnalysisTarget';
 import { createByteConnection } from './connection';
 import { decodeDiagnostic } from './conversions';
+import { findMacroOnlySources } from './findMacroOnlySources';
 import { createInitializeParams } from './initializeParams';
 import { createLanguageClient, type LanguageClient } from './LanguageClient';
 import { chooseStdSources } from './StdSources';
@@ -42,6 +44,8 @@ export interface ServerListener {
   onInitialized: (client: LanguageClient) => void;
   onStatus: (status: ServerStatus) => void;
   onDiagnostics: (published: PublishedDiagnostics) => void;
+  /** The project has come to need a crate that this server was told not to load. */
+  onRestartRequired: () => void;
   /** The last call. The client must not be used after it. */
   onDisconnected: () => void;
 }
@@ -70,6 +74,7 @@ export async function runLanguageServer(
 ): Promise<void> {
   await prepareCompileTarget(system, target);
   const stdSources = await chooseStdSources(system, target.projectDirectory);
+  const excludedDirectories = await findMacroOnlySources(system, target);
   const { connection, receiveBytes } = createByteConnection((bytes) => server.write(bytes));
   const decodeStderr = createUtf8StreamDecoder();
   let stderr = '';
@@ -101,7 +106,7 @@ export async function runLanguageServer(
   }
 
   async function initializeServer(): Promise<void> {
-    const params = createInitializeParams(target);
+    const params = createInitializeParams(target, excludedDirectories);
     const { capabilities } = await connection.sendRequest(lsp.InitializeRequest.type, params);
     void connection.sendNotification(lsp.InitializedNotification.type, {});
     listener.onInitialized(
@@ -109,8 +114,16 @@ export async function runLanguageServer(
     );
   }
 
+  /** The server indexes again after each change of a manifest. */
+  async function handleStatus(status: ServerStatus): Promise<void> {
+    listener.onStatus(status);
+    if (!status.quiescent || excludedDirectories.length === 0) return;
+    const isCurrent = isSubset(await findMacroOnlySources(system, target), excludedDirectories);
+    if (!isCurrent && !abortSignal.aborted) listener.onRestartRequired();
+  }
+
   connection.onError(([error]) => handleProtocolError(error));
-  connection.onNotification(SERVER_STATUS_NOTIFICATION, listener.onStatus);
+  connection.onNotification(SERVER_STATUS_NOTIFICATION, handleStatus);
   connection.onNotification(lsp.PublishDiagnosticsNotification.type, (params) => {
     listener.onDiagnostics({
       path: convertUriToPath(params.uri),

@@ -2,23 +2,23 @@ import { uniq } from 'es-toolkit';
 
 export const STRING_LITERAL = String.raw`"(?:[^"\\]|\\[\s\S])*"`;
 
-const PARAMETER = String.raw`stringify!\(\$\w+\)`;
+const PARAMETER = String.raw`stringify!\(\$\w+\)|\$\w+`;
+const ARGUMENT = `${STRING_LITERAL}|${PARAMETER}`;
 
-/** A documentation line inside a macro: `#[doc = concat!("text", stringify!($Name))]`. */
-export const DOC_TEMPLATE = String.raw`#\[doc = concat!\((?:${STRING_LITERAL}|${PARAMETER}|[\s,])*\)\]`;
+/** A documentation line inside a macro: `#[doc = concat!("text", stringify!($Name), $value)]`. */
+export const DOC_TEMPLATE = String.raw`#\[doc = concat!\((?:${ARGUMENT}|[\s,])*\)\]`;
 
 const TEMPLATE_LINE_PATTERN = new RegExp(`^ *${DOC_TEMPLATE}`, 'gm');
-const TEMPLATE_ARGUMENT_PATTERN = new RegExp(`${STRING_LITERAL}|\\$\\w+`, 'g');
+const ARGUMENT_PATTERN = new RegExp(ARGUMENT, 'g');
 
-function listTemplateArguments(template: string): string[] {
-  return template.match(TEMPLATE_ARGUMENT_PATTERN) ?? [];
+function listArguments(template: string): string[] {
+  return template.match(ARGUMENT_PATTERN) ?? [];
 }
 
-/** Returns the names of the macro parameters that the templates in `comment` use. */
+/** Returns the template arguments in `comment` whose value depends on the macro's invocation. */
 export function listTemplateParameters(comment: string): string[] {
-  const templateArguments = comment.match(TEMPLATE_LINE_PATTERN)?.flatMap(listTemplateArguments);
-  const parameters = templateArguments?.filter((argument) => argument.startsWith('$')) ?? [];
-  return uniq(parameters).map((parameter) => parameter.slice(1));
+  const templateArguments = comment.match(TEMPLATE_LINE_PATTERN)?.flatMap(listArguments) ?? [];
+  return uniq(templateArguments.filter((argument) => !argument.startsWith('"')));
 }
 
 function parseStringLiteral(literal: string): string {
@@ -29,13 +29,16 @@ function parseStringLiteral(literal: string): string {
   });
 }
 
-/** Returns the Markdown in `comment`. `bindings` has the value of each template parameter. */
-export function parseDocComment(comment: string, bindings: Record<string, string>): string {
+/** Returns the Markdown in `comment`. `values` follows the order of `listTemplateParameters`. */
+export function parseDocComment(comment: string, values: readonly string[]): string {
+  const parameters = listTemplateParameters(comment);
   const evaluateArgument = (argument: string): string =>
-    argument.startsWith('$') ? (bindings[argument.slice(1)] ?? '') : parseStringLiteral(argument);
+    argument.startsWith('"')
+      ? parseStringLiteral(argument)
+      : (values[parameters.indexOf(argument)] ?? '');
   return comment
     .replace(/^ *\/\/[/!] ?/gm, '')
     .replace(TEMPLATE_LINE_PATTERN, (template) =>
-      listTemplateArguments(template).map(evaluateArgument).join(''),
+      listArguments(template).map(evaluateArgument).join(''),
     );
 }

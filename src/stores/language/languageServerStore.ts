@@ -67,6 +67,7 @@ export function createLanguageServerStore({
         store.setState({ status: quiescent ? 'ready' : 'indexing', statusMessage: message });
       },
       onDiagnostics: publishedDiagnostics.emitEvent,
+      onRestartRequired: restartServer,
       onDisconnected() {
         stopSynchronizing();
         store.setState({ client: null });

@@ -102,6 +102,11 @@ test.each([
   { name: 'a project item', code: 'demo::Shape::$0area', expected: 'Returns the area.' },
   { name: 'a std type', code: '$0Vec::<u8>::new()', expected: '# Capacity and reallocation' },
   { name: 'a std module', code: 'std::$0fmt::Error', expected: '## Positional parameters' },
+  {
+    name: 'a method with macro values',
+    code: '1u16.$0swap_bytes()',
+    expected: 'let n = 0x1234u16;',
+  },
   { name: 'a keyword', code: '$0loop {}', expected: 'break' },
   { name: 'an integer method', code: '1u16.$0count_ones()', expected: 'let max = u16::MAX;' },
 ])('shows the whole documentation of $name', async ({ code, expected }) => {

@@ -7,7 +7,7 @@ import { createUtf8StreamDecoder } from '@/lib/utf8';
 
 import type { Command } from '../../process/ProcessRunner';
 import type { System } from '../../System';
-import type { AnalysisTarget } from '../AnalysisTarget';
+import { type AnalysisTarget, getTargetArgs } from '../AnalysisTarget';
 
 /** Bounds the memory that one check takes, at about 1 KB each. */
 const MAX_DIAGNOSTIC_COUNT = 10_000;
@@ -25,7 +25,7 @@ function createCheckCommand(target: AnalysisTarget, shadowDirectory: string): Co
       ...['--offline', '--quiet', '--color=never', '--message-format=json'],
       // With the real target directory, cargo takes its results as fresh and reports success.
       ...['--target-dir', `${target.cacheDirectory}/check-target`],
-      ...(target.compileTarget === null ? [] : ['--target', target.compileTarget]),
+      ...getTargetArgs(target),
     ],
     cwd: shadowDirectory,
   };

@@ -1,4 +1,4 @@
-import * as lsp from 'vscode-languageserver-protocol';
+import type * as lsp from 'vscode-languageserver-protocol';
 
 import type { RefactoringOperation } from '@/lib/language/refactoring';
 import { parseSnippet } from '@/lib/language/snippet';
