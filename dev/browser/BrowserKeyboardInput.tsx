@@ -1,3 +1,8 @@
+import type {
+  KeyboardAction,
+  KeyboardEventPayload,
+  KeyboardInputProps,
+} from '@/services/KeyboardInput';
 import {
   type ClipboardEvent,
   type CSSProperties,
@@ -7,12 +12,6 @@ import {
   useImperativeHandle,
   useRef,
 } from 'react';
-
-import type {
-  KeyboardAction,
-  KeyboardEventPayload,
-  KeyboardInputProps,
-} from '@/services/KeyboardInput';
 
 import {
   applyKeyboardContext,

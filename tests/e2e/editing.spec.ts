@@ -14,7 +14,10 @@ const test = baseTest.extend<{ openCode: (code: string, settings?: object) => Pr
   openCode: ({ page, peacrab }, runTest) =>
     runTest(async (code, settings = {}) => {
       await peacrab.prepareData(async (app) => {
-        const { project } = await createTestProject(app, 'hello', { 'src/main.rs': code });
+        const { project } = await createTestProject(app, 'hello', {
+          'src/main.rs': code,
+          'src/steps.rs': LONG_FUNCTION,
+        });
         // An untrusted project starts no language server, whose popups are tested elsewhere.
         await app.stores.projects.getState().updateProject(project.id, { isTrusted: false });
         await app.stores.settings.getState().updateSettings(settings);
@@ -198,5 +201,25 @@ test('scrolls sideways when soft wrap is off', async ({ page, openCode }) => {
     await tapAtCenter(page, getCode(page, '1'));
     await page.keyboard.type('_');
     await expect(getCode(page, '_first')).toBeInViewport();
+  });
+});
+
+test('keeps the scroll position of each tab', async ({ page, openCode }) => {
+  await openCode('fn main() {}\n');
+  await tapAtCenter(page, page.getByLabel('Code editor'));
+
+  await test.step('a jump from another screen reveals a distant line', async () => {
+    await page.keyboard.press('Control+Shift+F');
+    await page.locator('input:focus').fill('step_2500');
+    await tapControl(page, /step_2500/);
+    await expect(getCode(page, 'step_2500')).toBeInViewport();
+    await expect(page.getByTestId('cursor')).toBeInViewport();
+  });
+
+  await test.step('the line is back after a visit to another tab', async () => {
+    await tapControl(page, 'main.rs', 'tab');
+    await expect(getCode(page, 'fn main() {}')).toBeInViewport();
+    await tapControl(page, 'steps.rs', 'tab');
+    await expect(getCode(page, 'step_2500')).toBeInViewport();
   });
 });

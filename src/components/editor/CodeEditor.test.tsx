@@ -85,7 +85,7 @@ test.each([
   const app = await openEditor();
 
   await pressControl(openerName);
-  await pressControl('Toggle comment', role);
+  await pressControl('Toggle Comment', role);
 
   expect(app.getText()).toBe(`// $0${CODE}`);
 });

@@ -1,4 +1,5 @@
 import more2Line from '@iconify-icons/ri/more-2-line';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/Card';
@@ -6,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useEditorContext, useEditorView } from '@/hooks/editor/editorContext';
 import { useCommandItems } from '@/hooks/editor/useCommands';
 import { useSelectionPositions } from '@/hooks/editor/useSelectionPositions';
+import { useBackHandler } from '@/hooks/useBackHandler';
 import { isRowVisible } from '@/lib/editor/layout/editorGeometry';
 import { getCellRectangle, type Rectangle } from '@/lib/grid/geometry';
 
@@ -35,6 +37,8 @@ export function SelectionBar(): ReactNode {
     const rectangle = getCellRectangle(selection.start, geometry.metrics, 1, rowCount);
     return isRowVisible(rectangle, viewport) ? getBarTop(rectangle, viewport) : null;
   });
+  const hideBar = (): void => viewStore.setState({ areHandlesVisible: false });
+  useBackHandler(useIsFocused() && top !== null, hideBar);
   if (top === null) return null;
 
   return (
@@ -43,10 +47,7 @@ export function SelectionBar(): ReactNode {
       className="absolute w-68 flex-row items-center self-center shadow-lg"
       style={{ top }}
     >
-      <ClipboardButtons
-        items={items}
-        onPress={() => viewStore.setState({ areHandlesVisible: false })}
-      />
+      <ClipboardButtons items={items} onPress={hideBar} />
       <IconButton
         icon={more2Line}
         label="Selection actions"

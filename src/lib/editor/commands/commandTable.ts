@@ -98,7 +98,7 @@ const CLIPBOARD_COMMANDS: EditorCommand[] = [
 const LINE_COMMANDS: EditorCommand[] = [
   {
     id: 'toggleComment',
-    label: 'Toggle comment',
+    label: 'Toggle Comment',
     icon: slashCommands2,
     ...bindEdit(['Ctrl+/'], toggleComment),
   },
@@ -111,25 +111,25 @@ const LINE_COMMANDS: EditorCommand[] = [
   { id: 'indent', label: 'Indent', icon: indentIncrease, ...bindEdit(['Ctrl+]'], indentLines) },
   {
     id: 'moveLineUp',
-    label: 'Move line up',
+    label: 'Move Line Up',
     icon: arrowUpDoubleLine,
     ...bindEdit(['Alt+ArrowUp'], (state) => moveLines(state, -1)),
   },
   {
     id: 'moveLineDown',
-    label: 'Move line down',
+    label: 'Move Line Down',
     icon: arrowDownDoubleLine,
     ...bindEdit(['Alt+ArrowDown'], (state) => moveLines(state, 1)),
   },
   {
     id: 'duplicateLine',
-    label: 'Duplicate line',
+    label: 'Duplicate Line',
     icon: insertRowBottom,
     ...bindEdit(['Ctrl+D', 'Alt+Shift+ArrowDown'], duplicateLines),
   },
   {
     id: 'deleteLine',
-    label: 'Delete line',
+    label: 'Delete Line',
     icon: deleteRow,
     ...bindEdit(['Ctrl+Shift+K'], deleteLines),
   },

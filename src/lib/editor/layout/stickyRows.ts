@@ -23,13 +23,15 @@ export function findStickyRows(
   rowLimit: number,
   options: WrapOptions,
 ): number[] {
-  let headerOffsets: number[] = [];
-  // Each sticky row covers a row of code, and shows a scope that is open at that row.
-  for (let depth = 0; depth < rowLimit; depth++) {
-    const coveredRow = getVisualRow(state.doc, topRowIndex + depth, options);
-    const scopeOffsets = coveredRow === undefined ? [] : findScopeHeaders(state, coveredRow.from);
-    if (scopeOffsets.length <= depth) break;
-    headerOffsets = scopeOffsets.slice(0, depth + 1);
+  for (let rowCount = rowLimit; rowCount > 0; rowCount--) {
+    // Sticky rows cover code, so they show the scopes that are open at the last covered row.
+    const coveredRow = getVisualRow(state.doc, topRowIndex + rowCount - 1, options);
+    const headerOffsets = coveredRow === undefined ? [] : findScopeHeaders(state, coveredRow.from);
+    if (headerOffsets.length >= rowCount) {
+      return headerOffsets
+        .slice(0, rowCount)
+        .map((offset) => getGridPosition(state.doc, offset, options).row);
+    }
   }
-  return headerOffsets.map((offset) => getGridPosition(state.doc, offset, options).row);
+  return [];
 }
