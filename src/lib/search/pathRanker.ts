@@ -17,14 +17,12 @@ export function createPathRanker(
   paths: readonly string[],
   preferredPaths: readonly string[],
 ): PathRanker {
-  const allPaths = uniq([...preferredPaths, ...paths]);
-  const snapshot = fuzzysort.snapshot(allPaths);
-  return (query) => {
-    if (query.trim() === '') {
-      return allPaths.slice(0, MAX_RESULT_COUNT).map((path) => ({ path, matchedIndexes: [] }));
-    }
-    return fuzzysort
-      .go(query, snapshot, { limit: MAX_RESULT_COUNT, threshold: 0 })
+  const snapshot = fuzzysort.snapshot(uniq([...preferredPaths, ...paths]));
+  const rankPaths: PathRanker = (query) =>
+    fuzzysort
+      .go(query.trim(), snapshot, { limit: MAX_RESULT_COUNT, threshold: 0 })
       .map((result) => ({ path: result.target, matchedIndexes: result.indexes }));
-  };
+  // The first search builds the snapshot's index, which costs several times more than a keystroke.
+  rankPaths('');
+  return rankPaths;
 }
