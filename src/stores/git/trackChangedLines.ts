@@ -1,8 +1,8 @@
 import { debounce } from 'es-toolkit';
-import { relative } from 'pathe';
 
 import { readCommittedText } from '@/api/git/diff';
 import type { OpenFile } from '@/lib/documents/OpenFile';
+import { getRelativePath } from '@/lib/documents/paths';
 import { createDocument } from '@/lib/documents/textFormat';
 import { setGutterMarkers } from '@/lib/editor/decorations';
 import type { Unsubscribe } from '@/lib/emitter';
@@ -29,7 +29,7 @@ export function trackChangedLines(git: GitStore, openFiles: OpenFilesStore): Uns
     if (file.isReadOnly || file.content.lines > MAX_LINE_COUNT) return null;
     const key = `${state.status.headHash}:${file.path}`;
     if (cache?.key !== key) {
-      const path = relative(state.repository.directory, file.path);
+      const path = getRelativePath(state.repository.directory, file.path);
       // The Git tab reports a broken repository, and the editor works without marks.
       const text = await readCommittedText(state.repository, state.status.headHash, path).catch(
         () => null,
