@@ -61,7 +61,11 @@ function buildStdSources(sysroot: Sysroot): Promise<string> {
   return runCachedStep({
     name: `std-sources-${sysroot.architecture}`,
     inputs: [sysroot, STD_SOURCE_PATH],
-    sourcePaths: ['toolchain/stdSources'],
+    sourcePaths: [
+      'src/lib/language/docComment.ts',
+      'src/lib/language/stdDocReference.ts',
+      'toolchain/stdSources',
+    ],
     async writeOutput(outputDirectory) {
       // The output has relative symlinks into the library, so both must be in one tree meanwhile.
       const library = await realpath(join(sysroot.directory, 'usr/lib/rustlib/src/rust/library'));

@@ -1,6 +1,8 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import type { Architecture } from '@/lib/runtime/manifest';
+
 import { runProgram } from '../builder/runProgram';
 
 /** Its glibc is 2.41. From 2.42, glibc uses the TCGETS2 ioctl, which Android denies. */

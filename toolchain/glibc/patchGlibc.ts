@@ -1,5 +1,4 @@
 import { readFile, writeFile } from 'node:fs/promises';
-import { constants } from 'node:os';
 import { join } from 'node:path';
 
 import { getLibraryDirectory, GNU_TRIPLES } from '@/lib/runtime/layout';
@@ -19,7 +18,9 @@ const LOADER_NAMES: Record<Architecture, string> = {
 /** Programs such as make reset their ids to the current ones, and exit if that fails. */
 const SUCCEEDING_SYSCALL_NAMES = ['setuid', 'setgid', 'setresgid'];
 
-export interface SyscallPolicy {
+const LINUX_ENOSYS = 38;
+
+interface SyscallPolicy {
   allowedNumbers: readonly number[];
   /** The stubs of these return 0. All other stubs return -ENOSYS. */
   succeedingNumbers: readonly number[];
@@ -57,7 +58,7 @@ export function stubBlockedSyscalls(
           `address=0x${site.syscallAddress.toString(16)}, syscallNumber=${site.syscallNumber}`,
       );
     }
-    const result = succeedingNumbers.includes(site.syscallNumber) ? 0 : -constants.errno.ENOSYS;
+    const result = succeedingNumbers.includes(site.syscallNumber) ? 0 : -LINUX_ENOSYS;
     for (const patch of instructionSet.createStub(site, result)) applyPatch(code, patch);
   }
 }

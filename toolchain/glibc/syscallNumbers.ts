@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { runCompiler } from '../builder/crossCompiler';
 import type { Architecture } from '@/lib/runtime/manifest';
+
+import { runCompiler } from '../builder/crossCompiler';
 
 /** Returns the numbers of the syscalls in `names` that exist on `architecture`. */
 export async function getSyscallNumbers(

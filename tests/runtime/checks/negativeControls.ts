@@ -26,6 +26,7 @@ export function defineNegativeControls(getSandbox: () => Sandbox) {
     ['a hard link', 'SYS_linkat, AT_FDCWD, "probe", AT_FDCWD, "link", 0', 'EACCES'],
     ['a netlink socket', 'SYS_socket, AF_NETLINK, SOCK_RAW, 0', 'EACCES'],
     ['the TCGETS2 ioctl', 'SYS_ioctl, STDIN_FILENO, TCGETS2, NULL', 'EACCES'],
+    ['the TCSETSF ioctl', 'SYS_ioctl, STDIN_FILENO, TCSETSF, NULL', 'EACCES'],
     ['opening /usr', 'SYS_openat, AT_FDCWD, "/usr", O_RDONLY', 'ENOENT'],
     ['opening /tmp', 'SYS_openat, AT_FDCWD, "/tmp", O_RDONLY', 'ENOENT'],
     ['opening /etc/resolv.conf', 'SYS_openat, AT_FDCWD, "/etc/resolv.conf", O_RDONLY', 'ENOENT'],

@@ -59,6 +59,14 @@ export function defineTerminalChecks(getSandbox: () => Sandbox) {
     expect(await typeAndWait('echo status=$?\r', /status=\d+(?=\r)/)).toBe(expectedStatus);
   });
 
+  test('lets git read a password', async () => {
+    const script = 'echo url=https://ada@peacrab.test | git credential fill';
+    const { typeAndWait } = await startTerminal('bash', ['-c', script]);
+    await typeAndWait('', /^Password for/);
+
+    expect(await typeAndWait('secret\r', /password=.*(?=\r)/)).toBe('password=secret');
+  });
+
   test('edits a file in nano', async () => {
     const { cwd, exitCode, write, typeAndWait } = await startTerminal('nano', ['file']);
     await typeAndWait('', /New File/);

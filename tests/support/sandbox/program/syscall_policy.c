@@ -59,6 +59,7 @@ void restrict_syscalls(void) {
 #endif
   deny_argument(&program, SYS_socket, 0, AF_NETLINK);
   deny_argument(&program, SYS_ioctl, 1, TCGETS2);
+  deny_argument(&program, SYS_ioctl, 1, TCSETSF);
   for (size_t index = 0; index < sizeof ALLOWED_SYSCALLS / sizeof ALLOWED_SYSCALLS[0]; index++) {
     add_rule(&program, ALLOWED_SYSCALLS[index], SECCOMP_RET_ALLOW);
   }
