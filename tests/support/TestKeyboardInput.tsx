@@ -53,13 +53,9 @@ export function getKeyboard(): SimulatedKeyboard {
   return keyboard;
 }
 
-export function commitText(text: string) {
-  act(() => getKeyboard().commitText(text));
-}
-
 /** Commits one code point at a time, as a soft keyboard does. */
 export function typeText(text: string) {
-  for (const character of text) commitText(character);
+  for (const character of text) act(() => getKeyboard().commitText(character));
 }
 
 export function pressKey(key: string, modifiers?: KeyModifiers) {

@@ -10,7 +10,7 @@ import { getAutoClosedPair } from './autoClosedPairs';
 import { replaceRange } from './editSpec';
 
 /** A selection that ends at the start of a line does not include that line. */
-export function getSelectedLineRange({ doc, selection }: EditorState): OffsetRange {
+function getSelectedLineRange({ doc, selection }: EditorState): OffsetRange {
   const { from, to, empty } = selection.main;
   return { from: doc.lineAt(from).from, to: doc.lineAt(empty ? to : to - 1).to };
 }

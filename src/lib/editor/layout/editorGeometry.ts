@@ -20,7 +20,7 @@ export interface EditorGeometry {
 }
 
 /** The gutter holds a marker, the line number and a gap with the change bar. Sizes in dp. */
-export const GUTTER_MARKER_WIDTH = 18;
+const GUTTER_MARKER_WIDTH = 18;
 export const GUTTER_GAP_WIDTH = 12;
 export const LINE_NUMBER_SCALE = 0.85;
 const MIN_DIGIT_COUNT = 2;
