@@ -42,6 +42,9 @@ export function KeyBackupDialog({ onClose }: { onClose: () => void }): ReactNode
         hint={`At least ${MIN_BACKUP_PASSWORD_LENGTH} characters.`}
         isMonospace
         secureTextEntry
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('repeatedPassword')}
       />
       <FormTextField
         control={form.control}
@@ -49,6 +52,7 @@ export function KeyBackupDialog({ onClose }: { onClose: () => void }): ReactNode
         label="Repeat password"
         isMonospace
         secureTextEntry
+        onSubmitEditing={() => void submitForm()}
       />
       {errors.root?.message !== undefined && <Notice tone="error" message={errors.root.message} />}
       <View className="flex-row gap-3">
