@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { tapCode } from '@tests/support/codeEditor';
 import { renderAnalyzedProject } from '@tests/support/renderAnalyzedProject';
@@ -13,7 +13,9 @@ test('check 2: a typed error gets a marker on its line, and Problems lists it', 
 
   expect(await screen.findByLabelText('Error on line 2')).toBeOnTheScreen();
   await pressControl('Problems');
-  await pressControl(/mismatched types.*src\/main\.rs:2/s);
+  const problem = await screen.findByRole('button', { name: 'src/main.rs:2' });
+  expect(problem).toHaveTextContent(/expected i32, found &/);
+  fireEvent.press(problem);
   await waitFor(() => expect(app.getMarkedText()).toContain('let y: i32 = $0"a";'));
 });
 

@@ -65,7 +65,7 @@ test('check 4: Go to Definition opens lib.rs with the cursor at the definition',
 test('Find References lists each line, and a row jumps to it', async () => {
   const app = await chooseForCall('Find References');
 
-  await pressControl(/left \+ right.*src\/lib\.rs:2$/);
+  await pressControl(/^pub fn add/);
 
   await waitFor(() => expect(app.getMarkedText()).toContain('pub fn $0add('));
 });

@@ -28,7 +28,7 @@ const COMPILER_ATTRIBUTE_NAMES = [
 const ATTRIBUTE_END = String.raw`(?:[^[\]"]|${STRING_LITERAL})*\]`;
 const FUNCTION_START = String.raw`(?:\s*#\[${ATTRIBUTE_END})*\s*(?:(?:pub|const|unsafe) )*fn `;
 
-/** Only before a function: several macros require an attribute on their other arguments. */
+/** Only before a function: several macros require an attribute before their other arguments. */
 const COMPILER_ATTRIBUTE_PATTERN = new RegExp(
   String.raw`^ *#\[(?:${COMPILER_ATTRIBUTE_NAMES.join('|')})\b${ATTRIBUTE_END}$(?=${FUNCTION_START})`,
   'gm',

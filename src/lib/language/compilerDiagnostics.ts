@@ -9,6 +9,7 @@ import {
   type Span,
   spanSchema,
 } from '@/lib/cargo/rustcSpan';
+import { normalizePath } from '@/lib/documents/paths';
 import type { Diagnostic, DiagnosticFix } from '@/lib/model/diagnostic';
 
 import { convertPathToUri } from './fileUri';
@@ -44,8 +45,12 @@ function parseCompilerMessage(line: string): CompilerMessage | null {
   }
 }
 
+function getSpanPath(span: Span, projectDirectory: string): string {
+  return normalizePath(`${projectDirectory}/${span.file_name}`);
+}
+
 function createFix(title: string, spans: Span[], projectDirectory: string): DiagnosticFix {
-  const spansByPath = groupBy(spans, (span) => resolve(projectDirectory, span.file_name));
+  const spansByPath = groupBy(spans, (span) => getSpanPath(span, projectDirectory));
   return {
     title,
     operations: Object.entries(spansByPath).map(([path, fileSpans]) => ({
@@ -112,7 +117,7 @@ export function parseCompilerDiagnostic(line: string, projectDirectory: string):
   }
   return {
     ...details,
-    fileUri: convertPathToUri(resolve(projectDirectory, span.file_name)),
+    fileUri: convertPathToUri(getSpanPath(span, projectDirectory)),
     range: getSpanRange(span),
     message: compact([message, primarySpan?.label]).join('\n'),
     fixes: children.flatMap((note) => convertSuggestion(note, projectDirectory)),

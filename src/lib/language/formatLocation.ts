@@ -1,11 +1,9 @@
-import { relative } from 'pathe';
-
-import { isInsideDirectory } from '@/lib/documents/paths';
+import { getRelativePath, isInsideDirectory } from '@/lib/documents/paths';
 
 /** Returns `src/main.rs:3`. Outside the project, the path starts at its crate's directory. */
 export function formatLocation(path: string, line: number, projectDirectory: string): string {
   const shortPath = isInsideDirectory(path, projectDirectory)
-    ? relative(projectDirectory, path)
+    ? getRelativePath(projectDirectory, path)
     : path.replace(/^.*\/([^/]+\/src\/)/, '$1');
   return `${shortPath}:${line + 1}`;
 }

@@ -1,7 +1,7 @@
 import type { Text } from '@codemirror/state';
 import { chunk, sumBy } from 'es-toolkit';
-import { basename, dirname } from 'pathe';
 
+import { getParentDirectory, getRelativePath } from '@/lib/documents/paths';
 import { UserError } from '@/lib/errors';
 import { encodeUtf8 } from '@/lib/utf8';
 
@@ -65,8 +65,9 @@ async function listProjectFiles(
 export function createShadowCopy(system: System, target: AnalysisTarget): ShadowCopy {
   const { fileSystem, processRunner } = system;
   const { projectDirectory } = target;
+  const workspaceDirectory = getParentDirectory(projectDirectory);
   const parentDirectory = `${target.cacheDirectory}/shadow`;
-  const directory = `${parentDirectory}/${basename(projectDirectory)}`;
+  const directory = `${parentDirectory}/${getRelativePath(workspaceDirectory, projectDirectory)}`;
   let copiedRevisions: Revisions | null = null;
 
   async function runTool(program: string, args: string[]): Promise<void> {
@@ -76,7 +77,6 @@ export function createShadowCopy(system: System, target: AnalysisTarget): Shadow
 
   /** Makes a dependency with `path = "../other"` resolve from the copy too. */
   async function linkSiblingProjects(): Promise<void> {
-    const workspaceDirectory = dirname(projectDirectory);
     const siblingPaths = (await fileSystem.listDirectory(workspaceDirectory))
       .map((entry) => `${workspaceDirectory}/${entry.name}`)
       .filter((path) => path !== projectDirectory);
