@@ -1,4 +1,5 @@
 import { isProcessAlive } from '../support/isProcessAlive';
+import { createRunDriver } from '../support/runs';
 import { startTestSession } from '../support/terminal';
 import { createTestProject, startTestApp } from '../support/testApp';
 import { createTestHostServices } from '../support/testServices';
@@ -36,6 +37,16 @@ test('follows the working directory of the shell', async () => {
   expect(getSession().cwd).toBe(`${files.directory}/src`);
 });
 
+test('follows its project through a rename', async () => {
+  const { app, files, enterLine, waitForText, getSession } = await startShell();
+
+  await app.stores.projects.getState().renameProject(files.project.id, 'renamed');
+  enterLine('');
+  await waitForText(/\n.*\$$/);
+
+  expect(getSession().cwd).toBe(`${app.system.directories.workspace}/renamed`);
+});
+
 test('shows the exit code when the shell exits', async () => {
   const { enterLine, getSession, readText } = await startShell();
 
@@ -54,6 +65,26 @@ test('keeps 5,000 lines of scrollback during yes, until Ctrl-C returns the promp
   await waitForText(/\[130\] hello \$$/);
 
   expect(pty.emulator.getBuffer().baseY).toBe(5_000);
+});
+
+test('Run reuses the output of cargo build', async () => {
+  const { app, files, enterLine, waitForText } = await startShell();
+  enterLine('cargo build');
+  await waitForText(/Finished[^]*\$$/);
+
+  const { text } = await createRunDriver(app, files.project).runToEnd();
+
+  expect(text).toContain('Hello, world!');
+  expect(text).not.toContain('Compiling');
+});
+
+test('cargo build reuses the output of Run', async () => {
+  const { app, files, enterLine, waitForText } = await startShell();
+  await createRunDriver(app, files.project).runToEnd();
+
+  enterLine('cargo build');
+
+  expect(await waitForText(/Finished/)).not.toContain('Compiling');
 });
 
 test('edits a file in nano', async () => {
@@ -108,6 +139,17 @@ test('holds the foreground service for a command, which its Stop action interrup
   await waitUntil(() => device.state.notificationText === null);
 
   expect(await waitForText(/\$$/)).toContain('[130]');
+});
+
+test('releases the foreground service when the background jobs end at an idle prompt', async () => {
+  const { device, enterLine, waitForText } = await startShell();
+  enterLine('sleep 600 & sleep 600 &');
+  const text = await waitForText(/\[2\] \d+\nhello \$$/);
+  await waitUntil(() => device.state.notificationText !== null);
+
+  for (const [, pid] of text.matchAll(/\[\d\] (\d+)/g)) process.kill(Number(pid), 'SIGKILL');
+
+  await expect(waitUntil(() => device.state.notificationText === null)).resolves.toBeUndefined();
 });
 
 test.each([

@@ -50,12 +50,12 @@ export const runFakeBash: FakeProgram = (context) => {
     context.writeStdout(text.replaceAll('\n', '\r\n'));
   }
 
-  function reportState(state: 'busy' | 'idle'): void {
-    writeOutput(`\x1b]${SHELL_REPORT_OSC_CODE};${state};${context.cwd}\x07`);
+  function reportState(state: 'command' | 'prompt'): void {
+    writeOutput(`\x1b]${SHELL_REPORT_OSC_CODE};${state};;${context.cwd}\x07`);
   }
 
   function showPrompt(): void {
-    reportState('idle');
+    reportState('prompt');
     writeOutput(`${exitCode === 0 ? '' : `[${exitCode}] `}${basename(context.cwd)} $ `);
   }
 
@@ -65,7 +65,7 @@ export const runFakeBash: FakeProgram = (context) => {
       writeOutput(`bash: ${name}: command not found\n`);
       return COMMAND_NOT_FOUND_EXIT_CODE;
     }
-    reportState('busy');
+    reportState('command');
     return program({ ...context, args, writeStdout: writeOutput, writeStderr: writeOutput });
   }
 

@@ -1,13 +1,14 @@
 import { createEmulator, type Emulator } from '@/lib/terminal/Emulator';
 import { encodeKey, encodePaste, type KeyPress } from '@/lib/terminal/keyEncoding';
-import type { ShellReport } from '@/lib/terminal/shellIntegration';
 import { encodeUtf8 } from '@/lib/utf8';
 import type { PtySize } from '@/services/ProcessService';
 
-import type { Command, ProcessRunner } from '../process/ProcessRunner';
+import type { Command, RunningProcess } from '../process/ProcessRunner';
+import type { System } from '../System';
+import { createShellMonitor, type ShellStatus } from './ShellMonitor';
 
-/** Resets the colors and hides the cursor. */
-const END_OF_SESSION_SEQUENCE = '\x1b[0m\x1b[?25l';
+/** Resets the colors and the character set, and hides the cursor. */
+const END_OF_SESSION_SEQUENCE = '\x1b[!p\x1b[?25l';
 
 /** A process on a pty, joined to the emulator that shows it. */
 export interface PtySession {
@@ -21,26 +22,33 @@ export interface PtySession {
 }
 
 export async function startPtySession(
-  processRunner: ProcessRunner,
+  { fileSystem, processRunner }: Pick<System, 'fileSystem' | 'processRunner'>,
   command: Command,
   size: PtySize,
-  onShellReport: (report: ShellReport) => void,
+  onShellStatus: (status: ShellStatus) => void,
 ): Promise<PtySession> {
+  let child: RunningProcess;
   const sendText = (text: string): void => child.write(encodeUtf8(text));
+  const shellMonitor = createShellMonitor(fileSystem, onShellStatus);
   const emulator = createEmulator({
     size,
-    onShellReport,
+    onShellReport: shellMonitor.handleReport,
     onReply: sendText,
     onBackpressureChange: (shouldPause) =>
       shouldPause ? child.pauseOutput() : child.resumeOutput(),
   });
-  const child = await processRunner.startProcess(command, {
+  child = await processRunner.startProcess(command, {
     pty: size,
-    onStdout: emulator.writeOutput,
+    onStdout(bytes, sourceProcess) {
+      // Output can need a pause before `startProcess` has resolved.
+      child = sourceProcess;
+      emulator.writeOutput(bytes);
+    },
   });
 
-  async function announceExit(exitCode: number): Promise<number> {
+  async function handleExit(exitCode: number): Promise<number> {
     await emulator.flushOutput();
+    shellMonitor.dispose();
     const lineBreak = emulator.getBuffer().cursorX > 0 ? '\r\n' : '';
     emulator.writeOutput(
       encodeUtf8(`${END_OF_SESSION_SEQUENCE}${lineBreak}[process exited ${exitCode}]`),
@@ -51,7 +59,7 @@ export async function startPtySession(
 
   return {
     emulator,
-    exitCode: child.exitCode.then(announceExit),
+    exitCode: child.exitCode.then(handleExit),
     sendKeys(keys) {
       const { applicationCursorKeysMode } = emulator.getModes();
       sendText(keys.map((key) => encodeKey(key, applicationCursorKeysMode)).join(''));

@@ -1,5 +1,4 @@
-import { dirname, resolve } from 'pathe';
-
+import { getParentDirectory, normalizePath } from '@/lib/documents/paths';
 import type { FileSystemService } from '@/services/FileSystemService';
 
 /**
@@ -11,7 +10,9 @@ export async function resolveLinkPath(
   cwd: string,
   linkPath: string,
 ): Promise<string | null> {
-  const path = resolve(cwd, linkPath);
-  if ((await fileSystem.getFileInfo(path))?.kind === 'file') return path;
-  return cwd === '/' ? null : resolveLinkPath(fileSystem, dirname(cwd), linkPath);
+  const path = normalizePath(linkPath.startsWith('/') ? linkPath : `${cwd}/${linkPath}`);
+  // Android denies access to some ancestors of the data directory.
+  const fileInfo = await fileSystem.getFileInfo(path).catch(() => null);
+  if (fileInfo?.kind === 'file') return path;
+  return cwd === '/' ? null : resolveLinkPath(fileSystem, getParentDirectory(cwd), linkPath);
 }

@@ -21,11 +21,13 @@ interface SessionBarProps {
   selection: TerminalSelection;
 }
 
-function SelectionActions({ input, selection }: SessionBarProps): ReactNode {
+function SelectionActions({ session, input, selection }: SessionBarProps): ReactNode {
   return (
     <>
       <Button label="Copy" variant="ghost" size="medium" onPress={selection.copySelection} />
-      <Button label="Paste" variant="ghost" size="medium" onPress={input.pasteClipboard} />
+      {session.state === 'running' && (
+        <Button label="Paste" variant="ghost" size="medium" onPress={input.pasteClipboard} />
+      )}
       <Button label="Select all" variant="ghost" size="medium" onPress={selection.selectAll} />
       <View className="flex-1" />
       <IconButton icon={closeLine} label="Clear selection" onPress={selection.clearSelection} />

@@ -1,10 +1,10 @@
 import { clsx } from 'clsx';
-import { relative } from 'pathe';
 import { type ReactNode, useRef } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { playHaptic } from '@/hooks/haptics';
 import { useApp, useAppStore } from '@/hooks/useApp';
+import { getRelativePath, isInsideDirectory } from '@/lib/documents/paths';
 import type { TerminalSession } from '@/stores/terminal/terminalStore';
 
 import { Text } from '../ui/Text';
@@ -24,9 +24,9 @@ export function SessionTabs(): ReactNode {
 
   function formatDirectory(cwd: string): string {
     const root = [directories.workspace, directories.data].find((path) =>
-      cwd.startsWith(`${path}/`),
+      isInsideDirectory(cwd, path),
     );
-    return root === undefined ? cwd : relative(root, cwd);
+    return root === undefined ? cwd : getRelativePath(root, cwd);
   }
 
   return (

@@ -2,7 +2,7 @@ import arrowDownLine from '@iconify-icons/ri/arrow-down-line';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 
-import { useOpenLink } from '@/hooks/terminal/useOpenLink';
+import { showTab } from '@/hooks/navigation';
 import { useTerminalInput } from '@/hooks/terminal/useTerminalInput';
 import { useTerminalResize } from '@/hooks/terminal/useTerminalResize';
 import { useTerminalScroll } from '@/hooks/terminal/useTerminalScroll';
@@ -11,7 +11,9 @@ import { useApp, useAppStore } from '@/hooks/useApp';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useCellMetrics } from '@/hooks/useCellMetrics';
 import type { GridPosition } from '@/lib/grid/geometry';
+import type { FileLink } from '@/lib/output/fileLinks';
 import { containsPosition, findRowLinks } from '@/lib/terminal/bufferText';
+import { openTerminalLink } from '@/stores/terminal/openTerminalLink';
 import type { TerminalSession } from '@/stores/terminal/terminalStore';
 
 import { Card } from '../ui/Card';
@@ -22,11 +24,10 @@ import { TerminalOutput } from './TerminalOutput';
 
 export function SessionView({ session }: { session: TerminalSession }): ReactNode {
   const { pty } = session;
-  const { KeyboardInput, softKeyboard } = useApp();
+  const { system, stores, KeyboardInput, softKeyboard } = useApp();
   const allowsComposition = useAppStore('settings', (state) => state.keyboardComposition);
   const metrics = useCellMetrics(useAppStore('settings', (state) => state.fontSize));
   const handleLayout = useTerminalResize(metrics);
-  const openLink = useOpenLink(session.cwd);
   const scroll = useTerminalScroll(pty.emulator, metrics.rowHeight);
   const selection = useTerminalSelection(pty.emulator);
   const input = useTerminalInput(pty, selection, () => {
@@ -36,10 +37,14 @@ export function SessionView({ session }: { session: TerminalSession }): ReactNod
   useBackHandler(selection.range !== null, selection.clearSelection);
 
   // The keyboard stays open when the user switches sessions.
-  const adoptKeyboard = useEffectEvent(() => {
+  const takeKeyboardFocus = useEffectEvent(() => {
     if (softKeyboard.getHeight() > 0) input.showKeyboard();
   });
-  useEffect(() => adoptKeyboard(), []);
+  useEffect(() => takeKeyboardFocus(), []);
+
+  async function openLink(link: FileLink): Promise<void> {
+    if (await openTerminalLink({ system, stores }, session.cwd, link)) showTab('/editor');
+  }
 
   function handleTap(position: GridPosition): void {
     const links = findRowLinks(pty.emulator.getBuffer(), position.row);

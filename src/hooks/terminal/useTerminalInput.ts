@@ -10,6 +10,7 @@ import type {
   KeyboardInputHandle,
 } from '@/services/KeyboardInput';
 
+import { useAppStore } from '../useApp';
 import type { TerminalSelection } from './useTerminalSelection';
 
 const NO_MODIFIERS = { isCtrlPressed: false, isAltPressed: false };
@@ -40,6 +41,7 @@ export function useTerminalInput(
   selection: TerminalSelection,
   onSend: () => void,
 ): TerminalInput {
+  const reportError = useAppStore('feedback', (state) => state.reportError);
   const keyboardRef = useRef<KeyboardInputHandle>(null);
   const sequenceNumberRef = useRef(0);
   const [mirror] = useState(createKeyboardMirror);
@@ -73,13 +75,15 @@ export function useTerminalInput(
     updateKeyboardContext();
   }
 
+  function pasteText(text: string): void {
+    pty.pasteText(text);
+    mirror.resetText();
+    updateKeyboardContext();
+    onSend();
+  }
+
   function pasteClipboard(): void {
-    void getStringAsync().then((text) => {
-      pty.pasteText(text);
-      mirror.resetText();
-      updateKeyboardContext();
-      onSend();
-    });
+    getStringAsync().then(pasteText, (error: unknown) => reportError('Cannot paste', error));
   }
 
   function performAction(action: KeyboardAction['action']): void {

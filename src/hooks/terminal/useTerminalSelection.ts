@@ -12,6 +12,7 @@ import {
 } from '@/lib/terminal/bufferText';
 import type { Emulator } from '@/lib/terminal/Emulator';
 
+import { useAppStore } from '../useApp';
 import { useFrame } from './useFrame';
 
 export interface TerminalSelection {
@@ -32,6 +33,7 @@ function shiftRange({ start, end }: GridRange, rowOffset: number): GridRange {
 
 /** A selection that stays on its text while old rows leave the scrollback. */
 export function useTerminalSelection(emulator: Emulator): TerminalSelection {
+  const reportError = useAppStore('feedback', (state) => state.reportError);
   const [stableRange, setStableRange] = useState<GridRange | null>(null);
   const trimmedRowCount = useFrame(emulator, (frame) => (stableRange ? frame.trimmedRowCount : 0));
   const isInBuffer = stableRange !== null && stableRange.end.row >= trimmedRowCount;
@@ -62,7 +64,9 @@ export function useTerminalSelection(emulator: Emulator): TerminalSelection {
       if (comparePositions(movedRange.start, movedRange.end) < 0) setRange(movedRange);
     },
     copySelection() {
-      if (range !== null) void setStringAsync(readRangeText(emulator.getBuffer(), range));
+      if (range === null) return;
+      const text = readRangeText(emulator.getBuffer(), range);
+      setStringAsync(text).catch((error: unknown) => reportError('Cannot copy', error));
       setStableRange(null);
     },
     clearSelection: () => setStableRange(null),

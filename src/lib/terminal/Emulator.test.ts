@@ -38,9 +38,32 @@ test('answers a cursor position query', async () => {
 test('passes on the reports of the shell', async () => {
   const { writeText, onShellReport } = createTestEmulator();
 
-  await writeText('\x1b]7770;busy;/a;b c\x07');
+  await writeText('\x1b]7770;prompt;12 34;/a;b c\x07');
 
-  expect(onShellReport).toHaveBeenCalledWith({ isBusy: true, cwd: '/a;b c' });
+  expect(onShellReport).toHaveBeenCalledWith({
+    isCommandRunning: false,
+    jobPids: [12, 34],
+    cwd: '/a;b c',
+  });
+});
+
+test.each(['L', 'M', 'S', 'T', 'I', 'Z', 'b'])(
+  'discards CSI %s with a count that would block the thread',
+  async (final) => {
+    const { emulator, writeText } = createTestEmulator();
+
+    await writeText(`a\x1b[2000000000${final}b`);
+
+    expect(readBufferText(emulator)).toBe('ab');
+  },
+);
+
+test('repeats a character by an ordinary count', async () => {
+  const { emulator, writeText } = createTestEmulator();
+
+  await writeText('a\x1b[3b');
+
+  expect(readBufferText(emulator)).toBe('aaaa');
 });
 
 test('counts an emoji as two cells', async () => {

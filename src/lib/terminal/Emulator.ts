@@ -5,6 +5,7 @@ import { type IBuffer, type IModes, Terminal } from '@xterm/headless';
 
 import { createEmitter, type Unsubscribe } from '../emitter';
 import { createFrameReader, type TerminalFrame } from './frameReader';
+import { limitRepeatCounts } from './limitRepeatCounts';
 import { parseShellReport, SHELL_REPORT_OSC_CODE, type ShellReport } from './shellIntegration';
 
 const SCROLLBACK_LINE_COUNT = 5_000;
@@ -56,6 +57,7 @@ export function createEmulator(options: EmulatorOptions): Emulator {
   });
   terminal.loadAddon(new Unicode11Addon());
   terminal.unicode.activeVersion = '11';
+  limitRepeatCounts(terminal);
   terminal.onData(options.onReply);
   terminal.parser.registerOscHandler(SHELL_REPORT_OSC_CODE, (payload) => {
     const report = parseShellReport(payload);

@@ -1,9 +1,13 @@
+import { compact } from 'es-toolkit';
+
 /** A private OSC code, through which the shell reports its state to the app. */
 export const SHELL_REPORT_OSC_CODE = 7770;
 
 export interface ShellReport {
-  /** True while a command or a background job runs. */
-  isBusy: boolean;
+  /** False at a prompt. */
+  isCommandRunning: boolean;
+  /** The first process of each running background job. Reported only at a prompt. */
+  jobPids: number[];
   cwd: string;
 }
 
@@ -17,19 +21,22 @@ alias ls='ls --color=auto' grep='grep --color=auto'
 if [ -f ~/.bashrc ]; then . ~/.bashrc; fi
 
 peacrab_report_prompt() {
-  local exit_code=$? state=idle
+  local exit_code=$?
   peacrab_failure=
   if [ "$exit_code" != 0 ]; then peacrab_failure="[$exit_code] "; fi
-  if [ -n "$(jobs -rp)" ]; then state=busy; fi
+  # PWD is stale after a project rename.
+  if [ ! . -ef "$PWD" ]; then builtin cd -P . 2>/dev/null; fi
   history -a
-  printf '\e]${SHELL_REPORT_OSC_CODE};%s;%s\a' "$state" "$PWD"
+  printf '\e]${SHELL_REPORT_OSC_CODE};prompt;%s;%s\a' "$(echo $(jobs -rp))" "$PWD"
   return "$exit_code"
 }
 PROMPT_COMMAND="peacrab_report_prompt; $PROMPT_COMMAND"
-PS0+='\e]${SHELL_REPORT_OSC_CODE};busy;$PWD\a'
+PS0+='\e]${SHELL_REPORT_OSC_CODE};command;;$PWD\a'
 `;
 
 export function parseShellReport(payload: string): ShellReport | null {
-  const [, state, cwd] = /^(busy|idle);(\/.*)$/.exec(payload) ?? [];
-  return cwd === undefined ? null : { isBusy: state === 'busy', cwd };
+  const [, state, pidList = '', cwd] = /^(command|prompt);([\d ]*);(\/.*)$/.exec(payload) ?? [];
+  if (cwd === undefined) return null;
+  const jobPids = compact(pidList.split(' ')).map(Number);
+  return { isCommandRunning: state === 'command', jobPids, cwd };
 }

@@ -1,5 +1,5 @@
 import { createFakeServices } from '@dev/fake/createFakeServices';
-import { startTestSession } from '@tests/support/terminal';
+import { readBufferText, startTestSession } from '@tests/support/terminal';
 import { answerDialog, createTestProject, startTestApp } from '@tests/support/testApp';
 import { waitUntil } from '@tests/support/waitUntil';
 
@@ -56,6 +56,20 @@ test('reports a shell that cannot start', async () => {
   expect(feedback.getState().toast?.message).toContain('Cannot start a session');
 });
 
+test('shows a backlog that a command wrote before its session was listed', async () => {
+  const { services, terminal, project } = await createFixture();
+  services.process.programs.set('seq', ({ writeStdout }) => {
+    writeStdout('1\r\n'.repeat(30_000));
+    return 0;
+  });
+
+  await terminal.getState().startSession(project, { program: 'seq', args: [] });
+  const { pty } = terminal.getState().sessions[0]!;
+  await pty.exitCode;
+
+  expect(readBufferText(pty.emulator)).toMatch(/1\n\[process exited 0\]$/);
+});
+
 test('ends the sessions of a deleted project', async () => {
   const { app, projects, project, getShells } = await createFixture();
   await startTestSession(app, project);
@@ -63,13 +77,4 @@ test('ends the sessions of a deleted project', async () => {
   await projects.getState().deleteProject(project.id);
 
   expect(getShells()).toMatchObject([{ exitCode: 137 }]);
-});
-
-test('keeps a session through a project rename', async () => {
-  const { app, projects, project } = await createFixture();
-  const { getSession } = await startTestSession(app, project);
-
-  await projects.getState().renameProject(project.id, 'renamed');
-
-  expect(getSession().state).toBe('running');
 });

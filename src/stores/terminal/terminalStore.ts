@@ -4,6 +4,7 @@ import type { Command } from '@/api/process/ProcessRunner';
 import type { System } from '@/api/System';
 import { type PtySession, startPtySession } from '@/api/terminal/PtySession';
 import { prepareShellCommand } from '@/api/terminal/shellCommand';
+import type { ShellStatus } from '@/api/terminal/ShellMonitor';
 import { getProjectDirectory } from '@/lib/appDirectories';
 import { createId } from '@/lib/createId';
 import { UserError } from '@/lib/errors';
@@ -22,13 +23,10 @@ const INITIAL_SIZE: PtySize = { columnCount: 46, rowCount: 24 };
 
 type SessionCommand = Omit<Command, 'cwd'>;
 
-export interface TerminalSession {
+export interface TerminalSession extends ShellStatus {
   id: string;
   projectId?: string;
-  cwd: string;
   state: 'running' | 'exited';
-  /** True while a command or background job runs. */
-  isBusy: boolean;
   /** Its emulator holds the scrollback. */
   pty: PtySession;
 }
@@ -109,12 +107,12 @@ export function createTerminalStore({ system, feedback, projects }: Dependencies
 
     async function addSession(project?: Project, command?: SessionCommand): Promise<void> {
       freeSessionSlot();
-      const { directories, processRunner } = system;
+      const { directories } = system;
       const id = createId();
       const cwd = project ? getProjectDirectory(directories, project) : directories.workspace;
       const fullCommand = { ...(command ?? (await prepareShellCommand(system))), cwd };
-      const pty = await startPtySession(processRunner, fullCommand, size, (report) => {
-        updateSession(id, report);
+      const pty = await startPtySession(system, fullCommand, size, (status) => {
+        updateSession(id, status);
       });
       // The view can have been measured while the process was starting.
       pty.resizeScreen(size);
