@@ -1,5 +1,6 @@
 import { getProjectDirectory } from '@/lib/appDirectories';
 import type { Project } from '@/lib/model/project';
+import type { FileKind } from '@/services/FileSystemService';
 
 import { createCommandFailure } from '../process/commandFailure';
 import type { System } from '../System';
@@ -14,6 +15,8 @@ export interface Repository {
   directory: string;
   /** Whether the project has a `.git` of its own. */
   isInitialized: () => Promise<boolean>;
+  /** Looks at the working tree, where git does not report ignored files. Null when absent. */
+  getFileKind: (path: string) => Promise<FileKind | null>;
   /** Resolves to stdout, and rejects with git's explanation when the command fails. */
   runGit: (args: readonly string[], options?: GitOptions) => Promise<string>;
 }
@@ -40,9 +43,14 @@ export function openRepository(system: RepositorySystem, project: Project): Repo
     throw createCommandFailure('Git reported a problem:', stdout + stderr);
   }
 
+  async function getFileKind(path: string): Promise<FileKind | null> {
+    return (await system.fileSystem.getFileInfo(`${directory}/${path}`))?.kind ?? null;
+  }
+
   return {
     directory,
-    isInitialized: async () => (await system.fileSystem.getFileInfo(`${directory}/.git`)) !== null,
+    isInitialized: async () => (await getFileKind('.git')) !== null,
+    getFileKind,
     runGit,
   };
 }

@@ -4,8 +4,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createSharedFilePath } from '@/api/documents/createSharedFilePath';
 import { createBranch, switchBranch } from '@/api/git/branches';
-import { commitFiles, discardChange } from '@/api/git/changes';
+import { commitFiles } from '@/api/git/commitFiles';
 import type { DiffTarget } from '@/api/git/diff';
+import { discardChange } from '@/api/git/discardChange';
 import { UNPUSHED_REVISIONS, writePatch } from '@/api/git/history';
 import { hasIdentity, saveIdentity } from '@/api/git/identity';
 import { initializeRepository } from '@/api/git/initializeRepository';
@@ -158,7 +159,7 @@ export function createGitActionsStore({
         title: `Discard changes to ${basename(change.path)}?`,
         message: isNewFile(change)
           ? `${change.path} is in no commit, so it will be deleted. This cannot be undone.`
-          : `${change.path} goes back to its last commit. This cannot be undone.`,
+          : `${change.path} goes back to its last commit, and loses any unsaved edits too. This cannot be undone.`,
         confirmLabel: 'Discard',
         isDestructive: true,
       });

@@ -45,7 +45,7 @@ export function createGitStore({
   const enqueueRead = createSerialQueue();
   let commitCount = COMMIT_PAGE_SIZE;
 
-  /** Drops the result when another project has been opened meanwhile. */
+  /** Drops the result when another project has been opened, or this one renamed, meanwhile. */
   function updateState(
     readState: (repository: Repository) => Promise<Partial<GitState>>,
   ): Promise<void> {
@@ -61,7 +61,8 @@ export function createGitStore({
       const state = await readState(repository).catch((error: unknown): Partial<GitState> => ({
         repositoryState: { kind: 'failed', error },
       }));
-      if (projects.getState().activeProjectId === project.id) store.setState(state);
+      const activeProject = selectActiveProject(projects.getState());
+      if (activeProject?.rootPath === project.rootPath) store.setState(state);
     });
   }
 

@@ -139,6 +139,17 @@ describe('branches', () => {
     expect(await readText('a.txt')).toBe('uncommitted');
   });
 
+  test('a switch that would overwrite unsaved edits is refused', async () => {
+    const { app, actions, directory, readText } = await startWithFeatureBranch();
+    const { openFile, dispatchTransaction } = app.stores.openFiles.getState();
+    const fileId = (await openFile(`${directory}/a.txt`))!;
+    dispatchTransaction(fileId, { changes: { from: 0, insert: 'unsaved ' } });
+
+    expect(await actions.switchBranch('main')).toBe(false);
+
+    expect(await readText('a.txt')).toBe('unsaved feature text\n');
+  });
+
   test('a switch that would orphan commits is refused', async () => {
     const { actions, directory, runGit } = await startCommittedRepository();
     runGit('switch', '--detach');
