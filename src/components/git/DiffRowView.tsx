@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useCellMetrics } from '@/hooks/useCellMetrics';
+import { splitSpans } from '@/lib/editor/syntax/highlightCode';
 import type { Language } from '@/lib/editor/syntax/Language';
+import { tokenizeLine } from '@/lib/editor/syntax/tokenizeLine';
 import type { DiffRow } from '@/lib/git/diffRows';
 
-import { HighlightedCode } from '../editor/HighlightedCode';
+import { HighlightedLine } from '../editor/HighlightedCode';
 import { Text } from '../ui/Text';
 
 const LINE_STYLES = {
@@ -34,23 +36,20 @@ export function DiffRowView({ row, language, fontSize, digitCount }: DiffRowView
   }
 
   const { sign, tone, className } = LINE_STYLES[row.kind];
+  const spans = splitSpans(row.text, tokenizeLine(row.text, language, row.startState));
+  const textStyle = { fontSize, lineHeight: rowHeight };
   return (
     <View
       accessible
       aria-label={`Line ${row.lineNumber}, ${row.kind}: ${row.text}`}
       className={clsx('flex-row border-l-2 px-2', className)}
     >
-      <Text
-        variant="mono"
-        tone={tone}
-        allowFontScaling={false}
-        style={{ fontSize, lineHeight: rowHeight }}
-      >
+      <Text variant="mono" tone={tone} allowFontScaling={false} style={textStyle}>
         {`${String(row.lineNumber).padStart(digitCount)} ${sign}`}
       </Text>
-      <View className="flex-1 pl-2">
-        <HighlightedCode code={row.text} language={language} fontSize={fontSize} />
-      </View>
+      <Text variant="mono" allowFontScaling={false} className="flex-1 pl-2" style={textStyle}>
+        <HighlightedLine spans={spans} />
+      </Text>
     </View>
   );
 }
