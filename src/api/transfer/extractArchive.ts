@@ -1,10 +1,9 @@
-import { parseArchiveEntry } from '@/lib/archive/archiveEntry';
-import { createArchiveScanner } from '@/lib/archive/ArchiveScanner';
 import { createByteLimitError } from '@/lib/archive/importRules';
 import type { TransferContext } from '@/lib/model/transfer';
 
 import type { ProcessRunner } from '../process/ProcessRunner';
 import { getExcludeArgs, runBsdtar } from './runBsdtar';
+import { scanArchive } from './scanArchive';
 
 const EXTRACT_ARGS = [
   '--no-same-owner',
@@ -26,18 +25,12 @@ interface Extraction {
 export async function extractArchive(
   processRunner: ProcessRunner,
   { archivePath, outputDirectory: cwd, maxByteCount }: Extraction,
-  { abortSignal, onProgress }: TransferContext,
+  context: TransferContext,
 ): Promise<string> {
-  onProgress({ label: 'Checking the archive', fraction: null });
-  const scanner = createArchiveScanner(maxByteCount);
-  await runBsdtar(processRunner, {
-    args: ['--numeric-owner', '-tvf', archivePath],
-    cwd,
-    abortSignal,
-    failureSummary: 'This file is damaged, or is not a .zip, .tar.gz or .crate archive.',
-    onStdoutLine: (line) => scanner.addEntry(parseArchiveEntry(line)),
-  });
-  const plan = scanner.createPlan();
+  const { abortSignal, onProgress } = context;
+  const plan = await scanArchive(processRunner, archivePath, maxByteCount, context);
+  const excludeArgs = getExcludeArgs(plan.excludedPaths);
+  if (plan.hasAppleDoubleFiles) excludeArgs.push('--exclude=._*');
 
   /** The listing of a zip without a central directory has no sizes, so the output is measured. */
   async function checkOutputSize(): Promise<void> {
@@ -52,7 +45,7 @@ export async function extractArchive(
   }
 
   await runBsdtar(processRunner, {
-    args: [...EXTRACT_ARGS, ...getExcludeArgs(plan.excludedPaths), '-xf', archivePath],
+    args: [...EXTRACT_ARGS, ...excludeArgs, '-xf', archivePath],
     cwd,
     abortSignal,
     failureSummary: 'The archive could not be unpacked.',

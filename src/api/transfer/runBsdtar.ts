@@ -84,5 +84,5 @@ export async function runBsdtar(
 
 /** Returns the arguments that leave out exactly `paths` and what is below them. */
 export function getExcludeArgs(paths: readonly string[]): string[] {
-  return paths.map((path) => `--exclude=^${path.replace(/[*?[$]/g, '\\$&')}`);
+  return paths.map((path) => `--exclude=^${path.replace(/[*?[$\\]/g, '\\$&')}`);
 }

@@ -11,10 +11,12 @@ const BLOCK_SIZE_BYTES = 4096;
 const MACOS_METADATA_DIRECTORY = '__MACOSX';
 const MACOS_METADATA_FILE_PATTERN = /^(\._|\.DS_Store$)/;
 
-interface ExtractionPlan {
+export interface ExtractionPlan {
   /** The project's directory inside the archive. Empty when nothing wraps the project. */
   rootPath: string;
   excludedPaths: string[];
+  /** Whether the tar of macOS has stored file attributes as `._<name>` entries. */
+  hasAppleDoubleFiles: boolean;
   diskUsageBytes: number;
   /** Whether the owner could not read, change or delete some entry as the archive stores it. */
   needsPermissions: boolean;
@@ -58,8 +60,12 @@ function getLinkDepth(linkSegments: string[], linkTarget: string): number {
   return linkSegments.length - 1 - parentCount;
 }
 
+function getAppleDoublePath(segments: string[]): string {
+  return [...segments.slice(0, -1), `._${segments.at(-1) ?? ''}`].join('/');
+}
+
 function createEscapeError(path: string): UserError {
-  return new UserError(`This archive is unsafe: “${path}” points outside the project.`);
+  return new UserError(`“${path}” points outside the project, which is not safe to import.`);
 }
 
 export function createArchiveScanner(maxByteCount: number): ArchiveScanner {
@@ -69,6 +75,8 @@ export function createArchiveScanner(maxByteCount: number): ArchiveScanner {
   const manifestDirectories = new Set<string>();
   const symlinkPaths = new Set<string>();
   let rootSegments: string[] | undefined;
+  let previousPath = '';
+  let hasAppleDoubleFiles = false;
   let needsPermissions = false;
 
   function assertSupported({ type, path, linkTarget }: ArchiveEntry): void {
@@ -80,6 +88,12 @@ export function createArchiveScanner(maxByteCount: number): ArchiveScanner {
     }
     if (type === 'other') {
       throw new UserError(`This archive holds “${path}”, which is not a file or a folder.`);
+    }
+    // Windows can write names in a legacy code page, and the zip does not say which.
+    if (path.includes('\uFFFD')) {
+      throw new UserError(
+        `The name “${path}” is not stored as Unicode. Unpack the archive first, then import the folder.`,
+      );
     }
   }
 
@@ -110,6 +124,9 @@ export function createArchiveScanner(maxByteCount: number): ArchiveScanner {
     const segments = splitPath(entry.path);
     if (segments[0] === MACOS_METADATA_DIRECTORY) return;
     if (entry.type !== 'directory') narrowRoot(segments);
+    // macOS puts `._<name>` directly before `<name>`. Such a name alone can be the user's own.
+    hasAppleDoubleFiles ||= previousPath === getAppleDoublePath(segments);
+    previousPath = segments.join('/');
     needsPermissions ||= !entry.permissions.startsWith(entry.type === 'directory' ? 'rwx' : 'rw');
 
     const group = getGroup(segments);
@@ -143,7 +160,13 @@ export function createArchiveScanner(maxByteCount: number): ArchiveScanner {
     const entryCount = sumBy(groups, (group) => group.entryCount);
     const byteCount = sumBy(groups, (group) => group.byteCount);
     assertWithinLimits({ entryCount, byteCount }, maxByteCount);
-    return { rootPath, excludedPaths, diskUsageBytes: byteCount, needsPermissions };
+    return {
+      rootPath,
+      excludedPaths,
+      hasAppleDoubleFiles,
+      diskUsageBytes: byteCount,
+      needsPermissions,
+    };
   }
 
   return { addEntry, createPlan };

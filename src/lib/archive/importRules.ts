@@ -2,7 +2,7 @@ import { UserError } from '@/lib/errors';
 
 export const MANIFEST_FILE_NAME = 'Cargo.toml';
 export const MAX_IMPORT_ENTRY_COUNT = 100_000;
-const MAX_IMPORT_BYTE_COUNT = 2 * 1024 ** 3;
+export const MAX_IMPORT_BYTE_COUNT = 2 * 1024 ** 3;
 
 /** Storage that an import leaves free, so that open files can still be saved. */
 const RESERVED_BYTE_COUNT = 100 * 1024 ** 2;
@@ -13,7 +13,7 @@ export function getMaxImportByteCount(freeStorageBytes: number): number {
 
 export function createMissingManifestError(): UserError {
   return new UserError(
-    `No ${MANIFEST_FILE_NAME} found. Choose a folder or archive that has one at its top level.`,
+    `No ${MANIFEST_FILE_NAME} found. An import needs one at the top level of the folder or archive.`,
   );
 }
 

@@ -7,11 +7,14 @@ import { MAX_PROJECT_NAME_LENGTH } from './projectName';
 /** Leaves room for a suffix up to `-999`. */
 const MAX_STEM_LENGTH = MAX_PROJECT_NAME_LENGTH - 4;
 
+/** The extension, after the version or branch that crates.io and GitHub add to the name. */
+const ARCHIVE_SUFFIX_PATTERN = /(-(v?\d+\.\d+\.\d.*|main|master))?\.(zip|tar\.gz|tgz|crate)$/;
+
 /** Converts the name of a repository, folder or archive to a valid project name that is free. */
 export function suggestProjectName(sourceName: string, existingNames: readonly string[]): string {
   const stem = deburr(sourceName)
     .toLowerCase()
-    .replace(/\.(zip|tar\.gz|tgz|crate)$/, '')
+    .replace(ARCHIVE_SUFFIX_PATTERN, '')
     .replace(/[^a-z0-9_]+/g, '-')
     .replace(/^[^a-z]+|-$/g, '')
     .slice(0, MAX_STEM_LENGTH);

@@ -1,7 +1,17 @@
 import { findDocument, type SaveDestination } from '@/api/documents/saveToStorage';
-import type { DocumentService } from '@/services/DocumentService';
+import { MANIFEST_FILE_NAME } from '@/lib/archive/importRules';
+import type { DocumentService, StorageDocument } from '@/services/DocumentService';
 
 import type { FeedbackStore } from '../feedback/feedbackStore';
+
+/** A project named `notes` must not offer to delete the user's own `Notes` directory. */
+async function isReplaceable(
+  documents: DocumentService,
+  { uri, isDirectory }: StorageDocument,
+): Promise<boolean> {
+  if (!isDirectory) return true;
+  return findDocument(await documents.listDocuments(uri), MANIFEST_FILE_NAME) !== undefined;
+}
 
 /** Asks where to save `names`, and what to do about clashes. Resolves to null on Cancel. */
 export async function chooseDestination(
@@ -12,7 +22,11 @@ export async function chooseDestination(
   const directory = await documents.pickDirectory();
   if (directory === null) return null;
   const siblings = await documents.listDocuments(directory.uri);
-  const clashes = names.flatMap((name) => findDocument(siblings, name) ?? []);
+  const clashes = [];
+  for (const name of names) {
+    const sibling = findDocument(siblings, name);
+    if (sibling !== undefined && (await isReplaceable(documents, sibling))) clashes.push(sibling);
+  }
   if (clashes.length === 0) return { directory, replacedDocuments: [] };
 
   const clashNames = clashes.map(({ name }) => `“${name}”`).join(', ');

@@ -55,7 +55,10 @@ test('no old bytes remain when a shorter file replaces a longer one', async () =
 });
 
 test('no old files remain when a directory replaces another', async () => {
-  const { app, actions, readStorage } = await startExporter({ 'hello/src/old.rs': '' });
+  const { app, actions, readStorage } = await startExporter({
+    'hello/Cargo.toml': '',
+    'hello/src/old.rs': '',
+  });
   const save = actions.saveProject((await createTestProject(app)).project);
 
   await answerDialog(app, 'directory');
@@ -65,6 +68,15 @@ test('no old files remain when a directory replaces another', async () => {
   expect(Object.keys(readStorage()).filter((path) => path.endsWith('.rs'))).toEqual([
     'hello/src/main.rs',
   ]);
+});
+
+test('a directory that is not a project is never offered for replacement', async () => {
+  const { app, actions } = await startExporter({ 'Hello/photo.jpg': '' });
+  const { project } = await createTestProject(app);
+
+  await Promise.all([actions.saveProject(project), answerDialog(app, 'directory')]);
+
+  expect(app.stores.feedback.getState().toast?.message).toBe('Saved hello-2 to Documents');
 });
 
 test('a replacement that fails keeps the earlier copy', async () => {
@@ -98,6 +110,18 @@ test('saves one zip for each project', async () => {
   await actions.saveProjectsAsZips(app.stores.projects.getState().projects);
 
   expect(Object.keys(readStorage())).toEqual(['first.zip', 'second.zip']);
+});
+
+test('a project that cannot be saved does not stop the next one', async () => {
+  const { app, services, actions, readStorage } = await startExporter();
+  const first = await createTestProject(app, 'first');
+  const second = await createTestProject(app, 'second');
+  jest.spyOn(services.documents, 'copyToStorage').mockRejectedValueOnce(new Error('Failed'));
+
+  await actions.saveProjectsAsZips([first.project, second.project]);
+
+  expect(Object.keys(readStorage())).toEqual(['second.zip']);
+  expect(app.stores.feedback.getState().toast?.message).toBe('Cannot save first.zip: Failed');
 });
 
 test('a shared zip has the edits that were not saved', async () => {

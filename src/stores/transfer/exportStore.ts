@@ -4,9 +4,11 @@ import { createSharedFilePath } from '@/api/documents/createSharedFilePath';
 import { type SaveDestination, saveToStorage } from '@/api/documents/saveToStorage';
 import type { System } from '@/api/System';
 import { createProjectZip } from '@/api/transfer/createProjectZip';
+import { scanArchive } from '@/api/transfer/scanArchive';
 import { runInStagingDirectory } from '@/api/workspace/staging';
 import { getProjectDirectory } from '@/lib/appDirectories';
-import { hasErrorCode, UserError } from '@/lib/errors';
+import { MAX_IMPORT_BYTE_COUNT } from '@/lib/archive/importRules';
+import { describeError, hasErrorCode } from '@/lib/errors';
 import type { Project } from '@/lib/model/project';
 import type { TransferContext } from '@/lib/model/transfer';
 
@@ -14,9 +16,6 @@ import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { chooseDestination } from './chooseDestination';
 import type { TransferStore } from './transferStore';
-
-const UNSTORABLE_ENTRY_MESSAGE =
-  'It has a link or a file name that this storage cannot hold in a folder. Save it as a zip.';
 
 /** Each action reports its own result to the user, and resolves to whether it succeeded. */
 interface ExportState {
@@ -35,6 +34,12 @@ interface ExportItem {
   prepareSource: (temporaryPath: string, context: TransferContext) => Promise<string>;
 }
 
+function describeSaveError(error: unknown): string {
+  return hasErrorCode(error, 'EINVAL')
+    ? 'It has a link or a file name that this storage cannot hold in a folder. Save it as a zip.'
+    : describeError(error);
+}
+
 export function createExportStore({
   system,
   feedback,
@@ -46,12 +51,29 @@ export function createExportStore({
   openFiles: OpenFilesStore;
   transfer: TransferStore;
 }): ExportStore {
-  const { runTransfer } = transfer.getState();
-  const { requestChoice, reportError, showToast } = feedback.getState();
+  const { cancelTransfer, runTransfer } = transfer.getState();
+  const { requestChoice, requestConfirmation, reportError, showToast } = feedback.getState();
 
   async function prepareDirectory(project: Project): Promise<string> {
     await openFiles.getState().saveProjectFiles(project.id);
     return getProjectDirectory(system.directories, project);
+  }
+
+  /** Asks before a zip that Import refuses is taken for a backup, or replaces a good one. */
+  async function verifyZip(name: string, zipPath: string, context: TransferContext): Promise<void> {
+    try {
+      await scanArchive(system.processRunner, zipPath, MAX_IMPORT_BYTE_COUNT, context);
+    } catch (error) {
+      if (context.abortSignal.aborted) throw error;
+      const isConfirmed = await requestConfirmation({
+        title: `This zip of “${name}” cannot be imported again`,
+        message: `${describeError(error)}\n\nOther apps can unpack it. For a backup that Peacrab can import, cancel and fix this first.`,
+        confirmLabel: 'Continue anyway',
+      });
+      if (isConfirmed) return;
+      cancelTransfer();
+      throw error;
+    }
   }
 
   function createZipItem(project: Project): ExportItem {
@@ -60,6 +82,7 @@ export function createExportStore({
       async prepareSource(zipPath, context) {
         const directory = await prepareDirectory(project);
         await createProjectZip(system.processRunner, directory, zipPath, context);
+        await verifyZip(project.name, zipPath, context);
         return zipPath;
       },
     };
@@ -76,22 +99,40 @@ export function createExportStore({
     });
   }
 
+  /** One project that cannot be saved does not keep the others from being saved. */
+  async function saveEachItem(
+    items: readonly ExportItem[],
+    destination: SaveDestination,
+    context: TransferContext,
+  ): Promise<boolean> {
+    const savedNames = [];
+    const failures = [];
+    for (const item of items) {
+      try {
+        savedNames.push(await saveItem(item, destination, context));
+      } catch (error) {
+        if (context.abortSignal.aborted) return false;
+        failures.push(`Cannot save ${item.name}: ${describeSaveError(error)}`);
+      }
+    }
+    const summary = items.length > 1 ? `${items.length} projects` : savedNames.join();
+    showToast(failures.join('\n') || `Saved ${summary} to ${destination.directory.name}`);
+    return failures.length === 0;
+  }
+
   async function saveItems(items: readonly ExportItem[]): Promise<boolean> {
     const names = items.map(({ name }) => name);
-    const savedNames: string[] = [];
     try {
       const destination = await chooseDestination(system.documents, feedback, names);
       if (destination === null) return false;
-      await runTransfer('Saving to storage', async (context) => {
-        for (const item of items) savedNames.push(await saveItem(item, destination, context));
-        const summary = items.length > 1 ? `${items.length} projects` : savedNames.join();
-        showToast(`Saved ${summary} to ${destination.directory.name}`);
-      });
+      const isSaved = await runTransfer('Saving to storage', (context) =>
+        saveEachItem(items, destination, context),
+      );
+      return isSaved ?? false;
     } catch (error) {
-      const cause = hasErrorCode(error, 'EINVAL') ? new UserError(UNSTORABLE_ENTRY_MESSAGE) : error;
-      reportError(`Cannot save ${names.slice(savedNames.length).join(', ')}`, cause);
+      reportError('Cannot save to storage', error);
+      return false;
     }
-    return savedNames.length === items.length;
   }
 
   return createStore<ExportState>()(() => ({

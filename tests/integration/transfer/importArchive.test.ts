@@ -42,6 +42,11 @@ test.each([
     createZip({ '-a [1]/Cargo.toml': 'x', '-a [1]/target/a': 'x' }),
   ],
   ['a tarball of "."', createTarGzip({ './Cargo.toml': 'x', './target/a': 'x' })],
+  ['a tarball from macOS', createTarGzip({ 'demo/._Cargo.toml': '', 'demo/Cargo.toml': 'x' })],
+  [
+    'a wrapper that bsdtar lists with escapes',
+    createTarGzip({ 'a\\b\t\x01/Cargo.toml': 'x', 'a\\b\t\x01/target/a': 'x' }),
+  ],
   ['a crate', createTarGzip({ 'demo-0.1.0/Cargo.toml': 'x' })],
 ])('imports only the project from %s', async (_description, archive) => {
   const { directory, importArchive } = await startImporter();
@@ -51,7 +56,7 @@ test.each([
   expect(readTree(directory)).toEqual({ 'Cargo.toml': 'x' });
 });
 
-test.each(['src/target/mod.rs', 'targets.json', 'größe мир.rs', 'a -> b #%.rs'])(
+test.each(['src/target/mod.rs', 'targets.json', '._notes', 'größe мир.rs', 'a -> b #%.rs'])(
   'keeps the file %s',
   async (path) => {
     const { directory, importArchive } = await startImporter();
@@ -143,6 +148,14 @@ test('explains a file that is not an archive', async () => {
   const { importArchive } = await startImporter();
 
   await expect(importArchive(Buffer.from('%PDF-1.7'))).rejects.toThrow('is not a .zip');
+});
+
+test('explains a zip from Windows whose names are in a legacy code page', async () => {
+  const { importArchive } = await startImporter();
+  const archiveText = Buffer.from(createZip({ 'Ubung/Cargo.toml': 'x' })).toString('latin1');
+  const archive = Buffer.from(archiveText.replaceAll('Ubung', '\x9Abung'), 'latin1');
+
+  await expect(importArchive(archive)).rejects.toThrow('not stored as Unicode');
 });
 
 test('explains a zip with a password', async () => {

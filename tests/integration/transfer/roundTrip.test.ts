@@ -5,6 +5,7 @@ import { commitAllFiles, readTree, writeFiles } from '@tests/support/git/hostFil
 import { importPath, pickEmptyDirectory } from '@tests/support/git/transfers';
 import { answerDialog, createTestProject, startTestApp } from '@tests/support/testApp';
 import { createTestHostServices } from '@tests/support/testServices';
+import { waitUntil } from '@tests/support/waitUntil';
 
 const FILES = {
   '.env': 'KEY=value\r\n',
@@ -87,6 +88,35 @@ test('a project with a symlink is not saved as a directory, which would lose it'
 
   expect(existsSync(savedPath)).toBe(false);
   expect(app.stores.feedback.getState().toast?.message).toContain('Save it as a zip');
+});
+
+describe('a zip with a link that Import refuses', () => {
+  async function startSave() {
+    const { app, directory, saveProject } = await startWithProject();
+    symlinkSync('../other', `${directory}/other`);
+    const savedPath = saveProject('zip');
+    const findWarning = () =>
+      app.stores.feedback.getState().dialogs.find(({ title }) => title.includes('imported again'));
+    await waitUntil(() => findWarning() !== undefined);
+    return { savedPath, warning: findWarning()! };
+  }
+
+  test('has a warning that names the link', async () => {
+    const { warning } = await startSave();
+
+    expect(warning.message).toContain('“hello/other” points outside');
+  });
+
+  test.each([
+    ['confirm', true],
+    [null, false],
+  ])('is saved only after a confirmation: answer=%s', async (answer, isSaved) => {
+    const { savedPath, warning } = await startSave();
+
+    warning.submitChoice(answer);
+
+    expect(existsSync(await savedPath)).toBe(isSaved);
+  });
 });
 
 test('deleting a project leaves intact another project that it links to', async () => {

@@ -83,7 +83,7 @@ test('an imported project runs none of its code before it is trusted', async () 
   await visitEveryFeature(app);
 
   expect(listMarkers()).toEqual([]);
-  expect(listPrograms()).toEqual(['find', 'bsdtar']);
+  expect(listPrograms()).toEqual(['find', 'bsdtar', 'bsdtar']);
 });
 
 test('the same project writes every marker once it is trusted', async () => {
