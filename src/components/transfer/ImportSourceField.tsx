@@ -11,17 +11,16 @@ import { Card } from '../ui/Card';
 import { Field } from '../ui/Field';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import type { SourceFieldProps } from './AddProjectForm';
 
 /** Android knows no MIME type for `.crate`, and providers disagree on that of `.tar.gz`. */
 const ARCHIVE_MIME_TYPES = ['*/*'];
 
-interface ImportSourceFieldProps {
-  source: StorageDocument | null;
-  error?: string;
-  onChange: (source: StorageDocument) => void;
-}
-
-export function ImportSourceField({ source, error, onChange }: ImportSourceFieldProps): ReactNode {
+export function ImportSourceField({
+  value: source,
+  error,
+  onChange,
+}: SourceFieldProps<StorageDocument>): ReactNode {
   const { system, stores } = useApp();
 
   async function applyPick(pick: Promise<StorageDocument | null>): Promise<void> {
@@ -39,7 +38,7 @@ export function ImportSourceField({ source, error, onChange }: ImportSourceField
       hint="A folder, .zip, .tar.gz or .crate with a Cargo.toml. Build output is left out."
       error={error}
     >
-      {source !== null && (
+      {source !== undefined && (
         <Card className="flex-row items-center gap-3 p-3">
           <Icon icon={source.isDirectory ? folderLine : fileZipLine} tone="accent" />
           <Text variant="mono" className="flex-1">
