@@ -115,6 +115,12 @@ describe.each<[string, (keyboard: SimulatedKeyboard) => void]>([
     expect(getText()).toBe('$0end');
   });
 
+  test('deletes one indent level', async () => {
+    const { keyboard, getText } = await openTestEditor('        $0');
+    pressBackspace(keyboard);
+    expect(getText()).toBe('    $0');
+  });
+
   test('deletes both halves of a pair that was just typed', async () => {
     const { keyboard, getText } = await openTestEditor('f$0');
     keyboard.commitText('(');

@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 
-import { deleteBackward } from '@/lib/editor/commands/deletion';
+import { deleteGraphemes } from '@/lib/editor/commands/deletion';
 import type { TextTarget } from '@/lib/editor/commands/EditorCommand';
 import { pasteText, replaceRange } from '@/lib/editor/commands/editSpec';
 import type {
@@ -37,7 +37,8 @@ function applyEdit(target: KeyboardTarget, edit: KeyboardEdit): void {
   const [, word = '', key] = TYPED_TEXT_PATTERN.exec(insertedText) ?? [];
 
   if (insertedText === '' && deletedAfterLength === 0 && composingRange === null) {
-    target.dispatchTransaction(deleteBackward(state, deletedBeforeLength));
+    if (deletedBeforeLength === 1) target.pressKey('Backspace');
+    else target.dispatchTransaction(deleteGraphemes(state, deletedBeforeLength));
   } else if (key !== undefined && !isComposingLastCharacter(edit)) {
     const changesMoreThanKey = word !== '' || deletedBeforeLength + deletedAfterLength > 0;
     if (changesMoreThanKey) target.dispatchTransaction(replaceRange('input.type', range, word));

@@ -51,7 +51,7 @@ function bindMotion([shortcut, motion]: [string, Motion]): KeyBinding[] {
 export const BASIC_KEY_BINDINGS: readonly KeyBinding[] = [
   bindEdit(['Enter', 'Shift+Enter'], insertLineBreak),
   bindEdit(['Tab'], insertTab),
-  bindEdit(['Backspace', 'Shift+Backspace'], (state) => deleteBackward(state)),
+  bindEdit(['Backspace', 'Shift+Backspace'], deleteBackward),
   bindEdit(['Delete'], deleteForward),
   bindEdit(['Ctrl+Backspace'], (state) => deleteWord(state, -1)),
   bindEdit(['Ctrl+Delete'], (state) => deleteWord(state, 1)),

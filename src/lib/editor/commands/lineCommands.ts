@@ -6,8 +6,8 @@ import { getColumnAtOffset } from '@/lib/grid/cells';
 
 import type { Direction } from '../boundaries';
 import { getIndentation, getIndentUnit, removeIndentLevel } from '../indentation';
-import { getAutoClosedPair } from './autoClosedPairs';
 import { replaceRange } from './editSpec';
+import { canStepOverCloser } from './pairing';
 
 /** A selection that ends at the start of a line does not include that line. */
 function getSelectedLineRange({ doc, selection }: EditorState): OffsetRange {
@@ -49,14 +49,15 @@ export function outdentLines(state: EditorState, tabWidth: number): TransactionS
   return editLines(state, changes);
 }
 
-/** Indents a selection, leaves an auto-closed pair, or advances to the next tab stop. */
+/** Indents a selection, steps over a closer, or advances to the next tab stop. */
 export function insertTab(state: EditorState, tabWidth: number): TransactionSpec {
   const { head, empty } = state.selection.main;
   if (!empty) return indentLines(state, tabWidth);
-  if (getAutoClosedPair(state)?.closerOffset === head) {
+  const line = state.doc.lineAt(head);
+  const isAfterIndentation = head - line.from > getIndentation(line.text).length;
+  if (isAfterIndentation && canStepOverCloser(state, state.sliceDoc(head, head + 1))) {
     return { selection: { anchor: head + 1 }, scrollIntoView: true, userEvent: 'select.keyboard' };
   }
-  const line = state.doc.lineAt(head);
   const column = getColumnAtOffset(line.text, head - line.from, { tabWidth });
   const text = getIndentUnit(state.doc, line, tabWidth).slice(0, tabWidth - (column % tabWidth));
   return replaceRange('input.type', state.selection.main, text);

@@ -2,18 +2,58 @@ import fc from 'fast-check';
 
 import { formatMarkedText, parseMarkedText } from '@tests/support/markedText';
 
+import { deleteBackward } from './deletion';
 import { insertLineBreak } from './lineBreak';
+import { insertTab } from './lineCommands';
 import { insertTypedText } from './typing';
 
-function typeKeys(markedText: string, keys: string, tabWidth = 4) {
-  let state = parseMarkedText(markedText);
+const COMMANDS_BY_KEY = new Map([
+  ['\n', insertLineBreak],
+  ['\t', insertTab],
+  ['\b', deleteBackward],
+]);
+
+const PROGRAM = `#[derive(Debug)]
+enum Token<'a> {
+    Word(&'a str),
+}
+
+fn describe<'a, T>(tokens: &[Token<'a>], label: T) -> String
+where
+    T: Display,
+    T: Clone,
+{
+    let pattern =
+        r#"a "b" {"#;
+    let lengths = tokens
+        .iter()
+        .map(|Token::Word(word)| {
+            word.trim_matches('"').len()
+        })
+        .collect::<Vec<_>>();
+    match lengths[..] {
+        [] => println!("{{ {label}: {:?} }}", '}'),
+        [first, ..] if first > 0 => {
+            drop(vec![0; first]);
+        }
+        _ => {}
+    }
+    pattern.to_owned()
+}`;
+
+function typeKeys(markedText: string, keys: string, { tabWidth = 4, path = 'main.rs' } = {}) {
+  let state = parseMarkedText(markedText, path);
   for (const key of keys) {
     const spec =
-      key === '\n' ? insertLineBreak(state, tabWidth) : insertTypedText(state, key, tabWidth);
+      COMMANDS_BY_KEY.get(key)?.(state, tabWidth) ?? insertTypedText(state, key, tabWidth);
     state = state.update(spec).state;
   }
   return formatMarkedText(state);
 }
+
+test('a program typed in full without indentation comes out formatted', () => {
+  expect(typeKeys('$0', PROGRAM.replace(/^ +/gm, ''))).toBe(`${PROGRAM}$0`);
+});
 
 describe('pairing', () => {
   test.each([
@@ -21,7 +61,16 @@ describe('pairing', () => {
     ['closes a quote', 'f($0)', '"', 'f("$0")'],
     ['closes a quote after a string prefix', 'b$0', '"', 'b"$0"'],
     ['steps over the closers that it added', '$0', 'f("a");', 'f("a");$0'],
-    ['does not step over a closer of the user', 'f(g($0)', ')', 'f(g()$0)'],
+    ['steps over the closer of a completion', 'println!($0)', '"a");', 'println!("a");$0'],
+    ['steps over the closer around a selection', 'f($1left$0)', '"a"', 'f("a"$0)'],
+    ['steps over closers with Tab', 'println!($0)', '"a\t\t;', 'println!("a");$0'],
+    ['steps over the quote after a backslash in a raw string', '$0', 'r"\\"', 'r"\\"$0'],
+    ['takes back a closer that Enter moved down', '$0', 'f(\na);', 'f(\n    a);$0'],
+    ['closes a placeholder in a format string', 'println!("$0")', '{', 'println!("{$0}")'],
+    ['does not close a doubled brace in a format string', 'format!("$0")', '{{', 'format!("{{$0")'],
+    ['does not close anything at the start of a comment line', '/*\n$0', '{', '/*\n{$0'],
+    ['does not close the third quote in a row', '$0', '"""', '"""$0'],
+    ['adds a closer while an opener lacks one', 'f(g($0)', ')', 'f(g()$0)'],
     ['does not step over the closer for an escaped quote', '$0', '"\\"', '"\\"$0"'],
     ['does not close a bracket before a word', '$0a', '(', '($0a'],
     ['does not close a lifetime', '&$0', "'", "&'$0"],
@@ -51,6 +100,7 @@ describe('pairing', () => {
           '")"',
           'r#"a"b"#',
           '/* ) */',
+          'format!("{{{a:?}}} {}")',
         ),
         fc
           .tuple(fc.constantFrom('(_)', '[_]', '{_}'), getArbitrary('code'))
@@ -84,7 +134,7 @@ describe('Enter', () => {
   });
 
   test('indents by the tab width', () => {
-    expect(typeKeys('{$0', '\n', 2)).toBe('{\n  $0');
+    expect(typeKeys('{$0', '\n', { tabWidth: 2 })).toBe('{\n  $0');
   });
 });
 
@@ -98,4 +148,29 @@ describe('a closing brace', () => {
   ])('%s', (_description, markedText, keys, expectedText) => {
     expect(typeKeys(markedText, keys)).toBe(expectedText);
   });
+});
+
+describe('the first key of a line keeps its indentation', () => {
+  test('when a dot starts a struct update', () => {
+    expect(typeKeys('    a: 1,\n    $0', '.')).toBe('    a: 1,\n    .$0');
+  });
+
+  test('when a brace starts a block after a statement', () => {
+    expect(typeKeys('a;\n    $0', '{')).toBe('a;\n    {$0}');
+  });
+
+  test('outside Rust', () => {
+    expect(typeKeys('target\n$0', '.', { path: '.gitignore' })).toBe('target\n.$0');
+  });
+});
+
+test.each([
+  ['an indent level', '        $0a', '    $0a'],
+  ['back to the previous tab stop', '      $0', '    $0'],
+  ['one space after text', 'a    $0', 'a   $0'],
+  ['the line break at the start of a line', 'a\n$0    b', 'a$0    b'],
+  ['the prefix of an empty doc comment', '    /// $0', '    $0'],
+  ['only the selection', '   $1 $0a', '   $0a'],
+])('Backspace deletes %s', (_description, markedText, expectedText) => {
+  expect(typeKeys(markedText, '\b')).toBe(expectedText);
 });

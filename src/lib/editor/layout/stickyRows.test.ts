@@ -16,6 +16,10 @@ const LINES = [
   '    }',
   '}',
   'fn main() {',
+  '    if done {',
+  '    } else {',
+  '        retry();',
+  '    }',
   '}',
 ];
 
@@ -29,6 +33,10 @@ function getStickyLines(topLine: string, rowLimit = 3) {
 
 test('shows the first line of each enclosing scope', () => {
   expect(getStickyLines('first')).toEqual(['impl Parser {', '    fn parse<T>(']);
+});
+
+test('shows the else line for its own block', () => {
+  expect(getStickyLines('retry')).toEqual(['fn main() {', '    } else {']);
 });
 
 test('keeps the outermost scopes when there are too many', () => {

@@ -75,6 +75,6 @@ export function getSyntaxContext(editorState: EditorState, offset: number): Synt
   return {
     textBefore,
     codeBefore: maskLiterals(textBefore, comments).slice(0, length),
-    literalKind: literals.find(({ from, to }) => from < length && to > length)?.kind ?? null,
+    literalKind: literals.find(({ from, to }) => from <= length && to > length)?.kind ?? null,
   };
 }

@@ -34,7 +34,7 @@ export function findTokens(
   return tokens;
 }
 
-export function isEscaped(text: string, offset: number): boolean {
+function isEscaped(text: string, offset: number): boolean {
   let backslashCount = 0;
   while (text[offset - backslashCount - 1] === '\\') backslashCount++;
   return backslashCount % 2 === 1;
