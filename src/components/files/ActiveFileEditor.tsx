@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 
+import { useIsCompactLayout } from '@/hooks/files/useIsCompactLayout';
 import { useAppStore } from '@/hooks/useApp';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
@@ -16,10 +17,19 @@ import { FindBar } from '../search/FindBar';
 import { FileCommands } from './FileCommands';
 import { FileStatusBanner } from './FileStatusBanner';
 
-function CodeKeyboardRow(): ReactNode {
+function BottomRows({ isCompact }: { isCompact: boolean }): ReactNode {
   const isKeyboardOpen = useKeyboardHeight() > 0;
   const isFindFocused = useAppStore('find', (state) => state.hasFocus);
-  return isKeyboardOpen && !isFindFocused && <SymbolRow />;
+  if (isCompact && isFindFocused) return null;
+  return (
+    <>
+      <EditorToolbar>
+        <ProblemsButton />
+        <RunButton />
+      </EditorToolbar>
+      {isKeyboardOpen && !isFindFocused && <SymbolRow />}
+    </>
+  );
 }
 
 export const ActiveFileEditor = memo(function ActiveFileEditor({
@@ -27,19 +37,16 @@ export const ActiveFileEditor = memo(function ActiveFileEditor({
 }: {
   fileId: string;
 }): ReactNode {
+  const isCompact = useIsCompactLayout();
   return (
     <EditorProvider fileId={fileId}>
-      <LanguageBanner />
+      {!isCompact && <LanguageBanner />}
       <FileStatusBanner fileId={fileId} />
       <FindBar />
       <CodeEditor>
         <LanguageOverlays />
       </CodeEditor>
-      <EditorToolbar>
-        <ProblemsButton />
-        <RunButton />
-      </EditorToolbar>
-      <CodeKeyboardRow />
+      <BottomRows isCompact={isCompact} />
       <FileCommands fileId={fileId} />
       <LanguageTools />
     </EditorProvider>

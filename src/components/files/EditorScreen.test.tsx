@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Dimensions } from 'react-native';
 
 import { selectActiveFile } from '@/stores/openFiles/selectors';
 import { fillField, pressControl, renderApp } from '@tests/support/renderApp';
@@ -94,6 +94,23 @@ test('Replace all changes every match', async () => {
   await pressControl('Replace all');
 
   expect(getActiveFile().content.toString()).toBe('fn main() {\n    run();\n    run();\n}\n');
+});
+
+test('the tabs hide while the keyboard leaves little height', async () => {
+  const app = await renderEditor();
+
+  app.setKeyboardHeight(Dimensions.get('window').height - 200);
+
+  expect(screen.queryByRole('tab', { name: 'main.rs' })).toBeNull();
+});
+
+test('a file outside the project says that it is read-only', async () => {
+  const { fixture, stores } = await renderEditor();
+  await fixture.writeText('../../outside.rs', '');
+
+  await act(() => stores.openFiles.getState().openFile(`${fixture.directory}/../../outside.rs`));
+
+  expect(await screen.findByText(/^Read-only/)).toBeOnTheScreen();
 });
 
 test('Go to Line moves the cursor', async () => {

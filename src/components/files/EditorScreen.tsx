@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useDiskSync } from '@/hooks/files/useDiskSync';
 import { useEditorBackHandler } from '@/hooks/files/useEditorBackHandler';
+import { useIsCompactLayout } from '@/hooks/files/useIsCompactLayout';
 import { useProjectDirectory } from '@/hooks/files/useProjectDirectory';
 import { useAppStore } from '@/hooks/useApp';
 
@@ -20,6 +21,7 @@ export function EditorScreen(): ReactNode {
   const projectId = useAppStore('projects', (state) => state.activeProjectId);
   const fileId = useAppStore('openFiles', (state) => state.activeFileId);
   const isDrawerOpen = useAppStore('fileTree', (state) => state.isDrawerOpen);
+  const isCompact = useIsCompactLayout();
   useDiskSync(isFocused);
   useEditorBackHandler(isFocused);
 
@@ -30,8 +32,8 @@ export function EditorScreen(): ReactNode {
     <View className="flex-1 bg-background">
       {/* Never flattened: Android would otherwise re-parent the code view when the drawer opens. */}
       <View collapsable={false} aria-hidden={isDrawerOpen} className="flex-1">
-        {fileId !== null && <FileTabs projectId={projectId} />}
-        <ProjectNotices />
+        {!isCompact && fileId !== null && <FileTabs projectId={projectId} />}
+        {!isCompact && <ProjectNotices />}
         {fileId === null ? <NoFileState /> : <ActiveFileEditor fileId={fileId} />}
       </View>
       <FileTreeDrawer projectDirectory={projectDirectory} />
