@@ -124,3 +124,19 @@ test('ripgrep skips ignored, binary and non-UTF-8 files', async () => {
 
   expect((await runSearch(session, { text: 'needle' })).locations).toEqual(['a.rs:0:0']);
 });
+
+test('an unreadable file, for which ripgrep exits with 2, does not fail the search', async () => {
+  const services = createFakeServices();
+  services.process.programs.set('rg', () => 2);
+  const session = await startEditing({ 'a.rs': '' }, { services });
+
+  expect((await runSearch(session, { text: 'needle' })).locations).toEqual([]);
+});
+
+test('an unsaved file with a backslash in its name is listed once', async () => {
+  const services = await createTestHostServices();
+  const session = await startEditing({ 'a\\b.rs': 'needle' }, { services });
+  session.typeText(session.fileId, ' ', 0);
+
+  expect((await runSearch(session, { text: 'needle' })).locations).toEqual(['a\\b.rs:0:1']);
+});

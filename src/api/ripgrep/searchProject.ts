@@ -34,6 +34,7 @@ function getQueryArgs(query: SearchQuery): string[] {
   return [
     '--json',
     '--crlf',
+    '--no-messages',
     `--max-filesize=${MAX_FILE_SIZE_BYTES}`,
     query.isCaseSensitive ? '--case-sensitive' : '--ignore-case',
     ...(query.isWholeWord ? ['--word-regexp'] : []),
@@ -98,8 +99,8 @@ export async function searchProject(
     child.closeStdin();
 
     const exitCode = await child.exitCode;
-    // One unreadable file gives the error code too, and leaves the other results valid.
-    const isUsable = exitCode === RIPGREP_ERROR_EXIT_CODE && totals.resultCount > 0;
+    // An unreadable file gives the error code with no message, and leaves the other results valid.
+    const isUsable = exitCode === RIPGREP_ERROR_EXIT_CODE && stderr === '';
     if (exitCode >= RIPGREP_ERROR_EXIT_CODE && !isUsable && !totals.isTruncated) {
       throw createSearchError(exitCode, stderr);
     }

@@ -6,6 +6,7 @@ import { useProjectDirectory } from '@/hooks/files/useProjectDirectory';
 import { showTab } from '@/hooks/navigation';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import type { LineResult } from '@/lib/search/ripgrepOutput';
+import { INVALID_REGEX_MESSAGE } from '@/lib/search/SearchQuery';
 
 import { NoProjectState } from '../layout/NoProjectState';
 import { StackScreen } from '../layout/StackScreen';
@@ -28,6 +29,11 @@ function SearchOutcome({ projectDirectory }: { projectDirectory: string }): Reac
     showTab('/editor');
   }
 
+  if (errorMessage === INVALID_REGEX_MESSAGE) {
+    return (
+      <EmptyState icon={searchLine} title={errorMessage} message="Correct it, or turn Regex off." />
+    );
+  }
   if (errorMessage !== null) {
     const { refreshResult } = projectSearch.getState();
     return <ErrorState title="Cannot search" message={errorMessage} onRetry={refreshResult} />;
