@@ -71,7 +71,7 @@ export async function synchronizeFile(context: OpenFilesContext, fileId: string)
 
   // While a project is being renamed, all of its files are missing and none is deleted.
   if ((await system.fileSystem.getFileInfo(projectDirectory)) === null) {
-    throw new UserError('The project’s folder was moved or deleted.');
+    throw new UserError('The project’s folder was moved or deleted. Look for it in Projects.');
   }
 
   const file = table.getFile(fileId);
