@@ -11,8 +11,11 @@ export const CACHE_DIRECTORY = join(PROJECT_DIRECTORY, '.cache/toolchain');
 
 const KEY_LENGTH = 16;
 
+/** A replaced output stays this long, because a concurrent build or test can be using it. */
+const RETENTION_MS = 60 * 60_000;
+
 export interface BuildStep {
-  /** Only the latest output of each name is kept. */
+  /** Running a step removes the old outputs of the same name. */
   name: string;
   /** JSON values that determine the output. Another step's directory stands for its inputs. */
   inputs: readonly unknown[];
@@ -38,10 +41,11 @@ async function computeKey({ inputs, sourcePaths = [] }: BuildStep): Promise<stri
   return hash.digest('hex').slice(0, KEY_LENGTH);
 }
 
-async function removeOtherOutputs(stepDirectory: string, key: string): Promise<void> {
+async function removeOldOutputs(stepDirectory: string): Promise<void> {
   for (const name of await readdir(stepDirectory)) {
-    if (!name.startsWith(key))
-      await rm(join(stepDirectory, name), { recursive: true, force: true });
+    const path = join(stepDirectory, name);
+    const ageMs = Date.now() - (await stat(path)).mtimeMs;
+    if (ageMs > RETENTION_MS) await rm(path, { recursive: true, force: true });
   }
 }
 
@@ -52,7 +56,7 @@ export async function runCachedStep(step: BuildStep): Promise<string> {
   const outputDirectory = join(stepDirectory, key);
   await ensureCacheEntry(outputDirectory, async (directory) => {
     process.stderr.write(`Building ${step.name}\n`);
-    await removeOtherOutputs(stepDirectory, key);
+    await removeOldOutputs(stepDirectory);
     await step.writeOutput(directory);
   });
   return outputDirectory;

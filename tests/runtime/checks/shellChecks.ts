@@ -86,6 +86,16 @@ export function defineShellChecks(getSandbox: () => Sandbox) {
     expect(output).toBe('content');
   });
 
+  test('clones a local repository, for which git tries hard links', async () => {
+    const output = await runScript(`
+      git init --quiet source
+      git -C source -c user.name=Ada -c user.email=ada@example.com commit -q --allow-empty -m First
+      git clone source copy
+      git -C copy log --format=%s`);
+
+    expect(output).toBe('First');
+  });
+
   test.each([
     ['awk', `echo a b | awk '{ print $2 }'`, 'b'],
     ['bsdtar', 'touch é; bsdtar --format zip -cf a.zip é; rm é; bsdtar -mxf a.zip; ls é', 'é'],

@@ -48,7 +48,7 @@ function getQemuArgs(
   ].flat();
 }
 
-function getSshArgs({ keyPath }: GuestSystem, sshPort: number) {
+function getSshArgs({ keyPath }: GuestSystem, sshPort: number, controlPath: string) {
   return [
     ['-F', 'none'],
     ['-i', keyPath],
@@ -56,6 +56,8 @@ function getSshArgs({ keyPath }: GuestSystem, sshPort: number) {
     ['-oBatchMode=yes', '-oIdentitiesOnly=yes', '-oLogLevel=ERROR'],
     // The guest generates a new host key at each boot.
     ['-oStrictHostKeyChecking=no', '-oUserKnownHostsFile=/dev/null'],
+    // One connection serves every command, and ends with the guest. A key exchange takes a second.
+    ['-oControlMaster=auto', '-oControlPersist=yes', `-oControlPath=${controlPath}`],
     ['root@127.0.0.1'],
   ].flat();
 }
@@ -63,7 +65,8 @@ function getSshArgs({ keyPath }: GuestSystem, sshPort: number) {
 /** Boots a guest that has `installDirectory` as its disk. Returns ssh's arguments to reach it. */
 async function bootGuest(installDirectory: string) {
   const system = await buildGuestSystem();
-  const diskPath = join(await createTemporaryDirectory(), 'disk.img');
+  const directory = await createTemporaryDirectory();
+  const diskPath = join(directory, 'disk.img');
   await writeDiskImage(installDirectory, diskPath);
   const sshPort = await findFreePort();
 
@@ -79,7 +82,7 @@ async function bootGuest(installDirectory: string) {
   const isListening = () => consoleOutput.includes('Not backgrounding');
   await waitUntil(() => isListening() || qemu.exitCode !== null, BOOT_TIMEOUT_MS);
   if (!isListening()) throw new Error(`The guest did not boot:\n${consoleOutput}`);
-  return getSshArgs(system, sshPort);
+  return getSshArgs(system, sshPort, join(directory, 'ssh'));
 }
 
 /** An arm64 machine under QEMU, with the arm64 archive. It stops at the end of the current test. */

@@ -13,7 +13,15 @@ import {
 
 const GUEST_PACKAGES: PackageSet = {
   name: 'guest',
-  requirements: ['linux-image-arm64-16k', 'base-files', 'busybox', 'dropbear-bin', 'socat'],
+  // modprobe loads liblzma at run time, without depending on it.
+  requirements: [
+    'linux-image-arm64-16k',
+    'liblzma5',
+    'base-files',
+    'busybox',
+    'dropbear-bin',
+    'socat',
+  ],
   excludedGlobs: [],
 };
 

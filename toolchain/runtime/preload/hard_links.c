@@ -91,6 +91,10 @@ static int copy_entry(struct location source, struct location target, int link_f
 
 INTERPOSE int linkat(int source_directory_fd, const char *source_path, int target_directory_fd,
                      const char *target_path, int flags) {
+  // git rejects a link whose inode differs from its source, but copies by itself when link fails.
+  if (strcmp(basename(get_program_path()), "git") == 0) {
+    return fail_with_errno(EPERM);
+  }
   struct location source = {source_directory_fd, source_path};
   struct location target = {target_directory_fd, target_path};
   int error = copy_entry(source, target, flags);
