@@ -7,7 +7,6 @@ import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { CodeEditor } from '../editor/CodeEditor';
 import { EditorProvider } from '../editor/EditorProvider';
 import { EditorToolbar } from '../editor/EditorToolbar';
-import { SymbolRow } from '../editor/SymbolRow';
 import { LanguageBanner } from '../language/LanguageBanner';
 import { LanguageOverlays } from '../language/LanguageOverlays';
 import { LanguageTools } from '../language/LanguageTools';
@@ -17,18 +16,15 @@ import { FindBar } from '../search/FindBar';
 import { FileCommands } from './FileCommands';
 import { FileStatusBanner } from './FileStatusBanner';
 
-function BottomRows({ isCompact }: { isCompact: boolean }): ReactNode {
+function FileToolbar({ isCompact }: { isCompact: boolean }): ReactNode {
   const isKeyboardOpen = useKeyboardHeight() > 0;
   const isFindFocused = useAppStore('find', (state) => state.hasFocus);
   if (isCompact && isFindFocused) return null;
   return (
-    <>
-      <EditorToolbar>
-        <ProblemsButton />
-        <RunButton />
-      </EditorToolbar>
-      {isKeyboardOpen && !isFindFocused && <SymbolRow />}
-    </>
+    <EditorToolbar hasSymbolRow={isKeyboardOpen && !isFindFocused}>
+      <ProblemsButton />
+      <RunButton />
+    </EditorToolbar>
   );
 }
 
@@ -46,7 +42,7 @@ export const ActiveFileEditor = memo(function ActiveFileEditor({
       <CodeEditor>
         <LanguageOverlays />
       </CodeEditor>
-      <BottomRows isCompact={isCompact} />
+      <FileToolbar isCompact={isCompact} />
       <FileCommands fileId={fileId} />
       <LanguageTools />
     </EditorProvider>
