@@ -14,6 +14,7 @@ const LAYERS = [
   'app',
   'src/components',
   'src/hooks',
+  'src/theme',
   'src/stores',
   'src/api',
   'src/services',
@@ -33,13 +34,16 @@ const platformZones = [
     message: 'Shipped code must not import development code.',
   },
   {
-    target: LAYERS.filter((layer) => layer !== 'src/services'),
+    target: [
+      ...LAYERS.filter((layer) => layer !== 'src/services'),
+      'src/registerApp.tsx',
+      'src/services/*.ts',
+    ],
     from: ['src/services/android', 'modules'],
     message: 'Only index.ts imports the Android services.',
   },
 ];
 
-const nodeImports = { regex: '^node:', message: 'Hermes has no Node.js modules.' };
 const reactImports = {
   regex: '^(react|expo|@react-native)',
   message: 'Stores, API clients and lib/ run without React and Expo.',
@@ -100,7 +104,8 @@ module.exports = defineConfig(
     rules: {
       'import-x/no-restricted-paths': ['error', { zones: [...layerZones, ...platformZones] }],
       'no-console': 'error',
-      'no-restricted-imports': ['error', { patterns: [nodeImports] }],
+      'import-x/no-extraneous-dependencies': ['error', { devDependencies: false }],
+      'import-x/no-nodejs-modules': 'error',
       // Node.js and Chromium have these globals, so no test would show that Hermes lacks them.
       'no-restricted-globals': [
         'error',
@@ -128,7 +133,7 @@ module.exports = defineConfig(
   {
     files: ['src/{stores,api,lib}/**/*.ts'],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [nodeImports, reactImports] }] },
+    rules: { 'no-restricted-imports': ['error', { patterns: [reactImports] }] },
   },
   {
     files: TEST_FILES,

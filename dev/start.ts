@@ -31,6 +31,8 @@ async function main(): Promise<void> {
 
   console.log(`\nPeacrab is at ${host.url}`);
   if (servicesName === 'host') console.log(`Its data is in ${dataDirectory}`);
+
+  throw new Error(`Metro exited: exitCode=${String(await bundler.exitCode)}`);
 }
 
 main().catch((error: unknown) => {

@@ -15,6 +15,7 @@ const OFFLINE_VARIABLES = {
 
 interface Bundler {
   url: string;
+  exitCode: Promise<number | null>;
   stopBundler: () => void;
 }
 
@@ -47,5 +48,5 @@ export async function startBundler(servicesName: 'host' | 'fake'): Promise<Bundl
     if (child.exitCode !== null) throw new Error(`Metro exited: exitCode=${child.exitCode}`);
     await delay(POLL_INTERVAL_MS);
   }
-  return { url, stopBundler };
+  return { url, stopBundler, exitCode: new Promise((resolve) => child.on('exit', resolve)) };
 }

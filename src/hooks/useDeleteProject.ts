@@ -9,7 +9,7 @@ const DELETE_MESSAGE =
 /** Returns a function that deletes a project after the user confirms it. */
 export function useDeleteProject(): (project: Project) => Promise<void> {
   const { system, stores } = useApp();
-  const { requestConfirmation, reportError } = stores.feedback.getState();
+  const { requestConfirmation, reportError, showToast } = stores.feedback.getState();
 
   return async (project) => {
     try {
@@ -20,7 +20,9 @@ export function useDeleteProject(): (project: Project) => Promise<void> {
         confirmLabel: 'Delete',
         isDestructive: true,
       });
-      if (isConfirmed) await stores.projects.getState().deleteProject(project.id);
+      if (!isConfirmed) return;
+      showToast(`Deleting “${project.name}”…`);
+      await stores.projects.getState().deleteProject(project.id);
     } catch (error) {
       reportError(`Cannot delete ${project.name}`, error);
     }

@@ -35,6 +35,11 @@ function signalProcessGroup(pid: number, signal: ProcessSignal): void {
   }
 }
 
+/** A shell gives each job its own process group, inside the session that it leads. */
+function killSession(leaderPid: number): void {
+  spawnSync('pkill', ['-KILL', '-s', String(leaderPid)]);
+}
+
 async function startPipedProcess(table: ProcessTable, launch: Launch): Promise<number> {
   const { executablePath, args, cwd, env } = launch;
   const child = spawnChild(executablePath, args, {
@@ -83,8 +88,7 @@ function startPtyProcess(table: ProcessTable, launch: Launch, size: PtySize): nu
     write: (bytes) => pty.write(Buffer.from(bytes) as unknown as string),
     closeStdin: () => pty.write(END_OF_TRANSMISSION),
     signal(signal) {
-      // A shell gives each job its own process group, inside the session that it leads.
-      if (signal === 'KILL') spawnSync('pkill', ['-KILL', '-s', String(pty.pid)]);
+      if (signal === 'KILL') killSession(pty.pid);
       signalProcessGroup(pty.pid, signal);
     },
     resizePty: ({ columnCount, rowCount }) => pty.resize(columnCount, rowCount),
@@ -92,6 +96,7 @@ function startPtyProcess(table: ProcessTable, launch: Launch, size: PtySize): nu
   });
   pty.onData((chunk) => reporter.reportStdout(new Uint8Array(chunk as unknown as Buffer)));
   pty.onExit(({ exitCode, signal }) => {
+    killSession(pty.pid);
     reporter.reportExit(signal ? SIGNAL_EXIT_CODE_BASE + signal : exitCode);
   });
   return pty.pid;

@@ -31,6 +31,7 @@ export interface Workspace {
   /** Resolves to the name without surrounding whitespace, or rejects with a `UserError`. */
   validateName: (name: string) => Promise<string>;
   renameProject: (project: Project, name: string) => Promise<Project>;
+  /** Writes nothing, so it works on a full disk. `listProjects` then drops the record and cache. */
   deleteProject: (project: Project) => Promise<void>;
 }
 
@@ -130,8 +131,6 @@ export function createWorkspace({
     const stagingDirectory = `${directories.staging}/${createId()}`;
     await fileSystem.movePath(getProjectDirectory(directories, project), stagingDirectory);
     await fileSystem.deletePath(getProjectDataDirectory(directories, project.id));
-    await fileSystem.deletePath(getProjectCacheDirectory(directories, project.id));
-    await records.deleteRecord(project.id);
     await fileSystem.deletePath(stagingDirectory);
   }
 

@@ -1,6 +1,6 @@
 import { dirname } from 'pathe';
 
-import { UserError } from '@/lib/errors';
+import { createCommandFailure } from '@/api/process/commandFailure';
 
 import type { CommandResult, ProcessRunner } from '../process/ProcessRunner';
 
@@ -26,5 +26,5 @@ export async function createCargoPackage(
   if (result.exitCode !== 0 && RESERVED_NAME_PATTERN.test(result.stderr)) {
     result = await runCargoNew(`${name}-app`);
   }
-  if (result.exitCode !== 0) throw new UserError(result.stderr.trim());
+  if (result.exitCode !== 0) throw createCommandFailure('Cargo failed.', result.stderr);
 }

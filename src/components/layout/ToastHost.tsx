@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { ToastContainer } from 'react-native-root-toast';
 
 import { useAppStore } from '@/hooks/useApp';
@@ -13,17 +14,18 @@ const DURATION_PER_CHARACTER_MS = 60;
 /** Shows the feedback store's latest toast, for as long as it takes to read. */
 export function ToastHost(): ReactNode {
   const toast = useAppStore('feedback', (state) => state.toast);
-  const [dismissedToast, setDismissedToast] = useState<typeof toast>(null);
+  const dismissToast = useAppStore('feedback', (state) => state.dismissToast);
   const { colors } = useTheme();
 
   useEffect(() => {
     if (toast === null) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
     const durationMs = Math.max(MIN_DURATION_MS, toast.message.length * DURATION_PER_CHARACTER_MS);
-    const timer = setTimeout(() => setDismissedToast(toast), durationMs);
+    const timer = setTimeout(dismissToast, durationMs);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, dismissToast]);
 
-  if (toast === null || toast === dismissedToast) return null;
+  if (toast === null) return null;
   return (
     <ToastContainer
       visible
@@ -36,7 +38,7 @@ export function ToastHost(): ReactNode {
       textStyle={{ fontFamily: FONT_FAMILIES.sansMedium, fontSize: 14 }}
       containerStyle={{ borderRadius: 10, paddingHorizontal: 16, paddingVertical: 12 }}
       hideOnPress={false}
-      onPress={() => setDismissedToast(toast)}
+      onPress={dismissToast}
     >
       {toast.message}
     </ToastContainer>

@@ -22,7 +22,7 @@ const buttonStyles = tv({
       ghost: { root: 'active:bg-muted' },
     },
     size: {
-      medium: { root: 'min-h-10 rounded-lg px-3' },
+      medium: { root: 'min-h-11 rounded-lg px-3' },
       large: { root: 'min-h-12 rounded-[10px] px-3', label: 'text-base' },
     },
     isDisabled: { true: { root: 'opacity-40' } },
@@ -36,9 +36,6 @@ const TONES_BY_VARIANT = {
   outline: 'foreground',
   ghost: 'accent',
 } satisfies Record<string, Tone>;
-
-/** Extends the 40 dp button to a 44 dp touch target. */
-const HIT_SLOP = 2;
 
 interface ButtonProps {
   label: string;
@@ -74,7 +71,6 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      hitSlop={HIT_SLOP}
       className={styles.root({ className })}
       onPress={() => {
         playHaptic(haptic);

@@ -28,11 +28,12 @@ interface PendingDialog extends ChoiceRequest<string> {
 }
 
 interface FeedbackState {
-  /** The latest toast. Each is a new object, so a repeated message shows again. */
+  /** The toast on screen. Each is a new object, so a repeated message shows again. */
   toast: { message: string } | null;
   /** The first one is on screen. */
   dialogs: readonly PendingDialog[];
   showToast: (message: string) => void;
+  dismissToast: () => void;
   /** Shows `<summary>: <cause>`, such as "Cannot save main.rs: The phone is out of storage…". */
   reportError: (summary: string, error: unknown) => void;
   /** Resolves to null when the user cancels. */
@@ -49,6 +50,7 @@ export function createFeedbackStore(): FeedbackStore {
     toast: null,
     dialogs: [],
     showToast: (message) => set({ toast: { message } }),
+    dismissToast: () => set({ toast: null }),
     reportError: (summary, error) => get().showToast(`${summary}: ${describeError(error)}`),
     requestChoice<Value extends string>(request: ChoiceRequest<Value>) {
       return new Promise<Value | null>((resolve) => {

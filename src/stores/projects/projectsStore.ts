@@ -154,11 +154,9 @@ export async function createProjectsStore({
       },
 
       deleteProject: (projectId) =>
-        runWhileClosed(projectId, 'delete', async () => {
-          const project = getProject(projectId);
-          await workspace.deleteProject(project);
-          removeProject(project);
-        }),
+        runWhileClosed(projectId, 'delete', () =>
+          workspace.deleteProject(getProject(projectId)).finally(synchronizeProjects),
+        ),
 
       async requestTrust(projectId) {
         const project = getProject(projectId);
