@@ -31,6 +31,17 @@ window.addEventListener('mousedown', (event) => {
   if (!isTextField) event.preventDefault();
 });
 
+// react-native-web ignores `submitBehavior`, and would close the keyboard after each line sent.
+window.addEventListener(
+  'keydown',
+  ({ key, target }) => {
+    if (key === 'Enter' && target instanceof HTMLInputElement && target.enterKeyHint === 'send') {
+      target.addEventListener('blur', () => target.focus(), { once: true });
+    }
+  },
+  { capture: true },
+);
+
 // The bottom sheet calls this React Native function, which react-native-web lacks.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 

@@ -37,6 +37,10 @@ export function connectToHost(): SystemServices {
   let lastId = 0;
 
   function handleMessage(message: HostMessage): void {
+    if (message.type === 'ping') {
+      void sendMessage({ type: 'pong' });
+      return;
+    }
     if (message.type === 'event') {
       listeners.get(message.id)?.(...message.args);
       return;

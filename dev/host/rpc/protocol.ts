@@ -16,9 +16,12 @@ export type ClientMessage =
       method: string;
       args: unknown[];
     }
-  | { type: 'unsubscribe'; id: number };
+  | { type: 'unsubscribe'; id: number }
+  | { type: 'pong' };
 
+/** The page answers `ping` with `pong`, which shows that it has handled each earlier message. */
 export type HostMessage =
+  | { type: 'ping' }
   | { type: 'result'; id: number; value?: unknown }
   | { type: 'error'; id: number; message: string; code?: unknown }
   | { type: 'event'; id: number; args: unknown[] };

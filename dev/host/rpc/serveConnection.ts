@@ -4,12 +4,20 @@ import type { Unsubscribe } from '@/lib/emitter';
 import { getErrorMessage } from '@/lib/errors';
 import type { SystemServices } from '@/services/Services';
 
+import { addFlowControl } from './addFlowControl';
 import { decodeClientMessage, encodeMessage, type HostMessage, type ServiceName } from './protocol';
 
 /** Answers the calls of one page, in the order in which they arrive. */
-export function serveConnection(socket: WebSocket, services: SystemServices): void {
+export function serveConnection(socket: WebSocket, hostServices: SystemServices): void {
   const subscriptions = new Map<number, Unsubscribe>();
   const sendMessage = (message: HostMessage): void => socket.send(encodeMessage(message));
+  const pongListeners: (() => void)[] = [];
+  const services = { ...hostServices, process: addFlowControl(hostServices.process, pingPage) };
+
+  function pingPage(): Promise<void> {
+    sendMessage({ type: 'ping' });
+    return new Promise((resolve) => pongListeners.push(resolve));
+  }
 
   function invokeMethod(service: ServiceName, method: string, args: unknown[]): unknown {
     const serviceMethod: unknown = Reflect.get(services[service], method);
@@ -21,6 +29,10 @@ export function serveConnection(socket: WebSocket, services: SystemServices): vo
 
   async function handleMessage(bytes: Uint8Array): Promise<void> {
     const message = decodeClientMessage(bytes);
+    if (message.type === 'pong') {
+      pongListeners.shift()?.();
+      return;
+    }
     const { id } = message;
     try {
       if (message.type === 'unsubscribe') {
