@@ -48,6 +48,15 @@ test('the arrow keys and Tab choose a completion', async () => {
   expect(app.getMarkedText()).toContain('\ns.total$0\n');
 });
 
+test('Enter starts a new line after a name that is typed in full, even for a snippet', async () => {
+  const app = await typeOnEmptyLine('s.into');
+  await screen.findByRole('menuitem', { name: 'into()', selected: true });
+
+  pressKey('Enter');
+
+  expect(app.getMarkedText()).toContain('\ns.into\n$0');
+});
+
 test('"(" shows the signature', async () => {
   await typeOnEmptyLine('hello::add(');
 

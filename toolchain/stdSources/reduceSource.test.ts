@@ -18,14 +18,16 @@ test('a reference locates its doc comment after text that is not ASCII', () => {
 
 test.each([
   ['an attribute that the server reads', '#[unstable(feature = "a", issue = "1")]\nfn a() {}'],
-  [
-    'an attribute that a macro takes',
-    'implement! {\n    #[stable(since = "1")]\n    impl Debug for A {}\n}',
-  ],
   ['half of a code block', '/// Text.\n/// ```\n#[doc = include_str!("a.rs")]\n/// a\n/// ```\n'],
   ['the brackets of a macro', '/// Example:\n/// vec![1]\nmacro_rules! vec {}'],
 ])('keeps %s', (_description, source) => {
   expect(reduceSource(source, PATH)).toBe(source);
+});
+
+test('shortens an attribute that a macro may require', () => {
+  const source = 'implement! {\n#[stable(since = "1")]\nimpl A for B {}\n}';
+
+  expect(reduceSource(source, PATH)).toBe('implement! {\n#[stable]\nimpl A for B {}\n}');
 });
 
 test('every line of code keeps its position', () => {

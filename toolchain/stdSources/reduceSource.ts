@@ -27,12 +27,15 @@ const COMPILER_ATTRIBUTE_NAMES = [
 
 const ATTRIBUTE_END = String.raw`(?:[^[\]"]|${STRING_LITERAL})*\]`;
 const FUNCTION_START = String.raw`(?:\s*#\[${ATTRIBUTE_END})*\s*(?:(?:pub|const|unsafe) )*fn `;
+const COMPILER_ATTRIBUTE = String.raw`#\[(${COMPILER_ATTRIBUTE_NAMES.join('|')})\b${ATTRIBUTE_END}`;
 
-/** Only before a function: several macros require an attribute before their other arguments. */
-const COMPILER_ATTRIBUTE_PATTERN = new RegExp(
-  String.raw`^ *#\[(?:${COMPILER_ATTRIBUTE_NAMES.join('|')})\b${ATTRIBUTE_END}$(?=${FUNCTION_START})`,
+const FUNCTION_ATTRIBUTE_PATTERN = new RegExp(
+  `^ *${COMPILER_ATTRIBUTE}$(?=${FUNCTION_START})`,
   'gm',
 );
+
+/** These lose only their arguments: several macros require an attribute in their input. */
+const OTHER_ATTRIBUTE_PATTERN = new RegExp(`${COMPILER_ATTRIBUTE}(?=[ ,;)}]*$)`, 'gm');
 
 /** Leaves out a line that opens or closes a block comment or a string. */
 const LINE_COMMENT_PATTERN = /^ *\/\/(?![/!])[^*"\n]*$/gm;
@@ -75,6 +78,7 @@ function replaceDocComments(source: string, relativePath: string): string {
 /** Removes the text that the server need not hold in memory. Code keeps its line and column. */
 export function reduceSource(source: string, relativePath: string): string {
   return replaceDocComments(source, relativePath)
-    .replace(COMPILER_ATTRIBUTE_PATTERN, keepLineBreaks)
+    .replace(FUNCTION_ATTRIBUTE_PATTERN, keepLineBreaks)
+    .replace(OTHER_ATTRIBUTE_PATTERN, (text, name: string) => `#[${name}]${keepLineBreaks(text)}`)
     .replace(LINE_COMMENT_PATTERN, '');
 }

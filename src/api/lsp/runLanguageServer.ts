@@ -79,6 +79,7 @@ export async function runLanguageServer(
   const decodeStderr = createUtf8StreamDecoder();
   let stderr = '';
   let protocolError: Error | undefined;
+  let hasLoaded = false;
 
   const server = await system.processRunner.startProcess(
     {
@@ -117,7 +118,9 @@ export async function runLanguageServer(
   /** The server indexes again after each change of a manifest. */
   async function handleStatus(status: ServerStatus): Promise<void> {
     listener.onStatus(status);
-    if (!status.quiescent || excludedDirectories.length === 0) return;
+    const hasReloaded = status.quiescent && hasLoaded;
+    hasLoaded ||= status.quiescent;
+    if (!hasReloaded || excludedDirectories.length === 0) return;
     const isCurrent = isSubset(await findMacroOnlySources(system, target), excludedDirectories);
     if (!isCurrent && !abortSignal.aborted) listener.onRestartRequired();
   }

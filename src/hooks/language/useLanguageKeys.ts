@@ -14,7 +14,7 @@ export function useLanguageKeys(): void {
     const completion = completions[selectedIndex];
     if (completion === undefined) return false;
     // After a name that is typed in full, Enter starts a new line.
-    if (key === 'Tab' || (key === 'Enter' && completion.template !== prefix?.text)) {
+    if (key === 'Tab' || (key === 'Enter' && completion.filterText !== prefix?.text)) {
       void actions.acceptCompletion(completion);
     } else if (key === 'ArrowDown' || key === 'ArrowUp') {
       const step = key === 'ArrowDown' ? 1 : completions.length - 1;
