@@ -5,7 +5,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import { once } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 
 import type { System } from '@/api/System';
 import { encodeUtf8 } from '@/lib/utf8';
@@ -15,8 +15,8 @@ import { createTemporaryDirectory } from './temporaryDirectory';
 
 export const NOT_FETCHED_MESSAGE = 'Dependencies not fetched; connect once to download them';
 
-export function formatManifest(name: string, additionalLines = '') {
-  return `[package]\nname = "${name}"\nversion = "1.0.0"\nedition = "2024"\n${additionalLines}\n`;
+export function formatManifest(name: string, additionalLines = '', version = '1.0.0') {
+  return `[package]\nname = "${name}"\nversion = "${version}"\nedition = "2024"\n${additionalLines}\n`;
 }
 
 /** A project that uses `greeting`, the registry's only crate. */
@@ -26,38 +26,38 @@ export const GREETING_PROJECT_FILES = {
     'fn main() {\n    greeting::prepare_greeting();\n    println!("Hello, crate!");\n}\n',
 };
 
-function createCrateArchive(directory: string) {
-  const crateDirectory = `${directory}/greeting-1.0.0`;
+function createCrateArchive(directory: string, version: string) {
+  const crateDirectory = `${directory}/greeting-${version}`;
   mkdirSync(`${crateDirectory}/src`, { recursive: true });
   writeFileSync(
     `${crateDirectory}/Cargo.toml`,
-    formatManifest('greeting', '[features]\nloud = []'),
+    formatManifest('greeting', '[features]\nloud = []', version),
   );
   writeFileSync(`${crateDirectory}/src/lib.rs`, 'pub fn prepare_greeting() {}\n');
-  return execFileSync('tar', ['-czf', '-', 'greeting-1.0.0'], { cwd: directory });
+  return execFileSync('tar', ['-czf', '-', `greeting-${version}`], { cwd: directory });
 }
 
 /** Serves a sparse registry on loopback, and makes the app's cargo use it in place of crates.io. */
 export async function startLoopbackRegistry({ directories, fileSystem }: System) {
   const directory = await createTemporaryDirectory();
   // The fake cargo sends no request, so tests on the fake need no `tar`.
-  const getArchive = once(() => createCrateArchive(directory));
+  const getArchive = memoize((version: string) => createCrateArchive(directory, version));
 
-  function getIndexEntry() {
-    const cksum = createHash('sha256').update(getArchive()).digest('hex');
+  function formatIndexEntry(version: string) {
     return JSON.stringify({
       name: 'greeting',
-      vers: '1.0.0',
+      vers: version,
       deps: [],
       features: { loud: [] },
-      cksum,
+      cksum: createHash('sha256').update(getArchive(version)).digest('hex'),
     });
   }
 
   const routes: Record<string, () => string | Buffer> = {
     '/config.json': () => JSON.stringify({ dl: `${url}/crates` }),
-    '/gr/ee/greeting': getIndexEntry,
-    '/crates/greeting/1.0.0/download': getArchive,
+    '/gr/ee/greeting': () => ['0.1.0', '1.0.0'].map(formatIndexEntry).join('\n'),
+    '/crates/greeting/0.1.0/download': () => getArchive('0.1.0'),
+    '/crates/greeting/1.0.0/download': () => getArchive('1.0.0'),
   };
   const server = createServer((request, response) => {
     const body = routes[request.url ?? '']?.();

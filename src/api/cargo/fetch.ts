@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+
 import { explainBuildError, isMissingDependencyFailure } from '@/lib/cargo/explainFailure';
 import { getErrorMessage, UserError } from '@/lib/errors';
 import type { Project } from '@/lib/model/project';
@@ -35,6 +37,12 @@ function describeFetchError(errorText: string): string {
   return explainBuildError(errorText) ?? `Cargo cannot fetch the dependencies: ${cause}`;
 }
 
+/** Leaves out other platforms' crates. A build for another target also downloads the host's. */
+function getFetchArgs(project: Pick<Project, 'kind'>): string[] {
+  const targets = compact(['host-tuple', getCompileTarget(project)]);
+  return ['fetch', ...targets.map((target) => `--target=${target}`)];
+}
+
 /** Asks cargo whether the project's dependencies are present, and downloads them if not. */
 export async function fetchMissingDependencies(
   { device, processRunner }: Pick<System, 'device' | 'processRunner'>,
@@ -42,10 +50,11 @@ export async function fetchMissingDependencies(
   options: CargoOptions,
   listener: FetchListener,
 ): Promise<void> {
-  // Unlike a build, a fetch includes dev-dependencies. The target leaves out other platforms'.
-  const args = ['fetch', `--target=${getCompileTarget(project) ?? 'host-tuple'}`];
+  const args = getFetchArgs(project);
+  const isOnline = await device.isOnline();
   try {
-    await runCargoCommand(processRunner, [...args, '--offline'], options);
+    // Online, the check must not write Cargo.lock: it would lock the old versions in the cache.
+    await runCargoCommand(processRunner, [...args, isOnline ? '--frozen' : '--offline'], options);
     listener.onStatus('fetched');
     return;
   } catch (error) {
@@ -53,7 +62,7 @@ export async function fetchMissingDependencies(
   }
 
   listener.onStatus('missing');
-  if (!(await device.isOnline())) throw new UserError(NOT_FETCHED_MESSAGE);
+  if (!isOnline) throw new UserError(NOT_FETCHED_MESSAGE);
   listener.onDownloadStart();
   const { exitCode, errorText } = await streamCargo(
     processRunner,
@@ -61,5 +70,6 @@ export async function fetchMissingDependencies(
     { onEvent: listener.onOutputEvent },
   );
   if (exitCode !== 0) throw new UserError(describeFetchError(errorText));
-  listener.onStatus('downloaded');
+  // Cargo prints nothing when it only writes the Cargo.lock of a project without dependencies.
+  listener.onStatus(errorText === '' ? 'fetched' : 'downloaded');
 }

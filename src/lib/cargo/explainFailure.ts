@@ -63,9 +63,12 @@ const BUILD_FAILURE_CAUSES: { pattern: RegExp; getMessage: (...groups: string[])
   },
 ];
 
-/** Tests the stderr of a command that ran with `--offline`. */
+/**
+ * Tests the stderr of a command that ran with `--offline` or `--frozen`. A version conflict counts,
+ * because cargo then chooses only among the versions that it has downloaded.
+ */
 export function isMissingDependencyFailure(stderr: string): boolean {
-  return /--offline|offline mode/.test(stderr);
+  return /--offline|--frozen|offline mode|failed to select a version/.test(stderr);
 }
 
 export function explainBuildError(errorText: string): string | undefined {

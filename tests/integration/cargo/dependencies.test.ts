@@ -90,6 +90,37 @@ test('does not report a download as complete when a path dependency is missing',
   );
 });
 
+describe('when the cache holds only an old version of a new dependency', () => {
+  test.each([
+    ['the latest version online', true, '1.0.0'],
+    ['the cached version offline', false, '0.1.0'],
+  ])('Run uses %s', async (_title, isOnline, expectedVersion) => {
+    const { services, stores, project, directory, writeText, runToEnd } = await createFixture({
+      'Cargo.toml': formatManifest('hello', '[dependencies]\ngreeting = "0.1"'),
+    });
+    await stores.dependencies.getState().downloadDependencies(project);
+    await services.fileSystem.deletePath(`${directory}/Cargo.lock`);
+    await writeText('Cargo.toml', formatManifest('hello', '[dependencies]\ngreeting = "*"'));
+    services.device.state.isOnline = isOnline;
+
+    expect((await runToEnd()).text).toContain(`Compiling greeting v${expectedVersion}`);
+  });
+});
+
+test('downloads the host’s crates too for a GUI project', async () => {
+  const { stores, project, stopRegistry, runToEnd } = await createFixture({
+    'Cargo.toml': formatManifest(
+      'hello',
+      `[target.'cfg(not(target_os = "android"))'.dependencies]\ngreeting = "1"`,
+    ),
+  });
+
+  await stores.dependencies.getState().downloadDependencies({ ...project, kind: 'gui' });
+
+  stopRegistry();
+  expect((await runToEnd()).state).toBe('succeeded');
+});
+
 test('fetches when a project becomes trusted', async () => {
   const { stores, project } = await createFixture(GREETING_PROJECT_FILES);
   const { updateProject } = stores.projects.getState();

@@ -14,7 +14,7 @@ export function fetchCrates(context: FakeProgramContext): void {
   const { args, deviceState, fileSystem, writeStderr } = context;
   for (const { name } of readFakePackage(context).dependencies) {
     if (fileSystem.hasPath(getCratePath(context, name))) continue;
-    if (args.includes('--offline')) {
+    if (args.includes('--offline') || args.includes('--frozen')) {
       throw new Error(
         `no matching package named \`${name}\` found\nAs a reminder, you're using offline mode (--offline)`,
       );
