@@ -1,3 +1,4 @@
+import { codePointSize } from '@codemirror/state';
 import { escapeRegExp, range } from 'es-toolkit';
 import { RE2JS } from 're2js';
 
@@ -23,21 +24,36 @@ export interface TextMatch {
 
 type LineMatcher = (lineText: string) => TextMatch[];
 
-function createLiteralMatcher({ text, isCaseSensitive }: SearchQuery): LineMatcher {
+function hasAdjacentWordCharacter(lineText: string, from: number, to: number): boolean {
+  return WORD_CHARACTER.test(lineText.charAt(from - 1) + lineText.charAt(to));
+}
+
+function createLiteralMatcher({ text, isCaseSensitive, isWholeWord }: SearchQuery): LineMatcher {
   const pattern = new RegExp(escapeRegExp(text), isCaseSensitive ? 'g' : 'gi');
   return (lineText) => {
     const matches: TextMatch[] = [];
     for (let match = pattern.exec(lineText); match !== null; match = pattern.exec(lineText)) {
-      matches.push({ from: match.index, to: pattern.lastIndex, groups: null });
+      if (isWholeWord && hasAdjacentWordCharacter(lineText, match.index, pattern.lastIndex)) {
+        // A whole-word match can start inside the rejected one.
+        pattern.lastIndex = match.index + 1;
+      } else {
+        matches.push({ from: match.index, to: pattern.lastIndex, groups: null });
+      }
     }
     return matches;
   };
 }
 
 /** RE2 runs in linear time. With the built-in engine, `(\w+\s*)+;` would freeze the app. */
-function compileRegex({ text, isCaseSensitive }: SearchQuery): RE2JS {
+function compileRegex({ text, isCaseSensitive, isWholeWord }: SearchQuery): RE2JS {
+  const flags = isCaseSensitive ? 0 : RE2JS.CASE_INSENSITIVE;
   try {
-    return RE2JS.compile(text, isCaseSensitive ? 0 : RE2JS.CASE_INSENSITIVE);
+    // This also rejects `a)(b`, which the parentheses below would make valid.
+    const pattern = RE2JS.compile(text, flags);
+    if (!isWholeWord) return pattern;
+    // RE2 has no lookahead, so the pattern consumes the next character, and group 1 is the word.
+    const wholeWordSource = String.raw`(?<![\pL\pN_])(${text})(?:[^\pL\pN_]|$)`;
+    return RE2JS.compile(wholeWordSource, flags | RE2JS.LOOKBEHINDS);
   } catch {
     throw new UserError(INVALID_REGEX_MESSAGE);
   }
@@ -45,28 +61,27 @@ function compileRegex({ text, isCaseSensitive }: SearchQuery): RE2JS {
 
 function createRegexMatcher(query: SearchQuery): LineMatcher {
   const pattern = compileRegex(query);
-  const groupIndexes = range(pattern.groupCount() + 1);
+  const matchGroupIndex = query.isWholeWord ? 1 : 0;
+  const groupIndexes = range(matchGroupIndex, pattern.groupCount() + 1);
   return (lineText) => {
     const matches: TextMatch[] = [];
     const matcher = pattern.matcher(lineText);
-    while (matcher.find()) {
+    let offset = 0;
+    while (offset <= lineText.length && matcher.find(offset)) {
+      const from = matcher.start(matchGroupIndex);
+      const to = matcher.end(matchGroupIndex);
       const groups = groupIndexes.map((groupIndex) => matcher.group(groupIndex) ?? '');
-      matches.push({ from: matcher.start(), to: matcher.end(), groups });
+      matches.push({ from, to, groups });
+      offset = to > from ? to : to + codePointSize(lineText.codePointAt(to) ?? 0);
     }
     return matches;
   };
 }
 
-function isWholeWord(lineText: string, { from, to }: TextMatch): boolean {
-  return !WORD_CHARACTER.test(lineText.charAt(from - 1) + lineText.charAt(to));
-}
-
 /** Throws a `UserError` for an invalid regex. As in ripgrep, no match spans two lines. */
 export function createLineMatcher(query: SearchQuery): LineMatcher {
   if (query.text === '') return () => [];
-  const matchLine = query.isRegex ? createRegexMatcher(query) : createLiteralMatcher(query);
-  if (!query.isWholeWord) return matchLine;
-  return (lineText) => matchLine(lineText).filter((match) => isWholeWord(lineText, match));
+  return query.isRegex ? createRegexMatcher(query) : createLiteralMatcher(query);
 }
 
 /** For a regex match, expands `$0` to `$9`, `$$`, `\n`, `\t` and `\\` in `template`. */

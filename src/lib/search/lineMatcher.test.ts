@@ -1,0 +1,54 @@
+import fc from 'fast-check';
+
+import { createTextArbitrary } from '@tests/support/textArbitraries';
+
+import { createLineMatcher } from './lineMatcher';
+import { INVALID_REGEX_MESSAGE, type SearchQuery } from './SearchQuery';
+
+const WHOLE_WORD_REGEX = { isCaseSensitive: true, isWholeWord: true, isRegex: true };
+
+function findRanges(lineText: string, text: string, options: Partial<SearchQuery> = {}) {
+  const matchLine = createLineMatcher({ ...WHOLE_WORD_REGEX, ...options, text });
+  return matchLine(lineText).map(({ from, to }) => [from, to]);
+}
+
+test('finds the alternative that is a whole word', () => {
+  expect(findRanges('foobar', 'foo|foobar')).toEqual([[0, 6]]);
+});
+
+test('finds whole-word text that overlaps a rejected match', () => {
+  expect(findRanges('ba a a', 'a a', { isRegex: false })).toEqual([[3, 6]]);
+});
+
+test('numbers the groups of a whole-word regex as they were written', () => {
+  const matchLine = createLineMatcher({ ...WHOLE_WORD_REGEX, text: '(a)(b)' });
+
+  expect(matchLine('ab;')[0]?.groups).toEqual(['ab', 'a', 'b']);
+});
+
+test('rejects a whole-word regex with unbalanced parentheses', () => {
+  expect(() => findRanges('ab', 'a)(b')).toThrow(INVALID_REGEX_MESSAGE);
+});
+
+test('finds no empty match inside a surrogate pair', () => {
+  const offsets = findRanges('🦀', 'x*', { isWholeWord: false }).map(([from]) => from);
+
+  expect(offsets).toEqual([0, 2]);
+});
+
+test('a whole-word regex agrees with the lookarounds of the built-in engine', () => {
+  const lines = createTextArbitrary(['a', 'b', 'é', '_', ' ', '-'], 12);
+  const patterns = fc.constantFrom('a|ab', 'a+?', 'a*', '-', '^a', 'b$', 'a.', '.b|b');
+  fc.assert(
+    fc.property(lines, patterns, (lineText, text) => {
+      const reference = new RegExp(`(?<![abé_])(?:${text})(?![abé_])`, 'g');
+      const expectedRanges = Array.from(lineText.matchAll(reference), (match) => [
+        match.index,
+        match.index + match[0].length,
+      ]);
+
+      expect(findRanges(lineText, text)).toEqual(expectedRanges);
+    }),
+    { numRuns: 500 },
+  );
+});
