@@ -11,12 +11,11 @@ import { describeError } from '@/lib/errors';
 import type { PathRanker } from '@/lib/search/pathRanker';
 
 import { NoProjectState } from '../layout/NoProjectState';
-import { StackScreen } from '../layout/StackScreen';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
-import { Input } from '../ui/Input';
 import { LoadingState } from '../ui/LoadingState';
 import { RankedPathRow } from './RankedPathRow';
+import { SearchBar } from './SearchBar';
 
 interface RankedPathListProps {
   rankPaths: PathRanker;
@@ -67,19 +66,16 @@ function FilePicker({ projectDirectory }: { projectDirectory: string }): ReactNo
   }
 
   return (
-    <StackScreen title="Go to File">
-      <View className="border-b border-border p-3">
-        <Input
-          label="File name"
-          placeholder="File name"
-          isMonospace
-          autoFocus
-          value={query}
-          enterKeyHint="go"
-          onChangeText={setQuery}
-          onSubmitEditing={openBestMatch}
-        />
-      </View>
+    <View className="flex-1 bg-background">
+      <SearchBar
+        label="File name"
+        placeholder="Go to file"
+        autoFocus
+        value={query}
+        enterKeyHint="go"
+        onChangeText={setQuery}
+        onSubmitEditing={openBestMatch}
+      />
       {ranker.status === 'loading' && <LoadingState message="Listing files…" />}
       {ranker.status === 'failed' && (
         <ErrorState
@@ -95,7 +91,7 @@ function FilePicker({ projectDirectory }: { projectDirectory: string }): ReactNo
           onSelect={(path) => void openPath(path)}
         />
       )}
-    </StackScreen>
+    </View>
   );
 }
 

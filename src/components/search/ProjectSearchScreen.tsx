@@ -9,11 +9,9 @@ import type { LineResult } from '@/lib/search/ripgrepOutput';
 import { INVALID_REGEX_MESSAGE } from '@/lib/search/SearchQuery';
 
 import { NoProjectState } from '../layout/NoProjectState';
-import { StackScreen } from '../layout/StackScreen';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
-import { Input } from '../ui/Input';
-import { Spinner } from '../ui/Spinner';
+import { SearchBar } from './SearchBar';
 import { SearchOptions } from './SearchOptions';
 import { SearchResultList } from './SearchResultList';
 
@@ -76,28 +74,21 @@ export function ProjectSearchScreen(): ReactNode {
   if (projectDirectory === undefined) {
     return <NoProjectState message="Open a project to search its files." />;
   }
-  const spinner = (
-    <View className="px-3">
-      <Spinner label="Searching" />
-    </View>
-  );
   return (
-    <StackScreen title="Search Project" actions={isSearching && spinner}>
-      <View className="gap-1 border-b border-border px-3 pt-3 pb-1">
-        <Input
-          label="Search text"
-          placeholder="Search text"
-          isMonospace
-          autoFocus={query.text === ''}
-          selectTextOnFocus
-          value={query.text}
-          enterKeyHint="search"
-          onChangeText={(text) => updateQuery({ text })}
-          onSubmitEditing={refreshResult}
-        />
-        <SearchOptions query={query} onChange={updateQuery} />
-      </View>
+    <View className="flex-1 bg-background">
+      <SearchBar
+        label="Search text"
+        placeholder="Search project"
+        autoFocus={query.text === ''}
+        selectTextOnFocus
+        value={query.text}
+        enterKeyHint="search"
+        onChangeText={(text) => updateQuery({ text })}
+        onSubmitEditing={refreshResult}
+        isSearching={isSearching}
+        options={<SearchOptions query={query} onChange={updateQuery} />}
+      />
       <SearchOutcome projectDirectory={projectDirectory} />
-    </StackScreen>
+    </View>
   );
 }

@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo } from 'react';
-import { Pressable, Text as NativeText, View } from 'react-native';
+import { Pressable, Text as NativeText, useWindowDimensions, View } from 'react-native';
 
 import type { ProjectSearchResult } from '@/api/ripgrep/searchProject';
+import { useIsCompactLayout } from '@/hooks/files/useIsCompactLayout';
 import { formatCount } from '@/lib/formatCount';
 import type { LineResult } from '@/lib/search/ripgrepOutput';
 
@@ -18,6 +19,10 @@ interface ResultRow {
 interface SearchResultListProps {
   result: ProjectSearchResult;
   onSelect: (path: string, lineResult: LineResult) => void;
+}
+
+interface LineRowProps extends Required<ResultRow>, Pick<SearchResultListProps, 'onSelect'> {
+  showsPath: boolean;
 }
 
 function describeResult({ files, resultCount, isTruncated }: ProjectSearchResult): string {
@@ -44,11 +49,7 @@ function FileHeading({ path }: { path: string }): ReactNode {
   );
 }
 
-function LineRow({
-  path,
-  lineResult,
-  onSelect,
-}: Required<ResultRow> & Pick<SearchResultListProps, 'onSelect'>): ReactNode {
+function LineRow({ path, lineResult, showsPath, onSelect }: LineRowProps): ReactNode {
   const { before, match, after } = lineResult.preview;
   const lineNumber = lineResult.line + 1;
   return (
@@ -66,18 +67,33 @@ function LineRow({
         <NativeText className="bg-search-match font-mono-semibold">{match}</NativeText>
         {after}
       </Text>
+      {showsPath && (
+        <Text
+          variant="caption"
+          tone="mutedForeground"
+          numberOfLines={1}
+          ellipsizeMode="head"
+          className="max-w-56"
+        >
+          {path}
+        </Text>
+      )}
     </Pressable>
   );
 }
 
 export function SearchResultList({ result, onSelect }: SearchResultListProps): ReactNode {
+  const isCompact = useIsCompactLayout();
+  const { width, height } = useWindowDimensions();
+  // Landscape has the width for a path in each row, and no height to spare for headings.
+  const isLandscape = width > height;
   const rows = useMemo(
     () =>
       result.files.flatMap<ResultRow>(({ path, lines }) => [
-        { path },
+        ...(isLandscape ? [] : [{ path }]),
         ...lines.map((lineResult) => ({ path, lineResult })),
       ]),
-    [result],
+    [result, isLandscape],
   );
   return (
     <FlashList
@@ -88,15 +104,22 @@ export function SearchResultList({ result, onSelect }: SearchResultListProps): R
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
-        <Text aria-live="polite" variant="caption" tone="mutedForeground" className="px-3 py-2">
-          {describeResult(result)}
-        </Text>
+        isCompact && rows.length > 0 ? null : (
+          <Text aria-live="polite" variant="caption" tone="mutedForeground" className="px-3 py-2">
+            {describeResult(result)}
+          </Text>
+        )
       }
       renderItem={({ item: { path, lineResult } }) =>
         lineResult === undefined ? (
           <FileHeading path={path} />
         ) : (
-          <LineRow path={path} lineResult={lineResult} onSelect={onSelect} />
+          <LineRow
+            path={path}
+            lineResult={lineResult}
+            showsPath={isLandscape}
+            onSelect={onSelect}
+          />
         )
       }
     />
