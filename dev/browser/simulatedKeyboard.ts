@@ -1,15 +1,15 @@
 import { createEmitter } from '@/lib/emitter';
 import type { SoftKeyboardService } from '@/services/SoftKeyboardService';
 
-/** The height of a typical soft keyboard on a 412 by 915 phone. */
-const KEYBOARD_HEIGHT = 320;
+/** The height of a typical soft keyboard on a 412 by 915 phone, in portrait and in landscape. */
+const KEYBOARD_HEIGHT = 'min(320px, 55vh)';
 
 function createPanel(): HTMLElement {
   const panel = document.createElement('div');
   panel.role = 'button';
   panel.textContent = 'Hide simulated keyboard';
   panel.style.cssText = `position: fixed; inset: auto 0 0; z-index: 9999; display: grid;
-    place-items: center; height: ${KEYBOARD_HEIGHT}px; background: #55585e; color: white;
+    place-items: center; height: ${KEYBOARD_HEIGHT}; background: #55585e; color: white;
     font: 14px sans-serif`;
   // Keeps the panel open until the click, so that the click does not reach the screen behind it.
   panel.addEventListener('mousedown', (event) => event.preventDefault());
@@ -22,16 +22,23 @@ function createPanel(): HTMLElement {
 function createSimulatedKeyboard(isEnabled: boolean): SoftKeyboardService {
   const heightChanged = createEmitter();
   const panel = createPanel();
+  let panelHeight = 0;
+
+  function updateHeight(): void {
+    panelHeight = panel.offsetHeight;
+    heightChanged.emitEvent();
+  }
 
   function updatePanel(): void {
     const isOpen = document.activeElement?.matches('textarea, input:read-write') ?? false;
     if (isOpen === panel.isConnected) return;
     if (isOpen) document.body.append(panel);
     else panel.remove();
-    heightChanged.emitEvent();
+    updateHeight();
   }
 
   if (isEnabled) {
+    window.addEventListener('resize', updateHeight);
     // Deferred, so that focus moving between two fields does not close the panel.
     document.addEventListener('focusin', () => setTimeout(updatePanel));
     document.addEventListener('focusout', () => setTimeout(updatePanel));
@@ -39,7 +46,7 @@ function createSimulatedKeyboard(isEnabled: boolean): SoftKeyboardService {
     new MutationObserver(updatePanel).observe(document.body, { childList: true, subtree: true });
   }
   return {
-    getHeight: () => (panel.isConnected ? KEYBOARD_HEIGHT : 0),
+    getHeight: () => panelHeight,
     onHeightChange: heightChanged.subscribe,
   };
 }

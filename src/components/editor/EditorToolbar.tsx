@@ -1,7 +1,8 @@
 import listSettingsLine from '@iconify-icons/ri/list-settings-line';
 import more2Line from '@iconify-icons/ri/more-2-line';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { ExtraKeyRow } from '@/components/grid/ExtraKeyRow';
@@ -12,8 +13,19 @@ import { useCommandItems } from '@/hooks/editor/useCommands';
 import { useCursorDrag } from '@/hooks/editor/useCursorDrag';
 import { useEditorState } from '@/hooks/editor/useEditorState';
 
-/** Shows the command table, and moves the cursor when dragged. `children` go at the right end. */
-export function EditorToolbar({ children }: { children?: ReactNode }): ReactNode {
+import { SymbolRow } from './SymbolRow';
+
+interface EditorToolbarProps {
+  hasSymbolRow?: boolean;
+  /** Buttons for the right end. */
+  children?: ReactNode;
+}
+
+/** From this window width in dp, the key row goes beside the buttons and leaves more code visible. */
+const MIN_SINGLE_ROW_WIDTH = 640;
+
+/** The command buttons, along which a drag moves the cursor, and the symbol row or line tools. */
+export function EditorToolbar({ hasSymbolRow = false, children }: EditorToolbarProps): ReactNode {
   const { viewStore } = useEditorContext();
   const toolbarItems = useCommandItems('toolbar');
   const menuItems = useCommandItems('menu');
@@ -22,15 +34,18 @@ export function EditorToolbar({ children }: { children?: ReactNode }): ReactNode
   const areLineToolsVisible = useEditorView((state) => state.areLineToolsVisible) && !isReadOnly;
   const cursorDrag = useCursorDrag();
   const { anchor, openMenu, closeMenu } = useMenu();
+  const hasKeyRow = hasSymbolRow || areLineToolsVisible;
+  const isSingleRow = useWindowDimensions().width >= MIN_SINGLE_ROW_WIDTH && hasKeyRow;
+  const lineKeys = lineItems.map(({ label, icon, onSelect }) => ({
+    label,
+    icon,
+    onPress: onSelect,
+  }));
 
   return (
-    <>
+    <View className={clsx('border-t border-border bg-surface', isSingleRow && 'flex-row')}>
       <GestureDetector gesture={cursorDrag}>
-        <View
-          role="toolbar"
-          collapsable={false}
-          className="flex-row items-center border-t border-border bg-surface"
-        >
+        <View role="toolbar" collapsable={false} className="flex-row items-center">
           {toolbarItems.map(({ id, label, icon, isDisabled, onSelect }) => (
             <IconButton
               key={id}
@@ -52,12 +67,12 @@ export function EditorToolbar({ children }: { children?: ReactNode }): ReactNode
           {children}
         </View>
       </GestureDetector>
-      {areLineToolsVisible && (
-        <ExtraKeyRow
-          keys={lineItems.map(({ label, icon, onSelect }) => ({ label, icon, onPress: onSelect }))}
-        />
+      {hasKeyRow && (
+        <View className={clsx(isSingleRow && 'flex-1')}>
+          {areLineToolsVisible ? <ExtraKeyRow keys={lineKeys} /> : <SymbolRow />}
+        </View>
       )}
       <Menu anchor={anchor} items={[...menuItems, ...lineItems]} onClose={closeMenu} />
-    </>
+    </View>
   );
 }

@@ -28,8 +28,6 @@ const ALTERNATE_SYMBOLS: Record<string, string> = {
 export const SymbolRow = memo(function SymbolRow(): ReactNode {
   const { actions, viewStore } = useEditorContext();
   const isSelecting = useEditorView((state) => state.isSelecting);
-  const areLineToolsVisible = useEditorView((state) => state.areLineToolsVisible);
-  if (areLineToolsVisible) return null;
 
   function createSymbolKey(symbol: string): ExtraKey {
     const text = ALTERNATE_SYMBOLS[symbol];
