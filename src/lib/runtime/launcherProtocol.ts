@@ -49,7 +49,7 @@ export function parseStatusLine(line: string): number {
   const [, pid] = /^started (\d+)$/.exec(line) ?? [];
   if (pid !== undefined) return Number(pid);
 
-  const [, code, detail = ''] = /^failed (E[A-Z0-9]+) (.*)$/.exec(line) ?? [];
+  const [, code, detail = ''] = /^failed (E[A-Z0-9]+) (.*)$/s.exec(line) ?? [];
   if (code === undefined) {
     throw new Error(`Launcher status line is malformed: line=${JSON.stringify(line)}`);
   }
