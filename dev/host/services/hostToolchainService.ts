@@ -21,16 +21,32 @@ function getInheritedVariables(): Environment {
   return Object.fromEntries(entries.filter(([name]) => INHERITED_VARIABLE_PATTERN.test(name)));
 }
 
+/**
+ * Pins one Rust, as on a phone. rustup would otherwise obey a project's `rust-toolchain.toml`,
+ * which can name a program for Format to run before the project is trusted.
+ */
+async function pinToolchain(environment: Environment): Promise<Environment> {
+  try {
+    const env = environment as NodeJS.ProcessEnv;
+    const { stdout } = await promisify(execFile)('rustup', ['show', 'active-toolchain'], { env });
+    const [toolchainName = ''] = stdout.split(/\s/);
+    return { RUSTUP_TOOLCHAIN: toolchainName, ...environment };
+  } catch {
+    // Rust was installed without rustup.
+    return environment;
+  }
+}
+
 async function createLayout(dataDirectory: string): Promise<ToolchainLayout> {
   await mkdir(join(dataDirectory, 'home'), { recursive: true });
   const canonicalDirectory = await realpath(dataDirectory);
-  const environment: Environment = {
+  const environment = await pinToolchain({
     HOME: join(canonicalDirectory, 'home'),
     LANG: 'C.UTF-8',
     TERM: 'xterm-256color',
     RUSTUP_HOME: join(homedir(), '.rustup'),
     ...getInheritedVariables(),
-  };
+  });
   const { binDirectory, stdSourceDirectory } = await prepareLanguageServer(environment);
   return {
     dataDirectory: canonicalDirectory,

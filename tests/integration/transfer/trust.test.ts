@@ -6,7 +6,7 @@ import { describeLocalWork } from '@/stores/git/describeLocalWork';
 import { selectActiveProject } from '@/stores/projects/ProjectsState';
 import type { AppRuntime } from '@/stores/startApp';
 import { DEMO_FILES } from '@tests/support/git/gitServer';
-import { commitAllFiles, runHostGit } from '@tests/support/git/hostFiles';
+import { commitAllFiles, runHostGit, writeFiles } from '@tests/support/git/hostFiles';
 import { importPath } from '@tests/support/git/transfers';
 import { createTemporaryDirectory } from '@tests/support/temporaryDirectory';
 import { answerDialog, startTestApp } from '@tests/support/testApp';
@@ -41,6 +41,7 @@ async function importMarkerProject() {
   return {
     app,
     project,
+    markerDirectory,
     listMarkers: () => readdirSync(markerDirectory),
     listPrograms: () => spawn.mock.calls.map(([program]) => program),
   };
@@ -84,6 +85,21 @@ test('an imported project runs none of its code before it is trusted', async () 
 
   expect(listMarkers()).toEqual([]);
   expect(listPrograms()).toEqual(['find', 'bsdtar', 'bsdtar']);
+});
+
+test('Format does not run a toolchain that the project names', async () => {
+  const { app, markerDirectory, listMarkers } = await importMarkerProject();
+  const directory = `${app.system.directories.workspace}/demo`;
+  writeFiles(directory, {
+    'rust-toolchain.toml': `toolchain.path = "${directory}"`,
+    'bin/rustfmt': `#!/bin/sh\ntouch ${markerDirectory}/rust-toolchain\n`,
+  });
+  chmodSync(`${directory}/bin/rustfmt`, 0o755);
+  const { openFile, formatFile } = app.stores.openFiles.getState();
+
+  await formatFile((await openFile(`${directory}/src/main.rs`))!);
+
+  expect(listMarkers()).toEqual([]);
 });
 
 test('the same project writes every marker once it is trusted', async () => {
