@@ -50,7 +50,7 @@ export function IdentityDialog({ onSaved, onCancel }: IdentityDialogProps): Reac
         control={form.control}
         name="email"
         label="Email"
-        hint="Git puts both in each commit. You are asked only once."
+        hint="Asked once. Both go in each commit."
         inputMode="email"
         autoComplete="email"
         onSubmitEditing={() => void submitForm()}

@@ -21,6 +21,7 @@ export interface SourceFieldProps<Value> {
   value: Value | undefined;
   error: string | undefined;
   onChange: (value: Value) => void;
+  onSubmit: () => void;
 }
 
 interface AddProjectFormProps<Value, Source> {
@@ -83,6 +84,7 @@ export function AddProjectForm<Value, Source>({
         value={sourceValue}
         error={isSubmitted ? parsedSource.error?.issues[0]?.message : undefined}
         onChange={changeSource}
+        onSubmit={() => void submitForm()}
       />
       <FormTextField
         control={form.control}

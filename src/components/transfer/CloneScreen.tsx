@@ -8,18 +8,20 @@ import { AddProjectForm, type SourceFieldProps } from './AddProjectForm';
 
 const sourceSchema = cloneUrlSchema.prefault('');
 
-function UrlField({ value = '', error, onChange }: SourceFieldProps<string>): ReactNode {
+function UrlField({ value = '', error, onChange, onSubmit }: SourceFieldProps<string>): ReactNode {
   return (
     <TextField
       label="Repository URL"
       hint="The address of the repository, or of one of its branches."
       placeholder="https://github.com/…"
       inputMode="url"
+      returnKeyType="go"
       isMonospace
       autoFocus
       value={value}
       error={error}
       onChangeText={onChange}
+      onSubmitEditing={onSubmit}
     />
   );
 }

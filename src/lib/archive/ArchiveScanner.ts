@@ -65,7 +65,7 @@ function getAppleDoublePath(segments: string[]): string {
 }
 
 function createEscapeError(path: string): UserError {
-  return new UserError(`“${path}” points outside the project, which is not safe to import.`);
+  return new UserError(`The link or path “${path}” points outside the project, which is unsafe.`);
 }
 
 export function createArchiveScanner(maxByteCount: number): ArchiveScanner {

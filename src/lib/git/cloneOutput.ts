@@ -28,7 +28,10 @@ const FAILURE_MESSAGES: readonly (readonly [RegExp, string])[] = [
     /certificate verification failed|SSL certificate problem|server verification failed/,
     "The server's security certificate is not trusted.",
   ],
-  [/early EOF|RPC failed|unexpected disconnect/, 'The connection was lost. Try again.'],
+  [
+    /early EOF|RPC failed|unexpected disconnect|remote end hung up/,
+    'The connection was lost. Try again.',
+  ],
 ];
 
 /** Returns the last progress that `git clone --progress` reported in `stderr`. */

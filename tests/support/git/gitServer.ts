@@ -5,6 +5,7 @@ import * as http from 'node:http';
 import * as https from 'node:https';
 import type { AddressInfo } from 'node:net';
 import { basename, join } from 'node:path';
+import { createGunzip } from 'node:zlib';
 
 import type { StandInServices } from '@dev/StandInServices';
 
@@ -58,6 +59,9 @@ function serveRepository(
     `application/x-git-upload-pack-${isAdvertisement ? 'advertisement' : 'result'}`,
   );
   if (isAdvertisement) response.write('001e# service=git-upload-pack\n0000');
+  // git compresses a request that names many refs.
+  else if (request.headers['content-encoding'] === 'gzip')
+    request.pipe(createGunzip()).pipe(child.stdin);
   else request.pipe(child.stdin);
   child.stdout.pipe(response);
 }
