@@ -186,7 +186,7 @@ describe('the Git tab of a clone, offline', () => {
     await pressControl('New branch');
     await fillField('Branch name', 'fix');
     await pressControl('Create');
-    await waitFor(() => expect(screen.queryByLabelText('Branch name')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Branch name')).not.toBeOnTheScreen());
     await pressControl('Branch: fix');
     await pressControl('main', 'radio');
 
