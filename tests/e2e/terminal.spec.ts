@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+
 import { expect, type Page } from '@playwright/test';
 
 import { createTestProject } from '../support/testApp';
@@ -39,6 +41,22 @@ test('a drag scrolls back, and the button returns to the end', async ({ page }) 
   await tapControl(page, 'Scroll to end');
 
   await expect(getRow(page, '300')).toBeInViewport();
+});
+
+test('output is still followed after the keyboard closes over a cleared screen', async ({
+  page,
+  peacrab,
+}) => {
+  // Chromium would restore the clamped scroll offset, which Android does not.
+  await page.addStyleTag({ content: '* { overflow-anchor: none }' });
+  await enterLine(page, 'seq 300; clear -x; echo ready; tail -n +1 -F ~/log 2>/dev/null');
+  await expect(getRow(page, 'ready')).toBeInViewport();
+
+  await tapControl(page, 'Hide simulated keyboard');
+  await expect(page.getByRole('tab', { name: 'Terminal' })).toBeVisible();
+  await writeFile(`${peacrab.dataDirectory}/home/log`, `${'line\n'.repeat(100)}last\n`);
+
+  await expect(getRow(page, 'last')).toBeInViewport();
 });
 
 test('a long press selects a word to copy and paste', async ({ page, context }) => {

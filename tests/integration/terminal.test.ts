@@ -37,6 +37,15 @@ test('follows the working directory of the shell', async () => {
   expect(getSession().cwd).toBe(`${files.directory}/src`);
 });
 
+test('follows a change of directory within a command line', async () => {
+  const { enterLine, waitForText, getSession, files } = await startShell();
+
+  enterLine('cd src && ls && sleep 600');
+  await waitForText(/main\.rs/);
+
+  expect(getSession().cwd).toBe(`${files.directory}/src`);
+});
+
 test('follows its project through a rename', async () => {
   const { app, files, enterLine, waitForText, getSession } = await startShell();
 

@@ -22,11 +22,13 @@ export function createTestEmulator() {
   const emulator = createEmulator({ size: { columnCount: 20, rowCount: 5 }, ...listeners });
   registerCleanup(emulator.dispose);
 
-  /** Resolves to the first frame that includes `text`. */
+  /** Resolves to a frame that includes `text`. */
   async function writeText(text: string) {
     emulator.writeOutput(encodeUtf8(text));
     await emulator.flushOutput();
     const { revision } = emulator.getFrame();
+    // The frame for `text` can already be published. A NUL changes nothing and causes another.
+    emulator.writeOutput(encodeUtf8('\0'));
     await waitUntil(() => emulator.getFrame().revision > revision);
     return emulator.getFrame();
   }

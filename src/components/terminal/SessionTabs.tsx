@@ -47,7 +47,7 @@ export function SessionTabs(): ReactNode {
             aria-label={`Session ${index + 1}, ${status.label}`}
             aria-selected={isActive}
             className={clsx(
-              'h-11 min-w-11 flex-row items-center gap-2 border-r border-border px-3 active:bg-muted',
+              'h-11 max-w-40 min-w-11 flex-row items-center gap-2 border-r border-border px-3 active:bg-muted',
               isActive && 'bg-background',
             )}
             onLayout={({ nativeEvent: { layout } }) => {
@@ -64,7 +64,7 @@ export function SessionTabs(): ReactNode {
               tone={isActive ? 'foreground' : 'mutedForeground'}
               numberOfLines={1}
               ellipsizeMode="head"
-              className="max-w-36"
+              className="shrink"
             >
               {isActive ? formatDirectory(session.cwd) : index + 1}
             </Text>

@@ -44,6 +44,7 @@ export function TerminalOutput({
   const { emulator } = pty;
   const { range } = selection;
   const rowCount = useFrame(emulator, (frame) => frame.rowCount);
+  const screenRowCount = useFrame(emulator, (frame) => frame.rowCount - frame.scrollbackRowCount);
   const columnCount = useFrame(emulator, (frame) => frame.columnCount);
   const isAlternateScreen = useFrame(emulator, (frame) => frame.isAlternateScreen);
   const draggedRowCountRef = useRef(0);
@@ -84,9 +85,17 @@ export function TerminalOutput({
       pty.sendKeys(Array.from({ length: Math.abs(stepCount) }, () => ({ key })));
     });
 
+  // A list that grew before the emulator's resize would scroll up, and so stop following output.
+  const maxHeight = (screenRowCount + 1) * metrics.rowHeight;
+
   return (
     <GestureDetector gesture={Gesture.Race(tap, longPress, arrowDrag)} touchAction="pan-y">
-      <View collapsable={false} aria-label="Terminal output" className="flex-1">
+      <View
+        collapsable={false}
+        aria-label="Terminal output"
+        className="flex-1"
+        style={{ maxHeight }}
+      >
         <GridList
           ref={scroll.attachList}
           rowCount={rowCount}

@@ -16,10 +16,6 @@ export interface TerminalScroll {
   handleScroll: (y: number) => void;
 }
 
-function isAtEnd(y: number, emulator: Emulator, rowHeight: number): boolean {
-  return y > (emulator.getFrame().scrollbackRowCount - 0.5) * rowHeight;
-}
-
 /** Follows new output until the user scrolls up, and then keeps the same text on screen. */
 export function useTerminalScroll(emulator: Emulator, rowHeight: number): TerminalScroll {
   const [list, attachList] = useState<ScrollableList | null>(null);
@@ -35,9 +31,6 @@ export function useTerminalScroll(emulator: Emulator, rowHeight: number): Termin
       const trimmedHeight = (frame.trimmedRowCount - previousFrame.trimmedRowCount) * rowHeight;
       if (isFollowingOutput && frame.scrollbackRowCount !== previousFrame.scrollbackRowCount) {
         list.scrollTo(frame.scrollbackRowCount * rowHeight);
-      } else if (!isFollowingOutput && isAtEnd(list.getScrollOffset(), emulator, rowHeight)) {
-        // A view that grows scrolls up by itself, before the emulator is resized to match.
-        setIsFollowingOutput(true);
       } else if (!isFollowingOutput && trimmedHeight !== 0) {
         list.scrollTo(Math.max(0, list.getScrollOffset() - trimmedHeight));
       }
@@ -59,9 +52,9 @@ export function useTerminalScroll(emulator: Emulator, rowHeight: number): Termin
       if (row > bottomRow) list.scrollTo(Math.min(scrollbackRowCount, topRow + 1) * rowHeight);
     },
     handleScroll(y) {
-      const isAtBottom = isAtEnd(y, emulator, rowHeight);
+      const isAtEnd = Math.round(y / rowHeight) >= emulator.getFrame().scrollbackRowCount;
       // Output only ever scrolls down, so a step up is the user's.
-      if (isAtBottom || y < lastOffsetRef.current) setIsFollowingOutput(isAtBottom);
+      if (isAtEnd || y < lastOffsetRef.current) setIsFollowingOutput(isAtEnd);
       lastOffsetRef.current = y;
     },
   };

@@ -1,5 +1,5 @@
-import { setStringAsync } from 'expo-clipboard';
 import { clamp } from 'es-toolkit';
+import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 
 import type { GridPosition } from '@/lib/grid/geometry';

@@ -18,6 +18,15 @@ HISTCONTROL=ignoredups
 shopt -s checkwinsize histappend
 alias ls='ls --color=auto' grep='grep --color=auto'
 
+# Links in the output of 'cd a && b' are relative to a.
+cd() {
+  builtin cd "$@" || return
+  if [ "$BASH_SUBSHELL" = 0 ]; then
+    printf '\e]${SHELL_REPORT_OSC_CODE};command;;%s\a' "$PWD" >/dev/tty
+  fi
+  return 0
+}
+
 if [ -f ~/.bashrc ]; then . ~/.bashrc; fi
 
 peacrab_report_prompt() {
@@ -35,7 +44,7 @@ PS0+='\e]${SHELL_REPORT_OSC_CODE};command;;$PWD\a'
 `;
 
 export function parseShellReport(payload: string): ShellReport | null {
-  const [, state, pidList = '', cwd] = /^(command|prompt);([\d ]*);(\/.*)$/.exec(payload) ?? [];
+  const [, state, pidList = '', cwd] = /^(command|prompt);([\d ]*);(\/.*)$/s.exec(payload) ?? [];
   if (cwd === undefined) return null;
   const jobPids = compact(pidList.split(' ')).map(Number);
   return { isCommandRunning: state === 'command', jobPids, cwd };
