@@ -66,6 +66,6 @@ test('keeps a project when its deletion is cancelled', async () => {
   await pressControl('Delete', 'menuitem');
   await pressControl('Cancel');
 
-  await waitFor(() => expect(screen.queryByText('Delete “hello”?')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Delete “hello”?')).not.toBeOnTheScreen());
   expect(await fixture.readText('src/main.rs')).toContain('fn main');
 });
