@@ -7,6 +7,7 @@ import { useAppStore } from '@/hooks/useApp';
 
 import { EmptyState } from '../ui/EmptyState';
 import { SheetList } from '../ui/SheetList';
+import { SheetMessage } from './SheetMessage';
 import { SymbolLabel } from './SymbolLabel';
 
 const INDENT_WIDTH = 16;
@@ -16,11 +17,13 @@ export function OutlineList({ entries }: { entries: readonly OutlineEntry[] }): 
 
   if (entries.length === 0) {
     return (
-      <EmptyState
-        icon={nodeTree}
-        title="Nothing to list"
-        message="The functions, types and modules of this file appear here."
-      />
+      <SheetMessage>
+        <EmptyState
+          icon={nodeTree}
+          title="Nothing to list"
+          message="The functions, types and modules of this file appear here."
+        />
+      </SheetMessage>
     );
   }
   return (

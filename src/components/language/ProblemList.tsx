@@ -12,6 +12,7 @@ import { LoadingState } from '../ui/LoadingState';
 import { Notice } from '../ui/Notice';
 import { SheetList } from '../ui/SheetList';
 import { ProblemRow } from './ProblemRow';
+import { SheetMessage } from './SheetMessage';
 
 function NoProblemsState({ notice }: { notice: string | null }): ReactNode {
   const isChecking = useAppStore('diagnostics', (state) => state.isChecking);
@@ -39,7 +40,13 @@ export function ProblemList({ initialDiagnostic }: { initialDiagnostic?: Diagnos
     initialDiagnostic ? problems.findIndex((item) => getDiagnosticKey(item) === expandedKey) : 0,
   );
 
-  if (problems.length === 0) return <NoProblemsState notice={notice} />;
+  if (problems.length === 0) {
+    return (
+      <SheetMessage>
+        <NoProblemsState notice={notice} />
+      </SheetMessage>
+    );
+  }
   return (
     <>
       {notice !== null && <Notice variant="banner" tone="warning" message={notice} />}
