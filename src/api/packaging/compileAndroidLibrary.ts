@@ -1,6 +1,5 @@
 import { parseEnvironment, type RunConfiguration } from '@/lib/cargo/runConfiguration';
-import { getPackageArgs, selectPackage } from '@/lib/cargo/runTarget';
-import type { CargoPackage, CargoWorkspace } from '@/lib/cargo/workspace';
+import { getPackageArgs, selectProjectPackage } from '@/lib/cargo/runTarget';
 import { UserError } from '@/lib/errors';
 import { MISSING_ENTRY_POINT_MESSAGE } from '@/lib/gui/androidFailures';
 import { ANDROID_TARGET } from '@/lib/gui/androidTarget';
@@ -16,19 +15,6 @@ const LINKER_ARGS = [
   '--defsym=required_main_entry=android_main',
 ];
 
-function dependsOnAndroid({ dependencies }: CargoPackage): boolean {
-  return dependencies.some(
-    ({ name, platform }) =>
-      name === 'android-activity' || platform === 'cfg(target_os = "android")',
-  );
-}
-
-/** A workspace often has one package for computers and another for Android. */
-function selectAndroidPackage(workspace: CargoWorkspace, packageName: string | null): CargoPackage {
-  const defaultName = workspace.packages.find(dependsOnAndroid)?.name ?? null;
-  return selectPackage(workspace, packageName ?? defaultName);
-}
-
 /** Builds the project as the shared library that NativeActivity loads, and resolves to its path. */
 export async function compileAndroidLibrary(
   packaging: PackagingService,
@@ -36,7 +22,7 @@ export async function compileAndroidLibrary(
   configuration: RunConfiguration,
 ): Promise<string> {
   const workspace = await context.readWorkspace();
-  const cargoPackage = selectAndroidPackage(workspace, configuration.packageName);
+  const cargoPackage = selectProjectPackage(context.project, workspace, configuration.packageName);
   const hasLibrary = cargoPackage.targets.some((target) => target.kind === 'lib');
   if (!hasLibrary) throw new UserError(MISSING_ENTRY_POINT_MESSAGE);
 
