@@ -114,10 +114,12 @@ describe.each(['canvas', 'egui', 'slint'] as const)('the %s template', (template
 
       languageServer.getState().requestServer(project.id);
       await waitUntil(
-        () => languageServer.getState().status === 'ready' && !diagnostics.getState().isChecking,
+        () => ['ready', 'stopped'].includes(languageServer.getState().status),
         TEMPLATE_BUILD_TIMEOUT_MS,
       );
+      await waitUntil(() => !diagnostics.getState().isChecking, TEMPLATE_BUILD_TIMEOUT_MS);
 
+      expect(languageServer.getState().status).toBe('ready');
       expect(diagnostics.getState()).toMatchObject({ projectId: project.id, checkError: null });
       expect([...diagnostics.getState().diagnosticsByPath.values()]).toEqual([]);
     },
