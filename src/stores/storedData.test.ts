@@ -52,8 +52,8 @@ describe('data stored in format version 1', () => {
     const { projects } = await startAppOnFixture();
 
     expect(projects.getState().projects).toMatchObject([
-      records['project/project1'].data,
-      records['project/project2'].data,
+      records['projects/project1'].data,
+      records['projects/project2'].data,
     ]);
   });
 
@@ -94,7 +94,7 @@ describe('data stored in format version 1', () => {
   test('keeps the run history', async () => {
     const { builds } = await startAppOnFixture();
 
-    expect(builds.getState().runs).toMatchObject({ run1: records['buildRuns/run1'].data });
+    expect(builds.getState().runs).toMatchObject({ run1: records['buildRuns/project1/run1'].data });
   });
 
   test('keeps each type of event in a log', async () => {

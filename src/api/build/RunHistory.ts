@@ -18,13 +18,17 @@ const INTERRUPTION_MESSAGE = 'Peacrab was closed before this run finished.';
 /** The stored BuildRun records and their logs. */
 export interface RunHistory {
   /** A run that was active when the app died is returned as failed, with no `endedAt`. */
-  readRuns: () => Promise<BuildRun[]>;
+  readRuns: (projectId: string) => Promise<BuildRun[]>;
   createRun: (projectId: string, command: string) => BuildRun;
   saveRun: (run: BuildRun) => Promise<void>;
   deleteRun: (run: BuildRun) => Promise<void>;
   startRecording: (run: BuildRun) => RunRecorder;
   /** Follows the run's recorder while it has one, and otherwise reads its log once. */
   watchOutput: (run: BuildRun, listener: (output: RunOutput) => void) => Unsubscribe;
+}
+
+function getRecordId(run: BuildRun): string {
+  return `${run.projectId}/${run.id}`;
 }
 
 export function createRunHistory({
@@ -45,8 +49,8 @@ export function createRunHistory({
   }
 
   return {
-    async readRuns() {
-      const runs = await records.readAllRecords();
+    async readRuns(projectId) {
+      const runs = await records.readAllRecords(`${projectId}/`);
       return runs.map((run) => (isRunActive(run) ? { ...run, state: 'failed' } : run));
     },
     createRun(projectId, command) {
@@ -56,10 +60,10 @@ export function createRunHistory({
       const startedAt = new Date().toISOString();
       return { id, projectId, command, startedAt, state: 'queued', logPath };
     },
-    saveRun: (run) => records.writeRecord(run.id, run),
+    saveRun: (run) => records.writeRecord(getRecordId(run), run),
     async deleteRun(run) {
       await fileSystem.deletePath(getLogPath(run));
-      await records.deleteRecord(run.id);
+      await records.deleteRecord(getRecordId(run));
     },
     startRecording(run) {
       const recorder = createRunRecorder(fileSystem, getLogPath(run));

@@ -40,3 +40,15 @@ test.each([
   const quarantineKey = (await keyValue.getAllKeys()).find((key) => key.startsWith('quarantine/'));
   expect(await keyValue.getItem(quarantineKey!)).toBe(json);
 });
+
+test('quarantines an invalid record before the next write when its read could not', async () => {
+  const { keyValue, records } = createFixture();
+  await keyValue.setItem('counter/a', '{');
+  jest.spyOn(keyValue, 'setItem').mockRejectedValueOnce(new Error('database or disk is full'));
+
+  await records.readRecord('a');
+  await records.writeRecord('a', { count: 2 });
+
+  const quarantineKey = (await keyValue.getAllKeys()).find((key) => key.startsWith('quarantine/'));
+  expect(await keyValue.getItem(quarantineKey!)).toBe('{');
+});

@@ -1,3 +1,4 @@
+import { difference, noop } from 'es-toolkit';
 import { z } from 'zod';
 
 import {
@@ -24,7 +25,10 @@ export interface StagedProject extends Pick<Project, 'name' | 'source' | 'remote
  * project is lost if the app dies between them. Callers run one operation at a time.
  */
 export interface Workspace {
-  /** Lists the directories, and makes the records agree with them. */
+  /**
+   * Lists the directories, and makes the records agree with them. A record that cannot be changed,
+   * as on a full disk, does not fail the listing: the next call tries again.
+   */
   listProjects: () => Promise<Project[]>;
   addProject: (stagedProject: StagedProject) => Promise<Project>;
   saveProject: (project: Project) => Promise<void>;
@@ -47,11 +51,19 @@ export function createWorkspace({
   fileSystem,
   keyValue,
 }: Pick<System, 'directories' | 'fileSystem' | 'keyValue'>): Workspace {
-  const records = createRecordCollection(keyValue, 'project', projectRecordSchema);
+  const records = createRecordCollection(keyValue, 'projects', projectRecordSchema);
+  /** Directories whose first record could not be written. They keep their id between listings. */
+  let unstoredProjects: Project[] = [];
+  /** Records whose directory is gone. A later one of that name must not inherit their trust. */
+  const staleRecordIds = new Set<string>();
 
-  async function createRecord({ directory, ...fields }: StagedProject): Promise<Project> {
+  function saveProject(project: Project): Promise<void> {
+    return records.writeRecord(project.id, project);
+  }
+
+  async function describeProject({ directory, ...fields }: StagedProject): Promise<Project> {
     const now = new Date().toISOString();
-    const project: Project = {
+    return {
       ...fields,
       ...getNameFields(fields.name),
       id: createId(),
@@ -62,23 +74,42 @@ export function createWorkspace({
       depsFetched: false,
       isTrusted: fields.source === 'new',
     };
-    await records.writeRecord(project.id, project);
-    return project;
+  }
+
+  async function deleteStaleRecord(projectId: string): Promise<void> {
+    staleRecordIds.add(projectId);
+    await fileSystem.deletePath(getProjectCacheDirectory(directories, projectId)).catch(noop);
+    await records.deleteRecord(projectId);
+    staleRecordIds.delete(projectId);
   }
 
   async function readRecordsOf(directoryNames: string[]): Promise<Project[]> {
     const projects: Project[] = [];
     for (const { pendingName, ...record } of await records.readAllRecords()) {
       const name = [record.name, pendingName].find((name) => name && directoryNames.includes(name));
-      if (name === undefined) {
-        // A later directory of the same name must not inherit this record's trust.
-        await records.deleteRecord(record.id);
-        await fileSystem.deletePath(getProjectCacheDirectory(directories, record.id));
+      if (name === undefined || staleRecordIds.has(record.id)) {
+        await deleteStaleRecord(record.id).catch(noop);
         continue;
       }
       const project = { ...record, ...getNameFields(name) };
-      if (pendingName !== undefined) await records.writeRecord(project.id, project);
+      if (pendingName !== undefined) await saveProject(project).catch(noop);
       projects.push(project);
+    }
+    return projects;
+  }
+
+  async function createRecordsOf(directoryNames: string[]): Promise<Project[]> {
+    const projects: Project[] = [];
+    for (const name of directoryNames) {
+      const directory = `${directories.workspace}/${name}`;
+      const unstoredProject = unstoredProjects.find((project) => project.name === name);
+      projects.push(
+        unstoredProject ?? (await describeProject({ directory, name, source: 'import' })),
+      );
+    }
+    unstoredProjects = [];
+    for (const project of projects) {
+      await saveProject(project).catch(() => unstoredProjects.push(project));
     }
     return projects;
   }
@@ -88,12 +119,8 @@ export function createWorkspace({
       .filter((entry) => entry.kind === 'directory' && !entry.name.startsWith('.'))
       .map((entry) => entry.name);
     const projects = await readRecordsOf(directoryNames);
-    for (const name of directoryNames) {
-      if (projects.some((project) => project.name === name)) continue;
-      const directory = `${directories.workspace}/${name}`;
-      projects.push(await createRecord({ directory, name, source: 'import' }));
-    }
-    return projects;
+    const recordedNames = projects.map((project) => project.name);
+    return [...projects, ...(await createRecordsOf(difference(directoryNames, recordedNames)))];
   }
 
   async function validateName(name: string): Promise<string> {
@@ -105,11 +132,12 @@ export function createWorkspace({
 
   async function addProject(stagedProject: StagedProject): Promise<Project> {
     const name = await validateName(stagedProject.name);
-    const project = await createRecord({ ...stagedProject, name });
+    const project = await describeProject({ ...stagedProject, name });
+    await saveProject(project);
     try {
       await fileSystem.movePath(stagedProject.directory, getProjectDirectory(directories, project));
     } catch (error) {
-      await records.deleteRecord(project.id);
+      await deleteStaleRecord(project.id).catch(noop);
       throw error;
     }
     return project;
@@ -122,7 +150,8 @@ export function createWorkspace({
       getProjectDirectory(directories, project),
       getProjectDirectory(directories, renamedProject),
     );
-    await records.writeRecord(project.id, renamedProject);
+    // The directory has moved, so the rename has succeeded even if `pendingName` stays.
+    await saveProject(renamedProject).catch(noop);
     return renamedProject;
   }
 
@@ -137,7 +166,7 @@ export function createWorkspace({
   return {
     listProjects,
     addProject,
-    saveProject: (project) => records.writeRecord(project.id, project),
+    saveProject,
     validateName,
     renameProject,
     deleteProject,

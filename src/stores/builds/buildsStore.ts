@@ -1,4 +1,4 @@
-import { keyBy, noop, omit, sortBy } from 'es-toolkit';
+import { keyBy, memoize, noop, omit, sortBy } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import { createBackgroundBuilder } from '@/api/build/BackgroundBuilder';
@@ -62,11 +62,22 @@ export async function createBuildsStore({
   const jobsByRunId = new Map<string, BuildJob>();
   const singleJobProjectIds = new Set<string>();
   const totalMemoryBytes = await system.device.getTotalMemoryBytes();
-  const storedRuns = sortBy(await history.readRuns(), ['startedAt']);
+  const loadHistoryOnce = memoize(loadHistory);
   let isDisposed = false;
 
   function reportHistoryError(error: unknown): void {
     feedback.getState().reportError('Cannot update the run history', error);
+  }
+
+  /** Reading the runs of every project at start would delay the first screen. */
+  async function loadHistory(projectId: string | null): Promise<void> {
+    if (projectId === null) return;
+    try {
+      const storedRuns = sortBy(await history.readRuns(projectId), ['startedAt']);
+      store.setState(({ runs }) => ({ runs: { ...keyBy(storedRuns, (run) => run.id), ...runs } }));
+    } catch (error) {
+      feedback.getState().reportError('Cannot read the run history', error);
+    }
   }
 
   function saveRun(run: BuildRun): void {
@@ -84,6 +95,12 @@ export async function createBuildsStore({
     store.setState(({ runs }) => ({ runs: omit(runs, [run.id]) }));
     jobsByRunId.delete(run.id);
     history.deleteRun(run).catch(reportHistoryError);
+  }
+
+  async function deleteHistory(projectId: string): Promise<void> {
+    await loadHistoryOnce(projectId);
+    listProjectRuns(store.getState(), projectId).forEach(deleteRun);
+    await stopProjectRuns(projectId);
   }
 
   function setActivity(runId: string, activity: RunActivity): void {
@@ -170,7 +187,7 @@ export async function createBuildsStore({
   }
 
   const store: BuildsStore = createStore<BuildsState>()((_set, get) => ({
-    runs: keyBy(storedRuns, (run) => run.id),
+    runs: {},
     activities: {},
     backgroundBuilder,
     prepareBuild,
@@ -201,9 +218,8 @@ export async function createBuildsStore({
   projects.getState().onProjectClosing(async (project) => {
     await Promise.all([backgroundBuilder.forgetBuild(project.id), stopProjectRuns(project.id)]);
   });
-  projects.getState().onProjectRemoved((project) => {
-    listProjectRuns(store.getState(), project.id).forEach(deleteRun);
-    void stopProjectRuns(project.id);
-  });
+  projects.getState().onProjectRemoved((project) => void deleteHistory(project.id));
+  projects.subscribe(({ activeProjectId }) => void loadHistoryOnce(activeProjectId));
+  await loadHistoryOnce(projects.getState().activeProjectId);
   return store;
 }

@@ -7,7 +7,8 @@ import {
   ECHO_SOURCE,
   TYPE_ERROR_SOURCE,
 } from '@tests/support/runs';
-import { startTestApp } from '@tests/support/testApp';
+import { createTestProject, startTestApp } from '@tests/support/testApp';
+import { waitUntil } from '@tests/support/waitUntil';
 
 async function createFixture(mainSource = 'fn main() {}') {
   const fixture = await createRunFixture(createFakeServices(), { 'src/main.rs': mainSource });
@@ -97,4 +98,42 @@ test('keeps a program running when its log cannot be written', async () => {
   expect(getPlainText(await stores.builds.getState().readOutput(runId))).toContain(
     'This output is not stored: The phone is out of storage.',
   );
+});
+
+describe('a project that is not open at start', () => {
+  async function relaunchWithOtherProject() {
+    const fixture = await createFixture();
+    const { id: runId } = await fixture.runToEnd();
+    const lastOpenedAt = new Date(0).toISOString();
+    await fixture.stores.projects.getState().updateProject(fixture.project.id, { lastOpenedAt });
+    await createTestProject(fixture, 'other');
+    await fixture.dispose();
+    const app = await startTestApp(fixture.services);
+    return { ...fixture, ...app, ...createRunDriver(app, fixture.project), runId };
+  }
+
+  test('has no run read at start', async () => {
+    const { getRun, runId } = await relaunchWithOtherProject();
+
+    expect(getRun(runId)).toBeUndefined();
+  });
+
+  test('gets its runs when it opens', async () => {
+    const { stores, project, getRun, runId } = await relaunchWithOtherProject();
+
+    stores.projects.getState().openProject(project.id);
+    await waitUntil(() => getRun(runId) !== undefined);
+
+    expect(getRun(runId).state).toBe('succeeded');
+  });
+
+  test('has its runs deleted with it', async () => {
+    const { services, stores, project, runId } = await relaunchWithOtherProject();
+    const readRecord = () => services.keyValue.getItem(`buildRuns/${project.id}/${runId}`);
+    expect(await readRecord()).not.toBeNull();
+
+    await stores.projects.getState().deleteProject(project.id);
+
+    await waitUntil(async () => (await readRecord()) === null);
+  });
 });

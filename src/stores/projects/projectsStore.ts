@@ -148,6 +148,8 @@ export async function createProjectsStore({
       async renameProject(projectId, newName) {
         await workspace.validateName(newName);
         await runWhileClosed(projectId, 'rename', async () => {
+          // Drops any other record's claim to `newName`.
+          await synchronizeProjects();
           const { name, rootPath } = await workspace.renameProject(getProject(projectId), newName);
           setProjectFields(projectId, { name, rootPath });
         });
