@@ -7,6 +7,8 @@ test.each([
   ['             at ./src/lib.rs:10:9', ['./src/lib.rs:10:9']],
   ['[src/main.rs:3:5] value = 1', ['src/main.rs:3:5']],
   ['a.rs:1 and (Cargo.toml:7:1)', ['a.rs:1', 'Cargo.toml:7:1']],
+  ['Current exercise: exercises/00_intro/intro2.rs', ['exercises/00_intro/intro2.rs']],
+  ['See docs.rs or https://docs.rs', []],
   ['             at /rustc/5980761/library/core/src/panicking.rs:80:14', []],
   ['Listening on 127.0.0.1:7878 at 12:30:45', []],
   ['https://example.com:8080/', []],

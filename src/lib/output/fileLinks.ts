@@ -16,24 +16,28 @@ const DELIMITED_PATTERN = /(^\s*(?:-->|:::|at) | panicked at )(.+?):(\d{1,9}):(\
 
 const EXTENSION_PATTERN = /\.[a-z]\w{0,7}$/i;
 
+/** Links without a line, as when Rustlings names the current exercise. */
+const RUST_PATH_PATTERN = /\/[\w-]+\.rs$/;
+
 /** `//host` is the rest of a URL, and `/rustc/<commit>` is a directory only where std was built. */
 const NON_FILE_PATTERN = /^\/(\/|rustc\/)/;
 
 function createLink(startIndex: number, fields: (string | undefined)[]): FileLink[] {
   const [path = '', line, column] = fields;
-  if (line === undefined || !EXTENSION_PATTERN.test(path) || NON_FILE_PATTERN.test(path)) return [];
+  const pathPattern = line === undefined ? RUST_PATH_PATTERN : EXTENSION_PATTERN;
+  if (!pathPattern.test(path) || NON_FILE_PATTERN.test(path)) return [];
   return [
     {
       startIndex,
       endIndex: startIndex + compact(fields).join(':').length,
       path,
-      line: Math.max(0, Number(line) - 1),
+      line: Math.max(0, Number(line ?? 1) - 1),
       column: Math.max(0, Number(column ?? 1) - 1),
     },
   ];
 }
 
-/** Finds each `path:line` and `path:line:column` in one line of a tool's output. */
+/** Finds each `path:line`, `path:line:column` and `directory/file.rs` in one line of a tool's output. */
 export function findFileLinks(text: string): FileLink[] {
   const delimitedMatch = DELIMITED_PATTERN.exec(text);
   if (delimitedMatch !== null) {
