@@ -1,4 +1,5 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 
 import { selectActiveFile } from '@/stores/openFiles/selectors';
 import type { AppRuntime } from '@/stores/startApp';
@@ -13,6 +14,8 @@ import { fillField, pressControl, renderApp } from '../support/renderApp';
 import { ECHO_SOURCE, TYPE_ERROR_SOURCE } from '../support/runs';
 import { createTestProject } from '../support/testApp';
 import { typeText } from '../support/TestKeyboardInput';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 const TESTS_SOURCE = `fn main() {}
 mod tests {
@@ -49,6 +52,13 @@ async function openProject(files: Record<string, string> = {}) {
 async function chooseCargoCommand(label: string) {
   await pressControl('Cargo commands');
   await pressControl(label, 'menuitem');
+}
+
+async function openSettingsAfterRun() {
+  await pressControl('Run');
+  await screen.findByText('Success');
+  await pressControl('Back');
+  await pressControl('Settings', 'tab');
 }
 
 async function expectEditorCursor({ stores }: AppRuntime, cursorLine: number, cursorCol: number) {
@@ -119,6 +129,28 @@ describe('Run', () => {
     expect(await screen.findByText('Please input your guess.')).toBeOnTheScreen();
   });
 
+  test('copies the output without its colors', async () => {
+    await openProject();
+    await pressControl('Run');
+    await screen.findByText('Success');
+
+    await chooseCargoCommand('Copy output');
+
+    await screen.findByText('Output copied');
+    expect(setStringAsync).toHaveBeenCalledWith(
+      expect.stringContaining('\nRunning `target/debug/hello`\nHello, world!'),
+    );
+  });
+
+  test('Settings deletes the build output', async () => {
+    await openProject();
+    await openSettingsAfterRun();
+
+    await pressControl('Delete build output of hello');
+
+    await waitFor(() => expect(screen.queryByText(/of build output/)).not.toBeOnTheScreen());
+  });
+
   test('Run in terminal shows the program in the Terminal tab', async () => {
     await openProject();
     await pressControl('Run');
@@ -133,7 +165,7 @@ describe('Run', () => {
     await openProject({ 'examples/demo.rs': 'fn main() { println!("From the example"); }' });
     await pressControl('Run');
 
-    await chooseCargoCommand('Run target');
+    await pressControl('Run target');
     await pressControl('example demo', 'radio');
     await pressControl('Run this target');
 
@@ -198,10 +230,7 @@ describe('dependencies', () => {
 
   test('Settings clears the dependency cache', async () => {
     await openProject(GREETING_PROJECT_FILES);
-    await pressControl('Run');
-    await screen.findByText('Success');
-    await pressControl('Back');
-    await pressControl('Settings', 'tab');
+    await openSettingsAfterRun();
 
     await pressControl(/KB of downloaded crates/i);
     await pressControl('Clear cache');

@@ -1,8 +1,8 @@
 import arrowRightSLine from '@iconify-icons/ri/arrow-right-s-line';
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
-import type { StyledSpan } from '@/lib/output/ansiLines';
+import { joinSpans, type StyledSpan } from '@/lib/output/ansiLines';
 import { linkSpans } from '@/lib/output/linkSpans';
 
 import { Card } from '../ui/Card';
@@ -10,12 +10,33 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { StyledText } from './StyledText';
 
+/** A line of a code excerpt: `12 | code`, `   | ^^^`, or `12 + code` in a suggested change. */
+const EXCERPT_LINE_PATTERN = /^ *(\d+ [|+~-]|\|)/;
+
+/** The list's padding, and the card's border and padding, on both sides. */
+const HORIZONTAL_INSET = 2 * (12 + 1 + 12);
+
 interface LinkCardProps {
   title: ReactNode;
   linkLabel: string;
   onPress: () => void;
-  /** They scroll sideways, because wrapping would move the compiler's carets off their code. */
   lines: readonly (readonly StyledSpan[])[];
+}
+
+/** Prose wraps. An excerpt scrolls sideways, because wrapping would move carets off their code. */
+function CardBody({ lines }: Pick<LinkCardProps, 'lines'>): ReactNode {
+  const proseStyle = { width: useWindowDimensions().width - HORIZONTAL_INSET };
+  return (
+    <ScrollView horizontal className="border-t border-border">
+      <View className="px-3 py-2">
+        {lines.map((spans, index) => (
+          <View key={index} style={!EXCERPT_LINE_PATTERN.test(joinSpans(spans)) && proseStyle}>
+            <StyledText spans={linkSpans(spans)} />
+          </View>
+        ))}
+      </View>
+    </ScrollView>
+  );
 }
 
 /** A compiler message or test failure, whose header opens its line in the Editor. */
@@ -35,15 +56,7 @@ export function LinkCard({ title, linkLabel, onPress, lines }: LinkCardProps): R
         </View>
         <Icon icon={arrowRightSLine} />
       </Pressable>
-      {lines.length > 0 && (
-        <ScrollView horizontal className="border-t border-border">
-          <View className="px-3 py-2">
-            {lines.map((spans, index) => (
-              <StyledText key={index} spans={linkSpans(spans)} />
-            ))}
-          </View>
-        </ScrollView>
-      )}
+      {lines.length > 0 && <CardBody lines={lines} />}
     </Card>
   );
 }

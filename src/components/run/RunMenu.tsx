@@ -21,6 +21,9 @@ import { getPlainText } from '@/lib/output/OutputBuffer';
 import { IconButton } from '../ui/IconButton';
 import { Menu, type MenuItem, useMenu } from '../ui/Menu';
 
+/** Android passes the clipboard through a buffer of 1 MB that the whole app shares. */
+const MAX_COPIED_LENGTH = 200_000;
+
 export type RunSheetName = 'dependencies' | 'history';
 
 interface RunMenuProps {
@@ -38,8 +41,10 @@ export function RunMenu({ project, runId, onOpenSheet }: RunMenuProps): ReactNod
   async function copyOutput(): Promise<void> {
     if (runId === undefined) return;
     try {
-      await setStringAsync(getPlainText(await builds.getState().readOutput(runId)));
-      feedback.getState().showToast('Output copied');
+      const text = getPlainText(await builds.getState().readOutput(runId));
+      await setStringAsync(text.slice(-MAX_COPIED_LENGTH));
+      const isComplete = text.length <= MAX_COPIED_LENGTH;
+      feedback.getState().showToast(isComplete ? 'Output copied' : 'Copied the end of the output');
     } catch (error) {
       feedback.getState().reportError('Cannot copy the output', error);
     }

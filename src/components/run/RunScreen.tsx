@@ -1,10 +1,13 @@
+import equalizerLine from '@iconify-icons/ri/equalizer-line';
 import playLine from '@iconify-icons/ri/play-line';
 import stopLine from '@iconify-icons/ri/stop-line';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { useActiveProject } from '@/hooks/useActiveProject';
 import { useApp, useAppStore } from '@/hooks/useApp';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useProjectRuns, useRunEndHaptic } from '@/hooks/useRuns';
 import { type BuildRun, isRunActive } from '@/lib/model/buildRun';
 import type { Project } from '@/lib/model/project';
@@ -14,6 +17,7 @@ import { NoProjectState } from '../layout/NoProjectState';
 import { StackScreen } from '../layout/StackScreen';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { RunHistorySheet } from './RunHistorySheet';
 import { RunLog } from './RunLog';
@@ -45,11 +49,22 @@ function StopButton({ runId }: { runId: string }): ReactNode {
 function RunView({ run, runningRun }: { run: BuildRun; runningRun?: BuildRun }): ReactNode {
   const { stopRun } = useApp().stores.builds.getState();
   const input = useAppStore('builds', (state) => state.activities[run.id]?.input);
+  // In landscape, the summary would take all the room that the keyboard leaves for the output.
+  const isKeyboardOpen = useKeyboardHeight() > 0;
   return (
     <>
-      <View className="border-b border-border bg-surface px-4 py-2">
-        <RunSummary run={run} />
-      </View>
+      {!isKeyboardOpen && (
+        <View className="flex-row items-center border-b border-border bg-surface py-2 pr-1 pl-4">
+          <View className="flex-1">
+            <RunSummary run={run} />
+          </View>
+          <IconButton
+            icon={equalizerLine}
+            label="Run target"
+            onPress={() => router.navigate('/run-target')}
+          />
+        </View>
+      )}
       {run.state === 'queued' && runningRun && (
         <Notice variant="banner" tone="info" message={`Waiting for ${runningRun.command} to end.`}>
           <Button

@@ -24,7 +24,7 @@ export interface RunActivity {
 }
 
 export interface BuildsState {
-  /** The runs of all projects by id, oldest first. */
+  /** By id, for the projects opened since the app started. A project's oldest run comes first. */
   runs: Readonly<Record<string, BuildRun>>;
   /** One entry per running run, by id. */
   activities: Readonly<Record<string, RunActivity>>;

@@ -1,4 +1,5 @@
 import { createFakeServices } from '@dev/fake/createFakeServices';
+import { FAKE_MANIFEST } from '@dev/fake/fakeToolchainService';
 import { createRunFixture, ECHO_SOURCE } from '@tests/support/runs';
 import { answerDialog } from '@tests/support/testApp';
 
@@ -6,6 +7,15 @@ async function createFixture(files?: Record<string, string>) {
   const fixture = await createRunFixture(createFakeServices(), files);
   return { ...fixture, storage: fixture.stores.storage.getState() };
 }
+
+test('reports the unpacked size of the toolchain', async () => {
+  const { services, storage } = await createFixture();
+  services.toolchain.state.manifest = FAKE_MANIFEST;
+
+  const { toolchainBytes } = await storage.measureUsage();
+
+  expect(toolchainBytes).toBe(FAKE_MANIFEST.archive.unpackedSizeBytes);
+});
 
 test('keeps a target directory that cargo did not create', async () => {
   const { storage, project, readText } = await createFixture({ 'target/notes.txt': 'mine' });
