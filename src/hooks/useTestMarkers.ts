@@ -21,7 +21,7 @@ function runTestItem(stores: AppStores, fileId: string, { kind, testPaths }: Tes
   const project = file && findProject(stores.projects.getState(), file.projectId);
   if (!project) return;
   const { runTests } = stores.runTargets.getState();
-  const selection = { filePath: file.path, testPaths, includesIgnored: kind === 'function' };
+  const selection = { filePath: file.path, testPaths, isSingleTest: kind === 'function' };
   void runTests(project, selection).then(showRunOutput);
 }
 

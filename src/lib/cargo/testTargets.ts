@@ -11,8 +11,8 @@ import type { CargoTarget, CargoWorkspace } from './workspace';
 export interface TestSelection {
   filePath: string;
   testPaths: readonly string[];
-  /** Also runs tests marked `#[ignore]`. */
-  includesIgnored?: boolean;
+  /** A test that is chosen by itself runs despite `#[ignore]`, and shows what it prints. */
+  isSingleTest?: boolean;
 }
 
 function isTestable(target: CargoTarget): boolean {
@@ -52,7 +52,7 @@ function getTargetArgs({ kind, name }: CargoTarget): string[] {
 export function getTestSelectionArgs(
   workspace: CargoWorkspace,
   configuration: RunConfiguration,
-  { filePath, testPaths, includesIgnored }: TestSelection,
+  { filePath, testPaths, isSingleTest }: TestSelection,
 ): string[] {
   const [owner] = findClosestOwners(workspace.packages, filePath, (item) => item.manifestPath);
   const targets = findOwningTargets(owner?.targets.filter(isTestable) ?? [], filePath);
@@ -69,9 +69,9 @@ export function getTestSelectionArgs(
     ),
     ...targets.flatMap(getTargetArgs),
     '--',
-    ...(includesIgnored ? ['--include-ignored'] : []),
     '--exact',
     ...testPaths.map((testPath) => [...modulePath, testPath].join('::')),
+    ...(isSingleTest ? ['--include-ignored', '--show-output'] : []),
   ];
 }
 

@@ -79,12 +79,27 @@ test('runs an ignored test on request', async () => {
   const selection = {
     filePath: `${directory}/src/main.rs`,
     testPaths: ['is_slow'],
-    includesIgnored: true,
+    isSingleTest: true,
   };
 
   const { testResults } = await waitForRunEnd(await runTargets.runTests(project, selection));
 
   expect(testResults).toMatchObject([{ outcome: 'passed' }]);
+});
+
+test('shows what a single passing test prints', async () => {
+  const { runTargets, project, directory, waitForRunEnd } = await createFixture({
+    'src/main.rs': 'fn main() {} #[test] fn prints() { println!("I got {}", 2 + 2); }',
+  });
+  const selection = {
+    filePath: `${directory}/src/main.rs`,
+    testPaths: ['prints'],
+    isSingleTest: true,
+  };
+
+  const { text } = await waitForRunEnd(await runTargets.runTests(project, selection));
+
+  expect(text).toContain('I got 4');
 });
 
 test('fails a selected test whose file no module declares', async () => {
