@@ -22,7 +22,7 @@ const GENERATOR_PATHS = [
 const DEBIAN_SYSROOT = '/usr';
 
 /** rustup installs both parts as components, and Debian as packages. Either can be missing. */
-export interface LanguageServerInstallation {
+interface LanguageServerInstallation {
   serverPath: string | undefined;
   libraryDirectory: string | undefined;
 }

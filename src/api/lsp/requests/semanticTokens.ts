@@ -31,7 +31,7 @@ const TOKEN_KINDS: Partial<Record<string, TokenKind>> = {
   variable: 'variable',
 };
 
-export interface SemanticToken extends TextPosition {
+interface SemanticToken extends TextPosition {
   length: number;
   kind: TokenKind;
 }
