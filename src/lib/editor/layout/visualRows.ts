@@ -13,6 +13,9 @@ interface GridSize {
 
 interface NodeLayout extends GridSize {
   options: WrapOptions;
+  textLength: number;
+  /** The layouts of a branch's children. A leaf has none. */
+  children: NodeLayout[];
   /** The rows of a leaf, with offsets relative to it. A branch has none. */
   rows: WrappedRow[];
 }
@@ -20,24 +23,52 @@ interface NodeLayout extends GridSize {
 /** An edit replaces only the document nodes that it touches, so the others keep their layout. */
 const layoutsByNode = new WeakMap<Text, NodeLayout>();
 
+/** Typing replaces the same leaf with each key, and all but one of its lines stay the same. */
+let lastLeaf: { options: WrapOptions; rowsByText: Map<string, WrappedRow[]> } | undefined;
+
+function areOptionsEqual(first: WrapOptions, second: WrapOptions): boolean {
+  return first.columnCount === second.columnCount && first.tabWidth === second.tabWidth;
+}
+
+function getLineRows(text: string, options: WrapOptions): WrappedRow[] {
+  if (lastLeaf === undefined || !areOptionsEqual(lastLeaf.options, options)) {
+    return wrapLine(text, options);
+  }
+  return lastLeaf.rowsByText.get(text) ?? wrapLine(text, options);
+}
+
 function computeLeafLayout(leaf: Text, options: WrapOptions): NodeLayout {
   const rows: WrappedRow[] = [];
+  const rowsByText = new Map<string, WrappedRow[]>();
   let columnCount = 0;
   let lineOffset = 0;
   for (const text of leaf.toJSON()) {
-    for (const { from, to, startColumn, endColumn } of wrapLine(text, options)) {
+    const lineRows = getLineRows(text, options);
+    rowsByText.set(text, lineRows);
+    for (const { from, to, startColumn, endColumn } of lineRows) {
       rows.push({ from: lineOffset + from, to: lineOffset + to, startColumn, endColumn });
       columnCount = Math.max(columnCount, endColumn);
     }
     lineOffset += text.length + 1;
   }
-  return { options, rows, rowCount: rows.length, columnCount };
-}
-
-function computeBranchLayout(children: readonly Text[], options: WrapOptions): NodeLayout {
-  const layouts = children.map((child) => getNodeLayout(child, options));
+  lastLeaf = { options, rowsByText };
   return {
     options,
+    textLength: leaf.length,
+    children: [],
+    rows,
+    rowCount: rows.length,
+    columnCount,
+  };
+}
+
+function computeLayout(node: Text, options: WrapOptions): NodeLayout {
+  if (node.children === null) return computeLeafLayout(node, options);
+  const layouts = node.children.map((child) => getNodeLayout(child, options));
+  return {
+    options,
+    textLength: node.length,
+    children: layouts,
     rows: [],
     rowCount: sumBy(layouts, (layout) => layout.rowCount),
     columnCount: Math.max(...layouts.map((layout) => layout.columnCount)),
@@ -46,16 +77,10 @@ function computeBranchLayout(children: readonly Text[], options: WrapOptions): N
 
 function getNodeLayout(node: Text, options: WrapOptions): NodeLayout {
   const cachedLayout = layoutsByNode.get(node);
-  if (
-    cachedLayout?.options.columnCount === options.columnCount &&
-    cachedLayout.options.tabWidth === options.tabWidth
-  ) {
+  if (cachedLayout !== undefined && areOptionsEqual(cachedLayout.options, options)) {
     return cachedLayout;
   }
-  const layout =
-    node.children === null
-      ? computeLeafLayout(node, options)
-      : computeBranchLayout(node.children, options);
+  const layout = computeLayout(node, options);
   layoutsByNode.set(node, layout);
   return layout;
 }
@@ -66,19 +91,18 @@ function findLeaf(
   options: WrapOptions,
   containsTarget: (endOffset: number, endRow: number) => boolean,
 ): { rows: WrappedRow[]; startOffset: number; startRow: number } {
-  let node = doc;
+  let layout = getNodeLayout(doc, options);
   let startOffset = 0;
   let startRow = 0;
-  while (node.children !== null) {
-    for (const child of node.children) {
-      node = child;
-      const { rowCount } = getNodeLayout(child, options);
-      if (containsTarget(startOffset + child.length, startRow + rowCount)) break;
-      startOffset += child.length + 1;
-      startRow += rowCount;
+  while (layout.children.length > 0) {
+    for (const child of layout.children) {
+      layout = child;
+      if (containsTarget(startOffset + child.textLength, startRow + child.rowCount)) break;
+      startOffset += child.textLength + 1;
+      startRow += child.rowCount;
     }
   }
-  return { rows: getNodeLayout(node, options).rows, startOffset, startRow };
+  return { rows: layout.rows, startOffset, startRow };
 }
 
 export function getGridSize(doc: Text, options: WrapOptions): GridSize {
