@@ -1,7 +1,13 @@
 import { join as joinArguments } from 'shlex';
 
 import { parseEnvironment, type RunConfiguration } from '@/lib/cargo/runConfiguration';
-import { getPackageArgs, isRunTargetAmbiguous, planRun } from '@/lib/cargo/runTarget';
+import {
+  applyActiveFile,
+  getPackageArgs,
+  isRunTargetAmbiguous,
+  planRun,
+  selectProjectPackage,
+} from '@/lib/cargo/runTarget';
 import { getTestSelectionArgs, type TestSelection } from '@/lib/cargo/testTargets';
 import type { CargoWorkspace } from '@/lib/cargo/workspace';
 import { UserError } from '@/lib/errors';
@@ -15,7 +21,7 @@ import type { BuildContext, BuildJob, RunCargoOptions } from './BuildJob';
 export type CargoSubcommand = 'build' | 'test' | 'clippy';
 
 const AMBIGUOUS_TARGET_NOTE =
-  'This project has several programs. To start another, choose Run target in the menu.\n';
+  'This project has several programs. To start another, open its file or choose Run target.\n';
 
 const NO_TEST_MESSAGE =
   'No test ran. Check that a “mod” line declares this file, and that the test’s features are on.';
@@ -36,11 +42,13 @@ async function runResolvedCommand(
 }
 
 export function createRunJob(
-  configuration: RunConfiguration,
+  storedConfiguration: RunConfiguration,
+  activeFilePath: string | undefined,
   backgroundBuilder: BackgroundBuilder,
 ): BuildJob {
   async function runJob(context: BuildContext): Promise<void> {
     const workspace = await prepareWorkspace(context);
+    const configuration = applyActiveFile(workspace, storedConfiguration, activeFilePath);
     const { runArgs, buildArgs } = planRun(workspace, configuration);
     const env = parseEnvironment(configuration.environmentText);
     if (isRunTargetAmbiguous(workspace, configuration)) context.writeOutput(AMBIGUOUS_TARGET_NOTE);
@@ -70,10 +78,12 @@ export function createSubcommandJob(
   packaging: PackagingService,
 ): BuildJob {
   async function runJob(context: BuildContext): Promise<void> {
+    const workspace = await prepareWorkspace(context);
+    const { name } = selectProjectPackage(context.project, workspace, configuration.packageName);
     const args = [
       subcommand,
       ...getSubcommandArgs(subcommand, getCompileTarget(context.project)),
-      ...getPackageArgs(await prepareWorkspace(context), configuration),
+      ...getPackageArgs(workspace, { ...configuration, packageName: name }),
     ];
     if (args.includes(ANDROID_TARGET)) await packaging.prepareAndroidTarget();
     await runResolvedCommand(context, args, {

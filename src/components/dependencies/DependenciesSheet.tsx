@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useApp } from '@/hooks/useApp';
 import type { DependencyRequest } from '@/lib/cargo/dependencyRequest';
-import { selectPackage } from '@/lib/cargo/runTarget';
+import { selectProjectPackage } from '@/lib/cargo/runTarget';
 import type { CargoDependency, CargoWorkspace } from '@/lib/cargo/workspace';
 import type { Project } from '@/lib/model/project';
 import { selectConfiguration } from '@/stores/cargo/runTargetsStore';
@@ -28,7 +28,7 @@ function DependencyEditor({ project, workspace, onChange }: DependencyEditorProp
   const [packageName, setPackageName] = useState(
     selectConfiguration(runTargets.getState(), project.id).packageName,
   );
-  const cargoPackage = selectPackage(workspace, packageName);
+  const cargoPackage = selectProjectPackage(project, workspace, packageName);
   const dependencyCount = cargoPackage.dependencies.length;
 
   async function addDependency(request: DependencyRequest): Promise<void> {

@@ -5,12 +5,18 @@ import { type ReactNode, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 
-import { useApp } from '@/hooks/useApp';
-import { runConfigurationSchema } from '@/lib/cargo/runConfiguration';
-import { listExecutables, selectExecutable, selectPackage } from '@/lib/cargo/runTarget';
+import { useApp, useAppStore } from '@/hooks/useApp';
+import { pickValidFields, runConfigurationSchema } from '@/lib/cargo/runConfiguration';
+import {
+  applyActiveFile,
+  listExecutables,
+  selectExecutable,
+  selectProjectPackage,
+} from '@/lib/cargo/runTarget';
 import type { CargoWorkspace } from '@/lib/cargo/workspace';
 import type { Project } from '@/lib/model/project';
 import { selectConfiguration } from '@/stores/cargo/runTargetsStore';
+import { selectActiveFile } from '@/stores/openFiles/selectors';
 
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
@@ -23,6 +29,16 @@ const PROFILE_OPTIONS = [
   { value: 'debug', label: 'Debug' },
   { value: 'release', label: 'Release' },
 ] as const;
+
+const PROGRAM_ARGUMENTS_HELP = {
+  placeholder: 'frog "my poem.txt"',
+  hint: 'What follows “cargo run --”. For > and |, use the terminal.',
+};
+
+const TEST_ARGUMENTS_HELP = {
+  placeholder: 'test_name --show-output',
+  hint: 'What follows “cargo test --”.',
+};
 
 interface RunTargetFormProps {
   project: Project;
@@ -43,22 +59,29 @@ export function RunTargetForm({ project, workspace, onRun }: RunTargetFormProps)
       subscribe({
         formState: { values: true },
         callback: ({ values }) => {
-          const { data } = runConfigurationSchema.safeParse(values);
-          if (data) void runTargets.getState().updateConfiguration(project.id, data);
+          void runTargets.getState().updateConfiguration(project.id, pickValidFields(values));
         },
       }),
     [subscribe, runTargets, project.id],
   );
 
-  const { packageName, target, features, usesDefaultFeatures, profile } = watch();
-  const cargoPackage = selectPackage(workspace, packageName);
+  const activeFilePath = useAppStore('openFiles', (state) => selectActiveFile(state)?.path);
+  const { packageName, target, features, usesDefaultFeatures, profile } = applyActiveFile(
+    workspace,
+    watch(),
+    activeFilePath,
+  );
+  const cargoPackage = selectProjectPackage(project, workspace, packageName);
   const selectedExecutable = selectExecutable(cargoPackage, target);
   const isPreviewed = project.kind === 'gui';
 
   const targetChips = listExecutables(cargoPackage).map((executable) => ({
     label: executable.kind === 'bin' ? executable.name : `example ${executable.name}`,
     isChecked: executable === selectedExecutable,
-    onPress: () => setValue('target', { kind: executable.kind, name: executable.name }),
+    onPress: () => {
+      setValue('packageName', cargoPackage.name);
+      setValue('target', { kind: executable.kind, name: executable.name });
+    },
   }));
   if (selectExecutable(cargoPackage, null) === undefined) {
     const isChecked = selectedExecutable === undefined;
@@ -89,7 +112,9 @@ export function RunTargetForm({ project, workspace, onRun }: RunTargetFormProps)
         selectedName={cargoPackage.name}
         onSelect={(name) => setValue('packageName', name)}
       />
-      {!isPreviewed && <ChipGroup label="Target" role="radio" chips={targetChips} />}
+      {!isPreviewed && targetChips.length > 1 && (
+        <ChipGroup label="Target" role="radio" chips={targetChips} />
+      )}
       <Field label="Profile" hint="Release takes longer to build, and runs faster.">
         <SegmentedControl
           label="Profile"
@@ -107,7 +132,7 @@ export function RunTargetForm({ project, workspace, onRun }: RunTargetFormProps)
             control={control}
             name="argumentsText"
             label="Arguments"
-            placeholder={'frog "my poem.txt"'}
+            {...(selectedExecutable ? PROGRAM_ARGUMENTS_HELP : TEST_ARGUMENTS_HELP)}
             isMonospace
           />
           <FormTextField

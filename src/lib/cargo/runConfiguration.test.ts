@@ -2,6 +2,7 @@ import {
   DEFAULT_RUN_CONFIGURATION,
   parseArguments,
   parseEnvironment,
+  pickValidFields,
   runConfigurationSchema,
 } from './runConfiguration';
 
@@ -30,4 +31,14 @@ test.each([
   const { error } = runConfigurationSchema.safeParse({ ...DEFAULT_RUN_CONFIGURATION, ...changes });
 
   expect(error?.issues[0]?.message).toContain(expectedPhrase);
+});
+
+test('keeps the valid fields beside an invalid one', () => {
+  const { profile, argumentsText } = pickValidFields({
+    ...DEFAULT_RUN_CONFIGURATION,
+    profile: 'release',
+    argumentsText: '"unclosed',
+  });
+
+  expect([profile, argumentsText]).toEqual(['release', undefined]);
 });

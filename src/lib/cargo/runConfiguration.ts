@@ -1,3 +1,4 @@
+import { pickBy } from 'es-toolkit';
 import { split } from 'shlex';
 import { z } from 'zod';
 
@@ -64,3 +65,8 @@ export const DEFAULT_RUN_CONFIGURATION: RunConfiguration = {
   usesDefaultFeatures: true,
   profile: 'debug',
 };
+
+export function pickValidFields(configuration: RunConfiguration): Partial<RunConfiguration> {
+  const { shape } = runConfigurationSchema;
+  return pickBy(configuration, (value, fieldName) => shape[fieldName].safeParse(value).success);
+}

@@ -1,7 +1,7 @@
 import { createCargoWorkspace, createPackage, createTarget } from '@tests/support/cargoWorkspace';
 
 import { DEFAULT_RUN_CONFIGURATION, type RunConfiguration } from './runConfiguration';
-import { planRun } from './runTarget';
+import { planRun, selectProjectPackage } from './runTarget';
 import type { CargoPackage } from './workspace';
 
 const LIBRARY = createPackage('core', { targets: [createTarget('lib', 'core')] });
@@ -53,4 +53,24 @@ test('builds a library’s tests without running them', () => {
     'test',
     '--no-run',
   ]);
+});
+
+test.each([
+  ['gui', 'mobile'],
+  ['bin', 'app'],
+] as const)('a %s project defaults to the package %s', (kind, expectedName) => {
+  const androidPackage = createPackage('mobile', {
+    dependencies: [
+      {
+        name: 'android-activity',
+        versionRequirement: '*',
+        kind: 'normal',
+        platform: null,
+        source: null,
+      },
+    ],
+  });
+  const workspace = createCargoWorkspace(APP, androidPackage);
+
+  expect(selectProjectPackage({ kind }, workspace, null).name).toBe(expectedName);
 });

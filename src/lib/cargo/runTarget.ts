@@ -1,5 +1,6 @@
 import { intersection, union } from 'es-toolkit';
 
+import type { Project } from '../model/project';
 import { parseArguments, type RunConfiguration } from './runConfiguration';
 import type { CargoPackage, CargoTarget, CargoWorkspace } from './workspace';
 
@@ -28,6 +29,23 @@ export function selectPackage(workspace: CargoWorkspace, packageName: string | n
   return selectedPackage;
 }
 
+function dependsOnAndroid({ dependencies }: CargoPackage): boolean {
+  return dependencies.some(
+    ({ name, platform }) =>
+      name === 'android-activity' || platform === 'cfg(target_os = "android")',
+  );
+}
+
+/** A GUI workspace often has one package for computers, and another for Android, which wins. */
+export function selectProjectPackage(
+  { kind }: Pick<Project, 'kind'>,
+  workspace: CargoWorkspace,
+  packageName: string | null,
+): CargoPackage {
+  const androidPackage = kind === 'gui' ? workspace.packages.find(dependsOnAndroid) : undefined;
+  return selectPackage(workspace, packageName ?? androidPackage?.name ?? null);
+}
+
 /** Falls back to the package's main binary. A library has none. */
 export function selectExecutable(
   cargoPackage: CargoPackage,
@@ -52,6 +70,27 @@ export function isRunTargetAmbiguous(
   const hasDefault = selectPackage(workspace, packageName).defaultBinaryName !== null;
   const hasChoice = packageName !== null || target !== null;
   return !hasChoice && !hasDefault && workspace.packages.flatMap(listBinaries).length > 1;
+}
+
+/** Until a target is chosen among several binaries, selects the one that is open in the Editor. */
+export function applyActiveFile(
+  workspace: CargoWorkspace,
+  configuration: RunConfiguration,
+  activeFilePath: string | undefined,
+): RunConfiguration {
+  if (!isRunTargetAmbiguous(workspace, configuration)) return configuration;
+  for (const cargoPackage of workspace.packages) {
+    const binary = listBinaries(cargoPackage).find(
+      ({ sourcePath }) => sourcePath === activeFilePath,
+    );
+    if (binary === undefined) continue;
+    return {
+      ...configuration,
+      packageName: cargoPackage.name,
+      target: { kind: 'bin', name: binary.name },
+    };
+  }
+  return configuration;
 }
 
 /** Selects a package with the configured profile, and those configured features that it has. */

@@ -13,6 +13,25 @@ test('says how to choose when a project has several binaries', async () => {
   });
 });
 
+test.each([
+  ['the open binary while no target is chosen', null, 'cargo run --bin tool'],
+  [
+    'the chosen target while another is open',
+    { kind: 'bin', name: 'hello' },
+    'cargo run --bin hello',
+  ],
+] as const)('runs %s', async (_title, target, expectedCommand) => {
+  const { stores, project, directory, runToEnd } = await createRunFixture(
+    createFakeServices(),
+    FILES,
+  );
+  await stores.runTargets.getState().updateConfiguration(project.id, { target });
+
+  await stores.openFiles.getState().openFile(`${directory}/src/bin/tool.rs`);
+
+  expect((await runToEnd()).command).toBe(expectedCommand);
+});
+
 test('remembers the run target after a relaunch', async () => {
   const { services, stores, project, dispose } = await createRunFixture(
     createFakeServices(),

@@ -22,7 +22,7 @@ import {
   type RunConfiguration,
   runConfigurationSchema,
 } from '@/lib/cargo/runConfiguration';
-import { planRun } from '@/lib/cargo/runTarget';
+import { applyActiveFile, planRun } from '@/lib/cargo/runTarget';
 import type { TestSelection } from '@/lib/cargo/testTargets';
 import type { CargoWorkspace } from '@/lib/cargo/workspace';
 import { UserError } from '@/lib/errors';
@@ -32,6 +32,7 @@ import type { Project } from '@/lib/model/project';
 import type { BuildsStore } from '../builds/BuildsState';
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
+import { selectActiveFile } from '../openFiles/selectors';
 import { findProject, type ProjectsStore } from '../projects/ProjectsState';
 import type { TerminalStore } from '../terminal/terminalStore';
 
@@ -88,10 +89,14 @@ export async function createRunTargetsStore({
     return selectConfiguration(store.getState(), project.id);
   }
 
+  function getActiveFilePath(): string | undefined {
+    return selectActiveFile(openFiles.getState())?.path;
+  }
+
   function createProjectJob(project: Project): BuildJob {
     return project.kind === 'gui'
       ? createPreviewJob(system.packaging, getConfiguration(project))
-      : createRunJob(getConfiguration(project), backgroundBuilder);
+      : createRunJob(getConfiguration(project), getActiveFilePath(), backgroundBuilder);
   }
 
   const store = createStore<RunTargetsState>()((set, get) => ({
@@ -117,10 +122,15 @@ export async function createRunTargetsStore({
     async runInTerminal(project) {
       if (!(await prepareBuild(project))) return false;
       try {
-        const configuration = getConfiguration(project);
+        const workspace = await get().loadWorkspace(project.id);
+        const configuration = applyActiveFile(
+          workspace,
+          getConfiguration(project),
+          getActiveFilePath(),
+        );
         return await terminal.getState().startSession(project, {
           program: 'cargo',
-          args: planRun(await get().loadWorkspace(project.id), configuration).runArgs,
+          args: planRun(workspace, configuration).runArgs,
           env: parseEnvironment(configuration.environmentText),
         });
       } catch (error) {
