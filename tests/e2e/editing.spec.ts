@@ -35,6 +35,10 @@ async function getBox(locator: Locator) {
   return (await locator.boundingBox())!;
 }
 
+async function countVisibleRows(page: Page) {
+  return Math.floor((await getBox(page.getByLabel('Code editor'))).height / ROW_HEIGHT);
+}
+
 /** Waits for the keyboard too, since it moves the code. */
 async function tapAtCenter(page: Page, locator: Locator) {
   const { x, y } = await getCenter(locator);
@@ -62,9 +66,7 @@ test('types a block with the soft keyboard and the symbol row', async ({ page, o
   await tapAtCenter(page, page.getByLabel('Code editor'));
 
   await test.step('at least 18 lines show above the keyboard', async () => {
-    expect((await getBox(page.getByLabel('Code editor'))).height).toBeGreaterThanOrEqual(
-      18 * ROW_HEIGHT,
-    );
+    expect(await countVisibleRows(page)).toBeGreaterThanOrEqual(18);
   });
 
   await test.step('symbols are paired and composed text appears once', async () => {
@@ -95,9 +97,13 @@ test('types a block with the soft keyboard and the symbol row', async ({ page, o
     await expect(page.getByLabel('Code input')).toHaveValue('|greet("한🦀end")');
   });
 
-  await test.step('undo history survives rotation', async () => {
-    await tapControl(page, 'Hide simulated keyboard');
+  await test.step('six lines and the cursor show above the keyboard in landscape', async () => {
     await page.setViewportSize({ width: 915, height: 412 });
+    await expect.poll(() => countVisibleRows(page)).toBe(6);
+    await expect(page.getByTestId('cursor')).toBeInViewport();
+  });
+
+  await test.step('undo history survives rotation', async () => {
     await tapControl(page, 'Undo');
     await expect(page.getByLabel('Code input')).toHaveValue('greet("한🦀end")');
   });

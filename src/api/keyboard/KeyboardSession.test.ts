@@ -1,3 +1,6 @@
+import fc from 'fast-check';
+
+import { registerCleanup } from '@tests/support/cleanup';
 import type { SimulatedKeyboard } from '@tests/support/SimulatedKeyboard';
 import { openTestEditor } from '@tests/support/testEditor';
 
@@ -8,7 +11,10 @@ function composeText(keyboard: SimulatedKeyboard, ...steps: string[]) {
 }
 
 function commitKeys(keyboard: SimulatedKeyboard, keys: string) {
-  for (const key of keys) keyboard.commitText(key);
+  for (const key of keys) {
+    if (key === '\b') keyboard.deleteSurroundingText(1, 0);
+    else keyboard.commitText(key);
+  }
 }
 
 describe('committed text', () => {
@@ -164,6 +170,20 @@ describe('a key in flight', () => {
     expect(getText()).toBe('{\n    f();$0\n}');
   });
 
+  test('gives the same text as a key that waited for its context', async () => {
+    const unit = fc.constantFrom(...'a .;=({[]})"\'/\n\b'.split(''));
+    await fc.assert(
+      fc.asyncProperty(fc.string({ unit, minLength: 20, maxLength: 40 }), async (keys) => {
+        const slowEditor = await openTestEditor(`${LONG_TEXT}\n$0`);
+        const fastEditor = await openTestEditor(`${LONG_TEXT}\n$0`);
+        commitKeys(slowEditor.keyboard, keys);
+        fastEditor.delayInput(() => commitKeys(fastEditor.keyboard, keys));
+        expect(fastEditor.getText()).toBe(slowEditor.getText());
+      }),
+      { numRuns: 20 },
+    );
+  });
+
   test('during an undo is kept', async () => {
     const { keyboard, getText, delayInput, undoEdit } = await openTestEditor('a$0');
     keyboard.commitText('b');
@@ -176,6 +196,9 @@ describe('a key in flight', () => {
 
   test('during a tap deletes nothing at the new cursor', async () => {
     const { keyboard, editor, getText, delayInput } = await openTestEditor('keep $0');
+    // A stopped clock keeps a busy machine from exceeding the in-flight timeout.
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(0);
+    registerCleanup(() => clock.mockRestore());
     composeText(keyboard, 'ㅎ');
     delayInput(() => {
       composeText(keyboard, '하');

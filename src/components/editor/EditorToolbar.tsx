@@ -43,7 +43,7 @@ export function EditorToolbar({ hasSymbolRow = false, children }: EditorToolbarP
   }));
 
   return (
-    <View className={clsx('border-t border-border bg-surface', isSingleRow && 'flex-row')}>
+    <View className={clsx('border-t border-border bg-surface', isSingleRow && 'flex-row-reverse')}>
       <GestureDetector gesture={cursorDrag}>
         <View role="toolbar" collapsable={false} className="flex-row items-center">
           {toolbarItems.map(({ id, label, icon, isDisabled, onSelect }) => (
