@@ -1,15 +1,24 @@
-import type { System } from '../System';
-import { runInStagingDirectory } from '../workspace/staging';
+import { createId } from '@/lib/createId';
 
-/** Moves each path away before deleting it. Cargo would take a half-deleted crate for a whole one. */
-export function deleteAtomically(
-  system: Pick<System, 'directories' | 'fileSystem'>,
+import type { System } from '../System';
+
+/**
+ * Moves each path away before deleting it. Cargo would take a half-deleted crate for a whole one.
+ * It creates no directory, which would fail on the full disk that it is there to free.
+ */
+export async function deleteAtomically(
+  { directories, fileSystem }: Pick<System, 'directories' | 'fileSystem'>,
   paths: readonly string[],
 ): Promise<void> {
-  return runInStagingDirectory(system, async (stagingDirectory) => {
-    for (const [index, path] of paths.entries()) {
-      if ((await system.fileSystem.getFileInfo(path)) === null) continue;
-      await system.fileSystem.movePath(path, `${stagingDirectory}/${index}`);
+  const stagingPaths: string[] = [];
+  try {
+    for (const path of paths) {
+      if ((await fileSystem.getFileInfo(path)) === null) continue;
+      const stagingPath = `${directories.staging}/${createId()}`;
+      await fileSystem.movePath(path, stagingPath);
+      stagingPaths.push(stagingPath);
     }
-  });
+  } finally {
+    for (const stagingPath of stagingPaths) await fileSystem.deletePath(stagingPath);
+  }
 }
