@@ -1,0 +1,112 @@
+import { setImmediate } from 'node:timers/promises';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
+
+import { createFakeServices } from '@dev/fake/createFakeServices';
+import { detachCleanups } from '@tests/support/cleanup';
+import { advancePastDebounces } from '@tests/support/fakeLanguageSession';
+import { countSubscriptions } from '@tests/support/subscriptionCounter';
+import { createTestProject, startTestApp } from '@tests/support/testApp';
+
+import { selectActiveFile } from './openFiles/selectors';
+import type { AppRuntime } from './startApp';
+import { selectActiveSession } from './terminal/terminalStore';
+
+const CYCLE_COUNT = 50;
+
+jest.useFakeTimers();
+
+async function collectGarbage() {
+  setFlagsFromString('--expose-gc');
+  // A WeakRef keeps its target alive until the current task has ended.
+  await setImmediate();
+  (runInNewContext('gc') as () => void)();
+}
+
+/**
+ * Opens a project with a language server, an edited tab, a run and a terminal, and closes them.
+ * Resolves to weak references to the objects that hold their memory.
+ */
+async function runCycle(app: AppRuntime, closeMethod: 'closeEach' | 'deleteProject') {
+  const { projects, openFiles, languageServer, runTargets, terminal } = app.stores;
+  const name = `project-${projects.getState().projects.length}`;
+  const { project, directory } = await createTestProject(app, name);
+  languageServer.getState().requestServer(project.id);
+  const fileId = (await openFiles.getState().openFile(`${directory}/src/main.rs`))!;
+  openFiles.getState().dispatchTransaction(fileId, { changes: { from: 0, insert: '// edit\n' } });
+  await runTargets.getState().runProject(project);
+  await terminal.getState().startSession(project);
+  await advancePastDebounces();
+
+  const session = selectActiveSession(terminal.getState())!;
+  const objects: Record<string, object> = {
+    content: selectActiveFile(openFiles.getState())!.content,
+    client: languageServer.getState().client!,
+    terminalBuffer: session.pty.emulator.getBuffer(),
+  };
+  if (closeMethod === 'deleteProject') {
+    await Promise.all([projects.getState().deleteProject(project.id), advancePastDebounces()]);
+  } else {
+    terminal.getState().closeSession(session.id);
+    await openFiles.getState().closeFile(fileId);
+  }
+  return Object.entries(objects).map(([key, value]) => ({
+    name: `${name} ${key}`,
+    reference: new WeakRef(value),
+  }));
+}
+
+async function runCycles(closeMethod: Parameters<typeof runCycle>[1]) {
+  const services = createFakeServices();
+  const app = await startTestApp(services);
+  const { project: idleProject } = await createTestProject(app, 'idle');
+  const subscriptionCounts = countSubscriptions(app, services);
+  const referencesByCycle = [];
+  for (let index = 0; index < CYCLE_COUNT; index++) {
+    referencesByCycle.push(await runCycle(app, closeMethod));
+  }
+  app.stores.projects.getState().openProject(idleProject.id);
+  await advancePastDebounces();
+  return { services, referencesByCycle, subscriptionCounts, stopApp: detachCleanups() };
+}
+
+describe.each([
+  ['closing the tabs and terminals of 50 projects', 'closeEach'],
+  ['deleting 50 projects with open tabs and terminals', 'deleteProject'],
+] as const)('%s', (_description, closeMethod) => {
+  let outcome: Awaited<ReturnType<typeof runCycles>>;
+  beforeAll(async () => {
+    outcome = await runCycles(closeMethod);
+  });
+  afterAll(() => outcome.stopApp());
+
+  test('leaves no process', () => {
+    const { spawnRecords } = outcome.services.process;
+
+    expect(spawnRecords.filter(({ exitCode }) => exitCode === null)).toEqual([]);
+  });
+
+  test('leaves no subscription', () => {
+    const { openedCount, closedCount } = outcome.subscriptionCounts;
+
+    expect(openedCount).toBeGreaterThan(CYCLE_COUNT);
+    expect(closedCount).toBe(openedCount);
+  });
+
+  test('leaves no timer', () => {
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  test('stops the foreground service', () => {
+    expect(outcome.services.device.state.notificationText).toBeNull();
+  });
+
+  test('frees their text, language clients and scrollback', async () => {
+    await collectGarbage();
+
+    // The handle of a cancelled timer holds objects of the last cycle until it is replaced.
+    const references = outcome.referencesByCycle.slice(0, -1).flat();
+    const liveReferences = references.filter(({ reference }) => reference.deref());
+    expect(liveReferences.map(({ name }) => name)).toEqual([]);
+  });
+});
