@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { createTextArbitrary } from '@tests/support/textArbitraries';
 import { createDamagedJsonArbitrary } from '@tests/support/damagedJson';
+import { createTextArbitrary } from '@tests/support/textArbitraries';
 
 import { parseCargoFailure, parseCompilerDiagnostic } from './compilerDiagnostics';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { TextPosition } from '@/lib/model/position';
-import { decodeUtf8, encodeUtf8 } from '@/lib/utf8';
+import { encodeUtf8 } from '@/lib/utf8';
 
 /** A result row is about 40 characters wide, and the match has to start within it. */
 const MAX_PREVIEW_PREFIX_LENGTH = 18;
@@ -27,7 +27,8 @@ export interface LineResult extends TextPosition {
 
 function getUtf16Offset(text: string, byteOffset: number): number {
   if (!NON_ASCII_CHARACTER.test(text)) return Math.min(byteOffset, text.length);
-  return decodeUtf8(encodeUtf8(text).subarray(0, byteOffset)).length;
+  const prefixBytes = encodeUtf8(text).subarray(0, byteOffset);
+  return new TextDecoder('utf-8', { ignoreBOM: true }).decode(prefixBytes).length;
 }
 
 function createPreview(lineText: string, from: number, to: number): LineResult['preview'] {
