@@ -13,6 +13,7 @@ import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { AppIdentity } from './AppIdentity';
 import { AsyncContent } from './AsyncContent';
+import { HelpSection } from './HelpSection';
 
 const APP_LICENSES = [
   { name: 'React Native, Expo, CodeMirror, xterm.js', license: 'MIT' },
@@ -58,6 +59,7 @@ export function AboutScreen(): ReactNode {
                 />
               )}
             </Section>
+            <HelpSection />
             <Section title="Licenses">
               {isBundled && (
                 <Row

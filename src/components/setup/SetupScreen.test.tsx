@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { Linking } from 'react-native';
 
 import type { AppRuntime } from '@/stores/startApp';
 import { createFakeServices } from '@dev/fake/createFakeServices';
@@ -77,4 +78,13 @@ test('Reinstall restores a deleted tool and returns to the app', async () => {
 
   expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
   expect(services.fileSystem.hasPath(`${FAKE_ROOT_DIRECTORY}/usr/bin/cargo`)).toBe(true);
+});
+
+test('About opens the app’s Android settings', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await openAboutAfterSetup();
+
+  await pressControl(/Android settings/);
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
 });
