@@ -122,7 +122,7 @@ describe('a project that is not open at start', () => {
     const { stores, project, getRun, runId } = await relaunchWithOtherProject();
 
     stores.projects.getState().openProject(project.id);
-    await waitUntil(() => getRun(runId) !== undefined);
+    await waitUntil(() => runId in stores.builds.getState().runs);
 
     expect(getRun(runId).state).toBe('succeeded');
   });

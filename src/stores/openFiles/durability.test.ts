@@ -1,10 +1,11 @@
-import { noop, range } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 import fc from 'fast-check';
 
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import { createFakeServices, type FakeServices } from '@dev/fake/createFakeServices';
 import { type EditingSession, relaunchEditor, startEditing } from '@tests/support/editingSession';
-import { injectStorageFaults, type StorageFault } from '@tests/support/storageFaults';
+import { type Fault, injectFaults } from '@tests/support/faults';
+import { countEdits, createText } from '@tests/support/numberedEdits';
 
 /** Each of the two faults strikes this many scenarios, each at one random storage call. */
 const SCENARIO_COUNT = 500;
@@ -27,18 +28,9 @@ const scenarioArbitrary = fc.record({
 
 type Scenario = typeof scenarioArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-/** Edits only append numbered lines, so a text identifies its file and how many edits it holds. */
-function createText(fileIndex: number, editCount: number) {
-  return `file ${fileIndex}${range(editCount)
-    .map((editIndex) => `\nedit ${editIndex}`)
-    .join('')}`;
-}
-
-const countEdits = (text: string) => text.split('\n').length - 1;
-
-async function runScenario(scenario: Scenario, fault: StorageFault, pointIndex: number) {
+async function runScenario(scenario: Scenario, fault: Fault, pointIndex: number) {
   const storage = createFakeServices();
-  const { services, state } = injectStorageFaults(storage);
+  const { services, state } = injectFaults(storage);
   const files = { 'src/main.rs': createText(0, 0), 'src/lib.rs': createText(1, 0) };
   const settings = { autoSaveDelaySec: scenario.autoSaveDelaySec };
   const session = await startEditing(files, { services, settings });
@@ -64,7 +56,7 @@ async function runScenario(scenario: Scenario, fault: StorageFault, pointIndex: 
   state.pointCount = 0;
   state.plannedFault = { fault, pointIndex };
   for (const [stepIndex, { action, fileIndex, microtaskCount }] of scenario.steps.entries()) {
-    if (state.activeFault === 'kill') break;
+    if (state.activeFault === 'killApp') break;
     const model = models[fileIndex]!;
     const { fileId, typedCount } = model;
     actions.activateFile(fileId);
@@ -92,7 +84,7 @@ async function runScenario(scenario: Scenario, fault: StorageFault, pointIndex: 
 }
 
 /** Counts the scenario's fault points in a run without a fault, so that the fault always strikes. */
-async function runUntilFault(scenario: Scenario, fault: StorageFault) {
+async function runUntilFault(scenario: Scenario, fault: Fault) {
   const { state } = await runScenario(scenario, fault, Infinity);
   const result = await runScenario(scenario, fault, scenario.faultSeed % state.pointCount);
   expect(result.state.activeFault).toBe(fault);
@@ -123,7 +115,7 @@ function findTab({ stores }: EditingSession, fileIndex: number): OpenFile | unde
 test('a kill at any point loses no saved or backed-up edit', async () => {
   await fc.assert(
     fc.asyncProperty(scenarioArbitrary, async (scenario) => {
-      const { session, storage, models } = await runUntilFault(scenario, 'kill');
+      const { session, storage, models } = await runUntilFault(scenario, 'killApp');
 
       const newSession = await relaunchEditor(session, storage);
       newSession.actions.dispose();

@@ -82,6 +82,22 @@ test('keeps the record of a project whose rename was interrupted after the move'
   ]);
 });
 
+test('finishes a rename when the disk fills after the move', async () => {
+  const { keyValue, project, getState } = await createFixture();
+  const { setItem } = keyValue;
+  jest
+    .spyOn(keyValue, 'setItem')
+    .mockImplementation((key, json) =>
+      json.includes('workspace/renamed')
+        ? Promise.reject(new Error('disk is full'))
+        : setItem(key, json),
+    );
+
+  await getState().renameProject(project.id, 'renamed');
+
+  expect(getState().projects).toMatchObject([{ id: project.id, rootPath: 'workspace/renamed' }]);
+});
+
 test('reopens the active project after a rename', async () => {
   const { project, getState } = await createFixture();
 
