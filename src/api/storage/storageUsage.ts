@@ -11,6 +11,18 @@ const BYTES_PER_BLOCK = 1024;
 /** Cargo writes these into its output directory. Without one, `target` holds the user's files. */
 const BUILD_OUTPUT_MARKERS = ['CACHEDIR.TAG', '.rustc_info.json'];
 
+/**
+ * The rest of cargo's home is the user's configuration, installed programs, and marker files that
+ * the language server's cargo writes again at once.
+ */
+const DEPENDENCY_CACHE_DIRECTORIES = [
+  'registry/src',
+  'registry/cache',
+  'registry/index',
+  'git/checkouts',
+  'git/db',
+];
+
 export interface StorageUsage {
   freeBytes: number;
   /** Null when the app did not install the tools. */
@@ -21,9 +33,8 @@ export interface StorageUsage {
   buildOutputs: { project: Project; sizeBytes: number }[];
 }
 
-/** Leaves out the rest of cargo's home: the user's configuration and installed programs. */
 export function getDependencyCachePaths({ cargoHome }: AppDirectories): string[] {
-  return [`${cargoHome}/registry`, `${cargoHome}/git`];
+  return DEPENDENCY_CACHE_DIRECTORIES.map((directory) => `${cargoHome}/${directory}`);
 }
 
 /** Returns the project's `target` directory, or nothing when cargo has not made one. */
