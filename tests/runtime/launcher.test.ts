@@ -98,9 +98,9 @@ describe.each([
     expect([wasAlive, isProcessAlive(descendantPid)]).toEqual([true, false]);
   });
 
-  test('ends the program when Android kills the launcher', async () => {
+  test('ends the process group when Android kills the launcher', async () => {
     const { exitCode, getOutput, readPid } = await startScript(
-      'echo $PPID $$; exec sleep 600',
+      'sleep 600 & echo $PPID $!; wait',
       pty,
     );
 

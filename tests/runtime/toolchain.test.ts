@@ -2,4 +2,4 @@ import { startLocalMachine } from '@tests/support/sandbox/localMachine';
 
 import { defineRuntimeChecks } from './checks/defineRuntimeChecks';
 
-defineRuntimeChecks(startLocalMachine);
+defineRuntimeChecks(() => startLocalMachine({ hasPrivateToolchain: true }));

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { readdir, rm, stat } from 'node:fs/promises';
+import { statSync } from 'node:fs';
+import { readdir, rm, stat, utimes } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 
 import { ensureCacheEntry } from '@dev/host/ensureCacheEntry';
@@ -11,7 +12,7 @@ export const CACHE_DIRECTORY = join(PROJECT_DIRECTORY, '.cache/toolchain');
 
 const KEY_LENGTH = 16;
 
-/** A replaced output stays this long, because a concurrent build or test can be using it. */
+/** A replaced output stays this long after its last use, because a test can still be reading it. */
 const RETENTION_MS = 60 * 60_000;
 
 export interface BuildStep {
@@ -44,8 +45,9 @@ async function computeKey({ inputs, sourcePaths = [] }: BuildStep): Promise<stri
 async function removeOldOutputs(stepDirectory: string): Promise<void> {
   for (const name of await readdir(stepDirectory)) {
     const path = join(stepDirectory, name);
-    const ageMs = Date.now() - (await stat(path)).mtimeMs;
-    if (ageMs > RETENTION_MS) await rm(path, { recursive: true, force: true });
+    // A concurrent build can rename its directory at any moment.
+    const lastUseMs = statSync(path, { throwIfNoEntry: false })?.mtimeMs ?? Date.now();
+    if (Date.now() - lastUseMs > RETENTION_MS) await rm(path, { recursive: true, force: true });
   }
 }
 
@@ -59,5 +61,6 @@ export async function runCachedStep(step: BuildStep): Promise<string> {
     await removeOldOutputs(stepDirectory);
     await step.writeOutput(directory);
   });
+  await utimes(outputDirectory, new Date(), new Date());
   return outputDirectory;
 }

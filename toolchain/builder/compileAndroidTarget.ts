@@ -18,6 +18,10 @@ export async function compileAndroidTarget(
   hostLayerDirectories: readonly string[],
   outputDirectory: string,
 ): Promise<void> {
+  // The loader splits the preload library's path at these, and then continues without the library.
+  if (/[ :]/.test(outputDirectory)) {
+    throw new Error(`Checkout path contains a space or a colon: path=${outputDirectory}`);
+  }
   const temporaryDirectory = join(outputDirectory, 'build');
   const rootDirectory = join(temporaryDirectory, 'root');
   const layout: RuntimeLayout = {

@@ -30,5 +30,7 @@ export function buildBaseEnvironment(options: BaseEnvironmentOptions): Record<st
     TERM: 'xterm-256color',
     TMPDIR: `${rootDirectory}/tmp`,
     TZ: formatPosixTimezone(timezoneOffsetMinutes),
+    // Must match ACCOUNT_NAME in user_database.c.
+    USER: 'peacrab',
   };
 }

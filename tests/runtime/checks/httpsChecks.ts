@@ -23,13 +23,12 @@ export function defineHttpsChecks(getSandbox: () => Sandbox) {
 
   /** Extends the archive's own bundle, to show that each client finds it without any setting. */
   async function startTrustedServer() {
-    const { runScript } = getSandbox();
     const server = await startUntrustedServer();
-    const env = { BUNDLE_PATH, ADDED_BYTE_COUNT: String(server.certificate.length) };
-    await runScript('cat >> "$BUNDLE_PATH"', { env, stdin: server.certificate });
-    registerCleanup(() =>
-      runScript('truncate --size="-$ADDED_BYTE_COUNT" "$BUNDLE_PATH"', { env }),
-    );
+    // The bundle can be a hard link into the cached installation, so it is replaced, not edited.
+    await getSandbox().runScript('cat "$BUNDLE_PATH" - > bundle; mv bundle "$BUNDLE_PATH"', {
+      env: { BUNDLE_PATH },
+      stdin: server.certificate,
+    });
     return server;
   }
 

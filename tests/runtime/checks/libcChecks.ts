@@ -11,6 +11,21 @@ export function defineLibcChecks(getSandbox: () => Sandbox) {
     );
   });
 
+  test('overlapping calls of system leave SIGINT as it was', async () => {
+    const output = await runCStatements(`
+      mkfifo("first", 0600);
+      pthread_t thread;
+      pthread_create(&thread, NULL, (void *)system, "echo $$ > first; exec sleep 600");
+      char first_pid[16];
+      fscanf(fopen("first", "r"), "%15s", first_pid);
+      setenv("FIRST_PID", first_pid, 1);
+      system("while kill $FIRST_PID; do sleep 0.1; done");
+      pthread_join(thread, NULL);
+      puts(signal(SIGINT, SIG_DFL) == SIG_DFL ? "default" : "ignored");`);
+
+    expect(output).toBe('default');
+  });
+
   test('popen reads from a command', async () => {
     expect(await runCStatements('putchar(getc(popen("expr 3 + 4", "r")));')).toBe('7');
   });
@@ -41,6 +56,44 @@ export function defineLibcChecks(getSandbox: () => Sandbox) {
       print_result(syscall(SYS_pidfd_open, getpid(), 0));`);
 
     expect(output).toBe('ENOSYS');
+  });
+
+  test('a forbidden syscall fails with ENOSYS in a handler that blocks every signal', async () => {
+    const output = await runCStatements(`
+      struct sigaction action = {.sa_handler = print_forbidden_syscall_result};
+      sigfillset(&action.sa_mask);
+      sigaction(SIGUSR1, &action, NULL);
+      raise(SIGUSR1);`);
+
+    expect(output).toBe('ENOSYS');
+  });
+
+  test('a forbidden syscall fails with ENOSYS in a child spawned with signals blocked', async () => {
+    const output = await runCStatements(`
+      if (getenv("IS_CHILD")) {
+        print_result(syscall(SYS_pidfd_open, getpid(), 0));
+        return 0;
+      }
+      sigset_t signals;
+      sigfillset(&signals);
+      posix_spawnattr_t attributes;
+      posix_spawnattr_init(&attributes);
+      posix_spawnattr_setsigmask(&attributes, &signals);
+      posix_spawnattr_setflags(&attributes, POSIX_SPAWN_SETSIGMASK);
+      char *environment[] = {"IS_CHILD=1", NULL};
+      posix_spawn(NULL, "probe", NULL, &attributes, (char *[]){"probe", NULL}, environment);
+      wait(NULL);`);
+
+    expect(output).toBe('ENOSYS');
+  });
+
+  test('dlerror keeps its message across a replaced function', async () => {
+    const output = await runCStatements(`
+      dlopen("missing.so", RTLD_NOW);
+      access("probe", F_OK);
+      puts(dlerror());`);
+
+    expect(output).toContain('missing.so');
   });
 
   test.each([

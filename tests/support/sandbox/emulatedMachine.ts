@@ -34,7 +34,8 @@ function getQemuArgs(
 ) {
   return [
     ['-machine', 'virt'],
-    ['-cpu', 'neoverse-n1'],
+    // Enforces branch targets and pointer authentication, as recent phones do.
+    ['-cpu', 'max,pauth-impdef=on,sve=off,sme=off'],
     ['-smp', '2'],
     ['-m', '3G'],
     ['-kernel', kernelPath],

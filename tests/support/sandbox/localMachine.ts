@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { once } from 'es-toolkit';
 
 import { HOST_ARCHITECTURE } from '@toolchain/builder/crossCompiler';
+import { linkTrees } from '@toolchain/builder/fileTree';
 
 import { registerCleanup } from '../cleanup';
 import { createNodeProcessModule } from '../nodeProcessModule';
@@ -19,12 +20,29 @@ export const INSTALL_TIMEOUT_MS = 30 * 60_000;
 
 export const installLocalToolchain = once(() => installToolchain(HOST_ARCHITECTURE));
 
-/** This computer, with a new data directory. Its files and processes end with the current test. */
-export async function startLocalMachine() {
+async function createPrivateDirectory() {
+  const directory = await mkdtemp(join(SANDBOX_CACHE_DIRECTORY, 'data-'));
+  registerCleanup(() => rm(directory, { recursive: true, force: true }));
+  return directory;
+}
+
+async function copyInstallation(installDirectory: string) {
+  const directory = await createPrivateDirectory();
+  await linkTrees([installDirectory], directory);
+  return directory;
+}
+
+/**
+ * This computer, with a new data directory. Its files and processes end with the current test.
+ * With `hasPrivateToolchain`, tests may replace files of the extracted archive.
+ */
+export async function startLocalMachine({ hasPrivateToolchain = false } = {}) {
   if (process.getuid?.() !== 0) throw new Error('The sandbox needs root to mount its file system');
-  const { installDirectory, manifest } = await installLocalToolchain();
-  const dataDirectory = await mkdtemp(join(SANDBOX_CACHE_DIRECTORY, 'data-'));
-  registerCleanup(() => rm(dataDirectory, { recursive: true, force: true }));
+  const { installDirectory: cachedDirectory, manifest } = await installLocalToolchain();
+  const installDirectory = hasPrivateToolchain
+    ? await copyInstallation(cachedDirectory)
+    : cachedDirectory;
+  const dataDirectory = await createPrivateDirectory();
   await mkdir(join(dataDirectory, 'home'));
 
   const { layout, sandboxCommand } = describeInstallation(

@@ -59,7 +59,7 @@ static noreturn void execute_program(const struct program_options *options, int 
   const char *command = options->argv[0];
   reset_signals();
   require_success(setsid(), "setsid");
-  // Android's process killer may choose the launcher, which then cannot end the program.
+  // Covers the interval before kill_group_on_exit has run.
   require_success(prctl(PR_SET_PDEATHSIG, SIGKILL), "prctl");
   if (options->has_pty) {
     require_success(ioctl(stdin_fd, TIOCSCTTY, 0), "TIOCSCTTY");
@@ -85,6 +85,20 @@ static noreturn void execute_program(const struct program_options *options, int 
   _exit(START_FAILURE_EXIT_CODE);
 }
 
+// Has the kernel kill the group when the launcher dies, even of SIGKILL from Android's process
+// killer. Closing either end of a pipe signals the owner of the other, and only death closes these.
+static void kill_group_on_exit(pid_t group_id) {
+  int pipe_fds[2];
+  if (pipe2(pipe_fds, O_CLOEXEC) != 0) {
+    return;
+  }
+  for (int index = 0; index < 2; index++) {
+    fcntl(pipe_fds[index], F_SETOWN, -group_id);
+    fcntl(pipe_fds[index], F_SETSIG, SIGKILL);
+    fcntl(pipe_fds[index], F_SETFL, O_ASYNC);
+  }
+}
+
 struct program start_program(const struct program_options *options) {
   struct program program = {.pty_master_fd = NO_FD, .pty_slave_fd = NO_FD};
   int stdin_fd =
@@ -93,6 +107,7 @@ struct program start_program(const struct program_options *options) {
   if (program.pid == 0) {
     execute_program(options, stdin_fd);
   }
+  kill_group_on_exit(program.pid);
   // The pty's slave stays open, or poll would report POLLHUP whenever the program has it closed.
   if (!options->has_pty) {
     close(stdin_fd);

@@ -32,6 +32,11 @@ static void handle_sigsys(int signal_number, siginfo_t *info, void *context) {
 void install_sigsys_handler(void) {
   struct sigaction action = {.sa_sigaction = handle_sigsys, .sa_flags = SA_SIGINFO | SA_ONSTACK};
   REAL(sigaction)(SIGSYS, &action, NULL);
+  // posix_spawnattr_setsigmask can start a program with SIGSYS blocked.
+  sigset_t signals;
+  sigemptyset(&signals);
+  sigaddset(&signals, SIGSYS);
+  REAL(sigprocmask)(SIG_UNBLOCK, &signals, NULL);
 }
 
 // The kernel kills a process whose syscall is trapped while SIGSYS is blocked, and bash and LLVM
@@ -58,7 +63,12 @@ INTERPOSE int pthread_sigmask(int how, const sigset_t *signals, sigset_t *old_si
 
 INTERPOSE int sigaction(int signal_number, const struct sigaction *action,
                         struct sigaction *old_action) {
-  return REAL(sigaction)(signal_number, signal_number == SIGSYS ? NULL : action, old_action);
+  if (action == NULL || signal_number == SIGSYS) {
+    return REAL(sigaction)(signal_number, NULL, old_action);
+  }
+  struct sigaction allowed_action = *action;
+  sigdelset(&allowed_action.sa_mask, SIGSYS);
+  return REAL(sigaction)(signal_number, &allowed_action, old_action);
 }
 
 INTERPOSE sighandler_t signal(int signal_number, sighandler_t handler) {

@@ -4,17 +4,15 @@
 #include <fcntl.h>
 #include <stdarg.h>
 #include <stdio.h>
-#include <sys/syscall.h>
 #include <unistd.h>
 
 #include "../common/program_search.h"
 #include "interpose.h"
 #include "loader_command.h"
 
-// The raw syscall needs no dlsym, which takes a lock that another thread may hold after vfork.
 static int replace_process(const struct start_method *method, const char *path,
                            char *const argv[]) {
-  syscall(SYS_execve, path, argv, method->environment);
+  REAL(execve)(path, argv, method->environment);
   return errno;
 }
 

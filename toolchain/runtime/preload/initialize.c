@@ -2,11 +2,13 @@
 #include <sys/prctl.h>
 
 #include "blocked_syscalls.h"
+#include "interpose.h"
 #include "path_mapping.h"
 
 // Linked with -z initfirst, because the constructors of other libraries already open files.
 // glibc passes main's arguments to constructors.
 __attribute__((constructor)) static void initialize_library(int argc, char **argv) {
+  resolve_real_functions();
   install_sigsys_handler();
   initialize_path_mapping();
   // Without this, ps and pkill would see every process under the loader's name.

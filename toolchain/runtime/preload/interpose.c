@@ -4,11 +4,14 @@
 #include <errno.h>
 #include <stddef.h>
 
-void *find_real_function(void *_Atomic *cached_address, const char *name) {
-  if (*cached_address == NULL) {
-    *cached_address = dlsym(RTLD_NEXT, name);
+// The linker defines the bounds of the section.
+extern struct real_function __start_real_functions[], __stop_real_functions[];
+
+void resolve_real_functions(void) {
+  for (struct real_function *entry = __start_real_functions; entry < __stop_real_functions;
+       entry++) {
+    entry->address = dlsym(RTLD_NEXT, entry->name);
   }
-  return *cached_address;
 }
 
 int fail_with_errno(int error) {

@@ -1,5 +1,7 @@
 #pragma once
 
+#include <stddef.h>
+
 // Marks a replacement for the libc function of the same name. Every other symbol is hidden.
 #define INTERPOSE __attribute__((visibility("default")))
 
@@ -7,14 +9,21 @@
 #define DEFINE_ALIAS(alias_name, name)                                                             \
   INTERPOSE __typeof__(alias_name) alias_name __attribute__((alias(#name)));
 
-// Evaluates to libc's own version of the function `name`.
-#define REAL(name)                                                                                 \
+struct real_function {
+  const char *name;
+  void *address;
+};
+
+// Evaluates to libc's own version of `function`. The linker gathers the entries into one array.
+#define REAL(function)                                                                             \
   ({                                                                                               \
-    static void *_Atomic cached_address;                                                           \
-    (__typeof__(&name))find_real_function(&cached_address, #name);                                 \
+    static struct real_function entry                                                              \
+        __attribute__((section("real_functions"), used)) = {#function, NULL};                      \
+    (__typeof__(&function))entry.address;                                                          \
   })
 
-void *find_real_function(void *_Atomic *cached_address, const char *name);
+// dlsym takes a lock and frees the message of dlerror, so it runs only at startup.
+void resolve_real_functions(void);
 
 // Sets errno and returns -1, as a failed libc call does.
 int fail_with_errno(int error);

@@ -27,6 +27,14 @@ struct shell_pipe {
 static LIST_HEAD(, shell_pipe) open_pipes = LIST_HEAD_INITIALIZER(open_pipes);
 static pthread_mutex_t open_pipes_mutex = PTHREAD_MUTEX_INITIALIZER;
 
+// The calls of system in progress. The first saves the signal actions, and the last restores them.
+static struct {
+  pthread_mutex_t mutex;
+  int count;
+  struct sigaction interrupt_action;
+  struct sigaction quit_action;
+} running_commands = {.mutex = PTHREAD_MUTEX_INITIALIZER};
+
 static int spawn_shell(pid_t *pid, const char *command, const posix_spawn_file_actions_t *actions,
                        const posix_spawnattr_t *attributes) {
   char *argv[] = {"sh", "-c", "--", (char *)command, NULL};
@@ -38,14 +46,31 @@ static int wait_for_status(pid_t pid) {
   return TEMP_FAILURE_RETRY(waitpid(pid, &status, 0)) < 0 ? -1 : status;
 }
 
-// Returns the previous action. Adds the signal to `default_signals` unless it was ignored already.
-static struct sigaction ignore_signal(int signal_number, sigset_t *default_signals) {
-  struct sigaction previous_action;
-  sigaction(signal_number, &(struct sigaction){.sa_handler = SIG_IGN}, &previous_action);
-  if (previous_action.sa_handler != SIG_IGN) {
-    sigaddset(default_signals, signal_number);
+// Ignores SIGINT and SIGQUIT. Fills `default_signals` with those that the caller did not ignore.
+static void ignore_terminal_signals(sigset_t *default_signals) {
+  pthread_mutex_lock(&running_commands.mutex);
+  if (running_commands.count++ == 0) {
+    struct sigaction ignore_action = {.sa_handler = SIG_IGN};
+    sigaction(SIGINT, &ignore_action, &running_commands.interrupt_action);
+    sigaction(SIGQUIT, &ignore_action, &running_commands.quit_action);
   }
-  return previous_action;
+  sigemptyset(default_signals);
+  if (running_commands.interrupt_action.sa_handler != SIG_IGN) {
+    sigaddset(default_signals, SIGINT);
+  }
+  if (running_commands.quit_action.sa_handler != SIG_IGN) {
+    sigaddset(default_signals, SIGQUIT);
+  }
+  pthread_mutex_unlock(&running_commands.mutex);
+}
+
+static void restore_terminal_signals(void) {
+  pthread_mutex_lock(&running_commands.mutex);
+  if (--running_commands.count == 0) {
+    sigaction(SIGINT, &running_commands.interrupt_action, NULL);
+    sigaction(SIGQUIT, &running_commands.quit_action, NULL);
+  }
+  pthread_mutex_unlock(&running_commands.mutex);
 }
 
 static int run_shell(const char *command, const sigset_t *default_signals, const sigset_t *mask) {
@@ -66,9 +91,7 @@ INTERPOSE int system(const char *command) {
     return true;
   }
   sigset_t default_signals;
-  sigemptyset(&default_signals);
-  struct sigaction interrupt_action = ignore_signal(SIGINT, &default_signals);
-  struct sigaction quit_action = ignore_signal(SIGQUIT, &default_signals);
+  ignore_terminal_signals(&default_signals);
   sigset_t child_signal;
   sigemptyset(&child_signal);
   sigaddset(&child_signal, SIGCHLD);
@@ -77,8 +100,7 @@ INTERPOSE int system(const char *command) {
 
   int status = run_shell(command, &default_signals, &previous_mask);
 
-  sigaction(SIGINT, &interrupt_action, NULL);
-  sigaction(SIGQUIT, &quit_action, NULL);
+  restore_terminal_signals();
   sigprocmask(SIG_SETMASK, &previous_mask, NULL);
   return status;
 }
