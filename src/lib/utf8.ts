@@ -12,3 +12,14 @@ export function createUtf8StreamDecoder(): (chunk: Uint8Array) => string {
   const decoder = new TextDecoder();
   return (chunk) => decoder.decode(chunk, { stream: true });
 }
+
+/** Returns a function that decodes one stream into the lines that each chunk completes, without LF. */
+export function createUtf8LineDecoder(): (chunk: Uint8Array) => string[] {
+  const decodeChunk = createUtf8StreamDecoder();
+  let partialLine = '';
+  return (chunk) => {
+    const lines = (partialLine + decodeChunk(chunk)).split('\n');
+    partialLine = lines.pop() ?? '';
+    return lines;
+  };
+}

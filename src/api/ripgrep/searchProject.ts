@@ -1,10 +1,9 @@
 import { sortBy } from 'es-toolkit';
 
-import { createLineBuffer } from '@/lib/cargo/LineBuffer';
 import { UserError } from '@/lib/errors';
 import { type LineResult, parseRipgrepLine } from '@/lib/search/ripgrepOutput';
 import { INVALID_REGEX_MESSAGE, type SearchQuery } from '@/lib/search/SearchQuery';
-import { createUtf8StreamDecoder, decodeUtf8, encodeUtf8 } from '@/lib/utf8';
+import { createUtf8LineDecoder, decodeUtf8, encodeUtf8 } from '@/lib/utf8';
 
 import { MAX_FILE_SIZE_BYTES } from '../files/textFiles';
 import type { ProcessRunner } from '../process/ProcessRunner';
@@ -68,13 +67,11 @@ export async function searchProject(
 
   /** Searches `stdinText`, or the project's directory when that is null. */
   async function runRipgrep(stdinText: string | null, onResult: typeof addResult): Promise<void> {
-    const lineBuffer = createLineBuffer();
-    const decodeChunk = createUtf8StreamDecoder();
+    const decodeLines = createUtf8LineDecoder();
     let stderr = '';
 
     function parseChunk(bytes: Uint8Array): void {
-      lineBuffer.appendText(decodeChunk(bytes));
-      for (let line = lineBuffer.takeLine(); line !== null; line = lineBuffer.takeLine()) {
+      for (const line of decodeLines(bytes)) {
         const match = parseRipgrepLine(line);
         if (match !== null) onResult(match.path, match.result);
       }

@@ -1,7 +1,7 @@
 import { delay } from 'es-toolkit';
 
 import { UserError } from '@/lib/errors';
-import { createUtf8StreamDecoder } from '@/lib/utf8';
+import { createUtf8LineDecoder, createUtf8StreamDecoder } from '@/lib/utf8';
 
 import { createCommandFailure } from '../process/commandFailure';
 import type { Command, ProcessRunner, RunningProcess } from '../process/ProcessRunner';
@@ -40,10 +40,9 @@ export async function runBsdtar(
   processRunner: ProcessRunner,
   { failureSummary, onStdoutLine, onPoll, ...command }: BsdtarRun,
 ): Promise<void> {
-  const decodeStdout = createUtf8StreamDecoder();
+  const decodeStdoutLines = createUtf8LineDecoder();
   const decodeStderr = createUtf8StreamDecoder();
   const callbackErrors: unknown[] = [];
-  let partialLine = '';
   let stderr = '';
 
   function failRun(error: unknown, child: RunningProcess): void {
@@ -52,10 +51,8 @@ export async function runBsdtar(
   }
 
   function onStdout(bytes: Uint8Array, child: RunningProcess): void {
-    const lines = (partialLine + decodeStdout(bytes)).split('\n');
-    partialLine = lines.pop() ?? '';
     try {
-      for (const line of lines) onStdoutLine?.(line);
+      for (const line of decodeStdoutLines(bytes)) onStdoutLine?.(line);
     } catch (error) {
       failRun(error, child);
     }

@@ -1,0 +1,13 @@
+import { createUtf8LineDecoder, encodeUtf8 } from './utf8';
+
+test('returns a line only once its line feed has arrived', () => {
+  const chunks = ['one\ntw', 'o', '\n'].map(encodeUtf8);
+
+  expect(chunks.map(createUtf8LineDecoder())).toEqual([['one'], [], ['two']]);
+});
+
+test('decodes a character that is split across chunks', () => {
+  const chunks = Array.from(encodeUtf8('漢\n'), (byte) => Uint8Array.of(byte));
+
+  expect(chunks.flatMap(createUtf8LineDecoder())).toEqual(['漢']);
+});
