@@ -1,16 +1,14 @@
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { once as waitForEvent } from 'node:events';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 
 import { memoize } from 'es-toolkit';
 
 import type { System } from '@/api/System';
 import { encodeUtf8 } from '@/lib/utf8';
 
-import { registerCleanup } from './cleanup';
+import { listenOnLoopback } from './loopbackServer';
 import { createTemporaryDirectory } from './temporaryDirectory';
 
 export const NOT_FETCHED_MESSAGE = 'Dependencies not fetched; connect once to download them';
@@ -63,17 +61,10 @@ export async function startLoopbackRegistry({ directories, fileSystem }: System)
     const body = routes[request.url ?? '']?.();
     response.writeHead(body === undefined ? 404 : 200).end(body);
   });
-  await waitForEvent(server.listen(0, '127.0.0.1'), 'listening');
-  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-
-  function stopRegistry() {
-    server.close();
-    server.closeAllConnections();
-  }
-  registerCleanup(stopRegistry);
+  const url = `http://${await listenOnLoopback(server)}`;
 
   const config = `[source.crates-io]\nreplace-with = "loopback"\n[source.loopback]\nregistry = "sparse+${url}/"\n`;
   await fileSystem.createDirectory(directories.cargoHome);
   await fileSystem.writeFileAtomically(`${directories.cargoHome}/config.toml`, encodeUtf8(config));
-  return { stopRegistry };
+  return { stopRegistry: () => server.close().closeAllConnections() };
 }

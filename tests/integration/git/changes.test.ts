@@ -4,7 +4,8 @@ import { readDiff } from '@/api/git/diff';
 import { findGutterMarkers } from '@/lib/editor/decorations';
 import { selectActiveFile } from '@/stores/openFiles/selectors';
 import { startCommittedRepository, startEmptyRepository } from '@tests/support/git/gitProject';
-import { commitAllFiles, readTree, runHostGit, writeFiles } from '@tests/support/git/hostFiles';
+import { commitAllFiles, runHostGit } from '@tests/support/git/hostGit';
+import { readTree, writeFiles } from '@tests/support/hostFiles';
 import { answerDialog } from '@tests/support/testApp';
 import { waitUntil } from '@tests/support/waitUntil';
 

@@ -6,7 +6,7 @@ import { readCommitFiles } from '@/api/git/history';
 import { describeLocalWork } from '@/stores/git/describeLocalWork';
 import { selectActiveFile } from '@/stores/openFiles/selectors';
 import { startCommittedRepository, startEmptyRepository } from '@tests/support/git/gitProject';
-import { commitAllFiles } from '@tests/support/git/hostFiles';
+import { commitAllFiles } from '@tests/support/git/hostGit';
 
 describe('history', () => {
   test('lists commits, newest first', async () => {

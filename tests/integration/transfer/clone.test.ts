@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 
 import { startGitServer } from '@tests/support/git/gitServer';
-import { commitAllFiles, runHostGit } from '@tests/support/git/hostFiles';
+import { commitAllFiles, runHostGit } from '@tests/support/git/hostGit';
 import { cloneUrl, expectNoProjectFiles } from '@tests/support/git/transfers';
 import { startTestApp } from '@tests/support/testApp';
 import { createTestHostServices } from '@tests/support/testServices';

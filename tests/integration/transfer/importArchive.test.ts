@@ -7,8 +7,8 @@ import {
   createZip,
   createZipSymlink,
 } from '@tests/support/git/archives';
-import { readTree, writeFiles } from '@tests/support/git/hostFiles';
 import { cancelAtStep, expectNoProjectFiles, importPath } from '@tests/support/git/transfers';
+import { readTree, writeFiles } from '@tests/support/hostFiles';
 import { createTemporaryDirectory } from '@tests/support/temporaryDirectory';
 import { startTestApp } from '@tests/support/testApp';
 import { createTestHostServices } from '@tests/support/testServices';

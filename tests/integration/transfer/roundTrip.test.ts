@@ -1,8 +1,9 @@
 import { chmodSync, existsSync, statSync, symlinkSync } from 'node:fs';
 import { dirname } from 'node:path';
 
-import { commitAllFiles, readTree, writeFiles } from '@tests/support/git/hostFiles';
+import { commitAllFiles } from '@tests/support/git/hostGit';
 import { importPath, pickEmptyDirectory } from '@tests/support/git/transfers';
+import { readTree, writeFiles } from '@tests/support/hostFiles';
 import { answerDialog, createTestProject, startTestApp } from '@tests/support/testApp';
 import { createTestHostServices } from '@tests/support/testServices';
 import { waitUntil } from '@tests/support/waitUntil';

@@ -1,6 +1,6 @@
 import { createTestProject, startTestApp } from '../testApp';
 import { createTestHostServices } from '../testServices';
-import { commitAllFiles, runHostGit } from './hostFiles';
+import { commitAllFiles, runHostGit } from './hostGit';
 
 /** Starts the app on real git, with a new project on the branch `main` and no commit. */
 export async function startEmptyRepository() {

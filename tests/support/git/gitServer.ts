@@ -1,17 +1,15 @@
-import { execFileSync, spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { existsSync, readFileSync } from 'node:fs';
+import { spawn } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import * as http from 'node:http';
 import * as https from 'node:https';
-import type { AddressInfo } from 'node:net';
 import { basename, join } from 'node:path';
 import { createGunzip } from 'node:zlib';
 
 import type { StandInServices } from '@dev/StandInServices';
 
-import { registerCleanup } from '../cleanup';
+import { createCertificate, listenOnLoopback } from '../loopbackServer';
 import { createTemporaryDirectory } from '../temporaryDirectory';
-import { commitAllFiles, runHostGit } from './hostFiles';
+import { commitAllFiles, runHostGit } from './hostGit';
 
 const STATUS_CODES: Record<string, number> = { private: 401, forbidden: 403 };
 
@@ -19,31 +17,6 @@ export const DEMO_FILES = {
   'Cargo.toml': '[package]\nname = "demo"\nversion = "0.1.0"\nedition = "2021"\n',
   'src/main.rs': 'fn main() {\n    println!("Hello, world!");\n}\n',
 };
-
-function createCertificate(directory: string) {
-  const keyPath = join(directory, 'key.pem');
-  const certificatePath = join(directory, 'certificate.pem');
-  const keyArgs = [
-    '-newkey',
-    'ec',
-    '-pkeyopt',
-    'ec_paramgen_curve:P-256',
-    '-nodes',
-    '-keyout',
-    keyPath,
-  ];
-  const subjectArgs = ['-subj', '/CN=127.0.0.1', '-addext', 'subjectAltName=IP:127.0.0.1'];
-  execFileSync('openssl', ['req', '-x509', ...keyArgs, ...subjectArgs, '-out', certificatePath], {
-    stdio: 'pipe',
-  });
-  return { certificatePath, key: readFileSync(keyPath), cert: readFileSync(certificatePath) };
-}
-
-async function listenOnLoopback(server: http.Server) {
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  registerCleanup(() => server.close().closeAllConnections());
-  return `127.0.0.1:${(server.address() as AddressInfo).port}`;
-}
 
 /** Answers the two requests of git's smart HTTP protocol. */
 function serveRepository(
@@ -74,7 +47,11 @@ function serveRepository(
 export async function startGitServer(services: StandInServices) {
   const rootDirectory = await createTemporaryDirectory();
   const layout = await services.toolchain.getLayout();
-  const { certificatePath, ...tlsOptions } = createCertificate(layout.dataDirectory);
+  const { certificatePath, ...tlsOptions } = createCertificate(
+    layout.dataDirectory,
+    'IP',
+    '127.0.0.1',
+  );
   const requestedNames: string[] = [];
 
   const handleRequest: http.RequestListener = (request, response) => {
