@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
-import { getParentDirectory } from '@/lib/documents/paths';
+import { getParentDirectory } from '@/lib/paths';
 import { findUniqueName } from '@/lib/uniqueName';
 import { encodeUtf8 } from '@/lib/utf8';
 

@@ -1,8 +1,8 @@
 import { basename } from 'pathe';
 
 import { createId } from '@/lib/createId';
-import { getParentDirectory } from '@/lib/documents/paths';
 import { UserError } from '@/lib/errors';
+import { getParentDirectory } from '@/lib/paths';
 
 import type { System } from '../System';
 

@@ -1,8 +1,8 @@
 import { parse as parseToml } from 'smol-toml';
 import { z } from 'zod';
 
-import { getParentDirectory, isSameOrInside } from '@/lib/documents/paths';
 import { UserError } from '@/lib/errors';
+import { getParentDirectory, isSameOrInside } from '@/lib/paths';
 import { decodeUtf8 } from '@/lib/utf8';
 import type { FileSystemService } from '@/services/FileSystemService';
 

@@ -1,5 +1,5 @@
-import { getParentDirectory } from '@/lib/documents/paths';
 import { UserError } from '@/lib/errors';
+import { getParentDirectory } from '@/lib/paths';
 import { encodeUtf8 } from '@/lib/utf8';
 
 import type { CommandResult } from '../process/ProcessRunner';

@@ -1,4 +1,4 @@
-import { getParentDirectory, normalizePath } from '@/lib/documents/paths';
+import { getParentDirectory, normalizePath } from '@/lib/paths';
 import type { FileSystemService } from '@/services/FileSystemService';
 
 /**

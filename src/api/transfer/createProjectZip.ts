@@ -1,6 +1,6 @@
 import { BUILD_OUTPUT } from '@/lib/archive/buildOutput';
-import { getParentDirectory, getRelativePath } from '@/lib/documents/paths';
 import type { TransferContext } from '@/lib/model/transfer';
+import { getParentDirectory, getRelativePath } from '@/lib/paths';
 
 import type { ProcessRunner } from '../process/ProcessRunner';
 import { getExcludeArgs, runBsdtar } from './runBsdtar';

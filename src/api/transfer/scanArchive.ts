@@ -1,7 +1,7 @@
 import { parseArchiveEntry } from '@/lib/archive/archiveEntry';
 import { createArchiveScanner, type ExtractionPlan } from '@/lib/archive/ArchiveScanner';
-import { getParentDirectory } from '@/lib/documents/paths';
 import type { TransferContext } from '@/lib/model/transfer';
+import { getParentDirectory } from '@/lib/paths';
 
 import type { ProcessRunner } from '../process/ProcessRunner';
 import { runBsdtar } from './runBsdtar';

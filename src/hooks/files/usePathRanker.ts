@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
 import { listProjectFiles } from '@/api/ripgrep/listProjectFiles';
-import { getRelativePath, isInsideDirectory } from '@/lib/documents/paths';
+import { getRelativePath, isInsideDirectory } from '@/lib/paths';
 import { createPathRanker, type PathRanker } from '@/lib/search/pathRanker';
 
 import { useApp } from '../useApp';

@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 
 import { getProjectDirectory } from '@/lib/appDirectories';
-import { isSameOrInside } from '@/lib/documents/paths';
+import { isSameOrInside } from '@/lib/paths';
 import { selectActiveProject } from '@/stores/projects/ProjectsState';
 
 import { useApp } from '../useApp';

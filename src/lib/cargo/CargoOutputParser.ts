@@ -1,6 +1,7 @@
 import { stripAnsi } from '@/lib/output/ansiLines';
 import type { OutputEvent } from '@/lib/output/outputEvent';
 
+import { createLineBuffer } from '../LineBuffer';
 import {
   type CargoMessage,
   convertDiagnostic,
@@ -9,7 +10,6 @@ import {
   parseCargoMessage,
   renderDiagnostic,
 } from './cargoMessage';
-import { createLineBuffer } from './LineBuffer';
 
 /** Holds a failed build script's whole report. Only the end of a longer text is kept. */
 const MAX_ERROR_TEXT_LENGTH = 100_000;

@@ -1,7 +1,7 @@
 import { stripAnsi } from '@/lib/output/ansiLines';
 import type { SourceLocation, TestResult } from '@/lib/output/outputEvent';
 
-import { createLineBuffer } from './LineBuffer';
+import { createLineBuffer } from '../LineBuffer';
 
 /** The panic message comes last, so the end of a failed test's output is the part to keep. */
 const MAX_FAILURE_OUTPUT_LENGTH = 8_000;

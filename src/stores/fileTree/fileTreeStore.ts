@@ -2,7 +2,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { System } from '@/api/System';
 import { getProjectDirectory } from '@/lib/appDirectories';
-import { getParentDirectory, isInsideDirectory, isSameOrInside } from '@/lib/documents/paths';
 import { describeError } from '@/lib/errors';
 import { resolveEntryPath } from '@/lib/fileTree/resolveEntryPath';
 import {
@@ -11,6 +10,7 @@ import {
   type TreeEntry,
   type TreeRow,
 } from '@/lib/fileTree/treeRows';
+import { getParentDirectory, isInsideDirectory, isSameOrInside } from '@/lib/paths';
 import { createSerialQueue } from '@/lib/serialQueue';
 
 import type { FeedbackStore } from '../feedback/feedbackStore';

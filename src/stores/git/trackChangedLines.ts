@@ -2,11 +2,11 @@ import { debounce } from 'es-toolkit';
 
 import { readCommittedText } from '@/api/git/diff';
 import type { OpenFile } from '@/lib/documents/OpenFile';
-import { getRelativePath } from '@/lib/documents/paths';
 import { createDocument } from '@/lib/documents/textFormat';
 import { setGutterMarkers } from '@/lib/editor/decorations';
 import type { Unsubscribe } from '@/lib/emitter';
 import { computeLineChanges } from '@/lib/git/lineChanges';
+import { getRelativePath } from '@/lib/paths';
 
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { selectActiveFile } from '../openFiles/selectors';

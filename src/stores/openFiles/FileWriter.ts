@@ -3,8 +3,8 @@ import { basename } from 'pathe';
 import { readTextFile, writeTextFile } from '@/api/files/textFiles';
 import { markFileSaved } from '@/lib/documents/fileState';
 import type { DiskConflict, OpenFile } from '@/lib/documents/OpenFile';
-import { getParentDirectory } from '@/lib/documents/paths';
 import { describeError, UserError } from '@/lib/errors';
+import { getParentDirectory } from '@/lib/paths';
 
 import { reloadFile, synchronizeFile } from './diskChanges';
 import type { OpenFilesContext } from './OpenFilesContext';

@@ -4,9 +4,9 @@ import { getProjectDirectory } from '@/lib/appDirectories';
 import { createId } from '@/lib/createId';
 import { createOpenFile } from '@/lib/documents/fileState';
 import type { OpenFile } from '@/lib/documents/OpenFile';
-import { isInsideDirectory } from '@/lib/documents/paths';
 import { UserError } from '@/lib/errors';
 import type { Project } from '@/lib/model/project';
+import { isInsideDirectory } from '@/lib/paths';
 import type { SerialQueue } from '@/lib/serialQueue';
 
 import type { FeedbackStore } from '../feedback/feedbackStore';

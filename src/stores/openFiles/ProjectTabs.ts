@@ -2,8 +2,8 @@ import { noop } from 'es-toolkit';
 
 import { createSessionStorage } from '@/api/files/SessionStorage';
 import { getProjectDirectory } from '@/lib/appDirectories';
-import { mapPathThroughMove } from '@/lib/documents/paths';
 import type { Project } from '@/lib/model/project';
+import { mapPathThroughMove } from '@/lib/paths';
 
 import { findProject } from '../projects/ProjectsState';
 import type { OpenFilesContext } from './OpenFilesContext';

@@ -2,8 +2,8 @@ import { isEqual } from 'es-toolkit';
 
 import type { SessionStorage, TabsRecord } from '@/api/files/SessionStorage';
 import type { OpenFile } from '@/lib/documents/OpenFile';
-import { getRelativePath } from '@/lib/documents/paths';
 import { serializeText } from '@/lib/documents/textFormat';
+import { getRelativePath } from '@/lib/paths';
 import { createSerialQueue } from '@/lib/serialQueue';
 
 import { getProject, type OpenFilesContext, resolveProjectDirectory } from './OpenFilesContext';

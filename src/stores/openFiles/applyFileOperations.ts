@@ -6,15 +6,10 @@ import { type FileTransaction, runFileTransaction } from '@/api/files/fileTransa
 import { applyTransaction } from '@/lib/documents/editHistory';
 import type { FileOperation, TextEdit } from '@/lib/documents/FileOperation';
 import type { OpenFile } from '@/lib/documents/OpenFile';
-import {
-  isInsideDirectory,
-  isSameOrInside,
-  mapPathThroughMove,
-  normalizePath,
-} from '@/lib/documents/paths';
 import { getOffsetRange } from '@/lib/documents/positions';
 import { createDocument } from '@/lib/documents/textFormat';
 import { UserError } from '@/lib/errors';
+import { isInsideDirectory, isSameOrInside, mapPathThroughMove, normalizePath } from '@/lib/paths';
 
 import type { FileTable } from './FileTable';
 import { loadFile, type OpenFilesContext, resolveProjectDirectory } from './OpenFilesContext';

@@ -1,9 +1,9 @@
 import { isEqual } from 'es-toolkit';
 import { basename } from 'pathe';
 
-import { normalizePath } from '@/lib/documents/paths';
 import { getOffsetAtPosition } from '@/lib/documents/positions';
 import type { FileLocation } from '@/lib/model/position';
+import { normalizePath } from '@/lib/paths';
 
 import { loadFile, type OpenFilesContext } from './OpenFilesContext';
 import type { OpenFilesActions } from './OpenFilesStore';

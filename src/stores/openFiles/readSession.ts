@@ -5,9 +5,9 @@ import type { RecoveryCopy, SessionStorage, TabsRecord } from '@/api/files/Sessi
 import { readTextFile } from '@/api/files/textFiles';
 import { createOpenFile, markFileSaved, updateOpenFile } from '@/lib/documents/fileState';
 import type { OpenFile } from '@/lib/documents/OpenFile';
-import { normalizePath } from '@/lib/documents/paths';
 import { getOffsetAtPosition } from '@/lib/documents/positions';
 import { parseText } from '@/lib/documents/textFormat';
+import { normalizePath } from '@/lib/paths';
 
 import { loadFile, type OpenFilesContext, resolveProjectDirectory } from './OpenFilesContext';
 

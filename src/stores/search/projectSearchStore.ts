@@ -3,10 +3,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type ProjectSearchResult, searchProject } from '@/api/ripgrep/searchProject';
 import type { System } from '@/api/System';
 import { getProjectDirectory } from '@/lib/appDirectories';
-import { getRelativePath } from '@/lib/documents/paths';
 import { describeError } from '@/lib/errors';
 import { createLatestTaskRunner } from '@/lib/LatestTaskRunner';
 import type { Project } from '@/lib/model/project';
+import { getRelativePath } from '@/lib/paths';
 import { EMPTY_SEARCH_QUERY, type SearchQuery } from '@/lib/search/SearchQuery';
 
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';

@@ -1,8 +1,8 @@
 import { resolveLinkPath } from '@/api/terminal/resolveLinkPath';
 import { getProjectDirectory } from '@/lib/appDirectories';
-import { isInsideDirectory } from '@/lib/documents/paths';
 import { UserError } from '@/lib/errors';
 import type { SourceLocation } from '@/lib/output/outputEvent';
+import { isInsideDirectory } from '@/lib/paths';
 
 import { selectActiveProject } from '../projects/ProjectsState';
 import type { AppRuntime } from '../startApp';
