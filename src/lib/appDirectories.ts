@@ -1,3 +1,5 @@
+import { createId } from './createId';
+
 /** Absolute paths of everything that the app stores. */
 export interface AppDirectories {
   data: string;
@@ -36,4 +38,9 @@ export function getProjectDataDirectory(directories: AppDirectories, projectId: 
 
 export function getProjectCacheDirectory(directories: AppDirectories, projectId: string): string {
   return `${directories.projectCache}/${projectId}`;
+}
+
+/** Returns an unused path in the staging directory, and creates nothing there. */
+export function createStagingPath(directories: AppDirectories): string {
+  return `${directories.staging}/${createId()}`;
 }

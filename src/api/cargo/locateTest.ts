@@ -2,8 +2,8 @@ import { findTests } from '@/lib/cargo/findTests';
 import { listTestCandidates } from '@/lib/cargo/testTargets';
 import { UserError } from '@/lib/errors';
 import type { FileLocation } from '@/lib/model/position';
-import { decodeUtf8 } from '@/lib/utf8';
 
+import { readOptionalText } from '../files/readOptionalText';
 import type { System } from '../System';
 import { readWorkspace } from './readWorkspace';
 
@@ -15,8 +15,9 @@ export async function locateTest(
 ): Promise<FileLocation> {
   const workspace = await readWorkspace(processRunner, { cwd: projectDirectory });
   for (const { filePath, testPath } of listTestCandidates(workspace, testName)) {
-    if ((await fileSystem.getFileInfo(filePath))?.kind !== 'file') continue;
-    const items = findTests(decodeUtf8(await fileSystem.readFile(filePath)));
+    const source = await readOptionalText(fileSystem, filePath);
+    if (source === null) continue;
+    const items = findTests(source);
     const test = items.find(
       ({ kind, testPaths }) => kind === 'function' && testPaths[0] === testPath,
     );

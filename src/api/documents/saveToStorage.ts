@@ -1,6 +1,6 @@
 import { parse as parsePath } from 'pathe';
 
-import { BUILD_OUTPUT } from '@/lib/archive/buildOutput';
+import { BUILD_OUTPUT } from '@/lib/cargo/projectLayout';
 import { UserError } from '@/lib/errors';
 import type { TransferContext } from '@/lib/model/transfer';
 import { findUniqueName } from '@/lib/uniqueName';

@@ -1,6 +1,6 @@
 import { basename } from 'pathe';
 
-import { createId } from '@/lib/createId';
+import { createStagingPath } from '@/lib/appDirectories';
 import { UserError } from '@/lib/errors';
 import { getParentDirectory } from '@/lib/paths';
 
@@ -54,7 +54,7 @@ export async function runFileTransaction(
   }
 
   async function deletePath(path: string): Promise<void> {
-    const stagedPath = `${directories.staging}/${createId()}`;
+    const stagedPath = createStagingPath(directories);
     await movePath(path, stagedPath);
     stagedPaths.push(stagedPath);
   }

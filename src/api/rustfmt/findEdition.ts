@@ -1,10 +1,12 @@
 import { parse as parseToml } from 'smol-toml';
 import { z } from 'zod';
 
+import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
 import { UserError } from '@/lib/errors';
 import { getParentDirectory, isSameOrInside } from '@/lib/paths';
-import { decodeUtf8 } from '@/lib/utf8';
 import type { FileSystemService } from '@/services/FileSystemService';
+
+import { readOptionalText } from '../files/readOptionalText';
 
 /** What cargo assumes for a package that names no edition. */
 const DEFAULT_PACKAGE_EDITION = '2015';
@@ -24,9 +26,8 @@ const manifestSchema = z.object({
 type Manifest = z.infer<typeof manifestSchema>;
 
 async function readManifest(fileSystem: FileSystemService, directory: string): Promise<Manifest> {
-  const path = `${directory}/Cargo.toml`;
-  if ((await fileSystem.getFileInfo(path))?.kind !== 'file') return {};
-  const text = decodeUtf8(await fileSystem.readFile(path));
+  const text = await readOptionalText(fileSystem, `${directory}/${CARGO_MANIFEST_NAME}`);
+  if (text === null) return {};
   try {
     return manifestSchema.parse(parseToml(text));
   } catch {

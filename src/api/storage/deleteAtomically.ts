@@ -1,4 +1,4 @@
-import { createId } from '@/lib/createId';
+import { createStagingPath } from '@/lib/appDirectories';
 
 import type { System } from '../System';
 
@@ -14,7 +14,7 @@ export async function deleteAtomically(
   try {
     for (const path of paths) {
       if ((await fileSystem.getFileInfo(path)) === null) continue;
-      const stagingPath = `${directories.staging}/${createId()}`;
+      const stagingPath = createStagingPath(directories);
       await fileSystem.movePath(path, stagingPath);
       stagingPaths.push(stagingPath);
     }

@@ -1,15 +1,13 @@
-import { sum } from 'es-toolkit';
-
 import { type AppDirectories, getProjectDirectory } from '@/lib/appDirectories';
+import { BUILD_OUTPUT } from '@/lib/cargo/projectLayout';
 import type { Project } from '@/lib/model/project';
 
 import type { System } from '../System';
 import { listEvictableCaches } from './evictCaches';
-
-const BYTES_PER_BLOCK = 1024;
+import { measureDiskUsage } from './measureDiskUsage';
 
 /** Cargo writes these into its output directory. Without one, `target` holds the user's files. */
-const BUILD_OUTPUT_MARKERS = ['CACHEDIR.TAG', '.rustc_info.json'];
+const BUILD_OUTPUT_MARKERS = [BUILD_OUTPUT.markerFileName, '.rustc_info.json'];
 
 /**
  * The rest of cargo's home is the user's configuration, installed programs, and marker files that
@@ -42,22 +40,11 @@ export async function listBuildOutputPaths(
   { directories, fileSystem }: Pick<System, 'directories' | 'fileSystem'>,
   project: Project,
 ): Promise<string[]> {
-  const targetDirectory = `${getProjectDirectory(directories, project)}/target`;
+  const targetDirectory = `${getProjectDirectory(directories, project)}/${BUILD_OUTPUT.directoryName}`;
   for (const marker of BUILD_OUTPUT_MARKERS) {
     if (await fileSystem.getFileInfo(`${targetDirectory}/${marker}`)) return [targetDirectory];
   }
   return [];
-}
-
-/** `du` exits with 1 when a path is missing or vanishes, but still prints the other totals. */
-async function measurePaths(system: System, paths: readonly string[]): Promise<number> {
-  if (paths.length === 0) return 0;
-  const { stdout } = await system.processRunner.runCommand({
-    program: 'du',
-    args: ['-sk', '--', ...paths],
-    cwd: system.directories.data,
-  });
-  return sum((stdout.match(/^\d+(?=\t)/gm) ?? []).map(Number)) * BYTES_PER_BLOCK;
 }
 
 /** Measures one directory at a time, to stay within Android's limit on child processes. */
@@ -66,20 +53,19 @@ export async function measureStorageUsage(
   projects: readonly Project[],
   openProjectId: string | null,
 ): Promise<StorageUsage> {
+  const measurePaths = (paths: readonly string[]): Promise<number> =>
+    measureDiskUsage(system.processRunner, system.directories.data, paths);
   const buildOutputs: StorageUsage['buildOutputs'] = [];
   for (const project of projects) {
-    const sizeBytes = await measurePaths(system, await listBuildOutputPaths(system, project));
+    const sizeBytes = await measurePaths(await listBuildOutputPaths(system, project));
     if (sizeBytes > 0) buildOutputs.push({ project, sizeBytes });
   }
   const bundle = await system.toolchain.getBundle();
   return {
     freeBytes: await system.device.getFreeStorageBytes(),
     toolchainBytes: bundle?.manifest.archive.unpackedSizeBytes ?? null,
-    dependencyCacheBytes: await measurePaths(system, getDependencyCachePaths(system.directories)),
-    analysisCacheBytes: await measurePaths(
-      system,
-      await listEvictableCaches(system, openProjectId),
-    ),
+    dependencyCacheBytes: await measurePaths(getDependencyCachePaths(system.directories)),
+    analysisCacheBytes: await measurePaths(await listEvictableCaches(system, openProjectId)),
     buildOutputs,
   };
 }

@@ -1,4 +1,4 @@
-import { BUILD_OUTPUT } from '@/lib/archive/buildOutput';
+import { BUILD_OUTPUT } from '@/lib/cargo/projectLayout';
 import type { TransferContext } from '@/lib/model/transfer';
 import { getParentDirectory, getRelativePath } from '@/lib/paths';
 

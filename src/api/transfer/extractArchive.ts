@@ -2,6 +2,7 @@ import { createByteLimitError } from '@/lib/archive/importRules';
 import type { TransferContext } from '@/lib/model/transfer';
 
 import type { ProcessRunner } from '../process/ProcessRunner';
+import { measureDiskUsage } from '../storage/measureDiskUsage';
 import { getExcludeArgs, runBsdtar } from './runBsdtar';
 import { scanArchive } from './scanArchive';
 
@@ -34,12 +35,7 @@ export async function extractArchive(
 
   /** The listing of a zip without a central directory has no sizes, so the output is measured. */
   async function checkOutputSize(): Promise<void> {
-    const { stdout } = await processRunner.runCommand({
-      program: 'du',
-      args: ['-sk', '--', cwd],
-      cwd,
-    });
-    const byteCount = parseInt(stdout, 10) * 1024;
+    const byteCount = await measureDiskUsage(processRunner, cwd, [cwd]);
     if (byteCount > maxByteCount) throw createByteLimitError(maxByteCount);
     onProgress({ label: 'Unpacking', fraction: Math.min(1, byteCount / plan.diskUsageBytes) });
   }

@@ -1,11 +1,11 @@
-import { MANIFEST_FILE_NAME } from '@/lib/archive/importRules';
+import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
 import {
   isChannelSatisfied,
   parseToolchainChannel,
   TOOLCHAIN_FILE_NAMES,
 } from '@/lib/rustToolchain';
-import { decodeUtf8 } from '@/lib/utf8';
 
+import { readOptionalText } from '../files/readOptionalText';
 import type { System } from '../System';
 
 /** Far above any real toolchain file. The project is not trusted, so its size is checked. */
@@ -18,9 +18,8 @@ async function readRequestedChannel(
   directory: string,
 ): Promise<string | null> {
   for (const path of TOOLCHAIN_FILE_NAMES.map((name) => `${directory}/${name}`)) {
-    const info = await fileSystem.getFileInfo(path);
-    if (info?.kind !== 'file' || info.sizeBytes > MAX_TOOLCHAIN_FILE_BYTES) continue;
-    return parseToolchainChannel(decodeUtf8(await fileSystem.readFile(path)));
+    const text = await readOptionalText(fileSystem, path, MAX_TOOLCHAIN_FILE_BYTES);
+    if (text !== null) return parseToolchainChannel(text);
   }
   return null;
 }
@@ -31,9 +30,9 @@ export async function findProjectNotices(
   directory: string,
 ): Promise<string[]> {
   const notices = [];
-  if ((await system.fileSystem.getFileInfo(`${directory}/${MANIFEST_FILE_NAME}`)) === null) {
+  if ((await system.fileSystem.getFileInfo(`${directory}/${CARGO_MANIFEST_NAME}`)) === null) {
     notices.push(
-      `This repository has no ${MANIFEST_FILE_NAME} at its top level. You can edit it, but Run will not work.`,
+      `This repository has no ${CARGO_MANIFEST_NAME} at its top level. You can edit it, but Run will not work.`,
     );
   }
   const channel = await readRequestedChannel(system, directory);

@@ -1,12 +1,11 @@
-import { BUILD_OUTPUT } from '@/lib/archive/buildOutput';
 import {
   createByteLimitError,
   createEntryLimitError,
   createMissingManifestError,
   getMaxImportByteCount,
-  MANIFEST_FILE_NAME,
   MAX_IMPORT_ENTRY_COUNT,
 } from '@/lib/archive/importRules';
+import { BUILD_OUTPUT, CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
 import { hasErrorCode } from '@/lib/errors';
 import type { TransferContext } from '@/lib/model/transfer';
 import type { StorageDocument } from '@/services/DocumentService';
@@ -46,7 +45,7 @@ export async function stageImport(
   const outputDirectory = `${stagingDirectory}/project`;
   if (source.isDirectory) {
     const entries = await system.documents.listDocuments(source.uri);
-    if (!entries.some(({ name }) => name === MANIFEST_FILE_NAME))
+    if (!entries.some(({ name }) => name === CARGO_MANIFEST_NAME))
       throw createMissingManifestError();
     await copyWithinLimits(system, source.uri, outputDirectory, context);
     return outputDirectory;

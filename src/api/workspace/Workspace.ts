@@ -2,6 +2,7 @@ import { difference, noop } from 'es-toolkit';
 import { z } from 'zod';
 
 import {
+  createStagingPath,
   getProjectCacheDirectory,
   getProjectDataDirectory,
   getProjectDirectory,
@@ -157,7 +158,7 @@ export function createWorkspace({
 
   async function deleteProject(project: Project): Promise<void> {
     // The move is atomic, so an interrupted delete never leaves half a project in the workspace.
-    const stagingDirectory = `${directories.staging}/${createId()}`;
+    const stagingDirectory = createStagingPath(directories);
     await fileSystem.movePath(getProjectDirectory(directories, project), stagingDirectory);
     await fileSystem.deletePath(getProjectDataDirectory(directories, project.id));
     await fileSystem.deletePath(stagingDirectory);

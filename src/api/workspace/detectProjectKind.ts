@@ -2,9 +2,11 @@ import { join } from 'pathe';
 import { parse as parseToml } from 'smol-toml';
 import { z } from 'zod';
 
+import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
 import type { ProjectKind } from '@/lib/model/project';
-import { decodeUtf8 } from '@/lib/utf8';
 import type { FileSystemService } from '@/services/FileSystemService';
+
+import { readOptionalText } from '../files/readOptionalText';
 
 /** A cloned manifest can be of any size, and it is parsed on the JavaScript thread. */
 const MAX_MANIFEST_BYTES = 1024 * 1024;
@@ -30,12 +32,10 @@ async function readManifest(
   fileSystem: FileSystemService,
   directory: string,
 ): Promise<Manifest | null> {
-  const path = join(directory, 'Cargo.toml');
+  const path = join(directory, CARGO_MANIFEST_NAME);
   try {
-    const info = await fileSystem.getFileInfo(path);
-    if (info?.kind !== 'file' || info.sizeBytes > MAX_MANIFEST_BYTES) return null;
-    const bytes = await fileSystem.readFile(path);
-    return manifestSchema.parse(parseToml(decodeUtf8(bytes)));
+    const text = await readOptionalText(fileSystem, path, MAX_MANIFEST_BYTES);
+    return text === null ? null : manifestSchema.parse(parseToml(text));
   } catch {
     return null;
   }

@@ -1,4 +1,4 @@
-import { createId } from '@/lib/createId';
+import { createStagingPath } from '@/lib/appDirectories';
 
 import type { System } from '../System';
 
@@ -9,7 +9,7 @@ export async function runInStagingDirectory<Result>(
   { directories, fileSystem }: StagingSystem,
   task: (directory: string) => Promise<Result>,
 ): Promise<Result> {
-  const directory = `${directories.staging}/${createId()}`;
+  const directory = createStagingPath(directories);
   await fileSystem.createDirectory(directory);
   try {
     return await task(directory);

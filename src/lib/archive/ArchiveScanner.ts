@@ -2,9 +2,9 @@ import { sumBy, takeWhile } from 'es-toolkit';
 
 import { UserError } from '@/lib/errors';
 
+import { BUILD_OUTPUT, CARGO_MANIFEST_NAME } from '../cargo/projectLayout';
 import type { ArchiveEntry } from './archiveEntry';
-import { BUILD_OUTPUT } from './buildOutput';
-import { assertWithinLimits, createMissingManifestError, MANIFEST_FILE_NAME } from './importRules';
+import { assertWithinLimits, createMissingManifestError } from './importRules';
 
 /** The phone's file system allocates whole blocks, which many small files make significant. */
 const BLOCK_SIZE_BYTES = 4096;
@@ -112,7 +112,7 @@ export function createArchiveScanner(maxByteCount: number): ArchiveScanner {
     const fileName = fileSegments.at(-1) ?? '';
     if (MACOS_METADATA_FILE_PATTERN.test(fileName)) return;
     const directorySegments = fileSegments.slice(0, -1);
-    if (fileName === MANIFEST_FILE_NAME) manifestDirectories.add(directorySegments.join('/'));
+    if (fileName === CARGO_MANIFEST_NAME) manifestDirectories.add(directorySegments.join('/'));
     rootSegments = takeWhile(
       rootSegments ?? directorySegments,
       (segment, index) => segment === directorySegments[index],

@@ -1,6 +1,7 @@
 import { UserError } from '@/lib/errors';
 
-export const MANIFEST_FILE_NAME = 'Cargo.toml';
+import { CARGO_MANIFEST_NAME } from '../cargo/projectLayout';
+
 export const MAX_IMPORT_ENTRY_COUNT = 100_000;
 export const MAX_IMPORT_BYTE_COUNT = 2 * 1024 ** 3;
 
@@ -13,7 +14,7 @@ export function getMaxImportByteCount(freeStorageBytes: number): number {
 
 export function createMissingManifestError(): UserError {
   return new UserError(
-    `No ${MANIFEST_FILE_NAME} found. An import needs one at the top level of the folder or archive.`,
+    `No ${CARGO_MANIFEST_NAME} found. An import needs one at the top level of the folder or archive.`,
   );
 }
 

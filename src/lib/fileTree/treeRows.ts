@@ -1,3 +1,5 @@
+import { BUILD_OUTPUT, CARGO_MANIFEST_NAME } from '../cargo/projectLayout';
+
 /** Enough digits for any number in a file name to sort by value. */
 const PADDED_NUMBER_LENGTH = 20;
 
@@ -32,12 +34,13 @@ function getSortKey({ name, kind }: ListedEntry): string {
  * beside it is a module of the user's.
  */
 export function createTreeEntries(directory: string, listing: readonly ListedEntry[]): TreeEntry[] {
-  const hasManifest = listing.some(({ name }) => name === 'Cargo.toml');
+  const hasManifest = listing.some(({ name }) => name === CARGO_MANIFEST_NAME);
   const entriesBySortKey = new Map<string, TreeEntry>();
   for (const listedEntry of listing) {
     const { name } = listedEntry;
     const isDirectory = listedEntry.kind === 'directory';
-    if (name === '.git' || (name === 'target' && isDirectory && hasManifest)) continue;
+    const isBuildOutput = name === BUILD_OUTPUT.directoryName && isDirectory && hasManifest;
+    if (name === '.git' || isBuildOutput) continue;
     entriesBySortKey.set(getSortKey(listedEntry), {
       path: `${directory}/${name}`,
       name,

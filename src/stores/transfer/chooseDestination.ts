@@ -1,5 +1,5 @@
 import { findDocument, type SaveDestination } from '@/api/documents/saveToStorage';
-import { MANIFEST_FILE_NAME } from '@/lib/archive/importRules';
+import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
 import type { DocumentService, StorageDocument } from '@/services/DocumentService';
 
 import type { FeedbackStore } from '../feedback/feedbackStore';
@@ -10,7 +10,7 @@ async function isReplaceable(
   { uri, isDirectory }: StorageDocument,
 ): Promise<boolean> {
   if (!isDirectory) return true;
-  return findDocument(await documents.listDocuments(uri), MANIFEST_FILE_NAME) !== undefined;
+  return findDocument(await documents.listDocuments(uri), CARGO_MANIFEST_NAME) !== undefined;
 }
 
 /** Asks where to save `names`, and what to do about clashes. Resolves to null on Cancel. */
