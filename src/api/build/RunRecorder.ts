@@ -1,3 +1,4 @@
+import { createBatchTimer } from '@/lib/BatchTimer';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 import { describeError } from '@/lib/errors';
 import { createOutputBuffer, type RunOutput } from '@/lib/output/OutputBuffer';
@@ -23,17 +24,16 @@ export function createRunRecorder(fileSystem: FileSystemService, logPath: string
   const logWriter = createLogWriter(fileSystem, logPath, (error) => {
     showEvent({ type: 'text', text: `[This output is not stored: ${describeError(error)}]\n` });
   });
-  let publishTimer: ReturnType<typeof setTimeout> | undefined;
+  const publishTimer = createBatchTimer(PUBLISH_DELAY_MS, publishOutput);
 
   function publishOutput(): void {
-    clearTimeout(publishTimer);
-    publishTimer = undefined;
+    publishTimer.cancelTimer();
     outputChanged.emitEvent();
   }
 
   function showEvent(event: OutputEvent): void {
     buffer.applyEvent(event);
-    publishTimer ??= setTimeout(publishOutput, PUBLISH_DELAY_MS);
+    publishTimer.startTimer();
   }
 
   return {

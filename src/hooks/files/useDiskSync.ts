@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useApp } from '../useApp';
+import { useInterval } from '../useInterval';
 
 /** A terminal command can change the visible file long after the user has left the terminal. */
 const POLL_INTERVAL_MS = 2_000;
@@ -19,9 +20,8 @@ export function useDiskSync(isFocused: boolean): void {
   }, [checkDiskChanges, flushSession]);
 
   useEffect(() => {
-    if (!isFocused) return undefined;
-    void checkDiskChanges();
-    const timer = setInterval(() => void checkActiveFile(), POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [isFocused, checkActiveFile, checkDiskChanges]);
+    if (isFocused) void checkDiskChanges();
+  }, [isFocused, checkDiskChanges]);
+
+  useInterval(isFocused, POLL_INTERVAL_MS, () => void checkActiveFile());
 }

@@ -11,6 +11,11 @@ export interface GridPosition {
   column: number;
 }
 
+export interface GridSize {
+  columnCount: number;
+  rowCount: number;
+}
+
 export interface Point {
   x: number;
   y: number;

@@ -3,7 +3,9 @@ import './defineNavigatorFields';
 import { Unicode11Addon } from '@xterm/addon-unicode11';
 import { type IBuffer, type IModes, Terminal } from '@xterm/headless';
 
+import { createBatchTimer } from '../BatchTimer';
 import { createEmitter, type Unsubscribe } from '../emitter';
+import type { GridSize } from '../grid/geometry';
 import { createFrameReader, type TerminalFrame } from './frameReader';
 import { limitRepeatCounts } from './limitRepeatCounts';
 import { parseShellReport, SHELL_REPORT_OSC_CODE, type ShellReport } from './shellIntegration';
@@ -20,11 +22,6 @@ const FRAME_INTERVAL_MS = 16;
 
 /** Nobody can read output that outruns the parser, so time goes to parsing instead of drawing. */
 const BACKLOG_FRAME_INTERVAL_MS = 200;
-
-interface GridSize {
-  columnCount: number;
-  rowCount: number;
-}
 
 interface EmulatorOptions {
   size: GridSize;
@@ -69,21 +66,16 @@ export function createEmulator(options: EmulatorOptions): Emulator {
   const frameChanged = createEmitter();
   let frame = readFrame();
   let frameTimeMs = 0;
-  let frameTimer: ReturnType<typeof setTimeout> | undefined;
+  const frameTimer = createBatchTimer(FRAME_INTERVAL_MS, publishFrame);
   let pendingByteCount = 0;
   let isPaused = false;
 
   function publishFrame(): void {
-    frameTimer = undefined;
     // Parsing the backlog schedules another frame.
     if (pendingByteCount > 0 && Date.now() - frameTimeMs < BACKLOG_FRAME_INTERVAL_MS) return;
     frame = readFrame();
     frameTimeMs = Date.now();
     frameChanged.emitEvent();
-  }
-
-  function scheduleFrame(): void {
-    frameTimer ??= setTimeout(publishFrame, FRAME_INTERVAL_MS);
   }
 
   function addPendingBytes(byteCount: number): void {
@@ -94,7 +86,7 @@ export function createEmulator(options: EmulatorOptions): Emulator {
     options.onBackpressureChange(shouldPause);
   }
 
-  terminal.onResize(scheduleFrame);
+  terminal.onResize(frameTimer.startTimer);
 
   return {
     writeOutput(bytes) {
@@ -103,7 +95,7 @@ export function createEmulator(options: EmulatorOptions): Emulator {
         const chunk = bytes.subarray(offset, offset + MAX_WRITE_BYTES);
         terminal.write(chunk, () => {
           addPendingBytes(-chunk.length);
-          scheduleFrame();
+          frameTimer.startTimer();
         });
       }
     },
@@ -114,7 +106,7 @@ export function createEmulator(options: EmulatorOptions): Emulator {
     getFrame: () => frame,
     subscribe: frameChanged.subscribe,
     dispose() {
-      clearTimeout(frameTimer);
+      frameTimer.cancelTimer();
       terminal.dispose();
     },
   };

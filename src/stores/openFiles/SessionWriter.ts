@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit';
 
 import type { SessionStorage, TabsRecord } from '@/api/files/SessionStorage';
+import { createBatchTimer } from '@/lib/BatchTimer';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import { serializeText } from '@/lib/documents/textFormat';
 import { getRelativePath } from '@/lib/paths';
@@ -55,7 +56,7 @@ export function createSessionWriter(
   const sessions = new Map<string, ProjectSession>();
   /** Each file that has a recovery copy, by id, as it was when the copy was written. */
   const copiedFiles = new Map<string, OpenFile>();
-  let flushTimer: ReturnType<typeof setTimeout> | undefined;
+  const flushTimer = createBatchTimer(FLUSH_DELAY_MS, () => void flushSession());
   let isFailing = false;
 
   function getStoredPath({ projectId, path }: OpenFile): string {
@@ -118,8 +119,7 @@ export function createSessionWriter(
   }
 
   function flushSession(): Promise<void> {
-    clearTimeout(flushTimer);
-    flushTimer = undefined;
+    flushTimer.cancelTimer();
     return enqueueWrite(writeChanges);
   }
 
@@ -127,7 +127,7 @@ export function createSessionWriter(
     const activeFile = selectActiveFile(table.getState());
     const session = activeFile && sessions.get(activeFile.projectId);
     if (activeFile && session) session.activeFileId = activeFile.id;
-    flushTimer ??= setTimeout(() => void flushSession(), FLUSH_DELAY_MS);
+    flushTimer.startTimer();
   });
 
   return {
@@ -144,7 +144,7 @@ export function createSessionWriter(
     flushSession,
     dispose() {
       unsubscribe();
-      clearTimeout(flushTimer);
+      flushTimer.cancelTimer();
     },
   };
 }

@@ -2,14 +2,8 @@ import { EditorSelection, type SelectionRange, type Text } from '@codemirror/sta
 import { sumBy } from 'es-toolkit';
 
 import { getColumnAtOffset, getOffsetAtColumn } from '@/lib/grid/cells';
-import type { GridPosition } from '@/lib/grid/geometry';
+import type { GridPosition, GridSize } from '@/lib/grid/geometry';
 import { wrapLine, type WrapOptions, type WrappedRow } from '@/lib/grid/wrapLine';
-
-interface GridSize {
-  rowCount: number;
-  /** The width of the widest row. */
-  columnCount: number;
-}
 
 interface NodeLayout extends GridSize {
   options: WrapOptions;
@@ -105,6 +99,7 @@ function findLeaf(
   return { rows: layout.rows, startOffset, startRow };
 }
 
+/** `columnCount` is the width of the widest row. */
 export function getGridSize(doc: Text, options: WrapOptions): GridSize {
   return getNodeLayout(doc, options);
 }
