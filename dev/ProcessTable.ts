@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import { createEmitter, type Emitter } from '@/lib/emitter';
 import type { ProcessService, ProcessSignal, PtySize } from '@/services/ProcessService';
 
@@ -53,7 +55,6 @@ function queueOutput(entry: ProcessEntry, stream: 'stdout' | 'stderr', bytes: Ui
 
 export function createProcessTable(): ProcessTable {
   const entries = new Map<number, ProcessEntry>();
-  const unsubscribeNothing = (): void => undefined;
 
   function setPaused(pid: number, isPaused: boolean): void {
     const entry = entries.get(pid);
@@ -107,11 +108,9 @@ export function createProcessTable(): ProcessTable {
       },
       pauseOutput: (pid) => setPaused(pid, true),
       resumeOutput: (pid) => setPaused(pid, false),
-      onStdout: (pid, listener) =>
-        entries.get(pid)?.stdout.subscribe(listener) ?? unsubscribeNothing,
-      onStderr: (pid, listener) =>
-        entries.get(pid)?.stderr.subscribe(listener) ?? unsubscribeNothing,
-      onExit: (pid, listener) => entries.get(pid)?.exit.subscribe(listener) ?? unsubscribeNothing,
+      onStdout: (pid, listener) => entries.get(pid)?.stdout.subscribe(listener) ?? noop,
+      onStderr: (pid, listener) => entries.get(pid)?.stderr.subscribe(listener) ?? noop,
+      onExit: (pid, listener) => entries.get(pid)?.exit.subscribe(listener) ?? noop,
     },
   };
 }

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import * as Haptics from 'expo-haptics';
 
 const HAPTIC_EFFECTS = {
@@ -12,5 +13,5 @@ export type HapticEffect = keyof typeof HAPTIC_EFFECTS;
 
 /** Returns at once. A phone without a vibrator rejects the effect, which is no error. */
 export function playHaptic(effect: HapticEffect): void {
-  HAPTIC_EFFECTS[effect]().catch(() => undefined);
+  HAPTIC_EFFECTS[effect]().catch(noop);
 }

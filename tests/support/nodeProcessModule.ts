@@ -3,6 +3,8 @@ import { once } from 'node:events';
 import { constants } from 'node:os';
 import { PassThrough, type Readable, type Writable } from 'node:stream';
 
+import { noop } from 'es-toolkit';
+
 import type { ProcessModule } from '@modules/toolchain/src/ProcessModule';
 
 const SIGNAL_EXIT_CODE_BASE = 128;
@@ -41,7 +43,7 @@ export function createNodeProcessModule(
       const child = spawn(program!, args, { env: environment as NodeJS.ProcessEnv });
       await once(child, 'spawn');
       // A process may exit without reading its input, which fails the write with EPIPE.
-      child.stdin.on('error', () => undefined);
+      child.stdin.on('error', noop);
       children.set(child.pid!, {
         stdin: child.stdin,
         stdoutChunks: iterateChunks(child.stdout),

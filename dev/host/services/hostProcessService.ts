@@ -4,6 +4,7 @@ import { access } from 'node:fs/promises';
 import { constants } from 'node:os';
 
 import { spawn as spawnPty } from '@lydell/node-pty';
+import { noop } from 'es-toolkit';
 
 import { hasErrorCode } from '@/lib/errors';
 import type {
@@ -62,7 +63,7 @@ async function startPipedProcess(table: ProcessTable, launch: Launch): Promise<n
     },
   });
   // A process may exit without reading its input, which fails the write with EPIPE.
-  child.stdin.on('error', () => undefined);
+  child.stdin.on('error', noop);
   child.stdout.on('data', (chunk: Buffer) => reporter.reportStdout(new Uint8Array(chunk)));
   child.stderr.on('data', (chunk: Buffer) => reporter.reportStderr(new Uint8Array(chunk)));
   // A descendant that outlives the group leader would keep the pipes open.

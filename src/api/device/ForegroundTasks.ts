@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import { createSerialQueue } from '@/lib/serialQueue';
 import type { DeviceService } from '@/services/DeviceService';
 
@@ -33,7 +35,7 @@ export function createForegroundTasks(device: DeviceService): ForegroundTasks {
 
   function scheduleServiceUpdate(): void {
     // When Android refuses the service, the work continues for as long as Android lets it.
-    enqueueUpdate(updateService).catch(() => undefined);
+    enqueueUpdate(updateService).catch(noop);
   }
 
   function holdTask(task: ForegroundTask): () => void {

@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import { encodeUtf8 } from '@/lib/utf8';
 import { createFakeServices } from '@dev/fake/createFakeServices';
 import type { FakeProgram } from '@dev/fake/FakeProgram';
@@ -6,7 +8,7 @@ import { createProcessRunner } from './ProcessRunner';
 
 const COMMAND = { program: 'tool', args: [], cwd: '/' };
 
-const runForever: FakeProgram = () => new Promise(() => undefined);
+const runForever: FakeProgram = () => new Promise(noop);
 
 function createFixture(program: FakeProgram) {
   const service = createFakeServices().process;
@@ -46,7 +48,7 @@ test('kills a command whose output exceeds the limit', async () => {
 test('sends SIGKILL when the process ignores SIGINT for 5 s', async () => {
   jest.useFakeTimers();
   const { runner, getRecord } = createFixture((context) => {
-    context.setInterruptHandler(() => undefined);
+    context.setInterruptHandler(noop);
     return runForever(context);
   });
 

@@ -7,7 +7,7 @@ import { createUtf8LineDecoder, decodeUtf8, encodeUtf8 } from '@/lib/utf8';
 
 import { MAX_FILE_SIZE_BYTES } from '../files/textFiles';
 import type { ProcessRunner } from '../process/ProcessRunner';
-import { PROJECT_FILE_ARGS, RIPGREP_ERROR_EXIT_CODE } from './listProjectFiles';
+import { createRipgrepError, PROJECT_FILE_ARGS, RIPGREP_ERROR_EXIT_CODE } from './ripgrepCommand';
 
 /** The search stops at either limit, which bounds the parsing done on the JavaScript thread. */
 const MAX_RESULT_COUNT = 1_000;
@@ -45,7 +45,7 @@ function getQueryArgs(query: SearchQuery): string[] {
 
 function createSearchError(exitCode: number, stderr: string): UserError {
   if (stderr.includes('regex')) return new UserError(INVALID_REGEX_MESSAGE);
-  return new UserError(stderr.trim() || `rg exited with code ${exitCode}`);
+  return createRipgrepError(exitCode, stderr);
 }
 
 export async function searchProject(
@@ -97,8 +97,8 @@ export async function searchProject(
 
     const exitCode = await child.exitCode;
     // An unreadable file gives the error code with no message, and leaves the other results valid.
-    const isUsable = exitCode === RIPGREP_ERROR_EXIT_CODE && stderr === '';
-    if (exitCode >= RIPGREP_ERROR_EXIT_CODE && !isUsable && !totals.isTruncated) {
+    const hasOnlyUnreadableFiles = exitCode === RIPGREP_ERROR_EXIT_CODE && stderr === '';
+    if (exitCode >= RIPGREP_ERROR_EXIT_CODE && !hasOnlyUnreadableFiles && !totals.isTruncated) {
       throw createSearchError(exitCode, stderr);
     }
   }

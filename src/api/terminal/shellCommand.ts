@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import { SHELL_STARTUP_SCRIPT } from '@/lib/terminal/shellIntegration';
 import { encodeUtf8 } from '@/lib/utf8';
 
@@ -10,8 +12,6 @@ export async function prepareShellCommand({
 }: Pick<System, 'directories' | 'fileSystem'>): Promise<Omit<Command, 'cwd'>> {
   const scriptPath = `${directories.data}/bashrc`;
   // A shell is how a user frees a full disk, so it starts even when this write fails.
-  await fileSystem
-    .writeFileAtomically(scriptPath, encodeUtf8(SHELL_STARTUP_SCRIPT))
-    .catch(() => undefined);
+  await fileSystem.writeFileAtomically(scriptPath, encodeUtf8(SHELL_STARTUP_SCRIPT)).catch(noop);
   return { program: 'bash', args: ['--rcfile', scriptPath, '-i'] };
 }

@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import { getProjectCacheDirectory } from '@/lib/appDirectories';
 import { encodeUtf8 } from '@/lib/utf8';
 import { createFakeServices, type FakeServices } from '@dev/fake/createFakeServices';
@@ -92,7 +94,7 @@ describe('queue', () => {
 describe('Stop', () => {
   test('sends SIGKILL when the program ignores SIGINT for 5 s', async () => {
     const { services, runId, stopRun, getRun } = await createRunningProgram((context) => {
-      context.setInterruptHandler(() => undefined);
+      context.setInterruptHandler(noop);
       return runFakeCargo(context);
     });
     jest.useFakeTimers();

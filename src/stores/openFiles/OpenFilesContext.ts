@@ -4,13 +4,11 @@ import { getProjectDirectory } from '@/lib/appDirectories';
 import { createId } from '@/lib/createId';
 import { createOpenFile } from '@/lib/documents/fileState';
 import type { OpenFile } from '@/lib/documents/OpenFile';
-import { UserError } from '@/lib/errors';
-import type { Project } from '@/lib/model/project';
 import { isInsideDirectory } from '@/lib/paths';
 import type { SerialQueue } from '@/lib/serialQueue';
 
 import type { FeedbackStore } from '../feedback/feedbackStore';
-import { findProject, type ProjectsStore } from '../projects/ProjectsState';
+import { getProject, type ProjectsStore } from '../projects/ProjectsState';
 import type { SettingsStore } from '../settings/settingsStore';
 import type { FileTable } from './FileTable';
 
@@ -32,17 +30,11 @@ export interface OpenFilesContext extends OpenFilesDependencies {
   enqueueDiskTask: SerialQueue;
 }
 
-export function getProject({ projects }: OpenFilesDependencies, projectId: string): Project {
-  const project = findProject(projects.getState(), projectId);
-  if (project === undefined) throw new UserError('The project no longer exists.');
-  return project;
-}
-
 export function resolveProjectDirectory(
-  dependencies: OpenFilesDependencies,
+  { system, projects }: OpenFilesDependencies,
   projectId: string,
 ): string {
-  return getProjectDirectory(dependencies.system.directories, getProject(dependencies, projectId));
+  return getProjectDirectory(system.directories, getProject(projects.getState(), projectId));
 }
 
 /** Reads a file into an `OpenFile` that is not yet in the table. */

@@ -7,7 +7,8 @@ import { serializeText } from '@/lib/documents/textFormat';
 import { getRelativePath } from '@/lib/paths';
 import { createSerialQueue } from '@/lib/serialQueue';
 
-import { getProject, type OpenFilesContext, resolveProjectDirectory } from './OpenFilesContext';
+import { getProject } from '../projects/ProjectsState';
+import { type OpenFilesContext, resolveProjectDirectory } from './OpenFilesContext';
 import { selectActiveFile } from './selectors';
 
 /** The most typing that a crash in the foreground can lose. Further typing does not extend it. */
@@ -50,7 +51,7 @@ export function createSessionWriter(
   context: OpenFilesContext,
   storage: SessionStorage,
 ): SessionWriter {
-  const { feedback, table } = context;
+  const { feedback, projects, table } = context;
   // Separate from the disk queue, so that a slow save does not delay a recovery copy.
   const enqueueWrite = createSerialQueue();
   const sessions = new Map<string, ProjectSession>();
@@ -66,7 +67,7 @@ export function createSessionWriter(
   async function writeRecoveryCopy(file: OpenFile): Promise<void> {
     if (!file.isDirty || hasSameRecoveryCopy(file, copiedFiles.get(file.id))) return;
     await storage.writeRecoveryCopy(file.projectId, file.id, {
-      projectName: getProject(context, file.projectId).name,
+      projectName: getProject(projects.getState(), file.projectId).name,
       path: getStoredPath(file),
       text: serializeText(file),
       savedChecksum: file.savedChecksum,

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { StagedProject } from '@/api/workspace/Workspace';
 import type { Unsubscribe } from '@/lib/emitter';
+import { UserError } from '@/lib/errors';
 import type { Project } from '@/lib/model/project';
 
 export interface NewProjectRequest {
@@ -49,6 +50,12 @@ export type ProjectsStore = StoreApi<ProjectsState>;
 
 export function findProject(state: ProjectsState, projectId: string | null): Project | undefined {
   return state.projects.find((project) => project.id === projectId);
+}
+
+export function getProject(state: ProjectsState, projectId: string): Project {
+  const project = findProject(state, projectId);
+  if (project === undefined) throw new UserError('The project no longer exists.');
+  return project;
 }
 
 export function selectActiveProject(state: ProjectsState): Project | undefined {

@@ -8,13 +8,13 @@ import { runInStagingDirectory } from '@/api/workspace/staging';
 import { createWorkspace } from '@/api/workspace/Workspace';
 import { getProjectDirectory } from '@/lib/appDirectories';
 import { createEmitter } from '@/lib/emitter';
-import { UserError } from '@/lib/errors';
 import type { Project } from '@/lib/model/project';
 import { createSerialQueue } from '@/lib/serialQueue';
 
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import {
   findProject,
+  getProject,
   type ProjectClosingListener,
   type ProjectsState,
   type ProjectsStore,
@@ -50,12 +50,6 @@ export async function createProjectsStore({
   const initialProjects = sortProjects((await workspace.listProjects()).map(resetInterruptedBuild));
 
   return createStore<ProjectsState>()((set, get) => {
-    function getProject(projectId: string): Project {
-      const project = findProject(get(), projectId);
-      if (project === undefined) throw new UserError('The project no longer exists.');
-      return project;
-    }
-
     function setProjectFields(projectId: string, fields: Partial<Project>): void {
       const projects = get().projects.map((project) =>
         project.id === projectId ? { ...project, ...fields } : project,
@@ -87,7 +81,8 @@ export async function createProjectsStore({
     ): Promise<void> {
       const wasActive = get().activeProjectId === projectId;
       try {
-        for (const listener of closingListeners) await listener(getProject(projectId), reason);
+        for (const listener of closingListeners)
+          await listener(getProject(get(), projectId), reason);
         if (wasActive) set({ activeProjectId: null });
         await enqueueOperation(operation);
       } finally {
@@ -150,18 +145,21 @@ export async function createProjectsStore({
         await runWhileClosed(projectId, 'rename', async () => {
           // Drops any other record's claim to `newName`.
           await synchronizeProjects();
-          const { name, rootPath } = await workspace.renameProject(getProject(projectId), newName);
+          const { name, rootPath } = await workspace.renameProject(
+            getProject(get(), projectId),
+            newName,
+          );
           setProjectFields(projectId, { name, rootPath });
         });
       },
 
       deleteProject: (projectId) =>
         runWhileClosed(projectId, 'delete', () =>
-          workspace.deleteProject(getProject(projectId)).finally(synchronizeProjects),
+          workspace.deleteProject(getProject(get(), projectId)).finally(synchronizeProjects),
         ),
 
       async requestTrust(projectId) {
-        const project = getProject(projectId);
+        const project = getProject(get(), projectId);
         if (project.isTrusted) return true;
         const isTrusted = await feedback.getState().requestConfirmation({
           title: `Trust “${project.name}”?`,

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { test as baseTest, expect } from '@playwright/test';
+import { noop } from 'es-toolkit';
 
 import { type AppRuntime, startApp } from '@/stores/startApp';
 import { createHostServices } from '@dev/host/createHostServices';
@@ -32,7 +33,7 @@ export const test = baseTest.extend<{ peacrab: Peacrab }>({
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
     // Fast Refresh would reload the page when a source file is saved during a test.
-    await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
+    await page.routeWebSocket(/\/(hot|message)\b/, noop);
 
     await runTest({
       dataDirectory,

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { basename } from 'pathe';
 
 import type { FakeProgram } from '../../FakeProgram';
@@ -24,7 +25,7 @@ export const runFakeClone: FakeProgram = async ({ args, fileSystem, writeStderr 
 
   const commit = { ...createCommit('Initial commit', 'Ferris', CLONED_FILES), isPushed: true };
   saveRepository({ fileSystem, cwd }, { branchName: 'main', branches: { main: [commit] } });
-  if (repositoryName === 'stalled') await new Promise(() => undefined);
+  if (repositoryName === 'stalled') await new Promise(noop);
   CLONE_PROGRESS_LINES.forEach(writeStderr);
   await checkOutPaths({ fileSystem, cwd }, CLONED_FILES, Object.keys(CLONED_FILES));
   return 0;
