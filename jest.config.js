@@ -45,6 +45,7 @@ function defineScreenProject(displayName, backendModule, testPatterns) {
     moduleNameMapper: {
       '\\.css$': '<rootDir>/tests/support/setup/emptyStylesheet.ts',
       '^(@gorhom/bottom-sheet|react-native-gesture-handler)$': '<rootDir>/node_modules/$1/src',
+      '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
       ...sharedOptions.moduleNameMapper,
     },
     setupFilesAfterEnv: [
