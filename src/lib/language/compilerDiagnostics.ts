@@ -9,7 +9,7 @@ import {
   type Span,
   spanSchema,
 } from '@/lib/cargo/rustcSpan';
-import { normalizePath } from '@/lib/documents/paths';
+import { normalizePath } from '@/lib/paths';
 import type { Diagnostic, DiagnosticFix } from '@/lib/model/diagnostic';
 
 import { convertPathToUri } from './fileUri';

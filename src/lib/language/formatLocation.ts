@@ -1,4 +1,4 @@
-import { getRelativePath, isInsideDirectory } from '@/lib/documents/paths';
+import { getRelativePath, isInsideDirectory } from '@/lib/paths';
 
 /** Returns `src/main.rs:3`. Outside the project, the path starts at its crate's directory. */
 export function formatLocation(path: string, line: number, projectDirectory: string): string {

@@ -35,13 +35,11 @@ export interface LanguageToolsContext extends LanguageToolsDependencies {
 
 function waitForIndexing(languageServer: LanguageServerStore): Promise<void> {
   return new Promise((resolve) => {
-    const unsubscribe = languageServer.subscribe(checkStatus);
-    function checkStatus(): void {
-      if (languageServer.getState().status === 'indexing') return;
+    const unsubscribe = languageServer.subscribe(({ status }) => {
+      if (status === 'indexing') return;
       unsubscribe();
       resolve();
-    }
-    checkStatus();
+    });
   });
 }
 
@@ -73,7 +71,10 @@ export function createLanguageToolsContext(
     const abortController = beginQuery(file);
     const { signal } = abortController;
     try {
-      await waitForIndexing(languageServer);
+      if (languageServer.getState().status === 'indexing') {
+        feedback.getState().showToast('Waiting for indexing to finish');
+        await waitForIndexing(languageServer);
+      }
       const result = await query(getRunningClient(languageServer.getState()), file, signal);
       return signal.aborted ? undefined : result;
     } catch (error) {

@@ -1,3 +1,4 @@
+import { MissingDependenciesError } from '@/api/lsp/check/runCargoCheck';
 import { findGutterMarkers } from '@/lib/editor/decorations';
 import {
   advancePastDebounces,
@@ -55,6 +56,25 @@ test('postpones the check until a build ends', async () => {
 
   await finishBuild();
   expect(session.listChecks()).toHaveLength(earlierCheckCount + 1);
+});
+
+test('postpones the check while the server is indexing', async () => {
+  const session = await createFakeLanguageSession();
+  const { programs } = session.services.process;
+  programs.set('rust-analyzer', ({ stdinText }) => stdinText.then(() => 0));
+
+  await session.startServer();
+
+  expect(session.listChecks()).toEqual([]);
+});
+
+test('stops reporting missing dependencies as soon as they are downloaded', async () => {
+  const { stores, project } = await startSession();
+  stores.diagnostics.setState({ checkError: new MissingDependenciesError('missing') });
+
+  stores.dependencies.getState().recordStatus(project.id, 'downloaded');
+
+  expect(stores.diagnostics.getState()).toMatchObject({ checkError: null, isChecking: true });
 });
 
 test('interrupts a running check for a build, and repeats it afterwards', async () => {

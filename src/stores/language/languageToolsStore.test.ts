@@ -12,6 +12,16 @@ test('a jump that was asked for during indexing happens when indexing ends', asy
   expect(session.getMarkedText()).toBe('fn $0run() { run() }');
 });
 
+test('a jump says that it is waiting for indexing', async () => {
+  const session = await createFakeLanguageSession();
+  await session.setText(MARKED_TEXT);
+  session.getServerState().requestServer(session.project.id);
+
+  await session.tools.navigateToSymbol('definition');
+
+  expect(session.getToast()).toBe('Waiting for indexing to finish');
+});
+
 test('a jump is dropped when the user types before the answer', async () => {
   const session = await createFakeLanguageSession();
   await session.startServer();

@@ -52,15 +52,23 @@ export function trackCompilerDiagnostics(session: DiagnosticsSession): () => Pro
     scheduler.requestCheck();
   }
 
+  /** The first check after a download takes minutes, too long to keep asking for that download. */
+  function handleDependenciesFetched(projectId: string): void {
+    if (projectId === target.projectId) session.setState({ checkError: null });
+    requestCheck();
+  }
+
+  /** An indexing server compiles macros. A second cargo would double the compilers in memory. */
   function updateSuspension(): void {
-    const isMemoryLow = languageServer.getState().status === 'paused';
-    scheduler.setSuspended(isMemoryLow || selectIsBuilding(builds.getState()));
+    const { status } = languageServer.getState();
+    const isCargoRunning = status === 'indexing' || selectIsBuilding(builds.getState());
+    scheduler.setSuspended(isCargoRunning || status === 'paused');
   }
 
   const subscriptions = [
     builds.subscribe(updateSuspension),
     languageServer.subscribe(updateSuspension),
-    dependencies.getState().onDependenciesFetched(requestCheck),
+    dependencies.getState().onDependenciesFetched(handleDependenciesFetched),
     openFiles.getState().onDiskChange(requestCheck),
     openFiles.getState().onFileEvent((event) => {
       if (event.file.projectId === target.projectId && changesCheckedText(event)) requestCheck();

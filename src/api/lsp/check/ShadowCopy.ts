@@ -1,7 +1,7 @@
 import type { Text } from '@codemirror/state';
 import { chunk, sumBy } from 'es-toolkit';
 
-import { getParentDirectory, getRelativePath } from '@/lib/documents/paths';
+import { getParentDirectory, getRelativePath } from '@/lib/paths';
 import { UserError } from '@/lib/errors';
 import { encodeUtf8 } from '@/lib/utf8';
 

@@ -1,5 +1,5 @@
 import { isMissingDependencyFailure, SIGKILL_EXIT_CODE } from '@/lib/cargo/explainFailure';
-import { createLineBuffer } from '@/lib/cargo/LineBuffer';
+import { createLineBuffer } from '@/lib/LineBuffer';
 import { UserError } from '@/lib/errors';
 import { parseCargoFailure, parseCompilerDiagnostic } from '@/lib/language/compilerDiagnostics';
 import { type Diagnostic, getDiagnosticKey } from '@/lib/model/diagnostic';
