@@ -1,4 +1,4 @@
-import { listProjectFiles } from '@/api/ripgrep/listProjectFiles';
+import { listProjectPaths } from '@/api/ripgrep/listProjectPaths';
 import { createPathRanker } from '@/lib/search/pathRanker';
 import type { SearchQuery } from '@/lib/search/SearchQuery';
 import { createProjectSearchStore } from '@/stores/search/projectSearchStore';
@@ -100,7 +100,7 @@ describe.each([
     );
 
     const rankPaths = createPathRanker(
-      await listProjectFiles(stores.system.processRunner, disk.directory),
+      await listProjectPaths(stores.system.processRunner, disk.directory),
       [],
     );
 

@@ -1,18 +1,19 @@
-import { createLineMatcher, type TextMatch } from '@/lib/search/lineMatcher';
-import type { SearchQuery } from '@/lib/search/SearchQuery';
-import { encodeUtf8 } from '@/lib/utf8';
 import { attempt } from 'es-toolkit';
 import { relative } from 'pathe';
 
+import { createLineMatcher, type TextMatch } from '@/lib/search/lineMatcher';
+import type { SearchQuery } from '@/lib/search/SearchQuery';
+import { encodeUtf8 } from '@/lib/utf8';
+
 import type { FakeProgram, FakeProgramContext } from '../FakeProgram';
 
-const EXCLUDED_PATH = /^target\/|(^|\/)\.git\//;
+const EXCLUDED_PATH_PATTERN = /^target\/|(^|\/)\.git\//;
 
 function listFilePaths({ cwd, fileSystem }: FakeProgramContext): string[] {
   return fileSystem
     .listFilePaths(cwd)
     .map((path) => relative(cwd, path))
-    .filter((path) => !EXCLUDED_PATH.test(path));
+    .filter((path) => !EXCLUDED_PATH_PATTERN.test(path));
 }
 
 /** The last two arguments are the pattern and the path. */

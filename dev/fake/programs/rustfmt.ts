@@ -4,10 +4,10 @@ const INDENT = '    ';
 
 const SYNTAX_ERROR_OUTPUT = 'error: this file contains an unclosed delimiter\n --> <stdin>:1:1\n';
 
-const LITERAL_OR_COMMENT = /"(?:\\.|[^"\\])*"|'(?:\\.|[^'\\])'|\/\/.*/g;
+const LITERAL_OR_COMMENT_PATTERN = /"(?:\\.|[^"\\])*"|'(?:\\.|[^'\\])'|\/\/.*/g;
 
 function getDepthChange(line: string): number {
-  const code = line.replace(LITERAL_OR_COMMENT, '');
+  const code = line.replace(LITERAL_OR_COMMENT_PATTERN, '');
   return (code.match(/[{([]/g)?.length ?? 0) - (code.match(/[})\]]/g)?.length ?? 0);
 }
 

@@ -24,12 +24,12 @@ export interface BackgroundBuilder {
   /** Makes `command` the project's background build, if `durationMs` is short. */
   recordBuild: (projectId: string, command: BuildCommand, durationMs: number) => void;
   /** Ends the project's build in progress, and allows no other until the next `recordBuild`. */
-  forgetBuild: (projectId: string) => Promise<void>;
+  invalidateBuild: (projectId: string) => Promise<void>;
   /** Replaces any build in progress. Does nothing unless the project's last build was short. */
   startBuild: (request: BackgroundBuildRequest) => void;
   cancelBuild: () => void;
-  /** Waits for the project's build in progress, which is sooner done than a restarted one. */
-  adoptBuild: (projectId: string, abortSignal: AbortSignal) => Promise<void>;
+  /** Waits for the project's build in progress. Another project's build is cancelled instead. */
+  waitForBuild: (projectId: string, abortSignal: AbortSignal) => Promise<void>;
 }
 
 interface ActiveBuild {
@@ -72,7 +72,7 @@ export function createBackgroundBuilder(processRunner: ProcessRunner): Backgroun
       if (durationMs > MAX_SHORT_BUILD_MS) commandsByProjectId.delete(projectId);
       else commandsByProjectId.set(projectId, command);
     },
-    async forgetBuild(projectId) {
+    async invalidateBuild(projectId) {
       commandsByProjectId.delete(projectId);
       if (lastBuild?.projectId !== projectId) return;
       cancelBuild();
@@ -87,7 +87,7 @@ export function createBackgroundBuilder(processRunner: ProcessRunner): Backgroun
       const completion = executeBuild(request, command, abortController.signal).catch(noop);
       lastBuild = { projectId: request.projectId, abortController, completion };
     },
-    async adoptBuild(projectId, abortSignal) {
+    async waitForBuild(projectId, abortSignal) {
       if (lastBuild?.projectId !== projectId) {
         cancelBuild();
         return;

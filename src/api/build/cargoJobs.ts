@@ -54,7 +54,7 @@ export function createRunJob(
     if (isRunTargetAmbiguous(workspace, configuration)) context.writeOutput(AMBIGUOUS_TARGET_NOTE);
 
     context.startStep('Building');
-    await backgroundBuilder.adoptBuild(context.project.id, context.abortSignal);
+    await backgroundBuilder.waitForBuild(context.project.id, context.abortSignal);
     await runResolvedCommand(context, runArgs, {
       env,
       onCompiled(durationMs) {
@@ -62,7 +62,7 @@ export function createRunJob(
       },
     });
   }
-  return { command: 'cargo run', adoptsBackgroundBuild: true, runJob };
+  return { command: 'cargo run', waitsForBackgroundBuild: true, runJob };
 }
 
 function getSubcommandArgs(subcommand: CargoSubcommand, compileTarget: string | null): string[] {

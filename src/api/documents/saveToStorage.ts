@@ -47,7 +47,7 @@ export async function saveToStorage(
   );
 
   const replacedDocument = findDocument(replacedDocuments, source.name);
-  // With no clash left, the replaced document's URI can now be that of the new copy.
+  // Without a name conflict, the replaced document's URI can now be that of the new copy.
   if (replacedDocument === undefined || uniqueName === source.name) return uniqueName;
   try {
     await documents.deleteDocument(replacedDocument.uri);

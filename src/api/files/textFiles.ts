@@ -17,13 +17,13 @@ interface FileBytes {
   checksum: number;
 }
 
-function checkFileSize(sizeBytes: number): void {
+function assertFileSizeWithinLimit(sizeBytes: number): void {
   if (sizeBytes > MAX_FILE_SIZE_BYTES) {
     throw new UserError(`It is larger than the editor’s limit of ${MAX_FILE_SIZE_MB} MB.`);
   }
 }
 
-function checkLineCount({ content }: FormattedText): void {
+function assertLineCountWithinLimit({ content }: FormattedText): void {
   if (content.lines > MAX_LINE_COUNT) {
     const limit = MAX_LINE_COUNT.toLocaleString('en-US');
     throw new UserError(`It is longer than the editor’s limit of ${limit} lines.`);
@@ -38,14 +38,14 @@ export async function readFileBytes(
   const fileInfo = await fileSystem.getFileInfo(path);
   if (fileInfo === null) return null;
   if (fileInfo.kind !== 'file') throw new UserError('It is not a regular file.');
-  checkFileSize(fileInfo.sizeBytes);
+  assertFileSizeWithinLimit(fileInfo.sizeBytes);
   const bytes = await fileSystem.readFile(path);
   return { bytes, checksum: computeCrc32(bytes) };
 }
 
 export function decodeFileBytes({ bytes, checksum }: FileBytes): SavedText {
   const text = decodeText(bytes);
-  checkLineCount(text);
+  assertLineCountWithinLimit(text);
   return { ...text, checksum };
 }
 
@@ -66,8 +66,8 @@ export async function writeTextFile(
 ): Promise<number> {
   const bytes = encodeText(text);
   // Past a limit, the editor could not open the file again.
-  checkFileSize(bytes.length);
-  checkLineCount(text);
+  assertFileSizeWithinLimit(bytes.length);
+  assertLineCountWithinLimit(text);
   await fileSystem.writeFileAtomically(path, bytes);
   return computeCrc32(bytes);
 }

@@ -4,12 +4,12 @@ import type { KeyboardContext, KeyboardEdit, KeyboardSelection } from '@/service
 /** Gives Backspace something to delete, and a slide along the space bar somewhere to go. */
 const PADDING = ' '.repeat(32);
 
-/** Typed text beyond this is forgotten, so that the context stays small. */
+/** Typed text beyond this is discarded, so that the context stays small. */
 const MAX_TEXT_LENGTH = 256;
 
 /**
  * A soft keyboard edits a text field, and a terminal takes key presses. The mirror holds the text
- * that the keyboard believes in, and turns each change of it into the keys that make that change.
+ * of that field, and turns each change of it into the keys that make that change.
  */
 export interface KeyboardMirror {
   applyEdit: (edit: KeyboardEdit) => KeyPress[];

@@ -29,14 +29,14 @@ async function runPackage(
   cwd: string,
   abortSignal: AbortSignal,
 ): Promise<void> {
-  const controller = new AbortController();
-  const stopProgram = (): void => controller.abort();
+  const abortController = new AbortController();
+  const stopProgram = (): void => abortController.abort();
   const timer = setTimeout(stopProgram, TIMEOUT_MS);
   abortSignal.addEventListener('abort', stopProgram);
 
   const args = ['run', '--offline'];
   const { exitCode, stdout, stderr } = await processRunner
-    .runCommand({ program: 'cargo', args, cwd, abortSignal: controller.signal })
+    .runCommand({ program: 'cargo', args, cwd, abortSignal: abortController.signal })
     .finally(() => clearTimeout(timer));
   if (exitCode !== 0 || stdout.trim() !== EXPECTED_OUTPUT) {
     throw new Error(`cargo run failed: exitCode=${exitCode}\n${stderr}${stdout}`);

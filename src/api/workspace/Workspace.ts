@@ -62,7 +62,7 @@ export function createWorkspace({
     return records.writeRecord(project.id, project);
   }
 
-  async function describeProject({ directory, ...fields }: StagedProject): Promise<Project> {
+  async function createProject({ directory, ...fields }: StagedProject): Promise<Project> {
     const now = new Date().toISOString();
     return {
       ...fields,
@@ -84,7 +84,7 @@ export function createWorkspace({
     staleRecordIds.delete(projectId);
   }
 
-  async function readRecordsOf(directoryNames: string[]): Promise<Project[]> {
+  async function readProjectRecords(directoryNames: string[]): Promise<Project[]> {
     const projects: Project[] = [];
     for (const { pendingName, ...record } of await records.readAllRecords()) {
       const name = [record.name, pendingName].find((name) => name && directoryNames.includes(name));
@@ -99,13 +99,13 @@ export function createWorkspace({
     return projects;
   }
 
-  async function createRecordsOf(directoryNames: string[]): Promise<Project[]> {
+  async function createProjectRecords(directoryNames: string[]): Promise<Project[]> {
     const projects: Project[] = [];
     for (const name of directoryNames) {
       const directory = `${directories.workspace}/${name}`;
       const unstoredProject = unstoredProjects.find((project) => project.name === name);
       projects.push(
-        unstoredProject ?? (await describeProject({ directory, name, source: 'import' })),
+        unstoredProject ?? (await createProject({ directory, name, source: 'import' })),
       );
     }
     unstoredProjects = [];
@@ -119,9 +119,12 @@ export function createWorkspace({
     const directoryNames = (await fileSystem.listDirectory(directories.workspace))
       .filter((entry) => entry.kind === 'directory' && !entry.name.startsWith('.'))
       .map((entry) => entry.name);
-    const projects = await readRecordsOf(directoryNames);
+    const projects = await readProjectRecords(directoryNames);
     const recordedNames = projects.map((project) => project.name);
-    return [...projects, ...(await createRecordsOf(difference(directoryNames, recordedNames)))];
+    return [
+      ...projects,
+      ...(await createProjectRecords(difference(directoryNames, recordedNames))),
+    ];
   }
 
   async function validateName(name: string): Promise<string> {
@@ -133,7 +136,7 @@ export function createWorkspace({
 
   async function addProject(stagedProject: StagedProject): Promise<Project> {
     const name = await validateName(stagedProject.name);
-    const project = await describeProject({ ...stagedProject, name });
+    const project = await createProject({ ...stagedProject, name });
     await saveProject(project);
     try {
       await fileSystem.movePath(stagedProject.directory, getProjectDirectory(directories, project));

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { listProjectFiles } from '@/api/ripgrep/listProjectFiles';
+import { listProjectPaths } from '@/api/ripgrep/listProjectPaths';
 import { getRelativePath, isInsideDirectory } from '@/lib/paths';
 import { createPathRanker, type PathRanker } from '@/lib/search/pathRanker';
 
@@ -13,7 +13,7 @@ export function usePathRanker(
 ): ReturnType<typeof useAsyncValue<PathRanker>> {
   const { stores, system } = useApp();
   const loadRanker = useCallback(async () => {
-    const paths = await listProjectFiles(system.processRunner, projectDirectory);
+    const paths = await listProjectPaths(system.processRunner, projectDirectory);
     const openPaths = Object.values(stores.openFiles.getState().files)
       .filter((file) => isInsideDirectory(file.path, projectDirectory))
       .map((file) => getRelativePath(projectDirectory, file.path));

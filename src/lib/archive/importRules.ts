@@ -3,13 +3,13 @@ import { UserError } from '@/lib/errors';
 import { CARGO_MANIFEST_NAME } from '../cargo/projectLayout';
 
 export const MAX_IMPORT_ENTRY_COUNT = 100_000;
-export const MAX_IMPORT_BYTE_COUNT = 2 * 1024 ** 3;
+export const MAX_IMPORT_BYTES = 2 * 1024 ** 3;
 
 /** Storage that an import leaves free, so that open files can still be saved. */
-const RESERVED_BYTE_COUNT = 100 * 1024 ** 2;
+const RESERVED_BYTES = 100 * 1024 ** 2;
 
 export function getMaxImportByteCount(freeStorageBytes: number): number {
-  return Math.min(MAX_IMPORT_BYTE_COUNT, Math.max(0, freeStorageBytes - RESERVED_BYTE_COUNT));
+  return Math.min(MAX_IMPORT_BYTES, Math.max(0, freeStorageBytes - RESERVED_BYTES));
 }
 
 export function createMissingManifestError(): UserError {
@@ -24,7 +24,7 @@ export function createEntryLimitError(): UserError {
 
 export function createByteLimitError(maxByteCount: number): UserError {
   return new UserError(
-    maxByteCount < MAX_IMPORT_BYTE_COUNT
+    maxByteCount < MAX_IMPORT_BYTES
       ? 'This project does not fit in the free storage on your phone.'
       : 'This project is larger than 2 GB, the limit for an import.',
   );

@@ -5,10 +5,10 @@ import { createLineBuffer } from '../LineBuffer';
 import {
   type CargoMessage,
   convertDiagnostic,
-  type Diagnostic,
   isErrorDiagnostic,
   parseCargoMessage,
   renderDiagnostic,
+  type RustcDiagnostic,
 } from './cargoMessage';
 
 /** Holds a failed build script's whole report. Only the end of a longer text is kept. */
@@ -85,7 +85,7 @@ export function createCargoOutputParser(listener: CargoOutputListener): CargoOut
   }
 
   /** Cargo repeats a diagnostic for each target that compiles its file. */
-  function handleDiagnostic(diagnostic: Diagnostic): void {
+  function handleDiagnostic(diagnostic: RustcDiagnostic): void {
     const rendered = renderDiagnostic(diagnostic);
     if (reportedDiagnostics.has(rendered)) return;
     reportedDiagnostics.add(rendered);

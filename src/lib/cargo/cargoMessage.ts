@@ -26,7 +26,7 @@ const cargoMessageSchema = z.discriminatedUnion('reason', [
   z.object({ reason: z.literal('build-finished'), success: z.boolean() }),
 ]);
 
-export type Diagnostic = z.infer<typeof diagnosticSchema>;
+export type RustcDiagnostic = z.infer<typeof diagnosticSchema>;
 export type CargoMessage = z.infer<typeof cargoMessageSchema>;
 
 /** Returns null for a line that is not one of cargo's JSON messages, such as a macro's print. */
@@ -38,16 +38,16 @@ export function parseCargoMessage(line: string): CargoMessage | null {
   }
 }
 
-export function isErrorDiagnostic({ level }: Diagnostic): boolean {
+export function isErrorDiagnostic({ level }: RustcDiagnostic): boolean {
   return level.startsWith('error');
 }
 
-export function renderDiagnostic({ level, message, rendered }: Diagnostic): string {
+export function renderDiagnostic({ level, message, rendered }: RustcDiagnostic): string {
   return (rendered ?? `${level}: ${message}`).trimEnd();
 }
 
 /** A diagnostic without a span, such as a linker error, has nothing to link to and becomes text. */
-export function convertDiagnostic(diagnostic: Diagnostic): OutputEvent {
+export function convertDiagnostic(diagnostic: RustcDiagnostic): OutputEvent {
   const rendered = renderDiagnostic(diagnostic);
   const primarySpan = diagnostic.spans.find((span) => span.is_primary);
   if (primarySpan === undefined) return { type: 'text', text: `${rendered}\n` };

@@ -15,11 +15,11 @@ const PROCESS_COUNT_PER_TERMINAL = 3;
 const PROCESS_COUNT_PER_JOB = 4;
 
 export function chooseJobCount(totalMemoryBytes: number, terminalCount: number): number {
-  const spareProcessCount =
+  const availableProcessCount =
     MAX_CHILD_PROCESS_COUNT - BASE_PROCESS_COUNT - terminalCount * PROCESS_COUNT_PER_TERMINAL;
-  const affordableJobCount = Math.min(
+  const supportedJobCount = Math.min(
     totalMemoryBytes / MEMORY_BYTES_PER_JOB,
-    spareProcessCount / PROCESS_COUNT_PER_JOB,
+    availableProcessCount / PROCESS_COUNT_PER_JOB,
   );
-  return clamp(Math.floor(affordableJobCount), 1, MAX_JOB_COUNT);
+  return clamp(Math.floor(supportedJobCount), 1, MAX_JOB_COUNT);
 }

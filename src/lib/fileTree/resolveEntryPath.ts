@@ -5,13 +5,13 @@ import { encodeUtf8 } from '@/lib/utf8';
 const MAX_NAME_BYTES = 255;
 
 /** pathe reads a backslash as a separator, and no tool prints control characters usefully. */
-const FORBIDDEN_CHARACTER = /[\\\p{Cc}]/u;
+const FORBIDDEN_CHARACTER_PATTERN = /[\\\p{Cc}]/u;
 
 /** Validates a typed name, in which `/` separates directories, and returns its absolute path. */
 export function resolveEntryPath(directory: string, typedName: string): string {
   const relativePath = typedName.trim();
   if (relativePath === '') throw new UserError('Enter a name.');
-  if (FORBIDDEN_CHARACTER.test(relativePath)) {
+  if (FORBIDDEN_CHARACTER_PATTERN.test(relativePath)) {
     throw new UserError('A name cannot contain a backslash or a control character.');
   }
   for (const name of relativePath.split('/')) {

@@ -7,7 +7,7 @@ export interface GridStyle {
   isUnderlined?: boolean;
 }
 
-export interface StyledSpan {
+export interface GridSpan {
   text: string;
   style: GridStyle;
 }
@@ -16,7 +16,7 @@ export interface StyledSpan {
  * Text at a fixed column: either printable ASCII or a single other grapheme. The latter may come
  * from a fallback font with another advance, so it is positioned on its own.
  */
-export interface GridRun extends StyledSpan {
+export interface GridRun extends GridSpan {
   column: number;
   columnCount: number;
 }
@@ -30,7 +30,7 @@ function getDisplayText({ text, columnCount }: Cell): string {
   return INVISIBLE_PATTERN.test(text) ? REPLACEMENT_CHARACTER : text;
 }
 
-function splitSpan({ text, style }: StyledSpan, options: Required<CellOptions>): GridRun[] {
+function splitSpan({ text, style }: GridSpan, options: Required<CellOptions>): GridRun[] {
   if (isPrintableAscii(text)) {
     return [{ text, style, column: options.startColumn, columnCount: text.length }];
   }
@@ -49,7 +49,7 @@ function splitSpan({ text, style }: StyledSpan, options: Required<CellOptions>):
 }
 
 export function buildGridRuns(
-  spans: readonly StyledSpan[],
+  spans: readonly GridSpan[],
   { tabWidth, startColumn = 0 }: CellOptions,
 ): GridRun[] {
   const runs: GridRun[] = [];

@@ -6,7 +6,7 @@ import { UserError } from '@/lib/errors';
 
 import { INVALID_REGEX_MESSAGE, type SearchQuery } from './SearchQuery';
 
-const WORD_CHARACTER = /[\p{L}\p{N}_]/u;
+const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}_]/u;
 
 const ESCAPED_CHARACTERS: Record<string, string> = {
   $$: '$',
@@ -25,7 +25,7 @@ export interface TextMatch {
 type LineMatcher = (lineText: string) => TextMatch[];
 
 function hasAdjacentWordCharacter(lineText: string, from: number, to: number): boolean {
-  return WORD_CHARACTER.test(lineText.charAt(from - 1) + lineText.charAt(to));
+  return WORD_CHARACTER_PATTERN.test(lineText.charAt(from - 1) + lineText.charAt(to));
 }
 
 function createLiteralMatcher({ text, isCaseSensitive, isWholeWord }: SearchQuery): LineMatcher {

@@ -7,7 +7,7 @@ import { encodeUtf8 } from '@/lib/utf8';
 const MAX_PREVIEW_PREFIX_LENGTH = 18;
 const MAX_PREVIEW_PART_LENGTH = 120;
 
-const NON_ASCII_CHARACTER = /[\u0080-\uFFFF]/;
+const NON_ASCII_CHARACTER_PATTERN = /[\u0080-\uFFFF]/;
 
 /** ripgrep sends `bytes` in place of `text` for invalid UTF-8, which the editor cannot open. */
 const matchMessageSchema = z.object({
@@ -26,7 +26,7 @@ export interface LineResult extends TextPosition {
 }
 
 function getUtf16Offset(text: string, byteOffset: number): number {
-  if (!NON_ASCII_CHARACTER.test(text)) return Math.min(byteOffset, text.length);
+  if (!NON_ASCII_CHARACTER_PATTERN.test(text)) return Math.min(byteOffset, text.length);
   const prefixBytes = encodeUtf8(text).subarray(0, byteOffset);
   return new TextDecoder('utf-8', { ignoreBOM: true }).decode(prefixBytes).length;
 }

@@ -125,7 +125,7 @@ export async function createBuildsStore({
   async function executeRun(request: RunRequest, abortSignal: AbortSignal): Promise<void> {
     const { runId, project, job, recorder } = request;
     const earlierStatus = findProject(projects.getState(), project.id)?.lastBuildStatus ?? 'none';
-    if (!job.adoptsBackgroundBuild) backgroundBuilder.cancelBuild();
+    if (!job.waitsForBackgroundBuild) backgroundBuilder.cancelBuild();
     updateRun(runId, { state: 'running', startedAt: new Date().toISOString() });
     setBuildStatus(project.id, 'building');
 
@@ -216,7 +216,7 @@ export async function createBuildsStore({
   }));
 
   projects.getState().onProjectClosing(async (project) => {
-    await Promise.all([backgroundBuilder.forgetBuild(project.id), stopProjectRuns(project.id)]);
+    await Promise.all([backgroundBuilder.invalidateBuild(project.id), stopProjectRuns(project.id)]);
   });
   projects.getState().onProjectRemoved((project) => void deleteHistory(project.id));
   projects.subscribe(({ activeProjectId }) => void loadHistoryOnce(activeProjectId));

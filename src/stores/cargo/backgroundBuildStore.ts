@@ -88,7 +88,7 @@ export function createBackgroundBuildStore({
   function handleSave({ path, projectId }: OpenFile): void {
     if (path.endsWith('.toml')) {
       // A changed manifest can make the next build take minutes.
-      void backgroundBuilder.forgetBuild(projectId);
+      void backgroundBuilder.invalidateBuild(projectId);
     } else if (path.endsWith('.rs')) {
       backgroundBuilder.cancelBuild();
       savedProjectId = projectId;

@@ -106,7 +106,7 @@ export async function createRunTargetsStore({
     async updateConfiguration(projectId, changes) {
       const configuration = { ...selectConfiguration(get(), projectId), ...changes };
       set({ configurations: { ...get().configurations, [projectId]: configuration } });
-      void backgroundBuilder.forgetBuild(projectId);
+      void backgroundBuilder.invalidateBuild(projectId);
       await records.writeRecord(projectId, { projectId, configuration }).catch(reportRecordError);
     },
     async loadWorkspace(projectId) {
@@ -154,7 +154,7 @@ export async function createRunTargetsStore({
       }
     },
     cleanProject(project) {
-      void backgroundBuilder.forgetBuild(project.id);
+      void backgroundBuilder.invalidateBuild(project.id);
       return startBuild(project, CLEAN_JOB);
     },
   }));

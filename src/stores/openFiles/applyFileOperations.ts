@@ -89,7 +89,7 @@ export async function applyFileOperations(
   }
 
   /** A tab can outlive its file, and two tabs must never share a path. */
-  function checkPathHasNoTab(path: string): void {
+  function assertPathHasNoTab(path: string): void {
     const draft = drafts.find((other) => !other.isDeleted && isSameOrInside(other.path, path));
     if (draft !== undefined) throw new UserError(`Close the tab of ${basename(draft.path)} first.`);
   }
@@ -116,7 +116,7 @@ export async function applyFileOperations(
   async function movePath(disk: FileTransaction, path: string, newPath: string): Promise<void> {
     if (isInsideDirectory(newPath, path)) throw new UserError('It cannot be moved into itself.');
     await disk.movePath(path, newPath);
-    checkPathHasNoTab(newPath);
+    assertPathHasNoTab(newPath);
     for (const draft of drafts) draft.path = mapPathThroughMove(draft.path, path, newPath);
   }
 
@@ -131,7 +131,7 @@ export async function applyFileOperations(
         return disk.createDirectory(path);
       case 'create':
         await disk.createFile(path);
-        checkPathHasNoTab(path);
+        assertPathHasNoTab(path);
         return;
       case 'delete':
         await disk.deletePath(path);

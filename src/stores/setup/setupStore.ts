@@ -85,16 +85,18 @@ export async function createSetupStore({
     }
 
     async function installToolchain(): Promise<void> {
-      const controller = new AbortController();
-      const task = { label: 'Setting up Rust', onStopRequest: () => controller.abort() };
+      const abortController = new AbortController();
+      const task = { label: 'Setting up Rust', onStopRequest: () => abortController.abort() };
       // The system's dialog is answered while the extraction runs.
       if (!settings.getState().setupDone) void system.device.requestNotificationPermission();
       try {
-        await system.foregroundTasks.runTask(task, () => runInstallationSteps(controller.signal));
+        await system.foregroundTasks.runTask(task, () =>
+          runInstallationSteps(abortController.signal),
+        );
         await settings.getState().updateSettings({ setupDone: true });
         set({ isInstallationPending: false, phase: { name: 'idle' } });
       } catch (error) {
-        await showFailure(error, controller.signal.aborted ? 'Setup was stopped.' : undefined);
+        await showFailure(error, abortController.signal.aborted ? 'Setup was stopped.' : undefined);
       }
     }
 

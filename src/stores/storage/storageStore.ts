@@ -69,7 +69,7 @@ export function createStorageStore({
       assertNoActiveRun(Object.values(builds.getState().runs));
 
       const projectIds = projects.getState().projects.map(({ id }) => id);
-      await Promise.all(projectIds.map(backgroundBuilder.forgetBuild));
+      await Promise.all(projectIds.map(backgroundBuilder.invalidateBuild));
       await dependencies.getState().stopOperations();
       await deleteAtomically(system, getDependencyCachePaths(system.directories));
       for (const projectId of projectIds)
@@ -83,7 +83,7 @@ export function createStorageStore({
 
     async deleteBuildOutput(project) {
       assertNoActiveRun(listProjectRuns(builds.getState(), project.id));
-      await backgroundBuilder.forgetBuild(project.id);
+      await backgroundBuilder.invalidateBuild(project.id);
       await deleteAtomically(system, await listBuildOutputPaths(system, project));
     },
   }));

@@ -49,7 +49,7 @@ interface TerminalState {
 
 export type TerminalStore = StoreApi<TerminalState>;
 
-interface Dependencies {
+interface TerminalDependencies {
   system: System;
   feedback: FeedbackStore;
   projects: ProjectsStore;
@@ -84,7 +84,11 @@ function holdForegroundTaskWhileBusy(store: TerminalStore, { foregroundTasks }: 
   });
 }
 
-export function createTerminalStore({ system, feedback, projects }: Dependencies): TerminalStore {
+export function createTerminalStore({
+  system,
+  feedback,
+  projects,
+}: TerminalDependencies): TerminalStore {
   const enqueueStart = createSerialQueue();
   let size = INITIAL_SIZE;
 

@@ -13,7 +13,7 @@ async function isReplaceable(
   return findDocument(await documents.listDocuments(uri), CARGO_MANIFEST_NAME) !== undefined;
 }
 
-/** Asks where to save `names`, and what to do about clashes. Resolves to null on Cancel. */
+/** Asks where to save `names`, and how to resolve conflicts. Resolves to null on Cancel. */
 export async function chooseDestination(
   documents: DocumentService,
   feedback: FeedbackStore,
@@ -22,22 +22,22 @@ export async function chooseDestination(
   const directory = await documents.pickDirectory();
   if (directory === null) return null;
   const siblings = await documents.listDocuments(directory.uri);
-  const clashes = [];
+  const conflicts = [];
   for (const name of names) {
     const sibling = findDocument(siblings, name);
-    if (sibling !== undefined && (await isReplaceable(documents, sibling))) clashes.push(sibling);
+    if (sibling !== undefined && (await isReplaceable(documents, sibling))) conflicts.push(sibling);
   }
-  if (clashes.length === 0) return { directory, replacedDocuments: [] };
+  if (conflicts.length === 0) return { directory, replacedDocuments: [] };
 
-  const clashNames = clashes.map(({ name }) => `“${name}”`).join(', ');
+  const conflictingNames = conflicts.map(({ name }) => `“${name}”`).join(', ');
   const choice = await feedback.getState().requestChoice({
     title: 'Keep both or replace?',
-    message: `${directory.name} already has ${clashNames}. Replacing deletes what is there now.`,
+    message: `${directory.name} already has ${conflictingNames}. Replacing deletes what is there now.`,
     choices: [
       { value: 'keepBoth', label: 'Keep both' },
       { value: 'replace', label: 'Replace', isDestructive: true },
     ],
   });
   if (choice === null) return null;
-  return { directory, replacedDocuments: choice === 'replace' ? clashes : [] };
+  return { directory, replacedDocuments: choice === 'replace' ? conflicts : [] };
 }

@@ -7,7 +7,7 @@ import { createProjectZip } from '@/api/transfer/createProjectZip';
 import { scanArchive } from '@/api/transfer/scanArchive';
 import { runInStagingDirectory } from '@/api/workspace/staging';
 import { getProjectDirectory } from '@/lib/appDirectories';
-import { MAX_IMPORT_BYTE_COUNT } from '@/lib/archive/importRules';
+import { MAX_IMPORT_BYTES } from '@/lib/archive/importRules';
 import { describeError, hasErrorCode } from '@/lib/errors';
 import type { Project } from '@/lib/model/project';
 import type { TransferContext } from '@/lib/model/transfer';
@@ -62,7 +62,7 @@ export function createExportStore({
   /** Asks before a zip that Import refuses is taken for a backup, or replaces a good one. */
   async function verifyZip(name: string, zipPath: string, context: TransferContext): Promise<void> {
     try {
-      await scanArchive(system.processRunner, zipPath, MAX_IMPORT_BYTE_COUNT, context);
+      await scanArchive(system.processRunner, zipPath, MAX_IMPORT_BYTES, context);
     } catch (error) {
       if (context.abortSignal.aborted) throw error;
       const isConfirmed = await requestConfirmation({

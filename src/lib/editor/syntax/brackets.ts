@@ -5,7 +5,7 @@ import type { OffsetRange } from '@/lib/documents/positions';
 import { INITIAL_LINE_STATE, type Language, type LineState } from './Language';
 import { languageFacet } from './languages';
 import { getEndState, memoizeNodeScanner } from './lineStates';
-import { findMatches } from './patterns';
+import { findPatternMatches } from './patterns';
 import { maskLiterals, MAX_HIGHLIGHTED_LENGTH } from './tokenizeLine';
 
 interface Bracket {
@@ -43,7 +43,7 @@ const getLeafBrackets = memoizeNodeScanner((leaf, language, startState) => {
   for (const text of leaf.toJSON()) {
     const { literals, endState } = language.scanLiterals(text, state);
     const code = text.length > MAX_HIGHLIGHTED_LENGTH ? '' : maskLiterals(text, literals);
-    for (const match of findMatches(BRACKET_PATTERN, code)) {
+    for (const match of findPatternMatches(BRACKET_PATTERN, code)) {
       brackets.push({ offset: lineOffset + match.index, character: match[0] });
     }
     state = endState;

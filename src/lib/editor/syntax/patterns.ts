@@ -11,7 +11,7 @@ export function getMatchEnd(match: RegExpExecArray): number {
 }
 
 /** Unlike `String.matchAll`, this does not copy `pattern`, which dominates on short lines. */
-export function findMatches(pattern: RegExp, text: string): RegExpExecArray[] {
+export function findPatternMatches(pattern: RegExp, text: string): RegExpExecArray[] {
   const matches: RegExpExecArray[] = [];
   let match = findMatch(pattern, text, 0);
   while (match !== null) {
@@ -27,7 +27,7 @@ export function findTokens(
   classifyMatch: (match: RegExpExecArray) => TokenKind | null,
 ): Token[] {
   const tokens: Token[] = [];
-  for (const match of findMatches(pattern, text)) {
+  for (const match of findPatternMatches(pattern, text)) {
     const kind = classifyMatch(match);
     if (kind !== null) tokens.push({ from: match.index, to: getMatchEnd(match), kind });
   }

@@ -2,7 +2,7 @@ import type { ProcessRunner } from '../process/ProcessRunner';
 import { createRipgrepError, PROJECT_FILE_ARGS, RIPGREP_ERROR_EXIT_CODE } from './ripgrepCommand';
 
 /** Resolves to sorted paths, relative to `projectDirectory`. */
-export async function listProjectFiles(
+export async function listProjectPaths(
   processRunner: ProcessRunner,
   projectDirectory: string,
 ): Promise<string[]> {
