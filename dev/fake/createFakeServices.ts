@@ -12,8 +12,8 @@ import { runFakeCargo } from './programs/cargo';
 import { runFakeDu } from './programs/du';
 import { runFakeGit } from './programs/git';
 import { LANGUAGE_PROGRAMS } from './programs/languagePrograms';
-import { runRipgrep } from './programs/ripgrep';
-import { runRustfmt } from './programs/rustfmt';
+import { runFakeRipgrep } from './programs/ripgrep';
+import { runFakeRustfmt } from './programs/rustfmt';
 
 const PROGRAMS = {
   ...LANGUAGE_PROGRAMS,
@@ -22,8 +22,8 @@ const PROGRAMS = {
   cargo: runFakeCargo,
   du: runFakeDu,
   git: runFakeGit,
-  rg: runRipgrep,
-  rustfmt: runRustfmt,
+  rg: runFakeRipgrep,
+  rustfmt: runFakeRustfmt,
 };
 
 export interface FakeServices extends StandInServices {

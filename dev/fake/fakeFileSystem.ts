@@ -1,5 +1,6 @@
 import { basename, dirname, normalize } from 'pathe';
 
+import { isInsideDirectory, isSameOrInside, mapPathThroughMove } from '@/lib/paths';
 import { decodeUtf8, encodeUtf8 } from '@/lib/utf8';
 import type { FileSystemService } from '@/services/FileSystemService';
 
@@ -51,7 +52,7 @@ export function createFakeFileSystem(): FakeFileSystem {
   }
 
   function listSubtree(rootPath: string): [string, FakeNode][] {
-    return [...nodes].filter(([path]) => path === rootPath || path.startsWith(`${rootPath}/`));
+    return [...nodes].filter(([path]) => isSameOrInside(path, rootPath));
   }
 
   function writeFile(path: string, bytes: Uint8Array): void {
@@ -79,11 +80,12 @@ export function createFakeFileSystem(): FakeFileSystem {
   function movePath(sourcePath: string, destinationPath: string): void {
     if (findNode(sourcePath) === undefined) throw createPosixError('ENOENT', sourcePath);
     if (findNode(destinationPath) !== undefined) throw createPosixError('EEXIST', destinationPath);
-    if (destinationPath.startsWith(`${sourcePath}/`)) throw createPosixError('EINVAL', sourcePath);
+    if (isInsideDirectory(destinationPath, sourcePath))
+      throw createPosixError('EINVAL', sourcePath);
     getNode(dirname(destinationPath), 'directory');
     for (const [path, node] of listSubtree(sourcePath)) {
       nodes.delete(path);
-      nodes.set(destinationPath + path.slice(sourcePath.length), node);
+      nodes.set(mapPathThroughMove(path, sourcePath, destinationPath), node);
     }
   }
 

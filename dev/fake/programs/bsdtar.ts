@@ -3,6 +3,7 @@ import { parseTar } from 'nanotar';
 import { dirname, normalize } from 'pathe';
 
 import type { FakeProgram, FakeProgramContext } from '../FakeProgram';
+import { findOption } from './findOption';
 
 const GZIP_FIRST_BYTE = 0x1f;
 const EXCLUDE_PREFIX = '--exclude=^';
@@ -28,7 +29,7 @@ async function writeZip({ args, cwd, fileSystem }: FakeProgramContext): Promise<
     const path = absolutePath.slice(cwd.length + 1);
     if (!isExcluded(args, path)) files[path] = await fileSystem.readFile(absolutePath);
   }
-  await fileSystem.writeFileAtomically(args[args.indexOf('-cf') + 1] ?? '', zipSync(files));
+  await fileSystem.writeFileAtomically(findOption(args, '-cf') ?? '', zipSync(files));
 }
 
 /** Writes, lists and unpacks real archives, with regular files only. */

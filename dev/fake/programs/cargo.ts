@@ -1,12 +1,14 @@
-import { getErrorMessage } from '@/lib/errors';
 import { dirname } from 'pathe';
+
+import { getErrorMessage } from '@/lib/errors';
 
 import type { FakeProgram } from '../FakeProgram';
 import { replayBuild } from './cargo/build';
 import { runCargoEdit, runCargoFetch, runCargoMetadata } from './cargo/dependencies';
 import { runCargoRun, runCargoTest } from './cargo/execute';
-import { findOption, formatStatus } from './cargo/fakePackage';
-import { runCargoNew } from './cargoNew';
+import { formatStatus } from './cargo/fakePackage';
+import { runCargoNew } from './cargo/newPackage';
+import { findOption } from './findOption';
 
 const ERROR_EXIT_CODE = 101;
 

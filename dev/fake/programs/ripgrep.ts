@@ -55,7 +55,7 @@ function formatMessage(
 }
 
 /** Answers `rg --files --null` and `rg --json`. It reads no ignore files. */
-export const runRipgrep: FakeProgram = async (context) => {
+export const runFakeRipgrep: FakeProgram = async (context) => {
   const { args, writeStdout, writeStderr } = context;
   if (args.at(-1) === '--null') {
     for (const path of listFilePaths(context)) writeStdout(`${path}\0`);

@@ -12,7 +12,7 @@ function getDepthChange(line: string): number {
 }
 
 /** Indents stdin by bracket depth, and treats unbalanced brackets as a syntax error. */
-export const runRustfmt: FakeProgram = async ({ stdinText, writeStdout, writeStderr }) => {
+export const runFakeRustfmt: FakeProgram = async ({ stdinText, writeStdout, writeStderr }) => {
   let depth = 0;
   let output = '';
   for (const rawLine of (await stdinText).trimEnd().split('\n')) {

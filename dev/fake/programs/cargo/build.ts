@@ -1,6 +1,7 @@
+import { findOption } from '../findOption';
 import type { FakeProgramContext } from '../../FakeProgram';
 import { fetchCrates } from './dependencies';
-import { type FakePackage, findOption, formatStatus, readFakePackage } from './fakePackage';
+import { type FakePackage, formatStatus, readFakePackage } from './fakePackage';
 // Recorded from cargo 1.95 with --message-format=json-diagnostic-rendered-ansi.
 import recordedMessages from './recordings/messages.json';
 

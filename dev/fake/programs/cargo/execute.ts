@@ -1,10 +1,12 @@
-import { findTests } from '@/lib/cargo/findTests';
-import { decodeUtf8 } from '@/lib/utf8';
 import { relative } from 'pathe';
 
+import { findTests } from '@/lib/cargo/findTests';
+import { decodeUtf8 } from '@/lib/utf8';
+
 import type { FakeProgram, FakeProgramContext } from '../../FakeProgram';
+import { findOption } from '../findOption';
 import { replayBuild } from './build';
-import { findOption, formatStatus, readFakePackage } from './fakePackage';
+import { formatStatus, readFakePackage } from './fakePackage';
 
 const PANIC_EXIT_CODE = 101;
 const MACRO_PATTERN = /\b(println|panic)!\("([^"]*)"/;
@@ -29,7 +31,7 @@ function formatPanic(thread: string, path: string, lineIndex: number, lineText: 
 }
 
 /**
- * Acts out the `println!`, `read_line` and `panic!` calls of the target's source, top to bottom.
+ * Interprets the `println!`, `read_line` and `panic!` calls of the target's source, top to bottom.
  * Every placeholder prints the last input.
  */
 export const runCargoRun: FakeProgram = async (context) => {

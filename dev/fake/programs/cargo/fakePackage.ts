@@ -57,12 +57,6 @@ export function readFakePackage({ cwd, fileSystem }: FakeProgramContext): FakePa
   return { ...manifest.package, features: manifest.features, dependencies, targets, sourcePaths };
 }
 
-/** Returns the value of `--name VALUE` or `--name=VALUE`. */
-export function findOption(args: readonly string[], name: string): string | undefined {
-  const words = args.flatMap((arg) => (arg.startsWith(`${name}=`) ? arg.split('=') : [arg]));
-  return words.includes(name) ? words[words.indexOf(name) + 1] : undefined;
-}
-
 export function formatStatus(verb: string, detail: string): string {
   return `\x1b[1m\x1b[92m${verb.padStart(12)}\x1b[0m ${detail}\n`;
 }

@@ -1,5 +1,6 @@
-import { createId } from '@/lib/createId';
 import { union } from 'es-toolkit';
+
+import { createId } from '@/lib/createId';
 
 import type { FakeProgramContext } from '../../FakeProgram';
 
@@ -74,10 +75,6 @@ export function listChangedPaths(oldFiles: FileTexts, newFiles: FileTexts): stri
 
 export function parsePathspec(pathspec = ''): string {
   return pathspec.replace(/^(:\(literal\)|\.\/)/, '');
-}
-
-export function findOption(args: readonly string[], name: string): string | undefined {
-  return args.find((arg) => arg.startsWith(`${name}=`))?.slice(name.length + 1);
 }
 
 /** Makes each of `paths` in the working tree match `files`. */

@@ -1,11 +1,11 @@
 import { createPatch, diffLines } from 'diff';
 import { sumBy } from 'es-toolkit';
 
+import { findOption } from '../findOption';
 import {
   type FakeGitCommand,
   type FakeGitContext,
   type FileTexts,
-  findOption,
   listChangedPaths,
   parsePathspec,
 } from './FakeRepository';

@@ -1,11 +1,11 @@
 import { omit, pick } from 'es-toolkit';
 
+import { findOption } from '../findOption';
 import {
   checkOutPaths,
   createCommit,
   type FakeGitCommand,
   type FakeGitContext,
-  findOption,
   listChangedPaths,
   parsePathspec,
   saveRepository,

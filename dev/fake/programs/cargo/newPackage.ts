@@ -1,4 +1,5 @@
-import type { FakeProgram } from '../FakeProgram';
+import type { FakeProgram } from '../../FakeProgram';
+import { findOption } from '../findOption';
 
 const MAIN_SOURCE = `fn main() {
     println!("Hello, world!");
@@ -23,7 +24,7 @@ mod tests {
 
 /** Writes the files of `cargo new --name NAME DIRECTORY`. */
 export const runCargoNew: FakeProgram = ({ args, fileSystem }) => {
-  const name = args[args.indexOf('--name') + 1] ?? '';
+  const name = findOption(args, '--name') ?? '';
   const directory = args.at(-1) ?? '';
   fileSystem.writeText(
     `${directory}/Cargo.toml`,
