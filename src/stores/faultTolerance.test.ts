@@ -2,10 +2,10 @@ import fc from 'fast-check';
 
 import { isRunActive } from '@/lib/model/buildRun';
 import type { FakeServices } from '@dev/fake/createFakeServices';
+import { DEMO_MANIFEST } from '@tests/support/demoProject';
 import { type Fault, fillDisk } from '@tests/support/faults';
 import { countEdits, createText } from '@tests/support/numberedEdits';
 import {
-  MANIFEST,
   type ProjectModel,
   runProjectScenario,
   stepsArbitrary,
@@ -70,7 +70,7 @@ async function expectIntactProjects(
     for (const { name } of matches) {
       const text = readText(name, 'src/main.rs');
       expect(text).toBe(createText(index, Math.max(savedEditCount, countEdits(text))));
-      expect(readText(name, 'Cargo.toml')).toBe(MANIFEST);
+      expect(readText(name, 'Cargo.toml')).toBe(DEMO_MANIFEST);
     }
   }
 }

@@ -2,9 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { encodeUtf8 } from '@/lib/utf8';
+import { DEMO_FILES } from '@tests/support/demoProject';
 
 import { createZip } from '../support/git/archives';
-import { DEMO_FILES } from '../support/git/gitServer';
 import { serveDemoRepository } from '../support/git/serveDemoRepository';
 import { cloneUrl, expectNoProjectFiles, pickEmptyDirectory } from '../support/git/transfers';
 import { fillField, pressControl, renderApp } from '../support/renderApp';

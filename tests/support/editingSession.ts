@@ -12,8 +12,7 @@ import { createSettingsStore } from '@/stores/settings/settingsStore';
 import { createFakeServices } from '@dev/fake/createFakeServices';
 
 import { registerCleanup } from './cleanup';
-
-const MANIFEST = '[package]\nname = "demo"\nversion = "0.1.0"\nedition = "2021"\n';
+import { DEMO_MANIFEST } from './demoProject';
 
 export type ProjectFiles = Record<string, string | Uint8Array>;
 
@@ -87,7 +86,7 @@ export async function startEditing(
 ) {
   const services = options.services ?? createFakeServices();
   const disk = await createProjectDisk(services);
-  for (const [path, data] of Object.entries({ 'Cargo.toml': MANIFEST, ...files })) {
+  for (const [path, data] of Object.entries({ 'Cargo.toml': DEMO_MANIFEST, ...files })) {
     await disk.writeFile(path, data);
   }
   const session = await launchEditor(services);

@@ -7,10 +7,9 @@ import { type AppRuntime, startApp } from '@/stores/startApp';
 import { createStorageDocument } from '@dev/documents/simulatedDocuments';
 import { createFakeServices, type FakeServices } from '@dev/fake/createFakeServices';
 
+import { DEMO_MANIFEST } from './demoProject';
 import { type Fault, injectFaults } from './faults';
 import { countEdits, createText } from './numberedEdits';
-
-export const MANIFEST = '[package]\nname = "demo"\nversion = "0.1.0"\nedition = "2021"\n';
 
 const BUILD_DURATION_MS = 1_500;
 const PAUSE_DURATION_MS = 600;
@@ -85,7 +84,7 @@ function createActions({ stores }: AppRuntime, storage: FakeServices, models: Pr
     },
     async importProject(name: string) {
       const directory = `/storage/${models.length}`;
-      storage.fileSystem.writeText(`${directory}/Cargo.toml`, MANIFEST);
+      storage.fileSystem.writeText(`${directory}/Cargo.toml`, DEMO_MANIFEST);
       storage.fileSystem.writeText(`${directory}/src/main.rs`, createText(models.length, 0));
       const model: ProjectModel = { savedEditCount: 0 };
       models.push(model);

@@ -15,6 +15,12 @@ export function createTextArbitrary(fragments: string[], maxFragmentCount: numbe
   });
 }
 
+/** Text with mixed line endings, lone CRs and BOMs. Each character is one UTF-16 code unit. */
+export const rawTextArbitrary = createTextArbitrary(
+  ['a', 'fn ', '\t', '{', 'é', '漢', '\n', '\n', '\r\n', '\r\n', '\r', '\uFEFF'],
+  30,
+);
+
 /** Up to 1,500 lines, which CodeMirror stores as a tree of one to three levels. */
 export function createDocumentArbitrary(fragments: string[]) {
   const lines = fc.array(createTextArbitrary(fragments, 12), {

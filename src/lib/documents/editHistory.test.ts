@@ -2,7 +2,7 @@ import type { TransactionSpec } from '@codemirror/state';
 import { clamp } from 'es-toolkit';
 import fc from 'fast-check';
 
-import { rawTextArbitrary } from '@tests/support/rawTextArbitrary';
+import { rawTextArbitrary } from '@tests/support/textArbitraries';
 
 import { applyTransaction, redoLastEdit, undoLastEdit } from './editHistory';
 import { createOpenFile } from './fileState';

@@ -1,7 +1,7 @@
 import { EditorState } from '@codemirror/state';
 import fc from 'fast-check';
 
-import { rawTextArbitrary } from '@tests/support/rawTextArbitrary';
+import { rawTextArbitrary } from '@tests/support/textArbitraries';
 
 import { replaceContent } from './replaceContent';
 import { createDocument } from './textFormat';

@@ -2,7 +2,7 @@ import { ChangeSet, type ChangeSpec } from '@codemirror/state';
 import fc from 'fast-check';
 
 import { encodeUtf8 } from '@/lib/utf8';
-import { rawTextArbitrary } from '@tests/support/rawTextArbitrary';
+import { rawTextArbitrary } from '@tests/support/textArbitraries';
 
 import { decodeText, encodeText, mapTextFormat, parseText, serializeText } from './textFormat';
 

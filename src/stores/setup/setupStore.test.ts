@@ -8,7 +8,7 @@ const MIB = 1024 ** 2;
 const GIB = 1024 ** 3;
 const CARGO_PATH = `${FAKE_ROOT_DIRECTORY}/usr/bin/cargo`;
 
-function createPhone() {
+function createServicesWithBundle() {
   const services = createFakeServices();
   services.toolchain.state.manifest = FAKE_MANIFEST;
   return services;
@@ -56,7 +56,7 @@ describe('device check', () => {
   ])(
     'ends in $expectedPhase with $freeStorageBytes bytes free and $totalMemoryBytes of RAM',
     async ({ expectedPhase, ...deviceState }) => {
-      const services = createPhone();
+      const services = createServicesWithBundle();
       Object.assign(services.device.state, deviceState);
 
       const app = await runSetup(services);
@@ -66,7 +66,7 @@ describe('device check', () => {
   );
 
   test('names both sizes when the toolchain cannot fit', async () => {
-    const services = createPhone();
+    const services = createServicesWithBundle();
     services.device.state.freeStorageBytes = 300 * MIB;
     const app = await runSetup(services);
 
@@ -80,7 +80,7 @@ describe('device check', () => {
 
 describe('first run', () => {
   test('is not repeated on the next launch', async () => {
-    const services = createPhone();
+    const services = createServicesWithBundle();
     await runSetup(services);
 
     const app = await launchApp(services);
@@ -90,13 +90,13 @@ describe('first run', () => {
   });
 
   test('reports the progress of the extraction', async () => {
-    const app = await startEndlessSetup(createPhone());
+    const app = await startEndlessSetup(createServicesWithBundle());
 
     expect(app.getSetup().phase).toEqual({ name: 'extracting', fraction: 0.25 });
   });
 
   test('keeps a partial toolchain out of the root directory', async () => {
-    const services = createPhone();
+    const services = createServicesWithBundle();
 
     await startEndlessSetup(services);
 
@@ -104,7 +104,7 @@ describe('first run', () => {
   });
 
   test('recovers on the launch after an interruption', async () => {
-    const services = createPhone();
+    const services = createServicesWithBundle();
     await (await startEndlessSetup(services)).dispose();
 
     const app = await runSetup(services);
@@ -114,7 +114,7 @@ describe('first run', () => {
   });
 
   test('frees what it wrote when the disk fills', async () => {
-    const services = createPhone();
+    const services = createServicesWithBundle();
     failExtraction(services, 'ENOSPC');
 
     await runSetup(services);
@@ -123,7 +123,7 @@ describe('first run', () => {
   });
 
   test('succeeds on a retry after the disk filled', async () => {
-    const services = createPhone();
+    const services = createServicesWithBundle();
     failExtraction(services, 'ENOSPC');
     const app = await runSetup(services);
 
@@ -136,7 +136,7 @@ describe('first run', () => {
     ['ENOSPC', 'out of storage'],
     ['EBADMSG', 'damaged'],
   ])('explains %s as "%s"', async (code, expectedText) => {
-    const services = createPhone();
+    const services = createServicesWithBundle();
     failExtraction(services, code);
 
     const app = await runSetup(services);
@@ -147,7 +147,7 @@ describe('first run', () => {
   });
 
   test('ends when the user taps Stop in the notification', async () => {
-    const services = createPhone();
+    const services = createServicesWithBundle();
     interceptExtraction(services, () => Promise.resolve().then(services.device.emitStopRequest));
 
     const app = await runSetup(services);
@@ -156,7 +156,7 @@ describe('first run', () => {
   });
 
   test('does not count a toolchain that fails the test program as installed', async () => {
-    const services = createPhone();
+    const services = createServicesWithBundle();
     services.process.programs.set('cargo', () => 101);
     await runSetup(services);
 
@@ -168,7 +168,7 @@ describe('first run', () => {
 
 describe('later launches', () => {
   test('an update with a new archive requires an installation', async () => {
-    const services = createPhone();
+    const services = createServicesWithBundle();
     await runSetup(services);
     updateApp(services);
 
@@ -178,7 +178,7 @@ describe('later launches', () => {
   });
 
   test('an update removes the old tools and keeps the projects', async () => {
-    const services = createPhone();
+    const services = createServicesWithBundle();
     const project = await createTestProject(await runSetup(services), 'hello', { 'a.txt': 'kept' });
     services.fileSystem.writeText(`${FAKE_ROOT_DIRECTORY}/usr/bin/old-tool`, '');
     updateApp(services);
@@ -192,7 +192,7 @@ describe('later launches', () => {
   });
 
   test('an update does not repeat the warning', async () => {
-    const services = createPhone();
+    const services = createServicesWithBundle();
     services.device.state.totalMemoryBytes = 2 * GIB;
     await (await runSetup(services)).getSetup().continueAfterWarning();
     updateApp(services);
@@ -203,7 +203,7 @@ describe('later launches', () => {
   });
 
   test('a launch empties the temporary directory', async () => {
-    const services = createPhone();
+    const services = createServicesWithBundle();
     await runSetup(services);
     services.fileSystem.writeText(`${FAKE_ROOT_DIRECTORY}/tmp/rustc123/a.o`, '');
 
@@ -214,7 +214,7 @@ describe('later launches', () => {
   });
 
   test('a confirmed reinstallation requires an installation', async () => {
-    const app = await runSetup(createPhone());
+    const app = await runSetup(createServicesWithBundle());
 
     await Promise.all([app.getSetup().reinstallToolchain(), answerDialog(app, 'confirm')]);
 

@@ -5,7 +5,7 @@ import { DocumentFormattingRequest } from 'vscode-languageserver-protocol';
 import { describeLocalWork } from '@/stores/git/describeLocalWork';
 import { selectActiveProject } from '@/stores/projects/ProjectsState';
 import type { AppRuntime } from '@/stores/startApp';
-import { DEMO_FILES } from '@tests/support/git/gitServer';
+import { DEMO_FILES } from '@tests/support/demoProject';
 import { commitAllFiles, runHostGit } from '@tests/support/git/hostGit';
 import { importPath } from '@tests/support/git/transfers';
 import { writeFiles } from '@tests/support/hostFiles';

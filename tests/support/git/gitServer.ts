@@ -7,16 +7,12 @@ import { createGunzip } from 'node:zlib';
 
 import type { StandInServices } from '@dev/StandInServices';
 
+import { DEMO_FILES } from '../demoProject';
 import { createCertificate, listenOnLoopback } from '../loopbackServer';
 import { createTemporaryDirectory } from '../temporaryDirectory';
 import { commitAllFiles, runHostGit } from './hostGit';
 
 const STATUS_CODES: Record<string, number> = { private: 401, forbidden: 403 };
-
-export const DEMO_FILES = {
-  'Cargo.toml': '[package]\nname = "demo"\nversion = "0.1.0"\nedition = "2021"\n',
-  'src/main.rs': 'fn main() {\n    println!("Hello, world!");\n}\n',
-};
 
 /** Answers the two requests of git's smart HTTP protocol. */
 function serveRepository(

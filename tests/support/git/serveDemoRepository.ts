@@ -1,5 +1,6 @@
 import { createBackendServices } from '../backend';
-import { DEMO_FILES, startGitServer } from './gitServer';
+import { DEMO_FILES } from '../demoProject';
+import { startGitServer } from './gitServer';
 
 /** Returns services that can clone `getUrl('demo')`. The fake git needs no server for that. */
 export async function serveDemoRepository() {
