@@ -1,6 +1,5 @@
-import { dirname } from 'pathe';
-
 import { getErrorMessage } from '@/lib/errors';
+import { dirname } from 'pathe';
 
 import type { FakeProgram } from '../FakeProgram';
 import { replayBuild } from './cargo/build';

@@ -1,5 +1,5 @@
-import { findOption } from '../findOption';
 import type { FakeProgramContext } from '../../FakeProgram';
+import { findOption } from '../findOption';
 import { fetchCrates } from './dependencies';
 import { type FakePackage, formatStatus, readFakePackage } from './fakePackage';
 // Recorded from cargo 1.95 with --message-format=json-diagnostic-rendered-ansi.

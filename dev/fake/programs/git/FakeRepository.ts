@@ -1,6 +1,5 @@
-import { union } from 'es-toolkit';
-
 import { createId } from '@/lib/createId';
+import { union } from 'es-toolkit';
 
 import type { FakeProgramContext } from '../../FakeProgram';
 
