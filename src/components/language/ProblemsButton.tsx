@@ -1,5 +1,6 @@
 import checkboxCircleLine from '@iconify-icons/ri/checkbox-circle-line';
 import questionLine from '@iconify-icons/ri/question-line';
+import timeLine from '@iconify-icons/ri/time-line';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
@@ -20,10 +21,13 @@ const MAX_SHOWN_COUNT = 99;
 function StatusIcon({ severity }: { severity: Severity | undefined }): ReactNode {
   const isIndexing = useAppStore('languageServer', (state) => state.status === 'indexing');
   const isWaiting = useAppStore('languageTools', (state) => state.isWaiting);
+  const isChecking = useAppStore('diagnostics', (state) => state.isChecking);
   const notice = useAnalysisNotice();
   if (isIndexing || isWaiting) return <Spinner label={isIndexing ? 'Indexing' : 'Searching'} />;
   if (severity !== undefined) return <SeverityIcon severity={severity} />;
-  return <Icon icon={notice === null ? checkboxCircleLine : questionLine} />;
+  if (notice !== null) return <Icon icon={questionLine} />;
+  // A check follows every edit, so a spinner would never rest during typing.
+  return <Icon icon={isChecking ? timeLine : checkboxCircleLine} />;
 }
 
 export function ProblemsButton(): ReactNode {

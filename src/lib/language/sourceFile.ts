@@ -1,5 +1,6 @@
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import { getPositionAtOffset } from '@/lib/documents/positions';
+import { getPressedOffset } from '@/lib/editor/pressedOffset';
 import type { FileLocation } from '@/lib/model/position';
 
 export function isRustFile(
@@ -8,9 +9,14 @@ export function isRustFile(
   return file?.path.endsWith('.rs') ?? false;
 }
 
-/** A long press selects a name, and the server finds a name from its start. */
 export function getSelectionStart({ path, content, editorState }: OpenFile): FileLocation {
   return { path, ...getPositionAtOffset(content, editorState.selection.main.from) };
+}
+
+/** Returns a location in the name that the user pressed, or else the start of the selection. */
+export function getSymbolLocation({ path, content, editorState }: OpenFile): FileLocation {
+  const offset = getPressedOffset(editorState) ?? editorState.selection.main.from;
+  return { path, ...getPositionAtOffset(content, offset) };
 }
 
 /** Tells whether an answer computed for `file` still fits what the user sees. */

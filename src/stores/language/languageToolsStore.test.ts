@@ -1,3 +1,4 @@
+import { recordPressedOffset } from '@/lib/editor/pressedOffset';
 import { createFakeLanguageSession } from '@tests/support/fakeLanguageSession';
 
 const MARKED_TEXT = 'fn run() { $0run() }';
@@ -43,4 +44,38 @@ test('a jump says why it fails while the server is paused', async () => {
   await session.tools.navigateToSymbol('definition');
 
   expect(session.getToast()).toBe('Cannot find the definition: Code intelligence is not running.');
+});
+
+describe('after a long press on the second name of a selection', () => {
+  const text = 'fn outer() {} fn inner() {} fn main() { outer(inner()) }';
+
+  async function pressInnerName() {
+    const session = await createFakeLanguageSession({ 'src/main.rs': text });
+    await session.startServer();
+    const { dispatchTransaction } = session.stores.openFiles.getState();
+    const { id, editorState } = session.getActiveFile();
+    dispatchTransaction(id, {
+      selection: { anchor: text.lastIndexOf('outer'), head: text.length },
+    });
+    dispatchTransaction(id, recordPressedOffset(editorState, text.lastIndexOf('inner')));
+    const moveCursor = (anchor: number) => dispatchTransaction(id, { selection: { anchor } });
+    return { ...session, moveCursor };
+  }
+
+  test('a jump follows the pressed name', async () => {
+    const session = await pressInnerName();
+
+    await session.tools.navigateToSymbol('definition');
+
+    expect(session.getMarkedText()).toContain('fn $0inner');
+  });
+
+  test('a jump follows the cursor once it has moved', async () => {
+    const session = await pressInnerName();
+    session.moveCursor(text.lastIndexOf('outer'));
+
+    await session.tools.navigateToSymbol('definition');
+
+    expect(session.getMarkedText()).toContain('fn $0outer');
+  });
 });

@@ -6,7 +6,7 @@ import { requestDocumentation } from '@/api/lsp/requests/documentation';
 import { requestLocations } from '@/api/lsp/requests/navigation';
 import { requestEnclosingRanges, requestOutline } from '@/api/lsp/requests/structure';
 import { getOffsetRange } from '@/lib/documents/positions';
-import { getSelectionStart } from '@/lib/language/sourceFile';
+import { getSelectionStart, getSymbolLocation } from '@/lib/language/sourceFile';
 
 import { createLanguageToolsContext, type LanguageToolsDependencies } from './LanguageToolsContext';
 import type { LanguagePanel, LanguageToolsState, LanguageToolsStore } from './LanguageToolsState';
@@ -43,7 +43,7 @@ export function createLanguageToolsStore(
       async navigateToSymbol(kind) {
         const locations = await runQuery(
           `Cannot find the ${lowerCase(kind)}`,
-          (client, file, signal) => requestLocations(client, kind, getSelectionStart(file), signal),
+          (client, file, signal) => requestLocations(client, kind, getSymbolLocation(file), signal),
         );
         if (locations === undefined) return;
         if (locations[0] === undefined) showToast(`No ${lowerCase(kind)} found`);
@@ -54,7 +54,7 @@ export function createLanguageToolsStore(
 
       async showDocumentation() {
         const markdown = await runQuery('Cannot show documentation', (client, file, signal) =>
-          requestDocumentation(client, getSelectionStart(file), signal),
+          requestDocumentation(client, getSymbolLocation(file), signal),
         );
         if (markdown === null) showToast('No documentation here');
         else if (markdown) showPanel({ type: 'documentation', title: 'Documentation', markdown });

@@ -5,7 +5,7 @@ import { requestRename, requestRenameRange } from '@/api/lsp/requests/rename';
 import { getOffsetRange, getTextRange } from '@/lib/documents/positions';
 import { UserError } from '@/lib/errors';
 import { locateTabStops, type RefactoringOperation } from '@/lib/language/refactoring';
-import { getSelectionStart } from '@/lib/language/sourceFile';
+import { getSymbolLocation } from '@/lib/language/sourceFile';
 import { enterTabStops } from '@/lib/language/tabStops';
 import type { DiagnosticFix } from '@/lib/model/diagnostic';
 
@@ -42,6 +42,8 @@ export function createRefactoringActions(context: LanguageToolsContext): Refacto
     if (operations === null) throw new UserError('The code changed in the meantime. Try again.');
     const oldFile = selectActiveFile(openFiles.getState());
     await openFiles.getState().applyFileOperations(operations);
+    const fileCount = new Set(operations.map(({ path }) => path)).size;
+    if (fileCount > 1) feedback.getState().showToast(`Changed ${fileCount} files`);
 
     const file = oldFile && openFiles.getState().files[oldFile.id];
     const tabStops = oldFile ? locateTabStops(operations, oldFile) : [];
@@ -78,7 +80,7 @@ export function createRefactoringActions(context: LanguageToolsContext): Refacto
 
     async showRenamePrompt() {
       const symbol = await runQuery('Cannot rename', async (client, file, signal) => {
-        const location = getSelectionStart(file);
+        const location = getSymbolLocation(file);
         const range = await requestRenameRange(client, location, signal);
         if (range === null) throw new UserError('There is no name at the cursor.');
         const { from, to } = getOffsetRange(file.content, range);

@@ -106,6 +106,16 @@ test('renames across files, with one undo step in each', async () => {
   expect(session.getFile('src/lib.rs').content.toString()).toBe('pub fn greet() { greet() }');
 });
 
+test('says how many files a rename changed', async () => {
+  await session.setText('pub fn greet() {}', 'src/lib.rs');
+  await session.setText('fn main() { demo::$0greet(); }');
+  session.stores.feedback.setState({ toast: null });
+
+  await renameSymbol('welcome');
+
+  expect(session.getToast()).toBe('Changed 2 files');
+});
+
 test('renames in a closed file with a BOM and CRLF', async () => {
   await session.setText('mod windows;\nfn main() { windows::$0old(); }');
 
