@@ -1,5 +1,3 @@
-import { delay } from 'es-toolkit';
-
 import { UserError } from '@/lib/errors';
 import { createUtf8LineDecoder, createUtf8StreamDecoder } from '@/lib/utf8';
 
@@ -20,14 +18,24 @@ interface BsdtarRun extends Omit<Command, 'program'> {
   onPoll?: () => Promise<void>;
 }
 
+/** Resolves to whether the process has exited within `POLL_INTERVAL_MS`. */
+function waitForExitOrInterval(exitCode: Promise<number>): Promise<boolean> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(false), POLL_INTERVAL_MS);
+    void exitCode.then(() => {
+      clearTimeout(timer);
+      resolve(true);
+    });
+  });
+}
+
 async function pollUntilExit(
   exitCode: Promise<number>,
   onPoll: () => Promise<void>,
 ): Promise<void> {
-  const exited = exitCode.then(() => true);
   let hasExited = false;
   while (!hasExited) {
-    hasExited = await Promise.race([exited, delay(POLL_INTERVAL_MS).then(() => false)]);
+    hasExited = await waitForExitOrInterval(exitCode);
     await onPoll();
   }
 }
