@@ -69,6 +69,8 @@ module.exports = defineConfig(
     languageOptions: { parserOptions: { project: 'tsconfig.json', tsconfigRootDir: __dirname } },
     settings: {
       'import-x/extensions': ['.ts', '.tsx'],
+      // Absolute, because dev/ is a second package root that shares these modules.
+      'import-x/external-module-folders': [`${__dirname}/node_modules`],
       'import-x/resolver-next': [createTypeScriptImportResolver()],
     },
     rules: {
