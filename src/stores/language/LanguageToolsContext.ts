@@ -24,8 +24,9 @@ type Query<Result> = (
   abortSignal: AbortSignal,
 ) => Promise<Result>;
 
-export interface LanguageToolsContext extends LanguageToolsDependencies {
-  setState: LanguageToolsStore['setState'];
+type StateAccessors = Pick<LanguageToolsStore, 'getState' | 'setState'>;
+
+export interface LanguageToolsContext extends LanguageToolsDependencies, StateAccessors {
   /**
    * Runs `query` on the active file once indexing has ended. Resolves to undefined after reporting
    * a failure, and when the user has typed, moved the cursor or begun another query meanwhile.
@@ -45,7 +46,7 @@ function waitForIndexing(languageServer: LanguageServerStore): Promise<void> {
 
 export function createLanguageToolsContext(
   dependencies: LanguageToolsDependencies,
-  setState: LanguageToolsStore['setState'],
+  { getState, setState }: StateAccessors,
 ): LanguageToolsContext {
   const { feedback, openFiles, languageServer } = dependencies;
   let cancelQuery: (() => void) | undefined;
@@ -85,5 +86,5 @@ export function createLanguageToolsContext(
     }
   };
 
-  return { ...dependencies, setState, runQuery };
+  return { ...dependencies, getState, setState, runQuery };
 }

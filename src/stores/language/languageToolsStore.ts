@@ -20,7 +20,7 @@ export function createLanguageToolsStore(
   const { showToast, reportError } = feedback.getState();
 
   return createStore<LanguageToolsState>()((set, get) => {
-    const context = createLanguageToolsContext(dependencies, set);
+    const context = createLanguageToolsContext(dependencies, { getState: get, setState: set });
     const { runQuery } = context;
     const showPanel = (panel: LanguagePanel): void => set({ panel });
 

@@ -91,7 +91,10 @@ export function createRefactoringActions(context: LanguageToolsContext): Refacto
 
     async renameSymbol(location, newName) {
       const client = getRunningClient(languageServer.getState());
-      await applyOperations(await requestRename(client, location, newName.trim()));
+      const { panel } = context.getState();
+      const operations = await requestRename(client, location, newName.trim());
+      // In a large project the user has seconds in which to cancel the prompt.
+      if (context.getState().panel === panel) await applyOperations(operations);
     },
   };
 }

@@ -116,6 +116,17 @@ test('says how many files a rename changed', async () => {
   expect(session.getToast()).toBe('Changed 2 files');
 });
 
+test('changes nothing when the prompt is cancelled before the answer', async () => {
+  await session.setText('fn main() { let $0total = 1; }');
+  await session.tools.showRenamePrompt();
+
+  const rename = renameSymbol('sum');
+  session.tools.closePanel();
+  await rename;
+
+  expect(session.getMarkedText()).toBe('fn main() { let $0total = 1; }');
+});
+
 test('renames in a closed file with a BOM and CRLF', async () => {
   await session.setText('mod windows;\nfn main() { windows::$0old(); }');
 
