@@ -1,4 +1,5 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { setStringAsync } from 'expo-clipboard';
 
 import { selectActiveFile } from '@/stores/openFiles/selectors';
@@ -170,6 +171,17 @@ describe('Run', () => {
     await pressControl('Run this target');
 
     expect(await screen.findByText('From the example')).toBeOnTheScreen();
+  });
+
+  test('finds one of many targets by its name', async () => {
+    const examplePaths = range(10, 30).map((index) => `examples/demo${index}.rs`);
+    await openProject(Object.fromEntries(examplePaths.map((path) => [path, 'fn main() {}'])));
+    await pressControl('More commands');
+    await pressControl('Run target', 'menuitem');
+
+    await fillField('Target filter', 'demo29');
+
+    expect(screen.getByRole('radio', { name: /^example/ })).toHaveTextContent('example demo29');
   });
 });
 

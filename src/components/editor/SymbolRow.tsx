@@ -5,8 +5,10 @@ import arrowUpLine from '@iconify-icons/ri/arrow-up-line';
 import { memo, type ReactNode } from 'react';
 
 import { type ExtraKey, ExtraKeyRow } from '@/components/grid/ExtraKeyRow';
+import { HIDE_KEYBOARD_ICON } from '@/components/ui/hideKeyboardIcon';
 import type { IconData } from '@/components/ui/Icon';
 import { useEditorContext, useEditorView } from '@/hooks/editor/editorContext';
+import { useIsCompactLayout } from '@/hooks/files/useIsCompactLayout';
 
 /** Roughly by frequency in Rust code. Closers come last, because pairing types them. */
 const SYMBOLS = '( { ; " = & :: ! _ -> < > [ | ? => # \' : * ) } ]'.split(' ');
@@ -26,8 +28,9 @@ const ALTERNATE_SYMBOLS: Record<string, string> = {
 
 /** The keys for Rust that a phone keyboard hides on its other pages, or lacks. */
 export const SymbolRow = memo(function SymbolRow(): ReactNode {
-  const { actions, viewStore } = useEditorContext();
+  const { editor, actions, viewStore } = useEditorContext();
   const isSelecting = useEditorView((state) => state.isSelecting);
+  const isCompact = useIsCompactLayout();
 
   function createSymbolKey(symbol: string): ExtraKey {
     const text = ALTERNATE_SYMBOLS[symbol];
@@ -43,6 +46,19 @@ export const SymbolRow = memo(function SymbolRow(): ReactNode {
     return { label: `${direction} arrow`, icon, isRepeating: true, onPress };
   }
 
+  const pinnedKeys = [
+    createArrowKey('Left', arrowLeftLine),
+    createArrowKey('Right', arrowRightLine),
+  ];
+  // The compact layout hides the file tabs, and their Hide keyboard button with them.
+  if (isCompact) {
+    pinnedKeys.push({
+      label: 'Hide keyboard',
+      icon: HIDE_KEYBOARD_ICON,
+      onPress: editor.hideKeyboard,
+    });
+  }
+
   return (
     <ExtraKeyRow
       keys={[
@@ -56,7 +72,7 @@ export const SymbolRow = memo(function SymbolRow(): ReactNode {
         createArrowKey('Up', arrowUpLine),
         createArrowKey('Down', arrowDownLine),
       ]}
-      pinnedKeys={[createArrowKey('Left', arrowLeftLine), createArrowKey('Right', arrowRightLine)]}
+      pinnedKeys={pinnedKeys}
     />
   );
 });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { useApp } from '@/hooks/useApp';
-import { getParentDirectory, getRelativePath } from '@/lib/documents/paths';
 import type { TreeEntry } from '@/lib/fileTree/treeRows';
+import { getParentDirectory, getRelativePath } from '@/lib/paths';
 
 import { PromptDialog } from '../ui/PromptDialog';
 import { MoveSheet } from './MoveSheet';

@@ -4,14 +4,14 @@ import fileAddLine from '@iconify-icons/ri/file-add-line';
 import fileSearchLine from '@iconify-icons/ri/file-search-line';
 import folderAddLine from '@iconify-icons/ri/folder-add-line';
 import folderTransferLine from '@iconify-icons/ri/folder-transfer-line';
-import searchLine from '@iconify-icons/ri/search-line';
+import searchEyeLine from '@iconify-icons/ri/search-eye-line';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { useApp, useAppStore } from '@/hooks/useApp';
-import { getParentDirectory } from '@/lib/documents/paths';
 import type { TreeEntry } from '@/lib/fileTree/treeRows';
+import { getParentDirectory } from '@/lib/paths';
 
 import { IconButton } from '../ui/IconButton';
 import { Menu, type MenuItem, useMenu } from '../ui/Menu';
@@ -76,7 +76,7 @@ function FileTree({ projectDirectory }: { projectDirectory: string }): ReactNode
           onPress={() => router.push('/go-to-file')}
         />
         <IconButton
-          icon={searchLine}
+          icon={searchEyeLine}
           label="Search Project"
           onPress={() => router.push('/search')}
         />

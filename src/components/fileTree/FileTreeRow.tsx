@@ -1,7 +1,7 @@
 import arrowDownLine from '@iconify-icons/ri/arrow-down-s-line';
 import arrowRightLine from '@iconify-icons/ri/arrow-right-s-line';
 import moreLine from '@iconify-icons/ri/more-2-line';
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { type GestureResponderEvent, Pressable, View } from 'react-native';
 

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 
 import { useApp } from '@/hooks/useApp';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
-import { getParentDirectory, getRelativePath } from '@/lib/documents/paths';
 import { describeError } from '@/lib/errors';
 import { createTreeEntries, type TreeEntry } from '@/lib/fileTree/treeRows';
+import { getParentDirectory, getRelativePath } from '@/lib/paths';
 
 import { Button } from '../ui/Button';
 import { ErrorState } from '../ui/ErrorState';

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useProblemCounts } from '@/hooks/language/useProblemCounts';
-import { isSameOrInside } from '@/lib/documents/paths';
 import type { TreeEntry } from '@/lib/fileTree/treeRows';
 import { formatCount } from '@/lib/formatCount';
+import { isSameOrInside } from '@/lib/paths';
 
 import { SeverityIcon } from '../language/SeverityIcon';
 import { Text } from '../ui/Text';

@@ -13,8 +13,15 @@ import { LanguageTools } from '../language/LanguageTools';
 import { ProblemsButton } from '../language/ProblemsButton';
 import { RunButton } from '../run/RunButton';
 import { FindBar } from '../search/FindBar';
+import { ProjectNotices } from '../transfer/ProjectNotices';
 import { FileCommands } from './FileCommands';
 import { FileStatusBanner } from './FileStatusBanner';
+import { FileTabs } from './FileTabs';
+
+interface ActiveFileEditorProps {
+  projectId: string;
+  fileId: string;
+}
 
 function FileToolbar({ isCompact }: { isCompact: boolean }): ReactNode {
   const isKeyboardOpen = useKeyboardHeight() > 0;
@@ -29,14 +36,19 @@ function FileToolbar({ isCompact }: { isCompact: boolean }): ReactNode {
 }
 
 export const ActiveFileEditor = memo(function ActiveFileEditor({
+  projectId,
   fileId,
-}: {
-  fileId: string;
-}): ReactNode {
+}: ActiveFileEditorProps): ReactNode {
   const isCompact = useIsCompactLayout();
   return (
     <EditorProvider fileId={fileId}>
-      {!isCompact && <LanguageBanner />}
+      {!isCompact && (
+        <>
+          <FileTabs projectId={projectId} />
+          <ProjectNotices />
+          <LanguageBanner />
+        </>
+      )}
       <FileStatusBanner fileId={fileId} />
       <FindBar />
       <CodeEditor>

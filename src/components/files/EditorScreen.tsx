@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { useDiskSync } from '@/hooks/files/useDiskSync';
 import { useEditorBackHandler } from '@/hooks/files/useEditorBackHandler';
-import { useIsCompactLayout } from '@/hooks/files/useIsCompactLayout';
 import { useProjectDirectory } from '@/hooks/files/useProjectDirectory';
 import { useAppStore } from '@/hooks/useApp';
 
@@ -12,7 +11,6 @@ import { FileTreeDrawer } from '../fileTree/FileTreeDrawer';
 import { NoProjectState } from '../layout/NoProjectState';
 import { ProjectNotices } from '../transfer/ProjectNotices';
 import { ActiveFileEditor } from './ActiveFileEditor';
-import { FileTabs } from './FileTabs';
 import { NoFileState } from './NoFileState';
 
 export function EditorScreen(): ReactNode {
@@ -21,7 +19,6 @@ export function EditorScreen(): ReactNode {
   const projectId = useAppStore('projects', (state) => state.activeProjectId);
   const fileId = useAppStore('openFiles', (state) => state.activeFileId);
   const isDrawerOpen = useAppStore('fileTree', (state) => state.isDrawerOpen);
-  const isCompact = useIsCompactLayout();
   useDiskSync(isFocused);
   useEditorBackHandler(isFocused);
 
@@ -32,9 +29,14 @@ export function EditorScreen(): ReactNode {
     <View className="flex-1 bg-background">
       {/* Never flattened: Android would otherwise re-parent the code view when the drawer opens. */}
       <View collapsable={false} aria-hidden={isDrawerOpen} className="flex-1">
-        {!isCompact && fileId !== null && <FileTabs projectId={projectId} />}
-        {!isCompact && <ProjectNotices />}
-        {fileId === null ? <NoFileState /> : <ActiveFileEditor fileId={fileId} />}
+        {fileId === null ? (
+          <>
+            <ProjectNotices />
+            <NoFileState />
+          </>
+        ) : (
+          <ActiveFileEditor projectId={projectId} fileId={fileId} />
+        )}
       </View>
       <FileTreeDrawer projectDirectory={projectDirectory} />
     </View>

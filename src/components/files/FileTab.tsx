@@ -1,5 +1,5 @@
 import closeLine from '@iconify-icons/ri/close-line';
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { type GestureResponderEvent, type LayoutChangeEvent, Pressable, View } from 'react-native';
 

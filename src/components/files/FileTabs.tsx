@@ -1,14 +1,16 @@
 import closeCircleLine from '@iconify-icons/ri/close-circle-line';
 import closeLine from '@iconify-icons/ri/close-line';
 import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
+import { useEditor } from '@/hooks/editor/useEditor';
 import { playHaptic } from '@/hooks/haptics';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { getTabTitles } from '@/lib/documents/getTabTitles';
 import { selectProjectFiles } from '@/stores/openFiles/selectors';
 
+import { HideKeyboardButton } from '../ui/HideKeyboardButton';
 import { Menu, useMenu } from '../ui/Menu';
 import { FileTab } from './FileTab';
 
@@ -17,6 +19,7 @@ const REVEAL_MARGIN = 96;
 
 export function FileTabs({ projectId }: { projectId: string }): ReactNode {
   const { closeFile } = useApp().stores.openFiles.getState();
+  const editor = useEditor();
   const activeFileId = useAppStore('openFiles', (state) => state.activeFileId);
   const pathsByFileId = useAppStore(
     'openFiles',
@@ -47,8 +50,14 @@ export function FileTabs({ projectId }: { projectId: string }): ReactNode {
     }
   }
 
+  /** Either the code or the find bar has the focus. */
+  function hideKeyboard(): void {
+    editor.hideKeyboard();
+    Keyboard.dismiss();
+  }
+
   return (
-    <View className="border-b border-border bg-surface">
+    <View className="flex-row items-center border-b border-border bg-surface">
       <ScrollView
         ref={scrollViewRef}
         role="tablist"
@@ -77,6 +86,7 @@ export function FileTabs({ projectId }: { projectId: string }): ReactNode {
           />
         ))}
       </ScrollView>
+      <HideKeyboardButton onPress={hideKeyboard} />
       <Menu
         anchor={anchor}
         onClose={closeMenu}

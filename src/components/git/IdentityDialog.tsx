@@ -1,15 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { useAppStore } from '@/hooks/useApp';
 import { describeError } from '@/lib/errors';
 import { identitySchema } from '@/lib/validation/git';
 
-import { Button } from '../ui/Button';
-import { Dialog } from '../ui/Dialog';
-import { Notice } from '../ui/Notice';
+import { FormDialog } from '../ui/FormDialog';
 import { FormTextField } from '../ui/TextField';
 
 interface IdentityDialogProps {
@@ -35,7 +32,15 @@ export function IdentityDialog({ onSaved, onCancel }: IdentityDialogProps): Reac
   });
 
   return (
-    <Dialog title="Who is committing?" onCancel={onCancel} onShow={() => form.setFocus('name')}>
+    <FormDialog
+      title="Who is committing?"
+      submitLabel="Commit"
+      isSubmitting={isSubmitting}
+      errorMessage={errors.root?.message}
+      onSubmit={submitForm}
+      onCancel={onCancel}
+      onShow={() => form.setFocus('name')}
+    >
       <FormTextField
         control={form.control}
         name="name"
@@ -55,16 +60,6 @@ export function IdentityDialog({ onSaved, onCancel }: IdentityDialogProps): Reac
         autoComplete="email"
         onSubmitEditing={() => void submitForm()}
       />
-      {errors.root?.message !== undefined && <Notice tone="error" message={errors.root.message} />}
-      <View className="flex-row gap-3">
-        <Button label="Cancel" variant="outline" className="flex-1" onPress={onCancel} />
-        <Button
-          label="Commit"
-          className="flex-1"
-          isBusy={isSubmitting}
-          onPress={() => void submitForm()}
-        />
-      </View>
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -1,11 +1,12 @@
 import refreshLine from '@iconify-icons/ri/refresh-line';
 import { type ReactNode, useEffect } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Repository } from '@/api/git/Repository';
 import { useApp } from '@/hooks/useApp';
 import type { GitStatus } from '@/lib/git/status';
 
+import { FormScrollView } from '../ui/FormScrollView';
 import { IconButton } from '../ui/IconButton';
 import { BranchChip } from './BranchChip';
 import { ChangesCard } from './ChangesCard';
@@ -25,10 +26,7 @@ export function RepositoryView({ projectId, repository, status }: RepositoryView
   useEffect(() => void refreshDetails(), [refreshDetails, status]);
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName="w-full max-w-2xl gap-3 self-center p-3"
-    >
+    <FormScrollView className="w-full max-w-2xl gap-3 self-center p-3">
       <View className="flex-row items-center justify-between gap-3">
         <BranchChip repository={repository} branchName={status.branchName} />
         <IconButton icon={refreshLine} label="Refresh" onPress={() => void refreshStatus()} />
@@ -37,6 +35,6 @@ export function RepositoryView({ projectId, repository, status }: RepositoryView
       <ChangesCard projectId={projectId} changes={status.changes} />
       {status.changes.length > 0 && <CommitCard projectId={projectId} changes={status.changes} />}
       <HistoryCard repository={repository} />
-    </ScrollView>
+    </FormScrollView>
   );
 }

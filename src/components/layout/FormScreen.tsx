@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
+import { FormScrollView } from '../ui/FormScrollView';
 import { Text } from '../ui/Text';
 import { StackScreen } from './StackScreen';
 
@@ -22,14 +23,11 @@ export function FormScreen({
 }: FormScreenProps): ReactNode {
   return (
     <StackScreen title={title} actions={actions}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="w-full max-w-xl grow gap-6 self-center p-6"
-      >
+      <FormScrollView>
         <Text tone="mutedForeground">{subtitle}</Text>
         {children}
         <View className="mt-auto gap-3">{footer}</View>
-      </ScrollView>
+      </FormScrollView>
     </StackScreen>
   );
 }

@@ -7,6 +7,7 @@ import terminalLine from '@iconify-icons/ri/terminal-box-line';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsCompactLayout } from '@/hooks/files/useIsCompactLayout';
 import { useGitSync } from '@/hooks/git/useGitSync';
 import { useActiveProject } from '@/hooks/useActiveProject';
 import { useAppStore } from '@/hooks/useApp';
@@ -26,15 +27,17 @@ const TABS = [
   { routeName: 'settings', path: '/settings', label: 'Settings', icon: settingsLine },
 ] as const;
 
-/** Hidden while the keyboard is open, which leaves more lines for code. */
+/** Hidden while the keyboard is open in the Editor or Terminal, or leaves little height. */
 export function TopBar({ activeRouteName }: { activeRouteName: string | undefined }): ReactNode {
   const project = useActiveProject();
   const toggleDrawer = useAppStore('fileTree', (state) => state.toggleDrawer);
   const isKeyboardOpen = useKeyboardHeight() > 0;
+  const isCompact = useIsCompactLayout();
   const hasGitChanges = useAppStore('git', selectHasChanges);
   useGitSync(activeRouteName);
 
-  if (isKeyboardOpen) return null;
+  const hasTextGrid = activeRouteName === 'editor' || activeRouteName === 'terminal';
+  if (isCompact || (isKeyboardOpen && hasTextGrid)) return null;
   return (
     <View className="h-13 flex-row items-center border-b border-border bg-background px-1">
       {project !== undefined && activeRouteName === 'editor' ? (

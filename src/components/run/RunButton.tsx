@@ -5,9 +5,11 @@ import fileListLine from '@iconify-icons/ri/file-list-2-line';
 import playFill from '@iconify-icons/ri/play-fill';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { useCommands } from '@/hooks/editor/useCommands';
 import { useEditor } from '@/hooks/editor/useEditor';
+import { playHaptic } from '@/hooks/haptics';
 import { useActiveProject } from '@/hooks/useActiveProject';
 import { useApp } from '@/hooks/useApp';
 import { showRunOutput } from '@/hooks/useRuns';
@@ -15,7 +17,11 @@ import { useTestMarkers } from '@/hooks/useTestMarkers';
 import type { EditorCommand } from '@/lib/editor/commands/EditorCommand';
 
 import { DependenciesSheet } from '../dependencies/DependenciesSheet';
-import { IconButton } from '../ui/IconButton';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+/** Below this window width in dp, the toolbar has room for the icon only. */
+const MIN_LABELED_WIDTH = 400;
 
 const PACKAGE_COMMAND: EditorCommand = {
   id: 'package',
@@ -25,6 +31,36 @@ const PACKAGE_COMMAND: EditorCommand = {
   order: 69,
   runCommand: () => router.navigate('/package'),
 };
+
+/** As high as the symbol row's keys, inside a 44 dp touch target. */
+function RunKey({ onPress }: { onPress: () => void }): ReactNode {
+  const hasLabel = useWindowDimensions().width >= MIN_LABELED_WIDTH;
+  return (
+    <Pressable
+      role="button"
+      aria-label="Run"
+      className="p-1 active:opacity-80"
+      onPress={() => {
+        playHaptic('medium');
+        onPress();
+      }}
+    >
+      <View className="h-9 flex-row items-center rounded-lg bg-accent px-2">
+        <Icon icon={playFill} tone="accentForeground" />
+        {hasLabel && (
+          <Text
+            variant="label"
+            tone="accentForeground"
+            maxFontSizeMultiplier={1.2}
+            className="px-1"
+          >
+            Run
+          </Text>
+        )}
+      </View>
+    </Pressable>
+  );
+}
 
 /** The Editor's Run button, with the menu commands and gutter buttons that also start cargo. */
 export function RunButton(): ReactNode {
@@ -76,7 +112,7 @@ export function RunButton(): ReactNode {
   if (!project) return null;
   return (
     <>
-      <IconButton icon={playFill} label="Run" tone="accent" haptic="medium" onPress={startRun} />
+      <RunKey onPress={startRun} />
       <DependenciesSheet
         project={project}
         isOpen={isSheetOpen}

@@ -1,4 +1,5 @@
 import equalizerLine from '@iconify-icons/ri/equalizer-line';
+import playFill from '@iconify-icons/ri/play-fill';
 import playLine from '@iconify-icons/ri/play-line';
 import stopLine from '@iconify-icons/ri/stop-line';
 import { router } from 'expo-router';
@@ -101,7 +102,7 @@ function ProjectRunScreen({ project }: { project: Project }): ReactNode {
       ) : (
         <Button
           label="Run"
-          icon={playLine}
+          icon={playFill}
           size="medium"
           haptic="medium"
           onPress={() => void runProject(project)}

@@ -1,9 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import playLine from '@iconify-icons/ri/play-line';
+import playFill from '@iconify-icons/ri/play-fill';
 import { xor } from 'es-toolkit';
 import { type ReactNode, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
-import { ScrollView } from 'react-native';
 
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { pickValidFields, runConfigurationSchema } from '@/lib/cargo/runConfiguration';
@@ -20,6 +19,7 @@ import { selectActiveFile } from '@/stores/openFiles/selectors';
 
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
+import { FormScrollView } from '../ui/FormScrollView';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { FormTextField } from '../ui/TextField';
 import { ChipGroup } from './ChipGroup';
@@ -103,10 +103,7 @@ export function RunTargetForm({ project, workspace, onRun }: RunTargetFormProps)
   );
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName="w-full max-w-xl grow gap-6 self-center p-6"
-    >
+    <FormScrollView>
       <PackageChips
         workspace={workspace}
         selectedName={cargoPackage.name}
@@ -146,12 +143,12 @@ export function RunTargetForm({ project, workspace, onRun }: RunTargetFormProps)
       )}
       <Button
         label="Run this target"
-        icon={playLine}
+        icon={playFill}
         haptic="medium"
         className="mt-auto"
         isBusy={formState.isSubmitting}
         onPress={() => void handleSubmit(onRun)()}
       />
-    </ScrollView>
+    </FormScrollView>
   );
 }

@@ -10,7 +10,7 @@ import { EditorSection } from './EditorSection';
 
 export function SettingsScreen(): ReactNode {
   return (
-    <ScrollView contentContainerClassName="pb-8">
+    <ScrollView contentContainerClassName="w-full max-w-2xl self-center pb-8">
       <AppearanceSection />
       <EditorSection />
       <BackupSection />

@@ -19,8 +19,8 @@ export function SetupScreen(): ReactNode {
   }, [startSetup]);
 
   return (
-    <View className="w-full max-w-xl flex-1 self-center">
-      <ScrollView contentContainerClassName="grow justify-center gap-6 p-6">
+    <ScrollView contentContainerClassName="w-full max-w-xl grow self-center">
+      <View className="grow justify-center gap-6 p-6">
         <AppIdentity
           subtitle={isUpdate ? 'Updating the tools. Your projects are kept.' : 'Rust on your phone'}
         />
@@ -29,10 +29,10 @@ export function SetupScreen(): ReactNode {
         ) : (
           !isUpdate && requirements !== null && <RequirementsCard requirements={requirements} />
         )}
-      </ScrollView>
+      </View>
       <View className="min-h-24 justify-center gap-2 px-6 pb-6">
         <SetupFooter phase={phase} isUpdate={isUpdate} />
       </View>
-    </View>
+    </ScrollView>
   );
 }

@@ -12,6 +12,7 @@ import { useApp } from '@/hooks/useApp';
 import type { TerminalSession } from '@/stores/terminal/terminalStore';
 
 import { Button } from '../ui/Button';
+import { HideKeyboardButton } from '../ui/HideKeyboardButton';
 import { IconButton } from '../ui/IconButton';
 import { SessionTabs } from './SessionTabs';
 
@@ -41,6 +42,8 @@ function SessionActions({ session, input }: SessionBarProps): ReactNode {
   return (
     <>
       <SessionTabs />
+      {/* First, so that no other button moves under the finger when it disappears. */}
+      <HideKeyboardButton onPress={() => input.keyboardRef.current?.hideKeyboard()} />
       {session.isBusy && (
         <IconButton
           icon={stopCircleLine}

@@ -4,7 +4,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 
 import { playHaptic } from '@/hooks/haptics';
 import { useApp, useAppStore } from '@/hooks/useApp';
-import { getRelativePath, isInsideDirectory } from '@/lib/documents/paths';
+import { getRelativePath, isInsideDirectory } from '@/lib/paths';
 import type { TerminalSession } from '@/stores/terminal/terminalStore';
 
 import { Text } from '../ui/Text';

@@ -1,7 +1,7 @@
-import arrowDownLine from '@iconify-icons/ri/arrow-down-s-line';
-import arrowLeftLine from '@iconify-icons/ri/arrow-left-s-line';
-import arrowRightLine from '@iconify-icons/ri/arrow-right-s-line';
-import arrowUpLine from '@iconify-icons/ri/arrow-up-s-line';
+import arrowDownLine from '@iconify-icons/ri/arrow-down-line';
+import arrowLeftLine from '@iconify-icons/ri/arrow-left-line';
+import arrowRightLine from '@iconify-icons/ri/arrow-right-line';
+import arrowUpLine from '@iconify-icons/ri/arrow-up-line';
 import type { ReactNode } from 'react';
 
 import type { TerminalInput } from '@/hooks/terminal/useTerminalInput';

@@ -1,23 +1,28 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsCompactLayout } from '@/hooks/files/useIsCompactLayout';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
 import { Card } from './Card';
+import { FormScrollView } from './FormScrollView';
 import { Text } from './Text';
 
-interface DialogProps {
+export interface DialogProps {
   title: string;
+  isWide?: boolean;
   onCancel: () => void;
   onShow?: () => void;
   children: ReactNode;
 }
 
 /** A modal card, shown while it is mounted. Back cancels it; a tap outside does not. */
-export function Dialog({ title, onCancel, onShow, children }: DialogProps): ReactNode {
+export function Dialog({ title, isWide, onCancel, onShow, children }: DialogProps): ReactNode {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
+  const isCompact = useIsCompactLayout();
   return (
     <Modal
       transparent
@@ -31,13 +36,13 @@ export function Dialog({ title, onCancel, onShow, children }: DialogProps): Reac
         className="flex-1 items-center justify-center bg-black/40 px-6"
         style={{ paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, keyboardHeight) }}
       >
-        <Card className="my-2 w-full max-w-96 shrink rounded-2xl">
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-5">
+        <Card className={clsx('my-2 w-full shrink rounded-2xl', isWide ? 'max-w-2xl' : 'max-w-96')}>
+          <FormScrollView className={isCompact ? 'gap-2 px-5 py-3' : 'gap-4 p-5'}>
             <Text role="heading" variant="title">
               {title}
             </Text>
             {children}
-          </ScrollView>
+          </FormScrollView>
         </Card>
       </View>
     </Modal>

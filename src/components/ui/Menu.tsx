@@ -110,7 +110,7 @@ export function Menu({ anchor, items, onClose, header }: MenuProps): ReactNode {
           <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} style={{ maxHeight: '100%' }}>
             <Card role="menu" className="shrink shadow-lg">
               {header}
-              <ScrollView keyboardShouldPersistTaps="always">
+              <ScrollView persistentScrollbar keyboardShouldPersistTaps="always">
                 {items.map((item) => (
                   <MenuRow key={item.label} item={item} onClose={onClose} />
                 ))}

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { type TextInputProps, View } from 'react-native';
+import type { TextInputProps } from 'react-native';
 
 import { describeError } from '@/lib/errors';
 
-import { Button } from './Button';
-import { Dialog } from './Dialog';
+import { FormDialog } from './FormDialog';
 import { FormTextField } from './TextField';
 
 interface PromptDialogProps extends Pick<
@@ -42,9 +41,15 @@ export function PromptDialog({
     }
   });
 
-  // Android opens the keyboard only for a field that takes focus after its window is shown.
   return (
-    <Dialog title={title} onCancel={onClose} onShow={() => form.setFocus('value')}>
+    <FormDialog
+      title={title}
+      submitLabel={confirmLabel}
+      isSubmitting={form.formState.isSubmitting}
+      onSubmit={submitForm}
+      onCancel={onClose}
+      onShow={() => form.setFocus('value')}
+    >
       <FormTextField
         {...fieldProps}
         control={form.control}
@@ -54,15 +59,6 @@ export function PromptDialog({
         submitBehavior="submit"
         onSubmitEditing={() => void submitForm()}
       />
-      <View className="flex-row gap-3">
-        <Button label="Cancel" variant="outline" className="flex-1" onPress={onClose} />
-        <Button
-          label={confirmLabel}
-          className="flex-1"
-          isBusy={form.formState.isSubmitting}
-          onPress={() => void submitForm()}
-        />
-      </View>
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -44,6 +45,7 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const { colors } = useTheme();
   const isKeyboardOpen = useKeyboardHeight() > 0;
+  const isShortWindow = useIsShortWindow();
   useBackHandler(isOpen, onClose);
 
   if (!isOpen) return null;
@@ -52,7 +54,7 @@ export function Sheet({
       <View style={StyleSheet.absoluteFill}>
         <BottomSheet
           accessible={false}
-          snapPoints={isTall || isKeyboardOpen ? TALL_SNAP_POINTS : SNAP_POINTS}
+          snapPoints={isTall || isKeyboardOpen || isShortWindow ? TALL_SNAP_POINTS : SNAP_POINTS}
           enableDynamicSizing={false}
           enablePanDownToClose
           // The portal's host ends above the keyboard, as in a window that resizes.
