@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 
 import { getCursorAtGridPosition } from '@/lib/editor/layout/visualRows';
+import { recordPressedOffset } from '@/lib/editor/pressedOffset';
 import { getPositionAtPoint, type Point } from '@/lib/grid/geometry';
 import { createTapCounter } from '@/lib/grid/tapCounter';
 
@@ -56,6 +57,7 @@ function createTapGestures(
     const isInSelection =
       !selection.empty && cursor.head >= selection.from && cursor.head <= selection.to;
     selectRange(isInSelection ? selection : (state.wordAt(cursor.head) ?? cursor));
+    if (isInSelection) editor.dispatchTransaction(recordPressedOffset(state, cursor.head));
     viewStore.setState({
       menuAnchor: { x: touch.absoluteX, y: touch.absoluteY + geometry.metrics.rowHeight },
     });
