@@ -2,13 +2,12 @@ import type { System } from '@/api/System';
 
 import type { BuildsStore } from './builds/BuildsState';
 import { createBuildsStore } from './builds/buildsStore';
+import {
+  type BackgroundBuildStore,
+  createBackgroundBuildStore,
+} from './cargo/backgroundBuildStore';
 import { createDependenciesStore, type DependenciesStore } from './cargo/dependenciesStore';
 import { createRunTargetsStore, type RunTargetsStore } from './cargo/runTargetsStore';
-import { createSetupStore, type SetupStore } from './setup/setupStore';
-import {
-  createBackgroundBuildStore,
-  type BackgroundBuildStore,
-} from './cargo/backgroundBuildStore';
 import { createFeedbackStore, type FeedbackStore } from './feedback/feedbackStore';
 import { createFileTreeStore, type FileTreeStore } from './fileTree/fileTreeStore';
 import { createGitActionsStore, type GitActionsStore } from './git/gitActionsStore';
@@ -23,6 +22,7 @@ import { createProjectsStore } from './projects/projectsStore';
 import { createFindStore, type FindStore } from './search/findStore';
 import { createProjectSearchStore, type ProjectSearchStore } from './search/projectSearchStore';
 import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
+import { createSetupStore, type SetupStore } from './setup/setupStore';
 import { createStorageStore, type StorageStore } from './storage/storageStore';
 import {
   createTerminalStore,
@@ -120,9 +120,8 @@ export async function createAppStores(system: System): Promise<AppStores> {
     terminal,
     diagnostics: language.diagnostics,
   });
+  // In order of creation, because `startApp` disposes of them in reverse.
   return {
-    backgroundBuild,
-    setup,
     feedback,
     settings,
     projects,
@@ -142,5 +141,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
     imports,
     exports: exportStore,
     packaging,
+    setup,
+    backgroundBuild,
   };
 }

@@ -52,7 +52,7 @@ export async function renderApp<Fixture = undefined>(options: RenderOptions<Fixt
       act(keyboardHeightChanged.emitEvent);
     },
     /** Ends the app as Android would. `renderApp({ services })` then relaunches it. */
-    async killApp() {
+    killApp: async () => {
       await act(app.dispose);
       unmount();
     },
