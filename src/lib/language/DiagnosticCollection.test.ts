@@ -82,6 +82,21 @@ test('hides an error of the server in code that compiles, also after later edits
   expect(listMarkedTexts()).toEqual(['four']);
 });
 
+test.each([
+  { severity: 'warning', expectedTexts: [] },
+  { severity: 'hint', expectedTexts: ['two'] },
+] as const)(
+  'a $severity of the server in code that compiles leaves $expectedTexts',
+  ({ severity, expectedTexts }) => {
+    const { collection, createError, listMarkedTexts } = createFixture();
+    collection.finishCheck([]);
+
+    collection.setServerDiagnostics(PATH, [createError('two', { severity })]);
+
+    expect(listMarkedTexts()).toEqual(expectedTexts);
+  },
+);
+
 test('keeps the errors of the server when the compiler could not run', () => {
   const { collection, createError, listMarkedTexts } = createFixture();
 

@@ -69,8 +69,8 @@ function applyPendingEdits(entry: FileEntry): void {
 export function createDiagnosticCollection(): DiagnosticCollection {
   const entries = new Map<string, FileEntry>();
   const changedEntries = new Map<string, FileEntry>();
-  /** Server errors in code that compiled. They stay hidden, or they would return with each edit. */
-  const falseErrorKeys = new Set<string>();
+  /** Server diagnostics in code that compiled. Unless remembered, they return with each edit. */
+  const falsePositiveKeys = new Set<string>();
   let isEditedSinceCheck = false;
   let hasCheckPassed = false;
 
@@ -81,13 +81,13 @@ export function createDiagnosticCollection(): DiagnosticCollection {
     return entry;
   }
 
-  function removeFalseErrors(diagnostics: readonly Diagnostic[]): Diagnostic[] {
+  function removeFalsePositives(diagnostics: readonly Diagnostic[]): Diagnostic[] {
     return diagnostics.filter(({ fileUri, severity, code, message }) => {
-      // The compiler never sees the syntax of a file that no module declares.
-      if (severity !== 'error' || code === SYNTAX_ERROR_CODE) return true;
+      // The compiler gives no hints, and never sees the syntax of a file that no module declares.
+      if (severity === 'hint' || code === SYNTAX_ERROR_CODE) return true;
       const key = `${fileUri}:${message}`;
-      if (hasCheckPassed && !isEditedSinceCheck) falseErrorKeys.add(key);
-      return !falseErrorKeys.has(key);
+      if (hasCheckPassed && !isEditedSinceCheck) falsePositiveKeys.add(key);
+      return !falsePositiveKeys.has(key);
     });
   }
 
@@ -137,7 +137,7 @@ export function createDiagnosticCollection(): DiagnosticCollection {
       const changes = new Map<string, Diagnostic[]>();
       for (const [path, entry] of changedEntries) {
         applyPendingEdits(entry);
-        const serverDiagnostics = removeFalseErrors(entry.serverDiagnostics);
+        const serverDiagnostics = removeFalsePositives(entry.serverDiagnostics);
         changes.set(path, mergeDiagnostics(serverDiagnostics, entry.compilerDiagnostics));
       }
       changedEntries.clear();

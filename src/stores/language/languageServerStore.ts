@@ -21,6 +21,9 @@ import type { LanguageServerState, LanguageServerStore } from './LanguageServerS
 import { synchronizeDocuments } from './synchronizeDocuments';
 import { trackSemanticColors } from './trackSemanticColors';
 
+/** The server's own message blames `linkedProjects`, a setting that the user cannot see. */
+const LOAD_FAILURE_MESSAGE = 'Code intelligence cannot load this project. Check Cargo.toml.';
+
 interface LanguageServerDependencies {
   system: System;
   projects: ProjectsStore;
@@ -63,8 +66,11 @@ export function createLanguageServerStore({
         stopSynchronizing = synchronizeDocuments(openFiles, projectId, client.documents);
         store.setState({ client });
       },
-      onStatus({ quiescent, message = null }) {
-        store.setState({ status: quiescent ? 'ready' : 'indexing', statusMessage: message });
+      onStatus({ health, quiescent, message = null }) {
+        store.setState({
+          status: quiescent ? 'ready' : 'indexing',
+          statusMessage: health === 'error' ? LOAD_FAILURE_MESSAGE : message,
+        });
       },
       onDiagnostics: publishedDiagnostics.emitEvent,
       onRestartRequired: restartServer,

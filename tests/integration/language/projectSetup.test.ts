@@ -30,6 +30,20 @@ test('a dependency becomes known when it is downloaded, and opens read-only', as
   expect(session.stores.diagnostics.getState().checkError).toBeNull();
 });
 
+test('a missing workspace member is reported by its path in the project', async () => {
+  const session = await createLanguageSession(await createTestHostServices(), {
+    'Cargo.toml': '[workspace]\nmembers = ["tools/codegen"]\n',
+  });
+
+  await session.startServer();
+  await session.waitForCheck();
+
+  expect(session.stores.languageServer.getState().statusMessage).toMatch(/Check Cargo\.toml/);
+  expect(session.listDiagnostics()).toMatchObject([
+    { message: 'failed to load manifest for workspace member `tools/codegen`' },
+  ]);
+});
+
 test('a file that another program creates becomes known', async () => {
   const session = await createLanguageSession(await createTestHostServices());
   await session.startServer();

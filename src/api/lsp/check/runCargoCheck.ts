@@ -72,6 +72,6 @@ export async function runCargoCheck(
   if (isMissingDependencyFailure(stderr))
     throw new MissingDependenciesError('Some dependencies are not downloaded yet.');
   if (stderr.includes('could not compile')) return diagnostics;
-  const report = stderr.split(shadowDirectory).join(target.projectDirectory);
+  const report = stderr.split(`${shadowDirectory}/`).join('');
   return [...diagnostics, parseCargoFailure(report, target.projectDirectory)];
 }
