@@ -42,6 +42,12 @@ test('declares a launcher NativeActivity without code, for Android 11 and later'
   });
 });
 
+test('has Android deliver Back as a key event', async () => {
+  const { manifest } = await writeApk();
+
+  expect(manifest).toMatchObject({ application: { enableOnBackInvokedCallback: false } });
+});
+
 test.each([
   ['debug', true],
   ['release', false],

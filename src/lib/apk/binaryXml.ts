@@ -25,6 +25,7 @@ const ATTRIBUTE_IDS = new Map([
   ['versionName', 0x0101021c],
   ['targetSdkVersion', 0x01010270],
   ['extractNativeLibs', 0x010104ea],
+  ['enableOnBackInvokedCallback', 0x0101066c],
 ]);
 
 /** A string is always stored as text, even one that looks like a number or `@string/name`. */

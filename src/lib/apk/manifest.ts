@@ -56,6 +56,8 @@ export function encodeManifest(options: PackageOptions, hasIcon: boolean): Uint8
           debuggable: variant === 'debug',
           hasCode: false,
           extractNativeLibs: false,
+          // From API level 36, Android otherwise sends no key event for Back.
+          enableOnBackInvokedCallback: false,
         },
         children: [ACTIVITY],
       },

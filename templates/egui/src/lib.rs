@@ -20,5 +20,7 @@ fn android_main(android_app: android_activity::AndroidApp) {
     run_app(options).expect("the event loop failed");
 
     // winit creates one event loop per process, so the next launch needs a new process.
-    std::process::exit(0);
+    // `std::process::exit` would destroy the state of Android's threads while they still run.
+    // SAFETY: `_exit` has no preconditions.
+    unsafe { libc::_exit(0) }
 }

@@ -1,0 +1,1 @@
+export const APK_MIME_TYPE = 'application/vnd.android.package-archive';
