@@ -2,8 +2,9 @@ import { parseEnvironment, type RunConfiguration } from '@/lib/cargo/runConfigur
 import { getPackageArgs, selectProjectPackage } from '@/lib/cargo/runTarget';
 import { UserError } from '@/lib/errors';
 import { MISSING_ENTRY_POINT_MESSAGE } from '@/lib/gui/androidFailures';
-import { ANDROID_TARGET } from '@/lib/gui/androidTarget';
+import { ANDROID_TARGET, ANDROID_TARGET_ENVIRONMENT } from '@/lib/gui/androidTarget';
 import type { PackagingService } from '@/services/PackagingService';
+import type { Environment } from '@/services/ProcessService';
 
 import type { BuildContext } from '../build/BuildJob';
 
@@ -14,6 +15,14 @@ const LINKER_ARGS = [
   '--defsym=required_activity_entry=ANativeActivity_onCreate',
   '--defsym=required_main_entry=android_main',
 ];
+
+/** Cargo ignores the target's own flags when RUSTFLAGS is set, so they have to join it. */
+function getBuildEnvironment(configuration: RunConfiguration): Environment {
+  const environment = parseEnvironment(configuration.environmentText);
+  if (environment.RUSTFLAGS === undefined) return environment;
+  const targetFlags = ANDROID_TARGET_ENVIRONMENT.CARGO_TARGET_AARCH64_LINUX_ANDROID_RUSTFLAGS;
+  return { ...environment, RUSTFLAGS: `${environment.RUSTFLAGS} ${targetFlags}` };
+}
 
 /** Builds the project as the shared library that NativeActivity loads, and resolves to its path. */
 export async function compileAndroidLibrary(
@@ -39,7 +48,7 @@ export async function compileAndroidLibrary(
       '--',
       ...LINKER_ARGS.map((arg) => `-Clink-arg=${arg}`),
     ],
-    { env: parseEnvironment(configuration.environmentText) },
+    { env: getBuildEnvironment(configuration) },
   );
 
   // Procedural macros are shared libraries too, but cargo reports the project's own last.

@@ -55,6 +55,17 @@ test.each([
   },
 );
 
+test('RUSTFLAGS in the run target keeps the Android linker flags', async () => {
+  const { app, project, services } = await createFixture();
+  const environmentText = 'RUSTFLAGS=-Awarnings';
+  await app.stores.runTargets.getState().updateConfiguration(project.id, { environmentText });
+
+  await buildPackage(app, project);
+
+  const compilation = services.process.spawnRecords.find(({ args }) => args.includes('rustc'))!;
+  expect(compilation.env.RUSTFLAGS).toMatch(/^-Awarnings .*--no-as-needed/);
+});
+
 test('building one version twice keeps both files', async () => {
   const { app, project, listApkPaths } = await createFixture();
 
