@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { createFakeServices } from '@dev/fake/createFakeServices';
 
 import { pickEmptyDirectory } from '../support/git/transfers';
-import { buildPackage, createGuiProject } from '../support/packaging/guiProject';
+import { buildPackage, createGuiProject, getOnlyFilePath } from '../support/packaging/guiProject';
 import { verifyApkSignature } from '../support/packaging/inspectApk';
 import { createTemporaryDirectory } from '../support/temporaryDirectory';
 import { startTestApp } from '../support/testApp';
@@ -42,7 +42,7 @@ test('a release on another device has the same certificate after backup and rest
   const directory = await pickEmptyDirectory(oldDevice.services);
   await oldDevice.backUpReleaseKey(PASSWORD);
   const backup = await oldDevice.services.fileSystem.readFile(
-    `${directory}/peacrab-release-key.p12`,
+    await getOnlyFilePath(oldDevice.services, directory),
   );
 
   await newDevice.restoreReleaseKey(backup, PASSWORD);

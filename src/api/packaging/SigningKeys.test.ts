@@ -67,3 +67,11 @@ test('an unreadable debug key is generated again', async () => {
 
   await expect(keys.getKey('debug')).resolves.toHaveProperty('certificate');
 });
+
+test('a key store that cannot be read back is not stored', async () => {
+  const { keys, system, fileSystem } = createTestKeys();
+  jest.spyOn(system.packaging, 'encodeKeyStore').mockResolvedValue(Uint8Array.of(1));
+
+  await expect(keys.getKey('release')).rejects.toThrow('does not decode');
+  expect(fileSystem.hasPath('/data/keys/release.p12')).toBe(false);
+});

@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit';
 
 import { encodeCertificate, encodeCertificateBody } from '@/lib/apk/certificate';
+import { createId } from '@/lib/createId';
 import { UserError } from '@/lib/errors';
 import type { PackageVariant } from '@/lib/model/packageOptions';
 import { createSerialQueue } from '@/lib/serialQueue';
@@ -14,8 +15,10 @@ const COMMON_NAMES = { debug: 'Peacrab Debug', release: 'Peacrab Release' };
 export interface SigningKeys {
   /** Generates the key on first use. */
   getKey: (variant: PackageVariant) => Promise<SigningKey>;
+  isReleaseKeyUnreadable: () => Promise<boolean>;
   /** Resolves to true when storing `key` would replace a different, readable release key. */
   conflictsWithReleaseKey: (key: SigningKey) => Promise<boolean>;
+  /** Keeps a copy of an unreadable key file, in case the failure to read it was temporary. */
   storeReleaseKey: (key: SigningKey) => Promise<void>;
 }
 
@@ -27,6 +30,20 @@ export async function generateSigningKey(
   const body = encodeCertificateBody(COMMON_NAMES[variant], keyPair.publicKey);
   const signature = await primitives.signBytes(keyPair.privateKey, body);
   return { ...keyPair, certificate: encodeCertificate(body, signature) };
+}
+
+/** Reads the key store back, because it can become the only copy of the key. */
+export async function encodeVerifiedKeyStore(
+  primitives: PackagingPrimitives,
+  key: SigningKey,
+  password: string,
+): Promise<Uint8Array> {
+  const keyStore = await primitives.encodeKeyStore(key.privateKey, key.certificate, password);
+  const decodedKey = await primitives.decodeKeyStore(keyStore, password);
+  if (!isEqual(decodedKey?.certificate, key.certificate)) {
+    throw new Error(`The encoded key store does not decode: sizeBytes=${keyStore.length}`);
+  }
+  return keyStore;
 }
 
 export function createSigningKeys({
@@ -55,7 +72,7 @@ export function createSigningKeys({
 
   async function writeKey(variant: PackageVariant, key: SigningKey): Promise<void> {
     const password = await packaging.getKeyStorePassword();
-    const keyStore = await packaging.encodeKeyStore(key.privateKey, key.certificate, password);
+    const keyStore = await encodeVerifiedKeyStore(packaging, key, password);
     await fileSystem.createDirectory(keyDirectory);
     await fileSystem.writeFileAtomically(getKeyPath(variant), keyStore);
   }
@@ -72,12 +89,25 @@ export function createSigningKeys({
     return key;
   }
 
+  async function isReleaseKeyUnreadable(): Promise<boolean> {
+    return (await hasKeyFile('release')) && (await readKey('release')) === null;
+  }
+
+  async function storeReleaseKey(key: SigningKey): Promise<void> {
+    if (await isReleaseKeyUnreadable()) {
+      const keyStore = await fileSystem.readFile(getKeyPath('release'));
+      await fileSystem.writeFileAtomically(`${keyDirectory}/release-${createId()}.p12`, keyStore);
+    }
+    await writeKey('release', key);
+  }
+
   return {
+    isReleaseKeyUnreadable,
     getKey: (variant) => runExclusively(() => getKey(variant)),
     async conflictsWithReleaseKey(key) {
       const releaseKey = await readKey('release');
       return releaseKey !== null && !isEqual(releaseKey.certificate, key.certificate);
     },
-    storeReleaseKey: (key) => runExclusively(() => writeKey('release', key)),
+    storeReleaseKey: (key) => runExclusively(() => storeReleaseKey(key)),
   };
 }

@@ -37,8 +37,6 @@ export function createPackageJob(jobOptions: PackageJobOptions): BuildJob {
     const projectId = context.project.id;
 
     onStepStart('compile');
-    // An unreadable key is reported before the compilation, which can take minutes.
-    await signingKeys.getKey(variant);
     const libraryPath = await compileAndroidLibrary(packaging, context, configuration);
 
     context.startStep('Assembling');

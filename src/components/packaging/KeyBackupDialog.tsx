@@ -1,15 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { useAppStore } from '@/hooks/useApp';
 import { describeError } from '@/lib/errors';
 import { backupPasswordSchema, MIN_BACKUP_PASSWORD_LENGTH } from '@/lib/validation/backupPassword';
 
-import { Button } from '../ui/Button';
-import { Dialog } from '../ui/Dialog';
-import { Notice } from '../ui/Notice';
+import { FormDialog } from '../ui/FormDialog';
 import { Text } from '../ui/Text';
 import { FormTextField } from '../ui/TextField';
 
@@ -24,13 +21,22 @@ export function KeyBackupDialog({ onClose }: { onClose: () => void }): ReactNode
   const submitForm = form.handleSubmit(async ({ password }) => {
     try {
       if (await backUpReleaseKey(password)) onClose();
+      else form.setError('root', { message: 'The key has not been saved. Tap Save to try again.' });
     } catch (error) {
       form.setError('root', { message: describeError(error) });
     }
   });
 
   return (
-    <Dialog title="Back up release key" onCancel={onClose} onShow={() => form.setFocus('password')}>
+    <FormDialog
+      title="Back up release key"
+      submitLabel="Save"
+      isSubmitting={isSubmitting}
+      errorMessage={errors.root?.message}
+      onSubmit={submitForm}
+      onCancel={onClose}
+      onShow={() => form.setFocus('password')}
+    >
       <Text variant="caption" tone="mutedForeground">
         Keep a copy of the file somewhere other than this phone. A forgotten password cannot be
         recovered.
@@ -54,16 +60,6 @@ export function KeyBackupDialog({ onClose }: { onClose: () => void }): ReactNode
         secureTextEntry
         onSubmitEditing={() => void submitForm()}
       />
-      {errors.root?.message !== undefined && <Notice tone="error" message={errors.root.message} />}
-      <View className="flex-row gap-3">
-        <Button label="Cancel" variant="outline" className="flex-1" onPress={onClose} />
-        <Button
-          label="Save"
-          className="flex-1"
-          isBusy={isSubmitting}
-          onPress={() => void submitForm()}
-        />
-      </View>
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -3,7 +3,12 @@ import { router } from 'expo-router';
 
 import { createFakeServices } from '@dev/fake/createFakeServices';
 import { pickEmptyDirectory } from '@tests/support/git/transfers';
-import { buildPackage, createGuiProject, setPickedFile } from '@tests/support/packaging/guiProject';
+import {
+  buildPackage,
+  createGuiProject,
+  getOnlyFilePath,
+  setPickedFile,
+} from '@tests/support/packaging/guiProject';
 import { SAMPLE_ICON } from '@tests/support/packaging/sampleApk';
 import { fillField, pressControl, renderApp } from '@tests/support/renderApp';
 import { createTestProject } from '@tests/support/testApp';
@@ -121,7 +126,7 @@ test('Settings restores the backup that it saved', async () => {
   await submitBackupDialog('correct horse', 'correct horse');
   await waitFor(() => expect(screen.queryByLabelText('Repeat password')).not.toBeOnTheScreen());
 
-  services.documents.state.pickedPath = `${directory}/peacrab-release-key.p12`;
+  services.documents.state.pickedPath = await getOnlyFilePath(services, directory);
   await pressControl('Restore release key');
   await fillField('Password', 'correct horse');
   await pressControl('Restore');

@@ -1,7 +1,7 @@
 import { createEmitter } from '@/lib/emitter';
 import { LOGCAT_ARGS, parseLogcatLine } from '@/lib/gui/logcat';
 import { getExitCode, PANIC_EXIT_CODE } from '@/lib/gui/previewExit';
-import { createUtf8StreamDecoder } from '@/lib/utf8';
+import { createUtf8LineDecoder } from '@/lib/utf8';
 import type { PreviewModule } from '@modules/toolchain/src/PreviewModule';
 
 import type { PreviewService } from '../PackagingService';
@@ -11,13 +11,12 @@ export function createAndroidPreviewService(native: PreviewModule): PreviewServi
   let openPreview: { isStopRequested: boolean } | undefined;
 
   async function forwardLog(): Promise<{ hasPanicked: boolean }> {
-    const decodeChunk = createUtf8StreamDecoder();
-    let partialLine = '';
+    const decodeLines = createUtf8LineDecoder();
     let hasPanicked = false;
     for (let chunk = await native.readLog(); chunk !== null; chunk = await native.readLog()) {
-      const lines = (partialLine + decodeChunk(chunk)).split('\n');
-      partialLine = lines.pop() ?? '';
-      const entries = lines.map(parseLogcatLine).filter((entry) => entry !== null);
+      const entries = decodeLines(chunk)
+        .map(parseLogcatLine)
+        .filter((entry) => entry !== null);
       hasPanicked ||= entries.some((entry) => entry.isPanic);
       outputEmitter.emitEvent(entries.map((entry) => `${entry.message}\n`).join(''));
     }

@@ -9,6 +9,7 @@ import { pickFileBytes } from '@/api/packaging/pickFileBytes';
 import { createSigningKeys } from '@/api/packaging/SigningKeys';
 import type { System } from '@/api/System';
 import { MAX_ICON_BYTE_COUNT, validateIcon } from '@/lib/apk/icon';
+import { APK_MIME_TYPE } from '@/lib/apk/mimeType';
 import type { PackageArtifact } from '@/lib/model/packageArtifact';
 import { getDefaultPackageOptions, type PackageOptions } from '@/lib/model/packageOptions';
 import type { Project } from '@/lib/model/project';
@@ -19,8 +20,6 @@ import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { ProjectsStore } from '../projects/ProjectsState';
 import type { ExportStore } from '../transfer/exportStore';
 import { createReleaseKeyActions, type ReleaseKeyActions } from './releaseKeyActions';
-
-const APK_MIME_TYPE = 'application/vnd.android.package-archive';
 
 interface PackagingState extends ReleaseKeyActions {
   /** The artifacts of all projects. The newest comes first. */
@@ -84,8 +83,9 @@ export async function createPackagingStore(
       onArtifact: (artifact) =>
         store.setState(({ artifacts }) => ({ artifacts: [artifact, ...artifacts] })),
     });
-    setStep('compile');
     await store.getState().saveOptions(project.id, options);
+    if (options.variant === 'release' && !(await store.getState().prepareReleaseKey())) return null;
+    setStep('compile');
     return builds.getState().startBuild(project, job);
   }
 

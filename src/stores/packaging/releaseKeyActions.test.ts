@@ -1,7 +1,13 @@
 import { createSigningKeys } from '@/api/packaging/SigningKeys';
 import { createFakeServices } from '@dev/fake/createFakeServices';
 import { pickEmptyDirectory } from '@tests/support/git/transfers';
-import { buildPackage, createGuiProject } from '@tests/support/packaging/guiProject';
+import {
+  buildPackage,
+  createGuiProject,
+  getOnlyFilePath,
+} from '@tests/support/packaging/guiProject';
+import { SAMPLE_OPTIONS } from '@tests/support/packaging/sampleApk';
+import { createRunDriver } from '@tests/support/runs';
 import { answerDialog, startTestApp } from '@tests/support/testApp';
 
 const PASSWORD = 'correct horse';
@@ -18,7 +24,7 @@ async function startDevice() {
     createBackup: async () => {
       const directory = await pickEmptyDirectory(services);
       await backUpReleaseKey(PASSWORD);
-      return services.fileSystem.readFile(`${directory}/peacrab-release-key.p12`);
+      return services.fileSystem.readFile(await getOnlyFilePath(services, directory));
     },
   };
 }
@@ -61,6 +67,45 @@ test('a different key is kept when the user cancels', async () => {
   await Promise.all([device.restoreReleaseKey(backup, PASSWORD), answerDialog(device.app, null)]);
 
   expect(await device.getReleaseKey()).toEqual(key);
+});
+
+test('the backups of two keys have different file names', async () => {
+  const backupPaths = [];
+  for (const { services, createBackup } of [await startDevice(), await startDevice()]) {
+    await createBackup();
+    backupPaths.push(...services.fileSystem.listFilePaths(services.documents.storageDirectory));
+  }
+
+  expect(new Set(backupPaths).size).toBe(2);
+});
+
+describe('a release build with an unreadable key', () => {
+  async function startRelease(answer: string | null) {
+    const { app, services } = await startDevice();
+    const keyDirectory = `${app.system.directories.data}/keys`;
+    const { writeText, readText, listFilePaths } = services.fileSystem;
+    writeText(`${keyDirectory}/release.p12`, 'damaged');
+    const project = await createGuiProject(app);
+    const [runId] = await Promise.all([
+      app.stores.packaging
+        .getState()
+        .startPackaging(project, { ...SAMPLE_OPTIONS, variant: 'release' }),
+      answerDialog(app, answer),
+    ]);
+    const { waitForRunEnd } = createRunDriver(app, project);
+    return { runId, waitForRunEnd, keyFileTexts: listFilePaths(keyDirectory).map(readText) };
+  }
+
+  test('does not start when the user declines a new key', async () => {
+    expect(await startRelease(null)).toMatchObject({ runId: null, keyFileTexts: ['damaged'] });
+  });
+
+  test('succeeds with a new key, and keeps the unreadable file', async () => {
+    const { runId, waitForRunEnd, keyFileTexts } = await startRelease('confirm');
+
+    expect((await waitForRunEnd(runId)).state).toBe('succeeded');
+    expect(keyFileTexts).toContain('damaged');
+  });
 });
 
 test('no key or password reaches an argument, the environment, a log or another file', async () => {

@@ -1,5 +1,9 @@
 import { pickFileBytes } from '@/api/packaging/pickFileBytes';
-import type { SigningKeys } from '@/api/packaging/SigningKeys';
+import {
+  encodeVerifiedKeyStore,
+  generateSigningKey,
+  type SigningKeys,
+} from '@/api/packaging/SigningKeys';
 import type { System } from '@/api/System';
 import { runInStagingDirectory } from '@/api/workspace/staging';
 import { UserError } from '@/lib/errors';
@@ -7,12 +11,14 @@ import { UserError } from '@/lib/errors';
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { ExportStore } from '../transfer/exportStore';
 
-const BACKUP_FILE_NAME = 'peacrab-release-key.p12';
+const FINGERPRINT_BYTE_COUNT = 4;
 
 /** A key with its certificate takes about 3 KB. */
 const MAX_BACKUP_BYTE_COUNT = 64 * 1024;
 
 export interface ReleaseKeyActions {
+  /** Offers to replace an unreadable key. Resolves to false when no release can be signed. */
+  prepareReleaseKey: () => Promise<boolean>;
   /** Saves the key to device storage. Resolves to false when the user dismisses the picker. */
   backUpReleaseKey: (password: string) => Promise<boolean>;
   pickKeyBackup: () => Promise<Uint8Array | null>;
@@ -25,6 +31,13 @@ interface ReleaseKeyDependencies {
   feedback: FeedbackStore;
   exports: ExportStore;
   signingKeys: SigningKeys;
+}
+
+/** Naming the file after its key means that it can never replace the backup of another key. */
+function getBackupFileName(certificateDigest: Uint8Array): string {
+  const fingerprint = certificateDigest.subarray(0, FINGERPRINT_BYTE_COUNT);
+  const hexDigits = Array.from(fingerprint, (byte) => byte.toString(16).padStart(2, '0'));
+  return `peacrab-release-key-${hexDigits.join('')}.p12`;
 }
 
 export function createReleaseKeyActions(dependencies: ReleaseKeyDependencies): ReleaseKeyActions {
@@ -40,14 +53,34 @@ export function createReleaseKeyActions(dependencies: ReleaseKeyDependencies): R
     });
   }
 
+  async function prepareReleaseKey(): Promise<boolean> {
+    if (!(await signingKeys.isReleaseKeyUnreadable())) return true;
+    const isConfirmed = await feedback.getState().requestConfirmation({
+      title: 'The release key can no longer be read',
+      message:
+        'Restore it in Settings if you have a backup. A new key cannot update the apps that you released.',
+      confirmLabel: 'Create new key',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return false;
+    await signingKeys.storeReleaseKey(await generateSigningKey(system.packaging, 'release'));
+    return true;
+  }
+
   return {
+    prepareReleaseKey: () =>
+      prepareReleaseKey().catch((error: unknown) => {
+        feedback.getState().reportError('Cannot prepare the release key', error);
+        return false;
+      }),
     async backUpReleaseKey(password) {
-      const { privateKey, certificate } = await signingKeys.getKey('release');
-      const backup = await system.packaging.encodeKeyStore(privateKey, certificate, password);
+      const key = await signingKeys.getKey('release');
+      const backup = await encodeVerifiedKeyStore(system.packaging, key, password);
+      const fileName = getBackupFileName(await system.packaging.digestBytes(key.certificate));
       return runInStagingDirectory(system, async (directory) => {
-        const path = `${directory}/${BACKUP_FILE_NAME}`;
+        const path = `${directory}/${fileName}`;
         await system.fileSystem.writeFileAtomically(path, backup);
-        return dependencies.exports.getState().saveFile(path, BACKUP_FILE_NAME);
+        return dependencies.exports.getState().saveFile(path, fileName);
       });
     },
     // Storage providers disagree on the MIME type of a .p12 file.

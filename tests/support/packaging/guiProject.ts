@@ -44,6 +44,12 @@ export async function buildPackage(
   return { artifact, apkPath: `${app.system.directories.data}/${artifact.filePath}` };
 }
 
+export async function getOnlyFilePath({ fileSystem }: StandInServices, directory: string) {
+  const entries = await fileSystem.listDirectory(directory);
+  if (entries.length !== 1) throw new Error(`Expected one file: entryCount=${entries.length}`);
+  return `${directory}/${entries[0]!.name}`;
+}
+
 /** Makes the simulated picker return a file with the content `bytes`. */
 export async function setPickedFile({ documents, fileSystem }: StandInServices, bytes: Uint8Array) {
   const path = `${documents.storageDirectory}/picked-file`;
