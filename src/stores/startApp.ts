@@ -31,7 +31,7 @@ export async function startApp(services: SystemServices): Promise<AppRuntime> {
 
   async function dispose(): Promise<void> {
     for (const store of Object.values({ ...stores }).reverse()) {
-      const state = store.getState();
+      const state: object = store.getState();
       if (hasDisposeAction(state)) await state.dispose();
     }
     await system.processRunner.dispose();

@@ -1,6 +1,5 @@
-import { decode, encode } from '@msgpack/msgpack';
-
 import type { SystemServices } from '@/services/Services';
+import { decode, encode } from '@msgpack/msgpack';
 
 export const TOKEN_PATH = '/dev-host/token';
 export const SERVICES_PATH = '/dev-host/services';
