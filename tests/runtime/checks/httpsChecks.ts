@@ -1,5 +1,4 @@
-import { registerCleanup } from '@tests/support/cleanup';
-import { runHostGit } from '@tests/support/git/hostFiles';
+import { runHostGit } from '@tests/support/git/hostGit';
 import { startHttpsServer } from '@tests/support/sandbox/httpsServer';
 import type { Sandbox } from '@tests/support/sandbox/Sandbox';
 

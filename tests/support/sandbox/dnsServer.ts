@@ -26,11 +26,13 @@ async function answerQuery(query: Buffer): Promise<Buffer> {
 
 /** Stands in for the app's DNS forwarder until the end of the current test. Returns its port. */
 export async function startDnsServer(): Promise<number> {
-  const socket = createSocket('udp4', (query, sender) => {
-    void answerQuery(query).then((response) => socket.send(response, sender.port, sender.address));
+  const replies: Promise<void>[] = [];
+  const socket = createSocket('udp4', (query, { port, address }) => {
+    replies.push(answerQuery(query).then((response) => socket.send(response, port, address)));
   });
   socket.bind(0, '127.0.0.1');
   await once(socket, 'listening');
-  registerCleanup(() => socket.close());
+  // Sending on a closed socket throws.
+  registerCleanup(() => Promise.all(replies).finally(() => socket.close()));
   return socket.address().port;
 }

@@ -1,7 +1,5 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { createServer } from 'node:https';
 import type { AddressInfo } from 'node:net';
@@ -10,10 +8,10 @@ import { buffer } from 'node:stream/consumers';
 
 import { mapKeys } from 'es-toolkit';
 
-import { registerCleanup } from '../cleanup';
 import { createTarGzip } from '../git/archives';
-import { commitAllFiles, runHostGit } from '../git/hostFiles';
+import { commitAllFiles, runHostGit } from '../git/hostGit';
 import { formatManifest } from '../loopbackRegistry';
+import { createCertificate, listenOnLoopback } from '../loopbackServer';
 import { createTemporaryDirectory } from '../temporaryDirectory';
 import { TEST_HOST_NAME } from './dnsServer';
 
@@ -21,29 +19,6 @@ const CRATE_FILES = {
   'Cargo.toml': formatManifest('greeting'),
   'src/lib.rs': 'pub const TEXT: &str = "Hello, HTTPS!";\n',
 };
-
-function createCertificate(directory: string) {
-  const keyPath = join(directory, 'key.pem');
-  const keyArgs = [
-    '-newkey',
-    'ec',
-    '-pkeyopt',
-    'ec_paramgen_curve:P-256',
-    '-noenc',
-    '-keyout',
-    keyPath,
-  ];
-  const subjectArgs = [
-    '-subj',
-    `/CN=${TEST_HOST_NAME}`,
-    '-addext',
-    `subjectAltName=DNS:${TEST_HOST_NAME}`,
-  ];
-  const cert = execFileSync('openssl', ['req', '-x509', ...keyArgs, ...subjectArgs], {
-    stdio: 'pipe',
-  });
-  return { cert, key: readFileSync(keyPath) };
-}
 
 /** Runs git's own server, which is a CGI program. */
 async function serveGit(projectRoot: string, request: IncomingMessage, response: ServerResponse) {
@@ -92,10 +67,9 @@ export async function startHttpsServer() {
   runHostGit(directory, 'init', '--initial-branch=main', repositoryDirectory);
   commitAllFiles(repositoryDirectory, 'Initial commit', CRATE_FILES);
 
-  const tlsOptions = createCertificate(directory);
-  const server = createServer(tlsOptions);
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  registerCleanup(() => server.close().closeAllConnections());
+  const { cert, key } = createCertificate(directory, 'DNS', TEST_HOST_NAME);
+  const server = createServer({ cert, key });
+  await listenOnLoopback(server);
   const { port } = server.address() as AddressInfo;
   const origin = `https://${TEST_HOST_NAME}:${port}`;
 
@@ -108,7 +82,7 @@ export async function startHttpsServer() {
 
   return {
     port,
-    certificate: tlsOptions.cert,
+    certificate: cert,
     repositoryDirectory,
     repositoryUrl: `${origin}/greeting`,
     indexUrl: `sparse+${origin}/index/`,
