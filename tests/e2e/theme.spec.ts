@@ -30,3 +30,14 @@ test('check 10: the second theme in dark mode applies at once and after a relaun
   await peacrab.openApp('/editor');
   await expectDarkTide();
 });
+
+test('a theme change keeps the screens mounted', async ({ page, peacrab }) => {
+  await peacrab.prepareData();
+  await peacrab.openApp('/settings');
+  const heading = await page.getByText('Appearance').elementHandle();
+
+  await tapControl(page, 'Tide', 'radio');
+  await expect(page.getByRole('radio', { name: 'Tide' })).toBeChecked();
+
+  expect(await heading.evaluate((element) => element.isConnected)).toBe(true);
+});

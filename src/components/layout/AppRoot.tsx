@@ -1,8 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 import { type ComponentProps, type ReactNode, useMemo } from 'react';
-import { useStore } from 'zustand';
 
-import { AppContext } from '@/hooks/useApp';
+import { AppContext, useAppStore } from '@/hooks/useApp';
 import type { Services } from '@/services/Services';
 import type { AppRuntime } from '@/stores/startApp';
 
@@ -13,6 +12,17 @@ export interface AppRootProps extends Pick<Services, 'KeyboardInput' | 'softKeyb
   routes: ComponentProps<typeof ExpoRoot>['context'];
 }
 
+/** Subscribes below `AppRoot`, because each render of `ExpoRoot` remounts every screen. */
+function SettingsThemeProvider({ children }: { children: ReactNode }): ReactNode {
+  const themeName = useAppStore('settings', (state) => state.themeName);
+  const mode = useAppStore('settings', (state) => state.mode);
+  return (
+    <ThemeProvider themeName={themeName} mode={mode}>
+      {children}
+    </ThemeProvider>
+  );
+}
+
 /** Gives the routes their stores, services and theme. */
 export function AppRoot({ runtime, routes, KeyboardInput, softKeyboard }: AppRootProps): ReactNode {
   const { system, stores } = runtime;
@@ -20,13 +30,11 @@ export function AppRoot({ runtime, routes, KeyboardInput, softKeyboard }: AppRoo
     () => ({ system, stores, KeyboardInput, softKeyboard }),
     [system, stores, KeyboardInput, softKeyboard],
   );
-  const themeName = useStore(stores.settings, (state) => state.themeName);
-  const mode = useStore(stores.settings, (state) => state.mode);
   return (
     <AppContext value={app}>
-      <ThemeProvider themeName={themeName} mode={mode}>
+      <SettingsThemeProvider>
         <ExpoRoot context={routes} />
-      </ThemeProvider>
+      </SettingsThemeProvider>
     </AppContext>
   );
 }

@@ -1,6 +1,6 @@
-import Slider from '@react-native-community/slider';
 import addLine from '@iconify-icons/ri/add-line';
 import subtractLine from '@iconify-icons/ri/subtract-line';
+import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
