@@ -9,8 +9,8 @@ import {
   type Span,
   spanSchema,
 } from '@/lib/cargo/rustcSpan';
-import { normalizePath } from '@/lib/paths';
 import type { Diagnostic, DiagnosticFix } from '@/lib/model/diagnostic';
+import { normalizePath } from '@/lib/paths';
 
 import { convertPathToUri } from './fileUri';
 

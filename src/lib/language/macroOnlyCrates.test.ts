@@ -17,7 +17,7 @@ test('omits the dependencies of a local macro that is no workspace member', () =
   expect(findMacroOnlyCrates(fullTree, PROJECT)).toEqual([]);
 });
 
-test('omits a crate that can declare a macro', () => {
+test('omits a crate that is no known parser crate', () => {
   const fullTree = `${PROJECT}gc_derive v0.5.0 (proc-macro)\nsynstructure v0.12.6\n`;
 
   expect(findMacroOnlyCrates(fullTree, PROJECT)).toEqual([]);

@@ -2,7 +2,7 @@ import { difference, uniq } from 'es-toolkit';
 
 /**
  * Matches `syn v2.0.1`, with `(*)` when it is a repeat. Macros use these crates only while they
- * run. Others, such as synstructure, declare macros, which the server cannot find without them.
+ * run. That is not known of other crates, so the server keeps those.
  */
 const PARSER_CRATE_PATTERN = /^(syn|quote|proc-macro2|unicode-ident) v(\S+)(?: \(\*\))?$/gm;
 

@@ -1,8 +1,8 @@
 import type { Text } from '@codemirror/state';
 import { chunk, sumBy } from 'es-toolkit';
 
-import { getParentDirectory, getRelativePath } from '@/lib/paths';
 import { UserError } from '@/lib/errors';
+import { getParentDirectory, getRelativePath } from '@/lib/paths';
 import { encodeUtf8 } from '@/lib/utf8';
 
 import type { System } from '../../System';

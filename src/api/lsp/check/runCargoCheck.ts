@@ -1,7 +1,7 @@
 import { isMissingDependencyFailure, SIGKILL_EXIT_CODE } from '@/lib/cargo/explainFailure';
-import { createLineBuffer } from '@/lib/LineBuffer';
 import { UserError } from '@/lib/errors';
 import { parseCargoFailure, parseCompilerDiagnostic } from '@/lib/language/compilerDiagnostics';
+import { createLineBuffer } from '@/lib/LineBuffer';
 import { type Diagnostic, getDiagnosticKey } from '@/lib/model/diagnostic';
 import { createUtf8StreamDecoder } from '@/lib/utf8';
 
