@@ -73,7 +73,11 @@ async function bootGuest(installDirectory: string) {
 
   const qemu = spawn('qemu-system-aarch64', getQemuArgs(system, diskPath, sshPort));
   await once(qemu, 'spawn');
-  registerCleanup(() => qemu.kill());
+  const closeEvent = once(qemu, 'close');
+  registerCleanup(() => {
+    qemu.kill('SIGKILL');
+    return closeEvent;
+  });
   let consoleOutput = '';
   for (const stream of [qemu.stdout, qemu.stderr]) {
     stream.setEncoding('utf8').on('data', (text: string) => (consoleOutput += text));
