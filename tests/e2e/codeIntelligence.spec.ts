@@ -38,10 +38,10 @@ test('on a small phone: fix a borrow error, rename, and complete beside the curs
   await page.keyboard.type('\nname.capa');
   await page.getByRole('menuitem', { name: 'capacity()' }).waitFor();
   const popup = (await page.getByRole('menu', { name: 'Completions' }).boundingBox())!;
-  const typedName = (await page.getByText('capa', { exact: true }).boundingBox())!;
+  const cursor = (await page.getByTestId('cursor').boundingBox())!;
   const toolbar = (await page.getByRole('button', { name: 'Undo' }).boundingBox())!;
-  const isAboveCursor = popup.y + popup.height <= typedName.y;
-  const isBelowCursor = popup.y >= typedName.y + typedName.height;
+  const isAboveCursor = popup.y + popup.height <= cursor.y;
+  const isBelowCursor = popup.y >= cursor.y + cursor.height;
   expect(isAboveCursor || isBelowCursor).toBe(true);
   expect(popup.y + popup.height).toBeLessThanOrEqual(toolbar.y);
 
