@@ -28,6 +28,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 412, height: 22 }),
 }));
 
+// The test renderer has no native view tags, which each bottom sheet with a list reports.
+const printWarning = console.warn.bind(console);
+console.warn = (message: unknown, ...details: unknown[]) => {
+  if (!String(message).includes('scrollable node handle')) printWarning(message, ...details);
+};
+
 configure({ asyncUtilTimeout: 30_000 });
 
 // Stores change whenever a process prints, which no act() scope can enclose.
