@@ -1,7 +1,7 @@
 //! The start-up object of every Android library.
 //!
-//! bionic's libc.so does not export these functions on arm64, because each needs the handle of the
-//! calling library. Rust's standard library and the libc crate still refer to them.
+//! On Android each library defines these functions for itself, because they pass its own handle to
+//! libc. bionic's libc.so has no `atexit` on arm64.
 
 #![no_std]
 
