@@ -4,13 +4,12 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { basename, dirname } from 'pathe';
 
+import { APK_MIME_TYPE } from '@/lib/apk/mimeType';
 import { hasErrorCode } from '@/lib/errors';
 import { convertPathToUri } from '@/lib/language/fileUri';
 import { requireDocumentsModule } from '@modules/toolchain/src/DocumentsModule';
 
 import type { DocumentService } from '../DocumentService';
-
-const APK_MIME_TYPE = 'application/vnd.android.package-archive';
 
 /** `Intent.FLAG_GRANT_READ_URI_PERMISSION`. */
 const GRANT_READ_PERMISSION_FLAG = 1;
