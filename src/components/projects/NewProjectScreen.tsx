@@ -39,16 +39,14 @@ export function NewProjectScreen(): ReactNode {
 
   const submitForm = form.handleSubmit(async ({ name }) => {
     try {
-      await stores.projects
-        .getState()
-        .createProject({
-          name,
-          packageKind: kind === 'bin' ? 'bin' : 'lib',
-          applyTemplate:
-            kind === 'gui'
-              ? (directory) => applyTemplate(system.fileSystem, templateName, directory)
-              : undefined,
-        });
+      await stores.projects.getState().createProject({
+        name,
+        packageKind: kind === 'bin' ? 'bin' : 'lib',
+        applyTemplate:
+          kind === 'gui'
+            ? (directory) => applyTemplate(system.fileSystem, templateName, directory)
+            : undefined,
+      });
       showTab('/editor');
     } catch (error) {
       form.setError('root', { message: describeError(error) });
