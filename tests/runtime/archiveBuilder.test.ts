@@ -53,7 +53,7 @@ describe('the extracted archive', () => {
   test('has the Rust version that the manifest states', async () => {
     const { layout, manifest } = await startLocalMachine();
 
-    const { version } = manifest.tools.find(({ name }) => name === 'Rust')!;
+    const { version } = manifest.tools.find(({ name }) => name === 'rustc')!;
 
     expect(existsSync(join(layout.rootDirectory, `usr/src/rustc-${version}`))).toBe(true);
   });

@@ -67,12 +67,12 @@ export const TOOLCHAIN_PACKAGES: PackageSet = {
 
 /** The tools that the About screen lists, each with the package that gives its version. */
 export const TOOL_PACKAGE_NAMES = {
-  Rust: 'rustc',
-  Cargo: 'cargo',
+  rustc: 'rustc',
+  cargo: 'cargo',
   'rust-analyzer': 'rust-analyzer',
-  LLD: `lld-${LLVM_VERSION}`,
-  GCC: 'gcc',
-  Git: 'git',
-  Bash: 'bash',
+  lld: `lld-${LLVM_VERSION}`,
+  gcc: 'gcc',
+  git: 'git',
+  bash: 'bash',
   glibc: 'libc6',
 };
