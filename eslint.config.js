@@ -69,8 +69,6 @@ module.exports = defineConfig(
     languageOptions: { parserOptions: { project: 'tsconfig.json', tsconfigRootDir: __dirname } },
     settings: {
       'import-x/extensions': ['.ts', '.tsx'],
-      // Absolute, because dev/ is a second package root that shares these modules.
-      'import-x/external-module-folders': [`${__dirname}/node_modules`],
       'import-x/resolver-next': [createTypeScriptImportResolver()],
     },
     rules: {
@@ -92,6 +90,10 @@ module.exports = defineConfig(
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          // dev/ is a second package root, from which every package counts as internal.
+          pathGroups: [
+            { pattern: '@{,dev,modules,tests,toolchain}/**', group: 'internal', position: 'after' },
+          ],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },
