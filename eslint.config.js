@@ -92,8 +92,13 @@ module.exports = defineConfig(
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
           // dev/ is a second package root, from which every package counts as internal.
           pathGroups: [
-            { pattern: '@{,dev,modules,tests,toolchain}/**', group: 'internal', position: 'after' },
+            {
+              pattern: '{@,@dev,@modules,@tests,@toolchain}/**',
+              group: 'internal',
+              position: 'after',
+            },
           ],
+          pathGroupsExcludedImportTypes: [],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },

@@ -1,6 +1,7 @@
+import { noop } from 'es-toolkit';
+
 import { createEmitter, type Emitter } from '@/lib/emitter';
 import type { ProcessService, ProcessSignal, PtySize } from '@/services/ProcessService';
-import { noop } from 'es-toolkit';
 
 /** Output that may queue up for a paused process before its source is paused too, as in a pipe. */
 const PIPE_CAPACITY_BYTES = 64 * 1024;

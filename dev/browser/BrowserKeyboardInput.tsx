@@ -1,8 +1,3 @@
-import type {
-  KeyboardAction,
-  KeyboardEventPayload,
-  KeyboardInputProps,
-} from '@/services/KeyboardInput';
 import {
   type ClipboardEvent,
   type CSSProperties,
@@ -12,6 +7,12 @@ import {
   useImperativeHandle,
   useRef,
 } from 'react';
+
+import type {
+  KeyboardAction,
+  KeyboardEventPayload,
+  KeyboardInputProps,
+} from '@/services/KeyboardInput';
 
 import {
   applyKeyboardContext,

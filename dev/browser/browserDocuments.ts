@@ -1,6 +1,7 @@
+import { basename } from 'pathe';
+
 import type { DocumentService, StorageDocument } from '@/services/DocumentService';
 import type { SystemServices } from '@/services/Services';
-import { basename } from 'pathe';
 
 import { createStorageDocument, getStorageDirectory } from '../documents/simulatedDocuments';
 import { pickStoragePath } from './storagePicker';

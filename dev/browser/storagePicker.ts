@@ -1,6 +1,7 @@
-import type { DirectoryEntry, FileSystemService } from '@/services/FileSystemService';
 import { sortBy } from 'es-toolkit';
 import { dirname } from 'pathe';
+
+import type { DirectoryEntry, FileSystemService } from '@/services/FileSystemService';
 
 import { createButton, openSystemDialog } from './systemDialog';
 

@@ -1,7 +1,8 @@
+import { basename, dirname } from 'pathe';
+
 import { createEmitter } from '@/lib/emitter';
 import type { DocumentService, StorageDocument } from '@/services/DocumentService';
 import type { FileSystemService } from '@/services/FileSystemService';
-import { basename, dirname } from 'pathe';
 
 import { type CopyFile, copyTree, type TreeCopy } from './copyTree';
 

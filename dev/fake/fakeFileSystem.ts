@@ -1,7 +1,8 @@
+import { basename, dirname, normalize } from 'pathe';
+
 import { isInsideDirectory, isSameOrInside, mapPathThroughMove } from '@/lib/paths';
 import { decodeUtf8, encodeUtf8 } from '@/lib/utf8';
 import type { FileSystemService } from '@/services/FileSystemService';
-import { basename, dirname, normalize } from 'pathe';
 
 import { createPosixError } from '../posixError';
 

@@ -1,8 +1,9 @@
+import { basename } from 'pathe';
+
 import { createEmitter } from '@/lib/emitter';
 import { getErrorMessage } from '@/lib/errors';
 import { createUtf8StreamDecoder, encodeUtf8 } from '@/lib/utf8';
 import type { Environment, ProcessService, ProcessSignal } from '@/services/ProcessService';
-import { basename } from 'pathe';
 
 import { createPosixError } from '../posixError';
 import { createProcessTable, type ProcessTable } from '../ProcessTable';

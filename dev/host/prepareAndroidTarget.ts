@@ -5,6 +5,8 @@ import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
+import { stringify as stringifyToml } from 'smol-toml';
+
 import { UserError } from '@/lib/errors';
 import {
   ANDROID_LIBRARY_DIRECTORY,
@@ -17,7 +19,6 @@ import {
   type AndroidTargetOptions,
   buildAndroidTarget,
 } from '@toolchain/android/buildAndroidTarget';
-import { stringify as stringifyToml } from 'smol-toml';
 
 import { ensureCacheEntry } from './ensureCacheEntry';
 

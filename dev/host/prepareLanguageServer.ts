@@ -5,9 +5,10 @@ import { mkdir, readFile, symlink } from 'node:fs/promises';
 import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
 
+import { uniq } from 'es-toolkit';
+
 import type { Environment } from '@/services/ProcessService';
 import { writeStdSources } from '@toolchain/stdSources/writeStdSources';
-import { uniq } from 'es-toolkit';
 
 import { ensureCacheEntry } from './ensureCacheEntry';
 

@@ -3,9 +3,10 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo, Socket } from 'node:net';
 
-import type { SystemServices } from '@/services/Services';
 import { createProxyServer } from 'httpxy';
 import { type WebSocket, WebSocketServer } from 'ws';
+
+import type { SystemServices } from '@/services/Services';
 
 import { createProcessTable, type ProcessTable } from '../ProcessTable';
 import { SERVICES_PATH, TOKEN_PATH } from './rpc/protocol';

@@ -2,8 +2,9 @@ import { createHash, generateKeyPair, sign, X509Certificate } from 'node:crypto'
 import { promisify } from 'node:util';
 import { crc32 } from 'node:zlib';
 
-import type { PackagingPrimitives, SigningKey } from '@/services/PackagingService';
 import { asn1, pkcs12, pki } from 'node-forge';
+
+import type { PackagingPrimitives, SigningKey } from '@/services/PackagingService';
 
 const RSA_MODULUS_BITS = 2048;
 

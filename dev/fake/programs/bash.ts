@@ -1,7 +1,8 @@
+import { basename } from 'pathe';
+
 import { createSerialQueue } from '@/lib/serialQueue';
 import { SHELL_REPORT_OSC_CODE } from '@/lib/terminal/shellIntegration';
 import { createUtf8StreamDecoder, decodeUtf8 } from '@/lib/utf8';
-import { basename } from 'pathe';
 
 import type { FakeProgram, FakeProgramContext } from '../FakeProgram';
 import { runFakeCargo } from './cargo';

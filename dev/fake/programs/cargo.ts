@@ -1,5 +1,6 @@
-import { getErrorMessage } from '@/lib/errors';
 import { dirname } from 'pathe';
+
+import { getErrorMessage } from '@/lib/errors';
 
 import type { FakeProgram } from '../FakeProgram';
 import { replayBuild } from './cargo/build';

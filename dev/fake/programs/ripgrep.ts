@@ -1,8 +1,9 @@
+import { attempt } from 'es-toolkit';
+import { relative } from 'pathe';
+
 import { createLineMatcher, type TextMatch } from '@/lib/search/lineMatcher';
 import type { SearchQuery } from '@/lib/search/SearchQuery';
 import { encodeUtf8 } from '@/lib/utf8';
-import { attempt } from 'es-toolkit';
-import { relative } from 'pathe';
 
 import type { FakeProgram, FakeProgramContext } from '../FakeProgram';
 

@@ -1,5 +1,6 @@
-import type { SystemServices } from '@/services/Services';
 import { decode, encode } from '@msgpack/msgpack';
+
+import type { SystemServices } from '@/services/Services';
 
 export const TOKEN_PATH = '/dev-host/token';
 export const SERVICES_PATH = '/dev-host/services';

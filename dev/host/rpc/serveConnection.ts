@@ -1,7 +1,8 @@
+import type { WebSocket } from 'ws';
+
 import type { Unsubscribe } from '@/lib/emitter';
 import { getErrorMessage } from '@/lib/errors';
 import type { SystemServices } from '@/services/Services';
-import type { WebSocket } from 'ws';
 
 import { addFlowControl } from './addFlowControl';
 import { decodeClientMessage, encodeMessage, type HostMessage, type ServiceName } from './protocol';

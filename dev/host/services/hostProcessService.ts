@@ -3,6 +3,9 @@ import { once } from 'node:events';
 import { access } from 'node:fs/promises';
 import { constants } from 'node:os';
 
+import { spawn as spawnPty } from '@lydell/node-pty';
+import { noop } from 'es-toolkit';
+
 import { hasErrorCode } from '@/lib/errors';
 import type {
   Environment,
@@ -10,8 +13,6 @@ import type {
   ProcessSignal,
   PtySize,
 } from '@/services/ProcessService';
-import { spawn as spawnPty } from '@lydell/node-pty';
-import { noop } from 'es-toolkit';
 
 import { createPosixError } from '../../posixError';
 import type { ProcessTable } from '../../ProcessTable';

@@ -4,9 +4,10 @@ import { homedir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
 
+import { noop, once } from 'es-toolkit';
+
 import type { Environment } from '@/services/ProcessService';
 import type { ToolchainLayout, ToolchainService, ToolVersion } from '@/services/ToolchainService';
-import { noop, once } from 'es-toolkit';
 
 import { prepareLanguageServer } from '../prepareLanguageServer';
 

@@ -1,6 +1,7 @@
+import { relative } from 'pathe';
+
 import { findTests } from '@/lib/cargo/findTests';
 import { decodeUtf8 } from '@/lib/utf8';
-import { relative } from 'pathe';
 
 import type { FakeProgram, FakeProgramContext } from '../../FakeProgram';
 import { findOption } from '../findOption';

@@ -1,5 +1,6 @@
-import { createId } from '@/lib/createId';
 import { union } from 'es-toolkit';
+
+import { createId } from '@/lib/createId';
 
 import type { FakeProgramContext } from '../../FakeProgram';
 

@@ -1,10 +1,11 @@
+import * as lsp from 'vscode-languageserver-protocol';
+
 import { createByteConnection } from '@/api/lsp/connection';
 import { decodeRange } from '@/api/lsp/conversions';
 import { SERVER_STATUS_NOTIFICATION } from '@/api/lsp/runLanguageServer';
 import { getOffsetRange } from '@/lib/documents/positions';
 import { createDocument } from '@/lib/documents/textFormat';
 import { convertPathToUri, convertUriToPath } from '@/lib/language/fileUri';
-import * as lsp from 'vscode-languageserver-protocol';
 
 import type { FakeProgram } from '../../FakeProgram';
 // Recorded from rust-analyzer 1.96, with fewer capabilities and completions.
