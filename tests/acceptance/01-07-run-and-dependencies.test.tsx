@@ -155,6 +155,7 @@ describe('Run', () => {
   test('Run in terminal shows the program in the Terminal tab', async () => {
     await openProject();
     await pressControl('Run');
+    await screen.findByText('Success');
 
     await chooseCargoCommand('Run in terminal');
 
