@@ -71,8 +71,8 @@ test('check 4: Go to Definition opens lib.rs with the cursor at the definition',
   await waitFor(() => expect(app.getMarkedText()).toContain('pub fn $0add('));
 });
 
-test('Find References lists each line, and a row jumps to it', async () => {
-  const app = await chooseForCall('Find References');
+test('Find references lists each line, and a row jumps to it', async () => {
+  const app = await chooseForCall('Find references');
 
   await pressControl(/^pub fn add/);
 

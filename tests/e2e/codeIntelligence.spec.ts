@@ -29,7 +29,7 @@ test('on a small phone: fix a borrow error, rename, and complete beside the curs
   await expect(page.getByLabel('Error on line 4')).toBeHidden();
 
   await performLongPress(page, await getCenter(page.getByText('main', { exact: true })));
-  await tapControl(page, 'Rename Symbol', 'menuitem');
+  await tapControl(page, 'Rename symbol', 'menuitem');
   await page.getByLabel('New name').fill('start');
   await tapControl(page, 'Rename');
   await expect.poll(() => readText('src/main.rs')).toMatch(/fn start.*drop\(name\.clone\(\)\)/s);

@@ -88,7 +88,7 @@ describe.each([
     expect(errorMessage).toBe('Invalid regular expression');
   });
 
-  test('Go to File ranks the closest name first', async () => {
+  test('Go to file ranks the closest name first', async () => {
     const paths = [
       'src/parser/expr.rs',
       'src/compare_server.rs',

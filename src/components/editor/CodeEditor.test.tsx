@@ -85,7 +85,7 @@ test.each([
   const app = await openEditor();
 
   await pressControl(openerName);
-  await pressControl('Toggle Comment', role);
+  await pressControl('Toggle comment', role);
 
   expect(app.getText()).toBe(`// $0${CODE}`);
 });

@@ -72,12 +72,12 @@ function FileTree({ projectDirectory }: { projectDirectory: string }): ReactNode
         </Text>
         <IconButton
           icon={fileSearchLine}
-          label="Go to File"
+          label="Go to file"
           onPress={() => router.push('/go-to-file')}
         />
         <IconButton
           icon={searchEyeLine}
-          label="Search Project"
+          label="Search project"
           onPress={() => router.push('/search')}
         />
         <IconButton

@@ -113,20 +113,20 @@ test('a file outside the project says that it is read-only', async () => {
   expect(await screen.findByText(/^Read-only/)).toBeOnTheScreen();
 });
 
-test('Go to Line moves the cursor', async () => {
+test('Go to line moves the cursor', async () => {
   const { getActiveFile } = await renderEditor();
 
-  await runMenuCommand('Go to Line');
+  await runMenuCommand('Go to line');
   await fillField('Line number', '3');
   await pressControl('Go');
 
   await waitFor(() => expect(getActiveFile().cursorLine).toBe(2));
 });
 
-test('Go to File opens a file by some letters of its name', async () => {
+test('Go to file opens a file by some letters of its name', async () => {
   await renderEditor();
 
-  await runMenuCommand('Go to File');
+  await runMenuCommand('Go to file');
   await fillField('File name', 'prsr');
   await pressControl('src/parser.rs');
 
@@ -135,7 +135,7 @@ test('Go to File opens a file by some letters of its name', async () => {
 
 test('Back returns from a search result to where the jump began', async () => {
   await renderEditor();
-  await runMenuCommand('Search Project');
+  await runMenuCommand('Search project');
   await fillField('Search text', 'fn parse');
   await pressControl('src/parser.rs, line 2: pub fn parse() {}');
   await expectActiveTab('parser.rs');

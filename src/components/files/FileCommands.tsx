@@ -76,7 +76,7 @@ export function FileCommands({ fileId }: { fileId: string }): ReactNode {
     },
     {
       id: 'goToLine',
-      label: 'Go to Line',
+      label: 'Go to line',
       icon: hashtag,
       shortcuts: ['Ctrl+G'],
       placement: 'menu',
@@ -85,7 +85,7 @@ export function FileCommands({ fileId }: { fileId: string }): ReactNode {
     },
     {
       id: 'goToFile',
-      label: 'Go to File',
+      label: 'Go to file',
       icon: fileSearchLine,
       shortcuts: ['Ctrl+P'],
       placement: 'menu',
@@ -94,7 +94,7 @@ export function FileCommands({ fileId }: { fileId: string }): ReactNode {
     },
     {
       id: 'searchProject',
-      label: 'Search Project',
+      label: 'Search project',
       icon: searchEyeLine,
       shortcuts: ['Ctrl+Shift+F'],
       placement: 'menu',
@@ -110,7 +110,7 @@ export function FileCommands({ fileId }: { fileId: string }): ReactNode {
     },
     {
       id: 'jumpBack',
-      label: 'Go Back',
+      label: 'Go back',
       icon: arrowLeftLine,
       shortcuts: ['Alt+ArrowLeft'],
       runCommand: () => void actions.jumpBack(),

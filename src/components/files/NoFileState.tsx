@@ -16,7 +16,7 @@ export function NoFileState(): ReactNode {
   return (
     <EmptyState icon={fileCodeLine} title="No file open" message="Choose a file to start editing.">
       <Button label="Browse files" onPress={openDrawer} />
-      <Button label="Go to File" variant="outline" onPress={() => router.push('/go-to-file')} />
+      <Button label="Go to file" variant="outline" onPress={() => router.push('/go-to-file')} />
     </EmptyState>
   );
 }

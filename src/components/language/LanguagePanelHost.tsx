@@ -61,7 +61,7 @@ export function LanguagePanelHost({ panel }: { panel: LanguagePanel }): ReactNod
     return <Sheet isOpen onClose={closePanel} key={panel.type} {...getSheetProps(panel)} />;
   return (
     <PromptDialog
-      title="Rename Symbol"
+      title="Rename symbol"
       label="New name"
       initialValue={panel.name}
       confirmLabel="Rename"

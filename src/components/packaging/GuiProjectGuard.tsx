@@ -29,7 +29,7 @@ export function GuiProjectGuard({ title, children }: GuiProjectGuardProps): Reac
           title="Only GUI projects can be packaged"
           message={`${project.name} has no window for Android to show.`}
         >
-          <Button label="New project" onPress={() => router.replace('/new-project')} />
+          <Button label="New Project" onPress={() => router.replace('/new-project')} />
         </EmptyState>
       )}
     </StackScreen>

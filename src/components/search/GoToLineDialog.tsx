@@ -17,7 +17,7 @@ export function GoToLineDialog({ fileId, onClose }: GoToLineDialogProps): ReactN
   if (file === undefined) return null;
   return (
     <PromptDialog
-      title="Go to Line"
+      title="Go to line"
       label="Line number"
       hint={`The cursor is on line ${file.cursorLine + 1} of ${file.content.lines}.`}
       inputMode="numeric"

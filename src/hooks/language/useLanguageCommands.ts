@@ -23,7 +23,7 @@ const NAVIGATION_COMMANDS = [
   { id: 'declaration', label: 'Go to Declaration', icon: mapPinLine },
   { id: 'typeDefinition', label: 'Go to Type Definition', icon: box3Line },
   { id: 'implementation', label: 'Go to Implementation', icon: stackLine, shortcuts: ['Ctrl+F12'] },
-  { id: 'references', label: 'Find References', icon: linksLine, shortcuts: ['Shift+F12'] },
+  { id: 'references', label: 'Find references', icon: linksLine, shortcuts: ['Shift+F12'] },
 ] as const;
 
 /** Adds the language features to the editor's menus and shortcuts while a Rust file is active. */
@@ -57,7 +57,7 @@ export function useLanguageCommands(): void {
     })),
     {
       id: 'renameSymbol',
-      label: 'Rename Symbol',
+      label: 'Rename symbol',
       icon: editLine,
       shortcuts: ['F2'],
       placement: 'symbol',
@@ -66,7 +66,7 @@ export function useLanguageCommands(): void {
     },
     {
       id: 'expandSelection',
-      label: 'Expand Selection',
+      label: 'Expand selection',
       icon: expandLeftRightLine,
       shortcuts: ['Alt+Shift+ArrowRight'],
       placement: 'symbol',

@@ -98,7 +98,7 @@ const CLIPBOARD_COMMANDS: EditorCommand[] = [
 const LINE_COMMANDS: EditorCommand[] = [
   {
     id: 'toggleComment',
-    label: 'Toggle Comment',
+    label: 'Toggle comment',
     icon: slashCommands2,
     ...bindEdit(['Ctrl+/'], toggleComment),
   },
@@ -111,25 +111,25 @@ const LINE_COMMANDS: EditorCommand[] = [
   { id: 'indent', label: 'Indent', icon: indentIncrease, ...bindEdit(['Ctrl+]'], indentLines) },
   {
     id: 'moveLineUp',
-    label: 'Move Line Up',
+    label: 'Move line up',
     icon: arrowUpDoubleLine,
     ...bindEdit(['Alt+ArrowUp'], (state) => moveLines(state, -1)),
   },
   {
     id: 'moveLineDown',
-    label: 'Move Line Down',
+    label: 'Move line down',
     icon: arrowDownDoubleLine,
     ...bindEdit(['Alt+ArrowDown'], (state) => moveLines(state, 1)),
   },
   {
     id: 'duplicateLine',
-    label: 'Duplicate Line',
+    label: 'Duplicate line',
     icon: insertRowBottom,
     ...bindEdit(['Ctrl+D', 'Alt+Shift+ArrowDown'], duplicateLines),
   },
   {
     id: 'deleteLine',
-    label: 'Delete Line',
+    label: 'Delete line',
     icon: deleteRow,
     ...bindEdit(['Ctrl+Shift+K'], deleteLines),
   },
