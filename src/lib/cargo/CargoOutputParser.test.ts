@@ -9,6 +9,7 @@ import { createCargoOutputParser } from './CargoOutputParser';
 const formatLine = (message: object) => `${JSON.stringify(message)}\n`;
 const BUILD_FINISHED_LINE = formatLine(recordedMessages.buildSucceeded);
 const RUNNING_LINE = '     Running `demo`\n';
+const FAILURE_SUMMARY_LINE = '\x1b[K\x1b[91merror\x1b[0m: could not compile `demo`\n';
 
 function createFixture() {
   const { applyEvent, getOutput } = createOutputBuffer();
@@ -97,6 +98,25 @@ test('shows the program’s output after cargo’s when stdout is read first', (
   parser.appendStderr(RUNNING_LINE);
 
   expect(getText()).toBe('Running `demo`\nGuess: ');
+});
+
+test('shows the failure summary and the lines below it after the error that is read later', () => {
+  const { parser, getText } = createFixture();
+
+  parser.appendStderr(`${FAILURE_SUMMARY_LINE}warning: build failed\n`);
+  parser.appendStdout(formatLine(recordedMessages.mismatchedTypes));
+  parser.appendStdout(formatLine(recordedMessages.buildFailed));
+
+  expect(getText()).toMatch(/mismatched types.*could not compile.*build failed/s);
+});
+
+test('shows the failure summary when cargo is stopped before the build finishes', () => {
+  const { parser, getText } = createFixture();
+
+  parser.appendStderr(FAILURE_SUMMARY_LINE);
+  parser.finishParsing();
+
+  expect(getText()).toBe('error: could not compile `demo`');
 });
 
 test('does not report a compilation when every artifact is fresh', () => {

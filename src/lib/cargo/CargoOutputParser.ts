@@ -19,6 +19,7 @@ const VERB_FIELD_WIDTH = 13;
 
 const PROGRESS_PATTERN = /^\s*Building \[.*\] (\d+)\/(\d+)/;
 const PROGRAM_START_PATTERN = /^( {5}Running| {3}Doc-tests) /;
+const FAILURE_SUMMARY_PREFIX = 'error: could not compile ';
 
 export interface BuildProgress {
   completedUnitCount: number;
@@ -67,12 +68,14 @@ function shortenStatusLine(line: string): string {
  * Separates cargo's output from that of the program it starts. Stdout is cargo's JSON up to
  * `build-finished`, and stderr is cargo's status lines up to `Running`. The two pipes can be read
  * in either order, so the program's output is held until both have reached that point.
+ * Status lines from `could not compile` on are held until stdout has given the errors themselves.
  */
 export function createCargoOutputParser(listener: CargoOutputListener): CargoOutputParser {
   const stdout = createLineBuffer();
   const stderr = createLineBuffer();
   const summary: CargoSummary = { artifacts: [], errorText: '', hasProgramStarted: false };
   const reportedDiagnostics = new Set<string>();
+  const heldStatusLines: string[] = [];
   let isStdoutFromCargo = true;
   let isStderrFromCargo = true;
 
@@ -82,6 +85,15 @@ export function createCargoOutputParser(listener: CargoOutputListener): CargoOut
 
   function recordErrorText(text: string): void {
     summary.errorText = (summary.errorText + stripAnsi(text)).slice(-MAX_ERROR_TEXT_LENGTH);
+  }
+
+  function emitStatusLine(line: string): void {
+    emitText(shortenStatusLine(line));
+    recordErrorText(line);
+  }
+
+  function flushStatusLines(): void {
+    for (const line of heldStatusLines.splice(0)) emitStatusLine(line);
   }
 
   /** Cargo repeats a diagnostic for each target that compiles its file. */
@@ -101,6 +113,7 @@ export function createCargoOutputParser(listener: CargoOutputListener): CargoOut
       summary.artifacts.push({ targetName: target.name, filePaths: filenames, isFresh: fresh });
     } else if (cargoMessage.reason === 'build-finished') {
       isStdoutFromCargo = false;
+      flushStatusLines();
       const hasCompiled = summary.artifacts.some((artifact) => !artifact.isFresh);
       if (cargoMessage.success && hasCompiled) listener.onCompiled?.();
     }
@@ -122,9 +135,11 @@ export function createCargoOutputParser(listener: CargoOutputListener): CargoOut
   }
 
   function handleStatusLine(line: string): void {
-    emitText(shortenStatusLine(line));
-    recordErrorText(line);
-    if (PROGRAM_START_PATTERN.test(stripAnsi(line))) isStderrFromCargo = false;
+    const plainLine = stripAnsi(line);
+    const hasFailed = heldStatusLines.length > 0 || plainLine.startsWith(FAILURE_SUMMARY_PREFIX);
+    if (hasFailed && isStdoutFromCargo) heldStatusLines.push(line);
+    else emitStatusLine(line);
+    if (PROGRAM_START_PATTERN.test(plainLine)) isStderrFromCargo = false;
   }
 
   function forwardProgramOutput(): void {
@@ -160,6 +175,7 @@ export function createCargoOutputParser(listener: CargoOutputListener): CargoOut
     finishParsing() {
       emitText(stdout.takeRemainder());
       handleStatusLine(stderr.takeRemainder());
+      flushStatusLines();
       return summary;
     },
   };
