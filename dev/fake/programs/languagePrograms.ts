@@ -1,6 +1,7 @@
 import { relative } from 'pathe';
 
 import type { FakeProgram } from '../FakeProgram';
+import { findOption } from './findOption';
 import { runRustAnalyzer } from './rustAnalyzer/rustAnalyzer';
 import { runRustc } from './rustc/rustc';
 
@@ -8,7 +9,7 @@ const GREP_NO_MATCH_EXIT_CODE = 1;
 
 /** Answers only the shadow copy's listing of the files outside `target/`. */
 const runFind: FakeProgram = async ({ args, cwd, fileSystem, writeStdout }) => {
-  if (!args.includes('-printf')) return 0;
+  if (!args.includes('-printf') || findOption(args, '-type') === 'l') return 0;
   for (const path of fileSystem.listFilePaths(cwd)) {
     const info = await fileSystem.getFileInfo(path);
     if (info === null || path.startsWith(`${cwd}/target/`)) continue;

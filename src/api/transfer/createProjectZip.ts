@@ -1,15 +1,26 @@
+import { isEscapingSymlink } from '@/lib/archive/ArchiveScanner';
 import { BUILD_OUTPUT } from '@/lib/cargo/projectLayout';
 import type { TransferContext } from '@/lib/model/transfer';
-import { getParentDirectory, getRelativePath } from '@/lib/paths';
+import { getParentDirectory, getRelativePath, isSameOrInside } from '@/lib/paths';
 
 import type { ProcessRunner } from '../process/ProcessRunner';
 import { getExcludeArgs, runBsdtar } from './runBsdtar';
 
+/** Keeps `find` out of the project's own build output. */
+const PRUNE_ARGS = ['-path', `./${BUILD_OUTPUT.directoryName}`, '-prune', '-o'];
+
+/** A project and what its zip leaves out. All paths are absolute. */
+interface ZipPlan {
+  projectDirectory: string;
+  buildOutputPaths: string[];
+  /** An import refuses a zip that holds one of these. */
+  escapingSymlinkPaths: string[];
+}
+
 /** Returns the absolute paths of the build output directories below `cwd`. */
 async function findBuildOutput(processRunner: ProcessRunner, cwd: string): Promise<string[]> {
   const { directoryName, markerFileName } = BUILD_OUTPUT;
-  const skipArgs = ['-path', `./${directoryName}`, '-prune', '-o'];
-  const args = ['.', ...skipArgs, '-path', `*/${directoryName}/${markerFileName}`, '-print0'];
+  const args = ['.', ...PRUNE_ARGS, '-path', `*/${directoryName}/${markerFileName}`, '-print0'];
   const { stdout } = await processRunner.runCommand({ program: 'find', args, cwd });
   const markerPaths = stdout.split('\0').slice(0, -1);
   return [
@@ -18,18 +29,39 @@ async function findBuildOutput(processRunner: ProcessRunner, cwd: string): Promi
   ];
 }
 
-/** Writes the project, wrapped in one directory, with its links and modes and no build output. */
-export async function createProjectZip(
+/** Returns the absolute paths of the symlinks that lead out of `cwd`. */
+async function findEscapingSymlinks(processRunner: ProcessRunner, cwd: string): Promise<string[]> {
+  const args = ['.', ...PRUNE_ARGS, '-type', 'l', '-printf', '%P\\0%l\\0'];
+  const { stdout } = await processRunner.runCommand({ program: 'find', args, cwd });
+  return [...stdout.matchAll(/([^\0]+)\0([^\0]+)\0/g)]
+    .filter(([, path = '', linkTarget = '']) => isEscapingSymlink(path, linkTarget))
+    .map(([, path = '']) => `${cwd}/${path}`);
+}
+
+export async function planProjectZip(
   processRunner: ProcessRunner,
   projectDirectory: string,
+): Promise<ZipPlan> {
+  const buildOutputPaths = await findBuildOutput(processRunner, projectDirectory);
+  const symlinkPaths = await findEscapingSymlinks(processRunner, projectDirectory);
+  const escapingSymlinkPaths = symlinkPaths.filter(
+    (path) => !buildOutputPaths.some((directory) => isSameOrInside(path, directory)),
+  );
+  return { projectDirectory, buildOutputPaths, escapingSymlinkPaths };
+}
+
+/** Writes the project, wrapped in one directory, with its modes and the links that stay in it. */
+export async function createProjectZip(
+  processRunner: ProcessRunner,
+  { projectDirectory, buildOutputPaths, escapingSymlinkPaths }: ZipPlan,
   outputPath: string,
   { abortSignal, onProgress }: TransferContext,
 ): Promise<void> {
   const cwd = getParentDirectory(projectDirectory);
   const name = getRelativePath(cwd, projectDirectory);
   onProgress({ label: `Compressing ${name}`, fraction: null });
-  const buildOutputPaths = await findBuildOutput(processRunner, projectDirectory);
-  const excludeArgs = getExcludeArgs(buildOutputPaths.map((path) => getRelativePath(cwd, path)));
+  const excludedPaths = [...buildOutputPaths, ...escapingSymlinkPaths];
+  const excludeArgs = getExcludeArgs(excludedPaths.map((path) => getRelativePath(cwd, path)));
   await runBsdtar(processRunner, {
     // -H follows the project's own directory, which the terminal can have made a symlink.
     args: ['--format=zip', '-H', ...excludeArgs, '-cf', outputPath, '--', name],

@@ -60,6 +60,11 @@ function getLinkDepth(linkSegments: string[], linkTarget: string): number {
   return linkSegments.length - 1 - parentCount;
 }
 
+/** Whether an import refuses the symlink at `path`, which is relative to its project. */
+export function isEscapingSymlink(path: string, linkTarget: string): boolean {
+  return getLinkDepth(splitPath(path), linkTarget) < 0;
+}
+
 function getAppleDoublePath(segments: string[]): string {
   return [...segments.slice(0, -1), `._${segments.at(-1) ?? ''}`].join('/');
 }

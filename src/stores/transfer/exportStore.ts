@@ -3,19 +3,25 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createSharedFilePath } from '@/api/documents/createSharedFilePath';
 import { type SaveDestination, saveToStorage } from '@/api/documents/saveToStorage';
 import type { System } from '@/api/System';
-import { createProjectZip } from '@/api/transfer/createProjectZip';
+import { createProjectZip, planProjectZip } from '@/api/transfer/createProjectZip';
 import { scanArchive } from '@/api/transfer/scanArchive';
 import { runInStagingDirectory } from '@/api/workspace/staging';
 import { getProjectDirectory } from '@/lib/appDirectories';
-import { MAX_IMPORT_BYTES } from '@/lib/archive/importRules';
+import { createMissingManifestError, MAX_IMPORT_BYTES } from '@/lib/archive/importRules';
+import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
 import { describeError, hasErrorCode } from '@/lib/errors';
+import { formatCount } from '@/lib/formatCount';
 import type { Project } from '@/lib/model/project';
 import type { TransferContext } from '@/lib/model/transfer';
+import { getRelativePath } from '@/lib/paths';
 
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { chooseDestination } from './chooseDestination';
 import type { TransferStore } from './transferStore';
+
+/** More would push a dialog's buttons off a small screen. */
+const MAX_LISTED_PATH_COUNT = 8;
 
 /** Each action reports its own result to the user, and resolves to whether it succeeded. */
 interface ExportState {
@@ -40,6 +46,12 @@ function describeSaveError(error: unknown): string {
     : describeError(error);
 }
 
+function formatPathList(paths: readonly string[]): string {
+  const lines = paths.slice(0, MAX_LISTED_PATH_COUNT);
+  if (paths.length > lines.length) lines.push(`and ${paths.length - lines.length} more`);
+  return lines.join('\n');
+}
+
 export function createExportStore({
   system,
   feedback,
@@ -59,21 +71,30 @@ export function createExportStore({
     return getProjectDirectory(system.directories, project);
   }
 
-  /** Asks before a zip that Import refuses is taken for a backup, or replaces a good one. */
-  async function verifyZip(name: string, zipPath: string, context: TransferContext): Promise<void> {
-    try {
-      await scanArchive(system.processRunner, zipPath, MAX_IMPORT_BYTES, context);
-    } catch (error) {
-      if (context.abortSignal.aborted) throw error;
-      const isConfirmed = await requestConfirmation({
-        title: `This zip of “${name}” cannot be imported again`,
-        message: `${describeError(error)}\n\nOther apps can unpack it. For a backup that Peacrab can import, cancel and fix this first.`,
-        confirmLabel: 'Continue anyway',
-      });
-      if (isConfirmed) return;
-      cancelTransfer();
-      throw error;
-    }
+  /** Cancels the transfer and rejects unless the user confirms. */
+  async function requireConfirmation(
+    request: Parameters<typeof requestConfirmation>[0],
+  ): Promise<void> {
+    if (await requestConfirmation(request)) return;
+    cancelTransfer();
+    throw new Error(`Export was not confirmed: title=${request.title}`);
+  }
+
+  /** Asks before a copy that Import refuses is taken for a backup, or replaces a good one. */
+  function confirmUnimportableCopy({ name }: Project, importError: unknown): Promise<void> {
+    return requireConfirmation({
+      title: `This copy of “${name}” cannot be imported again`,
+      message: `${describeError(importError)}\n\nOther apps can open it. For a backup that Peacrab can import, cancel and fix this first.`,
+      confirmLabel: 'Continue anyway',
+    });
+  }
+
+  function confirmOmittedSymlinks({ name }: Project, paths: readonly string[]): Promise<void> {
+    return requireConfirmation({
+      title: `Leave ${formatCount(paths.length, 'link')} out of ${name}.zip?`,
+      message: `Peacrab cannot import links that may lead outside the project. The zip will have everything except:\n\n${formatPathList(paths)}`,
+      confirmLabel: 'Leave out',
+    });
   }
 
   function createZipItem(project: Project): ExportItem {
@@ -81,9 +102,32 @@ export function createExportStore({
       name: `${project.name}.zip`,
       async prepareSource(zipPath, context) {
         const directory = await prepareDirectory(project);
-        await createProjectZip(system.processRunner, directory, zipPath, context);
-        await verifyZip(project.name, zipPath, context);
+        const plan = await planProjectZip(system.processRunner, directory);
+        const symlinkPaths = plan.escapingSymlinkPaths.map((path) =>
+          getRelativePath(directory, path),
+        );
+        if (symlinkPaths.length > 0) await confirmOmittedSymlinks(project, symlinkPaths.sort());
+        await createProjectZip(system.processRunner, plan, zipPath, context);
+        try {
+          await scanArchive(system.processRunner, zipPath, MAX_IMPORT_BYTES, context);
+        } catch (error) {
+          if (context.abortSignal.aborted) throw error;
+          await confirmUnimportableCopy(project, error);
+        }
         return zipPath;
+      },
+    };
+  }
+
+  function createDirectoryItem(project: Project): ExportItem {
+    return {
+      name: project.name,
+      async prepareSource() {
+        const directory = await prepareDirectory(project);
+        if ((await system.fileSystem.getFileInfo(`${directory}/${CARGO_MANIFEST_NAME}`)) === null) {
+          await confirmUnimportableCopy(project, createMissingManifestError());
+        }
+        return directory;
       },
     };
   }
@@ -147,8 +191,7 @@ export function createExportStore({
         ],
       });
       if (format === null) return false;
-      const directoryItem = { name: project.name, prepareSource: () => prepareDirectory(project) };
-      return saveItems([format === 'zip' ? createZipItem(project) : directoryItem]);
+      return saveItems([format === 'zip' ? createZipItem(project) : createDirectoryItem(project)]);
     },
 
     saveProjectsAsZips: (projects) => saveItems(projects.map(createZipItem)),

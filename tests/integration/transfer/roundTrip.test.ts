@@ -1,6 +1,7 @@
-import { chmodSync, existsSync, statSync, symlinkSync } from 'node:fs';
+import { chmodSync, existsSync, readFileSync, rmSync, statSync, symlinkSync } from 'node:fs';
 import { dirname } from 'node:path';
 
+import type { AppRuntime } from '@/stores/startApp';
 import { commitAllFiles } from '@tests/support/git/hostGit';
 import { importPath, pickEmptyDirectory } from '@tests/support/git/transfers';
 import { readTree, writeFiles } from '@tests/support/hostFiles';
@@ -40,6 +41,15 @@ async function startWithProject() {
   }
 
   return { app, project, directory, saveProject, runRoundTrip };
+}
+
+/** Answers the dialog that an export shows once it is running, after the choice of a format. */
+async function answerWarning(app: AppRuntime, answer: string | null) {
+  const { feedback, transfer } = app.stores;
+  await waitUntil(
+    () => transfer.getState().transfer !== null && feedback.getState().dialogs.length > 0,
+  );
+  return answerDialog(app, answer);
 }
 
 describe.each(['zip', 'directory'] as const)('a project saved as a %s', (format) => {
@@ -91,32 +101,78 @@ test('a project with a symlink is not saved as a directory, which would lose it'
   expect(app.stores.feedback.getState().toast?.message).toContain('Save it as a zip');
 });
 
-describe('a zip with a link that Import refuses', () => {
-  async function startSave() {
+describe('a symlink that leaves the project', () => {
+  test.each([
+    ['src/link', '../../other'],
+    ['src/link', '/absent/other'],
+    ['src/link', '../../hello/LICENSE'],
+    ['src/link', 'target/../main.rs'],
+    ['src/main', '../../other'],
+    ['src/*', '../../other'],
+    ['src/-[a] \\ é\n$', '../../other'],
+  ])('is all that a zip loses: path=%j, target=%j', async (path, linkTarget) => {
+    const { app, directory, runRoundTrip } = await startWithProject();
+    const expectedTree = readTree(directory);
+    symlinkSync(linkTarget, `${directory}/${path}`);
+
+    const importedDirectory = runRoundTrip('zip');
+    await answerWarning(app, 'confirm');
+
+    expect(readTree(await importedDirectory)).toEqual(expectedTree);
+  });
+
+  test('is named before the zip is saved, unless it is build output', async () => {
+    const { app, directory, saveProject } = await startWithProject();
+    writeFiles(directory, { 'fuzz/target/CACHEDIR.TAG': '' });
+    symlinkSync('/absent', `${directory}/fuzz/target/link`);
+    symlinkSync('/absent', `${directory}/src/link`);
+
+    const [, warning] = await Promise.all([saveProject('zip'), answerWarning(app, null)]);
+
+    expect(warning.message.match(/\S+\/link/g)).toEqual(['src/link']);
+  });
+
+  test('is not left out without a confirmation', async () => {
     const { app, directory, saveProject } = await startWithProject();
     symlinkSync('../other', `${directory}/other`);
-    const savedPath = saveProject('zip');
-    const findWarning = () =>
-      app.stores.feedback.getState().dialogs.find(({ title }) => title.includes('imported again'));
-    await waitUntil(() => findWarning() !== undefined);
-    return { savedPath, warning: findWarning()! };
+
+    const [savedPath] = await Promise.all([saveProject('zip'), answerWarning(app, null)]);
+
+    expect(existsSync(savedPath)).toBe(false);
+  });
+
+  test('brings no outside file into a zip', async () => {
+    const { app, directory, saveProject } = await startWithProject();
+    const other = await createTestProject(app, 'other', { 'secret.txt': '' });
+    symlinkSync(other.directory, `${directory}/other`);
+
+    const [savedPath] = await Promise.all([saveProject('zip'), answerWarning(app, 'confirm')]);
+
+    expect(readFileSync(savedPath, 'latin1')).not.toContain('secret.txt');
+  });
+});
+
+describe.each(['zip', 'directory'] as const)('a %s without a Cargo.toml', (format) => {
+  async function saveWithoutManifest(answer: string | null) {
+    const { app, directory, saveProject } = await startWithProject();
+    rmSync(`${directory}/Cargo.toml`);
+    return Promise.all([saveProject(format), answerWarning(app, answer)]);
   }
 
-  test('has a warning that names the link', async () => {
-    const { warning } = await startSave();
+  test('has a warning that names the cause', async () => {
+    const [, warning] = await saveWithoutManifest(null);
 
-    expect(warning.message).toContain('“hello/other” points outside');
+    expect(warning.title).toContain('cannot be imported again');
+    expect(warning.message).toContain('No Cargo.toml found');
   });
 
   test.each([
     ['confirm', true],
     [null, false],
   ])('is saved only after a confirmation: answer=%s', async (answer, isSaved) => {
-    const { savedPath, warning } = await startSave();
+    const [savedPath] = await saveWithoutManifest(answer);
 
-    warning.submitChoice(answer);
-
-    expect(existsSync(await savedPath)).toBe(isSaved);
+    expect(existsSync(savedPath)).toBe(isSaved);
   });
 });
 
