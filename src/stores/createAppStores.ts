@@ -97,8 +97,15 @@ export async function createAppStores(system: System): Promise<AppStores> {
   const storage = createStorageStore({ system, feedback, projects, dependencies, builds });
 
   const git = createGitStore({ system, projects, openFiles });
-  const gitActions = createGitActionsStore({ system, feedback, projects, openFiles, git });
   const transfer = createTransferStore({ system });
+  const gitActions = createGitActionsStore({
+    system,
+    feedback,
+    projects,
+    openFiles,
+    git,
+    transfer,
+  });
   const imports = createImportStore({ system, feedback, projects, transfer });
   const exportStore = createExportStore({ system, feedback, openFiles, transfer });
   const packaging = await createPackagingStore({

@@ -9,6 +9,10 @@ interface GitOptions {
   stdin?: Uint8Array;
   /** For commands whose exit code 1 means "no match" or "the files differ". */
   allowsExitCodeOne?: boolean;
+  /** Precedes git's explanation when the command fails. */
+  failureSummary?: string;
+  /** Aborting interrupts git, which removes its lock files, and the hook that it is running. */
+  abortSignal?: AbortSignal;
 }
 
 export interface Repository {
@@ -36,11 +40,12 @@ export function openRepository(system: RepositorySystem, project: Project): Repo
     // `.git/config` can make any git command run a program.
     if (!project.isTrusted) throw new Error(`Project is not trusted: name=${project.name}`);
     const { exitCode, stdout, stderr } = await system.processRunner.runCommand(
-      { program: 'git', args, cwd: directory, env },
+      { program: 'git', args, cwd: directory, env, abortSignal: options.abortSignal },
       options.stdin,
     );
     if (exitCode === 0 || (exitCode === 1 && options.allowsExitCodeOne)) return stdout;
-    throw createCommandFailure('Git reported a problem:', stdout + stderr);
+    const summary = options.failureSummary ?? 'Git reported a problem:';
+    throw createCommandFailure(summary, stdout + stderr);
   }
 
   async function getFileKind(path: string): Promise<FileKind | null> {
@@ -52,6 +57,16 @@ export function openRepository(system: RepositorySystem, project: Project): Repo
     isInitialized: async () => (await getFileKind('.git')) !== null,
     getFileKind,
     runGit,
+  };
+}
+
+/** Unless the submodule `isInitialized`, its `runGit` acts on `parent`. */
+export function openSubmodule(parent: Repository, submodulePath: string): Repository {
+  return {
+    directory: `${parent.directory}/${submodulePath}`,
+    isInitialized: async () => (await parent.getFileKind(`${submodulePath}/.git`)) !== null,
+    getFileKind: (path) => parent.getFileKind(`${submodulePath}/${path}`),
+    runGit: (args, options) => parent.runGit(['-C', submodulePath, ...args], options),
   };
 }
 

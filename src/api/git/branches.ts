@@ -35,8 +35,9 @@ export async function switchBranch(repository: Repository, name: string): Promis
   if ((await countCommits(repository, ['HEAD', '--not', '--glob=refs/*'])) > 0) {
     throw new UserError('Your latest commits are on no branch. Create one first to keep them.');
   }
+  const optionArgs = ['--guess', '--no-overwrite-ignore', '--no-recurse-submodules'];
   try {
-    await repository.runGit(['switch', '--guess', '--no-overwrite-ignore', '--', name]);
+    await repository.runGit(['switch', ...optionArgs, '--', name]);
   } catch (error) {
     if (!getErrorMessage(error).includes('before you switch branches')) throw error;
     throw new UserError(`Switching to ${name} would overwrite your changes. Commit them first.`);

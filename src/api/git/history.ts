@@ -37,6 +37,16 @@ export async function countCommits(
   return Number(await runGit(['rev-list', '--count', '--ignore-missing', ...revisions, '--']));
 }
 
+export async function hasCommit({ runGit }: Repository, hash: string): Promise<boolean> {
+  const args = ['rev-parse', '--quiet', '--verify', `${hash}^{commit}`];
+  return (await runGit(args, { allowsExitCodeOne: true })) !== '';
+}
+
+export async function isAncestorOfHead(repository: Repository, hash: string): Promise<boolean> {
+  if (!(await hasCommit(repository, hash))) return false;
+  return (await countCommits(repository, [hash, '--not', 'HEAD'])) === 0;
+}
+
 export function countUnpushedCommitsOfAllBranches(repository: Repository): Promise<number> {
   return countCommits(repository, ['--branches', ...UNPUSHED_REVISIONS]);
 }

@@ -9,7 +9,7 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 
-/** Shows the running clone, import or export. */
+/** Shows the running clone, import, export or long git command. */
 export function TransferDialog(): ReactNode {
   const transfer = useAppStore('transfer', (state) => state.transfer);
   const cancelTransfer = useAppStore('transfer', (state) => state.cancelTransfer);

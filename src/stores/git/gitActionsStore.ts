@@ -11,6 +11,12 @@ import { UNPUSHED_REVISIONS, writePatch } from '@/api/git/history';
 import { hasIdentity, saveIdentity } from '@/api/git/identity';
 import { initializeRepository } from '@/api/git/initializeRepository';
 import { openRepository, type Repository } from '@/api/git/Repository';
+import {
+  type BranchSwitch,
+  cloneMissingSubmodules,
+  planBranchSwitch,
+  switchWithSubmodules,
+} from '@/api/git/submodules';
 import type { System } from '@/api/System';
 import { UserError } from '@/lib/errors';
 import type { Commit } from '@/lib/git/log';
@@ -21,6 +27,7 @@ import type { GitIdentity } from '@/lib/validation/git';
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { type ProjectsStore, selectActiveProject } from '../projects/ProjectsState';
+import type { TransferStore } from '../transfer/transferStore';
 import type { GitStore } from './GitState';
 
 interface CommitDraft {
@@ -43,7 +50,7 @@ interface GitActionsState {
   commitFiles: (
     paths: readonly string[],
     message: string,
-  ) => Promise<'committed' | 'needsIdentity'>;
+  ) => Promise<'committed' | 'cancelled' | 'needsIdentity'>;
   saveIdentity: (identity: GitIdentity) => Promise<void>;
   createBranch: (name: string) => Promise<void>;
 
@@ -69,13 +76,16 @@ export function createGitActionsStore({
   projects,
   openFiles,
   git,
+  transfer,
 }: {
   system: System;
   feedback: FeedbackStore;
   projects: ProjectsStore;
   openFiles: OpenFilesStore;
   git: GitStore;
+  transfer: TransferStore;
 }): GitActionsStore {
+  const { runTransfer } = transfer.getState();
   const enqueueOperation = createSerialQueue();
   // A project is not renamed or deleted in the middle of a git command.
   projects.getState().onProjectClosing(() => enqueueOperation(() => Promise.resolve()));
@@ -99,14 +109,26 @@ export function createGitActionsStore({
     });
   }
 
-  async function reportFailure(summary: string, operation: Promise<void>): Promise<boolean> {
+  /** An `operation` that the user cancels resolves to null. */
+  async function reportFailure(summary: string, operation: Promise<unknown>): Promise<boolean> {
     try {
-      await operation;
-      return true;
+      return (await operation) !== null;
     } catch (error) {
       feedback.getState().reportError(summary, error);
       return false;
     }
+  }
+
+  function runSubmoduleSwitch(plan: BranchSwitch): Promise<unknown> {
+    return runTransfer(`Switching to ${plan.branchName}`, async (context) => {
+      await switchWithSubmodules(system, plan, context);
+      // As in a clone, a submodule that cannot be cloned does not make the branch unusable.
+      await cloneMissingSubmodules(system, plan, context).catch((error: unknown) => {
+        const summary = `Switched to ${plan.branchName}, but a submodule may be missing`;
+        if (context.abortSignal.aborted) feedback.getState().showToast(summary);
+        else feedback.getState().reportError(summary, error);
+      });
+    });
   }
 
   async function sharePatch(commit: Commit | undefined): Promise<void> {
@@ -133,7 +155,11 @@ export function createGitActionsStore({
     commitFiles: (paths, message) =>
       runOnWorkingTree(async (repository, projectId) => {
         if (!(await hasIdentity(repository))) return 'needsIdentity';
-        await commitFiles(repository, new Set(paths), message);
+        const result = await runTransfer('Committing', ({ abortSignal, onProgress }) => {
+          onProgress({ label: 'Waiting for Git and its hooks', fraction: null });
+          return commitFiles(repository, new Set(paths), message, abortSignal);
+        });
+        if (result === null) return 'cancelled';
         set({ draftsByProjectId: omit(get().draftsByProjectId, [projectId]) });
         return 'committed';
       }),
@@ -151,7 +177,12 @@ export function createGitActionsStore({
     switchBranch: (name) =>
       reportFailure(
         'Cannot switch branch',
-        runOnWorkingTree((repository) => switchBranch(repository, name)),
+        runOnWorkingTree(async (repository) => {
+          const plan = await planBranchSwitch(repository, name);
+          return plan.submoduleChanges.length > 0
+            ? runSubmoduleSwitch(plan)
+            : switchBranch(repository, name);
+        }),
       ),
 
     async discardChange(change) {

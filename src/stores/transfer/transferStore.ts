@@ -17,7 +17,7 @@ interface TransferState {
 
 export type TransferStore = StoreApi<TransferState>;
 
-/** The one clone, import or export that is running. It continues with the screen off. */
+/** The one running clone, import, export or long git command. It continues with the screen off. */
 export function createTransferStore({ system }: { system: System }): TransferStore {
   let abortController = new AbortController();
 

@@ -1,10 +1,12 @@
+import type { StandInServices } from '@dev/StandInServices';
+
 import { createTestProject, startTestApp } from '../testApp';
 import { createTestHostServices } from '../testServices';
 import { commitAllFiles, runHostGit } from './hostGit';
 
 /** Starts the app on real git, with a new project on the branch `main` and no commit. */
-export async function startEmptyRepository() {
-  const services = await createTestHostServices();
+export async function startEmptyRepository(hostServices?: StandInServices) {
+  const services = hostServices ?? (await createTestHostServices());
   const app = await startTestApp(services);
   const testProject = await createTestProject(app, 'hello', {
     'a.txt': 'one\ntwo\n',

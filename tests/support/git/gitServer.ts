@@ -65,7 +65,8 @@ export async function startGitServer(services: StandInServices) {
     }
   };
   const httpHost = await listenOnLoopback(http.createServer(handleRequest));
-  const httpsHost = await listenOnLoopback(https.createServer(tlsOptions, handleRequest));
+  const httpsServer = https.createServer(tlsOptions, handleRequest);
+  const httpsHost = await listenOnLoopback(httpsServer);
 
   const baseEnvironment = {
     ...layout.baseEnvironment,
@@ -77,6 +78,8 @@ export async function startGitServer(services: StandInServices) {
   return {
     requestedNames,
     getUrl: (name: string) => `https://${httpsHost}/owner/${name}`,
+    /** Resets every later connection. */
+    dropConnections: () => httpsServer.on('connection', (socket) => socket.destroy()),
     addRepository(name: string, files: Record<string, string> = DEMO_FILES) {
       runHostGit(rootDirectory, 'init', '--initial-branch=main', name);
       commitAllFiles(join(rootDirectory, name), 'Initial commit', files);

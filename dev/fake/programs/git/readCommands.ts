@@ -110,6 +110,9 @@ export const READ_COMMANDS: Record<string, FakeGitCommand> = {
   status: printStatus,
   diff: ({ args, committedFiles, workingFiles }) =>
     formatChanges(args, committedFiles, workingFiles),
+  // The app reads only submodules from these, and the fake has none.
+  'diff-files': () => '',
+  'diff-tree': () => '',
   grep: printLineCounts,
   log: printLog,
   show: printCommit,
