@@ -1,18 +1,15 @@
 import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useCursorAnchor } from '@/hooks/editor/useCursorAnchor';
 import { useAppStore } from '@/hooks/useApp';
 
 import { CompletionPopup, MAX_COMPLETION_LIST_HEIGHT } from './CompletionPopup';
-import { SignaturePopup } from './SignaturePopup';
+import { MAX_SIGNATURE_HEIGHT, SignaturePopup } from './SignaturePopup';
 
 const MAX_POPUP_WIDTH = 340;
 const EDGE_MARGIN = 8;
-
-/** Room for a signature of two lines. */
-const SIGNATURE_HEIGHT = 56;
 
 /**
  * Lays the popups out in two boxes, one ending above the cursor's row and one starting below it.
@@ -23,15 +20,17 @@ export function CursorPopups(): ReactNode {
   const hasCompletions = useAppStore('completion', (state) => state.completions.length > 0);
   const cursor = useCursorAnchor();
   const nameStart = useCursorAnchor(useAppStore('completion', (state) => state.prefix?.from));
+  const { fontScale } = useWindowDimensions();
   if (cursor === null) return null;
 
   const { top, bottom, viewportWidth, viewportHeight } = cursor;
   const width = Math.min(MAX_POPUP_WIDTH, viewportWidth - 2 * EDGE_MARGIN);
   const left = clamp((nameStart ?? cursor).left, EDGE_MARGIN, viewportWidth - width - EDGE_MARGIN);
-  const isListAbove = viewportHeight - bottom < Math.min(top, MAX_COMPLETION_LIST_HEIGHT);
-  const isSignatureAbove = top >= SIGNATURE_HEIGHT;
+  const heightBelow = viewportHeight - bottom;
+  const isListAbove = heightBelow < Math.min(top, MAX_COMPLETION_LIST_HEIGHT);
+  const isSignatureAbove = top >= Math.min(heightBelow, MAX_SIGNATURE_HEIGHT * fontScale);
   // On a small screen the completions get all the room there is.
-  const isCompact = Math.max(top, viewportHeight - bottom) < MAX_COMPLETION_LIST_HEIGHT;
+  const isCompact = Math.max(top, heightBelow) < MAX_COMPLETION_LIST_HEIGHT;
   const list = hasCompletions && (
     <CompletionPopup isAboveCursor={isListAbove} hasSummary={!isCompact} />
   );
