@@ -1,13 +1,12 @@
 import type { Text as Document } from '@codemirror/state';
 import { memoize } from 'es-toolkit';
 import { type ReactNode, useCallback, useMemo } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, useWindowDimensions } from 'react-native';
 
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { decodeText } from '@/lib/documents/textFormat';
-import { highlightCode } from '@/lib/editor/syntax/highlightCode';
-import { rustLanguage } from '@/lib/editor/syntax/rust';
+import { highlightExcerpt } from '@/lib/language/highlightExcerpt';
 import type { FileLocation } from '@/lib/model/position';
 import { selectFileByPath } from '@/stores/openFiles/selectors';
 
@@ -16,19 +15,25 @@ import { SheetList } from '../ui/SheetList';
 import { Text } from '../ui/Text';
 import { LocationLabel } from './LocationLabel';
 
+/** Of the `mono` text variant, at a font scale of 1. */
+const CHARACTER_WIDTH = 8.4;
+const ROW_PADDING = 16;
+
 interface LocationRowProps {
   location: FileLocation;
   readContent: (path: string) => Promise<Document>;
 }
 
 function LocationRow({ location, readContent }: LocationRowProps): ReactNode {
-  const { path, line } = location;
+  const { path, line, column } = location;
+  const { width, fontScale } = useWindowDimensions();
+  const rowLength = Math.floor((width - 2 * ROW_PADDING) / (CHARACTER_WIDTH * fontScale));
   const jumpToLocation = useAppStore('languageTools', (state) => state.jumpToLocation);
   const preview = useAsyncValue(
     useCallback(async () => {
       const { text } = (await readContent(path)).line(line + 1);
-      return highlightCode(text.trim(), rustLanguage).flat();
-    }, [readContent, path, line]),
+      return highlightExcerpt(text, column, rowLength);
+    }, [readContent, path, line, column, rowLength]),
   );
   return (
     <Pressable
