@@ -7,6 +7,7 @@ import { isRustCodeBlock, removeHiddenLines } from '@/lib/language/rustdocMarkdo
 import { Text } from '../ui/Text';
 import { CodeBlock } from './CodeBlock';
 import { MarkdownInline } from './MarkdownInline';
+import { MarkdownTable } from './MarkdownTable';
 
 function NestedBlocks({ tokens }: { tokens: readonly Token[] }): ReactNode {
   return tokens.map((token, index) => <MarkdownBlock key={index} token={token as MarkedToken} />);
@@ -33,7 +34,7 @@ export function MarkdownBlock({ token }: { token: MarkedToken }): ReactNode {
   switch (token.type) {
     case 'heading':
       return (
-        <Text role="heading" variant="header" className="pt-1">
+        <Text role="heading" variant="title" className="pt-2">
           <MarkdownInline tokens={token.tokens} />
         </Text>
       );
@@ -51,7 +52,7 @@ export function MarkdownBlock({ token }: { token: MarkedToken }): ReactNode {
       );
     }
     case 'table':
-      return <CodeBlock code={token.raw.trim()} isRust={false} />;
+      return <MarkdownTable table={token} />;
     case 'list':
       return <MarkdownList list={token} />;
     case 'blockquote':

@@ -2,6 +2,11 @@ import type { MarkedToken, Token } from 'marked';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 
+import { decodeEntities } from '@/lib/language/rustdocMarkdown';
+
+/** Other tags are dropped. Without these, `2<sup>32</sup>` would read as 232. */
+const TEXT_BY_HTML_TAG: Record<string, string> = { '<sup>': '^(', '</sup>': ')', '<br>': '\n' };
+
 function InlineToken({ token }: { token: MarkedToken }): ReactNode {
   switch (token.type) {
     case 'codespan':
@@ -18,9 +23,11 @@ function InlineToken({ token }: { token: MarkedToken }): ReactNode {
       return <MarkdownInline tokens={token.tokens} />;
     case 'text':
     case 'escape':
-      return token.text.replace(/\s*\n\s*/g, ' ');
+      return decodeEntities(token.text).replace(/\s*\n\s*/g, ' ');
     case 'br':
       return '\n';
+    case 'html':
+      return TEXT_BY_HTML_TAG[token.text];
     default:
       return null;
   }

@@ -1,0 +1,65 @@
+import { clsx } from 'clsx';
+import { clamp } from 'es-toolkit';
+import type { Tokens } from 'marked';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+
+import { Text } from '../ui/Text';
+import { MarkdownInline } from './MarkdownInline';
+
+/** A little over the average in a cell's text, at a font scale of 1. */
+const CHARACTER_WIDTH = 9;
+const CELL_PADDING = 12;
+
+/** A shorter word can be wider than the average suggests. */
+const MIN_COLUMN_LENGTH = 5;
+
+/** A cell with more characters wraps. */
+const MAX_COLUMN_LENGTH = 16;
+
+function getColumnLength(rows: readonly Tokens.TableCell[][], columnIndex: number): number {
+  const cellLengths = rows.map((cells) => cells[columnIndex]?.text.length ?? 0);
+  return clamp(Math.max(...cellLengths), MIN_COLUMN_LENGTH, MAX_COLUMN_LENGTH);
+}
+
+/** Scrolls sideways when its columns are wider than the sheet. */
+export function MarkdownTable({ table }: { table: Tokens.Table }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const rows = [table.header, ...table.rows];
+  const columnStyles = table.align.map((align, columnIndex) => ({
+    width: getColumnLength(rows, columnIndex) * CHARACTER_WIDTH * fontScale + 2 * CELL_PADDING,
+    paddingHorizontal: CELL_PADDING,
+    textAlign: align ?? 'left',
+  }));
+  return (
+    <View className="overflow-hidden rounded-lg border border-border">
+      <ScrollView horizontal persistentScrollbar contentContainerStyle={{ flexGrow: 1 }}>
+        <View role="table" className="grow">
+          {rows.map((cells, rowIndex) => (
+            <View
+              key={rowIndex}
+              role="row"
+              className={clsx(
+                'flex-row',
+                rowIndex === 0 ? 'bg-background' : 'border-t border-border',
+              )}
+            >
+              {cells.map((cell, columnIndex) => (
+                <Text
+                  key={columnIndex}
+                  role={cell.header ? 'columnheader' : 'cell'}
+                  variant={cell.header ? 'label' : 'caption'}
+                  className="grow py-2"
+                  style={columnStyles[columnIndex]}
+                >
+                  <MarkdownInline tokens={cell.tokens} />
+                </Text>
+              ))}
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
