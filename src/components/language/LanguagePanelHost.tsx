@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import type { NavigationKind } from '@/api/lsp/requests/navigation';
 import { useEditor } from '@/hooks/editor/useEditor';
 import { useAppStore } from '@/hooks/useApp';
+import { UserError } from '@/lib/errors';
 import type { LanguagePanel } from '@/stores/language/LanguageToolsState';
 
 import { PromptDialog } from '../ui/PromptDialog';
@@ -65,7 +66,10 @@ export function LanguagePanelHost({ panel }: { panel: LanguagePanel }): ReactNod
       label="New name"
       initialValue={panel.name}
       confirmLabel="Rename"
-      onSubmit={(newName) => renameSymbol(panel.location, newName)}
+      onSubmit={(newName) => {
+        if (newName.trim() === '') throw new UserError('Enter a name.');
+        return renameSymbol(panel.location, newName);
+      }}
       onClose={closePanel}
     />
   );
