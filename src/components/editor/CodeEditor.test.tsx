@@ -70,6 +70,22 @@ test('a long press selects the word and opens the menu', async () => {
   expect(await screen.findByRole('menuitem', { name: 'Go to Definition' })).toBeOnTheScreen();
 });
 
+test('closing the long-press menu shows the selection bar', async () => {
+  longPressCode(await openEditor(), 1, 6);
+
+  await pressControl('Close menu');
+
+  expect(await screen.findByRole('button', { name: 'Selection actions' })).toBeOnTheScreen();
+});
+
+test('choosing a symbol command does not show the selection bar', async () => {
+  longPressCode(await openEditor(), 1, 6);
+
+  await pressControl('Documentation', 'menuitem');
+
+  expect(screen.queryByRole('button', { name: 'Selection actions' })).toBeNull();
+});
+
 test('an arrow key repeats while it is held', async () => {
   const app = await openEditor();
 

@@ -13,7 +13,14 @@ export function CodeMenu(): ReactNode {
   const { viewStore } = useEditorContext();
   const anchor = useEditorView((state) => state.menuAnchor);
   const clipboardItems = useCommandItems('clipboard');
-  const items = useCommandItems('symbol');
+  const items = useCommandItems('symbol').map((item) => ({
+    ...item,
+    onSelect() {
+      // The selection bar would otherwise replace the menu, and cover code beside the result.
+      viewStore.setState({ areHandlesVisible: false });
+      item.onSelect();
+    },
+  }));
   const closeMenu = (): void => viewStore.setState({ menuAnchor: null });
   return (
     <Menu
