@@ -25,6 +25,7 @@ test('on a small phone: fix a borrow error, rename, and complete beside the curs
 
   await tapControl(page, 'Problems');
   await tapControl(page, 'Show details');
+  await expect(page.getByRole('button', { name: 'Explain E0382' })).toBeInViewport();
   await tapControl(page, /^Consider cloning/);
   await expect(page.getByLabel('Error on line 4')).toBeHidden();
 
@@ -47,4 +48,22 @@ test('on a small phone: fix a borrow error, rename, and complete beside the curs
 
   await tapControl(page, 'capacity()', 'menuitem');
   await expect.poll(() => readText('src/main.rs')).toContain('name.capacity()');
+});
+
+test('a long signature near the top edge shows its active parameter', async ({ page, peacrab }) => {
+  const parameters = Array.from({ length: 12 }, (_, index) => `parameter_${index}: Option<u64>`);
+  const main = `fn main() {\n\n    // Call.\n}\nfn draw(${parameters.join(', ')}) {}\n`;
+  await page.setViewportSize({ width: 360, height: 640 });
+  await peacrab.prepareData((app) => createTestProject(app, 'hello', { 'src/main.rs': main }));
+  await peacrab.openApp('/editor');
+  await page.getByLabel('Warning on line 5').waitFor();
+  await expect(page.getByLabel('Indexing')).toBeHidden();
+
+  await page.touchscreen.tap(340, (await getCenter(page.getByText('// Call.'))).y);
+  await page.keyboard.type('\ndraw(None, None, None, None,');
+
+  const signature = page.getByRole('tooltip');
+  const activeParameter = signature.getByText('parameter_4: Option<u64>', { exact: true });
+  await expect(activeParameter).toBeInViewport({ ratio: 1 });
+  await expect(signature).toBeInViewport({ ratio: 1 });
 });

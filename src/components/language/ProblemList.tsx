@@ -1,3 +1,4 @@
+import { useBottomSheet } from '@gorhom/bottom-sheet';
 import checkboxCircleLine from '@iconify-icons/ri/checkbox-circle-line';
 import questionLine from '@iconify-icons/ri/question-line';
 import { type ReactNode, useState } from 'react';
@@ -33,12 +34,20 @@ function NoProblemsState({ notice }: { notice: string | null }): ReactNode {
 export function ProblemList({ initialDiagnostic }: { initialDiagnostic?: Diagnostic }): ReactNode {
   const problems = useProblems();
   const notice = useAnalysisNotice();
+  const sheet = useBottomSheet();
   const [expandedKey, setExpandedKey] = useState(
     initialDiagnostic && getDiagnosticKey(initialDiagnostic),
   );
   const [initialIndex] = useState(() =>
     initialDiagnostic ? problems.findIndex((item) => getDiagnosticKey(item) === expandedKey) : 0,
   );
+
+  function toggleDetails(key: string): void {
+    const isOpening = key !== expandedKey;
+    setExpandedKey(isOpening ? key : undefined);
+    // In a half-open sheet the details would open below the edge of the screen.
+    if (isOpening) sheet.expand();
+  }
 
   if (problems.length === 0) {
     return (
@@ -59,7 +68,7 @@ export function ProblemList({ initialDiagnostic }: { initialDiagnostic?: Diagnos
             <ProblemRow
               diagnostic={item}
               isExpanded={key === expandedKey}
-              onToggle={() => setExpandedKey(key === expandedKey ? undefined : key)}
+              onToggle={() => toggleDetails(key)}
             />
           );
         }}
