@@ -53,7 +53,7 @@ function CompletionRow({
   );
 }
 
-function DocumentationSummary(): ReactNode {
+function DocumentationSummary({ isAboveList }: { isAboveList: boolean }): ReactNode {
   const markdown = useAppStore('completion', (state) => state.documentation);
   const showPanel = useAppStore('languageTools', (state) => state.showPanel);
   if (markdown === '') return null;
@@ -61,7 +61,10 @@ function DocumentationSummary(): ReactNode {
     <Pressable
       role="button"
       accessibilityHint="Opens the documentation"
-      className="min-h-11 flex-row items-center bg-background py-1 pr-2 pl-3 active:bg-muted"
+      className={clsx(
+        'min-h-11 flex-row items-center border-border bg-background py-1 pr-2 pl-3 active:bg-muted',
+        isAboveList ? 'border-b' : 'border-t',
+      )}
       onPress={() => showPanel({ type: 'documentation', title: 'Documentation', markdown })}
     >
       <Text variant="caption" tone="mutedForeground" numberOfLines={2} className="flex-1 text-xs">
@@ -107,7 +110,7 @@ export function CompletionPopup({ isAboveCursor, hasSummary }: CompletionPopupPr
           renderItem={({ item, index }) => <CompletionRow completion={item} index={index} />}
         />
       </View>
-      {hasSummary && <DocumentationSummary />}
+      {hasSummary && <DocumentationSummary isAboveList={isAboveCursor} />}
     </Card>
   );
 }
