@@ -23,7 +23,7 @@ export function ClipboardButtons({ items, onPress }: ClipboardButtonsProps): Rea
           role="menuitem"
           disabled={isDisabled}
           className={clsx(
-            'h-12 flex-1 items-center justify-center active:bg-muted',
+            'min-h-12 flex-1 items-center justify-center active:bg-muted',
             isDisabled && 'opacity-40',
           )}
           onPress={() => {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { HighlightedCode } from '../editor/HighlightedCode';
@@ -9,12 +9,13 @@ const FONT_SIZE = 13;
 
 /** Lines do not wrap. The gesture handler's scroll view can be dragged sideways inside a sheet. */
 export function CodeBlock({ code, isRust }: { code: string; isRust: boolean }): ReactNode {
+  const fontSize = FONT_SIZE * useWindowDimensions().fontScale;
   return (
     <View className="overflow-hidden rounded-lg border border-border bg-background">
       <ScrollView horizontal>
         <View className="px-3 py-2">
           {isRust ? (
-            <HighlightedCode code={code} fontSize={FONT_SIZE} />
+            <HighlightedCode code={code} fontSize={fontSize} />
           ) : (
             <Text selectable variant="mono" className="text-xs leading-5">
               {code}

@@ -1,7 +1,7 @@
 import arrowRightSLine from '@iconify-icons/ri/arrow-right-s-line';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, useWindowDimensions } from 'react-native';
 
 import { useCursorAnchor } from '@/hooks/editor/useCursorAnchor';
 import { useAppStore } from '@/hooks/useApp';
@@ -19,11 +19,12 @@ const FULL_CARD_HEIGHT = 88;
 export function LineMessage({ diagnostic }: { diagnostic: Diagnostic }): ReactNode {
   const showPanel = useAppStore('languageTools', (state) => state.showPanel);
   const cursor = useCursorAnchor();
+  const fullHeight = FULL_CARD_HEIGHT * useWindowDimensions().fontScale;
   if (cursor === null) return null;
 
   const heightBelow = cursor.viewportHeight - cursor.bottom;
-  const isBelow = heightBelow >= Math.min(cursor.top, FULL_CARD_HEIGHT);
-  const lineCount = Math.max(cursor.top, heightBelow) >= FULL_CARD_HEIGHT ? 3 : 1;
+  const isBelow = heightBelow >= Math.min(cursor.top, fullHeight);
+  const lineCount = Math.max(cursor.top, heightBelow) >= fullHeight ? 3 : 1;
   return (
     <Card className={clsx('absolute inset-x-2 shadow-lg', isBelow ? 'bottom-2' : 'top-2')}>
       <Pressable

@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+
+/** Holds an empty state at a font scale of 1. */
+const MESSAGE_HEIGHT = 256;
 
 /** A half-open sheet is laid out at its full height, so a centered message would be off screen. */
 export function SheetMessage({ children }: { children: ReactNode }): ReactNode {
-  return <View className="h-64">{children}</View>;
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View className="shrink" style={{ height: MESSAGE_HEIGHT * fontScale }}>
+      {children}
+    </View>
+  );
 }
