@@ -6,6 +6,7 @@ import { createServer } from 'node:http';
 import { memoize } from 'es-toolkit';
 
 import type { System } from '@/api/System';
+import { type Crate, getCrateId } from '@/lib/cargo/dependencyTree';
 import { encodeUtf8 } from '@/lib/utf8';
 
 import { listenOnLoopback } from './loopbackServer';
@@ -17,48 +18,65 @@ export function formatManifest(name: string, additionalLines = '', version = '1.
   return `[package]\nname = "${name}"\nversion = "${version}"\nedition = "2024"\n${additionalLines}\n`;
 }
 
-/** A project that uses `greeting`, the registry's only crate. */
+export interface RegistryCrate extends Crate {
+  /** The text of `src/lib.rs`. */
+  source: string;
+  dependencyNames?: string[];
+}
+
+const GREETING_CRATES: RegistryCrate[] = ['0.1.0', '1.0.0'].map((version) => ({
+  name: 'greeting',
+  version,
+  source: 'pub fn prepare_greeting() {}\n',
+}));
+
+/** A project that uses `greeting`, which the registry serves by default. */
 export const GREETING_PROJECT_FILES = {
   'Cargo.toml': formatManifest('hello', '[dependencies]\ngreeting = "1"'),
   'src/main.rs':
     'fn main() {\n    greeting::prepare_greeting();\n    println!("Hello, crate!");\n}\n',
 };
 
-function createCrateArchive(directory: string, version: string) {
-  const crateDirectory = `${directory}/greeting-${version}`;
+function createCrateArchive(directory: string, crate: RegistryCrate) {
+  const { name, version, source, dependencyNames = [] } = crate;
+  const crateDirectory = `${directory}/${getCrateId(crate)}`;
+  const dependencyLines = dependencyNames.map((dependencyName) => `${dependencyName} = "*"\n`);
+  const sections = `[dependencies]\n${dependencyLines.join('')}[features]\nloud = []`;
   mkdirSync(`${crateDirectory}/src`, { recursive: true });
-  writeFileSync(
-    `${crateDirectory}/Cargo.toml`,
-    formatManifest('greeting', '[features]\nloud = []', version),
-  );
-  writeFileSync(`${crateDirectory}/src/lib.rs`, 'pub fn prepare_greeting() {}\n');
-  return execFileSync('tar', ['-czf', '-', `greeting-${version}`], { cwd: directory });
+  writeFileSync(`${crateDirectory}/Cargo.toml`, formatManifest(name, sections, version));
+  writeFileSync(`${crateDirectory}/src/lib.rs`, source);
+  return execFileSync('tar', ['-czf', '-', getCrateId(crate)], { cwd: directory });
 }
 
 /** Serves a sparse registry on loopback, and makes the app's cargo use it in place of crates.io. */
-export async function startLoopbackRegistry({ directories, fileSystem }: System) {
+export async function startLoopbackRegistry(
+  { directories, fileSystem }: System,
+  crates = GREETING_CRATES,
+) {
   const directory = await createTemporaryDirectory();
   // The fake cargo sends no request, so tests on the fake need no `tar`.
-  const getArchive = memoize((version: string) => createCrateArchive(directory, version));
+  const getArchive = memoize((crate: RegistryCrate) => createCrateArchive(directory, crate));
 
-  function formatIndexEntry(version: string) {
+  function formatIndexEntry(crate: RegistryCrate) {
     return JSON.stringify({
-      name: 'greeting',
-      vers: version,
-      deps: [],
+      name: crate.name,
+      vers: crate.version,
+      deps: crate.dependencyNames?.map((name) => ({ name, req: '*' })) ?? [],
       features: { loud: [] },
-      cksum: createHash('sha256').update(getArchive(version)).digest('hex'),
+      cksum: createHash('sha256').update(getArchive(crate)).digest('hex'),
     });
   }
 
-  const routes: Record<string, () => string | Buffer> = {
-    '/config.json': () => JSON.stringify({ dl: `${url}/crates` }),
-    '/gr/ee/greeting': () => ['0.1.0', '1.0.0'].map(formatIndexEntry).join('\n'),
-    '/crates/greeting/0.1.0/download': () => getArchive('0.1.0'),
-    '/crates/greeting/1.0.0/download': () => getArchive('1.0.0'),
-  };
+  function getResponseBody(path: string) {
+    if (path === '/config.json') return JSON.stringify({ dl: `${url}/crates/{crate}-{version}` });
+    const requestedCrate = crates.find((crate) => path === `/crates/${getCrateId(crate)}`);
+    if (requestedCrate !== undefined) return getArchive(requestedCrate);
+    const versions = crates.filter(({ name }) => path.endsWith(`/${name}`));
+    return versions.length > 0 ? versions.map(formatIndexEntry).join('\n') : undefined;
+  }
+
   const server = createServer((request, response) => {
-    const body = routes[request.url ?? '']?.();
+    const body = getResponseBody(request.url ?? '');
     response.writeHead(body === undefined ? 404 : 200).end(body);
   });
   const url = `http://${await listenOnLoopback(server)}`;

@@ -5,6 +5,7 @@ import * as lsp from 'vscode-languageserver-protocol';
 import { createFakeFileSystem } from '@dev/fake/fakeFileSystem';
 import { registerCleanup } from '@tests/support/cleanup';
 
+import { FULL_SCOPE } from './AnalysisScope';
 import { type ByteConnection, createByteConnection } from './connection';
 import { createLanguageClient } from './LanguageClient';
 
@@ -18,6 +19,7 @@ function createFixture() {
   const client = createLanguageClient({
     connection,
     capabilities: {},
+    scope: FULL_SCOPE,
     fileSystem: createFakeFileSystem(),
     stdSources: {
       serverDirectory: '/std',

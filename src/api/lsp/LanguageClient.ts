@@ -5,6 +5,7 @@ import { convertPathToUri, convertUriToPath } from '@/lib/language/fileUri';
 import type { FileLocation, TextRange } from '@/lib/model/position';
 import type { FileSystemService } from '@/services/FileSystemService';
 
+import type { AnalysisScope } from './AnalysisScope';
 import { decodeRange } from './conversions';
 import { createDocumentSync, type DocumentSync } from './DocumentSync';
 import type { StdSources } from './StdSources';
@@ -22,6 +23,7 @@ const ABANDONED_REQUEST_CODES: number[] = [
 /** An initialized server. The functions in `requests/` build on it. */
 export interface LanguageClient {
   capabilities: lsp.ServerCapabilities;
+  scope: AnalysisScope;
   documents: DocumentSync;
   /**
    * Resolves to null when `abortSignal` fires, the server ends, or it keeps abandoning the request.
@@ -45,6 +47,7 @@ export interface LanguageClient {
 interface LanguageClientOptions {
   connection: lsp.MessageConnection;
   capabilities: lsp.ServerCapabilities;
+  scope: AnalysisScope;
   stdSources: StdSources;
   fileSystem: FileSystemService;
 }
@@ -60,6 +63,7 @@ function skipBom({ line, character }: lsp.Position): lsp.Position {
 export function createLanguageClient({
   connection,
   capabilities,
+  scope,
   stdSources,
   fileSystem,
 }: LanguageClientOptions): LanguageClient {
@@ -106,6 +110,7 @@ export function createLanguageClient({
 
   return {
     capabilities,
+    scope,
     documents,
     sendRequest,
     reloadWorkspace: () => connection.sendRequest('rust-analyzer/reloadWorkspace'),

@@ -3,9 +3,7 @@ import { findStdDocReferences } from '@/lib/language/stdDocReference';
 import { decodeUtf8 } from '@/lib/utf8';
 
 import type { System } from '../System';
-
-/** Matches `std::arch`, `core::simd` and `std::{arch, ...}`, in grep's extended syntax. */
-const SIMD_PATH_PATTERN = String.raw`\b(std|core)::(\{.*)?\b(arch|simd)\b`;
+import type { AnalysisScope } from './AnalysisScope';
 
 /**
  * The standard library as the server and the user see it. The server usually reads a reduced copy
@@ -19,29 +17,16 @@ export interface StdSources {
   expandDocumentation: (markdown: string) => Promise<string>;
 }
 
-async function checkUsesSimd(system: System, projectDirectory: string): Promise<boolean> {
-  const { exitCode } = await system.processRunner.runCommand({
-    program: 'grep',
-    args: ['-rqE', '--include=*.rs', '--exclude-dir=target', SIMD_PATH_PATTERN, '.'],
-    cwd: projectDirectory,
-  });
-  return exitCode === 0;
-}
-
 function replaceDirectory(path: string, oldDirectory: string, newDirectory: string): string {
   return path.startsWith(`${oldDirectory}/`)
     ? newDirectory + path.slice(oldDirectory.length)
     : path;
 }
 
-export async function chooseStdSources(
-  system: System,
-  projectDirectory: string,
-): Promise<StdSources> {
+export async function createStdSources(system: System, scope: AnalysisScope): Promise<StdSources> {
   const { stdSourceDirectory } = await system.toolchain.getLayout();
   const fullDirectory = `${stdSourceDirectory}/full`;
-  const usesSimd = await checkUsesSimd(system, projectDirectory);
-  const serverDirectory = usesSimd ? fullDirectory : `${stdSourceDirectory}/reduced`;
+  const serverDirectory = `${stdSourceDirectory}/${scope.stdView}`;
 
   return {
     serverDirectory,

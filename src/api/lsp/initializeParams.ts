@@ -7,6 +7,7 @@ import type { AnalysisTarget } from './AnalysisTarget';
 /** File watching is absent on purpose: the server then watches the project by itself. */
 const CLIENT_CAPABILITIES: lsp.ClientCapabilities = {
   general: { positionEncodings: ['utf-16'] },
+  window: { workDoneProgress: true },
   workspace: {
     // Without `resourceOperations`, one action that creates a file fails the whole request.
     workspaceEdit: { documentChanges: true, resourceOperations: ['create', 'rename', 'delete'] },

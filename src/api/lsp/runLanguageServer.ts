@@ -1,4 +1,4 @@
-import { isSubset } from 'es-toolkit';
+import { isEqual, once } from 'es-toolkit';
 import * as lsp from 'vscode-languageserver-protocol';
 
 import { SIGKILL_EXIT_CODE } from '@/lib/cargo/explainFailure';
@@ -8,30 +8,20 @@ import type { Diagnostic } from '@/lib/model/diagnostic';
 import { createUtf8StreamDecoder } from '@/lib/utf8';
 
 import type { System } from '../System';
+import type { AnalysisScope } from './AnalysisScope';
 import { type AnalysisTarget, prepareCompileTarget } from './AnalysisTarget';
 import { createByteConnection } from './connection';
 import { decodeDiagnostic } from './conversions';
-import { findMacroOnlySources } from './findMacroOnlySources';
 import { createInitializeParams } from './initializeParams';
 import { createLanguageClient, type LanguageClient } from './LanguageClient';
-import { chooseStdSources } from './StdSources';
+import { onFileScanEnd, SERVER_STATUS_NOTIFICATION, type ServerStatus } from './serverStatus';
+import { createStdSources } from './StdSources';
 
 /** Enough of the end of the server's stderr for a panic message and its backtrace. */
 const MAX_STDERR_LENGTH = 20_000;
 
 /** The cause is shown in a banner above the code. */
 const MAX_CAUSE_LENGTH = 160;
-
-export interface ServerStatus {
-  health: 'ok' | 'warning' | 'error';
-  /** False while the server loads the project, which it does again after a manifest changes. */
-  quiescent: boolean;
-  message?: string;
-}
-
-export const SERVER_STATUS_NOTIFICATION = new lsp.NotificationType<ServerStatus>(
-  'experimental/serverStatus',
-);
 
 export interface PublishedDiagnostics {
   path: string;
@@ -44,10 +34,18 @@ export interface ServerListener {
   onInitialized: (client: LanguageClient) => void;
   onStatus: (status: ServerStatus) => void;
   onDiagnostics: (published: PublishedDiagnostics) => void;
-  /** The project has come to need a crate that this server was told not to load. */
+  /** `getScope` no longer returns the scope that this server started with. */
   onRestartRequired: () => void;
   /** The last call. The client must not be used after it. */
   onDisconnected: () => void;
+}
+
+interface ServerOptions {
+  target: AnalysisTarget;
+  /** Called before the server starts, and each time that it has loaded the project. */
+  getScope: () => Promise<AnalysisScope>;
+  listener: ServerListener;
+  abortSignal: AbortSignal;
 }
 
 function createExitError(exitCode: number, stderr: string): UserError {
@@ -68,18 +66,16 @@ function createExitError(exitCode: number, stderr: string): UserError {
  */
 export async function runLanguageServer(
   system: System,
-  target: AnalysisTarget,
-  listener: ServerListener,
-  abortSignal: AbortSignal,
+  { target, getScope, listener, abortSignal }: ServerOptions,
 ): Promise<void> {
   await prepareCompileTarget(system, target);
-  const stdSources = await chooseStdSources(system, target.projectDirectory);
-  const excludedDirectories = await findMacroOnlySources(system, target);
+  const scope = await getScope();
+  const stdSources = await createStdSources(system, scope);
   const { connection, receiveBytes } = createByteConnection((bytes) => server.write(bytes));
   const decodeStderr = createUtf8StreamDecoder();
   let stderr = '';
   let protocolError: Error | undefined;
-  let hasLoaded = false;
+  let latestStatus: ServerStatus | null = null;
 
   const server = await system.processRunner.startProcess(
     {
@@ -101,32 +97,45 @@ export async function runLanguageServer(
     },
   );
 
-  function handleProtocolError(error: Error): void {
-    protocolError ??= error;
+  function handleProtocolError(error: unknown): void {
+    protocolError ??= error as Error;
     server.killProcess();
   }
 
-  async function initializeServer(): Promise<void> {
-    const params = createInitializeParams(target, excludedDirectories);
-    const { capabilities } = await connection.sendRequest(lsp.InitializeRequest.type, params);
-    void connection.sendNotification(lsp.InitializedNotification.type, {});
-    listener.onInitialized(
-      createLanguageClient({ connection, capabilities, stdSources, fileSystem: system.fileSystem }),
-    );
+  async function reportStatus(status: ServerStatus): Promise<void> {
+    latestStatus = status;
+    // With a broken manifest the server keeps the project that it last loaded, and so its scope.
+    const hasLoaded = status.quiescent && status.health !== 'error';
+    const isScopeOutdated = hasLoaded && !isEqual(await getScope(), scope);
+    if (status !== latestStatus) return;
+    if (isScopeOutdated) listener.onRestartRequired();
+    else listener.onStatus(status);
   }
 
-  /** The server indexes again after each change of a manifest. */
-  async function handleStatus(status: ServerStatus): Promise<void> {
-    listener.onStatus(status);
-    const hasReloaded = status.quiescent && hasLoaded;
-    hasLoaded ||= status.quiescent;
-    if (!hasReloaded || excludedDirectories.length === 0) return;
-    const isCurrent = isSubset(await findMacroOnlySources(system, target), excludedDirectories);
-    if (!isCurrent && !abortSignal.aborted) listener.onRestartRequired();
+  async function initializeServer(): Promise<void> {
+    const params = createInitializeParams(target, scope.excludedDirectories);
+    const { capabilities } = await connection.sendRequest(lsp.InitializeRequest.type, params);
+    const { fileSystem } = system;
+    const client = createLanguageClient({
+      connection,
+      capabilities,
+      scope,
+      stdSources,
+      fileSystem,
+    });
+    const reportInitialized = once(() => listener.onInitialized(client));
+
+    // A document that opens before the scan counts as a new file, and the project loads once more.
+    onFileScanEnd(connection, reportInitialized);
+    connection.onNotification(SERVER_STATUS_NOTIFICATION, (status) => {
+      // A project that fails to load has no scan.
+      if (status.quiescent) reportInitialized();
+      reportStatus(status).catch(handleProtocolError);
+    });
+    void connection.sendNotification(lsp.InitializedNotification.type, {});
   }
 
   connection.onError(([error]) => handleProtocolError(error));
-  connection.onNotification(SERVER_STATUS_NOTIFICATION, handleStatus);
   connection.onNotification(lsp.PublishDiagnosticsNotification.type, (params) => {
     listener.onDiagnostics({
       path: convertUriToPath(params.uri),
@@ -134,9 +143,13 @@ export async function runLanguageServer(
       diagnostics: params.diagnostics.map((diagnostic) => decodeDiagnostic(params.uri, diagnostic)),
     });
   });
-  initializeServer().catch((error: unknown) => handleProtocolError(error as Error));
+  initializeServer().catch(handleProtocolError);
 
-  const disconnectServer = (): void => connection.dispose();
+  function disconnectServer(): void {
+    latestStatus = null;
+    connection.dispose();
+  }
+
   connection.onDispose(listener.onDisconnected);
   abortSignal.addEventListener('abort', disconnectServer);
   if (abortSignal.aborted) disconnectServer();

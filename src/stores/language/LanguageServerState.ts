@@ -19,6 +19,8 @@ export interface LanguageServerState {
   /** Lets the server start for the project, now or when it becomes trusted. */
   requestServer: (projectId: string) => void;
   restartServer: () => void;
+  /** Restarts the server with all of std and every dependency, until its next restart. */
+  loadFullScope: () => void;
   onDiagnostics: (listener: (published: PublishedDiagnostics) => void) => Unsubscribe;
   dispose: () => Promise<void>;
 }

@@ -1,7 +1,8 @@
 import type { LanguageClient } from '@/api/lsp/LanguageClient';
+import { checkNeedsFullScope } from '@/api/lsp/requests/checkNeedsFullScope';
 import type { System } from '@/api/System';
 import type { OpenFile } from '@/lib/documents/OpenFile';
-import { hasSameTextAndSelection } from '@/lib/language/sourceFile';
+import { getSymbolLocation, hasSameTextAndSelection } from '@/lib/language/sourceFile';
 
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
@@ -66,17 +67,31 @@ export function createLanguageToolsContext(
     return abortController;
   }
 
+  async function waitForClient(): Promise<LanguageClient> {
+    if (languageServer.getState().status === 'indexing') {
+      feedback.getState().showToast('Waiting for indexing to finish');
+      await waitForIndexing(languageServer);
+    }
+    return getRunningClient(languageServer.getState());
+  }
+
+  /** The source of std or of a dependency can name code that the project itself cannot reach. */
+  async function prepareClient(file: OpenFile, abortSignal: AbortSignal): Promise<LanguageClient> {
+    const client = await waitForClient();
+    const needsFullScope =
+      file.isReadOnly && (await checkNeedsFullScope(client, getSymbolLocation(file), abortSignal));
+    if (!needsFullScope || abortSignal.aborted) return client;
+    languageServer.getState().loadFullScope();
+    return waitForClient();
+  }
+
   const runQuery: LanguageToolsContext['runQuery'] = async (failureSummary, query) => {
     const file = selectActiveFile(openFiles.getState());
     if (file === undefined) return undefined;
     const abortController = beginQuery(file);
     const { signal } = abortController;
     try {
-      if (languageServer.getState().status === 'indexing') {
-        feedback.getState().showToast('Waiting for indexing to finish');
-        await waitForIndexing(languageServer);
-      }
-      const result = await query(getRunningClient(languageServer.getState()), file, signal);
+      const result = await query(await prepareClient(file, signal), file, signal);
       return signal.aborted ? undefined : result;
     } catch (error) {
       if (!signal.aborted) feedback.getState().reportError(failureSummary, error);

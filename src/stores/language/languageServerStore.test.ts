@@ -1,3 +1,6 @@
+import * as lsp from 'vscode-languageserver-protocol';
+
+import { createByteConnection } from '@/api/lsp/connection';
 import {
   advancePastDebounces,
   createFakeLanguageSession,
@@ -8,6 +11,24 @@ async function startSession() {
   const session = await createFakeLanguageSession();
   await session.startServer();
   return session;
+}
+
+/** Starts a server that answers `initialize`, and then does only what the test makes it do. */
+async function startManualServer() {
+  const session = await createFakeLanguageSession();
+  const handleOpen = jest.fn();
+  let server!: lsp.MessageConnection;
+  session.services.process.programs.set('rust-analyzer', async (context) => {
+    const { connection, receiveBytes } = createByteConnection(context.writeStdout);
+    context.onStdin(receiveBytes);
+    server = connection;
+    server.onRequest(lsp.InitializeRequest.type, () => ({ capabilities: {} }));
+    server.onNotification(lsp.DidOpenTextDocumentNotification.type, handleOpen);
+    await context.stdinText;
+    return 0;
+  });
+  await session.startServer();
+  return { session, server, handleOpen };
 }
 
 describe('start', () => {
@@ -27,6 +48,28 @@ describe('start', () => {
 
     await advancePastDebounces();
     expect(getServerState().status).toBe('ready');
+  });
+
+  test('opens documents when the server has scanned the files', async () => {
+    const { server, handleOpen } = await startManualServer();
+    expect(handleOpen).not.toHaveBeenCalled();
+
+    void server.sendProgress(lsp.WorkDoneProgress.type, 'rustAnalyzer/Roots Scanned', {
+      kind: 'end',
+    });
+    await advancePastDebounces();
+
+    expect(handleOpen).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps reporting indexing when the server begins to load again at once', async () => {
+    const { session, server } = await startManualServer();
+
+    void server.sendNotification('experimental/serverStatus', { health: 'ok', quiescent: true });
+    void server.sendNotification('experimental/serverStatus', { health: 'ok', quiescent: false });
+    await advancePastDebounces();
+
+    expect(session.getServerState().status).toBe('indexing');
   });
 
   test('runs no program in a project until it is trusted', async () => {
@@ -141,6 +184,18 @@ describe('on low memory', () => {
     expect(Object.values(session.stores.builds.getState().runs)).toMatchObject([
       { state: 'running' },
     ]);
+  });
+
+  test('starts again without the full scope', async () => {
+    const session = await startSession();
+    session.getServerState().loadFullScope();
+    await advancePastDebounces();
+    session.services.device.emitLowMemory();
+
+    session.getServerState().restartServer();
+    await advancePastDebounces();
+
+    expect(session.getServerState().client?.scope.stdView).toBe('reduced');
   });
 
   test('starts again when the build ends', async () => {

@@ -1,6 +1,7 @@
 import { isEqual, noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
+import { computeProjectScope, FULL_SCOPE } from '@/api/lsp/AnalysisScope';
 import { type AnalysisTarget, getAnalysisTarget } from '@/api/lsp/AnalysisTarget';
 import {
   type PublishedDiagnostics,
@@ -23,6 +24,8 @@ import { trackSemanticColors } from './trackSemanticColors';
 
 /** The server's own message blames `linkedProjects`, a setting that the user cannot see. */
 const LOAD_FAILURE_MESSAGE = 'Code intelligence cannot load this project. Check Cargo.toml.';
+
+type ScopeProvider = typeof computeProjectScope;
 
 interface LanguageServerDependencies {
   system: System;
@@ -52,6 +55,7 @@ export function createLanguageServerStore({
     client: null,
     requestServer: setRequestedProject,
     restartServer,
+    loadFullScope: () => startServer(() => Promise.resolve(FULL_SCOPE)),
     onDiagnostics: publishedDiagnostics.subscribe,
     dispose() {
       for (const unsubscribe of subscriptions) unsubscribe();
@@ -81,12 +85,21 @@ export function createLanguageServerStore({
     };
   }
 
-  async function superviseServer(target: AnalysisTarget, abortSignal: AbortSignal): Promise<void> {
+  async function superviseServer(
+    target: AnalysisTarget,
+    getScope: ScopeProvider,
+    abortSignal: AbortSignal,
+  ): Promise<void> {
     try {
       await runWithRestarts(async () => {
         if (abortSignal.aborted) return;
         store.setState({ status: 'indexing' });
-        await runLanguageServer(system, target, createServerListener(target), abortSignal);
+        await runLanguageServer(system, {
+          target,
+          getScope: () => getScope(system, target),
+          listener: createServerListener(target),
+          abortSignal,
+        });
       });
     } catch (error) {
       if (abortSignal.aborted) return;
@@ -94,13 +107,17 @@ export function createLanguageServerStore({
     }
   }
 
-  function restartServer(): void {
+  function startServer(getScope: ScopeProvider): void {
     const { target } = store.getState();
     abortController.abort();
     abortController = new AbortController();
     const { signal } = abortController;
     store.setState({ status: target === null ? 'off' : 'indexing', statusMessage: null });
-    if (target !== null) void enqueueServer(() => superviseServer(target, signal));
+    if (target !== null) void enqueueServer(() => superviseServer(target, getScope, signal));
+  }
+
+  function restartServer(): void {
+    startServer(computeProjectScope);
   }
 
   /** A stopped process would free no memory, so this ends it. */

@@ -2,7 +2,7 @@ import * as lsp from 'vscode-languageserver-protocol';
 
 import { createByteConnection } from '@/api/lsp/connection';
 import { decodeRange } from '@/api/lsp/conversions';
-import { SERVER_STATUS_NOTIFICATION } from '@/api/lsp/runLanguageServer';
+import { SERVER_STATUS_NOTIFICATION } from '@/api/lsp/serverStatus';
 import { getOffsetRange } from '@/lib/documents/positions';
 import { createDocument } from '@/lib/documents/textFormat';
 import { convertPathToUri, convertUriToPath } from '@/lib/language/fileUri';

@@ -31,25 +31,30 @@ const TOKEN_KINDS: Partial<Record<string, TokenKind>> = {
   variable: 'variable',
 };
 
+interface ServerToken extends TextPosition {
+  length: number;
+  /** A name from the server's legend, such as `struct` or `unresolvedReference`. */
+  type: string;
+}
+
 interface SemanticToken extends TextPosition {
   length: number;
   kind: TokenKind;
 }
 
 /** Resolves to null when the request was dropped. */
-export async function requestSemanticTokens(
+export async function requestServerTokens(
   client: LanguageClient,
   path: string,
   range: TextRange,
   abortSignal?: AbortSignal,
-): Promise<SemanticToken[] | null> {
+): Promise<ServerToken[] | null> {
   const params = { textDocument: client.encodeDocument(path), range: encodeRange(range) };
   const result = await client.sendRequest(lsp.SemanticTokensRangeRequest.type, params, abortSignal);
   if (result === null) return null;
 
   const typeNames = client.capabilities.semanticTokensProvider?.legend.tokenTypes ?? [];
-  const kinds = typeNames.map((name) => TOKEN_KINDS[name]);
-  const tokens: SemanticToken[] = [];
+  const tokens: ServerToken[] = [];
   let line = 0;
   let column = 0;
   for (let index = 0; index < result.data.length; index += INTEGERS_PER_TOKEN) {
@@ -59,8 +64,19 @@ export async function requestSemanticTokens(
     );
     line += lineDelta;
     column = lineDelta === 0 ? column + columnDelta : columnDelta;
-    const kind = kinds[typeIndex];
-    if (kind !== undefined) tokens.push({ line, column, length, kind });
+    tokens.push({ line, column, length, type: typeNames[typeIndex] ?? '' });
   }
   return tokens;
+}
+
+/** The same for the tokens that the editor colors. */
+export async function requestSemanticTokens(
+  ...args: Parameters<typeof requestServerTokens>
+): Promise<SemanticToken[] | null> {
+  const tokens = await requestServerTokens(...args);
+  if (tokens === null) return null;
+  return tokens.flatMap(({ line, column, length, type }) => {
+    const kind = TOKEN_KINDS[type];
+    return kind === undefined ? [] : { line, column, length, kind };
+  });
 }

@@ -1,0 +1,144 @@
+import { readFile } from 'node:fs/promises';
+
+import { difference, groupBy, intersection, snakeCase } from 'es-toolkit';
+
+import { runCargoCommand } from '@/api/cargo/runCargoCommand';
+import { computeProjectScope, listCrateDirectories } from '@/api/lsp/AnalysisScope';
+import { getAnalysisTarget } from '@/api/lsp/AnalysisTarget';
+import type { LanguageClient } from '@/api/lsp/LanguageClient';
+import { requestServerTokens } from '@/api/lsp/requests/semanticTokens';
+import { getCrateId } from '@/lib/cargo/dependencyTree';
+import { parseCargoMetadata } from '@/lib/cargo/workspace';
+import { getOffsetAtPosition, getOffsetRange, getTextRange } from '@/lib/documents/positions';
+import { createDocument } from '@/lib/documents/textFormat';
+import { PRIVATE_DEPENDENCIES } from '@/lib/language/privateDependencies';
+import { formatManifest } from '@tests/support/loopbackRegistry';
+import { listExportedCrates, listPublicItems, type PublicItem } from '@tests/support/publicApi';
+import { startLanguageServer } from '@tests/support/startLanguageServer';
+import { createTestProject, startTestApp } from '@tests/support/testApp';
+import { createTestHostServices } from '@tests/support/testServices';
+import { waitUntil } from '@tests/support/waitUntil';
+
+const TIMEOUT_MS = 20 * 60_000;
+
+/** Features that need nightly Rust, a compiler flag, another platform or a system library. */
+const UNAVAILABLE_FEATURE_PATTERN =
+  /^_|nightly|unstable|wasm|native|^(capi|compiler_builtins|core|debugger_visualizer|ffi|http3|io-uring|js|nasm|pattern|rustc-dep-of-std|simd_support|taskdump|tracing)$/;
+
+/** Matches an item up to its body or its fields. A public field is an item of its own. */
+const DECLARATION_PATTERN = /^pub struct [^({]*|^[^{]*/;
+
+jest.setTimeout(TIMEOUT_MS);
+
+/** Creates a project whose only dependency is `crateSpec`, with every available feature. */
+async function createFixture(crateSpec: string) {
+  const [crateName, versionRange] = crateSpec.split('@') as [string, string];
+  const app = await startTestApp(await createTestHostServices());
+  const { project, directory, writeText } = await createTestProject(app, 'demo');
+
+  async function resolveDependency(features: string[]) {
+    const line = `${crateName} = { version = "${versionRange}", features = ${JSON.stringify(features)} }`;
+    await writeText('Cargo.toml', formatManifest('demo', `[dependencies]\n${line}`));
+    const args = ['metadata', '--format-version=1', '--filter-platform=host-tuple'];
+    const json = await runCargoCommand(app.system.processRunner, args, { cwd: directory });
+    const { packages } = parseCargoMetadata(json);
+    const dependency = packages.find(
+      ({ name, version }) => name === crateName && version.startsWith(`${versionRange}.`),
+    )!;
+    return { packages, dependency };
+  }
+
+  const { featureNames } = (await resolveDependency([])).dependency;
+  const features = featureNames.filter((name) => !UNAVAILABLE_FEATURE_PATTERN.test(name));
+  const target = getAnalysisTarget(app.system.directories, project);
+  return { system: app.system, target, ...(await resolveDependency(features)) };
+}
+
+type Fixture = Awaited<ReturnType<typeof createFixture>>;
+
+async function classifyFileNames(client: LanguageClient, path: string, items: PublicItem[]) {
+  const content = createDocument(await readFile(path, 'utf8'));
+  const declarations = items.map(({ range }) => {
+    const { from, to } = getOffsetRange(content, range);
+    return { from, to: from + DECLARATION_PATTERN.exec(content.sliceString(from, to))![0].length };
+  });
+  const fileRange = getTextRange(content, { from: 0, to: content.length });
+  const tokens = await requestServerTokens(client, path, fileRange);
+  return tokens!.flatMap((token) => {
+    const offset = getOffsetAtPosition(content, token);
+    if (!declarations.some(({ from, to }) => from <= offset && offset < to)) return [];
+    const name = content.sliceString(offset, offset + token.length);
+    return `${path}:${token.line + 1}:${token.column + 1} ${token.type} ${name}`;
+  });
+}
+
+/** Returns `<location> <token type> <name>` for each name in the declarations of `items`. */
+async function classifyNames(
+  { system, target }: Fixture,
+  items: PublicItem[],
+  excludedDirectories: string[],
+) {
+  let isQuiescent = false;
+  const { client, stopServer } = await startLanguageServer(
+    system,
+    target,
+    () => Promise.resolve({ stdView: 'reduced', excludedDirectories }),
+    ({ quiescent }) => (isQuiescent = quiescent),
+  );
+  await waitUntil(() => isQuiescent, TIMEOUT_MS);
+  const names = [];
+  for (const [path, fileItems] of Object.entries(groupBy(items, (item) => item.path))) {
+    names.push(...(await classifyFileNames(client, path, fileItems)));
+  }
+  await stopServer();
+  return names;
+}
+
+/**
+ * rustc sees through macros and private type aliases, but misses a macro or an alias that a
+ * dependency provides. The server shows those, as names that it no longer resolves.
+ */
+async function findPublicUses(crateSpec: string, crateNames: readonly string[]) {
+  const fixture = await createFixture(crateSpec);
+  const { system, target, packages, dependency } = fixture;
+  const exportedCrates = await listExportedCrates(system, target.projectDirectory, dependency);
+  const items = await listPublicItems(system, target.projectDirectory, dependency);
+  const crateIds = packages.filter(({ name }) => crateNames.includes(name)).map(getCrateId);
+
+  const expectedNames = await classifyNames(fixture, items, []);
+  const actualNames = await classifyNames(fixture, items, [
+    ...(await computeProjectScope(system, target)).excludedDirectories,
+    ...(await listCrateDirectories(system, crateIds)),
+  ]);
+  return {
+    exportedCrates: intersection(exportedCrates.map(snakeCase), crateNames.map(snakeCase)),
+    unresolvedNames: difference(expectedNames, actualNames),
+  };
+}
+
+test.each(Object.entries(PRIVATE_DEPENDENCIES))(
+  'the public API of %s needs none of %j',
+  async (crateSpec, crateNames) => {
+    const publicUses = await findPublicUses(crateSpec, crateNames);
+
+    expect(publicUses).toEqual({ exportedCrates: [], unresolvedNames: [] });
+  },
+);
+
+describe('negative controls', () => {
+  test('rustc reports a re-exported dependency', async () => {
+    const { exportedCrates } = await findPublicUses('rand@0.9', ['rand_core']);
+
+    expect(exportedCrates).toEqual(['rand_core']);
+  });
+
+  test.each([
+    ['a macro that defines a public type', 'crossterm@0.29', 'bitflags', 'macro bitflags'],
+    ['a derive on a public type', 'kasuari@0.4', 'thiserror', 'derive Error'],
+    ['a type alias in a signature', 'signal-hook-registry@1', 'libc', 'typeAlias c_int'],
+  ])('the server reports %s', async (_description, crateSpec, crateName, expectedName) => {
+    const { unresolvedNames } = await findPublicUses(crateSpec, [crateName]);
+
+    expect(unresolvedNames).toContainEqual(expect.stringContaining(expectedName));
+  });
+});
