@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition, uniqBy } from 'es-toolkit';
 
 import { type CodeAction, requestCodeActions } from '@/api/lsp/requests/codeActions';
 import { requestRename, requestRenameRange } from '@/api/lsp/requests/rename';
@@ -19,6 +19,13 @@ type RefactoringActions = Pick<
   LanguageToolsState,
   'showCodeActions' | 'applyCodeAction' | 'applyCompilerFix' | 'showRenamePrompt' | 'renameSymbol'
 >;
+
+/** Matches the path in the server's title for an import, and in the compiler's. */
+const IMPORT_TITLE_PATTERN = /(?:^Import `|`use )([^`;]+);?`$/;
+
+function removeDuplicateImports(actions: CodeAction[]): CodeAction[] {
+  return uniqBy(actions, (action) => IMPORT_TITLE_PATTERN.exec(action.title)?.[1] ?? action);
+}
 
 export function createRefactoringActions(context: LanguageToolsContext): RefactoringActions {
   const { feedback, openFiles, languageServer, diagnostics, setState, runQuery } = context;
@@ -71,8 +78,9 @@ export function createRefactoringActions(context: LanguageToolsContext): Refacto
         const [quickFixes, refactorings] = partition(serverActions, ({ isQuickFix }) => isQuickFix);
         const compilerFixes = selectLineDiagnostics(diagnostics.getState(), file)
           .flatMap(({ fixes = [] }) => fixes)
-          .filter(isFixCurrent);
-        return [...quickFixes, ...compilerFixes.map(convertFixToAction), ...refactorings];
+          .filter(isFixCurrent)
+          .map(convertFixToAction);
+        return removeDuplicateImports([...quickFixes, ...compilerFixes, ...refactorings]);
       });
       if (actions?.length === 0) feedback.getState().showToast('No code actions here');
       else if (actions) setState({ panel: { type: 'codeActions', actions } });

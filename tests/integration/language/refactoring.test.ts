@@ -50,6 +50,18 @@ test.each([
   expect(session.getActiveFile().content.toString()).toContain(expected);
 });
 
+test('offers an import once when the server and the compiler both suggest it', async () => {
+  await session.setText('fn main() { $0HashMap::<u8, u8>::new(); }');
+  await session.waitForCheck();
+
+  await session.tools.showCodeActions();
+
+  const titles = session.getPanel('codeActions').actions.map(({ title }) => title);
+  expect(titles.filter((title) => /import/i.test(title))).toEqual([
+    'Import `std::collections::HashMap`',
+  ]);
+});
+
 test('puts the cursor on the name that an extraction introduces', async () => {
   const code = 'fn main() {\n    drop($1"$2 \\\\"$0);\n}';
 
