@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useAppStore } from '@/hooks/useApp';
-import { formatLocation } from '@/lib/language/formatLocation';
+import { formatShortLocation } from '@/lib/language/formatShortLocation';
 
 import { Text } from '../ui/Text';
 
@@ -15,7 +15,7 @@ export function LocationLabel({ path, line }: { path: string; line: number }): R
       ellipsizeMode="head"
       className="text-xs"
     >
-      {formatLocation(path, line, projectDirectory ?? '/')}
+      {formatShortLocation(path, line, projectDirectory ?? '/')}
     </Text>
   );
 }
