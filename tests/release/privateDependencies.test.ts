@@ -1,13 +1,18 @@
 import { readFile } from 'node:fs/promises';
 
-import { difference, groupBy, intersection, snakeCase } from 'es-toolkit';
+import { difference, groupBy, intersection, snakeCase, xor } from 'es-toolkit';
 
 import { runCargoCommand } from '@/api/cargo/runCargoCommand';
-import { computeProjectScope, listCrateDirectories } from '@/api/lsp/AnalysisScope';
+import {
+  computeProjectScope,
+  type ExcludedCrate,
+  listExcludedCrates,
+} from '@/api/lsp/AnalysisScope';
 import { getAnalysisTarget } from '@/api/lsp/AnalysisTarget';
 import type { LanguageClient } from '@/api/lsp/LanguageClient';
+import { requestCompletions } from '@/api/lsp/requests/completion';
 import { requestServerTokens } from '@/api/lsp/requests/semanticTokens';
-import { getCrateId } from '@/lib/cargo/dependencyTree';
+import { parseDependencyGraph } from '@/lib/cargo/dependencyGraph';
 import { parseCargoMetadata } from '@/lib/cargo/workspace';
 import { getOffsetAtPosition, getOffsetRange, getTextRange } from '@/lib/documents/positions';
 import { createDocument } from '@/lib/documents/textFormat';
@@ -28,24 +33,32 @@ const UNAVAILABLE_FEATURE_PATTERN =
 /** Matches an item up to its body or its fields. A public field is an item of its own. */
 const DECLARATION_PATTERN = /^pub struct [^({]*|^[^{]*/;
 
+/**
+ * The server applies an `impl` for an unknown type to every type. That would add methods to
+ * `Probe`, or with a second `From` leave `value` without a type.
+ */
+const PROBE_SOURCE =
+  'struct Probe; fn main() { let value = None.unwrap(); Probe::from(value); value.x }';
+
 jest.setTimeout(TIMEOUT_MS);
 
 /** Creates a project whose only dependency is `crateSpec`, with every available feature. */
 async function createFixture(crateSpec: string) {
   const [crateName, versionRange] = crateSpec.split('@') as [string, string];
   const app = await startTestApp(await createTestHostServices());
-  const { project, directory, writeText } = await createTestProject(app, 'demo');
+  const { project, directory, writeText } = await createTestProject(app, 'demo', {
+    'examples/probe.rs': PROBE_SOURCE,
+  });
 
   async function resolveDependency(features: string[]) {
     const line = `${crateName} = { version = "${versionRange}", features = ${JSON.stringify(features)} }`;
     await writeText('Cargo.toml', formatManifest('demo', `[dependencies]\n${line}`));
     const args = ['metadata', '--format-version=1', '--filter-platform=host-tuple'];
     const json = await runCargoCommand(app.system.processRunner, args, { cwd: directory });
-    const { packages } = parseCargoMetadata(json);
-    const dependency = packages.find(
+    const dependency = parseCargoMetadata(json).packages.find(
       ({ name, version }) => name === crateName && version.startsWith(`${versionRange}.`),
     )!;
-    return { packages, dependency };
+    return { packages: parseDependencyGraph(json), dependency };
   }
 
   const { featureNames } = (await resolveDependency([])).dependency;
@@ -56,7 +69,8 @@ async function createFixture(crateSpec: string) {
 
 type Fixture = Awaited<ReturnType<typeof createFixture>>;
 
-async function classifyFileNames(client: LanguageClient, path: string, items: PublicItem[]) {
+/** Returns `<location> <token type> <name>` for each name in the declarations of `items`. */
+async function classifyNames(client: LanguageClient, path: string, items: PublicItem[]) {
   const content = createDocument(await readFile(path, 'utf8'));
   const declarations = items.map(({ range }) => {
     const { from, to } = getOffsetRange(content, range);
@@ -72,26 +86,30 @@ async function classifyFileNames(client: LanguageClient, path: string, items: Pu
   });
 }
 
-/** Returns `<location> <token type> <name>` for each name in the declarations of `items`. */
-async function classifyNames(
+async function queryServer(
   { system, target }: Fixture,
   items: PublicItem[],
-  excludedDirectories: string[],
+  excludedCrates: ExcludedCrate[],
 ) {
   let isQuiescent = false;
   const { client, stopServer } = await startLanguageServer(
     system,
     target,
-    () => Promise.resolve({ stdView: 'reduced', excludedDirectories }),
+    () => Promise.resolve({ stdView: 'reduced', excludedCrates }),
     ({ quiescent }) => (isQuiescent = quiescent),
   );
   await waitUntil(() => isQuiescent, TIMEOUT_MS);
   const names = [];
   for (const [path, fileItems] of Object.entries(groupBy(items, (item) => item.path))) {
-    names.push(...(await classifyFileNames(client, path, fileItems)));
+    names.push(...(await classifyNames(client, path, fileItems)));
   }
+  const completions = await requestCompletions(client, {
+    path: `${target.projectDirectory}/examples/probe.rs`,
+    line: 0,
+    column: PROBE_SOURCE.lastIndexOf('x'),
+  });
   await stopServer();
-  return names;
+  return { names, methodNames: completions.map(({ filterText }) => filterText) };
 }
 
 /**
@@ -103,16 +121,17 @@ async function findPublicUses(crateSpec: string, crateNames: readonly string[]) 
   const { system, target, packages, dependency } = fixture;
   const exportedCrates = await listExportedCrates(system, target.projectDirectory, dependency);
   const items = await listPublicItems(system, target.projectDirectory, dependency);
-  const crateIds = packages.filter(({ name }) => crateNames.includes(name)).map(getCrateId);
+  const listedPackages = packages.filter(({ name }) => crateNames.includes(name));
 
-  const expectedNames = await classifyNames(fixture, items, []);
-  const actualNames = await classifyNames(fixture, items, [
-    ...(await computeProjectScope(system, target)).excludedDirectories,
-    ...(await listCrateDirectories(system, crateIds)),
+  const expected = await queryServer(fixture, items, []);
+  const actual = await queryServer(fixture, items, [
+    ...(await computeProjectScope(system, target)).excludedCrates,
+    ...listExcludedCrates(system, listedPackages),
   ]);
   return {
     exportedCrates: intersection(exportedCrates.map(snakeCase), crateNames.map(snakeCase)),
-    unresolvedNames: difference(expectedNames, actualNames),
+    unresolvedNames: difference(expected.names, actual.names),
+    changedMethodNames: xor(expected.methodNames, actual.methodNames),
   };
 }
 
@@ -121,7 +140,7 @@ test.each(Object.entries(PRIVATE_DEPENDENCIES))(
   async (crateSpec, crateNames) => {
     const publicUses = await findPublicUses(crateSpec, crateNames);
 
-    expect(publicUses).toEqual({ exportedCrates: [], unresolvedNames: [] });
+    expect(publicUses).toEqual({ exportedCrates: [], unresolvedNames: [], changedMethodNames: [] });
   },
 );
 
@@ -130,6 +149,12 @@ describe('negative controls', () => {
     const { exportedCrates } = await findPublicUses('rand@0.9', ['rand_core']);
 
     expect(exportedCrates).toEqual(['rand_core']);
+  });
+
+  test('the server reports an impl for a type of the dependency', async () => {
+    const { changedMethodNames } = await findPublicUses('serde@1', ['proc-macro2']);
+
+    expect(changedMethodNames).toContain('eq');
   });
 
   test.each([

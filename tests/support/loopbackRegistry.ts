@@ -6,7 +6,6 @@ import { createServer } from 'node:http';
 import { memoize } from 'es-toolkit';
 
 import type { System } from '@/api/System';
-import { type Crate, getCrateId } from '@/lib/cargo/dependencyTree';
 import { encodeUtf8 } from '@/lib/utf8';
 
 import { listenOnLoopback } from './loopbackServer';
@@ -18,7 +17,9 @@ export function formatManifest(name: string, additionalLines = '', version = '1.
   return `[package]\nname = "${name}"\nversion = "${version}"\nedition = "2024"\n${additionalLines}\n`;
 }
 
-export interface RegistryCrate extends Crate {
+export interface RegistryCrate {
+  name: string;
+  version: string;
   /** The text of `src/lib.rs`. */
   source: string;
   dependencyNames?: string[];
@@ -36,6 +37,10 @@ export const GREETING_PROJECT_FILES = {
   'src/main.rs':
     'fn main() {\n    greeting::prepare_greeting();\n    println!("Hello, crate!");\n}\n',
 };
+
+function getCrateId({ name, version }: RegistryCrate) {
+  return `${name}-${version}`;
+}
 
 function createCrateArchive(directory: string, crate: RegistryCrate) {
   const { name, version, source, dependencyNames = [] } = crate;

@@ -1,22 +1,25 @@
-import { difference } from 'es-toolkit';
-
-import { getCrateId, listLockedCrates, parseDependencyTree } from '@/lib/cargo/dependencyTree';
-import { findReachableCrates } from '@/lib/language/reachableCrates';
-import { decodeUtf8 } from '@/lib/utf8';
+import { parseDependencyGraph, type ResolvedPackage } from '@/lib/cargo/dependencyGraph';
+import { findUnreachablePackages } from '@/lib/language/unreachablePackages';
+import { getParentDirectory, isInsideDirectory } from '@/lib/paths';
 
 import type { System } from '../System';
-import { type AnalysisTarget, getTargetArgs } from './AnalysisTarget';
+import type { AnalysisTarget } from './AnalysisTarget';
 
 /** Matches `std::arch`, `core::simd` and `std::{arch, ...}`, in grep's extended syntax. */
 const SIMD_PATH_PATTERN = String.raw`\b(std|core)::(\{.*)?\b(arch|simd)\b`;
 
+export interface ExcludedCrate {
+  directory: string;
+  libraryPath: string;
+}
+
 /** The sources outside the project that a server loads. It is fixed when the server starts. */
 export interface AnalysisScope {
   stdView: 'reduced' | 'full';
-  excludedDirectories: readonly string[];
+  excludedCrates: readonly ExcludedCrate[];
 }
 
-export const FULL_SCOPE: AnalysisScope = { stdView: 'full', excludedDirectories: [] };
+export const FULL_SCOPE: AnalysisScope = { stdView: 'full', excludedCrates: [] };
 
 async function checkUsesSimd(system: System, projectDirectory: string): Promise<boolean> {
   const { exitCode } = await system.processRunner.runCommand({
@@ -27,36 +30,26 @@ async function checkUsesSimd(system: System, projectDirectory: string): Promise<
   return exitCode === 0;
 }
 
-/** Returns none when the lock file or a download is missing, or the lock file is outdated. */
-async function findUnreachableCrates(system: System, target: AnalysisTarget): Promise<string[]> {
-  const lockFilePath = `${target.projectDirectory}/Cargo.lock`;
-  if ((await system.fileSystem.getFileInfo(lockFilePath)) === null) return [];
-
+/** Returns none when the lock file is outdated or a download is missing. */
+async function readPackages(system: System, target: AnalysisTarget): Promise<ResolvedPackage[]> {
+  const platformArg = `--filter-platform=${target.compileTarget ?? 'host-tuple'}`;
   const { exitCode, stdout } = await system.processRunner.runCommand({
     program: 'cargo',
-    args: [
-      ...['tree', '--workspace', '--all-features', '--frozen', '--prefix=depth', '--color=never'],
-      ...getTargetArgs(target),
-    ],
+    args: ['metadata', '--format-version=1', '--all-features', '--frozen', platformArg],
     cwd: target.projectDirectory,
   });
-  if (exitCode !== 0) return [];
-
-  // The server loads optional dependencies that are locked but not compiled, which the tree omits.
-  const lockFile = await system.fileSystem.readFile(lockFilePath);
-  const lockedCrateIds = listLockedCrates(decodeUtf8(lockFile)).map(getCrateId);
-  return difference(lockedCrateIds, findReachableCrates(parseDependencyTree(stdout)));
+  return exitCode === 0 ? parseDependencyGraph(stdout) : [];
 }
 
-export async function listCrateDirectories(
-  { directories, fileSystem }: System,
-  crateIds: readonly string[],
-): Promise<string[]> {
-  const registriesDirectory = `${directories.cargoHome}/registry/src`;
-  // The directory is missing until cargo has downloaded a crate.
-  const registries = await fileSystem.listDirectory(registriesDirectory).catch(() => []);
-  return registries.flatMap((registry) =>
-    crateIds.map((crateId) => `${registriesDirectory}/${registry.name}/${crateId}`),
+/** Leaves out a vendored package, which the user can edit. */
+export function listExcludedCrates(
+  { directories }: System,
+  packages: readonly ResolvedPackage[],
+): ExcludedCrate[] {
+  return packages.flatMap(({ manifestPath, libraryPath }) =>
+    libraryPath !== undefined && isInsideDirectory(manifestPath, directories.cargoHome)
+      ? { directory: getParentDirectory(manifestPath), libraryPath }
+      : [],
   );
 }
 
@@ -65,12 +58,12 @@ export async function computeProjectScope(
   system: System,
   target: AnalysisTarget,
 ): Promise<AnalysisScope> {
-  const [usesSimd, unreachableCrateIds] = await Promise.all([
+  const [usesSimd, packages] = await Promise.all([
     checkUsesSimd(system, target.projectDirectory),
-    findUnreachableCrates(system, target),
+    readPackages(system, target),
   ]);
   return {
     stdView: usesSimd ? 'full' : 'reduced',
-    excludedDirectories: await listCrateDirectories(system, unreachableCrateIds),
+    excludedCrates: listExcludedCrates(system, findUnreachablePackages(packages)),
   };
 }

@@ -2,6 +2,7 @@ import type * as lsp from 'vscode-languageserver-protocol';
 
 import { convertPathToUri } from '@/lib/language/fileUri';
 
+import type { AnalysisScope } from './AnalysisScope';
 import type { AnalysisTarget } from './AnalysisTarget';
 
 /** File watching is absent on purpose: the server then watches the project by itself. */
@@ -51,7 +52,7 @@ const CLIENT_CAPABILITIES: lsp.ClientCapabilities = {
 
 export function createInitializeParams(
   target: AnalysisTarget,
-  excludedDirectories: readonly string[],
+  scope: AnalysisScope,
 ): lsp.InitializeParams {
   return {
     processId: null,
@@ -63,7 +64,7 @@ export function createInitializeParams(
     initializationOptions: {
       linkedProjects: [`${target.projectDirectory}/Cargo.toml`],
       cargo: { target: target.compileTarget, targetDir: `${target.cacheDirectory}/server-target` },
-      files: { exclude: excludedDirectories },
+      files: { exclude: scope.excludedCrates.map(({ directory }) => directory) },
       // The app runs the compiler itself, on unsaved text too.
       checkOnSave: false,
       // Priming analyzes every crate up front, and each thread holds memory of its own.

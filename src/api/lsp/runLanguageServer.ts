@@ -1,3 +1,4 @@
+import { Text } from '@codemirror/state';
 import { isEqual, once } from 'es-toolkit';
 import * as lsp from 'vscode-languageserver-protocol';
 
@@ -74,7 +75,7 @@ export async function runLanguageServer(
   const { connection, receiveBytes } = createByteConnection((bytes) => server.write(bytes));
   const decodeStderr = createUtf8StreamDecoder();
   let stderr = '';
-  let protocolError: Error | undefined;
+  let fatalError: Error | undefined;
   let latestStatus: ServerStatus | null = null;
 
   const server = await system.processRunner.startProcess(
@@ -97,8 +98,8 @@ export async function runLanguageServer(
     },
   );
 
-  function handleProtocolError(error: unknown): void {
-    protocolError ??= error as Error;
+  function handleFatalError(error: unknown): void {
+    fatalError ??= error as Error;
     server.killProcess();
   }
 
@@ -113,7 +114,7 @@ export async function runLanguageServer(
   }
 
   async function initializeServer(): Promise<void> {
-    const params = createInitializeParams(target, scope.excludedDirectories);
+    const params = createInitializeParams(target, scope);
     const { capabilities } = await connection.sendRequest(lsp.InitializeRequest.type, params);
     const { fileSystem } = system;
     const client = createLanguageClient({
@@ -130,12 +131,16 @@ export async function runLanguageServer(
     connection.onNotification(SERVER_STATUS_NOTIFICATION, (status) => {
       // A project that fails to load has no scan.
       if (status.quiescent) reportInitialized();
-      reportStatus(status).catch(handleProtocolError);
+      reportStatus(status).catch(handleFatalError);
     });
     void connection.sendNotification(lsp.InitializedNotification.type, {});
+    // Until an excluded crate root is opened, the server answers diagnostic requests with nothing.
+    for (const { libraryPath } of scope.excludedCrates) {
+      client.documents.openDocument({ path: libraryPath, content: Text.empty, version: 0 });
+    }
   }
 
-  connection.onError(([error]) => handleProtocolError(error));
+  connection.onError(([error]) => handleFatalError(error));
   connection.onNotification(lsp.PublishDiagnosticsNotification.type, (params) => {
     listener.onDiagnostics({
       path: convertUriToPath(params.uri),
@@ -143,7 +148,7 @@ export async function runLanguageServer(
       diagnostics: params.diagnostics.map((diagnostic) => decodeDiagnostic(params.uri, diagnostic)),
     });
   });
-  initializeServer().catch(handleProtocolError);
+  initializeServer().catch(handleFatalError);
 
   function disconnectServer(): void {
     latestStatus = null;
@@ -157,5 +162,5 @@ export async function runLanguageServer(
   const exitCode = await server.exitCode;
   abortSignal.removeEventListener('abort', disconnectServer);
   disconnectServer();
-  if (!abortSignal.aborted) throw protocolError ?? createExitError(exitCode, stderr);
+  if (!abortSignal.aborted) throw fatalError ?? createExitError(exitCode, stderr);
 }

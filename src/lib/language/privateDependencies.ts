@@ -1,5 +1,3 @@
-import type { Crate } from '@/lib/cargo/dependencyTree';
-
 /**
  * Large dependencies that the public API of a popular crate neither names nor takes macros from.
  * Each key is a crate and a range of compatible versions. `tests/release/privateDependencies.test.ts`
@@ -8,7 +6,6 @@ import type { Crate } from '@/lib/cargo/dependencyTree';
 export const PRIVATE_DEPENDENCIES: Record<string, readonly string[]> = {
   'ahash@0.8': ['zerocopy'],
   'axum@0.8': ['hyper', 'hyper-util', 'memchr', 'multer', 'serde_json', 'tokio-tungstenite'],
-  'cc@1': ['jobserver', 'libc'],
   'clap_builder@4': ['anstream', 'backtrace', 'terminal_size', 'unicode-width'],
   'console@0.16': ['libc', 'unicode-width'],
   'criterion@0.5': ['clap', 'criterion-plot', 'is-terminal', 'itertools', 'plotters', 'rayon'],
@@ -71,7 +68,7 @@ export const PRIVATE_DEPENDENCIES: Record<string, readonly string[]> = {
 /** Cargo treats versions as compatible up to their first number that is not zero. */
 const VERSION_RANGE_PATTERN = /^(0\.)*\d+/;
 
-export function listPrivateDependencies({ name, version }: Crate): readonly string[] {
+export function listPrivateDependencies(name: string, version: string): readonly string[] {
   const versionRange = VERSION_RANGE_PATTERN.exec(version)?.[0] ?? version;
   return PRIVATE_DEPENDENCIES[`${name}@${versionRange}`] ?? [];
 }

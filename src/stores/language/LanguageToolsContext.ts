@@ -1,5 +1,12 @@
+import { isEqual } from 'es-toolkit';
+
+import { FULL_SCOPE } from '@/api/lsp/AnalysisScope';
 import type { LanguageClient } from '@/api/lsp/LanguageClient';
-import { checkNeedsFullScope } from '@/api/lsp/requests/checkNeedsFullScope';
+import {
+  checkLacksDefinition,
+  checkLacksFile,
+  type ScopeCheck,
+} from '@/api/lsp/requests/scopeChecks';
 import type { System } from '@/api/System';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import { getSymbolLocation, hasSameTextAndSelection } from '@/lib/language/sourceFile';
@@ -25,6 +32,11 @@ type Query<Result> = (
   abortSignal: AbortSignal,
 ) => Promise<Result>;
 
+type QueryRunner = <Result>(
+  failureSummary: string,
+  query: Query<Result>,
+) => Promise<Result | undefined>;
+
 type StateAccessors = Pick<LanguageToolsStore, 'getState' | 'setState'>;
 
 export interface LanguageToolsContext extends LanguageToolsDependencies, StateAccessors {
@@ -32,7 +44,9 @@ export interface LanguageToolsContext extends LanguageToolsDependencies, StateAc
    * Runs `query` on the active file once indexing has ended. Resolves to undefined after reporting
    * a failure, and when the user has typed, moved the cursor or begun another query meanwhile.
    */
-  runQuery: <Result>(failureSummary: string, query: Query<Result>) => Promise<Result | undefined>;
+  runQuery: QueryRunner;
+  /** The same for a query that needs the definition of the name at the cursor. */
+  runSymbolQuery: QueryRunner;
 }
 
 function waitForIndexing(languageServer: LanguageServerStore): Promise<void> {
@@ -76,22 +90,30 @@ export function createLanguageToolsContext(
   }
 
   /** The source of std or of a dependency can name code that the project itself cannot reach. */
-  async function prepareClient(file: OpenFile, abortSignal: AbortSignal): Promise<LanguageClient> {
+  async function prepareClient(
+    file: OpenFile,
+    checkScope: ScopeCheck,
+    abortSignal: AbortSignal,
+  ): Promise<LanguageClient> {
     const client = await waitForClient();
-    const needsFullScope =
-      file.isReadOnly && (await checkNeedsFullScope(client, getSymbolLocation(file), abortSignal));
+    if (!file.isReadOnly || isEqual(client.scope, FULL_SCOPE)) return client;
+    const needsFullScope = await checkScope(client, getSymbolLocation(file), abortSignal);
     if (!needsFullScope || abortSignal.aborted) return client;
     languageServer.getState().loadFullScope();
     return waitForClient();
   }
 
-  const runQuery: LanguageToolsContext['runQuery'] = async (failureSummary, query) => {
+  async function runQuery<Result>(
+    failureSummary: string,
+    query: Query<Result>,
+    checkScope: ScopeCheck,
+  ): Promise<Result | undefined> {
     const file = selectActiveFile(openFiles.getState());
     if (file === undefined) return undefined;
     const abortController = beginQuery(file);
     const { signal } = abortController;
     try {
-      const result = await query(await prepareClient(file, signal), file, signal);
+      const result = await query(await prepareClient(file, checkScope, signal), file, signal);
       return signal.aborted ? undefined : result;
     } catch (error) {
       if (!signal.aborted) feedback.getState().reportError(failureSummary, error);
@@ -99,7 +121,14 @@ export function createLanguageToolsContext(
     } finally {
       abortController.abort();
     }
-  };
+  }
 
-  return { ...dependencies, getState, setState, runQuery };
+  return {
+    ...dependencies,
+    getState,
+    setState,
+    runQuery: (failureSummary, query) => runQuery(failureSummary, query, checkLacksFile),
+    runSymbolQuery: (failureSummary, query) =>
+      runQuery(failureSummary, query, checkLacksDefinition),
+  };
 }

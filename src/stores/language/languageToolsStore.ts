@@ -21,7 +21,7 @@ export function createLanguageToolsStore(
 
   return createStore<LanguageToolsState>()((set, get) => {
     const context = createLanguageToolsContext(dependencies, { getState: get, setState: set });
-    const { runQuery } = context;
+    const { runQuery, runSymbolQuery } = context;
     const showPanel = (panel: LanguagePanel): void => set({ panel });
 
     return {
@@ -41,7 +41,7 @@ export function createLanguageToolsStore(
       },
 
       async navigateToSymbol(kind) {
-        const locations = await runQuery(
+        const locations = await runSymbolQuery(
           `Cannot find the ${lowerCase(kind)}`,
           (client, file, signal) => requestLocations(client, kind, getSymbolLocation(file), signal),
         );
@@ -53,7 +53,7 @@ export function createLanguageToolsStore(
       },
 
       async showDocumentation() {
-        const markdown = await runQuery('Cannot show documentation', (client, file, signal) =>
+        const markdown = await runSymbolQuery('Cannot show documentation', (client, file, signal) =>
           requestDocumentation(client, getSymbolLocation(file), signal),
         );
         if (markdown === null) showToast('No documentation here');

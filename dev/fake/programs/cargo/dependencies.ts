@@ -46,8 +46,11 @@ export const runCargoMetadata: FakeProgram = (context) => {
     default_run: null,
     dependencies: dependencies.map((dependency) => ({ ...dependency, ...dependencyDefaults })),
   };
+  const resolve = context.args.includes('--no-deps')
+    ? null
+    : { nodes: [{ id, dependencies: [], features: [] }] };
   context.writeStdout(
-    JSON.stringify({ packages: [cargoPackage], workspace_default_members: [id] }),
+    JSON.stringify({ packages: [cargoPackage], resolve, workspace_default_members: [id] }),
   );
   return 0;
 };

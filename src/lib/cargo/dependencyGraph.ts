@@ -1,0 +1,71 @@
+const CRATES_IO_SOURCE = 'registry+https://github.com/rust-lang/crates.io-index';
+
+const LIBRARY_KINDS = ['lib', 'rlib', 'dylib', 'proc-macro'];
+
+interface MetadataPackage {
+  id: string;
+  name: string;
+  version: string;
+  source: string | null;
+  manifest_path: string;
+  targets: { kind: string[]; src_path: string }[];
+  features: Record<string, string[]>;
+  dependencies: { name: string; rename: string | null; kind: string | null; optional: boolean }[];
+}
+
+/** Cargo keeps this format stable. It can take megabytes, which zod would take too long to check. */
+interface Metadata {
+  packages: MetadataPackage[];
+  resolve: { nodes: { id: string; dependencies: string[]; features: string[] }[] };
+}
+
+export interface ResolvedPackage {
+  id: string;
+  name: string;
+  version: string;
+  /** False for a package on a local path, in a Git repository or in another registry. */
+  isFromCratesIo: boolean;
+  manifestPath: string;
+  libraryPath: string | undefined;
+  dependencyIds: string[];
+  /** The dependencies that the library's code can name, by the names of their packages. */
+  importableNames: string[];
+}
+
+/** Cargo also resolves an optional dependency that is off, when a `name?/feature` mentions it. */
+function listImportableNames(
+  { dependencies, features }: MetadataPackage,
+  enabledFeatures: readonly string[],
+): string[] {
+  const enabledValues = enabledFeatures.flatMap((feature) => features[feature] ?? []);
+  const isEnabled = (key: string): boolean =>
+    enabledValues.some((value) => value === `dep:${key}` || value.startsWith(`${key}/`));
+  return dependencies
+    .filter(({ kind }) => kind === null)
+    .filter(({ name, rename, optional }) => !optional || isEnabled(rename ?? name))
+    .map(({ name }) => name);
+}
+
+function findLibraryPath({ targets }: MetadataPackage): string | undefined {
+  return targets.find(({ kind }) => kind.some((name) => LIBRARY_KINDS.includes(name)))?.src_path;
+}
+
+/** Parses the output of `cargo metadata --format-version=1`. */
+export function parseDependencyGraph(json: string): ResolvedPackage[] {
+  const { packages, resolve } = JSON.parse(json) as Metadata;
+  const nodesById = new Map(resolve.nodes.map((node) => [node.id, node]));
+  return packages.map((metadataPackage) => {
+    const { id, name, version, source, manifest_path } = metadataPackage;
+    const node = nodesById.get(id);
+    return {
+      id,
+      name,
+      version,
+      isFromCratesIo: source === CRATES_IO_SOURCE,
+      manifestPath: manifest_path,
+      libraryPath: findLibraryPath(metadataPackage),
+      dependencyIds: node?.dependencies ?? [],
+      importableNames: listImportableNames(metadataPackage, node?.features ?? []),
+    };
+  });
+}

@@ -1,0 +1,24 @@
+import type { ResolvedPackage } from '@/lib/cargo/dependencyGraph';
+
+import { listPrivateDependencies } from './privateDependencies';
+
+function canExposeDependency(dependent: ResolvedPackage, { name }: ResolvedPackage): boolean {
+  if (!dependent.isFromCratesIo) return true;
+  const privateNames = listPrivateDependencies(dependent.name, dependent.version);
+  return dependent.importableNames.includes(name) && !privateNames.includes(name);
+}
+
+/** Returns the published packages whose items the user's code can neither name nor receive. */
+export function findUnreachablePackages(packages: readonly ResolvedPackage[]): ResolvedPackage[] {
+  const packagesById = new Map(packages.map((cargoPackage) => [cargoPackage.id, cargoPackage]));
+  const reachablePackages = new Set(packages.filter(({ isFromCratesIo }) => !isFromCratesIo));
+  // The iterator of a set also yields the elements that are added during the loop.
+  for (const dependent of reachablePackages) {
+    for (const id of dependent.dependencyIds) {
+      const dependency = packagesById.get(id);
+      if (dependency && canExposeDependency(dependent, dependency))
+        reachablePackages.add(dependency);
+    }
+  }
+  return packages.filter((cargoPackage) => !reachablePackages.has(cargoPackage));
+}
