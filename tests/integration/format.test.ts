@@ -28,6 +28,18 @@ test('keeps the cursor on its token', async () => {
   expect(file).toMatchObject({ cursorLine: 1, cursorCol: '    let cou'.length });
 });
 
+test('formats on save when the setting is on', async () => {
+  const { actions, disk, fileId, typeText } = await startEditing(
+    { [MAIN]: '' },
+    { services: await createTestHostServices(), settings: { formatOnSave: true } },
+  );
+  typeText(fileId, 'fn a(){b();}');
+
+  await actions.saveFile(fileId);
+
+  expect(await disk.readText(MAIN)).toBe('fn a() {\n    b();\n}\n');
+});
+
 test('leaves a formatted file clean', async () => {
   const { file } = await formatFirstFile({ [MAIN]: 'fn main() {}\n' });
 

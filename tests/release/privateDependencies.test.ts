@@ -33,12 +33,8 @@ const UNAVAILABLE_FEATURE_PATTERN =
 /** Matches an item up to its body or its fields. A public field is an item of its own. */
 const DECLARATION_PATTERN = /^pub struct [^({]*|^[^{]*/;
 
-/**
- * The server applies an `impl` for an unknown type to every type. That would add methods to
- * `Probe`, or with a second `From` leave `value` without a type.
- */
-const PROBE_SOURCE =
-  'struct Probe; fn main() { let value = None.unwrap(); Probe::from(value); value.x }';
+/** The server applies an `impl` for `&Unknown` to every reference, which would give `value` methods. */
+const PROBE_SOURCE = 'struct Probe; fn run(value: &mut &Box<Probe>) { value.x }';
 
 jest.setTimeout(TIMEOUT_MS);
 
@@ -152,7 +148,7 @@ describe('negative controls', () => {
   });
 
   test('the server reports an impl for a type of the dependency', async () => {
-    const { changedMethodNames } = await findPublicUses('serde@1', ['proc-macro2']);
+    const { changedMethodNames } = await findPublicUses('serde_derive@1', ['proc-macro2']);
 
     expect(changedMethodNames).toContain('eq');
   });

@@ -1,0 +1,51 @@
+import { isProcessAlive } from '@tests/support/isProcessAlive';
+import { createLanguageSession } from '@tests/support/languageSession';
+import { createTestHostServices } from '@tests/support/testServices';
+import { trackServerPid } from '@tests/support/trackServerPid';
+import { waitUntil } from '@tests/support/waitUntil';
+
+async function startSession() {
+  const services = await createTestHostServices();
+  const getServerPid = trackServerPid(services.process);
+  const session = await createLanguageSession(services);
+  const getServerState = session.stores.languageServer.getState;
+  await session.startServer();
+
+  async function crashServer() {
+    await session.waitForStatus('ready');
+    const { client } = getServerState();
+    services.process.signal(getServerPid(), 'KILL');
+    await waitUntil(() => getServerState().client !== client);
+  }
+  return { ...session, services, getServerPid, getServerState, crashServer };
+}
+
+test('the server that follows a crash has the unsaved text', async () => {
+  const session = await startSession();
+  await session.setText('fn unsaved() { $0unsaved() }');
+
+  await session.crashServer();
+  await session.tools.navigateToSymbol('definition');
+
+  expect(session.getMarkedText()).toBe('fn $0unsaved() { unsaved() }');
+});
+
+test('the fourth crash stops code intelligence with the cause', async () => {
+  const session = await startSession();
+
+  for (let crashIndex = 0; crashIndex < 4; crashIndex++) await session.crashServer();
+
+  expect(session.getServerState()).toMatchObject({
+    status: 'stopped',
+    statusMessage: expect.stringContaining('low on memory'),
+  });
+});
+
+test('low memory ends the process', async () => {
+  const session = await startSession();
+
+  session.services.device.emitLowMemory();
+  await waitUntil(() => !isProcessAlive(session.getServerPid()));
+
+  expect(session.getServerState().status).toBe('paused');
+});
