@@ -1,6 +1,8 @@
+import { requestCompletions } from '@/api/lsp/requests/completion';
 import { requestDiagnostics } from '@/api/lsp/requests/diagnostics';
 import { requestOutline } from '@/api/lsp/requests/structure';
 import { getPositionAtOffset } from '@/lib/documents/positions';
+import { getSelectionStart } from '@/lib/language/sourceFile';
 import type { SystemServices } from '@/services/Services';
 
 import { createLanguageSession } from './languageSession';
@@ -14,7 +16,8 @@ const CRATES: RegistryCrate[] = [
   {
     name: 'tempfile',
     version: '3.0.0',
-    source: 'pub fn tempdir() -> TempDir { rustix::mkdir(); TempDir }\npub struct TempDir;',
+    source:
+      'pub fn tempdir() -> TempDir { rustix::mkdir(); TempDir }\npub struct TempDir;\nuse rustix::mkdir;',
     dependencyNames: ['rustix'],
   },
   { name: 'rustix', version: '1.0.0', source: 'pub fn mkdir() {}' },
@@ -73,6 +76,15 @@ export function defineAnalysisScopeTests(createServices: () => Promise<SystemSer
     const diagnostics = await requestDiagnostics(getClient()!, getActiveFile().path);
 
     expect(diagnostics).toMatchObject([{ code: 'E0308' }]);
+  });
+
+  test('completion omits what a dependency imports from an excluded crate', async () => {
+    const { getClient, getActiveFile, setText } = await startFixture();
+    await setText('use tempfile::$0');
+
+    const completions = await requestCompletions(getClient()!, getSelectionStart(getActiveFile()));
+
+    expect(completions.map(({ filterText }) => filterText).sort()).toEqual(['TempDir', 'tempdir']);
   });
 
   test('a private dependency is excluded when it is downloaded after the start', async () => {

@@ -5,8 +5,8 @@ import { getParentDirectory, isInsideDirectory } from '@/lib/paths';
 import type { System } from '../System';
 import type { AnalysisTarget } from './AnalysisTarget';
 
-/** Matches `std::arch`, `core::simd` and `std::{arch, ...}`, in grep's extended syntax. */
-const SIMD_PATH_PATTERN = String.raw`\b(std|core)::(\{.*)?\b(arch|simd)\b`;
+/** Matches `std::arch`, `core::simd` and `std::{arch, ...}` on several lines, for `grep -zE`. */
+const SIMD_PATH_PATTERN = String.raw`\b(std|core)::(\{[^;]*)?\b(arch|simd)\b`;
 
 export interface ExcludedCrate {
   directory: string;
@@ -24,13 +24,13 @@ export const FULL_SCOPE: AnalysisScope = { stdView: 'full', excludedCrates: [] }
 async function checkUsesSimd(system: System, projectDirectory: string): Promise<boolean> {
   const { exitCode } = await system.processRunner.runCommand({
     program: 'grep',
-    args: ['-rqE', '--include=*.rs', '--exclude-dir=target', SIMD_PATH_PATTERN, '.'],
+    args: ['-rqzE', '--include=*.rs', '--exclude-dir=target', SIMD_PATH_PATTERN, '.'],
     cwd: projectDirectory,
   });
   return exitCode === 0;
 }
 
-/** Returns none when the lock file is outdated or a download is missing. */
+/** Returns none when cargo fails, as it does for an outdated lock file or a missing download. */
 async function readPackages(system: System, target: AnalysisTarget): Promise<ResolvedPackage[]> {
   const platformArg = `--filter-platform=${target.compileTarget ?? 'host-tuple'}`;
   const { exitCode, stdout } = await system.processRunner.runCommand({
@@ -41,7 +41,7 @@ async function readPackages(system: System, target: AnalysisTarget): Promise<Res
   return exitCode === 0 ? parseDependencyGraph(stdout) : [];
 }
 
-/** Leaves out a vendored package, which the user can edit. */
+/** Never excludes a vendored package, which the user can edit. */
 export function listExcludedCrates(
   { directories }: System,
   packages: readonly ResolvedPackage[],
@@ -53,7 +53,7 @@ export function listExcludedCrates(
   );
 }
 
-/** Returns the smallest scope in which every answer about the project's own code is complete. */
+/** Returns the scope that holds everything that the project's own code can use. */
 export async function computeProjectScope(
   system: System,
   target: AnalysisTarget,

@@ -1,6 +1,6 @@
-const CRATES_IO_SOURCE = 'registry+https://github.com/rust-lang/crates.io-index';
+import { getTargetKind } from './workspace';
 
-const LIBRARY_KINDS = ['lib', 'rlib', 'dylib', 'proc-macro'];
+const CRATES_IO_SOURCE = 'registry+https://github.com/rust-lang/crates.io-index';
 
 interface MetadataPackage {
   id: string;
@@ -47,7 +47,7 @@ function listImportableNames(
 }
 
 function findLibraryPath({ targets }: MetadataPackage): string | undefined {
-  return targets.find(({ kind }) => kind.some((name) => LIBRARY_KINDS.includes(name)))?.src_path;
+  return targets.find(({ kind }) => getTargetKind(kind) === 'lib')?.src_path;
 }
 
 /** Parses the output of `cargo metadata --format-version=1`. */

@@ -2,13 +2,19 @@ import { z } from 'zod';
 
 const NAMED_TARGET_KINDS = ['bin', 'example', 'test', 'bench', 'custom-build'] as const;
 
+type TargetKind = (typeof NAMED_TARGET_KINDS)[number] | 'lib';
+
 /** Cargo reports a library's kind as its crate types, such as `rlib` or `proc-macro`. */
+export function getTargetKind(reportedKinds: readonly string[]): TargetKind {
+  return NAMED_TARGET_KINDS.find((kind) => reportedKinds.includes(kind)) ?? 'lib';
+}
+
 const targetSchema = z
   .object({ name: z.string(), kind: z.array(z.string()), src_path: z.string() })
   .extend({ 'required-features': z.array(z.string()).default([]) })
   .transform((target) => ({
     name: target.name,
-    kind: NAMED_TARGET_KINDS.find((kind) => target.kind.includes(kind)) ?? ('lib' as const),
+    kind: getTargetKind(target.kind),
     sourcePath: target.src_path,
     requiredFeatures: target['required-features'],
   }));

@@ -103,7 +103,7 @@ export function createLanguageToolsContext(
     return waitForClient();
   }
 
-  async function runQuery<Result>(
+  async function runScopedQuery<Result>(
     failureSummary: string,
     query: Query<Result>,
     checkScope: ScopeCheck,
@@ -127,8 +127,8 @@ export function createLanguageToolsContext(
     ...dependencies,
     getState,
     setState,
-    runQuery: (failureSummary, query) => runQuery(failureSummary, query, checkLacksFile),
+    runQuery: (failureSummary, query) => runScopedQuery(failureSummary, query, checkLacksFile),
     runSymbolQuery: (failureSummary, query) =>
-      runQuery(failureSummary, query, checkLacksDefinition),
+      runScopedQuery(failureSummary, query, checkLacksDefinition),
   };
 }

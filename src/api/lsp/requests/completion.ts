@@ -56,6 +56,8 @@ export async function requestCompletions(
 ): Promise<Completion[]> {
   const params = client.encodeLocation(location);
   const result = await client.sendRequest(lsp.CompletionRequest.type, params, abortSignal);
-  const items = Array.isArray(result) ? result : result?.items;
-  return items?.map((item) => decodeCompletion(client, item)) ?? [];
+  const items = Array.isArray(result) ? result : (result?.items ?? []);
+  // This kind marks an unresolved import, which the server offers even when it is private.
+  const knownItems = items.filter(({ kind }) => kind !== lsp.CompletionItemKind.Reference);
+  return knownItems.map((item) => decodeCompletion(client, item));
 }
