@@ -26,10 +26,12 @@ const config: ExpoConfig = {
     },
     // Lets the app hand a package that it built to the system installer.
     permissions: ['android.permission.REQUEST_INSTALL_PACKAGES'],
-    // Expo's template and libraries ask for these. Storage access goes through the system picker.
+    // Expo's template and libraries ask for these. Storage access goes through the system picker,
+    // and touch feedback needs no permission.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },

@@ -1,17 +1,21 @@
 import { noop } from 'es-toolkit';
-import * as Haptics from 'expo-haptics';
+import { AndroidHaptics, performAndroidHapticsAsync } from 'expo-haptics';
 
-const HAPTIC_EFFECTS = {
-  selection: () => Haptics.selectionAsync(),
-  light: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
-  medium: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
-  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
-  error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
-} satisfies Record<string, () => Promise<void>>;
+/**
+ * The system's touch feedback, which the vendor tunes and the user can turn off. The other functions
+ * of expo-haptics run the motor for 50 ms whatever that setting is. Android 11 has all of these.
+ */
+const FEEDBACK_TYPES_BY_EFFECT = {
+  selection: AndroidHaptics.Clock_Tick,
+  light: AndroidHaptics.Virtual_Key,
+  medium: AndroidHaptics.Long_Press,
+  success: AndroidHaptics.Confirm,
+  error: AndroidHaptics.Reject,
+} satisfies Record<string, AndroidHaptics>;
 
-export type HapticEffect = keyof typeof HAPTIC_EFFECTS;
+export type HapticEffect = keyof typeof FEEDBACK_TYPES_BY_EFFECT;
 
 /** Returns at once. A phone without a vibrator rejects the effect, which is no error. */
 export function playHaptic(effect: HapticEffect): void {
-  HAPTIC_EFFECTS[effect]().catch(noop);
+  performAndroidHapticsAsync(FEEDBACK_TYPES_BY_EFFECT[effect]).catch(noop);
 }

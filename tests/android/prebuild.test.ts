@@ -46,15 +46,15 @@ describe('the generated project', () => {
       'INTERNET',
       'POST_NOTIFICATIONS',
       'REQUEST_INSTALL_PACKAGES',
-      'VIBRATE',
       'WAKE_LOCK',
     ]);
   });
 
-  test("removes the storage and overlay permissions of libraries' manifests", () => {
+  test("removes the unused permissions of libraries' manifests", () => {
     expect(listPermissions('remove')).toEqual([
       'READ_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
+      'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
     ]);
   });

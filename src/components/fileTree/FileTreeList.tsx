@@ -48,7 +48,7 @@ export function FileTreeList({ onMenuRequest }: FileTreeListProps): ReactNode {
   const firstRowIndex = rows.findIndex((row) => row.entry.path === activePath) - LEADING_ROW_COUNT;
   return (
     <FlashList
-      aria-label="File tree"
+      accessibilityLabel="File tree"
       data={rows}
       keyExtractor={(row) => row.entry.path}
       initialScrollIndex={firstRowIndex > 0 ? firstRowIndex : undefined}

@@ -61,7 +61,7 @@ export function FileTabs({ projectId }: { projectId: string }): ReactNode {
       <ScrollView
         ref={scrollViewRef}
         role="tablist"
-        aria-label="Open files"
+        accessibilityLabel="Open files"
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="always"

@@ -49,7 +49,7 @@ export function OutputList({ rows }: { rows: readonly OutputRow[] }): ReactNode 
     <FlashList
       ref={listRef}
       role="log"
-      aria-label="Output"
+      accessibilityLabel="Output"
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => String(row.index)}

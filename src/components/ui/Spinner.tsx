@@ -13,5 +13,5 @@ interface SpinnerProps {
 
 export function Spinner({ label, size = 20, tone = 'accent' }: SpinnerProps): ReactNode {
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label={label} size={size} color={colors[tone]} />;
+  return <ActivityIndicator accessibilityLabel={label} size={size} color={colors[tone]} />;
 }

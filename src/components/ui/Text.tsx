@@ -33,6 +33,19 @@ type TextProps = NativeTextProps & VariantProps<typeof textStyles>;
 /** The name of a theme color that text and icons can have. */
 export type Tone = NonNullable<TextProps['tone']>;
 
-export function Text({ variant, tone, className, ...props }: TextProps): ReactNode {
-  return <NativeText className={textStyles({ variant, tone, className })} {...props} />;
+export function Text({
+  variant,
+  tone,
+  className,
+  'aria-live': liveRegion,
+  ...props
+}: TextProps): ReactNode {
+  return (
+    <NativeText
+      // React Native translates `aria-live` on a View, but not on a Text.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
+      className={textStyles({ variant, tone, className })}
+      {...props}
+    />
+  );
 }
