@@ -15,6 +15,9 @@ function getRelativePath(repositoryPath) {
 module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
+  // Without `module`, @hookform/resolvers/zod resolves to CommonJS and requires a second build of
+  // react-hook-form.
+  config.resolver.resolverMainFields = ['react-native', 'browser', 'module', 'main'];
   config.resolver.blockList = [
     ...config.resolver.blockList,
     ...UNWATCHED_DIRECTORIES.map(

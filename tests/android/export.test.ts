@@ -44,3 +44,14 @@ test('the bundle has the Android services and the routes', () => {
 test('the bundle has no development code', () => {
   expect(sourcePaths.filter((path) => DEVELOPMENT_SOURCE_PATTERN.test(path))).toEqual([]);
 });
+
+test('the bundle has no font but IBM Plex', () => {
+  const fontPaths = sourcePaths.filter((path) => /\.[ot]tf$/.test(path));
+
+  expect(fontPaths).not.toEqual([]);
+  expect(fontPaths.filter((path) => !path.includes('/IBMPlex'))).toEqual([]);
+});
+
+test('the bundle has one build of react-hook-form', () => {
+  expect(sourcePaths.filter((path) => path.includes('/react-hook-form/'))).toHaveLength(1);
+});
