@@ -6,6 +6,8 @@ const jest = require('eslint-plugin-jest');
 const reactHooks = require('eslint-plugin-react-hooks');
 const typescript = require('typescript-eslint');
 
+const MISSING_BUILT_INS = require('./tests/bundle/missingBuiltIns.json');
+
 const SHIPPED_FILES = ['index.ts', '{app,src}/**/*.{ts,tsx}', 'modules/*/{index.ts,src/**}'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**/*.{ts,tsx}'];
 
@@ -47,6 +49,48 @@ const platformZones = [
 const reactImports = {
   regex: '^(react|expo|@react-native)',
   message: 'Stores, API clients and lib/ run without React and Expo.',
+};
+
+/** Matches a use of a built-in, given as `Name`, `Name.member` or `Name.prototype.method`. */
+function getBuiltInSelector(path) {
+  const [name, member, method] = path.split('.');
+  if (method !== undefined) return `CallExpression[callee.property.name='${method}']`;
+  if (member === undefined) return `Identifier[name='${name}']:not(TSTypeReference > *)`;
+  return `MemberExpression[object.name='${name}'][property.name='${member}']`;
+}
+
+const hermesRestrictions = [
+  ...MISSING_BUILT_INS.map((path) => ({
+    selector: getBuiltInSelector(path),
+    message: `Hermes has no ${path}.`,
+  })),
+  {
+    selector: String.raw`Literal:matches([regex.flags=/v/], [regex.pattern=/\(\?[ims-]+:/])`,
+    message: 'Regular expressions on Hermes have no v flag and no inline modifiers.',
+  },
+];
+
+const SCROLL_VIEW_NAMES = '/^(BottomSheet)?(FlashList|FlatList|ScrollView)$/';
+
+const propRestrictions = [
+  {
+    selector: `JSXOpeningElement[name.name=${SCROLL_VIEW_NAMES}]:not(:has(> JSXAttribute[name.name='keyboardShouldPersistTaps']))`,
+    message:
+      'Set keyboardShouldPersistTaps. By default a tap on any descendant, even in a dialog, only closes the keyboard.',
+  },
+  ...[
+    'JSXOpeningElement[name.name=/^(ActivityIndicator|FlashList|FlatList|ScrollView|SheetList|Slider|Svg|Switch)$/] > JSXAttribute[name.name=/^aria-/]',
+    "JSXOpeningElement[name.name=/^(Image|NativeText|TextInput)$/] > JSXAttribute[name.name='aria-live']",
+  ].map((selector) => ({
+    selector,
+    message: 'React Native drops this prop on this component. Use its accessibility prop.',
+  })),
+];
+
+const vibrationImports = {
+  name: 'expo-haptics',
+  importNames: ['impactAsync', 'notificationAsync', 'selectionAsync'],
+  message: 'It runs the motor for 50 ms. Use playHaptic.',
 };
 
 module.exports = defineConfig(
@@ -115,27 +159,17 @@ module.exports = defineConfig(
       'no-console': 'error',
       'import-x/no-extraneous-dependencies': ['error', { devDependencies: false }],
       'import-x/no-nodejs-modules': 'error',
-      // Node.js and Chromium have these globals, so no test would show that Hermes lacks them.
       'no-restricted-globals': [
         'error',
-        ...[
-          '__DEV__',
-          'Buffer',
-          'Iterator',
-          'WebAssembly',
-          'crypto',
-          'document',
-          'process',
-          'window',
-        ],
+        ...['__DEV__', 'Buffer', 'crypto', 'document', 'process', 'window'],
       ],
+      'no-restricted-imports': ['error', vibrationImports],
+      'no-restricted-syntax': ['error', ...hermesRestrictions, ...propRestrictions],
       'no-restricted-properties': [
         'error',
-        { object: 'Intl', property: 'Segmenter', message: 'Use unicode-segmenter on Hermes.' },
         { object: 'Platform', message: 'Pass platform differences in as a service.' },
         { object: 'AbortSignal', message: 'React Native has no static AbortSignal methods.' },
         { property: 'throwIfAborted', message: 'React Native has no throwIfAborted.' },
-        { property: 'toSorted', message: 'Hermes has no toSorted.' },
       ],
     },
   },

@@ -37,7 +37,10 @@ export function AboutScreen(): ReactNode {
     <StackScreen title="About">
       <AsyncContent subject="tool versions" loadValue={loadTools}>
         {({ tools, isBundled }) => (
-          <ScrollView contentContainerClassName="w-full max-w-2xl self-center py-8">
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="w-full max-w-2xl self-center py-8"
+          >
             <AppIdentity subtitle={`Version ${APP_VERSION}`} />
             <Section title="Tools">
               {tools.map(({ name, version }) => (

@@ -30,6 +30,7 @@ export function LicenseListScreen(): ReactNode {
       <AsyncContent subject="the licenses" loadValue={loadNotices}>
         {(notices) => (
           <FlashList
+            keyboardShouldPersistTaps="handled"
             data={notices}
             keyExtractor={({ name }) => name}
             ListHeaderComponent={SourceNotice}

@@ -19,6 +19,7 @@ export function LicenseScreen(): ReactNode {
       <AsyncContent subject="the license" loadValue={loadParagraphs}>
         {(paragraphs) => (
           <FlashList
+            keyboardShouldPersistTaps="handled"
             data={paragraphs}
             renderItem={({ item }) => (
               <Text variant="mono" className="px-4 py-2 text-xs">

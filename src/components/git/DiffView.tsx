@@ -46,6 +46,7 @@ export function DiffView({ repository, target }: DiffViewProps): ReactNode {
   );
   return (
     <FlashList
+      keyboardShouldPersistTaps="handled"
       data={rows.value}
       getItemType={(row) => row.kind}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -12,7 +12,7 @@ export function CodeBlock({ code, isRust }: { code: string; isRust: boolean }): 
   const fontSize = FONT_SIZE * useWindowDimensions().fontScale;
   return (
     <View className="overflow-hidden rounded-lg border border-border bg-background">
-      <ScrollView horizontal>
+      <ScrollView keyboardShouldPersistTaps="handled" horizontal>
         <View className="px-3 py-2">
           {isRust ? (
             <HighlightedCode code={code} fontSize={fontSize} />

@@ -34,7 +34,12 @@ export function MarkdownTable({ table }: { table: Tokens.Table }): ReactNode {
   }));
   return (
     <View className="overflow-hidden rounded-lg border border-border">
-      <ScrollView horizontal persistentScrollbar contentContainerStyle={{ flexGrow: 1 }}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        horizontal
+        persistentScrollbar
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
         <View role="table" className="grow">
           {rows.map((cells, rowIndex) => (
             <View

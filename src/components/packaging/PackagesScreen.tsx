@@ -40,6 +40,7 @@ function ArtifactList({ projectId }: { projectId: string }): ReactNode {
   }
   return (
     <FlatList
+      keyboardShouldPersistTaps="handled"
       data={artifacts}
       keyExtractor={(artifact) => artifact.id}
       renderItem={({ item }) => <ArtifactCard artifact={item} />}

@@ -57,6 +57,7 @@ export function ProjectList({ projects, nowMs }: ProjectListProps): ReactNode {
   return (
     <>
       <FlashList
+        keyboardShouldPersistTaps="handled"
         data={projects}
         keyExtractor={(project) => project.id}
         maintainVisibleContentPosition={{ disabled: true }}

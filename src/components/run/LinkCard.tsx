@@ -27,7 +27,7 @@ interface LinkCardProps {
 function CardBody({ lines }: Pick<LinkCardProps, 'lines'>): ReactNode {
   const proseStyle = { width: useWindowDimensions().width - HORIZONTAL_INSET };
   return (
-    <ScrollView horizontal className="border-t border-border">
+    <ScrollView keyboardShouldPersistTaps="handled" horizontal className="border-t border-border">
       <View className="px-3 py-2">
         {lines.map((spans, index) => (
           <View key={index} style={!EXCERPT_LINE_PATTERN.test(joinSpans(spans)) && proseStyle}>

@@ -71,6 +71,7 @@ function renderResult({ item }: { item: TestResult }): ReactElement {
 export function TestResultList({ results }: { results: readonly TestResult[] }): ReactNode {
   return (
     <FlashList
+      keyboardShouldPersistTaps="handled"
       data={partition(results, ({ outcome }) => outcome === 'failed').flat()}
       renderItem={renderResult}
       keyExtractor={(result) => String(result.index)}

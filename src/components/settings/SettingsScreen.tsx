@@ -10,7 +10,10 @@ import { EditorSection } from './EditorSection';
 
 export function SettingsScreen(): ReactNode {
   return (
-    <ScrollView contentContainerClassName="w-full max-w-2xl self-center pb-8">
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="w-full max-w-2xl self-center pb-8"
+    >
       <AppearanceSection />
       <EditorSection />
       <BackupSection />

@@ -19,7 +19,10 @@ export function SetupScreen(): ReactNode {
   }, [startSetup]);
 
   return (
-    <ScrollView contentContainerClassName="w-full max-w-xl grow self-center">
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="w-full max-w-xl grow self-center"
+    >
       <View className="grow justify-center gap-6 p-6">
         <AppIdentity
           subtitle={isUpdate ? 'Updating the tools. Your projects are kept.' : 'Rust on your phone'}
