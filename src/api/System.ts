@@ -1,6 +1,7 @@
 import { type AppDirectories, getAppDirectories } from '@/lib/appDirectories';
 import type { SystemServices } from '@/services/Services';
 
+import { type CargoScheduler, createCargoScheduler } from './cargo/CargoScheduler';
 import { getToolEnvironment } from './cargo/toolEnvironment';
 import { createForegroundTasks, type ForegroundTasks } from './device/ForegroundTasks';
 import { createProcessRunner, type ProcessRunner } from './process/ProcessRunner';
@@ -9,6 +10,7 @@ import { createProcessRunner, type ProcessRunner } from './process/ProcessRunner
 export interface System extends Omit<SystemServices, 'process'> {
   directories: AppDirectories;
   processRunner: ProcessRunner;
+  cargoScheduler: CargoScheduler;
   foregroundTasks: ForegroundTasks;
 }
 
@@ -23,6 +25,7 @@ export async function createSystem(services: SystemServices): Promise<System> {
     ...services,
     directories,
     processRunner: createProcessRunner(services.process, toolEnvironment),
+    cargoScheduler: createCargoScheduler(services.device, totalMemoryBytes),
     foregroundTasks: createForegroundTasks(services.device),
   };
 }

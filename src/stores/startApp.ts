@@ -34,6 +34,7 @@ export async function startApp(services: SystemServices): Promise<AppRuntime> {
       const state: object = store.getState();
       if (hasDisposeAction(state)) await state.dispose();
     }
+    system.cargoScheduler.dispose();
     await system.processRunner.dispose();
   }
 

@@ -1,0 +1,230 @@
+import { minBy, once, remove } from 'es-toolkit';
+
+import { chooseJobCount } from '@/lib/cargo/jobCount';
+import { createEmitter, type Unsubscribe } from '@/lib/emitter';
+import { UserError } from '@/lib/errors';
+import type { DeviceService } from '@/services/DeviceService';
+
+import { checkFreeStorage } from '../device/lowStorage';
+
+/**
+ * The most urgent comes first. A download yields to a build because it holds cargo's lock on the
+ * package cache, for a minute on a stalled connection.
+ */
+const PRIORITIES = ['user', 'download', 'indexing', 'check', 'background'] as const;
+
+/** Analysis stops above a full disk, so that files can still be saved. */
+const MIN_ANALYSIS_STORAGE_BYTES = 100 * 1024 * 1024;
+
+/** Android reports when memory runs low, but not when it has recovered. */
+const BACKGROUND_PAUSE_MS = 5 * 60_000;
+
+type CargoPriority = (typeof PRIORITIES)[number];
+
+export interface CargoRequest {
+  /** Null for work that belongs to no single project. */
+  projectId: string | null;
+  priority: CargoPriority;
+  /** Why it runs, in words that complete "Waiting for", such as `cargo run in hello`. */
+  cause: string;
+  abortSignal?: AbortSignal;
+  /** Lets the project's background build finish first, because it compiles the same units. */
+  reusesBackgroundBuild?: boolean;
+  /** Called with the cause of an equally or more urgent request that has to finish first. */
+  onWait?: (cause: string) => void;
+}
+
+/** The right to run cargo. Its holder releases it when its process has exited or stops compiling. */
+export interface CargoLease {
+  /** The value for `CARGO_BUILD_JOBS`. */
+  jobCount: number;
+  /** Aborted with the request's own signal, and when a more urgent request or a limit preempts. */
+  abortSignal: AbortSignal;
+  release: () => void;
+}
+
+export interface TerminalUsage {
+  sessionCount: number;
+  /** True while any command runs. */
+  isBusy: boolean;
+  isCompiling: boolean;
+}
+
+/** Decides which cargo command may run. One lease exists at a time, with the whole job budget. */
+export interface CargoScheduler {
+  /** Rejects when the request is aborted first, or with a `UserError` when a limit forbids it. */
+  acquireLease: (request: CargoRequest) => Promise<CargoLease>;
+  /** Runs `task` under a lease, and again if it rejects after a preemption. */
+  runTask: <Result>(
+    request: CargoRequest,
+    task: (lease: CargoLease) => Promise<Result>,
+  ) => Promise<Result>;
+  getJobCount: (projectId: string | null) => number;
+  /** Compiles the project one crate at a time until the app restarts. */
+  limitToOneJob: (projectId: string) => void;
+  setTerminalUsage: (usage: TerminalUsage) => void;
+  /** True from a low-memory warning until `resumeAnalysis`. */
+  isAnalysisPaused: () => boolean;
+  resumeAnalysis: () => void;
+  onAnalysisPauseChange: (listener: () => void) => Unsubscribe;
+  dispose: () => void;
+}
+
+interface QueueEntry {
+  request: CargoRequest;
+  leaseController: AbortController;
+  startTurn: () => void;
+}
+
+function getRank({ request }: QueueEntry): number {
+  return PRIORITIES.indexOf(request.priority);
+}
+
+function createAbortError({ cause }: CargoRequest): Error {
+  return new Error(`Cargo request was aborted: cause=${cause}`);
+}
+
+export function createCargoScheduler(
+  device: DeviceService,
+  totalMemoryBytes: number,
+): CargoScheduler {
+  const waitingEntries: QueueEntry[] = [];
+  const singleJobProjectIds = new Set<string | null>();
+  const analysisPauseChanged = createEmitter();
+  let activeEntry: QueueEntry | null = null;
+  let terminalUsage: TerminalUsage = { sessionCount: 0, isBusy: false, isCompiling: false };
+  let isAnalysisPaused = false;
+  let backgroundResumeTimeMs = 0;
+
+  /** The limits whose end is reported. A request waits for that, and a lease is preempted. */
+  function isSuspended({ request: { priority } }: QueueEntry): boolean {
+    if (priority === 'user' || priority === 'download') return false;
+    // A terminal command would have to wait for the background build's lock on `target`.
+    if (priority === 'background' && terminalUsage.isBusy) return true;
+    return isAnalysisPaused || terminalUsage.isCompiling;
+  }
+
+  /** The limits whose end is not reported. A request that meets one is refused. */
+  async function checkDeviceLimits({ priority }: CargoRequest): Promise<void> {
+    if (priority === 'user' || priority === 'download') return;
+    const storage = await checkFreeStorage(device);
+    if (storage.freeStorageBytes < MIN_ANALYSIS_STORAGE_BYTES) {
+      throw new UserError('The phone is almost out of storage. Free some space in Settings.');
+    }
+    if (priority !== 'background') return;
+    if (storage.isLow || Date.now() < backgroundResumeTimeMs || (await device.isBatterySaverOn())) {
+      throw new UserError('The phone is low on storage, memory or battery.');
+    }
+  }
+
+  function getJobCount(projectId: string | null): number {
+    // A build in the terminal has taken the whole budget, and cannot be preempted.
+    if (singleJobProjectIds.has(projectId) || terminalUsage.isCompiling) return 1;
+    return chooseJobCount(totalMemoryBytes, terminalUsage.sessionCount);
+  }
+
+  function canPreempt(entry: QueueEntry, holder: QueueEntry): boolean {
+    const isReusing =
+      entry.request.reusesBackgroundBuild === true &&
+      holder.request.priority === 'background' &&
+      holder.request.projectId === entry.request.projectId;
+    return getRank(entry) < getRank(holder) && !isReusing;
+  }
+
+  function dispatchEntries(): void {
+    const runnableEntries = waitingEntries.filter((entry) => !isSuspended(entry));
+    const nextEntry = minBy(runnableEntries, getRank);
+    if (activeEntry !== null) {
+      const isOutranked = nextEntry !== undefined && canPreempt(nextEntry, activeEntry);
+      if (isOutranked || isSuspended(activeEntry)) activeEntry.leaseController.abort();
+    } else if (nextEntry !== undefined) {
+      remove(waitingEntries, (entry) => entry === nextEntry);
+      activeEntry = nextEntry;
+      nextEntry.startTurn();
+    }
+  }
+
+  function waitForTurn(request: CargoRequest): Promise<CargoLease> {
+    return new Promise((resolve, reject) => {
+      const leaseController = new AbortController();
+      const entry = { request, leaseController, startTurn };
+      const release = once(() => {
+        request.abortSignal?.removeEventListener('abort', handleAbort);
+        remove(waitingEntries, (candidate) => candidate === entry);
+        if (activeEntry === entry) activeEntry = null;
+        dispatchEntries();
+      });
+
+      function startTurn(): void {
+        const jobCount = getJobCount(request.projectId);
+        resolve({ jobCount, abortSignal: leaseController.signal, release });
+      }
+
+      function handleAbort(): void {
+        leaseController.abort();
+        if (activeEntry === entry) return;
+        release();
+        reject(createAbortError(request));
+      }
+
+      request.abortSignal?.addEventListener('abort', handleAbort);
+      if (activeEntry !== null && getRank(activeEntry) <= getRank(entry)) {
+        request.onWait?.(activeEntry.request.cause);
+      }
+      waitingEntries.push(entry);
+      dispatchEntries();
+    });
+  }
+
+  async function acquireLease(request: CargoRequest): Promise<CargoLease> {
+    if (request.abortSignal?.aborted) throw createAbortError(request);
+    const lease = await waitForTurn(request);
+    try {
+      await checkDeviceLimits(request);
+      return lease;
+    } catch (error) {
+      lease.release();
+      throw error;
+    }
+  }
+
+  const runTask: CargoScheduler['runTask'] = async (request, task) => {
+    for (;;) {
+      const lease = await acquireLease(request);
+      try {
+        return await task(lease);
+      } catch (error) {
+        if (!lease.abortSignal.aborted) throw error;
+      } finally {
+        lease.release();
+      }
+    }
+  };
+
+  function setAnalysisPaused(isPaused: boolean): void {
+    if (isPaused === isAnalysisPaused) return;
+    isAnalysisPaused = isPaused;
+    analysisPauseChanged.emitEvent();
+    dispatchEntries();
+  }
+
+  const unsubscribeFromDevice = device.onLowMemory(() => {
+    backgroundResumeTimeMs = Date.now() + BACKGROUND_PAUSE_MS;
+    setAnalysisPaused(true);
+  });
+
+  return {
+    acquireLease,
+    runTask,
+    getJobCount,
+    limitToOneJob: (projectId) => singleJobProjectIds.add(projectId),
+    setTerminalUsage(usage) {
+      terminalUsage = usage;
+      dispatchEntries();
+    },
+    isAnalysisPaused: () => isAnalysisPaused,
+    resumeAnalysis: () => setAnalysisPaused(false),
+    onAnalysisPauseChange: analysisPauseChanged.subscribe,
+    dispose: unsubscribeFromDevice,
+  };
+}
