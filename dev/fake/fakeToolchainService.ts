@@ -58,6 +58,7 @@ export function createFakeToolchainService(fileSystem: FakeFileSystem): FakeTool
         dataDirectory: '/data',
         baseEnvironment: { HOME: '/data/home', PATH: '/usr/bin', TERM: 'xterm-256color' },
         stdSourceDirectory: '/usr/share/peacrab/std',
+        overlayLibrary: '/usr/lib/peacrab/liboverlay.so',
       }),
     getToolVersions: () => Promise.resolve(FAKE_MANIFEST.tools),
     getBundle: () =>

@@ -10,6 +10,8 @@ export interface ToolchainLayout {
   baseEnvironment: Environment;
   /** Holds the `reduced/` and `full/` standard library sources that the language server reads. */
   stdSourceDirectory: string;
+  /** The `LD_PRELOAD` entry of the library that shows unsaved text to the compiler. */
+  overlayLibrary: string;
 }
 
 export type ToolVersion = ToolchainManifest['tools'][number];

@@ -10,6 +10,7 @@ import type { Environment } from '@/services/ProcessService';
 import type { ToolchainLayout, ToolchainService, ToolVersion } from '@/services/ToolchainService';
 
 import { prepareLanguageServer } from '../prepareLanguageServer';
+import { OVERLAY_LIBRARY_NAME, prepareOverlayLibrary } from '../prepareOverlayLibrary';
 
 /** What the computer's tools need to find each other, a proxy and its certificates. */
 const INHERITED_VARIABLE_PATTERN =
@@ -51,8 +52,14 @@ async function createLayout(dataDirectory: string): Promise<ToolchainLayout> {
   const { binDirectory, stdSourceDirectory } = await prepareLanguageServer(environment);
   return {
     dataDirectory: canonicalDirectory,
-    baseEnvironment: { ...environment, PATH: [binDirectory, environment.PATH].join(delimiter) },
+    baseEnvironment: {
+      ...environment,
+      PATH: [binDirectory, environment.PATH].join(delimiter),
+      // LD_PRELOAD cannot hold a path with a space, which the checkout's may have.
+      LD_LIBRARY_PATH: await prepareOverlayLibrary(),
+    },
     stdSourceDirectory,
+    overlayLibrary: OVERLAY_LIBRARY_NAME,
   };
 }
 

@@ -1,5 +1,5 @@
 import { buildBaseEnvironment } from '@/lib/runtime/baseEnvironment';
-import { type RuntimeLayout, STD_SOURCE_PATH } from '@/lib/runtime/layout';
+import { OVERLAY_LIBRARY_PATH, type RuntimeLayout, STD_SOURCE_PATH } from '@/lib/runtime/layout';
 import {
   ARCHIVE_FILE_NAME,
   LOADER_FILE_NAME,
@@ -38,6 +38,7 @@ export function createAndroidToolchainService(
         timezoneOffsetMinutes: new Date().getTimezoneOffset(),
       }),
       stdSourceDirectory: `${rootDirectory}/${STD_SOURCE_PATH}`,
+      overlayLibrary: `${rootDirectory}/${OVERLAY_LIBRARY_PATH}`,
     };
   }
 

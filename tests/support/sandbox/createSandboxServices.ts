@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-import { STD_SOURCE_PATH } from '@/lib/runtime/layout';
+import { OVERLAY_LIBRARY_PATH, STD_SOURCE_PATH } from '@/lib/runtime/layout';
 import { createAndroidProcessService } from '@/services/android/androidProcessService';
 import { createHostServices } from '@dev/host/createHostServices';
 import { createProcessTable } from '@dev/ProcessTable';
@@ -23,6 +23,7 @@ export async function createSandboxServices(): Promise<StandInServices> {
       ...(await shareHostCertificates(machine)),
     },
     stdSourceDirectory: join(layout.rootDirectory, STD_SOURCE_PATH),
+    overlayLibrary: join(layout.rootDirectory, OVERLAY_LIBRARY_PATH),
   };
   const services = createHostServices(dataDirectory, createProcessTable());
   return {
