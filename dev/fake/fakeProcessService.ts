@@ -8,6 +8,7 @@ import type { Environment, ProcessService, ProcessSignal } from '@/services/Proc
 import { createPosixError } from '../posixError';
 import { createProcessTable, type ProcessTable } from '../ProcessTable';
 import type { FakeProgram, FakeProgramContext } from './FakeProgram';
+import { attachPty } from './fakePty';
 
 const EXIT_CODES_BY_SIGNAL = { INT: 130, KILL: 137 };
 
@@ -104,7 +105,7 @@ export function createFakeProcessService(
     ...table.service,
     programs,
     spawnRecords,
-    spawn(command, args, cwd, env) {
+    spawn(command, args, cwd, env, options) {
       const name = basename(command);
       const program = programs.get(name);
       if (program === undefined) return Promise.reject(createPosixError('ENOENT', command));
@@ -113,7 +114,8 @@ export function createFakeProcessService(
       const pid = spawnRecords.length + 1;
       const record = { pid, program: name, args, cwd, env, receivedSignals: [], exitCode: null };
       spawnRecords.push(record);
-      void runProgram(program, record, table, machine);
+      const runOnPty: FakeProgram = (context) => program(attachPty(context));
+      void runProgram(options?.pty ? runOnPty : program, record, table, machine);
       return Promise.resolve(pid);
     },
   };

@@ -34,7 +34,7 @@ export interface ProcessService {
   ) => Promise<number>;
   /** Queues `bytes` for stdin. Writes arrive in call order. */
   write: (pid: number, bytes: Uint8Array) => void;
-  /** Closes stdin after the queued writes. */
+  /** Closes stdin after the queued writes. A pty cannot be closed, and gets one Ctrl-D. */
   closeStdin: (pid: number) => void;
   /** Sends `signal` to the whole process group. On a pty, `KILL` ends the whole session. */
   signal: (pid: number, signal: ProcessSignal) => void;

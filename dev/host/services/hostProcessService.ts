@@ -17,9 +17,10 @@ import type {
 import { createPosixError } from '../../posixError';
 import type { ProcessTable } from '../../ProcessTable';
 import { findExecutable } from '../findExecutable';
+import { createPtyMaster } from './PtyMaster';
 
 const SIGNAL_EXIT_CODE_BASE = 128;
-const END_OF_TRANSMISSION = '\x04';
+const END_OF_TRANSMISSION = Uint8Array.of(0x04);
 
 interface Launch {
   executablePath: string;
@@ -28,11 +29,13 @@ interface Launch {
   env: Environment;
 }
 
-function signalProcessGroup(pid: number, signal: ProcessSignal): void {
+/** Returns false when the group does not exist. */
+function signalProcessGroup(pid: number, signal: ProcessSignal): boolean {
   try {
-    process.kill(-pid, `SIG${signal}`);
+    return process.kill(-pid, `SIG${signal}`);
   } catch (error) {
     if (!hasErrorCode(error, 'ESRCH')) throw error;
+    return false;
   }
 }
 
@@ -84,18 +87,18 @@ function startPtyProcess(table: ProcessTable, launch: Launch, size: PtySize): nu
     rows: size.rowCount,
     encoding: null,
   });
-  // node-pty types its data as strings, but passes Buffers when `encoding` is null.
+  const master = createPtyMaster(pty, (bytes) => reporter.reportStdout(bytes));
   const reporter = table.registerProcess(pty.pid, {
-    write: (bytes) => pty.write(Buffer.from(bytes) as unknown as string),
-    closeStdin: () => pty.write(END_OF_TRANSMISSION),
+    write: master.write,
+    closeStdin: () => master.write(END_OF_TRANSMISSION),
     signal(signal) {
       if (signal === 'KILL') killSession(pty.pid);
-      signalProcessGroup(pty.pid, signal);
+      // node-pty returns before its child has become a group leader.
+      if (!signalProcessGroup(pty.pid, signal)) pty.kill(`SIG${signal}`);
     },
     resizePty: ({ columnCount, rowCount }) => pty.resize(columnCount, rowCount),
-    setSourcePaused: (isPaused) => (isPaused ? pty.pause() : pty.resume()),
+    setSourcePaused: master.setPaused,
   });
-  pty.onData((chunk) => reporter.reportStdout(new Uint8Array(chunk as unknown as Buffer)));
   pty.onExit(({ exitCode, signal }) => {
     killSession(pty.pid);
     reporter.reportExit(signal ? SIGNAL_EXIT_CODE_BASE + signal : exitCode);

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { noop, once } from 'es-toolkit';
 
 import { getProjectDirectory } from '@/lib/appDirectories';
 import type { BuildProgress, CargoArtifact } from '@/lib/cargo/CargoOutputParser';
@@ -43,16 +43,23 @@ function createTestListener(
   observer: BuildObserver,
   onTestResult?: () => void,
 ): Partial<CargoListener> {
+  const parseTestOutput = createTestOutputParser((result) => {
+    observer.onOutputEvent({ type: 'test', result });
+    onTestResult?.();
+  });
   return {
     onProgramStart(input) {
       // A test that reads stdin would otherwise wait without end.
-      input.closeStdin();
+      input.endInput();
       observer.onProgramStart('Testing');
     },
-    onProgramStdout: createTestOutputParser((result) => {
-      observer.onOutputEvent({ type: 'test', result });
-      onTestResult?.();
-    }),
+    outputFilter: {
+      appendText(text) {
+        observer.onOutputEvent({ type: 'text', text });
+        parseTestOutput(text);
+      },
+      finishOutput: noop,
+    },
   };
 }
 

@@ -3,18 +3,17 @@ import {
   type CargoSummary,
   createCargoOutputParser,
 } from '@/lib/cargo/CargoOutputParser';
-import { createUtf8StreamDecoder } from '@/lib/utf8';
+import { END_OF_INPUT, formatInputLine } from '@/lib/process/ptyInput';
+import { createUtf8StreamDecoder, encodeUtf8 } from '@/lib/utf8';
+import type { PtySize } from '@/services/ProcessService';
 
-import type {
-  Command,
-  ProcessRunner,
-  RunningProcess,
-  StreamOptions,
-} from '../process/ProcessRunner';
+import type { Command, ProcessRunner, RunningProcess } from '../process/ProcessRunner';
 
 /** Output is paused after this much, so that touches are handled while a program floods it. */
 const OUTPUT_BURST_BYTES = 64 * 1024;
 const OUTPUT_PAUSE_MS = 8;
+
+const PTY_SIZE: PtySize = { columnCount: 80, rowCount: 24 };
 
 /** Gives the parser the status lines that it expects, whatever the project's config says. */
 const DISPLAY_ENVIRONMENT = {
@@ -23,9 +22,21 @@ const DISPLAY_ENVIRONMENT = {
   CARGO_TERM_VERBOSE: 'false',
   CARGO_TERM_PROGRESS_WHEN: 'always',
   CARGO_TERM_PROGRESS_WIDTH: '80',
+  CARGO_TERM_HYPERLINKS: 'false',
 };
 
-export type ProgramInput = Pick<RunningProcess, 'write' | 'closeStdin'>;
+const PTY_ENVIRONMENT = {
+  // Run Output shows lines, and cannot move a cursor between them.
+  TERM: 'dumb',
+  // Nothing can answer a prompt for a Git dependency's password.
+  GIT_TERMINAL_PROMPT: '0',
+};
+
+export interface ProgramInput {
+  /** Writes `text` and a line feed to the program's stdin. The pty echoes them to the output. */
+  sendLine: (text: string) => void;
+  endInput: () => void;
+}
 
 export interface CargoListener extends Omit<CargoOutputListener, 'onProgramStart'> {
   onProgramStart?: (input: ProgramInput) => void;
@@ -35,16 +46,25 @@ interface CargoResult extends CargoSummary {
   exitCode: number;
 }
 
+function createProgramInput(child: RunningProcess): ProgramInput {
+  return {
+    sendLine: (text) => child.write(encodeUtf8(formatInputLine(text))),
+    endInput: () => child.write(encodeUtf8(END_OF_INPUT)),
+  };
+}
+
+/** Runs cargo on a pty, so that its output and its program's arrive in the order of writing. */
 export async function streamCargo(
   processRunner: ProcessRunner,
   command: Omit<Command, 'program'>,
   listener: CargoListener,
 ): Promise<CargoResult> {
-  let programInput: ProgramInput;
+  let cargoProcess: RunningProcess;
   const parser = createCargoOutputParser({
     ...listener,
-    onProgramStart: () => listener.onProgramStart?.(programInput),
+    onProgramStart: () => listener.onProgramStart?.(createProgramInput(cargoProcess)),
   });
+  const decodeChunk = createUtf8StreamDecoder();
   let burstByteCount = 0;
   let resumeTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -59,21 +79,16 @@ export async function streamCargo(
     }, OUTPUT_PAUSE_MS);
   }
 
-  function createStreamReader(appendText: (text: string) => void): StreamOptions['onStdout'] {
-    const decodeChunk = createUtf8StreamDecoder();
-    return (bytes, child) => {
-      programInput = child;
-      throttleOutput(child, bytes.length);
-      appendText(decodeChunk(bytes));
-    };
+  function handleOutput(bytes: Uint8Array, child: RunningProcess): void {
+    cargoProcess = child;
+    throttleOutput(child, bytes.length);
+    parser.appendText(decodeChunk(bytes));
   }
 
+  const env = { ...PTY_ENVIRONMENT, ...command.env, ...DISPLAY_ENVIRONMENT };
   const child = await processRunner.startProcess(
-    { ...command, program: 'cargo', env: { ...command.env, ...DISPLAY_ENVIRONMENT } },
-    {
-      onStdout: createStreamReader(parser.appendStdout),
-      onStderr: createStreamReader(parser.appendStderr),
-    },
+    { ...command, program: 'cargo', env },
+    { pty: PTY_SIZE, onStdout: handleOutput },
   );
   const exitCode = await child.exitCode;
   clearTimeout(resumeTimer);

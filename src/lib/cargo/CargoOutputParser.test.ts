@@ -3,13 +3,14 @@ import fc from 'fast-check';
 import { createOutputBuffer, getPlainText } from '@/lib/output/OutputBuffer';
 import recordedMessages from '@dev/fake/programs/cargo/recordings/messages.json';
 import { splitIntoChunks } from '@tests/support/splitIntoChunks';
+import { createTextArbitrary } from '@tests/support/textArbitraries';
 
 import { createCargoOutputParser } from './CargoOutputParser';
 
-const formatLine = (message: object) => `${JSON.stringify(message)}\n`;
+const formatLine = (message: object) => `${JSON.stringify(message)}\r\n`;
 const BUILD_FINISHED_LINE = formatLine(recordedMessages.buildSucceeded);
-const RUNNING_LINE = '     Running `demo`\n';
-const FAILURE_SUMMARY_LINE = '\x1b[K\x1b[91merror\x1b[0m: could not compile `demo`\n';
+const RUNNING_LINE = '     Running `demo`\r\n';
+const FAILURE_SUMMARY_LINE = '\x1b[K\x1b[91merror\x1b[0m: could not compile `demo`';
 
 function createFixture() {
   const { applyEvent, getOutput } = createOutputBuffer();
@@ -21,7 +22,7 @@ function createFixture() {
 function parseMessageLocation(span: object) {
   const { parser, getOutput } = createFixture();
   const message = { level: 'error', message: 'mismatched types', spans: [span] };
-  parser.appendStdout(formatLine({ reason: 'compiler-message', message }));
+  parser.appendText(formatLine({ reason: 'compiler-message', message }));
   const [row] = getOutput().rows;
   return row?.kind === 'message' ? row.message.location : undefined;
 }
@@ -32,7 +33,7 @@ test('decodes a JSON line however it is split', () => {
       const { parser, getOutput } = createFixture();
       const line = formatLine(recordedMessages.mismatchedTypes);
 
-      splitIntoChunks(line, offsets).forEach(parser.appendStdout);
+      splitIntoChunks(line, offsets).forEach(parser.appendText);
 
       expect(getOutput().rows).toMatchObject([
         { message: { isError: true, location: { path: 'src/main.rs', line: 1, column: 17 } } },
@@ -60,7 +61,7 @@ test('links an error inside a std macro to the call in the project', () => {
 test('reports the progress bar instead of showing it', () => {
   const { parser, listener, getText } = createFixture();
 
-  parser.appendStderr('\x1b[1m    Building\x1b[0m [===>   ] 8/15: rand  \r\x1b[K   Compiling a\n');
+  parser.appendText('\x1b[1m    Building\x1b[0m [===>   ] 8/15: rand  \r\x1b[K   Compiling a\n');
 
   expect(listener.onProgress).toHaveBeenCalledWith({ completedUnitCount: 8, totalUnitCount: 15 });
   expect(getText()).toBe('Compiling a');
@@ -69,7 +70,7 @@ test('reports the progress bar instead of showing it', () => {
 test('leaves the package’s directory out of a status line', () => {
   const { parser, getText } = createFixture();
 
-  parser.appendStderr('\x1b[1m\x1b[92m   Compiling\x1b[0m demo v0.1.0 (/data/workspace/demo)\n');
+  parser.appendText('\x1b[1m\x1b[92m   Compiling\x1b[0m demo v0.1.0 (/data/workspace/demo)\n');
 
   expect(getText()).toBe('Compiling demo v0.1.0');
 });
@@ -77,7 +78,7 @@ test('leaves the package’s directory out of a status line', () => {
 test('shows what a procedural macro prints during the build', () => {
   const { parser, getText } = createFixture();
 
-  parser.appendStdout('expanding {"a": 1}\n');
+  parser.appendText('expanding {"a": 1}\n');
 
   expect(getText()).toBe('expanding {"a": 1}');
 });
@@ -85,35 +86,57 @@ test('shows what a procedural macro prints during the build', () => {
 test('does not take JSON that the program prints for a cargo message', () => {
   const { parser, getText } = createFixture();
 
-  parser.appendStderr(RUNNING_LINE);
-  parser.appendStdout(BUILD_FINISHED_LINE + BUILD_FINISHED_LINE);
+  parser.appendText(BUILD_FINISHED_LINE + RUNNING_LINE + BUILD_FINISHED_LINE);
 
-  expect(getText()).toBe((RUNNING_LINE + BUILD_FINISHED_LINE).trim());
+  expect(getText()).toBe(`Running \`demo\`\n${BUILD_FINISHED_LINE.trim()}`);
 });
 
-test('shows the program’s output after cargo’s when stdout is read first', () => {
+test('shows a prompt that has no line break', () => {
   const { parser, getText } = createFixture();
 
-  parser.appendStdout(`${BUILD_FINISHED_LINE}Guess: `);
-  parser.appendStderr(RUNNING_LINE);
+  parser.appendText(`${BUILD_FINISHED_LINE}${RUNNING_LINE}Guess: `);
 
   expect(getText()).toBe('Running `demo`\nGuess: ');
 });
 
-test('shows the failure summary and the lines below it after the error that is read later', () => {
-  const { parser, getText } = createFixture();
+test('gives a filter the text that the program wrote, however the pty’s stream is split', () => {
+  const programText = createTextArbitrary(['a', '\r', '\n'], 12).map((text) => `${text}.`);
+  fc.assert(
+    fc.property(programText, fc.array(fc.nat()), (text, offsets) => {
+      let filteredText = '';
+      const parser = createCargoOutputParser({
+        onEvent: jest.fn(),
+        outputFilter: { appendText: (chunk) => (filteredText += chunk), finishOutput: jest.fn() },
+      });
+      const stream = BUILD_FINISHED_LINE + RUNNING_LINE + text.replaceAll('\n', '\r\n');
 
-  parser.appendStderr(`${FAILURE_SUMMARY_LINE}warning: build failed\n`);
-  parser.appendStdout(formatLine(recordedMessages.mismatchedTypes));
-  parser.appendStdout(formatLine(recordedMessages.buildFailed));
+      splitIntoChunks(stream, offsets).forEach(parser.appendText);
 
-  expect(getText()).toMatch(/mismatched types.*could not compile.*build failed/s);
+      expect(filteredText).toBe(`     Running \`demo\`\n${text}`);
+    }),
+  );
 });
 
-test('shows the failure summary when cargo is stopped before the build finishes', () => {
+test('reports a progress bar before more output follows it', () => {
+  const { parser, listener } = createFixture();
+
+  parser.appendText('    Building [===>   ] 8/15: rand  \r');
+
+  expect(listener.onProgress).toHaveBeenCalledWith({ completedUnitCount: 8, totalUnitCount: 15 });
+});
+
+test('decodes a JSON line that follows an erased progress bar', () => {
+  const { parser, getOutput } = createFixture();
+
+  parser.appendText(`Building [] 0/1: a\r\x1b[K${formatLine(recordedMessages.mismatchedTypes)}`);
+
+  expect(getOutput().rows).toMatchObject([{ kind: 'message' }]);
+});
+
+test('shows a last line that has no line break', () => {
   const { parser, getText } = createFixture();
 
-  parser.appendStderr(FAILURE_SUMMARY_LINE);
+  parser.appendText(FAILURE_SUMMARY_LINE);
   parser.finishParsing();
 
   expect(getText()).toBe('error: could not compile `demo`');
@@ -122,7 +145,7 @@ test('shows the failure summary when cargo is stopped before the build finishes'
 test('does not report a compilation when every artifact is fresh', () => {
   const { parser, listener } = createFixture();
 
-  parser.appendStdout(
+  parser.appendText(
     formatLine({ ...recordedMessages.artifact, fresh: true }) + BUILD_FINISHED_LINE,
   );
 

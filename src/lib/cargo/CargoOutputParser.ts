@@ -17,9 +17,8 @@ const MAX_ERROR_TEXT_LENGTH = 100_000;
 /** Cargo right-aligns verbs such as `Compiling` in 12 columns, and adds a space. */
 const VERB_FIELD_WIDTH = 13;
 
-const PROGRESS_PATTERN = /^\s*Building \[.*\] (\d+)\/(\d+)/;
+const PROGRESS_PATTERN = /^\s*Building \[.*\] (\d+)\/(\d+)\D/;
 const PROGRAM_START_PATTERN = /^( {5}Running| {3}Doc-tests) /;
-const FAILURE_SUMMARY_PREFIX = 'error: could not compile ';
 
 export interface BuildProgress {
   completedUnitCount: number;
@@ -34,6 +33,12 @@ export interface CargoArtifact {
   isFresh: boolean;
 }
 
+/** Decides what is shown of a program's output. */
+export interface OutputFilter {
+  appendText: (text: string) => void;
+  finishOutput: () => void;
+}
+
 export interface CargoOutputListener {
   onEvent: (event: OutputEvent) => void;
   onProgress?: (progress: BuildProgress) => void;
@@ -41,19 +46,19 @@ export interface CargoOutputListener {
   onCompiled?: () => void;
   /** Cargo has started the program or the first test binary. */
   onProgramStart?: () => void;
-  onProgramStdout?: (text: string) => void;
+  /** Receives the stream from the first `Running` line on, in place of `onEvent`. */
+  outputFilter?: OutputFilter;
 }
 
 export interface CargoSummary {
   artifacts: CargoArtifact[];
-  /** Cargo's own stderr and the compiler's errors, without colors. */
+  /** Cargo's own status lines and the compiler's errors, without colors. */
   errorText: string;
   hasProgramStarted: boolean;
 }
 
 export interface CargoOutputParser {
-  appendStdout: (text: string) => void;
-  appendStderr: (text: string) => void;
+  appendText: (text: string) => void;
   finishParsing: () => CargoSummary;
 }
 
@@ -65,19 +70,17 @@ function shortenStatusLine(line: string): string {
 }
 
 /**
- * Separates cargo's output from that of the program it starts. Stdout is cargo's JSON up to
- * `build-finished`, and stderr is cargo's status lines up to `Running`. The two pipes can be read
- * in either order, so the program's output is held until both have reached that point.
- * Status lines from `could not compile` on are held until stdout has given the errors themselves.
+ * Separates cargo's output from that of the program it starts, in the one stream of a pty. Up to
+ * the `Running` line after `build-finished`, each line is a JSON message or a status line.
  */
 export function createCargoOutputParser(listener: CargoOutputListener): CargoOutputParser {
-  const stdout = createLineBuffer();
-  const stderr = createLineBuffer();
+  const lines = createLineBuffer();
   const summary: CargoSummary = { artifacts: [], errorText: '', hasProgramStarted: false };
   const reportedDiagnostics = new Set<string>();
-  const heldStatusLines: string[] = [];
-  let isStdoutFromCargo = true;
-  let isStderrFromCargo = true;
+  const { outputFilter } = listener;
+  let isBuildFinished = false;
+  /** A CR at the end of a chunk, which the next chunk can make a CRLF. */
+  let heldText = '';
 
   function emitText(text: string): void {
     if (text !== '') listener.onEvent({ type: 'text', text });
@@ -90,10 +93,6 @@ export function createCargoOutputParser(listener: CargoOutputListener): CargoOut
   function emitStatusLine(line: string): void {
     emitText(shortenStatusLine(line));
     recordErrorText(line);
-  }
-
-  function flushStatusLines(): void {
-    for (const line of heldStatusLines.splice(0)) emitStatusLine(line);
   }
 
   /** Cargo repeats a diagnostic for each target that compiles its file. */
@@ -112,17 +111,10 @@ export function createCargoOutputParser(listener: CargoOutputListener): CargoOut
       const { target, filenames, fresh } = cargoMessage;
       summary.artifacts.push({ targetName: target.name, filePaths: filenames, isFresh: fresh });
     } else if (cargoMessage.reason === 'build-finished') {
-      isStdoutFromCargo = false;
-      flushStatusLines();
+      isBuildFinished = true;
       const hasCompiled = summary.artifacts.some((artifact) => !artifact.isFresh);
       if (cargoMessage.success && hasCompiled) listener.onCompiled?.();
     }
-  }
-
-  function handleStdoutLine(line: string): void {
-    const cargoMessage = parseCargoMessage(line);
-    if (cargoMessage === null) emitText(line);
-    else handleMessage(cargoMessage);
   }
 
   function handleProgressLine(line: string): void {
@@ -134,48 +126,44 @@ export function createCargoOutputParser(listener: CargoOutputListener): CargoOut
     });
   }
 
-  function handleStatusLine(line: string): void {
-    const plainLine = stripAnsi(line);
-    const hasFailed = heldStatusLines.length > 0 || plainLine.startsWith(FAILURE_SUMMARY_PREFIX);
-    if (hasFailed && isStdoutFromCargo) heldStatusLines.push(line);
-    else emitStatusLine(line);
-    if (PROGRAM_START_PATTERN.test(plainLine)) isStderrFromCargo = false;
+  function startProgram(runningLine: string): void {
+    summary.hasProgramStarted = true;
+    if (outputFilter) outputFilter.appendText(runningLine);
+    else emitStatusLine(runningLine);
+    listener.onProgramStart?.();
   }
 
-  function forwardProgramOutput(): void {
-    if (isStdoutFromCargo || isStderrFromCargo) return;
-    if (!summary.hasProgramStarted) listener.onProgramStart?.();
-    summary.hasProgramStarted = true;
-    const stdoutText = stdout.takeRemainder();
-    emitText(stdoutText);
-    listener.onProgramStdout?.(stdoutText);
-    emitText(stderr.takeRemainder());
+  function handleCargoLine(line: string): void {
+    // Cargo erases its progress bar before any line. JSON holds no unescaped control character.
+    const plainLine = stripAnsi(line);
+    const cargoMessage = parseCargoMessage(plainLine);
+    if (cargoMessage !== null) handleMessage(cargoMessage);
+    else if (isBuildFinished && PROGRAM_START_PATTERN.test(plainLine)) startProgram(line);
+    else emitStatusLine(line);
+  }
+
+  function forwardProgramOutput(text: string): void {
+    if (outputFilter) outputFilter.appendText(text);
+    else emitText(text);
   }
 
   return {
-    appendStdout(text) {
-      stdout.appendText(text);
-      while (isStdoutFromCargo) {
-        const line = stdout.takeLine();
-        if (line === null) break;
-        handleStdoutLine(line);
+    appendText(chunk) {
+      const text = (heldText + chunk).replaceAll('\r\n', '\n');
+      heldText = text.endsWith('\r') ? '\r' : '';
+      lines.appendText(text.slice(0, text.length - heldText.length));
+      // The CR that ends a progress bar is held, so the bar is read before its line is complete.
+      if (!summary.hasProgramStarted) text.split(/[\r\n]/).forEach(handleProgressLine);
+      while (!summary.hasProgramStarted) {
+        const line = lines.takeLine();
+        if (line === null) return;
+        if (!line.endsWith('\r')) handleCargoLine(line);
       }
-      forwardProgramOutput();
-    },
-    appendStderr(text) {
-      stderr.appendText(text);
-      while (isStderrFromCargo) {
-        const line = stderr.takeLine();
-        if (line === null) break;
-        if (line.endsWith('\r')) handleProgressLine(line);
-        else handleStatusLine(line);
-      }
-      forwardProgramOutput();
+      forwardProgramOutput(lines.takeRemainder());
     },
     finishParsing() {
-      emitText(stdout.takeRemainder());
-      handleStatusLine(stderr.takeRemainder());
-      flushStatusLines();
+      if (summary.hasProgramStarted) outputFilter?.finishOutput();
+      else if (heldText === '') handleCargoLine(lines.takeRemainder());
       return summary;
     },
   };

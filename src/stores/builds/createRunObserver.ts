@@ -1,7 +1,6 @@
 import type { BuildObserver } from '@/api/build/createBuildContext';
 import type { RunRecorder } from '@/api/build/RunRecorder';
 import type { ProgramInput } from '@/api/cargo/streamCargo';
-import { encodeUtf8 } from '@/lib/utf8';
 
 import type { RunActivity, RunInput } from './BuildsState';
 
@@ -28,12 +27,9 @@ export function createRunObserver(
 
   function createRunInput(programInput: ProgramInput): RunInput {
     return {
-      sendLine(text) {
-        recorder.recordEvent({ type: 'text', text: `${text}\n` });
-        programInput.write(encodeUtf8(`${text}\n`));
-      },
+      sendLine: programInput.sendLine,
       endInput() {
-        programInput.closeStdin();
+        programInput.endInput();
         updateActivity({ input: null });
       },
     };

@@ -6,6 +6,8 @@ import { waitUntil } from '../waitUntil';
 
 type ServicesFactory = () => Promise<Pick<SystemServices, 'process' | 'toolchain'>>;
 
+const ON_PTY: SpawnOptions = { pty: { columnCount: 80, rowCount: 24 } };
+
 /** Spawns a process and subscribes to it. Its output is still paused. */
 async function spawnProcess(
   createServices: ServicesFactory,
@@ -111,6 +113,31 @@ export function testRealProcessServiceContract(createServices: ServicesFactory) 
     const { result } = await startProcess(createServices, ['bash', '-c', 'sleep 600 &']);
 
     expect((await result).exitCode).toBe(0);
+  });
+
+  test('delivers what a process wrote to a pty just before it exited', async () => {
+    const { result } = await startProcess(createServices, ['printf', '%060000d.', '0'], ON_PTY);
+
+    expect((await result).stdout).toHaveLength(60_001);
+  });
+
+  test('delivers the rest of a pty’s output when the process exits while it is paused', async () => {
+    const command = ['printf', '%072000d.', '0'];
+    const { service, pid, result } = await spawnProcess(createServices, command, ON_PTY);
+
+    await new Promise((resolve) => setTimeout(resolve, 500));
+    service.resumeOutput(pid);
+
+    expect((await result).stdout).toHaveLength(72_001);
+  });
+
+  test('stays responsive while a process does not read the input of its pty', async () => {
+    const { service, pid, result } = await startProcess(createServices, ['sleep', '600'], ON_PTY);
+
+    service.write(pid, encodeUtf8('line\n'.repeat(100_000)));
+    service.signal(pid, 'INT');
+
+    expect((await result).exitCode).toBe(130);
   });
 
   test('gives a pty its initial size and then the new one', async () => {
