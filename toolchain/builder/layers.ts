@@ -69,7 +69,8 @@ function buildStdSources(sysroot: Sysroot): Promise<string> {
     async writeOutput(outputDirectory) {
       // The output has relative symlinks into the library, so both must be in one tree meanwhile.
       const library = await realpath(join(sysroot.directory, 'usr/lib/rustlib/src/rust/library'));
-      const libraryCopy = join(outputDirectory, relative(sysroot.directory, library));
+      const libraryPath = relative(await realpath(sysroot.directory), library);
+      const libraryCopy = join(outputDirectory, libraryPath);
       await linkTrees([library], libraryCopy);
       await writeStdSources(libraryCopy, join(outputDirectory, STD_SOURCE_PATH));
       await rm(join(outputDirectory, 'usr/src'), { recursive: true });
