@@ -20,6 +20,8 @@ const PROGRAMS = {
   bash: runFakeBash,
   bsdtar: runFakeBsdtar,
   cargo: runFakeCargo,
+  // The fake file system has no modes.
+  chmod: () => 0,
   du: runFakeDu,
   git: runFakeGit,
   rg: runFakeRipgrep,

@@ -11,6 +11,9 @@ import { formatStatus, readFakePackage } from './fakePackage';
 const PANIC_EXIT_CODE = 101;
 const MACRO_PATTERN = /\b(println|panic)!\("([^"]*)"/;
 
+/** The answer to the app's only `cargo test --doc`, which asks for the target and its runner. */
+const RUNNER_PROBE_OUTPUT = '--target\0aarch64-unknown-linux-gnu\0';
+
 interface FakeTest {
   name: string;
   /** Undefined when the test passes. */
@@ -73,6 +76,10 @@ function listFakeTests(path: string, source: string): FakeTest[] {
 /** Runs the tests in the root file of each target. */
 export const runCargoTest: FakeProgram = (context) => {
   const { args, cwd, fileSystem, writeStderr, writeStdout } = context;
+  if (args.includes('--doc')) {
+    writeStdout(RUNNER_PROBE_OUTPUT);
+    return 0;
+  }
   replayBuild(context);
   if (args.includes('--no-run')) return 0;
   const tests = readFakePackage(context)

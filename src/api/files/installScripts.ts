@@ -1,0 +1,40 @@
+import { str as computeCrc32 } from 'crc-32';
+import { dirname } from 'pathe';
+
+import { hasErrorCode } from '@/lib/errors';
+import { encodeUtf8 } from '@/lib/utf8';
+
+import type { System } from '../System';
+import { runInStagingDirectory } from '../workspace/staging';
+
+export type ScriptSystem = Pick<System, 'directories' | 'fileSystem' | 'processRunner'>;
+
+/**
+ * Resolves to a directory that holds `textsByPath` as executable files. It is named after their
+ * content and appears by one rename, so one that exists is complete and current.
+ */
+export async function installScripts(
+  system: ScriptSystem,
+  textsByPath: Readonly<Record<string, string>>,
+): Promise<string> {
+  const { directories, fileSystem, processRunner } = system;
+  const checksum = computeCrc32(JSON.stringify(textsByPath)) >>> 0;
+  const directory = `${directories.data}/scripts/${checksum.toString(16)}`;
+  if ((await fileSystem.getFileInfo(directory)) !== null) return directory;
+
+  await runInStagingDirectory(system, async (cwd) => {
+    for (const [path, text] of Object.entries(textsByPath)) {
+      await fileSystem.createDirectory(dirname(`${cwd}/${path}`));
+      await fileSystem.writeFileAtomically(`${cwd}/${path}`, encodeUtf8(text));
+    }
+    const args = ['-R', 'u+x', '.'];
+    const { exitCode, stderr } = await processRunner.runCommand({ program: 'chmod', args, cwd });
+    if (exitCode !== 0) throw new Error(`chmod failed: exitCode=${exitCode}, stderr=${stderr}`);
+    await fileSystem.createDirectory(dirname(directory));
+    await fileSystem.movePath(cwd, directory).catch((error: unknown) => {
+      // A concurrent call has installed the same files.
+      if (!hasErrorCode(error, 'EEXIST')) throw error;
+    });
+  });
+  return directory;
+}
