@@ -24,12 +24,16 @@ const runCargoClean: FakeProgram = async ({ cwd, fileSystem, writeStderr }) => {
   return 0;
 };
 
+/** The fake reads no configuration file. */
+const runCargoConfig: FakeProgram = () => 0;
+
 const SUBCOMMANDS = new Map([
   ['add', runCargoEdit],
   ['build', runCargoBuild],
   ['check', runCargoBuild],
   ['clean', runCargoClean],
   ['clippy', runCargoBuild],
+  ['config', runCargoConfig],
   ['fetch', runCargoFetch],
   ['metadata', runCargoMetadata],
   ['new', runCargoNew],

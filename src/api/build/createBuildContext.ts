@@ -7,6 +7,7 @@ import { createTestOutputParser } from '@/lib/cargo/testOutput';
 import type { Project } from '@/lib/model/project';
 import type { OutputEvent } from '@/lib/output/outputEvent';
 
+import { configureRunner } from '../cargo/configureRunner';
 import { type DependencyStatus, fetchMissingDependencies } from '../cargo/fetch';
 import { readWorkspace } from '../cargo/readWorkspace';
 import { type CargoListener, type ProgramInput, streamCargo } from '../cargo/streamCargo';
@@ -95,11 +96,11 @@ export function createBuildContext(options: BuildContextOptions): BuildContext {
     startStep(isCompiling ? 'Building' : 'Cleaning');
 
     const startTimeMs = Date.now();
-    const command = {
+    const command = await configureRunner(processRunner, {
       ...cargoOptions,
       args: [subcommand, ...(isCompiling ? [MESSAGE_FORMAT_ARG] : []), ...args],
       env: { ...env, CARGO_BUILD_JOBS: String(jobCount) },
-    };
+    });
     const { exitCode, ...summary } = await streamCargo(processRunner, command, {
       ...(subcommand === 'test'
         ? createTestListener(observer, onTestResult)

@@ -5,7 +5,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useApp, useAppStore } from '@/hooks/useApp';
-import { pickValidFields, runConfigurationSchema } from '@/lib/cargo/runConfiguration';
+import { pickStorableFields, validRunConfigurationSchema } from '@/lib/cargo/runConfiguration';
 import {
   applyActiveFile,
   listExecutables,
@@ -46,20 +46,22 @@ interface RunTargetFormProps {
   onRun: () => Promise<void>;
 }
 
-/** Stores each valid change at once, so going back loses nothing. */
+/** Stores each change at once, so going back loses nothing. */
 export function RunTargetForm({ project, workspace, onRun }: RunTargetFormProps): ReactNode {
   const { runTargets } = useApp().stores;
-  const { control, formState, handleSubmit, setValue, subscribe, watch } = useForm({
-    resolver: zodResolver(runConfigurationSchema),
-    mode: 'onTouched',
+  const { control, formState, handleSubmit, setValue, subscribe, trigger, watch } = useForm({
+    resolver: zodResolver(validRunConfigurationSchema),
+    mode: 'onChange',
     defaultValues: selectConfiguration(runTargets.getState(), project.id),
   });
+  // A stored text can be invalid.
+  useEffect(() => void trigger(), [trigger]);
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
         callback: ({ values }) => {
-          void runTargets.getState().updateConfiguration(project.id, pickValidFields(values));
+          void runTargets.getState().updateConfiguration(project.id, pickStorableFields(values));
         },
       }),
     [subscribe, runTargets, project.id],

@@ -1,4 +1,4 @@
-import { pickBy } from 'es-toolkit';
+import { attempt, omit, pick, pickBy } from 'es-toolkit';
 import { split } from 'shlex';
 import { z } from 'zod';
 
@@ -8,6 +8,11 @@ import { getErrorMessage, UserError } from '@/lib/errors';
 const MAX_TEXT_LENGTH = 4_000;
 
 const VARIABLE_PATTERN = /^([A-Za-z_]\w*)=(.*)$/s;
+
+/** With other values for these, cargo would not find the compiler, the linker or its own files. */
+const PROGRAM_ONLY_VARIABLES = ['CARGO_HOME', 'HOME', 'LD_PRELOAD', 'PATH', 'TMPDIR'];
+
+type Variables = Record<string, string>;
 
 /** Splits at spaces outside quotes, as a shell does. Nothing is expanded or redirected. */
 export function parseArguments(text: string): string[] {
@@ -19,7 +24,7 @@ export function parseArguments(text: string): string[] {
 }
 
 /** Parses `NAME=value` pairs, separated and quoted like arguments. */
-export function parseEnvironment(text: string): Record<string, string> {
+export function parseEnvironment(text: string): Variables {
   const entries = parseArguments(text).map((assignment): [string, string] => {
     const [, name, value = ''] = VARIABLE_PATTERN.exec(assignment) ?? [];
     if (name === undefined) {
@@ -30,28 +35,50 @@ export function parseEnvironment(text: string): Record<string, string> {
   return Object.fromEntries(entries);
 }
 
-function createTextSchema(parseText: (text: string) => unknown): z.ZodString {
-  return z
-    .string()
-    .max(MAX_TEXT_LENGTH, { error: `Use at most ${MAX_TEXT_LENGTH} characters.`, abort: true })
-    .superRefine((text, context) => {
-      try {
-        parseText(text);
-      } catch (error) {
-        context.addIssue(getErrorMessage(error));
-      }
-    });
+/** The program inherits `buildEnv` from cargo, and gets `programEnv` as well. */
+export function splitEnvironment(env: Variables): { buildEnv: Variables; programEnv: Variables } {
+  return {
+    buildEnv: omit(env, PROGRAM_ONLY_VARIABLES),
+    programEnv: pick(env, PROGRAM_ONLY_VARIABLES),
+  };
 }
 
+/** The variables for cargo and the compiler. Text that does not parse gives none: Run reports it. */
+export function getBuildEnvironment({ environmentText }: RunConfiguration): Variables {
+  const [, env] = attempt(() => parseEnvironment(environmentText));
+  return splitEnvironment(env ?? {}).buildEnv;
+}
+
+const textSchema = z
+  .string()
+  .max(MAX_TEXT_LENGTH, { error: `Use at most ${MAX_TEXT_LENGTH} characters.`, abort: true });
+
+function createParsedTextSchema(parseText: (text: string) => unknown): z.ZodString {
+  return textSchema.superRefine((text, context) => {
+    try {
+      parseText(text);
+    } catch (error) {
+      context.addIssue(getErrorMessage(error));
+    }
+  });
+}
+
+/** Holds its texts as typed, so that Run never uses a valid prefix of an invalid one. */
 export const runConfigurationSchema = z.object({
   /** Null, or a name that the workspace no longer has, selects the default. So does `target`. */
   packageName: z.string().nullable(),
   target: z.object({ kind: z.enum(['bin', 'example']), name: z.string() }).nullable(),
-  argumentsText: createTextSchema(parseArguments),
-  environmentText: createTextSchema(parseEnvironment),
+  argumentsText: textSchema,
+  environmentText: textSchema,
   features: z.array(z.string()),
   usesDefaultFeatures: z.boolean(),
   profile: z.enum(['debug', 'release']),
+});
+
+/** A configuration that can run. */
+export const validRunConfigurationSchema = runConfigurationSchema.extend({
+  argumentsText: createParsedTextSchema(parseArguments),
+  environmentText: createParsedTextSchema(parseEnvironment),
 });
 
 export type RunConfiguration = z.infer<typeof runConfigurationSchema>;
@@ -66,7 +93,7 @@ export const DEFAULT_RUN_CONFIGURATION: RunConfiguration = {
   profile: 'debug',
 };
 
-export function pickValidFields(configuration: RunConfiguration): Partial<RunConfiguration> {
+export function pickStorableFields(configuration: RunConfiguration): Partial<RunConfiguration> {
   const { shape } = runConfigurationSchema;
   return pickBy(configuration, (value, fieldName) => shape[fieldName].safeParse(value).success);
 }

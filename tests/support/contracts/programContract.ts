@@ -1,3 +1,5 @@
+import { machine } from 'node:os';
+
 import { range } from 'es-toolkit';
 
 import type { StandInServices } from '@dev/StandInServices';
@@ -9,10 +11,17 @@ const COUNT_INPUT_SOURCE = `fn main() {
     println!("[{} characters]", text.chars().count());
 }`;
 
-/** How Run carries a program's output and input, on a backend with real tools. */
-export function testProgramStreamContract(createServices: () => Promise<StandInServices>) {
-  async function createFixture(mainSource: string) {
-    return createRunFixture(await createServices(), { 'src/main.rs': mainSource });
+const PRINT_VARIABLES_SOURCE = `fn main() {
+    let read = |name| std::env::var(name).unwrap_or_default();
+    println!("[{}|{}|{}]", env!("GREETING"), read("PATH"), read("FROM_RUNNER"));
+}`;
+
+const HOST_TRIPLE = `${machine()}-unknown-linux-gnu`;
+
+/** A program's output, input and environment under Run, on a backend with real tools. */
+export function testProgramContract(createServices: () => Promise<StandInServices>) {
+  async function createFixture(mainSource: string, files: Record<string, string> = {}) {
+    return createRunFixture(await createServices(), { ...files, 'src/main.rs': mainSource });
   }
 
   async function runWithInput(mainSource: string, lines: string[]) {
@@ -62,5 +71,20 @@ export function testProgramStreamContract(createServices: () => Promise<StandInS
     );
 
     expect(state).toBe('succeeded');
+  });
+
+  test.each([
+    ['no runner', '', ''],
+    ['a runner for another platform', `target.'cfg(target_os = "none")'.runner = "absent"`, ''],
+    ['a runner as an array', `target.'cfg(unix)'.runner = ["/usr/bin/env", "FROM_RUNNER=1"]`, '1'],
+    ['a runner as a string', `target.${HOST_TRIPLE}.runner = "/usr/bin/env FROM_RUNNER=1"`, '1'],
+  ])('gives PATH to the program only, in a project with %s', async (_title, config, expected) => {
+    const { stores, project, runToEnd } = await createFixture(PRINT_VARIABLES_SOURCE, {
+      '.cargo/config.toml': config,
+    });
+    const environmentText = `GREETING=hi PATH='/x y:"$z"'`;
+    await stores.runTargets.getState().updateConfiguration(project.id, { environmentText });
+
+    expect((await runToEnd()).text).toContain(`[hi|/x y:"$z"|${expected}]`);
   });
 }
