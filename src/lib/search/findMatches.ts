@@ -18,6 +18,8 @@ export async function findMatches(
   let lineOffset = 0;
   let sliceStartMs = Date.now();
   for (const lineText of content.iterLines()) {
+    // A final line break ends the last line, and does not start another that `^` could match.
+    if (lineOffset === content.length) break;
     for (const { from, to, groups } of matchLine(lineText)) {
       matches.push({ from: lineOffset + from, to: lineOffset + to, groups });
     }

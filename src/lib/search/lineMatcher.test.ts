@@ -23,7 +23,7 @@ test('finds whole-word text that overlaps a rejected match', () => {
 test('numbers the groups of a whole-word regex as they were written', () => {
   const matchLine = createLineMatcher({ ...WHOLE_WORD_REGEX, text: '(a)(b)' });
 
-  expect(matchLine('ab;')[0]?.groups).toEqual(['ab', 'a', 'b']);
+  expect(Object.fromEntries(matchLine('ab;')[0]!.groups!)).toEqual({ 0: 'ab', 1: 'a', 2: 'b' });
 });
 
 test('rejects a whole-word regex with unbalanced parentheses', () => {
@@ -34,6 +34,15 @@ test('finds no empty match inside a surrogate pair', () => {
   const offsets = findRanges('🦀', 'x*', { isWholeWord: false }).map(([from]) => from);
 
   expect(offsets).toEqual([0, 2]);
+});
+
+test.each([
+  [String.raw`\\w`, 'é\\w', [1, 3]],
+  [String.raw`\Q\w\E`, 'é\\w', [1, 3]],
+  [String.raw`[]\w]+`, 'é] ', [0, 2]],
+  [String.raw`[[:space:]\w]+`, 'é ]', [0, 2]],
+])('reads the word class of %s in its context', (text, lineText, expectedRange) => {
+  expect(findRanges(lineText, text, { isWholeWord: false })).toEqual([expectedRange]);
 });
 
 test('a whole-word regex agrees with the lookarounds of the built-in engine', () => {

@@ -5,28 +5,16 @@ import { RE2JS } from 're2js';
 import { UserError } from '@/lib/errors';
 
 import { INVALID_REGEX_MESSAGE, type SearchQuery } from './SearchQuery';
-
-const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}_]/u;
-
-const ESCAPED_CHARACTERS: Record<string, string> = {
-  $$: '$',
-  '\\n': '\n',
-  '\\t': '\t',
-  '\\\\': '\\',
-};
+import { expandWordClasses, hasAdjacentWordCharacter, WORD_CATEGORIES } from './wordCharacters';
 
 export interface TextMatch {
   from: number;
   to: number;
-  /** The whole match and then each capture group. Null for a query that is not a regex. */
-  groups: readonly string[] | null;
+  /** The text of each capture group by number and by name. Null for a query that is not a regex. */
+  groups: ReadonlyMap<string, string> | null;
 }
 
 type LineMatcher = (lineText: string) => TextMatch[];
-
-function hasAdjacentWordCharacter(lineText: string, from: number, to: number): boolean {
-  return WORD_CHARACTER_PATTERN.test(lineText.charAt(from - 1) + lineText.charAt(to));
-}
 
 function createLiteralMatcher({ text, isCaseSensitive, isWholeWord }: SearchQuery): LineMatcher {
   const pattern = new RegExp(escapeRegExp(text), isCaseSensitive ? 'g' : 'gi');
@@ -49,10 +37,11 @@ function compileRegex({ text, isCaseSensitive, isWholeWord }: SearchQuery): RE2J
   const flags = isCaseSensitive ? 0 : RE2JS.CASE_INSENSITIVE;
   try {
     // This also rejects `a)(b`, which the parentheses below would make valid.
-    const pattern = RE2JS.compile(text, flags);
-    if (!isWholeWord) return pattern;
+    RE2JS.compile(text, flags);
+    const source = expandWordClasses(text);
+    if (!isWholeWord) return RE2JS.compile(source, flags);
     // RE2 has no lookahead, so the pattern consumes the next character, and group 1 is the word.
-    const wholeWordSource = String.raw`(?<![\pL\pN_])(${text})(?:[^\pL\pN_]|$)`;
+    const wholeWordSource = `(?<![${WORD_CATEGORIES}])(${source})(?:[^${WORD_CATEGORIES}]|$)`;
     return RE2JS.compile(wholeWordSource, flags | RE2JS.LOOKBEHINDS);
   } catch {
     throw new UserError(INVALID_REGEX_MESSAGE);
@@ -62,7 +51,10 @@ function compileRegex({ text, isCaseSensitive, isWholeWord }: SearchQuery): RE2J
 function createRegexMatcher(query: SearchQuery): LineMatcher {
   const pattern = compileRegex(query);
   const matchGroupIndex = query.isWholeWord ? 1 : 0;
-  const groupIndexes = range(matchGroupIndex, pattern.groupCount() + 1);
+  const groupIndexesByName = new Map(Object.entries(pattern.namedGroups()));
+  for (const groupIndex of range(matchGroupIndex, pattern.groupCount() + 1)) {
+    groupIndexesByName.set(String(groupIndex - matchGroupIndex), groupIndex);
+  }
   return (lineText) => {
     const matches: TextMatch[] = [];
     const matcher = pattern.matcher(lineText);
@@ -70,8 +62,10 @@ function createRegexMatcher(query: SearchQuery): LineMatcher {
     while (offset <= lineText.length && matcher.find(offset)) {
       const from = matcher.start(matchGroupIndex);
       const to = matcher.end(matchGroupIndex);
-      const groups = groupIndexes.map((groupIndex) => matcher.group(groupIndex) ?? '');
-      matches.push({ from, to, groups });
+      const groups = new Map<string, string>();
+      for (const [name, index] of groupIndexesByName) groups.set(name, matcher.group(index) ?? '');
+      // As in ripgrep, an empty match at the end of the previous match does not count.
+      if (to !== matches.at(-1)?.to) matches.push({ from, to, groups });
       offset = to > from ? to : to + codePointSize(lineText.codePointAt(to) ?? 0);
     }
     return matches;
@@ -82,13 +76,4 @@ function createRegexMatcher(query: SearchQuery): LineMatcher {
 export function createLineMatcher(query: SearchQuery): LineMatcher {
   if (query.text === '') return () => [];
   return query.isRegex ? createRegexMatcher(query) : createLiteralMatcher(query);
-}
-
-/** For a regex match, expands `$0` to `$9`, `$$`, `\n`, `\t` and `\\` in `template`. */
-export function expandReplacement(template: string, { groups }: TextMatch): string {
-  if (groups === null) return template;
-  return template.replace(
-    /\$[\d$]|\\[nt\\]/g,
-    (sequence) => ESCAPED_CHARACTERS[sequence] ?? groups[Number(sequence[1])] ?? sequence,
-  );
 }

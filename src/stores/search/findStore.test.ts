@@ -92,16 +92,20 @@ test('Replace all is one undo step', async () => {
   expect(getActiveFile().undoStack).toHaveLength(1);
 });
 
-test('a regex replacement expands groups and escapes', async () => {
-  const { find, getText } = await startFind(
-    'x=1',
-    { text: '(\\w)=(\\d)', isRegex: true },
-    '$2\\n$$$1',
-  );
+test.each([
+  ['expands groups and escapes', 'x=1', '(\\w)=(\\d)', '$2\\n$$$1', '1\n$x'],
+  ['expands a named group', 'x=1', '(?P<key>\\w)=', '${key}_', 'x_1'],
+  ['ends a group number before a letter', 'a', '(a)', '$1_new', 'a_new'],
+  ["keeps a macro's variable", 'a', 'a', '$value', '$value'],
+  ['skips the empty match after a match', 'red', '(.*)', '"$1",', '"red",'],
+  ['adds nothing after the final line break', 'a\n\nb\n', '^', '// ', '// a\n// \n// b\n'],
+  ['takes a word that is not ASCII whole', 'größe', '\\w+', '<$0>', '<größe>'],
+])('a regex Replace all %s', async (_description, text, pattern, replacement, expectedText) => {
+  const { find, getText } = await startFind(text, { text: pattern, isRegex: true }, replacement);
 
   find.replaceAllMatches();
 
-  expect(getText()).toBe('1\n$x');
+  expect(getText()).toBe(expectedText);
 });
 
 test('matches from before an edit are never replaced', async () => {

@@ -7,8 +7,9 @@ import { setMarks } from '@/lib/editor/decorations';
 import { describeError } from '@/lib/errors';
 import { formatCount } from '@/lib/formatCount';
 import { createLatestTaskRunner } from '@/lib/LatestTaskRunner';
+import { expandReplacement } from '@/lib/search/expandReplacement';
 import { findMatches } from '@/lib/search/findMatches';
-import { expandReplacement, type TextMatch } from '@/lib/search/lineMatcher';
+import type { TextMatch } from '@/lib/search/lineMatcher';
 import {
   findAdjacentMatch,
   findSelectedIndex,
