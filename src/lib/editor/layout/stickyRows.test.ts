@@ -19,7 +19,9 @@ const LINES = [
   '    if done {',
   '    } else {',
   '        retry();',
+  '        sleep();',
   '    }',
+  '    exit();',
   '}',
 ];
 
@@ -39,8 +41,16 @@ test('shows the else line for its own block', () => {
   expect(getStickyLines('retry')).toEqual(['fn main() {', '    } else {']);
 });
 
-test('keeps the outermost scopes when there are too many', () => {
-  expect(getStickyLines('first', 1)).toEqual(['impl Parser {']);
+test('leaves out a block that ends above the first visible line', () => {
+  expect(getStickyLines('sleep')).toEqual(['fn main() {']);
+});
+
+test('prefers the function to the scopes around it', () => {
+  expect(getStickyLines('first', 1)).toEqual(['    fn parse<T>(']);
+});
+
+test('prefers the function to the blocks inside it', () => {
+  expect(getStickyLines('retry', 1)).toEqual(['fn main() {']);
 });
 
 test('shows nothing while the header itself is at the top', () => {

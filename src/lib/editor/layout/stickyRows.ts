@@ -2,7 +2,7 @@ import type { EditorState } from '@codemirror/state';
 
 import type { WrapOptions } from '@/lib/grid/wrapLine';
 
-import { findScopeHeaders } from '../syntax/scopes';
+import { findScopeHeaders, isFunctionHeader } from '../syntax/scopes';
 import { getGridPosition, getVisualRow } from './visualRows';
 
 const MAX_STICKY_ROW_COUNT = 3;
@@ -16,7 +16,14 @@ export function getStickyRowLimit(viewportRowCount: number): number {
   );
 }
 
-/** Returns the header rows of the scopes that enclose the top of the viewport, outermost first. */
+/** Keeps the outermost headers, but gives up as many of them as the function's header needs. */
+function limitHeaders(state: EditorState, headerOffsets: number[], rowCount: number): number[] {
+  const functionIndex = headerOffsets.findLastIndex((offset) => isFunctionHeader(state, offset));
+  const endIndex = Math.max(rowCount, functionIndex + 1);
+  return headerOffsets.slice(endIndex - rowCount, endIndex);
+}
+
+/** Returns the header rows of the scopes around the first row below them, outermost first. */
 export function findStickyRows(
   state: EditorState,
   topRowIndex: number,
@@ -24,14 +31,14 @@ export function findStickyRows(
   options: WrapOptions,
 ): number[] {
   for (let rowCount = rowLimit; rowCount > 0; rowCount--) {
-    // Sticky rows cover code, so they show the scopes that are open at the last covered row.
-    const coveredRow = getVisualRow(state.doc, topRowIndex + rowCount - 1, options);
-    const headerOffsets = coveredRow === undefined ? [] : findScopeHeaders(state, coveredRow.from);
-    if (headerOffsets.length >= rowCount) {
-      return headerOffsets
-        .slice(0, rowCount)
-        .map((offset) => getGridPosition(state.doc, offset, options).row);
-    }
+    const visibleRow = getVisualRow(state.doc, topRowIndex + rowCount, options);
+    const headerOffsets = visibleRow === undefined ? [] : findScopeHeaders(state, visibleRow.from);
+    if (headerOffsets.length < rowCount) continue;
+    const headerRows = limitHeaders(state, headerOffsets, rowCount).map(
+      (offset) => getGridPosition(state.doc, offset, options).row,
+    );
+    // A header that has not scrolled past its sticky position needs no copy.
+    return headerRows.filter((row, index) => row < topRowIndex + index);
   }
   return [];
 }

@@ -2,6 +2,7 @@ import type { EditorState, Line } from '@codemirror/state';
 import { uniq } from 'es-toolkit';
 
 import { findOpenBrackets } from './brackets';
+import { getSyntaxContext } from './lineStates';
 import { findStatementStart } from './statements';
 
 /** More than are ever shown. It bounds the work in a file with many unclosed braces. */
@@ -16,4 +17,9 @@ function findHeaderLine({ doc }: EditorState, braceOffset: number): Line {
 export function findScopeHeaders(state: EditorState, offset: number): number[] {
   const braceOffsets = findOpenBrackets(state, offset, '{').slice(0, MAX_SCOPE_DEPTH);
   return uniq(braceOffsets.map((braceOffset) => findHeaderLine(state, braceOffset).from));
+}
+
+export function isFunctionHeader(state: EditorState, headerOffset: number): boolean {
+  const { codeBefore } = getSyntaxContext(state, state.doc.lineAt(headerOffset).to);
+  return /\bfn\s+[^\s(]/.test(codeBefore);
 }
