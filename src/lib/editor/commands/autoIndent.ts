@@ -72,7 +72,7 @@ export function getTypedLineIndentation(
   if (opener !== undefined) {
     const openerOffset = findOpenBrackets(state, from, opener).at(-1);
     return openerOffset === undefined
-      ? removeIndentLevel(state.sliceDoc(line.from, from), tabWidth)
+      ? removeIndentLevel(state.sliceDoc(line.from, from), getIndentUnit(doc, line, tabWidth))
       : getIndentation(doc.lineAt(openerOffset).text);
   }
   if (!isRust(state) || line.number === 1) return null;

@@ -1,7 +1,7 @@
 import type { EditorState, TransactionSpec } from '@codemirror/state';
 
 import { type Direction, findGraphemeBoundary, findWordBoundary } from '../boundaries';
-import { getIndentation, removeIndentLevel } from '../indentation';
+import { getIndentation, getIndentUnit, removeIndentLevel } from '../indentation';
 import { getAutoClosedPair } from './autoClosedPairs';
 import { replaceRange } from './editSpec';
 
@@ -35,7 +35,8 @@ export function deleteBackward(state: EditorState, tabWidth: number): Transactio
   const indentation = getIndentation(line.text).slice(0, head - line.from);
   const indentationEnd = line.from + indentation.length;
   if (indentation !== '' && head === indentationEnd) {
-    return deleteToOffset(state, line.from + removeIndentLevel(indentation, tabWidth).length);
+    const indentUnit = getIndentUnit(state.doc, line, tabWidth);
+    return deleteToOffset(state, line.from + removeIndentLevel(indentation, indentUnit).length);
   }
   if (head === line.to && EMPTY_DOC_COMMENT_PATTERN.test(line.text)) {
     return deleteToOffset(state, indentationEnd);

@@ -13,6 +13,7 @@ import { toggleComment } from './toggleComment';
 test.each([
   ['skips blank lines', 'a$1\n\nb$0', '    a$1\n\n    b$0'],
   ['leaves out the line at whose start the selection ends', 'a$1\n$0b', '    a$1\n$0b'],
+  ["uses the file's own width", 'a\n  b\nc$0', 'a\n  b\n  c$0'],
   ['uses a tab on a line that has one', '\ta$0', '\t\ta$0'],
 ])('indent %s', (_description, markedText, expectedText) => {
   expect(editMarkedText(markedText, (state) => indentLines(state, 4))).toBe(expectedText);
@@ -20,6 +21,7 @@ test.each([
 
 test.each([
   ['goes to the previous tab stop', '      a$0', '    a$0'],
+  ["uses the file's own width", 'a\n  b\n    c$0', 'a\n  b\n  c$0'],
   ['removes one tab', '\t\ta$0', '\ta$0'],
   ['leaves an unindented line', 'a$0', 'a$0'],
 ])('outdent %s', (_description, markedText, expectedText) => {

@@ -32,8 +32,12 @@ export function editLines(state: EditorState, changeSpec: ChangeSpec): Transacti
   return { changes, selection, scrollIntoView: true, userEvent: 'input.command' };
 }
 
+function getSelectionIndentUnit({ doc, selection }: EditorState, tabWidth: number): string {
+  return getIndentUnit(doc, doc.lineAt(selection.main.from), tabWidth);
+}
+
 export function indentLines(state: EditorState, tabWidth: number): TransactionSpec {
-  const insert = getIndentUnit(state.doc, state.doc.lineAt(state.selection.main.from), tabWidth);
+  const insert = getSelectionIndentUnit(state, tabWidth);
   return editLines(
     state,
     getSelectedLines(state).map(({ from }) => ({ from, insert })),
@@ -41,9 +45,10 @@ export function indentLines(state: EditorState, tabWidth: number): TransactionSp
 }
 
 export function outdentLines(state: EditorState, tabWidth: number): TransactionSpec {
+  const indentUnit = getSelectionIndentUnit(state, tabWidth);
   const changes = getSelectedLines(state).map(({ from, text }) => {
     const indentation = getIndentation(text);
-    const keptLength = removeIndentLevel(indentation, tabWidth).length;
+    const keptLength = removeIndentLevel(indentation, indentUnit).length;
     return { from: from + keptLength, to: from + indentation.length };
   });
   return editLines(state, changes);
@@ -59,7 +64,8 @@ export function insertTab(state: EditorState, tabWidth: number): TransactionSpec
     return { selection: { anchor: head + 1 }, scrollIntoView: true, userEvent: 'select.keyboard' };
   }
   const column = getColumnAtOffset(line.text, head - line.from, { tabWidth });
-  const text = getIndentUnit(state.doc, line, tabWidth).slice(0, tabWidth - (column % tabWidth));
+  const indentUnit = getSelectionIndentUnit(state, tabWidth);
+  const text = indentUnit.slice(column % indentUnit.length);
   return replaceRange('input.type', state.selection.main, text);
 }
 

@@ -133,8 +133,19 @@ describe('Enter', () => {
     expect(typeKeys(markedText, '\n')).toBe(expectedText);
   });
 
-  test('indents by the tab width', () => {
+  test('indents by the tab width in a file without indentation', () => {
     expect(typeKeys('{$0', '\n', { tabWidth: 2 })).toBe('{\n  $0');
+  });
+});
+
+describe('with tab width 2 in a file that is indented by 4', () => {
+  test.each([
+    ['Enter adds four spaces', '{\n    {$0', '\n', '{\n    {\n        $0'],
+    ['Tab adds four spaces', '{\n    a\n$0', '\t', '{\n    a\n    $0'],
+    ['Backspace removes four spaces', '{\n    a\n    $0', '\b', '{\n    a\n$0'],
+    ['an unmatched closer removes four spaces', 'a\n    b\n    $0', '}', 'a\n    b\n}$0'],
+  ])('%s', (_description, markedText, keys, expectedText) => {
+    expect(typeKeys(markedText, keys, { tabWidth: 2 })).toBe(expectedText);
   });
 });
 
