@@ -1,5 +1,5 @@
-import { spawnSync } from 'node:child_process';
 import { isUtf8 } from 'node:buffer';
+import { spawnSync } from 'node:child_process';
 
 import { ChangeSet } from '@codemirror/state';
 import fc from 'fast-check';
@@ -32,7 +32,10 @@ const patterns = fc
   )
   .map(([start, head, tail, end]) => `${start}(${head})(?P<tail>${tail})${end}`);
 
-const replacements = createTextArbitrary(['<', '$0>', '$1,', '${2}x', '$tail ', '${tail}', '$$'], 3);
+const replacements = createTextArbitrary(
+  ['<', '$0>', '$1,', '${2}x', '$tail ', '${tail}', '$$'],
+  3,
+);
 
 async function replaceInEditor(text: string, query: SearchQuery, replacement: string) {
   const content = createDocument(text);
@@ -60,10 +63,24 @@ function replaceWithRipgrep(text: string, query: SearchQuery, replacement: strin
   return stdout.toString();
 }
 
-async function assertSameAsRipgrep(
-  queries: fc.Arbitrary<SearchQuery>,
-  templates: fc.Arbitrary<string>,
-) {
+const regexQueries = fc.record<SearchQuery>({
+  text: patterns,
+  isCaseSensitive: fc.boolean(),
+  isWholeWord: fc.constant(false),
+  isRegex: fc.constant(true),
+});
+
+const wordQueries = fc.record<SearchQuery>({
+  text: fc.constantFrom('a', 'aa', 'ab', 'é', '1', '_'),
+  isCaseSensitive: fc.boolean(),
+  isWholeWord: fc.boolean(),
+  isRegex: fc.boolean(),
+});
+
+test.each([
+  ['a regex', regexQueries, replacements],
+  ['a word', wordQueries, fc.constantFrom<string>('', 'a', 'xy')],
+])('Replace all of %s equals rg --replace', async (_description, queries, templates) => {
   await fc.assert(
     fc.asyncProperty(texts, queries, templates, async (text, query, replacement) => {
       const expectedText = replaceWithRipgrep(text, query, replacement);
@@ -72,26 +89,4 @@ async function assertSameAsRipgrep(
     }),
     { numRuns: 200 },
   );
-}
-
-test('Replace all of a regex equals rg --replace', async () => {
-  const queries = fc.record({
-    text: patterns,
-    isCaseSensitive: fc.boolean(),
-    isWholeWord: fc.constant(false),
-    isRegex: fc.constant(true),
-  });
-
-  await assertSameAsRipgrep(queries, replacements);
-});
-
-test('Replace all of a word equals rg --replace', async () => {
-  const queries = fc.record({
-    text: fc.constantFrom('a', 'aa', 'ab', 'é', '1', '_'),
-    isCaseSensitive: fc.boolean(),
-    isWholeWord: fc.boolean(),
-    isRegex: fc.boolean(),
-  });
-
-  await assertSameAsRipgrep(queries, fc.constantFrom('', 'a', 'xy'));
 });
