@@ -8,6 +8,9 @@ export interface DeviceState {
   freeStorageBytes: number;
   isOnline: boolean;
   isBatterySaverOn: boolean;
+  isScreenOn: boolean;
+  /** The wake lock is held until `Date.now()` reaches this. */
+  wakeLockEndsAtMs: number;
   /** Null while the foreground service is stopped. */
   notificationText: string | null;
 }
@@ -27,11 +30,13 @@ export function createSimulatedDevice(): SimulatedDevice {
     freeStorageBytes: 32 * GIB,
     isOnline: true,
     isBatterySaverOn: false,
+    isScreenOn: true,
+    wakeLockEndsAtMs: 0,
     notificationText: null,
   };
 
-  function setNotificationText(notificationText: string | null): Promise<void> {
-    state.notificationText = notificationText;
+  function updateState(changes: Partial<DeviceState>): Promise<void> {
+    Object.assign(state, changes);
     return Promise.resolve();
   }
 
@@ -44,10 +49,12 @@ export function createSimulatedDevice(): SimulatedDevice {
     getFreeStorageBytes: () => Promise.resolve(state.freeStorageBytes),
     isOnline: () => Promise.resolve(state.isOnline),
     isBatterySaverOn: () => Promise.resolve(state.isBatterySaverOn),
+    isScreenOn: () => Promise.resolve(state.isScreenOn),
     onLowMemory: lowMemory.subscribe,
     requestNotificationPermission: () => Promise.resolve(),
-    startForegroundService: setNotificationText,
-    stopForegroundService: () => setNotificationText(null),
+    startForegroundService: (notificationText) => updateState({ notificationText }),
+    renewWakeLock: (timeoutMs) => updateState({ wakeLockEndsAtMs: Date.now() + timeoutMs }),
+    stopForegroundService: () => updateState({ notificationText: null, wakeLockEndsAtMs: 0 }),
     onStopRequest: stopRequest.subscribe,
   };
 }

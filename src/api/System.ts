@@ -21,11 +21,12 @@ export async function createSystem(services: SystemServices): Promise<System> {
   const toolEnvironment = getToolEnvironment(baseEnvironment, directories, totalMemoryBytes);
   await services.fileSystem.createDirectory(directories.workspace);
   await services.fileSystem.createDirectory(directories.staging);
+  const processRunner = createProcessRunner(services.process, toolEnvironment);
   return {
     ...services,
     directories,
-    processRunner: createProcessRunner(services.process, toolEnvironment),
+    processRunner,
     cargoScheduler: createCargoScheduler(services.device, totalMemoryBytes),
-    foregroundTasks: createForegroundTasks(services.device),
+    foregroundTasks: createForegroundTasks({ ...services, processRunner }),
   };
 }

@@ -7,11 +7,15 @@ export interface DeviceService {
   getFreeStorageBytes: () => Promise<number>;
   isOnline: () => Promise<boolean>;
   isBatterySaverOn: () => Promise<boolean>;
+  isScreenOn: () => Promise<boolean>;
   onLowMemory: (listener: () => void) => Unsubscribe;
   /** Resolves whatever the user answers: the service also runs with its notification hidden. */
   requestNotificationPermission: () => Promise<void>;
-  /** Keeps child processes running with the screen off. A second call replaces the text. */
+  /** Keeps Android from freezing child processes. A second call replaces the text. */
   startForegroundService: (notificationText: string) => Promise<void>;
+  /** Keeps the CPU running with the screen off, until `timeoutMs` from now. */
+  renewWakeLock: (timeoutMs: number) => Promise<void>;
+  /** Also releases the wake lock. */
   stopForegroundService: () => Promise<void>;
   /** Fires when the user taps Stop in the foreground service's notification. */
   onStopRequest: (listener: () => void) => Unsubscribe;

@@ -1,3 +1,4 @@
+import { measureCpuTimeMs } from '@/api/device/measureCpuTime';
 import { isProcessAlive } from '../support/isProcessAlive';
 import { createRunDriver } from '../support/runs';
 import { startTestSession } from '../support/terminal';
@@ -148,6 +149,28 @@ test('holds the foreground service for a command, which its Stop action interrup
   await waitUntil(() => device.state.notificationText === null);
 
   expect(await waitForText(/\$$/)).toContain('[130]');
+});
+
+test("ends a pager and a background job after the notification's Stop", async () => {
+  const { device, enterLine, waitForText } = await startShell();
+  enterLine('sleep 600 & less Cargo.toml');
+  await waitForText(/\(END\)/);
+
+  device.emitStopRequest();
+  await waitUntil(() => device.state.notificationText === null);
+
+  expect(await waitForText(/exited/)).toContain('[process exited 137]');
+});
+
+test("counts the CPU time of a shell's background job", async () => {
+  const { app, enterLine } = await startShell();
+  const { fileSystem, processRunner } = app.system;
+
+  enterLine('yes > /dev/null &');
+
+  await expect(
+    waitUntil(async () => (await measureCpuTimeMs(fileSystem, processRunner.listPids())) > 500),
+  ).resolves.toBeUndefined();
 });
 
 test('releases the foreground service when the background jobs end at an idle prompt', async () => {

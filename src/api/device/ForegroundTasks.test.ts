@@ -1,12 +1,17 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { createSimulatedDevice } from '@dev/simulatedDevice';
+import { createFakeServices } from '@dev/fake/createFakeServices';
+import { registerCleanup } from '@tests/support/cleanup';
 
+import { createProcessRunner } from '../process/ProcessRunner';
 import { createForegroundTasks } from './ForegroundTasks';
 
 function createFixture() {
-  const device = createSimulatedDevice();
-  return { device, tasks: createForegroundTasks(device) };
+  const { device, fileSystem, process } = createFakeServices();
+  const processRunner = createProcessRunner(process, {});
+  const tasks = createForegroundTasks({ device, fileSystem, processRunner });
+  registerCleanup(tasks.dispose);
+  return { device, tasks };
 }
 
 function createTask(label: string) {

@@ -1,11 +1,14 @@
 import { noop } from 'es-toolkit';
 
 import { createSerialQueue } from '@/lib/serialQueue';
-import type { DeviceService } from '@/services/DeviceService';
+
+import { createWakeLock, type WakeLock, type WakeLockDependencies } from './WakeLock';
 
 interface ForegroundTask {
   /** Shown in the notification, such as "Building hello". */
   label: string;
+  /** The task can wait for input without end. The CPU may then suspend until it continues. */
+  canIdle?: boolean;
   /** Called when the user taps Stop in the notification. */
   onStopRequest: () => void;
 }
@@ -20,11 +23,23 @@ export interface ForegroundTasks {
   holdTask: (task: ForegroundTask) => () => void;
   /** Holds `task` until `operation` settles. */
   runTask: <Result>(task: ForegroundTask, operation: () => Promise<Result>) => Promise<Result>;
+  dispose: () => void;
 }
 
-export function createForegroundTasks(device: DeviceService): ForegroundTasks {
+export function createForegroundTasks(dependencies: WakeLockDependencies): ForegroundTasks {
+  const { device } = dependencies;
   const heldTasks = new Map<symbol, ForegroundTask>();
   const enqueueUpdate = createSerialQueue();
+  let wakeLock: WakeLock | null = null;
+
+  function isWakeLockRequired(): boolean {
+    return [...heldTasks.values()].some((task) => !task.canIdle);
+  }
+
+  function disposeWakeLock(): void {
+    wakeLock?.dispose();
+    wakeLock = null;
+  }
 
   function updateService(): Promise<void> {
     const labels = new Set([...heldTasks.values()].map((task) => task.label));
@@ -42,16 +57,20 @@ export function createForegroundTasks(device: DeviceService): ForegroundTasks {
     const key = Symbol(task.label);
     const unsubscribe = device.onStopRequest(() => task.onStopRequest());
     heldTasks.set(key, task);
+    wakeLock ??= createWakeLock(dependencies, isWakeLockRequired);
+    wakeLock.renewLock();
     scheduleServiceUpdate();
     return () => {
       if (!heldTasks.delete(key)) return;
       unsubscribe();
+      if (heldTasks.size === 0) disposeWakeLock();
       scheduleServiceUpdate();
     };
   }
 
   return {
     holdTask,
+    dispose: disposeWakeLock,
     async runTask(task, operation) {
       const releaseTask = holdTask(task);
       try {

@@ -1,3 +1,4 @@
+import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 import { createUtf8StreamDecoder } from '@/lib/utf8';
 import type {
   Environment,
@@ -55,6 +56,10 @@ export interface ProcessRunner {
   startProcess: (command: Command, options?: StreamOptions) => Promise<RunningProcess>;
   /** Runs `command` to its end and collects its output. A non-zero exit code is not an error. */
   runCommand: (command: Command, stdin?: Uint8Array) => Promise<CommandResult>;
+  /** Each running process leads its own group. */
+  listPids: () => number[];
+  /** Fires whenever any process prints or is written to. */
+  onTraffic: (listener: () => void) => Unsubscribe;
   /** Kills the running processes and refuses new ones. Resolves when all have exited. */
   dispose: () => Promise<void>;
 }
@@ -63,15 +68,21 @@ function attachProcess(
   service: ProcessService,
   pid: number,
   { onStdout, onStderr }: StreamOptions,
+  onTraffic: () => void,
 ): RunningProcess {
   let killTimer: ReturnType<typeof setTimeout> | undefined;
   let hasExited = false;
   let isEnding = false;
 
+  function relayOutput(bytes: Uint8Array, listener: OutputListener | undefined): void {
+    onTraffic();
+    listener?.(bytes, child);
+  }
+
   const exitCode = new Promise<number>((resolve) => {
     const subscriptions = [
-      service.onStdout(pid, (bytes) => onStdout?.(bytes, child)),
-      service.onStderr(pid, (bytes) => onStderr?.(bytes, child)),
+      service.onStdout(pid, (bytes) => relayOutput(bytes, onStdout)),
+      service.onStderr(pid, (bytes) => relayOutput(bytes, onStderr)),
       service.onExit(pid, (code) => {
         hasExited = true;
         clearTimeout(killTimer);
@@ -93,7 +104,10 @@ function attachProcess(
 
   const child: RunningProcess = {
     exitCode,
-    write: (bytes) => service.write(pid, bytes),
+    write(bytes) {
+      onTraffic();
+      service.write(pid, bytes);
+    },
     closeStdin: () => service.closeStdin(pid),
     resizePty: (size) => service.resizePty(pid, size),
     pauseOutput() {
@@ -114,7 +128,8 @@ export function createProcessRunner(
   service: ProcessService,
   toolEnvironment: Environment,
 ): ProcessRunner {
-  const runningProcesses = new Set<RunningProcess>();
+  const pidsByProcess = new Map<RunningProcess, number>();
+  const traffic = createEmitter();
   let isDisposed = false;
 
   async function spawnCommand(command: Command, pty: PtySize | undefined): Promise<number> {
@@ -128,12 +143,13 @@ export function createProcessRunner(
     options: StreamOptions = {},
   ): Promise<RunningProcess> {
     const { abortSignal } = command;
-    const child = attachProcess(service, await spawnCommand(command, options.pty), options);
+    const pid = await spawnCommand(command, options.pty);
+    const child = attachProcess(service, pid, options, traffic.emitEvent);
 
-    runningProcesses.add(child);
+    pidsByProcess.set(child, pid);
     abortSignal?.addEventListener('abort', child.stopProcess);
     void child.exitCode.then(() => {
-      runningProcesses.delete(child);
+      pidsByProcess.delete(child);
       abortSignal?.removeEventListener('abort', child.stopProcess);
     });
 
@@ -176,10 +192,16 @@ export function createProcessRunner(
 
   async function dispose(): Promise<void> {
     isDisposed = true;
-    const children = [...runningProcesses];
+    const children = [...pidsByProcess.keys()];
     for (const child of children) child.killProcess();
     await Promise.all(children.map((child) => child.exitCode));
   }
 
-  return { startProcess, runCommand, dispose };
+  return {
+    startProcess,
+    runCommand,
+    listPids: () => [...pidsByProcess.values()],
+    onTraffic: traffic.subscribe,
+    dispose,
+  };
 }

@@ -18,6 +18,8 @@ export interface PtySession {
   sendKeys: (keys: readonly KeyPress[]) => void;
   pasteText: (text: string) => void;
   resizeScreen: (size: PtySize) => void;
+  /** Ends every process of the session, and keeps its scrollback. */
+  killProcess: () => void;
   dispose: () => void;
 }
 
@@ -69,6 +71,7 @@ export async function startPtySession(
       emulator.resizeScreen(newSize);
       child.resizePty(newSize);
     },
+    killProcess: () => child.killProcess(),
     dispose() {
       child.killProcess();
       emulator.dispose();

@@ -1,8 +1,8 @@
 export interface BaseEnvironmentOptions {
   rootDirectory: string;
   homeDirectory: string;
-  /** The UDP port on 127.0.0.1 at which the app answers DNS queries. */
-  dnsPort: number;
+  /** The UDP port on 127.0.0.1 at which the app answers DNS queries, or null when it answers none. */
+  dnsPort: number | null;
   /** Minutes west of UTC, as `Date.prototype.getTimezoneOffset` returns. */
   timezoneOffsetMinutes: number;
 }
@@ -25,7 +25,7 @@ export function buildBaseEnvironment(options: BaseEnvironmentOptions): Record<st
     LANG: 'C.UTF-8',
     LOCPATH: `${rootDirectory}/usr/lib/locale`,
     PATH: `${rootDirectory}/usr/bin`,
-    PEACRAB_DNS_PORT: String(dnsPort),
+    ...(dnsPort !== null && { PEACRAB_DNS_PORT: String(dnsPort) }),
     SHELL: `${rootDirectory}/usr/bin/bash`,
     TERM: 'xterm-256color',
     TMPDIR: `${rootDirectory}/tmp`,

@@ -39,9 +39,11 @@ export function createAndroidDeviceService(): DeviceService {
     // An unknown state counts as online, so that the tool tries and reports its own error.
     isOnline: async () => (await refreshNetworkState()).isConnected !== false,
     isBatterySaverOn: () => device.isBatterySaverOn(),
+    isScreenOn: () => device.isScreenOn(),
     onLowMemory: (listener) => subscribeToLowMemory(device, listener),
     requestNotificationPermission,
     startForegroundService: (text) => foreground.startService(text, HEADLESS_TASK_KEY),
+    renewWakeLock: (timeoutMs) => foreground.renewWakeLock(timeoutMs),
     stopForegroundService: () => foreground.stopService(),
     onStopRequest(listener) {
       const subscription = foreground.addListener('onStopRequest', () => listener());

@@ -27,6 +27,15 @@ test("gives child processes the DNS forwarder's port", async () => {
   expect(baseEnvironment.PEACRAB_DNS_PORT).toBe('5300');
 });
 
+test('has a layout without DNS when network access is denied', async () => {
+  const { native, service } = createFixture();
+  native.startDnsForwarder = () => Promise.reject(new Error('socket failed: EPERM'));
+
+  const { baseEnvironment } = await service.getLayout();
+
+  expect(baseEnvironment).not.toHaveProperty('PEACRAB_DNS_PORT');
+});
+
 test('creates a home directory outside the toolchain, which an update replaces', async () => {
   const { fileSystem, service } = createFixture();
 

@@ -34,7 +34,8 @@ export function createAndroidToolchainService(
       baseEnvironment: buildBaseEnvironment({
         rootDirectory,
         homeDirectory,
-        dnsPort: await native.startDnsForwarder(),
+        // With network access denied, as GrapheneOS allows, even a loopback socket fails.
+        dnsPort: await native.startDnsForwarder().catch(() => null),
         timezoneOffsetMinutes: new Date().getTimezoneOffset(),
       }),
       stdSourceDirectory: `${rootDirectory}/${STD_SOURCE_PATH}`,

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Command } from '@/api/process/ProcessRunner';
 import type { System } from '@/api/System';
+import { createBusySessionTask } from '@/api/terminal/BusySessionTask';
 import { type PtySession, startPtySession } from '@/api/terminal/PtySession';
 import { prepareShellCommand } from '@/api/terminal/shellCommand';
 import type { ShellStatus } from '@/api/terminal/ShellMonitor';
@@ -61,27 +62,6 @@ export function selectRunningSessionCount({ sessions }: TerminalState): number {
 
 export function selectActiveSession(state: TerminalState): TerminalSession | undefined {
   return state.sessions.find((session) => session.id === state.activeSessionId);
-}
-
-/** An idle prompt needs no wake lock, so the foreground service runs only for busy sessions. */
-function holdForegroundTaskWhileBusy(store: TerminalStore, { foregroundTasks }: System): void {
-  const getBusySessions = (): TerminalSession[] =>
-    store.getState().sessions.filter((session) => session.isBusy);
-  let releaseTask: (() => void) | null = null;
-
-  function interruptCommands(): void {
-    for (const { pty } of getBusySessions()) pty.sendKeys([{ key: 'c', isCtrlPressed: true }]);
-  }
-
-  store.subscribe(() => {
-    if (getBusySessions().length > 0) {
-      const label = 'Running a terminal command';
-      releaseTask ??= foregroundTasks.holdTask({ label, onStopRequest: interruptCommands });
-    } else {
-      releaseTask?.();
-      releaseTask = null;
-    }
-  });
 }
 
 export function createTerminalStore({
@@ -184,7 +164,10 @@ export function createTerminalStore({
     };
   });
 
-  holdForegroundTaskWhileBusy(store, system);
+  const busySessionTask = createBusySessionTask(system.foregroundTasks);
+  store.subscribe(({ sessions }) => {
+    busySessionTask.setBusySessions(sessions.filter(({ isBusy }) => isBusy).map(({ pty }) => pty));
+  });
 
   // A shell follows its directory through a rename, so only a delete ends it.
   projects.getState().onProjectClosing(async (project, reason) => {

@@ -1,0 +1,70 @@
+import { noop } from 'es-toolkit';
+
+import type { DeviceService } from '@/services/DeviceService';
+import type { FileSystemService } from '@/services/FileSystemService';
+
+import type { ProcessRunner } from '../process/ProcessRunner';
+import { measureCpuTimeMs } from './measureCpuTime';
+
+/** The CPU may suspend this long after the last activity. It covers a pause between two steps. */
+export const WAKE_LOCK_TIMEOUT_MS = 10 * 60_000;
+
+const POLL_INTERVAL_MS = 60_000;
+
+/** Less CPU time than this in one interval is the housekeeping of an idle process. */
+const MIN_ACTIVE_CPU_TIME_MS = 100;
+
+export interface WakeLockDependencies {
+  device: DeviceService;
+  fileSystem: FileSystemService;
+  processRunner: Pick<ProcessRunner, 'listPids' | 'onTraffic'>;
+}
+
+/**
+ * Keeps the CPU running while child processes compute, print or get input. Android ends the lock
+ * when it is not renewed, so a forgotten pager or prompt does not drain the battery.
+ */
+export interface WakeLock {
+  /** Reaches Android at most once in each poll interval. */
+  renewLock: () => void;
+  dispose: () => void;
+}
+
+/** While `isRequired` returns true, the lock is renewed whatever the child processes do. */
+export function createWakeLock(
+  { device, fileSystem, processRunner }: WakeLockDependencies,
+  isRequired: () => boolean,
+): WakeLock {
+  let cpuTimeMs = 0;
+  let isRenewed = false;
+  let isDisposed = false;
+
+  function renewLock(): void {
+    if (isRenewed || isDisposed) return;
+    isRenewed = true;
+    device.renewWakeLock(WAKE_LOCK_TIMEOUT_MS).catch(noop);
+  }
+
+  async function pollCpuTime(): Promise<void> {
+    const previousCpuTimeMs = cpuTimeMs;
+    cpuTimeMs = await measureCpuTimeMs(fileSystem, processRunner.listPids());
+    // The sum falls when a process ends.
+    if (Math.abs(cpuTimeMs - previousCpuTimeMs) >= MIN_ACTIVE_CPU_TIME_MS) renewLock();
+  }
+
+  const unsubscribe = processRunner.onTraffic(renewLock);
+  const pollTimer = setInterval(() => {
+    isRenewed = false;
+    if (isRequired()) renewLock();
+    // Work that cannot be measured counts as active.
+    else pollCpuTime().catch(renewLock);
+  }, POLL_INTERVAL_MS);
+
+  function dispose(): void {
+    isDisposed = true;
+    clearInterval(pollTimer);
+    unsubscribe();
+  }
+
+  return { renewLock, dispose };
+}
