@@ -1,4 +1,5 @@
 import { measureCpuTimeMs } from '@/api/device/measureCpuTime';
+
 import { isProcessAlive } from '../support/isProcessAlive';
 import { createRunDriver } from '../support/runs';
 import { startTestSession } from '../support/terminal';
