@@ -2,10 +2,6 @@ import type { System } from '@/api/System';
 
 import type { BuildsStore } from './builds/BuildsState';
 import { createBuildsStore } from './builds/buildsStore';
-import {
-  type BackgroundBuildStore,
-  createBackgroundBuildStore,
-} from './cargo/backgroundBuildStore';
 import { createDependenciesStore, type DependenciesStore } from './cargo/dependenciesStore';
 import { createRunTargetsStore, type RunTargetsStore } from './cargo/runTargetsStore';
 import { createFeedbackStore, type FeedbackStore } from './feedback/feedbackStore';
@@ -21,6 +17,7 @@ import type { ProjectsStore } from './projects/ProjectsState';
 import { createProjectsStore } from './projects/projectsStore';
 import { createFindStore, type FindStore } from './search/findStore';
 import { createProjectSearchStore, type ProjectSearchStore } from './search/projectSearchStore';
+import { createSessionStore, type SessionStore } from './session/sessionStore';
 import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
 import { createSetupStore, type SetupStore } from './setup/setupStore';
 import { createStorageStore, type StorageStore } from './storage/storageStore';
@@ -53,7 +50,7 @@ export interface AppStores extends LanguageStores {
   exports: ExportStore;
   packaging: PackagingStore;
   setup: SetupStore;
-  backgroundBuild: BackgroundBuildStore;
+  session: SessionStore;
 }
 
 /** Each store receives the earlier stores that it depends on, so dependencies form no cycle. */
@@ -68,14 +65,20 @@ export async function createAppStores(system: System): Promise<AppStores> {
   const projectSearch = createProjectSearchStore({ system, projects, openFiles });
 
   const terminal = createTerminalStore({ system, feedback, projects });
-  const dependencies = createDependenciesStore({ system, projects, openFiles });
+  terminal.subscribe((state) => {
+    system.cargoScheduler.setTerminalUsage({
+      sessionCount: selectRunningSessionCount(state),
+      isBusy: state.sessions.some((session) => session.isBusy),
+      isCompiling: false,
+    });
+  });
+  const dependencies = createDependenciesStore({ system, feedback, projects, openFiles });
   const builds = await createBuildsStore({
     system,
     feedback,
     projects,
     openFiles,
     dependencies,
-    getTerminalCount: () => selectRunningSessionCount(terminal.getState()),
   });
   const language = createLanguageStores({
     system,
@@ -118,13 +121,13 @@ export async function createAppStores(system: System): Promise<AppStores> {
   });
 
   const setup = await createSetupStore({ system, feedback, settings });
-  const backgroundBuild = createBackgroundBuildStore({
+  const session = createSessionStore({
     system,
     settings,
     projects,
     openFiles,
     builds,
-    terminal,
+    runTargets,
     diagnostics: language.diagnostics,
   });
   // In order of creation, because `startApp` disposes of them in reverse.
@@ -149,6 +152,6 @@ export async function createAppStores(system: System): Promise<AppStores> {
     exports: exportStore,
     packaging,
     setup,
-    backgroundBuild,
+    session,
   };
 }

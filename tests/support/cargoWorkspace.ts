@@ -23,5 +23,5 @@ export function createPackage(name: string, fields: Partial<CargoPackage>): Carg
 }
 
 export function createCargoWorkspace(...packages: CargoPackage[]): CargoWorkspace {
-  return { packages, defaultPackageIds: packages.map(({ id }) => id) };
+  return { packages, targetDirectory: '/target', defaultPackageIds: packages.map(({ id }) => id) };
 }

@@ -80,7 +80,13 @@ export async function startLoopbackRegistry(
     return versions.length > 0 ? versions.map(formatIndexEntry).join('\n') : undefined;
   }
 
+  let onStalledRequest: (() => void) | undefined;
   const server = createServer((request, response) => {
+    if (onStalledRequest !== undefined) {
+      onStalledRequest();
+      onStalledRequest = undefined;
+      return;
+    }
     const body = getResponseBody(request.url ?? '');
     response.writeHead(body === undefined ? 404 : 200).end(body);
   });
@@ -89,5 +95,9 @@ export async function startLoopbackRegistry(
   const config = `[source.crates-io]\nreplace-with = "loopback"\n[source.loopback]\nregistry = "sparse+${url}/"\n`;
   await fileSystem.createDirectory(directories.cargoHome);
   await fileSystem.writeFileAtomically(`${directories.cargoHome}/config.toml`, encodeUtf8(config));
-  return { stopRegistry: () => server.close().closeAllConnections() };
+  return {
+    stopRegistry: () => server.close().closeAllConnections(),
+    /** Leaves the next request unanswered, and resolves when it has arrived. */
+    stallNextRequest: () => new Promise<void>((resolve) => (onStalledRequest = resolve)),
+  };
 }

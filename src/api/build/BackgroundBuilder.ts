@@ -1,6 +1,10 @@
 import { noop } from 'es-toolkit';
 
-import type { Command, ProcessRunner } from '../process/ProcessRunner';
+import { createTaskGroup } from '@/lib/TaskGroup';
+
+import type { CargoLease } from '../cargo/CargoScheduler';
+import type { Command } from '../process/ProcessRunner';
+import type { System } from '../System';
 
 /** Repeating a longer build after each save would cost too much battery. */
 export const MAX_SHORT_BUILD_MS = 15_000;
@@ -8,93 +12,74 @@ export const MAX_SHORT_BUILD_MS = 15_000;
 /** Ends a build that is no longer short, as after a pull that changed the dependencies. */
 const BUILD_TIMEOUT_MS = 2 * MAX_SHORT_BUILD_MS;
 
-type BuildCommand = Pick<Command, 'args' | 'env'>;
-
-interface BackgroundBuildRequest {
+/** The part of a Run that compiled. */
+export interface Compilation {
   projectId: string;
-  projectDirectory: string;
-  jobCount: number;
+  /** Compiles the same units, and runs nothing. */
+  command: Pick<Command, 'args' | 'cwd' | 'env'>;
+  targetDirectory: string;
+  durationMs: number;
 }
 
 /**
  * Repeats the compilation of a project's last Run, so that the next Run finds it done. It has no
- * output and no BuildRun, and builds one project at a time.
+ * output and no BuildRun.
  */
 export interface BackgroundBuilder {
-  /** Makes `command` the project's background build, if `durationMs` is short. */
-  recordBuild: (projectId: string, command: BuildCommand, durationMs: number) => void;
-  /** Ends the project's build in progress, and allows no other until the next `recordBuild`. */
-  invalidateBuild: (projectId: string) => Promise<void>;
-  /** Replaces any build in progress. Does nothing unless the project's last build was short. */
-  startBuild: (request: BackgroundBuildRequest) => void;
-  cancelBuild: () => void;
-  /** Waits for the project's build in progress. Another project's build is cancelled instead. */
-  waitForBuild: (projectId: string, abortSignal: AbortSignal) => Promise<void>;
+  /** Null, or a long compilation, turns the builder off. */
+  setCompilation: (compilation: Compilation | null) => void;
+  /** Replaces any build in progress. */
+  startBuild: () => void;
+  /** Resolves when the build in progress has exited. */
+  cancelBuild: () => Promise<void>;
 }
 
-interface ActiveBuild {
-  projectId: string;
-  abortController: AbortController;
-  completion: Promise<void>;
-}
-
-export function createBackgroundBuilder(processRunner: ProcessRunner): BackgroundBuilder {
-  const commandsByProjectId = new Map<string, BuildCommand>();
-  let lastBuild: ActiveBuild | undefined;
+export function createBackgroundBuilder({
+  cargoScheduler,
+  fileSystem,
+  processRunner,
+}: System): BackgroundBuilder {
+  const builds = createTaskGroup();
+  let lastCompilation: Compilation | null = null;
 
   async function executeBuild(
-    { projectId, projectDirectory, jobCount }: BackgroundBuildRequest,
-    command: BuildCommand,
-    abortSignal: AbortSignal,
+    { command, targetDirectory }: Compilation,
+    { jobCount, abortSignal }: CargoLease,
   ): Promise<void> {
+    // After a clean the build is no longer short, and would refill the storage that was freed.
+    if ((await fileSystem.getFileInfo(targetDirectory)) === null) return;
     const child = await processRunner.startProcess({
+      ...command,
       program: 'cargo',
       args: [...command.args, '--offline', '--message-format=short'],
-      cwd: projectDirectory,
-      env: { CARGO_BUILD_JOBS: String(jobCount), ...command.env },
+      env: { ...command.env, CARGO_BUILD_JOBS: String(jobCount) },
       abortSignal,
     });
     const timer = setTimeout(() => {
-      commandsByProjectId.delete(projectId);
+      lastCompilation = null;
       child.stopProcess();
     }, BUILD_TIMEOUT_MS);
     await child.exitCode;
     clearTimeout(timer);
   }
 
-  function cancelBuild(): void {
-    lastBuild?.abortController.abort();
+  function scheduleBuild(compilation: Compilation, abortSignal: AbortSignal): Promise<void> {
+    const { projectId } = compilation;
+    return cargoScheduler.runTask(
+      { projectId, priority: 'background', cause: 'the build after a save', abortSignal },
+      (lease) => executeBuild(compilation, lease),
+    );
   }
 
   return {
-    cancelBuild,
-    recordBuild(projectId, command, durationMs) {
-      if (durationMs > MAX_SHORT_BUILD_MS) commandsByProjectId.delete(projectId);
-      else commandsByProjectId.set(projectId, command);
-    },
-    async invalidateBuild(projectId) {
-      commandsByProjectId.delete(projectId);
-      if (lastBuild?.projectId !== projectId) return;
-      cancelBuild();
-      await lastBuild.completion;
-    },
-    startBuild(request) {
-      cancelBuild();
-      const command = commandsByProjectId.get(request.projectId);
-      if (command === undefined) return;
-      const abortController = new AbortController();
+    setCompilation: (compilation) => (lastCompilation = compilation),
+    startBuild() {
+      void builds.cancelTasks();
+      const compilation = lastCompilation;
+      if (compilation === null || compilation.durationMs > MAX_SHORT_BUILD_MS) return;
       // The next Run meets the same failure, and reports it.
-      const completion = executeBuild(request, command, abortController.signal).catch(noop);
-      lastBuild = { projectId: request.projectId, abortController, completion };
+      builds.runTask(null, (abortSignal) => scheduleBuild(compilation, abortSignal)).catch(noop);
     },
-    async waitForBuild(projectId, abortSignal) {
-      if (lastBuild?.projectId !== projectId) {
-        cancelBuild();
-        return;
-      }
-      abortSignal.addEventListener('abort', cancelBuild);
-      await lastBuild.completion;
-      abortSignal.removeEventListener('abort', cancelBuild);
-    },
+    cancelBuild: () => builds.cancelTasks(),
   };
 }

@@ -41,7 +41,7 @@ export interface BuildJob {
   /** The project's `lastBuildStatus` after a successful run. The default is `success`. */
   successStatus?: BuildStatus;
   /** Any other job ends the project's background build, whose file lock would delay it. */
-  waitsForBackgroundBuild?: boolean;
+  reusesBackgroundBuild?: boolean;
   /** The run succeeds when this resolves. A rejection's message becomes the run's failure. */
   runJob: (context: BuildContext) => Promise<void>;
 }

@@ -15,7 +15,7 @@ import { ANDROID_TARGET } from '@/lib/gui/androidTarget';
 import type { PackagingService } from '@/services/PackagingService';
 
 import { getCompileTarget } from '../cargo/compileTarget';
-import type { BackgroundBuilder } from './BackgroundBuilder';
+import type { Compilation } from './BackgroundBuilder';
 import type { BuildContext, BuildJob, RunCargoOptions } from './BuildJob';
 
 export type CargoSubcommand = 'build' | 'test' | 'clippy';
@@ -44,7 +44,7 @@ async function runResolvedCommand(
 export function createRunJob(
   storedConfiguration: RunConfiguration,
   activeFilePath: string | undefined,
-  backgroundBuilder: BackgroundBuilder,
+  onCompilation: (compilation: Compilation) => void,
 ): BuildJob {
   async function runJob(context: BuildContext): Promise<void> {
     const workspace = await prepareWorkspace(context);
@@ -53,16 +53,19 @@ export function createRunJob(
     const env = parseEnvironment(configuration.environmentText);
     if (isRunTargetAmbiguous(workspace, configuration)) context.writeOutput(AMBIGUOUS_TARGET_NOTE);
 
-    context.startStep('Building');
-    await backgroundBuilder.waitForBuild(context.project.id, context.abortSignal);
     await runResolvedCommand(context, runArgs, {
       env,
       onCompiled(durationMs) {
-        backgroundBuilder.recordBuild(context.project.id, { args: buildArgs, env }, durationMs);
+        onCompilation({
+          projectId: context.project.id,
+          command: { args: buildArgs, cwd: context.projectDirectory, env },
+          targetDirectory: workspace.targetDirectory,
+          durationMs,
+        });
       },
     });
   }
-  return { command: 'cargo run', waitsForBackgroundBuild: true, runJob };
+  return { command: 'cargo run', reusesBackgroundBuild: true, runJob };
 }
 
 function getSubcommandArgs(subcommand: CargoSubcommand, compileTarget: string | null): string[] {

@@ -15,21 +15,41 @@ function getSectionArgs(cargoPackage: CargoPackage, kind: CargoDependency['kind'
   return ['--package', cargoPackage.name, ...(kind === 'normal' ? [] : [`--${kind}`])];
 }
 
+/**
+ * Cargo edits the manifest first and then updates Cargo.lock, which fails when the registry's index
+ * is neither cached nor reachable. The edit has then succeeded, and the next build does the rest.
+ */
+async function runManifestCommand(
+  { fileSystem, processRunner }: CargoSystem,
+  { manifestPath }: CargoPackage,
+  args: readonly string[],
+  options: CargoOptions,
+): Promise<void> {
+  const readManifest = async (): Promise<string> =>
+    decodeUtf8(await fileSystem.readFile(manifestPath));
+  const previousManifest = await readManifest();
+  try {
+    await runCargoCommand(processRunner, args, options);
+  } catch (error) {
+    if ((await readManifest()) === previousManifest) throw error;
+  }
+}
+
 /** Runs `cargo add`. Offline, it finds only the crates that some project has fetched before. */
 export async function addDependency(
-  { device, processRunner }: CargoSystem,
+  system: CargoSystem,
   cargoPackage: CargoPackage,
   { crate, features, kind }: DependencyRequest,
   options: CargoOptions,
 ): Promise<void> {
-  const isOnline = await device.isOnline();
+  const isOnline = await system.device.isOnline();
   const args = ['add', ...getSectionArgs(cargoPackage, kind)];
   if (features !== '') args.push(`--features=${features}`);
   if (!isOnline) args.push('--offline');
   args.push('--', crate);
 
   try {
-    await runCargoCommand(processRunner, args, { ...options, env: NETWORK_ENVIRONMENT });
+    await runManifestCommand(system, cargoPackage, args, { ...options, env: NETWORK_ENVIRONMENT });
   } catch (error) {
     const message = getErrorMessage(error);
     const isUnknownCrate = message.includes('could not be found in registry index');
@@ -62,5 +82,5 @@ export async function removeDependency(
   if (platform !== null) {
     args.push(`--target=${await findPlatformKey(system, cargoPackage.manifestPath, platform)}`);
   }
-  await runCargoCommand(system.processRunner, [...args, '--', name], options);
+  await runManifestCommand(system, cargoPackage, [...args, '--', name], options);
 }

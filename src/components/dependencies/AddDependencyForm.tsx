@@ -20,10 +20,11 @@ const KIND_OPTIONS = [
 
 interface AddDependencyFormProps {
   onAdd: (request: DependencyRequest) => Promise<void>;
+  onCancel: () => void;
 }
 
 /** Shows only the name field until something is typed, to leave room for the list. */
-export function AddDependencyForm({ onAdd }: AddDependencyFormProps): ReactNode {
+export function AddDependencyForm({ onAdd, onCancel }: AddDependencyFormProps): ReactNode {
   const { control, formState, handleSubmit, reset, setError, setValue, watch } =
     useForm<DependencyRequest>({
       resolver: zodResolver(dependencyRequestSchema),
@@ -71,6 +72,7 @@ export function AddDependencyForm({ onAdd }: AddDependencyFormProps): ReactNode 
             isBusy={formState.isSubmitting}
             onPress={() => void submitForm()}
           />
+          {formState.isSubmitting && <Button label="Cancel" variant="outline" onPress={onCancel} />}
         </>
       )}
     </View>

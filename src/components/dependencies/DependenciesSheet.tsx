@@ -59,7 +59,10 @@ function DependencyEditor({ project, workspace, onChange }: DependencyEditorProp
           selectedName={cargoPackage.name}
           onSelect={setPackageName}
         />
-        <AddDependencyForm onAdd={addDependency} />
+        <AddDependencyForm
+          onAdd={addDependency}
+          onCancel={() => void dependencies.getState().stopOperations(project.id)}
+        />
       </View>
       <Section
         title="In Cargo.toml"

@@ -16,7 +16,7 @@ interface DownloadResult {
 
 /** Reports only what cargo has just confirmed, since a stored `depsFetched` can be stale. */
 export function OfflineDownload({ project }: { project: Project }): ReactNode {
-  const { downloadDependencies } = useApp().stores.dependencies.getState();
+  const { downloadDependencies, stopOperations } = useApp().stores.dependencies.getState();
   const [isDownloading, setIsDownloading] = useState(false);
   const [result, setResult] = useState<DownloadResult>();
 
@@ -40,6 +40,9 @@ export function OfflineDownload({ project }: { project: Project }): ReactNode {
         isBusy={isDownloading}
         onPress={() => void startDownload()}
       />
+      {isDownloading && (
+        <Button label="Cancel" variant="ghost" onPress={() => void stopOperations(project.id)} />
+      )}
       {result && !isDownloading && <Notice {...result} />}
     </View>
   );

@@ -66,7 +66,7 @@ export function PackageSteps(packageRun: PackageRun): ReactNode {
       )}
       {run.state === 'queued' && (
         <Text variant="caption" tone="mutedForeground">
-          Waiting for this project’s current run or preview to end.
+          Waiting for another build to end.
         </Text>
       )}
     </Card>

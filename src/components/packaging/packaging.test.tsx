@@ -87,12 +87,12 @@ test('a failed build marks its step and shows the cause', async () => {
   expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
 });
 
-test('Stop cancels a build that waits for the preview', async () => {
-  const { stores, fixture: project } = await renderPackageForm();
-  await act(() => stores.runTargets.getState().runProject(project));
+test('Stop cancels a build that waits for another', async () => {
+  const { system } = await renderPackageForm();
+  await system.cargoScheduler.acquireLease({ projectId: null, priority: 'user', cause: 'a build' });
 
   await pressControl('Build package');
-  await screen.findByText(/^Waiting for this project’s current run/);
+  await screen.findByText('Waiting for another build to end.');
   await pressControl('Stop');
 
   expect(await screen.findByLabelText('Compile, stopped')).toBeOnTheScreen();

@@ -16,7 +16,8 @@ export function FailureNotice({
   runId: string;
   failure: RunFailure;
 }): ReactNode {
-  const { findJob, limitToOneJob, startBuild } = useApp().stores.builds.getState();
+  const { system, stores } = useApp();
+  const { findJob, startBuild } = stores.builds.getState();
   const project = useActiveProject();
   const job = failure.canRetryWithOneJob ? findJob(runId) : undefined;
 
@@ -27,7 +28,7 @@ export function FailureNotice({
         <Button
           label="Retry with one job"
           onPress={() => {
-            limitToOneJob(project.id);
+            system.cargoScheduler.limitToOneJob(project.id);
             void startBuild(project, job).then(showRunOutput);
           }}
         />

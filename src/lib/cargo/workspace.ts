@@ -61,10 +61,12 @@ const workspaceSchema = z
   .object({
     packages: z.array(packageSchema),
     workspace_default_members: z.array(z.string()),
+    target_directory: z.string(),
   })
   .transform((metadata) => ({
     packages: metadata.packages,
     defaultPackageIds: metadata.workspace_default_members,
+    targetDirectory: metadata.target_directory,
   }));
 
 export type CargoTarget = z.infer<typeof targetSchema>;

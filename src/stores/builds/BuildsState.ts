@@ -1,6 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { BackgroundBuilder } from '@/api/build/BackgroundBuilder';
 import type { BuildJob } from '@/api/build/BuildJob';
 import type { BuildProgress } from '@/lib/cargo/CargoOutputParser';
 import type { Unsubscribe } from '@/lib/emitter';
@@ -28,18 +27,15 @@ export interface BuildsState {
   runs: Readonly<Record<string, BuildRun>>;
   /** One entry per running run, by id. */
   activities: Readonly<Record<string, RunActivity>>;
-  backgroundBuilder: BackgroundBuilder;
   /** Asks for trust, saves dirty files and warns of low storage. False means do not build. */
   prepareBuild: (project: Project) => Promise<boolean>;
   /** Queues `job` after `prepareBuild`. Resolves to the run's id, or to null without a run. */
   startBuild: (project: Project, job: BuildJob) => Promise<string | null>;
   /** Resolves when the run has ended. */
   stopRun: (runId: string) => Promise<void>;
+  stopProjectRuns: (projectId: string) => Promise<void>;
   /** Only the runs since the app started still have their job. */
   findJob: (runId: string) => BuildJob | undefined;
-  /** Compiles the project one crate at a time until the app restarts. */
-  limitToOneJob: (projectId: string) => void;
-  getJobCount: (projectId: string) => number;
   /** Follows the output of an active run, or reads the log of an ended one. */
   watchOutput: (runId: string, listener: (output: RunOutput) => void) => Unsubscribe;
   readOutput: (runId: string) => Promise<RunOutput>;

@@ -1,19 +1,18 @@
 import { keyBy, memoize, noop, omit, sortBy } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
-import { createBackgroundBuilder } from '@/api/build/BackgroundBuilder';
 import type { BuildJob } from '@/api/build/BuildJob';
-import { createBuildQueue } from '@/api/build/BuildQueue';
 import { executeJob } from '@/api/build/executeJob';
 import { createRunHistory } from '@/api/build/RunHistory';
 import type { RunRecorder } from '@/api/build/RunRecorder';
+import type { CargoLease } from '@/api/cargo/CargoScheduler';
 import { evictCachesIfStorageIsLow } from '@/api/storage/evictCaches';
 import type { System } from '@/api/System';
-import { chooseJobCount } from '@/lib/cargo/jobCount';
 import { createEmitter } from '@/lib/emitter';
 import { type BuildRun, isRunActive } from '@/lib/model/buildRun';
 import type { BuildStatus, Project } from '@/lib/model/project';
 import type { RunOutput } from '@/lib/output/OutputBuffer';
+import { createTaskGroup } from '@/lib/TaskGroup';
 
 import type { DependenciesStore } from '../cargo/dependenciesStore';
 import { confirmFreeStorage } from '../device/confirmFreeStorage';
@@ -37,7 +36,6 @@ interface BuildsDependencies {
   projects: ProjectsStore;
   openFiles: OpenFilesStore;
   dependencies: DependenciesStore;
-  getTerminalCount: () => number;
 }
 
 interface RunRequest {
@@ -53,15 +51,11 @@ export async function createBuildsStore({
   projects,
   openFiles,
   dependencies,
-  getTerminalCount,
 }: BuildsDependencies): Promise<BuildsStore> {
   const history = createRunHistory(system);
-  const queue = createBuildQueue();
-  const backgroundBuilder = createBackgroundBuilder(system.processRunner);
+  const tasks = createTaskGroup<BuildRun>();
   const runEnded = createEmitter<BuildRun>();
   const jobsByRunId = new Map<string, BuildJob>();
-  const singleJobProjectIds = new Set<string>();
-  const totalMemoryBytes = await system.device.getTotalMemoryBytes();
   const loadHistoryOnce = memoize(loadHistory);
   let isDisposed = false;
 
@@ -122,20 +116,22 @@ export async function createBuildsStore({
     excessRuns.filter((run) => !isRunActive(run)).forEach(deleteRun);
   }
 
-  async function executeRun(request: RunRequest, abortSignal: AbortSignal): Promise<void> {
+  async function executeRun(request: RunRequest, lease: CargoLease): Promise<void> {
     const { runId, project, job, recorder } = request;
-    const earlierStatus = findProject(projects.getState(), project.id)?.lastBuildStatus ?? 'none';
-    if (!job.waitsForBackgroundBuild) backgroundBuilder.cancelBuild();
+    const previousStatus = findProject(projects.getState(), project.id)?.lastBuildStatus ?? 'none';
     updateRun(runId, { state: 'running', startedAt: new Date().toISOString() });
     setBuildStatus(project.id, 'building');
 
     const result = await executeJob(job, {
       system,
       project,
-      abortSignal,
-      jobCount: store.getState().getJobCount(project.id),
+      abortSignal: lease.abortSignal,
+      jobCount: lease.jobCount,
       observer: {
-        ...createRunObserver(recorder, (activity) => setActivity(runId, activity)),
+        ...createRunObserver(recorder, (activity) => {
+          setActivity(runId, activity);
+          if (activity.hasProgramStarted) lease.release();
+        }),
         onCommandChange: (command) => updateRun(runId, { command }),
         onDependencyStatus: (status) => dependencies.getState().recordStatus(project.id, status),
       },
@@ -146,14 +142,31 @@ export async function createBuildsStore({
     const wasBuilt =
       result.state === 'succeeded' || store.getState().activities[runId]?.hasProgramStarted;
     if (result.state === 'failed') setBuildStatus(project.id, 'failed');
-    else setBuildStatus(project.id, wasBuilt ? (job.successStatus ?? 'success') : earlierStatus);
+    else setBuildStatus(project.id, wasBuilt ? (job.successStatus ?? 'success') : previousStatus);
     await endRun(request, result);
     // Cargo writes Cargo.lock, and the program can write anything.
     void openFiles.getState().checkDiskChanges();
   }
 
+  async function scheduleRun(request: RunRequest, abortSignal: AbortSignal): Promise<void> {
+    const { project, job, recorder } = request;
+    const lease = await system.cargoScheduler
+      .acquireLease({
+        projectId: project.id,
+        priority: 'user',
+        cause: `${job.command} in ${project.name}`,
+        abortSignal,
+        reusesBackgroundBuild: job.reusesBackgroundBuild,
+        onWait: (cause) => recorder.recordEvent({ type: 'text', text: `Waiting for ${cause}\n` }),
+      })
+      // A user's request is rejected only when it is stopped while it waits.
+      .catch(() => null);
+    if (lease === null) await endRun(request, { state: 'cancelled' });
+    else await executeRun(request, { ...lease, abortSignal }).finally(lease.release);
+  }
+
   function stopProjectRuns(projectId: string): Promise<void> {
-    return queue.stopRuns((entry) => entry.projectId === projectId);
+    return tasks.cancelTasks((run) => run.projectId === projectId);
   }
 
   function enqueueJob(project: Project, job: BuildJob): string {
@@ -165,12 +178,9 @@ export async function createBuildsStore({
     });
     jobsByRunId.set(run.id, job);
     saveRun(run);
-    queue.enqueueRun({
-      runId: run.id,
-      projectId: project.id,
-      executeRun: (abortSignal) => executeRun(request, abortSignal).finally(releaseTask),
-      cancelRun: () => endRun(request, { state: 'cancelled' }).finally(releaseTask),
-    });
+    void tasks.runTask(run, (abortSignal) =>
+      scheduleRun(request, abortSignal).finally(releaseTask),
+    );
     return run.id;
   }
 
@@ -189,15 +199,12 @@ export async function createBuildsStore({
   const store: BuildsStore = createStore<BuildsState>()((_set, get) => ({
     runs: {},
     activities: {},
-    backgroundBuilder,
     prepareBuild,
     startBuild: async (project, job) =>
       (await prepareBuild(project)) ? enqueueJob(project, job) : null,
-    stopRun: (runId) => queue.stopRuns((entry) => entry.runId === runId),
+    stopRun: (runId) => tasks.cancelTasks((run) => run.id === runId),
+    stopProjectRuns,
     findJob: (runId) => jobsByRunId.get(runId),
-    limitToOneJob: (projectId) => singleJobProjectIds.add(projectId),
-    getJobCount: (projectId) =>
-      singleJobProjectIds.has(projectId) ? 1 : chooseJobCount(totalMemoryBytes, getTerminalCount()),
     watchOutput(runId, listener) {
       const run = get().runs[runId];
       return run === undefined ? noop : history.watchOutput(run, listener);
@@ -211,13 +218,10 @@ export async function createBuildsStore({
     onRunEnd: runEnded.subscribe,
     dispose() {
       isDisposed = true;
-      void queue.stopRuns(() => true);
+      void tasks.cancelTasks();
     },
   }));
 
-  projects.getState().onProjectClosing(async (project) => {
-    await Promise.all([backgroundBuilder.invalidateBuild(project.id), stopProjectRuns(project.id)]);
-  });
   projects.getState().onProjectRemoved((project) => void deleteHistory(project.id));
   projects.subscribe(({ activeProjectId }) => void loadHistoryOnce(activeProjectId));
   await loadHistoryOnce(projects.getState().activeProjectId);

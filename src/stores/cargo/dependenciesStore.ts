@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { CargoRequest } from '@/api/cargo/CargoScheduler';
 import { addDependency, removeDependency } from '@/api/cargo/editDependencies';
 import { type DependencyStatus, fetchMissingDependencies } from '@/api/cargo/fetch';
 import type { CargoOptions } from '@/api/cargo/runCargoCommand';
@@ -11,7 +12,9 @@ import type { CargoDependency, CargoPackage } from '@/lib/cargo/workspace';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 import { UserError } from '@/lib/errors';
 import type { Project } from '@/lib/model/project';
+import { createTaskGroup } from '@/lib/TaskGroup';
 
+import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { findProject, type ProjectsStore } from '../projects/ProjectsState';
 
@@ -40,79 +43,90 @@ interface DependenciesState {
 
 export type DependenciesStore = StoreApi<DependenciesState>;
 
-interface Operation {
-  projectId: string;
-  abortController: AbortController;
-  completion: Promise<void>;
-}
-
 export function createDependenciesStore({
   system,
+  feedback,
   projects,
   openFiles,
 }: {
   system: System;
+  feedback: FeedbackStore;
   projects: ProjectsStore;
   openFiles: OpenFilesStore;
 }): DependenciesStore {
   const dependenciesFetched = createEmitter<string>();
-  const operations = new Set<Operation>();
+  const operations = createTaskGroup<string>();
+
+  function reportWait(cause: string): void {
+    feedback.getState().showToast(`Waiting for ${cause}`);
+  }
 
   async function runOperation(
     project: Project,
+    request: Pick<CargoRequest, 'priority' | 'onWait'>,
     runCommands: (options: CargoOptions) => Promise<void>,
   ): Promise<void> {
     if (!findProject(projects.getState(), project.id)?.isTrusted) {
       throw new UserError('Trust this project first.');
     }
-    const abortController = new AbortController();
     const cwd = getProjectDirectory(system.directories, project);
-    const completion = runCommands({ cwd, abortSignal: abortController.signal });
-    const operation = { projectId: project.id, abortController, completion };
-    operations.add(operation);
-    await completion.finally(() => operations.delete(operation));
+    const cause = `the dependencies of ${project.name}`;
+    await operations.runTask(project.id, async (abortSignal) => {
+      try {
+        await system.cargoScheduler.runTask(
+          { ...request, projectId: project.id, cause, abortSignal },
+          (lease) => runCommands({ cwd, abortSignal: lease.abortSignal }),
+        );
+      } catch (error) {
+        throw abortSignal.aborted ? new UserError('Cancelled.') : error;
+      }
+    });
   }
 
   async function editManifest(
     project: Project,
+    priority: CargoRequest['priority'],
     runCommands: (options: CargoOptions) => Promise<void>,
   ): Promise<void> {
     await openFiles.getState().saveProjectFiles(project.id);
     try {
-      await runOperation(project, runCommands);
+      await runOperation(project, { priority, onWait: reportWait }, runCommands);
     } finally {
       await openFiles.getState().checkDiskChanges();
     }
-    await store.getState().fetchDependencies(project);
+    // The edit is complete whatever happens to the download, which the next build repeats.
+    void store.getState().fetchDependencies(project);
   }
 
-  async function downloadDependencies(project: Project): Promise<void> {
+  async function downloadMissingCrates(project: Project, options: CargoOptions): Promise<void> {
     let releaseTask = noop;
-    function handleStatus(status: DependencyStatus): void {
-      store.getState().recordStatus(project.id, status);
-    }
-    function handleDownloadStart(): void {
-      releaseTask = system.foregroundTasks.holdTask({
-        label: `Downloading dependencies of ${project.name}`,
-        onStopRequest: () => void store.getState().stopOperations(project.id),
-      });
-    }
-    await runOperation(project, (options) =>
-      fetchMissingDependencies(system, project, options, {
-        onStatus: handleStatus,
-        onDownloadStart: handleDownloadStart,
-        onOutputEvent: noop,
-      }),
-    ).finally(() => releaseTask());
+    await fetchMissingDependencies(system, project, options, {
+      onStatus: (status) => store.getState().recordStatus(project.id, status),
+      onDownloadStart() {
+        releaseTask = system.foregroundTasks.holdTask({
+          label: `Downloading dependencies of ${project.name}`,
+          onStopRequest: () => void store.getState().stopOperations(project.id),
+        });
+      },
+      onOutputEvent: noop,
+    }).finally(() => releaseTask());
+  }
+
+  function scheduleDownload(project: Project, onWait?: CargoRequest['onWait']): Promise<void> {
+    return runOperation(project, { priority: 'download', onWait }, (options) =>
+      downloadMissingCrates(project, options),
+    );
   }
 
   const store = createStore<DependenciesState>()(() => ({
-    downloadDependencies,
-    fetchDependencies: (project) => downloadDependencies(project).catch(noop),
+    downloadDependencies: (project) => scheduleDownload(project, reportWait),
+    fetchDependencies: (project) => scheduleDownload(project).catch(noop),
     addDependency: (project, cargoPackage, request) =>
-      editManifest(project, (options) => addDependency(system, cargoPackage, request, options)),
+      editManifest(project, 'download', (options) =>
+        addDependency(system, cargoPackage, request, options),
+      ),
     removeDependency: (project, cargoPackage, dependency) =>
-      editManifest(project, (options) =>
+      editManifest(project, 'user', (options) =>
         removeDependency(system, cargoPackage, dependency, options),
       ),
     recordStatus(projectId, status) {
@@ -123,13 +137,8 @@ export function createDependenciesStore({
       if (status === 'downloaded') dependenciesFetched.emitEvent(projectId);
     },
     onDependenciesFetched: dependenciesFetched.subscribe,
-    async stopOperations(projectId) {
-      const matches = [...operations].filter(
-        (operation) => projectId === undefined || operation.projectId === projectId,
-      );
-      for (const { abortController } of matches) abortController.abort();
-      await Promise.allSettled(matches.map((operation) => operation.completion));
-    },
+    stopOperations: (projectId) =>
+      operations.cancelTasks((key) => projectId === undefined || key === projectId),
   }));
 
   projects.getState().onProjectClosing((project) => store.getState().stopOperations(project.id));

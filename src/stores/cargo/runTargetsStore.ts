@@ -2,6 +2,7 @@ import { omit } from 'es-toolkit';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Compilation } from '@/api/build/BackgroundBuilder';
 import type { BuildJob } from '@/api/build/BuildJob';
 import {
   type CargoSubcommand,
@@ -25,6 +26,7 @@ import {
 import { applyActiveFile, planRun } from '@/lib/cargo/runTarget';
 import type { TestSelection } from '@/lib/cargo/testTargets';
 import type { CargoWorkspace } from '@/lib/cargo/workspace';
+import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 import { UserError } from '@/lib/errors';
 import type { FileLocation } from '@/lib/model/position';
 import type { Project } from '@/lib/model/project';
@@ -53,6 +55,8 @@ interface RunTargetsState {
   /** Finds the function of a test from a run's results. Shows a toast when it resolves to null. */
   locateTest: (project: Project, testName: string) => Promise<FileLocation | null>;
   cleanProject: (project: Project) => Promise<string | null>;
+  /** Fires when a Run has compiled something. */
+  onCompilation: (listener: (compilation: Compilation) => void) => Unsubscribe;
 }
 
 export type RunTargetsStore = StoreApi<RunTargetsState>;
@@ -79,7 +83,8 @@ export async function createRunTargetsStore({
 }): Promise<RunTargetsStore> {
   const records = createRecordCollection(system.keyValue, 'runConfigurations', recordSchema);
   const storedRecords = await records.readAllRecords();
-  const { backgroundBuilder, prepareBuild, startBuild } = builds.getState();
+  const compilations = createEmitter<Compilation>();
+  const { prepareBuild, startBuild } = builds.getState();
 
   function reportRecordError(error: unknown): void {
     feedback.getState().reportError('Cannot save the run target', error);
@@ -96,7 +101,7 @@ export async function createRunTargetsStore({
   function createProjectJob(project: Project): BuildJob {
     return project.kind === 'gui'
       ? createPreviewJob(system.packaging, getConfiguration(project))
-      : createRunJob(getConfiguration(project), getActiveFilePath(), backgroundBuilder);
+      : createRunJob(getConfiguration(project), getActiveFilePath(), compilations.emitEvent);
   }
 
   const store = createStore<RunTargetsState>()((set, get) => ({
@@ -106,7 +111,6 @@ export async function createRunTargetsStore({
     async updateConfiguration(projectId, changes) {
       const configuration = { ...selectConfiguration(get(), projectId), ...changes };
       set({ configurations: { ...get().configurations, [projectId]: configuration } });
-      void backgroundBuilder.invalidateBuild(projectId);
       await records.writeRecord(projectId, { projectId, configuration }).catch(reportRecordError);
     },
     async loadWorkspace(projectId) {
@@ -153,10 +157,8 @@ export async function createRunTargetsStore({
         return null;
       }
     },
-    cleanProject(project) {
-      void backgroundBuilder.invalidateBuild(project.id);
-      return startBuild(project, CLEAN_JOB);
-    },
+    cleanProject: (project) => startBuild(project, CLEAN_JOB),
+    onCompilation: compilations.subscribe,
   }));
 
   projects.getState().onProjectRemoved(({ id }) => {

@@ -46,7 +46,13 @@ export function createStorageStore({
   dependencies: DependenciesStore;
   builds: BuildsStore;
 }): StorageStore {
-  const { backgroundBuilder } = builds.getState();
+  /** Preempts the downloads, checks and background builds that could be using `paths`. */
+  function deleteCargoFiles(paths: string[]): Promise<void> {
+    return system.cargoScheduler.runTask(
+      { projectId: null, priority: 'user', cause: 'Storage to delete files' },
+      () => deleteAtomically(system, paths),
+    );
+  }
 
   evictCachesIfStorageIsLow(system, projects.getState().activeProjectId).catch((error: unknown) => {
     feedback.getState().reportError('Cannot free storage', error);
@@ -68,12 +74,11 @@ export function createStorageStore({
       if (!isConfirmed) return;
       assertNoActiveRun(Object.values(builds.getState().runs));
 
-      const projectIds = projects.getState().projects.map(({ id }) => id);
-      await Promise.all(projectIds.map(backgroundBuilder.invalidateBuild));
       await dependencies.getState().stopOperations();
-      await deleteAtomically(system, getDependencyCachePaths(system.directories));
-      for (const projectId of projectIds)
-        dependencies.getState().recordStatus(projectId, 'missing');
+      await deleteCargoFiles(getDependencyCachePaths(system.directories));
+      for (const { id } of projects.getState().projects) {
+        dependencies.getState().recordStatus(id, 'missing');
+      }
     },
 
     async clearAnalysisCaches() {
@@ -83,8 +88,7 @@ export function createStorageStore({
 
     async deleteBuildOutput(project) {
       assertNoActiveRun(listProjectRuns(builds.getState(), project.id));
-      await backgroundBuilder.invalidateBuild(project.id);
-      await deleteAtomically(system, await listBuildOutputPaths(system, project));
+      await deleteCargoFiles(await listBuildOutputPaths(system, project));
     },
   }));
 }

@@ -5,8 +5,8 @@ import {
   NOT_FETCHED_MESSAGE,
   startLoopbackRegistry,
 } from '@tests/support/loopbackRegistry';
-import { createRunFixture } from '@tests/support/runs';
-import { answerDialog } from '@tests/support/testApp';
+import { createRunDriver, createRunFixture } from '@tests/support/runs';
+import { answerDialog, createTestProject } from '@tests/support/testApp';
 import { createTestHostServices } from '@tests/support/testServices';
 
 async function createFixture(files: Record<string, string> = {}) {
@@ -173,4 +173,75 @@ test('removes a renamed dependency of one platform', async () => {
     .removeDependency(project, cargoPackage, cargoPackage.dependencies[0]!);
 
   expect((await loadPackage()).dependencies).toEqual([]);
+});
+
+describe('offline, when the cache lacks another dependency', () => {
+  async function createOfflineFixture() {
+    const fixture = await createFixture(GREETING_PROJECT_FILES);
+    await fixture.stores.dependencies.getState().downloadDependencies(fixture.project);
+    const sections = '[dependencies]\ngreeting = "1"\nuncached = "1"';
+    await fixture.writeText('Cargo.toml', formatManifest('hello', sections));
+    fixture.services.device.state.isOnline = false;
+    return fixture;
+  }
+
+  test('reports a removal that changed Cargo.toml as a success', async () => {
+    const { stores, project, loadPackage, readText } = await createOfflineFixture();
+    const cargoPackage = await loadPackage();
+
+    await stores.dependencies
+      .getState()
+      .removeDependency(project, cargoPackage, cargoPackage.dependencies[0]!);
+
+    expect(await readText('Cargo.toml')).not.toContain('greeting');
+  });
+
+  test('reports an addition that left Cargo.toml unchanged as a failure', async () => {
+    const { addCrate, readText } = await createOfflineFixture();
+
+    await expect(addCrate({ crate: 'absent' })).rejects.toThrow('Connect to the internet');
+
+    expect(await readText('Cargo.toml')).not.toContain('absent');
+  });
+
+  test('reports an addition that changed Cargo.toml as a success', async () => {
+    const { addCrate, readText } = await createOfflineFixture();
+
+    await addCrate({ kind: 'build' });
+
+    expect(await readText('Cargo.toml')).toContain('[build-dependencies]\ngreeting');
+  });
+});
+
+describe('while a crate is added on a stalled connection', () => {
+  async function createStalledFixture() {
+    const fixture = await createFixture();
+    const otherProject = (await createTestProject(fixture, 'other')).project;
+    const requestStalled = fixture.stallNextRequest();
+    const addition = fixture.addCrate({});
+    await requestStalled;
+    return { ...fixture, otherProject, addition };
+  }
+
+  test('Cancel ends it and leaves the manifest unchanged', async () => {
+    const { stores, project, addition, readText } = await createStalledFixture();
+
+    void stores.dependencies.getState().stopOperations(project.id);
+
+    await expect(addition).rejects.toThrow('Cancelled');
+    expect(await readText('Cargo.toml')).not.toContain('greeting');
+  });
+
+  test('another project builds first, and the crate is added afterwards', async () => {
+    const fixture = await createStalledFixture();
+    const events: string[] = [];
+    fixture.stores.runTargets.getState().onCompilation(() => events.push('compiled'));
+
+    await Promise.all([
+      fixture.addition.then(() => events.push('added')),
+      createRunDriver(fixture, fixture.otherProject).runToEnd(),
+    ]);
+
+    expect(events).toEqual(['compiled', 'added']);
+  });
 });

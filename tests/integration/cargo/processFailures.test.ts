@@ -60,7 +60,7 @@ test('leaves no descendant after Stop during a build script', async () => {
 });
 
 test('offers one job after rustc is killed, and builds with it', async () => {
-  const { stores, project, directory, runToEnd } = await createFixture({
+  const { system, project, directory, runToEnd } = await createFixture({
     '.cargo/config.toml': '[build]\nrustc-workspace-wrapper = "./wrapper.sh"\n',
     'wrapper.sh': `#!/bin/sh
       if [ "$CARGO_CRATE_NAME" = hello ] && [ "$CARGO_BUILD_JOBS" != 1 ]; then kill -KILL $$; fi
@@ -73,7 +73,7 @@ test('offers one job after rustc is killed, and builds with it', async () => {
     canRetryWithOneJob: true,
   });
 
-  stores.builds.getState().limitToOneJob(project.id);
+  system.cargoScheduler.limitToOneJob(project.id);
   expect((await runToEnd()).state).toBe('succeeded');
 });
 

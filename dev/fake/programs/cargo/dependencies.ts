@@ -50,7 +50,12 @@ export const runCargoMetadata: FakeProgram = (context) => {
     ? null
     : { nodes: [{ id, dependencies: [], features: [] }] };
   context.writeStdout(
-    JSON.stringify({ packages: [cargoPackage], resolve, workspace_default_members: [id] }),
+    JSON.stringify({
+      packages: [cargoPackage],
+      resolve,
+      target_directory: `${context.cwd}/target`,
+      workspace_default_members: [id],
+    }),
   );
   return 0;
 };

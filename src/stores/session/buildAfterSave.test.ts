@@ -5,7 +5,7 @@ import { runFakeCargo } from '@dev/fake/programs/cargo';
 import { registerCleanup } from '@tests/support/cleanup';
 import { createRunFixture } from '@tests/support/runs';
 
-import { BACKGROUND_BUILD_DELAY_MS } from './backgroundBuildStore';
+import { BACKGROUND_BUILD_DELAY_MS } from './buildAfterSave';
 
 const BUILD_DURATION_MS = 2_000;
 
@@ -82,6 +82,10 @@ test.each<[string, (fixture: Fixture) => unknown]>([
   ['memory is low', ({ services }) => services.device.emitLowMemory()],
   ['the project has an error', reportError],
   ['the last build was long', runLongBuild],
+  [
+    'the build output was deleted',
+    ({ stores, project }) => stores.storage.getState().deleteBuildOutput(project),
+  ],
   ['the manifest has changed since the last Run', ({ saveEdit }) => saveEdit('Cargo.toml')],
 ])('does not build when %s', async (_title, prepareCondition) => {
   const fixture = await createFixture();
