@@ -21,12 +21,20 @@ document.addEventListener(
   { capture: true, passive: false },
 );
 
-// The browser would end a gesture with a click on the menu or keyboard that it has just opened.
+/** Whether the touch began on a control, and nothing has covered that control since. */
+function isReleaseOnControl({ target, changedTouches }: TouchEvent): boolean {
+  const control = target instanceof Element ? target.closest(CLICKABLE_SELECTOR) : null;
+  const touch = changedTouches.item(0);
+  if (control === null || touch === null) return false;
+  return control.contains(document.elementFromPoint(touch.clientX, touch.clientY));
+}
+
+// The browser would end a gesture or a long press with a click on the menu or keyboard that it has
+// just opened.
 document.addEventListener(
   'touchend',
   (event) => {
-    const isGesture = event.target instanceof Element && !event.target.closest(CLICKABLE_SELECTOR);
-    if (isGesture && event.cancelable) event.preventDefault();
+    if (!isReleaseOnControl(event) && event.cancelable) event.preventDefault();
   },
   { capture: true },
 );
