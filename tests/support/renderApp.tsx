@@ -65,6 +65,20 @@ export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(control, { nativeEvent: { pageX: 0, pageY: 0 } });
 }
 
+let doubleTapCount = 0;
+
+/** Taps a control, and at once the control that is then at its position, by default the same one. */
+export async function doubleTapControl(name: string, secondName = name) {
+  // Each call has its own position, so that it does not continue the previous call's series.
+  doubleTapCount += 1;
+  const tap = {
+    timeStamp: performance.now(),
+    nativeEvent: { pageX: 1000 * doubleTapCount, pageY: 1 },
+  };
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }), tap);
+  fireEvent.press(await screen.findByRole('button', { name: secondName, disabled: false }), tap);
+}
+
 export async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

@@ -46,12 +46,13 @@ export function EditorToolbar({ hasSymbolRow = false, children }: EditorToolbarP
     <View className={clsx('border-t border-border bg-surface', isSingleRow && 'flex-row-reverse')}>
       <GestureDetector gesture={cursorDrag}>
         <View role="toolbar" collapsable={false} className="flex-row items-center">
-          {toolbarItems.map(({ id, label, icon, isDisabled, onSelect }) => (
+          {toolbarItems.map(({ id, label, icon, isDisabled, isRepeatable, onSelect }) => (
             <IconButton
               key={id}
               icon={icon}
               label={label}
               isDisabled={isDisabled}
+              isRepeatable={isRepeatable}
               onPress={onSelect}
             />
           ))}

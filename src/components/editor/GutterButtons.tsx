@@ -1,9 +1,10 @@
 import playFill from '@iconify-icons/ri/play-fill';
 import { isEqual } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { Pressable } from '@/components/ui/Pressable';
 import { useEditorContext, useEditorView } from '@/hooks/editor/editorContext';
 import { useEditorState } from '@/hooks/editor/useEditorState';
 import { playHaptic } from '@/hooks/haptics';

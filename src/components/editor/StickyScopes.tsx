@@ -1,5 +1,5 @@
 import { type ReactNode, useCallback } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import { useEditorContext, useEditorView } from '@/hooks/editor/editorContext';
@@ -8,6 +8,7 @@ import { useAppStore } from '@/hooks/useApp';
 import { findStickyRows, getStickyRowLimit } from '@/lib/editor/layout/stickyRows';
 import { getCursorAtGridPosition } from '@/lib/editor/layout/visualRows';
 
+import { Pressable } from '../ui/Pressable';
 import { CodeRow } from './CodeRow';
 
 /** Pins the first row of each block that has scrolled past the top. Tapping one jumps to it. */

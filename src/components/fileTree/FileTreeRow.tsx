@@ -3,7 +3,7 @@ import arrowRightLine from '@iconify-icons/ri/arrow-right-s-line';
 import moreLine from '@iconify-icons/ri/more-2-line';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { type GestureResponderEvent, Pressable, View } from 'react-native';
+import { type GestureResponderEvent, View } from 'react-native';
 
 import { playHaptic } from '@/hooks/haptics';
 import { useApp, useAppStore } from '@/hooks/useApp';
@@ -13,6 +13,7 @@ import { selectActiveFile } from '@/stores/openFiles/selectors';
 import { DirectoryIcon, FileIcon } from '../files/FileIcon';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { ProblemCount } from './ProblemCount';
 

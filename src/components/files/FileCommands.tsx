@@ -42,6 +42,7 @@ export function FileCommands({ fileId }: { fileId: string }): ReactNode {
       placement: 'toolbar',
       order: 10,
       isEnabled: canUndo,
+      isRepeatable: true,
       runCommand: () => actions.undoEdit(fileId),
     },
     {
@@ -52,6 +53,7 @@ export function FileCommands({ fileId }: { fileId: string }): ReactNode {
       placement: 'toolbar',
       order: 20,
       isEnabled: canRedo,
+      isRepeatable: true,
       runCommand: () => actions.redoEdit(fileId),
     },
     {

@@ -1,12 +1,13 @@
 import closeLine from '@iconify-icons/ri/close-line';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { type GestureResponderEvent, type LayoutChangeEvent, Pressable, View } from 'react-native';
+import { type GestureResponderEvent, type LayoutChangeEvent, View } from 'react-native';
 
 import { playHaptic } from '@/hooks/haptics';
 import { useApp, useAppStore } from '@/hooks/useApp';
 
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 interface FileTabProps {

@@ -1,12 +1,12 @@
 import arrowDownLine from '@iconify-icons/ri/arrow-down-s-line';
 import gitBranchLine from '@iconify-icons/ri/git-branch-line';
 import { type ReactNode, useState } from 'react';
-import { Pressable } from 'react-native';
 
 import type { Repository } from '@/api/git/Repository';
 import { useAppStore } from '@/hooks/useApp';
 
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { PromptDialog } from '../ui/PromptDialog';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';

@@ -1,10 +1,11 @@
 import { clsx } from 'clsx';
 import { basename, dirname } from 'pathe';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ChangeKind, FileChange, LineCounts } from '@/lib/git/status';
 
+import { Pressable } from '../ui/Pressable';
 import { Text, type Tone } from '../ui/Text';
 
 const STATUS_LETTERS: Record<ChangeKind, { letter: string; tone: Tone }> = {

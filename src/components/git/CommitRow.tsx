@@ -2,12 +2,13 @@ import arrowDownLine from '@iconify-icons/ri/arrow-down-s-line';
 import arrowUpLine from '@iconify-icons/ri/arrow-up-s-line';
 import { formatDistanceToNow } from 'date-fns/formatDistanceToNow';
 import { type ReactNode, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Repository } from '@/api/git/Repository';
 import type { Commit } from '@/lib/git/log';
 
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { CommitDetails } from './CommitDetails';
 

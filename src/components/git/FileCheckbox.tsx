@@ -1,11 +1,11 @@
 import checkboxBlankLine from '@iconify-icons/ri/checkbox-blank-line';
 import checkboxFill from '@iconify-icons/ri/checkbox-fill';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 
 import { playHaptic } from '@/hooks/haptics';
 
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 
 interface FileCheckboxProps {
   path: string;

@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Icon, type IconData } from '@/components/ui/Icon';
+import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { playHaptic } from '@/hooks/haptics';
 import { useInterval } from '@/hooks/useInterval';
@@ -50,6 +51,7 @@ function KeyButton({ extraKey }: { extraKey: ExtraKey }): ReactNode {
       role="button"
       aria-label={label}
       aria-selected={isLatched}
+      isRepeatable={isLatched === undefined}
       className="h-11 min-w-11 px-0.5 py-1"
       delayLongPress={HOLD_DELAY_MS}
       onPress={() => {

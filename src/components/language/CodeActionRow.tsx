@@ -2,9 +2,9 @@ import lightbulbLine from '@iconify-icons/ri/lightbulb-line';
 import toolsLine from '@iconify-icons/ri/tools-line';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { MessageText } from './MessageText';
 
 interface CodeActionRowProps {

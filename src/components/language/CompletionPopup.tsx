@@ -2,7 +2,7 @@ import arrowRightSLine from '@iconify-icons/ri/arrow-right-s-line';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { clsx } from 'clsx';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { playHaptic } from '@/hooks/haptics';
 import { useApp, useAppStore } from '@/hooks/useApp';
@@ -12,6 +12,7 @@ import { getSummaryTokens } from '@/lib/language/rustdocMarkdown';
 
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { MarkdownInline } from './MarkdownInline';
 import { SymbolLabel } from './SymbolLabel';

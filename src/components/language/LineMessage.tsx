@@ -1,7 +1,7 @@
 import arrowRightSLine from '@iconify-icons/ri/arrow-right-s-line';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { useCursorAnchor } from '@/hooks/editor/useCursorAnchor';
 import { useAppStore } from '@/hooks/useApp';
@@ -9,6 +9,7 @@ import type { Diagnostic } from '@/lib/model/diagnostic';
 
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { MessageText } from './MessageText';
 import { SeverityIcon } from './SeverityIcon';
 

@@ -1,7 +1,7 @@
 import type { Text as Document } from '@codemirror/state';
 import { memoize } from 'es-toolkit';
 import { type ReactNode, useCallback, useMemo } from 'react';
-import { Pressable, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
@@ -11,6 +11,7 @@ import type { FileLocation } from '@/lib/model/position';
 import { selectFileByPath } from '@/stores/openFiles/selectors';
 
 import { HighlightedLine } from '../editor/HighlightedCode';
+import { Pressable } from '../ui/Pressable';
 import { SheetList } from '../ui/SheetList';
 import { Text } from '../ui/Text';
 import { LocationLabel } from './LocationLabel';

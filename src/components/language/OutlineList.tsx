@@ -1,11 +1,11 @@
 import nodeTree from '@iconify-icons/ri/node-tree';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 
 import type { OutlineEntry } from '@/api/lsp/requests/structure';
 import { useAppStore } from '@/hooks/useApp';
 
 import { EmptyState } from '../ui/EmptyState';
+import { Pressable } from '../ui/Pressable';
 import { SheetList } from '../ui/SheetList';
 import { SheetMessage } from './SheetMessage';
 import { SymbolLabel } from './SymbolLabel';

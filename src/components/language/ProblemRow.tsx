@@ -2,7 +2,7 @@ import arrowDownSLine from '@iconify-icons/ri/arrow-down-s-line';
 import arrowUpSLine from '@iconify-icons/ri/arrow-up-s-line';
 import bookOpenLine from '@iconify-icons/ri/book-open-line';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { isExplainableCode } from '@/api/lsp/check/explainErrorCode';
 import { useAppStore } from '@/hooks/useApp';
@@ -11,6 +11,7 @@ import type { Diagnostic } from '@/lib/model/diagnostic';
 
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+import { Pressable } from '../ui/Pressable';
 import { CodeActionRow } from './CodeActionRow';
 import { CodeBlock } from './CodeBlock';
 import { LocationLabel } from './LocationLabel';

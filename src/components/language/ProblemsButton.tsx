@@ -2,7 +2,6 @@ import checkboxCircleLine from '@iconify-icons/ri/checkbox-circle-line';
 import questionLine from '@iconify-icons/ri/question-line';
 import timeLine from '@iconify-icons/ri/time-line';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 
 import { playHaptic } from '@/hooks/haptics';
 import { useAnalysisNotice } from '@/hooks/language/useAnalysisNotice';
@@ -11,6 +10,7 @@ import { useAppStore } from '@/hooks/useApp';
 import type { Severity } from '@/lib/model/diagnostic';
 
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 import { SeverityIcon } from './SeverityIcon';

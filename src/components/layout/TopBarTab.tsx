@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { playHaptic } from '@/hooks/haptics';
 import { showTab, type TabPath } from '@/hooks/navigation';
 
 import { Icon, type IconData } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 
 interface TopBarTabProps {
   label: string;

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Image, type ImageSourcePropType, Pressable, View } from 'react-native';
+import { Image, type ImageSourcePropType, View } from 'react-native';
 
 import { playHaptic } from '@/hooks/haptics';
 import type { TemplateName } from '@/lib/gui/templates';
@@ -9,6 +9,7 @@ import canvasImage from '../../../assets/images/templates/canvas.png';
 import eguiImage from '../../../assets/images/templates/egui.png';
 import slintImage from '../../../assets/images/templates/slint.png';
 import { Field } from '../ui/Field';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 interface TemplateChoice {

@@ -5,7 +5,7 @@ import moreLine from '@iconify-icons/ri/more-2-line';
 import { clsx } from 'clsx';
 import { formatDistance } from 'date-fns/formatDistance';
 import type { ReactNode } from 'react';
-import { type GestureResponderEvent, Pressable, View } from 'react-native';
+import { type GestureResponderEvent, View } from 'react-native';
 
 import { playHaptic } from '@/hooks/haptics';
 import type { BuildStatus, Project } from '@/lib/model/project';
@@ -13,6 +13,7 @@ import type { BuildStatus, Project } from '@/lib/model/project';
 import { Badge } from '../ui/Badge';
 import { Icon, type IconData } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { Pressable } from '../ui/Pressable';
 import { Text, type Tone } from '../ui/Text';
 import { PROJECT_KINDS } from './projectKinds';
 

@@ -1,12 +1,13 @@
 import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { playHaptic } from '@/hooks/haptics';
 
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { Input } from '../ui/Input';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 /** More chips than this would push the form's other fields off the screen. */

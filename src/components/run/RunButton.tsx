@@ -5,7 +5,7 @@ import fileListLine from '@iconify-icons/ri/file-list-2-line';
 import playFill from '@iconify-icons/ri/play-fill';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useCommands } from '@/hooks/editor/useCommands';
 import { useEditor } from '@/hooks/editor/useEditor';
@@ -18,6 +18,7 @@ import type { EditorCommand } from '@/lib/editor/commands/EditorCommand';
 
 import { DependenciesSheet } from '../dependencies/DependenciesSheet';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 /** Below this window width in dp, the toolbar has room for the icon only. */

@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 
 import type { BuildRun } from '@/lib/model/buildRun';
 
+import { Pressable } from '../ui/Pressable';
 import { Sheet } from '../ui/Sheet';
 import { SheetList } from '../ui/SheetList';
 import { RunSummary } from './RunSummary';

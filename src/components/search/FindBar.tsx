@@ -69,6 +69,7 @@ function ReplaceRow(): ReactNode {
         variant="outline"
         size="medium"
         isDisabled={isDisabled}
+        isRepeatable
         onPress={replaceMatch}
       />
       <Button
@@ -166,9 +167,15 @@ export function FindBar(): ReactNode {
         <IconButton
           icon={arrowUpLine}
           label="Previous match"
+          isRepeatable
           onPress={() => selectMatch('previous')}
         />
-        <IconButton icon={arrowDownLine} label="Next match" onPress={() => selectMatch('next')} />
+        <IconButton
+          icon={arrowDownLine}
+          label="Next match"
+          isRepeatable
+          onPress={() => selectMatch('next')}
+        />
         <IconButton
           icon={equalizerLine}
           label="Replace and options"

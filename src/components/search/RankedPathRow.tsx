@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Pressable, Text as NativeText, View } from 'react-native';
+import { Text as NativeText, View } from 'react-native';
 
 import type { RankedPath } from '@/lib/search/pathRanker';
 
 import { FileIcon } from '../files/FileIcon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 /** Returns `path.slice(from, to)` with its matched characters in the accent color. */

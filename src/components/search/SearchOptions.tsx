@@ -1,10 +1,11 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { playHaptic } from '@/hooks/haptics';
 import type { SearchQuery } from '@/lib/search/SearchQuery';
 
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 const OPTIONS = [

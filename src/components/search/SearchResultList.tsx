@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo } from 'react';
-import { Pressable, Text as NativeText, useWindowDimensions, View } from 'react-native';
+import { Text as NativeText, useWindowDimensions, View } from 'react-native';
 
 import type { ProjectSearchResult } from '@/api/ripgrep/searchProject';
 import { useIsCompactLayout } from '@/hooks/files/useIsCompactLayout';
@@ -8,6 +8,7 @@ import { formatCount } from '@/lib/formatCount';
 import type { LineResult } from '@/lib/search/ripgrepOutput';
 
 import { FileIcon } from '../files/FileIcon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 /** A row with no `lineResult` is the heading of its file. */

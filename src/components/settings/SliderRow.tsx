@@ -37,6 +37,7 @@ export function SliderRow({
           icon={subtractLine}
           label={`Decrease ${title.toLowerCase()}`}
           isDisabled={value <= minimum}
+          isRepeatable
           onPress={() => onChange(value - 1)}
         />
         <Slider
@@ -55,6 +56,7 @@ export function SliderRow({
           icon={addLine}
           label={`Increase ${title.toLowerCase()}`}
           isDisabled={value >= maximum}
+          isRepeatable
           onPress={() => onChange(value + 1)}
         />
       </View>

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import { capitalize } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { playHaptic } from '@/hooks/haptics';
 import { useTheme } from '@/hooks/useTheme';
@@ -9,6 +9,7 @@ import { THEME_NAMES, type ThemeName } from '@/lib/model/settings';
 import type { Theme } from '@/theme/Theme';
 import { THEMES } from '@/theme/themes';
 
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 interface ThemePickerProps {

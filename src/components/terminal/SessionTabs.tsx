@@ -1,12 +1,13 @@
 import { clsx } from 'clsx';
 import { type ReactNode, useRef } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { playHaptic } from '@/hooks/haptics';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { getRelativePath, isInsideDirectory } from '@/lib/paths';
 import type { TerminalSession } from '@/stores/terminal/terminalStore';
 
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 function getStatus({ state, isBusy }: TerminalSession): { label: string; dotClass: string } {

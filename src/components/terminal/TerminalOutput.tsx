@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { PtySession } from '@/api/terminal/PtySession';
 import { playHaptic } from '@/hooks/haptics';
+import { isRepeatedTapGesture } from '@/hooks/tapGuard';
 import { useFrame } from '@/hooks/terminal/useFrame';
 import type { TerminalScroll } from '@/hooks/terminal/useTerminalScroll';
 import type { TerminalSelection } from '@/hooks/terminal/useTerminalSelection';
@@ -63,7 +64,9 @@ export function TerminalOutput({
     .withTestId('terminal-tap')
     .runOnJS(true)
     .maxDistance(MAX_TAP_DISTANCE)
-    .onStart((point) => onTap(getTouchedCell(point)));
+    .onStart((touch) => {
+      if (!isRepeatedTapGesture(touch)) onTap(getTouchedCell(touch));
+    });
 
   const longPress = Gesture.LongPress()
     .withTestId('terminal-long-press')

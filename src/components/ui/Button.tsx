@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { tv } from 'tailwind-variants';
 
 import { type HapticEffect, playHaptic } from '@/hooks/haptics';
 
 import { Icon, type IconData } from './Icon';
+import { Pressable } from './Pressable';
 import { Spinner } from './Spinner';
 import { Text, type Tone } from './Text';
 
@@ -47,6 +48,8 @@ interface ButtonProps {
   icon?: IconData;
   isDisabled?: boolean;
   isBusy?: boolean;
+  /** Acts on every tap of a quick series. */
+  isRepeatable?: boolean;
   haptic?: HapticEffect;
   className?: string;
 }
@@ -60,6 +63,7 @@ export function Button({
   icon,
   isDisabled = false,
   isBusy = false,
+  isRepeatable,
   haptic = 'light',
   className,
 }: ButtonProps): ReactNode {
@@ -71,6 +75,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
+      isRepeatable={isRepeatable}
       className={styles.root({ className })}
       onPress={() => {
         playHaptic(haptic);

@@ -1,10 +1,11 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { type GestureResponderEvent, Pressable } from 'react-native';
+import type { GestureResponderEvent } from 'react-native';
 
 import { type HapticEffect, playHaptic } from '@/hooks/haptics';
 
 import { Icon, type IconData } from './Icon';
+import { Pressable } from './Pressable';
 import type { Tone } from './Text';
 
 interface IconButtonProps {
@@ -15,6 +16,8 @@ interface IconButtonProps {
   isDisabled?: boolean;
   /** Makes the button a toggle. */
   isSelected?: boolean;
+  /** Acts on every tap of a quick series. */
+  isRepeatable?: boolean;
   haptic?: HapticEffect;
 }
 
@@ -25,6 +28,7 @@ export function IconButton({
   tone,
   isDisabled = false,
   isSelected,
+  isRepeatable,
   haptic = 'light',
 }: IconButtonProps): ReactNode {
   return (
@@ -33,6 +37,7 @@ export function IconButton({
       aria-label={label}
       aria-selected={isSelected}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       className={clsx(
         'size-11 items-center justify-center rounded-lg active:bg-muted',
         isSelected && 'bg-selection',

@@ -1,7 +1,7 @@
 import { Portal } from '@gorhom/portal';
 import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
-import { type GestureResponderEvent, Pressable, ScrollView, View } from 'react-native';
+import { type GestureResponderEvent, ScrollView, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import { useBackHandler } from '@/hooks/useBackHandler';
 
 import { Card } from './Card';
 import { Icon, type IconData } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const FADE_DURATION_MS = 150;

@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, type IconData } from './Icon';
+import { Pressable, type PressableProps } from './Pressable';
 import { Text, type Tone } from './Text';
 
 export interface RowProps extends Pick<

@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { playHaptic } from '@/hooks/haptics';
 
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 interface SegmentedControlProps<Value> {

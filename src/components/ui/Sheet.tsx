@@ -1,6 +1,7 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  useBottomSheet,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import closeLine from '@iconify-icons/ri/close-line';
@@ -13,6 +14,7 @@ import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useTheme } from '@/hooks/useTheme';
 
 import { IconButton } from './IconButton';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const SNAP_POINTS = ['50%', '90%'];
@@ -31,8 +33,28 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** The library's own tap gesture would close a sheet that a double tap has just opened. */
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.4} />;
+  const sheet = useBottomSheet();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.4}
+      pressBehavior="none"
+    >
+      <Pressable
+        role="button"
+        aria-label="Close sheet"
+        className="flex-1"
+        onPress={() => sheet.close()}
+      />
+    </BottomSheetBackdrop>
+  );
 }
 
 export function Sheet({

@@ -9,7 +9,7 @@ import { useEditorContext, useEditorView } from './editorContext';
 import { useEditorState } from './useEditorState';
 
 /** A command that is ready to be shown as a button or a menu item. */
-export interface CommandItem extends Pick<EditorCommand, 'id' | 'label' | 'icon'> {
+export interface CommandItem extends Pick<EditorCommand, 'id' | 'label' | 'icon' | 'isRepeatable'> {
   isDisabled: boolean;
   onSelect: () => void;
 }
@@ -41,6 +41,7 @@ export function useCommandItems(placement: CommandPlacement): CommandItem[] {
     id: command.id,
     label: command.label,
     icon: command.icon,
+    isRepeatable: command.isRepeatable,
     isDisabled: command.isEnabled === false || (isReadOnly && command.changesText === true),
     onSelect: () => actions.runCommand(command),
   }));

@@ -8,6 +8,7 @@ import { getPositionAtPoint, type Point } from '@/lib/grid/geometry';
 import { createTapCounter } from '@/lib/grid/tapCounter';
 
 import { playHaptic } from '../haptics';
+import { isRepeatedTapGesture } from '../tapGuard';
 import { type EditorContextValue, useEditorContext, useEditorView } from './editorContext';
 
 interface Touch extends Point {
@@ -39,6 +40,7 @@ function createTapGestures(
   }
 
   function handleTap(touch: Touch): void {
+    if (isRepeatedTapGesture(touch)) return;
     const state = editor.getState();
     // Later taps start from the selection: the first may have opened the keyboard and moved the text.
     const { from } = state.selection.main;

@@ -1,6 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
+import { delay } from 'es-toolkit';
+
+import { MAX_REPEATED_TAP_DISTANCE, REPEATED_TAP_TIMEOUT_MS, type Tap } from '@/lib/TapGuard';
 
 const LONG_PRESS_DURATION_MS = 900;
+const DOUBLE_TAP_INTERVAL_MS = 150;
 const DRAG_STEP_COUNT = 8;
 
 /** Without this pause Chromium takes a drag for a fling, and the next tap only stops the fling. */
@@ -43,10 +47,52 @@ export function performDrag(page: Page, start: Point, end: Point) {
   return performTouch(page, points, DRAG_RELEASE_DELAY_MS);
 }
 
+let lastTap: Tap = { x: 0, y: 0, timestamp: 0 };
+
+/** Taps once. Near the previous tap, it first waits until the app no longer sees a double tap. */
+export async function tapElement(locator: Locator) {
+  // This also waits until the element has stopped moving.
+  await locator.scrollIntoViewIfNeeded();
+  const { x, y } = await getCenter(locator);
+  if (Math.hypot(x - lastTap.x, y - lastTap.y) <= MAX_REPEATED_TAP_DISTANCE) {
+    await delay(Math.max(0, lastTap.timestamp + REPEATED_TAP_TIMEOUT_MS - Date.now()));
+  }
+  await locator.tap();
+  lastTap = { x, y, timestamp: Date.now() };
+}
+
+/** The events carry their own times, so that the taps are a double tap on a busy machine too. */
+export async function performDoubleTap(
+  page: Page,
+  point: Point,
+  waitBetweenTaps?: () => Promise<unknown>,
+) {
+  const session = await page.context().newCDPSession(page);
+  async function dispatchTap(timeMs: number) {
+    const timestamp = timeMs / 1000;
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [point],
+      timestamp,
+    });
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp,
+    });
+  }
+  const endTime = Date.now();
+  await dispatchTap(endTime - DOUBLE_TAP_INTERVAL_MS);
+  await waitBetweenTaps?.();
+  await dispatchTap(endTime);
+  await session.detach();
+  lastTap = { ...point, timestamp: endTime };
+}
+
 export function tapControl(
   page: Page,
   name: string | RegExp,
   role: Parameters<Page['getByRole']>[0] = 'button',
 ) {
-  return page.getByRole(role, { name, exact: true }).tap();
+  return tapElement(page.getByRole(role, { name, exact: true }));
 }

@@ -45,4 +45,6 @@ export interface EditorCommand extends KeyBinding {
   order?: number;
   /** Disables the command in a read-only file. */
   changesText?: boolean;
+  /** Makes its toolbar button act on every tap of a quick series. */
+  isRepeatable?: boolean;
 }
