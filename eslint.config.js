@@ -93,6 +93,12 @@ const vibrationImports = {
   message: 'It runs the motor for 50 ms. Use playHaptic.',
 };
 
+const unguardedControlImports = {
+  name: 'react-native',
+  importNames: ['Button', 'Pressable', 'TouchableHighlight', 'TouchableOpacity'],
+  message: 'Use components/ui/Pressable, on which a double tap acts once.',
+};
+
 module.exports = defineConfig(
   globalIgnores([
     'android',
@@ -163,7 +169,7 @@ module.exports = defineConfig(
         'error',
         ...['__DEV__', 'Buffer', 'crypto', 'document', 'process', 'window'],
       ],
-      'no-restricted-imports': ['error', vibrationImports],
+      'no-restricted-imports': ['error', vibrationImports, unguardedControlImports],
       'no-restricted-syntax': ['error', ...hermesRestrictions, ...propRestrictions],
       'no-restricted-properties': [
         'error',

@@ -1,12 +1,13 @@
 import arrowRightSLine from '@iconify-icons/ri/arrow-right-s-line';
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { joinSpans, type StyledSpan } from '@/lib/output/ansiLines';
 import { linkSpans } from '@/lib/output/linkSpans';
 
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { StyledText } from './StyledText';
 

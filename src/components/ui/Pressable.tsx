@@ -1,6 +1,7 @@
 import { type ReactNode, useId } from 'react';
 import {
   type GestureResponderEvent,
+  // eslint-disable-next-line no-restricted-imports -- This is the wrapper that the rule names.
   Pressable as NativePressable,
   type PressableProps as NativePressableProps,
 } from 'react-native';
