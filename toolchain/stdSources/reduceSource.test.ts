@@ -20,8 +20,16 @@ test.each([
   ['an attribute that the server reads', '#[unstable(feature = "a", issue = "1")]\nfn a() {}'],
   ['half of a code block', '/// Text.\n/// ```\n#[doc = include_str!("a.rs")]\n/// a\n/// ```\n'],
   ['the brackets of a macro', '/// Example:\n/// vec![1]\nmacro_rules! vec {}'],
+  ['the body of a provided method', 'pub trait A {\n    fn a() {\n        // Why.\n    }\n}'],
+  ['the lint attribute of a statement', 'fn a() {\n    #[allow(deprecated)]\n    b();\n}'],
 ])('keeps %s', (_description, source) => {
   expect(reduceSource(source, PATH)).toBe(source);
+});
+
+test('a reference has the indentation of its doc comment', () => {
+  const source = '    /// One.\n    /// Two.\n    fn a() {}';
+
+  expect(reduceSource(source, PATH)).toMatch(/^ {4}\/\/\/ `std-docs:/m);
 });
 
 test('shortens an attribute that a macro may require', () => {

@@ -13,9 +13,11 @@ const DOC_COMMENT_PATTERN = new RegExp(
   'gm',
 );
 
-/** Attributes that only the compiler acts on. The server reads `unstable` and `deprecated`. */
+/**
+ * Attributes that only the compiler acts on. The server reads `unstable` and `deprecated`, and
+ * Inline copies the `allow` of a statement.
+ */
 const COMPILER_ATTRIBUTE_NAMES = [
-  'allow',
   'cold',
   'inline',
   'must_use',
@@ -40,8 +42,19 @@ const OTHER_ATTRIBUTE_PATTERN = new RegExp(`${COMPILER_ATTRIBUTE}(?=[ ,;)}]*$)`,
 /** Leaves out a line that opens or closes a block comment or a string. */
 const LINE_COMMENT_PATTERN = /^ *\/\/(?![/!])[^*"\n]*$/gm;
 
+/** std is formatted, so a top-level item ends at the first closing brace in column 0. */
+const TRAIT_PATTERN = /^(pub (?:const |unsafe )*trait [^{;]*\{\n[\s\S]*?^\})/m;
+
+/** The statements of a trait's provided method, which start in column 8 or later. */
+const METHOD_BODY_PATTERN = /(?<=^ {4}(?:[^\s/].*)?\{\n)((?: {8}.*\n|\n)+)/m;
+
 function keepLineBreaks(text: string): string {
   return text.replace(/[^\n]/g, '');
+}
+
+/** The server reads an item's indentation from its first line, which can be its doc comment. */
+function getIndentation(text: string): string {
+  return text.slice(0, text.search(/\S/));
 }
 
 /** A comment with half of a code block continues in an attribute, and has to stay with it. */
@@ -71,14 +84,30 @@ function replaceDocComments(source: string, relativePath: string): string {
     }
     const startByte = Buffer.byteLength(precedingText);
     const endByte = startByte + Buffer.byteLength(comment);
-    return keepLineBreaks(comment) + formatDocLine(comment, { relativePath, startByte, endByte });
+    const docLine = formatDocLine(comment, { relativePath, startByte, endByte });
+    return keepLineBreaks(comment) + getIndentation(comment) + docLine;
   });
+}
+
+function removeAttributesAndComments(source: string): string {
+  return source
+    .replace(FUNCTION_ATTRIBUTE_PATTERN, keepLineBreaks)
+    .replace(OTHER_ATTRIBUTE_PATTERN, (text, name: string) => `#[${name}]${keepLineBreaks(text)}`)
+    .replace(LINE_COMMENT_PATTERN, '');
+}
+
+/** "Implement default members" copies method bodies into the user's code, so they stay whole. */
+function reduceTrait(source: string): string {
+  return source
+    .split(METHOD_BODY_PATTERN)
+    .map((part, index) => (index % 2 === 1 ? part : removeAttributesAndComments(part)))
+    .join('');
 }
 
 /** Removes the text that the server need not hold in memory. Code keeps its line and column. */
 export function reduceSource(source: string, relativePath: string): string {
   return replaceDocComments(source, relativePath)
-    .replace(FUNCTION_ATTRIBUTE_PATTERN, keepLineBreaks)
-    .replace(OTHER_ATTRIBUTE_PATTERN, (text, name: string) => `#[${name}]${keepLineBreaks(text)}`)
-    .replace(LINE_COMMENT_PATTERN, '');
+    .split(TRAIT_PATTERN)
+    .map((part, index) => (index % 2 === 1 ? reduceTrait(part) : removeAttributesAndComments(part)))
+    .join('');
 }

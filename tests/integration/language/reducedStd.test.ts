@@ -36,6 +36,15 @@ async function listImplementations(session: SharedLanguageSession, markedText: s
   return locations.filter(({ path }) => !OMITTED_PATH_PATTERN.test(path));
 }
 
+async function implementDefaultMembers(session: SharedLanguageSession, traitPath: string) {
+  await session.setText(`struct Item;\nimpl $0${traitPath} for Item {}\nfn main() {}`);
+  await session.tools.showCodeActions();
+  const { actions } = session.getPanel('codeActions');
+  const action = actions.find(({ title }) => title === 'Implement default members');
+  await session.tools.applyCodeAction(action!);
+  return session.getActiveFile().content.toString();
+}
+
 test('a project that names std::simd gets the full standard library', async () => {
   expect(await listCompletions(fullSession, 'use std::simd::$0')).toContain('Mask');
 });
@@ -72,3 +81,13 @@ test.each([
   expect(expectedLocations.length).toBeGreaterThan(5);
   expect(await listImplementations(reducedSession, markedText)).toEqual(expectedLocations);
 });
+
+test.each(['Ord', 'Iterator', 'std::io::Write', 'std::fmt::Write', 'std::hash::Hasher'])(
+  '%s has the same default members in the reduced and the full sources',
+  async (traitPath) => {
+    const expectedText = await implementDefaultMembers(fullSession, traitPath);
+
+    expect(expectedText).toMatch(/^ {4}fn /m);
+    expect(await implementDefaultMembers(reducedSession, traitPath)).toBe(expectedText);
+  },
+);
