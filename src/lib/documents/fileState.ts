@@ -16,10 +16,23 @@ export type FileIdentity = Pick<OpenFile, 'id' | 'projectId' | 'path' | 'isReadO
 
 type DerivedField = 'content' | 'isDirty' | 'version' | 'cursorLine' | 'cursorCol';
 
+/**
+ * CodeMirror maps the ends of a selection inwards, so one inside replaced text would end before it
+ * starts. It becomes a cursor at the start of the new text.
+ */
+const collapseInvertedSelection = EditorState.transactionFilter.of((transaction) => {
+  const { from, to } = transaction.newSelection.main;
+  return from <= to ? transaction : [transaction, { selection: { anchor: to }, sequential: true }];
+});
+
 function createEditorState({ path, isReadOnly }: FileIdentity, content: Text): EditorState {
   return EditorState.create({
     doc: content,
-    extensions: [createEditorExtensions(path), EditorState.readOnly.of(isReadOnly)],
+    extensions: [
+      createEditorExtensions(path),
+      EditorState.readOnly.of(isReadOnly),
+      collapseInvertedSelection,
+    ],
   });
 }
 
