@@ -28,6 +28,15 @@ test('keeps the cursor on its token', async () => {
   expect(file).toMatchObject({ cursorLine: 1, cursorCol: '    let cou'.length });
 });
 
+test('keeps the cursor on its token when the imports are reordered', async () => {
+  const { file, text } = await formatFirstFile(
+    { [MAIN]: 'use std::io::{Write,Read};\nuse std::fmt;\nuse std::collections::HashMap;\n' },
+    'use std::io::{Wr'.length,
+  );
+
+  expect(text.slice(0, file.editorState.selection.main.head)).toMatch(/io::\{Read, Wr$/);
+});
+
 test('formats on save when the setting is on', async () => {
   const { actions, disk, fileId, typeText } = await startEditing(
     { [MAIN]: '' },

@@ -9,10 +9,13 @@ import {
 import { DIFF_DELETE, DIFF_INSERT, makeDiff } from '@sanity/diff-match-patch';
 import { clamp } from 'es-toolkit';
 
+import { followToken } from './followToken';
 import { getOffsetAtPosition, getPositionAtOffset } from './positions';
 
 /** The diff blocks the JavaScript thread. Past this time it is still correct, but coarser. */
 const DIFF_TIMEOUT_SEC = 0.3;
+
+const LOW_SURROGATE_PATTERN = /[\udc00-\udfff]/;
 
 function diffDocuments(oldContent: Text, newContent: Text): ChangeSet {
   const diffs = makeDiff(oldContent.toString(), newContent.toString(), {
@@ -42,7 +45,10 @@ function mapOffset(offset: number, changes: ChangeSet, oldContent: Text, newCont
     const shiftedOffset = getOffsetAtPosition(newContent, { line: line + lineShift, column });
     newOffset = clamp(shiftedOffset, newFrom, newTo);
   });
-  return newOffset;
+  const splitsCharacter = LOW_SURROGATE_PATTERN.test(
+    newContent.sliceString(newOffset, newOffset + 1),
+  );
+  return splitsCharacter ? newOffset - 1 : newOffset;
 }
 
 /** Returns a transaction that yields `newContent` by small changes, and keeps the selection. */
@@ -52,10 +58,13 @@ export function replaceContent(
   userEvent: 'format' | 'reload',
 ): Transaction {
   const changes = diffDocuments(state.doc, newContent);
-  const { anchor, head } = state.selection.main;
-  const selection = EditorSelection.single(
-    mapOffset(anchor, changes, state.doc, newContent),
-    mapOffset(head, changes, state.doc, newContent),
-  );
-  return state.update({ changes, selection, userEvent, filter: false });
+  const isFormat = userEvent === 'format';
+  const getNewOffset = (offset: number): number =>
+    (isFormat ? followToken(state.doc.toString(), newContent.toString(), offset) : undefined) ??
+    mapOffset(offset, changes, state.doc, newContent);
+
+  const { anchor, head, empty } = state.selection.main;
+  const newHead = getNewOffset(head);
+  const selection = EditorSelection.single(empty ? newHead : getNewOffset(anchor), newHead);
+  return state.update({ changes, selection, userEvent, scrollIntoView: isFormat, filter: false });
 }
