@@ -1,30 +1,10 @@
-import { cp, readdir, rm } from 'node:fs/promises';
+import { readdir } from 'node:fs/promises';
 
 import { requestDiagnostics } from '@/api/lsp/requests/diagnostics';
-import { createLanguageSession, type LanguageSession } from '@tests/support/languageSession';
-import { formatManifest } from '@tests/support/loopbackRegistry';
-import { createTestHostServices } from '@tests/support/testServices';
+import type { LanguageSession } from '@tests/support/languageSession';
+import { openPublishedCrate } from '@tests/support/publishedCrate';
 
 const TIMEOUT_MS = 20 * 60_000;
-
-/** Downloads a published crate as a dependency, then makes its sources the project's own. */
-async function openPublishedCrate(name: string, version: string) {
-  const session = await createLanguageSession(await createTestHostServices(), {
-    'Cargo.toml': formatManifest('demo', `[dependencies]\n${name} = "=${version}"`),
-  });
-  const { downloadDependencies } = session.stores.dependencies.getState();
-  await downloadDependencies(session.project);
-
-  const sourceDirectory = `${session.system.directories.cargoHome}/registry/src`;
-  const [registryName] = await readdir(sourceDirectory);
-  await session.stores.openFiles.getState().closeFile(session.getActiveFile().id);
-  await rm(session.directory, { recursive: true });
-  await cp(`${sourceDirectory}/${registryName!}/${name}-${version}`, session.directory, {
-    recursive: true,
-  });
-  await downloadDependencies(session.project);
-  return session;
-}
 
 /** Asks the server directly, since the app would hide its errors in code that compiles. */
 async function listServerErrors({ directory, openFile, stores }: LanguageSession) {

@@ -12,6 +12,10 @@ export interface FileTransaction {
   createDirectory: (path: string) => Promise<void>;
   movePath: (sourcePath: string, destinationPath: string) => Promise<void>;
   deletePath: (path: string) => Promise<void>;
+  /** Leaves a directory that has entries, and accepts a missing one. */
+  deleteEmptyDirectory: (path: string) => Promise<void>;
+  /** The directories created so far, outermost first. */
+  createdDirectories: readonly string[];
 }
 
 /** Runs `task`, and reverts its changes to the file system when it rejects. */
@@ -21,6 +25,7 @@ export async function runFileTransaction(
 ): Promise<void> {
   const rollbackSteps: (() => Promise<void>)[] = [];
   const stagedPaths: string[] = [];
+  const createdDirectories: string[] = [];
 
   async function prepareNewPath(path: string): Promise<void> {
     if ((await fileSystem.getFileInfo(path)) !== null) {
@@ -44,6 +49,7 @@ export async function runFileTransaction(
   async function createDirectory(path: string): Promise<void> {
     await prepareNewPath(path);
     await fileSystem.createDirectory(path);
+    createdDirectories.push(path);
     rollbackSteps.push(() => fileSystem.deletePath(path));
   }
 
@@ -59,8 +65,20 @@ export async function runFileTransaction(
     stagedPaths.push(stagedPath);
   }
 
+  async function deleteEmptyDirectory(path: string): Promise<void> {
+    const isDirectory = (await fileSystem.getFileInfo(path))?.kind === 'directory';
+    if (isDirectory && (await fileSystem.listDirectory(path)).length === 0) await deletePath(path);
+  }
+
   try {
-    await task({ createFile, createDirectory, movePath, deletePath });
+    await task({
+      createFile,
+      createDirectory,
+      movePath,
+      deletePath,
+      deleteEmptyDirectory,
+      createdDirectories,
+    });
   } catch (error) {
     // A failed step ends the rollback, since a later one could delete a file that was not moved back.
     for (const revertStep of rollbackSteps.reverse()) await revertStep();

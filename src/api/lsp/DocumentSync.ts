@@ -25,6 +25,8 @@ export interface DocumentSync {
   /** Saving a manifest or a build script makes the server load it again. */
   notifySaved: (path: string) => void;
   isDocumentOpen: (path: string) => boolean;
+  /** Returns a new map from the path of each open document to its text. */
+  getContents: () => Map<string, Text>;
   flushChanges: () => void;
   /** Grows with every change of any open document. */
   getChangeCount: () => number;
@@ -45,7 +47,7 @@ function encodeChanges({
 }
 
 export function createDocumentSync(connection: lsp.MessageConnection): DocumentSync {
-  const openPaths = new Set<string>();
+  const openContents = new Map<string, Text>();
   const pendingChanges = new Map<string, lsp.DidChangeTextDocumentParams>();
   const scheduleFlush = debounce(flushChanges, CHANGE_DEBOUNCE_MS);
   let changeCount = 0;
@@ -58,18 +60,20 @@ export function createDocumentSync(connection: lsp.MessageConnection): DocumentS
   }
 
   return {
-    isDocumentOpen: (path) => openPaths.has(path),
+    isDocumentOpen: (path) => openContents.has(path),
+    getContents: () => new Map(openContents),
     flushChanges,
     getChangeCount: () => changeCount,
     openDocument({ path, content, version }) {
-      openPaths.add(path);
+      openContents.set(path, content);
       const uri = convertPathToUri(path);
       void connection.sendNotification(lsp.DidOpenTextDocumentNotification.type, {
         textDocument: { uri, languageId: 'rust', version, text: content.toString() },
       });
     },
-    changeDocument({ path, version }, transaction) {
-      if (!openPaths.has(path)) return;
+    changeDocument({ path, content, version }, transaction) {
+      if (!openContents.has(path)) return;
+      openContents.set(path, content);
       const earlierChanges = pendingChanges.get(path)?.contentChanges ?? [];
       pendingChanges.set(path, {
         textDocument: { uri: convertPathToUri(path), version },
@@ -79,7 +83,7 @@ export function createDocumentSync(connection: lsp.MessageConnection): DocumentS
       scheduleFlush();
     },
     closeDocument(path) {
-      if (!openPaths.delete(path)) return;
+      if (!openContents.delete(path)) return;
       pendingChanges.delete(path);
       void connection.sendNotification(lsp.DidCloseTextDocumentNotification.type, {
         textDocument: { uri: convertPathToUri(path) },

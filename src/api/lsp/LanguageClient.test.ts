@@ -1,5 +1,5 @@
 import { type ChangeSpec, EditorState } from '@codemirror/state';
-import { identity } from 'es-toolkit';
+import { delay, identity } from 'es-toolkit';
 import * as lsp from 'vscode-languageserver-protocol';
 
 import { createFakeFileSystem } from '@dev/fake/fakeFileSystem';
@@ -106,4 +106,26 @@ test('resolves a pending request to null when the server ends', async () => {
   connection.dispose();
 
   expect(await request).toBeNull();
+});
+
+test('rejects a request of the user that the server keeps abandoning', async () => {
+  const { client, server } = createFixture();
+  server.onRequest(QUERY, createContentModifiedError);
+
+  await expect(client.sendUserRequest(QUERY, {})).rejects.toThrow('changed in the meantime');
+});
+
+test.each([
+  ['waits a minute for', 60_000, 'answer'],
+  ['times out after minutes on', 600_000, expect.objectContaining({ reason: 'timeout' })],
+])('%s a server that is busy but responds to pings', async (_verb, durationMs, expectedOutcome) => {
+  jest.useFakeTimers();
+  registerCleanup(jest.useRealTimers);
+  const { client, server } = createFixture();
+  server.onRequest(QUERY, () => delay(durationMs).then(() => 'answer'));
+
+  const outcome = client.superviseRequests(client.sendUserRequest(QUERY, {})).catch(identity);
+  await jest.advanceTimersByTimeAsync(durationMs);
+
+  expect(await outcome).toEqual(expectedOutcome);
 });

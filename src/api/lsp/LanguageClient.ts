@@ -6,9 +6,11 @@ import type { FileLocation, TextRange } from '@/lib/model/position';
 import type { FileSystemService } from '@/services/FileSystemService';
 
 import type { AnalysisScope } from './AnalysisScope';
-import { decodeRange } from './conversions';
+import { decodeRange, skipBom } from './conversions';
 import { createDocumentSync, type DocumentSync } from './DocumentSync';
 import type { StdSources } from './StdSources';
+import { superviseRequests } from './superviseRequests';
+import { UnansweredRequestError } from './UnansweredRequestError';
 
 /** The server abandons its requests whenever any file changes, also one that is not open. */
 const MAX_ATTEMPT_COUNT = 3;
@@ -34,6 +36,17 @@ export interface LanguageClient {
     params: NoInfer<lsp.RequestParam<Params>>,
     abortSignal?: AbortSignal,
   ) => Promise<Result | null>;
+  /**
+   * For a request that the user waits for, where no answer must not pass for an empty one. It
+   * rejects with an `UnansweredRequestError` in those cases.
+   */
+  sendUserRequest: <Params, Result>(
+    type: lsp.RequestType<Params, Result, unknown>,
+    params: NoInfer<lsp.RequestParam<Params>>,
+    abortSignal?: AbortSignal,
+  ) => Promise<Result>;
+  /** Settles as `requests` does, or rejects when the server hangs or takes minutes. */
+  superviseRequests: <Result>(requests: Promise<Result>) => Promise<Result>;
   /** Makes the server read the manifests again, and find newly downloaded dependencies. */
   reloadWorkspace: () => Promise<void>;
   encodeDocument: (path: string) => lsp.TextDocumentIdentifier;
@@ -54,10 +67,6 @@ interface LanguageClientOptions {
 
 function isAbandonedRequestError(error: unknown): boolean {
   return error instanceof lsp.ResponseError && ABANDONED_REQUEST_CODES.includes(error.code);
-}
-
-function skipBom({ line, character }: lsp.Position): lsp.Position {
-  return { line, character: line === 0 ? Math.max(character - 1, 0) : character };
 }
 
 export function createLanguageClient({
@@ -83,36 +92,52 @@ export function createLanguageClient({
     // An edit can refer to a file that an earlier step of it has yet to create.
     const isOnDisk = canFollowBom && (await fileSystem.getFileInfo(path)) !== null;
     const hasBom = isOnDisk && decodeText(await fileSystem.readFile(path)).textFormat.hasBom;
-    return decodeRange(hasBom ? { start: skipBom(range.start), end: skipBom(range.end) } : range);
+    return decodeRange(hasBom ? skipBom(range) : range);
   }
 
-  const sendRequest: LanguageClient['sendRequest'] = async (type, params, abortSignal) => {
+  const sendUserRequest: LanguageClient['sendUserRequest'] = async (type, params, abortSignal) => {
     const cancellation = new lsp.CancellationTokenSource();
     const cancelRequest = (): void => cancellation.cancel();
-    const isCancelled = (): boolean => isDisposed || abortSignal?.aborted === true;
     const changeCount = documents.getChangeCount();
 
+    function assertRequestIsActive(): void {
+      if (abortSignal?.aborted) throw new UnansweredRequestError('cancelled');
+      if (isDisposed) throw new UnansweredRequestError('serverExited');
+    }
+
+    assertRequestIsActive();
     for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
-      if (isCancelled() || documents.getChangeCount() !== changeCount) break;
+      if (documents.getChangeCount() !== changeCount) break;
       documents.flushChanges();
       abortSignal?.addEventListener('abort', cancelRequest);
       try {
         const result = await connection.sendRequest(type, params, cancellation.token);
-        return isCancelled() ? null : result;
+        assertRequestIsActive();
+        return result;
       } catch (error) {
+        assertRequestIsActive();
         if (!isAbandonedRequestError(error)) throw error;
       } finally {
         abortSignal?.removeEventListener('abort', cancelRequest);
       }
     }
-    return null;
+    throw new UnansweredRequestError('contentModified');
   };
 
   return {
     capabilities,
     scope,
     documents,
-    sendRequest,
+    async sendRequest(type, params, abortSignal) {
+      try {
+        return await sendUserRequest(type, params, abortSignal);
+      } catch (error) {
+        if (error instanceof UnansweredRequestError) return null;
+        throw error;
+      }
+    },
+    sendUserRequest,
+    superviseRequests: (requests) => superviseRequests(connection, requests),
     reloadWorkspace: () => connection.sendRequest('rust-analyzer/reloadWorkspace'),
     encodeDocument,
     encodeLocation: ({ path, line, column }) => ({

@@ -14,6 +14,15 @@ export function decodeRange({ start, end }: lsp.Range): TextRange {
   };
 }
 
+/** Converts a range in text that starts with a BOM to the same range in the text without it. */
+export function skipBom({ start, end }: lsp.Range): lsp.Range {
+  const shiftPosition = ({ line, character }: lsp.Position): lsp.Position => ({
+    line,
+    character: line === 0 ? Math.max(character - 1, 0) : character,
+  });
+  return { start: shiftPosition(start), end: shiftPosition(end) };
+}
+
 export function encodeRange(range: TextRange): lsp.Range {
   return {
     start: { line: range.startLine, character: range.startCol },

@@ -11,7 +11,7 @@ const CLIENT_CAPABILITIES: lsp.ClientCapabilities = {
   window: { workDoneProgress: true },
   workspace: {
     // Without `resourceOperations`, one action that creates a file fails the whole request.
-    workspaceEdit: { documentChanges: true, resourceOperations: ['create', 'rename', 'delete'] },
+    workspaceEdit: { documentChanges: true, resourceOperations: ['create', 'rename'] },
   },
   textDocument: {
     publishDiagnostics: { versionSupport: true },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import type { CodeAction } from '@/api/lsp/requests/codeActions';
 import { useAppStore } from '@/hooks/useApp';
+import type { CodeAction } from '@/stores/language/LanguageToolsState';
 
 import { SheetList } from '../ui/SheetList';
 import { CodeActionRow } from './CodeActionRow';

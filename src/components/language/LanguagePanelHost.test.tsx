@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { LanguagePanel } from '@/stores/language/LanguageToolsState';
+import { selectActiveFile } from '@/stores/openFiles/selectors';
 import { renderAnalyzedProject } from '@tests/support/renderAnalyzedProject';
 import { pressControl } from '@tests/support/renderApp';
 
@@ -26,8 +27,9 @@ test('documentation shows a superscript as a power', async () => {
 });
 
 test('the rename dialog rejects a blank name', async () => {
-  const location = { path: '/main.rs', line: 0, column: 3 };
-  await renderPanel({ type: 'rename', name: 'main', location });
+  const { stores } = await renderAnalyzedProject();
+  const file = selectActiveFile(stores.openFiles.getState())!;
+  act(() => stores.languageTools.getState().showPanel({ type: 'rename', name: 'main', file }));
 
   fireEvent.changeText(await screen.findByLabelText('New name'), ' ');
   await pressControl('Rename');

@@ -68,7 +68,7 @@ export function LanguagePanelHost({ panel }: { panel: LanguagePanel }): ReactNod
       confirmLabel="Rename"
       onSubmit={(newName) => {
         if (newName.trim() === '') throw new UserError('Enter a name.');
-        return renameSymbol(panel.location, newName);
+        return renameSymbol(panel, newName);
       }}
       onClose={closePanel}
     />

@@ -1,3 +1,7 @@
+import type { Text } from '@codemirror/state';
+import { basename } from 'pathe';
+
+import { UserError } from '@/lib/errors';
 import type { TextRange } from '@/lib/model/position';
 
 export interface TextEdit {
@@ -5,17 +9,39 @@ export interface TextEdit {
   newText: string;
 }
 
-/** One step of a multi-file edit. Paths are absolute, and each step sees the earlier steps' result. */
-export type FileOperation =
-  | {
-      type: 'edit';
-      path: string;
-      /** All ranges refer to the text before this step, and must not overlap. */
-      edits: readonly TextEdit[];
-      /** The `OpenFile.version` that the edits were computed for, when the file was open. */
-      expectedVersion?: number;
-    }
-  | { type: 'create'; path: string }
-  | { type: 'createDirectory'; path: string }
-  | { type: 'rename'; path: string; newPath: string }
-  | { type: 'delete'; path: string };
+export interface EditOperation {
+  type: 'edit';
+  path: string;
+  /** The text that `edits` were computed for. They are refused for a file with any other text. */
+  expectedContent?: Text;
+  /** The ranges must not overlap. */
+  edits: readonly TextEdit[];
+}
+
+export interface CreateOperation {
+  type: 'create';
+  path: string;
+}
+
+export interface RenameOperation {
+  type: 'rename';
+  path: string;
+  newPath: string;
+}
+
+/** One step of a workspace edit. Paths are absolute, and each step sees the earlier steps' result. */
+export type FileOperation = EditOperation | CreateOperation | RenameOperation;
+
+/** A command of the file tree, which is not part of any undo history. */
+export type PathOperation =
+  CreateOperation | RenameOperation | { type: 'createDirectory' | 'delete'; path: string };
+
+/** The file at `path` no longer has the text that an edit was computed for. */
+export class StaleTextError extends UserError {
+  readonly path: string;
+
+  constructor(path: string) {
+    super(`${basename(path)} changed in the meantime. Try again.`);
+    this.path = path;
+  }
+}

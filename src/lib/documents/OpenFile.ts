@@ -3,6 +3,7 @@ import type { EditorSelection, EditorState, Text } from '@codemirror/state';
 import type { TextRange } from '@/lib/model/position';
 
 import type { TextFormat } from './textFormat';
+import type { WorkspaceEdit } from './WorkspaceEdit';
 
 /** What undo and redo restore besides the text. */
 interface EditContext {
@@ -20,6 +21,8 @@ export interface EditOp {
   timestamp: number;
   contextBefore: EditContext;
   contextAfter: EditContext;
+  /** Set when this step is one file's part of a larger edit. That part can be empty. */
+  workspaceEdit?: WorkspaceEdit;
 }
 
 /** How the file on disk came to differ from `savedContent` while its tab had unsaved text. */

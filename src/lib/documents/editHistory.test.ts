@@ -4,11 +4,14 @@ import fc from 'fast-check';
 
 import { rawTextArbitrary } from '@tests/support/textArbitraries';
 
-import { applyTransaction, redoLastEdit, undoLastEdit } from './editHistory';
+import { applyTransaction, replayNextEditOp } from './editHistory';
 import { createOpenFile } from './fileState';
 import type { OpenFile } from './OpenFile';
 import { getOffsetRange } from './positions';
 import { parseText, serializeText } from './textFormat';
+
+const undoLastEdit = (file: OpenFile) => replayNextEditOp(file, 'undo');
+const redoLastEdit = (file: OpenFile) => replayNextEditOp(file, 'redo');
 
 function createFile(rawText = '') {
   const identity = { id: 'file', projectId: 'project', path: '/main.rs', isReadOnly: false };
@@ -60,6 +63,18 @@ test('an edit with several ranges is one step that spans them', () => {
       newText: '// a\n// ',
     },
   ]);
+});
+
+test('replacing text with the same text is no step', () => {
+  expect(
+    applySpec(createFile(')'), { changes: { from: 0, to: 1, insert: ')' } }).undoStack,
+  ).toEqual([]);
+});
+
+test('a keystroke that is deleted at once is no step', () => {
+  const deletion = { changes: { from: 0, to: 1 }, userEvent: 'delete.backward' };
+
+  expect(applySpec(insertText(createFile(), 'a', 0), deletion).undoStack).toEqual([]);
 });
 
 test('a new edit clears the redo stack', () => {

@@ -1,4 +1,4 @@
-import { Text, type Transaction } from '@codemirror/state';
+import { ChangeSet, Text, type Transaction } from '@codemirror/state';
 
 import { createReplacement, getStartOffset, mergeReplacement } from './editOps';
 import { updateOpenFile } from './fileState';
@@ -10,10 +10,21 @@ const MERGE_INTERVAL_MS = 500;
 
 const TYPING_USER_EVENTS = ['input.type', 'delete.backward', 'delete.forward'];
 
+export type HistoryDirection = 'undo' | 'redo';
+
 /** A transaction, and the file after it. */
 export interface FileUpdate {
   file: OpenFile;
   transaction: Transaction;
+}
+
+/** Equal text can still differ in its bytes, when a retyped line break takes the usual ending. */
+function hasEffect({ oldText, newText, contextBefore, contextAfter }: EditOp): boolean {
+  return (
+    oldText !== newText ||
+    contextBefore.textFormat.minorityLineBreaks.size !==
+      contextAfter.textFormat.minorityLineBreaks.size
+  );
 }
 
 /** `textFormat` replaces the file's own, which otherwise follows the changes. */
@@ -39,29 +50,35 @@ export function applyTransaction(
   const mergedReplacement = canMerge ? mergeReplacement(lastOp, transaction) : null;
   const contextBefore = { selection: file.editorState.selection, textFormat: file.textFormat };
   const contextAfter = { selection: editorState.selection, textFormat };
-  const undoStack =
-    lastOp && mergedReplacement
-      ? file.undoStack
-          .slice(0, -1)
-          .concat({ ...lastOp, ...mergedReplacement, timestamp, contextAfter })
-      : file.undoStack.concat({
-          ...createReplacement(transaction),
-          timestamp,
-          contextBefore,
-          contextAfter,
-        });
-  return updateOpenFile(file, { editorState, textFormat, undoStack, redoStack: [], isTyping });
+  const isMerged = lastOp !== undefined && mergedReplacement !== null;
+  const earlierOps = isMerged ? file.undoStack.slice(0, -1) : file.undoStack;
+  const editOp = isMerged
+    ? { ...lastOp, ...mergedReplacement, timestamp, contextAfter }
+    : { ...createReplacement(transaction), timestamp, contextBefore, contextAfter };
+  const history = hasEffect(editOp)
+    ? { undoStack: earlierOps.concat(editOp), redoStack: [], isTyping }
+    : { undoStack: earlierOps, isTyping: false };
+  return updateOpenFile(file, { editorState, textFormat, ...history });
 }
 
-function replayEditOp(file: OpenFile, editOp: EditOp, userEvent: 'undo' | 'redo'): FileUpdate {
-  const [removedText, insertedText, { selection, textFormat }] =
-    userEvent === 'undo'
-      ? [editOp.newText, editOp.oldText, editOp.contextBefore]
-      : [editOp.oldText, editOp.newText, editOp.contextAfter];
-  const from = getStartOffset(file.content, editOp);
+export function getReplayChanges(
+  content: Text,
+  editOp: EditOp,
+  direction: HistoryDirection,
+): ChangeSet {
+  const [removedText, insertedText] =
+    direction === 'undo' ? [editOp.newText, editOp.oldText] : [editOp.oldText, editOp.newText];
+  const from = getStartOffset(content, editOp);
+  // A string would also be split at a lone CR.
+  const insert = Text.of(insertedText.split('\n'));
+  return ChangeSet.of({ from, to: from + removedText.length, insert }, content.length);
+}
+
+function replayEditOp(file: OpenFile, editOp: EditOp, userEvent: HistoryDirection): FileUpdate {
+  const { selection, textFormat } =
+    userEvent === 'undo' ? editOp.contextBefore : editOp.contextAfter;
   const transaction = file.editorState.update({
-    // A string would also be split at a lone CR.
-    changes: { from, to: from + removedText.length, insert: Text.of(insertedText.split('\n')) },
+    changes: getReplayChanges(file.content, editOp, userEvent),
     selection,
     userEvent,
     scrollIntoView: true,
@@ -71,16 +88,18 @@ function replayEditOp(file: OpenFile, editOp: EditOp, userEvent: 'undo' | 'redo'
   return { file: updateOpenFile(file, { editorState, textFormat, isTyping: false }), transaction };
 }
 
-export function undoLastEdit(file: OpenFile): FileUpdate | null {
-  const editOp = file.undoStack.at(-1);
-  if (editOp === undefined) return null;
-  const stacks = { undoStack: file.undoStack.slice(0, -1), redoStack: [...file.redoStack, editOp] };
-  return replayEditOp({ ...file, ...stacks }, editOp, 'undo');
+/** Returns the step that undo or redo would replay. */
+export function getNextEditOp(file: OpenFile, direction: HistoryDirection): EditOp | undefined {
+  return (direction === 'undo' ? file.undoStack : file.redoStack).at(-1);
 }
 
-export function redoLastEdit(file: OpenFile): FileUpdate | null {
-  const editOp = file.redoStack.at(-1);
+/** Undoes or redoes one step in this file alone. Returns null when there is none. */
+export function replayNextEditOp(file: OpenFile, direction: HistoryDirection): FileUpdate | null {
+  const editOp = getNextEditOp(file, direction);
   if (editOp === undefined) return null;
-  const stacks = { undoStack: [...file.undoStack, editOp], redoStack: file.redoStack.slice(0, -1) };
-  return replayEditOp({ ...file, ...stacks }, editOp, 'redo');
+  const stacks =
+    direction === 'undo'
+      ? { undoStack: file.undoStack.slice(0, -1), redoStack: [...file.redoStack, editOp] }
+      : { undoStack: [...file.undoStack, editOp], redoStack: file.redoStack.slice(0, -1) };
+  return replayEditOp({ ...file, ...stacks }, editOp, direction);
 }

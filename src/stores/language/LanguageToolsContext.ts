@@ -15,8 +15,9 @@ import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { selectActiveFile } from '../openFiles/selectors';
 import type { DiagnosticsStore } from './DiagnosticsState';
-import { getRunningClient, type LanguageServerStore } from './LanguageServerState';
+import type { LanguageServerStore } from './LanguageServerState';
 import type { LanguageToolsStore } from './LanguageToolsState';
+import { retryAfterServerLoss, runOnServer } from './serverRequests';
 
 export interface LanguageToolsDependencies {
   system: System;
@@ -41,22 +42,13 @@ type StateAccessors = Pick<LanguageToolsStore, 'getState' | 'setState'>;
 
 export interface LanguageToolsContext extends LanguageToolsDependencies, StateAccessors {
   /**
-   * Runs `query` on the active file once indexing has ended. Resolves to undefined after reporting
-   * a failure, and when the user has typed, moved the cursor or begun another query meanwhile.
+   * Runs `query` on the active file once indexing has ended, and again if the server is lost
+   * meanwhile. Resolves to undefined after reporting a failure, and when the user has typed, moved
+   * the cursor or begun another query.
    */
   runQuery: QueryRunner;
   /** The same for a query that needs the definition of the name at the cursor. */
   runSymbolQuery: QueryRunner;
-}
-
-function waitForIndexing(languageServer: LanguageServerStore): Promise<void> {
-  return new Promise((resolve) => {
-    const unsubscribe = languageServer.subscribe(({ status }) => {
-      if (status === 'indexing') return;
-      unsubscribe();
-      resolve();
-    });
-  });
 }
 
 export function createLanguageToolsContext(
@@ -81,26 +73,19 @@ export function createLanguageToolsContext(
     return abortController;
   }
 
-  async function waitForClient(): Promise<LanguageClient> {
-    if (languageServer.getState().status === 'indexing') {
-      feedback.getState().showToast('Waiting for indexing to finish');
-      await waitForIndexing(languageServer);
-    }
-    return getRunningClient(languageServer.getState());
-  }
-
   /** The source of std or of a dependency can name code that the project itself cannot reach. */
-  async function prepareClient(
+  async function widenScope(
     file: OpenFile,
     checkScope: ScopeCheck,
     abortSignal: AbortSignal,
-  ): Promise<LanguageClient> {
-    const client = await waitForClient();
-    if (!file.isReadOnly || isEqual(client.scope, FULL_SCOPE)) return client;
-    const needsFullScope = await checkScope(client, getSymbolLocation(file), abortSignal);
-    if (!needsFullScope || abortSignal.aborted) return client;
-    languageServer.getState().loadFullScope();
-    return waitForClient();
+  ): Promise<void> {
+    const needsFullScope = await runOnServer(
+      dependencies,
+      async (client) =>
+        !isEqual(client.scope, FULL_SCOPE) &&
+        checkScope(client, getSymbolLocation(file), abortSignal),
+    );
+    if (needsFullScope && !abortSignal.aborted) languageServer.getState().loadFullScope();
   }
 
   async function runScopedQuery<Result>(
@@ -113,7 +98,10 @@ export function createLanguageToolsContext(
     const abortController = beginQuery(file);
     const { signal } = abortController;
     try {
-      const result = await query(await prepareClient(file, checkScope, signal), file, signal);
+      const result = await retryAfterServerLoss(async () => {
+        if (file.isReadOnly) await widenScope(file, checkScope, signal);
+        return runOnServer(dependencies, (client) => query(client, file, signal));
+      });
       return signal.aborted ? undefined : result;
     } catch (error) {
       if (!signal.aborted) feedback.getState().reportError(failureSummary, error);

@@ -1,10 +1,26 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { CodeAction } from '@/api/lsp/requests/codeActions';
 import type { NavigationKind } from '@/api/lsp/requests/navigation';
 import type { OutlineEntry } from '@/api/lsp/requests/structure';
+import type { OpenFile } from '@/lib/documents/OpenFile';
+import type { RefactoringOperation } from '@/lib/language/refactoring';
 import type { Diagnostic, DiagnosticFix } from '@/lib/model/diagnostic';
 import type { FileLocation } from '@/lib/model/position';
+
+/** A quick fix or a refactoring, from the server or the compiler. */
+export interface CodeAction {
+  title: string;
+  isQuickFix: boolean;
+  /** Resolves to undefined when the request was dropped, or its failure has been reported. */
+  resolveOperations: () => Promise<RefactoringOperation[] | undefined>;
+}
+
+export interface RenamePanel {
+  type: 'rename';
+  /** As it was when the prompt opened. Its selection identifies the symbol. */
+  file: OpenFile;
+  name: string;
+}
 
 /** The sheet or dialog that is open over the editor. */
 export type LanguagePanel =
@@ -13,7 +29,7 @@ export type LanguagePanel =
   | { type: 'codeActions'; actions: CodeAction[] }
   | { type: 'documentation'; title: string; markdown: string; previousPanel?: LanguagePanel }
   | { type: 'outline'; entries: OutlineEntry[] }
-  | { type: 'rename'; location: FileLocation; name: string };
+  | RenamePanel;
 
 /** Each action works on the active file's selection, and reports its own failure. */
 export interface LanguageToolsState {
@@ -35,7 +51,7 @@ export interface LanguageToolsState {
   applyCompilerFix: (fix: DiagnosticFix) => Promise<void>;
   showRenamePrompt: () => Promise<void>;
   /** Rejects, so that the prompt can show why. */
-  renameSymbol: (location: FileLocation, newName: string) => Promise<void>;
+  renameSymbol: (panel: RenamePanel, newName: string) => Promise<void>;
 }
 
 export type LanguageToolsStore = StoreApi<LanguageToolsState>;

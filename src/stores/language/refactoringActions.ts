@@ -1,19 +1,28 @@
 import { partition, uniqBy } from 'es-toolkit';
 
-import { type CodeAction, requestCodeActions } from '@/api/lsp/requests/codeActions';
+import type { LanguageClient } from '@/api/lsp/LanguageClient';
+import { requestCodeActions, type ServerCodeAction } from '@/api/lsp/requests/codeActions';
+import { requestLocations } from '@/api/lsp/requests/navigation';
 import { requestRename, requestRenameRange } from '@/api/lsp/requests/rename';
+import { StaleTextError } from '@/lib/documents/FileOperation';
+import type { OpenFile } from '@/lib/documents/OpenFile';
 import { getOffsetRange, getTextRange } from '@/lib/documents/positions';
 import { UserError } from '@/lib/errors';
-import { locateTabStops, type RefactoringOperation } from '@/lib/language/refactoring';
+import {
+  locateNewName,
+  locateTabStops,
+  type RefactoringOperation,
+} from '@/lib/language/refactoring';
 import { getSymbolLocation } from '@/lib/language/sourceFile';
 import { enterTabStops } from '@/lib/language/tabStops';
 import type { DiagnosticFix } from '@/lib/model/diagnostic';
+import { isInsideDirectory } from '@/lib/paths';
 
 import { selectActiveFile } from '../openFiles/selectors';
 import { selectLineDiagnostics } from './DiagnosticsState';
-import { getRunningClient } from './LanguageServerState';
 import type { LanguageToolsContext } from './LanguageToolsContext';
-import type { LanguageToolsState } from './LanguageToolsState';
+import type { CodeAction, LanguageToolsState, RenamePanel } from './LanguageToolsState';
+import { retryAfterServerLoss, runOnServer } from './serverRequests';
 
 type RefactoringActions = Pick<
   LanguageToolsState,
@@ -23,12 +32,20 @@ type RefactoringActions = Pick<
 /** Matches the path in the server's title for an import, and in the compiler's. */
 const IMPORT_TITLE_PATTERN = /(?:^Import `|`use )([^`;]+);?`$/;
 
+const APPLY_FAILURE_SUMMARY = 'Cannot apply the change';
+
 function removeDuplicateImports(actions: CodeAction[]): CodeAction[] {
   return uniqBy(actions, (action) => IMPORT_TITLE_PATTERN.exec(action.title)?.[1] ?? action);
 }
 
 export function createRefactoringActions(context: LanguageToolsContext): RefactoringActions {
   const { feedback, openFiles, languageServer, diagnostics, setState, runQuery } = context;
+  const { applyWorkspaceEdit, checkDiskChanges, dispatchTransaction } = openFiles.getState();
+
+  /** A position in `file` means nothing in other text, which a reload from disk can bring. */
+  function assertTextUnchanged({ id, path, content }: OpenFile): void {
+    if (openFiles.getState().files[id]?.content !== content) throw new StaleTextError(path);
+  }
 
   /** A fix holds positions in the text of one check, so it ends with the first change after that. */
   function isFixCurrent(fix: DiagnosticFix): boolean {
@@ -37,72 +54,138 @@ export function createRefactoringActions(context: LanguageToolsContext): Refacto
     return !isChecking && allDiagnostics.some(({ fixes }) => fixes?.includes(fix));
   }
 
-  function convertFixToAction(fix: DiagnosticFix): CodeAction {
+  function convertCompilerFix(fix: DiagnosticFix): CodeAction {
     return {
       title: fix.title,
       isQuickFix: true,
-      resolveOperations: () => Promise.resolve(isFixCurrent(fix) ? fix.operations : null),
+      resolveOperations: () =>
+        isFixCurrent(fix)
+          ? Promise.resolve(fix.operations)
+          : Promise.reject(new UserError('The code changed in the meantime. Try again.')),
     };
   }
 
-  async function applyOperations(operations: RefactoringOperation[] | null): Promise<void> {
-    if (operations === null) throw new UserError('The code changed in the meantime. Try again.');
-    const oldFile = selectActiveFile(openFiles.getState());
-    await openFiles.getState().applyFileOperations(operations);
+  function convertServerAction(action: ServerCodeAction, listedFile: OpenFile): CodeAction {
+    return {
+      title: action.title,
+      isQuickFix: action.isQuickFix,
+      resolveOperations: () =>
+        runQuery(APPLY_FAILURE_SUMMARY, (client, _activeFile, signal) => {
+          assertTextUnchanged(listedFile);
+          return action.requestOperations(client, signal);
+        }),
+    };
+  }
+
+  /** Resolves to the applied operations. Stale ones are computed once more, for the text on disk. */
+  async function applyRefactoring(
+    label: string,
+    resolveOperations: CodeAction['resolveOperations'],
+    canRecompute = true,
+  ): Promise<RefactoringOperation[]> {
+    const operations = await resolveOperations();
+    if (operations === undefined) return [];
+    try {
+      await applyWorkspaceEdit(label, operations);
+    } catch (error) {
+      if (!(error instanceof StaleTextError && canRecompute)) throw error;
+      // This also starts a fresh check by the compiler.
+      await checkDiskChanges();
+      return applyRefactoring(label, resolveOperations, false);
+    }
     const fileCount = new Set(operations.map(({ path }) => path)).size;
     if (fileCount > 1) feedback.getState().showToast(`Changed ${fileCount} files`);
+    return operations;
+  }
 
-    const file = oldFile && openFiles.getState().files[oldFile.id];
-    const tabStops = oldFile ? locateTabStops(operations, oldFile) : [];
-    if (file === undefined || tabStops.length === 0) return;
-    openFiles.getState().dispatchTransaction(file.id, enterTabStops(file.editorState, tabStops));
+  async function runCodeAction({ title, resolveOperations }: CodeAction): Promise<void> {
+    const oldFile = selectActiveFile(openFiles.getState());
+    const operations = await applyRefactoring(title, resolveOperations);
+    const file = selectActiveFile(openFiles.getState());
+    if (oldFile === undefined || file?.id !== oldFile.id) return;
+
+    const nameOffset = locateNewName(title, operations, oldFile);
+    const tabStops = locateTabStops(operations, oldFile);
+    if (nameOffset !== undefined) {
+      dispatchTransaction(file.id, { selection: { anchor: nameOffset }, scrollIntoView: true });
+      await showRenamePrompt();
+    } else if (tabStops.length > 0) {
+      dispatchTransaction(file.id, enterTabStops(file.editorState, tabStops));
+    }
   }
 
   async function applyCodeAction(action: CodeAction): Promise<void> {
     setState({ panel: null });
     try {
-      await applyOperations(await action.resolveOperations());
+      await runCodeAction(action);
     } catch (error) {
-      feedback.getState().reportError('Cannot apply the change', error);
+      feedback.getState().reportError(APPLY_FAILURE_SUMMARY, error);
     }
+  }
+
+  async function prepareRename(
+    client: LanguageClient,
+    file: OpenFile,
+    abortSignal: AbortSignal,
+  ): Promise<RenamePanel> {
+    const location = getSymbolLocation(file);
+    // The server accepts a foreign name here, and refuses it only when given the new one.
+    const declarations = await requestLocations(client, 'declaration', location, abortSignal);
+    const { target } = languageServer.getState();
+    const isOwnName = declarations.some(
+      ({ path }) => target !== null && isInsideDirectory(path, target.projectDirectory),
+    );
+    if (declarations.length > 0 && !isOwnName) {
+      throw new UserError('This name is declared outside your project.');
+    }
+
+    const range = await requestRenameRange(client, location, abortSignal);
+    if (range === null) throw new UserError('There is no name at the cursor.');
+    const { from, to } = getOffsetRange(file.content, range);
+    return { type: 'rename', file, name: file.content.sliceString(from, to) };
+  }
+
+  async function showRenamePrompt(): Promise<void> {
+    const panel = await runQuery('Cannot rename', prepareRename);
+    if (panel) setState({ panel });
   }
 
   return {
     applyCodeAction,
-    applyCompilerFix: (fix) => applyCodeAction(convertFixToAction(fix)),
+    applyCompilerFix: (fix) => applyCodeAction(convertCompilerFix(fix)),
+    showRenamePrompt,
 
     async showCodeActions() {
       const actions = await runQuery('Cannot list code actions', async (client, file, signal) => {
         const range = getTextRange(file.content, file.editorState.selection.main);
         const serverActions = await requestCodeActions(client, file.path, range, signal);
-        const [quickFixes, refactorings] = partition(serverActions, ({ isQuickFix }) => isQuickFix);
+        const [quickFixes, refactorings] = partition(
+          serverActions.map((action) => convertServerAction(action, file)),
+          ({ isQuickFix }) => isQuickFix,
+        );
         const compilerFixes = selectLineDiagnostics(diagnostics.getState(), file)
           .flatMap(({ fixes = [] }) => fixes)
           .filter(isFixCurrent)
-          .map(convertFixToAction);
+          .map(convertCompilerFix);
         return removeDuplicateImports([...quickFixes, ...compilerFixes, ...refactorings]);
       });
       if (actions?.length === 0) feedback.getState().showToast('No code actions here');
       else if (actions) setState({ panel: { type: 'codeActions', actions } });
     },
 
-    async showRenamePrompt() {
-      const symbol = await runQuery('Cannot rename', async (client, file, signal) => {
-        const location = getSymbolLocation(file);
-        const range = await requestRenameRange(client, location, signal);
-        if (range === null) throw new UserError('There is no name at the cursor.');
-        const { from, to } = getOffsetRange(file.content, range);
-        return { location, name: file.content.sliceString(from, to) };
+    async renameSymbol(panel, typedName) {
+      const newName = typedName.trim();
+      if (newName === panel.name) return;
+      await applyRefactoring(`Rename to ${newName}`, async () => {
+        const operations = await retryAfterServerLoss(() =>
+          runOnServer(context, (client) => {
+            assertTextUnchanged(panel.file);
+            return requestRename(client, getSymbolLocation(panel.file), newName);
+          }),
+        );
+        // In a large project the user has seconds in which to cancel the prompt.
+        return context.getState().panel === panel ? operations : undefined;
       });
-      if (symbol) setState({ panel: { type: 'rename', ...symbol } });
-    },
-
-    async renameSymbol(location, newName) {
-      const client = getRunningClient(languageServer.getState());
-      const { panel } = context.getState();
-      const operations = await requestRename(client, location, newName.trim());
-      // In a large project the user has seconds in which to cancel the prompt.
-      if (context.getState().panel === panel) await applyOperations(operations);
     },
   };
 }

@@ -1,7 +1,7 @@
 import type { Transaction, TransactionSpec } from '@codemirror/state';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { FileOperation } from '@/lib/documents/FileOperation';
+import type { FileOperation, PathOperation } from '@/lib/documents/FileOperation';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import type { Unsubscribe } from '@/lib/emitter';
 import type { FileLocation } from '@/lib/model/position';
@@ -33,7 +33,7 @@ export interface OpenFilesActions {
   openFile: (path: string) => Promise<string | null>;
   /** Jumps to `location`, selects `selectionLength` code units there and records the origin. */
   openLocation: (location: FileLocation, selectionLength?: number) => Promise<string | null>;
-  /** Returns to where the last jump began. */
+  /** Returns to where the last jump began, passing over files that no longer exist. */
   jumpBack: () => Promise<void>;
   activateFile: (fileId: string) => void;
   /** Asks Save / Discard / Cancel for a dirty file. Resolves to whether the tab closed. */
@@ -41,10 +41,16 @@ export interface OpenFilesActions {
 
   /** Synchronous. Ignores a closed file, and a text change in a read-only file. */
   dispatchTransaction: (fileId: string, transaction: Transaction | TransactionSpec) => void;
+  /** Synchronous, unless the step belongs to a workspace edit. That is replayed in every file. */
   undoEdit: (fileId: string) => void;
   redoEdit: (fileId: string) => void;
   /** Applies all of `operations` in the active project, or rejects and changes nothing. */
-  applyFileOperations: (operations: readonly FileOperation[]) => Promise<void>;
+  applyFileOperations: (operations: readonly PathOperation[]) => Promise<void>;
+  /**
+   * The same as one undo step, in the active tab and in every edited one. Edited text stays unsaved,
+   * and a closed file opens in the background. `label` names the step to the user.
+   */
+  applyWorkspaceEdit: (label: string, operations: readonly FileOperation[]) => Promise<void>;
   formatFile: (fileId: string) => Promise<boolean>;
 
   /** The Save command. It formats first when format on save is on. */

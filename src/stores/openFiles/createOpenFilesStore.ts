@@ -5,6 +5,7 @@ import { UserError } from '@/lib/errors';
 import { createSerialQueue } from '@/lib/serialQueue';
 
 import { applyFileOperations } from './applyFileOperations';
+import { applyWorkspaceEdit } from './applyWorkspaceEdit';
 import { createDiskCheckActions } from './diskChanges';
 import { createEditActions } from './editActions';
 import { createFileTable } from './FileTable';
@@ -14,6 +15,7 @@ import type { OpenFilesState, OpenFilesStore } from './OpenFilesStore';
 import { createProjectTabs } from './ProjectTabs';
 import { createSaveActions } from './saveActions';
 import { trackJumpHistory } from './trackJumpHistory';
+import { createUndoHistory } from './UndoHistory';
 
 export function createOpenFilesStore(dependencies: OpenFilesDependencies): OpenFilesStore {
   return createStore<OpenFilesState>()((set, _get, store) => {
@@ -23,9 +25,23 @@ export function createOpenFilesStore(dependencies: OpenFilesDependencies): OpenF
     const editActions = createEditActions(context);
     const diskCheckActions = createDiskCheckActions(context, diskChanged.emitEvent);
     const projectTabs = createProjectTabs(context, diskCheckActions.checkDiskChanges);
-    const saveActions = createSaveActions(context, projectTabs, editActions.formatFile);
+    const history = createUndoHistory(context, changeFiles);
+    const saveActions = createSaveActions(context, projectTabs, history, editActions.formatFile);
     trackJumpHistory(table);
     void projectTabs.restoreAtStartup();
+
+    async function changeFiles(task: () => Promise<void>): Promise<void> {
+      await context.enqueueDiskTask(task);
+      diskChanged.emitEvent();
+      // Recovery copies name their file by path, so they follow a move without delay.
+      void projectTabs.flushSession();
+    }
+
+    async function changeActiveProject(task: (projectId: string) => Promise<void>): Promise<void> {
+      const { activeProjectId } = dependencies.projects.getState();
+      if (activeProjectId === null) throw new UserError('No project is open.');
+      await changeFiles(() => task(activeProjectId));
+    }
 
     return {
       files: {},
@@ -38,16 +54,14 @@ export function createOpenFilesStore(dependencies: OpenFilesDependencies): OpenF
       ...saveActions,
       ...createNavigationActions(context, editActions.dispatchTransaction),
 
-      async applyFileOperations(operations) {
-        const { activeProjectId } = dependencies.projects.getState();
-        if (activeProjectId === null) throw new UserError('No project is open.');
-        await context.enqueueDiskTask(() =>
-          applyFileOperations(context, activeProjectId, operations),
-        );
-        diskChanged.emitEvent();
-        // Recovery copies name their file by path, so they follow a move without delay.
-        void projectTabs.flushSession();
-      },
+      undoEdit: history.undoEdit,
+      redoEdit: history.redoEdit,
+      applyFileOperations: (operations) =>
+        changeActiveProject((projectId) => applyFileOperations(context, projectId, operations)),
+      applyWorkspaceEdit: (label, operations) =>
+        changeActiveProject((projectId) =>
+          applyWorkspaceEdit(context, projectId, label, operations),
+        ),
       flushSession: projectTabs.flushSession,
       onFileEvent: table.onFileEvent,
       onDiskChange: diskChanged.subscribe,

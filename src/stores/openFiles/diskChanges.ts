@@ -86,6 +86,18 @@ export async function synchronizeFile(context: OpenFilesContext, fileId: string)
   }
 }
 
+/** Only the active tab is polled, so another can lag behind its file. Call it in a disk task. */
+export async function synchronizeAffectedTabs(
+  context: OpenFilesContext,
+  projectId: string,
+  operations: readonly { path: string }[],
+): Promise<void> {
+  const paths = new Set(operations.map(({ path }) => path));
+  for (const file of context.table.listProjectFiles(projectId)) {
+    if (paths.has(file.path)) await synchronizeFile(context, file.id);
+  }
+}
+
 /** A file that cannot be read is left as it is: the next save checks it again and reports. */
 export function createDiskCheckActions(
   context: OpenFilesContext,

@@ -1,12 +1,7 @@
 import { Transaction, type TransactionSpec } from '@codemirror/state';
 
 import { formatRustSource } from '@/api/rustfmt/formatRustSource';
-import {
-  applyTransaction,
-  type FileUpdate,
-  redoLastEdit,
-  undoLastEdit,
-} from '@/lib/documents/editHistory';
+import { applyTransaction } from '@/lib/documents/editHistory';
 import { isFormattable } from '@/lib/documents/fileState';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import { replaceContent } from '@/lib/documents/replaceContent';
@@ -18,7 +13,7 @@ import type { OpenFilesActions } from './OpenFilesStore';
 
 export function createEditActions(
   context: OpenFilesContext,
-): Pick<OpenFilesActions, 'dispatchTransaction' | 'undoEdit' | 'redoEdit' | 'formatFile'> {
+): Pick<OpenFilesActions, 'dispatchTransaction' | 'formatFile'> {
   const { system, feedback, table } = context;
 
   function dispatchTransaction(fileId: string, input: Transaction | TransactionSpec): void {
@@ -27,12 +22,6 @@ export function createEditActions(
     const transaction = input instanceof Transaction ? input : file.editorState.update(input);
     if (file.isReadOnly && transaction.docChanged) return;
     table.applyUpdate({ file: applyTransaction(file, transaction, Date.now()), transaction });
-  }
-
-  function moveInHistory(fileId: string, getUpdate: (file: OpenFile) => FileUpdate | null): void {
-    const file = table.getFile(fileId);
-    const update = file && getUpdate(file);
-    if (update) table.applyUpdate(update);
   }
 
   async function applyRustfmt({ id, projectId, path, content }: OpenFile): Promise<void> {
@@ -47,8 +36,6 @@ export function createEditActions(
 
   return {
     dispatchTransaction,
-    undoEdit: (fileId) => moveInHistory(fileId, undoLastEdit),
-    redoEdit: (fileId) => moveInHistory(fileId, redoLastEdit),
     async formatFile(fileId) {
       const file = table.getFile(fileId);
       if (file === undefined || !isFormattable(file)) return false;

@@ -112,6 +112,36 @@ describe('a jump', () => {
     expect(getActiveFile().id).toBe(fileId);
   });
 
+  test('returns to a closed file that was renamed', async () => {
+    const { actions, disk, fileId, getActiveFile } = await jumpFromMainToLib();
+    const newPath = disk.resolvePath('src/app.rs');
+    await actions.closeFile(fileId);
+    await actions.applyFileOperations([{ type: 'rename', path: disk.resolvePath(MAIN), newPath }]);
+
+    await actions.jumpBack();
+
+    expect(getActiveFile().path).toBe(newPath);
+  });
+
+  test('is forgotten when the file tree deletes the file where it began', async () => {
+    const { actions, disk, stores } = await jumpFromMainToLib();
+
+    await actions.applyFileOperations([{ type: 'delete', path: disk.resolvePath(MAIN) }]);
+
+    expect(stores.openFiles.getState().jumpHistory).toEqual([]);
+  });
+
+  test('is passed over when another program has deleted the file where it began', async () => {
+    const { actions, disk, fileId, getActiveFile } = await jumpFromMainToLib();
+    await actions.openLocation({ path: disk.resolvePath('Cargo.toml'), line: 0, column: 0 });
+    await disk.deletePath(LIB);
+    await actions.checkDiskChanges();
+
+    await actions.jumpBack();
+
+    expect(getActiveFile().id).toBe(fileId);
+  });
+
   test('past the end of the file lands at its end', async () => {
     const { actions, disk, getActiveFile } = await startEditing({ [MAIN]: 'a\nbc' });
 

@@ -7,7 +7,7 @@ import { normalizePath } from '@/lib/paths';
 
 import { loadFile, type OpenFilesContext } from './OpenFilesContext';
 import type { OpenFilesActions } from './OpenFilesStore';
-import { selectActiveFile } from './selectors';
+import { selectActiveFile, selectFileByPath } from './selectors';
 
 /** Back has to pass through every entry before it leaves the editor. */
 const MAX_JUMP_HISTORY_LENGTH = 20;
@@ -16,7 +16,7 @@ export function createNavigationActions(
   context: OpenFilesContext,
   dispatchTransaction: OpenFilesActions['dispatchTransaction'],
 ): Pick<OpenFilesActions, 'activateFile' | 'openFile' | 'openLocation' | 'jumpBack'> {
-  const { feedback, projects, table, enqueueDiskTask } = context;
+  const { system, feedback, projects, table, enqueueDiskTask } = context;
 
   function activateFile(fileId: string): void {
     if (table.getFile(fileId)?.projectId === projects.getState().activeProjectId) {
@@ -65,8 +65,20 @@ export function createNavigationActions(
     return file && { path: file.path, line: file.cursorLine, column: file.cursorCol };
   }
 
+  async function jumpBack(): Promise<void> {
+    const { jumpHistory } = table.getState();
+    const origin = jumpHistory.at(-1);
+    if (origin === undefined) return;
+    table.setState({ jumpHistory: jumpHistory.slice(0, -1) });
+    const isDeleted =
+      selectFileByPath(table.getState(), origin.path) === undefined &&
+      (await system.fileSystem.getFileInfo(origin.path).catch(() => null)) === null;
+    await (isDeleted ? jumpBack() : showLocation(origin));
+  }
+
   return {
     activateFile,
+    jumpBack,
     openFile,
     async openLocation(location, selectionLength) {
       const origin = getCursorLocation();
@@ -76,13 +88,6 @@ export function createNavigationActions(
         table.setState({ jumpHistory: jumpHistory.slice(-MAX_JUMP_HISTORY_LENGTH) });
       }
       return fileId;
-    },
-    async jumpBack() {
-      const { jumpHistory } = table.getState();
-      const origin = jumpHistory.at(-1);
-      if (origin === undefined) return;
-      table.setState({ jumpHistory: jumpHistory.slice(0, -1) });
-      await showLocation(origin);
     },
   };
 }

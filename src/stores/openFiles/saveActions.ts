@@ -1,6 +1,7 @@
 import { basename } from 'pathe';
 
 import type { OpenFile } from '@/lib/documents/OpenFile';
+import { listUnsavedWorkspaceEdits } from '@/lib/documents/workspaceHistory';
 import { describeError } from '@/lib/errors';
 
 import { createAutoSaver } from './AutoSaver';
@@ -8,6 +9,7 @@ import { createFileWriter } from './FileWriter';
 import type { OpenFilesContext } from './OpenFilesContext';
 import type { OpenFilesActions } from './OpenFilesStore';
 import type { ProjectTabs } from './ProjectTabs';
+import type { UndoHistory } from './UndoHistory';
 
 const CLOSE_CHOICES = [
   { value: 'save', label: 'Save' },
@@ -19,9 +21,17 @@ type SaveActions = Pick<
   'saveFile' | 'saveProjectFiles' | 'resolveConflict' | 'closeFile' | 'dispose'
 >;
 
+function describeDiscard(file: OpenFile): string {
+  const warning = 'If you discard them, they cannot be brought back.';
+  const labels = listUnsavedWorkspaceEdits(file).map(({ label }) => `“${label}”`);
+  if (labels.length === 0) return warning;
+  return `${warning} The other files of ${labels.join(' and ')} change back too.`;
+}
+
 export function createSaveActions(
   context: OpenFilesContext,
   projectTabs: ProjectTabs,
+  history: UndoHistory,
   formatFile: OpenFilesActions['formatFile'],
 ): SaveActions {
   const { feedback, settings, table, enqueueDiskTask } = context;
@@ -47,14 +57,16 @@ export function createSaveActions(
     return reportFailure(writer.writeFile(fileId));
   }
 
-  async function closeDirtyFile({ id, path }: OpenFile): Promise<boolean> {
+  async function closeDirtyFile(file: OpenFile): Promise<boolean> {
+    const { id, path } = file;
     const choice = await feedback.getState().requestChoice({
       title: `Save changes to ${basename(path)}?`,
-      message: 'If you discard them, they cannot be brought back.',
+      message: describeDiscard(file),
       choices: CLOSE_CHOICES,
     });
     if (choice === null) return false;
     if (choice === 'save') return (await saveFile(id)) && closeFile(id);
+    if (!(await history.revertUnsavedWorkspaceEdits(id))) return false;
     table.removeFile(id);
     await projectTabs.flushSession();
     return true;

@@ -1,5 +1,7 @@
+import type { PathOperation } from '@/lib/documents/FileOperation';
 import { getOffsetAtPosition, getPositionAtOffset } from '@/lib/documents/positions';
 import type { FileLocation } from '@/lib/model/position';
+import { isSameOrInside, mapPathThroughMove } from '@/lib/paths';
 
 import type { FileTable } from './FileTable';
 import type { OpenFileEvent } from './OpenFilesStore';
@@ -14,6 +16,21 @@ function mapLocation(location: FileLocation, event: OpenFileEvent): FileLocation
   const offset = changes.mapPos(getOffsetAtPosition(startState.doc, location));
   const { line, column } = getPositionAtOffset(newDoc, offset);
   return line === location.line && column === location.column ? location : { path, line, column };
+}
+
+/** Covers the origins in closed files too, for which there are no events. */
+export function mapJumpHistory(
+  jumpHistory: readonly FileLocation[],
+  operation: PathOperation,
+): readonly FileLocation[] {
+  if (operation.type === 'delete') {
+    return jumpHistory.filter(({ path }) => !isSameOrInside(path, operation.path));
+  }
+  if (operation.type !== 'rename') return jumpHistory;
+  return jumpHistory.map((location) => ({
+    ...location,
+    path: mapPathThroughMove(location.path, operation.path, operation.newPath),
+  }));
 }
 
 /** Keeps each origin in the jump history on its text through edits and renames. */

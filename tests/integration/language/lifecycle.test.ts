@@ -1,3 +1,6 @@
+import { ErrorCodes, RequestType } from 'vscode-languageserver-protocol';
+
+import { PING_METHOD } from '@/api/lsp/superviseRequests';
 import { isProcessAlive } from '@tests/support/isProcessAlive';
 import { createLanguageSession } from '@tests/support/languageSession';
 import { createTestHostServices } from '@tests/support/testServices';
@@ -28,6 +31,25 @@ test('the server that follows a crash has the unsaved text', async () => {
   await session.tools.navigateToSymbol('definition');
 
   expect(session.getMarkedText()).toBe('fn $0unsaved() { unsaved() }');
+});
+
+test('Find references is answered when the server is killed during it', async () => {
+  const session = await startSession();
+  await session.setText('fn run() { $0run() }');
+
+  const search = session.tools.navigateToSymbol('references');
+  session.services.process.signal(session.getServerPid(), 'KILL');
+  await search;
+
+  expect(session.getPanel('locations').locations).toHaveLength(2);
+});
+
+test('the server responds to a ping', async () => {
+  const { client } = (await startSession()).getServerState();
+
+  const ping = client!.sendUserRequest(new RequestType<null, null, unknown>(PING_METHOD), null);
+
+  await expect(ping).rejects.toMatchObject({ code: ErrorCodes.MethodNotFound });
 });
 
 test('the fourth crash stops code intelligence with the cause', async () => {

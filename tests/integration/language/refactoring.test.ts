@@ -1,4 +1,5 @@
-import { getSelectionStart } from '@/lib/language/sourceFile';
+import { writeFile } from 'node:fs/promises';
+
 import { type SharedLanguageSession, startSharedSession } from '@tests/support/languageSession';
 
 let session: SharedLanguageSession;
@@ -7,9 +8,13 @@ beforeAll(async () => {
   session = await startSharedSession({
     'src/lib.rs': '',
     'src/windows.rs': '\uFEFFpub fn old() {\r\n    old();\r\n}\r\n',
+    'src/units.rs': 'pub struct Meter;\n',
+    'src/report.rs': 'pub fn print(){}',
     'src/shapes.rs': 'pub struct Dot;\n',
   });
 });
+
+afterEach(() => session.tools.closePanel());
 
 afterAll(() => session.endSession());
 
@@ -19,8 +24,19 @@ async function findCodeAction(markedText: string, title: RegExp) {
   return session.getPanel('codeActions').actions.find((action) => title.test(action.title))!;
 }
 
-function renameSymbol(newName: string) {
-  return session.tools.renameSymbol(getSelectionStart(session.getActiveFile()), newName);
+async function renameSymbol(newName: string) {
+  await session.tools.showRenamePrompt();
+  await submitName(newName);
+}
+
+function submitName(newName: string) {
+  return session.tools.renameSymbol(session.getPanel('rename'), newName);
+}
+
+async function undoEdit() {
+  const actions = session.stores.openFiles.getState();
+  actions.undoEdit(session.getActiveFile().id);
+  await actions.checkDiskChanges();
 }
 
 test.each([
@@ -62,12 +78,39 @@ test('offers an import once when the server and the compiler both suggest it', a
   ]);
 });
 
-test('puts the cursor on the name that an extraction introduces', async () => {
+test('keeps snippet syntax that is part of the code', async () => {
   const code = 'fn main() {\n    drop($1"$2 \\\\"$0);\n}';
 
   await session.tools.applyCodeAction(await findCodeAction(code, /^Extract into variable/));
 
   expect(session.getMarkedText()).toMatch(/let \$0\w+ = "\$2 \\\\";/);
+});
+
+test.each([
+  [/^Extract into function/, 'fn main() { let a = $11 + 2$0; }', 'sum'],
+  [/^Extract into variable/, 'fn main() { let a = $11 + 2$0; }', 'sum'],
+  [/^Extract into constant/, 'fn main() { let a = $11 + 2$0; }', 'SUM'],
+  [/^Extract type as type alias/, 'struct A { size: $1(u8, u8)$0 }', 'Pair'],
+  [/^Extract Module/, '$1fn run() {}$0\nfn main() { run() }', 'tasks'],
+  [/^Convert closure to fn/, 'fn main() { drop($0|a: u8| a); }', 'identity'],
+  [/^Generate trait from impl/, 'struct A; impl $0A { fn run(&self) {} }', 'Task'],
+  [/^Replace impl trait with/, 'fn run(_: $0impl Copy) {}', 'Value'],
+  [/^Add Label/, 'fn main() { $0loop { break; } }', "'outer"],
+])('%s asks for the name that it introduces', async (title, code, name) => {
+  await session.tools.applyCodeAction(await findCodeAction(code, title));
+
+  await submitName(name);
+
+  expect(session.getActiveFile().content.toString().match(new RegExp(name, 'g'))).toHaveLength(2);
+});
+
+test('Inline of a selected call leaves a cursor', async () => {
+  const code =
+    'struct N; impl N { fn double(&self, n: u8) -> u8 { n * 2 } } fn main() { N.$1double$0(3); }';
+
+  await session.tools.applyCodeAction(await findCodeAction(code, /^Inline `double`/));
+
+  expect(session.getActiveFile().editorState.selection.main.empty).toBe(true);
 });
 
 test('offers the fix of the compiler among the code actions', async () => {
@@ -96,7 +139,7 @@ test('changes nothing when the text was edited after the actions were listed', a
   await session.tools.applyCodeAction(action);
 
   expect(session.getMarkedText()).toBe('fn main() { 3$0; }');
-  expect(session.getToast()).toContain('The code changed in the meantime');
+  expect(session.getToast()).toContain('main.rs changed in the meantime');
 });
 
 test('offers the current name in the rename prompt', async () => {
@@ -107,15 +150,14 @@ test('offers the current name in the rename prompt', async () => {
   expect(session.getPanel('rename').name).toBe('total');
 });
 
-test('renames across files, with one undo step in each', async () => {
+test('renames across files', async () => {
   await session.setText('pub fn greet() { greet() }', 'src/lib.rs');
   await session.setText('fn main() { demo::$0greet(); demo::greet(); }');
 
   await renameSymbol('welcome');
-  session.stores.openFiles.getState().undoEdit(session.getFile('src/lib.rs').id);
 
   expect(session.getFile('src/main.rs').content.toString()).not.toContain('greet');
-  expect(session.getFile('src/lib.rs').content.toString()).toBe('pub fn greet() { greet() }');
+  expect(session.getFile('src/lib.rs').content.toString()).toBe('pub fn welcome() { welcome() }');
 });
 
 test('says how many files a rename changed', async () => {
@@ -132,7 +174,7 @@ test('changes nothing when the prompt is cancelled before the answer', async () 
   await session.setText('fn main() { let $0total = 1; }');
   await session.tools.showRenamePrompt();
 
-  const rename = renameSymbol('sum');
+  const rename = submitName('sum');
   session.tools.closePanel();
   await rename;
 
@@ -157,14 +199,66 @@ test('renames the file of a module', async () => {
   expect(await session.readText('src/figures.rs')).toBe('pub struct Dot;\n');
 });
 
+test('one Undo reverts the rename of a module', async () => {
+  await session.setText('mod $0units;\nfn main() {}');
+  await renameSymbol('measures');
+
+  await undoEdit();
+
+  expect(session.getMarkedText()).toBe('mod $0units;\nfn main() {}');
+  expect(await session.readText('src/units.rs')).toBe('pub struct Meter;\n');
+});
+
+test('recomputes a rename for a background tab whose file was formatted on disk', async () => {
+  await session.openFile('src/report.rs');
+  await session.setText('mod report;\nfn main() { report::$0print(); }');
+  await session.tools.showRenamePrompt();
+  await writeFile(`${session.directory}/src/report.rs`, '\npub fn print() {}\n');
+
+  await submitName('show');
+
+  expect(session.getFile('src/report.rs').content.toString()).toBe('\npub fn show() {}\n');
+});
+
+test('refuses a rename when the text has changed under the prompt', async () => {
+  await session.setText('fn main() { let $0total = 1; }');
+  await session.tools.showRenamePrompt();
+  await session.setText('fn main() { let $0count = 1; }');
+
+  await expect(submitName('sum')).rejects.toThrow('main.rs changed in the meantime');
+});
+
+test.each([
+  ['use crate::$0total;', 'use crate::sum;'],
+  ['use crate::{$0total};', 'use crate::{sum};'],
+  ['use crate::$0total as all;', 'use crate::sum as all;'],
+])('renames the declaration of the name in `%s`', async (markedImport, expectedImport) => {
+  await session.setText(`fn total() {} mod a { ${markedImport} }`);
+
+  await renameSymbol('sum');
+
+  expect(session.getActiveFile().content.toString()).toBe(
+    `fn sum() {} mod a { ${expectedImport} }`,
+  );
+});
+
 test('rejects a name that is not an identifier', async () => {
   await session.setText('fn main() { let $0total = 1; }');
 
   await expect(renameSymbol('1st')).rejects.toThrow('Invalid name');
 });
 
-test('refuses to rename an item of std', async () => {
-  await session.setText('fn main() { $0String::new(); }');
+test.each([
+  'fn main() { $0String::new(); }',
+  'use std::fmt::$0Result;',
+  'struct A; impl Drop for A { fn $0drop(&mut self) {} }',
+  'fn main() { $0println!(); }',
+  'fn run(_: $0u8) {}',
+])('refuses to rename a name of std before it asks, in `%s`', async (markedText) => {
+  await session.setText(markedText);
+  session.stores.feedback.getState().dismissToast();
 
-  await expect(renameSymbol('Text')).rejects.toThrow('non-local');
+  await session.tools.showRenamePrompt();
+
+  expect(session.getToast()).toBe('Cannot rename: This name is declared outside your project.');
 });

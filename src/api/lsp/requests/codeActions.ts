@@ -5,13 +5,47 @@ import type { TextRange } from '@/lib/model/position';
 
 import { encodeRange } from '../conversions';
 import type { LanguageClient } from '../LanguageClient';
-import { decodeWorkspaceEdit } from './workspaceEdit';
+import { UnansweredRequestError } from '../UnansweredRequestError';
+import { requestWorkspaceEdit } from './workspaceEdit';
 
-export interface CodeAction {
+export interface ServerCodeAction {
   title: string;
   isQuickFix: boolean;
-  /** Resolves to null when the text has changed since the action was listed. */
-  resolveOperations: () => Promise<RefactoringOperation[] | null>;
+  /**
+   * Valid while the file has the text for which the action was listed. `client` can be a later one
+   * than listed it.
+   */
+  requestOperations: (
+    client: LanguageClient,
+    abortSignal?: AbortSignal,
+  ) => Promise<RefactoringOperation[]>;
+}
+
+async function listActions(
+  client: LanguageClient,
+  params: lsp.CodeActionParams,
+  abortSignal: AbortSignal | undefined,
+): Promise<lsp.CodeAction[]> {
+  const actions = await client.sendUserRequest(lsp.CodeActionRequest.type, params, abortSignal);
+  // The server sends no bare `Command`, since `codeActionLiteralSupport` is announced.
+  return (actions ?? []) as lsp.CodeAction[];
+}
+
+/** Some quick fixes are listed with their edit, and only listing them again recomputes it. */
+async function computeEdit(
+  client: LanguageClient,
+  params: lsp.CodeActionParams,
+  action: lsp.CodeAction,
+  abortSignal: AbortSignal | undefined,
+): Promise<lsp.WorkspaceEdit | undefined> {
+  const resolvedAction =
+    action.edit === undefined
+      ? await client.sendUserRequest(lsp.CodeActionResolveRequest.type, action, abortSignal)
+      : (await listActions(client, params, abortSignal)).find(
+          ({ title }) => title === action.title,
+        );
+  if (resolvedAction === undefined) throw new UnansweredRequestError('contentModified');
+  return resolvedAction.edit;
 }
 
 export async function requestCodeActions(
@@ -19,24 +53,21 @@ export async function requestCodeActions(
   path: string,
   range: TextRange,
   abortSignal?: AbortSignal,
-): Promise<CodeAction[]> {
+): Promise<ServerCodeAction[]> {
   const params = {
     textDocument: client.encodeDocument(path),
     range: encodeRange(range),
     // rust-analyzer finds the diagnostics in the range by itself.
     context: { diagnostics: [] },
   };
-  const changeCount = client.documents.getChangeCount();
-  const actions = await client.sendRequest(lsp.CodeActionRequest.type, params, abortSignal);
-
-  // The server sends no bare `Command`, since `codeActionLiteralSupport` is announced.
-  return ((actions ?? []) as lsp.CodeAction[]).map((action) => ({
+  return (await listActions(client, params, abortSignal)).map((action) => ({
     title: action.title,
     isQuickFix: action.kind === lsp.CodeActionKind.QuickFix,
-    async resolveOperations() {
-      if (client.documents.getChangeCount() !== changeCount) return null;
-      const resolvedAction = await client.sendRequest(lsp.CodeActionResolveRequest.type, action);
-      return resolvedAction?.edit ? decodeWorkspaceEdit(client, resolvedAction.edit) : null;
-    },
+    requestOperations: (currentClient, signal) =>
+      requestWorkspaceEdit(
+        currentClient,
+        () => computeEdit(currentClient, params, action, signal),
+        signal,
+      ),
   }));
 }

@@ -11,7 +11,7 @@ export async function requestDocumentation(
   abortSignal?: AbortSignal,
 ): Promise<string | null> {
   const params = client.encodeLocation(location);
-  const hover = await client.sendRequest(lsp.HoverRequest.type, params, abortSignal);
+  const hover = await client.sendUserRequest(lsp.HoverRequest.type, params, abortSignal);
   if (!lsp.MarkupContent.is(hover?.contents)) return null;
   return client.expandDocumentation(hover.contents.value);
 }

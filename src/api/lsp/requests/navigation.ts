@@ -25,8 +25,8 @@ export async function requestLocations(
   const referenceParams = { ...params, context: { includeDeclaration: true } };
   const result =
     kind === 'references'
-      ? await client.sendRequest(lsp.ReferencesRequest.type, referenceParams, abortSignal)
-      : await client.sendRequest(REQUEST_TYPES[kind], params, abortSignal);
+      ? await client.sendUserRequest(lsp.ReferencesRequest.type, referenceParams, abortSignal)
+      : await client.sendUserRequest(REQUEST_TYPES[kind], params, abortSignal);
 
   // The server sends no `LocationLink`, since `linkSupport` is not announced.
   const locations = await Promise.all(

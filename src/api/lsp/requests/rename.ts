@@ -1,11 +1,14 @@
 import * as lsp from 'vscode-languageserver-protocol';
 
+import { UserError } from '@/lib/errors';
 import type { RefactoringOperation } from '@/lib/language/refactoring';
 import type { FileLocation, TextRange } from '@/lib/model/position';
 
 import { decodeRange } from '../conversions';
 import type { LanguageClient } from '../LanguageClient';
-import { decodeWorkspaceEdit } from './workspaceEdit';
+import { requestWorkspaceEdit } from './workspaceEdit';
+
+const ALIAS_PATTERN = /^ ?as /;
 
 /** Resolves to the range of the name at `location`. Rejects with why it cannot be renamed. */
 export async function requestRenameRange(
@@ -14,17 +17,41 @@ export async function requestRenameRange(
   abortSignal?: AbortSignal,
 ): Promise<TextRange | null> {
   const params = client.encodeLocation(location);
-  const range = await client.sendRequest(lsp.PrepareRenameRequest.type, params, abortSignal);
+  const range = await client.sendUserRequest(lsp.PrepareRenameRequest.type, params, abortSignal);
   return lsp.Range.is(range) ? decodeRange(range) : null;
 }
 
-/** Resolves to null when the request was dropped. Rejects when `newName` is not valid. */
-export async function requestRename(
+function addsAlias(edit: lsp.WorkspaceEdit | null): boolean {
+  return (edit?.documentChanges ?? [])
+    .flatMap((change) => ('kind' in change ? [] : (change.edits as lsp.TextEdit[])))
+    .some(({ newText }) => ALIAS_PATTERN.test(newText));
+}
+
+/** In `use crate::total;` the server adds an alias, so that name is renamed at its declaration. */
+async function requestRenameEdit(
+  client: LanguageClient,
+  params: lsp.TextDocumentPositionParams,
+  newName: string,
+): Promise<lsp.WorkspaceEdit | null> {
+  const edit = await client.sendUserRequest(lsp.RenameRequest.type, { ...params, newName });
+  if (!addsAlias(edit)) return edit;
+
+  const result = await client.sendUserRequest(lsp.DeclarationRequest.type, params);
+  const [declaration] = [result ?? []].flat() as lsp.Location[];
+  if (declaration === undefined) throw new UserError('Rename it where it is declared.');
+  return client.sendUserRequest(lsp.RenameRequest.type, {
+    textDocument: { uri: declaration.uri },
+    position: declaration.range.start,
+    newName,
+  });
+}
+
+/** Rejects when `newName` is not valid. */
+export function requestRename(
   client: LanguageClient,
   location: FileLocation,
   newName: string,
-): Promise<RefactoringOperation[] | null> {
-  const params = { ...client.encodeLocation(location), newName };
-  const edit = await client.sendRequest(lsp.RenameRequest.type, params);
-  return edit && decodeWorkspaceEdit(client, edit);
+): Promise<RefactoringOperation[]> {
+  const params = client.encodeLocation(location);
+  return requestWorkspaceEdit(client, () => requestRenameEdit(client, params, newName));
 }

@@ -53,7 +53,7 @@ export async function requestOutline(
   abortSignal?: AbortSignal,
 ): Promise<OutlineEntry[]> {
   const params = { textDocument: client.encodeDocument(path) };
-  const symbols = await client.sendRequest(lsp.DocumentSymbolRequest.type, params, abortSignal);
+  const symbols = await client.sendUserRequest(lsp.DocumentSymbolRequest.type, params, abortSignal);
   // The symbols form a tree, since `hierarchicalDocumentSymbolSupport` is announced.
   return flattenSymbols((symbols ?? []) as lsp.DocumentSymbol[], path, 0);
 }
@@ -66,7 +66,7 @@ export async function requestEnclosingRanges(
 ): Promise<TextRange[]> {
   const { textDocument, position } = client.encodeLocation(location);
   const params = { textDocument, positions: [position] };
-  const result = await client.sendRequest(lsp.SelectionRangeRequest.type, params, abortSignal);
+  const result = await client.sendUserRequest(lsp.SelectionRangeRequest.type, params, abortSignal);
   const ranges: TextRange[] = [];
   for (let node = result?.[0]; node !== undefined; node = node.parent) {
     ranges.push(decodeRange(node.range));

@@ -1,0 +1,21 @@
+import { UserError } from '@/lib/errors';
+
+const MESSAGES = {
+  cancelled: 'It was cancelled.',
+  contentModified: 'The code changed in the meantime. Try again.',
+  serverExited: 'rust-analyzer stopped before it answered.',
+  serverUnresponsive: 'rust-analyzer stopped responding.',
+  timeout: 'rust-analyzer took too long. Try again, or choose Restart analysis.',
+};
+
+type UnansweredReason = keyof typeof MESSAGES;
+
+/** The server gave neither a result nor an error of its own. */
+export class UnansweredRequestError extends UserError {
+  readonly reason: UnansweredReason;
+
+  constructor(reason: UnansweredReason) {
+    super(MESSAGES[reason]);
+    this.reason = reason;
+  }
+}
