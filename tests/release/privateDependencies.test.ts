@@ -40,19 +40,19 @@ jest.setTimeout(TIMEOUT_MS);
 
 /** Creates a project whose only dependency is `crateSpec`, with every available feature. */
 async function createFixture(crateSpec: string) {
-  const [crateName, versionRange] = crateSpec.split('@') as [string, string];
+  const [crateName, crateVersion] = crateSpec.split('@') as [string, string];
   const app = await startTestApp(await createTestHostServices());
   const { project, directory, writeText } = await createTestProject(app, 'demo', {
     'examples/probe.rs': PROBE_SOURCE,
   });
 
   async function resolveDependency(features: string[]) {
-    const line = `${crateName} = { version = "${versionRange}", features = ${JSON.stringify(features)} }`;
+    const line = `${crateName} = { version = "=${crateVersion}", features = ${JSON.stringify(features)} }`;
     await writeText('Cargo.toml', formatManifest('demo', `[dependencies]\n${line}`));
     const args = ['metadata', '--format-version=1', '--filter-platform=host-tuple'];
     const json = await runCargoCommand(app.system.processRunner, args, { cwd: directory });
     const dependency = parseCargoMetadata(json).packages.find(
-      ({ name, version }) => name === crateName && version.startsWith(`${versionRange}.`),
+      ({ name, version }) => name === crateName && version === crateVersion,
     )!;
     return { packages: parseDependencyGraph(json), dependency };
   }
@@ -142,21 +142,21 @@ test.each(Object.entries(PRIVATE_DEPENDENCIES))(
 
 describe('negative controls', () => {
   test('rustc reports a re-exported dependency', async () => {
-    const { exportedCrates } = await findPublicUses('rand@0.9', ['rand_core']);
+    const { exportedCrates } = await findPublicUses('rand@0.9.5', ['rand_core']);
 
     expect(exportedCrates).toEqual(['rand_core']);
   });
 
   test('the server reports an impl for a type of the dependency', async () => {
-    const { changedMethodNames } = await findPublicUses('serde_derive@1', ['proc-macro2']);
+    const { changedMethodNames } = await findPublicUses('serde_derive@1.0.230', ['proc-macro2']);
 
     expect(changedMethodNames).toContain('eq');
   });
 
   test.each([
-    ['a macro that defines a public type', 'crossterm@0.29', 'bitflags', 'macro bitflags'],
-    ['a derive on a public type', 'kasuari@0.4', 'thiserror', 'derive Error'],
-    ['a type alias in a signature', 'signal-hook-registry@1', 'libc', 'typeAlias c_int'],
+    ['a macro that defines a public type', 'crossterm@0.29.0', 'bitflags', 'macro bitflags'],
+    ['a derive on a public type', 'kasuari@0.4.13', 'thiserror', 'derive Error'],
+    ['a type alias in a signature', 'signal-hook-registry@1.4.9', 'libc', 'typeAlias c_int'],
   ])('the server reports %s', async (_description, crateSpec, crateName, expectedName) => {
     const { unresolvedNames } = await findPublicUses(crateSpec, [crateName]);
 

@@ -15,7 +15,7 @@ const RESTART_TIMEOUT_MS = 120_000;
 const CRATES: RegistryCrate[] = [
   {
     name: 'tempfile',
-    version: '3.0.0',
+    version: '3.27.0',
     source:
       'pub fn tempdir() -> TempDir { rustix::mkdir(); TempDir }\npub struct TempDir;\nuse rustix::mkdir;',
     dependencyNames: ['rustix'],

@@ -12,7 +12,7 @@ function createPackage(
   return {
     id: name,
     name,
-    version: '3.0.0',
+    version: '3.27.0',
     isFromCratesIo: true,
     manifestPath: `/${name}/Cargo.toml`,
     libraryPath: `/${name}/src/lib.rs`,
@@ -53,8 +53,8 @@ describe('a private dependency', () => {
   });
 
   test.each([
-    ['another major version', { version: '2.2.0' }],
-    ['a version below 1 with the same first digit', { version: '0.3.0' }],
+    ['an earlier compatible release', { version: '3.26.0' }],
+    ['a later patch release', { version: '3.27.1' }],
     ['a local copy', { isFromCratesIo: false }],
   ])('is reachable through %s of its dependent', (_description, fields) => {
     expect(findNames(createProject('tempfile'), { ...TEMPFILE, ...fields }, RUSTIX)).toEqual([]);
