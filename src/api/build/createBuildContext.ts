@@ -1,14 +1,14 @@
-import { noop, once } from 'es-toolkit';
+import { once } from 'es-toolkit';
 
 import { getProjectDirectory } from '@/lib/appDirectories';
 import type { BuildProgress, CargoArtifact } from '@/lib/cargo/CargoOutputParser';
 import { explainFailure } from '@/lib/cargo/explainFailure';
-import { createTestOutputParser } from '@/lib/cargo/testOutput';
 import type { Project } from '@/lib/model/project';
 import type { OutputEvent } from '@/lib/output/outputEvent';
 
 import { configureRunner } from '../cargo/configureRunner';
 import { type DependencyStatus, fetchMissingDependencies } from '../cargo/fetch';
+import { prepareTestRun, type TestRun } from '../cargo/prepareTestRun';
 import { readWorkspace } from '../cargo/readWorkspace';
 import { type CargoListener, type ProgramInput, streamCargo } from '../cargo/streamCargo';
 import type { System } from '../System';
@@ -29,7 +29,7 @@ export interface BuildObserver {
 }
 
 export interface BuildContextOptions {
-  system: Pick<System, 'device' | 'directories' | 'processRunner'>;
+  system: Pick<System, 'device' | 'directories' | 'fileSystem' | 'processRunner'>;
   project: Project;
   jobCount: number;
   abortSignal: AbortSignal;
@@ -40,27 +40,14 @@ function createProgramListener(observer: BuildObserver): Partial<CargoListener> 
   return { onProgramStart: (input) => observer.onProgramStart('Running', input) };
 }
 
-function createTestListener(
-  observer: BuildObserver,
-  onTestResult?: () => void,
-): Partial<CargoListener> {
-  const parseTestOutput = createTestOutputParser((result) => {
-    observer.onOutputEvent({ type: 'test', result });
-    onTestResult?.();
-  });
+function createTestListener(observer: BuildObserver, testRun: TestRun): Partial<CargoListener> {
   return {
     onProgramStart(input) {
       // A test that reads stdin would otherwise wait without end.
       input.endInput();
       observer.onProgramStart('Testing');
     },
-    outputFilter: {
-      appendText(text) {
-        observer.onOutputEvent({ type: 'text', text });
-        parseTestOutput(text);
-      },
-      finishOutput: noop,
-    },
+    outputFilter: testRun.outputFilter,
   };
 }
 
@@ -79,6 +66,7 @@ export function createBuildContext(options: BuildContextOptions): BuildContext {
     observer.onOutputEvent({ type: 'text', text });
   }
 
+  const readWorkspaceOnce = once(() => readWorkspace(processRunner, cargoOptions));
   const ensureDependencies = once(() =>
     fetchMissingDependencies(system, project, cargoOptions, {
       onStatus: observer.onDependencyStatus,
@@ -87,28 +75,43 @@ export function createBuildContext(options: BuildContextOptions): BuildContext {
     }),
   );
 
+  async function createTestRun(args: string[], runOptions: RunCargoOptions): Promise<TestRun> {
+    return prepareTestRun(system, {
+      ...runOptions,
+      projectDirectory,
+      workspace: await readWorkspaceOnce(),
+      args,
+      onEvent(event) {
+        observer.onOutputEvent(event);
+        if (event.type === 'test') runOptions.onTestResult?.();
+      },
+    });
+  }
+
   async function runCargo(
     [subcommand = '', ...args]: readonly string[],
-    { env, onCompiled, onTestResult }: RunCargoOptions = {},
+    runOptions: RunCargoOptions = {},
   ): Promise<CargoArtifact[]> {
+    const { env, onCompiled } = runOptions;
     const isCompiling = subcommand !== 'clean';
     if (isCompiling) await ensureDependencies();
     startStep(isCompiling ? 'Building' : 'Cleaning');
 
+    const testRun = subcommand === 'test' ? await createTestRun(args, runOptions) : null;
     const startTimeMs = Date.now();
-    const command = await configureRunner(processRunner, {
+    const plainCommand = {
       ...cargoOptions,
       args: [subcommand, ...(isCompiling ? [MESSAGE_FORMAT_ARG] : []), ...args],
-      env: { ...env, CARGO_BUILD_JOBS: String(jobCount) },
-    });
+      env: { ...env, ...testRun?.env, CARGO_BUILD_JOBS: String(jobCount) },
+    };
+    const command = await configureRunner(processRunner, plainCommand, testRun?.wrapRunner);
     const { exitCode, ...summary } = await streamCargo(processRunner, command, {
-      ...(subcommand === 'test'
-        ? createTestListener(observer, onTestResult)
-        : createProgramListener(observer)),
+      ...(testRun ? createTestListener(observer, testRun) : createProgramListener(observer)),
       onEvent: observer.onOutputEvent,
       onProgress: observer.onProgress,
       onCompiled: () => onCompiled?.(Date.now() - startTimeMs),
     });
+    await testRun?.waitForResults();
     if (exitCode !== 0) throw new CargoExitError(exitCode, explainFailure(exitCode, summary));
     return summary.artifacts;
   }
@@ -121,7 +124,7 @@ export function createBuildContext(options: BuildContextOptions): BuildContext {
     reportProgramStart: observer.onProgramStart,
     setCommand: observer.onCommandChange,
     writeOutput,
-    readWorkspace: () => readWorkspace(processRunner, cargoOptions),
+    readWorkspace: readWorkspaceOnce,
     ensureDependencies,
     runCargo,
   };

@@ -1,91 +1,171 @@
+import { noop } from 'es-toolkit';
 import fc from 'fast-check';
 
+import { stripAnsi } from '@/lib/output/ansiLines';
 import type { TestResult } from '@/lib/output/outputEvent';
 import { splitIntoChunks } from '@tests/support/splitIntoChunks';
+import { createTextArbitrary } from '@tests/support/textArbitraries';
 
 import { createTestOutputParser } from './testOutput';
 
-const CARGO_TEST_STDOUT = `
-running 5 tests
-test tests::slow ... ignored, takes an hour
-test tests::asserts ... FAILED
-test tests::passes ... ok
-test tests::panics - should panic ... FAILED
-test tests::returns_error ... FAILED
+const EXECUTABLE = {
+  key: 'app/api',
+  crateName: 'api',
+  sourcePath: 'tests/api.rs',
+  hasCustomHarness: false,
+};
 
-failures:
+function formatEvent(type: string, fields: object) {
+  return `{ "type": "${type}", ${JSON.stringify(fields).slice(1)}\n`;
+}
 
----- tests::asserts stdout ----
-test printed ... ok
+function formatTestEvent(event: string, name: string, fields: object = {}) {
+  return formatEvent('test', { name, event, ...fields });
+}
 
-thread 'tests::asserts' (19701) panicked at src/lib.rs:11:50:
-assertion failed
+function formatPanic(threadName: string, location: string) {
+  return `\nthread '${threadName}' (7) panicked at ${location}:\nError: invalid\n`;
+}
 
----- tests::panics stdout ----
-note: test did not panic as expected at src/lib.rs:12:29
----- tests::returns_error stdout ----
-Error: "x"
+/** The output of an executable whose tests `a` and `b` are on lines 1 and 2, and have started. */
+function formatSuite(body: string, exitCode = 101) {
+  return [
+    formatEvent('executable', { event: 'started', key: EXECUTABLE.key }),
+    ...['a', 'b'].map((name, index) =>
+      formatTestEvent('discovered', name, {
+        source_path: 'tests/api.rs',
+        start_line: index + 1,
+        start_col: 1,
+      }),
+    ),
+    formatEvent('suite', { event: 'started', test_count: 2 }),
+    formatTestEvent('started', 'a'),
+    formatTestEvent('started', 'b'),
+    body,
+    formatEvent('executable', { event: 'exited', code: exitCode }),
+  ].join('');
+}
 
+function formatCustomHarness(text: string, exitCode: number) {
+  const startEvent = formatEvent('executable', { event: 'started', key: EXECUTABLE.key });
+  return startEvent + text + formatEvent('executable', { event: 'exited', code: exitCode });
+}
 
-failures:
-    tests::asserts
-    tests::panics
-    tests::returns_error
-
-test result: FAILED. 1 passed; 3 failed; 1 ignored; 0 measured; 0 filtered out; finished in 0.00s
-
-running 2 tests
-test src/lib.rs - add (line 3) ... FAILED
-test src/lib.rs - add (line 6) - compile ... ok
-
-failures:
-
----- src/lib.rs - add (line 3) stdout ----
-thread 'main' (19741) panicked at /tmp/rustdoctestw5H6cc/doctest_bundle_2024.rs:6:1:
-
-failures:
-    src/lib.rs - add (line 3)
-`;
-
-function parseResults(chunks = [CARGO_TEST_STDOUT]) {
+function parseOutput(...chunks: string[]) {
   const results: TestResult[] = [];
-  chunks.forEach(createTestOutputParser((result) => (results[result.index] = result)));
-  return results;
+  let text = '';
+  const parser = createTestOutputParser([EXECUTABLE], {
+    onEvent(event) {
+      if (event.type === 'test') results[event.result.index] = event.result;
+      if (event.type === 'text') text += event.text;
+    },
+    onDoctestFailure: noop,
+  });
+  for (const chunk of chunks) parser.appendText(chunk);
+  parser.finishOutput();
+  return { results, text: stripAnsi(text) };
 }
 
-function findResult(name: string) {
-  return parseResults().find((result) => result.name === name);
+function formatFailingSuite(stdout: string) {
+  const totals = { passed: 1, failed: 1, ignored: 0, measured: 0, filtered_out: 3, exec_time: 0.5 };
+  return formatSuite(
+    formatTestEvent('failed', 'a', { stdout }) +
+      formatTestEvent('ok', 'b') +
+      formatEvent('suite', { event: 'failed', ...totals }),
+  );
 }
 
-test('lists each test once, and not what a test printed', () => {
-  expect(parseResults().map(({ name, outcome }) => [name, outcome])).toEqual([
-    ['tests::slow', 'ignored'],
-    ['tests::asserts', 'failed'],
-    ['tests::passes', 'passed'],
-    ['tests::panics', 'failed'],
-    ['tests::returns_error', 'failed'],
-    ['src/lib.rs - add (line 3)', 'failed'],
-    ['src/lib.rs - add (line 6)', 'passed'],
-  ]);
+test('shows the events in libtest’s words', () => {
+  expect(parseOutput(formatFailingSuite('Error: 1\n')).text).toBe(`
+running 2 tests
+test a ... FAILED
+Error: 1
+
+test b ... ok
+
+test result: FAILED. 1 passed; 1 failed; 0 ignored; 0 measured; 3 filtered out; finished in 0.50s
+
+`);
 });
 
 test.each([
-  ['tests::asserts', { path: 'src/lib.rs', line: 10, column: 49 }],
-  ['tests::panics', { path: 'src/lib.rs', line: 11, column: 28 }],
-  ['src/lib.rs - add (line 3)', { path: 'src/lib.rs', line: 2, column: 0 }],
-  ['tests::returns_error', null],
-])('locates the failure of %s', (name, expectedLocation) => {
-  expect(findResult(name)?.location).toEqual(expectedLocation);
+  ['its panic', formatPanic('a', 'src/lib.rs:5:9'), { path: 'src/lib.rs', line: 4, column: 8 }],
+  [
+    'its function when the panic is outside the project',
+    formatPanic('a', '/cargo/registry/lib.rs:5:9'),
+    { path: 'tests/api.rs', line: 0, column: 0 },
+  ],
+])('links a failure to %s', (_title, stdout, expectedLocation) => {
+  expect(parseOutput(formatFailingSuite(stdout)).results[0]?.location).toEqual(expectedLocation);
 });
 
-test('attaches the output of a failed test', () => {
-  expect(findResult('tests::returns_error')?.output).toBe('Error: "x"');
+test('gives each failure its own panic under --nocapture', () => {
+  const panics = formatPanic('a', 'src/a.rs:1:1') + formatPanic('b', 'src/b.rs:1:1');
+  const events = formatTestEvent('failed', 'a') + formatTestEvent('failed', 'b');
+
+  const { results } = parseOutput(formatSuite(panics + events));
+
+  expect(results.map(({ location }) => location?.path)).toEqual(['src/a.rs', 'src/b.rs']);
 });
 
-test('produces the same results however the stream is split', () => {
+test.each([
+  [139, 'crashed with a segmentation fault'],
+  [0, 'exited with code 0'],
+])('fails the test that was running at exit code %d', (exitCode, expectedCause) => {
+  const { results } = parseOutput(formatSuite(formatTestEvent('ok', 'a'), exitCode));
+
+  expect(results).toMatchObject([
+    { name: 'a', outcome: 'passed' },
+    { name: 'b', outcome: 'failed', output: expect.stringContaining(expectedCause) },
+  ]);
+});
+
+test('fails no test when the run is stopped', () => {
+  expect(parseOutput(formatTestEvent('started', 'a')).results).toEqual([]);
+});
+
+test('reports a custom harness that fails without naming a test', () => {
+  expect(parseOutput(formatCustomHarness('bad input\n', 2)).results).toMatchObject([
+    {
+      name: 'tests/api.rs',
+      outcome: 'failed',
+      output: 'bad input\nThe test program exited with code 2.',
+    },
+  ]);
+});
+
+test('reads the results of a custom harness from text like libtest’s', () => {
+  const text = 'test a  ... FAILED\ntest bb ... ok\nfailures:\n---- a ----\nwrong\nfailures:\n';
+
+  expect(parseOutput(formatCustomHarness(text, 101)).results).toMatchObject([
+    { name: 'a', outcome: 'failed', output: 'wrong' },
+    { name: 'bb', outcome: 'passed' },
+  ]);
+});
+
+test('passes on all text that is not an event, however the stream is split', () => {
+  const textArbitrary = createTextArbitrary(['{', ' ', '{ "type": "', '"', '}', '\n', 'a'], 20);
   fc.assert(
-    fc.property(fc.array(fc.nat()), (offsets) => {
-      expect(parseResults(splitIntoChunks(CARGO_TEST_STDOUT, offsets))).toEqual(parseResults());
+    fc.property(textArbitrary, fc.array(fc.nat()), (text, offsets) => {
+      const stream = text + formatTestEvent('started', 'a') + text;
+
+      expect(parseOutput(...splitIntoChunks(stream, offsets)).text).toBe(text + text);
     }),
+  );
+});
+
+test('keeps the end of a failure’s output, wherever a huge event is cut', () => {
+  const textArbitrary = createTextArbitrary(['\\', '"', '\n', '\x01', 'u', '1', '🦀'], 8);
+  fc.assert(
+    fc.property(textArbitrary, fc.nat(10), (text, paddingLength) => {
+      const stdout = `${'x'.repeat(paddingLength)}${''.padEnd(1_200_000, `${text}\\`)}end`;
+      const stream = formatFailingSuite(stdout);
+      const cutOffset = stream.indexOf('end"') - paddingLength;
+
+      const { results } = parseOutput(stream.slice(0, cutOffset), stream.slice(cutOffset));
+
+      expect(results[0]?.output.slice(-100)).toBe(stdout.slice(-100));
+    }),
+    { numRuns: 20 },
   );
 });

@@ -11,9 +11,6 @@ import { formatStatus, readFakePackage } from './fakePackage';
 const PANIC_EXIT_CODE = 101;
 const MACRO_PATTERN = /\b(println|panic)!\("([^"]*)"/;
 
-/** The answer to the app's only `cargo test --doc`, which asks for the target and its runner. */
-const RUNNER_PROBE_OUTPUT = '--target\0aarch64-unknown-linux-gnu\0';
-
 interface FakeTest {
   name: string;
   /** Undefined when the test passes. */
@@ -73,13 +70,9 @@ function listFakeTests(path: string, source: string): FakeTest[] {
   });
 }
 
-/** Runs the tests in the root file of each target. */
+/** Runs the tests in the root file of each target, and prints events as under the app's runner. */
 export const runCargoTest: FakeProgram = (context) => {
   const { args, cwd, fileSystem, writeStderr, writeStdout } = context;
-  if (args.includes('--doc')) {
-    writeStdout(RUNNER_PROBE_OUTPUT);
-    return 0;
-  }
   replayBuild(context);
   if (args.includes('--no-run')) return 0;
   const tests = readFakePackage(context)
@@ -89,21 +82,28 @@ export const runCargoTest: FakeProgram = (context) => {
     .filter(({ name }) => !args.includes('--exact') || args.includes(name));
   const failures = tests.filter(({ panicText }) => panicText !== undefined);
 
+  /** Writes one of libtest's events, whose first field has its spacing. */
+  function writeEvent(type: 'suite' | 'test', fields: object): void {
+    writeStdout(`{ "type": "${type}", ${JSON.stringify(fields).slice(1)}\n`);
+  }
+
   writeStderr(formatStatus('Running', 'unittests'));
-  writeStdout(`\nrunning ${tests.length} tests\n`);
+  writeEvent('suite', { event: 'started', test_count: tests.length });
   for (const { name, panicText } of tests) {
-    writeStdout(`test ${name} ... ${panicText === undefined ? 'ok' : 'FAILED'}\n`);
+    writeEvent('test', { event: 'started', name });
+    writeEvent('test', {
+      event: panicText === undefined ? 'ok' : 'failed',
+      name,
+      stdout: panicText,
+    });
   }
-  const counts = `${tests.length - failures.length} passed; ${failures.length} failed`;
-  if (failures.length === 0) {
-    writeStdout(`\ntest result: ok. ${counts}\n`);
-    return 0;
-  }
-  const reports = failures.map(
-    ({ name, panicText = '' }) => `---- ${name} stdout ----\n${panicText}`,
-  );
-  const names = failures.map(({ name }) => `    ${name}\n`);
-  writeStdout(`\nfailures:\n\n${reports.join('\n')}\nfailures:\n${names.join('')}`);
-  writeStdout(`\ntest result: FAILED. ${counts}\n`);
-  return PANIC_EXIT_CODE;
+  writeEvent('suite', {
+    event: failures.length === 0 ? 'ok' : 'failed',
+    passed: tests.length - failures.length,
+    failed: failures.length,
+    ignored: 0,
+    measured: 0,
+    filtered_out: 0,
+  });
+  return failures.length === 0 ? 0 : PANIC_EXIT_CODE;
 };
