@@ -1,6 +1,7 @@
 import { buf as computeCrc32 } from 'crc-32';
 
 import type { SavedText } from '@/lib/documents/fileState';
+import { getPositionAtOffset } from '@/lib/documents/positions';
 import { decodeText, encodeText, type FormattedText } from '@/lib/documents/textFormat';
 import { UserError } from '@/lib/errors';
 import type { FileSystemService } from '@/services/FileSystemService';
@@ -24,10 +25,21 @@ function assertFileSizeWithinLimit(sizeBytes: number): void {
 }
 
 function assertLineCountWithinLimit({ content }: FormattedText): void {
-  if (content.lines > MAX_LINE_COUNT) {
+  // The editor shows an empty line after the last line break, which is no line of the file.
+  const lineCount = content.line(content.lines).length === 0 ? content.lines - 1 : content.lines;
+  if (lineCount > MAX_LINE_COUNT) {
     const limit = MAX_LINE_COUNT.toLocaleString('en-US');
     throw new UserError(`It is longer than the editor’s limit of ${limit} lines.`);
   }
+}
+
+/** A NUL, which only a paste can bring in, would make the file count as binary. */
+function assertNoNulCharacter(bytes: Uint8Array, { content }: FormattedText): void {
+  if (!bytes.includes(0)) return;
+  const { line, column } = getPositionAtOffset(content, content.toString().indexOf('\0'));
+  throw new UserError(
+    `Line ${line + 1} has a NUL character at column ${column + 1}. Delete it, or write it as \\0.`,
+  );
 }
 
 /** Resolves to null for a missing file. Throws a `UserError` for one that the editor refuses. */
@@ -65,9 +77,10 @@ export async function writeTextFile(
   text: FormattedText,
 ): Promise<number> {
   const bytes = encodeText(text);
-  // Past a limit, the editor could not open the file again.
+  // The editor must be able to open the file again.
   assertFileSizeWithinLimit(bytes.length);
   assertLineCountWithinLimit(text);
+  assertNoNulCharacter(bytes, text);
   await fileSystem.writeFileAtomically(path, bytes);
   return computeCrc32(bytes);
 }

@@ -8,7 +8,7 @@ describe('opening', () => {
     ['binary', new Uint8Array([0x7f, 0x45, 0x4c, 0x46, 0]), 'binary'],
     ['Latin-1', new Uint8Array([0x63, 0x61, 0x66, 0xe9]), 'not UTF-8'],
     ['oversized', new Uint8Array(5 * 1024 * 1024 + 1).fill(0x61), 'limit of 5 MB'],
-    ['overlong', new Uint8Array(200_000).fill(0x0a), 'limit of 200,000 lines'],
+    ['overlong', new Uint8Array(200_001).fill(0x0a), 'limit of 200,000 lines'],
   ])('a %s file names the cause and adds no tab', async (_kind, bytes, expectedCause) => {
     const { getToast, listTabs, openFile } = await startEditing({ [MAIN]: '', 'data.txt': bytes });
 
