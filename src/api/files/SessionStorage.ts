@@ -2,12 +2,12 @@ import { basename } from 'pathe';
 import { z } from 'zod';
 
 import { getProjectDataDirectory } from '@/lib/appDirectories';
+import { parseRecoveryFile, type RecoveryCopy } from '@/lib/documents/recoveryFormat';
 import { decodeUtf8, encodeUtf8 } from '@/lib/utf8';
 
 import { createRecordCollection, type RecordCollection } from '../records/RecordCollection';
 import type { System } from '../System';
 
-const RECOVERY_FORMAT_VERSION = 1;
 const RECOVERY_FILE_EXTENSION = '.json';
 
 /** Paths are relative to the project's directory, so they survive its rename. */
@@ -16,24 +16,7 @@ const tabsRecordSchema = z.object({
   activePath: z.string().nullable(),
 });
 
-/** It names its own project and file, so that it can be restored without any record. */
-const recoveryCopySchema = z.object({
-  projectName: z.string(),
-  path: z.string(),
-  /** The unsaved text, with the file's own line endings and BOM. */
-  text: z.string(),
-  /** `OpenFile.savedChecksum`: identifies the version of the file that `text` is an edit of. */
-  savedChecksum: z.int(),
-  writtenAt: z.iso.datetime(),
-});
-
-const recoveryFileSchema = z.object({
-  formatVersion: z.literal(RECOVERY_FORMAT_VERSION),
-  data: recoveryCopySchema,
-});
-
 export type TabsRecord = z.infer<typeof tabsRecordSchema>;
-export type RecoveryCopy = z.infer<typeof recoveryCopySchema>;
 
 /** What the editor needs to continue after the death of the app. */
 export interface SessionStorage {
@@ -42,7 +25,10 @@ export interface SessionStorage {
   /** Resolves to the ids of the files that have a recovery copy. */
   listRecoveryCopies: (projectId: string) => Promise<string[]>;
   readRecoveryCopy: (projectId: string, fileId: string) => Promise<RecoveryCopy>;
-  writeRecoveryCopy: (projectId: string, fileId: string, copy: RecoveryCopy) => Promise<void>;
+  /** Replaces the copy atomically with the result of `serializeSnapshot`. */
+  writeRecoverySnapshot: (projectId: string, fileId: string, snapshot: string) => Promise<void>;
+  /** Appends the result of `serializeJournalEntry`. A failure can leave a part of it. */
+  appendRecoveryEntry: (projectId: string, fileId: string, entry: string) => Promise<void>;
   deleteRecoveryCopy: (projectId: string, fileId: string) => Promise<void>;
 }
 
@@ -67,14 +53,15 @@ export function createSessionStorage({
         .map(({ name }) => basename(name, RECOVERY_FILE_EXTENSION));
     },
     async readRecoveryCopy(projectId, fileId) {
-      const json = decodeUtf8(await fileSystem.readFile(getCopyPath(projectId, fileId)));
-      return recoveryFileSchema.parse(JSON.parse(json)).data;
+      const bytes = await fileSystem.readFile(getCopyPath(projectId, fileId));
+      return parseRecoveryFile(decodeUtf8(bytes));
     },
-    async writeRecoveryCopy(projectId, fileId, copy) {
-      const json = JSON.stringify({ formatVersion: RECOVERY_FORMAT_VERSION, data: copy });
+    async writeRecoverySnapshot(projectId, fileId, snapshot) {
       await fileSystem.createDirectory(getRecoveryDirectory(projectId));
-      await fileSystem.writeFileAtomically(getCopyPath(projectId, fileId), encodeUtf8(json));
+      await fileSystem.writeFileAtomically(getCopyPath(projectId, fileId), encodeUtf8(snapshot));
     },
+    appendRecoveryEntry: (projectId, fileId, entry) =>
+      fileSystem.appendFile(getCopyPath(projectId, fileId), encodeUtf8(entry)),
     deleteRecoveryCopy: (projectId, fileId) =>
       fileSystem.deletePath(getCopyPath(projectId, fileId)),
   };

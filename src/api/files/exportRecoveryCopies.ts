@@ -1,12 +1,13 @@
 import { sortBy } from 'es-toolkit';
 
+import type { RecoveryCopy } from '@/lib/documents/recoveryFormat';
+import { encodeText } from '@/lib/documents/textFormat';
 import { getParentDirectory } from '@/lib/paths';
 import { findUniqueName } from '@/lib/uniqueName';
-import { encodeUtf8 } from '@/lib/utf8';
 
 import type { System } from '../System';
 import { runInStagingDirectory } from '../workspace/staging';
-import type { RecoveryCopy, SessionStorage } from './SessionStorage';
+import type { SessionStorage } from './SessionStorage';
 
 interface ExportedCopies {
   projectName: string;
@@ -31,15 +32,15 @@ function writeCopies(system: System, copies: RecoveryCopy[], directoryName: stri
     for (const copy of sortBy(copies, ['writtenAt'])) {
       const path = `${stagingDirectory}/${copy.path}`;
       await fileSystem.createDirectory(getParentDirectory(path));
-      await fileSystem.writeFileAtomically(path, encodeUtf8(copy.text));
+      await fileSystem.writeFileAtomically(path, encodeText(copy));
     }
     await fileSystem.movePath(stagingDirectory, `${directories.workspace}/${directoryName}`);
   });
 }
 
 /**
- * Writes a project's recovery copies as plain files into a new directory of the workspace.
- * Resolves to null when the project has no copy.
+ * Writes a project's unsaved text as plain files into a new directory of the workspace.
+ * Resolves to null when the project has none.
  */
 export async function exportRecoveryCopies(
   system: System,
@@ -47,7 +48,8 @@ export async function exportRecoveryCopies(
   projectId: string,
 ): Promise<ExportedCopies | null> {
   const fileIds = await storage.listRecoveryCopies(projectId);
-  const copies = await Promise.all(fileIds.map((id) => storage.readRecoveryCopy(projectId, id)));
+  const allCopies = await Promise.all(fileIds.map((id) => storage.readRecoveryCopy(projectId, id)));
+  const copies = allCopies.filter(({ isDirty }) => isDirty);
   const projectName = copies[0]?.projectName;
   if (projectName === undefined) return null;
 

@@ -1,4 +1,5 @@
 import { type ChangeDesc, MapMode, RangeSet, RangeValue, Text } from '@codemirror/state';
+import { isEqual } from 'es-toolkit';
 
 import { UserError } from '@/lib/errors';
 import { encodeUtf8 } from '@/lib/utf8';
@@ -14,6 +15,11 @@ export interface TextFormat {
   minorityLineBreaks: RangeSet<RangeValue>;
 }
 
+/** A `TextFormat` as plain data. */
+interface SerializedTextFormat extends Omit<TextFormat, 'minorityLineBreaks'> {
+  minorityLineBreaks: number[];
+}
+
 export interface FormattedText {
   content: Text;
   textFormat: TextFormat;
@@ -27,6 +33,18 @@ class LineBreakMarker extends RangeValue {
 }
 
 const LINE_BREAK_MARKER = new LineBreakMarker();
+
+function createLineBreakSet(offsets: number[]): RangeSet<RangeValue> {
+  return RangeSet.of(offsets.map((offset) => LINE_BREAK_MARKER.range(offset)));
+}
+
+function listLineBreakOffsets(lineBreaks: RangeSet<RangeValue>): number[] {
+  const offsets: number[] = [];
+  for (const cursor = lineBreaks.iter(); cursor.value !== null; cursor.next()) {
+    offsets.push(cursor.from);
+  }
+  return offsets;
+}
 
 /** Splits at LF and CRLF. A lone CR is an ordinary character, as it is to rustc. */
 export function createDocument(text: string): Text {
@@ -47,9 +65,7 @@ function detectLineEndings(text: string): Omit<TextFormat, 'hasBom'> {
   const minorityOffsets = isMostlyCrlf ? lfOffsets : crlfOffsets;
   return {
     lineEnding: isMostlyCrlf ? '\r\n' : '\n',
-    minorityLineBreaks: RangeSet.of(
-      minorityOffsets.map((offset) => LINE_BREAK_MARKER.range(offset)),
-    ),
+    minorityLineBreaks: createLineBreakSet(minorityOffsets),
   };
 }
 
@@ -79,10 +95,7 @@ function restoreLineEndings({ content, textFormat }: FormattedText): string {
   if (lineEnding === '\n' && minorityLineBreaks.size === 0) return text;
 
   const minorityEnding = lineEnding === '\n' ? '\r\n' : '\n';
-  const minorityOffsets = new Set<number>();
-  minorityLineBreaks.between(0, content.length, (offset) => {
-    minorityOffsets.add(offset);
-  });
+  const minorityOffsets = new Set(listLineBreakOffsets(minorityLineBreaks));
   return text.replace(/\n/g, (_lineBreak, offset: number) =>
     minorityOffsets.has(offset) ? minorityEnding : lineEnding,
   );
@@ -99,4 +112,16 @@ export function encodeText(text: FormattedText): Uint8Array {
 export function mapTextFormat(textFormat: TextFormat, changes: ChangeDesc): TextFormat {
   if (textFormat.minorityLineBreaks.size === 0) return textFormat;
   return { ...textFormat, minorityLineBreaks: textFormat.minorityLineBreaks.map(changes) };
+}
+
+export function serializeTextFormat(textFormat: TextFormat): SerializedTextFormat {
+  return { ...textFormat, minorityLineBreaks: listLineBreakOffsets(textFormat.minorityLineBreaks) };
+}
+
+export function deserializeTextFormat(data: SerializedTextFormat): TextFormat {
+  return { ...data, minorityLineBreaks: createLineBreakSet(data.minorityLineBreaks) };
+}
+
+export function isSameTextFormat(first: TextFormat, second: TextFormat): boolean {
+  return isEqual(serializeTextFormat(first), serializeTextFormat(second));
 }

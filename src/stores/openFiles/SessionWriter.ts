@@ -2,13 +2,13 @@ import { isEqual } from 'es-toolkit';
 
 import type { SessionStorage, TabsRecord } from '@/api/files/SessionStorage';
 import { createBatchTimer } from '@/lib/BatchTimer';
+import { createDisposableStore } from '@/lib/DisposableStore';
 import type { OpenFile } from '@/lib/documents/OpenFile';
-import { serializeText } from '@/lib/documents/textFormat';
 import { getRelativePath } from '@/lib/paths';
 import { createSerialQueue } from '@/lib/serialQueue';
 
-import { getProject } from '../projects/ProjectsState';
 import { type OpenFilesContext, resolveProjectDirectory } from './OpenFilesContext';
+import { createRecoveryWriter } from './RecoveryWriter';
 import { selectActiveFile } from './selectors';
 
 /** The most typing that a crash in the foreground can lose. Further typing does not extend it. */
@@ -39,14 +39,6 @@ async function waitForAll(tasks: Promise<void>[]): Promise<void> {
   await Promise.all(tasks);
 }
 
-function hasSameRecoveryCopy(file: OpenFile, copiedFile: OpenFile | undefined): boolean {
-  return (
-    file.content === copiedFile?.content &&
-    file.path === copiedFile.path &&
-    file.savedChecksum === copiedFile.savedChecksum
-  );
-}
-
 export function createSessionWriter(
   context: OpenFilesContext,
   storage: SessionStorage,
@@ -55,32 +47,12 @@ export function createSessionWriter(
   // Separate from the disk queue, so that a slow save does not delay a recovery copy.
   const enqueueWrite = createSerialQueue();
   const sessions = new Map<string, ProjectSession>();
-  /** Each file that has a recovery copy, by id, as it was when the copy was written. */
-  const copiedFiles = new Map<string, OpenFile>();
+  const recoveryWriter = createRecoveryWriter(context, storage);
   const flushTimer = createBatchTimer(FLUSH_DELAY_MS, () => void flushSession());
   let isFailing = false;
 
   function getStoredPath({ projectId, path }: OpenFile): string {
     return getRelativePath(resolveProjectDirectory(context, projectId), path);
-  }
-
-  async function writeRecoveryCopy(file: OpenFile): Promise<void> {
-    if (!file.isDirty || hasSameRecoveryCopy(file, copiedFiles.get(file.id))) return;
-    await storage.writeRecoveryCopy(file.projectId, file.id, {
-      projectName: getProject(projects.getState(), file.projectId).name,
-      path: getStoredPath(file),
-      text: serializeText(file),
-      savedChecksum: file.savedChecksum,
-      writtenAt: new Date().toISOString(),
-    });
-    copiedFiles.set(file.id, file);
-  }
-
-  async function deleteObsoleteCopy({ id, projectId }: OpenFile): Promise<void> {
-    if (table.getFile(id)?.isDirty) return;
-    // The copies of a removed project are left to `recoverOrphanedText`.
-    if (sessions.has(projectId)) await storage.deleteRecoveryCopy(projectId, id);
-    copiedFiles.delete(id);
   }
 
   async function writeTabsRecord(session: ProjectSession, allFiles: OpenFile[]): Promise<void> {
@@ -107,10 +79,7 @@ export function createSessionWriter(
     const files = Object.values(table.getState().files);
     const projectSessions = [...sessions.values()];
     try {
-      await waitForAll([
-        ...files.map(writeRecoveryCopy),
-        ...[...copiedFiles.values()].map(deleteObsoleteCopy),
-      ]);
+      await waitForAll(recoveryWriter.updateCopies());
       await waitForAll(projectSessions.map((session) => writeTabsRecord(session, files)));
       isFailing = false;
     } catch (error) {
@@ -134,7 +103,7 @@ export function createSessionWriter(
   return {
     addProject(projectId, activeFileId, recoveredFiles) {
       sessions.set(projectId, { projectId, activeFileId });
-      for (const file of recoveredFiles) copiedFiles.set(file.id, file);
+      recoveredFiles.forEach(recoveryWriter.addRecoveredFile);
     },
     hasProject: (projectId) => sessions.has(projectId),
     getLastActiveFileId: (projectId) => sessions.get(projectId)?.activeFileId ?? null,
@@ -143,9 +112,6 @@ export function createSessionWriter(
       return enqueueWrite(() => storage.tabsRecords.deleteRecord(projectId));
     },
     flushSession,
-    dispose() {
-      unsubscribe();
-      flushTimer.cancelTimer();
-    },
+    dispose: createDisposableStore(unsubscribe, flushTimer.cancelTimer, recoveryWriter).dispose,
   };
 }

@@ -1,12 +1,12 @@
-import { orderBy, uniq, uniqBy } from 'es-toolkit';
+import { noop, orderBy, uniq, uniqBy } from 'es-toolkit';
 import { basename } from 'pathe';
 
-import type { RecoveryCopy, SessionStorage, TabsRecord } from '@/api/files/SessionStorage';
+import type { SessionStorage, TabsRecord } from '@/api/files/SessionStorage';
 import { readTextFile } from '@/api/files/textFiles';
 import { createOpenFile, markFileSaved, updateOpenFile } from '@/lib/documents/fileState';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import { getOffsetAtPosition } from '@/lib/documents/positions';
-import { parseText } from '@/lib/documents/textFormat';
+import type { RecoveryCopy } from '@/lib/documents/recoveryFormat';
 import { normalizePath } from '@/lib/paths';
 
 import { loadFile, type OpenFilesContext, resolveProjectDirectory } from './OpenFilesContext';
@@ -64,10 +64,7 @@ export async function readSession(
   async function recoverFile(id: string, copy: RecoveryCopy): Promise<OpenFile> {
     const path = resolvePath(copy.path);
     const identity = { id, projectId, path, isReadOnly: false };
-    const file = createOpenFile(identity, {
-      ...parseText(copy.text),
-      checksum: copy.savedChecksum,
-    });
+    const file = createOpenFile(identity, { ...copy, checksum: copy.savedChecksum });
     const savedText = await readTextFile(fileSystem, path).catch(() => null);
     if (savedText?.checksum === copy.savedChecksum || savedText?.content.eq(file.content)) {
       return markFileSaved(file, savedText);
@@ -81,7 +78,9 @@ export async function readSession(
     for (const fileId of await storage.listRecoveryCopies(projectId)) {
       const reading = storage.readRecoveryCopy(projectId, fileId);
       const copy = await reportFailure('Cannot recover unsaved text', reading);
-      if (copy !== null) copies.push({ ...copy, fileId });
+      if (copy?.isDirty) copies.push({ ...copy, fileId });
+      // A saved copy that stays behind is ignored at the next start too.
+      else if (copy !== null) await storage.deleteRecoveryCopy(projectId, fileId).catch(noop);
     }
     // A file has two copies when an earlier start could not read the first.
     const newestCopies = uniqBy(orderBy(copies, ['writtenAt'], ['desc']), ({ path }) => path);
