@@ -40,8 +40,10 @@ function createLineBreakSet(offsets: number[]): RangeSet<RangeValue> {
 
 function listLineBreakOffsets(lineBreaks: RangeSet<RangeValue>): number[] {
   const offsets: number[] = [];
-  for (const cursor = lineBreaks.iter(); cursor.value !== null; cursor.next()) {
+  const cursor = lineBreaks.iter();
+  while (cursor.value !== null) {
     offsets.push(cursor.from);
+    cursor.next();
   }
   return offsets;
 }

@@ -43,7 +43,7 @@ export function createSessionWriter(
   context: OpenFilesContext,
   storage: SessionStorage,
 ): SessionWriter {
-  const { feedback, projects, table } = context;
+  const { feedback, table } = context;
   // Separate from the disk queue, so that a slow save does not delay a recovery copy.
   const enqueueWrite = createSerialQueue();
   const sessions = new Map<string, ProjectSession>();
