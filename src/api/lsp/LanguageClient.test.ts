@@ -2,32 +2,14 @@ import { type ChangeSpec, EditorState } from '@codemirror/state';
 import { delay, identity } from 'es-toolkit';
 import * as lsp from 'vscode-languageserver-protocol';
 
-import { createFakeFileSystem } from '@dev/fake/fakeFileSystem';
 import { registerCleanup } from '@tests/support/cleanup';
-
-import { FULL_SCOPE } from './AnalysisScope';
-import { type ByteConnection, createByteConnection } from './connection';
-import { createLanguageClient } from './LanguageClient';
+import { createClientFixture } from '@tests/support/languageClient';
 
 const PATH = '/demo/main.rs';
 const QUERY = new lsp.RequestType<object, string, unknown>('query');
 
 function createFixture() {
-  const server: ByteConnection = createByteConnection((bytes) => receiveBytes(bytes));
-  const { connection, receiveBytes } = createByteConnection(server.receiveBytes);
-  registerCleanup(() => connection.dispose());
-  const client = createLanguageClient({
-    connection,
-    capabilities: {},
-    scope: FULL_SCOPE,
-    fileSystem: createFakeFileSystem(),
-    stdSources: {
-      serverDirectory: '/std',
-      getServerPath: identity,
-      getUserPath: identity,
-      expandDocumentation: jest.fn(),
-    },
-  });
+  const { client, connection, server } = createClientFixture();
   let state = EditorState.create({ doc: 'a\nb' });
   let version = 1;
   client.documents.openDocument({ path: PATH, content: state.doc, version });
@@ -38,7 +20,7 @@ function createFixture() {
     version++;
     client.documents.changeDocument({ path: PATH, content: state.doc, version }, transaction);
   }
-  return { client, connection, server: server.connection, editText };
+  return { client, connection, server, editText };
 }
 
 function createContentModifiedError() {
