@@ -108,7 +108,9 @@ export function createRefactoringActions(context: LanguageToolsContext): Refacto
     const tabStops = locateTabStops(operations, oldFile);
     if (nameOffset !== undefined) {
       dispatchTransaction(file.id, { selection: { anchor: nameOffset }, scrollIntoView: true });
-      await showRenamePrompt();
+      // The server cannot rename in code that `cfg` turns off, which leaves the cursor on the name.
+      const panel = await runQuery('Cannot rename', prepareRename);
+      if (panel) setState({ panel });
     } else if (tabStops.length > 0) {
       dispatchTransaction(file.id, enterTabStops(file.editorState, tabStops));
     }
@@ -127,7 +129,7 @@ export function createRefactoringActions(context: LanguageToolsContext): Refacto
     client: LanguageClient,
     file: OpenFile,
     abortSignal: AbortSignal,
-  ): Promise<RenamePanel> {
+  ): Promise<RenamePanel | null> {
     const location = getSymbolLocation(file);
     // The server accepts a foreign name here, and refuses it only when given the new one.
     const declarations = await requestLocations(client, 'declaration', location, abortSignal);
@@ -140,20 +142,14 @@ export function createRefactoringActions(context: LanguageToolsContext): Refacto
     }
 
     const range = await requestRenameRange(client, location, abortSignal);
-    if (range === null) throw new UserError('There is no name at the cursor.');
+    if (range === null) return null;
     const { from, to } = getOffsetRange(file.content, range);
     return { type: 'rename', file, name: file.content.sliceString(from, to) };
-  }
-
-  async function showRenamePrompt(): Promise<void> {
-    const panel = await runQuery('Cannot rename', prepareRename);
-    if (panel) setState({ panel });
   }
 
   return {
     applyCodeAction,
     applyCompilerFix: (fix) => applyCodeAction(convertCompilerFix(fix)),
-    showRenamePrompt,
 
     async showCodeActions() {
       const actions = await runQuery('Cannot list code actions', async (client, file, signal) => {
@@ -171,6 +167,12 @@ export function createRefactoringActions(context: LanguageToolsContext): Refacto
       });
       if (actions?.length === 0) feedback.getState().showToast('No code actions here');
       else if (actions) setState({ panel: { type: 'codeActions', actions } });
+    },
+
+    async showRenamePrompt() {
+      const panel = await runQuery('Cannot rename', prepareRename);
+      if (panel === null) feedback.getState().showToast('Nothing to rename here');
+      else if (panel) setState({ panel });
     },
 
     async renameSymbol(panel, typedName) {

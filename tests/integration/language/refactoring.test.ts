@@ -104,6 +104,17 @@ test.each([
   expect(session.getActiveFile().content.toString().match(new RegExp(name, 'g'))).toHaveLength(2);
 });
 
+test('an extraction in inactive code reports no failure', async () => {
+  const code = '#[cfg(windows)] impl Size { fn add() { let a = $11 + 2$0; } }';
+  const action = await findCodeAction(code, /^Extract into variable/);
+  session.stores.feedback.getState().dismissToast();
+
+  await session.tools.applyCodeAction(action);
+
+  expect(session.getMarkedText()).toContain('let $0var_name');
+  expect(session.getToast()).toBeUndefined();
+});
+
 test('Inline of a selected call leaves a cursor', async () => {
   const code =
     'struct N; impl N { fn double(&self, n: u8) -> u8 { n * 2 } } fn main() { N.$1double$0(3); }';
@@ -148,6 +159,14 @@ test('offers the current name in the rename prompt', async () => {
   await session.tools.showRenamePrompt();
 
   expect(session.getPanel('rename').name).toBe('total');
+});
+
+test('says that a keyword cannot be renamed', async () => {
+  await session.setText('f$0n main() {}');
+
+  await session.tools.showRenamePrompt();
+
+  expect(session.getToast()).toBe('Nothing to rename here');
 });
 
 test('renames across files', async () => {

@@ -1,6 +1,6 @@
 import * as lsp from 'vscode-languageserver-protocol';
 
-import { UserError } from '@/lib/errors';
+import { getErrorMessage, UserError } from '@/lib/errors';
 import type { RefactoringOperation } from '@/lib/language/refactoring';
 import type { FileLocation, TextRange } from '@/lib/model/position';
 
@@ -8,17 +8,27 @@ import { decodeRange } from '../conversions';
 import type { LanguageClient } from '../LanguageClient';
 import { requestWorkspaceEdit } from './workspaceEdit';
 
+const UNKNOWN_NAME_MESSAGE = 'No references found at position';
+
 const ALIAS_PATTERN = /^ ?as /;
 
-/** Resolves to the range of the name at `location`. Rejects with why it cannot be renamed. */
+/**
+ * Resolves to the range of the name at `location`, or to null when the server knows none there.
+ * Rejects with why a name cannot be renamed.
+ */
 export async function requestRenameRange(
   client: LanguageClient,
   location: FileLocation,
   abortSignal?: AbortSignal,
 ): Promise<TextRange | null> {
   const params = client.encodeLocation(location);
-  const range = await client.sendUserRequest(lsp.PrepareRenameRequest.type, params, abortSignal);
-  return lsp.Range.is(range) ? decodeRange(range) : null;
+  try {
+    const range = await client.sendUserRequest(lsp.PrepareRenameRequest.type, params, abortSignal);
+    return lsp.Range.is(range) ? decodeRange(range) : null;
+  } catch (error) {
+    if (getErrorMessage(error) === UNKNOWN_NAME_MESSAGE) return null;
+    throw error;
+  }
 }
 
 function addsAlias(edit: lsp.WorkspaceEdit | null): boolean {
