@@ -46,8 +46,9 @@ function createSimulatedKeyboard(isEnabled: boolean): SoftKeyboardService {
     new MutationObserver(updatePanel).observe(document.body, { childList: true, subtree: true });
   }
   return {
+    isOpen: () => panelHeight > 0,
     getHeight: () => panelHeight,
-    onHeightChange: heightChanged.subscribe,
+    onChange: heightChanged.subscribe,
   };
 }
 

@@ -35,8 +35,9 @@ export async function renderApp<Fixture = undefined>(options: RenderOptions<Fixt
       routes={getMockContext('./app')}
       KeyboardInput={TestKeyboardInput}
       softKeyboard={{
+        isOpen: () => keyboardHeight > 0,
         getHeight: () => keyboardHeight,
-        onHeightChange: keyboardHeightChanged.subscribe,
+        onChange: keyboardHeightChanged.subscribe,
       }}
     />,
   );

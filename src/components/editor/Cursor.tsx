@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { useEditorContext } from '@/hooks/editor/editorContext';
 import { useEditor } from '@/hooks/editor/useEditor';
 import { useCursorPosition } from '@/hooks/editor/useSelectionPositions';
-import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import { useTheme } from '@/hooks/useTheme';
 import { getCellRectangle } from '@/lib/grid/geometry';
 
@@ -15,7 +15,7 @@ const BLINK_INTERVAL_MS = 500;
 function BlinkingBar(): ReactNode {
   const editor = useEditor();
   const { colors } = useTheme();
-  const isBlinking = useKeyboardHeight() > 0;
+  const isBlinking = useIsKeyboardOpen();
   const opacity = useSharedValue(1);
   const blinkStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 

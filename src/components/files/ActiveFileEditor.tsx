@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 
 import { useIsCompactLayout } from '@/hooks/files/useIsCompactLayout';
 import { useAppStore } from '@/hooks/useApp';
-import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 
 import { CodeEditor } from '../editor/CodeEditor';
 import { EditorProvider } from '../editor/EditorProvider';
@@ -24,7 +24,7 @@ interface ActiveFileEditorProps {
 }
 
 function FileToolbar({ isCompact }: { isCompact: boolean }): ReactNode {
-  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const isKeyboardOpen = useIsKeyboardOpen();
   const isFindFocused = useAppStore('find', (state) => state.hasFocus);
   if (isCompact && isFindFocused) return null;
   return (

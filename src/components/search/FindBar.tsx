@@ -104,7 +104,7 @@ export function FindBar(): ReactNode {
   }
 
   function hideBar(): void {
-    const isKeyboardOpen = softKeyboard.getHeight() > 0;
+    const isKeyboardOpen = softKeyboard.isOpen();
     closeFind();
     // Android hides the keyboard when the focused field unmounts, so the editor asks afterwards.
     if (isKeyboardOpen && !isReadOnly) requestAnimationFrame(editor.showKeyboard);

@@ -38,7 +38,7 @@ export function SessionView({ session }: { session: TerminalSession }): ReactNod
 
   // The keyboard stays open when the user switches sessions.
   const takeKeyboardFocus = useEffectEvent(() => {
-    if (softKeyboard.getHeight() > 0) input.showKeyboard();
+    if (softKeyboard.isOpen()) input.showKeyboard();
   });
   useEffect(() => takeKeyboardFocus(), []);
 

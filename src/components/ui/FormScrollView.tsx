@@ -29,7 +29,7 @@ export function FormScrollView({
   const viewportRef = useRef({ offset: 0, height: 0 });
 
   function revealFocusedInput(): void {
-    if (contentRef.current === null || softKeyboard.getHeight() === 0) return;
+    if (contentRef.current === null || !softKeyboard.isOpen()) return;
     focusedInputRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const viewport = viewportRef.current;
       const offset = Math.min(top - LABEL_MARGIN, top + height + FOOTER_MARGIN - viewport.height);

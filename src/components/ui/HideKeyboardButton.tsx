@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 
 import { HIDE_KEYBOARD_ICON } from './hideKeyboardIcon';
 import { IconButton } from './IconButton';
 
 /** The way back to the top bar. Renders nothing while the keyboard is closed. */
 export function HideKeyboardButton({ onPress }: { onPress: () => void }): ReactNode {
-  if (useKeyboardHeight() === 0) return null;
+  if (!useIsKeyboardOpen()) return null;
   return <IconButton icon={HIDE_KEYBOARD_ICON} label="Hide keyboard" onPress={onPress} />;
 }

@@ -2,44 +2,50 @@ import { createEmitter } from '@/lib/emitter';
 
 import type { SoftKeyboardService } from '../SoftKeyboardService';
 
-/** Keeps the keyboard's height from events, since no library lets JavaScript query it. */
+interface HeightReport {
+  height: number;
+  includesNavigationBar: boolean;
+}
+
+/** Keeps the keyboard's state from events, since no library lets JavaScript query it. */
 interface KeyboardHeightTracker {
   service: SoftKeyboardService;
-  /** Without `height`, the keyboard has the height that it had when it was last open. */
-  recordShow: (height?: number) => void;
+  recordShow: (report: HeightReport) => void;
   recordHide: () => void;
 }
 
 export function createKeyboardHeightTracker(): KeyboardHeightTracker {
-  const heightChanged = createEmitter();
-  let currentHeight = 0;
-  let lastOpenHeight = 0;
+  const changes = createEmitter();
+  /** Null while the keyboard is closed. */
+  let currentReport: HeightReport | null = null;
   let listenerCount = 0;
 
-  function setHeight(height: number): void {
-    if (height === currentHeight) return;
-    currentHeight = height;
-    heightChanged.emitEvent();
+  function setReport(report: HeightReport | null): void {
+    currentReport = report;
+    changes.emitEvent();
   }
 
   return {
     service: {
-      getHeight: () => currentHeight,
-      onHeightChange(listener) {
-        const unsubscribe = heightChanged.subscribe(listener);
+      isOpen: () => currentReport !== null,
+      getHeight(navigationBarHeight) {
+        if (currentReport === null) return 0;
+        const { height, includesNavigationBar } = currentReport;
+        if (includesNavigationBar) return height;
+        return height > 0 ? height + navigationBarHeight : 0;
+      },
+      onChange(listener) {
+        const unsubscribe = changes.subscribe(listener);
         listenerCount++;
         return () => {
           unsubscribe();
           listenerCount--;
           // A destroyed activity unmounts every listener, and closes the keyboard with no event.
-          if (listenerCount === 0) setHeight(0);
+          if (listenerCount === 0) setReport(null);
         };
       },
     },
-    recordShow(height = lastOpenHeight) {
-      lastOpenHeight = height;
-      setHeight(height);
-    },
-    recordHide: () => setHeight(0),
+    recordShow: setReport,
+    recordHide: () => setReport(null),
   };
 }
