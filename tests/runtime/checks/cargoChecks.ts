@@ -26,6 +26,17 @@ export function defineCargoChecks(getSandbox: () => Sandbox) {
     expect(output).toBe('Hello, phone!');
   });
 
+  // While cargo replaces the binary, a concurrent `cargo run` cannot start it.
+  test('leaves the binary in place when nothing has changed', async () => {
+    const output = await runInPackage(`
+      cargo build
+      exec 3< target/debug/hello
+      cargo build
+      stat --format=%h - <&3`);
+
+    expect(output).toBe('1');
+  });
+
   test('builds C from build.rs, and a proc macro', async () => {
     const { copyFixture, runScript } = getSandbox();
 

@@ -3,6 +3,7 @@
 
 #include <errno.h>
 #include <fcntl.h>
+#include <stdbool.h>
 #include <stdio.h>
 #include <stdlib.h>
 #include <string.h>
@@ -12,6 +13,8 @@
 
 #include "interpose.h"
 #include "path_mapping.h"
+
+#define NANOSECONDS_PER_SECOND 1000000000ULL
 
 // A path with the directory that it is relative to.
 struct location {
@@ -89,10 +92,14 @@ static int copy_entry(struct location source, struct location target, int link_f
   return S_ISREG(status.st_mode) ? copy_regular_file(source, &status, target) : EPERM;
 }
 
+static bool is_program_named(const char *name) {
+  return strcmp(basename(get_program_path()), name) == 0;
+}
+
 INTERPOSE int linkat(int source_directory_fd, const char *source_path, int target_directory_fd,
                      const char *target_path, int flags) {
   // git rejects a link whose inode differs from its source, but copies by itself when link fails.
-  if (strcmp(basename(get_program_path()), "git") == 0) {
+  if (is_program_named("git")) {
     return fail_with_errno(EPERM);
   }
   struct location source = {source_directory_fd, source_path};
@@ -103,4 +110,22 @@ INTERPOSE int linkat(int source_directory_fd, const char *source_path, int targe
 
 INTERPOSE int link(const char *source_path, const char *target_path) {
   return linkat(AT_FDCWD, source_path, AT_FDCWD, target_path, 0);
+}
+
+// Equal for a file and its copies, which keep its size and its modification time.
+static ino_t get_shared_inode_number(const struct statx *status) {
+  struct statx_timestamp mtime = status->stx_mtime;
+  return (mtime.tv_sec * NANOSECONDS_PER_SECOND + mtime.tv_nsec) ^ (status->stx_size << 32);
+}
+
+// Cargo opens both names of a binary, and unlinks and relinks one unless they have the same inode.
+// Meanwhile, another cargo could not start that binary.
+INTERPOSE int statx(int fd, const char *path, int flags, unsigned mask, struct statx *status) {
+  int result = REAL(statx)(fd, MAP_PATH(path), flags, mask, status);
+  bool is_open_executable = result == 0 && (flags & AT_EMPTY_PATH) && S_ISREG(status->stx_mode) &&
+                            (status->stx_mode & S_IXUSR);
+  if (is_open_executable && is_program_named("cargo")) {
+    status->stx_ino = get_shared_inode_number(status);
+  }
+  return result;
 }

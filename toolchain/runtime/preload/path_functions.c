@@ -57,8 +57,6 @@ WRAP(int, fstatat, (int fd, const char *path, struct stat *status, int flags), f
      flags)
 WRAP(int, fstatat64, (int fd, const char *path, struct stat64 *status, int flags), fd, PATH, status,
      flags)
-WRAP(int, statx, (int fd, const char *path, int flags, unsigned mask, struct statx *status), fd,
-     PATH, flags, mask, status)
 WRAP(int, statfs, (const char *path, struct statfs *status), PATH, status)
 WRAP(int, statfs64, (const char *path, struct statfs64 *status), PATH, status)
 WRAP(int, statvfs, (const char *path, struct statvfs *status), PATH, status)
