@@ -10,7 +10,7 @@ import { createFailureEvent } from '@/lib/output/outputEvent';
 
 import { createRecordCollection } from '../records/RecordCollection';
 import type { System } from '../System';
-import { readLogEvents } from './runLog';
+import { deleteLog, readLogEvents } from './runLog';
 import { createRunRecorder, type RunRecorder } from './RunRecorder';
 
 const INTERRUPTION_MESSAGE = 'Peacrab was closed before this run finished.';
@@ -62,7 +62,7 @@ export function createRunHistory({
     },
     saveRun: (run) => records.writeRecord(getRecordId(run), run),
     async deleteRun(run) {
-      await fileSystem.deletePath(getLogPath(run));
+      await deleteLog(fileSystem, getLogPath(run));
       await records.deleteRecord(getRecordId(run));
     },
     startRecording(run) {

@@ -47,7 +47,7 @@ export function createRunRecorder(fileSystem: FileSystemService, logPath: string
     },
     async finishRecording() {
       publishOutput();
-      await logWriter.flushLog();
+      await logWriter.finishLog();
     },
   };
 }

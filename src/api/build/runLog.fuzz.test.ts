@@ -17,7 +17,7 @@ test('a log that is cut at any byte reads as its first events', async () => {
       const events = eventTexts.map((text) => ({ type: 'text' as const, text }));
       const writer = createLogWriter(fileSystem, LOG_PATH, jest.fn());
       events.forEach(writer.appendEvent);
-      await writer.flushLog();
+      await writer.finishLog();
       const bytes = await fileSystem.readFile(LOG_PATH);
       const keptBytes = bytes.subarray(0, lengthSeed % bytes.length);
       await fileSystem.writeFileAtomically(LOG_PATH, keptBytes);

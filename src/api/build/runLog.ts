@@ -8,65 +8,133 @@ import type { FileSystemService } from '@/services/FileSystemService';
 /** With 20 runs kept per project, this bounds a project's logs at 200 MB. */
 export const MAX_LOG_BYTES = 10_000_000;
 
-/** Room below the limit for the truncation notice and the run's failure. */
-const RESERVED_BYTES = 16 * 1024;
+/** The parts of the limit for the first text, for that with all results, and for one segment. */
+const HEAD_TEXT_FRACTION = 0.1;
+const HEAD_FRACTION = 0.38;
+const SEGMENT_FRACTION = 0.3;
 
-const TRUNCATION_EVENT: OutputEvent = {
+const OMISSION_EVENT: OutputEvent = {
   type: 'text',
-  text: '\n\x1b[0m[The log reached its limit of 10 MB. Later output was not stored.]\n',
+  text: '\n\x1b[0m[The log is full. Output from here to its last part was not stored.]\n',
 };
 
 export interface LogWriter {
   appendEvent: (event: OutputEvent) => void;
-  /** Resolves when every appended event is written. */
-  flushLog: () => Promise<void>;
+  /** Resolves when the log is one complete file. */
+  finishLog: () => Promise<void>;
 }
 
-/** A failed write goes to `onError` and ends the log, but not the run. */
-export function createLogWriter(
-  fileSystem: FileSystemService,
-  logPath: string,
-  onError: (error: unknown) => void,
-): LogWriter {
-  let pendingLines: string[] = [];
-  let byteCount = 0;
-  let isFull = false;
-  let hasFailed = false;
-  let lastWrite = fileSystem.createDirectory(dirname(logPath)).catch(handleError);
-
-  function handleError(error: unknown): void {
-    hasFailed = true;
-    onError(error);
-  }
-
-  async function writePendingLines(): Promise<void> {
-    const text = pendingLines.join('');
-    pendingLines = [];
-    if (!hasFailed) await fileSystem.appendFile(logPath, encodeUtf8(text)).catch(handleError);
-  }
-
-  /** Lines that arrive during a write share the next one. */
-  function queueLine(line: string): void {
-    if (pendingLines.length === 0) lastWrite = lastWrite.then(writePendingLines);
-    pendingLines.push(line);
-  }
-
-  function appendEvent(event: OutputEvent): void {
-    if (event.type === 'failure') {
-      queueLine(formatEvent(event));
-    } else if (!isFull) {
-      const line = formatEvent(event);
-      byteCount += encodeUtf8(line).length;
-      isFull = byteCount > MAX_LOG_BYTES - RESERVED_BYTES;
-      queueLine(isFull ? formatEvent(TRUNCATION_EVENT) : line);
-    }
-  }
-
-  return { appendEvent, flushLog: () => lastWrite };
+/** The end of a long log is in two segments until the run ends. The older comes first. */
+function getSegmentPaths(logPath: string): [string, string] {
+  return [`${logPath}.1`, `${logPath}.2`];
 }
 
 function formatEvent(event: OutputEvent): string {
   return `${JSON.stringify(event)}\n`;
+}
+
+async function readIfPresent(fileSystem: FileSystemService, path: string): Promise<Uint8Array> {
+  try {
+    return await fileSystem.readFile(path);
+  } catch (error) {
+    if (hasErrorCode(error, 'ENOENT')) return new Uint8Array();
+    throw error;
+  }
+}
+
+/**
+ * Keeps the start and the end of a run's output within `maxByteCount`. Both are on disk at every
+ * moment, in case the app dies. A failed write goes to `onError` and ends the log, but not the run.
+ */
+export function createLogWriter(
+  fileSystem: FileSystemService,
+  logPath: string,
+  onError: (error: unknown) => void,
+  maxByteCount = MAX_LOG_BYTES,
+): LogWriter {
+  const [olderPath, newerPath] = getSegmentPaths(logPath);
+  /** The lines of each queued write that has not begun. */
+  const pendingLinesByPath = new Map<string, string[]>();
+  let headByteCount = 0;
+  let segmentByteCount = 0;
+  let rotationCount = 0;
+  let isHeadFull = false;
+  let hasFailed = false;
+  let lastOperation = Promise.resolve();
+
+  function queueOperation(operation: () => Promise<void>): void {
+    lastOperation = lastOperation
+      .then(() => (hasFailed ? undefined : operation()))
+      .catch((error: unknown) => {
+        hasFailed = true;
+        onError(error);
+      });
+  }
+
+  /** Lines that arrive during a write share the next one. */
+  function queueLine(path: string, line: string): void {
+    const lines = pendingLinesByPath.get(path) ?? [];
+    lines.push(line);
+    if (lines.length > 1) return;
+    pendingLinesByPath.set(path, lines);
+    queueOperation(() => {
+      if (pendingLinesByPath.get(path) === lines) pendingLinesByPath.delete(path);
+      return fileSystem.appendFile(path, encodeUtf8(lines.join('')));
+    });
+  }
+
+  function rotateSegments(): void {
+    rotationCount++;
+    // The second rotation is the first that deletes output.
+    if (rotationCount === 2) queueLine(logPath, formatEvent(OMISSION_EVENT));
+    segmentByteCount = 0;
+    pendingLinesByPath.delete(newerPath);
+    queueOperation(async () => {
+      await fileSystem.deletePath(olderPath);
+      await fileSystem.movePath(newerPath, olderPath);
+    });
+  }
+
+  /** Results and messages go to the head for longer than text, so that a flood cannot evict them. */
+  function belongsInHead(event: OutputEvent, byteCount: number): boolean {
+    const newByteCount = headByteCount + byteCount;
+    if (event.type === 'text') {
+      return segmentByteCount === 0 && newByteCount <= HEAD_TEXT_FRACTION * maxByteCount;
+    }
+    isHeadFull ||= newByteCount > HEAD_FRACTION * maxByteCount;
+    return !isHeadFull;
+  }
+
+  function appendEvent(event: OutputEvent): void {
+    if (hasFailed) return;
+    const line = formatEvent(event);
+    const byteCount = encodeUtf8(line).length;
+    if (belongsInHead(event, byteCount)) {
+      headByteCount += byteCount;
+      queueLine(logPath, line);
+      return;
+    }
+    const isSegmentFull = segmentByteCount + byteCount > SEGMENT_FRACTION * maxByteCount;
+    if (isSegmentFull && segmentByteCount > 0) rotateSegments();
+    segmentByteCount += byteCount;
+    queueLine(newerPath, line);
+  }
+
+  async function mergeSegments(): Promise<void> {
+    for (const path of [olderPath, newerPath]) {
+      await fileSystem.appendFile(logPath, await readIfPresent(fileSystem, path));
+      await fileSystem.deletePath(path);
+    }
+  }
+
+  queueOperation(() => fileSystem.createDirectory(dirname(logPath)));
+  return {
+    appendEvent,
+    finishLog() {
+      if (segmentByteCount > 0) queueOperation(mergeSegments);
+      return lastOperation;
+    },
+  };
 }
 
 /** Returns no event for a line that the death of the app left incomplete. */
@@ -83,12 +151,12 @@ export async function readLogEvents(
   fileSystem: FileSystemService,
   logPath: string,
 ): Promise<OutputEvent[]> {
-  try {
-    return decodeUtf8(await fileSystem.readFile(logPath))
-      .split('\n')
-      .flatMap(parseLogLine);
-  } catch (error) {
-    if (hasErrorCode(error, 'ENOENT')) return [];
-    throw error;
-  }
+  const paths = [logPath, ...getSegmentPaths(logPath)];
+  const files = await Promise.all(paths.map((path) => readIfPresent(fileSystem, path)));
+  return files.flatMap((bytes) => decodeUtf8(bytes).split('\n').flatMap(parseLogLine));
+}
+
+export async function deleteLog(fileSystem: FileSystemService, logPath: string): Promise<void> {
+  const paths = [logPath, ...getSegmentPaths(logPath)];
+  await Promise.all(paths.map((path) => fileSystem.deletePath(path)));
 }

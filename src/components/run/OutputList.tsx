@@ -1,10 +1,11 @@
+import arrowDownLine from '@iconify-icons/ri/arrow-down-line';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useRef } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
 
-import { MAX_ROW_COUNT, type OutputRow } from '@/lib/output/OutputBuffer';
+import { hasOmittedRows, type OutputRow } from '@/lib/output/OutputBuffer';
 
-import { Text } from '../ui/Text';
+import { Button } from '../ui/Button';
 import { OutputRowView } from './OutputRowView';
 
 /** Within this distance of the end, the list follows new output. */
@@ -16,51 +17,74 @@ function renderRow({ item }: { item: OutputRow }): ReactElement {
   return <OutputRowView row={item} />;
 }
 
-function TruncationNote(): ReactNode {
-  return (
-    <Text variant="caption" tone="mutedForeground" className="pb-2">
-      Only the last {MAX_ROW_COUNT.toLocaleString('en')} lines are shown.
-    </Text>
-  );
+/** While `isHeld`, takes only updates that append. An eviction would move the rows on screen. */
+function useStableRows(rows: readonly OutputRow[], isHeld: boolean): readonly OutputRow[] {
+  const [stableRows, setStableRows] = useState(rows);
+  if (isHeld && hasOmittedRows(rows)) return stableRows;
+  if (rows !== stableRows) setStableRows(rows);
+  return rows;
 }
 
 /** Follows the end of the output until the user scrolls up, or until a compiler error appears. */
-export function OutputList({ rows }: { rows: readonly OutputRow[] }): ReactNode {
+export function OutputList({ rows: latestRows }: { rows: readonly OutputRow[] }): ReactNode {
   const listRef = useRef<FlashListRef<OutputRow>>(null);
-  const scrollState = useRef({ isFollowing: true, offset: 0, hasShownError: false }).current;
+  const scrollState = useRef({ offset: 0, hasShownError: false }).current;
+  const [isFollowing, setIsFollowing] = useState(true);
+  const rows = useStableRows(latestRows, !isFollowing);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const offset = nativeEvent.contentOffset.y;
     const endOffset = nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
-    if (endOffset - offset < FOLLOW_DISTANCE) scrollState.isFollowing = true;
-    else if (offset < scrollState.offset) scrollState.isFollowing = false;
+    if (endOffset - offset < FOLLOW_DISTANCE) setIsFollowing(true);
+    else if (offset < scrollState.offset) setIsFollowing(false);
     scrollState.offset = offset;
   }
 
+  function scrollToEnd(): void {
+    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
   function followOutput(): void {
-    if (!scrollState.isFollowing || scrollState.hasShownError) return;
+    if (!isFollowing || scrollState.hasShownError) return;
     const index = rows.findIndex((row) => row.kind === 'message' && row.message.isError);
     scrollState.hasShownError = index !== -1;
-    if (index === -1) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    if (index === -1) scrollToEnd();
     else void listRef.current?.scrollToIndex({ index });
   }
 
+  function resumeFollowing(): void {
+    setIsFollowing(true);
+    scrollToEnd();
+  }
+
   return (
-    <FlashList
-      ref={listRef}
-      role="log"
-      accessibilityLabel="Output"
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={(row) => String(row.index)}
-      getItemType={(row) => row.kind}
-      ListHeaderComponent={rows[0] && rows[0].index > 0 ? TruncationNote : null}
-      contentContainerStyle={CONTENT_STYLE}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      onScroll={handleScroll}
-      onLayout={followOutput}
-      onContentSizeChange={followOutput}
-    />
+    <>
+      <FlashList
+        ref={listRef}
+        role="log"
+        accessibilityLabel="Output"
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => String(row.index)}
+        getItemType={(row) => row.kind}
+        contentContainerStyle={CONTENT_STYLE}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        onScroll={handleScroll}
+        onLayout={followOutput}
+        onContentSizeChange={followOutput}
+      />
+      {rows.at(-1)?.index !== latestRows.at(-1)?.index && (
+        <View className="border-t border-border">
+          <Button
+            label="Show latest output"
+            icon={arrowDownLine}
+            variant="ghost"
+            size="medium"
+            onPress={resumeFollowing}
+          />
+        </View>
+      )}
+    </>
   );
 }

@@ -4,7 +4,7 @@ import { useOpenLocation } from '@/hooks/useOpenLocation';
 import { joinSpans, parseAnsiLines } from '@/lib/output/ansiLines';
 import { formatLocation } from '@/lib/output/fileLinks';
 import { linkSpans } from '@/lib/output/linkSpans';
-import type { OutputRow } from '@/lib/output/OutputBuffer';
+import { OMISSION_TEXT, type OutputRow } from '@/lib/output/OutputBuffer';
 import type { CompilerMessage } from '@/lib/output/outputEvent';
 
 import { Text } from '../ui/Text';
@@ -30,7 +30,16 @@ function CompilerMessageCard({ message }: { message: CompilerMessage }): ReactNo
   );
 }
 
+function OmissionNote(): ReactNode {
+  return (
+    <Text variant="caption" tone="mutedForeground" className="py-3 text-center">
+      {OMISSION_TEXT}
+    </Text>
+  );
+}
+
 export const OutputRowView = memo(function OutputRowView({ row }: { row: OutputRow }): ReactNode {
   if (row.kind === 'message') return <CompilerMessageCard message={row.message} />;
+  if (row.kind === 'omission') return <OmissionNote />;
   return <StyledText spans={linkSpans(row.spans)} />;
 });

@@ -1,6 +1,13 @@
 import { range } from 'es-toolkit';
 
-import { createOutputBuffer, getPlainText, MAX_ROW_COUNT, replayEvents } from './OutputBuffer';
+import {
+  createOutputBuffer,
+  getPlainText,
+  HEAD_ROW_COUNT,
+  OMISSION_TEXT,
+  replayEvents,
+  TAIL_ROW_COUNT,
+} from './OutputBuffer';
 import type { OutputEvent } from './outputEvent';
 
 function applyEvents(events: OutputEvent[]) {
@@ -16,12 +23,18 @@ test('shows a prompt that has no line break yet', () => {
 test.each([
   ['live output', applyEvents],
   ['a replayed log', replayEvents],
-])('keeps the last 10,000 lines of %s', (_title, buildOutput) => {
-  const numbers = range(2.5 * MAX_ROW_COUNT);
+])('keeps the first 1,000 and the last 10,000 lines of %s', (_title, buildOutput) => {
+  const numbers = range(3.5 * TAIL_ROW_COUNT);
 
   const output = buildOutput(numbers.map((number) => ({ type: 'text', text: `${number}\n` })));
 
-  expect(getPlainText(output)).toBe(numbers.slice(-MAX_ROW_COUNT).join('\n'));
+  expect(getPlainText(output)).toBe(
+    [
+      ...numbers.slice(0, HEAD_ROW_COUNT),
+      `[${OMISSION_TEXT}]`,
+      ...numbers.slice(-TAIL_ROW_COUNT),
+    ].join('\n'),
+  );
 });
 
 test('replaces a test result that is reported again', () => {

@@ -1,13 +1,15 @@
 import { createAnsiLineParser, joinSpans, stripAnsi, type StyledSpan } from './ansiLines';
 import type { CompilerMessage, OutputEvent, RunFailure, TestResult } from './outputEvent';
 
-/** Bounds the memory that a run's output takes on screen. Older rows are dropped. */
-export const MAX_ROW_COUNT = 10_000;
+/** These bound the memory of a run's output on screen. The rows between them are dropped. */
+export const HEAD_ROW_COUNT = 1_000;
+export const TAIL_ROW_COUNT = 10_000;
 
 /** `index` counts from the run's first row, so it identifies a row after others are dropped. */
 export type OutputRow =
   | { kind: 'line'; index: number; spans: readonly StyledSpan[] }
-  | { kind: 'message'; index: number; message: CompilerMessage };
+  | { kind: 'message'; index: number; message: CompilerMessage }
+  | { kind: 'omission'; index: number };
 
 export interface RunOutput {
   rows: readonly OutputRow[];
@@ -18,6 +20,18 @@ export interface RunOutput {
 export interface OutputBuffer {
   applyEvent: (event: OutputEvent) => void;
   getOutput: () => RunOutput;
+}
+
+const OMISSION_ROW: OutputRow = { kind: 'omission', index: HEAD_ROW_COUNT };
+
+function trimRows(rows: OutputRow[]): OutputRow[] {
+  if (rows.length <= HEAD_ROW_COUNT + TAIL_ROW_COUNT) return rows;
+  return rows.slice(0, HEAD_ROW_COUNT).concat(OMISSION_ROW, rows.slice(-TAIL_ROW_COUNT));
+}
+
+/** True once each new row evicts an earlier one. */
+export function hasOmittedRows(rows: readonly OutputRow[]): boolean {
+  return rows[HEAD_ROW_COUNT] === OMISSION_ROW;
 }
 
 export function createOutputBuffer(): OutputBuffer {
@@ -33,7 +47,7 @@ export function createOutputBuffer(): OutputBuffer {
     rows.push(row);
     rowCount++;
     // Trimming in batches keeps the cost per row constant.
-    if (rows.length === 2 * MAX_ROW_COUNT) rows = rows.slice(-MAX_ROW_COUNT);
+    if (rows.length === 2 * TAIL_ROW_COUNT) rows = trimRows(rows);
   }
 
   function applyEvent(event: OutputEvent): void {
@@ -58,7 +72,7 @@ export function createOutputBuffer(): OutputBuffer {
     const openRows: OutputRow[] =
       spans.length > 0 ? [{ kind: 'line', index: rowCount, spans }] : [];
     return {
-      rows: rows.concat(openRows).slice(-MAX_ROW_COUNT),
+      rows: trimRows(rows.concat(openRows)),
       testResults: [...testResults],
       failure,
     };
@@ -67,23 +81,35 @@ export function createOutputBuffer(): OutputBuffer {
   return { applyEvent, getOutput };
 }
 
-/** Skips text that precedes the last `MAX_ROW_COUNT` lines, since a log can hold millions. */
+/** Returns a predicate that holds once the events given to it exceed `maxLineCount` lines. */
+function createLineLimit(maxLineCount: number): (event: OutputEvent) => boolean {
+  let lineCount = 0;
+  return (event) => {
+    if (event.type === 'text') lineCount += event.text.split('\n').length - 1;
+    return lineCount > maxLineCount;
+  };
+}
+
+/** Skips the text whose rows would be dropped, since a log can hold millions of lines. */
 export function replayEvents(events: readonly OutputEvent[]): RunOutput {
-  let laterLineCount = 0;
-  const firstNeededIndex = events.findLastIndex((event) => {
-    if (event.type === 'text') laterLineCount += event.text.split('\n').length - 1;
-    return laterLineCount > MAX_ROW_COUNT;
-  });
+  const lastHeadIndex = events.findIndex(createLineLimit(HEAD_ROW_COUNT));
+  const firstTailIndex = events.findLastIndex(createLineLimit(TAIL_ROW_COUNT));
 
   const buffer = createOutputBuffer();
   for (const [index, event] of events.entries()) {
-    if (index >= firstNeededIndex || event.type !== 'text') buffer.applyEvent(event);
+    const isDropped = event.type === 'text' && index > lastHeadIndex && index < firstTailIndex;
+    if (!isDropped) buffer.applyEvent(event);
   }
   return buffer.getOutput();
 }
 
+export const OMISSION_TEXT = 'Lines in between are not shown.';
+
+function getRowText(row: OutputRow): string {
+  if (row.kind === 'omission') return `[${OMISSION_TEXT}]`;
+  return row.kind === 'line' ? joinSpans(row.spans) : stripAnsi(row.message.rendered);
+}
+
 export function getPlainText({ rows }: RunOutput): string {
-  return rows
-    .map((row) => (row.kind === 'line' ? joinSpans(row.spans) : stripAnsi(row.message.rendered)))
-    .join('\n');
+  return rows.map(getRowText).join('\n');
 }
