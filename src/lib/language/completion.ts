@@ -1,8 +1,15 @@
-import { ChangeSet, type EditorState, type TransactionSpec } from '@codemirror/state';
+import {
+  ChangeSet,
+  type ChangeSpec,
+  type EditorState,
+  type Text,
+  type TransactionSpec,
+} from '@codemirror/state';
 import fuzzysort from 'fuzzysort';
 
 import type { TextEdit } from '@/lib/documents/FileOperation';
-import { getOffsetRange } from '@/lib/documents/positions';
+import { getOffsetRange, type OffsetRange } from '@/lib/documents/positions';
+import { addAutoClosedPair, findAdjacentPairs } from '@/lib/editor/commands/autoClosedPairs';
 import { getIndentation, getIndentUnit } from '@/lib/editor/indentation';
 import type { TextRange } from '@/lib/model/position';
 
@@ -12,6 +19,10 @@ import { enterTabStops } from './tabStops';
 
 /** Bounds the work per keystroke on a very long line. */
 const MAX_PREFIX_LENGTH = 100;
+
+const PATH_SEPARATOR_PATTERN = /(?:[^.]\.|::)$/;
+/** `2.` is a whole float, unlike the tuple field in `pair.0.` or the name in `x2.`. */
+const FLOAT_END_PATTERN = /(?:^|[^\p{L}\p{N}_.]|\.\.)\d[\d_]*\.$/u;
 
 interface CompletionDetails {
   /** Markdown. */
@@ -49,18 +60,21 @@ export function getCompletionPrefix(
   const { head, empty } = state.selection.main;
   const precedingText = state.sliceDoc(Math.max(head - MAX_PREFIX_LENGTH, 0), head);
   const text = /[\p{L}\p{N}_]*$/u.exec(precedingText)?.[0] ?? '';
-  const isTriggered = text === '' ? /([^.]\.|::)$/.test(precedingText) : !/^\d/.test(text);
+  const followsSeparator =
+    PATH_SEPARATOR_PATTERN.test(precedingText) && !FLOAT_END_PATTERN.test(precedingText);
+  const isTriggered = text === '' ? followsSeparator : !/^\d/.test(text);
   return empty && (isTriggered || isExplicit) ? { from: head - text.length, text } : null;
 }
 
-export function isSameCompletion(left: Completion, right: Completion): boolean {
-  return left.label === right.label && left.importPath === right.importPath;
+/** `filterText` alone cannot tell, because the server appends aliases to it: `Veclistvector`. */
+export function hasName({ filterText, label }: Completion, name: string): boolean {
+  return filterText === name || (name !== '' && label.split(/[(<]/, 1)[0] === name);
 }
 
 /** Fuzzy matches score between 0 and 1. Prefix matches tie, and so keep the server's order. */
-function scoreMatch(filterText: string, prefix: string): number | undefined {
-  if (filterText === prefix) return 4;
-  if (filterText.startsWith(prefix)) return 3;
+function scoreMatch(completion: Completion, prefix: string): number | undefined {
+  const { filterText } = completion;
+  if (filterText.startsWith(prefix)) return hasName(completion, prefix) ? 4 : 3;
   if (filterText.toLowerCase().startsWith(prefix.toLowerCase())) return 2;
   return fuzzysort.single(prefix, filterText)?.score;
 }
@@ -73,7 +87,7 @@ function compareText(left: string, right: string): number {
 export function rankCompletions(completions: readonly Completion[], prefix: string): Completion[] {
   return completions
     .flatMap((completion) => {
-      const score = scoreMatch(completion.filterText, prefix);
+      const score = scoreMatch(completion, prefix);
       return score === undefined ? [] : [{ completion, score }];
     })
     .sort(
@@ -94,30 +108,56 @@ function indentTemplate(template: string, state: EditorState, tabWidth: number):
   });
 }
 
+export function convertEditsToChanges(doc: Text, edits: readonly TextEdit[]): ChangeSpec {
+  return edits.map(({ range, newText }) => ({ ...getOffsetRange(doc, range), insert: newText }));
+}
+
 /**
- * Inserts `completion` as one undo step. Since the request, only the name before the cursor may
- * have changed, which leaves every position in `completion` but the end of its range valid.
+ * Since the request, only the name before the cursor may have changed, which leaves every position
+ * in `completion` but the end of its range valid.
  */
+function getReplacedRange({ doc, selection }: EditorState, completion: Completion): OffsetRange {
+  const { head } = selection.main;
+  return { from: Math.min(getOffsetRange(doc, completion.range).from, head), to: head };
+}
+
+/** True when accepting `completion` would change nothing. */
+export function isTypedInFull(state: EditorState, completion: Completion): boolean {
+  if (completion.importPath !== undefined || completion.additionalEdits.length > 0) return false;
+  const { from, to } = getReplacedRange(state, completion);
+  return parseSnippet(completion.template).text === state.sliceDoc(from, to);
+}
+
+/** Returns the edit that inserts `completion`, and the offset at which its text then starts. */
 export function insertCompletion(
   state: EditorState,
   completion: Completion,
   tabWidth: number,
-): TransactionSpec {
+): { spec: TransactionSpec; startOffset: number } {
   const snippet = parseSnippet(indentTemplate(completion.template, state, tabWidth));
-  const { head } = state.selection.main;
-  const from = Math.min(getOffsetRange(state.doc, completion.range).from, head);
-  const additionalChanges = completion.additionalEdits.map(({ range, newText }) => ({
-    ...getOffsetRange(state.doc, range),
-    insert: newText,
-  }));
-  const newFrom = ChangeSet.of(additionalChanges, state.doc.length).mapPos(from, 1);
-  const stops = sortTabStops(ensureFinalStop(snippet)).map((stop) => ({
-    from: newFrom + stop.from,
-    to: newFrom + stop.to,
-  }));
-  return {
-    ...enterTabStops(state, stops),
-    changes: [...additionalChanges, { from, to: head, insert: snippet.text }],
+  const range = getReplacedRange(state, completion);
+  const additionalChanges = convertEditsToChanges(state.doc, completion.additionalEdits);
+  const startOffset = ChangeSet.of(additionalChanges, state.doc.length).mapPos(range.from, 1);
+  const stops = sortTabStops(ensureFinalStop(snippet));
+  const entry = enterTabStops(
+    state,
+    stops.map(({ from, to }) => ({ from: startOffset + from, to: startOffset + to })),
+  );
+  // The closers after the first stop behave like those that typing adds.
+  const pairEffects = stops
+    .slice(0, 1)
+    .flatMap((stop) => findAdjacentPairs(snippet.text, stop))
+    .map(({ openerOffset, closerOffset }) =>
+      addAutoClosedPair.of({
+        openerOffset: startOffset + openerOffset,
+        closerOffset: startOffset + closerOffset,
+      }),
+    );
+  const spec = {
+    ...entry,
+    effects: [...entry.effects, ...pairEffects],
+    changes: [additionalChanges, { ...range, insert: snippet.text }],
     userEvent: 'input.complete',
   };
+  return { spec, startOffset };
 }

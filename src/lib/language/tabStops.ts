@@ -1,6 +1,7 @@
 import {
   type ChangeDesc,
   type EditorState,
+  MapMode,
   StateEffect,
   StateField,
   type TransactionSpec,
@@ -8,40 +9,69 @@ import {
 
 import type { OffsetRange } from '@/lib/documents/positions';
 
-const setTabStops = StateEffect.define<readonly OffsetRange[]>();
+/** One snippet's current stop, then those that Tab has yet to visit. */
+type SnippetStops = readonly OffsetRange[];
 
 /** Text typed at either end of a stop becomes part of it. */
-function mapStop({ from, to }: OffsetRange, changes: ChangeDesc): OffsetRange {
-  return { from: changes.mapPos(from, -1), to: changes.mapPos(to, 1) };
+function mapStops(stops: SnippetStops, changes: ChangeDesc): SnippetStops {
+  return stops.map(({ from, to }) => ({
+    from: changes.mapPos(from, -1),
+    to: changes.mapPos(to, 1),
+  }));
 }
 
-/** The current stop, then those that Tab has yet to visit. Leaving the current one clears all. */
-const tabStopsField = StateField.define<readonly OffsetRange[]>({
+/** True when `changes` delete across the edge of a stop, as undoing the snippet does. */
+function hasDeletedStop(stops: SnippetStops, changes: ChangeDesc): boolean {
+  return stops
+    .flatMap(({ from, to }) => [from, to])
+    .some((offset) => changes.mapPos(offset, 1, MapMode.TrackDel) === null);
+}
+
+function isActive([currentStop, nextStop]: SnippetStops, head: number): boolean {
+  if (currentStop === undefined || nextStop === undefined) return false;
+  return currentStop.from <= head && head <= currentStop.to;
+}
+
+const startSnippet = StateEffect.define<SnippetStops>({ map: mapStops });
+const advanceSnippet = StateEffect.define();
+
+/** The snippets around the cursor, outermost first. One ends at its last stop, or when it is left. */
+const snippetsField = StateField.define<readonly SnippetStops[]>({
   create: () => [],
-  update: (oldStops, { effects, changes, newSelection }) => {
+  update: (oldSnippets, { effects, changes, newSelection }) => {
+    const snippets = oldSnippets
+      .filter((stops) => !hasDeletedStop(stops, changes))
+      .map((stops) => mapStops(stops, changes));
     for (const effect of effects) {
-      if (effect.is(setTabStops)) return effect.value;
+      if (effect.is(startSnippet)) snippets.push(effect.value);
+      if (effect.is(advanceSnippet)) snippets.push(snippets.pop()?.slice(1) ?? []);
     }
-    const stops = oldStops.map((stop) => mapStop(stop, changes));
-    const { head } = newSelection.main;
-    return stops[0] && stops[0].from <= head && head <= stops[0].to ? stops : [];
+    return snippets.filter((stops) => isActive(stops, newSelection.main.head));
   },
 });
 
 /** Selects the first of `stops`, whose offsets refer to the text after the transaction. */
-export function enterTabStops(state: EditorState, stops: readonly OffsetRange[]): TransactionSpec {
+export function enterTabStops(
+  state: EditorState,
+  stops: SnippetStops,
+): TransactionSpec & { effects: StateEffect<unknown>[] } {
   const [firstStop] = stops;
-  const isInstalled = state.field(tabStopsField, false) !== undefined;
-  const installation = isInstalled ? [] : [StateEffect.appendConfig.of(tabStopsField)];
+  const isInstalled = state.field(snippetsField, false) !== undefined;
+  const installation = isInstalled ? [] : [StateEffect.appendConfig.of(snippetsField)];
   return {
     selection: firstStop && { anchor: firstStop.from, head: firstStop.to },
-    effects: [...installation, setTabStops.of(stops)],
+    effects: [...installation, startSnippet.of(stops)],
     scrollIntoView: true,
   };
 }
 
 /** Returns null when no stop is left, and Tab has its usual meaning. */
 export function selectNextTabStop(state: EditorState): TransactionSpec | null {
-  const remainingStops = state.field(tabStopsField, false)?.slice(1) ?? [];
-  return remainingStops.length === 0 ? null : enterTabStops(state, remainingStops);
+  const nextStop = state.field(snippetsField, false)?.at(-1)?.[1];
+  if (nextStop === undefined) return null;
+  return {
+    selection: { anchor: nextStop.from, head: nextStop.to },
+    effects: advanceSnippet.of(null),
+    scrollIntoView: true,
+  };
 }

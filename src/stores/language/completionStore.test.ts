@@ -53,12 +53,27 @@ test('closes when another tab becomes active', async () => {
   expect(session.listLabels()).toEqual([]);
 });
 
-test('stays closed in a file that is not Rust', async () => {
+test.each([
+  ['src/main.rs', 'co'],
+  ['Cargo.toml', undefined],
+])('after typing a name in %s, the completed prefix is %j', async (path, expectedPrefix) => {
   const session = await startSession();
-  await session.setText('package.$0', 'Cargo.toml');
+  await session.setText('package.$0', path);
 
   session.typeText('co');
   await advancePastDebounces();
 
-  expect(session.listLabels()).toEqual([]);
+  expect(session.stores.completion.getState().prefix?.text).toBe(expectedPrefix);
+});
+
+test('says so when the server does not give the import of an inserted name', async () => {
+  const session = await startSession();
+  session.typeText('.cou');
+  await advancePastDebounces();
+  const { completions, acceptCompletion } = session.stores.completion.getState();
+
+  void acceptCompletion({ ...completions[0]!, template: 'unknown', importPath: 'a::Trait' });
+  await advancePastDebounces();
+
+  expect(session.getToast()).toMatch(/^Cannot import a::Trait/);
 });

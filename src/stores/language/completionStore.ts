@@ -1,23 +1,22 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { requestCompletions } from '@/api/lsp/requests/completion';
+import { createDisposableStore } from '@/lib/DisposableStore';
 import type { OpenFile } from '@/lib/documents/OpenFile';
-import type { Unsubscribe } from '@/lib/emitter';
 import {
   type Completion,
   type CompletionPrefix,
   getCompletionPrefix,
-  insertCompletion,
-  isSameCompletion,
   rankCompletions,
 } from '@/lib/language/completion';
-import { getSelectionStart, hasSameTextAndSelection, isRustFile } from '@/lib/language/sourceFile';
+import { getSelectionStart, isRustFile } from '@/lib/language/sourceFile';
 import { createLatestTaskRunner } from '@/lib/LatestTaskRunner';
 
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFileEvent, OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { selectActiveFile } from '../openFiles/selectors';
 import type { SettingsStore } from '../settings/settingsStore';
+import { applyCompletion, LATE_IMPORT_USER_EVENT } from './applyCompletion';
 import type { LanguageServerStore } from './LanguageServerState';
 
 /** A longer name filters the last list at once, and asks for more imports when typing pauses. */
@@ -44,6 +43,7 @@ interface CompletionState extends CompletionData {
   openCompletions: () => void;
   closeCompletions: () => void;
   selectCompletion: (index: number) => void;
+  /** Inserts the text at once, and resolves when its import has been added too. */
   acceptCompletion: (completion: Completion) => Promise<void>;
   dispose: () => void;
 }
@@ -64,12 +64,9 @@ const CLOSED: CompletionData = {
   documentation: '',
 };
 
-export function createCompletionStore({
-  feedback,
-  settings,
-  openFiles,
-  languageServer,
-}: CompletionDependencies): CompletionStore {
+export function createCompletionStore(dependencies: CompletionDependencies): CompletionStore {
+  const { feedback, openFiles, languageServer } = dependencies;
+  const disposables = createDisposableStore(closeCompletions);
   const listRunner = createLatestTaskRunner();
   const detailsRunner = createLatestTaskRunner();
   let session: CompletionSession | null = null;
@@ -79,14 +76,8 @@ export function createCompletionStore({
     openCompletions: () => updateSession(selectActiveFile(openFiles.getState()), true),
     closeCompletions,
     selectCompletion,
-    acceptCompletion: (completion) =>
-      acceptCompletion(completion).catch((error: unknown) => {
-        feedback.getState().reportError(`Cannot insert ${completion.label}`, error);
-      }),
-    dispose() {
-      for (const unsubscribe of subscriptions) unsubscribe();
-      closeCompletions();
-    },
+    acceptCompletion,
+    dispose: disposables.dispose,
   }));
 
   function closeCompletions(): void {
@@ -155,43 +146,39 @@ export function createCompletionStore({
     scheduleRequest(session, REFRESH_DELAY_MS);
   }
 
-  /** The server resolves only an item that it computed for the current text. */
-  async function resolveImport(completion: Completion, file: OpenFile): Promise<Completion | null> {
-    const completions = await fetchCompletions(file);
-    const currentCompletion = completions.find((other) => isSameCompletion(other, completion));
-    const details = await currentCompletion?.resolveDetails();
-    return details ? { ...completion, additionalEdits: details.additionalEdits } : null;
-  }
-
   async function acceptCompletion(completion: Completion): Promise<void> {
     if (session === null) return;
     const { file } = session;
     closeCompletions();
-    const insertion = completion.importPath ? await resolveImport(completion, file) : completion;
-    const { files, dispatchTransaction } = openFiles.getState();
-    const currentFile = files[file.id];
-    if (insertion === null || !hasSameTextAndSelection(file, currentFile)) return;
-    const { tabWidth } = settings.getState();
-    dispatchTransaction(file.id, insertCompletion(currentFile.editorState, insertion, tabWidth));
+    try {
+      await applyCompletion(dependencies, file.id, completion);
+    } catch (error) {
+      const { importPath, label } = completion;
+      const title = importPath ? `Cannot import ${importPath}` : `Cannot insert ${label}`;
+      feedback.getState().reportError(title, error);
+    }
   }
 
   function handleFileEvent(event: OpenFileEvent): void {
     if (event.type !== 'changed' && event.type !== 'selected') return;
-    const { transaction } = event;
+    const { file, transaction } = event;
+    if (file.id !== openFiles.getState().activeFileId) return;
     const isTyping =
       transaction.isUserEvent('input.type') ||
       (session !== null && transaction.isUserEvent('delete.backward'));
     const hasCursorMoved = !transaction.newSelection.eq(transaction.startState.selection);
-    if (isTyping) updateSession(event.file, false);
-    else if (transaction.docChanged || hasCursorMoved) closeCompletions();
+    // The list for `HashMap::` is empty until the import of `HashMap` has arrived.
+    const isOutdated = session !== null && transaction.isUserEvent(LATE_IMPORT_USER_EVENT);
+    if (!isTyping && (transaction.docChanged || hasCursorMoved)) closeCompletions();
+    if (isTyping || isOutdated) updateSession(file, false);
   }
 
-  const subscriptions: Unsubscribe[] = [
+  disposables.add(
     openFiles.getState().onFileEvent(handleFileEvent),
     openFiles.subscribe(({ activeFileId }) => {
       if (activeFileId !== session?.file.id) closeCompletions();
     }),
-  ];
+  );
 
   return store;
 }

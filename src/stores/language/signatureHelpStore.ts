@@ -2,8 +2,8 @@ import type { Transaction } from '@codemirror/state';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { requestSignature, type Signature } from '@/api/lsp/requests/signatureHelp';
+import { createDisposableStore } from '@/lib/DisposableStore';
 import type { OpenFile } from '@/lib/documents/OpenFile';
-import type { Unsubscribe } from '@/lib/emitter';
 import { getSelectionStart, isRustFile } from '@/lib/language/sourceFile';
 import { createLatestTaskRunner } from '@/lib/LatestTaskRunner';
 
@@ -36,6 +36,7 @@ export function createSignatureHelpStore({
   openFiles: OpenFilesStore;
   languageServer: LanguageServerStore;
 }): SignatureHelpStore {
+  const disposables = createDisposableStore(closeSignature);
   const runner = createLatestTaskRunner();
   /** Set while the popup is open or its first request is pending. */
   let followedFileId: string | null = null;
@@ -43,10 +44,7 @@ export function createSignatureHelpStore({
   const store = createStore<SignatureHelpState>()(() => ({
     signature: null,
     closeSignature,
-    dispose() {
-      for (const unsubscribe of subscriptions) unsubscribe();
-      closeSignature();
-    },
+    dispose: disposables.dispose,
   }));
 
   function closeSignature(): void {
@@ -76,12 +74,12 @@ export function createSignatureHelpStore({
     else if (hasCursorMoved && file.id === followedFileId) scheduleRequest(file, REFRESH_DELAY_MS);
   }
 
-  const subscriptions: Unsubscribe[] = [
+  disposables.add(
     openFiles.getState().onFileEvent(handleFileEvent),
     openFiles.subscribe(({ activeFileId }) => {
       if (activeFileId !== followedFileId) closeSignature();
     }),
-  ];
+  );
 
   return store;
 }

@@ -1,6 +1,7 @@
 import { escapeRegExp } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createDisposableStore } from '@/lib/DisposableStore';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import type { OffsetRange } from '@/lib/documents/positions';
 import { setMarks } from '@/lib/editor/decorations';
@@ -136,18 +137,24 @@ export function createFindStore({
       };
     }
 
-    onFileEvent((event) => {
+    const unsubscribeFromEdits = onFileEvent((event) => {
       if (!get().isOpen || event.file.id !== getActiveFile()?.id) return;
       if (event.type === 'changed') scheduleSearch(EDIT_SEARCH_DELAY_MS);
       if (event.type === 'selected' && event.transaction.selection) updateSelectedIndex();
     });
 
-    openFiles.subscribe(({ activeFileId }, previousState) => {
+    const unsubscribeFromTabs = openFiles.subscribe(({ activeFileId }, previousState) => {
       if (!get().isOpen || activeFileId === previousState.activeFileId) return;
       clearMarks(previousState.activeFileId);
       if (activeFileId === null) get().closeFind();
       else scheduleSearch(0);
     });
+
+    const { dispose } = createDisposableStore(
+      taskRunner.cancelTask,
+      unsubscribeFromEdits,
+      unsubscribeFromTabs,
+    );
 
     return {
       isOpen: false,
@@ -208,7 +215,7 @@ export function createFindStore({
         scheduleSearch(0);
         feedback.getState().showToast(`Replaced ${formatCount(changes.length, 'occurrence')}`);
       },
-      dispose: taskRunner.cancelTask,
+      dispose,
     };
   });
 }

@@ -1,4 +1,8 @@
-import { selectNextTabStop } from '@/lib/language/tabStops';
+import { insertLineBreak } from '@/lib/editor/commands/lineBreak';
+import { insertTab } from '@/lib/editor/commands/lineCommands';
+import { insertTypedText } from '@/lib/editor/commands/typing';
+import { createEditorDocument } from '@/stores/editor/EditorDocument';
+import { handleLanguageKey } from '@/stores/editor/handleLanguageKey';
 import { type SharedLanguageSession, startSharedSession } from '@tests/support/languageSession';
 import { waitUntil } from '@tests/support/waitUntil';
 
@@ -16,6 +20,30 @@ async function completeName(prefix: string, name: string) {
   session.typeText(prefix);
   const completion = await session.waitForCompletion(name);
   await session.stores.completion.getState().acceptCompletion(completion);
+}
+
+const getEditor = () => createEditorDocument(session.stores.openFiles, session.getActiveFile().id);
+
+/** Unlike `session.typeText`, this applies the pairing rules. */
+function typeKeys(keys: string) {
+  const { getState, dispatchTransaction } = getEditor();
+  for (const key of keys) dispatchTransaction(insertTypedText(getState(), key, 4));
+}
+
+function pressKey(key: 'Tab' | 'Enter') {
+  const editor = getEditor();
+  if (handleLanguageKey(session.stores, editor, key)) return;
+  const createEdit = key === 'Tab' ? insertTab : insertLineBreak;
+  editor.dispatchTransaction(createEdit(editor.getState(), 4));
+}
+
+/** Runs `runSteps` between the insertion of `name` and the server's answer with its import. */
+async function completeNameDuring(prefix: string, name: string, runSteps: () => void) {
+  session.typeText(prefix);
+  const completion = await session.waitForCompletion(name);
+  const acceptance = session.stores.completion.getState().acceptCompletion(completion);
+  runSteps();
+  await acceptance;
 }
 
 async function waitForActiveParameter(previousParameter?: string) {
@@ -69,10 +97,75 @@ test('moves to the next argument with Tab', async () => {
   await completeName('ad', 'add');
   session.typeText('1');
 
-  const { id, editorState } = session.getActiveFile();
-  session.stores.openFiles.getState().dispatchTransaction(id, selectNextTabStop(editorState)!);
+  pressKey('Tab');
 
   expect(session.getMarkedText()).toContain('add(1, $1right$0)');
+});
+
+test('keeps the later arguments after a variable is completed in one', async () => {
+  const bump = 'fn bump(by: u8, times: u8, label: u8) {}';
+  await session.setText(`${bump}\nfn run(count: u8) { $0 }`);
+  await completeName('bum', 'bump');
+  typeKeys('1');
+  pressKey('Tab');
+  typeKeys('coun');
+  await session.waitForCompletion('count');
+
+  pressKey('Tab');
+  pressKey('Tab');
+
+  expect(session.getMarkedText()).toContain('bump(1, count, $1label$0)');
+});
+
+test('Tab leaves a call after a variable that is typed in full', async () => {
+  await session.setText('fn run(count: String) { $0 }');
+  typeKeys('drop(count');
+  await session.waitForCompletion('count');
+
+  pressKey('Tab');
+  typeKeys(';');
+
+  expect(session.getMarkedText()).toContain('{ drop(count);$0 }');
+});
+
+test('typing the end of a completed statement does not repeat it', async () => {
+  await session.setText('fn show(value: u8) {}\nfn main() {\n    $0\n}');
+  await completeName('sho', 'show');
+
+  typeKeys('1);');
+
+  expect(session.getMarkedText()).toContain('show(1);$0\n');
+});
+
+test('Enter after a float that ends in a dot starts a new line', async () => {
+  await session.setText('fn get_scale() -> f64 {\n    $0\n}');
+  typeKeys('2.a');
+  await session.waitForCompletion('abs');
+  const { head } = getEditor().getState().selection.main;
+  getEditor().dispatchTransaction({
+    changes: { from: head - 1, to: head },
+    userEvent: 'delete.backward',
+  });
+
+  pressKey('Enter');
+
+  expect(session.getMarkedText()).toContain('    2.\n    $0\n');
+});
+
+test.each([
+  ['typing it', () => typeKeys('>')],
+  ['Tab', () => pressKey('Tab')],
+])('steps over the bracket of Vec<…> by %s', async (_description, leaveBrackets) => {
+  await session.setText('fn run(bytes: $0) {}');
+  typeKeys('Ve');
+  await waitUntil(() => session.stores.completion.getState().completions[0]?.label === 'Vec<…>');
+  pressKey('Tab');
+  typeKeys('u8');
+  await session.waitForCompletion('u8');
+
+  leaveBrackets();
+
+  expect(session.getMarkedText()).toBe('fn run(bytes: Vec<u8>$0) {}');
 });
 
 test('indents a postfix snippet to its line', async () => {
@@ -103,6 +196,60 @@ test('undoes a completion and its import in one step', async () => {
   session.stores.openFiles.getState().undoEdit(session.getActiveFile().id);
 
   expect(session.getMarkedText()).toBe('fn main() { BTreeS$0 }');
+});
+
+describe('before the import of a completion has arrived', () => {
+  test('typing keeps the name and the import', async () => {
+    await session.setText('fn main() { $0 }');
+
+    await completeNameDuring('HashM', 'HashMap', () => typeKeys('::'));
+
+    expect(session.getMarkedText()).toBe(
+      'use std::collections::HashMap;\n\nfn main() { HashMap::$0 }',
+    );
+  });
+
+  test('typing "::" lists the functions of the type', async () => {
+    await session.setText('fn main() { $0 }');
+
+    await completeNameDuring('HashM', 'HashMap', () => typeKeys('::'));
+
+    expect(await session.waitForCompletion('with_capacity')).toMatchObject({ kind: 'function' });
+  });
+
+  test("typing an argument keeps the import of a method's trait", async () => {
+    await session.setText('fn run(mut file: std::fs::File) { file$0 }');
+
+    await completeNameDuring('.write_al', 'write_all', () => typeKeys('b"a"'));
+
+    expect(session.getMarkedText()).toMatch(/^use std::io::Write;\n[^]+write_all\(b"a"\$0\)/);
+  });
+
+  test('Undo cancels the import', async () => {
+    await session.setText('fn main() { $0 }');
+    const { undoEdit } = session.stores.openFiles.getState();
+
+    await completeNameDuring('HashM', 'HashMap', () => undoEdit(session.getActiveFile().id));
+
+    expect(session.getMarkedText()).toBe('fn main() { HashM$0 }');
+  });
+});
+
+test('imports a name that is typed in full', async () => {
+  await session.setText('fn main() { $0 }');
+
+  await completeName('HashSet', 'HashSet');
+
+  expect(session.getMarkedText()).toBe('use std::collections::HashSet;\n\nfn main() { HashSet$0 }');
+});
+
+test('keeps the arguments of an imported function as tab stops', async () => {
+  await session.setText(`mod math { pub ${ADD_FUNCTION} }\nfn main() { $0 }`);
+  await completeName('add', 'add');
+
+  pressKey('Tab');
+
+  expect(session.getMarkedText()).toMatch(/^use [^]+add\(left, \$1right\$0\)/);
 });
 
 test('signature help opens on "(", advances on "," and closes after ")"', async () => {

@@ -1,6 +1,7 @@
 import * as lsp from 'vscode-languageserver-protocol';
 
-import type { Completion } from '@/lib/language/completion';
+import type { TextEdit } from '@/lib/documents/FileOperation';
+import { type Completion, hasName } from '@/lib/language/completion';
 import type { SymbolKind } from '@/lib/language/symbolKind';
 import type { FileLocation } from '@/lib/model/position';
 
@@ -60,4 +61,28 @@ export async function requestCompletions(
   // This kind marks an unresolved import, which the server offers even when it is private.
   const knownItems = items.filter(({ kind }) => kind !== lsp.CompletionItemKind.Reference);
   return knownItems.map((item) => decodeCompletion(client, item));
+}
+
+/**
+ * Resolves to the edits that import `importPath` for the `name` that ends at `location`: to none
+ * when it is in scope already, and to null when the server does not offer it.
+ */
+export async function requestImportEdits(
+  client: LanguageClient,
+  location: FileLocation,
+  name: string,
+  importPath: string,
+): Promise<TextEdit[] | null> {
+  const completions = await requestCompletions(client, location);
+  // An item that has edits before it is resolved also inserts a `&`.
+  const completion = completions.find(
+    (item) => item.importPath === importPath && item.additionalEdits.length === 0,
+  );
+  if (completion === undefined) {
+    const isInScope = completions.some((item) => hasName(item, name) && !item.importPath);
+    return isInScope ? [] : null;
+  }
+  // The server refuses to resolve an item after the text has changed.
+  const details = await completion.resolveDetails().catch(() => null);
+  return details?.additionalEdits ?? null;
 }

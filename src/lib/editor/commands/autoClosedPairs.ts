@@ -6,7 +6,11 @@ import {
   StateField,
 } from '@codemirror/state';
 
-/** The offsets of a typed opener and of the closer that the editor added for it. */
+import type { OffsetRange } from '@/lib/documents/positions';
+
+const PAIRS = ['()', '[]', '{}', '<>', '""'];
+
+/** The offsets of an opener and of the closer that the editor added for it. */
 interface AutoClosedPair {
   openerOffset: number;
   closerOffset: number;
@@ -36,4 +40,11 @@ export const autoClosedPairsField = StateField.define<AutoClosedPair[]>({
 /** Returns the innermost auto-closed pair around the cursor. */
 export function getAutoClosedPair(state: EditorState): AutoClosedPair | undefined {
   return state.field(autoClosedPairsField).at(-1);
+}
+
+/** Returns the pairs of `text` that directly enclose a range, outermost first, as in `("…")`. */
+export function findAdjacentPairs(text: string, { from, to }: OffsetRange): AutoClosedPair[] {
+  if (!PAIRS.includes(text.charAt(from - 1) + text.charAt(to))) return [];
+  const outerPairs = findAdjacentPairs(text, { from: from - 1, to: to + 1 });
+  return [...outerPairs, { openerOffset: from - 1, closerOffset: to }];
 }

@@ -7,7 +7,7 @@ import { getColumnAtOffset } from '@/lib/grid/cells';
 import type { Direction } from '../boundaries';
 import { getIndentation, getIndentUnit, removeIndentLevel } from '../indentation';
 import { replaceRange } from './editSpec';
-import { canStepOverCloser } from './pairing';
+import { stepOverCloser } from './pairing';
 
 /** A selection that ends at the start of a line does not include that line. */
 function getSelectedLineRange({ doc, selection }: EditorState): OffsetRange {
@@ -60,9 +60,8 @@ export function insertTab(state: EditorState, tabWidth: number): TransactionSpec
   if (!empty) return indentLines(state, tabWidth);
   const line = state.doc.lineAt(head);
   const isAfterIndentation = head - line.from > getIndentation(line.text).length;
-  if (isAfterIndentation && canStepOverCloser(state, state.sliceDoc(head, head + 1))) {
-    return { selection: { anchor: head + 1 }, scrollIntoView: true, userEvent: 'select.keyboard' };
-  }
+  const step = isAfterIndentation ? stepOverCloser(state) : null;
+  if (step !== null) return step;
   const column = getColumnAtOffset(line.text, head - line.from, { tabWidth });
   const indentUnit = getSelectionIndentUnit(state, tabWidth);
   const text = indentUnit.slice(column % indentUnit.length);

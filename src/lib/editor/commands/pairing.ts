@@ -65,11 +65,23 @@ export function escapeFormatBrace(state: EditorState, text: string): Transaction
   return replaceRange('input.type', { from: head, to: head + 1 }, text);
 }
 
+/** Tells whether a `>` after `typeArguments` would end their list, and not an arrow or an inner list. */
+function endsTypeArguments(typeArguments: string): boolean {
+  const brackets = `${typeArguments}>`.replaceAll('->', '');
+  return brackets.split('>').length > brackets.split('<').length;
+}
+
 /** Tells whether the character after the cursor is `closer`, and needs no second one before it. */
-export function canStepOverCloser(state: EditorState, closer: string): boolean {
+function canStepOverCloser(state: EditorState, closer: string): boolean {
   const { head, empty } = state.selection.main;
   if (!empty || state.sliceDoc(head, head + 1) !== closer) return false;
-  const isAutoClosed = getAutoClosedPair(state)?.closerOffset === head;
+  const pair = getAutoClosedPair(state);
+  const isAutoClosed = pair?.closerOffset === head;
+  // The completion of a call that returns nothing ends the statement too.
+  if (closer === ';') return isInCode(state, head);
+  if (closer === '>') {
+    return isAutoClosed && endsTypeArguments(state.sliceDoc(pair.openerOffset + 1, head));
+  }
   // An escaped quote does not end the string.
   if (closer === '"') return isAutoClosed && isInCode(state, head + 1);
   const opener = OPENERS_BY_CLOSER.get(closer);
@@ -80,6 +92,13 @@ export function canStepOverCloser(state: EditorState, closer: string): boolean {
     isAutoClosed ||
     findOpenBrackets(state, state.doc.length, opener).every((offset) => offset > head)
   );
+}
+
+/** Moves the cursor past the closer after it. Returns null when there is none. */
+export function stepOverCloser(state: EditorState): TransactionSpec | null {
+  const { head } = state.selection.main;
+  if (!canStepOverCloser(state, state.sliceDoc(head, head + 1))) return null;
+  return { selection: { anchor: head + 1 }, scrollIntoView: true, userEvent: 'select.keyboard' };
 }
 
 /** Returns the end of the closer that typing `text` replaces, which Enter may have moved down. */
