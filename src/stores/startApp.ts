@@ -1,3 +1,4 @@
+import { listObsoleteCachePaths } from '@/api/lsp/check/listObsoleteCachePaths';
 import { createSystem, type System } from '@/api/System';
 import { listStagingPaths } from '@/api/workspace/staging';
 import type { SystemServices } from '@/services/Services';
@@ -19,7 +20,10 @@ function hasDisposeAction(state: object): state is { dispose: () => unknown } {
 
 export async function startApp(services: SystemServices): Promise<AppRuntime> {
   const system = await createSystem(services);
-  const stalePaths = await listStagingPaths(system);
+  const stalePaths = [
+    ...(await listStagingPaths(system)),
+    ...(await listObsoleteCachePaths(system)),
+  ];
   const stores = await createAppStores(system);
 
   // An interrupted clone can be large, so the first screen does not wait for its deletion.

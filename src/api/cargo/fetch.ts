@@ -1,13 +1,17 @@
 import { compact } from 'es-toolkit';
 
-import { explainBuildError, isMissingDependencyFailure } from '@/lib/cargo/explainFailure';
-import { getErrorMessage, UserError } from '@/lib/errors';
+import {
+  explainBuildError,
+  findUnmetRequirement,
+  isMissingDependencyFailure,
+} from '@/lib/cargo/explainFailure';
+import { UserError } from '@/lib/errors';
 import type { Project } from '@/lib/model/project';
 import type { OutputEvent } from '@/lib/output/outputEvent';
 
 import type { System } from '../System';
 import { getCompileTarget } from './compileTarget';
-import { type CargoOptions, runCargoCommand } from './runCargoCommand';
+import { CargoCommandError, type CargoOptions, runCargoCommand } from './runCargoCommand';
 import { streamCargo } from './streamCargo';
 
 const NOT_FETCHED_MESSAGE = 'Dependencies not fetched; connect once to download them';
@@ -32,7 +36,6 @@ export function isNetworkFailure(errorText: string): boolean {
 }
 
 function describeFetchError(errorText: string): string {
-  if (isNetworkFailure(errorText)) return NOT_FETCHED_MESSAGE;
   const cause = /^error: (.*)/m.exec(errorText)?.[1] ?? 'it was stopped';
   return explainBuildError(errorText) ?? `Cargo cannot fetch the dependencies: ${cause}`;
 }
@@ -52,24 +55,31 @@ export async function fetchMissingDependencies(
 ): Promise<void> {
   const args = getFetchArgs(project);
   const isOnline = await device.isOnline();
+  let manifestError: UserError | undefined;
   try {
     // Online, the check must not write Cargo.lock: it would lock the old versions in the cache.
     await runCargoCommand(processRunner, [...args, isOnline ? '--frozen' : '--offline'], options);
     listener.onStatus('fetched');
     return;
   } catch (error) {
-    if (!isMissingDependencyFailure(getErrorMessage(error))) throw error;
+    if (!(error instanceof CargoCommandError)) throw error;
+    // Online, the registry may have a newer release that meets the requirement.
+    if (findUnmetRequirement(error.message) !== undefined) manifestError = error;
+    else if (isMissingDependencyFailure(error.message)) listener.onStatus('missing');
+    else throw error;
   }
 
-  listener.onStatus('missing');
-  if (!isOnline) throw new UserError(NOT_FETCHED_MESSAGE);
+  const offlineError = manifestError ?? new UserError(NOT_FETCHED_MESSAGE);
+  if (!isOnline) throw offlineError;
   listener.onDownloadStart();
   const { exitCode, errorText } = await streamCargo(
     processRunner,
     { ...options, args, env: NETWORK_ENVIRONMENT },
     { onEvent: listener.onOutputEvent },
   );
-  if (exitCode !== 0) throw new UserError(describeFetchError(errorText));
+  if (exitCode !== 0) {
+    throw isNetworkFailure(errorText) ? offlineError : new UserError(describeFetchError(errorText));
+  }
   // Cargo prints nothing when it only writes the Cargo.lock of a project without dependencies.
   listener.onStatus(errorText === '' ? 'fetched' : 'downloaded');
 }

@@ -1,6 +1,6 @@
 import { type ReactNode, useTransition } from 'react';
 
-import { MissingDependenciesError } from '@/api/lsp/check/runCargoCheck';
+import { MissingDependenciesError } from '@/api/lsp/check/checkProject';
 import { useActiveProject } from '@/hooks/useActiveProject';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import type { Project } from '@/lib/model/project';
@@ -37,6 +37,8 @@ function DependenciesBanner({ project }: { project: Project }): ReactNode {
       await stores.dependencies.getState().downloadDependencies(project);
     } catch (error) {
       stores.feedback.getState().reportError('Cannot download', error);
+      // With the registry's index that cargo now has, a check can show the reason on its line.
+      await stores.openFiles.getState().checkDiskChanges();
     }
   }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { OutputEvent } from '@/lib/output/outputEvent';
 
-import { findWorkspaceSpan, getSpanRange, spanSchema } from './rustcSpan';
+import { findReportedSpan, findWorkspaceSpan, getSpanRange, spanSchema } from './rustcSpan';
 
 /** A message about generated code can run to megabytes, which no screen can show. */
 const MAX_RENDERED_LENGTH = 20_000;
@@ -51,8 +51,8 @@ export function convertDiagnostic(diagnostic: RustcDiagnostic): OutputEvent {
   const rendered = renderDiagnostic(diagnostic);
   const primarySpan = diagnostic.spans.find((span) => span.is_primary);
   if (primarySpan === undefined) return { type: 'text', text: `${rendered}\n` };
-  const span = findWorkspaceSpan(primarySpan);
-  const { startLine, startCol } = getSpanRange(span);
+  const span = findWorkspaceSpan(findReportedSpan(primarySpan, rendered));
+  const { startLine, startCol, endLine, endCol } = getSpanRange(span);
   return {
     type: 'message',
     message: {
@@ -60,6 +60,7 @@ export function convertDiagnostic(diagnostic: RustcDiagnostic): OutputEvent {
       rendered: rendered.slice(0, MAX_RENDERED_LENGTH),
       label: primarySpan.label ?? null,
       location: { path: span.file_name, line: startLine, column: startCol },
+      end: { line: endLine, column: endCol },
     },
   };
 }

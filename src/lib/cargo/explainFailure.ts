@@ -8,6 +8,11 @@ export const SIGKILL_EXIT_CODE = 137;
 /** How cargo reports a killed rustc or build script, and how gcc reports a killed linker. */
 const KILLED_CHILD_PATTERN = /signal: 9[, (]+SIGKILL|signal 9 \[Killed\]/;
 
+/** Cargo's reasons for a feature, and for a version in a local manifest, that no release has. */
+export const MISSING_FEATURE_PATTERN = /package `\S+` depends on `\S+`,? with features?:? `.*/;
+const MISSING_VERSION_PATTERN =
+  /failed to select a version for the requirement `.*`(?=.*\n(?:.+\n)*?required by package `\S+ v\S+ \(\/)/;
+
 const KILLED_COMPILER_FAILURE: RunFailure = {
   message:
     'Android stopped the compiler, most likely because the phone ran low on memory. Building one crate at a time needs less.',
@@ -63,12 +68,24 @@ const BUILD_FAILURE_CAUSES: { pattern: RegExp; getMessage: (...groups: string[])
   },
 ];
 
+/** Returns cargo's reason when a manifest asks for a feature or a version that does not exist. */
+export function findUnmetRequirement(errorText: string): string | undefined {
+  return (MISSING_FEATURE_PATTERN.exec(errorText) ?? MISSING_VERSION_PATTERN.exec(errorText))?.[0];
+}
+
 /**
  * Tests the stderr of a command that ran with `--offline` or `--frozen`. A version conflict counts,
  * because cargo then chooses only among the versions that it has downloaded.
  */
 export function isMissingDependencyFailure(stderr: string): boolean {
+  // Cargo compiles only when it has every crate, and a build script can print anything.
+  if (/could not compile|failed to run custom build command/.test(stderr)) return false;
+  if (findUnmetRequirement(stderr) !== undefined) return false;
   return /--offline|--frozen|offline mode|failed to select a version/.test(stderr);
+}
+
+export function isCompilerKilled(exitCode: number, errorText: string): boolean {
+  return exitCode === SIGKILL_EXIT_CODE || KILLED_CHILD_PATTERN.test(errorText);
 }
 
 export function explainBuildError(errorText: string): string | undefined {
@@ -76,7 +93,8 @@ export function explainBuildError(errorText: string): string | undefined {
     const match = pattern.exec(errorText);
     if (match !== null) return getMessage(...match.slice(1));
   }
-  return undefined;
+  const reason = findUnmetRequirement(errorText);
+  return reason && `Check Cargo.toml: ${reason}`;
 }
 
 /** Returns null when the output needs no explanation, as with a compiler error or a panic. */
@@ -84,8 +102,7 @@ export function explainFailure(
   exitCode: number,
   { errorText, hasProgramStarted }: Pick<CargoSummary, 'errorText' | 'hasProgramStarted'>,
 ): RunFailure | null {
-  const wasKilled = exitCode === SIGKILL_EXIT_CODE || KILLED_CHILD_PATTERN.test(errorText);
-  if (wasKilled && !hasProgramStarted) return KILLED_COMPILER_FAILURE;
+  if (isCompilerKilled(exitCode, errorText) && !hasProgramStarted) return KILLED_COMPILER_FAILURE;
   const message = hasProgramStarted
     ? PROGRAM_MESSAGES_BY_EXIT_CODE[exitCode]
     : explainBuildError(errorText);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { TextRange } from '@/lib/model/position';
+import { stripAnsi } from '@/lib/output/ansiLines';
 
 export const spanSchema = z.object({
   file_name: z.string(),
@@ -25,6 +26,15 @@ export function isWorkspaceSpan(span: Span): boolean {
   return !/^[/<]/.test(span.file_name);
 }
 
+/** The primary span can lie in another crate's macro, where the `rendered` message shows its call. */
+export function findReportedSpan(primarySpan: Span, rendered: string): Span {
+  const location = /^ *--> (.*)$/m.exec(stripAnsi(rendered))?.[1];
+  for (let span: Span | undefined = primarySpan; span !== undefined; span = span.expansion?.span) {
+    if (`${span.file_name}:${span.line_start}:${span.column_start}` === location) return span;
+  }
+  return primarySpan;
+}
+
 /** Follows macro expansions out of std and dependencies. */
 export function findWorkspaceSpan(span: Span): Span {
   return !isWorkspaceSpan(span) && span.expansion ? findWorkspaceSpan(span.expansion.span) : span;
@@ -39,9 +49,10 @@ function convertColumn(rustcColumn: number, lineText = ''): number {
 
 export function getSpanRange(span: Span): TextRange {
   return {
-    startLine: span.line_start - 1,
+    // An empty file has its errors on line 0.
+    startLine: Math.max(0, span.line_start - 1),
     startCol: convertColumn(span.column_start, span.text[0]?.text),
-    endLine: (span.line_end ?? span.line_start) - 1,
+    endLine: Math.max(0, (span.line_end ?? span.line_start) - 1),
     endCol: convertColumn(span.column_end ?? span.column_start, span.text.at(-1)?.text),
   };
 }

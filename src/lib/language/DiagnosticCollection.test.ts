@@ -82,6 +82,53 @@ test('hides an error of the server in code that compiles, also after later edits
   expect(listMarkedTexts()).toEqual(['four']);
 });
 
+test('shows an error that the server lists again, although a check passed while it was stale', () => {
+  const { collection, createError, editText, listMarkedTexts } = createFixture();
+  collection.setServerDiagnostics(PATH, [createError('two')]);
+  collection.finishCheck([]);
+  collection.takeChanges();
+  collection.setServerDiagnostics(PATH, []);
+
+  editText({ from: 0, insert: ' ' });
+  collection.setServerDiagnostics(PATH, [createError('two')]);
+
+  expect(listMarkedTexts()).toEqual(['two']);
+});
+
+test('shows a new error of the server that has the message of a hidden one', () => {
+  const { collection, createError, editText, listMarkedTexts } = createFixture();
+  collection.setServerDiagnostics(PATH, [createError('two')]);
+  collection.finishCheck([]);
+  collection.takeChanges();
+
+  editText({ from: 0, insert: ' ' });
+  collection.setServerDiagnostics(PATH, [
+    createError('two'),
+    createError('four', { message: 'two' }),
+  ]);
+
+  expect(listMarkedTexts()).toContain('four');
+});
+
+test('lists once an error that a build and the check both report', () => {
+  const { collection, createError, listMarkedTexts } = createFixture();
+
+  collection.finishCheck([createError('one')]);
+  collection.setBuildErrors([createError('one'), createError('four')]);
+
+  expect(listMarkedTexts()).toEqual(['one', 'four']);
+});
+
+test('a check that passes ends only those errors of a build that a check can find', () => {
+  const { collection, createError, listMarkedTexts } = createFixture();
+  collection.setBuildErrors([createError('one'), createError('four')]);
+  collection.finishCheck([createError('one')]);
+
+  collection.finishCheck([]);
+
+  expect(listMarkedTexts()).toEqual(['four']);
+});
+
 test.each([
   { severity: 'warning', expectedTexts: [] },
   { severity: 'hint', expectedTexts: ['two'] },

@@ -1,7 +1,7 @@
 import type { Transaction } from '@codemirror/state';
-import { groupBy, uniqBy } from 'es-toolkit';
+import { differenceBy, groupBy, uniqBy } from 'es-toolkit';
 
-import type { Diagnostic } from '@/lib/model/diagnostic';
+import { type Diagnostic, getDiagnosticKey } from '@/lib/model/diagnostic';
 
 import { convertUriToPath } from './fileUri';
 import { type EditHistory, extendHistory, mapDiagnostics } from './mapDiagnostics';
@@ -11,6 +11,8 @@ const SYNTAX_ERROR_CODE = 'syntax-error';
 interface FileEntry {
   serverDiagnostics: readonly Diagnostic[];
   compilerDiagnostics: readonly Diagnostic[];
+  /** The server's diagnostics in code that compiled. Unless remembered, each edit shows them. */
+  falsePositives: readonly Diagnostic[];
   /** Edits that the two lists have not been moved through yet. */
   pendingEdits?: EditHistory;
   /** Edits that the latest check has not seen. */
@@ -28,6 +30,8 @@ export interface DiagnosticCollection {
   beginCheck: () => void;
   /** `diagnostics` is null when the compiler could not run. */
   finishCheck: (diagnostics: readonly Diagnostic[] | null) => void;
+  /** Replaces the errors of a build. They do not follow edits, so each edit must clear them. */
+  setBuildErrors: (errors: readonly Diagnostic[]) => void;
   /** The compiler's diagnostics stay only when the buffer's text `isOnDisk` at `path`. */
   closeFile: (path: string, options: { isOnDisk: boolean }) => void;
   /** Returns the diagnostics of each file that changed since the last call, in text order. */
@@ -66,29 +70,66 @@ function applyPendingEdits(entry: FileEntry): void {
   entry.pendingEdits = undefined;
 }
 
+/** The compiler gives no hints, and never sees the syntax of a file that no module declares. */
+function isRefutable({ severity, code }: Diagnostic): boolean {
+  return severity !== 'hint' && code !== SYNTAX_ERROR_CODE;
+}
+
+function countMessages(diagnostics: readonly Diagnostic[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const { message } of diagnostics) counts.set(message, (counts.get(message) ?? 0) + 1);
+  return counts;
+}
+
+/**
+ * Returns those of the server's new `diagnostics` that repeat `falsePositives`. A message that the
+ * server once withdrew was only stale, and one that occurs more often than before may be true.
+ */
+function findRepeatedFalsePositives(
+  falsePositives: readonly Diagnostic[],
+  diagnostics: readonly Diagnostic[],
+): Diagnostic[] {
+  const oldCounts = countMessages(falsePositives);
+  const newCounts = countMessages(diagnostics);
+  return diagnostics.filter(
+    ({ message }) => (newCounts.get(message) ?? 0) <= (oldCounts.get(message) ?? 0),
+  );
+}
+
+function listVisibleDiagnostics(
+  entry: FileEntry,
+  buildErrors: readonly Diagnostic[],
+): Diagnostic[] {
+  const hiddenMessages = countMessages(entry.falsePositives);
+  return mergeDiagnostics(
+    entry.serverDiagnostics.filter(({ message }) => !hiddenMessages.has(message)),
+    uniqBy([...entry.compilerDiagnostics, ...buildErrors], getDiagnosticKey),
+  );
+}
+
 export function createDiagnosticCollection(): DiagnosticCollection {
   const entries = new Map<string, FileEntry>();
   const changedEntries = new Map<string, FileEntry>();
-  /** Server diagnostics in code that compiled. Unless remembered, they return with each edit. */
-  const falsePositiveKeys = new Set<string>();
+  let buildErrors: readonly Diagnostic[] = [];
   let isEditedSinceCheck = false;
   let hasCheckPassed = false;
 
   function getEntryForUpdate(path: string): FileEntry {
-    const entry = entries.get(path) ?? { serverDiagnostics: [], compilerDiagnostics: [] };
+    const entry = entries.get(path) ?? {
+      serverDiagnostics: [],
+      compilerDiagnostics: [],
+      falsePositives: [],
+    };
     entries.set(path, entry);
     changedEntries.set(path, entry);
     return entry;
   }
 
-  function removeFalsePositives(diagnostics: readonly Diagnostic[]): Diagnostic[] {
-    return diagnostics.filter(({ fileUri, severity, code, message }) => {
-      // The compiler gives no hints, and never sees the syntax of a file that no module declares.
-      if (severity === 'hint' || code === SYNTAX_ERROR_CODE) return true;
-      const key = `${fileUri}:${message}`;
-      if (hasCheckPassed && !isEditedSinceCheck) falsePositiveKeys.add(key);
-      return !falsePositiveKeys.has(key);
-    });
+  function setBuildErrors(errors: readonly Diagnostic[]): void {
+    for (const { fileUri } of [...buildErrors, ...errors]) {
+      getEntryForUpdate(convertUriToPath(fileUri));
+    }
+    buildErrors = errors;
   }
 
   return {
@@ -102,6 +143,7 @@ export function createDiagnosticCollection(): DiagnosticCollection {
       const entry = getEntryForUpdate(path);
       applyPendingEdits(entry);
       entry.serverDiagnostics = diagnostics;
+      entry.falsePositives = findRepeatedFalsePositives(entry.falsePositives, diagnostics);
     },
     clearServerDiagnostics() {
       for (const path of entries.keys()) getEntryForUpdate(path).serverDiagnostics = [];
@@ -113,6 +155,7 @@ export function createDiagnosticCollection(): DiagnosticCollection {
     },
     finishCheck(diagnostics) {
       hasCheckPassed = diagnostics?.every(({ severity }) => severity !== 'error') ?? false;
+      setBuildErrors(differenceBy(buildErrors, diagnostics ?? [], getDiagnosticKey));
       for (const path of entries.keys()) getEntryForUpdate(path).compilerDiagnostics = [];
       const diagnosticsByUri = groupBy(diagnostics ?? [], ({ fileUri }) => fileUri);
       for (const [uri, group] of Object.entries(diagnosticsByUri)) {
@@ -124,6 +167,7 @@ export function createDiagnosticCollection(): DiagnosticCollection {
           : group;
       }
     },
+    setBuildErrors,
     closeFile(path, { isOnDisk }) {
       const entry = getEntryForUpdate(path);
       applyPendingEdits(entry);
@@ -135,10 +179,13 @@ export function createDiagnosticCollection(): DiagnosticCollection {
     },
     takeChanges() {
       const changes = new Map<string, Diagnostic[]>();
+      const buildErrorsByPath = groupBy(buildErrors, ({ fileUri }) => convertUriToPath(fileUri));
       for (const [path, entry] of changedEntries) {
         applyPendingEdits(entry);
-        const serverDiagnostics = removeFalsePositives(entry.serverDiagnostics);
-        changes.set(path, mergeDiagnostics(serverDiagnostics, entry.compilerDiagnostics));
+        if (hasCheckPassed && !isEditedSinceCheck) {
+          entry.falsePositives = entry.serverDiagnostics.filter(isRefutable);
+        }
+        changes.set(path, listVisibleDiagnostics(entry, buildErrorsByPath[path] ?? []));
       }
       changedEntries.clear();
       return changes;

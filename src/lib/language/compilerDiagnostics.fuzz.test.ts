@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 
+import { createDocument } from '@/lib/documents/textFormat';
 import { createDamagedJsonArbitrary } from '@tests/support/damagedJson';
 import { createTextArbitrary } from '@tests/support/textArbitraries';
 
-import { parseCargoFailure, parseCompilerDiagnostic } from './compilerDiagnostics';
+import { convertCargoReports } from './cargoReports';
+import { parseCompilerDiagnostic } from './compilerDiagnostics';
 
 const SPAN = { file_name: 'src/main.rs', line_start: 5, column_start: 2, is_primary: true };
 const MESSAGE = {
@@ -24,20 +26,16 @@ test('no damaged compiler message throws', () => {
   );
 });
 
-test('any failure text of cargo becomes a diagnostic in a manifest', () => {
+test('any failure text of cargo becomes a diagnostic in a manifest', async () => {
   const fragments = [
-    'error: ',
-    '\n --> ',
-    'é/',
-    '../',
-    'Cargo.toml:3:1\n',
-    'Cargo.toml',
-    ':',
-    '\n',
+    ...['\nerror: ', '\n --> ', 'é/', '../', 'Cargo.toml:3:1\n', 'Cargo.toml', ':', '\n'],
+    ...['failed to get `', '`', '(', '[', '\\', '\nCaused by:\n  '],
   ];
-  fc.assert(
-    fc.property(createTextArbitrary(fragments, 12), (stderr) => {
-      expect(parseCargoFailure(stderr, '/demo').fileUri).toMatch(/^file:\/\/\/.*Cargo\.toml$/);
+  const readSource = () => Promise.resolve(createDocument('[dependencies]\na = "1"'));
+  await fc.assert(
+    fc.asyncProperty(createTextArbitrary(fragments, 12), async (text) => {
+      const [diagnostic] = await convertCargoReports(`error: ${text}`, '/demo', readSource);
+      expect(diagnostic?.fileUri).toMatch(/^file:\/\/\/.*Cargo\.toml$/);
     }),
   );
 });

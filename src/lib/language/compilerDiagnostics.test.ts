@@ -9,27 +9,30 @@ function parseMessage(fields: object) {
   return parseCompilerDiagnostic(JSON.stringify({ reason: 'compiler-message', message }), '/demo');
 }
 
-function parseFixes(replacementsByColumn: [number, string][]) {
+function parseSuggestions(replacementsByColumn: [number, string][]) {
   const spans = replacementsByColumn.map(([column, text]) =>
     createSpan(column, { suggested_replacement: text }),
   );
-  return parseMessage({ children: [{ message: 'try this', spans }] })?.fixes;
+  return parseMessage({ children: [{ message: 'try this', spans }] })?.suggestions;
 }
 
 test('makes one fix of replacements at different positions', () => {
   expect(
-    parseFixes([
+    parseSuggestions([
       [1, 'Some('],
       [5, ')'],
     ]),
   ).toMatchObject([
-    { title: 'Try this', operations: [{ edits: [{ newText: 'Some(' }, { newText: ')' }] }] },
+    {
+      title: 'Try this',
+      spans: [{ suggested_replacement: 'Some(' }, { suggested_replacement: ')' }],
+    },
   ]);
 });
 
 test('makes a fix of each replacement at the same position', () => {
   expect(
-    parseFixes([
+    parseSuggestions([
       [1, 'use a;\n'],
       [1, 'use b;\n'],
     ]),
@@ -38,7 +41,7 @@ test('makes a fix of each replacement at the same position', () => {
 
 test('offers no fix when alternatives have several parts each', () => {
   expect(
-    parseFixes([
+    parseSuggestions([
       [1, 'Ok('],
       [5, ')'],
       [1, 'Err('],

@@ -1,27 +1,28 @@
-import { compact, groupBy, upperFirst } from 'es-toolkit';
-import { resolve } from 'pathe';
+import { compact, upperFirst } from 'es-toolkit';
 import { z } from 'zod';
 
 import {
-  findWorkspaceSpan,
+  findReportedSpan,
   getSpanRange,
   isWorkspaceSpan,
   type Span,
   spanSchema,
 } from '@/lib/cargo/rustcSpan';
-import type { Diagnostic, DiagnosticFix } from '@/lib/model/diagnostic';
-import { normalizePath } from '@/lib/paths';
+import type { Diagnostic } from '@/lib/model/diagnostic';
+import { getParentDirectory, isInsideDirectory, normalizePath } from '@/lib/paths';
 
 import { convertPathToUri } from './fileUri';
 
 /** A report on generated code can run to megabytes, which no screen can show. */
-const MAX_FULL_MESSAGE_LENGTH = 10_000;
+export const MAX_FULL_MESSAGE_LENGTH = 10_000;
 
 const UNSTABLE_FEATURE_CODE = 'E0554';
 
 const noteSchema = z.object({ message: z.string(), spans: z.array(spanSchema) });
 
 const compilerMessageSchema = z.object({
+  package_id: z.string().default(''),
+  manifest_path: z.string().default(''),
   target: z.object({ kind: z.array(z.string()) }).optional(),
   message: noteSchema.extend({
     level: z.string(),
@@ -33,7 +34,17 @@ const compilerMessageSchema = z.object({
 
 type Note = z.infer<typeof noteSchema>;
 type CompilerMessage = z.infer<typeof compilerMessageSchema>;
-type DiagnosticLocation = Pick<Diagnostic, 'fileUri' | 'range'>;
+export type DiagnosticLocation = Pick<Diagnostic, 'fileUri' | 'range'>;
+
+/** Each of `spans` has an absolute `file_name` and a `suggested_replacement`. */
+export interface Suggestion {
+  title: string;
+  spans: Span[];
+}
+
+export interface CompilerDiagnostic extends Diagnostic {
+  suggestions: Suggestion[];
+}
 
 /** Other lines are cargo's other messages, or what a procedural macro printed. */
 function parseCompilerMessage(line: string): CompilerMessage | null {
@@ -45,23 +56,15 @@ function parseCompilerMessage(line: string): CompilerMessage | null {
   }
 }
 
-function getSpanPath(span: Span, projectDirectory: string): string {
-  return normalizePath(`${projectDirectory}/${span.file_name}`);
+function getSpanPath({ file_name: name }: Span, projectDirectory: string): string {
+  return normalizePath(name.startsWith('/') ? name : `${projectDirectory}/${name}`);
 }
 
-function createFix(title: string, spans: Span[], projectDirectory: string): DiagnosticFix {
-  const spansByPath = groupBy(spans, (span) => getSpanPath(span, projectDirectory));
-  return {
-    title,
-    operations: Object.entries(spansByPath).map(([path, fileSpans]) => ({
-      type: 'edit',
-      path,
-      edits: fileSpans.map((span) => ({
-        range: getSpanRange(span),
-        newText: span.suggested_replacement ?? '',
-      })),
-    })),
-  };
+/** Follows macro expansions out of std, downloaded crates and `<generated>` code. */
+function findLocalSpan(span: Span | undefined, localDirectories: string[]): Span | undefined {
+  if (span === undefined || isWorkspaceSpan(span)) return span;
+  const isLocal = localDirectories.some((path) => isInsideDirectory(span.file_name, path));
+  return isLocal ? span : findLocalSpan(span.expansion?.span, localDirectories);
 }
 
 /**
@@ -74,19 +77,27 @@ function splitAlternatives(spans: Span[]): Span[][] {
   return starts.size === 1 ? spans.map((span) => [span]) : [];
 }
 
-function convertSuggestion({ message, spans }: Note, projectDirectory: string): DiagnosticFix[] {
+function convertSuggestion({ message, spans }: Note, projectDirectory: string): Suggestion[] {
   const isApplicable = (span: Span): boolean =>
-    typeof span.suggested_replacement === 'string' && isWorkspaceSpan(span);
+    typeof span.suggested_replacement === 'string' &&
+    isInsideDirectory(getSpanPath(span, projectDirectory), projectDirectory);
   if (spans.length === 0 || !spans.every(isApplicable)) return [];
 
   return splitAlternatives(spans).map((parts) => {
     const preview = parts.length === 1 ? parts[0]?.suggested_replacement?.trim() : undefined;
     const title = compact([upperFirst(message), preview && `\`${preview}\``]).join(': ');
-    return createFix(title, parts, projectDirectory);
+    return {
+      title,
+      spans: parts.map((span) => ({ ...span, file_name: getSpanPath(span, projectDirectory) })),
+    };
   });
 }
 
-function getManifestLocation(manifestPath: string, line = 0, column = 0): DiagnosticLocation {
+export function getManifestLocation(
+  manifestPath: string,
+  line = 0,
+  column = 0,
+): DiagnosticLocation {
   return {
     fileUri: convertPathToUri(manifestPath),
     range: { startLine: line, startCol: column, endLine: line, endCol: column },
@@ -94,7 +105,10 @@ function getManifestLocation(manifestPath: string, line = 0, column = 0): Diagno
 }
 
 /** Converts one line of `cargo check --message-format=json`. Returns null when it shows nothing. */
-export function parseCompilerDiagnostic(line: string, projectDirectory: string): Diagnostic | null {
+export function parseCompilerDiagnostic(
+  line: string,
+  projectDirectory: string,
+): CompilerDiagnostic | null {
   const compilerMessage = parseCompilerMessage(line);
   if (compilerMessage === null) return null;
   const { level, message, code, rendered, spans, children } = compilerMessage.message;
@@ -110,29 +124,20 @@ export function parseCompilerDiagnostic(line: string, projectDirectory: string):
     fullMessage: rendered?.slice(0, MAX_FULL_MESSAGE_LENGTH).trimEnd(),
   };
   const primarySpan = spans.find((span) => span.is_primary);
-  const span = primarySpan && findWorkspaceSpan(primarySpan);
-  if (span === undefined || !isWorkspaceSpan(span)) {
+  const localDirectories = compilerMessage.package_id.startsWith('path+')
+    ? [projectDirectory, getParentDirectory(compilerMessage.manifest_path)]
+    : [];
+  const reportedSpan = primarySpan && findReportedSpan(primarySpan, rendered ?? '');
+  const span = findLocalSpan(reportedSpan, localDirectories);
+  if (span === undefined) {
     const location = getManifestLocation(`${projectDirectory}/Cargo.toml`);
-    return isError ? { ...details, ...location, message } : null;
+    return isError ? { ...details, ...location, message, suggestions: [] } : null;
   }
   return {
     ...details,
     fileUri: convertPathToUri(getSpanPath(span, projectDirectory)),
     range: getSpanRange(span),
     message: compact([message, primarySpan?.label]).join('\n'),
-    fixes: children.flatMap((note) => convertSuggestion(note, projectDirectory)),
-  };
-}
-
-/** Converts a failure that cargo reports only on stderr, such as an invalid manifest. */
-export function parseCargoFailure(stderr: string, projectDirectory: string): Diagnostic {
-  const [, manifestPath = 'Cargo.toml', line = '1', column = '1'] =
-    /^ *--> (.*Cargo\.toml):(\d+):(\d+)$/m.exec(stderr) ?? [];
-  const path = resolve(projectDirectory, manifestPath);
-  return {
-    ...getManifestLocation(path, Number(line) - 1, Number(column) - 1),
-    severity: 'error',
-    message: /^error: (.*)/m.exec(stderr)?.[1] ?? 'cargo cannot check this project',
-    fullMessage: stderr.slice(0, MAX_FULL_MESSAGE_LENGTH).trimEnd(),
+    suggestions: children.flatMap((note) => convertSuggestion(note, projectDirectory)),
   };
 }

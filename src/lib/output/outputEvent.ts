@@ -10,6 +10,8 @@ const compilerMessageSchema = z.object({
   /** The text beside the carets, such as "expected `i32`, found `&str`". */
   label: z.string().nullable(),
   location: sourceLocationSchema,
+  /** Where the text under the carets ends. */
+  end: sourceLocationSchema.omit({ path: true }).optional(),
 });
 
 const testResultSchema = z.object({

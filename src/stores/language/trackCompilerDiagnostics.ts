@@ -1,84 +1,92 @@
-import type { Text } from '@codemirror/state';
-
-import { prepareCompileTarget } from '@/api/lsp/AnalysisTarget';
+import type { CargoLease } from '@/api/cargo/CargoScheduler';
+import { canAffectBuildScript, checkProject } from '@/api/lsp/check/checkProject';
 import { createCheckScheduler } from '@/api/lsp/check/CheckScheduler';
-import { runCargoCheck } from '@/api/lsp/check/runCargoCheck';
-import { createShadowCopy } from '@/api/lsp/check/ShadowCopy';
+import { createCheckWatchdog } from '@/api/lsp/check/CheckWatchdog';
+import { OutdatedCheckError } from '@/api/lsp/check/runCargoCheck';
+import { createDisposableStore } from '@/lib/DisposableStore';
 import type { Diagnostic } from '@/lib/model/diagnostic';
 
-import { selectIsBuilding } from '../builds/BuildsState';
 import type { OpenFileEvent } from '../openFiles/OpenFilesStore';
 import { selectProjectFiles } from '../openFiles/selectors';
 import type { DiagnosticsSession } from './DiagnosticsSession';
+import { holdLeaseWhileIndexing } from './holdLeaseWhileIndexing';
+import { trackBuildErrors } from './trackBuildErrors';
 
-/** Closing a dirty tab discards text that the last check saw. */
-function changesCheckedText({ type, file }: OpenFileEvent): boolean {
-  return type === 'changed' || type === 'renamed' || (type !== 'selected' && file.isDirty);
+function outdatesCheck({ type, file }: OpenFileEvent, projectDirectory: string): boolean {
+  // Once saved, a build script may change the project's files.
+  if (type === 'saved') return canAffectBuildScript(projectDirectory, file.path);
+  // Closing a dirty tab discards text that the last check saw.
+  if (type === 'opened' || type === 'closed') return file.isDirty;
+  return type !== 'selected';
 }
 
 /** Runs the compiler on the open buffers after each change. Returns a function that stops it. */
 export function trackCompilerDiagnostics(session: DiagnosticsSession): () => Promise<void> {
-  const { system, openFiles, builds, dependencies, languageServer, target, collection } = session;
-  const shadowCopy = createShadowCopy(system, target);
+  const { system, openFiles, builds, dependencies, target, collection } = session;
+  const { projectId } = target;
   const scheduler = createCheckScheduler(runCheck);
-  let requestCount = 0;
+  const watchdog = createCheckWatchdog();
 
-  function readBuffers(): Map<string, Text> {
-    const files = selectProjectFiles(openFiles.getState(), target.projectId);
-    return new Map(files.map((file) => [file.path, file.content]));
+  function checkBuffers({ jobCount, abortSignal }: CargoLease): Promise<Diagnostic[]> {
+    scheduler.clearRequests();
+    watchdog.beginCheck();
+    collection.beginCheck();
+    const unsavedFiles = selectProjectFiles(openFiles.getState(), projectId).filter(
+      (file) => file.isDirty && file.conflict !== 'deleted',
+    );
+    const onStallChange = (checkError: unknown): void => session.setState({ checkError });
+    const options = { target, jobCount, abortSignal, watchdog, onStallChange };
+    return checkProject(system, options, unsavedFiles);
   }
 
   async function runCheck(abortSignal: AbortSignal): Promise<void> {
-    const answeredRequestCount = requestCount;
     let diagnostics: Diagnostic[] | null = null;
     let checkError: unknown = null;
+    // A refusal, as on a full disk, answers the requests too.
+    scheduler.clearRequests();
     try {
-      collection.beginCheck();
-      await shadowCopy.synchronizeFiles(readBuffers());
-      await prepareCompileTarget(system, target);
-      diagnostics = await runCargoCheck(system, target, shadowCopy.directory, abortSignal);
+      diagnostics = await system.cargoScheduler.runTask(
+        { projectId, priority: 'check', cause: 'the check of your code', abortSignal },
+        checkBuffers,
+      );
     } catch (error) {
       checkError = error;
     }
-    if (abortSignal.aborted) return;
+    if (abortSignal.aborted || checkError instanceof OutdatedCheckError) return;
     collection.finishCheck(diagnostics);
     session.publishChanges();
-    session.setState({ isChecking: requestCount > answeredRequestCount, checkError });
+    session.setState({ isChecking: scheduler.isCheckRequested(), checkError });
   }
 
-  function requestCheck(): void {
-    requestCount++;
+  function requestCheck(changedPath?: string): void {
+    watchdog.recordChange(changedPath);
     session.setState({ isChecking: true });
     scheduler.requestCheck();
   }
 
   /** The first check after a download takes minutes, too long to keep asking for that download. */
-  function handleDependenciesFetched(projectId: string): void {
-    if (projectId === target.projectId) session.setState({ checkError: null });
+  function handleDependenciesFetched(fetchedProjectId: string): void {
+    if (fetchedProjectId === projectId) session.setState({ checkError: null });
     requestCheck();
   }
 
-  /** An indexing server compiles macros. A second cargo would double the compilers in memory. */
-  function updateSuspension(): void {
-    const { status } = languageServer.getState();
-    const isCargoRunning = status === 'indexing' || selectIsBuilding(builds.getState());
-    scheduler.setSuspended(isCargoRunning || status === 'paused');
+  function handleFileEvent(event: OpenFileEvent): void {
+    if (event.file.projectId !== projectId) return;
+    if (outdatesCheck(event, target.projectDirectory)) requestCheck(event.file.path);
   }
 
-  const subscriptions = [
-    builds.subscribe(updateSuspension),
-    languageServer.subscribe(updateSuspension),
+  const disposables = createDisposableStore(
+    scheduler,
+    holdLeaseWhileIndexing(system.cargoScheduler, session.languageServer, projectId),
+    trackBuildErrors(session),
     dependencies.getState().onDependenciesFetched(handleDependenciesFetched),
-    openFiles.getState().onDiskChange(requestCheck),
-    openFiles.getState().onFileEvent((event) => {
-      if (event.file.projectId === target.projectId && changesCheckedText(event)) requestCheck();
+    // A failed download has updated the registry's index, from which cargo can now give the reason.
+    builds.getState().onRunEnd((run) => {
+      if (run.projectId === projectId && run.state === 'failed') requestCheck();
     }),
-  ];
-  updateSuspension();
+    openFiles.getState().onDiskChange(() => requestCheck()),
+    openFiles.getState().onFileEvent(handleFileEvent),
+  );
   requestCheck();
-
-  return () => {
-    for (const unsubscribe of subscriptions) unsubscribe();
-    return scheduler.dispose();
-  };
+  return disposables.disposeAsync;
 }

@@ -1,3 +1,5 @@
+import { OVERLAY_TEXT_SUFFIX } from '@/api/lsp/check/overlay';
+
 import type { FakeProgramContext } from '../../FakeProgram';
 import { findOption } from '../findOption';
 import { fetchCrates } from './dependencies';
@@ -8,14 +10,24 @@ import recordedMessages from './recordings/messages.json';
 /** The one error that the fake detects. `recordedMessages.mismatchedTypes` reports it. */
 const TYPE_ERROR_PATTERN = /(?<=: i32 = )"[^"]*"/;
 
+/** Stands in for the overlay library, through which a check reads unsaved text. */
+function readSource({ env, fileSystem }: FakeProgramContext, path: string): string {
+  const overlayDirectory = env.PEACRAB_OVERLAY_DIRECTORY;
+  if (overlayDirectory === undefined) return fileSystem.readText(path);
+  const entryPath = overlayDirectory + path + OVERLAY_TEXT_SUFFIX;
+  const hasEntry = fileSystem.listFilePaths(overlayDirectory).includes(entryPath);
+  return fileSystem.readText(hasEntry ? entryPath : path);
+}
+
 /** Moves the recorded message to the first line that has the same error. */
 function findTypeError(
-  { cwd, fileSystem }: FakeProgramContext,
+  context: FakeProgramContext,
   { sourcePaths }: FakePackage,
 ): typeof recordedMessages.mismatchedTypes | undefined {
   const { message } = recordedMessages.mismatchedTypes;
   for (const path of sourcePaths) {
-    for (const [index, text] of fileSystem.readText(`${cwd}/${path}`).split('\n').entries()) {
+    const lines = readSource(context, `${context.cwd}/${path}`).split('\n');
+    for (const [index, text] of lines.entries()) {
       const match = TYPE_ERROR_PATTERN.exec(text);
       if (match === null) continue;
       const position = {

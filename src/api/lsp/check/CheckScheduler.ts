@@ -6,10 +6,10 @@ import { createSerialQueue } from '@/lib/serialQueue';
 const CHECK_DEBOUNCE_MS = 600;
 
 export interface CheckScheduler {
-  /** A running check finishes first, since it may be halfway through compiling dependencies. */
   requestCheck: () => void;
-  /** Suspending aborts the running check, and resuming repeats it. */
-  setSuspended: (isSuspended: boolean) => void;
+  /** Call it when a check reads the buffers, since it then answers every request so far. */
+  clearRequests: () => void;
+  isCheckRequested: () => boolean;
   /** Resolves when the running check has ended. */
   dispose: () => Promise<void>;
 }
@@ -20,15 +20,11 @@ export function createCheckScheduler(
 ): CheckScheduler {
   const enqueueTask = createSerialQueue();
   const scheduleCheck = debounce(() => void enqueueTask(runRequestedCheck), CHECK_DEBOUNCE_MS);
-  let abortController = new AbortController();
+  const abortController = new AbortController();
   let isRequested = false;
 
   async function runRequestedCheck(): Promise<void> {
-    const { signal } = abortController;
-    if (!isRequested || signal.aborted) return;
-    isRequested = false;
-    await runCheck(signal);
-    isRequested ||= signal.aborted;
+    if (isRequested && !abortController.signal.aborted) await runCheck(abortController.signal);
   }
 
   return {
@@ -36,14 +32,10 @@ export function createCheckScheduler(
       isRequested = true;
       scheduleCheck();
     },
-    setSuspended(isSuspended) {
-      if (isSuspended) {
-        abortController.abort();
-      } else if (abortController.signal.aborted) {
-        abortController = new AbortController();
-        scheduleCheck();
-      }
+    clearRequests() {
+      isRequested = false;
     },
+    isCheckRequested: () => isRequested,
     dispose() {
       abortController.abort();
       scheduleCheck.cancel();

@@ -1,77 +1,109 @@
-import { isMissingDependencyFailure, SIGKILL_EXIT_CODE } from '@/lib/cargo/explainFailure';
+import { isCompilerKilled } from '@/lib/cargo/explainFailure';
 import { UserError } from '@/lib/errors';
-import { parseCargoFailure, parseCompilerDiagnostic } from '@/lib/language/compilerDiagnostics';
-import { createLineBuffer } from '@/lib/LineBuffer';
-import { type Diagnostic, getDiagnosticKey } from '@/lib/model/diagnostic';
+import { createCheckOutputParser } from '@/lib/language/CheckOutputParser';
+import type { CompilerDiagnostic } from '@/lib/language/compilerDiagnostics';
 import { createUtf8StreamDecoder } from '@/lib/utf8';
+import type { Environment } from '@/services/ProcessService';
 
 import type { Command } from '../../process/ProcessRunner';
 import type { System } from '../../System';
 import { type AnalysisTarget, getTargetArgs } from '../AnalysisTarget';
+import type { CheckWatchdog } from './CheckWatchdog';
 
-/** Bounds the memory that one check takes, at about 1 KB each. */
-const MAX_DIAGNOSTIC_COUNT = 10_000;
+/** Gives the parser the lines that it expects, and the progress bar room for each active unit. */
+const DISPLAY_ENVIRONMENT = {
+  CARGO_TERM_COLOR: 'never',
+  CARGO_TERM_QUIET: 'false',
+  CARGO_TERM_VERBOSE: 'false',
+  CARGO_TERM_PROGRESS_WHEN: 'always',
+  CARGO_TERM_PROGRESS_WIDTH: '400',
+};
 
-/** Holds the report of a failed build script. */
-const MAX_STDERR_LENGTH = 100_000;
+/** The dynamic loader only warns, and the compiler would then check the saved text. */
+const PRELOAD_FAILURE_TEXT = 'from LD_PRELOAD cannot be preloaded';
 
-export class MissingDependenciesError extends UserError {}
+/** The check was stopped in favor of the next one, which is already requested. */
+export class OutdatedCheckError extends Error {}
 
-function createCheckCommand(target: AnalysisTarget, shadowDirectory: string): Command {
+export interface CheckOptions {
+  target: AnalysisTarget;
+  jobCount: number;
+  abortSignal: AbortSignal;
+  watchdog: CheckWatchdog;
+  onStallChange: (error: UserError | null) => void;
+}
+
+export interface CheckOutput {
+  exitCode: number;
+  diagnostics: CompilerDiagnostic[];
+  stderr: string;
+}
+
+/** Holds the overlay and the results that were computed from it, which are deleted together. */
+export function getCheckDirectory(target: AnalysisTarget): string {
+  return `${target.cacheDirectory}/check`;
+}
+
+function createCheckCommand(options: CheckOptions, overlayEnvironment: Environment): Command {
+  const { target, jobCount, abortSignal } = options;
+  // In the project's own directories, other cargo commands would replay results of unsaved text.
+  const outputDirectory = `${getCheckDirectory(target)}/target`;
   return {
     program: 'cargo',
     args: [
       ...['check', '--workspace', '--all-targets', '--keep-going'],
-      ...['--offline', '--quiet', '--color=never', '--message-format=json'],
-      // With the real target directory, cargo takes its results as fresh and reports success.
-      ...['--target-dir', `${target.cacheDirectory}/check-target`],
+      ...['--offline', '--message-format=json'],
+      // As variables, these would reach a cargo that a build script runs, and deadlock it.
+      ...['--target-dir', outputDirectory],
+      ...['--config', `build.build-dir=${JSON.stringify(outputDirectory)}`],
       ...getTargetArgs(target),
     ],
-    cwd: shadowDirectory,
+    cwd: target.projectDirectory,
+    env: {
+      ...overlayEnvironment,
+      ...DISPLAY_ENVIRONMENT,
+      CARGO_BUILD_JOBS: String(jobCount),
+    },
+    abortSignal,
   };
 }
 
-/** Checks the copy in `shadowDirectory`, and reports its problems at the project's own paths. */
+/** Runs one `cargo check` in the project. Rejects unless cargo ends by itself. */
 export async function runCargoCheck(
   { processRunner }: System,
-  target: AnalysisTarget,
-  shadowDirectory: string,
-  abortSignal: AbortSignal,
-): Promise<Diagnostic[]> {
-  const stdout = createLineBuffer();
+  options: CheckOptions,
+  overlayEnvironment: Environment,
+): Promise<CheckOutput> {
+  const { target, abortSignal, watchdog, onStallChange } = options;
+  const parser = createCheckOutputParser(target.projectDirectory);
   const decodeStdout = createUtf8StreamDecoder();
   const decodeStderr = createUtf8StreamDecoder();
-  // Code that is compiled with and without `cfg(test)` has each problem reported twice.
-  const diagnosticsByKey = new Map<string, Diagnostic>();
-  let stderr = '';
+  const cargo = await processRunner.startProcess(createCheckCommand(options, overlayEnvironment), {
+    onStdout: (bytes) => parser.appendStdout(decodeStdout(bytes)),
+    onStderr: (bytes) => parser.appendStderr(decodeStderr(bytes)),
+  });
 
-  function handleStdout(bytes: Uint8Array): void {
-    if (diagnosticsByKey.size >= MAX_DIAGNOSTIC_COUNT) return;
-    stdout.appendText(decodeStdout(bytes));
-    for (let line = stdout.takeLine(); line !== null; line = stdout.takeLine()) {
-      const diagnostic = parseCompilerDiagnostic(line, target.projectDirectory);
-      if (diagnostic !== null) diagnosticsByKey.set(getDiagnosticKey(diagnostic), diagnostic);
-    }
+  const stopReasons: Error[] = [];
+  function stopCargo(reason: Error): void {
+    stopReasons.push(reason);
+    cargo.stopProcess();
   }
-
-  function handleStderr(bytes: Uint8Array): void {
-    if (stderr.length < MAX_STDERR_LENGTH) stderr += decodeStderr(bytes);
-  }
-
-  const cargo = await processRunner.startProcess(
-    { ...createCheckCommand(target, shadowDirectory), abortSignal },
-    { onStdout: handleStdout, onStderr: handleStderr },
-  );
+  const stopWatching = watchdog.watchProgress(parser, {
+    onOutdated: () => stopCargo(new OutdatedCheckError('A later edit has outdated the check')),
+    onTimeout: stopCargo,
+    onStallChange,
+  });
   const exitCode = await cargo.exitCode;
+  stopWatching();
 
-  const diagnostics = [...diagnosticsByKey.values()];
-  if (exitCode === 0) return diagnostics;
-  if (exitCode === SIGKILL_EXIT_CODE || stderr.includes('SIGKILL')) {
+  const { diagnostics, stderr } = parser.finishParsing();
+  if (stopReasons[0] !== undefined) throw stopReasons[0];
+  if (abortSignal.aborted) throw new Error(`The check was aborted: exitCode=${exitCode}`);
+  if (isCompilerKilled(exitCode, stderr)) {
     throw new UserError('Android stopped the compiler, most likely to free memory.');
   }
-  if (isMissingDependencyFailure(stderr))
-    throw new MissingDependenciesError('Some dependencies are not downloaded yet.');
-  if (stderr.includes('could not compile')) return diagnostics;
-  const report = stderr.split(`${shadowDirectory}/`).join('');
-  return [...diagnostics, parseCargoFailure(report, target.projectDirectory)];
+  if (stderr.includes(PRELOAD_FAILURE_TEXT)) {
+    throw new Error(`Cannot load the overlay library: name=${overlayEnvironment.LD_PRELOAD ?? ''}`);
+  }
+  return { exitCode, diagnostics, stderr };
 }
