@@ -1,3 +1,4 @@
+import { getRelativePath } from '@/lib/paths';
 import type { CopyOptions } from '@/services/DocumentService';
 import type { DirectoryEntry, FileSystemService } from '@/services/FileSystemService';
 
@@ -34,22 +35,16 @@ function assertStorable(entries: DirectoryEntry[]): void {
 
 /** Copies a file or a tree by the rules of `DocumentService`. */
 export async function copyTree(copy: TreeCopy, context: CopyContext): Promise<void> {
-  const { exclusion, maxByteCount = Infinity, maxEntryCount = Infinity } = copy;
+  const { excludedPaths = [], maxByteCount = Infinity, maxEntryCount = Infinity } = copy;
   const { fileSystem } = context;
   let entryCount = 0;
   let byteCount = 0;
 
-  async function isExcluded(directory: string, name: string): Promise<boolean> {
-    if (name !== exclusion?.directoryName) return false;
-    const markerPath = `${directory}/${name}/${exclusion.markerFileName}`;
-    return directory === copy.sourcePath || (await fileSystem.getFileInfo(markerPath)) !== null;
-  }
-
   async function copyDirectory(sourcePath: string, destinationPath: string): Promise<void> {
-    const entries = [];
-    for (const entry of await fileSystem.listDirectory(sourcePath)) {
-      if (!(await isExcluded(sourcePath, entry.name))) entries.push(entry);
-    }
+    const entries = (await fileSystem.listDirectory(sourcePath)).filter(
+      ({ name }) =>
+        !excludedPaths.includes(getRelativePath(copy.sourcePath, `${sourcePath}/${name}`)),
+    );
     if (copy.isToStorage) assertStorable(entries);
     await fileSystem.createDirectory(destinationPath);
     for (const { name } of entries) {

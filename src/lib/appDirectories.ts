@@ -36,6 +36,10 @@ export function getProjectDataDirectory(directories: AppDirectories, projectId: 
   return `${directories.projectData}/${projectId}`;
 }
 
+export function getRunLogDirectory(directories: AppDirectories, projectId: string): string {
+  return `${getProjectDataDirectory(directories, projectId)}/logs`;
+}
+
 export function getProjectCacheDirectory(directories: AppDirectories, projectId: string): string {
   return `${directories.projectCache}/${projectId}`;
 }

@@ -8,12 +8,6 @@ export interface StorageDocument {
   isDirectory: boolean;
 }
 
-/** Skips an entry named `directoryName` that is at the top level or holds `markerFileName`. */
-interface CopyExclusion {
-  directoryName: string;
-  markerFileName: string;
-}
-
 export interface CopyOptions {
   /** Chosen by the caller, for `onCopyProgress` and `cancelCopy`. */
   copyId: string;
@@ -21,7 +15,8 @@ export interface CopyOptions {
   maxByteCount?: number;
   /** The copy rejects with `E2BIG` past this many files and directories. */
   maxEntryCount?: number;
-  exclusion?: CopyExclusion;
+  /** The files and directories to skip, relative to the source. */
+  excludedPaths?: readonly string[];
 }
 
 /**

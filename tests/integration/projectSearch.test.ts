@@ -54,7 +54,13 @@ describe.each([
   });
 
   test('covers dotfiles and odd names, but not .git or build output', async () => {
-    const paths = ['-a [1] #é.rs', '.cargo/config.toml', 'src/target/mod.rs', '.git/x', 'target/x'];
+    const paths = [
+      '-a [1] #é.rs',
+      '.cargo/config.toml',
+      'src/target/mod.rs',
+      '.git/x',
+      'fuzz/target/CACHEDIR.TAG',
+    ];
     const session = await startProject(Object.fromEntries(paths.map((path) => [path, 'needle'])));
 
     const { result } = await runSearch(session, { text: 'needle' });
@@ -93,16 +99,14 @@ describe.each([
       'src/parser/expr.rs',
       'src/compare_server.rs',
       'src/parser.rs',
-      'target/parser.rs',
+      'target/CACHEDIR.TAG',
+      'target/debug/parser.rs',
     ];
     const { disk, stores } = await startProject(
       Object.fromEntries(paths.map((path) => [path, ''])),
     );
 
-    const rankPaths = createPathRanker(
-      await listProjectPaths(stores.system.processRunner, disk.directory),
-      [],
-    );
+    const rankPaths = createPathRanker(await listProjectPaths(stores.system, disk.directory), []);
 
     expect(rankPaths('parser').map(({ path }) => path)).toEqual([
       'src/parser.rs',

@@ -1,19 +1,27 @@
 import { attempt } from 'es-toolkit';
-import { relative } from 'pathe';
+import { basename, relative } from 'pathe';
 
+import { isSameOrInside } from '@/lib/paths';
 import { createLineMatcher, type TextMatch } from '@/lib/search/lineMatcher';
 import type { SearchQuery } from '@/lib/search/SearchQuery';
 import { encodeUtf8 } from '@/lib/utf8';
 
 import type { FakeProgram, FakeProgramContext } from '../FakeProgram';
 
-const EXCLUDED_PATH_PATTERN = /^target\/|(^|\/)\.git\//;
+const GIT_PATH_PATTERN = /(^|\/)\.git\//;
 
-function listFilePaths({ cwd, fileSystem }: FakeProgramContext): string[] {
+/** Understands the globs `NAME`, which selects files by name, and `!/PATH`. */
+function listFilePaths({ args, cwd, fileSystem }: FakeProgramContext): string[] {
+  const matchArgs = (pattern: RegExp): string[] =>
+    args.flatMap((arg) => pattern.exec(arg)?.[1] ?? []);
+  const selectedNames = matchArgs(/^--glob=([^!].*)/);
+  const excludedPaths = matchArgs(/^--glob=!\/(.*)/);
   return fileSystem
     .listFilePaths(cwd)
     .map((path) => relative(cwd, path))
-    .filter((path) => !EXCLUDED_PATH_PATTERN.test(path));
+    .filter((path) => !GIT_PATH_PATTERN.test(path))
+    .filter((path) => selectedNames.length === 0 || selectedNames.includes(basename(path)))
+    .filter((path) => !excludedPaths.some((excludedPath) => isSameOrInside(path, excludedPath)));
 }
 
 /** The last two arguments are the pattern and the path. */

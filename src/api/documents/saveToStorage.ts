@@ -1,11 +1,12 @@
 import { parse as parsePath } from 'pathe';
 
-import { BUILD_OUTPUT } from '@/lib/cargo/projectLayout';
 import { UserError } from '@/lib/errors';
 import type { TransferContext } from '@/lib/model/transfer';
 import { findUniqueName } from '@/lib/uniqueName';
-import type { DocumentService, StorageDocument } from '@/services/DocumentService';
+import type { StorageDocument } from '@/services/DocumentService';
 
+import { findBuildOutput } from '../files/buildOutput';
+import type { System } from '../System';
 import { runCopy } from './runCopy';
 
 export interface SaveDestination {
@@ -27,11 +28,14 @@ export function findDocument(
  * A replaced copy is deleted only after the new one is complete.
  */
 export async function saveToStorage(
-  documents: DocumentService,
+  system: Pick<System, 'documents' | 'fileSystem' | 'processRunner'>,
   source: { path: string; name: string },
   { directory, replacedDocuments }: SaveDestination,
   context: TransferContext,
 ): Promise<string> {
+  const { documents, fileSystem } = system;
+  const isDirectory = (await fileSystem.getFileInfo(source.path))?.kind === 'directory';
+  const excludedPaths = isDirectory ? await findBuildOutput(system, source.path) : [];
   const siblings = await documents.listDocuments(directory.uri);
   const { name: stem, ext: extension } = parsePath(source.name);
   const uniqueName = findUniqueName(
@@ -40,10 +44,7 @@ export async function saveToStorage(
     (name) => findDocument(siblings, name) !== undefined,
   );
   const uri = await runCopy(documents, context, (copyId) =>
-    documents.copyToStorage(source.path, directory.uri, uniqueName, {
-      copyId,
-      exclusion: BUILD_OUTPUT,
-    }),
+    documents.copyToStorage(source.path, directory.uri, uniqueName, { copyId, excludedPaths }),
   );
 
   const replacedDocument = findDocument(replacedDocuments, source.name);

@@ -1,18 +1,20 @@
-import type { ProcessRunner } from '../process/ProcessRunner';
-import { createRipgrepError, PROJECT_FILE_ARGS, RIPGREP_ERROR_EXIT_CODE } from './ripgrepCommand';
+import { type BuildOutputSystem, findBuildOutput } from '../files/buildOutput';
+import { listFiles } from './ripgrepCommand';
+
+/** Resolves to the arguments that keep ripgrep out of the project's build output. */
+export async function getBuildOutputExclusionArgs(
+  system: BuildOutputSystem,
+  projectDirectory: string,
+): Promise<string[]> {
+  const paths = await findBuildOutput(system, projectDirectory, { skipsIgnoredPaths: true });
+  return paths.map((path) => `--glob=!/${path.replace(/[*?[\]{}\\ ]/g, '\\$&')}`);
+}
 
 /** Resolves to sorted paths, relative to `projectDirectory`. */
 export async function listProjectPaths(
-  processRunner: ProcessRunner,
+  system: BuildOutputSystem,
   projectDirectory: string,
 ): Promise<string[]> {
-  const { exitCode, stdout, stderr } = await processRunner.runCommand({
-    program: 'rg',
-    args: [...PROJECT_FILE_ARGS, '--files', '--null'],
-    cwd: projectDirectory,
-  });
-  if (exitCode >= RIPGREP_ERROR_EXIT_CODE && stdout === '') {
-    throw createRipgrepError(exitCode, stderr);
-  }
-  return stdout.split('\0').slice(0, -1).sort();
+  const exclusionArgs = await getBuildOutputExclusionArgs(system, projectDirectory);
+  return listFiles(system.processRunner, projectDirectory, exclusionArgs);
 }

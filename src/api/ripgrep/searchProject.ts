@@ -5,9 +5,10 @@ import { type LineResult, parseRipgrepLine } from '@/lib/search/ripgrepOutput';
 import { INVALID_REGEX_MESSAGE, type SearchQuery } from '@/lib/search/SearchQuery';
 import { createUtf8LineDecoder, decodeUtf8, encodeUtf8 } from '@/lib/utf8';
 
+import type { BuildOutputSystem } from '../files/buildOutput';
 import { MAX_FILE_SIZE_BYTES } from '../files/textFiles';
-import type { ProcessRunner } from '../process/ProcessRunner';
-import { createRipgrepError, PROJECT_FILE_ARGS, RIPGREP_ERROR_EXIT_CODE } from './ripgrepCommand';
+import { getBuildOutputExclusionArgs } from './listProjectPaths';
+import { createRipgrepError, hasRipgrepFailed, PROJECT_FILE_ARGS } from './ripgrepCommand';
 
 /** The search stops at either limit, which bounds the parsing done on the JavaScript thread. */
 const MAX_RESULT_COUNT = 1_000;
@@ -49,9 +50,10 @@ function createSearchError(exitCode: number, stderr: string): UserError {
 }
 
 export async function searchProject(
-  processRunner: ProcessRunner,
+  system: BuildOutputSystem,
   { projectDirectory, query, unsavedTexts, abortSignal }: SearchRequest,
 ): Promise<ProjectSearchResult> {
+  const exclusionArgs = await getBuildOutputExclusionArgs(system, projectDirectory);
   const linesByPath = new Map<string, LineResult[]>();
   const totals = { resultCount: 0, isTruncated: false };
   let outputByteCount = 0;
@@ -77,8 +79,13 @@ export async function searchProject(
       }
     }
 
-    const args = [...PROJECT_FILE_ARGS, ...getQueryArgs(query), stdinText === null ? '.' : '-'];
-    const child = await processRunner.startProcess(
+    const args = [
+      ...PROJECT_FILE_ARGS,
+      ...exclusionArgs,
+      ...getQueryArgs(query),
+      stdinText === null ? '.' : '-',
+    ];
+    const child = await system.processRunner.startProcess(
       { program: 'rg', args, cwd: projectDirectory, abortSignal },
       {
         onStdout(bytes, { killProcess }) {
@@ -96,9 +103,7 @@ export async function searchProject(
     child.closeStdin();
 
     const exitCode = await child.exitCode;
-    // An unreadable file gives the error code with no message, and leaves the other results valid.
-    const hasOnlyUnreadableFiles = exitCode === RIPGREP_ERROR_EXIT_CODE && stderr === '';
-    if (exitCode >= RIPGREP_ERROR_EXIT_CODE && !hasOnlyUnreadableFiles && !totals.isTruncated) {
+    if (hasRipgrepFailed(exitCode, stderr) && !totals.isTruncated) {
       throw createSearchError(exitCode, stderr);
     }
   }

@@ -1,13 +1,10 @@
-import { type AppDirectories, getProjectDirectory } from '@/lib/appDirectories';
-import { BUILD_OUTPUT } from '@/lib/cargo/projectLayout';
+import { type AppDirectories, getProjectDirectory, getRunLogDirectory } from '@/lib/appDirectories';
 import type { Project } from '@/lib/model/project';
 
+import { findBuildOutput } from '../files/buildOutput';
 import type { System } from '../System';
 import { listEvictableCaches } from './evictCaches';
 import { measureDiskUsage } from './measureDiskUsage';
-
-/** Cargo writes these into its output directory. Without one, `target` holds the user's files. */
-const BUILD_OUTPUT_MARKERS = [BUILD_OUTPUT.markerFileName, '.rustc_info.json'];
 
 /**
  * The rest of cargo's home is the user's configuration, installed programs, and marker files that
@@ -28,6 +25,8 @@ export interface StorageUsage {
   dependencyCacheBytes: number;
   /** The language server's caches of closed projects. */
   analysisCacheBytes: number;
+  /** The output of earlier runs, in all projects. */
+  runLogBytes: number;
   buildOutputs: { project: Project; sizeBytes: number }[];
 }
 
@@ -35,16 +34,11 @@ export function getDependencyCachePaths({ cargoHome }: AppDirectories): string[]
   return DEPENDENCY_CACHE_DIRECTORIES.map((directory) => `${cargoHome}/${directory}`);
 }
 
-/** Returns the project's `target` directory, or nothing when cargo has not made one. */
-export async function listBuildOutputPaths(
-  { directories, fileSystem }: Pick<System, 'directories' | 'fileSystem'>,
-  project: Project,
-): Promise<string[]> {
-  const targetDirectory = `${getProjectDirectory(directories, project)}/${BUILD_OUTPUT.directoryName}`;
-  for (const marker of BUILD_OUTPUT_MARKERS) {
-    if (await fileSystem.getFileInfo(`${targetDirectory}/${marker}`)) return [targetDirectory];
-  }
-  return [];
+export async function listBuildOutputPaths(system: System, project: Project): Promise<string[]> {
+  const directory = getProjectDirectory(system.directories, project);
+  // The terminal can have removed the project since it was listed.
+  if ((await system.fileSystem.getFileInfo(directory)) === null) return [];
+  return (await findBuildOutput(system, directory)).map((path) => `${directory}/${path}`);
 }
 
 /** Measures one directory at a time, to stay within Android's limit on child processes. */
@@ -66,6 +60,9 @@ export async function measureStorageUsage(
     toolchainBytes: bundle?.manifest.archive.unpackedSizeBytes ?? null,
     dependencyCacheBytes: await measurePaths(getDependencyCachePaths(system.directories)),
     analysisCacheBytes: await measurePaths(await listEvictableCaches(system, openProjectId)),
+    runLogBytes: await measurePaths(
+      projects.map(({ id }) => getRunLogDirectory(system.directories, id)),
+    ),
     buildOutputs,
   };
 }

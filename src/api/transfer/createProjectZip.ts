@@ -1,13 +1,10 @@
 import { isEscapingSymlink } from '@/lib/archive/ArchiveScanner';
-import { BUILD_OUTPUT } from '@/lib/cargo/projectLayout';
 import type { TransferContext } from '@/lib/model/transfer';
 import { getParentDirectory, getRelativePath, isSameOrInside } from '@/lib/paths';
 
+import { type BuildOutputSystem, findBuildOutput } from '../files/buildOutput';
 import type { ProcessRunner } from '../process/ProcessRunner';
 import { getExcludeArgs, runBsdtar } from './runBsdtar';
-
-/** Keeps `find` out of the project's own build output. */
-const PRUNE_ARGS = ['-path', `./${BUILD_OUTPUT.directoryName}`, '-prune', '-o'];
 
 /** A project and what its zip leaves out. All paths are absolute. */
 interface ZipPlan {
@@ -17,21 +14,9 @@ interface ZipPlan {
   escapingSymlinkPaths: string[];
 }
 
-/** Returns the absolute paths of the build output directories below `cwd`. */
-async function findBuildOutput(processRunner: ProcessRunner, cwd: string): Promise<string[]> {
-  const { directoryName, markerFileName } = BUILD_OUTPUT;
-  const args = ['.', ...PRUNE_ARGS, '-path', `*/${directoryName}/${markerFileName}`, '-print0'];
-  const { stdout } = await processRunner.runCommand({ program: 'find', args, cwd });
-  const markerPaths = stdout.split('\0').slice(0, -1);
-  return [
-    `${cwd}/${directoryName}`,
-    ...markerPaths.map((path) => getParentDirectory(`${cwd}/${path}`)),
-  ];
-}
-
 /** Returns the absolute paths of the symlinks that lead out of `cwd`. */
 async function findEscapingSymlinks(processRunner: ProcessRunner, cwd: string): Promise<string[]> {
-  const args = ['.', ...PRUNE_ARGS, '-type', 'l', '-printf', '%P\\0%l\\0'];
+  const args = ['.', '-type', 'l', '-printf', '%P\\0%l\\0'];
   const { stdout } = await processRunner.runCommand({ program: 'find', args, cwd });
   return [...stdout.matchAll(/([^\0]+)\0([^\0]+)\0/g)]
     .filter(([, path = '', linkTarget = '']) => isEscapingSymlink(path, linkTarget))
@@ -39,11 +24,13 @@ async function findEscapingSymlinks(processRunner: ProcessRunner, cwd: string): 
 }
 
 export async function planProjectZip(
-  processRunner: ProcessRunner,
+  system: BuildOutputSystem,
   projectDirectory: string,
 ): Promise<ZipPlan> {
-  const buildOutputPaths = await findBuildOutput(processRunner, projectDirectory);
-  const symlinkPaths = await findEscapingSymlinks(processRunner, projectDirectory);
+  const buildOutputPaths = (await findBuildOutput(system, projectDirectory)).map(
+    (path) => `${projectDirectory}/${path}`,
+  );
+  const symlinkPaths = await findEscapingSymlinks(system.processRunner, projectDirectory);
   const escapingSymlinkPaths = symlinkPaths.filter(
     (path) => !buildOutputPaths.some((directory) => isSameOrInside(path, directory)),
   );

@@ -5,7 +5,7 @@ import {
   getMaxImportByteCount,
   MAX_IMPORT_ENTRY_COUNT,
 } from '@/lib/archive/importRules';
-import { BUILD_OUTPUT, CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
+import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
 import { hasErrorCode } from '@/lib/errors';
 import type { TransferContext } from '@/lib/model/transfer';
 import type { StorageDocument } from '@/services/DocumentService';
@@ -13,17 +13,18 @@ import type { StorageDocument } from '@/services/DocumentService';
 import { runCopy } from '../documents/runCopy';
 import type { System } from '../System';
 import { extractArchive } from './extractArchive';
+import { findStoredBuildOutput } from './findStoredBuildOutput';
 
 type ImportSystem = Pick<System, 'device' | 'documents' | 'fileSystem' | 'processRunner'>;
 
 async function copyWithinLimits(
   { device, documents }: ImportSystem,
-  uri: string,
+  { uri, excludedPaths }: { uri: string; excludedPaths?: string[] },
   destinationPath: string,
   context: TransferContext,
 ): Promise<void> {
   const maxByteCount = getMaxImportByteCount(await device.getFreeStorageBytes());
-  const rules = { maxByteCount, maxEntryCount: MAX_IMPORT_ENTRY_COUNT, exclusion: BUILD_OUTPUT };
+  const rules = { maxByteCount, maxEntryCount: MAX_IMPORT_ENTRY_COUNT, excludedPaths };
   try {
     await runCopy(documents, context, (copyId) =>
       documents.copyFromStorage(uri, destinationPath, { copyId, ...rules }),
@@ -47,12 +48,17 @@ export async function stageImport(
     const entries = await system.documents.listDocuments(source.uri);
     if (!entries.some(({ name }) => name === CARGO_MANIFEST_NAME))
       throw createMissingManifestError();
-    await copyWithinLimits(system, source.uri, outputDirectory, context);
+    const excludedPaths = await findStoredBuildOutput(
+      system.documents,
+      entries,
+      context.abortSignal,
+    );
+    await copyWithinLimits(system, { uri: source.uri, excludedPaths }, outputDirectory, context);
     return outputDirectory;
   }
 
   const archivePath = `${stagingDirectory}/archive`;
-  await copyWithinLimits(system, source.uri, archivePath, context);
+  await copyWithinLimits(system, source, archivePath, context);
   await system.fileSystem.createDirectory(outputDirectory);
   const maxByteCount = getMaxImportByteCount(await system.device.getFreeStorageBytes());
   const extraction = { archivePath, outputDirectory, maxByteCount };

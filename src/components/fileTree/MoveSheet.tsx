@@ -3,10 +3,11 @@ import folderLine from '@iconify-icons/ri/folder-line';
 import { type ReactNode, useCallback, useState } from 'react';
 import { View } from 'react-native';
 
+import { listTreeEntries } from '@/api/files/listTreeEntries';
 import { useApp } from '@/hooks/useApp';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { describeError } from '@/lib/errors';
-import { createTreeEntries, type TreeEntry } from '@/lib/fileTree/treeRows';
+import type { TreeEntry } from '@/lib/fileTree/treeRows';
 import { getParentDirectory, getRelativePath } from '@/lib/paths';
 
 import { Button } from '../ui/Button';
@@ -27,7 +28,7 @@ interface SubdirectoryListProps {
 function SubdirectoryList({ directory, excludedPath, onSelect }: SubdirectoryListProps): ReactNode {
   const { fileSystem } = useApp().system;
   const listing = useAsyncValue(
-    useCallback(() => fileSystem.listDirectory(directory), [fileSystem, directory]),
+    useCallback(() => listTreeEntries(fileSystem, directory), [fileSystem, directory]),
   );
 
   if (listing.status === 'loading') return <LoadingState message="Listing folders…" />;
@@ -37,7 +38,7 @@ function SubdirectoryList({ directory, excludedPath, onSelect }: SubdirectoryLis
       <ErrorState title="Cannot list folders" message={message} onRetry={listing.reloadValue} />
     );
   }
-  const subdirectories = createTreeEntries(directory, listing.value).filter(
+  const subdirectories = listing.value.filter(
     ({ isDirectory, path }) => isDirectory && path !== excludedPath,
   );
   return (

@@ -69,6 +69,12 @@ function UsageRows({ usage, onChange }: { usage: StorageUsage; onChange: () => v
           trailing={renderDeleteButton('Clear code intelligence cache', clearAnalysisCaches)}
         />
       )}
+      {usage.runLogBytes > 0 && (
+        <Row
+          title="Run logs"
+          subtitle={`${formatBytes(usage.runLogBytes)} of output from earlier runs`}
+        />
+      )}
       <Row
         title={CLEAR_CACHE_LABEL}
         subtitle={`${formatBytes(usage.dependencyCacheBytes)} of downloaded crates`}

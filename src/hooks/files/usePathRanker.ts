@@ -13,7 +13,7 @@ export function usePathRanker(
 ): ReturnType<typeof useAsyncValue<PathRanker>> {
   const { stores, system } = useApp();
   const loadRanker = useCallback(async () => {
-    const paths = await listProjectPaths(system.processRunner, projectDirectory);
+    const paths = await listProjectPaths(system, projectDirectory);
     const openPaths = Object.values(stores.openFiles.getState().files)
       .filter((file) => isInsideDirectory(file.path, projectDirectory))
       .map((file) => getRelativePath(projectDirectory, file.path));

@@ -44,11 +44,13 @@ test('excludes build output and keeps a source directory of the same name', () =
   const plan = createPlan(
     'Cargo.toml',
     'target/debug/a',
+    'target/notes.txt',
+    'fuzz/target/debug/.cargo-lock',
     'fuzz/target/CACHEDIR.TAG',
     'src/target/mod.rs',
   );
 
-  expect(plan.excludedPaths).toEqual(['__MACOSX', 'target', 'fuzz/target']);
+  expect(plan.excludedPaths).toEqual(['__MACOSX', 'target/debug', 'fuzz/target']);
 });
 
 test('does not count build output against the limit', () => {

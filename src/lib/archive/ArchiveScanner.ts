@@ -2,7 +2,12 @@ import { sumBy, takeWhile } from 'es-toolkit';
 
 import { UserError } from '@/lib/errors';
 
-import { BUILD_OUTPUT, CARGO_MANIFEST_NAME } from '../cargo/projectLayout';
+import {
+  CARGO_MANIFEST_NAME,
+  DEFAULT_PROFILE_PATHS,
+  DEFAULT_TARGET_DIRECTORY_NAME,
+  isBuildOutputDirectory,
+} from '../cargo/projectLayout';
 import type { ArchiveEntry } from './archiveEntry';
 import { assertWithinLimits, createMissingManifestError } from './importRules';
 
@@ -36,12 +41,13 @@ interface EntryGroup {
   byteCount: number;
   /** The symlink that points highest up the tree, and the depth of the directory it reaches. */
   outermostLink: { path: string; depth: number };
-  hasBuildMarker: boolean;
+  /** The names directly inside the group's directory. */
+  entryNames: Set<string>;
 }
 
 function createEntryGroup(): EntryGroup {
   const outermostLink = { path: '', depth: Infinity };
-  return { entryCount: 0, byteCount: 0, outermostLink, hasBuildMarker: false };
+  return { entryCount: 0, byteCount: 0, outermostLink, entryNames: new Set() };
 }
 
 function splitPath(path: string): string[] {
@@ -75,8 +81,9 @@ function createEscapeError(path: string): UserError {
 
 export function createArchiveScanner(maxByteCount: number): ArchiveScanner {
   const sourceGroup = createEntryGroup();
-  // Whether a `target` directory is build output is known only at the end of the listing.
-  const groupsByTargetPath = new Map<string, EntryGroup>();
+  // One group for each `target` directory and each directory directly in it. Whether they are build
+  // output is known only at the end of the listing.
+  const groupsByPath = new Map<string, EntryGroup>();
   const manifestDirectories = new Set<string>();
   const symlinkPaths = new Set<string>();
   let rootSegments: string[] | undefined;
@@ -102,14 +109,30 @@ export function createArchiveScanner(maxByteCount: number): ArchiveScanner {
     }
   }
 
-  function getGroup(segments: string[]): EntryGroup {
-    const targetDepth = segments.indexOf(BUILD_OUTPUT.directoryName) + 1;
-    if (targetDepth === 0) return sourceGroup;
-    const targetPath = segments.slice(0, targetDepth).join('/');
-    const group = groupsByTargetPath.get(targetPath) ?? createEntryGroup();
-    group.hasBuildMarker ||= segments[targetDepth] === BUILD_OUTPUT.markerFileName;
-    groupsByTargetPath.set(targetPath, group);
+  /** Records the entry in the group of its ancestor at `depth`, and returns that group. */
+  function addToGroup(segments: string[], depth: number): EntryGroup {
+    const path = segments.slice(0, depth).join('/');
+    const group = groupsByPath.get(path) ?? createEntryGroup();
+    const entryName = segments[depth];
+    if (entryName !== undefined) group.entryNames.add(entryName);
+    groupsByPath.set(path, group);
     return group;
+  }
+
+  function getGroup(segments: string[]): EntryGroup {
+    const targetDepth = segments.indexOf(DEFAULT_TARGET_DIRECTORY_NAME) + 1;
+    if (targetDepth === 0) return sourceGroup;
+    const targetGroup = addToGroup(segments, targetDepth);
+    return segments.length > targetDepth + 1 ? addToGroup(segments, targetDepth + 1) : targetGroup;
+  }
+
+  function isBuildOutput(path: string, { entryNames }: EntryGroup): boolean {
+    const segments = splitPath(path);
+    const projectPath = segments.slice(rootSegments?.length).join('/');
+    if (DEFAULT_PROFILE_PATHS.includes(projectPath)) return true;
+    // The project's `target` can be a link to build output elsewhere.
+    if (projectPath === DEFAULT_TARGET_DIRECTORY_NAME && symlinkPaths.has(path)) return true;
+    return isBuildOutputDirectory(segments.at(-1) ?? '', [...entryNames]);
   }
 
   /** The root is the deepest directory that holds every file. */
@@ -150,12 +173,11 @@ export function createArchiveScanner(maxByteCount: number): ArchiveScanner {
     if (rootSegments === undefined || !manifestDirectories.has(rootPath)) {
       throw createMissingManifestError();
     }
-    const rootTargetPath = [...rootSegments, BUILD_OUTPUT.directoryName].join('/');
-    const excludedPaths = [MACOS_METADATA_DIRECTORY, rootTargetPath];
+    const excludedPaths = new Set([MACOS_METADATA_DIRECTORY]);
     const groups = [sourceGroup];
-    for (const [targetPath, group] of groupsByTargetPath) {
-      if (targetPath === rootTargetPath) continue;
-      if (group.hasBuildMarker) excludedPaths.push(targetPath);
+    for (const [path, group] of groupsByPath) {
+      if (excludedPaths.has(splitPath(path).slice(0, -1).join('/'))) continue;
+      if (isBuildOutput(path, group)) excludedPaths.add(path);
       else groups.push(group);
     }
 
@@ -167,7 +189,7 @@ export function createArchiveScanner(maxByteCount: number): ArchiveScanner {
     assertWithinLimits({ entryCount, byteCount }, maxByteCount);
     return {
       rootPath,
-      excludedPaths,
+      excludedPaths: [...excludedPaths],
       hasAppleDoubleFiles,
       diskUsageBytes: byteCount,
       needsPermissions,

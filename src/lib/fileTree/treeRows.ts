@@ -1,5 +1,3 @@
-import { BUILD_OUTPUT, CARGO_MANIFEST_NAME } from '../cargo/projectLayout';
-
 /** Enough digits for any number in a file name to sort by value. */
 const PADDED_NUMBER_LENGTH = 20;
 
@@ -29,18 +27,12 @@ function getSortKey({ name, kind }: ListedEntry): string {
   return `${kind === 'directory' ? 0 : 1}${naturalName}\0${name}`;
 }
 
-/**
- * Sorts directories first, and hides `.git` and cargo's `target`. A `target` with no manifest
- * beside it is a module of the user's.
- */
+/** Sorts directories first. */
 export function createTreeEntries(directory: string, listing: readonly ListedEntry[]): TreeEntry[] {
-  const hasManifest = listing.some(({ name }) => name === CARGO_MANIFEST_NAME);
   const entriesBySortKey = new Map<string, TreeEntry>();
   for (const listedEntry of listing) {
     const { name } = listedEntry;
     const isDirectory = listedEntry.kind === 'directory';
-    const isBuildOutput = name === BUILD_OUTPUT.directoryName && isDirectory && hasManifest;
-    if (name === '.git' || isBuildOutput) continue;
     entriesBySortKey.set(getSortKey(listedEntry), {
       path: `${directory}/${name}`,
       name,

@@ -31,10 +31,25 @@ test('sorts without regard to case, and numbers by value', async () => {
 });
 
 test('hides .git and build output, but not a module named target', async () => {
-  const { listRows } = await openTree({ '.git/HEAD': '', 'target/a': '', 'src/target/mod.rs': '' });
+  const { listRows } = await openTree({
+    '.git/HEAD': '',
+    'target/CACHEDIR.TAG': '',
+    'out/CACHEDIR.TAG': '',
+    'out/debug/a': '',
+    'src/target/mod.rs': '',
+  });
 
   expect(listRows()).toEqual(['src', '  target', '  main.rs', 'Cargo.toml']);
 });
+
+test.each(['target/notes.md', '.git/notes.md', 'src/.git'])(
+  'refuses to create %s, which the tree would hide',
+  async (typedName) => {
+    const { disk, tree } = await openTree({ 'target/CACHEDIR.TAG': '' });
+
+    await expect(tree.createFile(disk.directory, typedName)).rejects.toThrow('is reserved for');
+  },
+);
 
 test('expanding a directory reads that directory alone', async () => {
   const { disk, services, tree } = await openTree({ 'tests/deep/a.rs': '' });

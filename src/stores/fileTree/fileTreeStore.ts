@@ -1,15 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { assertVisibleInTree, listTreeEntries } from '@/api/files/listTreeEntries';
 import type { System } from '@/api/System';
 import { getProjectDirectory } from '@/lib/appDirectories';
 import { describeError } from '@/lib/errors';
 import { resolveEntryPath } from '@/lib/fileTree/resolveEntryPath';
-import {
-  createTreeEntries,
-  flattenTree,
-  type TreeEntry,
-  type TreeRow,
-} from '@/lib/fileTree/treeRows';
+import { flattenTree, type TreeEntry, type TreeRow } from '@/lib/fileTree/treeRows';
 import { getParentDirectory, isInsideDirectory, isSameOrInside } from '@/lib/paths';
 import { createSerialQueue } from '@/lib/serialQueue';
 
@@ -64,8 +60,7 @@ export function createFileTreeStore({
 
   async function loadListing(directory: string): Promise<void> {
     try {
-      const listing = await system.fileSystem.listDirectory(directory);
-      listings.set(directory, createTreeEntries(directory, listing));
+      listings.set(directory, await listTreeEntries(system.fileSystem, directory));
     } catch (error) {
       listings.delete(directory);
       throw error;
@@ -87,6 +82,12 @@ export function createFileTreeStore({
       loadListing(rootDirectory),
       Promise.allSettled(subdirectories.map(loadListing)),
     ]);
+  }
+
+  async function resolveVisiblePath(directory: string, typedName: string): Promise<string> {
+    const path = resolveEntryPath(directory, typedName);
+    await assertVisibleInTree(system.fileSystem, directory, path);
+    return path;
   }
 
   function confirmDeletion({ path, name, isDirectory }: TreeEntry): Promise<boolean> {
@@ -167,18 +168,18 @@ export function createFileTreeStore({
         await get().refreshTree();
       },
       async createFile(directory, typedName) {
-        const path = resolveEntryPath(directory, typedName);
+        const path = await resolveVisiblePath(directory, typedName);
         await applyFileOperations([{ type: 'create', path }]);
         await openFile(path);
         get().closeDrawer();
       },
       async createDirectory(directory, typedName) {
-        const path = resolveEntryPath(directory, typedName);
+        const path = await resolveVisiblePath(directory, typedName);
         await applyFileOperations([{ type: 'createDirectory', path }]);
         await get().refreshTree(path);
       },
       renameEntry: async ({ path }, typedName) =>
-        movePath(path, resolveEntryPath(getParentDirectory(path), typedName)),
+        movePath(path, await resolveVisiblePath(getParentDirectory(path), typedName)),
       moveEntry: ({ path, name }, destinationDirectory) =>
         movePath(path, `${destinationDirectory}/${name}`),
     };

@@ -53,7 +53,7 @@ export function createProjectSearchStore({
         .map((file) => [getRelativePath(projectDirectory, file.path), file.content.toString()]),
     );
     const request = { projectDirectory, query, unsavedTexts, abortSignal };
-    return searchProject(system.processRunner, request);
+    return searchProject(system, request);
   }
 
   return createStore<ProjectSearchState>()((set, get) => {

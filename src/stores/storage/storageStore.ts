@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { deleteAtomically } from '@/api/storage/deleteAtomically';
 import { evictCachesIfStorageIsLow, listEvictableCaches } from '@/api/storage/evictCaches';
+import { findBuildingProject } from '@/api/storage/findBuildingProject';
 import {
   getDependencyCachePaths,
   listBuildOutputPaths,
@@ -10,7 +11,7 @@ import {
 } from '@/api/storage/storageUsage';
 import type { System } from '@/api/System';
 import { UserError } from '@/lib/errors';
-import { type BuildRun, isRunActive } from '@/lib/model/buildRun';
+import { isRunActive } from '@/lib/model/buildRun';
 import type { Project } from '@/lib/model/project';
 
 import { type BuildsStore, listProjectRuns } from '../builds/BuildsState';
@@ -29,10 +30,6 @@ interface StorageState {
 
 export type StorageStore = StoreApi<StorageState>;
 
-function assertNoActiveRun(runs: BuildRun[]): void {
-  if (runs.some(isRunActive)) throw new UserError('Stop the running build or program first.');
-}
-
 export function createStorageStore({
   system,
   feedback,
@@ -46,11 +43,27 @@ export function createStorageStore({
   dependencies: DependenciesStore;
   builds: BuildsStore;
 }): StorageStore {
+  function assertNoActiveRun(affectedProjects: readonly Project[]): void {
+    const project = affectedProjects.find(({ id }) =>
+      listProjectRuns(builds.getState(), id).some(isRunActive),
+    );
+    if (project)
+      throw new UserError(`Stop the running build or program of “${project.name}” first.`);
+  }
+
   /** Preempts the downloads, checks and background builds that could be using `paths`. */
-  function deleteCargoFiles(paths: string[]): Promise<void> {
+  function deleteCargoFiles(paths: string[], affectedProjects: readonly Project[]): Promise<void> {
     return system.cargoScheduler.runTask(
       { projectId: null, priority: 'user', cause: 'Storage to delete files' },
-      () => deleteAtomically(system, paths),
+      async () => {
+        const project = await findBuildingProject(system, affectedProjects);
+        if (project) {
+          throw new UserError(
+            `“${project.name}” is building in a terminal. Wait, or stop it there.`,
+          );
+        }
+        await deleteAtomically(system, paths);
+      },
     );
   }
 
@@ -72,11 +85,12 @@ export function createStorageStore({
         isDestructive: true,
       });
       if (!isConfirmed) return;
-      assertNoActiveRun(Object.values(builds.getState().runs));
+      const allProjects = projects.getState().projects;
+      assertNoActiveRun(allProjects);
 
       await dependencies.getState().stopOperations();
-      await deleteCargoFiles(getDependencyCachePaths(system.directories));
-      for (const { id } of projects.getState().projects) {
+      await deleteCargoFiles(getDependencyCachePaths(system.directories), allProjects);
+      for (const { id } of allProjects) {
         dependencies.getState().recordStatus(id, 'missing');
       }
     },
@@ -87,8 +101,8 @@ export function createStorageStore({
     },
 
     async deleteBuildOutput(project) {
-      assertNoActiveRun(listProjectRuns(builds.getState(), project.id));
-      await deleteCargoFiles(await listBuildOutputPaths(system, project));
+      assertNoActiveRun([project]);
+      await deleteCargoFiles(await listBuildOutputPaths(system, project), [project]);
     },
   }));
 }

@@ -102,7 +102,7 @@ export function createExportStore({
       name: `${project.name}.zip`,
       async prepareSource(zipPath, context) {
         const directory = await prepareDirectory(project);
-        const plan = await planProjectZip(system.processRunner, directory);
+        const plan = await planProjectZip(system, directory);
         const symlinkPaths = plan.escapingSymlinkPaths.map((path) =>
           getRelativePath(directory, path),
         );
@@ -139,7 +139,7 @@ export function createExportStore({
   ): Promise<string> {
     return runInStagingDirectory(system, async (stagingDirectory) => {
       const path = await prepareSource(`${stagingDirectory}/${name}`, context);
-      return saveToStorage(system.documents, { path, name }, destination, context);
+      return saveToStorage(system, { path, name }, destination, context);
     });
   }
 

@@ -117,10 +117,15 @@ describe('import', () => {
     await expectNoProjectFiles(app);
   });
 
-  test('skips the target directory', async () => {
+  test('skips build output', async () => {
     const { services, importDirectory } = await startImporter();
 
-    await importDirectory({ 'Cargo.toml': '', 'target/debug/demo': '' });
+    await importDirectory({
+      'Cargo.toml': '',
+      'target/debug/demo': '',
+      'fuzz/out/CACHEDIR.TAG': '',
+      'fuzz/out/debug/demo': '',
+    });
 
     expect(services.fileSystem.listFilePaths('/data/workspace')).toEqual([
       '/data/workspace/demo/Cargo.toml',

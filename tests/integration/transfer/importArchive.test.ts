@@ -36,16 +36,19 @@ async function startImporter() {
 test.each([
   ['a zip without a wrapper', createZip({ 'Cargo.toml': 'x', 'target/debug/a': 'x' })],
   ['a zip from macOS', createZip({ 'demo/Cargo.toml': 'x', '__MACOSX/demo/._Cargo.toml': 'x' })],
-  ['a zip with backslashes', createZip({ 'demo\\Cargo.toml': 'x', 'demo\\target\\a': 'x' })],
+  [
+    'a zip with backslashes',
+    createZip({ 'demo\\Cargo.toml': 'x', 'demo\\target\\CACHEDIR.TAG': 'x' }),
+  ],
   [
     'a wrapper with pattern characters',
-    createZip({ '-a [1]/Cargo.toml': 'x', '-a [1]/target/a': 'x' }),
+    createZip({ '-a [1]/Cargo.toml': 'x', '-a [1]/target/CACHEDIR.TAG': 'x' }),
   ],
-  ['a tarball of "."', createTarGzip({ './Cargo.toml': 'x', './target/a': 'x' })],
+  ['a tarball of "."', createTarGzip({ './Cargo.toml': 'x', './target/CACHEDIR.TAG': 'x' })],
   ['a tarball from macOS', createTarGzip({ 'demo/._Cargo.toml': '', 'demo/Cargo.toml': 'x' })],
   [
     'a wrapper that bsdtar lists with escapes',
-    createTarGzip({ 'a\\b\t\x01/Cargo.toml': 'x', 'a\\b\t\x01/target/a': 'x' }),
+    createTarGzip({ 'a\\b\t\x01/Cargo.toml': 'x', 'a\\b\t\x01/target/CACHEDIR.TAG': 'x' }),
   ],
   ['a crate', createTarGzip({ 'demo-0.1.0/Cargo.toml': 'x' })],
 ])('imports only the project from %s', async (_description, archive) => {

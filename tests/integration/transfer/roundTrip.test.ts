@@ -13,6 +13,7 @@ const FILES = {
   '.env': 'KEY=value\r\n',
   LICENSE: '\uFEFFMIT',
   'src/target/mod.rs': '',
+  'target/notes.txt': '',
   'assets/-a [1] #%é мир.txt': 'text',
 };
 
@@ -64,7 +65,10 @@ describe.each(['zip', 'directory'] as const)('a project saved as a %s', (format)
   test('has no build output', async () => {
     const { directory, saveProject } = await startWithProject();
     writeFiles(directory, {
-      'target/artifact': '',
+      'target/debug/.cargo-lock': '',
+      'target/debug/artifact': '',
+      'out/CACHEDIR.TAG': '',
+      'out/debug/artifact': '',
       'fuzz/target/CACHEDIR.TAG': '',
       'fuzz/target/artifact': '',
     });
