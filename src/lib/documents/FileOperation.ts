@@ -13,7 +13,7 @@ export interface EditOperation {
   type: 'edit';
   path: string;
   /** The text that `edits` were computed for. They are refused for a file with any other text. */
-  expectedContent?: Text;
+  expectedContent: Text;
   /** The ranges must not overlap. */
   edits: readonly TextEdit[];
 }

@@ -33,7 +33,7 @@ async function applyOperation(
   }
   const { path, expectedContent, edits } = operation;
   const oldContent = await transaction.readContent(path);
-  if (expectedContent && !oldContent.eq(expectedContent)) throw new StaleTextError(path);
+  if (!oldContent.eq(expectedContent)) throw new StaleTextError(path);
   const changes = createChangeSet(oldContent, edits);
   await transaction.changeContent(path, changes);
   return { type: 'edit', path, oldContent, changes };

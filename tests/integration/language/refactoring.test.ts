@@ -281,3 +281,24 @@ test.each([
 
   expect(session.getToast()).toBe('Cannot rename: This name is declared outside your project.');
 });
+
+test('a compiler fix for a closed file that has changed on disk is refused, and checked anew', async () => {
+  const path = `${session.directory}/src/sums.rs`;
+  const findFix = () =>
+    session.stores.diagnostics
+      .getState()
+      .diagnosticsByPath.get(path)!
+      .flatMap(({ fixes = [] }) => fixes)[0]!;
+  await writeFile(path, 'pub fn add(){let total=1;}\n');
+  await session.setText('mod sums;\nfn main() { sums::add(); }');
+  await session.waitForCheck();
+  await writeFile(path, 'pub fn add() { let total = 1; }\n');
+
+  await session.tools.applyCompilerFix(findFix());
+  await session.waitForCheck();
+  await session.tools.applyCompilerFix(findFix());
+
+  expect(session.getFile('src/sums.rs').content.toString()).toBe(
+    'pub fn add() { let _total = 1; }\n',
+  );
+});
