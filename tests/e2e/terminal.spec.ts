@@ -78,3 +78,24 @@ test('a tap on a file link opens the Editor', async ({ page }) => {
 
   await expect(page.getByRole('tab', { name: 'Cargo.toml', selected: true })).toBeVisible();
 });
+
+test('a link opens the file of the directory that it was printed in', async ({ page }) => {
+  await enterLine(page, 'echo src/main.rs:$((1 + 1))');
+  await enterLine(page, 'mkdir -p ../b/src && echo other > ../b/src/main.rs && cd ../b');
+  await expect(getRow(page, 'b $')).toBeVisible();
+
+  const { x, y } = await getCenter(getRow(page, 'src/main.rs:2'));
+  await page.touchscreen.tap(x, y);
+
+  await expect(page.getByLabel('Code editor').getByText('"Hello, world!"')).toBeVisible();
+});
+
+test('both selection handles are visible at the edges of the screen', async ({ page }) => {
+  await enterLine(page, 'printf "%0${COLUMNS}d\\n" 0');
+
+  await performLongPress(page, await getCenter(page.getByText(/^0{20,}$/)));
+
+  for (const label of ['Selection start', 'Selection end']) {
+    await expect(page.getByLabel(label).locator('div')).toBeInViewport({ ratio: 0.99 });
+  }
+});

@@ -42,15 +42,16 @@ export function SessionView({ session }: { session: TerminalSession }): ReactNod
   });
   useEffect(() => takeKeyboardFocus(), []);
 
-  async function openLink(link: FileLink): Promise<void> {
-    if (await openTerminalLink({ system, stores }, session.cwd, link)) showTab('/editor');
+  async function openLink(link: FileLink, row: number): Promise<void> {
+    const directory = pty.emulator.getRowDirectory(row) ?? session.cwd;
+    if (await openTerminalLink({ system, stores }, directory, link)) showTab('/editor');
   }
 
   function handleTap(position: GridPosition): void {
     const links = findRowLinks(pty.emulator.getBuffer(), position.row);
     const link = links.find((candidate) => containsPosition(candidate, position));
     if (selection.range !== null) selection.clearSelection();
-    else if (link !== undefined) void openLink(link);
+    else if (link !== undefined) void openLink(link, position.row);
     else input.showKeyboard();
   }
 

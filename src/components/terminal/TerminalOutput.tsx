@@ -27,6 +27,9 @@ const SELECTION_EDGES = ['start', 'end'] as const;
 /** A touch that moves further is a scroll. */
 const MAX_TAP_DISTANCE = 10;
 
+/** The width of a selection handle's drop, in dp. */
+const HANDLE_WIDTH = 20;
+
 interface TerminalOutputProps {
   pty: PtySession;
   metrics: CellMetrics;
@@ -58,6 +61,12 @@ export function TerminalOutput({
   function getTouchedCell({ x, y }: Point): GridPosition {
     const { row, column } = getPositionAtPoint({ x, y: y + scroll.getScrollOffset() }, metrics);
     return { row: clamp(row, 0, rowCount - 1), column: Math.floor(column) };
+  }
+
+  /** A drop hangs outwards from its edge, and turns inwards where the screen would clip it. */
+  function getHandleSide(edge: 'start' | 'end', { column }: GridPosition): 'start' | 'end' {
+    if (column * metrics.cellWidth < HANDLE_WIDTH) return 'end';
+    return (columnCount - column) * metrics.cellWidth < HANDLE_WIDTH ? 'start' : edge;
   }
 
   const tap = Gesture.Tap()
@@ -120,7 +129,7 @@ export function TerminalOutput({
                 SELECTION_EDGES.map((edge) => (
                   <SelectionHandle
                     key={edge}
-                    side={edge}
+                    side={getHandleSide(edge, range[edge])}
                     position={range[edge]}
                     metrics={metrics}
                     accessibilityLabel={`Selection ${edge}`}

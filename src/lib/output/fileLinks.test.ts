@@ -12,6 +12,8 @@ test.each([
   ['             at /rustc/5980761/library/core/src/panicking.rs:80:14', []],
   ['Listening on 127.0.0.1:7878 at 12:30:45', []],
   ['https://example.com:8080/', []],
+  ['Connected to example.com:8080 and git@db.internal:22', []],
+  ['proto/user.proto:3 and user.proto:3:1', ['proto/user.proto:3', 'user.proto:3:1']],
 ])('finds the links in %j', (text, expectedTexts) => {
   const linkTexts = findFileLinks(text).map((link) => text.slice(link.startIndex, link.endIndex));
 

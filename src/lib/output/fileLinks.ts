@@ -16,16 +16,26 @@ const DELIMITED_PATTERN = /(^\s*(?:-->|:::|at) | panicked at )(.+?):(\d{1,9}):(\
 
 const EXTENSION_PATTERN = /\.[a-z]\w{0,7}$/i;
 
+/** Only its extension tells a bare `notes.md:80` from a host and port, such as `example.com:80`. */
+const BARE_NAME_EXTENSION_PATTERN =
+  /\.(rs|toml|lock|md|txt|log|csv|json|ya?ml|ron|xml|html|css|[jt]s|c|h|cpp|py|sh|sql|slint|wgsl|glsl)$/i;
+
 /** Links without a line, as when Rustlings names the current exercise. */
 const RUST_PATH_PATTERN = /\/[\w-]+\.rs$/;
 
 /** `//host` is the rest of a URL, and `/rustc/<commit>` is a directory only where std was built. */
 const NON_FILE_PATTERN = /^\/(\/|rustc\/)/;
 
+function getPathPattern(path: string, line?: string, column?: string): RegExp {
+  if (line === undefined) return RUST_PATH_PATTERN;
+  return column === undefined && !path.includes('/')
+    ? BARE_NAME_EXTENSION_PATTERN
+    : EXTENSION_PATTERN;
+}
+
 function createLink(startIndex: number, fields: (string | undefined)[]): FileLink[] {
   const [path = '', line, column] = fields;
-  const pathPattern = line === undefined ? RUST_PATH_PATTERN : EXTENSION_PATTERN;
-  if (!pathPattern.test(path) || NON_FILE_PATTERN.test(path)) return [];
+  if (!getPathPattern(path, line, column).test(path) || NON_FILE_PATTERN.test(path)) return [];
   return [
     {
       startIndex,

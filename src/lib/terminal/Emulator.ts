@@ -9,6 +9,7 @@ import type { GridSize } from '../grid/geometry';
 import { createFrameReader, type TerminalFrame } from './frameReader';
 import { limitRepeatCounts } from './limitRepeatCounts';
 import { parseShellReport, SHELL_REPORT_OSC_CODE, type ShellReport } from './shellIntegration';
+import { trackRowDirectories } from './trackRowDirectories';
 
 const SCROLLBACK_LINE_COUNT = 5_000;
 
@@ -39,6 +40,8 @@ export interface Emulator {
   resizeScreen: (size: GridSize) => void;
   getBuffer: () => IBuffer;
   getModes: () => IModes;
+  /** The shell's working directory when `row` was printed. Undefined before its first report. */
+  getRowDirectory: (row: number) => string | undefined;
   getFrame: () => TerminalFrame;
   subscribe: (listener: () => void) => Unsubscribe;
   dispose: () => void;
@@ -56,9 +59,12 @@ export function createEmulator(options: EmulatorOptions): Emulator {
   terminal.unicode.activeVersion = '11';
   limitRepeatCounts(terminal);
   terminal.onData(options.onReply);
+  const rowDirectories = trackRowDirectories(terminal);
   terminal.parser.registerOscHandler(SHELL_REPORT_OSC_CODE, (payload) => {
     const report = parseShellReport(payload);
-    if (report !== null) options.onShellReport(report);
+    if (report === null) return true;
+    rowDirectories.setDirectory(report.cwd);
+    options.onShellReport(report);
     return true;
   });
 
@@ -103,6 +109,7 @@ export function createEmulator(options: EmulatorOptions): Emulator {
     resizeScreen: ({ columnCount, rowCount }) => terminal.resize(columnCount, rowCount),
     getBuffer: () => terminal.buffer.active,
     getModes: () => terminal.modes,
+    getRowDirectory: rowDirectories.getRowDirectory,
     getFrame: () => frame,
     subscribe: frameChanged.subscribe,
     dispose() {
