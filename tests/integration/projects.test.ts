@@ -1,3 +1,4 @@
+import { createRunDriver } from '../support/runs';
 import { createTestProject, startTestApp } from '../support/testApp';
 import { createTestHostServices } from '../support/testServices';
 
@@ -12,3 +13,13 @@ test.each(['test', 'fn', 'build'])(
     expect(await readText('Cargo.toml')).toContain(`name = "${name}-app"`);
   },
 );
+
+test('a library named std passes its first run', async () => {
+  const app = await startTestApp(await createTestHostServices());
+  const { createProject } = app.stores.projects.getState();
+  const project = await createProject({ name: 'std', packageKind: 'lib' });
+
+  const run = await createRunDriver(app, project).runToEnd();
+
+  expect(run.state).toBe('succeeded');
+});

@@ -7,6 +7,9 @@ import type { CommandResult, ProcessRunner } from '../process/ProcessRunner';
 /** cargo refuses keywords and names such as `test` and `build`, which are valid project names. */
 const RESERVED_NAME_PATTERN = /invalid package name|cannot be used as a package name/;
 
+/** cargo only warns of these, but a library with such a name hides that crate from its own tests. */
+const STANDARD_CRATE_NAMES = ['std', 'core', 'alloc', 'proc_macro', 'proc-macro'];
+
 /** Runs `cargo new` to create `directory`. A reserved `name` gives the crate `<name>-app`. */
 export async function createCargoPackage(
   processRunner: ProcessRunner,
@@ -22,9 +25,10 @@ export async function createCargoPackage(
     });
   }
 
-  let result = await runCargoNew(name);
+  const substituteName = `${name}-app`;
+  let result = await runCargoNew(STANDARD_CRATE_NAMES.includes(name) ? substituteName : name);
   if (result.exitCode !== 0 && RESERVED_NAME_PATTERN.test(result.stderr)) {
-    result = await runCargoNew(`${name}-app`);
+    result = await runCargoNew(substituteName);
   }
   if (result.exitCode !== 0) throw createCommandFailure('Cargo failed.', result.stderr);
 }
