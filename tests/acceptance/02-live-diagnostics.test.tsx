@@ -15,7 +15,7 @@ test('check 2: a typed error gets a marker on its line, and Problems lists it', 
   await pressControl('Problems');
   const problem = await screen.findByRole('button', { name: 'src/main.rs:2' });
   expect(problem).toHaveTextContent(/expected i32, found &/);
-  fireEvent.press(problem);
+  fireEvent.press(problem, { nativeEvent: {} });
   await waitFor(() => expect(app.getMarkedText()).toContain('let y: i32 = $0"a";'));
 });
 

@@ -1,3 +1,4 @@
+import { extname } from 'pathe';
 import type { ReactNode } from 'react';
 
 import { useApp } from '@/hooks/useApp';
@@ -15,6 +16,10 @@ interface EntryFormProps {
   request: EntryFormRequest;
   projectDirectory: string;
   onClose: () => void;
+}
+
+function getStemLength({ name, isDirectory }: TreeEntry): number {
+  return isDirectory ? name.length : name.length - extname(name).length;
 }
 
 /** Asks for the name or destination that a change to the tree needs. */
@@ -53,6 +58,7 @@ export function EntryForm({ request, projectDirectory, onClose }: EntryFormProps
           title={request.entry.isDirectory ? 'Rename folder' : 'Rename file'}
           label="New name"
           initialValue={request.entry.name}
+          initialSelection={{ start: 0, end: getStemLength(request.entry) }}
           confirmLabel="Rename"
           onSubmit={(name) => renameEntry(request.entry, name)}
           onClose={onClose}

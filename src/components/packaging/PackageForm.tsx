@@ -11,7 +11,7 @@ import { type PackageOptions, packageOptionsSchema } from '@/lib/model/packageOp
 import type { Project } from '@/lib/model/project';
 
 import { FormScreen } from '../layout/FormScreen';
-import { Button } from '../ui/Button';
+import { Button, type ButtonProps } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -56,28 +56,25 @@ export function PackageForm({ project, initialOptions }: PackageFormProps): Reac
     if ((await startPackaging(project, options)) !== null) showPackages();
   });
 
-  const footer =
-    packageRun && isRunActive(packageRun.run) ? (
-      <Button label="Show progress" onPress={showPackages} />
-    ) : (
-      <>
-        <Button
-          label="Build package"
-          haptic="medium"
-          isBusy={form.formState.isSubmitting}
-          onPress={() => void submitForm()}
-        />
-        {artifactCount > 0 && (
-          <Button label={`Packages (${artifactCount})`} variant="outline" onPress={showPackages} />
-        )}
-      </>
-    );
+  const isBuilding = packageRun && isRunActive(packageRun.run);
+  const buildButton: ButtonProps = {
+    label: 'Build package',
+    haptic: 'medium',
+    isBusy: form.formState.isSubmitting,
+    onPress: () => void submitForm(),
+  };
 
   return (
     <FormScreen
       title={PACKAGE_FORM_TITLE}
       subtitle={`Make ${project.name} an app to install or share.`}
-      footer={footer}
+      submitButton={isBuilding ? { label: 'Show progress', onPress: showPackages } : buildButton}
+      footer={
+        !isBuilding &&
+        artifactCount > 0 && (
+          <Button label={`Packages (${artifactCount})`} variant="outline" onPress={showPackages} />
+        )
+      }
     >
       <FormTextField control={form.control} name="label" label="App label" autoCapitalize="words" />
       <FormTextField

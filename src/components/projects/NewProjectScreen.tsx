@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { applyTemplate } from '@/api/packaging/applyTemplate';
@@ -13,7 +14,6 @@ import { createProjectNameSchema } from '@/lib/validation/projectName';
 
 import { FormScreen } from '../layout/FormScreen';
 import { TemplatePicker } from '../packaging/TemplatePicker';
-import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -49,6 +49,8 @@ export function NewProjectScreen(): ReactNode {
       });
       showTab('/editor');
     } catch (error) {
+      // On a small screen the keyboard would cover the reason.
+      Keyboard.dismiss();
       form.setError('root', { message: describeError(error) });
     }
   });
@@ -57,7 +59,7 @@ export function NewProjectScreen(): ReactNode {
     <FormScreen
       title="New Project"
       subtitle="Cargo sets up the files and a Git repository."
-      footer={<Button label="Create" isBusy={isSubmitting} onPress={() => void submitForm()} />}
+      submitButton={{ label: 'Create', isBusy: isSubmitting, onPress: () => void submitForm() }}
     >
       <FormTextField
         control={form.control}

@@ -12,7 +12,6 @@ import { createProjectNameSchema } from '@/lib/validation/projectName';
 import { suggestProjectName } from '@/lib/validation/suggestProjectName';
 
 import { FormScreen } from '../layout/FormScreen';
-import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { FormTextField } from '../ui/TextField';
 
@@ -78,7 +77,7 @@ export function AddProjectForm<Value, Source>({
     <FormScreen
       title={title}
       subtitle={`${subtitle} None of its code runs until you trust it.`}
-      footer={<Button label={title} isBusy={isSubmitting} onPress={() => void submitForm()} />}
+      submitButton={{ label: title, isBusy: isSubmitting, onPress: () => void submitForm() }}
     >
       <SourceField
         value={sourceValue}

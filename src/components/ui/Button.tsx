@@ -38,7 +38,7 @@ const TONES_BY_VARIANT = {
   ghost: 'accent',
 } satisfies Record<string, Tone>;
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   /** Replaces `label` for screen readers, where several buttons share one label. */

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 
@@ -15,6 +15,8 @@ interface PromptDialogProps extends Pick<
   label: string;
   hint?: string;
   initialValue?: string;
+  /** The part of `initialValue` that typing replaces. By default that is all of it. */
+  initialSelection?: TextInputProps['selection'];
   confirmLabel: string;
   /** The dialog closes when this succeeds, and shows its error under the field otherwise. */
   onSubmit: (value: string) => void | Promise<void>;
@@ -25,12 +27,16 @@ interface PromptDialogProps extends Pick<
 export function PromptDialog({
   title,
   initialValue = '',
+  initialSelection,
   confirmLabel,
   onSubmit,
   onClose,
   ...fieldProps
 }: PromptDialogProps): ReactNode {
   const form = useForm({ defaultValues: { value: initialValue } });
+  const { isSubmitting } = form.formState;
+  // Controlled only until the field has the focus, so that the user can then move the cursor.
+  const [selection, setSelection] = useState(initialSelection);
 
   const submitForm = form.handleSubmit(async ({ value }) => {
     try {
@@ -45,7 +51,7 @@ export function PromptDialog({
     <FormDialog
       title={title}
       submitLabel={confirmLabel}
-      isSubmitting={form.formState.isSubmitting}
+      isSubmitting={isSubmitting}
       onSubmit={submitForm}
       onCancel={onClose}
       onShow={() => form.setFocus('value')}
@@ -55,9 +61,13 @@ export function PromptDialog({
         control={form.control}
         name="value"
         isMonospace
-        selectTextOnFocus
+        selectTextOnFocus={initialSelection === undefined}
+        selection={selection}
+        onFocus={() => setSelection(undefined)}
         submitBehavior="submit"
-        onSubmitEditing={() => void submitForm()}
+        onSubmitEditing={() => {
+          if (!isSubmitting) void submitForm();
+        }}
       />
     </FormDialog>
   );

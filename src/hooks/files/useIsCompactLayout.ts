@@ -6,8 +6,8 @@ import { useKeyboardHeight } from '../useKeyboardHeight';
 const MIN_FULL_LAYOUT_HEIGHT = 360;
 
 /** True while the keyboard leaves little height: in landscape, or on a small phone. */
-export function useIsCompactLayout(): boolean {
+export function useIsCompactLayout(minFullHeight = MIN_FULL_LAYOUT_HEIGHT): boolean {
   const keyboardHeight = useKeyboardHeight();
   const windowHeight = useWindowDimensions().height;
-  return keyboardHeight > 0 && windowHeight - keyboardHeight < MIN_FULL_LAYOUT_HEIGHT;
+  return keyboardHeight > 0 && windowHeight - keyboardHeight < minFullHeight;
 }
