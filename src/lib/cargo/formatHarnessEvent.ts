@@ -18,7 +18,6 @@ export function formatTestEvent({ event, name, stdout, message }: TestEvent): st
 
 export function formatSuiteEvent(suite: SuiteEvent): string {
   if (suite.event === 'started') return `\nrunning ${formatCount(suite.test_count, 'test')}\n`;
-  if (suite.event !== 'ok' && suite.event !== 'failed') return '';
   const totals = [
     `${suite.passed} passed`,
     `${suite.failed} failed`,

@@ -35,7 +35,6 @@ const harnessEventSchema = z.union([
     filtered_out: z.int(),
     exec_time: z.number().default(0),
   }),
-  z.object({ type: z.literal('suite'), event: z.enum(['discovery', 'completed']) }),
   z.object({ type: z.literal('report'), total_time: z.number() }),
   // The remaining events come from the scripts in testScripts.ts.
   z.object({ type: z.literal('executable'), event: z.literal('started'), key: z.string() }),

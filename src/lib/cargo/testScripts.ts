@@ -28,6 +28,7 @@ run_and_report_exit() {
 }
 `;
 
+/** Takes `getRunnerScriptArgs`, then the executable and its arguments. */
 const RUNNER_SCRIPT = `#!/bin/bash
 script_directory=\${0%/*}
 . "$script_directory/functions"
@@ -38,32 +39,45 @@ project_runner=("\${@:4:$3}")
 shift $((3 + $3))
 executable=$1
 shift
+command=("\${project_runner[@]}" "$executable")
+
+# rustdoc merges doctests into one bundle, whose line numbers their panics then report.
+prepare_merged_doctests() {
+  local format='{ "type": "doctest", "bundle_line": %d }\\n'
+  /usr/bin/awk -v format="$format" '/^pub mod __doctest_/ { printf format, NR }' "$1"
+  # rustdoc sets this when there is no runner, to give each doctest its own process.
+  [[ \${#project_runner[@]} == 0 ]] && export RUSTDOC_DOCTEST_BIN_PATH=$executable
+}
+
+# A filter matches anywhere in a name, so a module's tests are named one by one.
+list_module_tests() {
+  "\${command[@]}" --list "$@" </dev/null |
+    /usr/bin/awk -v prefix="$module_prefix" 'index($0, prefix) == 1 && sub(/: test$/, "")'
+}
+
+# A cargo that is started as env!("CARGO") would bypass bin/cargo and inherit RUSTC_BOOTSTRAP.
+can_send_events() {
+  [[ " $libtest_keys " == *" $key "* ]] && ! /usr/bin/grep -qF "$CARGO" "$executable"
+}
 
 if [[ -n $PEACRAB_IN_RUSTDOC ]]; then
   unset PEACRAB_IN_RUSTDOC
   for bundle in "\${executable%/*}"/doctest_bundle_*.rs; do
-    [[ -f $bundle ]] || continue
-    /usr/bin/awk '/^pub mod __doctest_/ { print "{ \\"type\\": \\"doctest\\", \\"bundle_line\\": " NR " }" }' "$bundle"
-    # rustdoc sets this when there is no runner, to give each merged doctest its own process.
-    [[ \${#project_runner[@]} == 0 ]] && export RUSTDOC_DOCTEST_BIN_PATH=$executable
+    [[ -f $bundle ]] && prepare_merged_doctests "$bundle"
   done
-  exec "\${project_runner[@]}" "$executable" "$@"
+  exec "\${command[@]}" "$@"
 fi
 
 file_name=\${executable##*/}
 key=$CARGO_PKG_NAME/\${file_name%-*}
-command=("\${project_runner[@]}" "$executable")
 report_start "$key"
-if [[ " $libtest_keys " == *" $key "* ]]; then
+if [[ -n $module_prefix ]]; then
+  command+=(--exact $(list_module_tests "$@"))
+fi
+if can_send_events; then
   enable_events
   command+=("\${event_options[@]}")
-  definitions=$("\${command[@]}" --list "$@" </dev/null 2>/dev/null | /usr/bin/grep '"discovered"')
-  [[ -n $definitions ]] && printf '%s\\n' "$definitions"
-  if [[ -n $module_prefix ]]; then
-    # A filter matches anywhere in a name, so the module's tests are named one by one.
-    command+=(--exact $(printf '%s\\n' "$definitions" |
-      /usr/bin/awk -F '"' -v prefix="$module_prefix" 'index($12, prefix) == 1 { print $12 }'))
-  fi
+  "\${command[@]}" --list "$@" </dev/null 2>/dev/null | /usr/bin/grep '"event": "discovered"'
 fi
 run_and_report_exit "\${command[@]}" "$@"
 `;

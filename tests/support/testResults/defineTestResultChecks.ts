@@ -113,9 +113,12 @@ export function defineTestResultChecks(
           assert!(std::process::Command::new(cargo).arg("build").status().unwrap().success());
         }
       }`,
+      'tests/compiled_path.rs': `#[test] fn calls_cargo() {
+        assert!(std::process::Command::new(env!("CARGO")).arg("build").status().unwrap().success());
+      }`,
     });
 
-    expect(countResults(await fixture.runToEnd())).toMatchObject({ passed: 1, isSuccess: true });
+    expect(countResults(await fixture.runToEnd())).toMatchObject({ passed: 2, isSuccess: true });
     expect((await fixture.runPlainCargo()).stderr).not.toContain('Compiling');
   });
 }
