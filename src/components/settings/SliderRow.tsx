@@ -42,7 +42,8 @@ export function SliderRow({
         />
         <Slider
           accessibilityLabel={title}
-          style={{ flex: 1, height: 44 }}
+          // The style goes to a wrapper. Only as a row does it stretch Android's 18 dp bar.
+          style={{ flex: 1, flexDirection: 'row', height: 44 }}
           value={value}
           step={1}
           minimumValue={minimum}

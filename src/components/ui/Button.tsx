@@ -11,7 +11,7 @@ import { Text, type Tone } from './Text';
 
 const buttonStyles = tv({
   slots: {
-    root: 'items-center justify-center',
+    root: 'min-w-11 items-center justify-center',
     content: 'flex-row items-center gap-2',
     label: 'shrink text-center',
   },
