@@ -21,11 +21,7 @@ import { createSessionStore, type SessionStore } from './session/sessionStore';
 import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
 import { createSetupStore, type SetupStore } from './setup/setupStore';
 import { createStorageStore, type StorageStore } from './storage/storageStore';
-import {
-  createTerminalStore,
-  selectRunningSessionCount,
-  type TerminalStore,
-} from './terminal/terminalStore';
+import { createTerminalStore, type TerminalStore } from './terminal/terminalStore';
 import { createExportStore, type ExportStore } from './transfer/exportStore';
 import { createImportStore, type ImportStore } from './transfer/importStore';
 import { createTransferStore, type TransferStore } from './transfer/transferStore';
@@ -57,7 +53,13 @@ export interface AppStores extends LanguageStores {
 export async function createAppStores(system: System): Promise<AppStores> {
   const feedback = createFeedbackStore();
   const settings = await createSettingsStore({ system, feedback });
-  const projects = await createProjectsStore({ system, feedback });
+  const projects = await createProjectsStore({
+    system,
+    feedback,
+    // The one call to a later store. It happens only when the user renames or deletes a project.
+    releaseProject: (project, reason): Promise<void> =>
+      session.getState().releaseProject(project, reason),
+  });
 
   const openFiles = createOpenFilesStore({ system, feedback, settings, projects });
   const fileTree = createFileTreeStore({ system, feedback, projects, openFiles });
@@ -65,13 +67,6 @@ export async function createAppStores(system: System): Promise<AppStores> {
   const projectSearch = createProjectSearchStore({ system, projects, openFiles });
 
   const terminal = createTerminalStore({ system, feedback, projects });
-  terminal.subscribe((state) => {
-    system.cargoScheduler.setTerminalUsage({
-      sessionCount: selectRunningSessionCount(state),
-      isBusy: state.sessions.some((session) => session.isBusy),
-      isCompiling: false,
-    });
-  });
   const dependencies = createDependenciesStore({ system, feedback, projects, openFiles });
   const builds = await createBuildsStore({
     system,
@@ -99,7 +94,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
   });
   const storage = createStorageStore({ system, feedback, projects, dependencies, builds });
 
-  const git = createGitStore({ system, projects, openFiles });
+  const git = createGitStore({ system, projects });
   const transfer = createTransferStore({ system });
   const gitActions = createGitActionsStore({
     system,
@@ -126,9 +121,13 @@ export async function createAppStores(system: System): Promise<AppStores> {
     settings,
     projects,
     openFiles,
+    terminal,
+    dependencies,
     builds,
     runTargets,
-    diagnostics: language.diagnostics,
+    ...language,
+    git,
+    gitActions,
   });
   // In order of creation, because `startApp` disposes of them in reverse.
   return {

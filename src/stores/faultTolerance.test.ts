@@ -110,8 +110,8 @@ test('a disk that fills at any point loses nothing, and the app starts while it 
 
 test('a language server that is killed at any point restarts, and nothing is lost', async () => {
   await expectAtRandomPoints('killLanguageServer', async (outcome) => {
-    const { status, target } = outcome.app.stores.languageServer.getState();
-    expect(status).toBe(target === null ? 'off' : 'ready');
+    const { status, project } = outcome.app.stores.languageServer.getState();
+    expect(status).toBe(project === null ? 'off' : 'ready');
 
     await outcome.app.dispose();
     await expectCleanRelaunch(outcome);

@@ -31,7 +31,7 @@ async function runCycle(app: AppRuntime, closeMethod: 'closeEach' | 'deleteProje
   const { projects, openFiles, languageServer, runTargets, terminal } = app.stores;
   const name = `project-${projects.getState().projects.length}`;
   const { project, directory } = await createTestProject(app, name);
-  languageServer.getState().requestServer(project.id);
+  app.stores.session.getState().reportScreenChange({ isEditor: true });
   const fileId = (await openFiles.getState().openFile(`${directory}/src/main.rs`))!;
   openFiles.getState().dispatchTransaction(fileId, { changes: { from: 0, insert: '// edit\n' } });
   await runTargets.getState().runProject(project);
@@ -65,8 +65,12 @@ async function runCycles(closeMethod: Parameters<typeof runCycle>[1]) {
   for (let index = 0; index < CYCLE_COUNT; index++) {
     referencesByCycle.push(await runCycle(app, closeMethod));
   }
+  // Closes the last session.
   app.stores.projects.getState().openProject(idleProject.id);
-  await advancePastDebounces();
+  await Promise.all([
+    app.stores.projects.getState().deleteProject(idleProject.id),
+    advancePastDebounces(),
+  ]);
   return { services, referencesByCycle, subscriptionCounts, stopApp: detachCleanups() };
 }
 

@@ -1,4 +1,6 @@
-import { measureCpuTimeMs } from '@/api/device/measureCpuTime';
+import { sumBy } from 'es-toolkit';
+
+import { listProcesses } from '@/api/device/listProcesses';
 
 import { isProcessAlive } from '../support/isProcessAlive';
 import { createRunDriver } from '../support/runs';
@@ -166,12 +168,12 @@ test("ends a pager and a background job after the notification's Stop", async ()
 test("counts the CPU time of a shell's background job", async () => {
   const { app, enterLine } = await startShell();
   const { fileSystem, processRunner } = app.system;
+  const measureCpuTimeMs = async () =>
+    sumBy(await listProcesses(fileSystem, processRunner.listPids()), (item) => item.cpuTimeMs);
 
   enterLine('yes > /dev/null &');
 
-  await expect(
-    waitUntil(async () => (await measureCpuTimeMs(fileSystem, processRunner.listPids())) > 500),
-  ).resolves.toBeUndefined();
+  await expect(waitUntil(async () => (await measureCpuTimeMs()) > 500)).resolves.toBeUndefined();
 });
 
 test('releases the foreground service when the background jobs end at an idle prompt', async () => {

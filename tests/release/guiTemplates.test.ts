@@ -112,7 +112,7 @@ describe.each(['canvas', 'egui', 'slint'] as const)('the %s template', (template
         .getState()
         .openFile(`${getProjectDirectory(app.system.directories, project)}/src/lib.rs`);
 
-      languageServer.getState().requestServer(project.id);
+      app.stores.session.getState().reportScreenChange({ isEditor: true });
       await waitUntil(
         () => ['ready', 'stopped'].includes(languageServer.getState().status),
         TEMPLATE_BUILD_TIMEOUT_MS,

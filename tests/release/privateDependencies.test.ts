@@ -8,7 +8,6 @@ import {
   type ExcludedCrate,
   listExcludedCrates,
 } from '@/api/lsp/AnalysisScope';
-import { getAnalysisTarget } from '@/api/lsp/AnalysisTarget';
 import type { LanguageClient } from '@/api/lsp/LanguageClient';
 import { requestCompletions } from '@/api/lsp/requests/completion';
 import { requestServerTokens } from '@/api/lsp/requests/semanticTokens';
@@ -19,7 +18,7 @@ import { createDocument } from '@/lib/documents/textFormat';
 import { PRIVATE_DEPENDENCIES } from '@/lib/language/privateDependencies';
 import { formatManifest } from '@tests/support/loopbackRegistry';
 import { listExportedCrates, listPublicItems, type PublicItem } from '@tests/support/publicApi';
-import { startLanguageServer } from '@tests/support/startLanguageServer';
+import { describeDefaultProject, startLanguageServer } from '@tests/support/startLanguageServer';
 import { createTestProject, startTestApp } from '@tests/support/testApp';
 import { createTestHostServices } from '@tests/support/testServices';
 import { waitUntil } from '@tests/support/waitUntil';
@@ -59,8 +58,8 @@ async function createFixture(crateSpec: string) {
 
   const { featureNames } = (await resolveDependency([])).dependency;
   const features = featureNames.filter((name) => !UNAVAILABLE_FEATURE_PATTERN.test(name));
-  const target = getAnalysisTarget(app.system.directories, project);
-  return { system: app.system, target, ...(await resolveDependency(features)) };
+  const analyzedProject = describeDefaultProject(app.system, project);
+  return { system: app.system, analyzedProject, ...(await resolveDependency(features)) };
 }
 
 type Fixture = Awaited<ReturnType<typeof createFixture>>;
@@ -83,14 +82,14 @@ async function classifyNames(client: LanguageClient, path: string, items: Public
 }
 
 async function queryServer(
-  { system, target }: Fixture,
+  { system, analyzedProject }: Fixture,
   items: PublicItem[],
   excludedCrates: ExcludedCrate[],
 ) {
   let isQuiescent = false;
   const { client, stopServer } = await startLanguageServer(
     system,
-    target,
+    analyzedProject,
     () => Promise.resolve({ stdView: 'reduced', excludedCrates }),
     ({ quiescent }) => (isQuiescent = quiescent),
   );
@@ -100,7 +99,7 @@ async function queryServer(
     names.push(...(await classifyNames(client, path, fileItems)));
   }
   const completions = await requestCompletions(client, {
-    path: `${target.projectDirectory}/examples/probe.rs`,
+    path: `${analyzedProject.projectDirectory}/examples/probe.rs`,
     line: 0,
     column: PROBE_SOURCE.lastIndexOf('x'),
   });
@@ -114,14 +113,18 @@ async function queryServer(
  */
 async function findPublicUses(crateSpec: string, crateNames: readonly string[]) {
   const fixture = await createFixture(crateSpec);
-  const { system, target, packages, dependency } = fixture;
-  const exportedCrates = await listExportedCrates(system, target.projectDirectory, dependency);
-  const items = await listPublicItems(system, target.projectDirectory, dependency);
+  const { system, analyzedProject, packages, dependency } = fixture;
+  const exportedCrates = await listExportedCrates(
+    system,
+    analyzedProject.projectDirectory,
+    dependency,
+  );
+  const items = await listPublicItems(system, analyzedProject.projectDirectory, dependency);
   const listedPackages = packages.filter(({ name }) => crateNames.includes(name));
 
   const expected = await queryServer(fixture, items, []);
   const actual = await queryServer(fixture, items, [
-    ...(await computeProjectScope(system, target)).excludedCrates,
+    ...(await computeProjectScope(system, analyzedProject)).excludedCrates,
     ...listExcludedCrates(system, listedPackages),
   ]);
   return {

@@ -42,7 +42,11 @@ export async function launchEditor(services: SystemServices) {
   const system = await createSystem(services);
   const feedback = createFeedbackStore();
   const settings = await createSettingsStore({ system, feedback });
-  const projects = await createProjectsStore({ system, feedback });
+  const projects = await createProjectsStore({
+    system,
+    feedback,
+    releaseProject: (): Promise<void> => openFiles.getState().finishWrites(),
+  });
   const openFiles = createOpenFilesStore({ system, feedback, settings, projects });
   const actions = openFiles.getState();
   registerCleanup(actions.dispose);

@@ -26,7 +26,7 @@ export async function createFakeLanguageSession(files: Record<string, string> = 
     listChecks: () => spawnRecords.filter(({ args }) => args[0] === 'check'),
     getServerState: session.stores.languageServer.getState,
     startServer: async () => {
-      session.stores.languageServer.getState().requestServer(session.project.id);
+      session.showEditor();
       await advancePastDebounces();
     },
     crashServer: async (crashCount = 1) => {

@@ -30,6 +30,7 @@ export async function createLanguageSession(
   const listDiagnostics = () => [...diagnostics.getState().diagnosticsByPath.values()].flat();
   const waitForStatus = (status: LanguageServerState['status']) =>
     waitUntil(() => languageServer.getState().status === status, 600_000);
+  const showEditor = () => app.stores.session.getState().reportScreenChange({ isEditor: true });
   await openFile(`${fixture.directory}/src/main.rs`);
 
   return {
@@ -40,12 +41,13 @@ export async function createLanguageSession(
     getFile,
     listDiagnostics,
     waitForStatus,
+    showEditor,
     getToast: () => app.stores.feedback.getState().toast?.message,
     openFile: (path: string) => openFile(`${fixture.directory}/${path}`),
     waitForCheck: () => waitUntil(() => !diagnostics.getState().isChecking, 600_000),
 
     startServer: async () => {
-      languageServer.getState().requestServer(fixture.project.id);
+      showEditor();
       await waitForStatus('ready');
     },
 

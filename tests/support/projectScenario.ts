@@ -108,7 +108,7 @@ function createActions({ stores }: AppRuntime, storage: FakeServices, models: Pr
       const project = stores.projects.getState().projects.at(-1);
       if (project === undefined) return;
       projects.openProject(project.id);
-      stores.languageServer.getState().requestServer(project.id);
+      stores.session.getState().reportScreenChange({ isEditor: true });
       await openFiles.openFile(`/data/${project.rootPath}/src/main.rs`);
     },
   };

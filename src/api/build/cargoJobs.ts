@@ -1,9 +1,17 @@
 import { join as joinArguments } from 'shlex';
 
-import { parseEnvironment, type RunConfiguration } from '@/lib/cargo/runConfiguration';
+import {
+  getCompileTarget,
+  getPackageArgs,
+  resolveBuildConfiguration,
+} from '@/lib/cargo/BuildConfiguration';
+import {
+  getBuildEnvironment,
+  parseEnvironment,
+  type RunConfiguration,
+} from '@/lib/cargo/runConfiguration';
 import {
   applyActiveFile,
-  getPackageArgs,
   isRunTargetAmbiguous,
   planRun,
   selectProjectPackage,
@@ -11,10 +19,8 @@ import {
 import { getTestSelectionArgs, type TestSelection } from '@/lib/cargo/testTargets';
 import type { CargoWorkspace } from '@/lib/cargo/workspace';
 import { UserError } from '@/lib/errors';
-import { ANDROID_TARGET } from '@/lib/gui/androidTarget';
 import type { PackagingService } from '@/services/PackagingService';
 
-import { getCompileTarget } from '../cargo/compileTarget';
 import type { Compilation } from './BackgroundBuilder';
 import type { BuildContext, BuildJob, RunCargoOptions } from './BuildJob';
 
@@ -58,7 +64,11 @@ export function createRunJob(
       onCompiled(durationMs) {
         onCompilation({
           projectId: context.project.id,
-          command: { args: buildArgs, cwd: context.projectDirectory, env },
+          command: {
+            args: buildArgs,
+            cwd: context.projectDirectory,
+            env: getBuildEnvironment(configuration),
+          },
           targetDirectory: workspace.targetDirectory,
           durationMs,
         });
@@ -69,9 +79,8 @@ export function createRunJob(
 }
 
 function getSubcommandArgs(subcommand: CargoSubcommand, compileTarget: string | null): string[] {
-  // Tests have to run here, so they are never compiled for another target.
   if (subcommand === 'test') return ['--no-fail-fast'];
-  if (compileTarget !== null) return ['--lib', '--target', compileTarget];
+  if (compileTarget !== null) return ['--lib'];
   return subcommand === 'clippy' ? ['--all-targets'] : [];
 }
 
@@ -82,13 +91,24 @@ export function createSubcommandJob(
 ): BuildJob {
   async function runJob(context: BuildContext): Promise<void> {
     const workspace = await prepareWorkspace(context);
-    const { name } = selectProjectPackage(context.project, workspace, configuration.packageName);
+    const cargoPackage = selectProjectPackage(
+      context.project,
+      workspace,
+      configuration.packageName,
+    );
+    // Tests have to run here, so they are never compiled for another target.
+    const compileTarget = subcommand === 'test' ? null : getCompileTarget(context.project);
+    const build = resolveBuildConfiguration(
+      configuration,
+      { workspace, cargoPackage },
+      compileTarget,
+    );
     const args = [
       subcommand,
-      ...getSubcommandArgs(subcommand, getCompileTarget(context.project)),
-      ...getPackageArgs(workspace, { ...configuration, packageName: name }),
+      ...getSubcommandArgs(subcommand, compileTarget),
+      ...getPackageArgs(build),
     ];
-    if (args.includes(ANDROID_TARGET)) await packaging.prepareAndroidTarget();
+    if (compileTarget !== null) await packaging.prepareAndroidTarget();
     await runResolvedCommand(context, args, {
       env: parseEnvironment(configuration.environmentText),
     });

@@ -43,7 +43,7 @@ export interface CargoLease {
   release: () => void;
 }
 
-export interface TerminalUsage {
+interface TerminalUsage {
   sessionCount: number;
   /** True while any command runs. */
   isBusy: boolean;
@@ -63,7 +63,7 @@ export interface CargoScheduler {
   /** Compiles the project one crate at a time until the app restarts. */
   limitToOneJob: (projectId: string) => void;
   setTerminalUsage: (usage: TerminalUsage) => void;
-  /** True from a low-memory warning until `resumeAnalysis`. */
+  /** True from a low-memory warning until `resumeAnalysis`, or the end of the user's last build. */
   isAnalysisPaused: () => boolean;
   resumeAnalysis: () => void;
   onAnalysisPauseChange: (listener: () => void) => Unsubscribe;
@@ -153,6 +153,8 @@ export function createCargoScheduler(
         remove(waitingEntries, (candidate) => candidate === entry);
         if (activeEntry === entry) activeEntry = null;
         dispatchEntries();
+        const isLastBuild = request.priority === 'user' && activeEntry?.request.priority !== 'user';
+        if (isLastBuild) setAnalysisPaused(false);
       });
 
       function startTurn(): void {

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 
+import { getCompileTarget } from '@/lib/cargo/BuildConfiguration';
 import {
   explainBuildError,
   findUnmetRequirement,
@@ -10,7 +11,6 @@ import type { Project } from '@/lib/model/project';
 import type { OutputEvent } from '@/lib/output/outputEvent';
 
 import type { System } from '../System';
-import { getCompileTarget } from './compileTarget';
 import { CargoCommandError, type CargoOptions, runCargoCommand } from './runCargoCommand';
 import { streamCargo } from './streamCargo';
 

@@ -1,10 +1,10 @@
-import { noop } from 'es-toolkit';
+import { noop, sumBy } from 'es-toolkit';
 
 import type { DeviceService } from '@/services/DeviceService';
 import type { FileSystemService } from '@/services/FileSystemService';
 
 import type { ProcessRunner } from '../process/ProcessRunner';
-import { measureCpuTimeMs } from './measureCpuTime';
+import { listProcesses } from './listProcesses';
 
 /** The CPU may suspend this long after the last activity. It covers a pause between two steps. */
 export const WAKE_LOCK_TIMEOUT_MS = 10 * 60_000;
@@ -47,7 +47,8 @@ export function createWakeLock(
 
   async function pollCpuTime(): Promise<void> {
     const previousCpuTimeMs = cpuTimeMs;
-    cpuTimeMs = await measureCpuTimeMs(fileSystem, processRunner.listPids());
+    const processes = await listProcesses(fileSystem, processRunner.listPids());
+    cpuTimeMs = sumBy(processes, (liveProcess) => liveProcess.cpuTimeMs);
     // The sum falls when a process ends.
     if (Math.abs(cpuTimeMs - previousCpuTimeMs) >= MIN_ACTIVE_CPU_TIME_MS) renewLock();
   }

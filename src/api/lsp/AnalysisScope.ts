@@ -1,12 +1,10 @@
 import { parseDependencyGraph, type ResolvedPackage } from '@/lib/cargo/dependencyGraph';
+import { SIMD_PATH_PATTERN } from '@/lib/language/simdUse';
 import { findUnreachablePackages } from '@/lib/language/unreachablePackages';
 import { getParentDirectory, isInsideDirectory } from '@/lib/paths';
 
 import type { System } from '../System';
-import type { AnalysisTarget } from './AnalysisTarget';
-
-/** Matches `std::arch`, `core::simd` and `std::{arch, ...}` on several lines, for `grep -zE`. */
-const SIMD_PATH_PATTERN = String.raw`\b(std|core)::(\{[^;]*)?\b(arch|simd)\b`;
+import type { AnalyzedProject } from './AnalyzedProject';
 
 export interface ExcludedCrate {
   directory: string;
@@ -21,22 +19,27 @@ export interface AnalysisScope {
 
 export const FULL_SCOPE: AnalysisScope = { stdView: 'full', excludedCrates: [] };
 
-async function checkUsesSimd(system: System, projectDirectory: string): Promise<boolean> {
+export async function checkUsesSimd(
+  system: System,
+  projectDirectory: string,
+  unsavedSources: readonly string[],
+): Promise<boolean> {
+  if (unsavedSources.some((source) => SIMD_PATH_PATTERN.test(source))) return true;
   const { exitCode } = await system.processRunner.runCommand({
     program: 'grep',
-    args: ['-rqzE', '--include=*.rs', '--exclude-dir=target', SIMD_PATH_PATTERN, '.'],
+    args: ['-rqzE', '--include=*.rs', '--exclude-dir=target', SIMD_PATH_PATTERN.source, '.'],
     cwd: projectDirectory,
   });
   return exitCode === 0;
 }
 
 /** Returns none when cargo fails, as it does for an outdated lock file or a missing download. */
-async function readPackages(system: System, target: AnalysisTarget): Promise<ResolvedPackage[]> {
-  const platformArg = `--filter-platform=${target.compileTarget ?? 'host-tuple'}`;
+async function readPackages(system: System, project: AnalyzedProject): Promise<ResolvedPackage[]> {
+  const platformArg = `--filter-platform=${project.configuration.compileTarget ?? 'host-tuple'}`;
   const { exitCode, stdout } = await system.processRunner.runCommand({
     program: 'cargo',
     args: ['metadata', '--format-version=1', '--all-features', '--frozen', platformArg],
-    cwd: target.projectDirectory,
+    cwd: project.projectDirectory,
   });
   return exitCode === 0 ? parseDependencyGraph(stdout) : [];
 }
@@ -56,11 +59,12 @@ export function listExcludedCrates(
 /** Returns the scope that holds everything that the project's own code can use. */
 export async function computeProjectScope(
   system: System,
-  target: AnalysisTarget,
+  project: AnalyzedProject,
+  unsavedSources: readonly string[] = [],
 ): Promise<AnalysisScope> {
   const [usesSimd, packages] = await Promise.all([
-    checkUsesSimd(system, target.projectDirectory),
-    readPackages(system, target),
+    checkUsesSimd(system, project.projectDirectory, unsavedSources),
+    readPackages(system, project),
   ]);
   return {
     stdView: usesSimd ? 'full' : 'reduced',

@@ -1,9 +1,10 @@
 import type * as lsp from 'vscode-languageserver-protocol';
 
+import { listWorkspaceFeatures } from '@/lib/cargo/BuildConfiguration';
 import { convertPathToUri } from '@/lib/language/fileUri';
 
 import type { AnalysisScope } from './AnalysisScope';
-import type { AnalysisTarget } from './AnalysisTarget';
+import type { AnalyzedProject } from './AnalyzedProject';
 
 /** File watching is absent on purpose: the server then watches the project by itself. */
 const CLIENT_CAPABILITIES: lsp.ClientCapabilities = {
@@ -50,8 +51,19 @@ const CLIENT_CAPABILITIES: lsp.ClientCapabilities = {
   experimental: { serverStatusNotification: true, snippetTextEdit: true },
 };
 
+function getCargoOptions({ cacheDirectory, configuration }: AnalyzedProject): lsp.LSPObject {
+  return {
+    target: configuration.compileTarget,
+    targetDir: `${cacheDirectory}/server-target`,
+    features: listWorkspaceFeatures(configuration),
+    noDefaultFeatures: !configuration.usesDefaultFeatures,
+    // `miri` is one of the server's defaults, which this list replaces.
+    cfgs: [configuration.profile === 'release' ? '!debug_assertions' : 'debug_assertions', 'miri'],
+  };
+}
+
 export function createInitializeParams(
-  target: AnalysisTarget,
+  project: AnalyzedProject,
   scope: AnalysisScope,
 ): lsp.InitializeParams {
   return {
@@ -59,11 +71,11 @@ export function createInitializeParams(
     clientInfo: { name: 'Peacrab' },
     // eslint-disable-next-line @typescript-eslint/no-deprecated -- The protocol still requires it.
     rootUri: null,
-    workspaceFolders: [{ uri: convertPathToUri(target.projectDirectory), name: 'project' }],
+    workspaceFolders: [{ uri: convertPathToUri(project.projectDirectory), name: 'project' }],
     capabilities: CLIENT_CAPABILITIES,
     initializationOptions: {
-      linkedProjects: [`${target.projectDirectory}/Cargo.toml`],
-      cargo: { target: target.compileTarget, targetDir: `${target.cacheDirectory}/server-target` },
+      linkedProjects: [`${project.projectDirectory}/Cargo.toml`],
+      cargo: getCargoOptions(project),
       files: { exclude: scope.excludedCrates.map(({ directory }) => directory) },
       // The app runs the compiler itself, on unsaved text too.
       checkOnSave: false,

@@ -10,12 +10,17 @@ import { createUtf8StreamDecoder } from '@/lib/utf8';
 
 import type { System } from '../System';
 import type { AnalysisScope } from './AnalysisScope';
-import { type AnalysisTarget, prepareCompileTarget } from './AnalysisTarget';
+import { type AnalyzedProject, prepareCompileTarget } from './AnalyzedProject';
 import { createByteConnection } from './connection';
 import { decodeDiagnostic } from './conversions';
 import { createInitializeParams } from './initializeParams';
 import { createLanguageClient, type LanguageClient } from './LanguageClient';
-import { onFileScanEnd, SERVER_STATUS_NOTIFICATION, type ServerStatus } from './serverStatus';
+import {
+  onCompilationChange,
+  onFileScanEnd,
+  SERVER_STATUS_NOTIFICATION,
+  type ServerStatus,
+} from './serverStatus';
 import { createStdSources } from './StdSources';
 
 /** Enough of the end of the server's stderr for a panic message and its backtrace. */
@@ -34,6 +39,7 @@ export interface PublishedDiagnostics {
 export interface ServerListener {
   onInitialized: (client: LanguageClient) => void;
   onStatus: (status: ServerStatus) => void;
+  onCompilationChange: (isCompiling: boolean) => void;
   onDiagnostics: (published: PublishedDiagnostics) => void;
   /** `getScope` no longer returns the scope that this server started with. */
   onRestartRequired: () => void;
@@ -42,7 +48,8 @@ export interface ServerListener {
 }
 
 interface ServerOptions {
-  target: AnalysisTarget;
+  project: AnalyzedProject;
+  jobCount: number;
   /** Called before the server starts, and each time that it has loaded the project. */
   getScope: () => Promise<AnalysisScope>;
   listener: ServerListener;
@@ -67,9 +74,9 @@ function createExitError(exitCode: number, stderr: string): UserError {
  */
 export async function runLanguageServer(
   system: System,
-  { target, getScope, listener, abortSignal }: ServerOptions,
+  { project, jobCount, getScope, listener, abortSignal }: ServerOptions,
 ): Promise<void> {
-  await prepareCompileTarget(system, target);
+  await prepareCompileTarget(system, project);
   const scope = await getScope();
   const stdSources = await createStdSources(system, scope);
   const { connection, receiveBytes } = createByteConnection((bytes) => server.write(bytes));
@@ -82,9 +89,11 @@ export async function runLanguageServer(
     {
       program: 'rust-analyzer',
       args: [],
-      cwd: target.projectDirectory,
+      cwd: project.projectDirectory,
       abortSignal,
       env: {
+        ...project.configuration.env,
+        CARGO_BUILD_JOBS: String(jobCount),
         RUST_SRC_PATH: stdSources.serverDirectory,
         // Downloads belong to builds, where the user sees them.
         CARGO_NET_OFFLINE: 'true',
@@ -114,7 +123,7 @@ export async function runLanguageServer(
   }
 
   async function initializeServer(): Promise<void> {
-    const params = createInitializeParams(target, scope);
+    const params = createInitializeParams(project, scope);
     const { capabilities } = await connection.sendRequest(lsp.InitializeRequest.type, params);
     const { fileSystem } = system;
     const client = createLanguageClient({
@@ -128,6 +137,7 @@ export async function runLanguageServer(
 
     // A document that opens before the scan counts as a new file, and the project loads once more.
     onFileScanEnd(connection, reportInitialized);
+    onCompilationChange(connection, listener.onCompilationChange);
     connection.onNotification(SERVER_STATUS_NOTIFICATION, (status) => {
       // A project that fails to load has no scan.
       if (status.quiescent) reportInitialized();

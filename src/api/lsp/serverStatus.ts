@@ -3,6 +3,9 @@ import * as lsp from 'vscode-languageserver-protocol';
 /** The progress token of the phase in which the server reads the sources of the project. */
 const FILE_SCAN_TOKEN = 'rustAnalyzer/Roots Scanned';
 
+/** The token of the phase in which its cargo command compiles build scripts and macros. */
+const COMPILATION_TOKEN = 'rustAnalyzer/Building compile-time-deps';
+
 export interface ServerStatus {
   health: 'ok' | 'warning' | 'error';
   /** False while the server loads the project, which it does again after a manifest changes. */
@@ -19,5 +22,14 @@ export function onFileScanEnd(connection: lsp.MessageConnection, listener: () =>
   connection.onRequest(lsp.WorkDoneProgressCreateRequest.type, () => undefined);
   connection.onProgress(lsp.WorkDoneProgress.type, FILE_SCAN_TOKEN, ({ kind }) => {
     if (kind === 'end') listener();
+  });
+}
+
+export function onCompilationChange(
+  connection: lsp.MessageConnection,
+  listener: (isCompiling: boolean) => void,
+): void {
+  connection.onProgress(lsp.WorkDoneProgress.type, COMPILATION_TOKEN, ({ kind }) => {
+    if (kind !== 'report') listener(kind === 'begin');
   });
 }

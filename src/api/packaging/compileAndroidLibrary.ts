@@ -1,10 +1,10 @@
-import { parseEnvironment, type RunConfiguration } from '@/lib/cargo/runConfiguration';
-import { getPackageArgs, selectProjectPackage } from '@/lib/cargo/runTarget';
+import { getPackageArgs, resolveBuildConfiguration } from '@/lib/cargo/BuildConfiguration';
+import type { RunConfiguration } from '@/lib/cargo/runConfiguration';
+import { selectProjectPackage } from '@/lib/cargo/runTarget';
 import { UserError } from '@/lib/errors';
 import { MISSING_ENTRY_POINT_MESSAGE } from '@/lib/gui/androidFailures';
-import { ANDROID_TARGET, ANDROID_TARGET_ENVIRONMENT } from '@/lib/gui/androidTarget';
+import { ANDROID_TARGET } from '@/lib/gui/androidTarget';
 import type { PackagingService } from '@/services/PackagingService';
-import type { Environment } from '@/services/ProcessService';
 
 import type { BuildContext } from '../build/BuildJob';
 
@@ -15,14 +15,6 @@ const LINKER_ARGS = [
   '--defsym=required_activity_entry=ANativeActivity_onCreate',
   '--defsym=required_main_entry=android_main',
 ];
-
-/** Cargo ignores the target's own flags when RUSTFLAGS is set, so they have to join it. */
-function getBuildEnvironment(configuration: RunConfiguration): Environment {
-  const environment = parseEnvironment(configuration.environmentText);
-  if (environment.RUSTFLAGS === undefined) return environment;
-  const targetFlags = ANDROID_TARGET_ENVIRONMENT.CARGO_TARGET_AARCH64_LINUX_ANDROID_RUSTFLAGS;
-  return { ...environment, RUSTFLAGS: `${environment.RUSTFLAGS} ${targetFlags}` };
-}
 
 /** Builds the project as the shared library that NativeActivity loads, and resolves to its path. */
 export async function compileAndroidLibrary(
@@ -35,6 +27,11 @@ export async function compileAndroidLibrary(
   const hasLibrary = cargoPackage.targets.some((target) => target.kind === 'lib');
   if (!hasLibrary) throw new UserError(MISSING_ENTRY_POINT_MESSAGE);
 
+  const build = resolveBuildConfiguration(
+    configuration,
+    { workspace, cargoPackage },
+    ANDROID_TARGET,
+  );
   await packaging.prepareAndroidTarget();
   const artifacts = await context.runCargo(
     [
@@ -42,13 +39,11 @@ export async function compileAndroidLibrary(
       '--lib',
       '--crate-type',
       'cdylib',
-      '--target',
-      ANDROID_TARGET,
-      ...getPackageArgs(workspace, { ...configuration, packageName: cargoPackage.name }),
+      ...getPackageArgs(build),
       '--',
       ...LINKER_ARGS.map((arg) => `-Clink-arg=${arg}`),
     ],
-    { env: getBuildEnvironment(configuration) },
+    { env: build.env },
   );
 
   // Procedural macros are shared libraries too, but cargo reports the project's own last.

@@ -1,3 +1,4 @@
+import { createDisposableStore } from '@/lib/DisposableStore';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 import { createUtf8StreamDecoder } from '@/lib/utf8';
 import type {
@@ -33,6 +34,7 @@ export interface StreamOptions {
 }
 
 export interface RunningProcess {
+  pid: number;
   /** Resolves after the last output byte. Death by signal N gives 128 + N. */
   exitCode: Promise<number>;
   write: (bytes: Uint8Array) => void;
@@ -80,16 +82,16 @@ function attachProcess(
   }
 
   const exitCode = new Promise<number>((resolve) => {
-    const subscriptions = [
+    const subscriptions = createDisposableStore(
       service.onStdout(pid, (bytes) => relayOutput(bytes, onStdout)),
       service.onStderr(pid, (bytes) => relayOutput(bytes, onStderr)),
       service.onExit(pid, (code) => {
         hasExited = true;
         clearTimeout(killTimer);
-        for (const unsubscribe of subscriptions) unsubscribe();
+        subscriptions.dispose();
         resolve(code);
       }),
-    ];
+    );
   });
 
   function sendSignal(signal: ProcessSignal): void {
@@ -103,6 +105,7 @@ function attachProcess(
   }
 
   const child: RunningProcess = {
+    pid,
     exitCode,
     write(bytes) {
       onTraffic();
@@ -128,7 +131,7 @@ export function createProcessRunner(
   service: ProcessService,
   toolEnvironment: Environment,
 ): ProcessRunner {
-  const pidsByProcess = new Map<RunningProcess, number>();
+  const runningProcesses = new Set<RunningProcess>();
   const traffic = createEmitter();
   let isDisposed = false;
 
@@ -146,10 +149,10 @@ export function createProcessRunner(
     const pid = await spawnCommand(command, options.pty);
     const child = attachProcess(service, pid, options, traffic.emitEvent);
 
-    pidsByProcess.set(child, pid);
+    runningProcesses.add(child);
     abortSignal?.addEventListener('abort', child.stopProcess);
     void child.exitCode.then(() => {
-      pidsByProcess.delete(child);
+      runningProcesses.delete(child);
       abortSignal?.removeEventListener('abort', child.stopProcess);
     });
 
@@ -192,7 +195,7 @@ export function createProcessRunner(
 
   async function dispose(): Promise<void> {
     isDisposed = true;
-    const children = [...pidsByProcess.keys()];
+    const children = [...runningProcesses];
     for (const child of children) child.killProcess();
     await Promise.all(children.map((child) => child.exitCode));
   }
@@ -200,7 +203,7 @@ export function createProcessRunner(
   return {
     startProcess,
     runCommand,
-    listPids: () => [...pidsByProcess.values()],
+    listPids: () => [...runningProcesses].map(({ pid }) => pid),
     onTraffic: traffic.subscribe,
     dispose,
   };

@@ -12,6 +12,7 @@ const END_OF_SESSION_SEQUENCE = '\x1b[!p\x1b[?25l';
 
 /** A process on a pty, joined to the emulator that shows it. */
 export interface PtySession {
+  pid: number;
   emulator: Emulator;
   /** Resolves when the exit message is in the emulator. */
   exitCode: Promise<number>;
@@ -60,6 +61,7 @@ export async function startPtySession(
   }
 
   return {
+    pid: child.pid,
     emulator,
     exitCode: child.exitCode.then(handleExit),
     sendKeys(keys) {

@@ -2,7 +2,6 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useDiskSync } from '@/hooks/files/useDiskSync';
 import { useEditorBackHandler } from '@/hooks/files/useEditorBackHandler';
 import { useProjectDirectory } from '@/hooks/files/useProjectDirectory';
 import { useAppStore } from '@/hooks/useApp';
@@ -19,7 +18,6 @@ export function EditorScreen(): ReactNode {
   const projectId = useAppStore('projects', (state) => state.activeProjectId);
   const fileId = useAppStore('openFiles', (state) => state.activeFileId);
   const isDrawerOpen = useAppStore('fileTree', (state) => state.isDrawerOpen);
-  useDiskSync(isFocused);
   useEditorBackHandler(isFocused);
 
   if (projectId === null || projectDirectory === undefined) {

@@ -6,7 +6,10 @@ import { formatShortLocation } from '@/lib/language/formatShortLocation';
 import { Text } from '../ui/Text';
 
 export function LocationLabel({ path, line }: { path: string; line: number }): ReactNode {
-  const projectDirectory = useAppStore('languageServer', (state) => state.target?.projectDirectory);
+  const projectDirectory = useAppStore(
+    'languageServer',
+    (state) => state.project?.projectDirectory,
+  );
   return (
     <Text
       variant="mono"

@@ -3,11 +3,16 @@ import type { ReactNode } from 'react';
 
 import { useTheme } from '@/hooks/useTheme';
 
+import { SessionEvents } from './SessionEvents';
+
 export function RootStack(): ReactNode {
   const { colors } = useTheme();
   return (
-    <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-    />
+    <>
+      <SessionEvents />
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      />
+    </>
   );
 }

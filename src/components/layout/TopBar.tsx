@@ -8,7 +8,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useIsCompactLayout } from '@/hooks/files/useIsCompactLayout';
-import { useGitSync } from '@/hooks/git/useGitSync';
 import { useActiveProject } from '@/hooks/useActiveProject';
 import { useAppStore } from '@/hooks/useApp';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
@@ -34,7 +33,6 @@ export function TopBar({ activeRouteName }: { activeRouteName: string | undefine
   const isKeyboardOpen = useKeyboardHeight() > 0;
   const isCompact = useIsCompactLayout();
   const hasGitChanges = useAppStore('git', selectHasChanges);
-  useGitSync(activeRouteName);
 
   const hasTextGrid = activeRouteName === 'editor' || activeRouteName === 'terminal';
   if (isCompact || (isKeyboardOpen && hasTextGrid)) return null;

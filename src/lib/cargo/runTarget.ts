@@ -1,6 +1,10 @@
-import { intersection, union } from 'es-toolkit';
-
 import type { Project } from '../model/project';
+import {
+  type BuildConfiguration,
+  getCompileTarget,
+  getPackageArgs,
+  resolveBuildConfiguration,
+} from './BuildConfiguration';
 import { parseArguments, type RunConfiguration } from './runConfiguration';
 import type { CargoPackage, CargoTarget, CargoWorkspace } from './workspace';
 
@@ -93,21 +97,41 @@ export function applyActiveFile(
   return configuration;
 }
 
-/** Selects a package with the configured profile, and those configured features that it has. */
-export function getPackageArgs(
+export function isBinaryRoot(workspace: CargoWorkspace, filePath: string | undefined): boolean {
+  return workspace.packages.flatMap(listBinaries).some(({ sourcePath }) => sourcePath === filePath);
+}
+
+/** What Run builds. `workspace` is null when cargo cannot read it. */
+export function resolveRunBuild(
+  project: Pick<Project, 'kind'>,
+  workspace: CargoWorkspace | null,
+  storedConfiguration: RunConfiguration,
+  activeFilePath: string | undefined,
+): BuildConfiguration {
+  const compileTarget = getCompileTarget(project);
+  if (workspace === null)
+    return resolveBuildConfiguration(storedConfiguration, null, compileTarget);
+  if (project.kind === 'gui') {
+    const cargoPackage = selectProjectPackage(project, workspace, storedConfiguration.packageName);
+    return resolveBuildConfiguration(
+      storedConfiguration,
+      { workspace, cargoPackage },
+      compileTarget,
+    );
+  }
+  return resolveProgramBuild(
+    workspace,
+    applyActiveFile(workspace, storedConfiguration, activeFilePath),
+  );
+}
+
+function resolveProgramBuild(
   workspace: CargoWorkspace,
   configuration: RunConfiguration,
-  requiredFeatures: readonly string[] = [],
-): string[] {
+): BuildConfiguration {
   const cargoPackage = selectPackage(workspace, configuration.packageName);
-  const chosenFeatures = intersection(configuration.features, cargoPackage.featureNames);
-  const features = union(chosenFeatures, requiredFeatures);
-  const args: string[] = [];
-  if (workspace.packages.length > 1) args.push('--package', cargoPackage.name);
-  if (configuration.profile === 'release') args.push('--release');
-  if (!configuration.usesDefaultFeatures) args.push('--no-default-features');
-  if (features.length > 0) args.push('--features', features.join(','));
-  return args;
+  const requiredFeatures = selectExecutable(cargoPackage, configuration.target)?.requiredFeatures;
+  return resolveBuildConfiguration(configuration, { workspace, cargoPackage, requiredFeatures });
 }
 
 export interface RunPlan {
@@ -120,7 +144,7 @@ export interface RunPlan {
 export function planRun(workspace: CargoWorkspace, configuration: RunConfiguration): RunPlan {
   const cargoPackage = selectPackage(workspace, configuration.packageName);
   const executable = selectExecutable(cargoPackage, configuration.target);
-  const packageArgs = getPackageArgs(workspace, configuration, executable?.requiredFeatures);
+  const packageArgs = getPackageArgs(resolveProgramBuild(workspace, configuration));
   const programArgs = parseArguments(configuration.argumentsText);
   const trailingArgs = programArgs.length > 0 ? ['--', ...programArgs] : [];
 

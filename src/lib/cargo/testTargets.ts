@@ -3,8 +3,8 @@ import { dirname, relative } from 'pathe';
 
 import { UserError } from '@/lib/errors';
 
+import { getPackageArgs, resolveBuildConfiguration } from './BuildConfiguration';
 import type { RunConfiguration } from './runConfiguration';
-import { getPackageArgs } from './runTarget';
 import type { CargoTarget, CargoWorkspace } from './workspace';
 
 /** Tests of one source file, as `findTests` reports them. */
@@ -60,13 +60,11 @@ export function getTestSelectionArgs(
     throw new UserError('This file is not part of any package in the workspace.');
   }
   const modulePath = getModulePath(targets[0], filePath);
+  const requiredFeatures = targets.flatMap((target) => target.requiredFeatures);
+  const packageSelection = { workspace, cargoPackage: owner, requiredFeatures };
   return [
     'test',
-    ...getPackageArgs(
-      workspace,
-      { ...configuration, packageName: owner.name },
-      targets.flatMap((target) => target.requiredFeatures),
-    ),
+    ...getPackageArgs(resolveBuildConfiguration(configuration, packageSelection)),
     ...targets.flatMap(getTargetArgs),
     '--',
     '--exact',

@@ -141,7 +141,6 @@ export function createDependenciesStore({
       operations.cancelTasks((key) => projectId === undefined || key === projectId),
   }));
 
-  projects.getState().onProjectClosing((project) => store.getState().stopOperations(project.id));
   // A project is usually trusted right after its clone, while the phone is still online.
   projects.subscribe((state, previousState) => {
     for (const project of state.projects) {

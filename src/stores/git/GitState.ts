@@ -26,7 +26,8 @@ export interface GitState {
   refreshStatus: () => Promise<void>;
   refreshDetails: () => Promise<void>;
   showMoreCommits: () => Promise<void>;
-  dispose: () => void;
+  /** Resolves when the reads in progress have ended. */
+  clearStatus: () => Promise<void>;
 }
 
 export type GitStore = StoreApi<GitState>;

@@ -60,6 +60,8 @@ interface GitActionsState {
   discardChange: (change: FileChange) => Promise<boolean>;
   /** Shares one commit, or by default all unpushed commits of the branch. */
   sharePatch: (commit?: Commit) => Promise<boolean>;
+  /** Resolves when the git commands of the actions so far have ended. */
+  waitForOperations: () => Promise<void>;
 }
 
 export type GitActionsStore = StoreApi<GitActionsState>;
@@ -87,8 +89,6 @@ export function createGitActionsStore({
 }): GitActionsStore {
   const { runTransfer } = transfer.getState();
   const enqueueOperation = createSerialQueue();
-  // A project is not renamed or deleted in the middle of a git command.
-  projects.getState().onProjectClosing(() => enqueueOperation(() => Promise.resolve()));
 
   async function runOperation<Result>(operation: Operation<Result>): Promise<Result> {
     const project = selectActiveProject(projects.getState());
@@ -143,6 +143,7 @@ export function createGitActionsStore({
 
   return createStore<GitActionsState>()((set, get) => ({
     draftsByProjectId: {},
+    waitForOperations: () => enqueueOperation(() => Promise.resolve()),
     diffTarget: null,
 
     updateDraft(projectId, changes) {

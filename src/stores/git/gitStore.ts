@@ -7,10 +7,8 @@ import type { System } from '@/api/System';
 import type { GitStatus } from '@/lib/git/status';
 import { createSerialQueue } from '@/lib/serialQueue';
 
-import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { type ProjectsStore, selectActiveProject } from '../projects/ProjectsState';
 import type { GitState, GitStore, RepositoryDetails, RepositoryState } from './GitState';
-import { trackChangedLines } from './trackChangedLines';
 
 const COMMIT_PAGE_SIZE = 20;
 
@@ -36,11 +34,9 @@ async function readDetails(
 export function createGitStore({
   system,
   projects,
-  openFiles,
 }: {
   system: System;
   projects: ProjectsStore;
-  openFiles: OpenFilesStore;
 }): GitStore {
   const enqueueRead = createSerialQueue();
   let commitCount = COMMIT_PAGE_SIZE;
@@ -66,7 +62,7 @@ export function createGitStore({
     });
   }
 
-  const store = createStore<GitState>()((_set, get) => ({
+  const store: GitStore = createStore<GitState>()((_set, get) => ({
     repositoryState: { kind: 'unknown' },
     details: null,
 
@@ -87,14 +83,12 @@ export function createGitStore({
       return get().refreshDetails();
     },
 
-    dispose: () => stopTrackingLines(),
+    clearStatus() {
+      commitCount = COMMIT_PAGE_SIZE;
+      store.setState({ repositoryState: { kind: 'unknown' }, details: null });
+      return enqueueRead(() => Promise.resolve());
+    },
   }));
 
-  const stopTrackingLines = trackChangedLines(store, openFiles);
-  projects.subscribe((state, previousState) => {
-    if (state.activeProjectId === previousState.activeProjectId) return;
-    commitCount = COMMIT_PAGE_SIZE;
-    store.setState({ repositoryState: { kind: 'unknown' }, details: null });
-  });
   return store;
 }

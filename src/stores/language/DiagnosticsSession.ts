@@ -1,4 +1,4 @@
-import type { AnalysisTarget } from '@/api/lsp/AnalysisTarget';
+import type { AnalyzedProject } from '@/api/lsp/AnalyzedProject';
 import type { System } from '@/api/System';
 import type { DiagnosticCollection } from '@/lib/language/DiagnosticCollection';
 
@@ -20,7 +20,7 @@ export interface DiagnosticsDependencies {
 
 /** What the two sources of diagnostics share while one project is analyzed. */
 export interface DiagnosticsSession extends DiagnosticsDependencies {
-  target: AnalysisTarget;
+  project: AnalyzedProject;
   collection: DiagnosticCollection;
   /** Shows the collection's changes in the store and in the editor. */
   publishChanges: () => void;

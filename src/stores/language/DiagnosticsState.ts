@@ -1,5 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { AnalyzedProject } from '@/api/lsp/AnalyzedProject';
+import type { Disposable } from '@/lib/DisposableStore';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import type { Diagnostic } from '@/lib/model/diagnostic';
 
@@ -16,7 +18,8 @@ export interface DiagnosticsData {
 }
 
 interface DiagnosticsState extends DiagnosticsData {
-  dispose: () => Promise<void>;
+  /** Lists the problems of `project`. The release resolves when the check has exited. */
+  trackProblems: (project: AnalyzedProject) => Disposable;
 }
 
 export type DiagnosticsStore = StoreApi<DiagnosticsState>;

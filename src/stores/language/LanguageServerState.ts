@@ -1,8 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { AnalysisTarget } from '@/api/lsp/AnalysisTarget';
+import type { AnalyzedProject } from '@/api/lsp/AnalyzedProject';
 import type { LanguageClient } from '@/api/lsp/LanguageClient';
 import type { PublishedDiagnostics } from '@/api/lsp/runLanguageServer';
+import type { Disposable } from '@/lib/DisposableStore';
 import type { Unsubscribe } from '@/lib/emitter';
 import { UserError } from '@/lib/errors';
 
@@ -11,18 +12,17 @@ type LanguageServerStatus = 'off' | 'indexing' | 'ready' | 'paused' | 'stopped';
 
 export interface LanguageServerState {
   /** The active project, once it is trusted and the editor has shown it. */
-  target: AnalysisTarget | null;
+  project: AnalyzedProject | null;
   status: LanguageServerStatus;
   /** Why the server stopped, or what it failed to load. */
   statusMessage: string | null;
   client: LanguageClient | null;
-  /** Lets the server start for the project, now or when it becomes trusted. */
-  requestServer: (projectId: string) => void;
+  /** Runs a server for `project`. The release resolves when the server has exited. */
+  serveProject: (project: AnalyzedProject) => Disposable;
   restartServer: () => void;
   /** Restarts the server with all of std and every dependency, until its next restart. */
   loadFullScope: () => void;
   onDiagnostics: (listener: (published: PublishedDiagnostics) => void) => Unsubscribe;
-  dispose: () => Promise<void>;
 }
 
 export type LanguageServerStore = StoreApi<LanguageServerState>;

@@ -1,8 +1,8 @@
 import { debounce } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
-import type { AnalysisTarget } from '@/api/lsp/AnalysisTarget';
-import type { Unsubscribe } from '@/lib/emitter';
+import type { AnalyzedProject } from '@/api/lsp/AnalyzedProject';
+import { createDisposableStore, type Disposable } from '@/lib/DisposableStore';
 import { createDiagnosticCollection } from '@/lib/language/DiagnosticCollection';
 import { decorateDiagnostics } from '@/lib/language/diagnosticDecorations';
 
@@ -16,12 +16,11 @@ import { trackServerDiagnostics } from './trackServerDiagnostics';
 /** The editor moves its own underlines at each keystroke. The lists follow when typing pauses. */
 const TYPING_PAUSE_MS = 400;
 
-/** Returns a function that ends the session, and resolves when its processes have exited. */
-function startSession(
+function trackProblems(
   store: DiagnosticsStore,
   dependencies: DiagnosticsDependencies,
-  target: AnalysisTarget,
-): () => Promise<void> {
+  project: AnalyzedProject,
+): Disposable {
   const { openFiles } = dependencies;
   const collection = createDiagnosticCollection();
   const schedulePublishing = debounce(publishChanges, TYPING_PAUSE_MS);
@@ -50,7 +49,7 @@ function startSession(
 
   function handleFileEvent(event: OpenFileEvent): void {
     const { projectId, path, isDirty } = event.file;
-    if (projectId !== target.projectId) return;
+    if (projectId !== project.projectId) return;
     if (event.type === 'changed') {
       collection.recordEdit(path, event.transaction);
       store.setState({ isTyping: true });
@@ -67,50 +66,34 @@ function startSession(
     }
   }
 
-  store.setState({ projectId: target.projectId });
-  const session = { ...dependencies, target, collection, publishChanges, setState: store.setState };
-  const stopTrackingEdits = openFiles.getState().onFileEvent(handleFileEvent);
-  const stopTrackingServer = trackServerDiagnostics(session);
-  const stopTrackingCompiler = trackCompilerDiagnostics(session);
-
-  return () => {
-    stopTrackingEdits();
-    stopTrackingServer();
-    schedulePublishing.cancel();
+  function clearProblems(): void {
     const decoratedPaths = [...store.getState().diagnosticsByPath.keys()];
     store.setState(EMPTY_DIAGNOSTICS);
     decoratedPaths.forEach(decorateFile);
-    return stopTrackingCompiler();
-  };
-}
-
-/** The problems of the project that the language server store analyzes. */
-export function createDiagnosticsStore(dependencies: DiagnosticsDependencies): DiagnosticsStore {
-  const { projects, languageServer } = dependencies;
-  let endSession: (() => Promise<void>) | null = null;
-  let lastSessionEnded = Promise.resolve();
-
-  const store: DiagnosticsStore = createStore(() => ({
-    ...EMPTY_DIAGNOSTICS,
-    dispose() {
-      for (const unsubscribe of subscriptions) unsubscribe();
-      switchTarget(null);
-      return lastSessionEnded;
-    },
-  }));
-
-  function switchTarget(target: AnalysisTarget | null): void {
-    if (endSession !== null) lastSessionEnded = endSession();
-    endSession = target && startSession(store, dependencies, target);
   }
 
-  const subscriptions: Unsubscribe[] = [
-    languageServer.subscribe(({ target }, previousState) => {
-      if (target !== previousState.target) switchTarget(target);
-    }),
-    // The language server store has released a closing project before this listener runs.
-    projects.getState().onProjectClosing(() => lastSessionEnded),
-  ];
+  store.setState({ projectId: project.projectId });
+  const session = {
+    ...dependencies,
+    project,
+    collection,
+    publishChanges,
+    setState: store.setState,
+  };
+  return createDisposableStore(
+    clearProblems,
+    schedulePublishing.cancel,
+    openFiles.getState().onFileEvent(handleFileEvent),
+    trackServerDiagnostics(session),
+    trackCompilerDiagnostics(session),
+  ).disposeAsync;
+}
 
+/** The problems of the project that the session analyzes. */
+export function createDiagnosticsStore(dependencies: DiagnosticsDependencies): DiagnosticsStore {
+  const store: DiagnosticsStore = createStore(() => ({
+    ...EMPTY_DIAGNOSTICS,
+    trackProblems: (project: AnalyzedProject) => trackProblems(store, dependencies, project),
+  }));
   return store;
 }

@@ -1,105 +1,136 @@
-import { isEqual, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
-import { computeProjectScope, FULL_SCOPE } from '@/api/lsp/AnalysisScope';
-import { type AnalysisTarget, getAnalysisTarget } from '@/api/lsp/AnalysisTarget';
-import {
-  type PublishedDiagnostics,
-  runLanguageServer,
-  type ServerListener,
-} from '@/api/lsp/runLanguageServer';
+import { type AnalysisScope, computeProjectScope, FULL_SCOPE } from '@/api/lsp/AnalysisScope';
+import type { AnalyzedProject } from '@/api/lsp/AnalyzedProject';
+import { createIndexingMonitor, createIndexingRequest } from '@/api/lsp/IndexingMonitor';
+import type { LanguageClient } from '@/api/lsp/LanguageClient';
+import { type PublishedDiagnostics, runLanguageServer } from '@/api/lsp/runLanguageServer';
 import { runWithRestarts } from '@/api/lsp/runWithRestarts';
+import type { ServerStatus } from '@/api/lsp/serverStatus';
 import type { System } from '@/api/System';
-import { createEmitter, type Unsubscribe } from '@/lib/emitter';
+import { createDisposableStore, type Disposable } from '@/lib/DisposableStore';
+import { createEmitter } from '@/lib/emitter';
 import { getErrorMessage } from '@/lib/errors';
 import { createSerialQueue } from '@/lib/serialQueue';
+import { createTaskGroup } from '@/lib/TaskGroup';
 
-import { type BuildsStore, selectIsBuilding } from '../builds/BuildsState';
 import type { DependenciesStore } from '../cargo/dependenciesStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
-import { type ProjectsStore, selectActiveProject } from '../projects/ProjectsState';
 import type { LanguageServerState, LanguageServerStore } from './LanguageServerState';
 import { synchronizeDocuments } from './synchronizeDocuments';
 import { trackSemanticColors } from './trackSemanticColors';
+import { listUnsavedSources, watchSimdUse } from './watchSimdUse';
 
 /** The server's own message blames `linkedProjects`, a setting that the user cannot see. */
 const LOAD_FAILURE_MESSAGE = 'Code intelligence cannot load this project. Check Cargo.toml.';
 
-type ScopeProvider = typeof computeProjectScope;
-
 interface LanguageServerDependencies {
   system: System;
-  projects: ProjectsStore;
   openFiles: OpenFilesStore;
-  builds: BuildsStore;
   dependencies: DependenciesStore;
+}
+
+interface StartOptions {
+  usesFullScope?: boolean;
+  /** The last server was ended while it compiled, so this one starts when it may compile. */
+  waitsForLease?: boolean;
 }
 
 export function createLanguageServerStore({
   system,
-  projects,
   openFiles,
-  builds,
   dependencies,
 }: LanguageServerDependencies): LanguageServerStore {
+  const { cargoScheduler } = system;
   const publishedDiagnostics = createEmitter<PublishedDiagnostics>();
+  const servers = createTaskGroup();
   // A server starts only after the previous one has exited, so two never hold memory at once.
   const enqueueServer = createSerialQueue();
-  let abortController = new AbortController();
-  let requestedProjectId: string | null = null;
 
   const store = createStore<LanguageServerState>()(() => ({
-    target: null,
+    project: null,
     status: 'off',
     statusMessage: null,
     client: null,
-    requestServer: setRequestedProject,
+    serveProject,
     restartServer,
-    loadFullScope: () => startServer(() => Promise.resolve(FULL_SCOPE)),
+    loadFullScope: () => startServer({ usesFullScope: true }),
     onDiagnostics: publishedDiagnostics.subscribe,
-    dispose() {
-      for (const unsubscribe of subscriptions) unsubscribe();
-      return releaseProject();
-    },
   }));
 
-  function createServerListener({ projectId }: AnalysisTarget): ServerListener {
-    let stopSynchronizing: Unsubscribe = noop;
-    return {
-      onInitialized(client) {
-        stopSynchronizing = synchronizeDocuments(openFiles, projectId, client.documents);
-        store.setState({ client });
-      },
-      onStatus({ health, quiescent, message = null }) {
-        store.setState({
-          status: quiescent ? 'ready' : 'indexing',
-          statusMessage: health === 'error' ? LOAD_FAILURE_MESSAGE : message,
-        });
-      },
+  /** Settles when the process has exited. */
+  function runServer(
+    project: AnalyzedProject,
+    options: StartOptions,
+    abortSignal: AbortSignal,
+  ): Promise<void> {
+    const { projectId } = project;
+    const jobCount = cargoScheduler.getJobCount(projectId);
+    const indexing = createIndexingMonitor(cargoScheduler, {
+      projectId,
+      jobCount,
+      onRestartRequired: () => startServer({ ...options, waitsForLease: true }),
+    });
+    const disposables = createDisposableStore(
+      indexing,
+      openFiles.getState().onFileEvent(({ type, file }) => {
+        if (type === 'saved' && file.path.endsWith('/build.rs')) indexing.recordBuildScriptChange();
+      }),
+    );
+
+    async function getScope(): Promise<AnalysisScope> {
+      if (options.usesFullScope) return FULL_SCOPE;
+      return computeProjectScope(system, project, listUnsavedSources(openFiles, projectId));
+    }
+
+    function handleInitialized(client: LanguageClient): void {
+      disposables.add(synchronizeDocuments(openFiles, projectId, client.documents));
+      if (client.scope.stdView === 'reduced') {
+        disposables.add(watchSimdUse({ system, openFiles }, project, restartServer));
+      }
+      disposables.add(() => store.setState({ client: null }));
+      store.setState({ client });
+    }
+
+    function handleStatus({ health, quiescent, message }: ServerStatus): void {
+      indexing.setLoading(!quiescent);
+      store.setState({
+        status: quiescent ? 'ready' : 'indexing',
+        statusMessage: health === 'error' ? LOAD_FAILURE_MESSAGE : (message ?? null),
+      });
+    }
+
+    handleStatus({ health: 'ok', quiescent: false });
+    const listener = {
+      onInitialized: handleInitialized,
+      onStatus: handleStatus,
+      onCompilationChange: indexing.setCompiling,
       onDiagnostics: publishedDiagnostics.emitEvent,
       onRestartRequired: restartServer,
-      onDisconnected() {
-        stopSynchronizing();
-        store.setState({ client: null });
-      },
+      onDisconnected: disposables.dispose,
     };
+    return runLanguageServer(system, {
+      project,
+      jobCount,
+      getScope,
+      listener,
+      abortSignal,
+    }).finally(disposables.dispose);
   }
 
   async function superviseServer(
-    target: AnalysisTarget,
-    getScope: ScopeProvider,
+    project: AnalyzedProject,
+    options: StartOptions,
     abortSignal: AbortSignal,
   ): Promise<void> {
     try {
+      if (options.waitsForLease) {
+        const request = createIndexingRequest(project.projectId, abortSignal);
+        (await cargoScheduler.acquireLease(request)).release();
+      }
       await runWithRestarts(async () => {
-        if (abortSignal.aborted) return;
-        store.setState({ status: 'indexing' });
-        await runLanguageServer(system, {
-          target,
-          getScope: () => getScope(system, target),
-          listener: createServerListener(target),
-          abortSignal,
-        });
+        if (!abortSignal.aborted) await runServer(project, options, abortSignal);
       });
     } catch (error) {
       if (abortSignal.aborted) return;
@@ -107,63 +138,39 @@ export function createLanguageServerStore({
     }
   }
 
-  function startServer(getScope: ScopeProvider): void {
-    const { target } = store.getState();
-    abortController.abort();
-    abortController = new AbortController();
-    const { signal } = abortController;
-    store.setState({ status: target === null ? 'off' : 'indexing', statusMessage: null });
-    if (target !== null) void enqueueServer(() => superviseServer(target, getScope, signal));
+  /** Replaces the running server. A stopped process would free no memory, so a pause ends it too. */
+  function startServer(options: StartOptions = {}): void {
+    const { project } = store.getState();
+    if (project === null) return;
+    const isPaused = cargoScheduler.isAnalysisPaused();
+    void servers.cancelTasks();
+    store.setState({ status: isPaused ? 'paused' : 'indexing', statusMessage: null });
+    if (isPaused) return;
+    void servers.runTask(null, (abortSignal) =>
+      enqueueServer(() => superviseServer(project, options, abortSignal)),
+    );
   }
 
   function restartServer(): void {
-    startServer(computeProjectScope);
+    if (cargoScheduler.isAnalysisPaused()) cargoScheduler.resumeAnalysis();
+    else startServer();
   }
 
-  /** A stopped process would free no memory, so this ends it. */
-  function pauseServer(): void {
-    if (store.getState().target === null) return;
-    abortController.abort();
-    store.setState({ status: 'paused', statusMessage: null });
-  }
-
-  function updateTarget(): void {
-    const project = selectActiveProject(projects.getState());
-    const isEligible = project?.id === requestedProjectId && project.isTrusted;
-    const target = isEligible ? getAnalysisTarget(system.directories, project) : null;
-    if (isEqual(target, store.getState().target)) return;
-    store.setState({ target });
+  function serveProject(project: AnalyzedProject): Disposable {
+    const disposables = createDisposableStore(
+      () => store.setState({ project: null, status: 'off', statusMessage: null }),
+      () => servers.cancelTasks(),
+      cargoScheduler.onAnalysisPauseChange(() => startServer()),
+      trackSemanticColors(openFiles, store),
+      dependencies.getState().onDependenciesFetched((projectId) => {
+        // The request fails only when the server ends, and the next one loads everything anyway.
+        if (projectId === project.projectId) store.getState().client?.reloadWorkspace().catch(noop);
+      }),
+    );
+    store.setState({ project });
     restartServer();
+    return disposables.disposeAsync;
   }
-
-  function setRequestedProject(projectId: string | null): void {
-    requestedProjectId = projectId;
-    updateTarget();
-  }
-
-  /** Resolves when the server has exited. */
-  function releaseProject(): Promise<void> {
-    setRequestedProject(null);
-    return enqueueServer(() => Promise.resolve());
-  }
-
-  const subscriptions: Unsubscribe[] = [
-    trackSemanticColors(openFiles, store),
-    system.device.onLowMemory(pauseServer),
-    projects.subscribe(updateTarget),
-    projects.getState().onProjectClosing(async (project) => {
-      if (project.id === requestedProjectId) await releaseProject();
-    }),
-    builds.subscribe((state, previousState) => {
-      const hasBuildEnded = selectIsBuilding(previousState) && !selectIsBuilding(state);
-      if (hasBuildEnded && store.getState().status === 'paused') restartServer();
-    }),
-    dependencies.getState().onDependenciesFetched((projectId) => {
-      const { target, client } = store.getState();
-      // The request fails only when the server ends, and the next one loads everything anyway.
-      if (projectId === target?.projectId) client?.reloadWorkspace().catch(noop);
-    }),
-  ];
 
   return store;
 }

@@ -6,7 +6,7 @@ const MARKED_TEXT = 'fn run() { $0run() }';
 test('a jump that was asked for during indexing happens when indexing ends', async () => {
   const session = await createFakeLanguageSession();
   await session.setText(MARKED_TEXT);
-  session.getServerState().requestServer(session.project.id);
+  session.showEditor();
 
   await session.tools.navigateToSymbol('definition');
 
@@ -16,7 +16,7 @@ test('a jump that was asked for during indexing happens when indexing ends', asy
 test('a jump says that it is waiting for indexing', async () => {
   const session = await createFakeLanguageSession();
   await session.setText(MARKED_TEXT);
-  session.getServerState().requestServer(session.project.id);
+  session.showEditor();
 
   await session.tools.navigateToSymbol('definition');
 

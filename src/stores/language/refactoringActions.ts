@@ -133,9 +133,9 @@ export function createRefactoringActions(context: LanguageToolsContext): Refacto
     const location = getSymbolLocation(file);
     // The server accepts a foreign name here, and refuses it only when given the new one.
     const declarations = await requestLocations(client, 'declaration', location, abortSignal);
-    const { target } = languageServer.getState();
+    const { project } = languageServer.getState();
     const isOwnName = declarations.some(
-      ({ path }) => target !== null && isInsideDirectory(path, target.projectDirectory),
+      ({ path }) => project !== null && isInsideDirectory(path, project.projectDirectory),
     );
     if (declarations.length > 0 && !isOwnName) {
       throw new UserError('This name is declared outside your project.');

@@ -17,7 +17,7 @@ import type { DiagnosticsSession } from './DiagnosticsSession';
  * a constant index out of bounds. Nothing can confirm them after a change, which therefore ends them.
  */
 export function trackBuildErrors(session: DiagnosticsSession): Unsubscribe {
-  const { system, openFiles, builds, target, collection } = session;
+  const { system, openFiles, builds, project, collection } = session;
   /** The latest run, for as long as the buffers hold the text that it compiles. */
   let currentRunId: string | undefined;
   let listed: { errors: Diagnostic[]; fileInfos: (FileInfo | null)[] } | null = null;
@@ -35,11 +35,11 @@ export function trackBuildErrors(session: DiagnosticsSession): Unsubscribe {
 
   function handleBuildsChange(state: BuildsState, previousState: BuildsState): void {
     if (state.runs === previousState.runs) return;
-    const [latestRun] = listProjectRuns(state, target.projectId);
+    const [latestRun] = listProjectRuns(state, project.projectId);
     if (latestRun === undefined || latestRun.id in previousState.runs) return;
     clearErrors();
     session.publishChanges();
-    const files = selectProjectFiles(openFiles.getState(), target.projectId);
+    const files = selectProjectFiles(openFiles.getState(), project.projectId);
     if (!files.some((file) => file.isDirty)) currentRunId = latestRun.id;
   }
 
@@ -48,7 +48,7 @@ export function trackBuildErrors(session: DiagnosticsSession): Unsubscribe {
     const { rows } = await builds.getState().readOutput(run.id);
     const messages = rows.flatMap((row) => (row.kind === 'message' ? [row.message] : []));
     const errors = compact(
-      messages.map((item) => convertBuildError(item, target.projectDirectory)),
+      messages.map((item) => convertBuildError(item, project.projectDirectory)),
     );
     const fileInfos = await readFileInfos(errors);
     if (run.id !== currentRunId) return;
@@ -74,7 +74,7 @@ export function trackBuildErrors(session: DiagnosticsSession): Unsubscribe {
     openFiles.getState().onDiskChange(() => void clearErrorsOfChangedFiles()),
     openFiles.getState().onFileEvent(({ type, file }) => {
       const isChange = type === 'changed' || type === 'renamed';
-      if (isChange && file.projectId === target.projectId) clearErrors();
+      if (isChange && file.projectId === project.projectId) clearErrors();
     }),
   ).dispose;
 }

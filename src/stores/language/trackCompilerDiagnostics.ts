@@ -9,7 +9,6 @@ import type { Diagnostic } from '@/lib/model/diagnostic';
 import type { OpenFileEvent } from '../openFiles/OpenFilesStore';
 import { selectProjectFiles } from '../openFiles/selectors';
 import type { DiagnosticsSession } from './DiagnosticsSession';
-import { holdLeaseWhileIndexing } from './holdLeaseWhileIndexing';
 import { trackBuildErrors } from './trackBuildErrors';
 
 function outdatesCheck({ type, file }: OpenFileEvent, projectDirectory: string): boolean {
@@ -22,8 +21,8 @@ function outdatesCheck({ type, file }: OpenFileEvent, projectDirectory: string):
 
 /** Runs the compiler on the open buffers after each change. Returns a function that stops it. */
 export function trackCompilerDiagnostics(session: DiagnosticsSession): () => Promise<void> {
-  const { system, openFiles, builds, dependencies, target, collection } = session;
-  const { projectId } = target;
+  const { system, openFiles, builds, dependencies, project, collection } = session;
+  const { projectId } = project;
   const scheduler = createCheckScheduler(runCheck);
   const watchdog = createCheckWatchdog();
 
@@ -35,7 +34,7 @@ export function trackCompilerDiagnostics(session: DiagnosticsSession): () => Pro
       (file) => file.isDirty && file.conflict !== 'deleted',
     );
     const onStallChange = (checkError: unknown): void => session.setState({ checkError });
-    const options = { target, jobCount, abortSignal, watchdog, onStallChange };
+    const options = { project, jobCount, abortSignal, watchdog, onStallChange };
     return checkProject(system, options, unsavedFiles);
   }
 
@@ -72,12 +71,11 @@ export function trackCompilerDiagnostics(session: DiagnosticsSession): () => Pro
 
   function handleFileEvent(event: OpenFileEvent): void {
     if (event.file.projectId !== projectId) return;
-    if (outdatesCheck(event, target.projectDirectory)) requestCheck(event.file.path);
+    if (outdatesCheck(event, project.projectDirectory)) requestCheck(event.file.path);
   }
 
   const disposables = createDisposableStore(
     scheduler,
-    holdLeaseWhileIndexing(system.cargoScheduler, session.languageServer, projectId),
     trackBuildErrors(session),
     dependencies.getState().onDependenciesFetched(handleDependenciesFetched),
     // A failed download has updated the registry's index, from which cargo can now give the reason.

@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit';
 
 import type { LanguageClient } from '@/api/lsp/LanguageClient';
 import { requestSemanticTokens } from '@/api/lsp/requests/semanticTokens';
+import { createDisposableStore } from '@/lib/DisposableStore';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import { getOffsetAtPosition, getTextRange } from '@/lib/documents/positions';
 import { setMarks } from '@/lib/editor/decorations';
@@ -65,12 +66,12 @@ export function trackSemanticColors(
     runner.scheduleTask(REQUEST_DELAY_MS, (abortSignal) => colorFile(client, file, abortSignal));
   }
 
-  const subscriptions = [
+  const subscriptions = createDisposableStore(
     openFiles.subscribe(scheduleColoring),
     languageServer.subscribe(scheduleColoring),
-  ];
+  );
   return () => {
-    for (const unsubscribe of subscriptions) unsubscribe();
+    subscriptions.dispose();
     runner.cancelTask();
   };
 }

@@ -2,6 +2,7 @@ import { debounce } from 'es-toolkit';
 
 import { requestDiagnostics } from '@/api/lsp/requests/diagnostics';
 import type { PublishedDiagnostics } from '@/api/lsp/runLanguageServer';
+import { createDisposableStore } from '@/lib/DisposableStore';
 import type { Unsubscribe } from '@/lib/emitter';
 
 import { selectFileByPath } from '../openFiles/selectors';
@@ -55,7 +56,7 @@ export function trackServerDiagnostics({
     if (diagnostics !== null) receiveDiagnostics({ path, version: file.version, diagnostics });
   }
 
-  const subscriptions = [
+  const subscriptions = createDisposableStore(
     languageServer.getState().onDiagnostics(receiveDiagnostics),
     languageServer.subscribe(({ client, status }) => {
       if (status === 'ready') scheduleRequests();
@@ -67,9 +68,9 @@ export function trackServerDiagnostics({
       const isAffected = pathsWithDiagnostics.has(path) || outdatedPaths.has(path);
       if (type === 'changed' && isAffected) markOutdated(path);
     }),
-  ];
+  );
   return () => {
-    for (const unsubscribe of subscriptions) unsubscribe();
+    subscriptions.dispose();
     scheduleRequests.cancel();
   };
 }

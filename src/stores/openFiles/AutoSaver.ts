@@ -1,3 +1,5 @@
+import { createDisposableStore } from '@/lib/DisposableStore';
+
 import type { OpenFilesContext } from './OpenFilesContext';
 
 export interface AutoSaver {
@@ -27,7 +29,7 @@ export function createAutoSaver(
     timers.set(fileId, timer);
   }
 
-  const subscriptions = [
+  const subscriptions = createDisposableStore(
     table.onFileEvent(({ type, file }) => {
       // An edit can leave the file clean only until a pending write completes, so all edits count.
       const needsSave =
@@ -38,7 +40,7 @@ export function createAutoSaver(
       if (state.autoSaveDelaySec === previousState.autoSaveDelaySec) return;
       Object.keys(table.getState().files).forEach(restartTimer);
     }),
-  ];
+  );
 
   return {
     async runWhileSuspended(fileId, task) {
@@ -51,7 +53,7 @@ export function createAutoSaver(
       }
     },
     dispose() {
-      for (const unsubscribe of subscriptions) unsubscribe();
+      subscriptions.dispose();
       for (const timer of timers.values()) clearTimeout(timer);
     },
   };

@@ -64,6 +64,8 @@ export interface OpenFilesActions {
   resolveConflict: (fileId: string, keptVersion: 'editor' | 'disk') => Promise<boolean>;
   /** Writes tabs, cursors and unsaved text now. Call it when the app leaves the foreground. */
   flushSession: () => Promise<void>;
+  /** `flushSession`, after the pending saves. */
+  finishWrites: () => Promise<void>;
 
   onFileEvent: (listener: (event: OpenFileEvent) => void) => Unsubscribe;
   /** Fires when files may have been created, moved or deleted. */

@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 
 import { createSessionStorage } from '@/api/files/SessionStorage';
 import { getProjectDirectory } from '@/lib/appDirectories';
+import { createDisposableStore } from '@/lib/DisposableStore';
 import type { Project } from '@/lib/model/project';
 import { mapPathThroughMove } from '@/lib/paths';
 
@@ -79,7 +80,7 @@ export function createProjectTabs(
     void enqueueRecovery();
   }
 
-  const subscriptions = [
+  const subscriptions = createDisposableStore(
     projects.subscribe((state, previousState) => {
       for (const project of state.projects) {
         const oldProject = findProject(previousState, project.id);
@@ -87,9 +88,8 @@ export function createProjectTabs(
       }
       if (state.activeProjectId !== previousState.activeProjectId) void showActiveProject();
     }),
-    projects.getState().onProjectClosing(() => enqueueDiskTask(sessionWriter.flushSession)),
     projects.getState().onProjectRemoved(closeTabs),
-  ];
+  );
 
   return {
     restoreProject: (projectId) => enqueueDiskTask(() => restoreTabs(projectId)),
@@ -98,7 +98,7 @@ export function createProjectTabs(
     },
     flushSession: sessionWriter.flushSession,
     dispose() {
-      for (const unsubscribe of subscriptions) unsubscribe();
+      subscriptions.dispose();
       sessionWriter.dispose();
     },
   };

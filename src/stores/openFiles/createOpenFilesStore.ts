@@ -63,6 +63,7 @@ export function createOpenFilesStore(dependencies: OpenFilesDependencies): OpenF
           applyWorkspaceEdit(context, projectId, label, operations),
         ),
       flushSession: projectTabs.flushSession,
+      finishWrites: () => context.enqueueDiskTask(projectTabs.flushSession),
       onFileEvent: table.onFileEvent,
       onDiskChange: diskChanged.subscribe,
       dispose() {

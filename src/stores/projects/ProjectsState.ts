@@ -14,10 +14,8 @@ export interface NewProjectRequest {
 
 export type ProjectChanges = Partial<Omit<Project, 'id' | 'name' | 'rootPath'>>;
 
-export type ProjectClosingListener = (
-  project: Project,
-  reason: 'rename' | 'delete',
-) => Promise<void>;
+/** Stops a project's processes and finishes its writes. A rejection cancels the move. */
+export type ProjectReleaser = (project: Project, reason: 'rename' | 'delete') => Promise<void>;
 
 export interface ProjectsState {
   /** The most recently opened comes first. */
@@ -33,15 +31,11 @@ export interface ProjectsState {
   openProject: (projectId: string) => void;
   /** Applies `changes` at once, and resolves when they are stored. A failure shows a toast. */
   updateProject: (projectId: string, changes: ProjectChanges) => Promise<void>;
+  /** `activeProjectId` is null while the project's directory moves. */
   renameProject: (projectId: string, name: string) => Promise<void>;
   deleteProject: (projectId: string) => Promise<void>;
   /** Resolves to true for a trusted project. Any other project shows the confirmation first. */
   requestTrust: (projectId: string) => Promise<boolean>;
-  /**
-   * Listeners stop their processes and finish their writes before a project's directory moves;
-   * a rejection cancels the move. `activeProjectId` is then null until a rename has finished.
-   */
-  onProjectClosing: (listener: ProjectClosingListener) => Unsubscribe;
   /** Fires when a project has left the workspace, for listeners to delete their own records. */
   onProjectRemoved: (listener: (project: Project) => void) => Unsubscribe;
 }

@@ -15,7 +15,7 @@ import type { FeedbackStore } from '../feedback/feedbackStore';
 import {
   findProject,
   getProject,
-  type ProjectClosingListener,
+  type ProjectReleaser,
   type ProjectsState,
   type ProjectsStore,
   selectActiveProject,
@@ -39,13 +39,14 @@ function resetInterruptedBuild(project: Project): Project {
 export async function createProjectsStore({
   system,
   feedback,
+  releaseProject,
 }: {
   system: System;
   feedback: FeedbackStore;
+  releaseProject: ProjectReleaser;
 }): Promise<ProjectsStore> {
   const workspace = createWorkspace(system);
   const enqueueOperation = createSerialQueue();
-  const closingListeners = new Set<ProjectClosingListener>();
   const projectRemoved = createEmitter<Project>();
   const initialProjects = sortProjects((await workspace.listProjects()).map(resetInterruptedBuild));
 
@@ -81,9 +82,8 @@ export async function createProjectsStore({
     ): Promise<void> {
       const wasActive = get().activeProjectId === projectId;
       try {
-        for (const listener of closingListeners)
-          await listener(getProject(get(), projectId), reason);
         if (wasActive) set({ activeProjectId: null });
+        await releaseProject(getProject(get(), projectId), reason);
         await enqueueOperation(operation);
       } finally {
         const shouldReopen = wasActive && get().activeProjectId === null;
@@ -168,11 +168,6 @@ export async function createProjectsStore({
         });
         if (isTrusted) await get().updateProject(projectId, { isTrusted });
         return isTrusted;
-      },
-
-      onProjectClosing(listener) {
-        closingListeners.add(listener);
-        return () => closingListeners.delete(listener);
       },
 
       onProjectRemoved: projectRemoved.subscribe,

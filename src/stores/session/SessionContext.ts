@@ -1,11 +1,16 @@
 import type { System } from '@/api/System';
 
 import type { BuildsStore } from '../builds/BuildsState';
+import type { DependenciesStore } from '../cargo/dependenciesStore';
 import type { RunTargetsStore } from '../cargo/runTargetsStore';
+import type { GitActionsStore } from '../git/gitActionsStore';
+import type { GitStore } from '../git/GitState';
 import type { DiagnosticsStore } from '../language/DiagnosticsState';
+import type { LanguageServerStore } from '../language/LanguageServerState';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import type { ProjectsStore } from '../projects/ProjectsState';
 import type { SettingsStore } from '../settings/settingsStore';
+import type { TerminalStore } from '../terminal/terminalStore';
 
 /** The stores that a session reads and drives. */
 export interface SessionContext {
@@ -13,7 +18,12 @@ export interface SessionContext {
   settings: SettingsStore;
   projects: ProjectsStore;
   openFiles: OpenFilesStore;
+  terminal: TerminalStore;
+  dependencies: DependenciesStore;
   builds: BuildsStore;
   runTargets: RunTargetsStore;
+  languageServer: LanguageServerStore;
   diagnostics: DiagnosticsStore;
+  git: GitStore;
+  gitActions: GitActionsStore;
 }

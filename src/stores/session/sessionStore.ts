@@ -1,34 +1,71 @@
+import { isEqual, pick } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createDisposableStore } from '@/lib/DisposableStore';
+import type { Project } from '@/lib/model/project';
 
-import { buildAfterSave } from './buildAfterSave';
+import { type ProjectReleaser, selectActiveProject } from '../projects/ProjectsState';
+import { openSession, type ProjectSession, type VisibleScreen } from './ProjectSession';
 import type { SessionContext } from './SessionContext';
 
-export type SessionStore = StoreApi<{ dispose: () => void }>;
+interface SessionState {
+  /** Call it after each navigation. */
+  reportScreenChange: (screen: VisibleScreen) => void;
+  reportForegroundChange: (isForeground: boolean) => void;
+  releaseProject: ProjectReleaser;
+  dispose: () => Promise<unknown>;
+}
 
+export type SessionStore = StoreApi<SessionState>;
+
+function getSessionKey(project: Project | undefined): Partial<Project> | undefined {
+  return project && pick(project, ['id', 'rootPath', 'kind', 'isTrusted']);
+}
+
+/** Keeps one session open, for the active project. */
 export function createSessionStore(context: SessionContext): SessionStore {
-  const { projects, builds, runTargets } = context;
-  let session = createDisposableStore();
+  const { projects, openFiles, terminal, dependencies, builds, gitActions } = context;
+  let sessionProject: Project | undefined;
+  let session: ProjectSession | undefined;
+  let visibleScreen: VisibleScreen | undefined;
+  let previousSessionsClosed: Promise<unknown> = Promise.resolve();
 
-  function reopenSession(): void {
-    const { activeProjectId } = projects.getState();
-    session.dispose();
-    session = createDisposableStore();
-    if (activeProjectId !== null) session.add(buildAfterSave(context, activeProjectId));
+  function switchSession(project: Project | undefined): void {
+    if (isEqual(getSessionKey(project), getSessionKey(sessionProject))) return;
+    sessionProject = project;
+    const sessionClosed = session?.closeSession();
+    previousSessionsClosed = previousSessionsClosed.then(() => sessionClosed);
+    session = project && openSession(context, project);
+    if (visibleScreen !== undefined) session?.handleScreenChange(visibleScreen);
   }
 
-  reopenSession();
-  const { dispose } = createDisposableStore(
-    () => session.dispose(),
-    projects.subscribe((state, previousState) => {
-      if (state.activeProjectId !== previousState.activeProjectId) reopenSession();
-    }),
-    runTargets.subscribe(reopenSession),
-    projects.getState().onProjectClosing(async ({ id }) => {
-      if (id === projects.getState().activeProjectId) await session.disposeAsync();
-      await builds.getState().stopProjectRuns(id);
-    }),
-  );
-  return createStore(() => ({ dispose }));
+  switchSession(selectActiveProject(projects.getState()));
+  const unsubscribe = projects.subscribe((state) => switchSession(selectActiveProject(state)));
+
+  return createStore<SessionState>()(() => ({
+    reportScreenChange(screen) {
+      visibleScreen = screen;
+      session?.handleScreenChange(screen);
+    },
+    reportForegroundChange(isForeground) {
+      const { checkDiskChanges, flushSession } = openFiles.getState();
+      // Android stops timers in the background, and can end the app there without notice.
+      void (isForeground ? checkDiskChanges() : flushSession());
+    },
+    async releaseProject({ id }, reason) {
+      await Promise.all([
+        previousSessionsClosed,
+        builds.getState().stopProjectRuns(id),
+        dependencies.getState().stopOperations(id),
+        gitActions.getState().waitForOperations(),
+        // A shell follows its directory through a rename, so only a delete ends it.
+        reason === 'delete' && terminal.getState().closeProjectSessions(id),
+      ]);
+      await openFiles.getState().finishWrites();
+    },
+    dispose() {
+      unsubscribe();
+      switchSession(undefined);
+      return previousSessionsClosed;
+    },
+  }));
 }

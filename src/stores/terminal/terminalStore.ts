@@ -6,6 +6,7 @@ import { createBusySessionTask } from '@/api/terminal/BusySessionTask';
 import { type PtySession, startPtySession } from '@/api/terminal/PtySession';
 import { prepareShellCommand } from '@/api/terminal/shellCommand';
 import type { ShellStatus } from '@/api/terminal/ShellMonitor';
+import { createTerminalUsageMonitor } from '@/api/terminal/TerminalUsageMonitor';
 import { getProjectDirectory } from '@/lib/appDirectories';
 import { createId } from '@/lib/createId';
 import { UserError } from '@/lib/errors';
@@ -42,6 +43,8 @@ interface TerminalState {
   startSession: (project: Project | undefined, command?: SessionCommand) => Promise<boolean>;
   selectSession: (sessionId: string) => void;
   closeSession: (sessionId: string) => void;
+  /** Resolves when their processes have exited. */
+  closeProjectSessions: (projectId: string) => Promise<void>;
   /** Asks first when a command is running. */
   requestCloseSession: (session: TerminalSession) => Promise<void>;
   resizeSessions: (size: PtySize) => void;
@@ -54,10 +57,6 @@ interface TerminalDependencies {
   system: System;
   feedback: FeedbackStore;
   projects: ProjectsStore;
-}
-
-export function selectRunningSessionCount({ sessions }: TerminalState): number {
-  return sessions.filter((session) => session.state === 'running').length;
 }
 
 export function selectActiveSession(state: TerminalState): TerminalSession | undefined {
@@ -141,6 +140,12 @@ export function createTerminalStore({
         });
       },
 
+      async closeProjectSessions(projectId) {
+        const sessions = get().sessions.filter((session) => session.projectId === projectId);
+        for (const { id } of sessions) get().closeSession(id);
+        await Promise.all(sessions.map(({ pty }) => pty.exitCode));
+      },
+
       async requestCloseSession({ id, isBusy }) {
         const isConfirmed =
           !isBusy ||
@@ -169,13 +174,10 @@ export function createTerminalStore({
     busySessionTask.setBusySessions(sessions.filter(({ isBusy }) => isBusy).map(({ pty }) => pty));
   });
 
-  // A shell follows its directory through a rename, so only a delete ends it.
-  projects.getState().onProjectClosing(async (project, reason) => {
-    if (reason !== 'delete') return;
-    const { sessions, closeSession } = store.getState();
-    const projectSessions = sessions.filter((session) => session.projectId === project.id);
-    for (const { id } of projectSessions) closeSession(id);
-    await Promise.all(projectSessions.map(({ pty }) => pty.exitCode));
+  const usageMonitor = createTerminalUsageMonitor(system);
+  store.subscribe(({ sessions }) => {
+    const runningSessions = sessions.filter(({ state }) => state === 'running');
+    usageMonitor.setSessions(runningSessions.map(({ pty, isBusy }) => ({ pid: pty.pid, isBusy })));
   });
 
   return store;

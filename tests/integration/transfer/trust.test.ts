@@ -56,7 +56,7 @@ async function visitEveryFeature({ stores, system }: AppRuntime) {
 
   await stores.projects.getState().refreshProjects();
   const fileId = (await openFiles.openFile(`${system.directories.workspace}/demo/src/main.rs`))!;
-  stores.languageServer.getState().requestServer(project.id);
+  stores.session.getState().reportScreenChange({ isEditor: true });
   openFiles.dispatchTransaction(fileId, { changes: { from: 0, insert: '// Edit\n' } });
   await openFiles.saveFile(fileId);
   await stores.git.getState().refreshStatus();

@@ -49,7 +49,7 @@ export async function createProblemsSession(
     createSymlink: (path: string, target: string) => symlinkSync(target, `${directory}/${path}`),
 
     runFirstCheck: async () => {
-      stores.languageServer.getState().requestServer(project.id);
+      stores.session.getState().reportScreenChange({ isEditor: true });
       await waitUntil(() => stores.diagnostics.getState().projectId === project.id);
       await session.waitForCheck();
     },

@@ -11,7 +11,7 @@ import { getRelativePath } from '@/lib/paths';
 
 import { readTextFile } from '../../files/textFiles';
 import type { System } from '../../System';
-import { prepareCompileTarget } from '../AnalysisTarget';
+import { prepareCompileTarget } from '../AnalyzedProject';
 import { writeOverlay } from './overlay';
 import {
   type CheckOptions,
@@ -44,7 +44,7 @@ async function checkWithOverlay(
   unsavedFiles: readonly UnsavedFile[],
 ): Promise<CheckOutput> {
   const { fileSystem } = system;
-  const { projectDirectory } = options.target;
+  const { projectDirectory } = options.project;
   // Cargo gets its own lock file. It would lock the dependencies of an unsaved manifest in the
   // project's, and offline it would lock whichever old versions are in the cache.
   const lockPath = `${projectDirectory}/Cargo.lock`;
@@ -54,7 +54,7 @@ async function checkWithOverlay(
     ...unsavedFiles.map((file) => [file.path, encodeText(file)] as const),
   ]);
   const overlayEnvironment = await writeOverlay(system, {
-    overlayDirectory: `${getCheckDirectory(options.target)}/overlay`,
+    overlayDirectory: `${getCheckDirectory(options.project)}/overlay`,
     projectDirectory,
     bytesByPath,
     isProjectReadOnly: unsavedFiles.some(({ path }) =>
@@ -71,7 +71,7 @@ async function checkWithoutUnsavedWrites(
   unsavedFiles: readonly UnsavedFile[],
 ): Promise<CheckOutput> {
   const [scriptInputs, otherFiles] = partition(unsavedFiles, ({ path }) =>
-    canAffectBuildScript(options.target.projectDirectory, path),
+    canAffectBuildScript(options.project.projectDirectory, path),
   );
   const output = await checkWithOverlay(system, options, unsavedFiles);
   if (scriptInputs.length === 0 || !output.stderr.includes(REFUSED_WRITE_TEXT)) return output;
@@ -100,8 +100,8 @@ export async function checkProject(
   options: CheckOptions,
   unsavedFiles: readonly UnsavedFile[],
 ): Promise<Diagnostic[]> {
-  const { target } = options;
-  await prepareCompileTarget(system, target);
+  const { project } = options;
+  await prepareCompileTarget(system, project);
   const { exitCode, diagnostics, stderr } = await checkWithoutUnsavedWrites(
     system,
     options,
@@ -114,7 +114,7 @@ export async function checkProject(
   const readSource = createSourceReader(system, unsavedFiles);
   const problems = [
     ...(await Promise.all(diagnostics.map((diagnostic) => attachFixes(diagnostic, readSource)))),
-    ...(await convertCargoReports(stderr, target.projectDirectory, readSource)),
+    ...(await convertCargoReports(stderr, project.projectDirectory, readSource)),
   ];
   if (exitCode !== 0 && !problems.some(({ severity }) => severity === 'error')) {
     const lastLine = stderr.trimEnd().split('\n').at(-1) ?? '';

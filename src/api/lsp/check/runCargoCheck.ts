@@ -1,3 +1,4 @@
+import { getWorkspaceArgs } from '@/lib/cargo/BuildConfiguration';
 import { isCompilerKilled } from '@/lib/cargo/explainFailure';
 import { UserError } from '@/lib/errors';
 import { createCheckOutputParser } from '@/lib/language/CheckOutputParser';
@@ -7,7 +8,7 @@ import type { Environment } from '@/services/ProcessService';
 
 import type { Command } from '../../process/ProcessRunner';
 import type { System } from '../../System';
-import { type AnalysisTarget, getTargetArgs } from '../AnalysisTarget';
+import type { AnalyzedProject } from '../AnalyzedProject';
 import type { CheckWatchdog } from './CheckWatchdog';
 
 /** Gives the parser the lines that it expects, and the progress bar room for each active unit. */
@@ -26,7 +27,7 @@ const PRELOAD_FAILURE_TEXT = 'from LD_PRELOAD cannot be preloaded';
 export class OutdatedCheckError extends Error {}
 
 export interface CheckOptions {
-  target: AnalysisTarget;
+  project: AnalyzedProject;
   jobCount: number;
   abortSignal: AbortSignal;
   watchdog: CheckWatchdog;
@@ -40,26 +41,27 @@ export interface CheckOutput {
 }
 
 /** Holds the overlay and the results that were computed from it, which are deleted together. */
-export function getCheckDirectory(target: AnalysisTarget): string {
-  return `${target.cacheDirectory}/check`;
+export function getCheckDirectory(project: AnalyzedProject): string {
+  return `${project.cacheDirectory}/check`;
 }
 
 function createCheckCommand(options: CheckOptions, overlayEnvironment: Environment): Command {
-  const { target, jobCount, abortSignal } = options;
+  const { project, jobCount, abortSignal } = options;
   // In the project's own directories, other cargo commands would replay results of unsaved text.
-  const outputDirectory = `${getCheckDirectory(target)}/target`;
+  const outputDirectory = `${getCheckDirectory(project)}/target`;
   return {
     program: 'cargo',
     args: [
-      ...['check', '--workspace', '--all-targets', '--keep-going'],
+      ...['check', '--all-targets', '--keep-going'],
       ...['--offline', '--message-format=json'],
       // As variables, these would reach a cargo that a build script runs, and deadlock it.
       ...['--target-dir', outputDirectory],
       ...['--config', `build.build-dir=${JSON.stringify(outputDirectory)}`],
-      ...getTargetArgs(target),
+      ...getWorkspaceArgs(project.configuration),
     ],
-    cwd: target.projectDirectory,
+    cwd: project.projectDirectory,
     env: {
+      ...project.configuration.env,
       ...overlayEnvironment,
       ...DISPLAY_ENVIRONMENT,
       CARGO_BUILD_JOBS: String(jobCount),
@@ -74,8 +76,8 @@ export async function runCargoCheck(
   options: CheckOptions,
   overlayEnvironment: Environment,
 ): Promise<CheckOutput> {
-  const { target, abortSignal, watchdog, onStallChange } = options;
-  const parser = createCheckOutputParser(target.projectDirectory);
+  const { project, abortSignal, watchdog, onStallChange } = options;
+  const parser = createCheckOutputParser(project.projectDirectory);
   const decodeStdout = createUtf8StreamDecoder();
   const decodeStderr = createUtf8StreamDecoder();
   const cargo = await processRunner.startProcess(createCheckCommand(options, overlayEnvironment), {

@@ -1,0 +1,39 @@
+import {
+  type AppDirectories,
+  getProjectCacheDirectory,
+  getProjectDirectory,
+} from '@/lib/appDirectories';
+import type { BuildConfiguration } from '@/lib/cargo/BuildConfiguration';
+import type { Project } from '@/lib/model/project';
+
+import type { System } from '../System';
+
+/** All that the language server and the check know of a project. */
+export interface AnalyzedProject {
+  projectId: string;
+  projectDirectory: string;
+  /** Holds their build output, so that neither takes the lock on the user's `target/`. */
+  cacheDirectory: string;
+  /** The one that Run uses. */
+  configuration: BuildConfiguration;
+}
+
+export function describeAnalyzedProject(
+  directories: AppDirectories,
+  project: Project,
+  configuration: BuildConfiguration,
+): AnalyzedProject {
+  return {
+    projectId: project.id,
+    projectDirectory: getProjectDirectory(directories, project),
+    cacheDirectory: getProjectCacheDirectory(directories, project.id),
+    configuration,
+  };
+}
+
+export async function prepareCompileTarget(
+  system: System,
+  { configuration }: AnalyzedProject,
+): Promise<void> {
+  if (configuration.compileTarget !== null) await system.packaging.prepareAndroidTarget();
+}

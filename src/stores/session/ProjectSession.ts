@@ -1,0 +1,84 @@
+import { debounce, once } from 'es-toolkit';
+
+import { describeAnalyzedProject } from '@/api/lsp/AnalyzedProject';
+import type { BuildConfiguration } from '@/lib/cargo/BuildConfiguration';
+import { createDisposableStore, type Disposable } from '@/lib/DisposableStore';
+import type { Project } from '@/lib/model/project';
+
+import { trackChangedLines } from '../git/trackChangedLines';
+import { buildAfterSave } from './buildAfterSave';
+import { followBuildConfiguration } from './followBuildConfiguration';
+import type { SessionContext } from './SessionContext';
+
+/** A terminal command can change the visible file long after the user has left the terminal. */
+const DISK_POLL_INTERVAL_MS = 2_000;
+
+/** Saving several files, or a rename, causes one `git status`. */
+const GIT_REFRESH_DELAY_MS = 300;
+
+export interface VisibleScreen {
+  isEditor: boolean;
+}
+
+/**
+ * All that runs by itself for the open project. Runs, terminals and downloads are not part of it:
+ * the user starts them, and they go on while another project is open.
+ */
+export interface ProjectSession {
+  handleScreenChange: (screen: VisibleScreen) => void;
+  /** Resolves when every process of the session has exited. */
+  closeSession: () => Promise<void>;
+}
+
+function watchGitStatus({ git, openFiles }: SessionContext): Disposable {
+  const { refreshStatus, clearStatus } = git.getState();
+  const scheduleRefresh = debounce(() => void refreshStatus(), GIT_REFRESH_DELAY_MS);
+  return createDisposableStore(
+    clearStatus,
+    scheduleRefresh.cancel,
+    trackChangedLines(git, openFiles),
+    openFiles.getState().onDiskChange(scheduleRefresh),
+    openFiles.getState().onFileEvent(({ type }) => {
+      if (type === 'saved') scheduleRefresh();
+    }),
+  ).disposeAsync;
+}
+
+/** A change of the project's directory, kind or trust needs a new session. */
+export function openSession(context: SessionContext, project: Project): ProjectSession {
+  const { system, openFiles, languageServer, diagnostics, git } = context;
+  const { checkActiveFile, checkDiskChanges } = openFiles.getState();
+  const disposables = createDisposableStore(() => clearInterval(diskPollTimer));
+  let diskPollTimer: ReturnType<typeof setInterval> | undefined;
+
+  function analyzeProject(configuration: BuildConfiguration): Disposable {
+    const analyzedProject = describeAnalyzedProject(system.directories, project, configuration);
+    return createDisposableStore(
+      languageServer.getState().serveProject(analyzedProject),
+      diagnostics.getState().trackProblems(analyzedProject),
+    ).disposeAsync;
+  }
+
+  // The server takes hundreds of megabytes, so it waits until the editor shows the project.
+  const startAnalysis = once(() => {
+    disposables.add(followBuildConfiguration(context, project, analyzeProject));
+  });
+
+  function handleScreenChange({ isEditor }: VisibleScreen): void {
+    clearInterval(diskPollTimer);
+    if (isEditor) {
+      void checkDiskChanges();
+      diskPollTimer = setInterval(() => void checkActiveFile(), DISK_POLL_INTERVAL_MS);
+    }
+    // cargo, git and rust-analyzer can all run the project's own code.
+    if (!project.isTrusted) return;
+    // The previous screen may have been the terminal, which can change anything.
+    void git.getState().refreshStatus();
+    if (isEditor) startAnalysis();
+  }
+
+  if (project.isTrusted) {
+    disposables.add(watchGitStatus(context), buildAfterSave(context, project.id));
+  }
+  return { handleScreenChange, closeSession: disposables.disposeAsync };
+}
