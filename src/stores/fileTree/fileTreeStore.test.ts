@@ -140,3 +140,12 @@ test('a project directory that cannot be listed is an error', async () => {
 
   expect(store.getState().errorMessage).toBe('The file or folder no longer exists.');
 });
+
+test('a renamed directory and the directories in it stay expanded', async () => {
+  const { disk, getEntry, listRows, tree } = await openTree({ 'src/parser/mod.rs': '' });
+  await tree.toggleDirectory(disk.resolvePath('src/parser'));
+
+  await tree.renameEntry(getEntry('src'), 'code');
+
+  expect(listRows()).toEqual(['code', '  parser', '    mod.rs', '  main.rs', 'Cargo.toml']);
+});

@@ -6,7 +6,12 @@ import { getProjectDirectory } from '@/lib/appDirectories';
 import { describeError } from '@/lib/errors';
 import { resolveEntryPath } from '@/lib/fileTree/resolveEntryPath';
 import { flattenTree, type TreeEntry, type TreeRow } from '@/lib/fileTree/treeRows';
-import { getParentDirectory, isInsideDirectory, isSameOrInside } from '@/lib/paths';
+import {
+  getParentDirectory,
+  isInsideDirectory,
+  isSameOrInside,
+  mapPathThroughMove,
+} from '@/lib/paths';
 import { createSerialQueue } from '@/lib/serialQueue';
 
 import type { FeedbackStore } from '../feedback/feedbackStore';
@@ -113,7 +118,11 @@ export function createFileTreeStore({
 
     async function movePath(path: string, newPath: string): Promise<void> {
       if (newPath === path) return;
+      const expandedDirectories = [...listings.keys()]
+        .filter((directory) => isSameOrInside(directory, path))
+        .map((directory) => mapPathThroughMove(directory, path, newPath));
       await applyFileOperations([{ type: 'rename', path, newPath }]);
+      await enqueueListing(() => Promise.allSettled(expandedDirectories.map(loadListing)));
       await get().refreshTree(newPath);
     }
 
