@@ -6,6 +6,10 @@ import { type BuildOutputSystem, findBuildOutput } from '../files/buildOutput';
 import type { ProcessRunner } from '../process/ProcessRunner';
 import { getExcludeArgs, runBsdtar } from './runBsdtar';
 
+/** In this locale, names are bytes that no tool converts. */
+const BYTE_LOCALE_ENVIRONMENT = { LC_ALL: 'C' };
+const NON_ASCII_GLOB = '*[! -~]*';
+
 /** A project and what its zip leaves out. All paths are absolute. */
 interface ZipPlan {
   projectDirectory: string;
@@ -21,6 +25,17 @@ async function findEscapingSymlinks(processRunner: ProcessRunner, cwd: string): 
   return [...stdout.matchAll(/([^\0]+)\0([^\0]+)\0/g)]
     .filter(([, path = '', linkTarget = '']) => isEscapingSymlink(path, linkTarget))
     .map(([, path = '']) => `${cwd}/${path}`);
+}
+
+/** Whether a name or link target below `cwd` is not in Unicode NFC, as many from macOS are not. */
+async function hasDecomposedName(processRunner: ProcessRunner, cwd: string): Promise<boolean> {
+  const { stdout } = await processRunner.runCommand({
+    program: 'find',
+    args: ['.', '(', '-name', NON_ASCII_GLOB, '-o', '-type', 'l', ')', '-printf', '%f\\0%l\\0'],
+    cwd,
+    env: BYTE_LOCALE_ENVIRONMENT,
+  });
+  return stdout !== stdout.normalize('NFC');
 }
 
 export async function planProjectZip(
@@ -49,10 +64,16 @@ export async function createProjectZip(
   onProgress({ label: `Compressing ${name}`, fraction: null });
   const excludedPaths = [...buildOutputPaths, ...escapingSymlinkPaths];
   const excludeArgs = getExcludeArgs(excludedPaths.map((path) => getRelativePath(cwd, path)));
+  // bsdtar unpacks the names that a zip marks as Unicode in NFC. Unmarked names come back exactly,
+  // but Windows misreads them, so only a project that needs it is written without the mark.
+  const env = (await hasDecomposedName(processRunner, projectDirectory))
+    ? BYTE_LOCALE_ENVIRONMENT
+    : undefined;
   await runBsdtar(processRunner, {
     // -H follows the project's own directory, which the terminal can have made a symlink.
     args: ['--format=zip', '-H', ...excludeArgs, '-cf', outputPath, '--', name],
     cwd,
+    env,
     abortSignal,
     failureSummary: `${name} could not be compressed.`,
   });

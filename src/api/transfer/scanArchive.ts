@@ -6,6 +6,9 @@ import { getParentDirectory } from '@/lib/paths';
 import type { ProcessRunner } from '../process/ProcessRunner';
 import { runBsdtar } from './runBsdtar';
 
+/** A second `-v` ends the listing with a line such as `Archive Format: ZIP 2.0 (deflation), …`. */
+const FORMAT_LINE_PREFIX = 'Archive Format: ';
+
 /** Rejects with a `UserError` unless the archive can be imported. It writes nothing. */
 export async function scanArchive(
   processRunner: ProcessRunner,
@@ -15,12 +18,21 @@ export async function scanArchive(
 ): Promise<ExtractionPlan> {
   onProgress({ label: 'Checking the archive', fraction: null });
   const scanner = createArchiveScanner(maxByteCount);
+  const format = { isZip: false };
+
+  function handleLine(line: string): void {
+    if (line.startsWith(FORMAT_LINE_PREFIX)) format.isZip = line.includes('ZIP');
+    else scanner.addEntry(parseArchiveEntry(line));
+  }
+
   await runBsdtar(processRunner, {
-    args: ['--numeric-owner', '-tvf', archivePath],
+    args: ['--numeric-owner', '-v', '-tvf', archivePath],
     cwd: getParentDirectory(archivePath),
     abortSignal,
     failureSummary: 'This file is damaged, or is not a .zip, .tar.gz or .crate archive.',
-    onStdoutLine: (line) => scanner.addEntry(parseArchiveEntry(line)),
+    onStdoutLine: handleLine,
   });
-  return scanner.createPlan();
+  const plan = scanner.createPlan();
+  // In a zip, macOS keeps its attributes under `__MACOSX`, so any other `._` file is the user's own.
+  return format.isZip ? { ...plan, hasAppleDoubleFiles: false } : plan;
 }

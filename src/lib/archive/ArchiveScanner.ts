@@ -15,6 +15,7 @@ import { assertWithinLimits, createMissingManifestError } from './importRules';
 const BLOCK_SIZE_BYTES = 4096;
 const MACOS_METADATA_DIRECTORY = '__MACOSX';
 const MACOS_METADATA_FILE_PATTERN = /^(\._|\.DS_Store$)/;
+const NON_ASCII_PATTERN = /[^ -~]/;
 
 export interface ExtractionPlan {
   /** The project's directory inside the archive. Empty when nothing wraps the project. */
@@ -27,7 +28,7 @@ export interface ExtractionPlan {
   needsPermissions: boolean;
 }
 
-/** Checks an archive's listing in one pass. It keeps totals, so memory does not grow by entry. */
+/** Checks an archive's listing in one pass. For most entries it keeps only totals. */
 export interface ArchiveScanner {
   /** Throws a `UserError` as soon as the archive is known to be unsafe or too large. */
   addEntry: (entry: ArchiveEntry) => void;
@@ -86,6 +87,7 @@ export function createArchiveScanner(maxByteCount: number): ArchiveScanner {
   const groupsByPath = new Map<string, EntryGroup>();
   const manifestDirectories = new Set<string>();
   const symlinkPaths = new Set<string>();
+  const nonAsciiFilePaths = new Set<string>();
   let rootSegments: string[] | undefined;
   let previousPath = '';
   let hasAppleDoubleFiles = false;
@@ -107,6 +109,17 @@ export function createArchiveScanner(maxByteCount: number): ArchiveScanner {
         `The name “${path}” is not stored as Unicode. Unpack the archive first, then import the folder.`,
       );
     }
+  }
+
+  /** bsdtar converts names to NFC, after which one spelling of `é` would overwrite the other. */
+  function assertDistinctName({ type, path }: ArchiveEntry): void {
+    if (type === 'directory' || !NON_ASCII_PATTERN.test(path)) return;
+    if (nonAsciiFilePaths.has(path)) {
+      throw new UserError(
+        `This archive has two files named “${path}”. Rename one, then pack it again.`,
+      );
+    }
+    nonAsciiFilePaths.add(path);
   }
 
   /** Records the entry in the group of its ancestor at `depth`, and returns that group. */
@@ -149,6 +162,7 @@ export function createArchiveScanner(maxByteCount: number): ArchiveScanner {
 
   function addEntry(entry: ArchiveEntry): void {
     assertSupported(entry);
+    assertDistinctName(entry);
     const segments = splitPath(entry.path);
     if (segments[0] === MACOS_METADATA_DIRECTORY) return;
     if (entry.type !== 'directory') narrowRoot(segments);

@@ -59,6 +59,22 @@ test.each([
   expect(readTree(directory)).toEqual({ 'Cargo.toml': 'x' });
 });
 
+test('keeps a ._ file of a zip that comes directly before its namesake', async () => {
+  const { directory, importArchive } = await startImporter();
+  const files = { 'Cargo.toml': 'x', '._logo.png': 'tracked', 'logo.png': 'image' };
+
+  await importArchive(createZip(files));
+
+  expect(readTree(directory)).toEqual(files);
+});
+
+test('refuses a zip in which two spellings of a name would become one file', async () => {
+  const { importArchive } = await startImporter();
+  const archive = createZip({ 'Cargo.toml': 'x', 'caf\u00E9': 'NFC', 'cafe\u0301': 'NFD' });
+
+  await expect(importArchive(archive)).rejects.toThrow('two files named “café”');
+});
+
 test.each(['src/target/mod.rs', 'targets.json', '._notes', 'größe мир.rs', 'a -> b #%.rs'])(
   'keeps the file %s',
   async (path) => {

@@ -1,12 +1,15 @@
 import { chmodSync, existsSync, readFileSync, rmSync, statSync, symlinkSync } from 'node:fs';
 import { dirname } from 'node:path';
 
+import fc from 'fast-check';
+
 import type { AppRuntime } from '@/stores/startApp';
 import { commitAllFiles } from '@tests/support/git/hostGit';
 import { importPath, pickEmptyDirectory } from '@tests/support/git/transfers';
 import { readTree, writeFiles } from '@tests/support/hostFiles';
 import { answerDialog, createTestProject, startTestApp } from '@tests/support/testApp';
 import { createTestHostServices } from '@tests/support/testServices';
+import { createTextArbitrary } from '@tests/support/textArbitraries';
 import { waitUntil } from '@tests/support/waitUntil';
 
 const FILES = {
@@ -79,6 +82,27 @@ describe.each(['zip', 'directory'] as const)('a project saved as a %s', (format)
     expect(savedText).toContain('src/target/mod.rs');
     expect(savedText).not.toContain('artifact');
   });
+});
+
+test.each([
+  ['composed', ['é', '한', '🦀']],
+  ['composed and decomposed', ['é', 'e\u0301', '\u1112\u1161', '\u212B']],
+])('a zip restores 300 random names with %s letters', async (_description, letters) => {
+  const { directory, runRoundTrip } = await startWithProject();
+  const fragments = [...letters, 'a', 'A', '._', '__MACOSX', ' ', '\\', '\n', '*', ':', '-'];
+  for (const name of fc.sample(createTextArbitrary(fragments, 3), 150)) {
+    writeFiles(directory, { [`${name}.txt`]: name, [`${name}_/${name}_`]: name });
+  }
+  const expectedTree = readTree(directory);
+
+  expect(readTree(await runRoundTrip('zip'))).toEqual(expectedTree);
+});
+
+test('a zip keeps the decomposed target of a symlink', async () => {
+  const { directory, runRoundTrip } = await startWithProject();
+  symlinkSync('cafe\u0301', `${directory}/é`);
+
+  expect(readTree(await runRoundTrip('zip'))).toMatchObject({ é: 'link to cafe\u0301' });
 });
 
 test('a zip keeps symlinks', async () => {
