@@ -45,8 +45,9 @@ async function computeKey({ inputs, sourcePaths = [] }: BuildStep): Promise<stri
 async function removeOldOutputs(stepDirectory: string): Promise<void> {
   for (const name of await readdir(stepDirectory)) {
     const path = join(stepDirectory, name);
-    // A concurrent build can rename its directory at any moment.
-    const lastUseMs = statSync(path, { throwIfNoEntry: false })?.mtimeMs ?? Date.now();
+    // A concurrent build can rename its directory at any moment, and extracting a package into
+    // it sets an old mtime.
+    const lastUseMs = statSync(path, { throwIfNoEntry: false })?.ctimeMs ?? Date.now();
     if (Date.now() - lastUseMs > RETENTION_MS) await rm(path, { recursive: true, force: true });
   }
 }
