@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import type { BuildRun } from '@/lib/model/buildRun';
 import type { RunOutput } from '@/lib/output/OutputBuffer';
-import { listProjectRuns } from '@/stores/builds/BuildsState';
+import { listProjectRuns, listRestartablePrograms } from '@/stores/builds/BuildsState';
 
 import { playHaptic } from './haptics';
 import { useApp, useAppStore } from './useApp';
@@ -12,6 +12,11 @@ import { useApp, useAppStore } from './useApp';
 export function useProjectRuns(projectId: string): BuildRun[] {
   const runs = useAppStore('builds', (state) => state.runs);
   return useMemo(() => listProjectRuns({ runs }, projectId), [runs, projectId]);
+}
+
+/** True while Run would replace the project's running program. */
+export function useIsRestart(projectId: string): boolean {
+  return useAppStore('builds', (state) => listRestartablePrograms(state, projectId).length > 0);
 }
 
 /** Returns null while a stored log loads. */

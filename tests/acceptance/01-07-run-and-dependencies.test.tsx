@@ -174,6 +174,21 @@ describe('Run', () => {
     expect(await screen.findByText('From the example')).toBeOnTheScreen();
   });
 
+  test('shows an open quote in Arguments as an error, and runs nothing with it', async () => {
+    await openProject();
+    await pressControl('More commands');
+    await pressControl('Run target', 'menuitem');
+
+    await fillField('Arguments', 'I');
+    await fillField('Arguments', "I'm nobody");
+    await screen.findByText(/Close the quote/);
+    await pressControl('Back');
+    await pressControl('Run');
+
+    expect(await screen.findByText(/Arguments.*Close the quote/)).toBeOnTheScreen();
+    expect(screen.queryByText('Hello, world!')).not.toBeOnTheScreen();
+  });
+
   test('finds one of many targets by its name', async () => {
     const examplePaths = range(10, 30).map((index) => `examples/demo${index}.rs`);
     await openProject(Object.fromEntries(examplePaths.map((path) => [path, 'fn main() {}'])));
@@ -183,6 +198,34 @@ describe('Run', () => {
     await fillField('Target filter', 'demo29');
 
     expect(screen.getByRole('radio', { name: /^example/ })).toHaveTextContent('example demo29');
+  });
+});
+
+describe('a program that is running', () => {
+  async function startWaitingProgram() {
+    await openProject({ 'src/main.rs': ECHO_SOURCE });
+    await pressControl('Run');
+    await screen.findByText('Please input your guess.');
+  }
+
+  test('turns Run into Restart until Stop in the Editor’s status row', async () => {
+    await startWaitingProgram();
+    await pressControl('Back');
+    await screen.findByRole('button', { name: 'Restart' });
+
+    await pressControl('Stop');
+
+    expect(await screen.findByRole('button', { name: 'Run' })).toBeOnTheScreen();
+  });
+
+  test('has a row under the output of a later build, which leads back to its own', async () => {
+    await startWaitingProgram();
+    await chooseCargoCommand('Build');
+    await screen.findByText('Success');
+
+    await pressControl('Running cargo run', 'link');
+
+    expect(await screen.findByText('Please input your guess.')).toBeOnTheScreen();
   });
 });
 

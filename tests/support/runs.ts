@@ -31,7 +31,7 @@ export function createRunDriver({ stores }: AppRuntime, project: Project) {
   }
 
   async function waitForInput(runId: string) {
-    const findInput = () => stores.builds.getState().activities[runId]?.input;
+    const findInput = () => stores.builds.getState().programs[runId]?.input;
     await waitUntil(() => Boolean(findInput()));
     return findInput()!;
   }

@@ -18,7 +18,7 @@ export interface BuildContext {
   abortSignal: AbortSignal;
   /** Shows `label` as the current step. Throws once the run has been stopped. */
   startStep: (label: string) => void;
-  /** Shows `label` as a step in which the user's code runs and nothing compiles. */
+  /** Ends the build, and makes the rest of the run a `RunningProgram` with `label`. */
   reportProgramStart: (label: string) => void;
   /** Replaces `BuildRun.command`, for a job that learns its arguments from the workspace. */
   setCommand: (command: string) => void;
@@ -42,6 +42,8 @@ export interface BuildJob {
   successStatus?: BuildStatus;
   /** Any other job ends the project's background build, whose file lock would delay it. */
   reusesBackgroundBuild?: boolean;
+  /** True for what Run starts. Such a job first stops the program of the previous one. */
+  isRunTarget?: boolean;
   /** The run succeeds when this resolves. A rejection's message becomes the run's failure. */
   runJob: (context: BuildContext) => Promise<void>;
 }

@@ -1,6 +1,6 @@
 import { relative } from 'pathe';
 
-import { getProjectDataDirectory } from '@/lib/appDirectories';
+import { getRunLogDirectory } from '@/lib/appDirectories';
 import { createId } from '@/lib/createId';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 import { describeError } from '@/lib/errors';
@@ -55,7 +55,7 @@ export function createRunHistory({
     },
     createRun(projectId, command) {
       const id = createId();
-      const logDirectory = `${getProjectDataDirectory(directories, projectId)}/logs`;
+      const logDirectory = getRunLogDirectory(directories, projectId);
       const logPath = relative(directories.data, `${logDirectory}/${id}.jsonl`);
       const startedAt = new Date().toISOString();
       return { id, projectId, command, startedAt, state: 'queued', logPath };

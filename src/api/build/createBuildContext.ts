@@ -11,6 +11,7 @@ import { type DependencyStatus, fetchMissingDependencies } from '../cargo/fetch'
 import { prepareTestRun, type TestRun } from '../cargo/prepareTestRun';
 import { readWorkspace } from '../cargo/readWorkspace';
 import { type CargoListener, type ProgramInput, streamCargo } from '../cargo/streamCargo';
+import { retryWhileBusy } from '../process/retryWhileBusy';
 import type { System } from '../System';
 import type { BuildContext, RunCargoOptions } from './BuildJob';
 import { CargoExitError } from './CargoExitError';
@@ -105,12 +106,16 @@ export function createBuildContext(options: BuildContextOptions): BuildContext {
       env: { ...env, ...testRun?.env, CARGO_BUILD_JOBS: String(jobCount) },
     };
     const command = await configureRunner(processRunner, plainCommand, testRun?.wrapRunner);
-    const { exitCode, ...summary } = await streamCargo(processRunner, command, {
+    const listener: CargoListener = {
       ...(testRun ? createTestListener(observer, testRun) : createProgramListener(observer)),
       onEvent: observer.onOutputEvent,
       onProgress: observer.onProgress,
       onCompiled: () => onCompiled?.(Date.now() - startTimeMs),
-    });
+    };
+    const { exitCode, ...summary } = await retryWhileBusy(
+      () => streamCargo(processRunner, command, listener),
+      ({ isBinaryBusy }) => isBinaryBusy && !abortSignal.aborted,
+    );
     await testRun?.waitForResults();
     if (exitCode !== 0) throw new CargoExitError(exitCode, explainFailure(exitCode, summary));
     return summary.artifacts;

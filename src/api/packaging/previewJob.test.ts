@@ -61,13 +61,22 @@ test('Stop closes the preview and cancels the run', async () => {
   expect(getRun(runId).state).toBe('cancelled');
 });
 
+test('Run again replaces the open preview', async () => {
+  const { app, runId, startRun, getRun } = await openPreview();
+
+  const secondRunId = await startRun();
+  await waitUntil(() => secondRunId in app.stores.builds.getState().programs);
+
+  expect([getRun(runId).state, getRun(secondRunId).state]).toEqual(['cancelled', 'running']);
+});
+
 test('Run in a second project leaves the first preview open and says why', async () => {
   const { app, runId, getRun } = await openPreview();
   const secondProject = await createGuiProject(app, 'egui', 'second');
 
   const { failure } = await createRunDriver(app, secondProject).runToEnd();
 
-  expect(failure?.message).toContain('Another project’s preview is open');
+  expect(failure?.message).toContain('Another preview is open');
   expect(getRun(runId).state).toBe('running');
 });
 

@@ -8,7 +8,7 @@ import { compileAndroidLibrary } from './compileAndroidLibrary';
 
 function explainStartFailure(error: unknown): unknown {
   if (hasErrorCode(error, 'EBUSY')) {
-    return new UserError('Another project’s preview is open. Close it, then tap Run again.');
+    return new UserError('Another preview is open. Close it, then tap Run again.');
   }
   if (hasErrorCode(error, 'ETIMEDOUT')) {
     return new UserError(

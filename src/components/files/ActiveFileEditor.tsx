@@ -12,6 +12,7 @@ import { LanguageOverlays } from '../language/LanguageOverlays';
 import { LanguageTools } from '../language/LanguageTools';
 import { ProblemsButton } from '../language/ProblemsButton';
 import { RunButton } from '../run/RunButton';
+import { RunStatusRows } from '../run/RunStatusRows';
 import { FindBar } from '../search/FindBar';
 import { ProjectNotices } from '../transfer/ProjectNotices';
 import { FileCommands } from './FileCommands';
@@ -54,6 +55,7 @@ export const ActiveFileEditor = memo(function ActiveFileEditor({
       <CodeEditor>
         <LanguageOverlays />
       </CodeEditor>
+      {!isCompact && <RunStatusRows />}
       <FileToolbar isCompact={isCompact} />
       <FileCommands fileId={fileId} />
       <LanguageTools />

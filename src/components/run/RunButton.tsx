@@ -3,6 +3,7 @@ import boxLine from '@iconify-icons/ri/box-3-line';
 import equalizerLine from '@iconify-icons/ri/equalizer-line';
 import fileListLine from '@iconify-icons/ri/file-list-2-line';
 import playFill from '@iconify-icons/ri/play-fill';
+import restartLine from '@iconify-icons/ri/restart-line';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -12,7 +13,7 @@ import { useEditor } from '@/hooks/editor/useEditor';
 import { playHaptic } from '@/hooks/haptics';
 import { useActiveProject } from '@/hooks/useActiveProject';
 import { useApp } from '@/hooks/useApp';
-import { showRunOutput } from '@/hooks/useRuns';
+import { showRunOutput, useIsRestart } from '@/hooks/useRuns';
 import { useTestMarkers } from '@/hooks/useTestMarkers';
 import type { EditorCommand } from '@/lib/editor/commands/EditorCommand';
 
@@ -22,7 +23,7 @@ import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 /** Below this window width in dp, the toolbar has room for the icon only. */
-const MIN_LABELED_WIDTH = 400;
+const MIN_WIDTHS_BY_LABEL = { Run: 400, Restart: 430 };
 
 const PACKAGE_COMMAND: EditorCommand = {
   id: 'package',
@@ -34,12 +35,14 @@ const PACKAGE_COMMAND: EditorCommand = {
 };
 
 /** As high as the symbol row's keys, inside a 44 dp touch target. */
-function RunKey({ onPress }: { onPress: () => void }): ReactNode {
-  const hasLabel = useWindowDimensions().width >= MIN_LABELED_WIDTH;
+function RunKey({ projectId, onPress }: { projectId: string; onPress: () => void }): ReactNode {
+  const isRestart = useIsRestart(projectId);
+  const label = isRestart ? 'Restart' : 'Run';
+  const hasLabel = useWindowDimensions().width >= MIN_WIDTHS_BY_LABEL[label];
   return (
     <Pressable
       role="button"
-      aria-label="Run"
+      aria-label={label}
       className="p-1 active:opacity-80"
       onPress={() => {
         playHaptic('medium');
@@ -47,7 +50,7 @@ function RunKey({ onPress }: { onPress: () => void }): ReactNode {
       }}
     >
       <View className="h-9 flex-row items-center rounded-lg bg-accent px-2">
-        <Icon icon={playFill} tone="accentForeground" />
+        <Icon icon={isRestart ? restartLine : playFill} tone="accentForeground" />
         {hasLabel && (
           <Text
             variant="label"
@@ -55,7 +58,7 @@ function RunKey({ onPress }: { onPress: () => void }): ReactNode {
             maxFontSizeMultiplier={1.2}
             className="px-1"
           >
-            Run
+            {label}
           </Text>
         )}
       </View>
@@ -113,7 +116,7 @@ export function RunButton(): ReactNode {
   if (!project) return null;
   return (
     <>
-      <RunKey onPress={startRun} />
+      <RunKey projectId={project.id} onPress={startRun} />
       <DependenciesSheet
         project={project}
         isOpen={isSheetOpen}

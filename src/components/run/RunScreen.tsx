@@ -1,15 +1,15 @@
 import equalizerLine from '@iconify-icons/ri/equalizer-line';
 import playFill from '@iconify-icons/ri/play-fill';
 import playLine from '@iconify-icons/ri/play-line';
-import stopLine from '@iconify-icons/ri/stop-line';
-import { router } from 'expo-router';
+import restartLine from '@iconify-icons/ri/restart-line';
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { useActiveProject } from '@/hooks/useActiveProject';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
-import { useProjectRuns, useRunEndHaptic } from '@/hooks/useRuns';
+import { useIsRestart, useProjectRuns, useRunEndHaptic } from '@/hooks/useRuns';
 import { type BuildRun, isRunActive } from '@/lib/model/buildRun';
 import type { Project } from '@/lib/model/project';
 
@@ -19,37 +19,41 @@ import { StackScreen } from '../layout/StackScreen';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
-import { Notice } from '../ui/Notice';
 import { RunHistorySheet } from './RunHistorySheet';
 import { RunLog } from './RunLog';
 import { RunMenu, type RunSheetName } from './RunMenu';
+import { RunStatusRows } from './RunStatusRows';
 import { RunSummary } from './RunSummary';
 import { StdinBar } from './StdinBar';
+import { StopButton } from './StopButton';
 
 const TITLE = 'Run Output';
 
-/** Stays busy while a program that ignores the interrupt waits to be killed. */
-function StopButton({ runId }: { runId: string }): ReactNode {
-  const { stopRun } = useApp().stores.builds.getState();
-  const [isStopping, setIsStopping] = useState(false);
+function RunActions({ project, run }: { project: Project; run?: BuildRun }): ReactNode {
+  const { runProject } = useApp().stores.runTargets.getState();
+  const isRestart = useIsRestart(project.id);
+  const startRun = (): void => void runProject(project);
+  if (run && isRunActive(run)) {
+    return (
+      <>
+        {isRestart && <IconButton icon={restartLine} label="Restart" onPress={startRun} />}
+        <StopButton key={run.id} runId={run.id} variant="outline" />
+      </>
+    );
+  }
   return (
     <Button
-      label="Stop"
-      icon={stopLine}
-      variant="outline"
+      label={isRestart ? 'Restart' : 'Run'}
+      icon={isRestart ? restartLine : playFill}
       size="medium"
-      isBusy={isStopping}
-      onPress={() => {
-        setIsStopping(true);
-        void stopRun(runId);
-      }}
+      haptic="medium"
+      onPress={startRun}
     />
   );
 }
 
-function RunView({ run, runningRun }: { run: BuildRun; runningRun?: BuildRun }): ReactNode {
-  const { stopRun } = useApp().stores.builds.getState();
-  const input = useAppStore('builds', (state) => state.activities[run.id]?.input);
+function RunView({ run }: { run: BuildRun }): ReactNode {
+  const input = useAppStore('builds', (state) => state.programs[run.id]?.input);
   // In landscape, the summary would take all the room that the keyboard leaves for the output.
   const isKeyboardOpen = useKeyboardHeight() > 0;
   return (
@@ -66,16 +70,6 @@ function RunView({ run, runningRun }: { run: BuildRun; runningRun?: BuildRun }):
           />
         </View>
       )}
-      {run.state === 'queued' && runningRun && (
-        <Notice variant="banner" tone="info" message={`Waiting for ${runningRun.command} to end.`}>
-          <Button
-            label="Stop it"
-            variant="ghost"
-            size="medium"
-            onPress={() => void stopRun(runningRun.id)}
-          />
-        </Notice>
-      )}
       <RunLog runId={run.id} />
       {input && <StdinBar input={input} />}
     </>
@@ -83,31 +77,23 @@ function RunView({ run, runningRun }: { run: BuildRun; runningRun?: BuildRun }):
 }
 
 function ProjectRunScreen({ project }: { project: Project }): ReactNode {
-  const { runProject } = useApp().stores.runTargets.getState();
+  const isKeyboardOpen = useKeyboardHeight() > 0;
   const runs = useProjectRuns(project.id);
   const [openSheet, setOpenSheet] = useState<RunSheetName | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   useRunEndHaptic();
 
   // The choice of an earlier run lasts until the next run starts.
-  const [selection, setSelection] = useState<{ runId: string; latestRunId?: string }>();
   const [latestRun] = runs;
-  const selectedRunId = selection?.latestRunId === latestRun?.id ? selection?.runId : undefined;
+  const { runId: linkedRunId } = useLocalSearchParams<{ runId?: string }>();
+  const [selection, setSelection] = useState({ runId: linkedRunId, latestRunId: latestRun?.id });
+  const selectRun = (runId: string): void => setSelection({ runId, latestRunId: latestRun?.id });
+  const selectedRunId = selection.latestRunId === latestRun?.id ? selection.runId : undefined;
   const run = runs.find(({ id }) => id === selectedRunId) ?? latestRun;
 
   const actions = (
     <>
-      {run && isRunActive(run) ? (
-        <StopButton key={run.id} runId={run.id} />
-      ) : (
-        <Button
-          label="Run"
-          icon={playFill}
-          size="medium"
-          haptic="medium"
-          onPress={() => void runProject(project)}
-        />
-      )}
+      <RunActions project={project} run={run} />
       <RunMenu project={project} runId={run?.id} onOpenSheet={setOpenSheet} />
     </>
   );
@@ -115,11 +101,7 @@ function ProjectRunScreen({ project }: { project: Project }): ReactNode {
   return (
     <StackScreen title={TITLE} actions={actions}>
       {run ? (
-        <RunView
-          key={run.id}
-          run={run}
-          runningRun={runs.find(({ state }) => state === 'running')}
-        />
+        <RunView key={run.id} run={run} />
       ) : (
         <EmptyState
           icon={playLine}
@@ -127,6 +109,7 @@ function ProjectRunScreen({ project }: { project: Project }): ReactNode {
           message={`Tap Run to build ${project.name} and see its output here.`}
         />
       )}
+      {!isKeyboardOpen && <RunStatusRows shownRunId={run?.id} onShowRun={selectRun} />}
       <DependenciesSheet
         project={project}
         isOpen={openSheet === 'dependencies'}
@@ -136,7 +119,7 @@ function ProjectRunScreen({ project }: { project: Project }): ReactNode {
         isOpen={openSheet === 'history'}
         runs={runs}
         selectedRunId={run?.id}
-        onSelect={(runId) => setSelection({ runId, latestRunId: latestRun?.id })}
+        onSelect={selectRun}
         onClose={closeSheet}
       />
     </StackScreen>

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 
 import { useAppStore } from '@/hooks/useApp';
 import type { BuildRun, BuildRunState } from '@/lib/model/buildRun';
+import { selectPhaseLabel } from '@/stores/builds/BuildsState';
 
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
@@ -36,15 +37,15 @@ function describeRun({ state, exitCode, startedAt, endedAt }: BuildRun): string 
 
 /** A run's state or current step, over its command. */
 export function RunSummary({ run }: { run: BuildRun }): ReactNode {
-  const activity = useAppStore('builds', (state) => state.activities[run.id]);
+  const phaseLabel = useAppStore('builds', (state) => selectPhaseLabel(state, run.id));
+  const progress = useAppStore('builds', (state) => state.activities[run.id]?.progress);
   const { label, dotClassName } = STATE_STYLES[run.state];
-  const progress = activity?.progress;
   return (
     <View className="gap-1">
       <View className="flex-row items-center gap-2">
         <View className={clsx('size-2 rounded-full', dotClassName)} />
         <Text aria-live="polite" variant="label">
-          {activity?.stepLabel ?? label}
+          {phaseLabel ?? label}
         </Text>
         <Text variant="caption" tone="mutedForeground" numberOfLines={1} className="flex-1">
           {progress

@@ -2,13 +2,13 @@ import cornerDownLeftLine from '@iconify-icons/ri/corner-down-left-line';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import type { RunInput } from '@/stores/builds/BuildsState';
+import type { ProgramInput } from '@/api/cargo/streamCargo';
 
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Input } from '../ui/Input';
 
-export function StdinBar({ input }: { input: RunInput }): ReactNode {
+export function StdinBar({ input }: { input: ProgramInput }): ReactNode {
   const [text, setText] = useState('');
 
   function sendLine(): void {

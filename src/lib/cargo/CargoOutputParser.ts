@@ -19,6 +19,10 @@ const VERB_FIELD_WIDTH = 13;
 
 const PROGRESS_PATTERN = /^\s*Building \[.*\] (\d+)\/(\d+)\D/;
 const PROGRAM_START_PATTERN = /^( {5}Running| {3}Doc-tests) /;
+const BUSY_BINARY_PATTERN = /^error: could not execute process .*\n\nCaused by:\n +Text file busy/;
+
+/** Holds cargo's report of a failed start, which repeats the program's arguments. */
+const MAX_START_TEXT_LENGTH = 16_000;
 
 export interface BuildProgress {
   completedUnitCount: number;
@@ -55,6 +59,8 @@ export interface CargoSummary {
   /** Cargo's own status lines and the compiler's errors, without colors. */
   errorText: string;
   hasProgramStarted: boolean;
+  /** True when cargo could not start the binary because of ETXTBSY. */
+  isBinaryBusy: boolean;
 }
 
 export interface CargoOutputParser {
@@ -75,12 +81,17 @@ function shortenStatusLine(line: string): string {
  */
 export function createCargoOutputParser(listener: CargoOutputListener): CargoOutputParser {
   const lines = createLineBuffer();
-  const summary: CargoSummary = { artifacts: [], errorText: '', hasProgramStarted: false };
+  const summary: Omit<CargoSummary, 'isBinaryBusy'> = {
+    artifacts: [],
+    errorText: '',
+    hasProgramStarted: false,
+  };
   const reportedDiagnostics = new Set<string>();
   const { outputFilter } = listener;
   let isBuildFinished = false;
   /** A CR at the end of a chunk, which the next chunk can make a CRLF. */
   let heldText = '';
+  let programStartText = '';
 
   function emitText(text: string): void {
     if (text !== '') listener.onEvent({ type: 'text', text });
@@ -143,6 +154,7 @@ export function createCargoOutputParser(listener: CargoOutputListener): CargoOut
   }
 
   function forwardProgramOutput(text: string): void {
+    if (programStartText.length < MAX_START_TEXT_LENGTH) programStartText += text;
     if (outputFilter) outputFilter.appendText(text);
     else emitText(text);
   }
@@ -164,7 +176,7 @@ export function createCargoOutputParser(listener: CargoOutputListener): CargoOut
     finishParsing() {
       if (summary.hasProgramStarted) outputFilter?.finishOutput();
       else if (heldText === '') handleCargoLine(lines.takeRemainder());
-      return summary;
+      return { ...summary, isBinaryBusy: BUSY_BINARY_PATTERN.test(stripAnsi(programStartText)) };
     },
   };
 }

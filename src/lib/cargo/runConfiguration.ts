@@ -2,7 +2,7 @@ import { attempt, omit, pick, pickBy } from 'es-toolkit';
 import { split } from 'shlex';
 import { z } from 'zod';
 
-import { getErrorMessage, UserError } from '@/lib/errors';
+import { UserError } from '@/lib/errors';
 
 /** Keeps the record small, and far below the kernel's limit on one argument. */
 const MAX_TEXT_LENGTH = 4_000;
@@ -14,21 +14,39 @@ const PROGRAM_ONLY_VARIABLES = ['CARGO_HOME', 'HOME', 'LD_PRELOAD', 'PATH', 'TMP
 
 type Variables = Record<string, string>;
 
+/** `advice` is shown beside the field. The message, which a run shows, also names the field. */
+class FieldError extends UserError {
+  readonly advice: string;
+
+  constructor(fieldLabel: string, advice: string) {
+    super(`Check ${fieldLabel} under Run target. ${advice}`);
+    this.advice = advice;
+  }
+}
+
 /** Splits at spaces outside quotes, as a shell does. Nothing is expanded or redirected. */
-export function parseArguments(text: string): string[] {
+function splitWords(text: string, fieldLabel: string): string[] {
   try {
     return split(text);
   } catch {
-    throw new UserError('Close the quote, or put a backslash before it.');
+    throw new FieldError(fieldLabel, 'Close the quote, or put a backslash before it.');
   }
+}
+
+export function parseArguments(text: string): string[] {
+  return splitWords(text, 'Arguments');
 }
 
 /** Parses `NAME=value` pairs, separated and quoted like arguments. */
 export function parseEnvironment(text: string): Variables {
-  const entries = parseArguments(text).map((assignment): [string, string] => {
+  const fieldLabel = 'Environment variables';
+  const entries = splitWords(text, fieldLabel).map((assignment): [string, string] => {
     const [, name, value = ''] = VARIABLE_PATTERN.exec(assignment) ?? [];
     if (name === undefined) {
-      throw new UserError(`Write “${assignment}” as NAME=value, and quote a value with spaces.`);
+      throw new FieldError(
+        fieldLabel,
+        `Write “${assignment}” as NAME=value, and quote a value with spaces.`,
+      );
     }
     return [name, value];
   });
@@ -58,7 +76,8 @@ function createParsedTextSchema(parseText: (text: string) => unknown): z.ZodStri
     try {
       parseText(text);
     } catch (error) {
-      context.addIssue(getErrorMessage(error));
+      if (!(error instanceof FieldError)) throw error;
+      context.addIssue(error.advice);
     }
   });
 }

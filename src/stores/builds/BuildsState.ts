@@ -1,32 +1,25 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { BuildJob } from '@/api/build/BuildJob';
+import type { RunningProgram } from '@/api/build/RunningProgram';
 import type { BuildProgress } from '@/lib/cargo/CargoOutputParser';
 import type { Unsubscribe } from '@/lib/emitter';
 import type { BuildRun } from '@/lib/model/buildRun';
 import type { Project } from '@/lib/model/project';
 import type { RunOutput } from '@/lib/output/OutputBuffer';
 
-export interface RunInput {
-  /** Writes `text` and a line feed to the program's stdin, and echoes them to the output. */
-  sendLine: (text: string) => void;
-  endInput: () => void;
-}
-
-export interface RunActivity {
+export interface BuildActivity {
   stepLabel: string;
   progress: BuildProgress | null;
-  /** True once compilation is over and the user's program or tests run. */
-  hasProgramStarted: boolean;
-  /** Null unless a program runs with its stdin open. */
-  input: RunInput | null;
 }
 
 export interface BuildsState {
   /** By id, for the projects opened since the app started. A project's oldest run comes first. */
   runs: Readonly<Record<string, BuildRun>>;
-  /** One entry per running run, by id. */
-  activities: Readonly<Record<string, RunActivity>>;
+  /** The runs that are building, by id. */
+  activities: Readonly<Record<string, BuildActivity>>;
+  /** The programs that have started and not yet exited, by the id of their run. */
+  programs: Readonly<Record<string, RunningProgram>>;
   /** Asks for trust, saves dirty files and warns of low storage. False means do not build. */
   prepareBuild: (project: Project) => Promise<boolean>;
   /** Queues `job` after `prepareBuild`. Resolves to the run's id, or to null without a run. */
@@ -34,6 +27,8 @@ export interface BuildsState {
   /** Resolves when the run has ended. */
   stopRun: (runId: string) => Promise<void>;
   stopProjectRuns: (projectId: string) => Promise<void>;
+  /** Resolves when the records and logs of the project's ended runs are gone. */
+  deleteEndedRuns: (projectId: string) => Promise<void>;
   /** Only the runs since the app started still have their job. */
   findJob: (runId: string) => BuildJob | undefined;
   /** Follows the output of an active run, or reads the log of an ended one. */
@@ -47,7 +42,21 @@ export type BuildsStore = StoreApi<BuildsState>;
 
 /** True while any run compiles. A program that is running does not count. */
 export function selectIsBuilding(state: BuildsState): boolean {
-  return Object.values(state.activities).some((activity) => !activity.hasProgramStarted);
+  return Object.keys(state.activities).length > 0;
+}
+
+/** What a running run does now, such as "Building" or "Testing". */
+export function selectPhaseLabel(state: BuildsState, runId: string): string | undefined {
+  return state.programs[runId]?.label ?? state.activities[runId]?.stepLabel;
+}
+
+export function listProjectPrograms(state: BuildsState, projectId: string): RunningProgram[] {
+  return Object.values(state.programs).filter((program) => program.projectId === projectId);
+}
+
+/** The programs that the project's next Run stops, which makes it a restart. */
+export function listRestartablePrograms(state: BuildsState, projectId: string): RunningProgram[] {
+  return listProjectPrograms(state, projectId).filter((program) => program.isRunTarget);
 }
 
 /** Returns a new array, with the latest run first. */

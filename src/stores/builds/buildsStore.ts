@@ -1,4 +1,4 @@
-import { keyBy, memoize, noop, omit, sortBy } from 'es-toolkit';
+import { keyBy, memoize, noop, omit, once, sortBy } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import type { BuildJob } from '@/api/build/BuildJob';
@@ -23,12 +23,14 @@ import {
   type BuildsState,
   type BuildsStore,
   listProjectRuns,
-  type RunActivity,
+  listRestartablePrograms,
 } from './BuildsState';
-import { createRunObserver } from './createRunObserver';
+import { trackRunPhases } from './trackRunPhases';
 
 /** Older runs are deleted with their logs. */
 const MAX_RUNS_PER_PROJECT = 20;
+
+const RESTART_NOTE = 'Stopping the previous run\n';
 
 interface BuildsDependencies {
   system: System;
@@ -85,21 +87,21 @@ export async function createBuildsStore({
     if (run !== undefined) saveRun({ ...run, ...changes });
   }
 
-  function deleteRun(run: BuildRun): void {
+  async function deleteRun(run: BuildRun): Promise<void> {
     store.setState(({ runs }) => ({ runs: omit(runs, [run.id]) }));
     jobsByRunId.delete(run.id);
-    history.deleteRun(run).catch(reportHistoryError);
+    await history.deleteRun(run).catch(reportHistoryError);
   }
 
   async function deleteHistory(projectId: string): Promise<void> {
     await loadHistoryOnce(projectId);
-    listProjectRuns(store.getState(), projectId).forEach(deleteRun);
-    await stopProjectRuns(projectId);
+    const runs = listProjectRuns(store.getState(), projectId);
+    await Promise.all([...runs.map(deleteRun), stopProjectRuns(projectId)]);
   }
 
-  function setActivity(runId: string, activity: RunActivity): void {
-    if (store.getState().runs[runId]?.state !== 'running') return;
-    store.setState(({ activities }) => ({ activities: { ...activities, [runId]: activity } }));
+  async function deleteEndedRuns(projectId: string, keptRunCount = 0): Promise<void> {
+    const runs = listProjectRuns(store.getState(), projectId).slice(keptRunCount);
+    await Promise.all(runs.filter((run) => !isRunActive(run)).map(deleteRun));
   }
 
   function setBuildStatus(projectId: string, lastBuildStatus: BuildStatus): void {
@@ -110,17 +112,24 @@ export async function createBuildsStore({
     const { runId, project, recorder } = request;
     await recorder.finishRecording();
     if (isDisposed) return;
-    store.setState(({ activities }) => ({ activities: omit(activities, [runId]) }));
+    store.setState(({ activities, programs }) => ({
+      activities: omit(activities, [runId]),
+      programs: omit(programs, [runId]),
+    }));
     updateRun(runId, { ...result, endedAt: new Date().toISOString() });
-    const excessRuns = listProjectRuns(store.getState(), project.id).slice(MAX_RUNS_PER_PROJECT);
-    excessRuns.filter((run) => !isRunActive(run)).forEach(deleteRun);
+    void deleteEndedRuns(project.id, MAX_RUNS_PER_PROJECT);
   }
 
   async function executeRun(request: RunRequest, lease: CargoLease): Promise<void> {
     const { runId, project, job, recorder } = request;
+    const { isRunTarget = false, successStatus = 'success' } = job;
     const previousStatus = findProject(projects.getState(), project.id)?.lastBuildStatus ?? 'none';
     updateRun(runId, { state: 'running', startedAt: new Date().toISOString() });
     setBuildStatus(project.id, 'building');
+    const endBuild = once((status: BuildStatus) => {
+      setBuildStatus(project.id, status);
+      lease.release();
+    });
 
     const result = await executeJob(job, {
       system,
@@ -128,28 +137,41 @@ export async function createBuildsStore({
       abortSignal: lease.abortSignal,
       jobCount: lease.jobCount,
       observer: {
-        ...createRunObserver(recorder, (activity) => {
-          setActivity(runId, activity);
-          if (activity.hasProgramStarted) lease.release();
-        }),
+        ...trackRunPhases(store, { runId, projectId: project.id, isRunTarget }, () =>
+          endBuild('success'),
+        ),
+        onOutputEvent: recorder.recordEvent,
         onCommandChange: (command) => updateRun(runId, { command }),
         onDependencyStatus: (status) => dependencies.getState().recordStatus(project.id, status),
       },
     });
     if (isDisposed) return;
 
-    // Stopping a program that is already running leaves a successful build.
-    const wasBuilt =
-      result.state === 'succeeded' || store.getState().activities[runId]?.hasProgramStarted;
-    if (result.state === 'failed') setBuildStatus(project.id, 'failed');
-    else setBuildStatus(project.id, wasBuilt ? (job.successStatus ?? 'success') : previousStatus);
+    const hasFailed = result.state === 'failed';
+    const isLatestRun = listProjectRuns(store.getState(), project.id)[0]?.id === runId;
+    if (runId in store.getState().programs) {
+      // The failure of a program must not replace the status of a later build.
+      if (hasFailed && isLatestRun) setBuildStatus(project.id, 'failed');
+    } else if (hasFailed) {
+      endBuild('failed');
+    } else {
+      endBuild(result.state === 'succeeded' ? successStatus : previousStatus);
+    }
     await endRun(request, result);
     // Cargo writes Cargo.lock, and the program can write anything.
     void openFiles.getState().checkDiskChanges();
   }
 
+  async function stopRestartablePrograms({ project, recorder }: RunRequest): Promise<void> {
+    const programs = listRestartablePrograms(store.getState(), project.id);
+    if (programs.length > 0) recorder.recordEvent({ type: 'text', text: RESTART_NOTE });
+    await Promise.all(programs.map((program) => program.stopProgram()));
+  }
+
   async function scheduleRun(request: RunRequest, abortSignal: AbortSignal): Promise<void> {
     const { project, job, recorder } = request;
+    // The old program must have released its ports and files before the new one starts.
+    if (job.isRunTarget) await stopRestartablePrograms(request);
     const lease = await system.cargoScheduler
       .acquireLease({
         projectId: project.id,
@@ -199,11 +221,16 @@ export async function createBuildsStore({
   const store: BuildsStore = createStore<BuildsState>()((_set, get) => ({
     runs: {},
     activities: {},
+    programs: {},
     prepareBuild,
     startBuild: async (project, job) =>
       (await prepareBuild(project)) ? enqueueJob(project, job) : null,
     stopRun: (runId) => tasks.cancelTasks((run) => run.id === runId),
     stopProjectRuns,
+    async deleteEndedRuns(projectId) {
+      await loadHistoryOnce(projectId);
+      await deleteEndedRuns(projectId);
+    },
     findJob: (runId) => jobsByRunId.get(runId),
     watchOutput(runId, listener) {
       const run = get().runs[runId];

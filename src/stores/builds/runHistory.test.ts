@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import { getPlainText } from '@/lib/output/OutputBuffer';
 import { createFakeServices } from '@dev/fake/createFakeServices';
 import { createPosixError } from '@dev/posixError';
@@ -39,16 +41,25 @@ test('restores an earlier run with its links after a relaunch', async () => {
   });
 });
 
-test('leaves nothing running or building after the app dies during a run', async () => {
+test('leaves nothing running or building after the app dies during a build', async () => {
+  const { services, startRun, getRun, relaunchApp } = await createFixture();
+  services.process.programs.set('cargo', () => new Promise(noop));
+  const runIds = [await startRun(), await startRun()];
+  await waitUntil(() => getRun(runIds[0]!).state === 'running');
+
+  const relaunchedApp = await relaunchApp();
+
+  expect(runIds.map((runId) => relaunchedApp.getRun(runId).state)).toEqual(['failed', 'failed']);
+  expect(relaunchedApp.getProject().lastBuildStatus).toBe('failed');
+});
+
+test('keeps the result of the build after the app dies while its program runs', async () => {
   const { startRun, waitForInput, relaunchApp } = await createFixture(ECHO_SOURCE);
-  const runId = await startRun();
-  await waitForInput(runId);
-  const queuedRunId = await startRun();
+  await waitForInput(await startRun());
 
-  const { getRun, getProject } = await relaunchApp();
+  const { getProject } = await relaunchApp();
 
-  expect([getRun(runId).state, getRun(queuedRunId).state]).toEqual(['failed', 'failed']);
-  expect(getProject().lastBuildStatus).toBe('failed');
+  expect(getProject().lastBuildStatus).toBe('success');
 });
 
 test('shows the output of an interrupted run up to a half-written log line', async () => {

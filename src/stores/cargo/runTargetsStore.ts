@@ -11,6 +11,7 @@ import {
   createSubcommandJob,
   createTestSelectionJob,
 } from '@/api/build/cargoJobs';
+import { configureRunner } from '@/api/cargo/configureRunner';
 import { locateTest } from '@/api/cargo/locateTest';
 import { readWorkspace } from '@/api/cargo/readWorkspace';
 import { createPreviewJob } from '@/api/packaging/previewJob';
@@ -122,7 +123,8 @@ export async function createRunTargetsStore({
       const cwd = getProjectDirectory(system.directories, project);
       return readWorkspace(system.processRunner, { cwd });
     },
-    runProject: (project) => startBuild(project, createProjectJob(project)),
+    runProject: (project) =>
+      startBuild(project, { ...createProjectJob(project), isRunTarget: true }),
     async runInTerminal(project) {
       if (!(await prepareBuild(project))) return false;
       try {
@@ -132,11 +134,12 @@ export async function createRunTargetsStore({
           getConfiguration(project),
           getActiveFilePath(),
         );
-        return await terminal.getState().startSession(project, {
-          program: 'cargo',
+        const { args, env } = await configureRunner(system.processRunner, {
+          cwd: getProjectDirectory(system.directories, project),
           args: planRun(workspace, configuration).runArgs,
           env: parseEnvironment(configuration.environmentText),
         });
+        return await terminal.getState().startSession(project, { program: 'cargo', args, env });
       } catch (error) {
         feedback.getState().reportError('Cannot run', error);
         return false;

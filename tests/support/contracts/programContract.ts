@@ -73,6 +73,14 @@ export function testProgramContract(createServices: () => Promise<StandInService
     expect(state).toBe('succeeded');
   });
 
+  test('starts both of two runs that are requested at once', async () => {
+    const { runToEnd } = await createFixture('fn main() {}');
+
+    const runs = await Promise.all([runToEnd(), runToEnd()]);
+
+    expect(runs.map(({ state }) => state)).toEqual(['succeeded', 'succeeded']);
+  });
+
   test.each([
     ['no runner', '', ''],
     ['a runner for another platform', `target.'cfg(target_os = "none")'.runner = "absent"`, ''],

@@ -1,0 +1,18 @@
+import type { ProgramInput } from '../cargo/streamCargo';
+
+/**
+ * A started binary, test run or GUI preview. It is not a build: it holds no cargo lease, and the
+ * project's build status is already final. Its output continues that of the run that built it.
+ */
+export interface RunningProgram {
+  runId: string;
+  projectId: string;
+  /** What it does, such as "Testing". */
+  label: string;
+  /** True when Run started it, so that the next Run replaces it. */
+  isRunTarget: boolean;
+  /** Null for tests and previews, and after the end of input. */
+  input: ProgramInput | null;
+  /** Resolves when the program has exited. */
+  stopProgram: () => Promise<void>;
+}

@@ -1,0 +1,93 @@
+import { compact } from 'es-toolkit';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useApp, useAppStore } from '@/hooks/useApp';
+import { type BuildRun, isRunActive } from '@/lib/model/buildRun';
+import { selectPhaseLabel } from '@/stores/builds/BuildsState';
+import { findProject } from '@/stores/projects/ProjectsState';
+
+import { Pressable } from '../ui/Pressable';
+import { Spinner } from '../ui/Spinner';
+import { Text } from '../ui/Text';
+import { StopButton } from './StopButton';
+
+interface RunStatusRowProps {
+  run: BuildRun;
+  isOnlyActiveRun: boolean;
+  onShowRun: (runId: string) => void;
+}
+
+function RunStatusRow({ run, isOnlyActiveRun, onShowRun }: RunStatusRowProps): ReactNode {
+  const { openProject } = useApp().stores.projects.getState();
+  const label = useAppStore('builds', (state) => selectPhaseLabel(state, run.id)) ?? 'Running';
+  const otherProject = useAppStore('projects', (state) =>
+    run.projectId === state.activeProjectId ? undefined : findProject(state, run.projectId),
+  );
+  const subject = compact([otherProject?.name, run.command]).join(': ');
+
+  function showRun(): void {
+    if (otherProject) openProject(otherProject.id);
+    onShowRun(run.id);
+  }
+
+  return (
+    <View className="flex-row items-center pr-1">
+      <Pressable
+        role="link"
+        aria-label={`${label} ${subject}`}
+        className="min-h-11 flex-1 flex-row items-center gap-2 pl-4 active:opacity-60"
+        onPress={showRun}
+      >
+        <Spinner size={14} />
+        <Text variant="label" tone="accent" numberOfLines={1} className="shrink">
+          {label}
+        </Text>
+        <Text variant="mono" tone="mutedForeground" numberOfLines={1} className="flex-1">
+          {subject}
+        </Text>
+      </Pressable>
+      <StopButton
+        runId={run.id}
+        variant="ghost"
+        accessibilityLabel={isOnlyActiveRun ? undefined : `Stop ${subject}`}
+      />
+    </View>
+  );
+}
+
+function openRunOutput(runId: string): void {
+  router.navigate({ pathname: '/run', params: { runId } });
+}
+
+interface RunStatusRowsProps {
+  /** A run that already has its Stop on screen. */
+  shownRunId?: string;
+  onShowRun?: (runId: string) => void;
+}
+
+/** One row with Stop for each program and build that is running, in any project. */
+export function RunStatusRows({
+  shownRunId,
+  onShowRun = openRunOutput,
+}: RunStatusRowsProps): ReactNode {
+  const activeRuns = Object.values(useAppStore('builds', ({ runs }) => runs)).filter(isRunActive);
+  const listedRuns = activeRuns.filter(({ id, state }) => state === 'running' && id !== shownRunId);
+  if (listedRuns.length === 0) return null;
+  return (
+    <ScrollView
+      className="max-h-28 shrink-0 grow-0 border-t border-border bg-surface"
+      keyboardShouldPersistTaps="handled"
+    >
+      {listedRuns.map((run) => (
+        <RunStatusRow
+          key={run.id}
+          run={run}
+          isOnlyActiveRun={activeRuns.length === 1}
+          onShowRun={onShowRun}
+        />
+      ))}
+    </ScrollView>
+  );
+}
