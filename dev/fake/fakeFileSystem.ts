@@ -10,6 +10,7 @@ interface FakeNode {
   kind: 'file' | 'directory';
   bytes: Uint8Array;
   modifiedAtMs: number;
+  fileKey: string;
 }
 
 /** An in-memory file tree without symlinks. The synchronous methods serve the fake programs. */
@@ -32,10 +33,12 @@ function wrapInPromise<Args extends unknown[], Result>(
 export function createFakeFileSystem(): FakeFileSystem {
   const nodes = new Map<string, FakeNode>();
   let lastModifiedAtMs = 0;
+  let nodeCount = 0;
 
   function setNode(path: string, kind: FakeNode['kind'], bytes = new Uint8Array()): void {
     lastModifiedAtMs = Math.max(Date.now(), lastModifiedAtMs + 1);
-    nodes.set(normalize(path), { kind, bytes, modifiedAtMs: lastModifiedAtMs });
+    const fileKey = String(nodeCount++);
+    nodes.set(normalize(path), { kind, bytes, modifiedAtMs: lastModifiedAtMs, fileKey });
   }
 
   function findNode(path: string): FakeNode | undefined {
@@ -115,7 +118,8 @@ export function createFakeFileSystem(): FakeFileSystem {
     getFileInfo: wrapInPromise((path) => {
       const node = findNode(path);
       if (node === undefined) return null;
-      return { kind: node.kind, sizeBytes: node.bytes.length, modifiedAtMs: node.modifiedAtMs };
+      const { bytes, ...metadata } = node;
+      return { ...metadata, sizeBytes: bytes.length };
     }),
     createDirectory: wrapInPromise(createDirectory),
     movePath: wrapInPromise(movePath),

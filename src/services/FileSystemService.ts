@@ -11,6 +11,8 @@ export interface FileInfo {
   kind: FileKind;
   sizeBytes: number;
   modifiedAtMs: number;
+  /** The device and inode. A move keeps it, and a new file can get that of a deleted one. */
+  fileKey: string;
 }
 
 /**

@@ -56,7 +56,12 @@ export function createHostFileSystemService(): FileSystemService {
     async getFileInfo(path) {
       const stats = await resolveMissingToNull(fs.stat(path));
       if (stats === null) return null;
-      return { kind: getFileKind(stats), sizeBytes: stats.size, modifiedAtMs: stats.mtimeMs };
+      return {
+        kind: getFileKind(stats),
+        sizeBytes: stats.size,
+        modifiedAtMs: stats.mtimeMs,
+        fileKey: `${stats.dev}:${stats.ino}`,
+      };
     },
     async createDirectory(path) {
       await fs.mkdir(path, { recursive: true });

@@ -30,6 +30,17 @@ export function testFileSystemServiceContract(createServices: () => Promise<Syst
     await expect(result).rejects.toMatchObject({ code: 'ENOENT' });
   });
 
+  test('moves the file key with a directory', async () => {
+    const { fileSystem, directory } = await createFixture();
+    const { fileKey } = (await fileSystem.getFileInfo(directory))!;
+
+    await fileSystem.movePath(directory, `${directory}-moved`);
+    await fileSystem.createDirectory(directory);
+
+    expect(await fileSystem.getFileInfo(`${directory}-moved`)).toMatchObject({ fileKey });
+    expect(await fileSystem.getFileInfo(directory)).not.toMatchObject({ fileKey });
+  });
+
   test('appends to a file', async () => {
     const { fileSystem, path, readText } = await createFixture();
 
