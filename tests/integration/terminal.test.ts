@@ -5,7 +5,7 @@ import { listProcesses } from '@/api/device/listProcesses';
 import { isProcessAlive } from '../support/isProcessAlive';
 import { createRunDriver } from '../support/runs';
 import { startTestSession } from '../support/terminal';
-import { createTestProject, startTestApp } from '../support/testApp';
+import { answerDialog, createTestProject, startTestApp } from '../support/testApp';
 import { createTestHostServices } from '../support/testServices';
 import { waitUntil } from '../support/waitUntil';
 
@@ -198,4 +198,33 @@ test.each([
   app.stores.terminal.getState().closeSession(id);
 
   await expect(waitUntil(() => !isProcessAlive(pid), 20_000)).resolves.toBeUndefined();
+});
+
+describe('a suspended job', () => {
+  async function suspendJob() {
+    const shell = await startShell();
+    shell.enterLine('sh -c "echo $((6 * 7)); exec sleep 600"');
+    await shell.waitForText(/42$/);
+    shell.pressCtrl('z');
+    await shell.waitForText(/Stopped[^]*hello \$$/);
+    return shell;
+  }
+
+  test('is not killed without a question', async () => {
+    const { app, getSession } = await suspendJob();
+
+    const [, dialog] = await Promise.all([
+      app.stores.terminal.getState().requestCloseSession(getSession()),
+      answerDialog(app, null),
+    ]);
+
+    expect(dialog.message).toContain('suspended');
+    expect(getSession().state).toBe('running');
+  });
+
+  test('does not make its session busy', async () => {
+    const { getSession } = await suspendJob();
+
+    expect(getSession().isBusy).toBe(false);
+  });
 });

@@ -9,6 +9,8 @@ export interface ShellStatus {
   cwd: string;
   /** True while a command or a background job runs. */
   isBusy: boolean;
+  /** A suspended job needs no CPU time, but can hold unsaved work. */
+  hasSuspendedJob: boolean;
 }
 
 /**
@@ -42,7 +44,11 @@ export function createShellMonitor(
     latestReport = report;
     clearTimeout(pollTimer);
     if (hasJobs) pollTimer = setTimeout(() => void pollJobs(report), JOB_POLL_INTERVAL_MS);
-    onStatus({ cwd: report.cwd, isBusy: report.isCommandRunning || hasJobs });
+    onStatus({
+      cwd: report.cwd,
+      isBusy: report.isCommandRunning || hasJobs,
+      hasSuspendedJob: report.hasSuspendedJob,
+    });
   }
 
   function dispose(): void {

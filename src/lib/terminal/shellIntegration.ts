@@ -8,6 +8,8 @@ export interface ShellReport {
   isCommandRunning: boolean;
   /** The first process of each running background job. Reported only at a prompt. */
   jobPids: number[];
+  /** Whether a job is stopped, as by Ctrl-Z. Reported only at a prompt. */
+  hasSuspendedJob: boolean;
   cwd: string;
 }
 
@@ -36,7 +38,9 @@ peacrab_report_prompt() {
   # PWD is stale after a project rename.
   if [ ! . -ef "$PWD" ]; then builtin cd -P . 2>/dev/null; fi
   history -a
-  printf '\e]${SHELL_REPORT_OSC_CODE};prompt;%s;%s\a' "$(echo $(jobs -rp))" "$PWD"
+  local state=prompt
+  if [ -n "$(jobs -sp)" ]; then state=suspended; fi
+  printf '\e]${SHELL_REPORT_OSC_CODE};%s;%s;%s\a' "$state" "$(echo $(jobs -rp))" "$PWD"
   return "$exit_code"
 }
 PROMPT_COMMAND="peacrab_report_prompt; $PROMPT_COMMAND"
@@ -44,8 +48,14 @@ PS0+='\e]${SHELL_REPORT_OSC_CODE};command;;$PWD\a'
 `;
 
 export function parseShellReport(payload: string): ShellReport | null {
-  const [, state, pidList = '', cwd] = /^(command|prompt);([\d ]*);(\/.*)$/s.exec(payload) ?? [];
+  const [, state, pidList = '', cwd] =
+    /^(command|prompt|suspended);([\d ]*);(\/.*)$/s.exec(payload) ?? [];
   if (cwd === undefined) return null;
   const jobPids = compact(pidList.split(' ')).map(Number);
-  return { isCommandRunning: state === 'command', jobPids, cwd };
+  return {
+    isCommandRunning: state === 'command',
+    jobPids,
+    hasSuspendedJob: state === 'suspended',
+    cwd,
+  };
 }

@@ -45,7 +45,7 @@ interface TerminalState {
   closeSession: (sessionId: string) => void;
   /** Resolves when their processes have exited. */
   closeProjectSessions: (projectId: string) => Promise<void>;
-  /** Asks first when a command is running. */
+  /** Asks first when a command is running or suspended. */
   requestCloseSession: (session: TerminalSession) => Promise<void>;
   resizeSessions: (size: PtySize) => void;
   dispose: () => void;
@@ -61,6 +61,11 @@ interface TerminalDependencies {
 
 export function selectActiveSession(state: TerminalState): TerminalSession | undefined {
   return state.sessions.find((session) => session.id === state.activeSessionId);
+}
+
+/** Whether closing the session would end more than an idle shell. */
+export function hasUnfinishedCommand({ isBusy, hasSuspendedJob }: ShellStatus): boolean {
+  return isBusy || hasSuspendedJob;
 }
 
 export function createTerminalStore({
@@ -106,10 +111,13 @@ export function createTerminalStore({
         cwd,
         state: 'running',
         isBusy,
+        hasSuspendedJob: false,
         pty,
       };
       set({ sessions: [...get().sessions, session], activeSessionId: id });
-      void pty.exitCode.then(() => updateSession(id, { state: 'exited', isBusy: false }));
+      void pty.exitCode.then(() =>
+        updateSession(id, { state: 'exited', isBusy: false, hasSuspendedJob: false }),
+      );
     }
 
     return {
@@ -146,16 +154,16 @@ export function createTerminalStore({
         await Promise.all(sessions.map(({ pty }) => pty.exitCode));
       },
 
-      async requestCloseSession({ id, isBusy }) {
+      async requestCloseSession(session) {
         const isConfirmed =
-          !isBusy ||
+          !hasUnfinishedCommand(session) ||
           (await feedback.getState().requestConfirmation({
             title: 'Close this session?',
-            message: 'A command is still running in it, and will be ended.',
+            message: `A command is ${session.isBusy ? 'still running' : 'suspended'} in it, and will be ended.`,
             confirmLabel: 'End and close',
             isDestructive: true,
           }));
-        if (isConfirmed) get().closeSession(id);
+        if (isConfirmed) get().closeSession(session.id);
       },
 
       resizeSessions(newSize) {

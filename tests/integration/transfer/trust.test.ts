@@ -85,7 +85,7 @@ test('an imported project runs none of its code before it is trusted', async () 
   await visitEveryFeature(app);
 
   expect(listMarkers()).toEqual([]);
-  expect(listPrograms()).toEqual(['find', 'find', 'bsdtar', 'bsdtar']);
+  expect(listPrograms()).toEqual(['rg', 'find', 'find', 'bsdtar', 'bsdtar']);
 });
 
 test('Format does not run a toolchain that the project names', async () => {
