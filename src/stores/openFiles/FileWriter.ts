@@ -22,6 +22,32 @@ export interface FileWriter {
   keepDiskVersion: (fileId: string) => Promise<void>;
 }
 
+async function overwriteFile(
+  { system, table }: OpenFilesContext,
+  writtenFile: OpenFile,
+): Promise<void> {
+  const checksum = await writeTextFile(system.fileSystem, writtenFile.path, writtenFile);
+  const file = table.getFile(writtenFile.id);
+  if (file === undefined) return;
+  table.putFile(markFileSaved(file, { content: writtenFile.content, checksum }), 'saved');
+}
+
+/** Saves a dirty file, unless that would overwrite an outside change. Call it in a disk task. */
+export async function writeUnlessConflicting(
+  context: OpenFilesContext,
+  fileToWrite: OpenFile,
+  flushSession: () => Promise<void>,
+): Promise<void> {
+  if (!fileToWrite.isDirty) return;
+  // If the app died after the write, an older recovery copy would hide the saved text.
+  await flushSession();
+  await synchronizeFile(context, fileToWrite.id);
+  const file = context.table.getFile(fileToWrite.id);
+  if (file?.conflict) throw new UserError(CONFLICT_MESSAGES[file.conflict]);
+  // A different checksum means that the tab has just been reloaded.
+  if (file?.savedChecksum === fileToWrite.savedChecksum) await overwriteFile(context, fileToWrite);
+}
+
 export function createFileWriter(
   context: OpenFilesContext,
   flushSession: () => Promise<void>,
@@ -45,27 +71,9 @@ export function createFileWriter(
     });
   }
 
-  async function overwriteFile(writtenFile: OpenFile): Promise<void> {
-    const checksum = await writeTextFile(fileSystem, writtenFile.path, writtenFile);
-    const file = table.getFile(writtenFile.id);
-    if (file === undefined) return;
-    table.putFile(markFileSaved(file, { content: writtenFile.content, checksum }), 'saved');
-  }
-
-  async function writeUnlessConflicting(fileToWrite: OpenFile): Promise<void> {
-    if (!fileToWrite.isDirty) return;
-    // If the app died after the write, an older recovery copy would hide the saved text.
-    await flushSession();
-    await synchronizeFile(context, fileToWrite.id);
-    const file = table.getFile(fileToWrite.id);
-    if (file?.conflict) throw new UserError(CONFLICT_MESSAGES[file.conflict]);
-    // A different checksum means that the tab has just been reloaded.
-    if (file?.savedChecksum === fileToWrite.savedChecksum) await overwriteFile(fileToWrite);
-  }
-
   async function recreateFile(file: OpenFile): Promise<void> {
     await fileSystem.createDirectory(getParentDirectory(file.path));
-    await overwriteFile(file);
+    await overwriteFile(context, file);
   }
 
   async function revertFile({ id, path }: OpenFile): Promise<void> {
@@ -80,7 +88,8 @@ export function createFileWriter(
   }
 
   return {
-    writeFile: (fileId) => runFileTask(fileId, 'save', writeUnlessConflicting),
+    writeFile: (fileId) =>
+      runFileTask(fileId, 'save', (file) => writeUnlessConflicting(context, file, flushSession)),
     keepEditorVersion: (fileId) => runFileTask(fileId, 'save', recreateFile),
     keepDiskVersion: (fileId) => runFileTask(fileId, 'reload', revertFile),
   };

@@ -1,4 +1,5 @@
 import type { Text } from '@codemirror/state';
+import { partition } from 'es-toolkit';
 import { basename } from 'pathe';
 
 import {
@@ -16,9 +17,10 @@ import {
 } from '@/lib/documents/workspaceHistory';
 import { describeError } from '@/lib/errors';
 
+import { writeUnlessConflicting } from './FileWriter';
 import { loadFile, type OpenFilesContext } from './OpenFilesContext';
 import type { OpenFilesActions } from './OpenFilesStore';
-import { replayWorkspaceEdit } from './replayWorkspaceEdit';
+import { deleteCreatedPaths, replayWorkspaceEdit } from './replayWorkspaceEdit';
 import { selectFileByPath } from './selectors';
 
 export interface UndoHistory extends Pick<OpenFilesActions, 'undoEdit' | 'redoEdit'> {
@@ -39,6 +41,7 @@ function describeReplayFailure(error: unknown): string {
 export function createUndoHistory(
   context: OpenFilesContext,
   changeFiles: (task: () => Promise<void>) => Promise<void>,
+  flushSession: () => Promise<void>,
 ): UndoHistory {
   const { feedback, table } = context;
   /** The tabs of the files that undoing an edit deleted, kept for their redo steps. */
@@ -51,9 +54,35 @@ export function createUndoHistory(
     if (update) table.applyUpdate(update);
   }
 
+  /**
+   * Moves and deletions have no unsaved state, so a file that was saved with the edit is saved
+   * without it. That comes first: a created file can hold the only copy on disk of moved code.
+   */
+  async function completeUndoOnDisk(
+    projectId: string,
+    workspaceEdit: WorkspaceEdit,
+  ): Promise<void> {
+    const outdatedFiles = table
+      .listProjectFiles(projectId)
+      .filter((file) => listUnsavedWorkspaceEdits(file).includes(workspaceEdit));
+    const [emptiedFiles, restoredFiles] = partition(
+      outdatedFiles,
+      ({ content }) => content.length === 0,
+    );
+    for (const file of [...restoredFiles, ...emptiedFiles]) {
+      await writeUnlessConflicting(context, file, flushSession);
+    }
+    await deleteCreatedPaths(context, projectId, workspaceEdit);
+  }
+
   async function undoInAllFiles(projectId: string, workspaceEdit: WorkspaceEdit): Promise<void> {
     const tabs = table.listProjectFiles(projectId);
     await replayWorkspaceEdit(context, projectId, workspaceEdit, 'undo');
+    feedback.getState().showToast(`Undid “${workspaceEdit.label}” in all files`);
+    if (workspaceEdit.changes.every(({ type }) => type === 'edit')) return;
+    await completeUndoOnDisk(projectId, workspaceEdit).catch((error: unknown) =>
+      feedback.getState().reportError('Cannot finish the undo', error),
+    );
     deletedTabs.set(
       workspaceEdit,
       tabs.filter(({ id, redoStack }) => redoStack.length > 0 && table.getFile(id) === undefined),
@@ -62,6 +91,7 @@ export function createUndoHistory(
 
   async function redoInAllFiles(projectId: string, workspaceEdit: WorkspaceEdit): Promise<void> {
     await replayWorkspaceEdit(context, projectId, workspaceEdit, 'redo');
+    feedback.getState().showToast(`Redid “${workspaceEdit.label}” in all files`);
     for (const { path, content, redoStack } of deletedTabs.get(workspaceEdit) ?? []) {
       const tab = selectFileByPath(table.getState(), path);
       const file = tab ?? (await loadFile(context, projectId, path).catch(() => undefined));
@@ -103,12 +133,10 @@ export function createUndoHistory(
       return true;
     }
 
-    const [replayInAllFiles, verb] =
-      direction === 'undo' ? [undoInAllFiles, 'Undid'] : [redoInAllFiles, 'Redid'];
+    const replayInAllFiles = direction === 'undo' ? undoInAllFiles : redoInAllFiles;
     isReplayingWorkspaceEdit = true;
     try {
       await changeFiles(() => replayInAllFiles(file.projectId, workspaceEdit));
-      feedback.getState().showToast(`${verb} “${workspaceEdit.label}” in all files`);
       return true;
     } catch (error) {
       return await offerSingleFileReplay(file, workspaceEdit, direction, error);

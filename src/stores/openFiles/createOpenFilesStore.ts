@@ -25,7 +25,7 @@ export function createOpenFilesStore(dependencies: OpenFilesDependencies): OpenF
     const editActions = createEditActions(context);
     const diskCheckActions = createDiskCheckActions(context, diskChanged.emitEvent);
     const projectTabs = createProjectTabs(context, diskCheckActions.checkDiskChanges);
-    const history = createUndoHistory(context, changeFiles);
+    const history = createUndoHistory(context, changeFiles, projectTabs.flushSession);
     const saveActions = createSaveActions(context, projectTabs, history, editActions.formatFile);
     trackJumpHistory(table);
     void projectTabs.restoreAtStartup();

@@ -21,12 +21,12 @@ import { type OpenFilesContext, resolveProjectDirectory } from './OpenFilesConte
 import { selectFileByPath } from './selectors';
 import { runWorkspaceTransaction, type WorkspaceTransaction } from './WorkspaceTransaction';
 
-type ReplayedChange = WorkspaceChange | { type: 'delete'; path: string };
+type ReplayedChange = WorkspaceChange | { type: 'assertEmpty'; path: string };
 
 function invertChange(change: WorkspaceChange): ReplayedChange {
   switch (change.type) {
     case 'create':
-      return { type: 'delete', path: change.path };
+      return { type: 'assertEmpty', path: change.path };
     case 'rename':
       return { type: 'rename', path: change.newPath, newPath: change.path };
     case 'edit': {
@@ -40,13 +40,21 @@ function invertChange(change: WorkspaceChange): ReplayedChange {
   }
 }
 
-function mapChangePaths(
-  change: WorkspaceChange,
-  mapPath: (path: string) => string,
-): WorkspaceChange {
-  return change.type === 'rename'
-    ? { ...change, path: mapPath(change.path), newPath: mapPath(change.newPath) }
-    : { ...change, path: mapPath(change.path) };
+/** Returns the edit's paths as they are now, since the project can have been renamed. */
+function resolvePaths(
+  { projectDirectory, changes, createdDirectories }: WorkspaceEdit,
+  currentDirectory: string,
+): Pick<WorkspaceEdit, 'changes' | 'createdDirectories'> {
+  const mapPath = (path: string): string =>
+    mapPathThroughMove(path, projectDirectory, currentDirectory);
+  return {
+    changes: changes.map((change) =>
+      change.type === 'rename'
+        ? { ...change, path: mapPath(change.path), newPath: mapPath(change.newPath) }
+        : { ...change, path: mapPath(change.path) },
+    ),
+    createdDirectories: createdDirectories.map(mapPath),
+  };
 }
 
 /** Leaves a file that already has the resulting text, as after its tab was discarded. */
@@ -65,18 +73,16 @@ async function replayChange(
   change: ReplayedChange,
 ): Promise<void> {
   if (change.type === 'edit') return replayTextChange(transaction, change);
-  if (change.type === 'delete') {
-    // The edit's own text is gone by now, so any that remains in the tab or on disk is the user's.
-    const content = await transaction.readContent(change.path);
-    const conflict = selectFileByPath(table.getState(), change.path)?.conflict;
-    if (content.length > 0 || conflict) throw new StaleTextError(change.path);
-  }
-  await transaction.applyPathOperation(change);
+  if (change.type !== 'assertEmpty') return transaction.applyPathOperation(change);
+  // The edit's own text is gone by now, so any that remains in the tab or on disk is the user's.
+  const content = await transaction.readContent(change.path);
+  const conflict = selectFileByPath(table.getState(), change.path)?.conflict;
+  if (content.length > 0 || conflict) throw new StaleTextError(change.path);
 }
 
 /**
- * Undoes or redoes `workspaceEdit` in every file, or rejects and changes nothing. Call it in a disk
- * task.
+ * Undoes or redoes `workspaceEdit` in every file, or rejects and changes nothing. Undo leaves the
+ * files that it created as empty tabs, for `deleteCreatedPaths`. Call it in a disk task.
  */
 export async function replayWorkspaceEdit(
   context: OpenFilesContext,
@@ -85,15 +91,9 @@ export async function replayWorkspaceEdit(
   direction: HistoryDirection,
 ): Promise<void> {
   const { table } = context;
-  const projectDirectory = resolveProjectDirectory(context, projectId);
-  const followProjectRename = (path: string): string =>
-    mapPathThroughMove(path, workspaceEdit.projectDirectory, projectDirectory);
-  const changes = workspaceEdit.changes.map((change) =>
-    mapChangePaths(change, followProjectRename),
-  );
+  const { changes } = resolvePaths(workspaceEdit, resolveProjectDirectory(context, projectId));
   const isUndo = direction === 'undo';
   const replayedChanges = isUndo ? changes.map(invertChange).reverse() : changes;
-  const obsoleteDirectories = isUndo ? workspaceEdit.createdDirectories : [];
 
   function updateTab(file: OpenFile, tabChanges: ChangeSet): void {
     const isNextStep = getNextEditOp(file, direction)?.workspaceEdit === workspaceEdit;
@@ -107,9 +107,26 @@ export async function replayWorkspaceEdit(
   await synchronizeAffectedTabs(context, projectId, changes);
   await runWorkspaceTransaction(context, projectId, async (transaction) => {
     for (const change of replayedChanges) await replayChange(table, transaction, change);
-    for (const directory of obsoleteDirectories.map(followProjectRename).reverse()) {
+    transaction.commitTabs(updateTab);
+  });
+}
+
+/** Completes the undo of `workspaceEdit`. Call it in the same disk task. */
+export function deleteCreatedPaths(
+  context: OpenFilesContext,
+  projectId: string,
+  workspaceEdit: WorkspaceEdit,
+): Promise<void> {
+  const projectDirectory = resolveProjectDirectory(context, projectId);
+  const { changes, createdDirectories } = resolvePaths(workspaceEdit, projectDirectory);
+  return runWorkspaceTransaction(context, projectId, async (transaction) => {
+    for (const { path } of changes.filter(({ type }) => type === 'create')) {
+      await replayChange(context.table, transaction, { type: 'assertEmpty', path });
+      await transaction.applyPathOperation({ type: 'delete', path });
+    }
+    for (const directory of [...createdDirectories].reverse()) {
       await transaction.deleteEmptyDirectory(directory);
     }
-    transaction.commitTabs(updateTab);
+    transaction.commitTabs();
   });
 }
