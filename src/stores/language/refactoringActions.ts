@@ -38,6 +38,18 @@ function removeDuplicateImports(actions: CodeAction[]): CodeAction[] {
   return uniqBy(actions, (action) => IMPORT_TITLE_PATTERN.exec(action.title)?.[1] ?? action);
 }
 
+function convertCompilerFix({ title, operations }: DiagnosticFix): CodeAction {
+  return { title, isQuickFix: true, resolveOperations: () => Promise.resolve(operations) };
+}
+
+/** A diagnostic stays listed through edits, whereas its fix is for the text of one check. */
+function isFixCurrent({ operations }: DiagnosticFix, { path, content }: OpenFile): boolean {
+  return operations.every(
+    (operation) =>
+      operation.type !== 'edit' || operation.path !== path || operation.expectedContent.eq(content),
+  );
+}
+
 export function createRefactoringActions(context: LanguageToolsContext): RefactoringActions {
   const { feedback, openFiles, languageServer, diagnostics, setState, runQuery } = context;
   const { applyWorkspaceEdit, checkDiskChanges, dispatchTransaction } = openFiles.getState();
@@ -45,24 +57,6 @@ export function createRefactoringActions(context: LanguageToolsContext): Refacto
   /** A position in `file` means nothing in other text, which a reload from disk can bring. */
   function assertTextUnchanged({ id, path, content }: OpenFile): void {
     if (openFiles.getState().files[id]?.content !== content) throw new StaleTextError(path);
-  }
-
-  /** A fix holds positions in the text of one check, so it ends with the first change after that. */
-  function isFixCurrent(fix: DiagnosticFix): boolean {
-    const { isChecking, diagnosticsByPath } = diagnostics.getState();
-    const allDiagnostics = [...diagnosticsByPath.values()].flat();
-    return !isChecking && allDiagnostics.some(({ fixes }) => fixes?.includes(fix));
-  }
-
-  function convertCompilerFix(fix: DiagnosticFix): CodeAction {
-    return {
-      title: fix.title,
-      isQuickFix: true,
-      resolveOperations: () =>
-        isFixCurrent(fix)
-          ? Promise.resolve(fix.operations)
-          : Promise.reject(new UserError('The code changed in the meantime. Try again.')),
-    };
   }
 
   function convertServerAction(action: ServerCodeAction, listedFile: OpenFile): CodeAction {
@@ -161,7 +155,7 @@ export function createRefactoringActions(context: LanguageToolsContext): Refacto
         );
         const compilerFixes = selectLineDiagnostics(diagnostics.getState(), file)
           .flatMap(({ fixes = [] }) => fixes)
-          .filter(isFixCurrent)
+          .filter((fix) => isFixCurrent(fix, file))
           .map(convertCompilerFix);
         return removeDuplicateImports([...quickFixes, ...compilerFixes, ...refactorings]);
       });
