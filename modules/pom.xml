@@ -66,6 +66,22 @@
               </args>
             </configuration>
           </execution>
+          <!-- Always fails, for lack of Android's classes. kotlinTypes.test.ts reads its errors. -->
+          <execution>
+            <id>bindings</id>
+            <configuration>
+              <sourceDirs>
+                <sourceDir>toolchain/android/src/main/java</sourceDir>
+                <sourceDir>keyboard-input/android/src/main/java</sourceDir>
+                <sourceDir>../node_modules/expo-modules-core/android/src/main/java</sourceDir>
+                <sourceDir>../node_modules/expo-modules-core/android/src/withoutCompose</sourceDir>
+                <sourceDir>../tests/android/fixtures</sourceDir>
+              </sourceDirs>
+              <args>
+                <arg>-Xjdk-release=1.8</arg>
+              </args>
+            </configuration>
+          </execution>
           <execution>
             <id>test-compile</id>
             <goals>

@@ -1,4 +1,5 @@
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -66,6 +67,28 @@ describe('the generated project', () => {
     });
   });
 
+  test('offers to keep the projects when the app is uninstalled', () => {
+    expect(getMainApplicationOrThrow(manifest).$['android:hasFragileUserData']).toBe('true');
+  });
+
+  test("applies the signing script after the template has chosen its public key", async () => {
+    const buildScript = await readGeneratedFile('app/build.gradle');
+
+    const [, scriptPath] = /signingConfigs\.debug.*apply from: '(\S+)'/s.exec(buildScript)!;
+
+    expect(scriptPath).toMatch(/signing\.gradle$/);
+    expect(existsSync(getGeneratedPath(`app/${scriptPath!}`))).toBe(true);
+  });
+
+  test('names the key that was generated in the home directory', async () => {
+    const properties = await readGeneratedFile('gradle.properties');
+
+    const [, url] = /^peacrab\.generatedKeyDirectory=(.+)$/m.exec(properties)!;
+
+    expect(url).toMatch(/\/home\/\.config\/peacrab\/signing$/);
+    expect(await readdir(new URL(url!))).toEqual(['keystore.p12', 'password']);
+  });
+
   test('keeps a left-to-right layout in every locale', () => {
     expect(getMainApplicationOrThrow(manifest).$['android:supportsRtl']).toBe('false');
   });
@@ -125,6 +148,7 @@ describe('the generated project', () => {
     ['gradle.properties', 'android.minSdkVersion=30'],
     ['gradle.properties', 'reactNativeArchitectures=arm64-v8a'],
     ['gradle.properties', 'hermesEnabled=true'],
+    ['gradle.properties', 'org.gradle.jvmargs=-Xmx4g -XX:MaxMetaspaceSize=1536m'],
     ['app/build.gradle', "applicationId 'dev.peacrab.ide'"],
     ['app/build.gradle', `noCompress '${ARCHIVE_FILE_NAME}'`],
     ['app/build.gradle', 'useLegacyPackaging = true'],

@@ -42,6 +42,8 @@ export async function copyProject(projectDirectory: string): Promise<void> {
   }
 }
 
+/** Prebuild generates a signing key in the home directory, so it gets one of its own. */
 export function runPrebuild(projectDirectory: string): Promise<string> {
-  return runExpo('expo', ['prebuild', '--platform', 'android', '--no-install'], projectDirectory);
+  const args = ['prebuild', '--platform', 'android', '--no-install'];
+  return runExpo('expo', args, projectDirectory, { HOME: join(projectDirectory, 'home') });
 }

@@ -9,6 +9,7 @@ export async function runExpo(
   program: 'expo' | 'expo-modules-autolinking',
   args: readonly string[],
   cwd = process.cwd(),
+  env: Record<string, string> = {},
 ): Promise<string> {
   const { stdout } = await promisify(execFile)(resolve('node_modules/.bin', program), args, {
     cwd,
@@ -20,6 +21,7 @@ export async function runExpo(
       EXPO_OFFLINE: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
       NODE_ENV: 'production',
+      ...env,
     },
   });
   return stdout;
