@@ -4,7 +4,7 @@ import { AppFrame } from '@/components/layout/AppFrame';
 import { RootStack } from '@/components/layout/RootStack';
 import { SetupGate } from '@/components/setup/SetupGate';
 
-export { ErrorScreen as ErrorBoundary } from '@/components/layout/ErrorScreen';
+export { RenderErrorScreen as ErrorBoundary } from '@/components/layout/RenderErrorScreen';
 
 export default function RootLayout(): ReactNode {
   return (

@@ -20,11 +20,13 @@ export interface SimulatedDevice extends DeviceService {
   state: DeviceState;
   emitLowMemory: () => void;
   emitStopRequest: () => void;
+  emitUncaughtError: (error: unknown) => void;
 }
 
 export function createSimulatedDevice(): SimulatedDevice {
   const lowMemory = createEmitter();
   const stopRequest = createEmitter();
+  const uncaughtError = createEmitter<unknown>();
   const state: DeviceState = {
     totalMemoryBytes: 8 * GIB,
     freeStorageBytes: 32 * GIB,
@@ -44,6 +46,7 @@ export function createSimulatedDevice(): SimulatedDevice {
     state,
     emitLowMemory: lowMemory.emitEvent,
     emitStopRequest: stopRequest.emitEvent,
+    emitUncaughtError: uncaughtError.emitEvent,
     getDescription: () => Promise.resolve('Simulated phone'),
     getTotalMemoryBytes: () => Promise.resolve(state.totalMemoryBytes),
     getFreeStorageBytes: () => Promise.resolve(state.freeStorageBytes),
@@ -51,6 +54,7 @@ export function createSimulatedDevice(): SimulatedDevice {
     isBatterySaverOn: () => Promise.resolve(state.isBatterySaverOn),
     isScreenOn: () => Promise.resolve(state.isScreenOn),
     onLowMemory: lowMemory.subscribe,
+    onUncaughtError: uncaughtError.subscribe,
     requestNotificationPermission: () => Promise.resolve(),
     startForegroundService: (notificationText) => updateState({ notificationText }),
     renewWakeLock: (timeoutMs) => updateState({ wakeLockEndsAtMs: Date.now() + timeoutMs }),

@@ -9,6 +9,8 @@ export interface DeviceService {
   isBatterySaverOn: () => Promise<boolean>;
   isScreenOn: () => Promise<boolean>;
   onLowMemory: (listener: () => void) => Unsubscribe;
+  /** Fires for an exception or a rejection that no code handled. The app keeps running. */
+  onUncaughtError: (listener: (error: unknown) => void) => Unsubscribe;
   /** Resolves whatever the user answers: the service also runs with its notification hidden. */
   requestNotificationPermission: () => Promise<void>;
   /** Keeps Android from freezing child processes. A second call replaces the text. */

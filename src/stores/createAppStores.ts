@@ -4,6 +4,8 @@ import type { BuildsStore } from './builds/BuildsState';
 import { createBuildsStore } from './builds/buildsStore';
 import { createDependenciesStore, type DependenciesStore } from './cargo/dependenciesStore';
 import { createRunTargetsStore, type RunTargetsStore } from './cargo/runTargetsStore';
+import { createPhoneCheckStore, type PhoneCheckStore } from './device/phoneCheckStore';
+import { createErrorsStore, type ErrorsStore } from './errors/errorsStore';
 import { createFeedbackStore, type FeedbackStore } from './feedback/feedbackStore';
 import { createFileTreeStore, type FileTreeStore } from './fileTree/fileTreeStore';
 import { createGitActionsStore, type GitActionsStore } from './git/gitActionsStore';
@@ -31,6 +33,7 @@ export interface AppStores extends LanguageStores {
   settings: SettingsStore;
   projects: ProjectsStore;
   openFiles: OpenFilesStore;
+  errors: ErrorsStore;
   fileTree: FileTreeStore;
   find: FindStore;
   projectSearch: ProjectSearchStore;
@@ -46,6 +49,7 @@ export interface AppStores extends LanguageStores {
   exports: ExportStore;
   packaging: PackagingStore;
   setup: SetupStore;
+  phoneCheck: PhoneCheckStore;
   session: SessionStore;
 }
 
@@ -62,6 +66,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
   });
 
   const openFiles = createOpenFilesStore({ system, feedback, settings, projects });
+  const errors = createErrorsStore({ system, openFiles });
   const fileTree = createFileTreeStore({ system, feedback, projects, openFiles });
   const find = createFindStore({ feedback, openFiles });
   const projectSearch = createProjectSearchStore({ system, projects, openFiles });
@@ -105,7 +110,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
     transfer,
   });
   const imports = createImportStore({ system, feedback, projects, transfer });
-  const exportStore = createExportStore({ system, feedback, openFiles, transfer });
+  const exportStore = createExportStore({ system, feedback, projects, openFiles, transfer });
   const packaging = await createPackagingStore({
     system,
     feedback,
@@ -116,6 +121,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
   });
 
   const setup = await createSetupStore({ system, feedback, settings });
+  const phoneCheck = createPhoneCheckStore({ system, feedback });
   const session = createSessionStore({
     system,
     settings,
@@ -135,6 +141,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
     settings,
     projects,
     openFiles,
+    errors,
     fileTree,
     find,
     projectSearch,
@@ -151,6 +158,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
     exports: exportStore,
     packaging,
     setup,
+    phoneCheck,
     session,
   };
 }

@@ -39,6 +39,7 @@ export async function startApp(services: SystemServices): Promise<AppRuntime> {
       if (hasDisposeAction(state)) await state.dispose();
     }
     system.cargoScheduler.dispose();
+    system.foregroundTasks.dispose();
     await system.processRunner.dispose();
   }
 

@@ -71,7 +71,7 @@ describe('the generated project', () => {
     expect(getMainApplicationOrThrow(manifest).$['android:hasFragileUserData']).toBe('true');
   });
 
-  test("applies the signing script after the template has chosen its public key", async () => {
+  test('applies the signing script after the template has chosen its public key', async () => {
     const buildScript = await readGeneratedFile('app/build.gradle');
 
     const [, scriptPath] = /signingConfigs\.debug.*apply from: '(\S+)'/s.exec(buildScript)!;

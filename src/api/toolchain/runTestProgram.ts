@@ -1,8 +1,8 @@
 import { UserError } from '@/lib/errors';
-import { encodeUtf8 } from '@/lib/utf8';
 
 import type { System } from '../System';
 import { runInStagingDirectory } from '../workspace/staging';
+import { writeTestPackage } from './testPackage';
 
 type TestProgramSystem = Pick<System, 'directories' | 'fileSystem' | 'processRunner'>;
 
@@ -12,17 +12,8 @@ const TIMEOUT_MS = 180_000;
 const EXPECTED_OUTPUT = 'Hello from Peacrab';
 
 const PACKAGE_FILES = {
-  // The workspace table keeps cargo from looking for one in a parent directory.
-  'Cargo.toml': '[package]\nname = "check"\nversion = "0.1.0"\nedition = "2021"\n\n[workspace]\n',
   'src/main.rs': `fn main() {\n    println!("${EXPECTED_OUTPUT}");\n}\n`,
 };
-
-async function writePackage({ fileSystem }: TestProgramSystem, directory: string): Promise<void> {
-  await fileSystem.createDirectory(`${directory}/src`);
-  for (const [path, text] of Object.entries(PACKAGE_FILES)) {
-    await fileSystem.writeFileAtomically(`${directory}/${path}`, encodeUtf8(text));
-  }
-}
 
 async function runPackage(
   { processRunner }: TestProgramSystem,
@@ -46,7 +37,7 @@ async function runPackage(
 /** Proves that cargo, rustc and the linker start on this device, and that their output runs. */
 export function runTestProgram(system: TestProgramSystem, abortSignal: AbortSignal): Promise<void> {
   return runInStagingDirectory(system, async (directory) => {
-    await writePackage(system, directory);
+    await writeTestPackage(system.fileSystem, directory, PACKAGE_FILES);
     try {
       await runPackage(system, directory, abortSignal);
     } catch (error) {

@@ -17,7 +17,7 @@ import type { System } from '../System';
 import { detectProjectKind } from './detectProjectKind';
 
 /** A project that is complete in a staging directory and not yet in the workspace. */
-export interface StagedProject extends Pick<Project, 'name' | 'source' | 'remoteUrl'> {
+export interface StagedProject extends Pick<Project, 'name' | 'source' | 'remoteUrl' | 'copiedAt'> {
   directory: string;
 }
 

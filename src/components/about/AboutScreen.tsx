@@ -14,6 +14,7 @@ import { Text } from '../ui/Text';
 import { AppIdentity } from './AppIdentity';
 import { AsyncContent } from './AsyncContent';
 import { HelpSection } from './HelpSection';
+import { TroubleshootingSection } from './TroubleshootingSection';
 
 const APP_LICENSES = [
   { name: 'React Native, Expo, CodeMirror, xterm.js', license: 'MIT' },
@@ -62,6 +63,7 @@ export function AboutScreen(): ReactNode {
                 />
               )}
             </Section>
+            <TroubleshootingSection />
             <HelpSection />
             <Section title="Licenses">
               {isBundled && (

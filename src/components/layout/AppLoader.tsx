@@ -3,16 +3,33 @@ import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 
 import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { APP_VERSION } from '@/lib/appVersion';
+import { formatErrorChain } from '@/lib/errorReport';
+import { describeError } from '@/lib/errors';
 import { DEFAULT_SETTINGS } from '@/lib/model/settings';
 import type { AppRuntime } from '@/stores/startApp';
 import { FONT_ASSETS } from '@/theme/fontAssets';
 
 import { AppRoot, type AppRootProps } from './AppRoot';
+import { ErrorBoundary } from './ErrorBoundary';
 import { ErrorScreen } from './ErrorScreen';
 import { ThemeProvider } from './ThemeProvider';
 
 interface AppLoaderProps extends Omit<AppRootProps, 'runtime'> {
   getRuntime: () => Promise<AppRuntime>;
+}
+
+function renderStartFailure(error: unknown, retry: () => void): ReactNode {
+  return (
+    <ThemeProvider themeName={DEFAULT_SETTINGS.themeName} mode={DEFAULT_SETTINGS.mode}>
+      <ErrorScreen
+        message={`Peacrab could not start. ${describeError(error)}`}
+        reportText={`Peacrab ${APP_VERSION}\n\n${formatErrorChain(error)}`}
+        actionLabel="Retry"
+        onAction={retry}
+      />
+    </ThemeProvider>
+  );
 }
 
 /** Keeps the splash screen up until the fonts and the stores have loaded. */
@@ -26,10 +43,10 @@ export function AppLoader({ getRuntime, ...rootProps }: AppLoaderProps): ReactNo
   }, [isLoading]);
 
   if (isLoading) return null;
-  if (runtime.status === 'loaded') return <AppRoot runtime={runtime.value} {...rootProps} />;
+  if (runtime.status === 'failed') return renderStartFailure(runtime.error, runtime.reloadValue);
   return (
-    <ThemeProvider themeName={DEFAULT_SETTINGS.themeName} mode={DEFAULT_SETTINGS.mode}>
-      <ErrorScreen error={runtime.error} retry={runtime.reloadValue} />
-    </ThemeProvider>
+    <ErrorBoundary renderFallback={renderStartFailure}>
+      <AppRoot runtime={runtime.value} {...rootProps} />
+    </ErrorBoundary>
   );
 }

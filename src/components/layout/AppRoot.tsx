@@ -6,6 +6,7 @@ import type { Services } from '@/services/Services';
 import type { AppRuntime } from '@/stores/startApp';
 
 import { ThemeProvider } from './ThemeProvider';
+import { UncaughtErrorHost } from './UncaughtErrorHost';
 
 export interface AppRootProps extends Pick<Services, 'KeyboardInput' | 'softKeyboard'> {
   runtime: AppRuntime;
@@ -34,6 +35,7 @@ export function AppRoot({ runtime, routes, KeyboardInput, softKeyboard }: AppRoo
     <AppContext value={app}>
       <SettingsThemeProvider>
         <ExpoRoot context={routes} />
+        <UncaughtErrorHost />
       </SettingsThemeProvider>
     </AppContext>
   );

@@ -1,20 +1,53 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
-import { describeError } from '@/lib/errors';
+import { ERROR_REPORT_NOTE, ReportSection } from '../about/ReportSection';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
 
-import { ErrorState } from '../ui/ErrorState';
-
-/** The props of an expo-router error boundary. */
 interface ErrorScreenProps {
-  error: unknown;
-  retry: () => unknown;
+  message: string;
+  reportText: string;
+  actionLabel: string;
+  onAction: () => void;
 }
 
-export function ErrorScreen({ error, retry }: ErrorScreenProps): ReactNode {
+/** Needs no store, route or `AppFrame`, since the error can be in any of them. */
+export function ErrorScreen({
+  message,
+  reportText,
+  actionLabel,
+  onAction,
+}: ErrorScreenProps): ReactNode {
   return (
     <View className="flex-1 bg-background">
-      <ErrorState title="Something went wrong" message={describeError(error)} onRetry={retry} />
+      <SafeAreaProvider>
+        <SafeAreaView style={{ flex: 1 }}>
+          <View className="min-h-13 justify-center border-b border-border px-4">
+            <Text role="heading" variant="title">
+              Something went wrong
+            </Text>
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="w-full max-w-2xl self-center py-4"
+          >
+            <View className="px-4">
+              <Notice tone="error" message={message} />
+            </View>
+            <ReportSection reportText={reportText} note={ERROR_REPORT_NOTE} />
+          </ScrollView>
+          <View className="border-t border-border p-3">
+            <Button
+              label={actionLabel}
+              className="w-full max-w-2xl self-center"
+              onPress={onAction}
+            />
+          </View>
+        </SafeAreaView>
+      </SafeAreaProvider>
     </View>
   );
 }

@@ -27,6 +27,7 @@ const BUILD_STATUSES: Record<BuildStatus, { label: string; tone: Tone; icon?: Ic
 interface ProjectRowProps {
   project: Project;
   isActive: boolean;
+  hasUniqueWork: boolean;
   nowMs: number;
   onOpen: () => void;
   onOpenMenu: (event: GestureResponderEvent) => void;
@@ -35,6 +36,7 @@ interface ProjectRowProps {
 export function ProjectRow({
   project,
   isActive,
+  hasUniqueWork,
   nowMs,
   onOpen,
   onOpenMenu,
@@ -51,6 +53,7 @@ export function ProjectRow({
       <Pressable
         role="button"
         aria-label={`${project.name}, ${kind.label}, ${status.label}`}
+        accessibilityHint={hasUniqueWork ? 'Has work with no backup' : undefined}
         className="flex-1 flex-row items-center gap-3 py-3 pl-4 active:opacity-60"
         onPress={onOpen}
         onLongPress={(event) => {
@@ -60,12 +63,13 @@ export function ProjectRow({
       >
         <Icon icon={kind.icon} tone={isActive ? 'accent' : 'mutedForeground'} />
         <View className="flex-1 gap-0.5">
-          <View className="flex-row items-center gap-2">
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
             <Text variant="header" numberOfLines={1} className="shrink">
               {project.name}
             </Text>
             <Badge label={kind.label} />
             {!project.isTrusted && <Badge label="Not trusted" tone="warning" />}
+            {hasUniqueWork && <Badge label="No backup" tone="warning" />}
           </View>
           <View className="flex-row items-center gap-1">
             <Text variant="caption" tone="mutedForeground" numberOfLines={1} className="flex-1">

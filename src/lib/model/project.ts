@@ -10,6 +10,8 @@ export const projectSchema = z.object({
   remoteUrl: z.string().optional(),
   createdAt: z.iso.datetime(),
   lastOpenedAt: z.iso.datetime(),
+  /** When a copy outside the app last had everything: at a clone, an import or a save to storage. */
+  copiedAt: z.iso.datetime().optional(),
   lastBuildStatus: z.enum(['none', 'building', 'success', 'failed']),
   depsFetched: z.boolean(),
   /** No cargo, git or language server command runs in a project until this is true. */

@@ -9,6 +9,7 @@ import { requireForegroundModule } from '@modules/toolchain/src/ForegroundModule
 
 import type { DeviceService } from '../DeviceService';
 import { subscribeToLowMemory } from './lowMemory';
+import { type ErrorGlobals, interceptUncaughtErrors } from './uncaughtErrors';
 
 const HEADLESS_TASK_KEY = 'PeacrabForegroundTask';
 
@@ -41,6 +42,7 @@ export function createAndroidDeviceService(): DeviceService {
     isBatterySaverOn: () => device.isBatterySaverOn(),
     isScreenOn: () => device.isScreenOn(),
     onLowMemory: (listener) => subscribeToLowMemory(device, listener),
+    onUncaughtError: interceptUncaughtErrors(globalThis as unknown as ErrorGlobals),
     requestNotificationPermission,
     startForegroundService: (text) => foreground.startService(text, HEADLESS_TASK_KEY),
     renewWakeLock: (timeoutMs) => foreground.renewWakeLock(timeoutMs),

@@ -17,6 +17,7 @@ import { getRelativePath } from '@/lib/paths';
 
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
+import type { ProjectsStore } from '../projects/ProjectsState';
 import { chooseDestination } from './chooseDestination';
 import type { TransferStore } from './transferStore';
 
@@ -36,6 +37,8 @@ export type ExportStore = StoreApi<ExportState>;
 
 interface ExportItem {
   name: string;
+  /** The project of which the item is a whole copy. */
+  projectId?: string;
   /** Resolves to the path to copy. It may write a file at `temporaryPath`. */
   prepareSource: (temporaryPath: string, context: TransferContext) => Promise<string>;
 }
@@ -55,11 +58,13 @@ function formatPathList(paths: readonly string[]): string {
 export function createExportStore({
   system,
   feedback,
+  projects,
   openFiles,
   transfer,
 }: {
   system: System;
   feedback: FeedbackStore;
+  projects: ProjectsStore;
   openFiles: OpenFilesStore;
   transfer: TransferStore;
 }): ExportStore {
@@ -100,6 +105,7 @@ export function createExportStore({
   function createZipItem(project: Project): ExportItem {
     return {
       name: `${project.name}.zip`,
+      projectId: project.id,
       async prepareSource(zipPath, context) {
         const directory = await prepareDirectory(project);
         const plan = await planProjectZip(system, directory);
@@ -122,6 +128,7 @@ export function createExportStore({
   function createDirectoryItem(project: Project): ExportItem {
     return {
       name: project.name,
+      projectId: project.id,
       async prepareSource() {
         const directory = await prepareDirectory(project);
         if ((await system.fileSystem.getFileInfo(`${directory}/${CARGO_MANIFEST_NAME}`)) === null) {
@@ -133,13 +140,18 @@ export function createExportStore({
   }
 
   function saveItem(
-    { name, prepareSource }: ExportItem,
+    { name, projectId, prepareSource }: ExportItem,
     destination: SaveDestination,
     context: TransferContext,
   ): Promise<string> {
     return runInStagingDirectory(system, async (stagingDirectory) => {
+      // Saving after `copiedAt` would look like a change that the copy lacks.
+      if (projectId !== undefined) await openFiles.getState().saveProjectFiles(projectId);
+      const copiedAt = new Date().toISOString();
       const path = await prepareSource(`${stagingDirectory}/${name}`, context);
-      return saveToStorage(system, { path, name }, destination, context);
+      const savedName = await saveToStorage(system, { path, name }, destination, context);
+      if (projectId !== undefined) await projects.getState().updateProject(projectId, { copiedAt });
+      return savedName;
     });
   }
 

@@ -55,7 +55,8 @@ export function createImportStore({
         ...transferNotices,
       ];
       if (abortSignal.aborted) return null;
-      const project = await projects.getState().addProject(stagedProject);
+      const copiedAt = new Date().toISOString();
+      const project = await projects.getState().addProject({ ...stagedProject, copiedAt });
       set({ noticesByProjectId: { ...get().noticesByProjectId, [project.id]: notices } });
       return project;
     }

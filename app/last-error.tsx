@@ -1,0 +1,1 @@
+export { LastErrorScreen as default } from '@/components/about/LastErrorScreen';

@@ -1,0 +1,36 @@
+import type { Command, CommandResult } from '../../process/ProcessRunner';
+import type { System } from '../../System';
+
+export type PhoneCheckSystem = Pick<
+  System,
+  'device' | 'directories' | 'fileSystem' | 'processRunner'
+>;
+
+/**
+ * A test of something that Android, its vendor or its kernel can deny. It runs only the app's own
+ * programs, and its errors hold nothing of the user's, because they are copied into bug reports.
+ */
+export interface PhoneCheck {
+  title: string;
+  /** What the user can do when it fails. */
+  remedy: string;
+  timeoutMs: number;
+  /** Rejects when it fails. The message of a `UserError` replaces `remedy`. */
+  runCheck: (system: PhoneCheckSystem, abortSignal: AbortSignal) => Promise<void>;
+}
+
+export type PhoneCheckResult =
+  { status: 'passed'; durationMs: number } | { status: 'failed'; remedy: string; details: string };
+
+export const REINSTALL_REMEDY =
+  'Choose Reinstall tools in About. If that does not help, send the report to the developers.';
+
+export function assertCommandOutput(
+  { program }: Pick<Command, 'program'>,
+  { exitCode, stdout, stderr }: CommandResult,
+  expectedOutput: string,
+): void {
+  if (exitCode !== 0 || !stdout.includes(expectedOutput)) {
+    throw new Error(`${program} failed: exitCode=${exitCode}\n${stderr}${stdout}`);
+  }
+}

@@ -1,0 +1,84 @@
+import { decodeUtf8, encodeUtf8 } from '@/lib/utf8';
+
+import type { RunningProcess, StreamOptions } from '../../process/ProcessRunner';
+import {
+  assertCommandOutput,
+  type PhoneCheck,
+  type PhoneCheckSystem,
+  REINSTALL_REMEDY,
+} from './PhoneCheck';
+
+/** These programs end at once, but a phone can be busy with a build. */
+const TIMEOUT_MS = 30_000;
+
+const PTY_SIZE = { columnCount: 46, rowCount: 17 };
+const SIGINT_EXIT_CODE = 130;
+
+export const PROGRAM_CHECK: PhoneCheck = {
+  title: 'Start a program',
+  remedy: `Peacrab cannot start its tools. On GrapheneOS, first allow “Dynamic code loading via storage” in its app info. ${REINSTALL_REMEDY}`,
+  timeoutMs: TIMEOUT_MS,
+  async runCheck({ directories, processRunner }, abortSignal) {
+    const command = { program: 'rustc', args: ['--version'], cwd: directories.data, abortSignal };
+    assertCommandOutput(command, await processRunner.runCommand(command), 'rustc 1.');
+  },
+};
+
+export const PTY_CHECK: PhoneCheck = {
+  title: 'Open a terminal',
+  remedy:
+    'The terminal and Run cannot work. Restart the phone and check again. If that does not help, send the report to the developers.',
+  timeoutMs: TIMEOUT_MS,
+  async runCheck({ directories, processRunner }, abortSignal) {
+    const command = { program: 'stty', args: ['size'], cwd: directories.data, abortSignal };
+    let stdout = '';
+    const child = await processRunner.startProcess(command, {
+      pty: PTY_SIZE,
+      onStdout: (bytes) => (stdout += decodeUtf8(bytes)),
+    });
+    const exitCode = await child.exitCode;
+    const expectedOutput = `${PTY_SIZE.rowCount} ${PTY_SIZE.columnCount}`;
+    assertCommandOutput(command, { exitCode, stdout, stderr: '' }, expectedOutput);
+  },
+};
+
+async function assertInterruptible(
+  { directories, processRunner }: PhoneCheckSystem,
+  abortSignal: AbortSignal,
+  options: StreamOptions,
+  interruptProcess: (child: RunningProcess) => void,
+): Promise<void> {
+  const command = { program: 'cat', args: [], cwd: directories.data, abortSignal };
+  // A pty echoes the line once, even before cat runs.
+  const readyPattern = options.pty ? /ready\s+ready/ : /ready/;
+  let output = '';
+  const child = await processRunner.startProcess(command, {
+    ...options,
+    onStdout(bytes, sourceProcess) {
+      output += decodeUtf8(bytes);
+      if (!readyPattern.test(output)) return;
+      output = '';
+      interruptProcess(sourceProcess);
+    },
+  });
+  child.write(encodeUtf8('ready\n'));
+  const exitCode = await child.exitCode;
+  if (exitCode !== SIGINT_EXIT_CODE) {
+    throw new Error(
+      `SIGINT did not end cat: hasPty=${String('pty' in options)} status=${exitCode}`,
+    );
+  }
+}
+
+export const SIGNAL_CHECK: PhoneCheck = {
+  title: 'Stop a program',
+  remedy:
+    'Stop and Ctrl-C do not interrupt programs on this phone. To end one, close its terminal session. Send the report to the developers.',
+  timeoutMs: TIMEOUT_MS,
+  async runCheck(system, abortSignal) {
+    await assertInterruptible(system, abortSignal, {}, (child) => child.stopProcess());
+    await assertInterruptible(system, abortSignal, { pty: PTY_SIZE }, (child) => {
+      child.write(encodeUtf8('\x03'));
+    });
+  },
+};

@@ -1,0 +1,59 @@
+import { delay } from 'es-toolkit';
+
+import { UserError } from '@/lib/errors';
+import { encodeUtf8 } from '@/lib/utf8';
+
+import type { PhoneCheck, PhoneCheckSystem } from './PhoneCheck';
+
+/** Vendors' battery managers freeze or kill an app within seconds of the screen turning off. */
+const REQUIRED_SCREEN_OFF_MS = 60_000;
+
+/** How long the user has to turn the screen off. */
+const SCREEN_ON_TIMEOUT_MS = 120_000;
+
+const PING_INTERVAL_MS = 1_000;
+
+/** A longer silence means that the app or its child was frozen, or the CPU suspended. */
+const MAX_SILENCE_MS = 15_000;
+
+/** Exchanges a line with `cat` each second, as the app reads the output of a build. */
+async function pingWhileScreenIsOff(
+  { device, directories, processRunner }: PhoneCheckSystem,
+  abortSignal: AbortSignal,
+): Promise<void> {
+  const startTimeMs = Date.now();
+  let lastReplyTimeMs = startTimeMs;
+  let lastScreenOnTimeMs = startTimeMs;
+  const child = await processRunner.startProcess(
+    { program: 'cat', args: [], cwd: directories.data },
+    { onStdout: () => (lastReplyTimeMs = Date.now()) },
+  );
+  try {
+    while (lastReplyTimeMs - lastScreenOnTimeMs < REQUIRED_SCREEN_OFF_MS) {
+      // A reply that arrives after a freeze must not hide it.
+      const previousReplyTimeMs = lastReplyTimeMs;
+      child.write(encodeUtf8('ping\n'));
+      const pingInterval = delay(PING_INTERVAL_MS, { signal: abortSignal });
+      const exitCode = await Promise.race([child.exitCode, pingInterval]);
+      if (exitCode !== undefined) throw new Error(`cat ended: exitCode=${exitCode}`);
+
+      if (await device.isScreenOn()) lastScreenOnTimeMs = Date.now();
+      const silenceMs = Date.now() - previousReplyTimeMs;
+      if (silenceMs > MAX_SILENCE_MS) throw new Error(`cat was paused: silenceMs=${silenceMs}`);
+      if (lastScreenOnTimeMs - startTimeMs > SCREEN_ON_TIMEOUT_MS) {
+        throw new UserError('The screen was not off for a whole minute. Start the check again.');
+      }
+    }
+  } finally {
+    child.killProcess();
+  }
+}
+
+export const SCREEN_OFF_CHECK: PhoneCheck = {
+  title: 'Run with the screen off',
+  remedy:
+    'Android pauses builds while the screen is off. Set battery use to Unrestricted in Peacrab’s app info, and exempt Peacrab from the phone’s own battery manager.',
+  // The check ends itself. Until then this must not fire, even after a long freeze.
+  timeoutMs: 60 * 60_000,
+  runCheck: pingWhileScreenIsOff,
+};

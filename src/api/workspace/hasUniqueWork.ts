@@ -1,0 +1,56 @@
+import { getProjectDirectory } from '@/lib/appDirectories';
+import type { Project } from '@/lib/model/project';
+
+import { openRepository, type RepositorySystem } from '../git/Repository';
+
+/** Tools write these on their own, so a change in them is not the user's work. */
+const GENERATED_PATH_ARGS = [
+  '-path',
+  './target',
+  '-o',
+  '-name',
+  '.git',
+  '-o',
+  '-name',
+  'Cargo.lock',
+];
+
+/** The glob matches the stash, and unlike its name is no error when there is none. */
+const LOCAL_REF_ARGS = ['HEAD', '--branches', '--glob=refs/stash*'];
+
+/** Compares status change times, since a moved or extracted file keeps its modification time. */
+async function isUnchangedSinceCopy(system: RepositorySystem, project: Project): Promise<boolean> {
+  if (project.copiedAt === undefined) return false;
+  const changedFileArgs = ['!', '-type', 'd', '-newerct', project.copiedAt, '-print', '-quit'];
+  const { exitCode, stdout } = await system.processRunner.runCommand({
+    program: 'find',
+    args: ['.', '(', ...GENERATED_PATH_ARGS, ')', '-prune', '-o', ...changedFileArgs],
+    cwd: getProjectDirectory(system.directories, project),
+  });
+  return exitCode === 0 && stdout === '';
+}
+
+async function isFullyPushed(system: RepositorySystem, project: Project): Promise<boolean> {
+  const { getFileKind, runGit } = openRepository(system, project);
+  if (!project.isTrusted || (await getFileKind('.git/refs/remotes')) === null) return false;
+  const localCommit = await runGit([
+    'rev-list',
+    '-1',
+    ...LOCAL_REF_ARGS,
+    '--not',
+    '--remotes',
+    '--',
+  ]);
+  if (localCommit !== '') return false;
+  return (await runGit(['status', '--porcelain', '--untracked-files=normal'])) === '';
+}
+
+/**
+ * Whether uninstalling could lose work: no copy outside the app is current, and no Git remote has
+ * everything. It is true when that cannot be determined. A project with neither a copy nor a remote
+ * starts no process.
+ */
+export async function hasUniqueWork(system: RepositorySystem, project: Project): Promise<boolean> {
+  if (await isUnchangedSinceCopy(system, project).catch(() => false)) return false;
+  return !(await isFullyPushed(system, project).catch(() => false));
+}

@@ -1,0 +1,48 @@
+import { noop } from 'es-toolkit';
+
+import { createEmitter, type Unsubscribe } from '@/lib/emitter';
+
+type ErrorListener = (error: unknown) => void;
+
+/** The globals through which React Native and Hermes report errors. */
+export interface ErrorGlobals {
+  ErrorUtils: { setGlobalHandler: (handler: ErrorListener) => void };
+  HermesInternal?: {
+    enablePromiseRejectionTracker?: (options: {
+      allRejections: boolean;
+      onUnhandled: (id: number, error: unknown) => void;
+      onHandled: () => void;
+    }) => void;
+  };
+}
+
+/**
+ * Replaces React Native's handling, which in a release build closes the app on an exception and
+ * ignores a rejection. Returns the function that subscribes to both.
+ */
+export function interceptUncaughtErrors({
+  ErrorUtils,
+  HermesInternal,
+}: ErrorGlobals): (listener: ErrorListener) => Unsubscribe {
+  const uncaughtErrors = createEmitter<unknown>();
+  /** What was thrown while the app was starting, or null once a listener has got it. */
+  let earlyErrors: unknown[] | null = [];
+
+  function reportError(error: unknown): void {
+    earlyErrors?.push(error);
+    uncaughtErrors.emitEvent(error);
+  }
+
+  ErrorUtils.setGlobalHandler(reportError);
+  HermesInternal?.enablePromiseRejectionTracker?.({
+    allRejections: true,
+    onUnhandled: (_id, error) => reportError(error),
+    onHandled: noop,
+  });
+
+  return (listener) => {
+    for (const error of earlyErrors ?? []) listener(error);
+    earlyErrors = null;
+    return uncaughtErrors.subscribe(listener);
+  };
+}
