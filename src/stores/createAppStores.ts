@@ -97,7 +97,14 @@ export async function createAppStores(system: System): Promise<AppStores> {
     builds,
     terminal,
   });
-  const storage = createStorageStore({ system, feedback, projects, dependencies, builds });
+  const storage = createStorageStore({
+    system,
+    feedback,
+    projects,
+    dependencies,
+    builds,
+    terminal,
+  });
 
   const git = createGitStore({ system, projects });
   const transfer = createTransferStore({ system });

@@ -68,7 +68,7 @@ export function defineBuildOutputTests(createServices: () => Promise<StandInServ
     );
 
     await expect(stores.storage.getState().deleteBuildOutput(project)).rejects.toThrow(
-      '“hello” is building in a terminal',
+      'A terminal is running a command in “hello”',
     );
   });
 }

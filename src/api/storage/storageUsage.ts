@@ -1,3 +1,5 @@
+import { filterAsync } from 'es-toolkit';
+
 import { type AppDirectories, getProjectDirectory, getRunLogDirectory } from '@/lib/appDirectories';
 import type { Project } from '@/lib/model/project';
 
@@ -41,6 +43,19 @@ export async function listBuildOutputPaths(system: System, project: Project): Pr
   return (await findBuildOutput(system, directory)).map((path) => `${directory}/${path}`);
 }
 
+/** An empty directory is left out, because `du` gives it a size. */
+function listRunLogDirectories(
+  { directories, fileSystem }: System,
+  projects: readonly Project[],
+): Promise<string[]> {
+  return filterAsync(
+    projects.map(({ id }) => getRunLogDirectory(directories, id)),
+    async (directory) =>
+      (await fileSystem.getFileInfo(directory)) !== null &&
+      (await fileSystem.listDirectory(directory)).length > 0,
+  );
+}
+
 /** Measures one directory at a time, to stay within Android's limit on child processes. */
 export async function measureStorageUsage(
   system: System,
@@ -60,9 +75,7 @@ export async function measureStorageUsage(
     toolchainBytes: bundle?.manifest.archive.unpackedSizeBytes ?? null,
     dependencyCacheBytes: await measurePaths(getDependencyCachePaths(system.directories)),
     analysisCacheBytes: await measurePaths(await listEvictableCaches(system, openProjectId)),
-    runLogBytes: await measurePaths(
-      projects.map(({ id }) => getRunLogDirectory(system.directories, id)),
-    ),
+    runLogBytes: await measurePaths(await listRunLogDirectories(system, projects)),
     buildOutputs,
   };
 }

@@ -18,7 +18,8 @@ const CLEAR_CACHE_LABEL = 'Clear dependency cache';
 
 function UsageRows({ usage, onChange }: { usage: StorageUsage; onChange: () => void }): ReactNode {
   const { feedback, storage } = useApp().stores;
-  const { clearAnalysisCaches, clearDependencyCache, deleteBuildOutput } = storage.getState();
+  const { clearAnalysisCaches, clearDependencyCache, deleteBuildOutput, deleteRunLogs } =
+    storage.getState();
   const [busyLabel, setBusyLabel] = useState<string | null>(null);
 
   async function freeStorage(label: string, deleteFiles: () => Promise<void>): Promise<void> {
@@ -73,6 +74,7 @@ function UsageRows({ usage, onChange }: { usage: StorageUsage; onChange: () => v
         <Row
           title="Run logs"
           subtitle={`${formatBytes(usage.runLogBytes)} of output from earlier runs`}
+          trailing={renderDeleteButton('Delete run logs', deleteRunLogs)}
         />
       )}
       <Row

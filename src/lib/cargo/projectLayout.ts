@@ -4,8 +4,8 @@ export const DEFAULT_TARGET_DIRECTORY_NAME = 'target';
 /** Cargo writes this into a target directory that it creates, but not into one that existed. */
 const CACHE_TAG_NAME = 'CACHEDIR.TAG';
 
-/** Cargo writes this into each profile's directory, such as `debug`, and holds it during a build. */
-export const BUILD_LOCK_NAME = '.cargo-lock';
+/** Cargo writes this into each profile's directory, such as `debug`. */
+const BUILD_LOCK_NAME = '.cargo-lock';
 
 /** A directory without one of these is never build output. */
 export const BUILD_MARKER_NAMES = [CACHE_TAG_NAME, BUILD_LOCK_NAME];

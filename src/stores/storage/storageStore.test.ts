@@ -32,6 +32,17 @@ test('refuses to delete the build output of a running program', async () => {
   await expect(storage.deleteBuildOutput(project)).rejects.toThrow('Stop the running');
 });
 
+test('lists the run logs until they are deleted', async () => {
+  const fixture = await createFixture();
+  const { storage } = fixture;
+  await fixture.runToEnd();
+  expect((await storage.measureUsage()).runLogBytes).toBeGreaterThan(0);
+
+  await Promise.all([storage.deleteRunLogs(), answerDialog(fixture, 'confirm')]);
+
+  expect((await storage.measureUsage()).runLogBytes).toBe(0);
+});
+
 test('keeps installed programs when the dependency cache is cleared', async () => {
   const fixture = await createFixture();
   const { fileSystem } = fixture.services;

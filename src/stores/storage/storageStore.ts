@@ -2,7 +2,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { deleteAtomically } from '@/api/storage/deleteAtomically';
 import { evictCachesIfStorageIsLow, listEvictableCaches } from '@/api/storage/evictCaches';
-import { findBuildingProject } from '@/api/storage/findBuildingProject';
 import {
   getDependencyCachePaths,
   listBuildOutputPaths,
@@ -10,22 +9,27 @@ import {
   type StorageUsage,
 } from '@/api/storage/storageUsage';
 import type { System } from '@/api/System';
+import { getProjectDirectory } from '@/lib/appDirectories';
 import { UserError } from '@/lib/errors';
 import { isRunActive } from '@/lib/model/buildRun';
 import type { Project } from '@/lib/model/project';
+import { isSameOrInside } from '@/lib/paths';
 
 import { type BuildsStore, listProjectRuns } from '../builds/BuildsState';
 import type { DependenciesStore } from '../cargo/dependenciesStore';
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { ProjectsStore } from '../projects/ProjectsState';
+import type { TerminalStore } from '../terminal/terminalStore';
 
-/** Each action that deletes rejects with a `UserError` while a run could be using the files. */
+/** An action rejects with a `UserError` while a run or a terminal could be using the files. */
 interface StorageState {
   measureUsage: () => Promise<StorageUsage>;
   /** Asks first, because the crates cannot be restored offline. */
   clearDependencyCache: () => Promise<void>;
   clearAnalysisCaches: () => Promise<void>;
   deleteBuildOutput: (project: Project) => Promise<void>;
+  /** Asks first, because a run's output cannot be restored. An active run keeps its log. */
+  deleteRunLogs: () => Promise<void>;
 }
 
 export type StorageStore = StoreApi<StorageState>;
@@ -36,34 +40,35 @@ export function createStorageStore({
   projects,
   dependencies,
   builds,
+  terminal,
 }: {
   system: System;
   feedback: FeedbackStore;
   projects: ProjectsStore;
   dependencies: DependenciesStore;
   builds: BuildsStore;
+  terminal: TerminalStore;
 }): StorageStore {
-  function assertNoActiveRun(affectedProjects: readonly Project[]): void {
-    const project = affectedProjects.find(({ id }) =>
-      listProjectRuns(builds.getState(), id).some(isRunActive),
-    );
-    if (project)
+  function assertIdle(project: Project): void {
+    if (listProjectRuns(builds.getState(), project.id).some(isRunActive)) {
       throw new UserError(`Stop the running build or program of “${project.name}” first.`);
+    }
+    const directory = getProjectDirectory(system.directories, project);
+    const busySessions = terminal.getState().sessions.filter(({ isBusy }) => isBusy);
+    if (
+      busySessions.some(
+        ({ projectId, cwd }) => projectId === project.id || isSameOrInside(cwd, directory),
+      )
+    ) {
+      throw new UserError(`A terminal is running a command in “${project.name}”. Stop it first.`);
+    }
   }
 
   /** Preempts the downloads, checks and background builds that could be using `paths`. */
-  function deleteCargoFiles(paths: string[], affectedProjects: readonly Project[]): Promise<void> {
+  function deleteCargoFiles(paths: string[]): Promise<void> {
     return system.cargoScheduler.runTask(
       { projectId: null, priority: 'user', cause: 'Storage to delete files' },
-      async () => {
-        const project = await findBuildingProject(system, affectedProjects);
-        if (project) {
-          throw new UserError(
-            `“${project.name}” is building in a terminal. Wait, or stop it there.`,
-          );
-        }
-        await deleteAtomically(system, paths);
-      },
+      () => deleteAtomically(system, paths),
     );
   }
 
@@ -86,10 +91,10 @@ export function createStorageStore({
       });
       if (!isConfirmed) return;
       const allProjects = projects.getState().projects;
-      assertNoActiveRun(allProjects);
+      allProjects.forEach(assertIdle);
 
       await dependencies.getState().stopOperations();
-      await deleteCargoFiles(getDependencyCachePaths(system.directories), allProjects);
+      await deleteCargoFiles(getDependencyCachePaths(system.directories));
       for (const { id } of allProjects) {
         dependencies.getState().recordStatus(id, 'missing');
       }
@@ -101,8 +106,21 @@ export function createStorageStore({
     },
 
     async deleteBuildOutput(project) {
-      assertNoActiveRun([project]);
-      await deleteCargoFiles(await listBuildOutputPaths(system, project), [project]);
+      assertIdle(project);
+      await deleteCargoFiles(await listBuildOutputPaths(system, project));
+    },
+
+    async deleteRunLogs() {
+      const isConfirmed = await feedback.getState().requestConfirmation({
+        title: 'Delete the run logs?',
+        message: 'The earlier runs of every project, and their output, will be deleted.',
+        confirmLabel: 'Delete logs',
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      for (const { id } of projects.getState().projects) {
+        await builds.getState().deleteEndedRuns(id);
+      }
     },
   }));
 }
