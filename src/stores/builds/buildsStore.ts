@@ -196,6 +196,7 @@ export async function createBuildsStore({
     const request = { runId: run.id, project, job, recorder: history.startRecording(run) };
     const releaseTask = system.foregroundTasks.holdTask({
       label: `Building or running ${project.name}`,
+      canIdle: true,
       onStopRequest: () => void stopProjectRuns(project.id),
     });
     jobsByRunId.set(run.id, job);
