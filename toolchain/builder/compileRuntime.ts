@@ -49,6 +49,8 @@ export async function compileRuntime(sysroot: Sysroot, outputDirectory: string):
     `-DLIBRARY_DIRECTORY="${getLibraryDirectory(sysroot.architecture)}"`,
     `-DPRELOAD_LIBRARY_PATH="${PRELOAD_LIBRARY_PATH}"`,
     '-Wl,-z,initfirst',
+    // Its own calls, some between vfork and execve, must not reach the overlay library.
+    '-Wl,-Bsymbolic-functions',
   ]);
   const overlayPath = join(outputDirectory, OVERLAY_LIBRARY_PATH);
   await compileComponent(sysroot, 'overlay', overlayPath, INTERPOSER_FLAGS);

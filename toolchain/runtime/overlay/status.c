@@ -1,5 +1,5 @@
 // Each function first asks about the caller's path, which validates it and tells a symlink that is
-// not to be followed. A file that is missing on disk stays missing.
+// not to be followed. A file that is missing on disk stays missing, and each keeps its mode.
 
 #include <fcntl.h>
 #include <sys/stat.h>
@@ -14,7 +14,10 @@ static int get_status(int directory_fd, const char *path, struct stat *status, i
   struct overlay_lookup lookup;
   look_up_file(directory_fd, path, &lookup);
   if (lookup.path != path) {
-    return NEXT(fstatat)(directory_fd, lookup.path, status, flags);
+    mode_t mode = status->st_mode;
+    result = NEXT(fstatat)(directory_fd, lookup.path, status, flags);
+    status->st_mode = mode;
+    return result;
   }
   status->st_mtim = get_reported_mtime(lookup.canonical_path, status->st_mtim, status->st_ctim);
   return 0;
@@ -59,7 +62,10 @@ INTERPOSE int statx(int directory_fd, const char *path, int flags, unsigned mask
   struct overlay_lookup lookup;
   look_up_file(directory_fd, path, &lookup);
   if (lookup.path != path) {
-    return NEXT(statx)(directory_fd, lookup.path, flags, mask, status);
+    mode_t mode = status->stx_mode;
+    result = NEXT(statx)(directory_fd, lookup.path, flags, mask, status);
+    status->stx_mode = mode;
+    return result;
   }
   struct timespec mtime =
       get_reported_mtime(lookup.canonical_path, convert_timestamp(status->stx_mtime),
