@@ -4,6 +4,7 @@ import { createCheckScheduler } from '@/api/lsp/check/CheckScheduler';
 import { createCheckWatchdog } from '@/api/lsp/check/CheckWatchdog';
 import { OutdatedCheckError } from '@/api/lsp/check/runCargoCheck';
 import { createDisposableStore } from '@/lib/DisposableStore';
+import { convertPathToUri } from '@/lib/language/fileUri';
 import type { Diagnostic } from '@/lib/model/diagnostic';
 
 import type { OpenFileEvent } from '../openFiles/OpenFilesStore';
@@ -25,9 +26,11 @@ export function trackCompilerDiagnostics(session: DiagnosticsSession): () => Pro
   const { projectId } = project;
   const scheduler = createCheckScheduler(runCheck);
   const watchdog = createCheckWatchdog();
+  const urisSavedDuringCheck = new Set<string>();
 
-  function checkBuffers({ jobCount, abortSignal }: CargoLease): Promise<Diagnostic[]> {
+  async function checkBuffers({ jobCount, abortSignal }: CargoLease): Promise<Diagnostic[]> {
     scheduler.clearRequests();
+    urisSavedDuringCheck.clear();
     watchdog.beginCheck();
     collection.beginCheck();
     const unsavedFiles = selectProjectFiles(openFiles.getState(), projectId).filter(
@@ -35,7 +38,10 @@ export function trackCompilerDiagnostics(session: DiagnosticsSession): () => Pro
     );
     const onStallChange = (checkError: unknown): void => session.setState({ checkError });
     const options = { project, jobCount, abortSignal, watchdog, onStallChange };
-    return checkProject(system, options, unsavedFiles);
+    const diagnostics = await checkProject(system, options, unsavedFiles);
+    // Of a file that was not in the overlay, the compiler may have read either version.
+    for (const { path } of unsavedFiles) urisSavedDuringCheck.delete(convertPathToUri(path));
+    return diagnostics.filter(({ fileUri }) => !urisSavedDuringCheck.has(fileUri));
   }
 
   async function runCheck(abortSignal: AbortSignal): Promise<void> {
@@ -71,6 +77,7 @@ export function trackCompilerDiagnostics(session: DiagnosticsSession): () => Pro
 
   function handleFileEvent(event: OpenFileEvent): void {
     if (event.file.projectId !== projectId) return;
+    if (event.type === 'saved') urisSavedDuringCheck.add(convertPathToUri(event.file.path));
     if (outdatesCheck(event, project.projectDirectory)) requestCheck(event.file.path);
   }
 
