@@ -9,18 +9,18 @@ async function startLoading() {
   registerCleanup(jest.useRealTimers);
   const device = createSimulatedDevice();
   const scheduler = createCargoScheduler(device, device.state.totalMemoryBytes);
-  const onRestartRequired = jest.fn();
+  const listener = { onRestartRequired: jest.fn(), onStallChange: jest.fn(), onTimeout: jest.fn() };
   const jobCount = scheduler.getJobCount('a');
-  const monitor = createIndexingMonitor(scheduler, { projectId: 'a', jobCount, onRestartRequired });
+  const monitor = createIndexingMonitor(scheduler, { projectId: 'a', jobCount, ...listener });
   monitor.setLoading(true);
   await jest.advanceTimersByTimeAsync(0);
   return {
     scheduler,
     monitor,
-    onRestartRequired,
+    ...listener,
     acquireLease: (priority: CargoRequest['priority']) =>
       scheduler.acquireLease({ projectId: 'a', priority, cause: priority }),
-    async compileFor(durationMs: number) {
+    compileFor: async (durationMs: number) => {
       monitor.setCompiling(true);
       await jest.advanceTimersByTimeAsync(durationMs);
       monitor.setCompiling(false);
@@ -76,4 +76,30 @@ test('reports a server that started with more jobs than are now allowed', async 
   await fixture.compileFor(COMPILATION_GRACE_PERIOD_MS);
 
   expect(fixture.onRestartRequired).toHaveBeenCalled();
+});
+
+test('requires a restart after a change of a macro, also when other crates finish meanwhile', async () => {
+  const { monitor, compileFor, onRestartRequired } = await startLoading();
+  monitor.setCompiling(true);
+
+  monitor.recordCompileTimeChange();
+  await compileFor(COMPILATION_GRACE_PERIOD_MS);
+
+  expect(onRestartRequired).toHaveBeenCalled();
+});
+
+test('reports a compilation that finishes no crate, until it does', async () => {
+  const { compileFor, onStallChange } = await startLoading();
+
+  await compileFor(5 * 60_000);
+
+  expect(onStallChange.mock.calls).toEqual([[true], [false]]);
+});
+
+test('gives up a compilation that never ends', async () => {
+  const { compileFor, onTimeout } = await startLoading();
+
+  await compileFor(30 * 60_000);
+
+  expect(onTimeout).toHaveBeenCalled();
 });

@@ -25,11 +25,12 @@ export function onFileScanEnd(connection: lsp.MessageConnection, listener: () =>
   });
 }
 
+/** `listener` is also called with true for each crate that has been compiled. */
 export function onCompilationChange(
   connection: lsp.MessageConnection,
   listener: (isCompiling: boolean) => void,
 ): void {
   connection.onProgress(lsp.WorkDoneProgress.type, COMPILATION_TOKEN, ({ kind }) => {
-    if (kind !== 'report') listener(kind === 'begin');
+    listener(kind !== 'end');
   });
 }

@@ -18,12 +18,16 @@ import { createTaskGroup } from '@/lib/TaskGroup';
 import type { DependenciesStore } from '../cargo/dependenciesStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import type { LanguageServerState, LanguageServerStore } from './LanguageServerState';
+import { recoverFromEndlessLoops } from './recoverFromEndlessLoops';
 import { synchronizeDocuments } from './synchronizeDocuments';
 import { trackSemanticColors } from './trackSemanticColors';
 import { listUnsavedSources, watchSimdUse } from './watchSimdUse';
 
 /** The server's own message blames `linkedProjects`, a setting that the user cannot see. */
 const LOAD_FAILURE_MESSAGE = 'Code intelligence cannot load this project. Check Cargo.toml.';
+
+const STALL_MESSAGE =
+  'Indexing is not getting past one crate. Look for an endless loop in a build script or a macro.';
 
 interface LanguageServerDependencies {
   system: System;
@@ -71,12 +75,15 @@ export function createLanguageServerStore({
       projectId,
       jobCount,
       onRestartRequired: () => startServer({ ...options, waitsForLease: true }),
+      onStallChange: (isStalled) => store.setState({ statusMessage: isStalled ? STALL_MESSAGE : null }),
+      onTimeout() {
+        void servers.cancelTasks();
+        store.setState({ status: 'stopped', statusMessage: STALL_MESSAGE });
+      },
     });
     const disposables = createDisposableStore(
       indexing,
-      openFiles.getState().onFileEvent(({ type, file }) => {
-        if (type === 'saved' && file.path.endsWith('/build.rs')) indexing.recordBuildScriptChange();
-      }),
+      recoverFromEndlessLoops({ system, openFiles, languageServer: store, indexing }, project),
     );
 
     async function getScope(): Promise<AnalysisScope> {
