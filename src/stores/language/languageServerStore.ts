@@ -75,7 +75,8 @@ export function createLanguageServerStore({
       projectId,
       jobCount,
       onRestartRequired: () => startServer({ ...options, waitsForLease: true }),
-      onStallChange: (isStalled) => store.setState({ statusMessage: isStalled ? STALL_MESSAGE : null }),
+      onStallChange: (isStalled) =>
+        store.setState({ statusMessage: isStalled ? STALL_MESSAGE : null }),
       onTimeout() {
         void servers.cancelTasks();
         store.setState({ status: 'stopped', statusMessage: STALL_MESSAGE });

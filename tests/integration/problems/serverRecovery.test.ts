@@ -32,22 +32,27 @@ test.each([
       'Cargo.toml': formatDemoManifest('[workspace]\n[build-dependencies]\nmacros.path = "macros"'),
       'build.rs': formatMain('macros::value!()'),
       'src/main.rs': formatMain('1'),
-    } as Record<string, string>,
+    },
   },
-])('recovers from an endless macro that is corrected while the server $phase', async ({ programName, files }) => {
-  const pidDirectory = await createTemporaryDirectory();
-  const session = await createProblemsSession(await createTestHostServices(), {
-    ...MACRO_PROJECT_FILES,
-    ...files,
-    [MACRO_PATH]: formatEndlessMacro(pidDirectory),
-  });
-  await session.stores.settings.getState().updateSettings({ autoSaveDelaySec: 1 });
-  session.stores.session.getState().reportScreenChange({ isEditor: true });
-  await waitUntil(() => existsSync(`${pidDirectory}/${programName}`));
+])(
+  'recovers from an endless macro that is corrected while the server $phase',
+  async ({ programName, files }) => {
+    const pidDirectory = await createTemporaryDirectory();
+    const session = await createProblemsSession(await createTestHostServices(), {
+      ...MACRO_PROJECT_FILES,
+      ...files,
+      [MACRO_PATH]: formatEndlessMacro(pidDirectory),
+    });
+    await session.stores.settings.getState().updateSettings({ autoSaveDelaySec: 1 });
+    session.stores.session.getState().reportScreenChange({ isEditor: true });
+    await waitUntil(() => existsSync(`${pidDirectory}/${programName}`));
 
-  await session.setText(MACRO_PROJECT_FILES[MACRO_PATH], MACRO_PATH);
+    await session.setText(MACRO_PROJECT_FILES[MACRO_PATH], MACRO_PATH);
 
-  await waitUntil(() => !readdirSync(`${pidDirectory}/${programName}`).map(Number).some(isProcessAlive));
-  await session.waitForStatus('ready');
-  expect(await session.listProblems()).toEqual([]);
-});
+    await waitUntil(
+      () => !readdirSync(`${pidDirectory}/${programName}`).map(Number).some(isProcessAlive),
+    );
+    await session.waitForStatus('ready');
+    expect(await session.listProblems()).toEqual([]);
+  },
+);

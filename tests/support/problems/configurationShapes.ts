@@ -3,10 +3,19 @@ import type { RunConfiguration } from '@/lib/cargo/runConfiguration';
 import { waitUntil } from '../waitUntil';
 import type { ProjectShape } from './defineAgreementTests';
 import type { ProblemsSession } from './problemsSession';
-import { createLibraryFiles, EMPTY_MAIN, formatDemoManifest, formatMain, INVALID_FUNCTION } from './sources';
+import {
+  createLibraryFiles,
+  EMPTY_MAIN,
+  formatDemoManifest,
+  formatMain,
+  INVALID_FUNCTION,
+} from './sources';
 
 /** Changes Run target, and resolves when the analysis has taken that up. */
-async function configureRun({ stores, project }: ProblemsSession, changes: Partial<RunConfiguration>) {
+async function configureRun(
+  { stores, project }: ProblemsSession,
+  changes: Partial<RunConfiguration>,
+) {
   const oldProject = stores.languageServer.getState().project;
   await stores.runTargets.getState().updateConfiguration(project.id, changes);
   await waitUntil(() => ![null, oldProject].includes(stores.languageServer.getState().project));
@@ -27,7 +36,9 @@ export const CONFIGURATION_SHAPES: ProjectShape[] = [
   {
     name: 'an error in the chosen binary, which has required-features',
     files: {
-      'Cargo.toml': formatDemoManifest('[features]\ncli = []\n[[bin]]\nname = "tool"\nrequired-features = ["cli"]'),
+      'Cargo.toml': formatDemoManifest(
+        '[features]\ncli = []\n[[bin]]\nname = "tool"\nrequired-features = ["cli"]',
+      ),
       'src/bin/tool.rs': formatMain('"a"'),
     },
     changeProject: (session) => configureRun(session, { target: { kind: 'bin', name: 'tool' } }),
@@ -44,7 +55,9 @@ export const CONFIGURATION_SHAPES: ProjectShape[] = [
   {
     name: 'a broken crate behind default features that Run turns off',
     files: {
-      'Cargo.toml': formatDemoManifest('[features]\ndefault = ["geo"]\n[dependencies]\ngeo = { path = "geo", optional = true }'),
+      'Cargo.toml': formatDemoManifest(
+        '[features]\ndefault = ["geo"]\n[dependencies]\ngeo = { path = "geo", optional = true }',
+      ),
       ...createLibraryFiles('geo', 'geo', INVALID_FUNCTION),
     },
     changeProject: (session) => configureRun(session, { usesDefaultFeatures: false }),
