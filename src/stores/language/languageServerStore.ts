@@ -26,6 +26,9 @@ import { listUnsavedSources, watchSimdUse } from './watchSimdUse';
 /** The server's own message blames `linkedProjects`, a setting that the user cannot see. */
 const LOAD_FAILURE_MESSAGE = 'Code intelligence cannot load this project. Check Cargo.toml.';
 
+/** The server's own message quotes all of cargo's output, whose cause the check reports. */
+const DEPENDENCY_FAILURE_MESSAGE = 'Code intelligence cannot load the dependencies in Cargo.toml.';
+
 const STALL_MESSAGE =
   'Indexing is not getting past one crate. Look for an endless loop in a build script or a macro.';
 
@@ -39,6 +42,12 @@ interface StartOptions {
   usesFullScope?: boolean;
   /** The last server was ended while it compiled, so this one starts when it may compile. */
   waitsForLease?: boolean;
+}
+
+function describeStatus({ health, message }: ServerStatus): string | null {
+  if (health === 'error') return LOAD_FAILURE_MESSAGE;
+  if (message?.startsWith('Failed to read Cargo metadata')) return DEPENDENCY_FAILURE_MESSAGE;
+  return message ?? null;
 }
 
 export function createLanguageServerStore({
@@ -101,11 +110,11 @@ export function createLanguageServerStore({
       store.setState({ client });
     }
 
-    function handleStatus({ health, quiescent, message }: ServerStatus): void {
-      indexing.setLoading(!quiescent);
+    function handleStatus(serverStatus: ServerStatus): void {
+      indexing.setLoading(!serverStatus.quiescent);
       store.setState({
-        status: quiescent ? 'ready' : 'indexing',
-        statusMessage: health === 'error' ? LOAD_FAILURE_MESSAGE : (message ?? null),
+        status: serverStatus.quiescent ? 'ready' : 'indexing',
+        statusMessage: describeStatus(serverStatus),
       });
     }
 

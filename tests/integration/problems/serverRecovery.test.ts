@@ -23,7 +23,7 @@ function formatEndlessMacro(pidDirectory: string) {
     loop { std::thread::park() }`);
 }
 
-test.each([
+test.each<{ phase: string; programName: string; files: Record<string, string> }>([
   { phase: 'expands it', programName: 'rust-analyzer-proc-macro-srv', files: {} },
   {
     phase: 'compiles a build script that uses it',
