@@ -1,8 +1,10 @@
 import { copyFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import type { DisposableStore } from '@/lib/DisposableStore';
+
 import { createSimulatedDocuments } from '../documents/simulatedDocuments';
-import type { ProcessTable } from '../ProcessTable';
+import { createProcessTable, type ProcessTable } from '../ProcessTable';
 import { createSimulatedDevice } from '../simulatedDevice';
 import type { StandInServices } from '../StandInServices';
 import { createHostFileSystemService } from './services/hostFileSystemService';
@@ -27,4 +29,14 @@ export function createHostServices(
     documents: createSimulatedDocuments(fileSystem, dataDirectory, copyFile),
     packaging: createHostPackagingService(toolchain),
   };
+}
+
+/** The services of one page of the preview, whose processes end with `disposables`. */
+export function createPageServices(
+  dataDirectory: string,
+  disposables: DisposableStore,
+): StandInServices {
+  const processTable = createProcessTable();
+  disposables.add(processTable.killAllProcesses);
+  return createHostServices(dataDirectory, processTable);
 }

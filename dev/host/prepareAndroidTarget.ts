@@ -19,8 +19,7 @@ import {
   type AndroidTargetOptions,
   buildAndroidTarget,
 } from '@toolchain/android/buildAndroidTarget';
-
-import { ensureCacheEntry } from './ensureCacheEntry';
+import { ensureCacheEntry } from '@toolchain/builder/ensureCacheEntry';
 
 const CACHE_DIRECTORY = join(__dirname, '../../.cache/android-target');
 const BUILDER_DIRECTORY = join(__dirname, '../../toolchain/android');

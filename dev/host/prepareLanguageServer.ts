@@ -8,9 +8,8 @@ import { promisify } from 'node:util';
 import { uniq } from 'es-toolkit';
 
 import type { Environment } from '@/services/ProcessService';
+import { ensureCacheEntry } from '@toolchain/builder/ensureCacheEntry';
 import { writeStdSources } from '@toolchain/stdSources/writeStdSources';
-
-import { ensureCacheEntry } from './ensureCacheEntry';
 
 const REPOSITORY_DIRECTORY = realpathSync(join(__dirname, '../..'));
 const CACHE_DIRECTORY = join(REPOSITORY_DIRECTORY, '.cache/language-server');

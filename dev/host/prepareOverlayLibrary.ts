@@ -7,8 +7,7 @@ import { promisify } from 'node:util';
 import { hasErrorCode } from '@/lib/errors';
 import { INTERPOSER_FLAGS, RUNTIME_DIRECTORY } from '@toolchain/builder/compileRuntime';
 import { listCSourceFiles } from '@toolchain/builder/crossCompiler';
-
-import { ensureCacheEntry } from './ensureCacheEntry';
+import { ensureCacheEntry } from '@toolchain/builder/ensureCacheEntry';
 
 export const OVERLAY_LIBRARY_NAME = 'libpeacrab-overlay.so';
 

@@ -6,25 +6,30 @@ import type { AddressInfo, Socket } from 'node:net';
 import { createProxyServer } from 'httpxy';
 import { type WebSocket, WebSocketServer } from 'ws';
 
+import { createDisposableStore, type DisposableStore } from '@/lib/DisposableStore';
 import type { SystemServices } from '@/services/Services';
 
-import { createProcessTable, type ProcessTable } from '../ProcessTable';
-import { SERVICES_PATH, TOKEN_PATH } from './rpc/protocol';
+import { SERVICES_PATH } from './rpc/protocol';
 import { serveConnection } from './rpc/serveConnection';
 
 /** Any other Host header means that a foreign name was pointed at loopback (DNS rebinding). */
 const LOOPBACK_HOST_PATTERN = /^(localhost|127\.0\.0\.1)(:\d+)?$/;
+
+const COOKIE_ATTRIBUTES = `Path=${SERVICES_PATH}; HttpOnly; SameSite=Strict`;
+
+/** Called for each page that connects. `disposables` is released when the page disconnects. */
+export type ServicesFactory = (disposables: DisposableStore) => SystemServices;
 
 interface DevHostOptions {
   /** 0 picks a free port. */
   port: number;
   /** Receives every request that is not for the dev host itself. */
   bundlerUrl: string;
-  /** Called for each page that connects. Its processes end when it disconnects. */
-  createServices: (processTable: ProcessTable) => SystemServices;
+  createServices: ServicesFactory;
 }
 
 interface DevHost {
+  /** Holds the token, which only the account that started the host may learn. */
   url: string;
   stopHost: () => void;
 }
@@ -38,32 +43,37 @@ function hasOwnOrigin(request: IncomingMessage): boolean {
   return hasLoopbackHost(request) && origin === `http://${host}`;
 }
 
+/** A browser shares cookies among ports, so each host names its own. */
+function formatCookie({ socket }: IncomingMessage, token: string): string {
+  return `peacrab-token-${String(socket.localPort)}=${token}`;
+}
+
 /**
  * Serves the preview and its services on loopback. The services start arbitrary processes, so they
- * need this server's own origin and a token, which the same-origin policy keeps from other pages.
+ * need this server's own origin, against other pages, and a token, against other accounts.
  */
 export async function startDevHost(options: DevHostOptions): Promise<DevHost> {
   const token = randomUUID();
   const bundlerProxy = createProxyServer({ target: options.bundlerUrl });
   const socketServer = new WebSocketServer({ noServer: true });
-  const processTables = new Set<ProcessTable>();
+  const connections = new Set<DisposableStore>();
 
   function acceptConnection(socket: WebSocket): void {
-    const processTable = createProcessTable();
-    processTables.add(processTable);
-    socket.on('close', () => {
-      processTable.killAllProcesses();
-      processTables.delete(processTable);
-    });
-    serveConnection(socket, options.createServices(processTable));
+    const disposables = createDisposableStore(() => connections.delete(disposables));
+    connections.add(disposables);
+    socket.on('close', disposables.dispose);
+    serveConnection(socket, options.createServices(disposables));
   }
 
   function handleRequest(request: IncomingMessage, response: ServerResponse): void {
+    const { pathname, searchParams } = new URL(request.url ?? '/', 'http://localhost');
     if (!hasLoopbackHost(request)) {
       response.writeHead(403).end();
-    } else if (request.url === TOKEN_PATH) {
-      response.writeHead(200, { 'Content-Type': 'application/json', 'Cache-Control': 'no-store' });
-      response.end(JSON.stringify({ token }));
+    } else if (searchParams.get('token') === token) {
+      searchParams.delete('token');
+      response.setHeader('Set-Cookie', `${formatCookie(request, token)}; ${COOKIE_ATTRIBUTES}`);
+      const query = searchParams.size > 0 ? `?${searchParams.toString()}` : '';
+      response.writeHead(303, { Location: pathname + query }).end();
     } else {
       bundlerProxy.web(request, response).catch(() => response.destroy());
     }
@@ -75,7 +85,7 @@ export async function startDevHost(options: DevHostOptions): Promise<DevHost> {
       socket.end('HTTP/1.1 403 Forbidden\r\n\r\n');
     } else if (url.pathname !== SERVICES_PATH) {
       bundlerProxy.ws(request, socket, {}, head).catch(() => socket.destroy());
-    } else if (url.searchParams.get('token') !== token) {
+    } else if (!request.headers.cookie?.split('; ').includes(formatCookie(request, token))) {
       socket.end('HTTP/1.1 401 Unauthorized\r\n\r\n');
     } else {
       socketServer.handleUpgrade(request, socket, head, acceptConnection);
@@ -86,9 +96,9 @@ export async function startDevHost(options: DevHostOptions): Promise<DevHost> {
   await once(server.listen(options.port, '127.0.0.1'), 'listening');
 
   return {
-    url: `http://localhost:${(server.address() as AddressInfo).port}`,
+    url: `http://localhost:${(server.address() as AddressInfo).port}/?token=${token}`,
     stopHost() {
-      for (const processTable of processTables) processTable.killAllProcesses();
+      for (const connection of connections) connection.dispose();
       for (const socket of socketServer.clients) socket.terminate();
       server.close().closeAllConnections();
     },

@@ -1,37 +1,41 @@
 import { once } from 'node:events';
-import { get, type IncomingMessage } from 'node:http';
+import { createServer, get, type IncomingMessage } from 'node:http';
 
 import { WebSocket } from 'ws';
 
-import { createHostServices } from '@dev/host/createHostServices';
-import {
-  decodeHostMessage,
-  encodeMessage,
-  SERVICES_PATH,
-  TOKEN_PATH,
-} from '@dev/host/rpc/protocol';
+import { createPageServices } from '@dev/host/createHostServices';
+import { decodeHostMessage, encodeMessage, SERVICES_PATH } from '@dev/host/rpc/protocol';
 import { startDevHost } from '@dev/host/startDevHost';
 
 import { registerCleanup } from '../support/cleanup';
 import { isProcessAlive } from '../support/isProcessAlive';
+import { listenOnLoopback } from '../support/loopbackServer';
 import { createTemporaryDirectory } from '../support/temporaryDirectory';
 import { waitUntil } from '../support/waitUntil';
 
-async function startTestHost() {
-  const dataDirectory = await createTemporaryDirectory();
-  const { url: localhostUrl, stopHost } = await startDevHost({
-    port: 0,
-    bundlerUrl: 'http://bundler.invalid',
-    createServices: (processTable) => createHostServices(dataDirectory, processTable),
-  });
-  registerCleanup(stopHost);
-  const url = localhostUrl.replace('localhost', '127.0.0.1');
-  const { token } = (await (await fetch(url + TOKEN_PATH)).json()) as { token: string };
-  return { url, origin: url, token, stopHost };
+async function sendRequest(url: string, headers: Record<string, string> = {}) {
+  const [response] = (await once(get(url, { headers }), 'response')) as [IncomingMessage];
+  return response.resume();
 }
 
-async function openSocket({ url, origin, token }: { url: string; origin?: string; token: string }) {
-  const socket = new WebSocket(`${url}${SERVICES_PATH}?token=${token}`, { origin });
+async function startTestHost() {
+  const dataDirectory = await createTemporaryDirectory();
+  const bundler = createServer((_request, response) => response.end('page'));
+  const { url, stopHost } = await startDevHost({
+    port: 0,
+    bundlerUrl: `http://${await listenOnLoopback(bundler)}`,
+    createServices: (disposables) => createPageServices(dataDirectory, disposables),
+  });
+  registerCleanup(stopHost);
+  const printedUrl = url.replace('localhost', '127.0.0.1');
+  const { origin } = new URL(printedUrl);
+  const cookie = (await sendRequest(printedUrl)).headers['set-cookie']![0]!.split(';')[0]!;
+  return { printedUrl, socketUrl: origin + SERVICES_PATH, origin, cookie, stopHost };
+}
+
+async function openSocket(options: { socketUrl: string; origin?: string; cookie: string }) {
+  const { socketUrl, origin, cookie } = options;
+  const socket = new WebSocket(socketUrl, { origin, headers: { cookie } });
   await once(socket, 'open');
   return socket;
 }
@@ -50,18 +54,36 @@ test('starts a process for its own origin and token', async () => {
 });
 
 test('refuses a wrong token', async () => {
-  await expect(openSocket({ ...(await startTestHost()), token: 'wrong' })).rejects.toThrow('401');
+  const host = await startTestHost();
+
+  await expect(openSocket({ ...host, cookie: `${host.cookie}0` })).rejects.toThrow('401');
+});
+
+test('moves the token from the address into a cookie', async () => {
+  const { printedUrl } = await startTestHost();
+
+  const { headers } = await sendRequest(`${printedUrl}&keyboard`);
+
+  expect(headers).toMatchObject({
+    location: '/?keyboard=',
+    'set-cookie': [expect.stringContaining('HttpOnly')],
+  });
+});
+
+test.each(['/', '/?token=wrong'])('sets no cookie for %s', async (path) => {
+  const { origin } = await startTestHost();
+
+  expect((await sendRequest(origin + path)).headers['set-cookie']).toBeUndefined();
 });
 
 test.each(['http://other.example', undefined])('refuses the origin %s', async (origin) => {
   await expect(openSocket({ ...(await startTestHost()), origin })).rejects.toThrow('403');
 });
 
-test('withholds the token from a request for another host name', async () => {
-  const { url } = await startTestHost();
+test('refuses a request for another host name', async () => {
+  const { printedUrl } = await startTestHost();
 
-  const request = get(url + TOKEN_PATH, { headers: { host: 'other.example' } });
-  const [response] = (await once(request, 'response')) as [IncomingMessage];
+  const response = await sendRequest(printedUrl, { host: 'other.example' });
 
   expect(response.statusCode).toBe(403);
 });

@@ -1,9 +1,6 @@
 import type { Environment } from '@/services/ProcessService';
-import {
-  INSTALL_TIMEOUT_MS,
-  shareHostCertificates,
-  startLocalMachine,
-} from '@tests/support/sandbox/localMachine';
+import { shareHostCertificates } from '@dev/bundled/hostCertificates';
+import { INSTALL_TIMEOUT_MS, startLocalMachine } from '@tests/support/sandbox/localMachine';
 import { openSandbox, type Sandbox } from '@tests/support/sandbox/Sandbox';
 
 let sandbox: Sandbox;
@@ -13,7 +10,7 @@ let env: Environment;
 beforeAll(async () => {
   sandbox = await openSandbox(await startLocalMachine());
   cwd = await sandbox.copyFixture('published-crates');
-  env = await shareHostCertificates(sandbox.machine);
+  env = await shareHostCertificates(sandbox.machine.dataDirectory);
   await sandbox.runScript('cargo build --locked', { cwd, env });
 }, INSTALL_TIMEOUT_MS);
 

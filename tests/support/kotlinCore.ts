@@ -4,7 +4,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import { delimiter, join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 
-import { ensureCacheEntry } from '@dev/host/ensureCacheEntry';
+import { ensureCacheEntry } from '@toolchain/builder/ensureCacheEntry';
 
 const runProgram = promisify(execFile);
 

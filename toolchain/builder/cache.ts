@@ -3,8 +3,7 @@ import { statSync } from 'node:fs';
 import { readdir, rm, stat, utimes } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 
-import { ensureCacheEntry } from '@dev/host/ensureCacheEntry';
-
+import { ensureCacheEntry } from './ensureCacheEntry';
 import { hashFile, listTree } from './fileTree';
 
 export const PROJECT_DIRECTORY = resolve(__dirname, '../..');

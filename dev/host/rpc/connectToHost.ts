@@ -8,10 +8,10 @@ import {
   type HostMessage,
   type ServiceName,
   SERVICES_PATH,
-  TOKEN_PATH,
 } from './protocol';
 
-const DISCONNECTED_MESSAGE = 'The dev host is not connected. Run npm run dev and reload the page.';
+const DISCONNECTED_MESSAGE =
+  'The dev host is not connected. Run npm run dev and open the whole address that it prints.';
 
 type Listener = (...args: unknown[]) => void;
 
@@ -20,9 +20,8 @@ interface PendingCall {
   reject: (error: Error) => void;
 }
 
-async function openSocket(): Promise<WebSocket> {
-  const { token } = (await (await fetch(TOKEN_PATH)).json()) as { token: string };
-  const socket = new WebSocket(`ws://${window.location.host}${SERVICES_PATH}?token=${token}`);
+function openSocket(): Promise<WebSocket> {
+  const socket = new WebSocket(`ws://${window.location.host}${SERVICES_PATH}`);
   socket.binaryType = 'arraybuffer';
   return new Promise((resolve, reject) => {
     socket.onopen = () => resolve(socket);

@@ -2,7 +2,6 @@ import { decode, encode } from '@msgpack/msgpack';
 
 import type { SystemServices } from '@/services/Services';
 
-export const TOKEN_PATH = '/dev-host/token';
 export const SERVICES_PATH = '/dev-host/services';
 
 export type ServiceName = keyof SystemServices;

@@ -6,7 +6,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { noop } from 'es-toolkit';
 
 import { type AppRuntime, startApp } from '@/stores/startApp';
-import { createHostServices } from '@dev/host/createHostServices';
+import { createHostServices, createPageServices } from '@dev/host/createHostServices';
 import { startDevHost } from '@dev/host/startDevHost';
 import { createProcessTable } from '@dev/ProcessTable';
 import { createSimulatedDevice, type SimulatedDevice } from '@dev/simulatedDevice';
@@ -28,7 +28,10 @@ export const test = baseTest.extend<{ peacrab: Peacrab }>({
     const host = await startDevHost({
       port: 0,
       bundlerUrl: String(process.env.PEACRAB_BUNDLER_URL),
-      createServices: (table) => ({ ...createHostServices(dataDirectory, table), device }),
+      createServices: (disposables) => ({
+        ...createPageServices(dataDirectory, disposables),
+        device,
+      }),
     });
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
@@ -46,7 +49,8 @@ export const test = baseTest.extend<{ peacrab: Peacrab }>({
         return fixture;
       },
       async openApp(path = '/') {
-        await page.goto(`${host.url}${path}?keyboard`);
+        const { origin, search } = new URL(host.url);
+        await page.goto(`${origin}${path}${search}&keyboard`);
       },
     });
 

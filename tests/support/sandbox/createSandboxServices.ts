@@ -2,12 +2,13 @@ import { join } from 'node:path';
 
 import { OVERLAY_LIBRARY_PATH, STD_SOURCE_PATH } from '@/lib/runtime/layout';
 import { createAndroidProcessService } from '@/services/android/androidProcessService';
+import { shareHostCertificates } from '@dev/bundled/hostCertificates';
 import { createHostServices } from '@dev/host/createHostServices';
 import { createProcessTable } from '@dev/ProcessTable';
 import type { StandInServices } from '@dev/StandInServices';
 
 import { prepareBaseEnvironment } from './baseEnvironment';
-import { shareHostCertificates, startLocalMachine } from './localMachine';
+import { startLocalMachine } from './localMachine';
 
 /**
  * The dev host's services, except that processes are the archive's tools, started by the phone's
@@ -20,7 +21,7 @@ export async function createSandboxServices(): Promise<StandInServices> {
     dataDirectory,
     baseEnvironment: {
       ...(await prepareBaseEnvironment(machine)),
-      ...(await shareHostCertificates(machine)),
+      ...(await shareHostCertificates(machine.dataDirectory)),
     },
     stdSourceDirectory: join(layout.rootDirectory, STD_SOURCE_PATH),
     overlayLibrary: join(layout.rootDirectory, OVERLAY_LIBRARY_PATH),

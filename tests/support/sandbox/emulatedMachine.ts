@@ -5,11 +5,11 @@ import { join } from 'node:path';
 import { join as joinShellWords } from 'shlex';
 
 import type { Environment } from '@/services/ProcessService';
+import { createNodeProcessModule } from '@dev/bundled/nodeProcessModule';
 import { findFreePort } from '@dev/findFreePort';
 import { runProgram } from '@toolchain/builder/runProgram';
 
 import { registerCleanup } from '../cleanup';
-import { createNodeProcessModule } from '../nodeProcessModule';
 import { createTemporaryDirectory } from '../temporaryDirectory';
 import { waitUntil } from '../waitUntil';
 import { buildGuestSystem, writeDiskImage } from './guestImages';

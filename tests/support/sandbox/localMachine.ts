@@ -1,13 +1,13 @@
-import { copyFile, mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { once } from 'es-toolkit';
 
+import { createNodeProcessModule } from '@dev/bundled/nodeProcessModule';
 import { HOST_ARCHITECTURE } from '@toolchain/builder/crossCompiler';
 import { linkTrees } from '@toolchain/builder/fileTree';
 
 import { registerCleanup } from '../cleanup';
-import { createNodeProcessModule } from '../nodeProcessModule';
 import {
   describeInstallation,
   installToolchain,
@@ -59,11 +59,4 @@ export async function startLocalMachine({ hasPrivateToolchain = false } = {}) {
     processModule,
     forwardPort: () => Promise.resolve(),
   } satisfies SandboxMachine;
-}
-
-/** Returns the variable that makes cargo trust what this computer trusts, such as a registry mirror. */
-export async function shareHostCertificates({ dataDirectory }: SandboxMachine) {
-  const bundlePath = join(dataDirectory, 'host-certificates.crt');
-  await copyFile('/etc/ssl/certs/ca-certificates.crt', bundlePath);
-  return { CARGO_HTTP_CAINFO: bundlePath };
 }

@@ -36,29 +36,38 @@ export function createNodeProcessModule(
   wrapArgv: (argv: readonly string[]) => readonly string[],
 ): NodeProcessModule {
   const children = new Map<number, Child>();
+  let lastHandle = 0;
+
+  function getChild(handle: number): Child {
+    const child = children.get(handle);
+    if (child === undefined) throw new Error(`Unknown process: handle=${handle}`);
+    return child;
+  }
 
   return {
     async startProcess(argv, environment) {
-      const [program, ...args] = wrapArgv(argv);
-      const child = spawn(program!, args, { env: environment as NodeJS.ProcessEnv });
+      const [program = '', ...args] = wrapArgv(argv);
+      const child = spawn(program, args, { env: environment as NodeJS.ProcessEnv });
       await once(child, 'spawn');
       // A process may exit without reading its input, which fails the write with EPIPE.
       child.stdin.on('error', noop);
-      children.set(child.pid!, {
+      children.set(++lastHandle, {
         stdin: child.stdin,
         stdoutChunks: iterateChunks(child.stdout),
         stderrChunks: iterateChunks(child.stderr),
         exitCode: once(child, 'exit').then(
-          () => child.exitCode ?? SIGNAL_EXIT_CODE_BASE + constants.signals[child.signalCode!],
+          () =>
+            child.exitCode ??
+            SIGNAL_EXIT_CODE_BASE + constants.signals[child.signalCode ?? 'SIGKILL'],
         ),
       });
-      return child.pid!;
+      return lastHandle;
     },
-    readStdout: (handle) => readChunk(children.get(handle)!.stdoutChunks),
-    readStderr: (handle) => readChunk(children.get(handle)!.stderrChunks),
+    readStdout: (handle) => readChunk(getChild(handle).stdoutChunks),
+    readStderr: (handle) => readChunk(getChild(handle).stderrChunks),
     writeStdin: (handle, bytes) => children.get(handle)?.stdin.write(bytes),
     async waitForExit(handle) {
-      const exitCode = await children.get(handle)!.exitCode;
+      const exitCode = await getChild(handle).exitCode;
       children.delete(handle);
       return exitCode;
     },
