@@ -16,13 +16,12 @@ const SCAN_DELAY_MS = 800;
 /** Scanning a longer file would hold up the next keystroke for more than 100 ms. */
 const MAX_SCANNED_LENGTH = 300_000;
 
-function runTestItem(stores: AppStores, fileId: string, { kind, testPaths }: TestItem): void {
+function runTestItem(stores: AppStores, fileId: string, { kind, itemPath }: TestItem): void {
   const file = stores.openFiles.getState().files[fileId];
   const project = file && findProject(stores.projects.getState(), file.projectId);
   if (!project) return;
   const { runTests } = stores.runTargets.getState();
-  const selection = { filePath: file.path, testPaths, isSingleTest: kind === 'function' };
-  void runTests(project, selection).then(showRunOutput);
+  void runTests(project, { kind, filePath: file.path, itemPath }).then(showRunOutput);
 }
 
 function createTestMarkers(stores: AppStores, file: OpenFile): GutterMarker[] {

@@ -7,6 +7,8 @@ export interface RunCargoOptions {
   env?: Environment;
   /** Called when the build has succeeded, unless everything was up to date. */
   onCompiled?: (durationMs: number) => void;
+  /** Limits `cargo test` to the tests whose names start with it. */
+  modulePrefix?: string;
   onTestResult?: () => void;
 }
 

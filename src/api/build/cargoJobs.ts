@@ -16,29 +16,24 @@ import {
   planRun,
   selectProjectPackage,
 } from '@/lib/cargo/runTarget';
-import { getTestSelectionArgs, type TestSelection } from '@/lib/cargo/testTargets';
 import type { CargoWorkspace } from '@/lib/cargo/workspace';
-import { UserError } from '@/lib/errors';
 import type { PackagingService } from '@/services/PackagingService';
 
 import type { Compilation } from './BackgroundBuilder';
 import type { BuildContext, BuildJob, RunCargoOptions } from './BuildJob';
 
-export type CargoSubcommand = 'build' | 'test' | 'clippy';
+export type CargoSubcommand = 'build' | 'clippy';
 
 const AMBIGUOUS_TARGET_NOTE =
   'This project has several programs. To start another, open its file or choose Run target.\n';
 
-const NO_TEST_MESSAGE =
-  'No test ran. Check that a “mod” line declares this file, and that the test’s features are on.';
-
 /** The two commands are independent, and both delay the first output. */
-async function prepareWorkspace(context: BuildContext): Promise<CargoWorkspace> {
+export async function prepareWorkspace(context: BuildContext): Promise<CargoWorkspace> {
   const [workspace] = await Promise.all([context.readWorkspace(), context.ensureDependencies()]);
   return workspace;
 }
 
-async function runResolvedCommand(
+export async function runResolvedCommand(
   context: BuildContext,
   args: string[],
   options: RunCargoOptions,
@@ -79,7 +74,6 @@ export function createRunJob(
 }
 
 function getSubcommandArgs(subcommand: CargoSubcommand, compileTarget: string | null): string[] {
-  if (subcommand === 'test') return ['--no-fail-fast'];
   if (compileTarget !== null) return ['--lib'];
   return subcommand === 'clippy' ? ['--all-targets'] : [];
 }
@@ -96,8 +90,7 @@ export function createSubcommandJob(
       workspace,
       configuration.packageName,
     );
-    // Tests have to run here, so they are never compiled for another target.
-    const compileTarget = subcommand === 'test' ? null : getCompileTarget(context.project);
+    const compileTarget = getCompileTarget(context.project);
     const build = resolveBuildConfiguration(
       configuration,
       { workspace, cargoPackage },
@@ -114,23 +107,6 @@ export function createSubcommandJob(
     });
   }
   return { command: `cargo ${subcommand}`, runJob };
-}
-
-export function createTestSelectionJob(
-  selection: TestSelection,
-  configuration: RunConfiguration,
-): BuildJob {
-  async function runJob(context: BuildContext): Promise<void> {
-    const args = getTestSelectionArgs(await prepareWorkspace(context), configuration, selection);
-    let resultCount = 0;
-    await runResolvedCommand(context, args, {
-      env: parseEnvironment(configuration.environmentText),
-      onTestResult: () => resultCount++,
-    });
-    // Cargo reports success for a filter that matches nothing.
-    if (resultCount === 0) throw new UserError(NO_TEST_MESSAGE);
-  }
-  return { command: 'cargo test', runJob };
 }
 
 export const CLEAN_JOB: BuildJob = {

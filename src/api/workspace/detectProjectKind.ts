@@ -41,6 +41,13 @@ async function readManifest(
   }
 }
 
+export async function hasWorkspaceTable(
+  fileSystem: FileSystemService,
+  directory: string,
+): Promise<boolean> {
+  return (await readManifest(fileSystem, directory))?.workspace !== undefined;
+}
+
 /** Resolves to null when `directory` holds no package, as in a virtual workspace's root. */
 async function detectPackageKind(
   fileSystem: FileSystemService,

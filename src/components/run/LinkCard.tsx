@@ -2,8 +2,11 @@ import arrowRightSLine from '@iconify-icons/ri/arrow-right-s-line';
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { useOpenLocation } from '@/hooks/useOpenLocation';
 import { joinSpans, type StyledSpan } from '@/lib/output/ansiLines';
+import { formatLocation } from '@/lib/output/fileLinks';
 import { linkSpans } from '@/lib/output/linkSpans';
+import type { SourceLocation } from '@/lib/output/outputEvent';
 
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -19,8 +22,8 @@ const HORIZONTAL_INSET = 2 * (12 + 1 + 12);
 
 interface LinkCardProps {
   title: ReactNode;
-  linkLabel: string;
-  onPress: () => void;
+  /** Null when the tool named no line. The header is then not a link. */
+  location: SourceLocation | null;
   lines: readonly (readonly StyledSpan[])[];
 }
 
@@ -41,22 +44,27 @@ function CardBody({ lines }: Pick<LinkCardProps, 'lines'>): ReactNode {
 }
 
 /** A compiler message or test failure, whose header opens its line in the Editor. */
-export function LinkCard({ title, linkLabel, onPress, lines }: LinkCardProps): ReactNode {
+export function LinkCard({ title, location, lines }: LinkCardProps): ReactNode {
+  const openLocation = useOpenLocation();
   return (
     <Card className="my-1.5">
-      <Pressable
-        role="link"
-        className="min-h-11 flex-row items-center gap-2 px-3 py-2 active:bg-muted"
-        onPress={onPress}
-      >
-        <View className="flex-1">
-          {title}
-          <Text variant="mono" tone="accent">
-            {linkLabel}
-          </Text>
-        </View>
-        <Icon icon={arrowRightSLine} />
-      </Pressable>
+      {location === null ? (
+        <View className="px-3 py-2">{title}</View>
+      ) : (
+        <Pressable
+          role="link"
+          className="min-h-11 flex-row items-center gap-2 px-3 py-2 active:bg-muted"
+          onPress={() => void openLocation(location)}
+        >
+          <View className="flex-1">
+            {title}
+            <Text variant="mono" tone="accent">
+              {formatLocation(location)}
+            </Text>
+          </View>
+          <Icon icon={arrowRightSLine} />
+        </Pressable>
+      )}
       {lines.length > 0 && <CardBody lines={lines} />}
     </Card>
   );

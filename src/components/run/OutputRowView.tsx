@@ -1,6 +1,5 @@
 import { memo, type ReactNode } from 'react';
 
-import { useOpenLocation } from '@/hooks/useOpenLocation';
 import { joinSpans, parseAnsiLines } from '@/lib/output/ansiLines';
 import { formatLocation } from '@/lib/output/fileLinks';
 import { linkSpans } from '@/lib/output/linkSpans';
@@ -12,7 +11,6 @@ import { LinkCard } from './LinkCard';
 import { StyledText } from './StyledText';
 
 function CompilerMessageCard({ message }: { message: CompilerMessage }): ReactNode {
-  const openLocation = useOpenLocation();
   const [titleSpans = [], ...lines] = parseAnsiLines(message.rendered);
   const linkLabel = formatLocation(message.location);
   return (
@@ -23,9 +21,8 @@ function CompilerMessageCard({ message }: { message: CompilerMessage }): ReactNo
           {message.label !== null && <Text variant="caption">{message.label}</Text>}
         </>
       }
-      linkLabel={linkLabel}
+      location={message.location}
       lines={lines.filter((spans) => joinSpans(spans).trim() !== `--> ${linkLabel}`)}
-      onPress={() => void openLocation(message.location)}
     />
   );
 }

@@ -26,7 +26,7 @@ export function RunLog({ runId }: { runId: string }): ReactNode {
   const hasTests = testResults.length > 0;
   const passedCount = countResults(testResults, 'passed');
   const failedCount = countResults(testResults, 'failed');
-  // A test binary that crashes reports no failed test, so only the output shows the cause.
+  // When the run fails and no test does, only the output shows the cause.
   const view = selectedView ?? (hasFailed && failedCount === 0 ? 'output' : 'tests');
   return (
     <View key={runId} className="flex-1">

@@ -8,6 +8,7 @@ import hammerLine from '@iconify-icons/ri/hammer-line';
 import historyLine from '@iconify-icons/ri/history-line';
 import lightbulbLine from '@iconify-icons/ri/lightbulb-line';
 import moreLine from '@iconify-icons/ri/more-2-line';
+import stackLine from '@iconify-icons/ri/stack-line';
 import terminalLine from '@iconify-icons/ri/terminal-line';
 import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
@@ -15,8 +16,10 @@ import type { ReactNode } from 'react';
 
 import { showTab } from '@/hooks/navigation';
 import { useApp } from '@/hooks/useApp';
+import { useIsWorkspace } from '@/hooks/useIsWorkspace';
 import type { Project } from '@/lib/model/project';
 import { getPlainText } from '@/lib/output/OutputBuffer';
+import { selectActiveFile } from '@/stores/openFiles/selectors';
 
 import { IconButton } from '../ui/IconButton';
 import { Menu, type MenuItem, useMenu } from '../ui/Menu';
@@ -34,8 +37,9 @@ interface RunMenuProps {
 }
 
 export function RunMenu({ project, runId, onOpenSheet }: RunMenuProps): ReactNode {
-  const { builds, feedback, runTargets } = useApp().stores;
-  const { cleanProject, runInTerminal, runSubcommand } = runTargets.getState();
+  const { builds, feedback, openFiles, runTargets } = useApp().stores;
+  const { cleanProject, runInTerminal, runSubcommand, runTests } = runTargets.getState();
+  const isWorkspace = useIsWorkspace(project);
   const { anchor, openMenu, closeMenu } = useMenu();
 
   async function copyOutput(): Promise<void> {
@@ -54,6 +58,16 @@ export function RunMenu({ project, runId, onOpenSheet }: RunMenuProps): ReactNod
     if (await runInTerminal(project)) showTab('/terminal');
   }
 
+  function testPackage(): void {
+    const filePath = selectActiveFile(openFiles.getState())?.path;
+    void runTests(project, { kind: 'package', filePath });
+  }
+
+  const workspaceTestItem: MenuItem = {
+    label: 'Test all members',
+    icon: stackLine,
+    onSelect: () => void runTests(project, { kind: 'workspace' }),
+  };
   const packageItem: MenuItem = {
     label: 'Build & Package',
     icon: androidLine,
@@ -67,7 +81,8 @@ export function RunMenu({ project, runId, onOpenSheet }: RunMenuProps): ReactNod
   const items: MenuItem[] = [
     project.kind === 'gui' ? packageItem : terminalItem,
     { label: 'Build', icon: hammerLine, onSelect: () => void runSubcommand(project, 'build') },
-    { label: 'Test', icon: flaskLine, onSelect: () => void runSubcommand(project, 'test') },
+    { label: 'Test', icon: flaskLine, onSelect: testPackage },
+    ...(isWorkspace ? [workspaceTestItem] : []),
     { label: 'Clippy', icon: lightbulbLine, onSelect: () => void runSubcommand(project, 'clippy') },
     { label: 'Run target', icon: equalizerLine, onSelect: () => router.navigate('/run-target') },
     { label: 'Dependencies', icon: boxLine, onSelect: () => onOpenSheet('dependencies') },

@@ -6,11 +6,7 @@ import { partition } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useActiveProject } from '@/hooks/useActiveProject';
-import { useApp } from '@/hooks/useApp';
-import { useOpenLocation } from '@/hooks/useOpenLocation';
 import { parseAnsiLines } from '@/lib/output/ansiLines';
-import { formatLocation } from '@/lib/output/fileLinks';
 import type { TestResult } from '@/lib/output/outputEvent';
 
 import { Icon, type IconData } from '../ui/Icon';
@@ -37,23 +33,11 @@ function TestName({ result: { name, outcome } }: { result: TestResult }): ReactN
 }
 
 function TestFailure({ result }: { result: TestResult }): ReactNode {
-  const { runTargets } = useApp().stores;
-  const project = useActiveProject();
-  const openLocation = useOpenLocation();
-
-  async function openFailure(): Promise<void> {
-    const location =
-      result.location ??
-      (project && (await runTargets.getState().locateTest(project, result.name)));
-    if (location) await openLocation(location);
-  }
-
   return (
     <LinkCard
       title={<TestName result={result} />}
-      linkLabel={result.location ? formatLocation(result.location) : 'Go to test'}
+      location={result.location}
       lines={result.output === '' ? [] : parseAnsiLines(result.output)}
-      onPress={() => void openFailure()}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { createCargoWorkspace, createPackage, createTarget } from '@tests/support/cargoWorkspace';
 
 import { DEFAULT_RUN_CONFIGURATION } from './runConfiguration';
-import { getTestSelectionArgs } from './testTargets';
+import { planTests, type TestScope } from './testTargets';
 
 const WORKSPACE = createCargoWorkspace(
   createPackage('app', {
@@ -18,22 +18,35 @@ const WORKSPACE = createCargoWorkspace(
   }),
 );
 
-function getCommand(filePath: string) {
-  const selection = { filePath, testPaths: ['works'] };
-  return getTestSelectionArgs(WORKSPACE, DEFAULT_RUN_CONFIGURATION, selection).join(' ');
+function getCommand(scope: TestScope, packageName: string | null = null) {
+  return planTests(WORKSPACE, { ...DEFAULT_RUN_CONFIGURATION, packageName }, scope).args.join(' ');
+}
+
+function getModuleCommand(filePath: string) {
+  return getCommand({ kind: 'module', filePath, itemPath: 'tests' });
 }
 
 test.each([
-  ['/app/src/lib.rs', 'test --package app --lib -- --exact works'],
-  ['/app/src/main.rs', 'test --package app --bin app -- --exact works'],
-  ['/app/src/a/b.rs', 'test --package app --lib --bin app -- --exact a::b::works'],
-  ['/app/src/a/mod.rs', 'test --package app --lib --bin app -- --exact a::works'],
-  ['/app/tests/api.rs', 'test --package app --test api -- --exact works'],
-  ['/app/inner/src/lib.rs', 'test --package inner --lib -- --exact works'],
-])('selects a test in %s', (filePath, expectedCommand) => {
-  expect(getCommand(filePath)).toBe(expectedCommand);
+  ['/app/src/lib.rs', 'test --package app --lib -- tests::'],
+  ['/app/src/main.rs', 'test --package app --bin app -- tests::'],
+  ['/app/src/a/b.rs', 'test --package app --lib --bin app --no-fail-fast -- a::b::tests::'],
+  ['/app/src/a/mod.rs', 'test --package app --lib --bin app --no-fail-fast -- a::tests::'],
+  ['/app/tests/api.rs', 'test --package app --test api -- tests::'],
+  ['/app/inner/src/lib.rs', 'test --package inner --lib -- tests::'],
+])('selects a module in %s', (filePath, expectedCommand) => {
+  expect(getModuleCommand(filePath)).toBe(expectedCommand);
+});
+
+test.each([
+  ['the open file’s member', '/app/inner/src/lib.rs', 'app', '--package inner'],
+  ['the run target’s package without an open file', undefined, 'inner', '--package inner'],
+  ['every member when nothing selects one', undefined, null, '--workspace'],
+])('covers %s', (_title, filePath, packageName, expectedArgs) => {
+  expect(getCommand({ kind: 'package', filePath }, packageName)).toBe(
+    `test --no-fail-fast ${expectedArgs}`,
+  );
 });
 
 test('refuses a file that no target contains', () => {
-  expect(() => getCommand('/app/notes/draft.rs')).toThrow('not part of any package');
+  expect(() => getModuleCommand('/app/notes/draft.rs')).toThrow('not part of any package');
 });

@@ -3,16 +3,28 @@ import { dirname, relative } from 'pathe';
 
 import { UserError } from '@/lib/errors';
 
-import { getPackageArgs, resolveBuildConfiguration } from './BuildConfiguration';
+import { getPackageArgs, getWorkspaceArgs, resolveBuildConfiguration } from './BuildConfiguration';
 import type { RunConfiguration } from './runConfiguration';
-import type { CargoTarget, CargoWorkspace } from './workspace';
+import { selectPackage } from './runTarget';
+import type { CargoPackage, CargoTarget, CargoWorkspace } from './workspace';
 
-/** Tests of one source file, as `findTests` reports them. */
-export interface TestSelection {
+/** A test function or a module of tests, as `findTests` reports it. */
+interface TestItemScope {
+  kind: 'function' | 'module';
   filePath: string;
-  testPaths: readonly string[];
-  /** A test that is chosen by itself runs despite `#[ignore]`, and shows what it prints. */
-  isSingleTest?: boolean;
+  itemPath: string;
+}
+
+export type TestScope =
+  | { kind: 'workspace' }
+  /** The member that holds the file, or else the run target's package. */
+  | { kind: 'package'; filePath?: string }
+  | TestItemScope;
+
+interface TestPlan {
+  args: string[];
+  /** What the names of a module's tests start with. libtest's own filter matches more. */
+  modulePrefix?: string;
 }
 
 function isTestable(target: CargoTarget): boolean {
@@ -49,45 +61,53 @@ function getTargetArgs({ kind, name }: CargoTarget): string[] {
   return kind === 'lib' ? ['--lib'] : [`--${kind}`, name];
 }
 
-export function getTestSelectionArgs(
-  workspace: CargoWorkspace,
-  configuration: RunConfiguration,
-  { filePath, testPaths, isSingleTest }: TestSelection,
-): string[] {
-  const [owner] = findClosestOwners(workspace.packages, filePath, (item) => item.manifestPath);
-  const targets = findOwningTargets(owner?.targets.filter(isTestable) ?? [], filePath);
-  if (owner === undefined || targets[0] === undefined) {
-    throw new UserError('This file is not part of any package in the workspace.');
-  }
-  const modulePath = getModulePath(targets[0], filePath);
-  const requiredFeatures = targets.flatMap((target) => target.requiredFeatures);
-  const packageSelection = { workspace, cargoPackage: owner, requiredFeatures };
-  return [
-    'test',
-    ...getPackageArgs(resolveBuildConfiguration(configuration, packageSelection)),
-    ...targets.flatMap(getTargetArgs),
-    '--',
-    '--exact',
-    ...testPaths.map((testPath) => [...modulePath, testPath].join('::')),
-    ...(isSingleTest ? ['--include-ignored', '--show-output'] : []),
-  ];
+function findOwningPackage({ packages }: CargoWorkspace, filePath = ''): CargoPackage | undefined {
+  return findClosestOwners(packages, filePath, ({ manifestPath }) => manifestPath)[0];
 }
 
-/** The inverse mapping: each file that can define `testName`, with the test's path in that file. */
-export function listTestCandidates(
+function planItemTests(
   workspace: CargoWorkspace,
-  testName: string,
-): { filePath: string; testPath: string }[] {
-  const segments = testName.split('::');
-  const targets = workspace.packages.flatMap((cargoPackage) => cargoPackage.targets);
-  return targets.filter(isTestable).flatMap(({ sourcePath }) =>
-    segments.flatMap((_segment, index) => {
-      const basePath = [dirname(sourcePath), ...segments.slice(0, index)].join('/');
-      const filePaths = index === 0 ? [sourcePath] : [`${basePath}.rs`, `${basePath}/mod.rs`];
-      return filePaths.map((filePath) => ({
-        filePath,
-        testPath: segments.slice(index).join('::'),
-      }));
-    }),
-  );
+  configuration: RunConfiguration,
+  { kind, filePath, itemPath }: TestItemScope,
+): TestPlan {
+  const cargoPackage = findOwningPackage(workspace, filePath);
+  const targets = findOwningTargets(cargoPackage?.targets.filter(isTestable) ?? [], filePath);
+  if (cargoPackage === undefined || targets[0] === undefined) {
+    throw new UserError('This file is not part of any package in the workspace.');
+  }
+  const requiredFeatures = targets.flatMap((target) => target.requiredFeatures);
+  const selection = { workspace, cargoPackage, requiredFeatures };
+  const cargoArgs = [
+    ...getPackageArgs(resolveBuildConfiguration(configuration, selection)),
+    ...targets.flatMap(getTargetArgs),
+    ...(targets.length > 1 ? ['--no-fail-fast'] : []),
+  ];
+  const name = [...getModulePath(targets[0], filePath), itemPath].join('::');
+  if (kind === 'module') {
+    const modulePrefix = `${name}::`;
+    return { args: ['test', ...cargoArgs, '--', modulePrefix], modulePrefix };
+  }
+  // A test that is chosen by itself runs despite `#[ignore]`, and shows what it prints.
+  const harnessArgs = ['--exact', name, '--include-ignored', '--show-output'];
+  return { args: ['test', ...cargoArgs, '--', ...harnessArgs] };
+}
+
+/** Tests have to run here, so they are never compiled for another target. */
+export function planTests(
+  workspace: CargoWorkspace,
+  configuration: RunConfiguration,
+  scope: TestScope,
+): TestPlan {
+  if (scope.kind === 'function' || scope.kind === 'module') {
+    return planItemTests(workspace, configuration, scope);
+  }
+  const { packageName } = configuration;
+  const owner = scope.kind === 'package' ? findOwningPackage(workspace, scope.filePath) : undefined;
+  const cargoPackage = owner ?? selectPackage(workspace, packageName);
+  const build = resolveBuildConfiguration(configuration, { workspace, cargoPackage });
+  // The success of an arbitrary member would pass for that of the workspace.
+  const isArbitrary = !owner && cargoPackage.name !== packageName && workspace.packages.length > 1;
+  const testsAllMembers = scope.kind === 'workspace' || isArbitrary;
+  const selectionArgs = testsAllMembers ? getWorkspaceArgs(build) : getPackageArgs(build);
+  return { args: ['test', '--no-fail-fast', ...selectionArgs] };
 }

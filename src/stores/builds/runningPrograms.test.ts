@@ -51,7 +51,7 @@ test('no process remains after Run, Run again and Stop', async () => {
 test('runs beside a program', async () => {
   const { stores, project, runId, waitForRunEnd, getRun } = await createRunningProgram();
 
-  const testRunId = await stores.runTargets.getState().runSubcommand(project, 'test');
+  const testRunId = await stores.runTargets.getState().runTests(project, { kind: 'package' });
 
   expect((await waitForRunEnd(testRunId)).endedAt).toBeDefined();
   expect(getRun(runId).state).toBe('running');

@@ -9,10 +9,9 @@ import {
   CLEAN_JOB,
   createRunJob,
   createSubcommandJob,
-  createTestSelectionJob,
 } from '@/api/build/cargoJobs';
+import { createTestJob } from '@/api/build/testJobs';
 import { configureRunner } from '@/api/cargo/configureRunner';
-import { locateTest } from '@/api/cargo/locateTest';
 import { readWorkspace } from '@/api/cargo/readWorkspace';
 import { createPreviewJob } from '@/api/packaging/previewJob';
 import { createRecordCollection } from '@/api/records/RecordCollection';
@@ -25,11 +24,10 @@ import {
   runConfigurationSchema,
 } from '@/lib/cargo/runConfiguration';
 import { applyActiveFile, planRun } from '@/lib/cargo/runTarget';
-import type { TestSelection } from '@/lib/cargo/testTargets';
+import type { TestScope } from '@/lib/cargo/testTargets';
 import type { CargoWorkspace } from '@/lib/cargo/workspace';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 import { UserError } from '@/lib/errors';
-import type { FileLocation } from '@/lib/model/position';
 import type { Project } from '@/lib/model/project';
 
 import type { BuildsStore } from '../builds/BuildsState';
@@ -52,9 +50,7 @@ interface RunTargetsState {
   /** Gives the program a pty instead of a BuildRun. Resolves to whether the session started. */
   runInTerminal: (project: Project) => Promise<boolean>;
   runSubcommand: (project: Project, subcommand: CargoSubcommand) => Promise<string | null>;
-  runTests: (project: Project, selection: TestSelection) => Promise<string | null>;
-  /** Finds the function of a test from a run's results. Shows a toast when it resolves to null. */
-  locateTest: (project: Project, testName: string) => Promise<FileLocation | null>;
+  runTests: (project: Project, scope: TestScope) => Promise<string | null>;
   cleanProject: (project: Project) => Promise<string | null>;
   /** Fires when a Run has compiled something. */
   onCompilation: (listener: (compilation: Compilation) => void) => Unsubscribe;
@@ -150,16 +146,8 @@ export async function createRunTargetsStore({
         project,
         createSubcommandJob(subcommand, getConfiguration(project), system.packaging),
       ),
-    runTests: (project, selection) =>
-      startBuild(project, createTestSelectionJob(selection, getConfiguration(project))),
-    async locateTest(project, testName) {
-      try {
-        return await locateTest(system, getProjectDirectory(system.directories, project), testName);
-      } catch (error) {
-        feedback.getState().reportError(`Cannot find ${testName}`, error);
-        return null;
-      }
-    },
+    runTests: (project, scope) =>
+      startBuild(project, createTestJob(scope, getConfiguration(project))),
     cleanProject: (project) => startBuild(project, CLEAN_JOB),
     onCompilation: compilations.subscribe,
   }));

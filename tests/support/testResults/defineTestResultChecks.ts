@@ -83,6 +83,31 @@ export function defineTestResultChecks(
     expect(lines.sort()).toEqual(listMarkedLines(files).sort());
   });
 
+  test('runs all tests of a module, including those from a macro, and no others', async () => {
+    const { runTargets, project, directory, waitForRunEnd } = await createLibraryFixture(
+      await createServices(),
+      {
+        'src/lib.rs': `macro_rules! failing { ($name:ident) => { #[test] fn $name() { panic!(); } } }
+        mod tests { #[test] fn written() {} failing!(generated); mod tests { failing!(nested); } }
+        mod unit_tests { failing!(generated); }
+        mod other { mod tests { failing!(generated); } }`,
+      },
+    );
+    const scope = {
+      kind: 'module',
+      filePath: `${directory}/src/lib.rs`,
+      itemPath: 'tests',
+    } as const;
+
+    const { testResults } = await waitForRunEnd(await runTargets.runTests(project, scope));
+
+    expect(testResults.map(({ name }) => name).sort()).toEqual([
+      'tests::generated',
+      'tests::tests::nested',
+      'tests::written',
+    ]);
+  });
+
   test('names the test that overflows its stack, and not one that ran beside it', async () => {
     const source = `#[test] fn blocks() { loop { std::thread::park(); } }
       #[test] #[allow(unconditional_recursion)] fn recurses() { recurses(); }`;

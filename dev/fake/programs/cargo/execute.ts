@@ -61,7 +61,7 @@ export const runCargoRun: FakeProgram = async (context) => {
 function listFakeTests(path: string, source: string): FakeTest[] {
   const lines = source.split('\n');
   const functions = findTests(source).filter(({ kind }) => kind === 'function');
-  return functions.map(({ line, testPaths: [name = ''] }, index) => {
+  return functions.map(({ line, itemPath: name }, index) => {
     const bodyLines = lines.slice(line, functions[index + 1]?.line);
     const panicLine = bodyLines.find((text) => text.includes('panic!'));
     const panicText =
@@ -75,11 +75,14 @@ export const runCargoTest: FakeProgram = (context) => {
   const { args, cwd, fileSystem, writeStderr, writeStdout } = context;
   replayBuild(context);
   if (args.includes('--no-run')) return 0;
+  const modulePrefix = args.find((arg) => arg.endsWith('::')) ?? '';
   const tests = readFakePackage(context)
     .targets.flatMap(({ src_path }) =>
       listFakeTests(relative(cwd, src_path), fileSystem.readText(src_path)),
     )
-    .filter(({ name }) => !args.includes('--exact') || args.includes(name));
+    .filter(({ name }) =>
+      args.includes('--exact') ? args.includes(name) : name.startsWith(modulePrefix),
+    );
   const failures = tests.filter(({ panicText }) => panicText !== undefined);
 
   /** Writes one of libtest's events, whose first field has its spacing. */
