@@ -6,13 +6,17 @@ const TRANSFORMED_PACKAGES = [
   '@gorhom',
   '@iconify-icons',
   '@shopify/flash-list',
+  'fontkit',
   'fuzzysort',
   'get-east-asian-width',
   'httpxy',
   'marked',
   'nanoid',
+  'restructure',
   'standard-navigation',
+  'unicode-(properties|trie)',
   'uniwind',
+  'yoga-layout',
 ];
 
 const sharedOptions = {
@@ -77,6 +81,10 @@ module.exports = {
     defineScreenProject('runtime-screens', 'tests/support/setup/sandboxBackend.ts', [
       'tests/acceptance/{01,02,09,11,12}-*.test.tsx',
     ]),
+    {
+      ...defineNodeProject('bundle', ['tests/bundle/*.test.ts']),
+      globalSetup: '<rootDir>/tests/bundle/support/globalSetup.ts',
+    },
     defineNodeProject('release', ['tests/release/**/*.test.ts']),
   ],
 };

@@ -1,0 +1,18 @@
+import { readFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { Script } from 'node:vm';
+
+export const EXPORT_DIRECTORY = resolve('dist/test-bundle');
+
+interface ExportMetadata {
+  fileMetadata: { android: { bundle: string } };
+}
+
+/** Compiles the exported bundle. A negative control passes `editSource` to plant a fault. */
+export function compileBundle(editSource = (source: string) => source): Script {
+  const metadata = JSON.parse(
+    readFileSync(join(EXPORT_DIRECTORY, 'metadata.json'), 'utf8'),
+  ) as ExportMetadata;
+  const filename = join(EXPORT_DIRECTORY, metadata.fileMetadata.android.bundle);
+  return new Script(editSource(readFileSync(filename, 'utf8')), { filename });
+}

@@ -1,0 +1,73 @@
+import { cp, readdir, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { detachCleanups } from '@tests/support/cleanup';
+import { INSTALL_TIMEOUT_MS } from '@tests/support/sandbox/localMachine';
+import { createTemporaryDirectory } from '@tests/support/temporaryDirectory';
+
+import { type App, launchApp } from './App';
+import { createPhone, getProjectPath, type Phone } from './Phone';
+import { createProject, openTab } from './steps';
+
+/** It has a warning, and an empty comment after which a test can type. */
+const MAIN_SOURCE = `fn main() {
+    let name = String::new();
+    //
+    println!("Hello, world!");
+}
+`;
+
+/** Replaces everything in `outputDirectory` except the extracted toolchain. */
+async function copyAppFiles(sourceDirectory: string, outputDirectory: string) {
+  const listNames = async (directory: string) =>
+    (await readdir(directory)).filter((name) => name !== 'toolchain');
+  for (const name of await listNames(outputDirectory)) {
+    await rm(join(outputDirectory, name), { recursive: true });
+  }
+  for (const name of await listNames(sourceDirectory)) {
+    const options = { recursive: true, preserveTimestamps: true, verbatimSymlinks: true };
+    await cp(join(sourceDirectory, name), join(outputDirectory, name), options);
+  }
+}
+
+async function createProjects(app: App) {
+  await createProject(app, 'demo', 'GUI');
+  await openTab(app, 'Projects');
+  await createProject(app, 'hello');
+}
+
+/**
+ * Registers hooks that give each test of the file the same phone: set up, with the GUI project
+ * `demo` and the open project `hello`. Returns the function that gets that phone.
+ */
+export function preparePhoneForEachTest(): () => Phone {
+  let phone: Phone;
+  let snapshotDirectory: string;
+  let snapshotRecords: Phone['records'];
+  let removePhone: (() => Promise<void>) | undefined;
+
+  beforeAll(async () => {
+    try {
+      phone = await createPhone();
+      const app = await launchApp(phone);
+      await createProjects(app);
+      await app.killProcess();
+      await writeFile(getProjectPath(phone, 'hello/src/main.rs'), MAIN_SOURCE);
+
+      snapshotRecords = phone.records;
+      snapshotDirectory = await createTemporaryDirectory();
+      await copyAppFiles(phone.machine.dataDirectory, snapshotDirectory);
+    } finally {
+      removePhone = detachCleanups();
+    }
+  }, INSTALL_TIMEOUT_MS);
+
+  beforeEach(async () => {
+    phone.records = new Map(snapshotRecords);
+    await copyAppFiles(snapshotDirectory, phone.machine.dataDirectory);
+  });
+
+  afterAll(() => removePhone?.());
+
+  return () => phone;
+}
