@@ -1,22 +1,14 @@
 import { basename } from 'pathe';
-import { z } from 'zod';
 
 import { getProjectDataDirectory } from '@/lib/appDirectories';
 import { parseRecoveryFile, type RecoveryCopy } from '@/lib/documents/recoveryFormat';
+import { type TabsRecord, tabsRecordSchema } from '@/lib/tabs/tabsRecord';
 import { decodeUtf8, encodeUtf8 } from '@/lib/utf8';
 
 import { createRecordCollection, type RecordCollection } from '../records/RecordCollection';
 import type { System } from '../System';
 
 const RECOVERY_FILE_EXTENSION = '.json';
-
-/** Paths are relative to the project's directory, so they survive its rename. */
-const tabsRecordSchema = z.object({
-  tabs: z.array(z.object({ path: z.string(), cursorLine: z.int(), cursorCol: z.int() })),
-  activePath: z.string().nullable(),
-});
-
-export type TabsRecord = z.infer<typeof tabsRecordSchema>;
 
 /** What the editor needs to continue after the death of the app. */
 export interface SessionStorage {

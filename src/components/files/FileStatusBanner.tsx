@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useApp, useAppStore } from '@/hooks/useApp';
-import type { DiskConflict } from '@/lib/documents/OpenFile';
+import type { DiskConflict } from '@/lib/documents/Document';
 
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';

@@ -25,8 +25,9 @@ export function FileTab({
   onLayout,
   onLongPress,
 }: FileTabProps): ReactNode {
-  const { activateFile, closeFile } = useApp().stores.openFiles.getState();
+  const { activateTab, closeFile } = useApp().stores.openFiles.getState();
   const isDirty = useAppStore('openFiles', (state) => state.files[fileId]?.isDirty);
+  const viewId = useAppStore('openFiles', (state) => state.files[fileId]?.viewId);
 
   return (
     <View
@@ -39,7 +40,7 @@ export function FileTab({
         className="h-11 max-w-56 min-w-11 justify-center pr-1 pl-3 active:opacity-60"
         onPress={() => {
           playHaptic('selection');
-          activateFile(fileId);
+          if (viewId !== undefined) activateTab(viewId);
         }}
         onLongPress={onLongPress}
       >

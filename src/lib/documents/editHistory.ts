@@ -1,8 +1,9 @@
 import { ChangeSet, Text, type Transaction } from '@codemirror/state';
 
+import type { EditOp } from './Document';
 import { createReplacement, getStartOffset, mergeReplacement } from './editOps';
 import { updateOpenFile } from './fileState';
-import type { EditOp, OpenFile } from './OpenFile';
+import type { OpenFile } from './OpenFile';
 import { mapTextFormat, type TextFormat } from './textFormat';
 
 /** The longest pause between two keystrokes of one undo step. */

@@ -2,7 +2,7 @@ import type { ChangeDesc, Text, Transaction } from '@codemirror/state';
 
 import type { TextRange } from '@/lib/model/position';
 
-import type { EditOp } from './OpenFile';
+import type { EditOp } from './Document';
 import { getOffsetAtPosition, getTextRange, type OffsetRange } from './positions';
 
 type Replacement = Pick<EditOp, 'range' | 'oldText' | 'newText'>;

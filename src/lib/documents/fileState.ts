@@ -1,8 +1,10 @@
 import { EditorState, type Text } from '@codemirror/state';
 import { extname } from 'pathe';
 
+import { createId } from '@/lib/createId';
 import { createEditorExtensions } from '@/lib/editor/extensions';
 
+import { createEditorView, type EditorView } from './EditorView';
 import type { OpenFile } from './OpenFile';
 import { getPositionAtOffset } from './positions';
 import type { FormattedText } from './textFormat';
@@ -39,7 +41,8 @@ function createEditorState({ path, isReadOnly }: FileIdentity, content: Text): E
 export function createOpenFile(identity: FileIdentity, savedText: SavedText): OpenFile {
   return {
     ...identity,
-    editorState: createEditorState(identity, savedText.content),
+    ...createEditorView(createId(), createEditorState(identity, savedText.content)),
+    otherViews: [],
     content: savedText.content,
     savedContent: savedText.content,
     savedChecksum: savedText.checksum,
@@ -47,8 +50,6 @@ export function createOpenFile(identity: FileIdentity, savedText: SavedText): Op
     isDirty: false,
     conflict: null,
     version: 1,
-    cursorLine: 0,
-    cursorCol: 0,
     undoStack: [],
     redoStack: [],
     isTyping: false,
@@ -82,9 +83,11 @@ export function markFileSaved(
 export function setFilePath(file: OpenFile, path: string): OpenFile {
   if (extname(path) === extname(file.path)) return { ...file, path };
   // The extension selects the language, which is part of the state's configuration.
-  const { selection } = file.editorState;
-  const { state } = createEditorState({ ...file, path }, file.content).update({ selection });
-  return { ...file, path, editorState: state };
+  function recreateView({ viewId, editorState: { doc, selection } }: EditorView): EditorView {
+    const { state } = createEditorState({ ...file, path }, doc).update({ selection });
+    return createEditorView(viewId, state);
+  }
+  return { ...file, ...recreateView(file), path, otherViews: file.otherViews.map(recreateView) };
 }
 
 export function isFormattable(file: OpenFile): boolean {

@@ -8,7 +8,8 @@ import {
   type HistoryDirection,
 } from './editHistory';
 import { getStartOffset } from './editOps';
-import type { EditOp, OpenFile } from './OpenFile';
+import type { EditOp } from './Document';
+import type { OpenFile } from './OpenFile';
 import { getTextRange } from './positions';
 import type { WorkspaceEdit } from './WorkspaceEdit';
 

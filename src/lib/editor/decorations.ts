@@ -10,6 +10,7 @@ import {
 } from '@codemirror/state';
 import { mapValues } from 'es-toolkit';
 
+import { documentEffectTypes } from '@/lib/documents/documentEffects';
 import type { OffsetRange } from '@/lib/documents/positions';
 
 import type { TokenKind } from './syntax/Language';
@@ -70,7 +71,7 @@ function defineDecorationLayer<Value>(): DecorationLayer<Value> {
   });
 
   return {
-    field,
+    field: [field, documentEffectTypes.of(setEffect)],
     setRanges: (source, ranges) => ({
       effects: setEffect.of({ [source]: RangeSet.of(ranges, true) }),
     }),

@@ -2,9 +2,15 @@ import type { Extension } from '@codemirror/state';
 
 import { autoClosedPairsField } from './commands/autoClosedPairs';
 import { decorationFields } from './decorations';
+import { scrollSnapshotField } from './scrollSnapshot';
 import { getLanguageByPath, languageFacet } from './syntax/languages';
 
 /** Returns what the code view and its commands need in the `EditorState` of the file at `path`. */
 export function createEditorExtensions(path: string): Extension {
-  return [languageFacet.of(getLanguageByPath(path)), decorationFields, autoClosedPairsField];
+  return [
+    languageFacet.of(getLanguageByPath(path)),
+    decorationFields,
+    autoClosedPairsField,
+    scrollSnapshotField,
+  ];
 }

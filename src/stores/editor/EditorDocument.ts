@@ -1,14 +1,16 @@
 import { EditorState, type Transaction } from '@codemirror/state';
 
+import { findView } from '@/lib/documents/fileViews';
 import type { TextTarget } from '@/lib/editor/commands/EditorCommand';
 import { createEditorExtensions } from '@/lib/editor/extensions';
 import type { Unsubscribe } from '@/lib/emitter';
 
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 
-/** One open file, as the code view sees it. */
+/** One view of an open file, as the components that draw it see it. */
 export interface EditorDocument extends TextTarget {
   fileId: string;
+  viewId: string;
   subscribe: (listener: () => void) => Unsubscribe;
   onTransaction: (listener: (transaction: Transaction) => void) => Unsubscribe;
 }
@@ -16,16 +18,23 @@ export interface EditorDocument extends TextTarget {
 /** Subscribers of a file that has just closed read this until React unmounts them. */
 const CLOSED_FILE_STATE = EditorState.create({ extensions: createEditorExtensions('') });
 
-export function createEditorDocument(openFiles: OpenFilesStore, fileId: string): EditorDocument {
-  const { dispatchTransaction, onFileEvent } = openFiles.getState();
+/** `viewId` defaults to the file's current view. */
+export function createEditorDocument(
+  openFiles: OpenFilesStore,
+  fileId: string,
+  viewId = openFiles.getState().files[fileId]?.viewId ?? '',
+): EditorDocument {
+  const { dispatchTransaction, onViewUpdate } = openFiles.getState();
   return {
     fileId,
-    getState: () => openFiles.getState().files[fileId]?.editorState ?? CLOSED_FILE_STATE,
-    dispatchTransaction: (spec) => dispatchTransaction(fileId, spec),
+    viewId,
+    getState: () =>
+      findView(openFiles.getState().files[fileId], viewId)?.editorState ?? CLOSED_FILE_STATE,
+    dispatchTransaction: (spec) => dispatchTransaction(fileId, spec, viewId),
     subscribe: openFiles.subscribe,
     onTransaction: (listener) =>
-      onFileEvent((event) => {
-        if (event.file.id === fileId && 'transaction' in event) listener(event.transaction);
+      onViewUpdate((update) => {
+        if (update.viewId === viewId) listener(update.transaction);
       }),
   };
 }

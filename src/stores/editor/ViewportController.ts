@@ -1,4 +1,4 @@
-import type { EditorSelection, Transaction } from '@codemirror/state';
+import { type Text, Transaction } from '@codemirror/state';
 
 import type { TextTarget } from '@/lib/editor/commands/EditorCommand';
 import {
@@ -9,16 +9,10 @@ import {
   isRowVisible,
 } from '@/lib/editor/layout/editorGeometry';
 import { getCursorAtGridPosition } from '@/lib/editor/layout/visualRows';
+import type { ScrollSnapshot } from '@/lib/editor/scrollSnapshot';
 import type { Point, Rectangle } from '@/lib/grid/geometry';
 
 import type { EditorViewStore } from './editorViewStore';
-
-/** A scroll position in terms of the text, so that it survives a change of font size or width. */
-export interface ScrollSnapshot {
-  topOffset: number;
-  selection: EditorSelection;
-  isCursorVisible: boolean;
-}
 
 /** Decides where the code view scrolls. */
 export interface ViewportController {
@@ -76,9 +70,27 @@ export function createViewportController(
     revealCursor();
   }
 
+  function getTopOffset(doc: Text): number {
+    const row = Math.round(getViewport().top / geometry.metrics.rowHeight);
+    return getCursorAtGridPosition(doc, { row, column: 0 }, geometry.wrapOptions).head;
+  }
+
+  function getRowTop(doc: Text, offset: number): number {
+    return getCursorRectangle(doc, { head: offset, assoc: 1 }, geometry).top;
+  }
+
+  /** Keeps the visible text in place when another view adds or removes rows above it. */
+  function followRemoteChange({ startState, changes, newDoc }: Transaction): void {
+    const { left, top } = getViewport();
+    const offset = getTopOffset(startState.doc);
+    const distance = getRowTop(newDoc, changes.mapPos(offset)) - getRowTop(startState.doc, offset);
+    if (distance !== 0) scrollTo({ x: left, y: top + distance });
+  }
+
   return {
     handleScroll: updateViewport,
     handleTransaction(transaction) {
+      if (transaction.annotation(Transaction.remote)) followRemoteChange(transaction);
       if (!transaction.scrollIntoView) return;
       if (transaction.isUserEvent('select.pointer')) revealCursor(DRAG_SCROLL_RATIO);
       else if (transaction.isUserEvent('select.jump') && !isCursorVisible()) centerCursor();
@@ -91,9 +103,7 @@ export function createViewportController(
     },
     takeSnapshot() {
       const { doc, selection } = getState();
-      const row = Math.round(getViewport().top / geometry.metrics.rowHeight);
-      const topOffset = getCursorAtGridPosition(doc, { row, column: 0 }, geometry.wrapOptions).head;
-      return { topOffset, selection, isCursorVisible: isCursorVisible() };
+      return { topOffset: getTopOffset(doc), selection, isCursorVisible: isCursorVisible() };
     },
     restoreSnapshot(snapshot) {
       const { doc, selection } = getState();
@@ -101,8 +111,7 @@ export function createViewportController(
         centerCursor();
         return;
       }
-      const head = Math.min(snapshot.topOffset, doc.length);
-      scrollTo({ x: 0, y: getCursorRectangle(doc, { head, assoc: 1 }, geometry).top });
+      scrollTo({ x: 0, y: getRowTop(doc, snapshot.topOffset) });
       if (snapshot.isCursorVisible) revealCursor();
     },
   };

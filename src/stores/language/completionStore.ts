@@ -175,8 +175,8 @@ export function createCompletionStore(dependencies: CompletionDependencies): Com
 
   disposables.add(
     openFiles.getState().onFileEvent(handleFileEvent),
-    openFiles.subscribe(({ activeFileId }) => {
-      if (activeFileId !== session?.file.id) closeCompletions();
+    openFiles.subscribe((state) => {
+      if (selectActiveFile(state)?.viewId !== session?.file.viewId) closeCompletions();
     }),
   );
 

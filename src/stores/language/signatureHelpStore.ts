@@ -8,6 +8,7 @@ import { getSelectionStart, isRustFile } from '@/lib/language/sourceFile';
 import { createLatestTaskRunner } from '@/lib/LatestTaskRunner';
 
 import type { OpenFileEvent, OpenFilesStore } from '../openFiles/OpenFilesStore';
+import { selectActiveFile } from '../openFiles/selectors';
 import type { LanguageServerStore } from './LanguageServerState';
 
 /** An open popup follows the cursor without a request at every keystroke. */
@@ -39,7 +40,7 @@ export function createSignatureHelpStore({
   const disposables = createDisposableStore(closeSignature);
   const runner = createLatestTaskRunner();
   /** Set while the popup is open or its first request is pending. */
-  let followedFileId: string | null = null;
+  let followedViewId: string | null = null;
 
   const store = createStore<SignatureHelpState>()(() => ({
     signature: null,
@@ -48,14 +49,14 @@ export function createSignatureHelpStore({
   }));
 
   function closeSignature(): void {
-    if (followedFileId === null) return;
-    followedFileId = null;
+    if (followedViewId === null) return;
+    followedViewId = null;
     runner.cancelTask();
     store.setState({ signature: null });
   }
 
   function scheduleRequest(file: OpenFile, delayMs: number): void {
-    followedFileId = file.id;
+    followedViewId = file.viewId;
     runner.scheduleTask(delayMs, async (abortSignal) => {
       const { client } = languageServer.getState();
       const request = client && requestSignature(client, getSelectionStart(file), abortSignal);
@@ -71,13 +72,14 @@ export function createSignatureHelpStore({
     const { file, transaction } = event;
     const hasCursorMoved = transaction.docChanged || transaction.selection !== undefined;
     if (startsArgument(transaction)) scheduleRequest(file, 0);
-    else if (hasCursorMoved && file.id === followedFileId) scheduleRequest(file, REFRESH_DELAY_MS);
+    else if (hasCursorMoved && file.viewId === followedViewId)
+      scheduleRequest(file, REFRESH_DELAY_MS);
   }
 
   disposables.add(
     openFiles.getState().onFileEvent(handleFileEvent),
-    openFiles.subscribe(({ activeFileId }) => {
-      if (activeFileId !== followedFileId) closeSignature();
+    openFiles.subscribe((state) => {
+      if (selectActiveFile(state)?.viewId !== followedViewId) closeSignature();
     }),
   );
 

@@ -2,9 +2,12 @@ import type { Transaction, TransactionSpec } from '@codemirror/state';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { FileOperation, PathOperation } from '@/lib/documents/FileOperation';
+import type { ViewUpdate } from '@/lib/documents/fileViews';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import type { Unsubscribe } from '@/lib/emitter';
 import type { FileLocation } from '@/lib/model/position';
+import type { PageKind } from '@/lib/tabs/Tab';
+import type { TabLayout } from '@/lib/tabs/TabLayout';
 
 /** Listeners run synchronously after the store has changed, and `file` is the new state. */
 export type OpenFileEvent =
@@ -13,10 +16,24 @@ export type OpenFileEvent =
   | { type: 'changed' | 'selected'; file: OpenFile; transaction: Transaction }
   | { type: 'renamed'; file: OpenFile; oldPath: string };
 
+interface PageRequest {
+  kind: PageKind;
+  /** The absolute path of the file that the page renders, if it has one. */
+  path?: string;
+  /** See `PageTab.address`. */
+  address?: string;
+  /** Opens it in the pane that does not have the focus. */
+  isBeside?: boolean;
+}
+
 export interface OpenFilesData {
-  /** The open files of every project by id, in tab order. */
+  /** The open files of every project by id. */
   files: Readonly<Record<string, OpenFile>>;
-  /** Always a file of the active project. */
+  /** The tabs of every project that has any, by project id. */
+  layouts: Readonly<Partial<Record<string, TabLayout>>>;
+  /** The active project, once its tabs are restored. */
+  shownProjectId: string | null;
+  /** Derived from that project's layout: the file of the focused tab, if it is a code tab. */
   activeFileId: string | null;
   /** True while the active project's tabs are being read from storage. */
   isRestoring: boolean;
@@ -35,12 +52,28 @@ export interface OpenFilesActions {
   openLocation: (location: FileLocation, selectionLength?: number) => Promise<string | null>;
   /** Returns to where the last jump began, passing over files that no longer exist. */
   jumpBack: () => Promise<void>;
-  activateFile: (fileId: string) => void;
-  /** Asks Save / Discard / Cancel for a dirty file. Resolves to whether the tab closed. */
+  /** Shows a page in the active project. An open tab of the same kind and file is reused. */
+  openPage: (request: PageRequest) => Promise<void>;
+  /** Shows the tab, and gives its pane the focus. */
+  activateTab: (tabId: string) => void;
+  /** Shows what the tab shows in the other pane too. For code, that is a second view. */
+  splitTab: (tabId: string) => void;
+  /** Moves the tab to the other pane. */
+  moveTab: (tabId: string) => void;
+  /** The last tab of a file closes that file. Resolves to whether the tab closed. */
+  closeTab: (tabId: string) => Promise<boolean>;
+  /** Asks Save / Discard / Cancel for a dirty file. Resolves to whether it and its tabs closed. */
   closeFile: (fileId: string) => Promise<boolean>;
 
-  /** Synchronous. Ignores a closed file, and a text change in a read-only file. */
-  dispatchTransaction: (fileId: string, transaction: Transaction | TransactionSpec) => void;
+  /**
+   * Synchronous. Acts in the file's current view, or in `viewId`, which takes the focus if the text
+   * or its selection changes. Ignores a closed view, and a text change in a read-only file.
+   */
+  dispatchTransaction: (
+    fileId: string,
+    transaction: Transaction | TransactionSpec,
+    viewId?: string,
+  ) => void;
   /** Synchronous, unless the step belongs to a workspace edit. That is replayed in every file. */
   undoEdit: (fileId: string) => void;
   redoEdit: (fileId: string) => void;
@@ -68,6 +101,8 @@ export interface OpenFilesActions {
   finishWrites: () => Promise<void>;
 
   onFileEvent: (listener: (event: OpenFileEvent) => void) => Unsubscribe;
+  /** Fires for each view that a transaction reaches. In the others it is `Transaction.remote`. */
+  onViewUpdate: (listener: (update: ViewUpdate) => void) => Unsubscribe;
   /** Fires when files may have been created, moved or deleted. */
   onDiskChange: (listener: () => void) => Unsubscribe;
   /** Stops timers and subscriptions without writing anything. */

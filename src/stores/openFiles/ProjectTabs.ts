@@ -35,9 +35,9 @@ export function createProjectTabs(
 
   async function restoreTabs(projectId: string): Promise<void> {
     if (sessionWriter.hasProject(projectId)) return;
-    const { files, activeFile, recoveredFiles } = await readSession(context, storage, projectId);
-    sessionWriter.addProject(projectId, activeFile?.id ?? null, recoveredFiles);
-    for (const file of files) table.putFile(file, 'opened');
+    const { files, layout, recoveredFiles } = await readSession(context, storage, projectId);
+    sessionWriter.addProject(projectId, recoveredFiles);
+    table.updateLayout(projectId, () => layout, files);
   }
 
   async function showTabs(projectId: string): Promise<void> {
@@ -47,15 +47,16 @@ export function createProjectTabs(
       feedback.getState().reportError('Cannot restore tabs', error);
     }
     if (projects.getState().activeProjectId !== projectId) return;
-    const files = table.listProjectFiles(projectId);
-    const lastActiveFileId = sessionWriter.getLastActiveFileId(projectId);
-    const activeFile = files.find((file) => file.id === lastActiveFileId) ?? files[0];
-    table.setState({ activeFileId: activeFile?.id ?? null, isRestoring: false });
+    table.setState({ shownProjectId: projectId, isRestoring: false });
   }
 
   async function showActiveProject(): Promise<void> {
     const { activeProjectId } = projects.getState();
-    table.setState({ activeFileId: null, isRestoring: activeProjectId !== null, jumpHistory: [] });
+    table.setState({
+      shownProjectId: null,
+      isRestoring: activeProjectId !== null,
+      jumpHistory: [],
+    });
     if (activeProjectId === null) return;
     await enqueueDiskTask(() => showTabs(activeProjectId));
     await checkDiskChanges();

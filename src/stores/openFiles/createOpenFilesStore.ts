@@ -14,6 +14,7 @@ import type { OpenFilesDependencies } from './OpenFilesContext';
 import type { OpenFilesState, OpenFilesStore } from './OpenFilesStore';
 import { createProjectTabs } from './ProjectTabs';
 import { createSaveActions } from './saveActions';
+import { createTabActions } from './tabActions';
 import { trackJumpHistory } from './trackJumpHistory';
 import { createUndoHistory } from './UndoHistory';
 
@@ -27,6 +28,7 @@ export function createOpenFilesStore(dependencies: OpenFilesDependencies): OpenF
     const projectTabs = createProjectTabs(context, diskCheckActions.checkDiskChanges);
     const history = createUndoHistory(context, changeFiles, projectTabs.flushSession);
     const saveActions = createSaveActions(context, projectTabs, history, editActions.formatFile);
+    const tabActions = createTabActions(context, saveActions.closeFile);
     trackJumpHistory(table);
     void projectTabs.restoreAtStartup();
 
@@ -45,6 +47,8 @@ export function createOpenFilesStore(dependencies: OpenFilesDependencies): OpenF
 
     return {
       files: {},
+      layouts: {},
+      shownProjectId: null,
       activeFileId: null,
       isRestoring: dependencies.projects.getState().activeProjectId !== null,
       jumpHistory: [],
@@ -52,7 +56,8 @@ export function createOpenFilesStore(dependencies: OpenFilesDependencies): OpenF
       ...editActions,
       ...diskCheckActions,
       ...saveActions,
-      ...createNavigationActions(context, editActions.dispatchTransaction),
+      ...tabActions,
+      ...createNavigationActions(context, tabActions.openFile, editActions.dispatchTransaction),
 
       undoEdit: history.undoEdit,
       redoEdit: history.redoEdit,
@@ -65,6 +70,7 @@ export function createOpenFilesStore(dependencies: OpenFilesDependencies): OpenF
       flushSession: projectTabs.flushSession,
       finishWrites: () => context.enqueueDiskTask(projectTabs.flushSession),
       onFileEvent: table.onFileEvent,
+      onViewUpdate: table.onViewUpdate,
       onDiskChange: diskChanged.subscribe,
       dispose() {
         saveActions.dispose();

@@ -59,7 +59,7 @@ async function runScenario(scenario: Scenario, fault: Fault, pointIndex: number)
     if (state.activeFault === 'killApp') break;
     const model = models[fileIndex]!;
     const { fileId, typedCount } = model;
-    actions.activateFile(fileId);
+    actions.activateTab(session.getFile(fileId).viewId);
     if (action === 'type') {
       session.typeText(fileId, `\nedit ${model.typedCount++}`);
     } else if (action === 'save') {

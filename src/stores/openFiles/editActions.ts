@@ -3,10 +3,12 @@ import { Transaction, type TransactionSpec } from '@codemirror/state';
 import { formatRustSource } from '@/api/rustfmt/formatRustSource';
 import { applyTransaction } from '@/lib/documents/editHistory';
 import { isFormattable } from '@/lib/documents/fileState';
+import { findView } from '@/lib/documents/fileViews';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import { replaceContent } from '@/lib/documents/replaceContent';
 import { createDocument } from '@/lib/documents/textFormat';
 import { UserError } from '@/lib/errors';
+import { activateTab } from '@/lib/tabs/TabLayout';
 
 import { type OpenFilesContext, resolveProjectDirectory } from './OpenFilesContext';
 import type { OpenFilesActions } from './OpenFilesStore';
@@ -16,12 +18,24 @@ export function createEditActions(
 ): Pick<OpenFilesActions, 'dispatchTransaction' | 'formatFile'> {
   const { system, feedback, table } = context;
 
-  function dispatchTransaction(fileId: string, input: Transaction | TransactionSpec): void {
+  function dispatchTransaction(
+    fileId: string,
+    input: Transaction | TransactionSpec,
+    viewId?: string,
+  ): void {
     const file = table.getFile(fileId);
-    if (file === undefined) return;
-    const transaction = input instanceof Transaction ? input : file.editorState.update(input);
+    const view = viewId === undefined ? file : findView(file, viewId);
+    if (file === undefined || view === undefined) return;
+    const transaction = input instanceof Transaction ? input : view.editorState.update(input);
     if (file.isReadOnly && transaction.docChanged) return;
-    table.applyUpdate({ file: applyTransaction(file, transaction, Date.now()), transaction });
+    if (view.viewId === file.viewId) {
+      table.applyUpdate({ file: applyTransaction(file, transaction, Date.now()), transaction });
+    } else if (transaction.docChanged || transaction.selection !== undefined) {
+      table.updateLayout(file.projectId, (layout) => activateTab(layout, view.viewId));
+      dispatchTransaction(fileId, input);
+    } else {
+      table.updateOtherView(file, { viewId: view.viewId, transaction });
+    }
   }
 
   async function applyRustfmt({ id, projectId, path, content }: OpenFile): Promise<void> {

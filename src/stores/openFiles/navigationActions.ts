@@ -1,11 +1,9 @@
 import { isEqual } from 'es-toolkit';
-import { basename } from 'pathe';
 
 import { getOffsetAtPosition } from '@/lib/documents/positions';
 import type { FileLocation } from '@/lib/model/position';
-import { normalizePath } from '@/lib/paths';
 
-import { loadFile, type OpenFilesContext } from './OpenFilesContext';
+import type { OpenFilesContext } from './OpenFilesContext';
 import type { OpenFilesActions } from './OpenFilesStore';
 import { selectActiveFile, selectFileByPath } from './selectors';
 
@@ -13,40 +11,10 @@ import { selectActiveFile, selectFileByPath } from './selectors';
 const MAX_JUMP_HISTORY_LENGTH = 20;
 
 export function createNavigationActions(
-  context: OpenFilesContext,
+  { system, table }: OpenFilesContext,
+  openFile: OpenFilesActions['openFile'],
   dispatchTransaction: OpenFilesActions['dispatchTransaction'],
-): Pick<OpenFilesActions, 'activateFile' | 'openFile' | 'openLocation' | 'jumpBack'> {
-  const { system, feedback, projects, table, enqueueDiskTask } = context;
-
-  function activateFile(fileId: string): void {
-    if (table.getFile(fileId)?.projectId === projects.getState().activeProjectId) {
-      table.setState({ activeFileId: fileId });
-    }
-  }
-
-  async function findOrAddTab(projectId: string, path: string): Promise<string> {
-    const existingFile = table.listProjectFiles(projectId).find((file) => file.path === path);
-    if (existingFile !== undefined) return existingFile.id;
-    const file = await loadFile(context, projectId, path);
-    table.putFile(file, 'opened');
-    return file.id;
-  }
-
-  async function openFile(path: string): Promise<string | null> {
-    const { activeProjectId } = projects.getState();
-    if (activeProjectId === null) return null;
-    try {
-      const fileId = await enqueueDiskTask(() =>
-        findOrAddTab(activeProjectId, normalizePath(path)),
-      );
-      activateFile(fileId);
-      return fileId;
-    } catch (error) {
-      feedback.getState().reportError(`Cannot open ${basename(path)}`, error);
-      return null;
-    }
-  }
-
+): Pick<OpenFilesActions, 'openLocation' | 'jumpBack'> {
   async function showLocation(location: FileLocation, selectionLength = 0): Promise<string | null> {
     const fileId = await openFile(location.path);
     const file = fileId === null ? undefined : table.getFile(fileId);
@@ -77,9 +45,7 @@ export function createNavigationActions(
   }
 
   return {
-    activateFile,
     jumpBack,
-    openFile,
     async openLocation(location, selectionLength) {
       const origin = getCursorLocation();
       const fileId = await showLocation(location, selectionLength);

@@ -1,31 +1,25 @@
 import { noop, orderBy, uniq, uniqBy } from 'es-toolkit';
 import { basename } from 'pathe';
 
-import type { SessionStorage, TabsRecord } from '@/api/files/SessionStorage';
+import type { SessionStorage } from '@/api/files/SessionStorage';
 import { readTextFile } from '@/api/files/textFiles';
 import { createOpenFile, markFileSaved, updateOpenFile } from '@/lib/documents/fileState';
 import type { OpenFile } from '@/lib/documents/OpenFile';
-import { getOffsetAtPosition } from '@/lib/documents/positions';
 import type { RecoveryCopy } from '@/lib/documents/recoveryFormat';
 import { normalizePath } from '@/lib/paths';
+import type { TabSession } from '@/lib/tabs/reconcileTabs';
+import { restoreTabSession, type TabsRecord, tabsRecordSchema } from '@/lib/tabs/tabsRecord';
 
 import { loadFile, type OpenFilesContext, resolveProjectDirectory } from './OpenFilesContext';
 
 /** A project that has never been opened shows the first of these that it has. */
 const INITIAL_FILE_PATHS = ['src/main.rs', 'src/lib.rs', 'Cargo.toml', 'README.md'];
 
-interface Session {
-  files: OpenFile[];
-  activeFile: OpenFile | undefined;
+const EMPTY_RECORD: TabsRecord = { tabs: [], focusedPaneIndex: 0 };
+
+interface Session extends TabSession {
   /** The files whose text comes from a recovery copy. */
   recoveredFiles: OpenFile[];
-}
-
-function restoreCursor(file: OpenFile, tab: TabsRecord['tabs'][number] | undefined): OpenFile {
-  if (tab === undefined) return file;
-  const anchor = getOffsetAtPosition(file.content, { line: tab.cursorLine, column: tab.cursorCol });
-  const { state } = file.editorState.update({ selection: { anchor } });
-  return updateOpenFile(file, { editorState: state });
 }
 
 /** Reads a project's tabs and unsaved text. A part that fails is reported, and left in storage. */
@@ -56,7 +50,7 @@ export async function readSession(
     if (storedRecord !== null) return storedRecord;
     for (const path of INITIAL_FILE_PATHS) {
       if ((await fileSystem.getFileInfo(resolvePath(path))) === null) continue;
-      return { tabs: [{ path, cursorLine: 0, cursorCol: 0 }], activePath: path };
+      return tabsRecordSchema.parse({ tabs: [{ path, cursorLine: 0, cursorCol: 0 }] });
     }
     return null;
   }
@@ -92,19 +86,17 @@ export async function readSession(
     return fileInfo === null ? null : loadFile(context, projectId, path);
   }
 
-  const record = await reportFailure('Cannot restore tabs', readTabsRecord());
+  const record = (await reportFailure('Cannot restore tabs', readTabsRecord())) ?? EMPTY_RECORD;
   const recoveredFiles = (await reportFailure('Cannot recover unsaved text', recoverFiles())) ?? [];
-  const tabsByPath = new Map(record?.tabs.map((tab) => [resolvePath(tab.path), tab]));
+  const tabPaths = record.tabs.flatMap(({ path }) => (path === null ? [] : resolvePath(path)));
 
   const files: OpenFile[] = [];
-  for (const path of uniq([...tabsByPath.keys(), ...recoveredFiles.map((file) => file.path)])) {
+  for (const path of uniq([...tabPaths, ...recoveredFiles.map((file) => file.path)])) {
     const file =
       recoveredFiles.find((recoveredFile) => recoveredFile.path === path) ??
       (await reportFailure(`Cannot open ${basename(path)}`, reopenFile(path)));
-    if (file !== null) files.push(restoreCursor(file, tabsByPath.get(path)));
+    if (file !== null) files.push(file);
   }
 
-  const activePath = record?.activePath && resolvePath(record.activePath);
-  const activeFile = files.find((file) => file.path === activePath) ?? files[0];
-  return { files, activeFile, recoveredFiles };
+  return { ...restoreTabSession(record, files, projectDirectory), recoveredFiles };
 }

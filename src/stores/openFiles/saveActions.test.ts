@@ -78,7 +78,7 @@ describe('saving', () => {
     const { release } = await pendingWrite;
 
     typeText(libId, 'lib');
-    actions.activateFile(mainId);
+    actions.activateTab(session.getFile(mainId).viewId);
     typeText(mainId, ', main 2');
     saves.push(actions.saveFile(libId), actions.saveFile(mainId));
     await jest.advanceTimersByTimeAsync(0);
