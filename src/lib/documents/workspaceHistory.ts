@@ -1,6 +1,7 @@
 import type { ChangeSet, Text } from '@codemirror/state';
 import { compact } from 'es-toolkit';
 
+import type { EditOp } from './Document';
 import {
   applyTransaction,
   type FileUpdate,
@@ -8,7 +9,6 @@ import {
   type HistoryDirection,
 } from './editHistory';
 import { getStartOffset } from './editOps';
-import type { EditOp } from './Document';
 import type { OpenFile } from './OpenFile';
 import { getTextRange } from './positions';
 import type { WorkspaceEdit } from './WorkspaceEdit';

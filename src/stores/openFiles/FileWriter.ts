@@ -1,8 +1,8 @@
 import { basename } from 'pathe';
 
 import { readTextFile, writeTextFile } from '@/api/files/textFiles';
-import { markFileSaved } from '@/lib/documents/fileState';
 import type { DiskConflict } from '@/lib/documents/Document';
+import { markFileSaved } from '@/lib/documents/fileState';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import { describeError, UserError } from '@/lib/errors';
 import { getParentDirectory } from '@/lib/paths';

@@ -2,9 +2,9 @@ import { isEqual } from 'es-toolkit';
 import { basename } from 'pathe';
 
 import { decodeFileBytes, readFileBytes } from '@/api/files/textFiles';
+import type { DiskConflict } from '@/lib/documents/Document';
 import { applyTransaction } from '@/lib/documents/editHistory';
 import { markFileSaved, type SavedText, updateOpenFile } from '@/lib/documents/fileState';
-import type { DiskConflict } from '@/lib/documents/Document';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import { replaceContent } from '@/lib/documents/replaceContent';
 import { serializeText } from '@/lib/documents/textFormat';
