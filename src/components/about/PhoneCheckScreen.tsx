@@ -66,12 +66,10 @@ export function PhoneCheckScreen(): ReactNode {
             <PhoneCheckRow key={check.title} check={check} />
           ))}
         </Section>
-        <Section
-          title="Long builds"
-          footer="Unplug the phone, start the check, and turn the screen off for more than a minute."
-        >
+        <Section title="Long builds">
           <Row
             title="Start screen-off check"
+            subtitle="Then unplug the phone, and turn its screen off for more than a minute"
             tone="accent"
             isDisabled={isRunning}
             onPress={() => void runScreenOffCheck()}

@@ -8,3 +8,18 @@ test('marks a project that has no copy outside the app', async () => {
 
   expect(await screen.findByText('No backup')).toBeOnTheScreen();
 });
+
+test('marks a copied project that has since been edited', async () => {
+  await renderApp({
+    async prepareApp(app) {
+      const { project, directory } = await createTestProject(app);
+      const { openFile, dispatchTransaction } = app.stores.openFiles.getState();
+      const copiedAt = new Date().toISOString();
+      await app.stores.projects.getState().updateProject(project.id, { copiedAt });
+      const fileId = await openFile(`${directory}/src/main.rs`);
+      dispatchTransaction(fileId!, { changes: { from: 0, insert: '// edit\n' } });
+    },
+  });
+
+  expect(await screen.findByText('No backup')).toBeOnTheScreen();
+});

@@ -10,7 +10,7 @@ import { type ReactNode, useState } from 'react';
 import { showTab } from '@/hooks/navigation';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { useDeleteProject } from '@/hooks/useDeleteProject';
-import { useUniqueWorkFlags } from '@/hooks/useUniqueWorkFlags';
+import { useHasUniqueWork } from '@/hooks/useHasUniqueWork';
 import type { Project } from '@/lib/model/project';
 
 import { Menu, type MenuItem, useMenu } from '../ui/Menu';
@@ -27,7 +27,7 @@ export function ProjectList({ projects, nowMs }: ProjectListProps): ReactNode {
   const { openProject, renameProject } = stores.projects.getState();
   const { saveProject, shareProject } = stores.exports.getState();
   const activeProjectId = useAppStore('projects', (state) => state.activeProjectId);
-  const uniqueWorkFlags = useUniqueWorkFlags(projects);
+  const hasUniqueWork = useHasUniqueWork(projects);
   const deleteProject = useDeleteProject();
   const { anchor, openMenu, closeMenu } = useMenu();
   const [menuProject, setMenuProject] = useState<Project | null>(null);
@@ -67,7 +67,7 @@ export function ProjectList({ projects, nowMs }: ProjectListProps): ReactNode {
           <ProjectRow
             project={project}
             isActive={project.id === activeProjectId}
-            hasUniqueWork={uniqueWorkFlags[project.id] ?? false}
+            hasUniqueWork={hasUniqueWork(project)}
             nowMs={nowMs}
             onOpen={() => {
               openProject(project.id);

@@ -10,8 +10,11 @@ import { useApp } from './useApp';
 /** Keeps the scan out of start-up, and merges the updates of the list that follow its focus. */
 const SCAN_DELAY_MS = 500;
 
-/** Returns `hasUniqueWork` by project id. Scans one project at a time, while the screen is focused. */
-export function useUniqueWorkFlags(projects: readonly Project[]): Record<string, boolean> {
+/**
+ * Returns the latest result of `hasUniqueWork` for a project, or the likely one until there is a
+ * result, so that rows seldom change. Scans one project at a time, while the screen is focused.
+ */
+export function useHasUniqueWork(projects: readonly Project[]): (project: Project) => boolean {
   const { system, stores } = useApp();
   const [flags, setFlags] = useState<Record<string, boolean>>({});
 
@@ -33,5 +36,5 @@ export function useUniqueWorkFlags(projects: readonly Project[]): Record<string,
     }, [system, stores, projects]),
   );
 
-  return flags;
+  return ({ id, copiedAt }) => flags[id] ?? copiedAt === undefined;
 }
