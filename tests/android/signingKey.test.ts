@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import childProcess, { execFileSync } from 'node:child_process';
 import { readdir, readFile, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
@@ -42,7 +42,9 @@ test('a later build keeps the key', async () => {
 
 test('a failure of keytool leaves nothing that a later build would take for a key', async () => {
   const keyDirectory = await createKeyPath();
-  jest.replaceProperty(process, 'env', { ...process.env, JAVA_HOME: keyDirectory });
+  jest.spyOn(childProcess, 'execFile').mockImplementation(() => {
+    throw new Error('spawn keytool ENOENT');
+  });
 
   await expect(ensureSigningKey(keyDirectory)).rejects.toThrow('keytool');
 
