@@ -1,6 +1,7 @@
 import { useBottomSheet } from '@gorhom/bottom-sheet';
 import checkboxCircleLine from '@iconify-icons/ri/checkbox-circle-line';
 import questionLine from '@iconify-icons/ri/question-line';
+import { partition } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 
 import { useAnalysisNotice } from '@/hooks/language/useAnalysisNotice';
@@ -12,6 +13,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { LoadingState } from '../ui/LoadingState';
 import { Notice } from '../ui/Notice';
 import { SheetList } from '../ui/SheetList';
+import { Text } from '../ui/Text';
 import { ProblemRow } from './ProblemRow';
 import { SheetMessage } from './SheetMessage';
 
@@ -35,11 +37,12 @@ export function ProblemList({ initialDiagnostic }: { initialDiagnostic?: Diagnos
   const problems = useProblems();
   const notice = useAnalysisNotice();
   const sheet = useBottomSheet();
-  const [expandedKey, setExpandedKey] = useState(
-    initialDiagnostic && getDiagnosticKey(initialDiagnostic),
-  );
-  const [initialIndex] = useState(() =>
-    initialDiagnostic ? problems.findIndex((item) => getDiagnosticKey(item) === expandedKey) : 0,
+  const initialKey = initialDiagnostic && getDiagnosticKey(initialDiagnostic);
+  const [expandedKey, setExpandedKey] = useState(initialKey);
+  // A sheet holds its list at the top while it opens, so that is where the problem goes.
+  const [initialProblems, otherProblems] = partition(
+    problems,
+    (problem) => getDiagnosticKey(problem) === initialKey,
   );
 
   function toggleDetails(key: string): void {
@@ -60,16 +63,22 @@ export function ProblemList({ initialDiagnostic }: { initialDiagnostic?: Diagnos
     <>
       {notice !== null && <Notice variant="banner" tone="warning" message={notice} />}
       <SheetList
-        data={problems}
-        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
-        renderItem={({ item }) => {
+        data={[...initialProblems, ...otherProblems]}
+        renderItem={({ item, index }) => {
           const key = getDiagnosticKey(item);
           return (
-            <ProblemRow
-              diagnostic={item}
-              isExpanded={key === expandedKey}
-              onToggle={() => toggleDetails(key)}
-            />
+            <>
+              {index > 0 && index === initialProblems.length && (
+                <Text role="heading" variant="label" tone="mutedForeground" className="px-4 pt-4">
+                  Other problems
+                </Text>
+              )}
+              <ProblemRow
+                diagnostic={item}
+                isExpanded={key === expandedKey}
+                onToggle={() => toggleDetails(key)}
+              />
+            </>
           );
         }}
       />
