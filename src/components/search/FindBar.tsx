@@ -4,33 +4,23 @@ import closeLine from '@iconify-icons/ri/close-line';
 import equalizerLine from '@iconify-icons/ri/equalizer-line';
 import findReplaceLine from '@iconify-icons/ri/find-replace-line';
 import searchLine from '@iconify-icons/ri/search-line';
+import { clsx } from 'clsx';
 import { type ReactNode, useRef, useState } from 'react';
-import { type TextInput, View } from 'react-native';
+import { type TextInput, useWindowDimensions, View } from 'react-native';
 
 import { useCommands } from '@/hooks/editor/useCommands';
 import { useEditor } from '@/hooks/editor/useEditor';
+import { useIsEditorCompact } from '@/hooks/editor/useIsEditorCompact';
 import { useApp, useAppStore } from '@/hooks/useApp';
+import { hasSearchOption } from '@/lib/search/SearchQuery';
 
-import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
-import { Input, type InputProps } from '../ui/Input';
 import { Text } from '../ui/Text';
-import { SearchOptions } from './SearchOptions';
+import { FindInput } from './FindInput';
+import { ReplaceControls } from './ReplaceControls';
 
-function FindInput(props: InputProps): ReactNode {
-  const { setFocus } = useApp().stores.find.getState();
-  return (
-    <Input
-      {...props}
-      placeholder={props.label}
-      isMonospace
-      className="flex-1"
-      submitBehavior="submit"
-      onFocus={() => setFocus(true)}
-      onBlur={() => setFocus(false)}
-    />
-  );
-}
+/** From this window width in dp, a compact bar has Replace beside Find. */
+const MIN_SINGLE_ROW_WIDTH = 600;
 
 function MatchCount(): ReactNode {
   const matchCount = useAppStore('find', (state) => state.matches.length);
@@ -49,41 +39,6 @@ function MatchCount(): ReactNode {
   );
 }
 
-function ReplaceRow(): ReactNode {
-  const { setReplacement, replaceMatch, replaceAllMatches } = useApp().stores.find.getState();
-  const replacement = useAppStore('find', (state) => state.replacement);
-  const isDisabled = useAppStore(
-    'find',
-    (state) => state.isSearching || state.matches.length === 0,
-  );
-  return (
-    <View className="flex-row items-center gap-2 pr-2">
-      <FindInput
-        label="Replace with"
-        value={replacement}
-        onChangeText={setReplacement}
-        onSubmitEditing={replaceMatch}
-      />
-      <Button
-        label="Replace"
-        variant="outline"
-        size="medium"
-        isDisabled={isDisabled}
-        isRepeatable
-        onPress={replaceMatch}
-      />
-      <Button
-        label="All"
-        accessibilityLabel="Replace all"
-        variant="outline"
-        size="medium"
-        isDisabled={isDisabled}
-        onPress={replaceAllMatches}
-      />
-    </View>
-  );
-}
-
 /** Adds the Find and Replace commands, and shows their bar once one has run. */
 export function FindBar(): ReactNode {
   const { stores, softKeyboard } = useApp();
@@ -95,12 +50,15 @@ export function FindBar(): ReactNode {
   const errorMessage = useAppStore('find', (state) => state.errorMessage);
   const [isExpanded, setIsExpanded] = useState(false);
   const inputRef = useRef<TextInput>(null);
+  const isCompact = useIsEditorCompact();
+  const isSingleRow = useWindowDimensions().width >= MIN_SINGLE_ROW_WIDTH && isCompact;
+  const focusInput = (): void => inputRef.current?.focus();
 
   function showBar(includesReplace: boolean): void {
     // An option that is on has to be visible, or it would hide matches for no apparent reason.
-    setIsExpanded(includesReplace || query.isCaseSensitive || query.isWholeWord || query.isRegex);
+    setIsExpanded(includesReplace || hasSearchOption(query));
     openFind();
-    inputRef.current?.focus();
+    focusInput();
   }
 
   function hideBar(): void {
@@ -151,46 +109,55 @@ export function FindBar(): ReactNode {
   if (!isOpen) return null;
   return (
     <View className="gap-1 border-b border-border bg-surface py-1 pl-2">
-      <View className="flex-row items-center">
-        <FindInput
-          ref={inputRef}
-          label="Find"
-          isInvalid={errorMessage !== null}
-          autoFocus
-          selectTextOnFocus
-          value={query.text}
-          enterKeyHint="search"
-          onChangeText={(text) => updateQuery({ text })}
-          onSubmitEditing={() => selectMatch('next')}
-        />
-        {query.text !== '' && <MatchCount />}
-        <IconButton
-          icon={arrowUpLine}
-          label="Previous match"
-          isRepeatable
-          onPress={() => selectMatch('previous')}
-        />
-        <IconButton
-          icon={arrowDownLine}
-          label="Next match"
-          isRepeatable
-          onPress={() => selectMatch('next')}
-        />
-        <IconButton
-          icon={equalizerLine}
-          label="Replace and options"
-          isSelected={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-        <IconButton icon={closeLine} label="Close find" onPress={hideBar} />
+      <View className={clsx('gap-1', isSingleRow && 'flex-row')}>
+        <View className={clsx('flex-row items-center', isSingleRow && 'flex-1')}>
+          <FindInput
+            ref={inputRef}
+            label="Find"
+            isInvalid={errorMessage !== null}
+            autoFocus
+            selectTextOnFocus
+            value={query.text}
+            enterKeyHint="search"
+            onChangeText={(text) => updateQuery({ text })}
+            onSubmitEditing={() => selectMatch('next')}
+          />
+          {query.text !== '' && <MatchCount />}
+          <IconButton
+            icon={arrowUpLine}
+            label="Previous match"
+            isRepeatable
+            onPress={() => selectMatch('previous')}
+          />
+          <IconButton
+            icon={arrowDownLine}
+            label="Next match"
+            isRepeatable
+            onPress={() => selectMatch('next')}
+          />
+          <IconButton
+            icon={equalizerLine}
+            label="Replace and options"
+            isSelected={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+          <IconButton icon={closeLine} label="Close find" onPress={hideBar} />
+        </View>
+        {isExpanded && (
+          <View className={clsx(isSingleRow && 'w-82')}>
+            <ReplaceControls
+              isReadOnly={isReadOnly === true}
+              isCompact={isCompact}
+              onToggleOptions={focusInput}
+            />
+          </View>
+        )}
       </View>
       {errorMessage !== null && (
         <Text role="alert" variant="caption" tone="error">
           {errorMessage}
         </Text>
       )}
-      {isExpanded && !isReadOnly && <ReplaceRow />}
-      {isExpanded && <SearchOptions query={query} onChange={updateQuery} />}
     </View>
   );
 }

@@ -13,3 +13,7 @@ export const EMPTY_SEARCH_QUERY: SearchQuery = {
 };
 
 export const INVALID_REGEX_MESSAGE = 'Invalid regular expression';
+
+export function hasSearchOption({ isCaseSensitive, isWholeWord, isRegex }: SearchQuery): boolean {
+  return isCaseSensitive || isWholeWord || isRegex;
+}
