@@ -24,11 +24,13 @@ function touchCode(gestureId: string, { stores }: App, line: number, column: num
   const gutterWidth = getGutterWidth(content.lines, METRICS);
   const textWidth = Dimensions.get('window').width - gutterWidth;
   const wrapOptions = { tabWidth, columnCount: getWrapColumnCount(textWidth, METRICS, softWrap) };
-  const { left: x, top: y } = getCursorRectangle(
+  const { left, top: y } = getCursorRectangle(
     content,
     { head: getOffsetAtPosition(content, { line, column }), assoc: 1 },
     { metrics: METRICS, gutterWidth, wrapOptions, isWrapped: softWrap },
   );
+  // Inside the character's cell, and nearer to its start than to its end.
+  const x = left + METRICS.cellWidth / 4;
   const event = { state: State.ACTIVE, x, y, absoluteX: x, absoluteY: y };
   act(() => fireGestureHandler(getByGestureTestId(gestureId), [event]));
 }
@@ -40,4 +42,8 @@ export function tapCode(app: App, line: number, column: number) {
 
 export function longPressCode(app: App, line: number, column: number) {
   touchCode('code-long-press', app, line, column);
+}
+
+export function tapCursorHandle() {
+  act(() => fireGestureHandler(getByGestureTestId('cursor-handle-tap'), [{ state: State.ACTIVE }]));
 }

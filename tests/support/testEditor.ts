@@ -5,6 +5,7 @@ import type { KeyboardInputEvent } from '@/services/KeyboardInput';
 import { createEditorActions } from '@/stores/editor/EditorActions';
 import { createEditorDocument } from '@/stores/editor/EditorDocument';
 import { createEditorViewStore } from '@/stores/editor/editorViewStore';
+import { trackTouchControls } from '@/stores/editor/trackTouchControls';
 import { createFakeServices } from '@dev/fake/createFakeServices';
 
 import { formatMarkedText, parseMarkedText } from './markedText';
@@ -42,6 +43,7 @@ export async function openTestEditor(markedText: string) {
   editor.dispatchTransaction({ selection });
 
   const viewStore = createEditorViewStore(VIEWPORT_SIZE, VIEWPORT_SIZE);
+  trackTouchControls(editor, viewStore);
   const clipboard = createTestClipboard();
   const actions = createEditorActions({
     target: editor,

@@ -11,13 +11,15 @@ import { playHaptic } from '@/hooks/haptics';
 interface ClipboardButtonsProps {
   items: readonly CommandItem[];
   /** Runs before the pressed item's command. */
-  onPress: () => void;
+  onPress?: () => void;
+  /** Separates the buttons from the menu items below them. */
+  hasRule?: boolean;
 }
 
 /** Cut, Copy, Paste and Select all, side by side. */
-export function ClipboardButtons({ items, onPress }: ClipboardButtonsProps): ReactNode {
+export function ClipboardButtons({ items, onPress, hasRule }: ClipboardButtonsProps): ReactNode {
   return (
-    <View className="grow flex-row">
+    <View className={clsx('grow flex-row', hasRule && 'border-b border-border')}>
       {items.map(({ id, label, icon, isDisabled, onSelect }) => (
         <Pressable
           key={id}
@@ -29,7 +31,7 @@ export function ClipboardButtons({ items, onPress }: ClipboardButtonsProps): Rea
           )}
           onPress={() => {
             playHaptic('light');
-            onPress();
+            onPress?.();
             onSelect();
           }}
         >

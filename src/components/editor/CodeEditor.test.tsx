@@ -1,12 +1,15 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import * as clipboard from 'expo-clipboard';
 
 import * as highlighting from '@/lib/editor/syntax/highlightCode';
 import { selectActiveFile } from '@/stores/openFiles/selectors';
-import { longPressCode, tapCode } from '@tests/support/codeEditor';
+import { longPressCode, tapCode, tapCursorHandle } from '@tests/support/codeEditor';
 import { formatMarkedText } from '@tests/support/markedText';
 import { pressControl, renderApp } from '@tests/support/renderApp';
 import { createTestProject } from '@tests/support/testApp';
 import { getKeyboard, pressKey, typeText } from '@tests/support/TestKeyboardInput';
+
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: jest.fn() }));
 
 const CODE = 'fn main() {\n    first();\n    second();\n}';
 
@@ -84,6 +87,56 @@ test('choosing a symbol command does not show the selection bar', async () => {
   await pressControl('Documentation', 'menuitem');
 
   expect(screen.queryByRole('button', { name: 'Selection actions' })).toBeNull();
+});
+
+describe('Paste inserts at the cursor', () => {
+  beforeEach(() => jest.mocked(clipboard.getStringAsync).mockResolvedValue('_'));
+
+  test('after a long press beside a word', async () => {
+    const app = await openEditor();
+
+    longPressCode(app, 1, 9);
+    await pressControl('Paste', 'menuitem');
+
+    await waitFor(() => expect(app.getText()).toContain('first_$0()'));
+  });
+
+  test('after a tap on the cursor handle', async () => {
+    const app = await openEditor();
+    tapCode(app, 1, 6);
+
+    tapCursorHandle();
+    await pressControl('Paste', 'menuitem');
+
+    await waitFor(() => expect(app.getText()).toContain('fi_$0rst'));
+  });
+
+  test("from the toolbar's menu", async () => {
+    const app = await openEditor();
+
+    await pressControl('More commands');
+    await pressControl('Paste', 'menuitem');
+
+    await waitFor(() => expect(app.getText()).toBe(`_$0${CODE}`));
+  });
+});
+
+test('Select ends when the keyboard hides its key', async () => {
+  const app = await openEditor();
+  await pressControl('Select');
+
+  app.setKeyboardHeight(0);
+  app.setKeyboardHeight(320);
+
+  expect(screen.getByRole('button', { name: 'Select' })).not.toBeSelected();
+});
+
+test('holding a symbol types the one in its corner', async () => {
+  const app = await openEditor();
+
+  fireEvent(screen.getByRole('button', { name: '&' }), 'longPress');
+
+  expect(app.getText()).toBe(`|$0${CODE}`);
 });
 
 test('an arrow key repeats while it is held', async () => {

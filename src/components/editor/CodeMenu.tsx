@@ -1,37 +1,28 @@
-import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Menu } from '@/components/ui/Menu';
-import { useEditorContext, useEditorView } from '@/hooks/editor/editorContext';
+import { useEditorContext } from '@/hooks/editor/editorContext';
 import { useCommandItems } from '@/hooks/editor/useCommands';
+import { useSelectionAnchor } from '@/hooks/editor/useSelectionAnchor';
+import type { Point } from '@/lib/grid/geometry';
 
 import { ClipboardButtons } from './ClipboardButtons';
 
-/** The long-press menu: clipboard actions above the actions for the selected symbol. */
-export function CodeMenu(): ReactNode {
+/**
+ * The long-press menu: clipboard actions above the actions for the selected symbol. `origin` is the
+ * top left corner of the code view in window coordinates.
+ */
+export function CodeMenu({ origin }: { origin: Point }): ReactNode {
   const { viewStore } = useEditorContext();
-  const anchor = useEditorView((state) => state.menuAnchor);
+  const { left, top, bottom } = useSelectionAnchor();
   const clipboardItems = useCommandItems('clipboard');
-  const items = useCommandItems('symbol').map((item) => ({
-    ...item,
-    onSelect() {
-      // The selection bar would otherwise replace the menu, and cover code beside the result.
-      viewStore.setState({ areHandlesVisible: false });
-      item.onSelect();
-    },
-  }));
-  const closeMenu = (): void => viewStore.setState({ menuAnchor: null });
+  const items = useCommandItems('symbol');
   return (
     <Menu
-      anchor={anchor}
+      anchor={{ x: origin.x + left, y: origin.y + top, height: bottom - top }}
       items={items}
-      onClose={closeMenu}
-      header={
-        <View className={clsx(items.length > 0 && 'border-b border-border')}>
-          <ClipboardButtons items={clipboardItems} onPress={closeMenu} />
-        </View>
-      }
+      onClose={() => viewStore.setState({ touchControls: 'handles' })}
+      header={<ClipboardButtons items={clipboardItems} hasRule={items.length > 0} />}
     />
   );
 }

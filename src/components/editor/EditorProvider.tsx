@@ -1,5 +1,5 @@
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
-import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { Dimensions } from 'react-native';
 
 import { type Editor, EditorContext } from '@/hooks/editor/editorContext';
@@ -10,6 +10,7 @@ import type { KeyboardInputHandle } from '@/services/KeyboardInput';
 import { createEditorActions } from '@/stores/editor/EditorActions';
 import { createEditorDocument } from '@/stores/editor/EditorDocument';
 import { createEditorViewStore } from '@/stores/editor/editorViewStore';
+import { trackTouchControls } from '@/stores/editor/trackTouchControls';
 
 interface EditorProviderProps {
   fileId: string;
@@ -34,6 +35,7 @@ export function EditorProvider({ fileId, children }: EditorProviderProps): React
     }),
     [openFiles, fileId],
   );
+  useEffect(() => trackTouchControls(editor, viewStore), [editor, viewStore]);
   const geometry = useEditorGeometry(editor, viewStore);
   const context = useMemo(() => {
     const actions = createEditorActions({

@@ -13,6 +13,7 @@ import { useCommandItems } from '@/hooks/editor/useCommands';
 import { useCursorDrag } from '@/hooks/editor/useCursorDrag';
 import { useEditorState } from '@/hooks/editor/useEditorState';
 
+import { ClipboardButtons } from './ClipboardButtons';
 import { SymbolRow } from './SymbolRow';
 
 interface EditorToolbarProps {
@@ -29,6 +30,7 @@ export function EditorToolbar({ hasSymbolRow = false, children }: EditorToolbarP
   const { viewStore } = useEditorContext();
   const toolbarItems = useCommandItems('toolbar');
   const menuItems = useCommandItems('menu');
+  const clipboardItems = useCommandItems('clipboard');
   const lineItems = useCommandItems('line');
   const isReadOnly = useEditorState((state) => state.readOnly);
   const areLineToolsVisible = useEditorView((state) => state.areLineToolsVisible) && !isReadOnly;
@@ -73,7 +75,12 @@ export function EditorToolbar({ hasSymbolRow = false, children }: EditorToolbarP
           {areLineToolsVisible ? <ExtraKeyRow keys={lineKeys} /> : <SymbolRow />}
         </View>
       )}
-      <Menu anchor={anchor} items={[...menuItems, ...lineItems]} onClose={closeMenu} />
+      <Menu
+        anchor={anchor}
+        items={[...menuItems, ...lineItems]}
+        header={<ClipboardButtons items={clipboardItems} hasRule onPress={closeMenu} />}
+        onClose={closeMenu}
+      />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { EditorSelection, Transaction } from '@codemirror/state';
+import { EditorSelection } from '@codemirror/state';
 import { type ReactNode, useEffect, useRef } from 'react';
 
 import { SelectionHandle } from '@/components/grid/SelectionHandle';
@@ -25,7 +25,7 @@ function Handle({ side, position }: HandleProps): ReactNode {
   function handleDragStart(): void {
     const { from, to } = editor.getState().selection.main;
     anchorRef.current = side === 'start' ? to : from;
-    viewStore.setState({ isDraggingHandle: true });
+    viewStore.setState({ touchControls: 'draggedHandle' });
   }
 
   function handleDrag(dragPosition: GridPosition): void {
@@ -41,9 +41,17 @@ function Handle({ side, position }: HandleProps): ReactNode {
     editor.dispatchTransaction({
       selection: EditorSelection.create([range]),
       scrollIntoView: true,
-      userEvent: 'select.pointer',
+      userEvent: 'select.pointer.drag',
     });
   }
+
+  function handleDragEnd(): void {
+    // A tap that moves a little is a drag too, and has brought up the bar by now.
+    if (viewStore.getState().touchControls !== 'draggedHandle') return;
+    viewStore.setState({ touchControls: 'handles' });
+  }
+
+  const showCursorBar = (): void => viewStore.setState({ touchControls: 'cursorBar' });
 
   return (
     <SelectionHandle
@@ -57,7 +65,8 @@ function Handle({ side, position }: HandleProps): ReactNode {
       }}
       onDragStart={handleDragStart}
       onDrag={handleDrag}
-      onDragEnd={() => viewStore.setState({ isDraggingHandle: false })}
+      onDragEnd={handleDragEnd}
+      onTap={side === 'cursor' ? showCursorBar : undefined}
     />
   );
 }
@@ -66,13 +75,13 @@ function Handle({ side, position }: HandleProps): ReactNode {
 function CursorHandle(): ReactNode {
   const { viewStore } = useEditorContext();
   const position = useCursorPosition();
-  const isDragging = useEditorView((state) => state.isDraggingHandle);
+  const isInUse = useEditorView((state) => state.touchControls !== 'handles');
   useEffect(() => {
-    if (isDragging) return undefined;
-    const hideHandle = (): void => viewStore.setState({ areHandlesVisible: false });
+    if (isInUse) return undefined;
+    const hideHandle = (): void => viewStore.setState({ touchControls: 'none' });
     const timeout = setTimeout(hideHandle, CURSOR_HANDLE_TIMEOUT_MS);
     return () => clearTimeout(timeout);
-  }, [viewStore, isDragging, position]);
+  }, [viewStore, isInUse, position]);
   return <Handle side="cursor" position={position} />;
 }
 
@@ -87,32 +96,7 @@ function VisibleHandles(): ReactNode {
   );
 }
 
-/** Handles follow a touch or a command that selects text. Typing and jumping hide them. */
-function shouldShowHandles(transaction: Transaction, isSelecting: boolean): boolean {
-  if (transaction.isUserEvent('select.pointer')) return true;
-  const isCommand = isSelecting || transaction.annotation(Transaction.userEvent) === 'select';
-  return isCommand && !transaction.newSelection.main.empty;
-}
-
 export function SelectionHandles(): ReactNode {
-  const { editor, viewStore } = useEditorContext();
-  const areHandlesVisible = useEditorView((state) => state.areHandlesVisible);
-
-  useEffect(() => {
-    function endSelection(): void {
-      viewStore.setState({ areHandlesVisible: false, isDraggingHandle: false, isSelecting: false });
-    }
-    endSelection();
-    return editor.onTransaction((transaction) => {
-      if (transaction.docChanged) {
-        endSelection();
-      } else if (transaction.selection !== undefined) {
-        viewStore.setState(({ isSelecting }) => ({
-          areHandlesVisible: shouldShowHandles(transaction, isSelecting),
-        }));
-      }
-    });
-  }, [editor, viewStore]);
-
-  return areHandlesVisible && <VisibleHandles />;
+  const touchControls = useEditorView((state) => state.touchControls);
+  return touchControls !== 'none' && touchControls !== 'menu' && <VisibleHandles />;
 }

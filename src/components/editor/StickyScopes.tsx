@@ -1,11 +1,8 @@
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 
 import { useEditorContext, useEditorView } from '@/hooks/editor/editorContext';
-import { useEditorState } from '@/hooks/editor/useEditorState';
-import { useAppStore } from '@/hooks/useApp';
-import { findStickyRows, getStickyRowLimit } from '@/lib/editor/layout/stickyRows';
+import { useStickyRows } from '@/hooks/editor/useStickyRows';
 import { getCursorAtGridPosition } from '@/lib/editor/layout/visualRows';
 
 import { Pressable } from '../ui/Pressable';
@@ -14,20 +11,9 @@ import { CodeRow } from './CodeRow';
 /** Pins the first row of each block that has scrolled past the top. Tapping one jumps to it. */
 export function StickyScopes(): ReactNode {
   const { editor, geometry } = useEditorContext();
-  const { metrics, wrapOptions } = geometry;
-  const isEnabled = useAppStore('settings', (settings) => settings.stickyScroll);
+  const { wrapOptions } = geometry;
   const scrollLeft = useEditorView(({ viewport }) => viewport.left);
-  const topRowIndex = useEditorView(({ viewport }) => Math.round(viewport.top / metrics.rowHeight));
-  const rowLimit = useEditorView(({ viewport }) =>
-    isEnabled ? getStickyRowLimit(viewport.height / metrics.rowHeight) : 0,
-  );
-  const rows = useEditorState<number[]>(
-    useCallback(
-      (state) => findStickyRows(state, topRowIndex, rowLimit, wrapOptions),
-      [topRowIndex, rowLimit, wrapOptions],
-    ),
-    shallow,
-  );
+  const rows = useStickyRows();
   if (rows.length === 0) return null;
 
   function jumpToRow(row: number): void {

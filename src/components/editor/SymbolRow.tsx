@@ -2,13 +2,13 @@ import arrowDownLine from '@iconify-icons/ri/arrow-down-line';
 import arrowLeftLine from '@iconify-icons/ri/arrow-left-line';
 import arrowRightLine from '@iconify-icons/ri/arrow-right-line';
 import arrowUpLine from '@iconify-icons/ri/arrow-up-line';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useEffect } from 'react';
 
 import { type ExtraKey, ExtraKeyRow } from '@/components/grid/ExtraKeyRow';
 import { HIDE_KEYBOARD_ICON } from '@/components/ui/hideKeyboardIcon';
 import type { IconData } from '@/components/ui/Icon';
 import { useEditorContext, useEditorView } from '@/hooks/editor/editorContext';
-import { useIsCompactLayout } from '@/hooks/files/useIsCompactLayout';
+import { useIsEditorCompact } from '@/hooks/editor/useIsEditorCompact';
 
 /** Roughly by frequency in Rust code. Closers come last, because pairing types them. */
 const SYMBOLS = '( { ; " = & :: ! _ -> < > [ | ? => # \' : * ) } ]'.split(' ');
@@ -30,7 +30,9 @@ const ALTERNATE_SYMBOLS: Record<string, string> = {
 export const SymbolRow = memo(function SymbolRow(): ReactNode {
   const { editor, actions, viewStore } = useEditorContext();
   const isSelecting = useEditorView((state) => state.isSelecting);
-  const isCompact = useIsCompactLayout();
+  const isCompact = useIsEditorCompact();
+  // Select must not stay on while its key is hidden.
+  useEffect(() => () => viewStore.setState({ isSelecting: false }), [viewStore]);
 
   function createSymbolKey(symbol: string): ExtraKey {
     const text = ALTERNATE_SYMBOLS[symbol];

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 
-import { useIsCompactLayout } from '@/hooks/files/useIsCompactLayout';
+import { useIsEditorCompact } from '@/hooks/editor/useIsEditorCompact';
 import { useAppStore } from '@/hooks/useApp';
 import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 
@@ -8,7 +8,6 @@ import { CodeEditor } from '../editor/CodeEditor';
 import { EditorProvider } from '../editor/EditorProvider';
 import { EditorToolbar } from '../editor/EditorToolbar';
 import { LanguageBanner } from '../language/LanguageBanner';
-import { LanguageOverlays } from '../language/LanguageOverlays';
 import { LanguageTools } from '../language/LanguageTools';
 import { ProblemsButton } from '../language/ProblemsButton';
 import { RunButton } from '../run/RunButton';
@@ -40,7 +39,7 @@ export const ActiveFileEditor = memo(function ActiveFileEditor({
   projectId,
   fileId,
 }: ActiveFileEditorProps): ReactNode {
-  const isCompact = useIsCompactLayout();
+  const isCompact = useIsEditorCompact();
   return (
     <EditorProvider fileId={fileId}>
       {!isCompact && (
@@ -52,9 +51,7 @@ export const ActiveFileEditor = memo(function ActiveFileEditor({
       )}
       <FileStatusBanner fileId={fileId} />
       <FindBar />
-      <CodeEditor>
-        <LanguageOverlays />
-      </CodeEditor>
+      <CodeEditor />
       {!isCompact && <RunStatusRows />}
       <FileToolbar isCompact={isCompact} />
       <FileCommands fileId={fileId} />

@@ -22,14 +22,19 @@ interface SelectionHandleProps {
   /** Repeats while the handle is held, so scrolling `position` into view gives auto-scroll. */
   onDrag: (position: GridPosition) => void;
   onDragEnd?: () => void;
+  /** Without this, a tap goes to the text under the handle. */
+  onTap?: () => void;
 }
 
-const TARGET_SIZE = 44;
+export const HANDLE_TARGET_SIZE = 44;
 const DRAG_INTERVAL_MS = 40;
 /** Less than a scroll view's touch slop of 8 dp, so that the handle takes the drag first. */
 const MIN_DRAG_DISTANCE = 3;
 /** Shorter than a long press on the text, so that holding the handle never opens the menu. */
 const HOLD_DURATION_MS = 250;
+const MAX_TAP_DISTANCE = 8;
+/** The second tap of a double tap on the text may land this far inside the handle's top edge. */
+const DOUBLE_TAP_MARGIN = 6;
 
 /** A drop whose square corner touches the middle of the touch target's top edge. */
 const dropStyles = tv({
@@ -52,6 +57,7 @@ export function SelectionHandle({
   onDragStart,
   onDrag,
   onDragEnd,
+  onTap,
 }: SelectionHandleProps): ReactNode {
   const [isDragging, setIsDragging] = useState(false);
   const touchRef = useRef<Point>({ x: 0, y: 0 });
@@ -93,14 +99,21 @@ export function SelectionHandle({
       onDragEnd?.();
     });
   const hold = Gesture.LongPress().runOnJS(true).minDuration(HOLD_DURATION_MS);
+  const tap = Gesture.Tap()
+    .withTestId(`${side}-handle-tap`)
+    .runOnJS(true)
+    .enabled(onTap !== undefined)
+    .hitSlop({ top: -DOUBLE_TAP_MARGIN })
+    .maxDistance(MAX_TAP_DISTANCE)
+    .onStart(() => onTap?.());
 
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(pan, hold)}>
+    <GestureDetector gesture={Gesture.Simultaneous(pan, hold, tap)}>
       <View
         collapsable={false}
         aria-label={accessibilityLabel}
         className="absolute size-11"
-        style={{ left: left - TARGET_SIZE / 2, top: top + height }}
+        style={{ left: left - HANDLE_TARGET_SIZE / 2, top: top + height }}
       >
         <View className={dropStyles({ side })} />
       </View>

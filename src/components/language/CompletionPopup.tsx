@@ -2,11 +2,12 @@ import arrowRightSLine from '@iconify-icons/ri/arrow-right-s-line';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { clsx } from 'clsx';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { playHaptic } from '@/hooks/haptics';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import type { CardHeights } from '@/lib/editor/layout/cardLayout';
 import type { Completion } from '@/lib/language/completion';
 import { getSummaryTokens } from '@/lib/language/rustdocMarkdown';
 
@@ -20,7 +21,14 @@ import { SymbolLabel } from './SymbolLabel';
 const ROW_HEIGHT = 44;
 
 /** The half row shows that the list scrolls. */
-export const MAX_COMPLETION_LIST_HEIGHT = 4.5 * ROW_HEIGHT;
+const MAX_COMPLETION_LIST_HEIGHT = 4.5 * ROW_HEIGHT;
+const BORDER_HEIGHT = 2;
+
+/** The summary takes whatever room is left, or else one row of the list. */
+export const COMPLETION_HEIGHTS: CardHeights = {
+  minHeight: ROW_HEIGHT + BORDER_HEIGHT,
+  preferredHeight: MAX_COMPLETION_LIST_HEIGHT + BORDER_HEIGHT,
+};
 
 function CompletionRow({
   completion,
@@ -79,10 +87,15 @@ function DocumentationSummary({ isAboveList }: { isAboveList: boolean }): ReactN
 interface CompletionPopupProps {
   isAboveCursor: boolean;
   hasSummary: boolean;
+  style: ViewStyle;
 }
 
 /** The summary is on the side away from the cursor, so that no row moves when it arrives. */
-export function CompletionPopup({ isAboveCursor, hasSummary }: CompletionPopupProps): ReactNode {
+export function CompletionPopup({
+  isAboveCursor,
+  hasSummary,
+  style,
+}: CompletionPopupProps): ReactNode {
   const completions = useAppStore('completion', (state) => state.completions);
   const selectedIndex = useAppStore('completion', (state) => state.selectedIndex);
   const closeCompletions = useAppStore('completion', (state) => state.closeCompletions);
@@ -95,7 +108,7 @@ export function CompletionPopup({ isAboveCursor, hasSummary }: CompletionPopupPr
   }, [completions, selectedIndex]);
 
   return (
-    <Card className={clsx('shrink shadow-lg', isAboveCursor && 'flex-col-reverse')}>
+    <Card className={clsx('shrink shadow-lg', isAboveCursor && 'flex-col-reverse')} style={style}>
       <View
         role="menu"
         aria-label="Completions"

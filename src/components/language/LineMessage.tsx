@@ -1,10 +1,9 @@
 import arrowRightSLine from '@iconify-icons/ri/arrow-right-s-line';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
-import { useCursorAnchor } from '@/hooks/editor/useCursorAnchor';
 import { useAppStore } from '@/hooks/useApp';
+import type { CardHeights } from '@/lib/editor/layout/cardLayout';
 import type { Diagnostic } from '@/lib/model/diagnostic';
 
 import { Card } from '../ui/Card';
@@ -13,21 +12,29 @@ import { Pressable } from '../ui/Pressable';
 import { MessageText } from './MessageText';
 import { SeverityIcon } from './SeverityIcon';
 
-/** With less room beside the cursor's row, the card shows one line instead of three. */
-const FULL_CARD_HEIGHT = 88;
+const MAX_LINE_COUNT = 3;
+const LINE_HEIGHT = 20;
+const PADDING_AND_BORDER_HEIGHT = 14;
+/** A touch target and the card's border. */
+const MIN_HEIGHT = 46;
 
-/** The problem on the cursor's line, at whichever edge of the code view is clear of the cursor. */
-export function LineMessage({ diagnostic }: { diagnostic: Diagnostic }): ReactNode {
+export function getLineMessageHeights(fontScale: number): CardHeights {
+  const getHeight = (lineCount: number): number =>
+    Math.max(MIN_HEIGHT, lineCount * LINE_HEIGHT * fontScale + PADDING_AND_BORDER_HEIGHT);
+  return { minHeight: getHeight(1), preferredHeight: getHeight(MAX_LINE_COUNT) };
+}
+
+interface LineMessageProps {
+  diagnostic: Diagnostic;
+  isCompact: boolean;
+  className: string;
+}
+
+/** The problem on the cursor's line. */
+export function LineMessage({ diagnostic, isCompact, className }: LineMessageProps): ReactNode {
   const showPanel = useAppStore('languageTools', (state) => state.showPanel);
-  const cursor = useCursorAnchor();
-  const fullHeight = FULL_CARD_HEIGHT * useWindowDimensions().fontScale;
-  if (cursor === null) return null;
-
-  const heightBelow = cursor.viewportHeight - cursor.bottom;
-  const isBelow = heightBelow >= Math.min(cursor.top, fullHeight);
-  const lineCount = Math.max(cursor.top, heightBelow) >= fullHeight ? 3 : 1;
   return (
-    <Card className={clsx('absolute inset-x-2 shadow-lg', isBelow ? 'bottom-2' : 'top-2')}>
+    <Card className={clsx('mx-2 shadow-lg', className)}>
       <Pressable
         role="button"
         accessibilityHint={`Shows the details of the ${diagnostic.severity}`}
@@ -38,7 +45,7 @@ export function LineMessage({ diagnostic }: { diagnostic: Diagnostic }): ReactNo
         <MessageText
           message={diagnostic.message}
           variant="caption"
-          numberOfLines={lineCount}
+          numberOfLines={isCompact ? 1 : MAX_LINE_COUNT}
           className="flex-1"
         />
         <Icon icon={arrowRightSLine} size={18} />

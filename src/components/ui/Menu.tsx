@@ -1,12 +1,13 @@
 import { Portal } from '@gorhom/portal';
 import { clsx } from 'clsx';
 import { type ReactNode, useState } from 'react';
-import { type GestureResponderEvent, ScrollView, View } from 'react-native';
+import { type GestureResponderEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { playHaptic } from '@/hooks/haptics';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
 import { Card } from './Card';
 import { Icon, type IconData } from './Icon';
@@ -14,11 +15,17 @@ import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const FADE_DURATION_MS = 150;
+const ROW_HEIGHT = 44;
+const EDGE_MARGIN = 8;
+/** With less room than this on either side of its anchor, a menu covers the anchor. */
+const MIN_MENU_HEIGHT = 2.5 * ROW_HEIGHT + 2 * EDGE_MARGIN;
 
 /** A point in window coordinates. */
 export interface MenuAnchor {
   x: number;
   y: number;
+  /** The menu leaves this much below `y` uncovered, and scrolls if it has to. */
+  height?: number;
 }
 
 export interface MenuItem {
@@ -81,11 +88,31 @@ function MenuRow({ item, onClose }: { item: MenuItem; onClose: () => void }): Re
   );
 }
 
-export function Menu({ anchor, items, onClose, header }: MenuProps): ReactNode {
+/** Returns the insets that confine a menu of `rowCount` rows to one side of its anchor. */
+function useMenuBounds(anchor: MenuAnchor, rowCount: number): { top: number; bottom: number } {
   const insets = useSafeAreaInsets();
-  useBackHandler(anchor !== null, onClose);
+  const frameBottom = useWindowDimensions().height - Math.max(insets.bottom, useKeyboardHeight());
+  const { y, height } = anchor;
+  if (height === undefined) return { top: 0, bottom: 0 };
 
-  if (anchor === null) return null;
+  const heightAbove = y - insets.top;
+  const heightBelow = frameBottom - y - height;
+  if (Math.max(heightAbove, heightBelow) < MIN_MENU_HEIGHT) return { top: 0, bottom: 0 };
+  return heightBelow >= Math.min(heightAbove, rowCount * ROW_HEIGHT + 2 * EDGE_MARGIN)
+    ? { top: heightAbove + height, bottom: 0 }
+    : { top: 0, bottom: heightBelow + height };
+}
+
+function OpenMenu({
+  anchor,
+  items,
+  onClose,
+  header,
+}: MenuProps & { anchor: MenuAnchor }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const bounds = useMenuBounds(anchor, items.length + (header ? 1 : 0));
+  useBackHandler(true, onClose);
+
   // Two shrinkable spacers put the menu at the anchor, and give way where it would leave the screen.
   return (
     <Portal>
@@ -96,7 +123,11 @@ export function Menu({ anchor, items, onClose, header }: MenuProps): ReactNode {
         className="absolute inset-0 bg-black/5"
         onPress={onClose}
       />
-      <View pointerEvents="box-none" className="absolute inset-2 flex-row">
+      <View
+        pointerEvents="box-none"
+        className="absolute inset-x-0 flex-row"
+        style={{ ...bounds, padding: EDGE_MARGIN }}
+      >
         <View
           pointerEvents="none"
           className="shrink"
@@ -106,7 +137,7 @@ export function Menu({ anchor, items, onClose, header }: MenuProps): ReactNode {
           <View
             pointerEvents="none"
             className="shrink"
-            style={{ height: Math.max(0, anchor.y - insets.top) }}
+            style={{ height: Math.max(0, anchor.y - insets.top - bounds.top) }}
           />
           <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} style={{ maxHeight: '100%' }}>
             <Card role="menu" className="shrink shadow-lg">
@@ -122,4 +153,8 @@ export function Menu({ anchor, items, onClose, header }: MenuProps): ReactNode {
       </View>
     </Portal>
   );
+}
+
+export function Menu({ anchor, ...props }: MenuProps): ReactNode {
+  return anchor !== null && <OpenMenu anchor={anchor} {...props} />;
 }

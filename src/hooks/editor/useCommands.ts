@@ -9,7 +9,10 @@ import { useEditorContext, useEditorView } from './editorContext';
 import { useEditorState } from './useEditorState';
 
 /** A command that is ready to be shown as a button or a menu item. */
-export interface CommandItem extends Pick<EditorCommand, 'id' | 'label' | 'icon' | 'isRepeatable'> {
+export interface CommandItem extends Pick<
+  EditorCommand,
+  'id' | 'label' | 'icon' | 'isRepeatable' | 'readsSelection'
+> {
   isDisabled: boolean;
   onSelect: () => void;
 }
@@ -42,6 +45,7 @@ export function useCommandItems(placement: CommandPlacement): CommandItem[] {
     label: command.label,
     icon: command.icon,
     isRepeatable: command.isRepeatable,
+    readsSelection: command.readsSelection,
     isDisabled: command.isEnabled === false || (isReadOnly && command.changesText === true),
     onSelect: () => actions.runCommand(command),
   }));

@@ -3,8 +3,9 @@ import { useMemo } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 
 import { getCursorAtGridPosition } from '@/lib/editor/layout/visualRows';
+import { getLongPressRange } from '@/lib/editor/longPress';
 import { recordPressedOffset } from '@/lib/editor/pressedOffset';
-import { getPositionAtPoint, type Point } from '@/lib/grid/geometry';
+import { getPositionAtPoint, type GridPosition, type Point } from '@/lib/grid/geometry';
 import { createTapCounter } from '@/lib/grid/tapCounter';
 
 import { playHaptic } from '../haptics';
@@ -25,10 +26,14 @@ function createTapGestures(
 ): ComposedGesture {
   const countTap = createTapCounter();
 
-  function getCursorAtTouch({ x, y }: Touch): SelectionRange {
+  function getPositionAtTouch({ x, y }: Touch): GridPosition {
     const { viewport } = viewStore.getState();
     const point = { x: x + viewport.left - geometry.gutterWidth, y: y + viewport.top };
-    const position = getPositionAtPoint(point, geometry.metrics);
+    return getPositionAtPoint(point, geometry.metrics);
+  }
+
+  function getCursorAtTouch(touch: Touch): SelectionRange {
+    const position = getPositionAtTouch(touch);
     return getCursorAtGridPosition(editor.getState().doc, position, geometry.wrapOptions);
   }
 
@@ -54,15 +59,12 @@ function createTapGestures(
 
   function handleLongPress(touch: Touch): void {
     const state = editor.getState();
-    const selection = state.selection.main;
-    const cursor = getCursorAtTouch(touch);
-    const isInSelection =
-      !selection.empty && cursor.head >= selection.from && cursor.head <= selection.to;
-    selectRange(isInSelection ? selection : (state.wordAt(cursor.head) ?? cursor));
-    if (isInSelection) editor.dispatchTransaction(recordPressedOffset(state, cursor.head));
-    viewStore.setState({
-      menuAnchor: { x: touch.absoluteX, y: touch.absoluteY + geometry.metrics.rowHeight },
-    });
+    const range = getLongPressRange(state, getPositionAtTouch(touch), geometry.wrapOptions);
+    selectRange(range);
+    if (range === state.selection.main) {
+      editor.dispatchTransaction(recordPressedOffset(state, getCursorAtTouch(touch).head));
+    }
+    viewStore.setState({ touchControls: 'menu' });
     playHaptic('medium');
   }
 

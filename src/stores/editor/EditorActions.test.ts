@@ -47,6 +47,54 @@ test('an arrow key extends the selection while Select is latched', async () => {
   expect(getText()).toBe('$1a$0b');
 });
 
+describe('Select', () => {
+  async function startSelecting() {
+    const testEditor = await openTestEditor('$0abcd');
+    testEditor.viewStore.setState({ isSelecting: true });
+    testEditor.actions.pressArrowKey('ArrowRight');
+    return testEditor;
+  }
+
+  test('stays on from one arrow key to the next', async () => {
+    const { actions, getText } = await startSelecting();
+
+    actions.pressArrowKey('ArrowRight');
+
+    expect(getText()).toBe('$1ab$0cd');
+  });
+
+  test('ends with Copy', async () => {
+    const { actions, getText } = await startSelecting();
+
+    actions.pressKey('Ctrl+C');
+    actions.pressArrowKey('ArrowRight');
+
+    expect(getText()).toBe('a$0bcd');
+  });
+
+  test.each([
+    ['a tap', 'select.pointer'],
+    ['a jump', 'select.jump'],
+  ])('ends with %s', async (_description, userEvent) => {
+    const { editor, actions, getText } = await startSelecting();
+
+    editor.dispatchTransaction({ selection: { anchor: 2 }, userEvent });
+    actions.pressArrowKey('ArrowRight');
+
+    expect(getText()).toBe('abc$0d');
+  });
+});
+
+test('stepping over a closer adds no undo step', async () => {
+  const { editor, actions, undoEdit, getText } = await openTestEditor('$0');
+  editor.dispatchTransaction({ changes: { from: 0, insert: 'f()' }, selection: { anchor: 2 } });
+  actions.typeText(')');
+
+  undoEdit();
+
+  expect(getText()).toBe('$0');
+});
+
 test('an interceptor can consume an Enter that arrives as text', async () => {
   const { keyboard, viewStore, getText } = await openTestEditor('a$0');
   viewStore.setState({ keyInterceptors: [(shortcut) => shortcut === 'Enter'] });

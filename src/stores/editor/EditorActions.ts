@@ -4,7 +4,7 @@ import { insertTypedText } from '@/lib/editor/commands/typing';
 import type { EditorGeometry } from '@/lib/editor/layout/editorGeometry';
 
 import type { FeedbackStore } from '../feedback/feedbackStore';
-import { type EditorViewStore, selectCommands } from './editorViewStore';
+import { type EditorViewStore, NO_TOUCH_CONTROLS, selectCommands } from './editorViewStore';
 
 /** The one path from a key, a button or a menu item to the document. */
 export interface EditorActions {
@@ -30,21 +30,29 @@ export function createEditorActions({
   clipboard,
   feedback,
 }: EditorActionDependencies): EditorActions {
-  function runCommand(command: KeyBinding): void {
+  function runBinding(binding: KeyBinding): void {
     const pageRowCount = Math.floor(viewStore.getState().viewport.height / metrics.rowHeight);
-    const result = command.runCommand({ ...target, wrapOptions, pageRowCount, clipboard });
+    const result = binding.runCommand({ ...target, wrapOptions, pageRowCount, clipboard });
     Promise.resolve(result).catch((error: unknown) =>
       feedback.getState().reportError('The command failed', error),
     );
   }
 
+  /** A command has used the selection, so it ends Select and hides the handles, bar and menu. */
+  function runCommand(command: KeyBinding): void {
+    viewStore.setState(NO_TOUCH_CONTROLS);
+    runBinding(command);
+  }
+
   function pressKey(shortcut: string): void {
     const viewState = viewStore.getState();
     if (viewState.keyInterceptors.some((interceptKey) => interceptKey(shortcut))) return;
-    const binding = [...selectCommands(viewState), ...BASIC_KEY_BINDINGS].find(
-      ({ shortcuts = [], isEnabled = true }) => isEnabled && shortcuts.includes(shortcut),
-    );
-    if (binding !== undefined) runCommand(binding);
+    const hasShortcut = ({ shortcuts = [], isEnabled = true }: KeyBinding): boolean =>
+      isEnabled && shortcuts.includes(shortcut);
+    const command = selectCommands(viewState).find(hasShortcut);
+    const binding = BASIC_KEY_BINDINGS.find(hasShortcut);
+    if (command !== undefined) runCommand(command);
+    else if (binding !== undefined) runBinding(binding);
   }
 
   return {

@@ -2,10 +2,15 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { BUILT_IN_COMMANDS } from '@/lib/editor/commands/commandTable';
 import type { EditorCommand } from '@/lib/editor/commands/EditorCommand';
-import type { Point, Rectangle } from '@/lib/grid/geometry';
+import type { Rectangle } from '@/lib/grid/geometry';
 
 /** Returns true to consume the key. */
 export type KeyInterceptor = (shortcut: string) => boolean;
+
+/** What a touch has brought up. With `handles`, a selection has its clipboard bar too. */
+type TouchControls = 'none' | 'handles' | 'draggedHandle' | 'cursorBar' | 'menu';
+
+export const NO_TOUCH_CONTROLS = { touchControls: 'none', isSelecting: false } as const;
 
 /** The state of the code view that is not part of any document. */
 export interface EditorViewState {
@@ -14,10 +19,7 @@ export interface EditorViewState {
   /** The command table, by contributor. */
   commandsBySource: Record<string, readonly EditorCommand[]>;
   keyInterceptors: readonly KeyInterceptor[];
-  areHandlesVisible: boolean;
-  isDraggingHandle: boolean;
-  /** Where the long-press menu is open, in window coordinates. */
-  menuAnchor: Point | null;
+  touchControls: TouchControls;
   areLineToolsVisible: boolean;
   /** While this is set, the arrow keys and the toolbar drag extend the selection. */
   isSelecting: boolean;
@@ -31,11 +33,8 @@ export function createEditorViewStore(width: number, height: number): EditorView
     viewport: { left: 0, top: 0, width, height },
     commandsBySource: { builtIn: BUILT_IN_COMMANDS },
     keyInterceptors: [],
-    areHandlesVisible: false,
-    isDraggingHandle: false,
-    menuAnchor: null,
     areLineToolsVisible: false,
-    isSelecting: false,
+    ...NO_TOUCH_CONTROLS,
   }));
 }
 

@@ -30,7 +30,7 @@ export type CommandPlacement =
   | 'menu'
   /** The row of line tools, and also the end of the More menu. */
   | 'line'
-  /** The top of the long-press menu, and the bar over a selection. */
+  /** The clipboard bar, and the top of the long-press and More menus. */
   | 'clipboard'
   /** The items of the long-press menu. */
   | 'symbol';
@@ -45,6 +45,8 @@ export interface EditorCommand extends KeyBinding {
   order?: number;
   /** Disables the command in a read-only file. */
   changesText?: boolean;
+  /** Leaves the command out of the clipboard bar at a cursor. */
+  readsSelection?: boolean;
   /** Makes its toolbar button act on every tap of a quick series. */
   isRepeatable?: boolean;
 }

@@ -65,6 +65,7 @@ const CLIPBOARD_COMMANDS: EditorCommand[] = [
     icon: scissorsCutLine,
     shortcuts: ['Ctrl+X'],
     changesText: true,
+    readsSelection: true,
     runCommand: cutSelection,
   },
   {
@@ -72,6 +73,7 @@ const CLIPBOARD_COMMANDS: EditorCommand[] = [
     label: 'Copy',
     icon: fileCopyLine,
     shortcuts: ['Ctrl+C'],
+    readsSelection: true,
     runCommand: copySelection,
   },
   {

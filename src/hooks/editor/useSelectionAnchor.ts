@@ -1,0 +1,30 @@
+import { shallow } from 'zustand/shallow';
+
+import type { VerticalSpan } from '@/lib/editor/layout/cardLayout';
+import { getCursorRectangle } from '@/lib/editor/layout/editorGeometry';
+
+import { useEditorContext, useEditorView } from './editorContext';
+import { useEditorState } from './useEditorState';
+
+/** The rows of the selection or the cursor, in the coordinates of the `CodeEditor`. */
+interface SelectionAnchor extends VerticalSpan {
+  /** Of `offset`, or of the start of the selection by default. */
+  left: number;
+}
+
+export function useSelectionAnchor(offset?: number): SelectionAnchor {
+  const { geometry } = useEditorContext();
+  const viewport = useEditorView((state) => state.viewport);
+  const { left, top, bottom } = useEditorState(({ doc, selection: { main } }) => {
+    const start = main.empty ? main : { head: main.from, assoc: 1 as const };
+    const end = main.empty ? main : { head: main.to, assoc: -1 as const };
+    const leftCursor =
+      offset === undefined ? start : { head: Math.min(offset, doc.length), assoc: 1 as const };
+    return {
+      left: getCursorRectangle(doc, leftCursor, geometry).left,
+      top: getCursorRectangle(doc, start, geometry).top,
+      bottom: getCursorRectangle(doc, end, geometry).top + geometry.metrics.rowHeight,
+    };
+  }, shallow);
+  return { left: left - viewport.left, top: top - viewport.top, bottom: bottom - viewport.top };
+}
