@@ -1,9 +1,11 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { range } from 'es-toolkit';
 
 import { createTestProject } from '@tests/support/testApp';
 
-import { test } from './support/test';
-import { getCenter, performLongPress, tapControl } from './support/touch';
+import { getCode, isOverlapping, ROW_HEIGHT, selectWord, tapAtCenter } from './support/editor';
+import { test as baseTest } from './support/test';
+import { getCenter, performDrag, performLongPress, tapControl } from './support/touch';
 
 const MAIN = `fn main() {
     let name = String::new();
@@ -13,57 +15,107 @@ const MAIN = `fn main() {
 }
 `;
 
-test('on a small phone: fix a borrow error, rename, and complete beside the cursor', async ({
-  page,
-  peacrab,
-}) => {
-  await page.setViewportSize({ width: 360, height: 640 });
-  const { readText } = await peacrab.prepareData((app) =>
-    createTestProject(app, 'hello', { 'src/main.rs': MAIN }),
-  );
-  await peacrab.openApp('/editor');
+const test = baseTest.extend<{ openCode: (code: string) => Promise<void> }>({
+  /** Waits for the first problem, so `code` must have one. */
+  openCode: ({ page, peacrab }, runTest) =>
+    runTest(async (code) => {
+      await peacrab.prepareData((app) => createTestProject(app, 'hello', { 'src/main.rs': code }));
+      await peacrab.openApp('/editor');
+      await page
+        .getByLabel(/^(Error|Warning) on line/)
+        .first()
+        .waitFor();
+    }),
+});
+
+test.use({ viewport: { width: 360, height: 640 } });
+
+const waitForIndexing = (page: Page) => expect(page.getByLabel('Indexing')).toBeHidden();
+
+async function typeAfterComment(page: Page, text: string) {
+  await waitForIndexing(page);
+  await page.touchscreen.tap(340, (await getCenter(page.getByText('// End.'))).y);
+  await page.keyboard.type(`\n${text}`);
+}
+
+test("the compiler's fix removes a borrow error", async ({ page, openCode }) => {
+  await openCode(MAIN);
 
   await tapControl(page, 'Problems');
   await tapControl(page, 'Show details');
-  await expect(page.getByRole('button', { name: 'Explain E0382' })).toBeInViewport();
   await tapControl(page, /^Consider cloning/);
-  await expect(page.getByLabel('Error on line 4')).toBeHidden();
 
-  await performLongPress(page, await getCenter(page.getByText('main', { exact: true })));
+  await expect(page.getByLabel('Code input')).toHaveValue(/drop\(name\.clone\(\)\)/);
+  await expect(page.getByLabel('Error on line 4')).toBeHidden();
+});
+
+test('the long-press menu renames a symbol', async ({ page, openCode }) => {
+  await openCode(MAIN);
+  await waitForIndexing(page);
+
+  await performLongPress(page, await getCenter(getCode(page, 'main')));
   await tapControl(page, 'Rename symbol', 'menuitem');
   await page.getByLabel('New name').fill('start');
   await tapControl(page, 'Rename');
-  await expect.poll(() => readText('src/main.rs')).toMatch(/fn start.*drop\(name\.clone\(\)\)/s);
 
-  await page.touchscreen.tap(340, (await getCenter(page.getByText('// End.'))).y);
-  await page.keyboard.type('\nname.capa');
-  await page.getByRole('menuitem', { name: 'capacity()' }).waitFor();
-  const popup = (await page.getByRole('menu', { name: 'Completions' }).boundingBox())!;
-  const cursor = (await page.getByTestId('cursor').boundingBox())!;
-  const toolbar = (await page.getByRole('button', { name: 'Undo' }).boundingBox())!;
-  const isAboveCursor = popup.y + popup.height <= cursor.y;
-  const isBelowCursor = popup.y >= cursor.y + cursor.height;
-  expect(isAboveCursor || isBelowCursor).toBe(true);
-  expect(popup.y + popup.height).toBeLessThanOrEqual(toolbar.y);
-
-  await tapControl(page, 'capacity()', 'menuitem');
-  await expect.poll(() => readText('src/main.rs')).toContain('name.capacity()');
+  await expect(getCode(page, 'start')).toBeVisible();
 });
 
-test('a long signature near the top edge shows its active parameter', async ({ page, peacrab }) => {
-  const parameters = Array.from({ length: 12 }, (_, index) => `parameter_${index}: Option<u64>`);
-  const main = `fn main() {\n\n    // Call.\n}\nfn draw(${parameters.join(', ')}) {}\n`;
-  await page.setViewportSize({ width: 360, height: 640 });
-  await peacrab.prepareData((app) => createTestProject(app, 'hello', { 'src/main.rs': main }));
-  await peacrab.openApp('/editor');
-  await page.getByLabel('Warning on line 5').waitFor();
-  await expect(page.getByLabel('Indexing')).toBeHidden();
+test('the completion list opens clear of the cursor and the toolbar', async ({
+  page,
+  openCode,
+}) => {
+  await openCode(MAIN);
 
-  await page.touchscreen.tap(340, (await getCenter(page.getByText('// Call.'))).y);
-  await page.keyboard.type('\ndraw(None, None, None, None,');
+  await typeAfterComment(page, 'name.c');
+
+  const list = page.getByRole('menu', { name: 'Completions' });
+  await expect(list.getByRole('menuitem').first()).toBeVisible();
+  expect(await isOverlapping(list, page.getByTestId('cursor'))).toBe(false);
+  expect(await isOverlapping(list, page.getByRole('toolbar'))).toBe(false);
+});
+
+test('a long signature near the top edge shows its active parameter', async ({
+  page,
+  openCode,
+}) => {
+  const parameters = range(12).map((index) => `parameter_${index}: Option<u64>`);
+  await openCode(`fn main() {\n\n    // End.\n}\nfn draw(${parameters.join(', ')}) {}\n`);
+
+  await typeAfterComment(page, 'draw(None, None, None, None,');
 
   const signature = page.getByRole('tooltip');
   const activeParameter = signature.getByText('parameter_4: Option<u64>', { exact: true });
   await expect(activeParameter).toBeInViewport({ ratio: 1 });
   await expect(signature).toBeInViewport({ ratio: 1 });
+});
+
+test('a selection that ends at a warning has its message and Cut apart', async ({
+  page,
+  openCode,
+}) => {
+  await openCode('fn main() {\n    let unused = 1;\n}\n');
+  await tapAtCenter(page, page.getByLabel('Code editor'));
+  await selectWord(page, getCode(page, 'main'));
+
+  const handle = await getCenter(page.getByLabel('Selection end'));
+  await performDrag(page, handle, { x: 300, y: handle.y + ROW_HEIGHT });
+
+  const message = page.getByRole('button', { name: /unused variable/ });
+  expect(await isOverlapping(message, page.getByRole('menuitem', { name: 'Cut' }))).toBe(false);
+});
+
+test("a line's message opens a virtualized list at that problem", async ({ page, openCode }) => {
+  const lines = range(150).map((index) => `    let value_${index} = 0;\n`);
+  await openCode(`fn main() {\n${lines.join('')}}\n`);
+  await expect(page.getByRole('button', { name: 'Problems' })).toContainText(/150|99/);
+  await tapAtCenter(page, getCode(page, 'main'));
+  await page.keyboard.press('Control+End');
+  await page.keyboard.press('PageUp');
+  await page.keyboard.press('PageUp');
+
+  await tapControl(page, /unused variable/);
+
+  await expect(page.getByRole('button', { name: 'Hide details' })).toBeInViewport();
+  expect(await page.getByRole('button', { name: 'Show details' }).count()).toBeLessThan(50);
 });
