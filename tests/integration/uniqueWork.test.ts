@@ -73,7 +73,7 @@ describe('a project that was saved to storage', () => {
   test.each([
     ['src/main.rs', true],
     ['src/target/mod.rs', true],
-    ['target/debug/hello', false],
+    ['out/debug/.cargo-lock', false],
     ['Cargo.lock', false],
   ])('after a write to %s, is marked: %s', async (path, expectedMark) => {
     const { writeText, isMarked } = await createSavedFixture();

@@ -1,10 +1,11 @@
 import type { OutputFilter } from '@/lib/cargo/CargoOutputParser';
+import { type DoctestFailure, replaceBundleLocations } from '@/lib/cargo/doctestFailure';
 import type { RunnerWrapper } from '@/lib/cargo/runnerConfig';
 import { listTestExecutables, type TestExecutable } from '@/lib/cargo/testExecutables';
 import { createTestOutputParser } from '@/lib/cargo/testOutput';
 import { getRunnerScriptArgs, TEST_SCRIPTS } from '@/lib/cargo/testScripts';
 import type { CargoWorkspace } from '@/lib/cargo/workspace';
-import type { OutputEvent } from '@/lib/output/outputEvent';
+import type { OutputEvent, TestResult } from '@/lib/output/outputEvent';
 import { decodeUtf8 } from '@/lib/utf8';
 import type { FileSystemService } from '@/services/FileSystemService';
 import type { Environment } from '@/services/ProcessService';
@@ -54,17 +55,17 @@ export async function prepareTestRun(
   const { projectDirectory, args, env, modulePrefix = '', onEvent } = request;
   const executables = await readTestExecutables(fileSystem, request);
 
+  async function reportDoctestLine(result: TestResult, failure: DoctestFailure): Promise<void> {
+    const location = await locateDoctestFailure(fileSystem, projectDirectory, failure);
+    const output = replaceBundleLocations(result.output, location);
+    onEvent({ type: 'test', result: { ...result, output, location } });
+  }
+
   const pendingResults: Promise<void>[] = [];
   const waitForResults = (): Promise<unknown> => Promise.all(pendingResults);
   const outputFilter = createTestOutputParser(executables, {
     onEvent,
-    onDoctestFailure(result, failure) {
-      pendingResults.push(
-        locateDoctestFailure(fileSystem, projectDirectory, failure).then((location) =>
-          onEvent({ type: 'test', result: { ...result, location } }),
-        ),
-      );
-    },
+    onDoctestFailure: (result, failure) => pendingResults.push(reportDoctestLine(result, failure)),
   });
   if (args.some((arg) => OUTPUT_OPTION_PATTERN.test(arg))) {
     return { env: {}, wrapRunner: undefined, outputFilter, waitForResults };

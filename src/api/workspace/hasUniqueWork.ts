@@ -1,19 +1,11 @@
 import { getProjectDirectory } from '@/lib/appDirectories';
 import type { Project } from '@/lib/model/project';
 
+import { findBuildOutput } from '../files/buildOutput';
 import { openRepository, type RepositorySystem } from '../git/Repository';
 
 /** Tools write these on their own, so a change in them is not the user's work. */
-const GENERATED_PATH_ARGS = [
-  '-path',
-  './target',
-  '-o',
-  '-name',
-  '.git',
-  '-o',
-  '-name',
-  'Cargo.lock',
-];
+const GENERATED_PATH_ARGS = ['-name', '.git', '-o', '-name', 'Cargo.lock'];
 
 /** The glob matches the stash, and unlike its name is no error when there is none. */
 const LOCAL_REF_ARGS = ['HEAD', '--branches', '--glob=refs/stash*'];
@@ -21,11 +13,26 @@ const LOCAL_REF_ARGS = ['HEAD', '--branches', '--glob=refs/stash*'];
 /** Compares status change times, since a moved or extracted file keeps its modification time. */
 async function isUnchangedSinceCopy(system: RepositorySystem, project: Project): Promise<boolean> {
   if (project.copiedAt === undefined) return false;
+  const cwd = getProjectDirectory(system.directories, project);
+  const buildOutputArgs = (await findBuildOutput(system, cwd)).flatMap((path) => [
+    '-o',
+    '-path',
+    `./${path.replace(/[*?[\\]/g, '\\$&')}`,
+  ]);
   const changedFileArgs = ['!', '-type', 'd', '-newerct', project.copiedAt, '-print', '-quit'];
   const { exitCode, stdout } = await system.processRunner.runCommand({
     program: 'find',
-    args: ['.', '(', ...GENERATED_PATH_ARGS, ')', '-prune', '-o', ...changedFileArgs],
-    cwd: getProjectDirectory(system.directories, project),
+    args: [
+      '.',
+      '(',
+      ...GENERATED_PATH_ARGS,
+      ...buildOutputArgs,
+      ')',
+      '-prune',
+      '-o',
+      ...changedFileArgs,
+    ],
+    cwd,
   });
   return exitCode === 0 && stdout === '';
 }

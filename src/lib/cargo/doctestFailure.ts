@@ -2,6 +2,7 @@ import { takeWhile } from 'es-toolkit';
 import { dirname, join } from 'pathe';
 
 import { stripAnsi } from '@/lib/output/ansiLines';
+import { formatLocation } from '@/lib/output/fileLinks';
 import type { SourceLocation } from '@/lib/output/outputEvent';
 
 import { createLocation, findFatalPanic } from './testFailure';
@@ -9,6 +10,7 @@ import { createLocation, findFatalPanic } from './testFailure';
 const DOCTEST_NAME_PATTERN = /^(.+?) - .*\(line (\d+)\)$/;
 const COMPILE_ERROR_PATTERN = /^error.*\n *--> .+:(\d+):(\d+)$/m;
 const BUNDLE_PATH_PATTERN = /\/doctest_bundle_\w+\.rs$/;
+const BUNDLE_LOCATION_PATTERN = /\/\S*doctest_bundle_\w+\.rs:\d+:\d+/g;
 const INCLUDED_DOC_PATTERN = /\bdoc *= *include_str!\("(.+?)"\)/;
 
 /** The comment marker and the `#` of a hidden line, neither of which rustdoc compiles. */
@@ -34,6 +36,11 @@ export interface DoctestFailure {
 export function parseDoctestName(name: string): SourceLocation | null {
   const [, path, line] = DOCTEST_NAME_PATTERN.exec(name) ?? [];
   return path === undefined ? null : createLocation(path, Number(line), 1);
+}
+
+/** rustdoc deletes its bundle after the run, so a link to it would lead nowhere. */
+export function replaceBundleLocations(output: string, location: SourceLocation): string {
+  return output.replace(BUNDLE_LOCATION_PATTERN, () => formatLocation(location));
 }
 
 export function hasFence(source: string, line: number): boolean {

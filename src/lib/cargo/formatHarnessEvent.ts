@@ -1,4 +1,5 @@
 import { formatCount } from '../formatCount';
+import { parseDoctestName, replaceBundleLocations } from './doctestFailure';
 import type { SuiteEvent, TestEvent } from './harnessEvents';
 
 const COLORED_LABELS = {
@@ -13,7 +14,9 @@ export function formatTestEvent({ event, name, stdout, message }: TestEvent): st
   if (event === 'timeout') return `test ${name} has been running for over 60 seconds\n`;
   const reason = message === undefined ? '' : `, ${message}`;
   const output = stdout === undefined ? '' : `${stdout.replace(/^\n/, '').trimEnd()}\n\n`;
-  return `test ${name} ... ${COLORED_LABELS[event]}${reason}\n${output}`;
+  const text = `test ${name} ... ${COLORED_LABELS[event]}${reason}\n${output}`;
+  const fence = parseDoctestName(name);
+  return fence === null ? text : replaceBundleLocations(text, fence);
 }
 
 export function formatSuiteEvent(suite: SuiteEvent): string {

@@ -80,11 +80,11 @@ test('counts the tests of all members as cargo does', async () => {
   expect(counts).toMatchObject({ passed: 1, failed: 2 });
 });
 
-test('shows neither events nor the runner in the output', async () => {
+test('shows no event, script or temporary file in the output', async () => {
   const { runTests } = await createFixture(WORKSPACE_FILES);
 
   const { text } = await runTests({ kind: 'workspace' });
 
   expect(text).toContain('test works ... FAILED');
-  expect(text).not.toMatch(/"type"|scripts\//);
+  expect(text).not.toMatch(/"type"|scripts\/|doctest_bundle/);
 });
