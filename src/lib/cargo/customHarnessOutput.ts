@@ -7,7 +7,7 @@ import { limitFailureOutput } from './testFailure';
 const RESULT_PATTERN =
   /^test (.*?\S)(?: - (?:should panic|compile(?: fail)?))? +\.\.\. (ok|FAILED|ignored)/;
 const FAILURE_HEADER_PATTERN = /^---- (.+?)(?: stdout)? ----$/;
-const FAILURE_LIST_HEADER = 'failures:';
+const SECTION_END_PATTERN = /^(failures:|successes:|running \d+ tests?)$/;
 
 const OUTCOMES_BY_LABEL: Record<string, TestResult['outcome']> = {
   ok: 'passed',
@@ -28,7 +28,7 @@ export function createCustomHarnessParser(listener: {
 
   function handleLine(line: string): void {
     const failureName = FAILURE_HEADER_PATTERN.exec(line)?.[1];
-    if (failureName !== undefined || line === FAILURE_LIST_HEADER) {
+    if (failureName !== undefined || SECTION_END_PATTERN.test(line)) {
       if (failure !== null) listener.onFailureOutput(failure.name, failure.output);
       failure = failureName === undefined ? null : { name: failureName, output: '' };
     } else if (failure !== null) {

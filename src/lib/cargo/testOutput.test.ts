@@ -143,6 +143,12 @@ test('reads the results of a custom harness from text like libtest’s', () => {
   ]);
 });
 
+test('reads the results that follow the output of a passing test', () => {
+  const text = 'test a ... ok\nsuccesses:\n---- a stdout ----\nhi\nsuccesses:\ntest b ... ok\n';
+
+  expect(parseOutput(formatCustomHarness(text, 0)).results).toHaveLength(2);
+});
+
 test('passes on all text that is not an event, however the stream is split', () => {
   const textArbitrary = createTextArbitrary(['{', ' ', '{ "type": "', '"', '}', '\n', 'a'], 20);
   fc.assert(
