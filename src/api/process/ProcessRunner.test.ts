@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 import { encodeUtf8 } from '@/lib/utf8';
 import { createFakeServices } from '@dev/fake/createFakeServices';
 import type { FakeProgram } from '@dev/fake/FakeProgram';
+import { createPosixError } from '@dev/posixError';
 
 import { createProcessRunner } from './ProcessRunner';
 
@@ -14,7 +15,7 @@ function createFixture(program: FakeProgram) {
   const service = createFakeServices().process;
   service.programs.set('tool', program);
   const runner = createProcessRunner(service, { PATH: '/bin', LANG: 'C' });
-  return { runner, getRecord: () => service.spawnRecords[0]! };
+  return { runner, service, getRecord: () => service.spawnRecords[0]! };
 }
 
 afterEach(() => jest.useRealTimers());
@@ -25,6 +26,13 @@ test('adds the variables of a command to the tool environment', async () => {
   await runner.runCommand({ ...COMMAND, env: { LANG: 'C.UTF-8' } });
 
   expect(getRecord().env).toEqual({ PATH: '/bin', LANG: 'C.UTF-8' });
+});
+
+test('starts a program whose first spawn fails with ETXTBSY', async () => {
+  const { runner, service } = createFixture(() => 0);
+  jest.spyOn(service, 'spawn').mockRejectedValueOnce(createPosixError('ETXTBSY', 'tool'));
+
+  expect((await runner.runCommand(COMMAND)).exitCode).toBe(0);
 });
 
 test('decodes a character that is split across chunks', async () => {
