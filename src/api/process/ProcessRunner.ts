@@ -1,7 +1,7 @@
-import { createDisposableStore } from '@/lib/DisposableStore';
-import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 import { attemptAsync } from 'es-toolkit';
 
+import { createDisposableStore } from '@/lib/DisposableStore';
+import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 import { hasErrorCode } from '@/lib/errors';
 import { createUtf8StreamDecoder } from '@/lib/utf8';
 import type {
@@ -144,7 +144,8 @@ export function createProcessRunner(
     if (isDisposed) throw new Error(`ProcessRunner is disposed: program=${command.program}`);
     const env = { ...toolEnvironment, ...command.env };
     const [error, pid] = await retryWhileBusy(
-      () => attemptAsync(() => service.spawn(command.program, command.args, command.cwd, env, { pty })),
+      () =>
+        attemptAsync(() => service.spawn(command.program, command.args, command.cwd, env, { pty })),
       ([spawnError]) => hasErrorCode(spawnError, 'ETXTBSY'),
     );
     if (pid === null) throw error;

@@ -2,13 +2,16 @@ import checkboxCircleLine from '@iconify-icons/ri/checkbox-circle-line';
 import closeCircleLine from '@iconify-icons/ri/close-circle-line';
 import hammerLine from '@iconify-icons/ri/hammer-line';
 import moreLine from '@iconify-icons/ri/more-2-line';
+import playCircleLine from '@iconify-icons/ri/play-circle-line';
 import { clsx } from 'clsx';
 import { formatDistance } from 'date-fns/formatDistance';
 import type { ReactNode } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 
 import { playHaptic } from '@/hooks/haptics';
+import { useAppStore } from '@/hooks/useApp';
 import type { BuildStatus, Project } from '@/lib/model/project';
+import { listProjectPrograms } from '@/stores/builds/BuildsState';
 
 import { Badge } from '../ui/Badge';
 import { Icon, type IconData } from '../ui/Icon';
@@ -17,9 +20,10 @@ import { Pressable } from '../ui/Pressable';
 import { Text, type Tone } from '../ui/Text';
 import { PROJECT_KINDS } from './projectKinds';
 
-const BUILD_STATUSES: Record<BuildStatus, { label: string; tone: Tone; icon?: IconData }> = {
+const STATUSES: Record<BuildStatus | 'running', { label: string; tone: Tone; icon?: IconData }> = {
   none: { label: 'Not built', tone: 'mutedForeground' },
   building: { label: 'Building', tone: 'info', icon: hammerLine },
+  running: { label: 'Running', tone: 'accent', icon: playCircleLine },
   success: { label: 'Success', tone: 'success', icon: checkboxCircleLine },
   failed: { label: 'Failed', tone: 'error', icon: closeCircleLine },
 };
@@ -42,7 +46,11 @@ export function ProjectRow({
   onOpenMenu,
 }: ProjectRowProps): ReactNode {
   const kind = PROJECT_KINDS[project.kind];
-  const status = BUILD_STATUSES[project.lastBuildStatus];
+  const isRunning = useAppStore(
+    'builds',
+    (state) => listProjectPrograms(state, project.id).length > 0,
+  );
+  const status = STATUSES[isRunning ? 'running' : project.lastBuildStatus];
   return (
     <View
       className={clsx(

@@ -76,18 +76,17 @@ export function RunStatusRows({
   const listedRuns = activeRuns.filter(({ id, state }) => state === 'running' && id !== shownRunId);
   if (listedRuns.length === 0) return null;
   return (
-    <ScrollView
-      className="max-h-28 shrink-0 grow-0 border-t border-border bg-surface"
-      keyboardShouldPersistTaps="handled"
-    >
-      {listedRuns.map((run) => (
-        <RunStatusRow
-          key={run.id}
-          run={run}
-          isOnlyActiveRun={activeRuns.length === 1}
-          onShowRun={onShowRun}
-        />
-      ))}
-    </ScrollView>
+    <View className="max-h-28 border-t border-border bg-surface">
+      <ScrollView keyboardShouldPersistTaps="handled">
+        {listedRuns.map((run) => (
+          <RunStatusRow
+            key={run.id}
+            run={run}
+            isOnlyActiveRun={activeRuns.length === 1}
+            onShowRun={onShowRun}
+          />
+        ))}
+      </ScrollView>
+    </View>
   );
 }

@@ -40,11 +40,6 @@ export interface BuildsState {
 
 export type BuildsStore = StoreApi<BuildsState>;
 
-/** True while any run compiles. A program that is running does not count. */
-export function selectIsBuilding(state: BuildsState): boolean {
-  return Object.keys(state.activities).length > 0;
-}
-
 /** What a running run does now, such as "Building" or "Testing". */
 export function selectPhaseLabel(state: BuildsState, runId: string): string | undefined {
   return state.programs[runId]?.label ?? state.activities[runId]?.stepLabel;

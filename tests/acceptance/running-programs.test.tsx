@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressControl, renderApp } from '../support/renderApp';
+import { ECHO_SOURCE } from '../support/runs';
+import { createTestProject } from '../support/testApp';
+
+async function startWaitingProgram() {
+  await renderApp({
+    prepareApp: (app) => createTestProject(app, 'hello', { 'src/main.rs': ECHO_SOURCE }),
+  });
+  await pressControl('Editor', 'tab');
+  await pressControl('Run');
+  await screen.findByText('Please input your guess.');
+}
+
+test('turns Run into Restart until Stop in the Editor’s status row', async () => {
+  await startWaitingProgram();
+  await pressControl('Back');
+  await screen.findByRole('button', { name: 'Restart' });
+
+  await pressControl('Stop');
+
+  expect(await screen.findByRole('button', { name: 'Run' })).toBeOnTheScreen();
+});
+
+test('shows as Running in Projects', async () => {
+  await startWaitingProgram();
+
+  await pressControl('Back');
+  await pressControl('Projects', 'tab');
+
+  expect(await screen.findByLabelText('hello, Binary, Running')).toBeOnTheScreen();
+});
+
+test('has a row under the output of a later build, which leads back to its own', async () => {
+  await startWaitingProgram();
+  await pressControl('Cargo commands');
+  await pressControl('Build', 'menuitem');
+  await screen.findByText('Success');
+
+  await pressControl('Running cargo run', 'link');
+
+  expect(await screen.findByText('Please input your guess.')).toBeOnTheScreen();
+});
