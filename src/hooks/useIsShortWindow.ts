@@ -1,7 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-/** Material Design's limit for the compact height class. */
-const MIN_REGULAR_HEIGHT = 480;
+import { MIN_REGULAR_HEIGHT } from '@/lib/layout/windowLayout';
 
 /** True on a phone in landscape or in split screen. */
 export function useIsShortWindow(): boolean {

@@ -40,9 +40,11 @@ export class TapGuard {
     return Math.hypot(tap.x - recentTap.x, tap.y - recentTap.y) <= MAX_REPEATED_TAP_DISTANCE;
   }
 
+  getLastTapSince(timestamp: number): ControlTap | null {
+    return this.lastTap !== null && this.lastTap.timestamp >= timestamp ? this.lastTap : null;
+  }
+
   private getRecentTap({ timestamp }: Tap): ControlTap | null {
-    const { lastTap } = this;
-    const isRecent = lastTap !== null && timestamp - lastTap.timestamp <= REPEATED_TAP_TIMEOUT_MS;
-    return isRecent ? lastTap : null;
+    return this.getLastTapSince(timestamp - REPEATED_TAP_TIMEOUT_MS);
   }
 }

@@ -5,7 +5,7 @@ import type { GestureResponderEvent } from 'react-native';
 
 import { useApp, useAppStore } from '@/hooks/useApp';
 import type { TreeEntry } from '@/lib/fileTree/treeRows';
-import { selectActiveFile } from '@/stores/openFiles/selectors';
+import { selectFocusedPath } from '@/stores/openFiles/selectors';
 
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
@@ -23,7 +23,7 @@ export function FileTreeList({ onMenuRequest }: FileTreeListProps): ReactNode {
   const { refreshTree } = useApp().stores.fileTree.getState();
   const rows = useAppStore('fileTree', (state) => state.rows);
   const errorMessage = useAppStore('fileTree', (state) => state.errorMessage);
-  const activePath = useAppStore('openFiles', (state) => selectActiveFile(state)?.path);
+  const activePath = useAppStore('openFiles', selectFocusedPath);
 
   if (errorMessage !== null) {
     return (

@@ -8,7 +8,7 @@ import { type GestureResponderEvent, View } from 'react-native';
 import { playHaptic } from '@/hooks/haptics';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import type { TreeEntry, TreeRow } from '@/lib/fileTree/treeRows';
-import { selectActiveFile } from '@/stores/openFiles/selectors';
+import { selectFocusedPath } from '@/stores/openFiles/selectors';
 
 import { DirectoryIcon, FileIcon } from '../files/FileIcon';
 import { Icon } from '../ui/Icon';
@@ -32,10 +32,7 @@ export function FileTreeRow({
   onMenuRequest,
 }: FileTreeRowProps): ReactNode {
   const { fileTree, openFiles } = useApp().stores;
-  const isActive = useAppStore(
-    'openFiles',
-    (state) => selectActiveFile(state)?.path === entry.path,
-  );
+  const isActive = useAppStore('openFiles', (state) => selectFocusedPath(state) === entry.path);
 
   async function openEntry(): Promise<void> {
     playHaptic('selection');

@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { useContainerWidth } from '@/hooks/useContainerWidth';
 import { decodeText } from '@/lib/documents/textFormat';
 import { highlightExcerpt } from '@/lib/language/highlightExcerpt';
 import type { FileLocation } from '@/lib/model/position';
@@ -27,7 +28,8 @@ interface LocationRowProps {
 
 function LocationRow({ location, readContent }: LocationRowProps): ReactNode {
   const { path, line, column } = location;
-  const { width, fontScale } = useWindowDimensions();
+  const width = useContainerWidth();
+  const { fontScale } = useWindowDimensions();
   const rowLength = Math.floor((width - 2 * ROW_PADDING) / (CHARACTER_WIDTH * fontScale));
   const jumpToLocation = useAppStore('languageTools', (state) => state.jumpToLocation);
   const preview = useAsyncValue(

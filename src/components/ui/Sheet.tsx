@@ -5,13 +5,17 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import closeLine from '@iconify-icons/ri/close-line';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { ContainerWidthContext } from '@/hooks/useContainerWidth';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { usePopoverBounds } from '@/hooks/usePopoverBounds';
 import { useTheme } from '@/hooks/useTheme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { IconButton } from './IconButton';
 import { Pressable } from './Pressable';
@@ -19,7 +23,17 @@ import { Text } from './Text';
 
 const SNAP_POINTS = ['50%', '90%'];
 const TALL_SNAP_POINTS = ['90%'];
+const POPOVER_SNAP_POINTS = ['100%'];
 const CORNER_RADIUS = 24;
+
+/** Material Design's limit for a bottom sheet. */
+const MAX_SHEET_WIDTH = 640;
+const POPOVER_SIZE = { width: 460, height: 420 };
+const TALL_POPOVER_SIZE = { width: 460, height: 620 };
+
+const styles = StyleSheet.create({
+  popoverHandle: { height: 4, padding: 0, opacity: 0 },
+});
 
 interface SheetProps {
   isOpen: boolean;
@@ -57,32 +71,52 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
-export function Sheet({
-  isOpen,
-  onClose,
-  title,
-  isTall,
-  actions,
-  children,
-}: SheetProps): ReactNode {
+/**
+ * A popover is the same `BottomSheet` in a smaller frame, so that the content keeps its state when
+ * the window changes between the two.
+ */
+function OpenSheet({ onClose, title, isTall, actions, children }: SheetProps): ReactNode {
   const { colors } = useTheme();
   const isKeyboardOpen = useKeyboardHeight() > 0;
   const isShortWindow = useIsShortWindow();
-  useBackHandler(isOpen, onClose);
+  const isPopover = useWindowLayout() === 'wide';
+  const popoverBounds = usePopoverBounds(isTall ? TALL_POPOVER_SIZE : POPOVER_SIZE);
+  const windowWidth = useWindowDimensions().width;
+  const width = isPopover ? popoverBounds.width : Math.min(windowWidth, MAX_SHEET_WIDTH);
+  const snapPoints = isTall || isKeyboardOpen || isShortWindow ? TALL_SNAP_POINTS : SNAP_POINTS;
+  useBackHandler(true, onClose);
 
-  if (!isOpen) return null;
   return (
     <Portal>
-      <View style={StyleSheet.absoluteFill}>
+      {isPopover && (
+        <Pressable
+          role="button"
+          aria-label="Close sheet"
+          className="absolute inset-0 bg-black/10"
+          onPress={onClose}
+        />
+      )}
+      <View
+        collapsable={false}
+        className={clsx(
+          'absolute overflow-hidden',
+          isPopover ? 'rounded-xl border border-border bg-surface shadow-lg' : 'inset-0',
+        )}
+        style={isPopover && popoverBounds}
+      >
         <BottomSheet
           accessible={false}
-          snapPoints={isTall || isKeyboardOpen || isShortWindow ? TALL_SNAP_POINTS : SNAP_POINTS}
+          snapPoints={isPopover ? POPOVER_SNAP_POINTS : snapPoints}
+          animateOnMount={!isPopover}
           enableDynamicSizing={false}
-          enablePanDownToClose
+          enableOverDrag={!isPopover}
+          enablePanDownToClose={!isPopover}
           // The portal's host ends above the keyboard, as in a window that resizes.
           android_keyboardInputMode="adjustResize"
-          backdropComponent={Backdrop}
+          backdropComponent={isPopover ? undefined : Backdrop}
+          containerStyle={{ marginHorizontal: isPopover ? 0 : (windowWidth - width) / 2 }}
           backgroundStyle={{ backgroundColor: colors.surface, borderRadius: CORNER_RADIUS }}
+          handleStyle={isPopover && styles.popoverHandle}
           handleIndicatorStyle={{ backgroundColor: colors.border, width: 48, height: 5 }}
           onClose={onClose}
         >
@@ -93,9 +127,14 @@ export function Sheet({
             {actions}
             <IconButton icon={closeLine} label="Close" onPress={onClose} />
           </View>
-          {children}
+          <ContainerWidthContext value={width}>{children}</ContainerWidthContext>
         </BottomSheet>
       </View>
     </Portal>
   );
+}
+
+/** A bottom sheet, or in a wide window a popover at the control that opened it. */
+export function Sheet(props: SheetProps): ReactNode {
+  return props.isOpen && <OpenSheet {...props} />;
 }

@@ -29,7 +29,7 @@ export function getFocusedTab(layout: TabLayout): Tab | undefined {
   return getActiveTab(layout, layout.focusedPaneIndex);
 }
 
-function findPaneIndex({ panes }: TabLayout, tabId: string): number {
+export function findPaneIndex({ panes }: TabLayout, tabId: string): number {
   return panes.findIndex((pane) => pane.tabs.some((tab) => tab.id === tabId));
 }
 

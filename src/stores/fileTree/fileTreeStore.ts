@@ -16,19 +16,24 @@ import { createSerialQueue } from '@/lib/serialQueue';
 
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
-import { selectActiveFile } from '../openFiles/selectors';
+import { selectFocusedPath } from '../openFiles/selectors';
 import { type ProjectsStore, selectActiveProject } from '../projects/ProjectsState';
 
 interface FileTreeState {
+  /** Never true while `isDocked`. */
   isDrawerOpen: boolean;
+  /** True in a wide window, where the tree is a sidebar that stays when a file opens. */
+  isDocked: boolean;
+  isSidebarHidden: boolean;
   /** The visible rows of the active project, or null before they are loaded. */
   rows: readonly TreeRow[] | null;
   /** Why the project's directory could not be listed. */
   errorMessage: string | null;
-  /** Opening expands the tree down to the active file. */
+  /** Expands the tree down to the active file. While `isDocked`, it shows the sidebar. */
   openDrawer: () => void;
   closeDrawer: () => void;
   toggleDrawer: () => void;
+  setDocked: (isDocked: boolean) => void;
   /** Lists the expanded directories again, and expands those above `revealedPath`. */
   refreshTree: (revealedPath?: string) => Promise<void>;
   toggleDirectory: (directory: string) => Promise<void>;
@@ -41,6 +46,10 @@ interface FileTreeState {
 }
 
 export type FileTreeStore = StoreApi<FileTreeState>;
+
+export function selectIsSidebarVisible({ isDocked, isSidebarHidden }: FileTreeState): boolean {
+  return isDocked && !isSidebarHidden;
+}
 
 export function createFileTreeStore({
   system,
@@ -126,8 +135,18 @@ export function createFileTreeStore({
       await get().refreshTree(newPath);
     }
 
-    onDiskChange(() => {
-      if (get().isDrawerOpen) void get().refreshTree();
+    function refreshVisibleTree(revealedPath?: string): void {
+      if (get().isDrawerOpen || selectIsSidebarVisible(get())) void get().refreshTree(revealedPath);
+    }
+
+    function revealFocusedFile(): void {
+      refreshVisibleTree(selectFocusedPath(openFiles.getState()));
+    }
+
+    onDiskChange(() => refreshVisibleTree());
+
+    openFiles.subscribe((state, previousState) => {
+      if (selectFocusedPath(state) !== selectFocusedPath(previousState)) revealFocusedFile();
     });
 
     projects.subscribe((state, previousState) => {
@@ -138,14 +157,29 @@ export function createFileTreeStore({
 
     return {
       isDrawerOpen: false,
+      isDocked: false,
+      isSidebarHidden: false,
       rows: null,
       errorMessage: null,
       openDrawer() {
-        set({ isDrawerOpen: true, rows: null });
-        void get().refreshTree(selectActiveFile(openFiles.getState())?.path);
+        set({
+          rows: null,
+          ...(get().isDocked ? { isSidebarHidden: false } : { isDrawerOpen: true }),
+        });
+        revealFocusedFile();
       },
       closeDrawer: () => set({ isDrawerOpen: false }),
-      toggleDrawer: () => (get().isDrawerOpen ? get().closeDrawer() : get().openDrawer()),
+      toggleDrawer() {
+        if (selectIsSidebarVisible(get())) set({ isSidebarHidden: true });
+        else if (get().isDrawerOpen) get().closeDrawer();
+        else get().openDrawer();
+      },
+      setDocked(isDocked) {
+        if (isDocked === get().isDocked) return;
+        const isSidebarHidden = get().isSidebarHidden && !get().isDrawerOpen;
+        set({ isDocked, isSidebarHidden, isDrawerOpen: false });
+        revealFocusedFile();
+      },
       async refreshTree(revealedPath) {
         const rootDirectory = getRootDirectory();
         if (rootDirectory === undefined) return;

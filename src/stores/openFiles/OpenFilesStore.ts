@@ -22,7 +22,7 @@ interface PageRequest {
   path?: string;
   /** See `PageTab.address`. */
   address?: string;
-  /** Opens it in the pane that does not have the focus. */
+  /** Opens it in the other pane, and leaves the focus where it is. */
   isBeside?: boolean;
 }
 
@@ -54,6 +54,8 @@ export interface OpenFilesActions {
   jumpBack: () => Promise<void>;
   /** Shows a page in the active project. An open tab of the same kind and file is reused. */
   openPage: (request: PageRequest) => Promise<void>;
+  /** Records where the user has moved in a page. */
+  setPageAddress: (tabId: string, address: string) => void;
   /** Shows the tab, and gives its pane the focus. */
   activateTab: (tabId: string) => void;
   /** Shows what the tab shows in the other pane too. For code, that is a second view. */
@@ -92,7 +94,7 @@ export interface OpenFilesActions {
   saveProjectFiles: (projectId: string) => Promise<void>;
   /** Reloads clean tabs whose file changed on disk, and marks dirty ones as conflicts. */
   checkDiskChanges: () => Promise<void>;
-  /** `checkDiskChanges` for the active file alone, cheap enough to poll. */
+  /** `checkDiskChanges` for each pane's active file alone, cheap enough to poll. */
   checkActiveFile: () => Promise<void>;
   resolveConflict: (fileId: string, keptVersion: 'editor' | 'disk') => Promise<boolean>;
   /** Writes tabs, cursors and unsaved text now. Call it when the app leaves the foreground. */

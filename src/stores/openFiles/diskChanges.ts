@@ -14,7 +14,7 @@ import type { FileInfo } from '@/services/FileSystemService';
 import type { FileTable } from './FileTable';
 import { type OpenFilesContext, resolveProjectDirectory } from './OpenFilesContext';
 import type { OpenFilesActions } from './OpenFilesStore';
-import { selectActiveFile } from './selectors';
+import { selectPaneFiles } from './selectors';
 
 type DiskState =
   | { type: 'unchanged' }
@@ -105,7 +105,7 @@ export function createDiskCheckActions(
   emitDiskChange: () => void,
 ): Pick<OpenFilesActions, 'checkDiskChanges' | 'checkActiveFile'> {
   const { system, projects, table, enqueueDiskTask } = context;
-  let lastPoll: { path: string; fileInfo: FileInfo | null } | undefined;
+  let lastPoll: { path: string; fileInfo: FileInfo | null }[] = [];
 
   async function checkFiles(files: readonly OpenFile[]): Promise<void> {
     await Promise.allSettled(
@@ -121,13 +121,16 @@ export function createDiskCheckActions(
       emitDiskChange();
     },
     async checkActiveFile() {
-      const file = selectActiveFile(table.getState());
-      if (file === undefined) return;
-      const fileInfo = await system.fileSystem.getFileInfo(file.path).catch(() => null);
-      const poll = { path: file.path, fileInfo };
+      const files = selectPaneFiles(table.getState());
+      const poll = await Promise.all(
+        files.map(async ({ path }) => ({
+          path,
+          fileInfo: await system.fileSystem.getFileInfo(path).catch(() => null),
+        })),
+      );
       if (isEqual(poll, lastPoll)) return;
       lastPoll = poll;
-      await checkFiles([file]);
+      await checkFiles(files);
     },
   };
 }

@@ -28,11 +28,11 @@ export function createEditActions(
     if (file === undefined || view === undefined) return;
     const transaction = input instanceof Transaction ? input : view.editorState.update(input);
     if (file.isReadOnly && transaction.docChanged) return;
-    if (view.viewId === file.viewId) {
-      table.applyUpdate({ file: applyTransaction(file, transaction, Date.now()), transaction });
-    } else if (transaction.docChanged || transaction.selection !== undefined) {
-      table.updateLayout(file.projectId, (layout) => activateTab(layout, view.viewId));
+    if (viewId !== undefined && (transaction.docChanged || transaction.selection !== undefined)) {
+      table.updateLayout(file.projectId, (layout) => activateTab(layout, viewId));
       dispatchTransaction(fileId, input);
+    } else if (view.viewId === file.viewId) {
+      table.applyUpdate({ file: applyTransaction(file, transaction, Date.now()), transaction });
     } else {
       table.updateOtherView(file, { viewId: view.viewId, transaction });
     }

@@ -1,6 +1,11 @@
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import type { Tab } from '@/lib/tabs/Tab';
-import { EMPTY_TAB_LAYOUT, getFocusedTab, type TabLayout } from '@/lib/tabs/TabLayout';
+import {
+  EMPTY_TAB_LAYOUT,
+  getActiveTab,
+  getFocusedTab,
+  type TabLayout,
+} from '@/lib/tabs/TabLayout';
 
 import type { OpenFilesData } from './OpenFilesStore';
 
@@ -12,9 +17,22 @@ export function selectFocusedTab(state: OpenFilesData): Tab | undefined {
   return getFocusedTab(selectTabLayout(state));
 }
 
+/** Returns the path of the file that the focused tab shows, as code or as a page. */
+export function selectFocusedPath(state: OpenFilesData): string | undefined {
+  const fileId = selectFocusedTab(state)?.fileId ?? null;
+  return fileId === null ? undefined : state.files[fileId]?.path;
+}
+
 /** Returns the document and the view of the focused tab, or undefined unless that shows code. */
 export function selectActiveFile({ files, activeFileId }: OpenFilesData): OpenFile | undefined {
   return activeFileId === null ? undefined : files[activeFileId];
+}
+
+/** Returns the file of each pane's active tab. */
+export function selectPaneFiles(state: OpenFilesData): OpenFile[] {
+  const layout = selectTabLayout(state);
+  const fileIds = layout.panes.map((_pane, index) => getActiveTab(layout, index)?.fileId);
+  return Object.values(state.files).filter(({ id }) => fileIds.includes(id));
 }
 
 export function selectFileByPath({ files }: OpenFilesData, path: string): OpenFile | undefined {

@@ -126,8 +126,8 @@ describe('a page', () => {
     expect(session.getActiveFile()).toBeUndefined();
   });
 
-  test('opens beside the code on request', async () => {
-    expect(formatLayout(await openReadme(true))).toBe('main.rs* | markdown**');
+  test('opens beside the code on request, which keeps the focus', async () => {
+    expect(formatLayout(await openReadme(true))).toBe('main.rs** | markdown*');
   });
 
   test('reuses its tab for another address', async () => {
@@ -146,6 +146,26 @@ describe('a page', () => {
 
     expect(formatLayout(session)).toBe('main.rs**');
   });
+});
+
+test('a pane takes the focus when its cursor moves', async () => {
+  const session = await splitMainFile();
+  await session.openFile('a.rs');
+  await session.actions.closeTab(session.rightView.viewId);
+
+  session.leftView.dispatchTransaction({ selection: { anchor: 1 } });
+
+  expect(formatLayout(session)).toBe('main.rs** | a.rs*');
+});
+
+test('polling reloads the file in the pane without the focus', async () => {
+  const { actions, disk, leftView, openFile } = await splitMainFile();
+  await openFile('a.rs');
+  await disk.writeFile(MAIN, 'theirs');
+
+  await actions.checkActiveFile();
+
+  expect(leftView.getState().doc.toString()).toBe('theirs');
 });
 
 test('a pane closes when its last tab moves to the other', async () => {

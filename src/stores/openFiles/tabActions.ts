@@ -5,8 +5,10 @@ import { normalizePath } from '@/lib/paths';
 import type { Tab } from '@/lib/tabs/Tab';
 import {
   activateTab,
+  findPaneIndex,
   listTabs,
   moveTabToOtherPane,
+  putTab,
   removeTabs,
   showTab,
   showTabBeside,
@@ -19,7 +21,7 @@ import { selectTabLayout } from './selectors';
 
 type TabActions = Pick<
   OpenFilesActions,
-  'openFile' | 'openPage' | 'activateTab' | 'splitTab' | 'moveTab' | 'closeTab'
+  'openFile' | 'openPage' | 'setPageAddress' | 'activateTab' | 'splitTab' | 'moveTab' | 'closeTab'
 >;
 
 export function createTabActions(
@@ -63,8 +65,11 @@ export function createTabActions(
         showTab(layout, { id: createId(), kind: 'code', fileId }),
       ),
     async openPage({ kind, path, address = '', isBeside = false }) {
-      const showPage = (layout: TabLayout, fileId: string | null): TabLayout =>
-        (isBeside ? showTabBeside : showTab)(layout, { id: createId(), kind, fileId, address });
+      function showPage(layout: TabLayout, fileId: string | null): TabLayout {
+        const tab = { id: createId(), kind, fileId, address };
+        if (!isBeside) return showTab(layout, tab);
+        return { ...showTabBeside(layout, tab), focusedPaneIndex: layout.focusedPaneIndex };
+      }
       const { activeProjectId } = projects.getState();
       if (path !== undefined) {
         await openDocument(normalizePath(path), showPage);
@@ -74,6 +79,12 @@ export function createTabActions(
         table.updateLayout(activeProjectId, (layout) => showPage(layout, null));
       }
     },
+    setPageAddress: (tabId, address) =>
+      changeTab(tabId, (layout, tab) =>
+        tab.kind === 'code'
+          ? layout
+          : putTab(layout, { ...tab, address }, findPaneIndex(layout, tabId)),
+      ),
     activateTab: (tabId) => changeTab(tabId, (layout) => activateTab(layout, tabId)),
     splitTab: (tabId) =>
       changeTab(tabId, (layout, tab) =>

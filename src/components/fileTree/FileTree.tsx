@@ -12,6 +12,7 @@ import { View } from 'react-native';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import type { TreeEntry } from '@/lib/fileTree/treeRows';
 import { getParentDirectory } from '@/lib/paths';
+import { selectIsSidebarVisible } from '@/stores/fileTree/fileTreeStore';
 
 import { IconButton } from '../ui/IconButton';
 import { Menu, type MenuItem, useMenu } from '../ui/Menu';
@@ -20,8 +21,13 @@ import { Drawer } from './Drawer';
 import { EntryForm, type EntryFormRequest } from './EntryForm';
 import { FileTreeList } from './FileTreeList';
 
-function FileTree({ projectDirectory }: { projectDirectory: string }): ReactNode {
-  const { deleteEntry } = useApp().stores.fileTree.getState();
+export const SIDEBAR_WIDTH = 264;
+
+/** A sidebar or a drawer. Its forms lie outside both, and stay open when one replaces the other. */
+export function FileTree({ projectDirectory }: { projectDirectory: string }): ReactNode {
+  const { closeDrawer, deleteEntry } = useApp().stores.fileTree.getState();
+  const isDrawerOpen = useAppStore('fileTree', (state) => state.isDrawerOpen);
+  const isSidebarVisible = useAppStore('fileTree', selectIsSidebarVisible);
   const { anchor, openMenu, closeMenu } = useMenu();
   const [menuEntry, setMenuEntry] = useState<TreeEntry>();
   const [formRequest, setFormRequest] = useState<EntryFormRequest>();
@@ -58,7 +64,7 @@ function FileTree({ projectDirectory }: { projectDirectory: string }): ReactNode
     ];
   }
 
-  return (
+  const content = (
     <>
       <View className="flex-row items-center border-b border-border pr-1 pl-4">
         <Text
@@ -97,6 +103,23 @@ function FileTree({ projectDirectory }: { projectDirectory: string }): ReactNode
           openMenu(event);
         }}
       />
+    </>
+  );
+
+  return (
+    <>
+      {isSidebarVisible ? (
+        <View
+          className="absolute inset-y-0 left-0 border-r border-border bg-surface"
+          style={{ width: SIDEBAR_WIDTH }}
+        >
+          {content}
+        </View>
+      ) : (
+        <Drawer isOpen={isDrawerOpen} onClose={closeDrawer}>
+          {content}
+        </Drawer>
+      )}
       {menuEntry && <Menu anchor={anchor} items={getMenuItems(menuEntry)} onClose={closeMenu} />}
       {formRequest && (
         <EntryForm
@@ -106,15 +129,5 @@ function FileTree({ projectDirectory }: { projectDirectory: string }): ReactNode
         />
       )}
     </>
-  );
-}
-
-export function FileTreeDrawer({ projectDirectory }: { projectDirectory: string }): ReactNode {
-  const { closeDrawer } = useApp().stores.fileTree.getState();
-  const isOpen = useAppStore('fileTree', (state) => state.isDrawerOpen);
-  return (
-    <Drawer isOpen={isOpen} onClose={closeDrawer}>
-      <FileTree projectDirectory={projectDirectory} />
-    </Drawer>
   );
 }

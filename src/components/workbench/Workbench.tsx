@@ -1,0 +1,70 @@
+import { type ReactNode, useLayoutEffect } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useApp, useAppStore } from '@/hooks/useApp';
+import { ContainerWidthContext } from '@/hooks/useContainerWidth';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { selectIsSidebarVisible } from '@/stores/fileTree/fileTreeStore';
+import { selectTabLayout } from '@/stores/openFiles/selectors';
+
+import { FileTree, SIDEBAR_WIDTH } from '../fileTree/FileTree';
+import { SplitView } from './SplitView';
+
+interface WorkbenchProps {
+  projectDirectory: string;
+  /** The panes. */
+  children: ReactNode;
+  /** While closed, it lies under the panes with the height of its content. */
+  panel?: ReactNode;
+  /** Gives the panel a share of the space, under or beside the panes. */
+  isPanelOpen?: boolean;
+  /** Spans the panes and the panel, directly above the keyboard. */
+  toolbar?: ReactNode;
+}
+
+/** Arranges the Editor's parts for the window's size. A change of size remounts none of them. */
+export function Workbench({
+  projectDirectory,
+  children,
+  panel,
+  isPanelOpen = false,
+  toolbar,
+}: WorkbenchProps): ReactNode {
+  const { setDocked } = useApp().stores.fileTree.getState();
+  const windowLayout = useWindowLayout();
+  const windowWidth = useWindowDimensions().width;
+  const isShortWindow = useIsShortWindow();
+  const isDrawerOpen = useAppStore('fileTree', (state) => state.isDrawerOpen);
+  const sidebarWidth = useAppStore('fileTree', selectIsSidebarVisible) ? SIDEBAR_WIDTH : 0;
+  const hasTwoPanes = useAppStore('openFiles', (state) => selectTabLayout(state).panes.length > 1);
+  // A third column would be too narrow, unless there is no height for a second row.
+  const isPanelBeside = windowLayout !== 'narrow' && (!hasTwoPanes || isShortWindow);
+
+  useLayoutEffect(() => setDocked(windowLayout === 'wide'), [setDocked, windowLayout]);
+
+  return (
+    <View className="flex-1 bg-background">
+      {/* Never flattened: Android would otherwise re-parent the code view when the drawer opens. */}
+      <View
+        collapsable={false}
+        aria-hidden={isDrawerOpen}
+        className="flex-1"
+        style={{ marginLeft: sidebarWidth }}
+      >
+        <ContainerWidthContext value={windowWidth - sidebarWidth}>
+          <SplitView
+            direction={isPanelOpen && isPanelBeside ? 'row' : 'column'}
+            initialFraction={windowLayout === 'narrow' ? 0.5 : 0.58}
+            dividerLabel="Resize panel"
+            expandedPart={isPanelOpen ? undefined : 'first'}
+            first={children}
+            second={panel}
+          />
+          {toolbar}
+        </ContainerWidthContext>
+      </View>
+      <FileTree projectDirectory={projectDirectory} />
+    </View>
+  );
+}
