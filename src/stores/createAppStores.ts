@@ -4,6 +4,7 @@ import type { BuildsStore } from './builds/BuildsState';
 import { createBuildsStore } from './builds/buildsStore';
 import { createDependenciesStore, type DependenciesStore } from './cargo/dependenciesStore';
 import { createRunTargetsStore, type RunTargetsStore } from './cargo/runTargetsStore';
+import { type CommandRegistry, createCommandRegistry } from './commands/CommandRegistry';
 import { createPhoneCheckStore, type PhoneCheckStore } from './device/phoneCheckStore';
 import { createErrorsStore, type ErrorsStore } from './errors/errorsStore';
 import { createFeedbackStore, type FeedbackStore } from './feedback/feedbackStore';
@@ -30,6 +31,7 @@ import { createTransferStore, type TransferStore } from './transfer/transferStor
 
 export interface AppStores extends LanguageStores {
   feedback: FeedbackStore;
+  commands: CommandRegistry;
   settings: SettingsStore;
   projects: ProjectsStore;
   openFiles: OpenFilesStore;
@@ -56,6 +58,7 @@ export interface AppStores extends LanguageStores {
 /** Each store receives the earlier stores that it depends on, so dependencies form no cycle. */
 export async function createAppStores(system: System): Promise<AppStores> {
   const feedback = createFeedbackStore();
+  const commands = createCommandRegistry({ feedback });
   const settings = await createSettingsStore({ system, feedback });
   const projects = await createProjectsStore({
     system,
@@ -145,6 +148,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
   // In order of creation, because `startApp` disposes of them in reverse.
   return {
     feedback,
+    commands,
     settings,
     projects,
     openFiles,

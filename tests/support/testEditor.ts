@@ -1,4 +1,5 @@
 import { createKeyboardSession } from '@/api/keyboard/KeyboardSession';
+import { TEXT_COMMANDS } from '@/lib/editor/commands/commandTable';
 import type { Clipboard } from '@/lib/editor/commands/EditorCommand';
 import type { EditorGeometry } from '@/lib/editor/layout/editorGeometry';
 import type { KeyboardInputEvent } from '@/services/KeyboardInput';
@@ -36,7 +37,7 @@ function createTestClipboard() {
 export async function openTestEditor(markedText: string) {
   const { doc, selection } = parseMarkedText(markedText);
   const app = await startTestApp(createFakeServices());
-  const { openFiles, feedback } = app.stores;
+  const { openFiles, commands } = app.stores;
   const { directory } = await createTestProject(app, 'hello', { 'src/main.rs': doc.toString() });
   const fileId = (await openFiles.getState().openFile(`${directory}/src/main.rs`))!;
   const editor = createEditorDocument(openFiles, fileId);
@@ -50,8 +51,9 @@ export async function openTestEditor(markedText: string) {
     viewStore,
     geometry: GEOMETRY,
     clipboard,
-    feedback,
+    commands,
   });
+  commands.getState().registerCommands('text', TEXT_COMMANDS.map(actions.bindCommand));
   const deliverEvent = (event: KeyboardInputEvent) =>
     session.handleInput({ ...editor, ...actions }, event);
   let delayedEvents: KeyboardInputEvent[] | null = null;

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
+import { useCommandItems } from '@/hooks/commands/useCommands';
 import { useEditorContext } from '@/hooks/editor/editorContext';
-import { useCommandItems } from '@/hooks/editor/useCommands';
 import { useEditorState } from '@/hooks/editor/useEditorState';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import type { CardHeights } from '@/lib/editor/layout/cardLayout';

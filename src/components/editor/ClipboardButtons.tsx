@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
-import type { CommandItem } from '@/hooks/editor/useCommands';
+import type { CommandItem } from '@/hooks/commands/useCommands';
 import { playHaptic } from '@/hooks/haptics';
 
 interface ClipboardButtonsProps {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Menu } from '@/components/ui/Menu';
+import { useCommandItems } from '@/hooks/commands/useCommands';
 import { useEditorContext } from '@/hooks/editor/editorContext';
-import { useCommandItems } from '@/hooks/editor/useCommands';
 import { useSelectionAnchor } from '@/hooks/editor/useSelectionAnchor';
 import type { Point } from '@/lib/grid/geometry';
 

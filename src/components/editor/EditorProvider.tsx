@@ -21,7 +21,7 @@ const clipboard: Clipboard = { readText: getStringAsync, writeText: setStringAsy
 
 /** Connects the code view, the toolbar and their extensions. It stays mounted across files. */
 export function EditorProvider({ fileId, children }: EditorProviderProps): ReactNode {
-  const { openFiles, feedback } = useApp().stores;
+  const { openFiles, commands } = useApp().stores;
   const keyboardRef = useRef<KeyboardInputHandle>(null);
   const [viewStore] = useState(() => {
     const { width, height } = Dimensions.get('window');
@@ -43,10 +43,10 @@ export function EditorProvider({ fileId, children }: EditorProviderProps): React
       viewStore,
       geometry,
       clipboard,
-      feedback,
+      commands,
     });
     return { editor, actions, geometry, viewStore, keyboardRef };
-  }, [editor, viewStore, geometry, feedback]);
+  }, [editor, viewStore, geometry, commands]);
 
   return <EditorContext value={context}>{children}</EditorContext>;
 }

@@ -8,8 +8,8 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { ExtraKeyRow } from '@/components/grid/ExtraKeyRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Menu, useMenu } from '@/components/ui/Menu';
+import { useCommandItems } from '@/hooks/commands/useCommands';
 import { useEditorContext, useEditorView } from '@/hooks/editor/editorContext';
-import { useCommandItems } from '@/hooks/editor/useCommands';
 import { useCursorDrag } from '@/hooks/editor/useCursorDrag';
 import { useEditorState } from '@/hooks/editor/useEditorState';
 

@@ -11,13 +11,14 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useCommands } from '@/hooks/editor/useCommands';
+import { useEditorCommands } from '@/hooks/editor/useEditorCommands';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { isFormattable } from '@/lib/documents/fileState';
+import { TEXT_COMMANDS } from '@/lib/editor/commands/commandTable';
 
 import { GoToLineDialog } from '../search/GoToLineDialog';
 
-/** Adds the commands that act on a whole file to the command table. */
+/** Registers the commands that every open file has. */
 export function FileCommands({ fileId }: { fileId: string }): ReactNode {
   const actions = useApp().stores.openFiles.getState();
   const [isLineDialogOpen, setIsLineDialogOpen] = useState(false);
@@ -33,12 +34,14 @@ export function FileCommands({ fileId }: { fileId: string }): ReactNode {
     }),
   );
 
-  useCommands([
+  useEditorCommands([
+    ...TEXT_COMMANDS,
     {
       id: 'undo',
       label: 'Undo',
       icon: undoLine,
       shortcuts: ['Ctrl+Z'],
+      scope: 'code',
       placement: 'toolbar',
       order: 10,
       isEnabled: canUndo,
@@ -50,6 +53,7 @@ export function FileCommands({ fileId }: { fileId: string }): ReactNode {
       label: 'Redo',
       icon: redoLine,
       shortcuts: ['Ctrl+Shift+Z', 'Ctrl+Y'],
+      scope: 'code',
       placement: 'toolbar',
       order: 20,
       isEnabled: canRedo,

@@ -11,6 +11,7 @@ import { LoadingState } from '../ui/LoadingState';
 
 export function NoFileState(): ReactNode {
   const { openDrawer } = useApp().stores.fileTree.getState();
+  const { runCommand } = useApp().stores.commands.getState();
   const isRestoring = useAppStore('openFiles', (state) => state.isRestoring);
 
   if (isRestoring) return <LoadingState message="Opening files…" />;
@@ -23,6 +24,7 @@ export function NoFileState(): ReactNode {
       >
         <Button label="Browse files" onPress={openDrawer} />
         <Button label="Go to file" variant="outline" onPress={() => router.push('/go-to-file')} />
+        <Button label="Run" variant="outline" onPress={() => runCommand('run')} />
       </EmptyState>
       <RunStatusRows />
     </>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useTheme } from '@/hooks/useTheme';
 
+import { AppCommands } from '../commands/AppCommands';
 import { SessionEvents } from './SessionEvents';
 
 export function RootStack(): ReactNode {
@@ -10,6 +11,7 @@ export function RootStack(): ReactNode {
   return (
     <>
       <SessionEvents />
+      <AppCommands />
       <Stack
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
       />

@@ -1,21 +1,16 @@
-import androidLine from '@iconify-icons/ri/android-line';
 import boxLine from '@iconify-icons/ri/box-3-line';
-import equalizerLine from '@iconify-icons/ri/equalizer-line';
-import fileListLine from '@iconify-icons/ri/file-list-2-line';
 import playFill from '@iconify-icons/ri/play-fill';
 import restartLine from '@iconify-icons/ri/restart-line';
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useCommands } from '@/hooks/editor/useCommands';
 import { useEditor } from '@/hooks/editor/useEditor';
+import { useEditorCommands } from '@/hooks/editor/useEditorCommands';
 import { playHaptic } from '@/hooks/haptics';
 import { useActiveProject } from '@/hooks/useActiveProject';
 import { useApp } from '@/hooks/useApp';
-import { showRunOutput, useIsRestart } from '@/hooks/useRuns';
+import { useIsRestart } from '@/hooks/useRuns';
 import { useTestMarkers } from '@/hooks/useTestMarkers';
-import type { EditorCommand } from '@/lib/editor/commands/EditorCommand';
 
 import { DependenciesSheet } from '../dependencies/DependenciesSheet';
 import { Icon } from '../ui/Icon';
@@ -24,15 +19,6 @@ import { Text } from '../ui/Text';
 
 /** Below this window width in dp, the toolbar has room for the icon only. */
 const MIN_WIDTHS_BY_LABEL = { Run: 400, Restart: 430 };
-
-const PACKAGE_COMMAND: EditorCommand = {
-  id: 'package',
-  label: 'Build & Package',
-  icon: androidLine,
-  placement: 'menu',
-  order: 69,
-  runCommand: () => router.navigate('/package'),
-};
 
 /** As high as the symbol row's keys, inside a 44 dp touch target. */
 function RunKey({ projectId, onPress }: { projectId: string; onPress: () => void }): ReactNode {
@@ -68,14 +54,14 @@ function RunKey({ projectId, onPress }: { projectId: string; onPress: () => void
 
 /** The Editor's Run button, with the menu commands and gutter buttons that also start cargo. */
 export function RunButton(): ReactNode {
-  const { runProject } = useApp().stores.runTargets.getState();
+  const { runCommand } = useApp().stores.commands.getState();
   const project = useActiveProject();
   const editor = useEditor();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function startRun(): void {
     editor.hideKeyboard();
-    if (project) void runProject(project).then(showRunOutput);
+    runCommand('run');
   }
 
   function showDependencies(): void {
@@ -84,24 +70,7 @@ export function RunButton(): ReactNode {
   }
 
   useTestMarkers();
-  useCommands([
-    { id: 'run', label: 'Run', icon: playFill, shortcuts: ['Ctrl+R'], runCommand: startRun },
-    {
-      id: 'runOutput',
-      label: 'Run Output',
-      icon: fileListLine,
-      placement: 'menu',
-      order: 70,
-      runCommand: () => router.navigate('/run'),
-    },
-    {
-      id: 'runTarget',
-      label: 'Run target',
-      icon: equalizerLine,
-      placement: 'menu',
-      order: 71,
-      runCommand: () => router.navigate('/run-target'),
-    },
+  useEditorCommands([
     {
       id: 'dependencies',
       label: 'Dependencies',
@@ -110,7 +79,6 @@ export function RunButton(): ReactNode {
       order: 72,
       runCommand: showDependencies,
     },
-    ...(project?.kind === 'gui' ? [PACKAGE_COMMAND] : []),
   ]);
 
   if (!project) return null;

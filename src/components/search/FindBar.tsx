@@ -8,8 +8,8 @@ import { clsx } from 'clsx';
 import { type ReactNode, useRef, useState } from 'react';
 import { type TextInput, useWindowDimensions, View } from 'react-native';
 
-import { useCommands } from '@/hooks/editor/useCommands';
 import { useEditor } from '@/hooks/editor/useEditor';
+import { useEditorCommands } from '@/hooks/editor/useEditorCommands';
 import { useIsEditorCompact } from '@/hooks/editor/useIsEditorCompact';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { hasSearchOption } from '@/lib/search/SearchQuery';
@@ -68,7 +68,7 @@ export function FindBar(): ReactNode {
     if (isKeyboardOpen && !isReadOnly) requestAnimationFrame(editor.showKeyboard);
   }
 
-  useCommands([
+  useEditorCommands([
     {
       id: 'find',
       label: 'Find',

@@ -15,7 +15,7 @@ import type { EditorCommand } from '@/lib/editor/commands/EditorCommand';
 import { isRustFile } from '@/lib/language/sourceFile';
 import { selectActiveFile } from '@/stores/openFiles/selectors';
 
-import { useCommands } from '../editor/useCommands';
+import { useEditorCommands } from '../editor/useEditorCommands';
 import { useApp, useAppStore } from '../useApp';
 
 const NAVIGATION_COMMANDS = [
@@ -98,5 +98,5 @@ export function useLanguageCommands(): void {
       runCommand: stores.completion.getState().openCompletions,
     },
   ];
-  useCommands(isRust ? commands : []);
+  useEditorCommands(isRust ? commands : []);
 }

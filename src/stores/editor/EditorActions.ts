@@ -1,14 +1,21 @@
+import type { Command } from '@/lib/commands/Command';
 import { BASIC_KEY_BINDINGS } from '@/lib/editor/commands/commandTable';
-import type { Clipboard, KeyBinding, TextTarget } from '@/lib/editor/commands/EditorCommand';
+import type {
+  Clipboard,
+  EditorCommand,
+  KeyBinding,
+  TextTarget,
+} from '@/lib/editor/commands/EditorCommand';
 import { insertTypedText } from '@/lib/editor/commands/typing';
 import type { EditorGeometry } from '@/lib/editor/layout/editorGeometry';
 
-import type { FeedbackStore } from '../feedback/feedbackStore';
-import { type EditorViewStore, NO_TOUCH_CONTROLS, selectCommands } from './editorViewStore';
+import type { CommandRegistry } from '../commands/CommandRegistry';
+import { type EditorViewStore, NO_TOUCH_CONTROLS } from './editorViewStore';
 
 /** The one path from a key, a button or a menu item to the document. */
 export interface EditorActions {
-  runCommand: (command: KeyBinding) => void;
+  /** Returns `command` as the registry holds it, bound to this document. */
+  bindCommand: (command: EditorCommand) => Command;
   pressKey: (shortcut: string) => void;
   /** Presses an on-screen arrow key, with Shift while the Select key is latched. */
   pressArrowKey: (key: string) => void;
@@ -20,7 +27,7 @@ interface EditorActionDependencies {
   viewStore: EditorViewStore;
   geometry: Pick<EditorGeometry, 'metrics' | 'wrapOptions'>;
   clipboard: Clipboard;
-  feedback: FeedbackStore;
+  commands: CommandRegistry;
 }
 
 export function createEditorActions({
@@ -28,35 +35,34 @@ export function createEditorActions({
   viewStore,
   geometry: { metrics, wrapOptions },
   clipboard,
-  feedback,
+  commands,
 }: EditorActionDependencies): EditorActions {
-  function runBinding(binding: KeyBinding): void {
+  function runBinding(binding: KeyBinding): unknown {
     const pageRowCount = Math.floor(viewStore.getState().viewport.height / metrics.rowHeight);
-    const result = binding.runCommand({ ...target, wrapOptions, pageRowCount, clipboard });
-    Promise.resolve(result).catch((error: unknown) =>
-      feedback.getState().reportError('The command failed', error),
-    );
+    return binding.runCommand({ ...target, wrapOptions, pageRowCount, clipboard });
   }
 
-  /** A command has used the selection, so it ends Select and hides the handles, bar and menu. */
-  function runCommand(command: KeyBinding): void {
-    viewStore.setState(NO_TOUCH_CONTROLS);
-    runBinding(command);
+  function bindCommand(command: EditorCommand): Command {
+    return {
+      scope: 'editor',
+      ...command,
+      runCommand() {
+        // A command has used the selection, so it ends Select and hides the handles, bar and menu.
+        viewStore.setState(NO_TOUCH_CONTROLS);
+        return runBinding(command);
+      },
+    };
   }
 
   function pressKey(shortcut: string): void {
-    const viewState = viewStore.getState();
-    if (viewState.keyInterceptors.some((interceptKey) => interceptKey(shortcut))) return;
-    const hasShortcut = ({ shortcuts = [], isEnabled = true }: KeyBinding): boolean =>
-      isEnabled && shortcuts.includes(shortcut);
-    const command = selectCommands(viewState).find(hasShortcut);
-    const binding = BASIC_KEY_BINDINGS.find(hasShortcut);
-    if (command !== undefined) runCommand(command);
-    else if (binding !== undefined) runBinding(binding);
+    if (viewStore.getState().keyInterceptors.some((interceptKey) => interceptKey(shortcut))) return;
+    const binding = BASIC_KEY_BINDINGS.find(({ shortcuts }) => shortcuts?.includes(shortcut));
+    if (binding === undefined) commands.getState().runShortcut(shortcut, 'code');
+    else runBinding(binding);
   }
 
   return {
-    runCommand,
+    bindCommand,
     pressKey,
     pressArrowKey: (key) => pressKey(viewStore.getState().isSelecting ? `Shift+${key}` : key),
     typeText: (text) =>

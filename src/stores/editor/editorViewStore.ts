@@ -1,7 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { BUILT_IN_COMMANDS } from '@/lib/editor/commands/commandTable';
-import type { EditorCommand } from '@/lib/editor/commands/EditorCommand';
 import type { Rectangle } from '@/lib/grid/geometry';
 
 /** Returns true to consume the key. */
@@ -16,8 +14,6 @@ export const NO_TOUCH_CONTROLS = { touchControls: 'none', isSelecting: false } a
 export interface EditorViewState {
   /** The visible part of the content. */
   viewport: Rectangle;
-  /** The command table, by contributor. */
-  commandsBySource: Record<string, readonly EditorCommand[]>;
   keyInterceptors: readonly KeyInterceptor[];
   touchControls: TouchControls;
   areLineToolsVisible: boolean;
@@ -31,13 +27,8 @@ export type EditorViewStore = StoreApi<EditorViewState>;
 export function createEditorViewStore(width: number, height: number): EditorViewStore {
   return createStore<EditorViewState>(() => ({
     viewport: { left: 0, top: 0, width, height },
-    commandsBySource: { builtIn: BUILT_IN_COMMANDS },
     keyInterceptors: [],
     areLineToolsVisible: false,
     ...NO_TOUCH_CONTROLS,
   }));
-}
-
-export function selectCommands({ commandsBySource }: EditorViewState): EditorCommand[] {
-  return Object.values(commandsBySource).flat();
 }

@@ -137,8 +137,8 @@ const LINE_COMMANDS: EditorCommand[] = [
   },
 ];
 
-/** The editor's own rows of the command table. Other features add theirs with `useCommands`. */
-export const BUILT_IN_COMMANDS: readonly EditorCommand[] = [
+/** A text field has its own meaning for these shortcuts, so they need the focus in the code. */
+export const TEXT_COMMANDS: readonly EditorCommand[] = [
   ...CLIPBOARD_COMMANDS.map((command): EditorCommand => ({ ...command, placement: 'clipboard' })),
   ...LINE_COMMANDS.map((command): EditorCommand => ({ ...command, placement: 'line' })),
-];
+].map((command) => ({ ...command, scope: 'code' }));
