@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
   'fuzzysort',
   'get-east-asian-width',
   'httpxy',
+  'image-dimensions',
   'marked',
   'nanoid',
   'restructure',
