@@ -121,8 +121,41 @@ test('a project that cannot be saved does not stop the next one', async () => {
   await actions.saveProjectsAsZips([first.project, second.project]);
 
   expect(Object.keys(readStorage())).toEqual(['second.zip']);
-  expect(app.stores.feedback.getState().toast?.message).toBe('Cannot save first.zip: Failed');
+  expect(app.stores.feedback.getState().toast?.message).toBe(
+    'Saved 1 of 2 projects to Documents\nCannot save first.zip: Failed',
+  );
 });
+
+describe.each([
+  ['Skip', 'skip', ['a.zip', 'c.zip'], 'Saved 2 of 3 projects to Documents\nNot saved: b.zip'],
+  ['Cancel', null, ['a.zip'], 'Saved 1 of 3 projects to Documents\nNot saved: b.zip, c.zip'],
+])(
+  '%s at a question about the second of three projects',
+  (_label, answer, expectedNames, expectedSummary) => {
+    async function saveAllProjects() {
+      const exporter = await startExporter();
+      const { app, services, actions } = exporter;
+      const projects = [];
+      for (const name of ['a', 'b', 'c'])
+        projects.push((await createTestProject(app, name)).project);
+      await services.fileSystem.deletePath('/data/workspace/b/Cargo.toml');
+      await Promise.all([actions.saveProjectsAsZips(projects), answerDialog(app, answer)]);
+      return exporter;
+    }
+
+    test(`saves ${expectedNames.join(' and ')}`, async () => {
+      const { readStorage } = await saveAllProjects();
+
+      expect(Object.keys(readStorage())).toEqual(expectedNames);
+    });
+
+    test('ends with a summary', async () => {
+      const { app } = await saveAllProjects();
+
+      expect(app.stores.feedback.getState().toast?.message).toBe(expectedSummary);
+    });
+  },
+);
 
 test('a shared zip has the edits that were not saved', async () => {
   const { app, services, actions } = await startExporter();

@@ -19,6 +19,7 @@ import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import type { ProjectsStore } from '../projects/ProjectsState';
 import { chooseDestination } from './chooseDestination';
+import { type SaveResult, summarizeSave } from './summarizeSave';
 import type { TransferStore } from './transferStore';
 
 /** More would push a dialog's buttons off a small screen. */
@@ -35,12 +36,19 @@ interface ExportState {
 
 export type ExportStore = StoreApi<ExportState>;
 
+interface ExportContext extends TransferContext {
+  /** Whether the item is one of several, so that a question about it offers Skip. */
+  canSkip: boolean;
+}
+
+class UnconfirmedExportError extends Error {}
+
 interface ExportItem {
   name: string;
   /** The project of which the item is a whole copy. */
   projectId?: string;
   /** Resolves to the path to copy. It may write a file at `temporaryPath`. */
-  prepareSource: (temporaryPath: string, context: TransferContext) => Promise<string>;
+  prepareSource: (temporaryPath: string, context: ExportContext) => Promise<string>;
 }
 
 function describeSaveError(error: unknown): string {
@@ -69,33 +77,45 @@ export function createExportStore({
   transfer: TransferStore;
 }): ExportStore {
   const { cancelTransfer, runTransfer } = transfer.getState();
-  const { requestChoice, requestConfirmation, reportError, showToast } = feedback.getState();
+  const { requestChoice, reportError, showToast } = feedback.getState();
 
   async function prepareDirectory(project: Project): Promise<string> {
     await openFiles.getState().saveProjectFiles(project.id);
     return getProjectDirectory(system.directories, project);
   }
 
-  /** Cancels the transfer and rejects unless the user confirms. */
+  /** Rejects unless the user confirms. Cancel also ends the transfer, and Skip does not. */
   async function requireConfirmation(
-    request: Parameters<typeof requestConfirmation>[0],
+    { canSkip }: ExportContext,
+    { confirmLabel, ...question }: { title: string; message: string; confirmLabel: string },
   ): Promise<void> {
-    if (await requestConfirmation(request)) return;
-    cancelTransfer();
-    throw new Error(`Export was not confirmed: title=${request.title}`);
+    const choices = [{ value: 'confirm', label: confirmLabel }];
+    if (canSkip) choices.push({ value: 'skip', label: 'Skip this project' });
+    const choice = await requestChoice({ ...question, choices });
+    if (choice === 'confirm') return;
+    if (choice === null) cancelTransfer();
+    throw new UnconfirmedExportError(`Export was not confirmed: title=${question.title}`);
   }
 
   /** Asks before a copy that Import refuses is taken for a backup, or replaces a good one. */
-  function confirmUnimportableCopy({ name }: Project, importError: unknown): Promise<void> {
-    return requireConfirmation({
+  function confirmUnimportableCopy(
+    { name }: Project,
+    importError: unknown,
+    context: ExportContext,
+  ): Promise<void> {
+    return requireConfirmation(context, {
       title: `This copy of “${name}” cannot be imported again`,
       message: `${describeError(importError)}\n\nOther apps can open it. For a backup that Peacrab can import, cancel and fix this first.`,
       confirmLabel: 'Continue anyway',
     });
   }
 
-  function confirmOmittedSymlinks({ name }: Project, paths: readonly string[]): Promise<void> {
-    return requireConfirmation({
+  function confirmOmittedSymlinks(
+    { name }: Project,
+    paths: readonly string[],
+    context: ExportContext,
+  ): Promise<void> {
+    return requireConfirmation(context, {
       title: `Leave ${formatCount(paths.length, 'link')} out of ${name}.zip?`,
       message: `Peacrab cannot import links that may lead outside the project. The zip will have everything except:\n\n${formatPathList(paths)}`,
       confirmLabel: 'Leave out',
@@ -112,13 +132,14 @@ export function createExportStore({
         const symlinkPaths = plan.escapingSymlinkPaths.map((path) =>
           getRelativePath(directory, path),
         );
-        if (symlinkPaths.length > 0) await confirmOmittedSymlinks(project, symlinkPaths.sort());
+        if (symlinkPaths.length > 0)
+          await confirmOmittedSymlinks(project, symlinkPaths.sort(), context);
         await createProjectZip(system.processRunner, plan, zipPath, context);
         try {
           await scanArchive(system.processRunner, zipPath, MAX_IMPORT_BYTES, context);
         } catch (error) {
           if (context.abortSignal.aborted) throw error;
-          await confirmUnimportableCopy(project, error);
+          await confirmUnimportableCopy(project, error, context);
         }
         return zipPath;
       },
@@ -129,10 +150,10 @@ export function createExportStore({
     return {
       name: project.name,
       projectId: project.id,
-      async prepareSource() {
+      async prepareSource(_temporaryPath, context) {
         const directory = await prepareDirectory(project);
         if ((await system.fileSystem.getFileInfo(`${directory}/${CARGO_MANIFEST_NAME}`)) === null) {
-          await confirmUnimportableCopy(project, createMissingManifestError());
+          await confirmUnimportableCopy(project, createMissingManifestError(), context);
         }
         return directory;
       },
@@ -142,7 +163,7 @@ export function createExportStore({
   function saveItem(
     { name, projectId, prepareSource }: ExportItem,
     destination: SaveDestination,
-    context: TransferContext,
+    context: ExportContext,
   ): Promise<string> {
     return runInStagingDirectory(system, async (stagingDirectory) => {
       // Saving after `copiedAt` would look like a change that the copy lacks.
@@ -161,19 +182,22 @@ export function createExportStore({
     destination: SaveDestination,
     context: TransferContext,
   ): Promise<boolean> {
-    const savedNames = [];
-    const failures = [];
+    const result: SaveResult = { savedNames: [], skippedNames: [], failureMessages: [] };
+    const canSkip = items.length > 1;
+    const isCancelled = (): boolean => context.abortSignal.aborted;
     for (const item of items) {
       try {
-        savedNames.push(await saveItem(item, destination, context));
+        if (isCancelled()) result.skippedNames.push(item.name);
+        else result.savedNames.push(await saveItem(item, destination, { ...context, canSkip }));
       } catch (error) {
-        if (context.abortSignal.aborted) return false;
-        failures.push(`Cannot save ${item.name}: ${describeSaveError(error)}`);
+        if (isCancelled() || error instanceof UnconfirmedExportError)
+          result.skippedNames.push(item.name);
+        else result.failureMessages.push(`Cannot save ${item.name}: ${describeSaveError(error)}`);
       }
     }
-    const summary = items.length > 1 ? `${items.length} projects` : savedNames.join();
-    showToast(failures.join('\n') || `Saved ${summary} to ${destination.directory.name}`);
-    return failures.length === 0;
+    const summary = summarizeSave(result, destination.directory.name);
+    if (summary !== null) showToast(summary);
+    return result.savedNames.length === items.length;
   }
 
   async function saveItems(items: readonly ExportItem[]): Promise<boolean> {
@@ -215,7 +239,7 @@ export function createExportStore({
       try {
         const { name, prepareSource } = createZipItem(project);
         const zipPath = await runTransfer(`Preparing ${name}`, async (context) =>
-          prepareSource(await createSharedFilePath(system, name), context),
+          prepareSource(await createSharedFilePath(system, name), { ...context, canSkip: false }),
         );
         if (zipPath !== null) await system.documents.shareFile(zipPath, 'application/zip');
         return zipPath !== null;
