@@ -39,6 +39,8 @@ export function createFakeFileSystem(): FakeFileSystem {
     lastModifiedAtMs = Math.max(Date.now(), lastModifiedAtMs + 1);
     const fileKey = String(nodeCount++);
     nodes.set(normalize(path), { kind, bytes, modifiedAtMs: lastModifiedAtMs, fileKey });
+    const parentNode = findNode(dirname(path));
+    if (parentNode !== undefined) parentNode.modifiedAtMs = lastModifiedAtMs;
   }
 
   function findNode(path: string): FakeNode | undefined {

@@ -69,3 +69,14 @@ test('keeps a project when its deletion is cancelled', async () => {
   await waitFor(() => expect(screen.queryByText('Delete “hello”?')).not.toBeOnTheScreen());
   expect(await fixture.readText('src/main.rs')).toContain('fn main');
 });
+
+test('follows a rename by the terminal as soon as the user leaves that tab', async () => {
+  const { fixture, system } = await renderApp({ prepareApp: createTestProject });
+  await pressControl('Terminal', 'tab');
+  await screen.findByLabelText('Terminal output');
+  await system.fileSystem.movePath(fixture.directory, `${system.directories.workspace}/greeter`);
+
+  await pressControl('Settings', 'tab');
+
+  expect((await screen.findAllByText('greeter'))[0]).toBeOnTheScreen();
+});

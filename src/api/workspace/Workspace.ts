@@ -1,4 +1,4 @@
-import { difference, noop } from 'es-toolkit';
+import { differenceBy, isEqual, noop } from 'es-toolkit';
 import { z } from 'zod';
 
 import {
@@ -15,9 +15,20 @@ import { createProjectNameSchema } from '@/lib/validation/projectName';
 import { createRecordCollection } from '../records/RecordCollection';
 import type { System } from '../System';
 import { detectProjectKind } from './detectProjectKind';
+import {
+  type DirectoryIdentity,
+  directoryIdentitySchema,
+  listWorkspaceDirectories,
+  matchDirectories,
+  readDirectoryIdentity,
+  type WorkspaceDirectory,
+} from './workspaceDirectories';
 
 /** A project that is complete in a staging directory and not yet in the workspace. */
-export interface StagedProject extends Pick<Project, 'name' | 'source' | 'remoteUrl' | 'copiedAt'> {
+export interface StagedProject extends Pick<
+  Project,
+  'name' | 'source' | 'remoteUrl' | 'copiedAt' | 'isUnopened'
+> {
   directory: string;
 }
 
@@ -40,8 +51,13 @@ export interface Workspace {
   deleteProject: (project: Project) => Promise<void>;
 }
 
-/** `pendingName` is set while a rename is in progress, so that either directory finds the record. */
-const projectRecordSchema = projectSchema.extend({ pendingName: z.string().optional() });
+const projectRecordSchema = projectSchema.extend({
+  /** Set while a rename is in progress, so that either directory finds the record. */
+  pendingName: z.string().optional(),
+  directoryIdentity: directoryIdentitySchema.optional(),
+});
+
+type ProjectRecord = z.infer<typeof projectRecordSchema>;
 
 function getNameFields(name: string): Pick<Project, 'name' | 'rootPath'> {
   return { name, rootPath: `workspace/${name}` };
@@ -57,9 +73,11 @@ export function createWorkspace({
   let unstoredProjects: Project[] = [];
   /** Records whose directory is gone. A later one of that name must not inherit their trust. */
   const staleRecordIds = new Set<string>();
+  const directoryIdentities = new Map<string, DirectoryIdentity | undefined>();
 
-  function saveProject(project: Project): Promise<void> {
-    return records.writeRecord(project.id, project);
+  function saveProject(project: Omit<ProjectRecord, 'directoryIdentity'>): Promise<void> {
+    const directoryIdentity = directoryIdentities.get(project.id);
+    return records.writeRecord(project.id, { ...project, directoryIdentity });
   }
 
   async function createProject({ directory, ...fields }: StagedProject): Promise<Project> {
@@ -79,34 +97,50 @@ export function createWorkspace({
 
   async function deleteStaleRecord(projectId: string): Promise<void> {
     staleRecordIds.add(projectId);
+    directoryIdentities.delete(projectId);
     await fileSystem.deletePath(getProjectCacheDirectory(directories, projectId)).catch(noop);
     await records.deleteRecord(projectId);
     staleRecordIds.delete(projectId);
   }
 
-  async function readProjectRecords(directoryNames: string[]): Promise<Project[]> {
+  async function updateRecord(
+    record: ProjectRecord,
+    { name, identity }: WorkspaceDirectory,
+  ): Promise<Project> {
+    const { pendingName, directoryIdentity, ...fields } = record;
+    // An archive that is unpacked after an `rm` can pass for the same directory under a new name.
+    const isTrusted = record.isTrusted && (name === record.name || name === pendingName);
+    const project = { ...fields, ...getNameFields(name), isTrusted };
+    directoryIdentities.set(project.id, identity);
+    const isCurrent =
+      name === record.name && pendingName === undefined && isEqual(identity, directoryIdentity);
+    if (!isCurrent) await saveProject(project).catch(noop);
+    return project;
+  }
+
+  async function readProjectRecords(projectDirectories: WorkspaceDirectory[]): Promise<Project[]> {
+    const allRecords = await records.readAllRecords();
+    const liveRecords = allRecords.filter(({ id }) => !staleRecordIds.has(id));
+    const directoriesByRecord = await matchDirectories(fileSystem, liveRecords, projectDirectories);
     const projects: Project[] = [];
-    for (const { pendingName, ...record } of await records.readAllRecords()) {
-      const name = [record.name, pendingName].find((name) => name && directoryNames.includes(name));
-      if (name === undefined || staleRecordIds.has(record.id)) {
-        await deleteStaleRecord(record.id).catch(noop);
-        continue;
-      }
-      const project = { ...record, ...getNameFields(name) };
-      if (pendingName !== undefined) await saveProject(project).catch(noop);
-      projects.push(project);
+    for (const record of allRecords) {
+      const directory = directoriesByRecord.get(record);
+      if (directory === undefined) await deleteStaleRecord(record.id).catch(noop);
+      else projects.push(await updateRecord(record, directory));
     }
     return projects;
   }
 
-  async function createProjectRecords(directoryNames: string[]): Promise<Project[]> {
+  async function createProjectRecords(
+    projectDirectories: WorkspaceDirectory[],
+  ): Promise<Project[]> {
     const projects: Project[] = [];
-    for (const name of directoryNames) {
-      const directory = `${directories.workspace}/${name}`;
-      const unstoredProject = unstoredProjects.find((project) => project.name === name);
-      projects.push(
-        unstoredProject ?? (await createProject({ directory, name, source: 'import' })),
-      );
+    for (const { name, path, identity } of projectDirectories) {
+      const project =
+        unstoredProjects.find((unstoredProject) => unstoredProject.name === name) ??
+        (await createProject({ directory: path, name, source: 'import', isUnopened: true }));
+      directoryIdentities.set(project.id, identity);
+      projects.push(project);
     }
     unstoredProjects = [];
     for (const project of projects) {
@@ -116,15 +150,10 @@ export function createWorkspace({
   }
 
   async function listProjects(): Promise<Project[]> {
-    const directoryNames = (await fileSystem.listDirectory(directories.workspace))
-      .filter((entry) => entry.kind === 'directory' && !entry.name.startsWith('.'))
-      .map((entry) => entry.name);
-    const projects = await readProjectRecords(directoryNames);
-    const recordedNames = projects.map((project) => project.name);
-    return [
-      ...projects,
-      ...(await createProjectRecords(difference(directoryNames, recordedNames))),
-    ];
+    const projectDirectories = await listWorkspaceDirectories(fileSystem, directories.workspace);
+    const projects = await readProjectRecords(projectDirectories);
+    const newDirectories = differenceBy(projectDirectories, projects, ({ name }) => name);
+    return [...projects, ...(await createProjectRecords(newDirectories))];
   }
 
   async function validateName(name: string): Promise<string> {
@@ -137,6 +166,10 @@ export function createWorkspace({
   async function addProject(stagedProject: StagedProject): Promise<Project> {
     const name = await validateName(stagedProject.name);
     const project = await createProject({ ...stagedProject, name });
+    directoryIdentities.set(
+      project.id,
+      await readDirectoryIdentity(fileSystem, stagedProject.directory),
+    );
     await saveProject(project);
     try {
       await fileSystem.movePath(stagedProject.directory, getProjectDirectory(directories, project));
@@ -149,7 +182,7 @@ export function createWorkspace({
 
   async function renameProject(project: Project, name: string): Promise<Project> {
     const renamedProject = { ...project, ...getNameFields(await validateName(name)) };
-    await records.writeRecord(project.id, { ...project, pendingName: renamedProject.name });
+    await saveProject({ ...project, pendingName: renamedProject.name });
     await fileSystem.movePath(
       getProjectDirectory(directories, project),
       getProjectDirectory(directories, renamedProject),

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -27,6 +28,8 @@ const KIND_OPTIONS = projectSchema.shape.kind.options.map((kind) => ({
 
 export function NewProjectScreen(): ReactNode {
   const { system, stores } = useApp();
+  const { reportError, showToast } = stores.feedback.getState();
+  const navigation = useNavigation();
   const projects = useAppStore('projects', (state) => state.projects);
   const [kind, setKind] = useState<ProjectKind>('bin');
   const [templateName, setTemplateName] = useState<TemplateName>('egui');
@@ -46,9 +49,15 @@ export function NewProjectScreen(): ReactNode {
           kind === 'gui'
             ? (directory) => applyTemplate(system.fileSystem, templateName, directory)
             : undefined,
+        shouldOpen: () => navigation.isFocused(),
       });
-      showTab('/editor');
+      if (navigation.isFocused()) showTab('/editor');
+      else showToast(`Created “${name}”`);
     } catch (error) {
+      if (!navigation.isFocused()) {
+        reportError(`Cannot create ${name}`, error);
+        return;
+      }
       // On a small screen the keyboard would cover the reason.
       Keyboard.dismiss();
       form.setError('root', { message: describeError(error) });

@@ -6,7 +6,8 @@ import { router, useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
 import { View } from 'react-native';
 
-import { useApp, useAppStore } from '@/hooks/useApp';
+import { useAppStore } from '@/hooks/useApp';
+import { useProjectsRefresh } from '@/hooks/useProjectsRefresh';
 
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -19,18 +20,11 @@ const PROJECT_SOURCES = [
 ] as const;
 
 export function ProjectsScreen(): ReactNode {
-  const { stores } = useApp();
   const projects = useAppStore('projects', (state) => state.projects);
   const [nowMs, setNowMs] = useState(Date.now);
 
-  useFocusEffect(
-    useCallback(() => {
-      const { refreshProjects } = stores.projects.getState();
-      const { reportError } = stores.feedback.getState();
-      setNowMs(Date.now());
-      refreshProjects().catch((error: unknown) => reportError('Cannot list projects', error));
-    }, [stores]),
-  );
+  useProjectsRefresh();
+  useFocusEffect(useCallback(() => setNowMs(Date.now()), []));
 
   return (
     <View className="flex-1">

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useProjectSession } from '@/hooks/terminal/useProjectSession';
 import { useActiveProject } from '@/hooks/useActiveProject';
 import { useAppStore } from '@/hooks/useApp';
+import { useProjectsRefresh } from '@/hooks/useProjectsRefresh';
 import { selectActiveSession } from '@/stores/terminal/terminalStore';
 
 import { Button } from '../ui/Button';
@@ -18,6 +19,8 @@ export function TerminalScreen(): ReactNode {
   const startSession = useAppStore('terminal', (state) => state.startSession);
   const isStarting = useProjectSession();
   const isFocused = useIsFocused();
+  // A command can rename the open project.
+  useProjectsRefresh();
 
   // Sessions go on behind other tabs, but drawing their output there would slow the editor.
   if (!isFocused) return null;

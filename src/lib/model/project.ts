@@ -10,6 +10,8 @@ export const projectSchema = z.object({
   remoteUrl: z.string().optional(),
   createdAt: z.iso.datetime(),
   lastOpenedAt: z.iso.datetime(),
+  /** True for a project that was added without being opened, as by the terminal, until it is. */
+  isUnopened: z.boolean().optional(),
   /** When a copy outside the app last had everything: at a clone, an import or a save to storage. */
   copiedAt: z.iso.datetime().optional(),
   lastBuildStatus: z.enum(['none', 'building', 'success', 'failed']),

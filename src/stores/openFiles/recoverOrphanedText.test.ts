@@ -15,7 +15,8 @@ async function startUnsavedEdit() {
 
 async function moveEditedProject() {
   const session = await startUnsavedEdit();
-  await session.services.fileSystem.movePath(session.disk.directory, `${WORKSPACE}/moved`);
+  await session.services.fileSystem.movePath(session.disk.directory, '/data/moved');
+  await session.services.fileSystem.createDirectory(`${WORKSPACE}/other`);
   return session;
 }
 
@@ -29,7 +30,7 @@ function listProjectNames({ stores }: EditingSession) {
   return projects.map(({ name }) => name).sort();
 }
 
-describe('when the terminal moves a project with unsaved text', () => {
+describe('when the terminal moves a project with unsaved text out of the workspace', () => {
   test('the text becomes a plain file', async () => {
     const session = await moveEditedProject();
 
@@ -44,7 +45,7 @@ describe('when the terminal moves a project with unsaved text', () => {
     await refreshProjects(session);
 
     expect(session.getToast()).toMatch('the project “demo-unsaved”');
-    expect(listProjectNames(session)).toEqual(['demo-unsaved', 'moved']);
+    expect(listProjectNames(session)).toEqual(['demo-unsaved', 'other']);
   });
 
   test('the text is recovered although the app died before it saw the move', async () => {
@@ -61,7 +62,7 @@ describe('when the terminal moves a project with unsaved text', () => {
     const newSession = await relaunchEditor(session);
     await jest.advanceTimersByTimeAsync(0);
 
-    expect(listProjectNames(newSession)).toEqual(['demo-unsaved', 'moved']);
+    expect(listProjectNames(newSession)).toEqual(['demo-unsaved', 'other']);
   });
 
   test('text that was recovered earlier is not overwritten', async () => {
@@ -70,7 +71,7 @@ describe('when the terminal moves a project with unsaved text', () => {
 
     await refreshProjects(session);
 
-    expect(listProjectNames(session)).toEqual(['demo-unsaved', 'demo-unsaved-2', 'moved']);
+    expect(listProjectNames(session)).toEqual(['demo-unsaved', 'demo-unsaved-2', 'other']);
   });
 
   test('a recovery that meets a full disk is retried at the next start', async () => {
@@ -87,6 +88,24 @@ describe('when the terminal moves a project with unsaved text', () => {
     expect(await disk.readText(RECOVERED_PATH)).toBe('saved\r\nunsaved');
   });
 });
+
+test.each([
+  ['while the app runs', (session: EditingSession) => refreshProjects(session).then(() => session)],
+  ['just before the app dies', (session: EditingSession) => relaunchEditor(session)],
+])(
+  'unsaved text stays in its tab when the terminal renames the project %s',
+  async (_time, resume) => {
+    const session = await startUnsavedEdit();
+    await session.services.fileSystem.movePath(session.disk.directory, `${WORKSPACE}/renamed`);
+
+    const { path, content } = (await resume(session)).getActiveFile();
+
+    expect([path, content.toString()]).toEqual([
+      `${WORKSPACE}/renamed/src/main.rs`,
+      'saved\nunsaved',
+    ]);
+  },
+);
 
 test('nothing is recovered from a project that the user deletes in the app', async () => {
   const session = await startUnsavedEdit();

@@ -10,6 +10,8 @@ export interface NewProjectRequest {
   packageKind: 'bin' | 'lib';
   /** Writes a template over the output of `cargo new`, before the project joins the workspace. */
   applyTemplate?: (directory: string) => Promise<void>;
+  /** Called when the project is ready, since the user can have gone on to another by then. */
+  shouldOpen?: () => boolean;
 }
 
 export type ProjectChanges = Partial<Omit<Project, 'id' | 'name' | 'rootPath'>>;
@@ -26,7 +28,7 @@ export interface ProjectsState {
   refreshProjects: () => Promise<void>;
   /** Runs `cargo new` and opens the project. */
   createProject: (request: NewProjectRequest) => Promise<Project>;
-  /** Moves a staged directory into the workspace and opens the project. */
+  /** Moves a staged directory into the workspace and opens the project, unless it `isUnopened`. */
   addProject: (stagedProject: StagedProject) => Promise<Project>;
   openProject: (projectId: string) => void;
   /** Applies `changes` at once, and resolves when they are stored. A failure shows a toast. */

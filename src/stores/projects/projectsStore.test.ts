@@ -1,5 +1,8 @@
 import { createFakeServices } from '@dev/fake/createFakeServices';
+import { createRunDriver } from '@tests/support/runs';
 import { answerDialog, createTestProject, startTestApp } from '@tests/support/testApp';
+
+import { findProject } from './ProjectsState';
 
 async function createFixture() {
   const services = createFakeServices();
@@ -41,6 +44,69 @@ test('lists a directory without a record as an untrusted import', async () => {
   expect(getState().projects).toContainEqual(
     expect.objectContaining({ name: 'from-terminal', source: 'import', isTrusted: false }),
   );
+});
+
+test('a project that the terminal has created is not the active one after a relaunch', async () => {
+  const { fileSystem, project, getState, relaunchApp } = await createFixture();
+  await getState().updateProject(project.id, { lastOpenedAt: '2020-01-01T00:00:00.000Z' });
+
+  fileSystem.writeText('/data/workspace/from-terminal/Cargo.toml', '');
+
+  expect((await relaunchApp()).activeProjectId).toBe(project.id);
+});
+
+describe('a directory that the terminal renames', () => {
+  async function renameDirectory() {
+    const fixture = await createFixture();
+    await fixture.fileSystem.movePath(fixture.directory, '/data/workspace/renamed');
+    return fixture;
+  }
+
+  test('keeps its run history', async () => {
+    const { app, fileSystem, project, directory, getState } = await createFixture();
+    const run = await createRunDriver(app, project).runToEnd();
+
+    await fileSystem.movePath(directory, '/data/workspace/renamed');
+    await getState().refreshProjects();
+
+    expect(app.stores.builds.getState().runs).toHaveProperty(run.id);
+  });
+
+  test('keeps the id under which its packages and run target are stored', async () => {
+    const { project, relaunchApp } = await renameDirectory();
+
+    expect((await relaunchApp()).projects).toMatchObject([{ id: project.id, name: 'renamed' }]);
+  });
+
+  test('keeps its id when a new directory takes its old name', async () => {
+    const { fileSystem, project, directory, getState } = await renameDirectory();
+    fileSystem.writeText(`${directory}/Cargo.toml`, '');
+
+    await getState().refreshProjects();
+
+    expect(findProject(getState(), project.id)?.name).toBe('renamed');
+  });
+
+  test('has to be trusted again', async () => {
+    const { getState } = await renameDirectory();
+
+    await getState().refreshProjects();
+
+    expect(getState().projects).toMatchObject([{ name: 'renamed', isTrusted: false }]);
+  });
+});
+
+test('a new project with the inode of a deleted one gets a new id', async () => {
+  const { fileSystem, project, directory, getState } = await createFixture();
+  for (const { name } of await fileSystem.listDirectory(directory)) {
+    await fileSystem.deletePath(`${directory}/${name}`);
+  }
+  await fileSystem.movePath(directory, '/data/workspace/other');
+  fileSystem.writeText('/data/workspace/other/Cargo.toml', '');
+
+  await getState().refreshProjects();
+
+  expect(findProject(getState(), project.id)).toBeUndefined();
 });
 
 test('drops a project whose directory is gone', async () => {

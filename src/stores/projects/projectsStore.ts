@@ -29,6 +29,11 @@ function sortProjects(projects: readonly Project[]): Project[] {
   return orderBy(projects, ['lastOpenedAt'], ['desc']);
 }
 
+/** Without an opened project it returns the oldest, so that a newer one does not replace it later. */
+function findLastOpenedProject(sortedProjects: readonly Project[]): Project | undefined {
+  return sortedProjects.find(({ isUnopened }) => !isUnopened) ?? sortedProjects.at(-1);
+}
+
 /** A build cannot outlive the app process that started it. */
 function resetInterruptedBuild(project: Project): Project {
   return project.lastBuildStatus === 'building'
@@ -69,6 +74,10 @@ export async function createProjectsStore({
     async function synchronizeProjects(): Promise<void> {
       const listedProjects = await workspace.listProjects();
       differenceBy(get().projects, listedProjects, ({ id }) => id).forEach(removeProject);
+      for (const { id, name, rootPath, isTrusted } of listedProjects) {
+        const oldName = findProject(get(), id)?.name ?? name;
+        if (name !== oldName) setProjectFields(id, { name, rootPath, isTrusted });
+      }
       const addedProjects = differenceBy(listedProjects, get().projects, ({ id }) => id);
       if (addedProjects.length > 0) {
         set({ projects: sortProjects([...get().projects, ...addedProjects]) });
@@ -93,7 +102,7 @@ export async function createProjectsStore({
 
     return {
       projects: initialProjects,
-      activeProjectId: initialProjects[0]?.id ?? null,
+      activeProjectId: findLastOpenedProject(initialProjects)?.id ?? null,
 
       async refreshProjects() {
         await enqueueOperation(synchronizeProjects);
@@ -104,13 +113,14 @@ export async function createProjectsStore({
         if (kind !== null && kind !== project.kind) await get().updateProject(project.id, { kind });
       },
 
-      async createProject({ name, packageKind, applyTemplate }) {
+      async createProject({ name, packageKind, applyTemplate, shouldOpen }) {
         const validName = await workspace.validateName(name);
         return runInStagingDirectory(system, async (stagingDirectory) => {
           const directory = `${stagingDirectory}/${validName}`;
           await createCargoPackage(system.processRunner, directory, validName, packageKind);
           await applyTemplate?.(directory);
-          return get().addProject({ directory, name: validName, source: 'new' });
+          const isUnopened = shouldOpen?.() === false;
+          return get().addProject({ directory, name: validName, source: 'new', isUnopened });
         });
       },
 
@@ -119,13 +129,15 @@ export async function createProjectsStore({
           // Drops any record left by a directory of the same name that the terminal deleted.
           await synchronizeProjects();
           const project = await workspace.addProject(stagedProject);
-          set({ projects: [project, ...get().projects], activeProjectId: project.id });
+          const activeProjectId = project.isUnopened ? get().activeProjectId : project.id;
+          set({ projects: [project, ...get().projects], activeProjectId });
           return project;
         }),
 
       openProject(projectId) {
         set({ activeProjectId: projectId });
-        void get().updateProject(projectId, { lastOpenedAt: new Date().toISOString() });
+        const lastOpenedAt = new Date().toISOString();
+        void get().updateProject(projectId, { lastOpenedAt, isUnopened: false });
       },
 
       async updateProject(projectId, changes) {
