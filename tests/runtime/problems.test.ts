@@ -1,4 +1,5 @@
 import { defineAgreementTests } from '../support/problems/defineAgreementTests';
+import { defineManifestTests } from '../support/problems/defineManifestTests';
 import { PACKAGE_SHAPES } from '../support/problems/packageShapes';
 import { WORKSPACE_SHAPES } from '../support/problems/workspaceShapes';
 import { createSandboxServices } from '../support/sandbox/createSandboxServices';
@@ -10,3 +11,7 @@ defineAgreementTests(
   createSandboxServices,
   [...PACKAGE_SHAPES, ...WORKSPACE_SHAPES].filter((shape) => shape.isInSandboxSample),
 );
+
+describe('a mistake in Cargo.toml', () => {
+  defineManifestTests(createSandboxServices);
+});

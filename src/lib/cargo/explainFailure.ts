@@ -9,9 +9,12 @@ export const SIGKILL_EXIT_CODE = 137;
 const KILLED_CHILD_PATTERN = /signal: 9[, (]+SIGKILL|signal 9 \[Killed\]/;
 
 /** Cargo's reasons for a feature, and for a version in a local manifest, that no release has. */
-export const MISSING_FEATURE_PATTERN = /package `\S+` depends on `\S+`,? with features?:? `.*/;
+const MISSING_FEATURE_PATTERN = /package `\S+` depends on `\S+`,? with features?:? `.*/;
 const MISSING_VERSION_PATTERN =
   /failed to select a version for the requirement `.*`(?=.*\n(?:.+\n)*?required by package `\S+ v\S+ \(\/)/;
+
+/** Unlike a registry, a directory has nothing more to download. */
+const MISSING_PATH_PATTERN = /no matching package .*\n(?:.+\n)*?location searched: \/.*/;
 
 const KILLED_COMPILER_FAILURE: RunFailure = {
   message:
@@ -68,9 +71,10 @@ const BUILD_FAILURE_CAUSES: { pattern: RegExp; getMessage: (...groups: string[])
   },
 ];
 
-/** Returns cargo's reason when a manifest asks for a feature or a version that does not exist. */
+/** Returns cargo's reason when a manifest asks for a feature, version or path that does not exist. */
 export function findUnmetRequirement(errorText: string): string | undefined {
-  return (MISSING_FEATURE_PATTERN.exec(errorText) ?? MISSING_VERSION_PATTERN.exec(errorText))?.[0];
+  const patterns = [MISSING_FEATURE_PATTERN, MISSING_VERSION_PATTERN, MISSING_PATH_PATTERN];
+  return patterns.find((pattern) => pattern.test(errorText))?.exec(errorText)?.[0];
 }
 
 /**

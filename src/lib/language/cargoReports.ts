@@ -1,7 +1,7 @@
 import { compact, uniq } from 'es-toolkit';
 import { resolve } from 'pathe';
 
-import { MISSING_FEATURE_PATTERN } from '@/lib/cargo/explainFailure';
+import { findUnmetRequirement } from '@/lib/cargo/explainFailure';
 import type { Diagnostic } from '@/lib/model/diagnostic';
 import type { TextRange } from '@/lib/model/position';
 
@@ -29,7 +29,7 @@ const SUBJECT_PATTERNS = [
   /for the requirement `(\S+) = "(.*?)"`/,
   /version requirement (?=`.*?` for dependency `(.+?)`)`(.*?)`/,
   /feature `(.+?)` includes `(.+?)`/,
-  /(?:failed to get|error inheriting|select a version for|package named) `(.+?)`/,
+  /(?:failed to get|error inheriting|select a version for|package named|package name:) `(.+?)`/,
   /dependency \((.+?)\) specifi/,
   /unused manifest key: (?:.*\.)?(.+)/,
   /failed to parse the `(.+?)` key/,
@@ -80,14 +80,14 @@ async function locateReport(
   );
 }
 
-/** The first line says what failed, and the reason is further down. */
+/** The first line says what failed, and the last causes say why. A row has room for few lines. */
 function summarizeReport(report: string): string {
-  const headline = /^\w+: (.*)/.exec(report)?.[1] ?? '';
+  const headline = /^\w+: (.*)/.exec(report)?.[1]?.replace(/ \(\/.*\)`/, '`') ?? '';
   const causes = [...report.matchAll(/^Caused by:\n +(?!process didn't exit)(\S.*)/gm)];
-  const reasons = causes.map(([, cause]) => cause);
+  const reasons = causes.slice(-2).map(([, cause]) => cause);
   const isHeadlineRedundant = headline.startsWith('failed to parse manifest') && reasons.length > 0;
   const summary = (isHeadlineRedundant ? reasons : [headline, ...reasons]).join('\n');
-  return MISSING_FEATURE_PATTERN.exec(report)?.[0] ?? summary;
+  return findUnmetRequirement(report) ?? summary;
 }
 
 /** Converts what cargo reports only on stderr, such as an invalid manifest or a failed script. */
@@ -97,15 +97,13 @@ export function convertCargoReports(
   readSource: SourceReader,
 ): Promise<Diagnostic[]> {
   const reports = stderr.split(/^(?=error: |warning: | +Finished )/m).filter(isProblem);
+  const shortenPaths = (text: string): string => text.split(`${projectDirectory}/`).join('');
   return Promise.all(
-    reports.map(async (report) => {
-      const text = report.split(`${projectDirectory}/`).join('');
-      return {
-        ...(await locateReport(report, projectDirectory, readSource)),
-        severity: report.startsWith('error') ? 'error' : 'warning',
-        message: summarizeReport(text),
-        fullMessage: text.slice(0, MAX_FULL_MESSAGE_LENGTH).trimEnd(),
-      };
-    }),
+    reports.map(async (report) => ({
+      ...(await locateReport(report, projectDirectory, readSource)),
+      severity: report.startsWith('error') ? 'error' : 'warning',
+      message: shortenPaths(summarizeReport(report)),
+      fullMessage: shortenPaths(report).slice(0, MAX_FULL_MESSAGE_LENGTH).trimEnd(),
+    })),
   );
 }

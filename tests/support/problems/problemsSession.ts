@@ -99,9 +99,12 @@ export async function createProblemsSession(
 
 export type ProblemsSession = Awaited<ReturnType<typeof createProblemsSession>>;
 
-/** A session on this computer's tools without rust-analyzer, after its first check. */
-export async function startCheckSession(files: Record<string, string>) {
-  const services = disableLanguageServer(await createTestHostServices());
+/** A session without rust-analyzer, after its first check. */
+export async function startCheckSession(
+  files: Record<string, string>,
+  createServices = createTestHostServices,
+) {
+  const services = disableLanguageServer(await createServices());
   const session = await createProblemsSession(services, files);
   await session.runFirstCheck();
   return session;
