@@ -1,65 +1,39 @@
-import type { App } from './support/App';
-import type { TextPattern } from './support/queries';
-import { chooseMenuItem, openAnalyzedEditor, openTab, runEditorCommand } from './support/steps';
+import { ECHO_SOURCE, TYPE_ERROR_SOURCE } from '@tests/support/runs';
 
-type Step = (app: App) => Promise<unknown>;
+import {
+  fillField,
+  findButton,
+  findLabel,
+  findText,
+  longPressText,
+  pressBack,
+  runCommand,
+  type Step,
+  tapButton,
+  tapMenuItem,
+  tapTab,
+  tapText,
+  throwUncaughtError,
+  typeText,
+} from './support/screenSteps';
+import { openAnalyzedEditor } from './support/steps';
 
 interface Screen {
   name: string;
   /** The file in app/, without its extension. A sheet, menu or dialog has none. */
   route?: string;
+  /** Replaces src/main.rs of `hello` before the app starts. */
+  mainSource?: string;
   /** They lead from Projects, on the phone of `preparePhoneForEachTest`, to the loaded screen. */
   steps: Step[];
 }
 
-const tapTab =
-  (label: string): Step =>
-  (app) =>
-    openTab(app, label);
-const tapButton =
-  (name: TextPattern): Step =>
-  (app) =>
-    app.tapControl(name);
-const tapText =
-  (text: TextPattern): Step =>
-  (app) =>
-    app.tapText(text);
-const longPressText =
-  (text: TextPattern): Step =>
-  (app) =>
-    app.longPressText(text);
-const tapMenuItem =
-  (buttonLabel: string, itemLabel: string): Step =>
-  (app) =>
-    chooseMenuItem(app, buttonLabel, itemLabel);
-const runCommand =
-  (label: string): Step =>
-  (app) =>
-    runEditorCommand(app, label);
-const fillField =
-  (label: string, text: string): Step =>
-  (app) =>
-    app.fillField(label, text);
-const typeText =
-  (text: string): Step =>
-  (app) =>
-    app.typeText(text);
-const findButton =
-  (name: TextPattern): Step =>
-  (app) =>
-    app.findControl(name);
-const findText =
-  (text: TextPattern): Step =>
-  (app) =>
-    app.findText(text);
-const findLabel =
-  (label: TextPattern): Step =>
-  (app) =>
-    app.findLabel(label);
+const FAILING_TEST_SOURCE = 'fn main() {}\n#[test]\nfn fails() { panic!() }\n';
 
 const OPEN_ABOUT = [tapTab('Settings'), tapButton(/^About Peacrab/)];
 const OPEN_LICENSES = [...OPEN_ABOUT, tapButton(/^Tool licenses/)];
 const OPEN_FILE_TREE = [tapTab('Editor'), tapButton('Files')];
+const START_RUN = [tapTab('Editor'), tapButton('Run')];
 const OPEN_PACKAGE_FORM = [tapMenuItem('Actions for demo', 'Build & Package')];
 
 export const SCREENS: Screen[] = [
@@ -77,6 +51,10 @@ export const SCREENS: Screen[] = [
     name: 'New Project',
     route: 'new-project',
     steps: [tapButton('New'), tapText('GUI'), findText('Template')],
+  },
+  {
+    name: 'New Project with the keyboard',
+    steps: [tapButton('New'), fillField('Project name', 'hello')],
   },
   { name: 'Clone', route: 'clone', steps: [tapButton('Clone'), findLabel('Repository URL')] },
   { name: 'Import', route: 'import', steps: [tapButton('Import'), findText('Choose folder')] },
@@ -109,6 +87,24 @@ export const SCREENS: Screen[] = [
     steps: [tapTab('Editor'), longPressText('fn main() {'), findLabel('Close menu')],
   },
   {
+    name: 'the selection bar',
+    steps: [
+      tapTab('Editor'),
+      longPressText('fn main() {'),
+      pressBack,
+      findLabel('Selection actions'),
+    ],
+  },
+  {
+    name: 'Code Actions',
+    steps: [
+      openAnalyzedEditor,
+      longPressText(/^let name/),
+      tapText('Code Actions'),
+      findButton(/underscore/),
+    ],
+  },
+  {
     name: 'the completions',
     steps: [openAnalyzedEditor, tapText('}'), typeText('\nstr'), findLabel('Completions')],
   },
@@ -117,7 +113,12 @@ export const SCREENS: Screen[] = [
   { name: 'Outline', steps: [runCommand('Outline'), findLabel(/^main, /)] },
   {
     name: 'Problems',
-    steps: [tapTab('Editor'), tapButton('Problems'), findText(/unused variable/)],
+    steps: [
+      tapTab('Editor'),
+      tapButton('Problems'),
+      tapButton('Show details'),
+      findButton('Hide details'),
+    ],
   },
   { name: 'Dependencies', steps: [runCommand('Dependencies'), findText(/^No dependencies yet/)] },
   { name: 'the file tree', steps: [...OPEN_FILE_TREE, findLabel('Actions for Cargo.toml')] },
@@ -143,7 +144,45 @@ export const SCREENS: Screen[] = [
   {
     name: 'Run Output',
     route: 'run',
-    steps: [tapTab('Editor'), tapButton('Run'), findText('Success')],
+    steps: [...START_RUN, findText('Success')],
+  },
+  {
+    name: 'a failed build',
+    mainSource: TYPE_ERROR_SOURCE,
+    steps: [...START_RUN, findText('Failed')],
+  },
+  {
+    name: 'the program input',
+    mainSource: ECHO_SOURCE,
+    steps: [...START_RUN, fillField('Program input', '42')],
+  },
+  {
+    name: 'Editor during a run',
+    mainSource: ECHO_SOURCE,
+    steps: [...START_RUN, findLabel('Program input'), pressBack, findLabel('Code editor')],
+  },
+  {
+    name: 'the test results',
+    mainSource: FAILING_TEST_SOURCE,
+    steps: [
+      runCommand('Run Output'),
+      tapMenuItem('Cargo commands', 'Test'),
+      findLabel('fails failed'),
+    ],
+  },
+  {
+    name: 'Editor with a test',
+    mainSource: FAILING_TEST_SOURCE,
+    steps: [tapTab('Editor'), findLabel(/^Run test/)],
+  },
+  {
+    name: 'Earlier runs',
+    steps: [
+      ...START_RUN,
+      findText('Success'),
+      tapMenuItem('Cargo commands', 'Earlier runs'),
+      findButton(/Success/),
+    ],
   },
   {
     name: 'the cargo menu',
@@ -163,6 +202,15 @@ export const SCREENS: Screen[] = [
 
   { name: 'Git', route: '(tabs)/git', steps: [tapTab('Git'), findLabel('Include src/main.rs')] },
   { name: 'Branches', steps: [tapTab('Git'), tapButton(/^Branch: /), findText('New branch')] },
+  {
+    name: 'the Git identity',
+    steps: [
+      tapTab('Git'),
+      fillField('Commit message', 'Start'),
+      tapButton(/^Commit /),
+      findLabel('Email'),
+    ],
+  },
   {
     name: 'the diff',
     route: 'diff',
@@ -187,6 +235,10 @@ export const SCREENS: Screen[] = [
     name: 'Last error',
     route: 'last-error',
     steps: [...OPEN_ABOUT, tapButton(/^Last error/), findText('No error so far')],
+  },
+  {
+    name: 'the error screen',
+    steps: [findButton('New'), throwUncaughtError, findButton('Continue')],
   },
   { name: 'About', route: 'about', steps: [...OPEN_ABOUT, findText('rustc')] },
   {

@@ -4,7 +4,7 @@ import { SCREENS } from './screenTable';
 import { launchApp } from './support/App';
 import { expectUsableControls } from './support/controlFaults';
 import { createPhone } from './support/Phone';
-import { preparePhoneForEachTest } from './support/preparedPhone';
+import { preparePhoneForEachTest, writeMainSource } from './support/preparedPhone';
 
 /** Layouts, and the redirect for an unknown address. */
 const ROUTE_WITHOUT_SCREEN_PATTERN = /_layout$|^\+not-found$/;
@@ -21,7 +21,8 @@ test('every route has an entry in the screen table', () => {
 });
 
 describe.each([1, 2])('at font scale %d', (fontScale) => {
-  test.each(SCREENS)('the controls of $name are usable', async ({ steps }) => {
+  test.each(SCREENS)('the controls of $name are usable', async ({ mainSource, steps }) => {
+    if (mainSource !== undefined) await writeMainSource(getPhone(), mainSource);
     const app = await launchApp(getPhone(), { fontScale });
 
     for (const runStep of steps) await runStep(app);

@@ -3,14 +3,14 @@ import { inspect, types } from 'node:util';
 import { mapValues, noop } from 'es-toolkit';
 
 import { createEventLoop } from './EventLoop';
-import { copyIntoRealm, createRealm, type Realm } from './Realm';
+import { copyIntoRealm, createRealm } from './Realm';
 import { createRuntimeScheduler } from './runtimeScheduler';
+import { watchUncaughtErrors } from './watchUncaughtErrors';
 
 /** The level that `console.error` passes to `nativeLoggingHook`. */
 const ERROR_LOG_LEVEL = 3;
 
 type AnyFunction = (...args: unknown[]) => unknown;
-type AppRealm = Realm & { ErrorUtils?: { reportFatalError: (error: unknown) => void } };
 
 export type Engine = ReturnType<typeof createEngine>;
 
@@ -20,8 +20,8 @@ export function createEngine() {
   const callableModules = new Map<string, () => Record<string, AnyFunction>>();
   let clockOffsetMs = 0;
   const getTimeMs = () => performance.now() + clockOffsetMs;
-  const eventLoop = createEventLoop((error) => errorMessages.push(inspect(error)));
-  const realm: AppRealm = createRealm({
+  const eventLoop = createEventLoop((error) => reportUncaughtError(error));
+  const realm = createRealm({
     ...eventLoop.timerGlobals,
     HermesInternal: { hasPromise: () => true, enablePromiseRejectionTracker: noop },
     RN$Bridgeless: true,
@@ -32,6 +32,9 @@ export function createEngine() {
       if (level >= ERROR_LOG_LEVEL) errorMessages.push(message);
     },
   });
+  const reportUncaughtError = watchUncaughtErrors(realm, (error) =>
+    errorMessages.push(inspect(error)),
+  );
   const copyValue = (value: unknown) => copyIntoRealm(realm, value);
 
   function copyError({ message, code }: NodeJS.ErrnoException): Error {

@@ -1,13 +1,23 @@
 import { isEqual, once } from 'es-toolkit';
 import { Errata, loadYoga, MeasureMode, type Node } from 'yoga-layout/load';
 
-import { PIXEL_RATIO, WINDOW_RECT } from './display';
-import { isModal, isParagraph, isTextInput, type NativeView, type Rect } from './NativeView';
+import { PIXEL_RATIO, SYSTEM_BAR_INSETS, WINDOW_RECT } from './display';
+import {
+  isModal,
+  isParagraph,
+  isTextInput,
+  type NativeProps,
+  type NativeView,
+  type Rect,
+} from './NativeView';
 import type { TextMeasurer } from './TextMeasurer';
 import { applyYogaStyle } from './yogaStyle';
 
-/** Android gives a modal the size of its window. */
-const MODAL_STYLE = { top: 0, left: 0, width: WINDOW_RECT.width, height: WINDOW_RECT.height };
+/** The styles that native code adds, by view name. */
+const NATIVE_STYLES: Partial<Record<string, NativeProps>> = {
+  RCTModalHostView: { top: 0, left: 0, width: WINDOW_RECT.width, height: WINDOW_RECT.height },
+  RNCSafeAreaView: { paddingTop: SYSTEM_BAR_INSETS.top, paddingBottom: SYSTEM_BAR_INSETS.bottom },
+};
 
 const loadNodeFactory = once(async () => {
   const yoga = await loadYoga();
@@ -41,7 +51,7 @@ export async function createLayoutTree({ measureText }: TextMeasurer) {
   function updateStyle(view: NativeView) {
     // Copying from a new node resets the styles that the view no longer has.
     const styledNode = createNode();
-    applyYogaStyle(styledNode, isModal(view) ? { ...view.props, ...MODAL_STYLE } : view.props);
+    applyYogaStyle(styledNode, { ...view.props, ...NATIVE_STYLES[view.name] });
     nodes.get(view)!.copyStyle(styledNode);
     styledNode.free();
     if (isMeasuredLeaf(view)) nodes.get(view)!.markDirty();

@@ -30,6 +30,10 @@ async function copyAppFiles(sourceDirectory: string, outputDirectory: string) {
   }
 }
 
+export function writeMainSource(phone: Phone, source: string): Promise<void> {
+  return writeFile(getProjectPath(phone, 'hello/src/main.rs'), source);
+}
+
 async function createProjects(app: App) {
   await createProject(app, 'demo', 'GUI');
   await openTab(app, 'Projects');
@@ -52,7 +56,7 @@ export function preparePhoneForEachTest(): () => Phone {
       const app = await launchApp(phone);
       await createProjects(app);
       await app.killProcess();
-      await writeFile(getProjectPath(phone, 'hello/src/main.rs'), MAIN_SOURCE);
+      await writeMainSource(phone, MAIN_SOURCE);
 
       snapshotRecords = phone.records;
       snapshotDirectory = await createTemporaryDirectory();
