@@ -1,6 +1,7 @@
 import more2Line from '@iconify-icons/ri/more-2-line';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -38,7 +39,9 @@ export function ClipboardBar(): ReactNode {
         hasSelection ? 'w-68' : 'w-44',
       )}
     >
-      <ClipboardButtons items={items} />
+      <View className="flex-1">
+        <ClipboardButtons items={items} />
+      </View>
       <IconButton
         icon={more2Line}
         label="Selection actions"

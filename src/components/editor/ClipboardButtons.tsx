@@ -19,7 +19,7 @@ interface ClipboardButtonsProps {
 /** Cut, Copy, Paste and Select all, side by side. */
 export function ClipboardButtons({ items, onPress, hasRule }: ClipboardButtonsProps): ReactNode {
   return (
-    <View className={clsx('grow flex-row', hasRule && 'border-b border-border')}>
+    <View className={clsx('flex-row', hasRule && 'border-b border-border')}>
       {items.map(({ id, label, icon, isDisabled, onSelect }) => (
         <Pressable
           key={id}
