@@ -1,7 +1,23 @@
+import type { GestureResponderEvent } from 'react-native';
+
 import { TapGuard } from '@/lib/TapGuard';
 
 /** The app has one touch screen, so dialogs, sheets and screens share one guard. */
 export const tapGuard = new TapGuard();
+
+/** Records a press of the control `controlId`, and returns whether that control should act. */
+export function acceptPress(
+  event: GestureResponderEvent,
+  controlId: string,
+  isRepeatable = false,
+): boolean {
+  const { pageX: x, pageY: y } = event.nativeEvent;
+  // A press by screen reader or keyboard has no coordinates, and is never a double tap.
+  const isTouch = x > 0 || y > 0;
+  // The time of the touch, not of this call, which a slow first action can delay.
+  const tap = { x, y, timestamp: event.timeStamp, controlId, isRepeatable };
+  return !isTouch || tapGuard.acceptTap(tap);
+}
 
 /** Whether a tap gesture is the second tap on a control, such as a menu item, that has gone. */
 export function isRepeatedTapGesture(touch: { absoluteX: number; absoluteY: number }): boolean {

@@ -5,6 +5,7 @@
 
 @theme {
   --font-sans: 'IBMPlexSans_400Regular';
+  --font-sans-italic: 'IBMPlexSans_400Regular_Italic';
   --font-sans-medium: 'IBMPlexSans_500Medium';
   --font-sans-semibold: 'IBMPlexSans_600SemiBold';
   --font-mono: 'IBMPlexMono_400Regular';

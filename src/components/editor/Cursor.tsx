@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { useEditorContext } from '@/hooks/editor/editorContext';
-import { useEditor } from '@/hooks/editor/useEditor';
+import { useEditor, useIsEditorFocused } from '@/hooks/editor/useEditor';
 import { useCursorPosition } from '@/hooks/editor/useSelectionPositions';
 import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import { useTheme } from '@/hooks/useTheme';
@@ -15,7 +15,8 @@ const BLINK_INTERVAL_MS = 500;
 function BlinkingBar(): ReactNode {
   const editor = useEditor();
   const { colors } = useTheme();
-  const isBlinking = useIsKeyboardOpen();
+  const isFocused = useIsEditorFocused();
+  const isBlinking = useIsKeyboardOpen() && isFocused;
   const opacity = useSharedValue(1);
   const blinkStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -39,7 +40,8 @@ function BlinkingBar(): ReactNode {
     };
   }, [editor, isBlinking, opacity]);
 
-  return <Animated.View style={[{ flex: 1, backgroundColor: colors.accent }, blinkStyle]} />;
+  const backgroundColor = isFocused ? colors.accent : colors.border;
+  return <Animated.View style={[{ flex: 1, backgroundColor }, blinkStyle]} />;
 }
 
 const BLINKING_BAR = <BlinkingBar />;

@@ -5,29 +5,32 @@ import { type GestureResponderEvent, type LayoutChangeEvent, View } from 'react-
 
 import { playHaptic } from '@/hooks/haptics';
 import { useApp, useAppStore } from '@/hooks/useApp';
+import type { Tab } from '@/lib/tabs/Tab';
+import { selectTabFile } from '@/stores/openFiles/selectors';
 
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 interface FileTabProps {
-  fileId: string;
+  tab: Tab;
   title: string;
   isActive: boolean;
+  isPaneFocused: boolean;
   onLayout: (event: LayoutChangeEvent) => void;
   onLongPress: (event: GestureResponderEvent) => void;
 }
 
 export function FileTab({
-  fileId,
+  tab,
   title,
   isActive,
+  isPaneFocused,
   onLayout,
   onLongPress,
 }: FileTabProps): ReactNode {
-  const { activateTab, closeFile } = useApp().stores.openFiles.getState();
-  const isDirty = useAppStore('openFiles', (state) => state.files[fileId]?.isDirty);
-  const viewId = useAppStore('openFiles', (state) => state.files[fileId]?.viewId);
+  const { activateTab, closeTab } = useApp().stores.openFiles.getState();
+  const isDirty = useAppStore('openFiles', (state) => selectTabFile(state, tab)?.isDirty);
 
   return (
     <View
@@ -40,7 +43,7 @@ export function FileTab({
         className="h-11 max-w-56 min-w-11 justify-center pr-1 pl-3 active:opacity-60"
         onPress={() => {
           playHaptic('selection');
-          if (viewId !== undefined) activateTab(viewId);
+          activateTab(tab.id);
         }}
         onLongPress={onLongPress}
       >
@@ -57,7 +60,7 @@ export function FileTab({
         role="button"
         aria-label={`Close ${title}`}
         className="size-11 items-center justify-center active:bg-muted"
-        onPress={() => void closeFile(fileId)}
+        onPress={() => void closeTab(tab.id)}
       >
         <Icon icon={closeLine} size={16} />
       </Pressable>
@@ -70,7 +73,9 @@ export function FileTab({
           className="pointer-events-none absolute right-9 size-2 rounded-full bg-accent"
         />
       )}
-      {isActive && <View className="absolute inset-x-0 bottom-0 h-0.5 bg-accent" />}
+      {isActive && isPaneFocused && (
+        <View className="absolute inset-x-0 bottom-0 h-0.5 bg-accent" />
+      )}
     </View>
   );
 }

@@ -1,5 +1,4 @@
-import closeCircleLine from '@iconify-icons/ri/close-circle-line';
-import closeLine from '@iconify-icons/ri/close-line';
+import layoutColumnLine from '@iconify-icons/ri/layout-column-line';
 import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -7,48 +6,52 @@ import { useShallow } from 'zustand/react/shallow';
 import { useEditor } from '@/hooks/editor/useEditor';
 import { playHaptic } from '@/hooks/haptics';
 import { useApp, useAppStore } from '@/hooks/useApp';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { getTabTitles } from '@/lib/documents/getTabTitles';
-import { selectProjectFiles } from '@/stores/openFiles/selectors';
+import type { Tab } from '@/lib/tabs/Tab';
+import { selectHasTwoPanes, selectTabFile } from '@/stores/openFiles/selectors';
 
 import { HideKeyboardButton } from '../ui/HideKeyboardButton';
-import { Menu, useMenu } from '../ui/Menu';
+import { IconButton } from '../ui/IconButton';
+import { useMenu } from '../ui/Menu';
+import { getTabKind } from '../workbench/tabKinds';
 import { FileTab } from './FileTab';
+import { TabMenu } from './TabMenu';
 
 /** Leaves most of the previous tab visible beside the active one. */
 const REVEAL_MARGIN = 96;
 
-export function FileTabs({ projectId }: { projectId: string }): ReactNode {
-  const { closeFile } = useApp().stores.openFiles.getState();
+interface FileTabsProps {
+  tabs: readonly Tab[];
+  activeTab: Tab;
+  /** Whether the pane of `activeTab` has the focus. */
+  isFocused: boolean;
+}
+
+export function FileTabs({ tabs, activeTab, isFocused }: FileTabsProps): ReactNode {
+  const { splitTab } = useApp().stores.openFiles.getState();
   const editor = useEditor();
-  const activeFileId = useAppStore('openFiles', (state) => state.activeFileId);
-  const pathsByFileId = useAppStore(
+  const isNarrow = useWindowLayout() === 'narrow';
+  const hasTwoPanes = useAppStore('openFiles', selectHasTwoPanes);
+  const paths = useAppStore(
     'openFiles',
-    useShallow((state) =>
-      Object.fromEntries(selectProjectFiles(state, projectId).map(({ id, path }) => [id, path])),
-    ),
+    useShallow((state) => tabs.map((tab) => selectTabFile(state, tab)?.path ?? '')),
   );
-  const fileIds = Object.keys(pathsByFileId);
-  const titles = getTabTitles(Object.values(pathsByFileId));
+  const fileTitles = getTabTitles(paths);
 
   const scrollViewRef = useRef<ScrollView>(null);
-  const offsetsByFileId = useRef(new Map<string | null, number>());
+  const rowWidthRef = useRef(0);
+  const boundsByTabId = useRef(new Map<string, { x: number; width: number }>());
   const revealActiveTab = useCallback(() => {
-    const offset = offsetsByFileId.current.get(activeFileId);
-    if (offset === undefined) return;
-    scrollViewRef.current?.scrollTo({ x: Math.max(offset - REVEAL_MARGIN, 0) });
-  }, [activeFileId]);
+    const bounds = boundsByTabId.current.get(activeTab.id);
+    if (bounds === undefined) return;
+    const margin = Math.min(REVEAL_MARGIN, rowWidthRef.current - bounds.width);
+    scrollViewRef.current?.scrollTo({ x: Math.max(bounds.x - Math.max(margin, 0), 0) });
+  }, [activeTab.id]);
   useEffect(revealActiveTab, [revealActiveTab]);
 
   const { anchor, openMenu, closeMenu } = useMenu();
-  const [menuFileId, setMenuFileId] = useState<string>();
-  const otherFileIds = fileIds.filter((fileId) => fileId !== menuFileId);
-
-  /** Stops at the first tab that the user keeps open. */
-  async function closeFiles(closingFileIds: readonly string[]): Promise<void> {
-    for (const fileId of closingFileIds) {
-      if (!(await closeFile(fileId))) return;
-    }
-  }
+  const [menuTabId, setMenuTabId] = useState(activeTab.id);
 
   /** Either the code or the find bar has the focus. */
   function hideKeyboard(): void {
@@ -65,45 +68,41 @@ export function FileTabs({ projectId }: { projectId: string }): ReactNode {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="always"
-        onLayout={revealActiveTab}
+        onLayout={({ nativeEvent }) => {
+          rowWidthRef.current = nativeEvent.layout.width;
+          revealActiveTab();
+        }}
         onContentSizeChange={revealActiveTab}
       >
-        {fileIds.map((fileId, index) => (
+        {tabs.map((tab, index) => (
           <FileTab
-            key={fileId}
-            fileId={fileId}
-            title={titles[index] ?? ''}
-            isActive={fileId === activeFileId}
+            key={tab.id}
+            tab={tab}
+            title={getTabKind(tab).getTitle(fileTitles[index] ?? '', tab)}
+            isActive={tab.id === activeTab.id}
+            isPaneFocused={isFocused}
             onLayout={({ nativeEvent }) => {
-              offsetsByFileId.current.set(fileId, nativeEvent.layout.x);
-              if (fileId === activeFileId) revealActiveTab();
+              boundsByTabId.current.set(tab.id, nativeEvent.layout);
+              if (tab.id === activeTab.id) revealActiveTab();
             }}
             onLongPress={(event) => {
               playHaptic('medium');
-              setMenuFileId(fileId);
+              setMenuTabId(tab.id);
               openMenu(event);
             }}
           />
         ))}
       </ScrollView>
-      <HideKeyboardButton onPress={hideKeyboard} />
-      <Menu
-        anchor={anchor}
-        onClose={closeMenu}
-        items={[
-          {
-            label: 'Close other tabs',
-            icon: closeLine,
-            isDisabled: otherFileIds.length === 0,
-            onSelect: () => void closeFiles(otherFileIds),
-          },
-          {
-            label: 'Close all tabs',
-            icon: closeCircleLine,
-            onSelect: () => void closeFiles(fileIds),
-          },
-        ]}
-      />
+      {isFocused && getTabKind(activeTab).renderActions?.(activeTab)}
+      {!isNarrow && !hasTwoPanes && (
+        <IconButton
+          icon={layoutColumnLine}
+          label="Split editor"
+          onPress={() => splitTab(activeTab.id)}
+        />
+      )}
+      {isFocused && <HideKeyboardButton onPress={hideKeyboard} />}
+      <TabMenu anchor={anchor} tabs={tabs} tabId={menuTabId} onClose={closeMenu} />
     </View>
   );
 }

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 
 import { useApp, useAppStore } from '@/hooks/useApp';
 
-import { RunStatusRows } from '../run/RunStatusRows';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { LoadingState } from '../ui/LoadingState';
@@ -16,17 +15,10 @@ export function NoFileState(): ReactNode {
 
   if (isRestoring) return <LoadingState message="Opening files…" />;
   return (
-    <>
-      <EmptyState
-        icon={fileCodeLine}
-        title="No file open"
-        message="Choose a file to start editing."
-      >
-        <Button label="Browse files" onPress={openDrawer} />
-        <Button label="Go to file" variant="outline" onPress={() => router.push('/go-to-file')} />
-        <Button label="Run" variant="outline" onPress={() => runCommand('run')} />
-      </EmptyState>
-      <RunStatusRows />
-    </>
+    <EmptyState icon={fileCodeLine} title="No file open" message="Choose a file to start editing.">
+      <Button label="Browse files" onPress={openDrawer} />
+      <Button label="Go to file" variant="outline" onPress={() => router.push('/go-to-file')} />
+      <Button label="Run" variant="outline" onPress={() => runCommand('run')} />
+    </EmptyState>
   );
 }

@@ -11,11 +11,11 @@ import type { CardHeights } from '@/lib/editor/layout/cardLayout';
 import type { Completion } from '@/lib/language/completion';
 import { getSummaryTokens } from '@/lib/language/rustdocMarkdown';
 
+import { MarkdownInline } from '../markdown/MarkdownInline';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
-import { MarkdownInline } from './MarkdownInline';
 import { SymbolLabel } from './SymbolLabel';
 
 const ROW_HEIGHT = 44;

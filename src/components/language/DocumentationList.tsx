@@ -1,10 +1,24 @@
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { parseRustdocMarkdown } from '@/lib/language/rustdocMarkdown';
+import {
+  isRustCodeBlock,
+  parseRustdocMarkdown,
+  removeHiddenLines,
+} from '@/lib/language/rustdocMarkdown';
 
+import { MarkdownBlock } from '../markdown/MarkdownBlock';
+import { MarkdownContext, type MarkdownOptions } from '../markdown/MarkdownContext';
 import { SheetList } from '../ui/SheetList';
-import { MarkdownBlock } from './MarkdownBlock';
+import { CodeBlock } from './CodeBlock';
+
+/** Links are plain text: most lead to pages that are not offline. */
+const RUSTDOC_OPTIONS: MarkdownOptions = {
+  renderCode({ text, lang }) {
+    const isRust = isRustCodeBlock(lang);
+    return <CodeBlock code={isRust ? removeHiddenLines(text) : text} isRust={isRust} />;
+  },
+};
 
 export function DocumentationList({ markdown }: { markdown: string }): ReactNode {
   const blocks = useMemo(() => parseRustdocMarkdown(markdown), [markdown]);
@@ -15,7 +29,9 @@ export function DocumentationList({ markdown }: { markdown: string }): ReactNode
       ListFooterComponent={<View className="h-4" />}
       renderItem={({ item }) => (
         <View className="px-4 pt-3">
-          <MarkdownBlock token={item} />
+          <MarkdownContext value={RUSTDOC_OPTIONS}>
+            <MarkdownBlock token={item} />
+          </MarkdownContext>
         </View>
       )}
     />

@@ -6,7 +6,7 @@ import {
   type PressableProps as NativePressableProps,
 } from 'react-native';
 
-import { tapGuard } from '@/hooks/tapGuard';
+import { acceptPress } from '@/hooks/tapGuard';
 
 export interface PressableProps extends NativePressableProps {
   /** Acts on every tap of a quick series, as a key does. */
@@ -18,12 +18,7 @@ export function Pressable({ isRepeatable = false, onPress, ...props }: Pressable
   const controlId = useId();
 
   function handlePress(event: GestureResponderEvent): void {
-    const { pageX: x, pageY: y } = event.nativeEvent;
-    // A press by screen reader or keyboard has no coordinates, and is never a double tap.
-    const isTouch = x > 0 || y > 0;
-    // The time of the touch, not of this call, which a slow first action can delay.
-    const tap = { x, y, timestamp: event.timeStamp, controlId, isRepeatable };
-    if (!isTouch || tapGuard.acceptTap(tap)) onPress?.(event);
+    if (acceptPress(event, controlId, isRepeatable)) onPress?.(event);
   }
 
   return <NativePressable {...props} onPress={handlePress} />;

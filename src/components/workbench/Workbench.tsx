@@ -6,7 +6,7 @@ import { ContainerWidthContext } from '@/hooks/useContainerWidth';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { selectIsSidebarVisible } from '@/stores/fileTree/fileTreeStore';
-import { selectTabLayout } from '@/stores/openFiles/selectors';
+import { selectHasTwoPanes } from '@/stores/openFiles/selectors';
 
 import { FileTree, SIDEBAR_WIDTH } from '../fileTree/FileTree';
 import { SplitView } from './SplitView';
@@ -37,7 +37,7 @@ export function Workbench({
   const isShortWindow = useIsShortWindow();
   const isDrawerOpen = useAppStore('fileTree', (state) => state.isDrawerOpen);
   const sidebarWidth = useAppStore('fileTree', selectIsSidebarVisible) ? SIDEBAR_WIDTH : 0;
-  const hasTwoPanes = useAppStore('openFiles', (state) => selectTabLayout(state).panes.length > 1);
+  const hasTwoPanes = useAppStore('openFiles', selectHasTwoPanes);
   // A third column would be too narrow, unless there is no height for a second row.
   const isPanelBeside = windowLayout !== 'narrow' && (!hasTwoPanes || isShortWindow);
 

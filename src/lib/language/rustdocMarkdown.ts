@@ -1,5 +1,7 @@
 import { unescape } from 'es-toolkit';
-import { Lexer, type MarkedToken, type Token } from 'marked';
+import type { MarkedToken, Token } from 'marked';
+
+import { parseBlocks } from '@/lib/markdown/parseBlocks';
 
 /** A link to an item by its path, such as [`Vec`] or [`push`][Vec::push]. */
 const ITEM_LINK_PATTERN = /\[(`[^`\n]+`)\](?:\[[^\]\n]*\])?(?![(:])/g;
@@ -7,23 +9,14 @@ const ITEM_LINK_PATTERN = /\[(`[^`\n]+`)\](?:\[[^\]\n]*\])?(?![(:])/g;
 /** Words that link to an item, such as [a literal][`&str`] or [this module][crate::ptr]. */
 const PHRASE_LINK_PATTERN = /(^|\s)\[([a-z][\w\s-]*)\]\[(?:`|\w+::)[^\]\n]+\]/gi;
 
-const HTML_TAG_PATTERN = /<!--[\s\S]*?-->|<\/?[a-z][^>]*>/g;
-
 /** rustdoc takes a code block as Rust unless it names another language. */
 const RUST_INFO_PATTERN =
   /^($|rust|ignore|no_run|should_panic|compile_fail|edition|standalone|E\d)/;
 
-/** Replaces a block such as `<div class="warning">` with the blocks of its text. */
-function unwrapHtmlBlock(token: Token): Token[] {
-  if (token.type !== 'html') return [token];
-  return Lexer.lex(token.raw.replace(HTML_TAG_PATTERN, '').trim());
-}
-
 /** Returns the top-level blocks of rustdoc's Markdown. */
 export function parseRustdocMarkdown(markdown: string): MarkedToken[] {
   const source = markdown.replace(PHRASE_LINK_PATTERN, '$1$2').replace(ITEM_LINK_PATTERN, '$1');
-  const tokens = Lexer.lex(source).flatMap(unwrapHtmlBlock) as MarkedToken[];
-  return tokens.filter(({ type }) => type !== 'space' && type !== 'def');
+  return parseBlocks(source);
 }
 
 /** Returns the spans of the first paragraph. Of the rest, only link definitions are parsed. */

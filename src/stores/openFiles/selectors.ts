@@ -17,10 +17,18 @@ export function selectFocusedTab(state: OpenFilesData): Tab | undefined {
   return getFocusedTab(selectTabLayout(state));
 }
 
+export function selectHasTwoPanes(state: OpenFilesData): boolean {
+  return selectTabLayout(state).panes.length > 1;
+}
+
+export function selectTabFile({ files }: OpenFilesData, { fileId }: Tab): OpenFile | undefined {
+  return fileId === null ? undefined : files[fileId];
+}
+
 /** Returns the path of the file that the focused tab shows, as code or as a page. */
 export function selectFocusedPath(state: OpenFilesData): string | undefined {
-  const fileId = selectFocusedTab(state)?.fileId ?? null;
-  return fileId === null ? undefined : state.files[fileId]?.path;
+  const tab = selectFocusedTab(state);
+  return tab && selectTabFile(state, tab)?.path;
 }
 
 /** Returns the document and the view of the focused tab, or undefined unless that shows code. */

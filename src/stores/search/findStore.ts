@@ -20,7 +20,7 @@ import { EMPTY_SEARCH_QUERY, type SearchQuery } from '@/lib/search/SearchQuery';
 
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
-import { selectActiveFile } from '../openFiles/selectors';
+import { selectActiveFile, selectTabLayout } from '../openFiles/selectors';
 
 /** A search reads the whole file, so it waits for a pause in the typing of code. */
 const EDIT_SEARCH_DELAY_MS = 300;
@@ -143,10 +143,14 @@ export function createFindStore({
       if (event.type === 'selected' && event.transaction.selection) updateSelectedIndex();
     });
 
-    const unsubscribeFromTabs = openFiles.subscribe(({ activeFileId }, previousState) => {
-      if (!get().isOpen || activeFileId === previousState.activeFileId) return;
+    const unsubscribeFromTabs = openFiles.subscribe((state, previousState) => {
+      if (!get().isOpen) return;
+      const hasPaneChanged =
+        selectTabLayout(state).focusedPaneIndex !== selectTabLayout(previousState).focusedPaneIndex;
+      if (state.activeFileId === previousState.activeFileId && !hasPaneChanged) return;
       clearMarks(previousState.activeFileId);
-      if (activeFileId === null) get().closeFind();
+      // The bar belongs to its pane. In the other one it would take the focus from the code.
+      if (state.activeFileId === null || hasPaneChanged) get().closeFind();
       else scheduleSearch(0);
     });
 

@@ -1,11 +1,38 @@
-import type { MarkedToken, Token } from 'marked';
-import type { ReactNode } from 'react';
+import type { MarkedToken, Token, Tokens } from 'marked';
+import { type ReactNode, use, useId } from 'react';
 import { Text } from 'react-native';
 
+import { acceptPress } from '@/hooks/tapGuard';
 import { decodeEntities } from '@/lib/language/rustdocMarkdown';
+
+import { MarkdownContext } from './MarkdownContext';
+
+const CLASSES_BY_SPAN_TYPE = {
+  strong: 'font-sans-semibold',
+  em: 'font-sans-italic',
+  del: 'line-through',
+};
 
 /** Other tags are dropped. Without these, `2<sup>32</sup>` would read as 232. */
 const TEXT_BY_HTML_TAG: Record<string, string> = { '<sup>': '^(', '</sup>': ')', '<br>': '\n' };
+
+function Link({ token }: { token: Tokens.Link }): ReactNode {
+  const controlId = useId();
+  const followLink = use(MarkdownContext).getLinkHandler?.(token.href);
+  const spans = <MarkdownInline tokens={token.tokens} />;
+  if (followLink === undefined) return spans;
+  return (
+    <Text
+      role="link"
+      className="text-accent underline"
+      onPress={(event) => {
+        if (acceptPress(event, controlId)) followLink();
+      }}
+    >
+      {spans}
+    </Text>
+  );
+}
 
 function InlineToken({ token }: { token: MarkedToken }): ReactNode {
   switch (token.type) {
@@ -13,14 +40,15 @@ function InlineToken({ token }: { token: MarkedToken }): ReactNode {
       return <Text className="font-mono-semibold">{token.text}</Text>;
     case 'strong':
     case 'em':
+    case 'del':
       return (
-        <Text className="font-sans-semibold">
+        <Text className={CLASSES_BY_SPAN_TYPE[token.type]}>
           <MarkdownInline tokens={token.tokens} />
         </Text>
       );
     case 'link':
-    case 'del':
-      return <MarkdownInline tokens={token.tokens} />;
+      return <Link token={token} />;
+    case 'image':
     case 'text':
     case 'escape':
       return decodeEntities(token.text).replace(/\s*\n\s*/g, ' ');
@@ -33,7 +61,7 @@ function InlineToken({ token }: { token: MarkedToken }): ReactNode {
   }
 }
 
-/** Spans for use inside a `Text`. Links are plain text: most lead to pages that are not offline. */
+/** Spans for use inside a `Text`. */
 export function MarkdownInline({ tokens = [] }: { tokens?: readonly Token[] }): ReactNode {
   return tokens.map((token, index) => <InlineToken key={index} token={token as MarkedToken} />);
 }

@@ -23,7 +23,7 @@ function getColumnLength(rows: readonly Tokens.TableCell[][], columnIndex: numbe
   return clamp(Math.max(...cellLengths), MIN_COLUMN_LENGTH, MAX_COLUMN_LENGTH);
 }
 
-/** Scrolls sideways when its columns are wider than the sheet. */
+/** Scrolls sideways when its columns are wider than the page. */
 export function MarkdownTable({ table }: { table: Tokens.Table }): ReactNode {
   const { fontScale } = useWindowDimensions();
   const rows = [table.header, ...table.rows];
@@ -47,7 +47,7 @@ export function MarkdownTable({ table }: { table: Tokens.Table }): ReactNode {
               role="row"
               className={clsx(
                 'flex-row',
-                rowIndex === 0 ? 'bg-background' : 'border-t border-border',
+                rowIndex === 0 ? 'bg-muted/50' : 'border-t border-border',
               )}
             >
               {cells.map((cell, columnIndex) => (

@@ -1,0 +1,80 @@
+import fileCopyLine from '@iconify-icons/ri/file-copy-line';
+import { setStringAsync } from 'expo-clipboard';
+import { type ReactNode, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+
+import { useApp } from '@/hooks/useApp';
+import { getLanguageByPath } from '@/lib/editor/syntax/languages';
+
+import { HighlightedCode } from '../editor/HighlightedCode';
+import { FileIcon } from '../files/FileIcon';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+
+const FONT_SIZE = 13;
+
+/** The shown lines are one native text view, which is laid out whole. */
+const LINE_COUNT_STEP = 150;
+
+const EXTENSIONS_BY_LANGUAGE = new Map([
+  ['rust', 'rs'],
+  ['markdown', 'md'],
+  ['bash', 'sh'],
+  ['shell', 'sh'],
+  ['console', 'sh'],
+]);
+
+interface CodeCardProps {
+  code: string;
+  /** What follows the opening fence, such as `rust,no_run`. */
+  infoString?: string;
+}
+
+/** A listing under a header row with its language and Copy. */
+export function CodeCard({ code, infoString = '' }: CodeCardProps): ReactNode {
+  const { reportError, showToast } = useApp().stores.feedback.getState();
+  const { fontScale } = useWindowDimensions();
+  const [shownLineCount, setShownLineCount] = useState(LINE_COUNT_STEP);
+  const languageName = /^[\w+#-]+/.exec(infoString)?.[0].toLowerCase() ?? 'text';
+  const path = `code.${EXTENSIONS_BY_LANGUAGE.get(languageName) ?? languageName}`;
+  const lines = code.split('\n');
+
+  function copyCode(): void {
+    setStringAsync(code).then(
+      () => showToast('Code copied'),
+      (error: unknown) => reportError('Cannot copy', error),
+    );
+  }
+
+  return (
+    <Card>
+      <View className="flex-row items-center gap-2 border-b border-border pl-3">
+        <FileIcon path={path} />
+        <Text variant="label" tone="mutedForeground" numberOfLines={1} className="flex-1">
+          {languageName}
+        </Text>
+        <IconButton icon={fileCopyLine} label="Copy code" onPress={copyCode} />
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled" horizontal>
+        <View className="p-3">
+          <HighlightedCode
+            code={lines.slice(0, shownLineCount).join('\n')}
+            language={getLanguageByPath(path)}
+            fontSize={FONT_SIZE * fontScale}
+          />
+        </View>
+      </ScrollView>
+      {lines.length > shownLineCount && (
+        <Button
+          label="Show more lines"
+          variant="ghost"
+          size="medium"
+          onPress={() => setShownLineCount(shownLineCount + LINE_COUNT_STEP)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,96 @@
+import checkboxBlankLine from '@iconify-icons/ri/checkbox-blank-line';
+import checkboxLine from '@iconify-icons/ri/checkbox-line';
+import { clsx } from 'clsx';
+import type { MarkedToken, Token, Tokens } from 'marked';
+import { type ReactNode, use } from 'react';
+import { View } from 'react-native';
+
+import { unwrapHtmlBlock } from '@/lib/markdown/parseBlocks';
+
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { CodeCard } from './CodeCard';
+import { MarkdownContext } from './MarkdownContext';
+import { MarkdownInline } from './MarkdownInline';
+import { MarkdownParagraph } from './MarkdownParagraph';
+import { MarkdownTable } from './MarkdownTable';
+
+const HEADING_CLASSES_BY_DEPTH: Record<number, string> = {
+  1: 'text-2xl',
+  2: 'border-b border-border pb-2 text-xl',
+  3: 'text-lg',
+};
+
+function NestedBlocks({ tokens }: { tokens: readonly Token[] }): ReactNode {
+  return tokens.map((token, index) => <MarkdownBlock key={index} token={token as MarkedToken} />);
+}
+
+function TaskMarker({ isChecked }: { isChecked: boolean }): ReactNode {
+  return (
+    <View accessible role="img" aria-label={isChecked ? 'Done' : 'Not done'} className="pt-1">
+      <Icon
+        icon={isChecked ? checkboxLine : checkboxBlankLine}
+        size={18}
+        tone={isChecked ? 'success' : undefined}
+      />
+    </View>
+  );
+}
+
+function MarkdownList({ list }: { list: Tokens.List }): ReactNode {
+  return (
+    <View className="gap-2">
+      {list.items.map((item, index) => (
+        <View key={index} className="flex-row gap-2">
+          {item.task ? (
+            <TaskMarker isChecked={item.checked === true} />
+          ) : (
+            <Text tone="mutedForeground" className="min-w-4.5 text-center leading-[26px]">
+              {list.ordered ? `${Number(list.start) + index}.` : '•'}
+            </Text>
+          )}
+          <View className="flex-1 gap-2">
+            <NestedBlocks tokens={item.tokens} />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function MarkdownBlock({ token }: { token: MarkedToken }): ReactNode {
+  const { renderCode } = use(MarkdownContext);
+  switch (token.type) {
+    case 'heading':
+      return (
+        <Text
+          role="heading"
+          variant="title"
+          className={clsx('pt-2', HEADING_CLASSES_BY_DEPTH[token.depth] ?? 'text-base')}
+        >
+          <MarkdownInline tokens={token.tokens} />
+        </Text>
+      );
+    case 'paragraph':
+    case 'text':
+      return <MarkdownParagraph tokens={token.tokens} />;
+    case 'code':
+      return renderCode?.(token) ?? <CodeCard code={token.text} infoString={token.lang} />;
+    case 'html':
+      return <NestedBlocks tokens={unwrapHtmlBlock(token.raw)} />;
+    case 'table':
+      return <MarkdownTable table={token} />;
+    case 'list':
+      return <MarkdownList list={token} />;
+    case 'blockquote':
+      return (
+        <View className="gap-2 border-l-2 border-accent pl-3">
+          <NestedBlocks tokens={token.tokens} />
+        </View>
+      );
+    case 'hr':
+      return <View className="h-px bg-border" />;
+    default:
+      return null;
+  }
+}

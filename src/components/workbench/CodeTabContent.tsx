@@ -1,0 +1,19 @@
+import { memo, type ReactNode } from 'react';
+
+import { useEditor, useIsEditorFocused } from '@/hooks/editor/useEditor';
+
+import { CodeEditor } from '../editor/CodeEditor';
+import { FileStatusBanner } from '../files/FileStatusBanner';
+import { FindBar } from '../search/FindBar';
+
+export const CodeTabContent = memo(function CodeTabContent(): ReactNode {
+  const { fileId } = useEditor();
+  const isFocused = useIsEditorFocused();
+  return (
+    <>
+      <FileStatusBanner fileId={fileId} />
+      {isFocused && <FindBar />}
+      <CodeEditor />
+    </>
+  );
+});

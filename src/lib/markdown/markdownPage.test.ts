@@ -1,0 +1,40 @@
+import fc from 'fast-check';
+
+import { findBlockIndex, parseMarkdownPage } from './markdownPage';
+
+test.each([
+  ['## Getting started', '#getting-started'],
+  ['## What is `Vec<T>`?', '#what-is-vect'],
+  ['## [Über](a.md) **uns**', '#über-uns'],
+  ['## Title', '#title-1'],
+])('%s has the address %s', (heading, address) => {
+  expect(findBlockIndex(parseMarkdownPage(`# Title\n\n${heading}`), address)).toBe(1);
+});
+
+test('each item of a list is a block that keeps its number', () => {
+  expect(parseMarkdownPage('3. a\n4. b').blocks).toMatchObject([{ start: 3 }, { start: 4 }]);
+});
+
+test('a long table becomes several that keep every row', () => {
+  const { blocks } = parseMarkdownPage(`|a|\n|-|\n${'|b|\n'.repeat(100)}`);
+
+  expect(blocks.map((block) => block.type === 'table' && block.rows.length)).toEqual([40, 40, 20]);
+});
+
+test('an HTML title and logo become a heading and an image', () => {
+  const html = '<h1 align="center">\n  Crab\n</h1>\n<p>\n    <img src="a b.png" alt="Logo">\n</p>';
+
+  expect(parseMarkdownPage(html).blocks).toMatchObject([
+    { type: 'heading', text: 'Crab' },
+    { type: 'paragraph', tokens: [{ type: 'image', href: 'a b.png', text: 'Logo' }] },
+  ]);
+});
+
+test('every address names a block', () => {
+  const page = parseMarkdownPage('# a\n\nb\n\nc');
+  fc.assert(
+    fc.property(fc.oneof(fc.string(), fc.double().map(String)), (address) => {
+      expect(page.blocks[findBlockIndex(page, address)]).toBeDefined();
+    }),
+  );
+});
