@@ -50,7 +50,7 @@ export function performDrag(page: Page, start: Point, end: Point) {
 let lastTap: Tap = { x: 0, y: 0, timestamp: 0 };
 
 /** Taps once. Near the previous tap, it first waits until the app no longer sees a double tap. */
-export async function tapElement(locator: Locator) {
+async function tapElement(locator: Locator) {
   // This also waits until the element has stopped moving.
   await locator.scrollIntoViewIfNeeded();
   const { x, y } = await getCenter(locator);
