@@ -5,6 +5,7 @@ import './browser/installTouchShims';
 import { registerApp } from '@/registerApp';
 
 import { createBrowserDocuments } from './browser/browserDocuments';
+import { createBrowserHardwareKeyboard } from './browser/browserHardwareKeyboard';
 import { BrowserKeyboardInput } from './browser/BrowserKeyboardInput';
 import { simulatedKeyboard } from './browser/simulatedKeyboard';
 import { createFakeServices } from './fake/createFakeServices';
@@ -18,4 +19,5 @@ registerApp({
   documents: createBrowserDocuments(systemServices),
   KeyboardInput: BrowserKeyboardInput,
   softKeyboard: simulatedKeyboard,
+  hardwareKeyboard: createBrowserHardwareKeyboard(),
 });

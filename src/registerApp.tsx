@@ -9,7 +9,12 @@ import type { Services } from './services/Services';
 import { type AppRuntime, startApp } from './stores/startApp';
 
 /** The one place where the app meets its platform. */
-export function registerApp({ KeyboardInput, softKeyboard, ...systemServices }: Services): void {
+export function registerApp({
+  KeyboardInput,
+  softKeyboard,
+  hardwareKeyboard,
+  ...systemServices
+}: Services): void {
   const routes = require.context('../app');
   let runtime: Promise<AppRuntime> | undefined;
 
@@ -29,6 +34,7 @@ export function registerApp({ KeyboardInput, softKeyboard, ...systemServices }: 
         routes={routes}
         KeyboardInput={KeyboardInput}
         softKeyboard={softKeyboard}
+        hardwareKeyboard={hardwareKeyboard}
       />
     );
   }

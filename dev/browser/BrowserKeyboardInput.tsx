@@ -19,8 +19,7 @@ import {
   diffKeyboardBuffers,
   EMPTY_KEYBOARD_BUFFER,
 } from '../keyboardBuffer';
-
-const NAMED_KEY_PATTERN = /^(Arrow.+|Page.+|F\d+|Tab|Escape|Home|End|Enter|Backspace|Delete)$/;
+import { translateKeyEvent } from './translateKeyEvent';
 
 const HIDDEN_STYLE: CSSProperties = {
   position: 'absolute',
@@ -31,12 +30,6 @@ const HIDDEN_STYLE: CSSProperties = {
   opacity: 0,
   pointerEvents: 'none',
 };
-
-/** AltGr produces text, although Windows reports it as Ctrl with Alt. */
-function isChord(event: KeyboardEvent): boolean {
-  const hasModifier = event.ctrlKey || event.metaKey || event.altKey;
-  return hasModifier && event.key.length === 1 && !event.getModifierState('AltGraph');
-}
 
 /** Implements the `KeyboardInput` contract with a hidden textarea. */
 export function BrowserKeyboardInput({
@@ -85,18 +78,10 @@ export function BrowserKeyboardInput({
   }
 
   function handleKeyDown(event: KeyboardEvent): void {
-    const isNamedKey = NAMED_KEY_PATTERN.test(event.key);
-    if (event.nativeEvent.isComposing || !(isNamedKey || isChord(event))) return;
+    const key = translateKeyEvent(event.nativeEvent);
+    if (key === null) return;
     event.preventDefault();
-    emitEvents([
-      {
-        type: 'key',
-        key: isNamedKey ? event.key : event.key.toLowerCase(),
-        isCtrlPressed: event.ctrlKey || event.metaKey,
-        isAltPressed: event.altKey,
-        isShiftPressed: event.shiftKey,
-      },
-    ]);
+    emitEvents([key]);
   }
 
   function handleClipboardEvent(event: ClipboardEvent, action: KeyboardAction['action']): void {
@@ -107,6 +92,7 @@ export function BrowserKeyboardInput({
   return (
     <textarea
       ref={textareaRef}
+      data-keyboard-input
       aria-label={accessibilityLabel}
       autoCapitalize="off"
       autoComplete="off"

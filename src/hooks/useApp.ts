@@ -2,10 +2,10 @@ import { createContext, use } from 'react';
 import { type ExtractState, useStore } from 'zustand';
 
 import type { System } from '@/api/System';
-import type { Services } from '@/services/Services';
+import type { KeyboardServices } from '@/services/Services';
 import type { AppStores } from '@/stores/createAppStores';
 
-interface AppContextValue extends Pick<Services, 'KeyboardInput' | 'softKeyboard'> {
+interface AppContextValue extends KeyboardServices {
   system: System;
   stores: AppStores;
 }

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { DeviceService } from './DeviceService';
 import type { DocumentService } from './DocumentService';
 import type { FileSystemService } from './FileSystemService';
+import type { HardwareKeyboardService } from './HardwareKeyboardService';
 import type { KeyboardInputProps } from './KeyboardInput';
 import type { KeyValueService } from './KeyValueService';
 import type { PackagingService } from './PackagingService';
@@ -21,8 +22,12 @@ export interface SystemServices {
   packaging: PackagingService;
 }
 
-/** Everything that the app needs from its platform. An entry point passes it to `registerApp`. */
-export interface Services extends SystemServices {
+/** The services that only components use. */
+export interface KeyboardServices {
   KeyboardInput: ComponentType<KeyboardInputProps>;
   softKeyboard: SoftKeyboardService;
+  hardwareKeyboard: HardwareKeyboardService;
 }
+
+/** Everything that the app needs from its platform. An entry point passes it to `registerApp`. */
+export type Services = SystemServices & KeyboardServices;

@@ -5,6 +5,7 @@ import { createBuildsStore } from './builds/buildsStore';
 import { createDependenciesStore, type DependenciesStore } from './cargo/dependenciesStore';
 import { createRunTargetsStore, type RunTargetsStore } from './cargo/runTargetsStore';
 import { type CommandRegistry, createCommandRegistry } from './commands/CommandRegistry';
+import { createKeyLayersStore, type KeyLayersStore } from './commands/keyLayersStore';
 import { createPhoneCheckStore, type PhoneCheckStore } from './device/phoneCheckStore';
 import { createErrorsStore, type ErrorsStore } from './errors/errorsStore';
 import { createFeedbackStore, type FeedbackStore } from './feedback/feedbackStore';
@@ -32,6 +33,7 @@ import { createTransferStore, type TransferStore } from './transfer/transferStor
 export interface AppStores extends LanguageStores {
   feedback: FeedbackStore;
   commands: CommandRegistry;
+  keyLayers: KeyLayersStore;
   settings: SettingsStore;
   projects: ProjectsStore;
   openFiles: OpenFilesStore;
@@ -59,6 +61,7 @@ export interface AppStores extends LanguageStores {
 export async function createAppStores(system: System): Promise<AppStores> {
   const feedback = createFeedbackStore();
   const commands = createCommandRegistry({ feedback });
+  const keyLayers = createKeyLayersStore();
   const settings = await createSettingsStore({ system, feedback });
   const projects = await createProjectsStore({
     system,
@@ -149,6 +152,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
   return {
     feedback,
     commands,
+    keyLayers,
     settings,
     projects,
     openFiles,

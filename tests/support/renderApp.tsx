@@ -4,6 +4,7 @@ import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import { AppRoot } from '@/components/layout/AppRoot';
 import { createEmitter } from '@/lib/emitter';
 import type { AppRuntime } from '@/stores/startApp';
+import { createSimulatedHardwareKeyboard } from '@dev/simulatedHardwareKeyboard';
 import type { StandInServices } from '@dev/StandInServices';
 
 import { createBackendServices } from './backend';
@@ -16,6 +17,7 @@ interface RenderOptions<Fixture> {
   services?: StandInServices;
   /** Shows first-run setup instead of skipping it. */
   isFirstRun?: boolean;
+  hasHardwareKeyboard?: boolean;
   /** Runs before the first render. Its result is returned as `fixture`. */
   prepareApp?: (app: AppRuntime) => Promise<Fixture>;
 }
@@ -29,11 +31,13 @@ export async function renderApp<Fixture = undefined>(options: RenderOptions<Fixt
 
   let keyboardHeight = 0;
   const keyboardHeightChanged = createEmitter();
+  const hardwareKeyboard = createSimulatedHardwareKeyboard(options.hasHardwareKeyboard ?? false);
   const { unmount } = render(
     <AppRoot
       runtime={app}
       routes={getMockContext('./app')}
       KeyboardInput={TestKeyboardInput}
+      hardwareKeyboard={hardwareKeyboard}
       softKeyboard={{
         isOpen: () => keyboardHeight > 0,
         getHeight: () => keyboardHeight,
@@ -52,6 +56,8 @@ export async function renderApp<Fixture = undefined>(options: RenderOptions<Fixt
       keyboardHeight = height;
       act(keyboardHeightChanged.emitEvent);
     },
+    /** Presses a hardware key outside the code and the terminal. */
+    pressShortcut: (shortcut: string) => act(() => void hardwareKeyboard.pressShortcut(shortcut)),
     /** Ends the app as Android would. `renderApp({ services })` then relaunches it. */
     killApp: async () => {
       await act(app.dispose);

@@ -1,12 +1,12 @@
 import { clamp } from 'es-toolkit';
 
+import { formatShortcut } from '@/lib/commands/shortcuts';
 import { deleteGraphemes } from '@/lib/editor/commands/deletion';
 import type { TextTarget } from '@/lib/editor/commands/EditorCommand';
 import { pasteText, replaceRange } from '@/lib/editor/commands/editSpec';
 import type {
   KeyboardEdit,
   KeyboardEventPayload,
-  KeyboardKey,
   KeyboardSelection,
 } from '@/services/KeyboardInput';
 
@@ -19,13 +19,6 @@ const SHORTCUTS_BY_ACTION = { cut: 'Ctrl+X', copy: 'Ctrl+C', paste: 'Ctrl+V', se
 
 /** One ASCII key, which a keyboard may commit in one batch with the word before it. */
 const TYPED_TEXT_PATTERN = /^([\w\u0080-\uFFFF]*)([ -~\n])$/;
-
-function formatShortcut({ key, isCtrlPressed, isAltPressed, isShiftPressed }: KeyboardKey): string {
-  const keyName = key.length === 1 ? key.toUpperCase() : key;
-  return [isCtrlPressed && 'Ctrl', isAltPressed && 'Alt', isShiftPressed && 'Shift', keyName]
-    .filter(Boolean)
-    .join('+');
-}
 
 function applyEdit(target: KeyboardTarget, edit: KeyboardEdit): void {
   const { deletedBeforeLength, deletedAfterLength, insertedText, composingRange } = edit;

@@ -2,10 +2,26 @@ import type { ReactNode } from 'react';
 
 import { useActiveProject } from '@/hooks/useActiveProject';
 
+import { ProblemCommands } from '../language/ProblemCommands';
 import { RunCommands } from '../run/RunCommands';
+import { NavigationCommands } from './NavigationCommands';
+import { ProjectCommands } from './ProjectCommands';
+import { ShortcutListener } from './ShortcutListener';
 
 /** Mounts the contributors of the commands that work on every screen. */
 export function AppCommands(): ReactNode {
   const project = useActiveProject();
-  return project !== undefined && <RunCommands project={project} />;
+  return (
+    <>
+      <ShortcutListener />
+      <NavigationCommands />
+      {project !== undefined && (
+        <>
+          <ProjectCommands />
+          <ProblemCommands />
+          <RunCommands project={project} />
+        </>
+      )}
+    </>
+  );
 }

@@ -9,6 +9,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { useFileTreeKeys } from '@/hooks/files/useFileTreeKeys';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import type { TreeEntry } from '@/lib/fileTree/treeRows';
 import { getParentDirectory } from '@/lib/paths';
@@ -28,6 +29,7 @@ export function FileTree({ projectDirectory }: { projectDirectory: string }): Re
   const { closeDrawer, deleteEntry } = useApp().stores.fileTree.getState();
   const isDrawerOpen = useAppStore('fileTree', (state) => state.isDrawerOpen);
   const isSidebarVisible = useAppStore('fileTree', selectIsSidebarVisible);
+  const { hasKeys, releaseKeys } = useFileTreeKeys();
   const { anchor, openMenu, closeMenu } = useMenu();
   const [menuEntry, setMenuEntry] = useState<TreeEntry>();
   const [formRequest, setFormRequest] = useState<EntryFormRequest>();
@@ -98,6 +100,8 @@ export function FileTree({ projectDirectory }: { projectDirectory: string }): Re
         />
       </View>
       <FileTreeList
+        hasKeys={hasKeys}
+        onFileOpened={releaseKeys}
         onMenuRequest={(entry, event) => {
           setMenuEntry(entry);
           openMenu(event);

@@ -1,5 +1,4 @@
 import folderOpenLine from '@iconify-icons/ri/folder-open-line';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 
@@ -10,20 +9,33 @@ import { selectFocusedPath } from '@/stores/openFiles/selectors';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
 import { LoadingState } from '../ui/LoadingState';
+import { SelectableList } from '../ui/SelectableList';
 import { FileTreeRow } from './FileTreeRow';
 
 /** The list opens with at most this many rows above the active file. */
 const LEADING_ROW_COUNT = 7;
 
 interface FileTreeListProps {
+  hasKeys: boolean;
+  onFileOpened: () => void;
   onMenuRequest: (entry: TreeEntry, event: GestureResponderEvent) => void;
 }
 
-export function FileTreeList({ onMenuRequest }: FileTreeListProps): ReactNode {
-  const { refreshTree } = useApp().stores.fileTree.getState();
+export function FileTreeList({
+  hasKeys,
+  onFileOpened,
+  onMenuRequest,
+}: FileTreeListProps): ReactNode {
+  const { fileTree, openFiles } = useApp().stores;
+  const { refreshTree, toggleDirectory } = fileTree.getState();
   const rows = useAppStore('fileTree', (state) => state.rows);
   const errorMessage = useAppStore('fileTree', (state) => state.errorMessage);
   const activePath = useAppStore('openFiles', selectFocusedPath);
+
+  async function openEntry({ isDirectory, path }: TreeEntry): Promise<void> {
+    if (isDirectory) await toggleDirectory(path);
+    else if (await openFiles.getState().openFile(path)) onFileOpened();
+  }
 
   if (errorMessage !== null) {
     return (
@@ -45,16 +57,24 @@ export function FileTreeList({ onMenuRequest }: FileTreeListProps): ReactNode {
     );
   }
 
-  const firstRowIndex = rows.findIndex((row) => row.entry.path === activePath) - LEADING_ROW_COUNT;
+  const activeIndex = rows.findIndex((row) => row.entry.path === activePath);
+  const firstRowIndex = activeIndex - LEADING_ROW_COUNT;
   return (
-    <FlashList
+    <SelectableList
       accessibilityLabel="File tree"
       data={rows}
       keyExtractor={(row) => row.entry.path}
       initialScrollIndex={firstRowIndex > 0 ? firstRowIndex : undefined}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      renderItem={({ item }) => <FileTreeRow {...item} onMenuRequest={onMenuRequest} />}
+      areKeysEnabled={hasKeys}
+      initialIndex={Math.max(0, activeIndex)}
+      onActivateItem={({ entry }) => void openEntry(entry)}
+      renderItem={({ item }) => (
+        <FileTreeRow
+          {...item}
+          onOpen={() => void openEntry(item.entry)}
+          onMenuRequest={onMenuRequest}
+        />
+      )}
     />
   );
 }

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 
 import { playHaptic } from '@/hooks/haptics';
-import { useApp, useAppStore } from '@/hooks/useApp';
+import { useAppStore } from '@/hooks/useApp';
 import type { TreeEntry, TreeRow } from '@/lib/fileTree/treeRows';
 import { selectFocusedPath } from '@/stores/openFiles/selectors';
 
@@ -22,6 +22,7 @@ const INDENT_WIDTH = 14;
 const MAX_INDENT_DEPTH = 8;
 
 interface FileTreeRowProps extends TreeRow {
+  onOpen: () => void;
   onMenuRequest: (entry: TreeEntry, event: GestureResponderEvent) => void;
 }
 
@@ -29,16 +30,10 @@ export function FileTreeRow({
   entry,
   depth,
   isExpanded,
+  onOpen,
   onMenuRequest,
 }: FileTreeRowProps): ReactNode {
-  const { fileTree, openFiles } = useApp().stores;
   const isActive = useAppStore('openFiles', (state) => selectFocusedPath(state) === entry.path);
-
-  async function openEntry(): Promise<void> {
-    playHaptic('selection');
-    if (entry.isDirectory) await fileTree.getState().toggleDirectory(entry.path);
-    else if (await openFiles.getState().openFile(entry.path)) fileTree.getState().closeDrawer();
-  }
 
   return (
     <View className={clsx('flex-row items-center pr-1', isActive && 'bg-selection')}>
@@ -48,7 +43,10 @@ export function FileTreeRow({
         aria-selected={isActive}
         aria-expanded={entry.isDirectory ? isExpanded : undefined}
         className="min-h-11 flex-1 flex-row items-center gap-1.5 pl-2 active:bg-muted"
-        onPress={() => void openEntry()}
+        onPress={() => {
+          playHaptic('selection');
+          onOpen();
+        }}
         onLongPress={(event) => {
           playHaptic('medium');
           onMenuRequest(entry, event);

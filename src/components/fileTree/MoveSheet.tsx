@@ -4,6 +4,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { listTreeEntries } from '@/api/files/listTreeEntries';
+import { type KeyHandlers, useKeyLayer } from '@/hooks/keyboard/useKeyLayer';
 import { useApp } from '@/hooks/useApp';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { describeError } from '@/lib/errors';
@@ -45,6 +46,8 @@ function SubdirectoryList({ directory, excludedPath, onSelect }: SubdirectoryLis
     <SheetList
       data={subdirectories}
       keyExtractor={({ path }) => path}
+      resetKey={directory}
+      onActivateItem={({ path }) => onSelect(path)}
       ListEmptyComponent={
         <Text tone="mutedForeground" className="p-6 text-center">
           No folders in here.
@@ -60,6 +63,12 @@ function SubdirectoryList({ directory, excludedPath, onSelect }: SubdirectoryLis
       )}
     />
   );
+}
+
+/** Mounted in the sheet's content, its layer lies above the sheet's modal one. */
+function SheetKeys({ handlers }: { handlers: KeyHandlers }): ReactNode {
+  useKeyLayer(handlers);
+  return null;
 }
 
 interface MoveSheetProps {
@@ -81,14 +90,18 @@ export function MoveSheet({ entry, projectDirectory, onClose }: MoveSheetProps):
     }
   }
 
+  const canMove = directory !== getParentDirectory(entry.path);
+  const hasParent = directory !== projectDirectory;
+  const openParent = (): void => setDirectory(getParentDirectory(directory));
+
   return (
     <Sheet isOpen title={`Move “${entry.name}”`} onClose={onClose}>
       <View className="flex-row items-center gap-2 border-b border-border py-2 pr-3 pl-1">
         <IconButton
           icon={arrowUpLine}
           label="Parent folder"
-          isDisabled={directory === projectDirectory}
-          onPress={() => setDirectory(getParentDirectory(directory))}
+          isDisabled={!hasParent}
+          onPress={openParent}
         />
         <Text variant="mono" numberOfLines={1} ellipsizeMode="head" className="flex-1">
           {getRelativePath(getParentDirectory(projectDirectory), directory)}
@@ -96,10 +109,16 @@ export function MoveSheet({ entry, projectDirectory, onClose }: MoveSheetProps):
         <Button
           label="Move here"
           size="medium"
-          isDisabled={directory === getParentDirectory(entry.path)}
+          isDisabled={!canMove}
           onPress={() => void moveEntry()}
         />
       </View>
+      <SheetKeys
+        handlers={{
+          ...(hasParent && { ArrowLeft: openParent }),
+          ...(canMove && { 'Ctrl+Enter': () => void moveEntry() }),
+        }}
+      />
       <SubdirectoryList directory={directory} excludedPath={entry.path} onSelect={setDirectory} />
     </Sheet>
   );

@@ -1,12 +1,10 @@
 import undoLine from '@iconify-icons/ri/arrow-go-back-line';
 import redoLine from '@iconify-icons/ri/arrow-go-forward-line';
 import arrowLeftLine from '@iconify-icons/ri/arrow-left-line';
-import closeLine from '@iconify-icons/ri/close-line';
 import fileSearchLine from '@iconify-icons/ri/file-search-line';
 import hashtag from '@iconify-icons/ri/hashtag';
 import magicLine from '@iconify-icons/ri/magic-line';
 import saveLine from '@iconify-icons/ri/save-line';
-import searchEyeLine from '@iconify-icons/ri/search-eye-line';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
@@ -97,22 +95,6 @@ export function FileCommands({ fileId }: { fileId: string }): ReactNode {
       placement: 'menu',
       order: 13,
       runCommand: () => router.push('/go-to-file'),
-    },
-    {
-      id: 'searchProject',
-      label: 'Search project',
-      icon: searchEyeLine,
-      shortcuts: ['Ctrl+Shift+F'],
-      placement: 'menu',
-      order: 14,
-      runCommand: () => router.push('/search'),
-    },
-    {
-      id: 'closeTab',
-      label: 'Close tab',
-      icon: closeLine,
-      shortcuts: ['Ctrl+W'],
-      runCommand: () => void actions.closeFile(fileId),
     },
     {
       id: 'jumpBack',

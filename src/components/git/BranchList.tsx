@@ -38,23 +38,26 @@ export function BranchList({
 
   return (
     <SheetList
-      data={branches.value}
-      keyExtractor={({ name }) => name}
-      ListHeaderComponent={
-        <Row icon={addLine} title="New branch" tone="accent" onPress={onCreate} />
+      // The first row, null, creates a branch.
+      data={[null, ...branches.value]}
+      keyExtractor={(branch) => branch?.name ?? ''}
+      onActivateItem={(branch) => (branch === null ? onCreate() : onSelect(branch.name))}
+      renderItem={({ item: branch }) =>
+        branch === null ? (
+          <Row icon={addLine} title="New branch" tone="accent" onPress={onCreate} />
+        ) : (
+          <Row
+            role="radio"
+            aria-label={branch.name}
+            aria-checked={branch.name === currentName}
+            icon={gitBranchLine}
+            title={branch.name}
+            subtitle={branch.isRemote ? 'From origin' : undefined}
+            trailing={branch.name === currentName && <Icon icon={checkLine} tone="accent" />}
+            onPress={() => onSelect(branch.name)}
+          />
+        )
       }
-      renderItem={({ item: { name, isRemote } }) => (
-        <Row
-          role="radio"
-          aria-label={name}
-          aria-checked={name === currentName}
-          icon={gitBranchLine}
-          title={name}
-          subtitle={isRemote ? 'From origin' : undefined}
-          trailing={name === currentName && <Icon icon={checkLine} tone="accent" />}
-          onPress={() => onSelect(name)}
-        />
-      )}
     />
   );
 }

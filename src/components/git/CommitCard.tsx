@@ -1,5 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import gitCommitLine from '@iconify-icons/ri/git-commit-line';
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
+import { useCommands } from '@/hooks/commands/useCommands';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { describeError } from '@/lib/errors';
 import { formatCount } from '@/lib/formatCount';
@@ -18,13 +22,17 @@ interface CommitCardProps {
 }
 
 export function CommitCard({ projectId, changes }: CommitCardProps): ReactNode {
-  const { commitFiles, updateDraft } = useApp().stores.gitActions.getState();
+  const { stores, hardwareKeyboard } = useApp();
+  const { commitFiles, updateDraft } = stores.gitActions.getState();
   const { message, excludedPaths } = useAppStore('gitActions', (state) =>
     selectDraft(state, projectId),
   );
   const [step, setStep] = useState<'editing' | 'committing' | 'identity'>('editing');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const chosenPaths = changes.map(({ path }) => path).filter((path) => !excludedPaths.has(path));
+  const canCommit = chosenPaths.length > 0 && message.trim() !== '';
+  const isFocused = useIsFocused();
+  const inputRef = useRef<TextInput>(null);
 
   async function submitCommit(): Promise<void> {
     setStep('committing');
@@ -38,9 +46,24 @@ export function CommitCard({ projectId, changes }: CommitCardProps): ReactNode {
     }
   }
 
+  useEffect(() => {
+    if (isFocused && hardwareKeyboard.isConnected()) inputRef.current?.focus();
+  }, [isFocused, hardwareKeyboard]);
+  useCommands([
+    {
+      id: 'commit',
+      label: 'Commit',
+      icon: gitCommitLine,
+      shortcuts: ['Ctrl+Enter'],
+      isEnabled: isFocused && canCommit && step === 'editing',
+      runCommand: submitCommit,
+    },
+  ]);
+
   return (
     <Card className="gap-3 p-3">
       <TextField
+        ref={inputRef}
         label="Commit message"
         placeholder="What changed, and why"
         value={message}
@@ -55,7 +78,7 @@ export function CommitCard({ projectId, changes }: CommitCardProps): ReactNode {
       )}
       <Button
         label={`Commit ${formatCount(chosenPaths.length, 'file')}`}
-        isDisabled={chosenPaths.length === 0 || message.trim() === ''}
+        isDisabled={!canCommit}
         isBusy={step === 'committing'}
         onPress={() => void submitCommit()}
       />

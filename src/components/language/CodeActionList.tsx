@@ -11,6 +11,7 @@ export function CodeActionList({ actions }: { actions: readonly CodeAction[] }):
   return (
     <SheetList
       data={actions}
+      onActivateItem={(action) => void applyCodeAction(action)}
       renderItem={({ item }) => (
         <CodeActionRow
           title={item.title}

@@ -66,6 +66,7 @@ export function LocationList({ locations }: { locations: readonly FileLocation[]
   return (
     <SheetList
       data={locations}
+      onActivateItem={(location) => void stores.languageTools.getState().jumpToLocation(location)}
       renderItem={({ item }) => <LocationRow location={item} readContent={readContent} />}
     />
   );

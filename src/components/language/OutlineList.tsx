@@ -29,6 +29,7 @@ export function OutlineList({ entries }: { entries: readonly OutlineEntry[] }): 
   return (
     <SheetList
       data={entries}
+      onActivateItem={({ location }) => void jumpToLocation(location)}
       renderItem={({ item: { name, kind, detail, depth, location } }) => (
         <Pressable
           role="button"

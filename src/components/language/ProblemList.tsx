@@ -7,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { useAnalysisNotice } from '@/hooks/language/useAnalysisNotice';
 import { useProblems } from '@/hooks/language/useProblems';
 import { useAppStore } from '@/hooks/useApp';
+import { getProblemLocation } from '@/lib/language/findAdjacentProblem';
 import { type Diagnostic, getDiagnosticKey } from '@/lib/model/diagnostic';
 
 import { EmptyState } from '../ui/EmptyState';
@@ -36,6 +37,7 @@ function NoProblemsState({ notice }: { notice: string | null }): ReactNode {
 export function ProblemList({ initialDiagnostic }: { initialDiagnostic?: Diagnostic }): ReactNode {
   const problems = useProblems();
   const notice = useAnalysisNotice();
+  const jumpToLocation = useAppStore('languageTools', (state) => state.jumpToLocation);
   const sheet = useBottomSheet();
   const initialKey = initialDiagnostic && getDiagnosticKey(initialDiagnostic);
   const [expandedKey, setExpandedKey] = useState(initialKey);
@@ -64,6 +66,7 @@ export function ProblemList({ initialDiagnostic }: { initialDiagnostic?: Diagnos
       {notice !== null && <Notice variant="banner" tone="warning" message={notice} />}
       <SheetList
         data={[...initialProblems, ...otherProblems]}
+        onActivateItem={(problem) => void jumpToLocation(getProblemLocation(problem))}
         renderItem={({ item, index }) => {
           const key = getDiagnosticKey(item);
           return (

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { isExplainableCode } from '@/api/lsp/check/explainErrorCode';
 import { useAppStore } from '@/hooks/useApp';
-import { convertUriToPath } from '@/lib/language/fileUri';
+import { getProblemLocation } from '@/lib/language/findAdjacentProblem';
 import type { Diagnostic } from '@/lib/model/diagnostic';
 
 import { Button } from '../ui/Button';
@@ -57,13 +57,9 @@ interface ProblemRowProps {
 }
 
 export function ProblemRow({ diagnostic, isExpanded, onToggle }: ProblemRowProps): ReactNode {
-  const { fileUri, range, severity, message } = diagnostic;
+  const { severity, message } = diagnostic;
   const jumpToLocation = useAppStore('languageTools', (state) => state.jumpToLocation);
-  const location = {
-    path: convertUriToPath(fileUri),
-    line: range.startLine,
-    column: range.startCol,
-  };
+  const location = getProblemLocation(diagnostic);
   return (
     <View className="border-b border-border">
       <View className="flex-row items-center pr-1">

@@ -2,13 +2,13 @@ import { ExpoRoot } from 'expo-router';
 import { type ComponentProps, type ReactNode, useMemo } from 'react';
 
 import { AppContext, useAppStore } from '@/hooks/useApp';
-import type { Services } from '@/services/Services';
+import type { KeyboardServices } from '@/services/Services';
 import type { AppRuntime } from '@/stores/startApp';
 
 import { ThemeProvider } from './ThemeProvider';
 import { UncaughtErrorHost } from './UncaughtErrorHost';
 
-export interface AppRootProps extends Pick<Services, 'KeyboardInput' | 'softKeyboard'> {
+export interface AppRootProps extends KeyboardServices {
   runtime: AppRuntime;
   routes: ComponentProps<typeof ExpoRoot>['context'];
 }
@@ -25,11 +25,17 @@ function SettingsThemeProvider({ children }: { children: ReactNode }): ReactNode
 }
 
 /** Gives the routes their stores, services and theme. */
-export function AppRoot({ runtime, routes, KeyboardInput, softKeyboard }: AppRootProps): ReactNode {
+export function AppRoot({
+  runtime,
+  routes,
+  KeyboardInput,
+  softKeyboard,
+  hardwareKeyboard,
+}: AppRootProps): ReactNode {
   const { system, stores } = runtime;
   const app = useMemo(
-    () => ({ system, stores, KeyboardInput, softKeyboard }),
-    [system, stores, KeyboardInput, softKeyboard],
+    () => ({ system, stores, KeyboardInput, softKeyboard, hardwareKeyboard }),
+    [system, stores, KeyboardInput, softKeyboard, hardwareKeyboard],
   );
   return (
     <AppContext value={app}>

@@ -1,9 +1,4 @@
-import codeLine from '@iconify-icons/ri/code-s-slash-line';
-import gitBranchLine from '@iconify-icons/ri/git-branch-line';
-import settingsLine from '@iconify-icons/ri/settings-3-line';
 import sideBarLine from '@iconify-icons/ri/side-bar-line';
-import stackLine from '@iconify-icons/ri/stack-line';
-import terminalLine from '@iconify-icons/ri/terminal-box-line';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -16,15 +11,8 @@ import { selectHasChanges } from '@/stores/git/GitState';
 import { IconButton } from '../ui/IconButton';
 import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
+import { MAIN_TABS } from './mainTabTable';
 import { TopBarTab } from './TopBarTab';
-
-const TABS = [
-  { routeName: 'index', path: '/', label: 'Projects', icon: stackLine },
-  { routeName: 'editor', path: '/editor', label: 'Editor', icon: codeLine },
-  { routeName: 'terminal', path: '/terminal', label: 'Terminal', icon: terminalLine },
-  { routeName: 'git', path: '/git', label: 'Git', icon: gitBranchLine },
-  { routeName: 'settings', path: '/settings', label: 'Settings', icon: settingsLine },
-] as const;
 
 /** Hidden while the keyboard is open in the Editor or Terminal, or leaves little height. */
 export function TopBar({ activeRouteName }: { activeRouteName: string | undefined }): ReactNode {
@@ -49,10 +37,12 @@ export function TopBar({ activeRouteName }: { activeRouteName: string | undefine
         {project?.name ?? 'Peacrab'}
       </Text>
       <View role="tablist" className="flex-row self-stretch">
-        {TABS.map(({ routeName, ...tab }) => (
+        {MAIN_TABS.map(({ routeName, path, label, icon }) => (
           <TopBarTab
             key={routeName}
-            {...tab}
+            path={path}
+            label={label}
+            icon={icon}
             isActive={routeName === activeRouteName}
             dotDescription={
               routeName === 'git' && hasGitChanges ? 'Uncommitted changes' : undefined

@@ -23,11 +23,17 @@ export function RunHistorySheet({
   onSelect,
   onClose,
 }: RunHistorySheetProps): ReactNode {
+  function selectRun(run: BuildRun): void {
+    onSelect(run.id);
+    onClose();
+  }
+
   return (
     <Sheet isOpen={isOpen} title="Earlier runs" onClose={onClose}>
       <SheetList
         data={runs}
         keyExtractor={(run) => run.id}
+        onActivateItem={selectRun}
         renderItem={({ item: run }) => (
           <Pressable
             role="button"
@@ -36,10 +42,7 @@ export function RunHistorySheet({
               'border-b border-border px-4 py-3 active:bg-muted',
               run.id === selectedRunId && 'bg-selection',
             )}
-            onPress={() => {
-              onSelect(run.id);
-              onClose();
-            }}
+            onPress={() => selectRun(run)}
           >
             <RunSummary run={run} />
           </Pressable>

@@ -11,6 +11,7 @@ import { type TextInput, useWindowDimensions, View } from 'react-native';
 import { useEditor } from '@/hooks/editor/useEditor';
 import { useEditorCommands } from '@/hooks/editor/useEditorCommands';
 import { useIsEditorCompact } from '@/hooks/editor/useIsEditorCompact';
+import { useKeyLayer } from '@/hooks/keyboard/useKeyLayer';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { hasSearchOption } from '@/lib/search/SearchQuery';
 
@@ -41,11 +42,12 @@ function MatchCount(): ReactNode {
 
 /** Adds the Find and Replace commands, and shows their bar once one has run. */
 export function FindBar(): ReactNode {
-  const { stores, softKeyboard } = useApp();
+  const { stores, softKeyboard, hardwareKeyboard } = useApp();
   const { openFind, closeFind, updateQuery, selectMatch } = stores.find.getState();
   const editor = useEditor();
   const isReadOnly = useAppStore('openFiles', (state) => state.files[editor.fileId]?.isReadOnly);
   const isOpen = useAppStore('find', (state) => state.isOpen);
+  const hasFocus = useAppStore('find', (state) => state.hasFocus);
   const query = useAppStore('find', (state) => state.query);
   const errorMessage = useAppStore('find', (state) => state.errorMessage);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -62,12 +64,13 @@ export function FindBar(): ReactNode {
   }
 
   function hideBar(): void {
-    const isKeyboardOpen = softKeyboard.isOpen();
+    const isTyping = hardwareKeyboard.isConnected() || (softKeyboard.isOpen() && !isReadOnly);
     closeFind();
     // Android hides the keyboard when the focused field unmounts, so the editor asks afterwards.
-    if (isKeyboardOpen && !isReadOnly) requestAnimationFrame(editor.showKeyboard);
+    if (isTyping) requestAnimationFrame(editor.showKeyboard);
   }
 
+  useKeyLayer({ 'Shift+Enter': () => selectMatch('previous') }, { isEnabled: hasFocus });
   useEditorCommands([
     {
       id: 'find',
@@ -103,6 +106,14 @@ export function FindBar(): ReactNode {
       shortcuts: ['Shift+F3'],
       isEnabled: isOpen,
       runCommand: () => selectMatch('previous'),
+    },
+    {
+      id: 'closeFind',
+      label: 'Close find',
+      icon: closeLine,
+      shortcuts: ['Escape'],
+      isEnabled: isOpen,
+      runCommand: hideBar,
     },
   ]);
 

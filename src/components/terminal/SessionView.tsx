@@ -2,6 +2,7 @@ import arrowDownLine from '@iconify-icons/ri/arrow-down-line';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 
+import { useHardwareFocus } from '@/hooks/keyboard/useHardwareFocus';
 import { showTab } from '@/hooks/navigation';
 import { useTerminalInput } from '@/hooks/terminal/useTerminalInput';
 import { useTerminalResize } from '@/hooks/terminal/useTerminalResize';
@@ -35,6 +36,7 @@ export function SessionView({ session }: { session: TerminalSession }): ReactNod
     scroll.followOutput();
   });
   useBackHandler(selection.range !== null, selection.clearSelection);
+  useHardwareFocus(input.keyboardRef);
 
   // The keyboard stays open when the user switches sessions.
   const takeKeyboardFocus = useEffectEvent(() => {

@@ -4,6 +4,7 @@ import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsCompactLayout } from '@/hooks/files/useIsCompactLayout';
+import { useKeyLayer } from '@/hooks/keyboard/useKeyLayer';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
 import { Card } from './Card';
@@ -23,6 +24,8 @@ export function Dialog({ title, isWide, onCancel, onShow, children }: DialogProp
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const isCompact = useIsCompactLayout();
+  // A dialog is a window of its own, in which Android handles the arrows, Tab, Enter and Esc.
+  useKeyLayer({}, { isModal: true });
   return (
     <Modal
       transparent

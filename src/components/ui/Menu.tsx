@@ -1,17 +1,20 @@
 import { Portal } from '@gorhom/portal';
 import { clsx } from 'clsx';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { type GestureResponderEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { playHaptic } from '@/hooks/haptics';
+import { useKeyLayer } from '@/hooks/keyboard/useKeyLayer';
+import { useListSelection } from '@/hooks/keyboard/useListSelection';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
 import { Card } from './Card';
 import { Icon, type IconData } from './Icon';
 import { Pressable } from './Pressable';
+import { SelectionBar } from './SelectableList';
 import { Text } from './Text';
 
 const FADE_DURATION_MS = 150;
@@ -63,7 +66,13 @@ export function useMenu(): MenuState {
   };
 }
 
-function MenuRow({ item, onClose }: { item: MenuItem; onClose: () => void }): ReactNode {
+interface MenuRowProps {
+  item: MenuItem;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function MenuRow({ item, isSelected, onPress }: MenuRowProps): ReactNode {
   const tone = item.isDestructive ? 'error' : undefined;
   return (
     <Pressable
@@ -73,18 +82,51 @@ function MenuRow({ item, onClose }: { item: MenuItem; onClose: () => void }): Re
         'min-h-11 flex-row items-center gap-3 px-4 py-2 active:bg-muted',
         item.isDestructive && 'border-t border-border',
         item.isDisabled && 'opacity-40',
+        isSelected && 'bg-selection',
       )}
       onPress={() => {
         playHaptic('light');
-        onClose();
-        item.onSelect();
+        onPress();
       }}
     >
       <Text tone={tone} className="flex-1 text-[15px]">
         {item.label}
       </Text>
       {item.icon && <Icon icon={item.icon} size={18} tone={tone} />}
+      {isSelected && <SelectionBar />}
     </Pressable>
+  );
+}
+
+function MenuRows({ items, onClose }: Pick<MenuProps, 'items' | 'onClose'>): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function activateItem(item: MenuItem): void {
+    onClose();
+    item.onSelect();
+  }
+
+  const selectedIndex = useListSelection(items, {
+    onActivateItem: activateItem,
+    isItemSelectable: (item) => !item.isDisabled,
+    initialIndex: -1,
+  });
+  useEffect(() => {
+    const y = Math.max(0, selectedIndex - 1) * ROW_HEIGHT;
+    if (selectedIndex !== -1) scrollViewRef.current?.scrollTo({ y, animated: false });
+  }, [selectedIndex]);
+
+  return (
+    <ScrollView ref={scrollViewRef} persistentScrollbar keyboardShouldPersistTaps="always">
+      {items.map((item, index) => (
+        <MenuRow
+          key={item.label}
+          item={item}
+          isSelected={index === selectedIndex}
+          onPress={() => activateItem(item)}
+        />
+      ))}
+    </ScrollView>
   );
 }
 
@@ -112,6 +154,7 @@ function OpenMenu({
   const insets = useSafeAreaInsets();
   const bounds = useMenuBounds(anchor, items.length + (header ? 1 : 0));
   useBackHandler(true, onClose);
+  useKeyLayer({ Escape: onClose });
 
   // Two shrinkable spacers put the menu at the anchor, and give way where it would leave the screen.
   return (
@@ -142,11 +185,7 @@ function OpenMenu({
           <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} style={{ maxHeight: '100%' }}>
             <Card role="menu" className="shrink shadow-lg">
               {header}
-              <ScrollView persistentScrollbar keyboardShouldPersistTaps="always">
-                {items.map((item) => (
-                  <MenuRow key={item.label} item={item} onClose={onClose} />
-                ))}
-              </ScrollView>
+              <MenuRows items={items} onClose={onClose} />
             </Card>
           </Animated.View>
         </View>

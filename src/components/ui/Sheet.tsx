@@ -9,6 +9,8 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useKeyLayer } from '@/hooks/keyboard/useKeyLayer';
+import { useApp } from '@/hooks/useApp';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { ContainerWidthContext } from '@/hooks/useContainerWidth';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
@@ -23,7 +25,8 @@ import { Text } from './Text';
 
 const SNAP_POINTS = ['50%', '90%'];
 const TALL_SNAP_POINTS = ['90%'];
-const POPOVER_SNAP_POINTS = ['100%'];
+/** The library does not move a sheet to offset 0 without an animation. */
+const POPOVER_SNAP_POINTS = ['99%'];
 const CORNER_RADIUS = 24;
 
 /** Material Design's limit for a bottom sheet. */
@@ -32,7 +35,7 @@ const POPOVER_SIZE = { width: 460, height: 420 };
 const TALL_POPOVER_SIZE = { width: 460, height: 620 };
 
 const styles = StyleSheet.create({
-  popoverHandle: { height: 4, padding: 0, opacity: 0 },
+  popoverHandle: { height: 1, padding: 0, opacity: 0 },
 });
 
 interface SheetProps {
@@ -83,8 +86,14 @@ function OpenSheet({ onClose, title, isTall, actions, children }: SheetProps): R
   const popoverBounds = usePopoverBounds(isTall ? TALL_POPOVER_SIZE : POPOVER_SIZE);
   const windowWidth = useWindowDimensions().width;
   const width = isPopover ? popoverBounds.width : Math.min(windowWidth, MAX_SHEET_WIDTH);
-  const snapPoints = isTall || isKeyboardOpen || isShortWindow ? TALL_SNAP_POINTS : SNAP_POINTS;
+  // A half-open sheet does not scroll, so the arrow keys could not reach its other rows.
+  const hasHardwareKeyboard = useApp().hardwareKeyboard.isConnected();
+  const snapPoints =
+    isTall || hasHardwareKeyboard || isKeyboardOpen || isShortWindow
+      ? TALL_SNAP_POINTS
+      : SNAP_POINTS;
   useBackHandler(true, onClose);
+  useKeyLayer({ Escape: onClose }, { isModal: true });
 
   return (
     <Portal>

@@ -3,6 +3,7 @@ import { type RefObject, useRef, useState } from 'react';
 
 import { createKeyboardMirror } from '@/api/terminal/KeyboardMirror';
 import type { PtySession } from '@/api/terminal/PtySession';
+import { canBypassTerminal, formatShortcut } from '@/lib/commands/shortcuts';
 import type { KeyPress } from '@/lib/terminal/keyEncoding';
 import type {
   KeyboardAction,
@@ -42,6 +43,7 @@ export function useTerminalInput(
   onSend: () => void,
 ): TerminalInput {
   const reportError = useAppStore('feedback', (state) => state.reportError);
+  const runShortcut = useAppStore('commands', (state) => state.runShortcut);
   const keyboardRef = useRef<KeyboardInputHandle>(null);
   const sequenceNumberRef = useRef(0);
   const [mirror] = useState(createKeyboardMirror);
@@ -93,6 +95,8 @@ export function useTerminalInput(
   }
 
   function handleHardwareKey(press: KeyPress): void {
+    const shortcut = formatShortcut(press);
+    if (canBypassTerminal(shortcut) && runShortcut(shortcut, 'app')) return;
     const action = press.isCtrlPressed && press.isShiftPressed && ACTIONS_BY_KEY[press.key];
     if (action) performAction(action);
     else pressKey(press);

@@ -7,6 +7,7 @@ import type { Services } from '../Services';
 import { createAndroidDeviceService } from './androidDeviceService';
 import { createAndroidDocumentService } from './androidDocumentService';
 import { createAndroidFileSystemService } from './androidFileSystemService';
+import { createAndroidHardwareKeyboardService } from './androidHardwareKeyboardService';
 import { AndroidKeyboardInput } from './AndroidKeyboardInput';
 import { createAndroidPackagingService } from './androidPackagingService';
 import { createAndroidProcessService } from './androidProcessService';
@@ -26,5 +27,6 @@ export function createAndroidServices(): Services {
     packaging: createAndroidPackagingService(),
     KeyboardInput: AndroidKeyboardInput,
     softKeyboard: createAndroidSoftKeyboardService(),
+    hardwareKeyboard: createAndroidHardwareKeyboardService(),
   };
 }

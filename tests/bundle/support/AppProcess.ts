@@ -13,6 +13,7 @@ import { createUiManager } from '../fabric/uiManager';
 import { createExpoGlobal } from '../native/expoGlobal';
 import { createExpoModules } from '../native/expoModules';
 import { createGestureHandlers } from '../native/GestureHandlers';
+import { createHardwareKeyboard } from '../native/HardwareKeyboard';
 import { createKeyboardInputViews } from '../native/KeyboardInputViews';
 import { exposeKotlinModule, listKotlinMembers } from '../native/kotlinBindings';
 import { createLibraryModules } from '../native/libraryModules';
@@ -29,6 +30,7 @@ const getBundle = once(() => compileBundle());
 export interface LaunchOptions {
   fontScale?: number;
   keyboard?: KeyboardOptions;
+  hasHardwareKeyboard?: boolean;
   /** These two let a negative control plant a fault. */
   bundle?: Script;
   kotlinMembers?: string[];
@@ -44,6 +46,7 @@ export async function startAppProcess(phone: Phone, options: LaunchOptions) {
   const surface = createSurface(engine, await createLayoutTree(textMeasurer));
   const softKeyboard = createSoftKeyboard(engine, surface, options.keyboard);
   const { viewFunctions, getInputConnection } = createKeyboardInputViews(surface, softKeyboard);
+  const hardwareKeyboard = createHardwareKeyboard(options.hasHardwareKeyboard ?? false);
   const gestureHandlers = createGestureHandlers(engine);
   const worklets = createWorklets(engine);
   connectScrollViews(surface);
@@ -59,9 +62,13 @@ export async function startAppProcess(phone: Phone, options: LaunchOptions) {
     RNGestureHandlerModule: gestureHandlers.turboModule,
     WorkletsModule: worklets.turboModule,
   };
+  const kotlinStandIns = {
+    ...createPeacrabModules(phone.machine, phone.dnsPort),
+    PeacrabHardwareKeyboard: hardwareKeyboard.expoModule,
+  };
   const expoModules = {
     ...createExpoModules(engine, textMeasurer, phone),
-    ...mapValues(createPeacrabModules(phone.machine, phone.dnsPort), (standIn, moduleName) =>
+    ...mapValues(kotlinStandIns, (standIn, moduleName) =>
       exposeKotlinModule(engine, moduleName, standIn, kotlinMembers),
     ),
   };
@@ -91,5 +98,13 @@ export async function startAppProcess(phone: Phone, options: LaunchOptions) {
     surface.destroySurface();
   });
 
-  return { engine, surface, softKeyboard, gestureHandlers, getInputConnection, killProcess };
+  return {
+    engine,
+    surface,
+    softKeyboard,
+    hardwareKeyboard,
+    gestureHandlers,
+    getInputConnection,
+    killProcess,
+  };
 }

@@ -1,0 +1,39 @@
+import inputCursorMove from '@iconify-icons/ri/input-cursor-move';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect } from 'react';
+
+import { useCommands } from '../commands/useCommands';
+import { useHardwareFocus } from '../keyboard/useHardwareFocus';
+import { useApp } from '../useApp';
+import { useEditorContext } from './editorContext';
+
+/** Decides when the code takes and gives up the focus without a tap. */
+export function useCodeFocus(): void {
+  const { hardwareKeyboard, stores } = useApp();
+  const { editor, keyboardRef } = useEditorContext();
+  const isInFront = useHardwareFocus(keyboardRef, editor);
+
+  // The screen stays mounted behind others, where keys must not edit the file.
+  useFocusEffect(useCallback(() => () => keyboardRef.current?.hideKeyboard(), [keyboardRef]));
+
+  useEffect(
+    () =>
+      editor.onTransaction((transaction) => {
+        // The find bar jumps to each match while the user types in it.
+        const isJump = transaction.isUserEvent('select.jump') && !stores.find.getState().hasFocus;
+        if (isJump && isInFront && hardwareKeyboard.isConnected()) editor.showKeyboard();
+      }),
+    [editor, hardwareKeyboard, stores, isInFront],
+  );
+
+  useCommands([
+    {
+      id: 'focusCode',
+      label: 'Focus the code',
+      icon: inputCursorMove,
+      scope: 'editor',
+      isEnabled: isInFront,
+      runCommand: editor.showKeyboard,
+    },
+  ]);
+}
