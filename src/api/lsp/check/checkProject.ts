@@ -28,7 +28,7 @@ const COMPILER_INPUT_PATTERN = /(^|\/)(Cargo\.(toml|lock)|(src|tests|examples|be
 
 export class MissingDependenciesError extends UserError {}
 
-interface UnsavedFile extends FormattedText {
+export interface UnsavedFile extends FormattedText {
   path: string;
 }
 
@@ -57,6 +57,7 @@ async function checkWithOverlay(
     overlayDirectory: `${getCheckDirectory(options.project)}/overlay`,
     projectDirectory,
     bytesByPath,
+    touchedPath: options.rustcWrapper?.recompiledPath,
     isProjectReadOnly: unsavedFiles.some(({ path }) =>
       canAffectBuildScript(projectDirectory, path),
     ),

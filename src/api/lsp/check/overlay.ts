@@ -18,6 +18,8 @@ interface OverlayRequest {
   bytesByPath: ReadonlyMap<string, Uint8Array>;
   /** Makes every other change to the project's files fail with `EROFS`. */
   isProjectReadOnly: boolean;
+  /** A key of `bytesByPath` whose entry gets a new mtime even if its content is unchanged. */
+  touchedPath?: string;
 }
 
 async function resolveSymlinks(system: System, paths: string[]): Promise<string[]> {
@@ -78,10 +80,13 @@ export async function writeOverlay(system: System, request: OverlayRequest): Pro
   );
   const entryPaths = canonicalPaths.map((path) => overlayDirectory + path + OVERLAY_TEXT_SUFFIX);
   const entries = new Map(zip(entryPaths, [...bytesByPath.values()]));
+  const touchedEntryPath =
+    entryPaths[[...bytesByPath.keys()].findIndex((path) => path === request.touchedPath)];
 
   await fileSystem.createDirectory(overlayDirectory);
   for (const entryPath of await listTextEntries(fileSystem, overlayDirectory)) {
-    if (!entries.has(entryPath)) await removeEntry(fileSystem, entryPath);
+    const isKept = entries.has(entryPath) && entryPath !== touchedEntryPath;
+    if (!isKept) await removeEntry(fileSystem, entryPath);
   }
   for (const [entryPath, bytes] of entries) await writeEntry(fileSystem, entryPath, bytes);
 

@@ -26,12 +26,21 @@ const PRELOAD_FAILURE_TEXT = 'from LD_PRELOAD cannot be preloaded';
 /** The check was stopped in favor of the next one, which is already requested. */
 export class OutdatedCheckError extends Error {}
 
+/** A program through which cargo starts rustc. It is in no fingerprint, so it outdates no unit. */
+interface RustcWrapper {
+  executablePath: string;
+  env: Environment;
+  /** An unsaved file. The units that read it are compiled even if they are fresh. */
+  recompiledPath: string;
+}
+
 export interface CheckOptions {
   project: AnalyzedProject;
   jobCount: number;
   abortSignal: AbortSignal;
   watchdog: CheckWatchdog;
   onStallChange: (error: UserError | null) => void;
+  rustcWrapper?: RustcWrapper;
 }
 
 export interface CheckOutput {
@@ -46,7 +55,7 @@ export function getCheckDirectory(project: AnalyzedProject): string {
 }
 
 function createCheckCommand(options: CheckOptions, overlayEnvironment: Environment): Command {
-  const { project, jobCount, abortSignal } = options;
+  const { project, jobCount, abortSignal, rustcWrapper } = options;
   // In the project's own directories, other cargo commands would replay results of unsaved text.
   const outputDirectory = `${getCheckDirectory(project)}/target`;
   return {
@@ -57,12 +66,16 @@ function createCheckCommand(options: CheckOptions, overlayEnvironment: Environme
       // As variables, these would reach a cargo that a build script runs, and deadlock it.
       ...['--target-dir', outputDirectory],
       ...['--config', `build.build-dir=${JSON.stringify(outputDirectory)}`],
+      ...(rustcWrapper === undefined
+        ? []
+        : ['--config', `build.rustc-wrapper=${JSON.stringify(rustcWrapper.executablePath)}`]),
       ...getWorkspaceArgs(project.configuration),
     ],
     cwd: project.projectDirectory,
     env: {
       ...project.configuration.env,
       ...overlayEnvironment,
+      ...rustcWrapper?.env,
       ...DISPLAY_ENVIRONMENT,
       CARGO_BUILD_JOBS: String(jobCount),
     },
