@@ -19,13 +19,13 @@ type App = Pick<AppRuntime, 'stores'>;
 const METRICS: CellMetrics = { fontSize: 14, cellWidth: 8.4, rowHeight: 22 };
 
 function touchCode(gestureId: string, { stores }: App, line: number, column: number) {
-  const { content } = selectActiveFile(stores.openFiles.getState())!;
+  const { content, editorState } = selectActiveFile(stores.openFiles.getState())!;
   const { tabWidth, softWrap } = stores.settings.getState();
   const gutterWidth = getGutterWidth(content.lines, METRICS);
   const textWidth = Dimensions.get('window').width - gutterWidth;
   const wrapOptions = { tabWidth, columnCount: getWrapColumnCount(textWidth, METRICS, softWrap) };
   const { left, top: y } = getCursorRectangle(
-    content,
+    editorState,
     { head: getOffsetAtPosition(content, { line, column }), assoc: 1 },
     { metrics: METRICS, gutterWidth, wrapOptions, isWrapped: softWrap },
   );

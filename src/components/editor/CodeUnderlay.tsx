@@ -6,7 +6,8 @@ import { SelectionHighlight } from '@/components/grid/SelectionHighlight';
 import { useEditorContext } from '@/hooks/editor/editorContext';
 import { useEditorState } from '@/hooks/editor/useEditorState';
 import { useCursorPosition, useSelectionPositions } from '@/hooks/editor/useSelectionPositions';
-import { getGridPosition } from '@/lib/editor/layout/visualRows';
+import { isOffsetHidden } from '@/lib/editor/folding/folds';
+import { getDisplayMap } from '@/lib/editor/layout/DisplayMap';
 import { findBracketPairAtCursor } from '@/lib/editor/syntax/brackets';
 import { getCellRectangle, type GridPosition } from '@/lib/grid/geometry';
 
@@ -21,9 +22,10 @@ function BracketHighlight(): ReactNode {
   const positions = useEditorState<GridPosition[]>(
     useCallback(
       (state) =>
-        findBracketPairAtCursor(state).map((offset) =>
-          getGridPosition(state.doc, offset, wrapOptions),
-        ),
+        findBracketPairAtCursor(state)
+          .filter((offset) => !isOffsetHidden(state, offset))
+          .map((from) => ({ from, to: from + 1 }))
+          .map((range) => getDisplayMap(state, wrapOptions).getRangePositions(range).start),
       [wrapOptions],
     ),
     isEqual,

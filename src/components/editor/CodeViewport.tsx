@@ -6,8 +6,8 @@ import { useEditorContext, useEditorView } from '@/hooks/editor/editorContext';
 import { useEditorState } from '@/hooks/editor/useEditorState';
 import { useViewportController } from '@/hooks/editor/useViewportController';
 import { useScrollRequest } from '@/hooks/useScrollRequest';
+import { getDisplayMap } from '@/lib/editor/layout/DisplayMap';
 import { BOTTOM_PADDING, getContentWidth } from '@/lib/editor/layout/editorGeometry';
-import { getGridSize } from '@/lib/editor/layout/visualRows';
 
 import { CodeGestures } from './CodeGestures';
 import { CodeOverlay } from './CodeOverlay';
@@ -25,8 +25,8 @@ function renderRow(rowIndex: number): ReactNode {
 export const CodeViewport = memo(function CodeViewport(): ReactNode {
   const { geometry } = useEditorContext();
   const viewportWidth = useEditorView(({ viewport }) => viewport.width);
-  const rowCount = useEditorState(({ doc }) => getGridSize(doc, geometry.wrapOptions).rowCount);
-  const contentWidth = useEditorState(({ doc }) => getContentWidth(doc, geometry, viewportWidth));
+  const rowCount = useEditorState((state) => getDisplayMap(state, geometry.wrapOptions).rowCount);
+  const contentWidth = useEditorState((state) => getContentWidth(state, geometry, viewportWidth));
 
   const listRef = useRef<GridListHandle>(null);
   const scrollViewRef = useRef<ScrollView>(null);

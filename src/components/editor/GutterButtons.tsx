@@ -9,7 +9,8 @@ import { useEditorContext, useEditorView } from '@/hooks/editor/editorContext';
 import { useEditorState } from '@/hooks/editor/useEditorState';
 import { playHaptic } from '@/hooks/haptics';
 import { findGutterMarkers } from '@/lib/editor/decorations';
-import { getCursorAtGridPosition, getGridPosition } from '@/lib/editor/layout/visualRows';
+import { isOffsetHidden } from '@/lib/editor/folding/folds';
+import { type DisplayRow, getDisplayMap } from '@/lib/editor/layout/DisplayMap';
 import { getPositionAtPoint } from '@/lib/grid/geometry';
 
 const BUTTON_HEIGHT = 44;
@@ -20,18 +21,14 @@ function RunButtons(): ReactNode {
   const pageHeight = useEditorView(({ viewport }) => Math.max(viewport.height, BUTTON_HEIGHT));
   const pageIndex = useEditorView(({ viewport }) => Math.floor(viewport.top / pageHeight));
   const buttons = useEditorState((state) => {
-    const { doc } = state;
-    const getPageOffset = (index: number): number =>
-      getCursorAtGridPosition(
-        doc,
-        getPositionAtPoint({ x: 0, y: index * pageHeight }, metrics),
-        wrapOptions,
-      ).head;
-    const nearbyRange = { from: getPageOffset(pageIndex - 1), to: getPageOffset(pageIndex + 2) };
+    const displayMap = getDisplayMap(state, wrapOptions);
+    const getPageRow = (index: number): DisplayRow =>
+      displayMap.getRow(Math.floor((index * pageHeight) / metrics.rowHeight));
+    const nearbyRange = { from: getPageRow(pageIndex - 1).from, to: getPageRow(pageIndex + 2).to };
     return findGutterMarkers(state, nearbyRange)
-      .filter(({ kind }) => kind === 'run')
+      .filter(({ kind, offset }) => kind === 'run' && !isOffsetHidden(state, offset))
       .map(({ offset, label, onPress }) => ({
-        row: getGridPosition(doc, doc.lineAt(offset).from, wrapOptions).row,
+        row: displayMap.getCursorPosition(state.doc.lineAt(offset).from).row,
         label,
         onPress,
       }));
@@ -59,11 +56,11 @@ export function GutterButtons(): ReactNode {
   const { editor, geometry } = useEditorContext();
 
   function selectRowStart(y: number): void {
-    const { doc, readOnly } = editor.getState();
+    const state = editor.getState();
     const position = getPositionAtPoint({ x: 0, y }, geometry.metrics);
-    const { head } = getCursorAtGridPosition(doc, position, geometry.wrapOptions);
+    const { head } = getDisplayMap(state, geometry.wrapOptions).getCursorAt(position);
     editor.dispatchTransaction({ selection: { anchor: head }, userEvent: 'select.pointer' });
-    if (!readOnly) editor.showKeyboard();
+    if (!state.readOnly) editor.showKeyboard();
   }
 
   return (

@@ -23,7 +23,13 @@ const WAVE_PATH = 'q 1.5 -2.5 3 0 t 3 0';
 const markStyles = tv({
   base: 'absolute justify-end rounded-xs',
   variants: {
-    background: { match: 'bg-search-match', activeMatch: 'border border-accent bg-selection' },
+    background: {
+      match: 'bg-search-match',
+      activeMatch: 'border border-accent bg-selection',
+      occurrence: 'bg-selection/60',
+      hint: 'rounded-sm bg-current-line',
+      placeholder: 'rounded-sm bg-muted',
+    },
   },
 });
 

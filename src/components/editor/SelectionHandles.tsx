@@ -5,7 +5,7 @@ import { SelectionHandle } from '@/components/grid/SelectionHandle';
 import { useEditorContext, useEditorView } from '@/hooks/editor/editorContext';
 import { useCursorPosition, useSelectionPositions } from '@/hooks/editor/useSelectionPositions';
 import { playHaptic } from '@/hooks/haptics';
-import { getCursorAtGridPosition } from '@/lib/editor/layout/visualRows';
+import { getDisplayMap } from '@/lib/editor/layout/DisplayMap';
 import type { GridPosition } from '@/lib/grid/geometry';
 
 const HANDLE_LABELS = { start: 'Selection start', end: 'Selection end', cursor: 'Cursor handle' };
@@ -29,15 +29,15 @@ function Handle({ side, position }: HandleProps): ReactNode {
   }
 
   function handleDrag(dragPosition: GridPosition): void {
-    const { doc, selection } = editor.getState();
-    const cursor = getCursorAtGridPosition(doc, dragPosition, geometry.wrapOptions);
+    const state = editor.getState();
+    const cursor = getDisplayMap(state, geometry.wrapOptions).getCursorAt(dragPosition);
     const range =
       side === 'cursor'
         ? cursor
         : EditorSelection.range(anchorRef.current, cursor.head, undefined, undefined, cursor.assoc);
     // An empty selection has no such handle, so the drag would end under the finger.
     if (side !== 'cursor' && range.empty) return;
-    if (cursor.head !== selection.main.head) playHaptic('selection');
+    if (cursor.head !== state.selection.main.head) playHaptic('selection');
     editor.dispatchTransaction({
       selection: EditorSelection.create([range]),
       scrollIntoView: true,

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useEditorContext, useEditorView } from '@/hooks/editor/editorContext';
 import { useStickyRows } from '@/hooks/editor/useStickyRows';
-import { getCursorAtGridPosition } from '@/lib/editor/layout/visualRows';
+import { getDisplayMap } from '@/lib/editor/layout/DisplayMap';
 
 import { Pressable } from '../ui/Pressable';
 import { CodeRow } from './CodeRow';
@@ -17,13 +17,9 @@ export function StickyScopes(): ReactNode {
   if (rows.length === 0) return null;
 
   function jumpToRow(row: number): void {
-    const { head } = getCursorAtGridPosition(
-      editor.getState().doc,
-      { row, column: 0 },
-      wrapOptions,
-    );
+    const { from } = getDisplayMap(editor.getState(), wrapOptions).getRow(row);
     editor.dispatchTransaction({
-      selection: { anchor: head },
+      selection: { anchor: from },
       scrollIntoView: true,
       userEvent: 'select.jump',
     });

@@ -15,15 +15,18 @@ interface SelectionAnchor extends VerticalSpan {
 export function useSelectionAnchor(offset?: number): SelectionAnchor {
   const { geometry } = useEditorContext();
   const viewport = useEditorView((state) => state.viewport);
-  const { left, top, bottom } = useEditorState(({ doc, selection: { main } }) => {
+  const { left, top, bottom } = useEditorState((state) => {
+    const { main } = state.selection;
     const start = main.empty ? main : { head: main.from, assoc: 1 as const };
     const end = main.empty ? main : { head: main.to, assoc: -1 as const };
     const leftCursor =
-      offset === undefined ? start : { head: Math.min(offset, doc.length), assoc: 1 as const };
+      offset === undefined
+        ? start
+        : { head: Math.min(offset, state.doc.length), assoc: 1 as const };
     return {
-      left: getCursorRectangle(doc, leftCursor, geometry).left,
-      top: getCursorRectangle(doc, start, geometry).top,
-      bottom: getCursorRectangle(doc, end, geometry).top + geometry.metrics.rowHeight,
+      left: getCursorRectangle(state, leftCursor, geometry).left,
+      top: getCursorRectangle(state, start, geometry).top,
+      bottom: getCursorRectangle(state, end, geometry).top + geometry.metrics.rowHeight,
     };
   }, shallow);
   return { left: left - viewport.left, top: top - viewport.top, bottom: bottom - viewport.top };

@@ -2,7 +2,7 @@ import { EditorSelection, type SelectionRange } from '@codemirror/state';
 import { useMemo } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 
-import { getCursorAtGridPosition } from '@/lib/editor/layout/visualRows';
+import { getDisplayMap } from '@/lib/editor/layout/DisplayMap';
 import { getLongPressRange } from '@/lib/editor/longPress';
 import { recordPressedOffset } from '@/lib/editor/pressedOffset';
 import { getPositionAtPoint, type GridPosition, type Point } from '@/lib/grid/geometry';
@@ -34,7 +34,7 @@ function createTapGestures(
 
   function getCursorAtTouch(touch: Touch): SelectionRange {
     const position = getPositionAtTouch(touch);
-    return getCursorAtGridPosition(editor.getState().doc, position, geometry.wrapOptions);
+    return getDisplayMap(editor.getState(), geometry.wrapOptions).getCursorAt(position);
   }
 
   function selectRange(range: SelectionRange): void {

@@ -21,7 +21,7 @@ export interface MarkStyle {
   /** Overrides the tokenizer's color. */
   tokenKind?: TokenKind;
   underline?: MarkSeverity;
-  background?: 'match' | 'activeMatch';
+  background?: 'match' | 'activeMatch' | 'occurrence' | 'hint' | 'placeholder';
 }
 
 export interface Mark extends OffsetRange {

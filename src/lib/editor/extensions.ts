@@ -2,6 +2,8 @@ import type { Extension } from '@codemirror/state';
 
 import { autoClosedPairsField } from './commands/autoClosedPairs';
 import { decorationFields } from './decorations';
+import { foldExtension } from './folding/folds';
+import { inlayHintExtension } from './inlayHints';
 import { scrollSnapshotField } from './scrollSnapshot';
 import { getLanguageByPath, languageFacet } from './syntax/languages';
 
@@ -10,6 +12,8 @@ export function createEditorExtensions(path: string): Extension {
   return [
     languageFacet.of(getLanguageByPath(path)),
     decorationFields,
+    foldExtension,
+    inlayHintExtension,
     autoClosedPairsField,
     scrollSnapshotField,
   ];

@@ -19,9 +19,9 @@ async function openViewport(text = 'a\n'.repeat(200), geometryFields = {}) {
       editor.dispatchTransaction({ selection: { anchor }, scrollIntoView: true, userEvent });
     },
     getCursorOnScreen: () => {
-      const { doc, selection } = editor.getState();
+      const state = editor.getState();
       const { viewport } = viewStore.getState();
-      const cell = getCursorRectangle(doc, selection.main, geometry);
+      const cell = getCursorRectangle(state, state.selection.main, geometry);
       return { x: cell.left - viewport.left, row: (cell.top - viewport.top) / cell.height };
     },
   };

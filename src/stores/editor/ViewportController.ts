@@ -1,6 +1,7 @@
-import { type Text, Transaction } from '@codemirror/state';
+import { type EditorState, Transaction } from '@codemirror/state';
 
 import type { TextTarget } from '@/lib/editor/commands/EditorCommand';
+import { getDisplayMap } from '@/lib/editor/layout/DisplayMap';
 import {
   clampScrollPosition,
   type EditorGeometry,
@@ -8,7 +9,6 @@ import {
   getRevealPosition,
   isRowVisible,
 } from '@/lib/editor/layout/editorGeometry';
-import { getCursorAtGridPosition } from '@/lib/editor/layout/visualRows';
 import type { ScrollSnapshot } from '@/lib/editor/scrollSnapshot';
 import type { Point, Rectangle } from '@/lib/grid/geometry';
 
@@ -35,7 +35,7 @@ export function createViewportController(
 ): ViewportController {
   const getViewport = (): Rectangle => viewStore.getState().viewport;
   const getCursorCell = (): Rectangle =>
-    getCursorRectangle(getState().doc, getState().selection.main, geometry);
+    getCursorRectangle(getState(), getState().selection.main, geometry);
   const isCursorVisible = (): boolean => isRowVisible(getCursorCell(), getViewport());
 
   function updateViewport(fields: Partial<Rectangle>): void {
@@ -43,12 +43,7 @@ export function createViewportController(
   }
 
   function scrollTo(requestedPosition: Point): void {
-    const position = clampScrollPosition(
-      requestedPosition,
-      getState().doc,
-      geometry,
-      getViewport(),
-    );
+    const position = clampScrollPosition(requestedPosition, getState(), geometry, getViewport());
     updateViewport({ left: position.x, top: position.y });
     scrollViewTo(position);
   }
@@ -56,7 +51,7 @@ export function createViewportController(
   function revealCursor(distanceRatio = 1): void {
     const { left, top } = getViewport();
     const { x, y } = getRevealPosition(getCursorCell(), geometry, getViewport());
-    const target = clampScrollPosition({ x, y }, getState().doc, geometry, getViewport());
+    const target = clampScrollPosition({ x, y }, getState(), geometry, getViewport());
     if (Math.abs(target.x - left) < 1 && Math.abs(target.y - top) < 1) return;
     scrollTo({
       x: left + (target.x - left) * distanceRatio,
@@ -70,20 +65,20 @@ export function createViewportController(
     revealCursor();
   }
 
-  function getTopOffset(doc: Text): number {
+  function getTopOffset(state: EditorState): number {
     const row = Math.round(getViewport().top / geometry.metrics.rowHeight);
-    return getCursorAtGridPosition(doc, { row, column: 0 }, geometry.wrapOptions).head;
+    return getDisplayMap(state, geometry.wrapOptions).getRow(row).from;
   }
 
-  function getRowTop(doc: Text, offset: number): number {
-    return getCursorRectangle(doc, { head: offset, assoc: 1 }, geometry).top;
+  function getRowTop(state: EditorState, offset: number): number {
+    return getCursorRectangle(state, { head: offset, assoc: 1 }, geometry).top;
   }
 
   /** Keeps the visible text in place when another view adds or removes rows above it. */
-  function followRemoteChange({ startState, changes, newDoc }: Transaction): void {
+  function followRemoteChange({ startState, changes, state }: Transaction): void {
     const { left, top } = getViewport();
-    const offset = getTopOffset(startState.doc);
-    const distance = getRowTop(newDoc, changes.mapPos(offset)) - getRowTop(startState.doc, offset);
+    const offset = getTopOffset(startState);
+    const distance = getRowTop(state, changes.mapPos(offset)) - getRowTop(startState, offset);
     if (distance !== 0) scrollTo({ x: left, y: top + distance });
   }
 
@@ -102,16 +97,16 @@ export function createViewportController(
       if (wasCursorVisible) revealCursor();
     },
     takeSnapshot() {
-      const { doc, selection } = getState();
-      return { topOffset: getTopOffset(doc), selection, isCursorVisible: isCursorVisible() };
+      const { selection } = getState();
+      return { topOffset: getTopOffset(getState()), selection, isCursorVisible: isCursorVisible() };
     },
     restoreSnapshot(snapshot) {
-      const { doc, selection } = getState();
+      const { selection } = getState();
       if (!snapshot?.selection.eq(selection)) {
         centerCursor();
         return;
       }
-      scrollTo({ x: 0, y: getRowTop(doc, snapshot.topOffset) });
+      scrollTo({ x: 0, y: getRowTop(getState(), snapshot.topOffset) });
       if (snapshot.isCursorVisible) revealCursor();
     },
   };

@@ -5,11 +5,10 @@ import {
   type TransactionSpec,
 } from '@codemirror/state';
 
-import type { WrapOptions } from '@/lib/grid/wrapLine';
-
 import { type Direction, findGraphemeBoundary, findWordBoundary } from '../boundaries';
 import { getIndentation } from '../indentation';
-import { getCursorAtGridPosition, getGridPosition } from '../layout/visualRows';
+import { getDisplayMap } from '../layout/DisplayMap';
+import type { WrapOptions } from '../layout/wrapLine';
 
 export interface MotionOptions {
   wrapOptions: WrapOptions;
@@ -37,17 +36,21 @@ function defineWordMotion(direction: Direction): Motion {
 }
 
 /** The goal column lets the cursor return to its column after it has crossed a shorter row. */
-function moveByRows(
-  { doc, selection }: EditorState,
-  rowCount: number,
-  options: WrapOptions,
-): SelectionRange {
-  const { head, assoc, goalColumn } = selection.main;
-  const position = getGridPosition(doc, head, options, assoc);
-  const target = { row: position.row + rowCount, column: goalColumn ?? position.column };
-  const cursor =
-    target.row < 0 ? EditorSelection.cursor(0) : getCursorAtGridPosition(doc, target, options);
-  return EditorSelection.cursor(cursor.head, cursor.assoc, undefined, target.column);
+function moveByRows(state: EditorState, rowCount: number, options: WrapOptions): SelectionRange {
+  const displayMap = getDisplayMap(state, options);
+  const { head, assoc, goalColumn } = state.selection.main;
+  const position = displayMap.getCursorPosition(head, assoc);
+  const column = goalColumn ?? position.column;
+  const step = rowCount < 0 ? -1 : 1;
+  // A row that shows only an inlay cannot hold the cursor, and is skipped.
+  for (let row = position.row + rowCount; row >= 0; row += step) {
+    const cursor = displayMap.getCursorAt({ row, column });
+    const isInRow = displayMap.getCursorPosition(cursor.head, cursor.assoc).row === row;
+    if (isInRow || row >= displayMap.rowCount) {
+      return EditorSelection.cursor(cursor.head, cursor.assoc, undefined, column);
+    }
+  }
+  return EditorSelection.cursor(0, 0, undefined, column);
 }
 
 /** Alternates between the end of the indentation and the start of the line. */

@@ -1,14 +1,21 @@
-import type { EditorState } from '@codemirror/state';
+import type { EditorState, Line } from '@codemirror/state';
 
 import type { OffsetRange } from '@/lib/documents/positions';
-import type { WrapOptions } from '@/lib/grid/wrapLine';
 
-import { findGutterMarkers, findMarks, type GutterMarker, type Mark } from '../decorations';
+import {
+  findGutterMarkers,
+  findMarks,
+  type GutterMarker,
+  type Mark,
+  type MarkStyle,
+} from '../decorations';
 import type { Token } from '../syntax/Language';
 import { languageFacet } from '../syntax/languages';
 import { getLineState } from '../syntax/lineStates';
 import { tokenizeLine } from '../syntax/tokenizeLine';
-import { getVisualRow } from './visualRows';
+import { getDisplayRange } from './DisplayLine';
+import { type DisplayRow, getDisplayMap } from './DisplayMap';
+import type { WrapOptions } from './wrapLine';
 
 /** What one row shows. Its ranges are relative to `text`, so an edit elsewhere leaves it equal. */
 export interface CodeRowData {
@@ -21,11 +28,52 @@ export interface CodeRowData {
   gutterMarkers: GutterMarker[];
 }
 
-function clipRange(range: OffsetRange, row: OffsetRange): OffsetRange {
+const HINT_STYLE: MarkStyle = { tokenKind: 'comment', background: 'hint' };
+const PLACEHOLDER_STYLE: MarkStyle = { tokenKind: 'variable', background: 'placeholder' };
+
+/** Converts a range of display offsets in the row's line to one in the row's text. */
+function clipRange({ from, to }: OffsetRange, { wrappedRow }: DisplayRow): OffsetRange {
   return {
-    from: Math.max(range.from, row.from) - row.from,
-    to: Math.min(range.to, row.to) - row.from,
+    from: Math.max(from, wrappedRow.from) - wrappedRow.from,
+    to: Math.min(to, wrappedRow.to) - wrappedRow.from,
   };
+}
+
+function getRowTokens(state: EditorState, line: Line, row: DisplayRow): Token[] {
+  return tokenizeLine(line.text, state.facet(languageFacet), getLineState(state, line))
+    .filter(({ from, to }) => line.from + from < row.to && line.from + to > row.from)
+    .map((token) => {
+      const { from, to } = clipRange(getDisplayRange(row.line, token), row);
+      return { from, to, kind: token.kind };
+    });
+}
+
+function getRowMarks(state: EditorState, line: Line, row: DisplayRow): Mark[] {
+  // A mark may be empty or cover only the line break, as that for a missing semicolon does.
+  return findMarks(state, row)
+    .filter(({ from, to }) => (from < row.to || from === line.to) && (to > row.from || from === to))
+    .map((mark) => {
+      const rangeInLine = {
+        from: Math.max(mark.from, line.from) - line.from,
+        to: Math.min(mark.to, line.to) - line.from,
+      };
+      const { from, to } = clipRange(getDisplayRange(row.line, rangeInLine), row);
+      return { from, to, style: mark.style };
+    })
+    .filter(({ from, to }) => from <= to);
+}
+
+/** The fill leaves out the space that sets an inlay apart from the code. */
+function getInlayMarks(row: DisplayRow): Mark[] {
+  return row.line.inlays
+    .map(({ from, to, label, kind }) => {
+      const range = {
+        from: label.startsWith(' ') ? from + 1 : from,
+        to: label.endsWith(' ') ? to - 1 : to,
+      };
+      return { ...clipRange(range, row), style: kind === 'fold' ? PLACEHOLDER_STYLE : HINT_STYLE };
+    })
+    .filter(({ from, to }) => from < to);
 }
 
 export function getCodeRow(
@@ -33,26 +81,21 @@ export function getCodeRow(
   rowIndex: number,
   options: WrapOptions,
 ): CodeRowData | null {
-  const row = getVisualRow(state.doc, rowIndex, options);
-  if (row === undefined) return null;
-  const line = state.doc.lineAt(row.from);
-  const rowInLine = { from: row.from - line.from, to: row.to - line.from };
+  const displayMap = getDisplayMap(state, options);
+  if (rowIndex >= displayMap.rowCount) return null;
+  const row = displayMap.getRow(rowIndex);
+  const line = state.doc.lineAt(row.lineStart);
 
-  const tokens = tokenizeLine(line.text, state.facet(languageFacet), getLineState(state, line))
-    .filter(({ from, to }) => from < rowInLine.to && to > rowInLine.from)
-    .map((token) => ({ ...clipRange(token, rowInLine), kind: token.kind }));
-  // A mark may be empty or cover only the line break, as that for a missing semicolon does.
-  const marks = findMarks(state, row)
-    .filter(({ from, to }) => (from < row.to || from === line.to) && (to > row.from || from === to))
-    .map((mark) => ({ ...clipRange(mark, row), style: mark.style }));
+  const tokens = getRowTokens(state, line, row);
+  const marks = getRowMarks(state, line, row).concat(getInlayMarks(row));
   for (const { from, to, style } of marks) {
     if (style.tokenKind !== undefined) tokens.push({ from, to, kind: style.tokenKind });
   }
 
   return {
-    text: line.text.slice(rowInLine.from, rowInLine.to),
+    text: row.text,
     startColumn: row.startColumn,
-    lineNumber: row.from === line.from ? line.number : null,
+    lineNumber: row.wrappedRow.from === 0 ? line.number : null,
     tokens,
     marks: marks.filter(({ style }) => (style.underline ?? style.background) !== undefined),
     gutterMarkers: findGutterMarkers(state, line),

@@ -1,4 +1,4 @@
-import type { SelectionRange, Text } from '@codemirror/state';
+import type { EditorState, SelectionRange } from '@codemirror/state';
 import { clamp } from 'es-toolkit';
 
 import {
@@ -7,10 +7,10 @@ import {
   type Point,
   type Rectangle,
 } from '@/lib/grid/geometry';
-import type { WrapOptions } from '@/lib/grid/wrapLine';
 
+import { getDisplayMap } from './DisplayMap';
 import { getStickyRowLimit } from './stickyRows';
-import { getGridPosition, getGridSize } from './visualRows';
+import type { WrapOptions } from './wrapLine';
 
 export interface EditorGeometry {
   metrics: CellMetrics;
@@ -54,12 +54,12 @@ export function getWrapColumnCount(
 }
 
 export function getContentWidth(
-  doc: Text,
+  state: EditorState,
   geometry: EditorGeometry,
   viewportWidth: number,
 ): number {
   if (geometry.isWrapped) return viewportWidth;
-  const { columnCount } = getGridSize(doc, geometry.wrapOptions);
+  const { columnCount } = getDisplayMap(state, geometry.wrapOptions);
   const stepCount = Math.ceil((columnCount + CURSOR_MARGIN_COLUMN_COUNT) / WIDTH_STEP_COLUMN_COUNT);
   const textWidth = stepCount * WIDTH_STEP_COLUMN_COUNT * geometry.metrics.cellWidth;
   return Math.max(viewportWidth, geometry.gutterWidth + textWidth);
@@ -67,12 +67,12 @@ export function getContentWidth(
 
 /** Returns the cell after `cursor` in content coordinates, which include the gutter. */
 export function getCursorRectangle(
-  doc: Text,
+  state: EditorState,
   cursor: Pick<SelectionRange, 'head' | 'assoc'>,
   { metrics, gutterWidth, wrapOptions }: EditorGeometry,
 ): Rectangle {
   const cell = getCellRectangle(
-    getGridPosition(doc, cursor.head, wrapOptions, cursor.assoc),
+    getDisplayMap(state, wrapOptions).getCursorPosition(cursor.head, cursor.assoc),
     metrics,
   );
   return { ...cell, left: gutterWidth + cell.left };
@@ -84,14 +84,14 @@ export function isRowVisible(cell: Rectangle, viewport: Rectangle): boolean {
 
 export function clampScrollPosition(
   { x, y }: Point,
-  doc: Text,
+  state: EditorState,
   geometry: EditorGeometry,
   viewport: Rectangle,
 ): Point {
-  const { rowCount } = getGridSize(doc, geometry.wrapOptions);
+  const { rowCount } = getDisplayMap(state, geometry.wrapOptions);
   const contentHeight = rowCount * geometry.metrics.rowHeight + BOTTOM_PADDING;
   return {
-    x: clamp(x, 0, getContentWidth(doc, geometry, viewport.width) - viewport.width),
+    x: clamp(x, 0, getContentWidth(state, geometry, viewport.width) - viewport.width),
     y: clamp(y, 0, Math.max(0, contentHeight - viewport.height)),
   };
 }

@@ -1,9 +1,8 @@
 import type { EditorState } from '@codemirror/state';
 
-import type { WrapOptions } from '@/lib/grid/wrapLine';
-
 import { findScopeHeaders, isFunctionHeader } from '../syntax/scopes';
-import { getGridPosition, getVisualRow } from './visualRows';
+import { getDisplayMap } from './DisplayMap';
+import type { WrapOptions } from './wrapLine';
 
 const MAX_STICKY_ROW_COUNT = 3;
 /** Sticky rows cover code, so they get at most one row in this many. */
@@ -30,12 +29,13 @@ export function findStickyRows(
   rowLimit: number,
   options: WrapOptions,
 ): number[] {
+  const displayMap = getDisplayMap(state, options);
   for (let rowCount = rowLimit; rowCount > 0; rowCount--) {
-    const visibleRow = getVisualRow(state.doc, topRowIndex + rowCount, options);
-    const headerOffsets = visibleRow === undefined ? [] : findScopeHeaders(state, visibleRow.from);
+    if (topRowIndex + rowCount >= displayMap.rowCount) continue;
+    const headerOffsets = findScopeHeaders(state, displayMap.getRow(topRowIndex + rowCount).from);
     if (headerOffsets.length < rowCount) continue;
     const headerRows = limitHeaders(state, headerOffsets, rowCount).map(
-      (offset) => getGridPosition(state.doc, offset, options).row,
+      (offset) => displayMap.getCursorPosition(offset).row,
     );
     // A header that has not scrolled past its sticky position needs no copy.
     return headerRows.filter((row, index) => row < topRowIndex + index);

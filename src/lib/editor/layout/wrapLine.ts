@@ -1,8 +1,13 @@
-import { getColumnAtOffset, isPrintableAscii, splitCells } from './cells';
+import type { OffsetRange } from '@/lib/documents/positions';
+import { getColumnAtOffset, isPrintableAscii, splitCells } from '@/lib/grid/cells';
+
+import { findRowBreak, findShortLiterals } from './rowBreaks';
 
 export interface WrapOptions {
   columnCount: number;
   tabWidth: number;
+  /** Draws deep indentation narrower than it is. */
+  hasNarrowIndentation?: boolean;
 }
 
 /** The part of a line that one row shows. `from` and `to` are offsets in the line. */
@@ -35,28 +40,6 @@ function findRowLimit(
   return from + candidateText.length;
 }
 
-function isBreakOpportunity(text: string, offset: number): boolean {
-  const before = text.charAt(offset - 1);
-  const after = text.charAt(offset);
-  // Only between two ASCII characters is every offset a grapheme boundary.
-  if (after === ' ' || after > '~' || before > '~') return false;
-  if (after === '.') return before !== '.';
-  if (before === ':') return after !== ':';
-  return before === ' ' || before === ',' || (before === '(' && after !== ')');
-}
-
-/** Prefers a break between tokens, unless that would leave the row two thirds empty. */
-function findRowEnd(text: string, from: number, limit: number): number {
-  if (limit === text.length) return limit;
-  const minimumEnd = from + (limit - from) / 3;
-  for (let offset = limit; offset > minimumEnd; offset--) {
-    if (isBreakOpportunity(text, offset)) {
-      return text.slice(from, offset).trim() === '' ? limit : offset;
-    }
-  }
-  return limit;
-}
-
 function getHangingColumn(text: string, options: WrapOptions): number {
   const indentation = text.slice(0, text.length - text.trimStart().length);
   const indentColumn = getColumnAtOffset(indentation, indentation.length, options);
@@ -65,13 +48,18 @@ function getHangingColumn(text: string, options: WrapOptions): number {
 
 /** Splits a line into at least one row. Rows after the first hang below the line's indentation. */
 export function wrapLine(text: string, options: WrapOptions): WrappedRow[] {
-  const { tabWidth } = options;
+  const { columnCount, tabWidth } = options;
   const rows: WrappedRow[] = [];
+  let literals: OffsetRange[] | undefined;
   let from = 0;
   let startColumn = 0;
   do {
     if (rows.length === 1) startColumn = getHangingColumn(text, options);
-    const to = findRowEnd(text, from, findRowLimit(text, from, startColumn, options));
+    let to = findRowLimit(text, from, startColumn, options);
+    if (to < text.length) {
+      literals ??= findShortLiterals(text, columnCount - getHangingColumn(text, options));
+      to = findRowBreak(text, { from, to }, literals);
+    }
     const endColumn = getColumnAtOffset(text.slice(from, to), to - from, { tabWidth, startColumn });
     rows.push({ from, to, startColumn, endColumn });
     from = to;

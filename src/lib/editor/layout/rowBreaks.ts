@@ -1,0 +1,75 @@
+import { collectGraphemes } from 'unicode-segmenter/grapheme';
+
+import type { OffsetRange } from '@/lib/documents/positions';
+
+import { INITIAL_LINE_STATE } from '../syntax/Language';
+import { rustLanguage } from '../syntax/rust';
+import { MAX_HIGHLIGHTED_LENGTH } from '../syntax/tokenizeLine';
+
+/** Two characters of one name, lifetime, macro name, escape or operator. */
+const TOKEN_PAIR_PATTERN =
+  /^(?:[\w\u0080-\uFFFF'$#&][\w\u0080-\uFFFF]|\w[!#]|\\.|[-+*/%^&|=!<>.:]{2})$/;
+/** From here on, scripts such as Chinese and Japanese may break between any two characters. */
+const FIRST_IDEOGRAPHIC_CHARACTER = '\u2E80';
+const TRAILING_PUNCTUATION = ' ,;:?)]}>';
+
+/** Returns the string and character literals of a line that are at most `maxLength` long. */
+export function findShortLiterals(text: string, maxLength: number): OffsetRange[] {
+  return rustLanguage
+    .scanLiterals(text.slice(0, MAX_HIGHLIGHTED_LENGTH), INITIAL_LINE_STATE)
+    .literals.filter(({ from, to, kind }) => kind === 'string' && to - from <= maxLength);
+}
+
+/** Only after an ASCII character can this be told without reading the whole row. */
+function isGraphemeStart(text: string, offset: number): boolean {
+  if (text.charAt(offset) <= '~') return true;
+  if (text.charAt(offset - 1) > '~') return false;
+  return collectGraphemes(text.slice(offset - 1, offset + 2))[0]?.length === 1;
+}
+
+/** Holds where rustfmt would break a line: after a space, `,`, `(` or `::`, or before a method. */
+function isPreferredBreak(text: string, offset: number): boolean {
+  const before = text.charAt(offset - 1);
+  const after = text.charAt(offset);
+  if (after === ' ') return false;
+  if (before === ' ' || before === ',') return true;
+  if (after === '.') return before !== '.' && /[a-z_]/i.test(text.charAt(offset + 1));
+  return before === ':' ? after !== ':' : before === '(' && after !== ')';
+}
+
+function isTokenBoundary(text: string, offset: number): boolean {
+  if (text.charAt(offset) >= FIRST_IDEOGRAPHIC_CHARACTER) return true;
+  const isAtDecimalPoint = /\d\.\d/.test(text.slice(Math.max(0, offset - 2), offset + 2));
+  return !isAtDecimalPoint && !TOKEN_PAIR_PATTERN.test(text.slice(offset - 1, offset + 1));
+}
+
+/**
+ * Returns where a row should end that has room for `from` to `to`, which is a grapheme boundary. A
+ * token or one of `literals` is split only when it fills the row.
+ */
+export function findRowBreak(
+  text: string,
+  { from, to }: OffsetRange,
+  literals: readonly OffsetRange[],
+): number {
+  const textStart = to - text.slice(from, to).trimStart().length;
+
+  function findLastBreak(minOffset: number, isBreak: (offset: number) => boolean): number | null {
+    for (let offset = to; offset > minOffset; offset--) {
+      if (!isBreak(offset) || (offset < to && !isGraphemeStart(text, offset))) continue;
+      if (!literals.some((literal) => literal.from < offset && offset < literal.to)) return offset;
+    }
+    return null;
+  }
+
+  const startsPhrase = (offset: number): boolean =>
+    isTokenBoundary(text, offset) && !TRAILING_PUNCTUATION.includes(text.charAt(offset));
+  // A preferred break is not worth a row that stays two thirds empty.
+  const minPreferredOffset = textStart + (to - textStart) / 3;
+  return (
+    findLastBreak(minPreferredOffset, (offset) => isPreferredBreak(text, offset)) ??
+    findLastBreak(textStart + 1, startsPhrase) ??
+    findLastBreak(textStart, (offset) => isTokenBoundary(text, offset)) ??
+    to
+  );
+}
