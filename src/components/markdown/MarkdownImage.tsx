@@ -30,7 +30,12 @@ export function MarkdownImage({ token: { href, text } }: { token: Tokens.Image }
   return (
     <View className="w-full" style={{ maxWidth: width }}>
       <View style={{ aspectRatio: width / height }}>
-        <Image alt={description} source={{ uri }} style={StyleSheet.absoluteFill} />
+        <Image
+          accessible
+          aria-label={description}
+          source={{ uri }}
+          style={StyleSheet.absoluteFill}
+        />
       </View>
     </View>
   );

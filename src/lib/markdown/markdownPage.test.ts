@@ -30,6 +30,17 @@ test('an HTML title and logo become a heading and an image', () => {
   ]);
 });
 
+test.each([
+  ['quotes', '>'.repeat(10_000) + 'deep'],
+  ['lists', '1. '.repeat(10_000) + 'deep'],
+  ['emphasis', '*'.repeat(1_000) + 'deep' + '*'.repeat(1_000)],
+])('deeply nested %s become a few levels that keep the text', (_name, source) => {
+  const json = JSON.stringify(parseMarkdownPage(source).blocks);
+
+  expect(json.match(/"tokens"/g)!.length).toBeLessThan(20);
+  expect(json).toMatch(/"type":"text","raw":"[^"]*deep/);
+});
+
 test('every address names a block', () => {
   const page = parseMarkdownPage('# a\n\nb\n\nc');
   fc.assert(

@@ -1,4 +1,6 @@
-import { Lexer, type MarkedToken } from 'marked';
+import type { MarkedToken } from 'marked';
+
+import { BoundedLexer } from './BoundedLexer';
 
 const HTML_TAG_PATTERN = /<!--[\s\S]*?(?:-->|$)|<(\/?[a-z]\w*)\b[^<>]*>/g;
 
@@ -14,7 +16,7 @@ function convertTag(tag: string, name = ''): string {
 }
 
 function lexBlocks(source: string): MarkedToken[] {
-  return (Lexer.lex(source) as MarkedToken[]).filter(
+  return (new BoundedLexer().lex(source) as MarkedToken[]).filter(
     ({ type }) => type !== 'space' && type !== 'def',
   );
 }
