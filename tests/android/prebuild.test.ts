@@ -116,11 +116,13 @@ describe('the generated project', () => {
     expect(getMainActivityOrThrow(manifest).$['android:screenOrientation']).toBe('unspecified');
   });
 
-  test('keeps the activity when the phone rotates or a keyboard connects', () => {
+  test('keeps the activity when the phone rotates or folds, or a keyboard connects', () => {
     expect(getMainActivityOrThrow(manifest).$['android:configChanges']!.split('|')).toEqual(
       expect.arrayContaining([
         'orientation',
         'screenSize',
+        'smallestScreenSize',
+        'screenLayout',
         'keyboard',
         'keyboardHidden',
         'navigation',

@@ -123,6 +123,15 @@ export const SCREENS: Screen[] = [
   { name: 'Dependencies', steps: [runCommand('Dependencies'), findText(/^No dependencies yet/)] },
   { name: 'the file tree', steps: [...OPEN_FILE_TREE, findLabel('Actions for Cargo.toml')] },
   {
+    name: 'the Markdown preview',
+    steps: [
+      ...OPEN_FILE_TREE,
+      tapButton('README.md'),
+      tapButton('Preview Markdown'),
+      findButton('Copy code'),
+    ],
+  },
+  {
     name: 'Move',
     steps: [
       ...OPEN_FILE_TREE,

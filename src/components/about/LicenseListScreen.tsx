@@ -6,6 +6,7 @@ import { type ReactNode, useCallback } from 'react';
 import { listLicenseNotices } from '@/api/toolchain/licenseNotices';
 import { useApp } from '@/hooks/useApp';
 
+import { CenteredColumn } from '../layout/CenteredColumn';
 import { StackScreen } from '../layout/StackScreen';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
@@ -29,20 +30,24 @@ export function LicenseListScreen(): ReactNode {
     <StackScreen title="Tool licenses">
       <AsyncContent subject="the licenses" loadValue={loadNotices}>
         {(notices) => (
-          <FlashList
-            keyboardShouldPersistTaps="handled"
-            data={notices}
-            keyExtractor={({ name }) => name}
-            ListHeaderComponent={SourceNotice}
-            renderItem={({ item: { name, summary } }) => (
-              <Row
-                title={name}
-                subtitle={summary}
-                trailing={<Icon icon={arrowRightSLine} />}
-                onPress={() => router.navigate({ pathname: '/licenses/[name]', params: { name } })}
-              />
-            )}
-          />
+          <CenteredColumn>
+            <FlashList
+              keyboardShouldPersistTaps="handled"
+              data={notices}
+              keyExtractor={({ name }) => name}
+              ListHeaderComponent={SourceNotice}
+              renderItem={({ item: { name, summary } }) => (
+                <Row
+                  title={name}
+                  subtitle={summary}
+                  trailing={<Icon icon={arrowRightSLine} />}
+                  onPress={() =>
+                    router.navigate({ pathname: '/licenses/[name]', params: { name } })
+                  }
+                />
+              )}
+            />
+          </CenteredColumn>
         )}
       </AsyncContent>
     </StackScreen>

@@ -5,6 +5,7 @@ import { type ReactNode, useCallback } from 'react';
 import { readLicenseParagraphs } from '@/api/toolchain/licenseNotices';
 import { useApp } from '@/hooks/useApp';
 
+import { CenteredColumn } from '../layout/CenteredColumn';
 import { StackScreen } from '../layout/StackScreen';
 import { Text } from '../ui/Text';
 import { AsyncContent } from './AsyncContent';
@@ -18,15 +19,17 @@ export function LicenseScreen(): ReactNode {
     <StackScreen title={name}>
       <AsyncContent subject="the license" loadValue={loadParagraphs}>
         {(paragraphs) => (
-          <FlashList
-            keyboardShouldPersistTaps="handled"
-            data={paragraphs}
-            renderItem={({ item }) => (
-              <Text variant="mono" className="px-4 py-2 text-xs">
-                {item}
-              </Text>
-            )}
-          />
+          <CenteredColumn>
+            <FlashList
+              keyboardShouldPersistTaps="handled"
+              data={paragraphs}
+              renderItem={({ item }) => (
+                <Text variant="mono" className="px-4 py-2 text-xs">
+                  {item}
+                </Text>
+              )}
+            />
+          </CenteredColumn>
         )}
       </AsyncContent>
     </StackScreen>

@@ -1,7 +1,9 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useIsCompactLayout } from '@/hooks/files/useIsCompactLayout';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { Button, type ButtonProps } from '../ui/Button';
 import { FormScrollView } from '../ui/FormScrollView';
@@ -16,7 +18,7 @@ const COMPACT_FORM_CLASSES = 'w-full max-w-xl grow gap-3 self-center px-6 py-3';
 interface FormScreenProps {
   title: string;
   subtitle: string;
-  /** At the bottom of the screen, or in the bar while the keyboard leaves no room there. */
+  /** After the fields, or in the bar while the keyboard leaves no room there. */
   submitButton: ButtonProps;
   /** Shown below the submit button. */
   footer?: ReactNode;
@@ -31,6 +33,8 @@ export function FormScreen({
   children,
 }: FormScreenProps): ReactNode {
   const isCompact = useIsCompactLayout(MIN_FULL_LAYOUT_HEIGHT);
+  // Only in a narrow window is the bottom edge within reach of a thumb.
+  const isNarrow = useWindowLayout() === 'narrow';
   return (
     <StackScreen
       title={title}
@@ -39,7 +43,7 @@ export function FormScreen({
       <FormScrollView className={isCompact ? COMPACT_FORM_CLASSES : undefined}>
         {!isCompact && <Text tone="mutedForeground">{subtitle}</Text>}
         {children}
-        <View className="mt-auto gap-3">
+        <View className={clsx('gap-3', isNarrow && 'mt-auto')}>
           {!isCompact && <Button {...submitButton} />}
           {footer}
         </View>

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { useAppStore } from '@/hooks/useApp';
 import { useProjectsRefresh } from '@/hooks/useProjectsRefresh';
 
+import { CenteredColumn } from '../layout/CenteredColumn';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ProjectList } from './ProjectList';
@@ -27,7 +28,7 @@ export function ProjectsScreen(): ReactNode {
   useFocusEffect(useCallback(() => setNowMs(Date.now()), []));
 
   return (
-    <View className="flex-1">
+    <CenteredColumn>
       {projects.length > 0 ? (
         <ProjectList projects={projects} nowMs={nowMs} />
       ) : (
@@ -42,6 +43,6 @@ export function ProjectsScreen(): ReactNode {
           <Button key={path} {...button} className="flex-1" onPress={() => router.navigate(path)} />
         ))}
       </View>
-    </View>
+    </CenteredColumn>
   );
 }

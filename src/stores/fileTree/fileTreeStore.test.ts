@@ -1,6 +1,7 @@
 import { type ProjectFiles, startEditing } from '@tests/support/editingSession';
+import { waitUntil } from '@tests/support/waitUntil';
 
-import { createFileTreeStore } from './fileTreeStore';
+import { createFileTreeStore, selectIsSidebarVisible } from './fileTreeStore';
 
 async function openTree(files: ProjectFiles = {}) {
   const session = await startEditing({ 'src/main.rs': '', ...files });
@@ -17,6 +18,30 @@ async function openTree(files: ProjectFiles = {}) {
     getEntry: (name: string) => getRows().find(({ entry }) => entry.name === name)!.entry,
   };
 }
+
+describe('while docked', () => {
+  test('the tree expands down to each file that gets the focus', async () => {
+    const { listRows, openFile, tree } = await openTree({ 'tests/a.rs': '' });
+    tree.setDocked(true);
+
+    await openFile('tests/a.rs');
+    await waitUntil(() => listRows().length > 4);
+
+    expect(listRows()).toContain('  a.rs');
+  });
+
+  test('an open drawer becomes the sidebar, although that was hidden before', async () => {
+    const { store, tree } = await openTree();
+    tree.setDocked(true);
+    tree.toggleDrawer();
+    tree.setDocked(false);
+    tree.openDrawer();
+
+    tree.setDocked(true);
+
+    expect(selectIsSidebarVisible(store.getState())).toBe(true);
+  });
+});
 
 test('opens expanded down to the active file only', async () => {
   const { listRows } = await openTree({ 'tests/a.rs': '' });

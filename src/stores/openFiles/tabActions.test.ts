@@ -3,13 +3,14 @@ import fc from 'fast-check';
 import { findMarks, setMarks } from '@/lib/editor/decorations';
 import { getScrollSnapshot, setScrollSnapshot } from '@/lib/editor/scrollSnapshot';
 import { listTabs } from '@/lib/tabs/TabLayout';
+import storedTabs from '@tests/fixtures/stored-data/v2/editorTabs.json';
 import { type EditingSession, relaunchEditor, startEditing } from '@tests/support/editingSession';
 
 import { createEditorDocument } from '../editor/EditorDocument';
 import { selectFocusedTab, selectTabLayout } from './selectors';
 
 const MAIN = 'src/main.rs';
-const FILES = { [MAIN]: 'one\ntwo', 'a.rs': 'a', 'README.md': '# Title' };
+const FILES = { [MAIN]: 'one\ntwo', 'a.rs': 'a', 'README.md': '# Title\n\nText' };
 
 const getFocusedTab = ({ stores }: EditingSession) => selectFocusedTab(stores.openFiles.getState());
 
@@ -177,6 +178,20 @@ test('a pane closes when its last tab moves to the other', async () => {
   session.actions.moveTab(viewId);
 
   expect(formatLayout(session)).toBe('main.rs a.rs**');
+});
+
+test('a stored record with two panes opens whole', async () => {
+  const session = await startEditing(FILES);
+  await session.actions.flushSession();
+  await session.services.keyValue.setItem(
+    `editorTabs/${session.projectId}`,
+    JSON.stringify(storedTabs),
+  );
+
+  const newSession = await relaunchEditor(session);
+
+  expect(formatLayout(newSession)).toBe('README.md** | markdown* main.rs');
+  expect(newSession.getActiveFile()).toMatchObject({ cursorLine: 2, cursorCol: 1 });
 });
 
 test('a pane whose file was deleted while the app was closed is not restored', async () => {

@@ -17,6 +17,8 @@ const MAIN_SOURCE = `fn main() {
 }
 `;
 
+const README_SOURCE = '# Über hello\n\n- [x] *Run* it\n\n```rust\nmain();\n```\n';
+
 /** Replaces everything in `outputDirectory` except the extracted toolchain. */
 async function copyAppFiles(sourceDirectory: string, outputDirectory: string) {
   const listNames = async (directory: string) =>
@@ -57,6 +59,7 @@ export function preparePhoneForEachTest(): () => Phone {
       await createProjects(app);
       await app.killProcess();
       await writeMainSource(phone, MAIN_SOURCE);
+      await writeFile(getProjectPath(phone, 'hello/README.md'), README_SOURCE);
 
       snapshotRecords = phone.records;
       snapshotDirectory = await createTemporaryDirectory();
