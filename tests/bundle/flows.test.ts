@@ -130,6 +130,7 @@ test('a theme applies at once, and again after a relaunch', async () => {
   await app.tapControl('Tide', 'radio');
   await app.tapControl('Dark', 'radio');
   await waitFor(app, () => expectTextColor(app, 'Mode', expectedColor));
+  await waitFor(app, () => expect([...getPhone().records.values()].join()).toContain('"dark"'));
 
   await app.killProcess();
   const relaunchedApp = await launchApp(getPhone());

@@ -1,5 +1,3 @@
-import { sortBy } from 'es-toolkit';
-
 export interface Point {
   x: number;
   y: number;
@@ -80,13 +78,18 @@ export function listAncestors(view: NativeView): NativeView[] {
 export function listDrawnChildren({ name, children }: NativeView): NativeView[] {
   // react-native-screens attaches only the top screen of a stack, and the active tab.
   const attachedChildren = name === 'RNSScreenStack' ? children.slice(-1) : children;
-  return sortBy(
-    attachedChildren.filter(({ props }) => props.display !== 'none' && props.activityState !== 0),
-    [({ props }) => props.zIndex ?? 0],
-  );
+  return attachedChildren
+    .filter(({ props }) => props.display !== 'none' && props.activityState !== 0)
+    .sort((first, second) => (first.props.zIndex ?? 0) - (second.props.zIndex ?? 0));
 }
 
-/** Returns `view` and its drawn descendants, from back to front. */
-export function listDrawnViews(view: NativeView): NativeView[] {
-  return [view, ...listDrawnChildren(view).flatMap(listDrawnViews)];
+/** Returns `root` and its drawn descendants, from back to front. */
+export function listDrawnViews(root: NativeView): NativeView[] {
+  const views: NativeView[] = [];
+  function visitView(view: NativeView) {
+    views.push(view);
+    listDrawnChildren(view).forEach(visitView);
+  }
+  visitView(root);
+  return views;
 }
