@@ -20,6 +20,7 @@ import { createPackagingStore, type PackagingStore } from './packaging/packaging
 import type { ProjectsStore } from './projects/ProjectsState';
 import { createProjectsStore } from './projects/projectsStore';
 import { createFindStore, type FindStore } from './search/findStore';
+import { createPaletteStore, type PaletteStore } from './search/paletteStore';
 import { createProjectSearchStore, type ProjectSearchStore } from './search/projectSearchStore';
 import { createSessionStore, type SessionStore } from './session/sessionStore';
 import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
@@ -40,6 +41,7 @@ export interface AppStores extends LanguageStores {
   errors: ErrorsStore;
   fileTree: FileTreeStore;
   find: FindStore;
+  palette: PaletteStore;
   projectSearch: ProjectSearchStore;
   terminal: TerminalStore;
   dependencies: DependenciesStore;
@@ -75,7 +77,8 @@ export async function createAppStores(system: System): Promise<AppStores> {
   const errors = createErrorsStore({ system, openFiles });
   const fileTree = createFileTreeStore({ system, feedback, projects, openFiles });
   const find = createFindStore({ feedback, openFiles });
-  const projectSearch = createProjectSearchStore({ system, projects, openFiles });
+  const palette = createPaletteStore({ openFiles });
+  const projectSearch = createProjectSearchStore({ system, feedback, projects, openFiles });
 
   const terminal = createTerminalStore({ system, feedback, projects });
   const dependencies = createDependenciesStore({ system, feedback, projects, openFiles });
@@ -159,6 +162,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
     errors,
     fileTree,
     find,
+    palette,
     projectSearch,
     terminal,
     dependencies,

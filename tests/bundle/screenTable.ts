@@ -109,7 +109,8 @@ export const SCREENS: Screen[] = [
     steps: [openAnalyzedEditor, tapText('}'), typeText('\nstr'), findLabel('Completions')],
   },
   { name: 'Replace', steps: [runCommand('Replace'), findLabel('Replace all')] },
-  { name: 'Go to line', steps: [runCommand('Go to line'), findLabel('Line number')] },
+  { name: 'Go to line', steps: [runCommand('Go to line'), findText(/^Enter a line number/)] },
+  { name: 'All commands', steps: [runCommand('All commands'), findButton('Browse files')] },
   { name: 'Outline', steps: [runCommand('Outline'), findLabel(/^main, /)] },
   {
     name: 'Problems',
@@ -139,15 +140,20 @@ export const SCREENS: Screen[] = [
       findLabel('Open folder src'),
     ],
   },
-  {
-    name: 'Go to file',
-    route: 'go-to-file',
-    steps: [runCommand('Go to file'), findText('Cargo.toml')],
-  },
+  { name: 'Go to file', steps: [runCommand('Go to file'), findText('Cargo.toml')] },
   {
     name: 'Search',
     route: 'search',
     steps: [runCommand('Search project'), fillField('Search text', 'name'), findLabel(/, line 2/)],
+  },
+  {
+    name: 'Replace in project',
+    steps: [
+      runCommand('Search project'),
+      fillField('Search text', 'name'),
+      tapButton('Replace in project'),
+      findLabel('Include src/main.rs'),
+    ],
   },
 
   {

@@ -106,7 +106,7 @@ describe.each([
       Object.fromEntries(paths.map((path) => [path, ''])),
     );
 
-    const rankPaths = createPathRanker(await listProjectPaths(stores.system, disk.directory), []);
+    const rankPaths = createPathRanker(await listProjectPaths(stores.system, disk.directory));
 
     expect(rankPaths('parser').map(({ path }) => path)).toEqual([
       'src/parser.rs',

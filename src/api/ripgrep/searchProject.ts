@@ -23,6 +23,7 @@ interface SearchRequest {
 }
 
 export interface ProjectSearchResult {
+  query: SearchQuery;
   /** Sorted by `path`, which is relative to the project's directory. */
   files: { path: string; lines: LineResult[] }[];
   resultCount: number;
@@ -116,5 +117,5 @@ export async function searchProject(
   });
 
   const files = [...linesByPath].map(([path, lines]) => ({ path, lines }));
-  return { files: sortBy(files, ['path']), ...totals };
+  return { query, files: sortBy(files, ['path']), ...totals };
 }

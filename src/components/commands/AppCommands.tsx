@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useActiveProject } from '@/hooks/useActiveProject';
 
 import { ProblemCommands } from '../language/ProblemCommands';
+import { PaletteHost } from '../palette/PaletteHost';
 import { RunCommands } from '../run/RunCommands';
 import { NavigationCommands } from './NavigationCommands';
 import { ProjectCommands } from './ProjectCommands';
@@ -17,6 +18,7 @@ export function AppCommands(): ReactNode {
       <NavigationCommands />
       {project !== undefined && (
         <>
+          <PaletteHost />
           <ProjectCommands />
           <ProblemCommands />
           <RunCommands project={project} />

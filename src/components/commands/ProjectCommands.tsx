@@ -1,6 +1,7 @@
 import arrowLeftSLine from '@iconify-icons/ri/arrow-left-s-line';
 import arrowRightSLine from '@iconify-icons/ri/arrow-right-s-line';
 import closeLine from '@iconify-icons/ri/close-line';
+import findReplaceLine from '@iconify-icons/ri/find-replace-line';
 import searchEyeLine from '@iconify-icons/ri/search-eye-line';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -13,7 +14,7 @@ import { selectFocusedTab, selectTabLayout } from '@/stores/openFiles/selectors'
 
 /** Registers the commands for the open project's tabs and files. */
 export function ProjectCommands(): ReactNode {
-  const { openFiles } = useApp().stores;
+  const { openFiles, projectSearch } = useApp().stores;
   const { activateTab, closeTab } = openFiles.getState();
   const tabId = useAppStore('openFiles', (state) => selectFocusedTab(state)?.id);
 
@@ -33,6 +34,16 @@ export function ProjectCommands(): ReactNode {
       placement: 'menu',
       order: 14,
       runCommand: () => router.navigate('/search'),
+    },
+    {
+      id: 'replaceInProject',
+      label: 'Replace in project',
+      icon: findReplaceLine,
+      shortcuts: ['Ctrl+Shift+H'],
+      runCommand() {
+        projectSearch.getState().setReplaceVisibility(true);
+        router.navigate('/search');
+      },
     },
     {
       id: 'nextTab',

@@ -136,7 +136,7 @@ test('holding a symbol types the one in its corner', async () => {
 
   fireEvent(screen.getByRole('button', { name: '&' }), 'longPress');
 
-  expect(app.getText()).toBe(`|$0${CODE}`);
+  expect(app.getText()).toBe(`*$0${CODE}`);
 });
 
 test('an arrow key repeats while it is held', async () => {

@@ -1,20 +1,22 @@
-import listSettingsLine from '@iconify-icons/ri/list-settings-line';
+import lineHeight from '@iconify-icons/ri/line-height';
 import more2Line from '@iconify-icons/ri/more-2-line';
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { ExtraKeyRow } from '@/components/grid/ExtraKeyRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Menu, useMenu } from '@/components/ui/Menu';
-import { useCommandItems } from '@/hooks/commands/useCommands';
+import { type CommandItem, useCommandItems } from '@/hooks/commands/useCommands';
 import { useEditorContext, useEditorView } from '@/hooks/editor/editorContext';
 import { useCursorDrag } from '@/hooks/editor/useCursorDrag';
 import { useEditorState } from '@/hooks/editor/useEditorState';
+import { useContainerWidth } from '@/hooks/useContainerWidth';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { ClipboardButtons } from './ClipboardButtons';
-import { SymbolRow } from './SymbolRow';
+import { SymbolRow, type SymbolRowLayout } from './SymbolRow';
 
 interface EditorToolbarProps {
   hasSymbolRow?: boolean;
@@ -22,13 +24,25 @@ interface EditorToolbarProps {
   children?: ReactNode;
 }
 
-/** From this window width in dp, the key row goes beside the buttons and leaves more code visible. */
+type ToolbarItem = CommandItem & { caption?: string; isSelected?: boolean };
+
+const BUTTON_WIDTH = 44;
+
+/** From this width in dp, the key row goes beside the buttons and leaves more code visible. */
 const MIN_SINGLE_ROW_WIDTH = 640;
+
+/** From this width in dp, four pinned arrows still leave that row room for symbols. */
+const MIN_WIDE_ROW_WIDTH = 900;
+
+function chooseSymbolRowLayout(width: number, isShortWindow: boolean): SymbolRowLayout {
+  if (width >= MIN_WIDE_ROW_WIDTH) return 'wideRow';
+  return width >= MIN_SINGLE_ROW_WIDTH || isShortWindow ? 'narrowRow' : 'twoRows';
+}
 
 /** The command buttons, along which a drag moves the cursor, and the symbol row or line tools. */
 export function EditorToolbar({ hasSymbolRow = false, children }: EditorToolbarProps): ReactNode {
   const { viewStore } = useEditorContext();
-  const toolbarItems = useCommandItems('toolbar');
+  const commandItems = useCommandItems('toolbar');
   const menuItems = useCommandItems('menu');
   const clipboardItems = useCommandItems('clipboard');
   const lineItems = useCommandItems('line');
@@ -36,8 +50,26 @@ export function EditorToolbar({ hasSymbolRow = false, children }: EditorToolbarP
   const areLineToolsVisible = useEditorView((state) => state.areLineToolsVisible) && !isReadOnly;
   const cursorDrag = useCursorDrag();
   const { anchor, openMenu, closeMenu } = useMenu();
+  const width = useContainerWidth();
+  const symbolRowLayout = chooseSymbolRowLayout(width, useIsShortWindow());
+  const [childrenWidth, setChildrenWidth] = useState(0);
   const hasKeyRow = hasSymbolRow || areLineToolsVisible;
-  const isSingleRow = useWindowDimensions().width >= MIN_SINGLE_ROW_WIDTH && hasKeyRow;
+  const isSingleRow = width >= MIN_SINGLE_ROW_WIDTH && hasKeyRow;
+
+  const toolbarItems: ToolbarItem[] = [
+    ...commandItems,
+    {
+      id: 'lineTools',
+      label: 'Line tools',
+      caption: 'Lines',
+      icon: lineHeight,
+      isDisabled: isReadOnly,
+      isSelected: areLineToolsVisible,
+      onSelect: () => viewStore.setState({ areLineToolsVisible: !areLineToolsVisible }),
+    },
+  ];
+  // The items that do not fit beside More go to the top of its menu.
+  const buttonCount = Math.max(0, Math.floor((width - childrenWidth) / BUTTON_WIDTH) - 1);
   const lineKeys = lineItems.map(({ label, icon, onSelect }) => ({
     label,
     icon,
@@ -48,36 +80,40 @@ export function EditorToolbar({ hasSymbolRow = false, children }: EditorToolbarP
     <View className={clsx('border-t border-border bg-surface', isSingleRow && 'flex-row-reverse')}>
       <GestureDetector gesture={cursorDrag}>
         <View role="toolbar" collapsable={false} className="flex-row items-center">
-          {toolbarItems.map(({ id, label, icon, isDisabled, isRepeatable, onSelect }) => (
+          {toolbarItems.slice(0, buttonCount).map((item) => (
             <IconButton
-              key={id}
-              icon={icon}
-              label={label}
-              isDisabled={isDisabled}
-              isRepeatable={isRepeatable}
-              onPress={onSelect}
+              key={item.id}
+              icon={item.icon}
+              label={item.label}
+              caption={item.caption ?? item.label}
+              isDisabled={item.isDisabled}
+              isSelected={item.isSelected}
+              isRepeatable={item.isRepeatable}
+              onPress={item.onSelect}
             />
           ))}
-          <IconButton
-            icon={listSettingsLine}
-            label="Line tools"
-            isDisabled={isReadOnly}
-            isSelected={areLineToolsVisible}
-            onPress={() => viewStore.setState({ areLineToolsVisible: !areLineToolsVisible })}
-          />
-          <IconButton icon={more2Line} label="More commands" onPress={openMenu} />
+          <IconButton icon={more2Line} label="More commands" caption="More" onPress={openMenu} />
           <View className="flex-1" />
-          {children}
+          <View
+            className="flex-row items-center"
+            onLayout={({ nativeEvent }) => setChildrenWidth(nativeEvent.layout.width)}
+          >
+            {children}
+          </View>
         </View>
       </GestureDetector>
       {hasKeyRow && (
         <View className={clsx(isSingleRow && 'flex-1')}>
-          {areLineToolsVisible ? <ExtraKeyRow keys={lineKeys} /> : <SymbolRow />}
+          {areLineToolsVisible ? (
+            <ExtraKeyRow keys={lineKeys} />
+          ) : (
+            <SymbolRow layout={symbolRowLayout} />
+          )}
         </View>
       )}
       <Menu
         anchor={anchor}
-        items={[...menuItems, ...lineItems]}
+        items={[...toolbarItems.slice(buttonCount), ...menuItems, ...lineItems]}
         header={<ClipboardButtons items={clipboardItems} hasRule onPress={closeMenu} />}
         onClose={closeMenu}
       />

@@ -10,24 +10,31 @@ import type { IconData } from '@/components/ui/Icon';
 import { useEditorContext, useEditorView } from '@/hooks/editor/editorContext';
 import { useIsEditorCompact } from '@/hooks/editor/useIsEditorCompact';
 
-/** Roughly by frequency in Rust code. Closers come last, because pairing types them. */
-const SYMBOLS = '( { ; " = & :: ! _ -> < > [ | ? => # \' : * ) } ]'.split(' ');
+/** In pairs, by frequency in published crates. Closers come last, because pairing types them. */
+const SYMBOLS = '( { _ ; :: : < > = & " ! [ -> # * => \' | ? + $ ) } ]'.split(' ');
 
-/** Holding one of the first keys types a related symbol, which saves scrolling the row. */
+/** Holding one of the ten keys that fit in 360 dp types one of the next ten symbols. */
 const ALTERNATE_SYMBOLS: Record<string, string> = {
-  '(': '<',
+  '(': '"',
   '{': '[',
-  ';': ':',
-  '"': "'",
+  _: '!',
+  ';': '?',
+  '::': '#',
+  ':': "'",
+  '<': '|',
+  '>': '->',
   '=': '=>',
-  '&': '|',
-  '::': '->',
-  '!': '?',
-  _: '#',
+  '&': '*',
 };
 
+export type SymbolRowLayout = 'twoRows' | 'narrowRow' | 'wideRow';
+
 /** The keys for Rust that a phone keyboard hides on its other pages, or lacks. */
-export const SymbolRow = memo(function SymbolRow(): ReactNode {
+export const SymbolRow = memo(function SymbolRow({
+  layout,
+}: {
+  layout: SymbolRowLayout;
+}): ReactNode {
   const { editor, actions, viewStore } = useEditorContext();
   const isSelecting = useEditorView((state) => state.isSelecting);
   const isCompact = useIsEditorCompact();
@@ -48,33 +55,49 @@ export const SymbolRow = memo(function SymbolRow(): ReactNode {
     return { label: `${direction} arrow`, icon, isRepeating: true, onPress };
   }
 
-  const pinnedKeys = [
-    createArrowKey('Left', arrowLeftLine),
-    createArrowKey('Right', arrowRightLine),
-  ];
+  const symbols = SYMBOLS.map(createSymbolKey);
+  const left = createArrowKey('Left', arrowLeftLine);
+  const right = createArrowKey('Right', arrowRightLine);
+  const up = createArrowKey('Up', arrowUpLine);
+  const down = createArrowKey('Down', arrowDownLine);
+  const tab: ExtraKey = { label: 'Tab', onPress: () => actions.pressKey('Tab') };
+  const select: ExtraKey = {
+    label: 'Select',
+    text: 'Sel',
+    isLatched: isSelecting,
+    onPress: () => viewStore.setState({ isSelecting: !isSelecting }),
+  };
+  const hideKeyboard: ExtraKey = {
+    label: 'Hide keyboard',
+    icon: HIDE_KEYBOARD_ICON,
+    onPress: editor.hideKeyboard,
+  };
   // The compact layout hides the file tabs, and their Hide keyboard button with them.
-  if (isCompact) {
-    pinnedKeys.push({
-      label: 'Hide keyboard',
-      icon: HIDE_KEYBOARD_ICON,
-      onPress: editor.hideKeyboard,
-    });
-  }
+  const cornerKey = isCompact ? hideKeyboard : select;
+  const scrollingKeys = isCompact ? [...symbols, select] : symbols;
 
-  return (
-    <ExtraKeyRow
-      keys={[
-        { label: 'Tab', onPress: () => actions.pressKey('Tab') },
-        ...SYMBOLS.map(createSymbolKey),
-        {
-          label: 'Select',
-          isLatched: isSelecting,
-          onPress: () => viewStore.setState({ isSelecting: !isSelecting }),
-        },
-        createArrowKey('Up', arrowUpLine),
-        createArrowKey('Down', arrowDownLine),
-      ]}
-      pinnedKeys={pinnedKeys}
-    />
-  );
+  switch (layout) {
+    case 'twoRows':
+      return (
+        <ExtraKeyRow
+          rowCount={2}
+          keys={scrollingKeys}
+          pinnedKeys={[tab, left, up, down, cornerKey, right]}
+        />
+      );
+    case 'narrowRow':
+      return (
+        <ExtraKeyRow
+          keys={[up, down, tab, ...scrollingKeys]}
+          pinnedKeys={[left, right, cornerKey]}
+        />
+      );
+    case 'wideRow':
+      return (
+        <ExtraKeyRow
+          keys={[tab, ...scrollingKeys]}
+          pinnedKeys={[left, up, down, right, cornerKey]}
+        />
+      );
+  }
 });

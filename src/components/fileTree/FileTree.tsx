@@ -5,7 +5,6 @@ import fileSearchLine from '@iconify-icons/ri/file-search-line';
 import folderAddLine from '@iconify-icons/ri/folder-add-line';
 import folderTransferLine from '@iconify-icons/ri/folder-transfer-line';
 import searchEyeLine from '@iconify-icons/ri/search-eye-line';
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -27,6 +26,7 @@ export const SIDEBAR_WIDTH = 264;
 /** A sidebar or a drawer. Its forms lie outside both, and stay open when one replaces the other. */
 export function FileTree({ projectDirectory }: { projectDirectory: string }): ReactNode {
   const { closeDrawer, deleteEntry } = useApp().stores.fileTree.getState();
+  const { runCommand } = useApp().stores.commands.getState();
   const isDrawerOpen = useAppStore('fileTree', (state) => state.isDrawerOpen);
   const isSidebarVisible = useAppStore('fileTree', selectIsSidebarVisible);
   const { hasKeys, releaseKeys } = useFileTreeKeys();
@@ -81,12 +81,12 @@ export function FileTree({ projectDirectory }: { projectDirectory: string }): Re
         <IconButton
           icon={fileSearchLine}
           label="Go to file"
-          onPress={() => router.push('/go-to-file')}
+          onPress={() => runCommand('goToFile')}
         />
         <IconButton
           icon={searchEyeLine}
           label="Search project"
-          onPress={() => router.push('/search')}
+          onPress={() => runCommand('searchProject')}
         />
         <IconButton
           icon={folderAddLine}

@@ -117,8 +117,8 @@ test('Go to line moves the cursor', async () => {
   const { getActiveFile } = await renderEditor();
 
   await runMenuCommand('Go to line');
-  await fillField('Line number', '3');
-  await pressControl('Go');
+  await fillField('Palette', ':3');
+  await pressControl('Go to line 3');
 
   await waitFor(() => expect(getActiveFile().cursorLine).toBe(2));
 });
@@ -127,7 +127,7 @@ test('Go to file opens a file by some letters of its name', async () => {
   await renderEditor();
 
   await runMenuCommand('Go to file');
-  await fillField('File name', 'prsr');
+  await fillField('Palette', 'prsr');
   await pressControl('src/parser.rs');
 
   await expectActiveTab('parser.rs');

@@ -1,12 +1,9 @@
+import alignLeft from '@iconify-icons/ri/align-left';
 import undoLine from '@iconify-icons/ri/arrow-go-back-line';
 import redoLine from '@iconify-icons/ri/arrow-go-forward-line';
 import arrowLeftLine from '@iconify-icons/ri/arrow-left-line';
-import fileSearchLine from '@iconify-icons/ri/file-search-line';
-import hashtag from '@iconify-icons/ri/hashtag';
-import magicLine from '@iconify-icons/ri/magic-line';
 import saveLine from '@iconify-icons/ri/save-line';
-import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useEditorCommands } from '@/hooks/editor/useEditorCommands';
@@ -14,12 +11,9 @@ import { useApp, useAppStore } from '@/hooks/useApp';
 import { isFormattable } from '@/lib/documents/fileState';
 import { TEXT_COMMANDS } from '@/lib/editor/commands/commandTable';
 
-import { GoToLineDialog } from '../search/GoToLineDialog';
-
 /** Registers the commands that every open file has. */
 export function FileCommands({ fileId }: { fileId: string }): ReactNode {
   const actions = useApp().stores.openFiles.getState();
-  const [isLineDialogOpen, setIsLineDialogOpen] = useState(false);
   const { canUndo, canRedo, canFormat } = useAppStore(
     'openFiles',
     useShallow(({ files }) => {
@@ -61,7 +55,7 @@ export function FileCommands({ fileId }: { fileId: string }): ReactNode {
     {
       id: 'format',
       label: 'Format',
-      icon: magicLine,
+      icon: alignLeft,
       shortcuts: ['Alt+Shift+F'],
       placement: 'toolbar',
       order: 30,
@@ -79,24 +73,6 @@ export function FileCommands({ fileId }: { fileId: string }): ReactNode {
       runCommand: () => void actions.saveFile(fileId),
     },
     {
-      id: 'goToLine',
-      label: 'Go to line',
-      icon: hashtag,
-      shortcuts: ['Ctrl+G'],
-      placement: 'menu',
-      order: 12,
-      runCommand: () => setIsLineDialogOpen(true),
-    },
-    {
-      id: 'goToFile',
-      label: 'Go to file',
-      icon: fileSearchLine,
-      shortcuts: ['Ctrl+P'],
-      placement: 'menu',
-      order: 13,
-      runCommand: () => router.push('/go-to-file'),
-    },
-    {
       id: 'jumpBack',
       label: 'Go back',
       icon: arrowLeftLine,
@@ -105,9 +81,5 @@ export function FileCommands({ fileId }: { fileId: string }): ReactNode {
     },
   ]);
 
-  return (
-    isLineDialogOpen && (
-      <GoToLineDialog fileId={fileId} onClose={() => setIsLineDialogOpen(false)} />
-    )
-  );
+  return null;
 }

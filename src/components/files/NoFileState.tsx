@@ -1,5 +1,4 @@
 import fileCodeLine from '@iconify-icons/ri/file-code-line';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useApp, useAppStore } from '@/hooks/useApp';
@@ -17,7 +16,7 @@ export function NoFileState(): ReactNode {
   return (
     <EmptyState icon={fileCodeLine} title="No file open" message="Choose a file to start editing.">
       <Button label="Browse files" onPress={openDrawer} />
-      <Button label="Go to file" variant="outline" onPress={() => router.push('/go-to-file')} />
+      <Button label="Go to file" variant="outline" onPress={() => runCommand('goToFile')} />
       <Button label="Run" variant="outline" onPress={() => runCommand('run')} />
     </EmptyState>
   );

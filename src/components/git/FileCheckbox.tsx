@@ -19,7 +19,7 @@ export function FileCheckbox({ path, isChecked, onToggle }: FileCheckboxProps): 
       role="checkbox"
       aria-label={`Include ${path}`}
       aria-checked={isChecked}
-      className="w-11 items-center justify-center active:bg-muted"
+      className="min-h-11 w-11 items-center justify-center active:bg-muted"
       onPress={() => {
         playHaptic('selection');
         onToggle();

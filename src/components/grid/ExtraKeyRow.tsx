@@ -1,12 +1,16 @@
 import { clsx } from 'clsx';
+import { chunk } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, type IconData } from '@/components/ui/Icon';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
+import { useTooltip } from '@/components/ui/Tooltip';
 import { playHaptic } from '@/hooks/haptics';
 import { useInterval } from '@/hooks/useInterval';
+
+import { KeyScroller } from './KeyScroller';
 
 export interface ExtraKey {
   /** The accessibility label, and the text on a key that has neither `text` nor `icon`. */
@@ -26,6 +30,8 @@ interface ExtraKeyRowProps {
   keys: readonly ExtraKey[];
   /** These stay at the right end while `keys` scroll. */
   pinnedKeys?: readonly ExtraKey[];
+  /** With 2, both lists fill their columns from top to bottom. */
+  rowCount?: 1 | 2;
 }
 
 /** Both match Gboard's defaults. */
@@ -45,6 +51,16 @@ function KeyButton({ extraKey }: { extraKey: ExtraKey }): ReactNode {
   const [isHeld, setIsHeld] = useState(false);
   const tone = isLatched ? 'accentForeground' : 'foreground';
   useInterval(isHeld && isRepeating, REPEAT_INTERVAL_MS, onPress);
+  const { tooltip, pressHandlers: tooltipHandlers } = useTooltip(label);
+  const hasTooltip = (icon !== undefined || text !== label) && !isRepeating;
+  const holdHandlers = {
+    onLongPress(): void {
+      playHaptic('selection');
+      setIsHeld(true);
+      (alternate ?? extraKey).onPress();
+    },
+    onPressOut: (): void => setIsHeld(false),
+  };
 
   return (
     <Pressable
@@ -58,12 +74,7 @@ function KeyButton({ extraKey }: { extraKey: ExtraKey }): ReactNode {
         playHaptic('selection');
         onPress();
       }}
-      onLongPress={() => {
-        playHaptic('selection');
-        setIsHeld(true);
-        (alternate ?? extraKey).onPress();
-      }}
-      onPressOut={() => setIsHeld(false)}
+      {...(hasTooltip ? tooltipHandlers : holdHandlers)}
     >
       {({ pressed }) => (
         <View
@@ -95,29 +106,32 @@ function KeyButton({ extraKey }: { extraKey: ExtraKey }): ReactNode {
               {alternate.text}
             </Text>
           )}
+          {tooltip}
         </View>
       )}
     </Pressable>
   );
 }
 
-function renderKey(extraKey: ExtraKey): ReactNode {
-  return <KeyButton key={extraKey.label} extraKey={extraKey} />;
+function renderColumns(keys: readonly ExtraKey[], rowCount: number): ReactNode {
+  return chunk(keys, rowCount).map((column) => (
+    <View key={column[0]?.label}>
+      {column.map((extraKey) => (
+        <KeyButton key={extraKey.label} extraKey={extraKey} />
+      ))}
+    </View>
+  ));
 }
 
-/** The row of keys that a phone keyboard lacks. */
-export function ExtraKeyRow({ keys, pinnedKeys }: ExtraKeyRowProps): ReactNode {
+/** The keys that a phone keyboard lacks. */
+export function ExtraKeyRow({ keys, pinnedKeys, rowCount = 1 }: ExtraKeyRowProps): ReactNode {
   return (
     <View className="flex-row bg-surface pl-0.5">
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="always"
-        showsHorizontalScrollIndicator={false}
-      >
-        {keys.map(renderKey)}
-      </ScrollView>
+      <KeyScroller>{renderColumns(keys, rowCount)}</KeyScroller>
       {pinnedKeys && (
-        <View className="flex-row border-l border-border px-0.5">{pinnedKeys.map(renderKey)}</View>
+        <View className="flex-row border-l border-border px-0.5">
+          {renderColumns(pinnedKeys, rowCount)}
+        </View>
       )}
     </View>
   );

@@ -1,8 +1,8 @@
 import nodeTree from '@iconify-icons/ri/node-tree';
 import type { ReactNode } from 'react';
 
-import type { OutlineEntry } from '@/api/lsp/requests/structure';
 import { useAppStore } from '@/hooks/useApp';
+import type { OutlineEntry } from '@/lib/language/symbols';
 
 import { EmptyState } from '../ui/EmptyState';
 import { Pressable } from '../ui/Pressable';

@@ -1,6 +1,6 @@
 import checkboxCircleLine from '@iconify-icons/ri/checkbox-circle-line';
+import loaderLine from '@iconify-icons/ri/loader-2-line';
 import questionLine from '@iconify-icons/ri/question-line';
-import timeLine from '@iconify-icons/ri/time-line';
 import type { ReactNode } from 'react';
 
 import { playHaptic } from '@/hooks/haptics';
@@ -13,6 +13,8 @@ import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
+import { useTooltip } from '../ui/Tooltip';
+import { NextProblemButton } from './NextProblemButton';
 import { SeverityIcon } from './SeverityIcon';
 
 /** Two digits fit beside the icon. */
@@ -26,30 +28,40 @@ function StatusIcon({ severity }: { severity: Severity | undefined }): ReactNode
   if (isIndexing || isWaiting) return <Spinner label={isIndexing ? 'Indexing' : 'Searching'} />;
   if (severity !== undefined) return <SeverityIcon severity={severity} />;
   if (notice !== null) return <Icon icon={questionLine} />;
-  // A check follows every edit, so a spinner would never rest during typing.
-  return <Icon icon={isChecking ? timeLine : checkboxCircleLine} />;
+  // A check follows every edit, so a moving spinner would never rest during typing.
+  return <Icon icon={isChecking ? loaderLine : checkboxCircleLine} />;
 }
 
 export function ProblemsButton(): ReactNode {
   const problems = useProblems();
   const showPanel = useAppStore('languageTools', (state) => state.showPanel);
+  const isChecking = useAppStore('diagnostics', (state) => state.isChecking);
+  const { tooltip, pressHandlers } = useTooltip(isChecking ? 'Checking for problems' : 'Problems');
+  const severity = problems[0]?.severity;
   return (
-    <Pressable
-      role="button"
-      aria-label="Problems"
-      aria-valuetext={String(problems.length)}
-      className="h-11 min-w-11 flex-row items-center justify-center gap-0.5 rounded-lg active:bg-muted"
-      onPress={() => {
-        playHaptic('light');
-        showPanel({ type: 'problems' });
-      }}
-    >
-      <StatusIcon severity={problems[0]?.severity} />
-      {problems.length > 0 && (
-        <Text variant="label" maxFontSizeMultiplier={1.2}>
-          {problems.length > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : problems.length}
-        </Text>
+    <>
+      {(severity === 'error' || severity === 'warning') && (
+        <NextProblemButton severity={severity} />
       )}
-    </Pressable>
+      <Pressable
+        {...pressHandlers}
+        role="button"
+        aria-label="Problems"
+        aria-valuetext={String(problems.length)}
+        className="h-11 min-w-11 flex-row items-center justify-center gap-0.5 rounded-lg active:bg-muted"
+        onPress={() => {
+          playHaptic('light');
+          showPanel({ type: 'problems' });
+        }}
+      >
+        <StatusIcon severity={severity} />
+        {problems.length > 0 && (
+          <Text variant="label" maxFontSizeMultiplier={1.2}>
+            {problems.length > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : problems.length}
+          </Text>
+        )}
+        {tooltip}
+      </Pressable>
+    </>
   );
 }

@@ -32,6 +32,12 @@ const APPEARANCES: Record<SymbolKind, { icon: IconData; colorName: keyof SyntaxC
   snippet: { icon: codeLine, colorName: 'comment' },
 };
 
+export function SymbolIcon({ kind }: { kind: SymbolKind }): ReactNode {
+  const { syntax } = useTheme();
+  const { icon, colorName } = APPEARANCES[kind];
+  return <Icon icon={icon} size={18} color={syntax[colorName]} />;
+}
+
 interface SymbolLabelProps {
   kind: SymbolKind;
   name: string;
@@ -40,11 +46,9 @@ interface SymbolLabelProps {
 
 /** The children of a flex row. The detail gets the width that the name leaves. */
 export function SymbolLabel({ kind, name, detail }: SymbolLabelProps): ReactNode {
-  const { syntax } = useTheme();
-  const { icon, colorName } = APPEARANCES[kind];
   return (
     <>
-      <Icon icon={icon} size={18} color={syntax[colorName]} />
+      <SymbolIcon kind={kind} />
       <Text variant="mono" numberOfLines={1} className="shrink">
         {name}
       </Text>

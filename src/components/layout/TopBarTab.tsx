@@ -6,6 +6,7 @@ import { showTab, type TabPath } from '@/hooks/navigation';
 
 import { Icon, type IconData } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
+import { useTooltip } from '../ui/Tooltip';
 
 interface TopBarTabProps {
   label: string;
@@ -23,8 +24,10 @@ export function TopBarTab({
   isActive,
   dotDescription,
 }: TopBarTabProps): ReactNode {
+  const { tooltip, pressHandlers } = useTooltip(label);
   return (
     <Pressable
+      {...pressHandlers}
       role="tab"
       aria-label={label}
       aria-selected={isActive}
@@ -40,6 +43,7 @@ export function TopBarTab({
       {dotDescription !== undefined && (
         <View className="absolute top-3 right-2 size-2 rounded-full bg-accent" />
       )}
+      {tooltip}
     </Pressable>
   );
 }

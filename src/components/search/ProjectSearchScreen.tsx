@@ -1,4 +1,6 @@
+import findReplaceLine from '@iconify-icons/ri/find-replace-line';
 import searchLine from '@iconify-icons/ri/search-line';
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
@@ -11,6 +13,8 @@ import { INVALID_REGEX_MESSAGE } from '@/lib/search/SearchQuery';
 import { NoProjectState } from '../layout/NoProjectState';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
+import { IconButton } from '../ui/IconButton';
+import { ProjectReplaceRow } from './ProjectReplaceRow';
 import { SearchBar } from './SearchBar';
 import { SearchOptions } from './SearchOptions';
 import { SearchResultList } from './SearchResultList';
@@ -63,10 +67,13 @@ function SearchOutcome({ projectDirectory }: { projectDirectory: string }): Reac
 }
 
 export function ProjectSearchScreen(): ReactNode {
-  const { refreshResult, updateQuery } = useApp().stores.projectSearch.getState();
+  const { stores, hardwareKeyboard } = useApp();
+  const { refreshResult, updateQuery, setReplaceVisibility } = stores.projectSearch.getState();
   const projectDirectory = useProjectDirectory();
   const query = useAppStore('projectSearch', (state) => state.query);
   const isSearching = useAppStore('projectSearch', (state) => state.isSearching);
+  const isReplaceVisible = useAppStore('projectSearch', (state) => state.isReplaceVisible);
+  const isFocused = useIsFocused();
 
   // The query is kept between visits, and the files can have changed since the last one.
   useEffect(refreshResult, [refreshResult]);
@@ -79,15 +86,24 @@ export function ProjectSearchScreen(): ReactNode {
       <SearchBar
         label="Search text"
         placeholder="Search project"
-        autoFocus={query.text === ''}
+        autoFocus={query.text === '' || hardwareKeyboard.isConnected()}
         selectTextOnFocus
         value={query.text}
         enterKeyHint="search"
         onChangeText={(text) => updateQuery({ text })}
         onSubmitEditing={refreshResult}
         isSearching={isSearching}
+        action={
+          <IconButton
+            icon={findReplaceLine}
+            label="Replace in project"
+            isSelected={isReplaceVisible}
+            onPress={() => setReplaceVisibility(!isReplaceVisible)}
+          />
+        }
         options={<SearchOptions query={query} onChange={updateQuery} />}
       />
+      {isReplaceVisible && <ProjectReplaceRow hasKeys={isFocused} />}
       <SearchOutcome projectDirectory={projectDirectory} />
     </View>
   );

@@ -1,12 +1,9 @@
-import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { playHaptic } from '@/hooks/haptics';
 import type { SearchQuery } from '@/lib/search/SearchQuery';
 
-import { Pressable } from '../ui/Pressable';
-import { Text } from '../ui/Text';
+import { ToggleChip } from '../ui/ToggleChip';
 
 const OPTIONS = [
   { name: 'isCaseSensitive', label: 'Match case' },
@@ -23,27 +20,13 @@ export function SearchOptions({ query, onChange }: SearchOptionsProps): ReactNod
   return (
     <View className="flex-row flex-wrap gap-x-2">
       {OPTIONS.map(({ name, label }) => (
-        <Pressable
+        <ToggleChip
           key={name}
           role="checkbox"
-          aria-checked={query[name]}
-          className="min-h-11 justify-center active:opacity-60"
-          onPress={() => {
-            playHaptic('selection');
-            onChange({ [name]: !query[name] });
-          }}
-        >
-          <View
-            className={clsx(
-              'rounded-lg border px-3 py-1',
-              query[name] ? 'border-accent bg-accent' : 'border-border',
-            )}
-          >
-            <Text variant="label" tone={query[name] ? 'accentForeground' : 'mutedForeground'}>
-              {label}
-            </Text>
-          </View>
-        </Pressable>
+          label={label}
+          isChecked={query[name]}
+          onPress={() => onChange({ [name]: !query[name] })}
+        />
       ))}
     </View>
   );

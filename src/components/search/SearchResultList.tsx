@@ -1,15 +1,20 @@
-import { FlashList } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 import { Text as NativeText, useWindowDimensions, View } from 'react-native';
 
 import type { ProjectSearchResult } from '@/api/ripgrep/searchProject';
 import { useIsCompactLayout } from '@/hooks/files/useIsCompactLayout';
+import { useAppStore } from '@/hooks/useApp';
 import { formatCount } from '@/lib/formatCount';
+import { createLineReplacer, type LineReplacer } from '@/lib/search/lineReplacer';
 import type { LineResult } from '@/lib/search/ripgrepOutput';
 
 import { FileIcon } from '../files/FileIcon';
+import { FileCheckbox } from '../git/FileCheckbox';
 import { Pressable } from '../ui/Pressable';
+import { SelectableList } from '../ui/SelectableList';
 import { Text } from '../ui/Text';
+import { ReplacementPreview } from './ReplacementPreview';
 
 /** A row with no `lineResult` is the heading of its file. */
 interface ResultRow {
@@ -24,6 +29,8 @@ interface SearchResultListProps {
 
 interface LineRowProps extends Required<ResultRow>, Pick<SearchResultListProps, 'onSelect'> {
   showsPath: boolean;
+  /** Null while Replace is hidden. */
+  replaceLine: LineReplacer | null;
 }
 
 function describeResult({ files, resultCount, isTruncated }: ProjectSearchResult): string {
@@ -34,23 +41,32 @@ function describeResult({ files, resultCount, isTruncated }: ProjectSearchResult
 }
 
 function FileHeading({ path }: { path: string }): ReactNode {
+  const isReplaceVisible = useAppStore('projectSearch', (state) => state.isReplaceVisible);
+  const isExcluded = useAppStore('projectSearch', (state) => state.excludedPaths.includes(path));
+  const toggleExclusion = useAppStore('projectSearch', (state) => state.toggleExclusion);
   return (
-    <View className="flex-row items-center gap-2 border-y border-border bg-surface px-3 py-2">
-      <FileIcon path={path} />
-      <Text
-        role="heading"
-        variant="label"
-        numberOfLines={1}
-        ellipsizeMode="head"
-        className="flex-1"
-      >
-        {path}
-      </Text>
+    <View className="flex-row border-y border-border bg-surface pr-1">
+      <View className="flex-1 flex-row items-center gap-2 px-3 py-2">
+        <FileIcon path={path} />
+        <Text
+          role="heading"
+          variant="label"
+          numberOfLines={1}
+          ellipsizeMode="head"
+          className="flex-1"
+        >
+          {path}
+        </Text>
+      </View>
+      {isReplaceVisible && (
+        <FileCheckbox path={path} isChecked={!isExcluded} onToggle={() => toggleExclusion(path)} />
+      )}
     </View>
   );
 }
 
-function LineRow({ path, lineResult, showsPath, onSelect }: LineRowProps): ReactNode {
+function LineRow({ path, lineResult, showsPath, replaceLine, onSelect }: LineRowProps): ReactNode {
+  const isExcluded = useAppStore('projectSearch', (state) => state.excludedPaths.includes(path));
   const { before, match, after } = lineResult.preview;
   const lineNumber = lineResult.line + 1;
   return (
@@ -63,11 +79,15 @@ function LineRow({ path, lineResult, showsPath, onSelect }: LineRowProps): React
       <Text variant="mono" tone="mutedForeground" className="min-w-8 text-right text-xs">
         {lineNumber}
       </Text>
-      <Text variant="mono" numberOfLines={1} className="flex-1">
-        {before}
-        <NativeText className="bg-search-match font-mono-semibold">{match}</NativeText>
-        {after}
-      </Text>
+      {replaceLine !== null && !isExcluded ? (
+        <ReplacementPreview lineResult={lineResult} changes={replaceLine(lineResult)} />
+      ) : (
+        <Text variant="mono" numberOfLines={1} className="flex-1">
+          {before}
+          <NativeText className="bg-search-match font-mono-semibold">{match}</NativeText>
+          {after}
+        </Text>
+      )}
       {showsPath && (
         <Text
           variant="caption"
@@ -86,23 +106,34 @@ function LineRow({ path, lineResult, showsPath, onSelect }: LineRowProps): React
 export function SearchResultList({ result, onSelect }: SearchResultListProps): ReactNode {
   const isCompact = useIsCompactLayout();
   const { width, height } = useWindowDimensions();
+  const isFocused = useIsFocused();
+  const replacement = useAppStore('projectSearch', (state) =>
+    state.isReplaceVisible ? state.replacement : null,
+  );
+  const replaceLine = useMemo(
+    () => (replacement === null ? null : createLineReplacer(result.query, replacement)),
+    [result.query, replacement],
+  );
   // Landscape has the width for a path in each row, and no height to spare for headings.
-  const isLandscape = width > height;
+  const showsPaths = width > height && replaceLine === null;
   const rows = useMemo(
     () =>
       result.files.flatMap<ResultRow>(({ path, lines }) => [
-        ...(isLandscape ? [] : [{ path }]),
+        ...(showsPaths ? [] : [{ path }]),
         ...lines.map((lineResult) => ({ path, lineResult })),
       ]),
-    [result, isLandscape],
+    [result, showsPaths],
   );
   return (
-    <FlashList
+    <SelectableList
       data={rows}
       keyExtractor={({ path, lineResult }) => `${path}:${lineResult?.line ?? ''}`}
       getItemType={({ lineResult }) => (lineResult === undefined ? 'heading' : 'line')}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
+      areKeysEnabled={isFocused}
+      initialIndex={-1}
+      resetKey={result.query}
+      isItemSelectable={({ lineResult }) => lineResult !== undefined}
+      onActivateItem={({ path, lineResult }) => lineResult && onSelect(path, lineResult)}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
         isCompact && rows.length > 0 ? null : (
@@ -118,7 +149,8 @@ export function SearchResultList({ result, onSelect }: SearchResultListProps): R
           <LineRow
             path={path}
             lineResult={lineResult}
-            showsPath={isLandscape}
+            showsPath={showsPaths}
+            replaceLine={replaceLine}
             onSelect={onSelect}
           />
         )

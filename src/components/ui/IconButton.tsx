@@ -6,11 +6,15 @@ import { type HapticEffect, playHaptic } from '@/hooks/haptics';
 
 import { Icon, type IconData } from './Icon';
 import { Pressable } from './Pressable';
-import type { Tone } from './Text';
+import { Text, type Tone } from './Text';
+import { useTooltip } from './Tooltip';
 
 interface IconButtonProps {
   icon: IconData;
+  /** Read by screen readers, and shown at a long press. */
   label: string;
+  /** One short word under the icon. */
+  caption?: string;
   onPress: (event: GestureResponderEvent) => void;
   tone?: Tone;
   isDisabled?: boolean;
@@ -24,15 +28,19 @@ interface IconButtonProps {
 export function IconButton({
   icon,
   label,
+  caption,
   onPress,
-  tone,
+  tone = 'mutedForeground',
   isDisabled = false,
   isSelected,
   isRepeatable,
   haptic = 'light',
 }: IconButtonProps): ReactNode {
+  const { tooltip, pressHandlers } = useTooltip(label);
+  const contentTone = isSelected ? 'accent' : tone;
   return (
     <Pressable
+      {...pressHandlers}
       role="button"
       aria-label={label}
       aria-selected={isSelected}
@@ -48,7 +56,13 @@ export function IconButton({
         onPress(event);
       }}
     >
-      <Icon icon={icon} tone={isSelected ? 'accent' : tone} />
+      <Icon icon={icon} tone={contentTone} />
+      {caption !== undefined && (
+        <Text tone={contentTone} allowFontScaling={false} className="text-[11px] leading-3.5">
+          {caption}
+        </Text>
+      )}
+      {tooltip}
     </Pressable>
   );
 }

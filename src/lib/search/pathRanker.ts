@@ -1,10 +1,9 @@
-import { uniq } from 'es-toolkit';
 import fuzzysort from 'fuzzysort';
 
 /** More rows than anyone scrolls through instead of typing another letter. */
 const MAX_RESULT_COUNT = 100;
 
-export interface RankedPath {
+interface RankedPath {
   path: string;
   /** Indexes of the characters in `path` that the query matched. */
   matchedIndexes: readonly number[];
@@ -12,12 +11,9 @@ export interface RankedPath {
 
 export type PathRanker = (query: string) => RankedPath[];
 
-/** Ranks `paths` by fuzzy match. An empty query lists `preferredPaths` first. */
-export function createPathRanker(
-  paths: readonly string[],
-  preferredPaths: readonly string[],
-): PathRanker {
-  const snapshot = fuzzysort.snapshot(uniq([...preferredPaths, ...paths]));
+/** Ranks `paths` by fuzzy match. An empty query keeps their order. */
+export function createPathRanker(paths: readonly string[]): PathRanker {
+  const snapshot = fuzzysort.snapshot(paths);
   const rankPaths: PathRanker = (query) =>
     fuzzysort
       .go(query.trim(), snapshot, { limit: MAX_RESULT_COUNT, threshold: 0 })

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
+import type { OffsetRange } from '@/lib/documents/positions';
 import type { TextPosition } from '@/lib/model/position';
 import { encodeUtf8 } from '@/lib/utf8';
 
 /** A result row is about 40 characters wide, and the match has to start within it. */
 const MAX_PREVIEW_PREFIX_LENGTH = 18;
-const MAX_PREVIEW_PART_LENGTH = 120;
+export const MAX_PREVIEW_PART_LENGTH = 120;
 
 const NON_ASCII_CHARACTER_PATTERN = /[\u0080-\uFFFF]/;
 
@@ -19,16 +20,35 @@ const matchMessageSchema = z.object({
   }),
 });
 
-/** The first match in a line. */
+/** A line with matches. The position, `length` and `preview` are those of the first. */
 export interface LineResult extends TextPosition {
   length: number;
   preview: { before: string; match: string; after: string };
+  text: string;
+  matches: OffsetRange[];
 }
 
-function getUtf16Offset(text: string, byteOffset: number): number {
-  if (!NON_ASCII_CHARACTER_PATTERN.test(text)) return Math.min(byteOffset, text.length);
-  const prefixBytes = encodeUtf8(text).subarray(0, byteOffset);
-  return new TextDecoder('utf-8', { ignoreBOM: true }).decode(prefixBytes).length;
+/** `byteRanges` are in ascending order, so each byte is decoded once. */
+function convertByteRanges(
+  text: string,
+  byteRanges: readonly { start: number; end: number }[],
+): OffsetRange[] {
+  if (!NON_ASCII_CHARACTER_PATTERN.test(text)) {
+    const clampOffset = (offset: number): number => Math.min(offset, text.length);
+    return byteRanges.map(({ start, end }) => ({ from: clampOffset(start), to: clampOffset(end) }));
+  }
+  const bytes = encodeUtf8(text);
+  const decoder = new TextDecoder('utf-8', { ignoreBOM: true });
+  let byteOffset = 0;
+  let offset = 0;
+
+  function advanceTo(nextByteOffset: number): number {
+    offset += decoder.decode(bytes.subarray(byteOffset, nextByteOffset)).length;
+    byteOffset = nextByteOffset;
+    return offset;
+  }
+
+  return byteRanges.map(({ start, end }) => ({ from: advanceTo(start), to: advanceTo(end) }));
 }
 
 function createPreview(lineText: string, from: number, to: number): LineResult['preview'] {
@@ -48,8 +68,8 @@ export function parseRipgrepLine(jsonLine: string): { path: string; result: Line
   if (data === undefined) return null;
 
   const lineText = data.lines.text.replace(/\r?\n$/, '');
-  const from = getUtf16Offset(lineText, data.submatches[0]?.start ?? 0);
-  const to = getUtf16Offset(lineText, data.submatches[0]?.end ?? 0);
+  const matches = convertByteRanges(lineText, data.submatches);
+  const { from = 0, to = 0 } = matches[0] ?? {};
   return {
     path: data.path.text.replace(/^\.\//, ''),
     result: {
@@ -57,6 +77,8 @@ export function parseRipgrepLine(jsonLine: string): { path: string; result: Line
       column: from,
       length: to - from,
       preview: createPreview(lineText, from, to),
+      text: lineText,
+      matches,
     },
   };
 }

@@ -1,9 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { NavigationKind } from '@/api/lsp/requests/navigation';
-import type { OutlineEntry } from '@/api/lsp/requests/structure';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import type { RefactoringOperation } from '@/lib/language/refactoring';
+import type { OutlineEntry } from '@/lib/language/symbols';
 import type { Diagnostic, DiagnosticFix } from '@/lib/model/diagnostic';
 import type { FileLocation } from '@/lib/model/position';
 

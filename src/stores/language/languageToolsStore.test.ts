@@ -79,3 +79,14 @@ describe('after a long press on the second name of a selection', () => {
     expect(session.getMarkedText()).toContain('fn $0outer');
   });
 });
+
+test('Outline does not wait for indexing', async () => {
+  const session = await createFakeLanguageSession();
+  await session.startServer();
+  await session.setText('fn run() {}');
+  session.stores.languageServer.setState({ status: 'indexing' });
+
+  await session.tools.showOutline();
+
+  expect(session.getPanel('outline').entries).toMatchObject([{ name: 'run' }]);
+});

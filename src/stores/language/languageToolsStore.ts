@@ -6,8 +6,10 @@ import { requestDocumentation } from '@/api/lsp/requests/documentation';
 import { requestLocations } from '@/api/lsp/requests/navigation';
 import { requestEnclosingRanges, requestOutline } from '@/api/lsp/requests/structure';
 import { getOffsetRange } from '@/lib/documents/positions';
+import { scanOutline } from '@/lib/language/scanOutline';
 import { getSelectionStart, getSymbolLocation } from '@/lib/language/sourceFile';
 
+import { selectActiveFile } from '../openFiles/selectors';
 import { createLanguageToolsContext, type LanguageToolsDependencies } from './LanguageToolsContext';
 import type { LanguagePanel, LanguageToolsState, LanguageToolsStore } from './LanguageToolsState';
 import { createRefactoringActions } from './refactoringActions';
@@ -16,7 +18,7 @@ import { createRefactoringActions } from './refactoringActions';
 export function createLanguageToolsStore(
   dependencies: LanguageToolsDependencies,
 ): LanguageToolsStore {
-  const { system, feedback, openFiles } = dependencies;
+  const { system, feedback, openFiles, languageServer } = dependencies;
   const { showToast, reportError } = feedback.getState();
 
   return createStore<LanguageToolsState>()((set, get) => {
@@ -61,6 +63,12 @@ export function createLanguageToolsStore(
       },
 
       async showOutline() {
+        const activeFile = selectActiveFile(openFiles.getState());
+        // While it loads the project, the server answers every request with an empty result.
+        if (activeFile !== undefined && languageServer.getState().status !== 'ready') {
+          showPanel({ type: 'outline', entries: scanOutline(activeFile.path, activeFile.content) });
+          return;
+        }
         const entries = await runQuery('Cannot show the outline', (client, file, signal) =>
           requestOutline(client, file.path, signal),
         );

@@ -16,8 +16,8 @@ interface Peacrab {
   device: SimulatedDevice;
   /** Skips first-run setup, then runs `prepareApp` on the stores in Node, before the page opens. */
   prepareData: <Fixture>(prepareApp?: (app: AppRuntime) => Promise<Fixture>) => Promise<Fixture>;
-  /** Opens or relaunches the app, with the simulated soft keyboard. */
-  openApp: (path?: string) => Promise<void>;
+  /** Opens or relaunches the app, by default with the simulated soft keyboard. */
+  openApp: (path?: string, keyboard?: 'soft' | 'hardware') => Promise<void>;
 }
 
 /** Gives each test its own dev host and data directory, and fails it on an uncaught page error. */
@@ -48,9 +48,9 @@ export const test = baseTest.extend<{ peacrab: Peacrab }>({
         await app.dispose();
         return fixture;
       },
-      async openApp(path = '/') {
+      async openApp(path = '/', keyboard = 'soft') {
         const { origin, search } = new URL(host.url);
-        await page.goto(`${origin}${path}${search}&keyboard`);
+        await page.goto(`${origin}${path}${search}${keyboard === 'soft' ? '&keyboard' : ''}`);
       },
     });
 

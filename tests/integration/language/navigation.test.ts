@@ -1,3 +1,4 @@
+import { requestProjectSymbols } from '@/api/lsp/requests/structure';
 import { findMarks } from '@/lib/editor/decorations';
 import { type SharedLanguageSession, startSharedSession } from '@tests/support/languageSession';
 import { waitUntil } from '@tests/support/waitUntil';
@@ -124,6 +125,20 @@ test('outlines a file with its nesting', async () => {
     { name: 'x', kind: 'field', depth: 1 },
     { name: 'main', kind: 'function', depth: 0, location: { line: 1, column: 3 } },
   ]);
+});
+
+test("finds a project's methods by some of their letters", async () => {
+  const symbols = await requestProjectSymbols(
+    session.stores.languageServer.getState().client!,
+    'ara',
+  );
+
+  expect(
+    symbols
+      .filter(({ name }) => name === 'area')
+      .map(({ location }) => location.line)
+      .sort(),
+  ).toEqual([2, 6, 7]);
 });
 
 test('expands the selection one syntax node at a time', async () => {

@@ -1,6 +1,7 @@
 import * as lsp from 'vscode-languageserver-protocol';
 
 import type { SymbolKind } from '@/lib/language/symbolKind';
+import type { OutlineEntry, ProjectSymbol } from '@/lib/language/symbols';
 import type { FileLocation, TextRange } from '@/lib/model/position';
 
 import { decodeRange } from '../conversions';
@@ -19,16 +20,6 @@ const SYMBOL_KINDS: Partial<Record<lsp.SymbolKind, SymbolKind>> = {
   [lsp.SymbolKind.Module]: 'module',
   [lsp.SymbolKind.Object]: 'implementation',
 };
-
-export interface OutlineEntry {
-  name: string;
-  kind: SymbolKind;
-  /** The type or signature. */
-  detail: string | undefined;
-  /** 0 for a top-level item. */
-  depth: number;
-  location: FileLocation;
-}
 
 function flattenSymbols(
   symbols: readonly lsp.DocumentSymbol[],
@@ -56,6 +47,37 @@ export async function requestOutline(
   const symbols = await client.sendUserRequest(lsp.DocumentSymbolRequest.type, params, abortSignal);
   // The symbols form a tree, since `hierarchicalDocumentSymbolSupport` is announced.
   return flattenSymbols((symbols ?? []) as lsp.DocumentSymbol[], path, 0);
+}
+
+/** Resolves to the project's symbols that have the letters of `term`, at most the server's 128. */
+export async function requestProjectSymbols(
+  client: LanguageClient,
+  term: string,
+  abortSignal?: AbortSignal,
+): Promise<ProjectSymbol[]> {
+  // To rust-analyzer, `#` asks for every kind of symbol, and `*` for those of dependencies too.
+  const params = { query: `${term.replace(/[#*\s]/g, '')}#` };
+  const symbols = await client.sendUserRequest(
+    lsp.WorkspaceSymbolRequest.type,
+    params,
+    abortSignal,
+  );
+  return Promise.all(
+    ((symbols ?? []) as lsp.WorkspaceSymbol[]).map(
+      async ({ name, kind, containerName, location }) => {
+        // Each location has a range, since `resolveSupport` is not announced.
+        const { uri, range } = location as lsp.Location;
+        const path = client.decodeUri(uri);
+        const { startLine: line, startCol: column } = await client.decodeFileRange(path, range);
+        return {
+          name,
+          kind: SYMBOL_KINDS[kind] ?? 'variable',
+          containerName,
+          location: { path, line, column },
+        };
+      },
+    ),
+  );
 }
 
 /** Resolves to the ranges of the syntax nodes around `location`, innermost first. */

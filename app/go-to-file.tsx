@@ -1,1 +1,0 @@
-export { GoToFileScreen as default } from '@/components/search/GoToFileScreen';

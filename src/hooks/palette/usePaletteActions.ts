@@ -1,0 +1,54 @@
+import { useState } from 'react';
+
+import type { PaletteItem } from '@/lib/palette/paletteRows';
+import { selectActiveFile } from '@/stores/openFiles/selectors';
+
+import { useScreenScope } from '../commands/useScreenScope';
+import { showTab } from '../navigation';
+import { useApp } from '../useApp';
+
+export interface PaletteActions {
+  activateItem: (item: PaletteItem) => void;
+  dismissPalette: () => void;
+}
+
+/** Both actions close the palette, and give the code its soft keyboard back if that was open. */
+export function usePaletteActions(projectDirectory: string): PaletteActions {
+  const { softKeyboard, stores } = useApp();
+  const { closePalette, addRecentCommand } = stores.palette.getState();
+  const { runCommand } = stores.commands.getState();
+  const { openFile, openLocation } = stores.openFiles.getState();
+  const scope = useScreenScope();
+  const [wasTyping] = useState(() => scope === 'editor' && softKeyboard.isOpen());
+
+  async function openItem(item: Exclude<PaletteItem, { type: 'command' }>): Promise<string | null> {
+    if (item.type === 'symbol') return openLocation(item.symbol.location);
+    const path =
+      item.type === 'file'
+        ? `${projectDirectory}/${item.path}`
+        : selectActiveFile(stores.openFiles.getState())?.path;
+    if (path === undefined) return null;
+    return item.position ? openLocation({ path, ...item.position }) : openFile(path);
+  }
+
+  async function performItem(item: PaletteItem): Promise<void> {
+    if (item.type === 'command') {
+      addRecentCommand(item.command.id);
+      runCommand(item.command.id);
+    } else if ((await openItem(item)) !== null) {
+      stores.fileTree.getState().closeDrawer();
+      showTab('/editor');
+    }
+  }
+
+  function closeWithItem(item?: PaletteItem): void {
+    closePalette();
+    // Android hides the keyboard when the focused field unmounts, so all of this comes afterwards.
+    requestAnimationFrame(() => {
+      if (wasTyping) runCommand('focusCode');
+      if (item !== undefined) void performItem(item);
+    });
+  }
+
+  return { activateItem: closeWithItem, dismissPalette: () => closeWithItem() };
+}

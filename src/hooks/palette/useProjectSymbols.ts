@@ -1,0 +1,42 @@
+import { useEffect, useState } from 'react';
+
+import { requestProjectSymbols } from '@/api/lsp/requests/structure';
+import { describeError } from '@/lib/errors';
+import type { ProjectSymbol } from '@/lib/language/symbols';
+
+import { useAppStore } from '../useApp';
+
+export interface SymbolSearch {
+  /** Those of an earlier term stay until the server has answered. */
+  symbols: readonly ProjectSymbol[];
+  isSearching: boolean;
+  errorMessage?: string;
+}
+
+type SymbolAnswer = Omit<SymbolSearch, 'isSearching'> & { term?: string };
+
+/** Asks the language server for the symbols that match `term`, unless that is null. */
+export function useProjectSymbols(term: string | null): SymbolSearch {
+  const status = useAppStore('languageServer', (state) => state.status);
+  const client = useAppStore('languageServer', (state) => state.client);
+  const [answer, setAnswer] = useState<SymbolAnswer>({ symbols: [] });
+
+  useEffect(() => {
+    if (term === null || client === null || status !== 'ready') return undefined;
+    const abortController = new AbortController();
+    void requestProjectSymbols(client, term, abortController.signal)
+      .then(
+        (symbols) => ({ symbols }),
+        (error: unknown) => ({ symbols: [], errorMessage: describeError(error) }),
+      )
+      .then((outcome) => {
+        if (!abortController.signal.aborted) setAnswer({ ...outcome, term });
+      });
+    return () => abortController.abort();
+  }, [client, status, term]);
+
+  if (status !== 'ready' && status !== 'indexing') {
+    return { symbols: [], isSearching: false, errorMessage: 'Code intelligence is not running.' };
+  }
+  return { ...answer, isSearching: status === 'indexing' || answer.term !== term };
+}

@@ -1,0 +1,39 @@
+import { expect } from '@playwright/test';
+
+import { createTestProject } from '../support/testApp';
+import { tapAtCenter } from './support/editor';
+import { test } from './support/test';
+import { getCenter, performLongPress, tapControl } from './support/touch';
+
+const MAIN = 'fn main() {\n    let total = 1;\n    println!("{}", total + otal);\n}\n';
+
+test.use({ viewport: { width: 360, height: 640 } });
+
+test.beforeEach(async ({ peacrab }) => {
+  await peacrab.prepareData((app) => createTestProject(app, 'hello', { 'src/main.rs': MAIN }));
+  await peacrab.openApp('/editor');
+});
+
+test('one tap leads to the next error, ready to type', async ({ page }) => {
+  await tapControl(page, 'Next error');
+
+  await expect(page.getByLabel('Code input')).toBeFocused();
+  await page.keyboard.type('t');
+  await expect(page.getByLabel('Code input')).toHaveValue(/total \+ total/);
+});
+
+test('the arrows and the ten commonest symbols need no scrolling', async ({ page }) => {
+  await tapAtCenter(page, page.getByLabel('Code editor'));
+
+  const arrows = ['Left', 'Right', 'Up', 'Down'].map((direction) => `${direction} arrow`);
+  for (const name of [...arrows, ...'( _ ; :: { : < > = &'.split(' ')]) {
+    await expect(page.getByRole('button', { name, exact: true })).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test("a long press shows a button's label and does not press it", async ({ page }) => {
+  await performLongPress(page, await getCenter(page.getByLabel('More commands')));
+
+  await expect(page.getByRole('tooltip')).toHaveText('More commands');
+  await expect(page.getByRole('menu')).toBeHidden();
+});
