@@ -42,13 +42,27 @@ async function foldAndUnfold(page: Page) {
   }
 }
 
-test('folding keeps both panes with their scroll positions, cursor and focus', async ({ page }) => {
+/** The left pane shows line 100, and the right one has the cursor at the end of line 3. */
+async function splitMainFile(page: Page) {
   await tapControl(page, 'Split editor');
   await getPane(page, 0).hover();
   await page.mouse.wheel(0, 2_200);
   await expect(getPane(page, 0).getByText('// line 100')).toBeInViewport();
   await tapAtCenter(page, getPane(page, 1).getByText('// line 3', { exact: true }));
   await page.keyboard.press('End');
+}
+
+test('a pane stays on its text when the other adds lines above it', async ({ page }) => {
+  await splitMainFile(page);
+
+  await page.keyboard.insertText('\n'.repeat(50));
+
+  await expect(getPane(page, 0).getByText('151', { exact: true })).toBeInViewport();
+  await expect(getPane(page, 0).getByText('// line 100')).toBeInViewport();
+});
+
+test('folding keeps both panes with their scroll positions, cursor and focus', async ({ page }) => {
+  await splitMainFile(page);
 
   await foldAndUnfold(page);
   await page.keyboard.insertText(' typed');
