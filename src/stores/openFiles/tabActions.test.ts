@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { findMarks, setMarks } from '@/lib/editor/decorations';
+import { addFolds, findFolds } from '@/lib/editor/folding/folds';
 import { getScrollSnapshot, setScrollSnapshot } from '@/lib/editor/scrollSnapshot';
 import { listTabs } from '@/lib/tabs/TabLayout';
 import storedTabs from '@tests/fixtures/stored-data/v2/editorTabs.json';
@@ -72,6 +73,18 @@ describe('two views of one file', () => {
 
     expect(getScrollSnapshot(leftView.getState())?.topOffset).toBe(9);
     expect(getScrollSnapshot(rightView.getState())).toBeUndefined();
+  });
+
+  test('keep a fold of one on its text when the other edits', async () => {
+    const { leftView, rightView } = await splitMainFile();
+    const fold = { from: 3, to: 7, placeholder: '…' };
+    leftView.dispatchTransaction(addFolds(leftView.getState(), [fold]));
+
+    rightView.dispatchTransaction({ changes: { from: 0, insert: 'zero\n' } });
+
+    const range = { from: 0, to: 12 };
+    expect(findFolds(leftView.getState(), range)).toMatchObject([{ from: 8, to: 12 }]);
+    expect(findFolds(rightView.getState(), range)).toEqual([]);
   });
 
   test('share marks', async () => {
