@@ -6,6 +6,7 @@ import { fetchCrates } from './dependencies';
 import { type FakePackage, formatStatus, readFakePackage } from './fakePackage';
 // Recorded from cargo 1.95 with --message-format=json-diagnostic-rendered-ansi.
 import recordedMessages from './recordings/messages.json';
+import { replayMirDump } from './replayMirDump';
 
 /** The one error that the fake detects. `recordedMessages.mismatchedTypes` reports it. */
 const TYPE_ERROR_PATTERN = /(?<=: i32 = )"[^"]*"/;
@@ -82,6 +83,7 @@ export function replayBuild(context: FakeProgramContext): void {
     if (!isJsonFormat) writeStderr(typeError.message.rendered);
     throw new Error(`could not compile \`${name}\` due to 1 previous error`);
   }
+  replayMirDump(context, () => readSource(context, `${cwd}/src/main.rs`));
   writeMessages(writeArtifact(context, name), recordedMessages.buildSucceeded);
   writeStderr(
     formatStatus('Finished', '`dev` profile [unoptimized + debuginfo] target(s) in 0.25s'),

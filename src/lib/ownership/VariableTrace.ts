@@ -1,0 +1,148 @@
+import { union } from 'es-toolkit';
+
+import type { FlowGraph, FlowNode, Variable } from './FlowGraph';
+import { type Access, doPlacesOverlap, isWithinPlace } from './mir';
+
+export interface VariableAccess extends Access {
+  node: FlowNode;
+}
+
+/** What holds on at least one path to a statement. */
+export interface Facts {
+  mayHaveValue: boolean;
+  mayBeUninitialized: boolean;
+  /** The moves out of the variable or its parts that no assignment has made up for. */
+  moves: VariableAccess[];
+  /** The borrows of the variable or its parts whose reference is still needed. */
+  borrows: VariableAccess[];
+}
+
+export type ValueState =
+  'uninitialized' | 'maybeUninitialized' | 'moved' | 'maybeMoved' | 'partlyMoved' | 'live';
+
+export interface VariableTrace {
+  graph: FlowGraph;
+  variable: Variable;
+  /** True for a parameter, and for what a closure has captured. */
+  hasValueOnEntry: boolean;
+  accesses: VariableAccess[];
+  /** Returns the facts before `node` runs. */
+  getFacts: (node: FlowNode) => Facts;
+}
+
+const OUT_OF_SCOPE: Facts = {
+  mayHaveValue: false,
+  mayBeUninitialized: false,
+  moves: [],
+  borrows: [],
+};
+
+export function mergeFacts(factsList: readonly Facts[]): Facts {
+  return factsList.reduce(
+    (merged, facts) => ({
+      mayHaveValue: merged.mayHaveValue || facts.mayHaveValue,
+      mayBeUninitialized: merged.mayBeUninitialized || facts.mayBeUninitialized,
+      moves: union(merged.moves, facts.moves),
+      borrows: union(merged.borrows, facts.borrows),
+    }),
+    OUT_OF_SCOPE,
+  );
+}
+
+function countFacts({ mayHaveValue, mayBeUninitialized, moves, borrows }: Facts): number {
+  return Number(mayHaveValue) + Number(mayBeUninitialized) + moves.length + borrows.length;
+}
+
+/** False for an access to a field, an element, or what the variable points to. */
+export function isWholeAccess({ place }: Access, variable: Variable): boolean {
+  return isWithinPlace(variable.place, place);
+}
+
+function applyAccess(facts: Facts, access: VariableAccess, variable: Variable): Facts {
+  const isWhole = isWholeAccess(access, variable);
+  // What was borrowed through a reference no longer concerns a variable that loses that reference.
+  // Any other borrow that is live here is an error, and stays so that the overlap can be shown.
+  const remainingBorrows = facts.borrows.filter(
+    ({ place }) =>
+      !place.isIndirect ||
+      !isWithinPlace(place, access.place) ||
+      !place.projections.includes('*', access.place.projections.length),
+  );
+  switch (access.kind) {
+    case 'storageLive':
+      return { ...OUT_OF_SCOPE, mayBeUninitialized: true };
+    case 'storageDead':
+      return { ...OUT_OF_SCOPE, borrows: remainingBorrows };
+    case 'assign':
+      return {
+        mayHaveValue: facts.mayHaveValue || isWhole,
+        mayBeUninitialized: facts.mayBeUninitialized && !isWhole,
+        moves: facts.moves.filter(({ place }) => !isWithinPlace(place, access.place)),
+        borrows: remainingBorrows,
+      };
+    case 'move':
+      // rustc rejects a move out of a reference or an index, and goes on as if it had not happened.
+      if (access.place.isIndirect || access.place.projections.includes('[]')) return facts;
+      return {
+        ...facts,
+        mayHaveValue: facts.mayHaveValue && !isWhole,
+        moves: union(facts.moves, [access]),
+      };
+    case 'borrow':
+    case 'mutableBorrow':
+      return { ...facts, borrows: union(facts.borrows, [access]) };
+    default:
+      return facts;
+  }
+}
+
+function isBorrowLive({ body }: FlowGraph, borrow: VariableAccess, { index }: FlowNode): boolean {
+  const liveRanges = body.loansByStatementIndex.get(borrow.node.index)?.liveRanges ?? [];
+  return liveRanges.some(([firstIndex, lastIndex]) => firstIndex <= index && index <= lastIndex);
+}
+
+/** Repeats the borrow checker's forward dataflow for one variable, over the regions it inferred. */
+export function traceVariable(graph: FlowGraph, variable: Variable): VariableTrace {
+  const accessesByNode = new Map(
+    graph.nodes.map((node) => [
+      node,
+      node.accesses
+        .filter(({ place }) => doPlacesOverlap(place, variable.place))
+        .map((access) => ({ ...access, node })),
+    ]),
+  );
+  const hasValueOnEntry = variable.place.localIndex <= graph.body.parameterCount;
+  const entryFacts = { ...OUT_OF_SCOPE, mayHaveValue: hasValueOnEntry };
+  const factsByNode = new Map(graph.nodes.slice(0, 1).map((node) => [node, entryFacts]));
+  const getFacts = (node: FlowNode): Facts => factsByNode.get(node) ?? OUT_OF_SCOPE;
+
+  const worklist = new Set(factsByNode.keys());
+  for (const node of worklist) {
+    worklist.delete(node);
+    const exitFacts = (accessesByNode.get(node) ?? []).reduce(
+      (facts, access) => applyAccess(facts, access, variable),
+      getFacts(node),
+    );
+    for (const successor of node.successors) {
+      const borrows = exitFacts.borrows.filter((borrow) => isBorrowLive(graph, borrow, successor));
+      const oldFacts = getFacts(successor);
+      const newFacts = mergeFacts([oldFacts, { ...exitFacts, borrows }]);
+      if (factsByNode.has(successor) && countFacts(newFacts) === countFacts(oldFacts)) continue;
+      factsByNode.set(successor, newFacts);
+      worklist.add(successor);
+    }
+  }
+  const accesses = [...accessesByNode.values()].flat();
+  return { graph, variable, hasValueOnEntry, accesses, getFacts };
+}
+
+/** Returns null where the variable is not in scope. */
+export function getValueState(facts: Facts, variable: Variable): ValueState | null {
+  const { mayHaveValue, mayBeUninitialized, moves } = facts;
+  if (moves.some((move) => isWholeAccess(move, variable))) {
+    return mayHaveValue ? 'maybeMoved' : 'moved';
+  }
+  if (mayBeUninitialized) return mayHaveValue ? 'maybeUninitialized' : 'uninitialized';
+  if (moves.length > 0) return 'partlyMoved';
+  return mayHaveValue ? 'live' : null;
+}

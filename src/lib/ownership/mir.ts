@@ -1,0 +1,97 @@
+/** The part of rustc's mid-level IR that decides ownership. The names are rustc's. */
+
+/** The dump does not have the format that the parser knows, so nothing in it can be trusted. */
+export class MirFormatError extends Error {}
+
+/** Lines and columns count from 1, and columns count code points. */
+export interface MirSpan {
+  fileName: string;
+  startLine: number;
+  startColumn: number;
+  endLine: number;
+  endColumn: number;
+}
+
+/** rustc's term for a memory location: a local, or a path into one. */
+export interface Place {
+  localIndex: number;
+  /** From the local outwards: `*`, `.0`, `as Some`, `[]` or `[0 of 2]`. */
+  projections: string[];
+  /** True when the path goes through a reference or a raw pointer, and so leaves what the local owns. */
+  isIndirect: boolean;
+  /** Empty when the dump does not tell. */
+  type: string;
+}
+
+export type AccessKind =
+  | 'assign'
+  | 'borrow'
+  | 'copy'
+  | 'drop'
+  | 'move'
+  | 'mutableBorrow'
+  | 'read'
+  | 'storageDead'
+  | 'storageLive';
+
+export interface Access {
+  kind: AccessKind;
+  place: Place;
+}
+
+/** A statement or a terminator. */
+export interface Statement {
+  /** Without string and character literals. */
+  code: string;
+  span: MirSpan | null;
+  /** In the order of execution. */
+  accesses: Access[];
+  /** Without the edges of a panic, or of a future that is dropped. */
+  successorIndexes: number[];
+}
+
+interface OutlivesEdge {
+  shorterRegion: string;
+  /** The statement behind the constraint, if that assigns to a variable. */
+  assignmentIndex: number | null;
+}
+
+export interface Loan {
+  region: string;
+  /** The statements in the region, as inclusive ranges of indexes. */
+  liveRanges: [number, number][];
+}
+
+export interface MirVariable {
+  name: string;
+  /** Has projections for a variable that a closure has captured. */
+  place: Place;
+  span: MirSpan | null;
+}
+
+/** A function, a closure or an async block. */
+export interface MirBody {
+  /** Such as `main::{closure#0}`. */
+  name: string;
+  /** Local 0 is the return value, and the parameters follow it. */
+  parameterCount: number;
+  variables: MirVariable[];
+  /** Those of all basic blocks. Execution starts at the first. */
+  statements: Statement[];
+  loansByStatementIndex: Map<number, Loan>;
+  edgesByRegion: Map<string, OutlivesEdge[]>;
+  /** Equal for statements from one macro call. Known for those that have a region constraint. */
+  expansionIdsByStatementIndex: Map<number, string>;
+}
+
+/** True when `place` is `ancestor`, or is reached through it. */
+export function isWithinPlace(place: Place, ancestor: Place): boolean {
+  return (
+    place.localIndex === ancestor.localIndex &&
+    ancestor.projections.every((projection, index) => projection === place.projections[index])
+  );
+}
+
+export function doPlacesOverlap(first: Place, second: Place): boolean {
+  return isWithinPlace(first, second) || isWithinPlace(second, first);
+}

@@ -1,0 +1,117 @@
+import { type Access, type AccessKind, MirFormatError, type Place } from './mir';
+
+/** By the text that precedes the place. A fake borrow only keeps a match guard from changing it. */
+const KINDS_BY_PREFIX: Record<string, AccessKind> = {
+  'move ': 'move',
+  'copy ': 'copy',
+  '&': 'borrow',
+  '&mut ': 'mutableBorrow',
+  '&fake ': 'read',
+  '&fake shallow ': 'read',
+  '&raw const ': 'read',
+  '&raw const (fake) ': 'read',
+  '&raw mut ': 'read',
+  'discriminant(': 'read',
+  'PlaceMention(': 'read',
+  'drop(': 'drop',
+  'StorageLive(': 'storageLive',
+  'StorageDead(': 'storageDead',
+};
+
+/** These name a place, but neither use nor change its value. */
+const ANNOTATION_PATTERN = /^(FakeRead|AscribeUserType|BackwardIncompatibleDropHint)\(/;
+
+const POINTER_TYPE_PATTERN = /^(?:&(?:'\S+ )?(?:mut )?|\*(?:const|mut) )(.*)$/;
+const BOX_TYPE_PATTERN = /^(?:(?:std|alloc)::boxed::)?Box<(.*)>$/;
+const ARRAY_TYPE_PATTERN = /^\[(.*?)(?:; [^;\]]+)?\]$/;
+
+interface ParsedPlace {
+  place: Place;
+  startIndex: number;
+  endIndex: number;
+}
+
+function findClosingParenthesis(code: string, startIndex: number): number {
+  let depth = 0;
+  for (let index = startIndex; index < code.length; index++) {
+    if (code[index] === '(') depth++;
+    if (code[index] === ')' && depth-- === 0) return index;
+  }
+  throw new MirFormatError(`Unclosed parenthesis in MIR: code=${code}`);
+}
+
+function projectPlace(place: Place, projection: string, type = ''): Place {
+  return { ...place, projections: [...place.projections, projection], type };
+}
+
+function dereferencePlace(place: Place): Place {
+  const boxedType = BOX_TYPE_PATTERN.exec(place.type)?.[1];
+  if (boxedType !== undefined) return projectPlace(place, '*', boxedType);
+  const targetType = POINTER_TYPE_PATTERN.exec(place.type)?.[1];
+  return { ...projectPlace(place, '*', targetType), isIndirect: true };
+}
+
+/** Parses one of `BASE[…]`, `(*BASE)`, `(BASE as Variant)` and `(BASE.0: Type)` around `base`. */
+function parseProjection(code: string, base: ParsedPlace): ParsedPlace | null {
+  const { place, startIndex, endIndex } = base;
+  const suffix = code.slice(endIndex);
+  const subscript = /^\[[^\]]*\]/.exec(suffix)?.[0];
+  if (subscript !== undefined) {
+    const projection = subscript.startsWith('[_') ? '[]' : subscript;
+    const element = projectPlace(place, projection, ARRAY_TYPE_PATTERN.exec(place.type)?.[1]);
+    return { place: element, startIndex, endIndex: endIndex + subscript.length };
+  }
+  if (code.endsWith('(*', startIndex) && suffix.startsWith(')')) {
+    return { place: dereferencePlace(place), startIndex: startIndex - 2, endIndex: endIndex + 1 };
+  }
+  if (!code.endsWith('(', startIndex) || !/^(\.\d+: | as )/.test(suffix)) return null;
+
+  const closingIndex = findClosingParenthesis(code, endIndex);
+  const [projection = '', ...typeParts] = code.slice(endIndex, closingIndex).trim().split(': ');
+  return {
+    place: projectPlace(place, projection, typeParts.join(': ')),
+    startIndex: startIndex - 1,
+    endIndex: closingIndex + 1,
+  };
+}
+
+/** Parses each place in `code`, from its local outwards. */
+export function parsePlaces(code: string, localTypes: ReadonlyMap<number, string>): ParsedPlace[] {
+  const places: ParsedPlace[] = [];
+  for (const match of code.matchAll(/(?<![\w:/])_(\d+)\b/g)) {
+    if (match.index < (places.at(-1)?.endIndex ?? 0)) continue;
+    const localIndex = Number(match[1]);
+    const type = localTypes.get(localIndex);
+    if (type === undefined) throw new MirFormatError(`Undeclared local in MIR: code=${code}`);
+    let parsed: ParsedPlace = {
+      place: { localIndex, projections: [], isIndirect: false, type },
+      startIndex: match.index,
+      endIndex: match.index + match[0].length,
+    };
+    for (let outer = parseProjection(code, parsed); outer; outer = parseProjection(code, parsed)) {
+      parsed = outer;
+    }
+    places.push(parsed);
+  }
+  return places;
+}
+
+/** Throws for a place whose use is unknown, since that use could move or borrow it. */
+export function parseAccesses(code: string, localTypes: ReadonlyMap<number, string>): Access[] {
+  if (ANNOTATION_PATTERN.test(code)) return [];
+  const operands: Access[] = [];
+  const destinations: Access[] = [];
+  for (const { place, startIndex, endIndex } of parsePlaces(code, localTypes)) {
+    const kind = Object.entries(KINDS_BY_PREFIX).find(([prefix]) =>
+      code.endsWith(prefix, startIndex),
+    )?.[1];
+    if (kind !== undefined) {
+      operands.push({ kind, place });
+    } else if (startIndex === 0 && code.startsWith(' = ', endIndex)) {
+      destinations.push({ kind: 'assign', place });
+    } else {
+      throw new MirFormatError(`Unknown use of a local in MIR: code=${code}`);
+    }
+  }
+  return [...operands, ...destinations];
+}

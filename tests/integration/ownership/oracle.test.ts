@@ -1,0 +1,4 @@
+import { defineOracleTests } from '../../support/ownership/defineOracleTests';
+import { createTestHostServices } from '../../support/testServices';
+
+defineOracleTests(createTestHostServices);
