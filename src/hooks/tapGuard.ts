@@ -25,3 +25,12 @@ export function isRepeatedTapGesture(touch: { absoluteX: number; absoluteY: numb
   const timestamp = performance.now();
   return tapGuard.isRepeatedTap({ x: touch.absoluteX, y: touch.absoluteY, timestamp });
 }
+
+/** Records a tap gesture that acted as the control `controlId`, so that its repeat is recognized. */
+export function recordTapGesture(
+  touch: { absoluteX: number; absoluteY: number },
+  controlId: string,
+): void {
+  const tap = { x: touch.absoluteX, y: touch.absoluteY, timestamp: performance.now() };
+  tapGuard.acceptTap({ ...tap, controlId, isRepeatable: false });
+}

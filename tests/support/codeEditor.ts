@@ -24,13 +24,14 @@ function touchCode(gestureId: string, { stores }: App, line: number, column: num
   const gutterWidth = getGutterWidth(content.lines, METRICS);
   const textWidth = Dimensions.get('window').width - gutterWidth;
   const wrapOptions = { tabWidth, columnCount: getWrapColumnCount(textWidth, METRICS, softWrap) };
-  const { left, top: y } = getCursorRectangle(
+  const { left, top } = getCursorRectangle(
     editorState,
     { head: getOffsetAtPosition(content, { line, column }), assoc: 1 },
     { metrics: METRICS, gutterWidth, wrapOptions, isWrapped: softWrap },
   );
   // Inside the character's cell, and nearer to its start than to its end.
   const x = left + METRICS.cellWidth / 4;
+  const y = top + METRICS.rowHeight / 2;
   const event = { state: State.ACTIVE, x, y, absoluteX: x, absoluteY: y };
   act(() => fireGestureHandler(getByGestureTestId(gestureId), [event]));
 }

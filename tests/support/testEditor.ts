@@ -1,6 +1,7 @@
 import { createKeyboardSession } from '@/api/keyboard/KeyboardSession';
 import { TEXT_COMMANDS } from '@/lib/editor/commands/commandTable';
 import type { Clipboard } from '@/lib/editor/commands/EditorCommand';
+import { FOLD_COMMANDS } from '@/lib/editor/folding/foldCommands';
 import type { EditorGeometry } from '@/lib/editor/layout/editorGeometry';
 import type { KeyboardInputEvent } from '@/services/KeyboardInput';
 import { createEditorActions } from '@/stores/editor/EditorActions';
@@ -54,6 +55,7 @@ export async function openTestEditor(markedText: string) {
     commands,
   });
   commands.getState().registerCommands('text', TEXT_COMMANDS.map(actions.bindCommand));
+  commands.getState().registerCommands('folding', FOLD_COMMANDS.map(actions.bindCommand));
   const deliverEvent = (event: KeyboardInputEvent) =>
     session.handleInput({ ...editor, ...actions }, event);
   let delayedEvents: KeyboardInputEvent[] | null = null;
@@ -66,6 +68,7 @@ export async function openTestEditor(markedText: string) {
   editor.onTransaction(session.handleTransaction);
 
   return {
+    stores: app.stores,
     editor,
     actions,
     viewStore,

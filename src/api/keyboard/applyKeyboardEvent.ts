@@ -35,6 +35,8 @@ function applyEdit(target: KeyboardTarget, edit: KeyboardEdit): void {
   } else if (key !== undefined && !isComposingLastCharacter(edit)) {
     const changesMoreThanKey = word !== '' || deletedBeforeLength + deletedAfterLength > 0;
     if (changesMoreThanKey) target.dispatchTransaction(replaceRange('input.type', range, word));
+    // Replacing folded text has only opened its folds, and the key must not replace it instead.
+    if (changesMoreThanKey && range.from < range.to && target.getState().doc === state.doc) return;
     if (key === '\n') target.pressKey('Enter');
     else target.typeText(key);
   } else if (/[\r\n]/.test(insertedText)) {

@@ -6,6 +6,7 @@ import { useIsEditorFocused } from '@/hooks/editor/useEditor';
 import { CodeViewport } from './CodeViewport';
 import { FloatingLayer } from './FloatingLayer';
 import { StickyScopes } from './StickyScopes';
+import { ViewCommands } from './ViewCommands';
 
 /** The code of one pane. Its keys come from the `CodeInput` that the panes share. */
 export function CodeEditor(): ReactNode {
@@ -15,6 +16,7 @@ export function CodeEditor(): ReactNode {
       <CodeViewport />
       <StickyScopes />
       {isFocused && <FloatingLayer />}
+      {isFocused && <ViewCommands />}
     </View>
   );
 }

@@ -34,7 +34,12 @@ export function CodeRow({ rowIndex }: { rowIndex: number }): ReactNode {
   });
   return (
     <>
-      <Gutter lineNumber={row.lineNumber} markers={row.gutterMarkers} geometry={geometry} />
+      <Gutter
+        lineNumber={row.lineNumber}
+        foldState={row.foldState}
+        markers={row.gutterMarkers}
+        geometry={geometry}
+      />
       <View style={{ marginLeft: gutterWidth }}>
         {row.marks.map((mark, index) => (
           <RowMark key={index} mark={mark} row={row} geometry={geometry} />

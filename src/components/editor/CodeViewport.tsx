@@ -13,6 +13,7 @@ import { CodeGestures } from './CodeGestures';
 import { CodeOverlay } from './CodeOverlay';
 import { CodeRow } from './CodeRow';
 import { CodeUnderlay } from './CodeUnderlay';
+import { ScrollTrack } from './ScrollTrack';
 
 const UNDERLAY = <CodeUnderlay />;
 const OVERLAY = <CodeOverlay />;
@@ -25,6 +26,7 @@ function renderRow(rowIndex: number): ReactNode {
 export const CodeViewport = memo(function CodeViewport(): ReactNode {
   const { geometry } = useEditorContext();
   const viewportWidth = useEditorView(({ viewport }) => viewport.width);
+  const extraPadding = useEditorView((state) => state.extraPadding);
   const rowCount = useEditorState((state) => getDisplayMap(state, geometry.wrapOptions).rowCount);
   const contentWidth = useEditorState((state) => getContentWidth(state, geometry, viewportWidth));
 
@@ -44,37 +46,40 @@ export const CodeViewport = memo(function CodeViewport(): ReactNode {
   );
 
   return (
-    <CodeGestures
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A screen that is hidden behind another can have no size.
-        if (layout.width > 0) controller.handleResize(layout.width, layout.height);
-      }}
-    >
-      <ScrollView
-        ref={scrollViewRef}
-        horizontal
-        scrollEnabled={!geometry.isWrapped}
-        keyboardShouldPersistTaps="always"
-        scrollEventThrottle={16}
-        onScrollBeginDrag={horizontalScroll.cancelScroll}
-        onScroll={({ nativeEvent: { contentOffset } }) => {
-          horizontalScroll.recordScrollOffset(contentOffset.x);
-          controller.handleScroll({ left: contentOffset.x });
+    <>
+      <CodeGestures
+        onLayout={({ nativeEvent: { layout } }) => {
+          // A screen that is hidden behind another can have no size.
+          if (layout.width > 0) controller.handleResize(layout.width, layout.height);
         }}
       >
-        <View style={{ width: contentWidth }}>
-          <GridList
-            ref={listRef}
-            rowCount={rowCount}
-            metrics={geometry.metrics}
-            renderRow={renderRow}
-            underlay={UNDERLAY}
-            overlay={OVERLAY}
-            paddingBottom={BOTTOM_PADDING}
-            onScroll={(top) => controller.handleScroll({ top })}
-          />
-        </View>
-      </ScrollView>
-    </CodeGestures>
+        <ScrollView
+          ref={scrollViewRef}
+          horizontal
+          scrollEnabled={!geometry.isWrapped}
+          keyboardShouldPersistTaps="always"
+          scrollEventThrottle={16}
+          onScrollBeginDrag={horizontalScroll.cancelScroll}
+          onScroll={({ nativeEvent: { contentOffset } }) => {
+            horizontalScroll.recordScrollOffset(contentOffset.x);
+            controller.handleScroll({ left: contentOffset.x });
+          }}
+        >
+          <View style={{ width: contentWidth }}>
+            <GridList
+              ref={listRef}
+              rowCount={rowCount}
+              metrics={geometry.metrics}
+              renderRow={renderRow}
+              underlay={UNDERLAY}
+              overlay={OVERLAY}
+              paddingBottom={BOTTOM_PADDING + extraPadding}
+              onScroll={(top) => controller.handleScroll({ top })}
+            />
+          </View>
+        </ScrollView>
+      </CodeGestures>
+      <ScrollTrack onDrag={controller.dragTo} />
+    </>
   );
 });

@@ -1,23 +1,28 @@
+import arrowDownLine from '@iconify-icons/ri/arrow-down-s-line';
+import arrowRightLine from '@iconify-icons/ri/arrow-right-s-line';
 import type { ReactNode } from 'react';
 import { Text, View } from 'react-native';
 
 import { GRID_TEXT_STYLE } from '@/components/grid/gridTextStyle';
+import { Icon } from '@/components/ui/Icon';
 import { useTheme } from '@/hooks/useTheme';
-import type { GutterMarker, MarkSeverity } from '@/lib/editor/decorations';
+import { type GutterMarker, MARK_SEVERITIES } from '@/lib/editor/decorations';
+import type { CodeRowData } from '@/lib/editor/layout/codeRow';
 import {
   type EditorGeometry,
   GUTTER_GAP_WIDTH,
   LINE_NUMBER_SCALE,
 } from '@/lib/editor/layout/editorGeometry';
 
-interface GutterProps {
-  lineNumber: number | null;
+interface GutterProps extends Pick<CodeRowData, 'lineNumber' | 'foldState'> {
   markers: readonly GutterMarker[];
   geometry: EditorGeometry;
 }
 
-/** Most severe first. */
-const SEVERITIES: MarkSeverity[] = ['error', 'warning', 'info'];
+const FOLD_ARROWS = {
+  folded: <Icon icon={arrowRightLine} size={16} tone="accent" />,
+  unfolded: <Icon icon={arrowDownLine} size={14} />,
+};
 
 const CHANGE_BAR_CLASSES: Partial<Record<GutterMarker['kind'], string>> = {
   added: 'absolute inset-y-0 w-[3px] bg-success',
@@ -25,15 +30,15 @@ const CHANGE_BAR_CLASSES: Partial<Record<GutterMarker['kind'], string>> = {
   deleted: 'absolute top-0 h-[3px] w-2 bg-error',
 };
 /** From the end of the line number to the change bar. */
-const CHANGE_BAR_MARGIN = 4;
+const CHANGE_BAR_MARGIN = 2;
 
-/** The line number of one row, with its problem dot and change bar. */
-export function Gutter({ lineNumber, markers, geometry }: GutterProps): ReactNode {
+/** The line number of one row, with its problem dot, change bar and fold arrow. */
+export function Gutter({ lineNumber, foldState, markers, geometry }: GutterProps): ReactNode {
   const { colors, syntax } = useTheme();
   const { fontSize, rowHeight } = geometry.metrics;
   const numberEnd = geometry.gutterWidth - GUTTER_GAP_WIDTH;
   const isFirstRow = lineNumber !== null;
-  const severity = SEVERITIES.find((kind) => markers.some((marker) => marker.kind === kind));
+  const severity = MARK_SEVERITIES.find((kind) => markers.some((marker) => marker.kind === kind));
   const change = markers.find(
     ({ kind }) => kind in CHANGE_BAR_CLASSES && (isFirstRow || kind !== 'deleted'),
   );
@@ -62,9 +67,18 @@ export function Gutter({ lineNumber, markers, geometry }: GutterProps): ReactNod
           accessible
           role="img"
           aria-label={markers.find(({ kind }) => kind === severity)?.label}
-          className="absolute left-1.5 -mt-1 size-2 rounded-full"
+          className="absolute left-1 -mt-1 size-2 rounded-full"
           style={{ top: rowHeight / 2, backgroundColor: colors[severity] }}
         />
+      )}
+      {foldState !== null && (
+        <View
+          testID={`${foldState}-arrow`}
+          className="absolute justify-center"
+          style={{ left: numberEnd + CHANGE_BAR_MARGIN, height: rowHeight }}
+        >
+          {FOLD_ARROWS[foldState]}
+        </View>
       )}
       {change !== undefined && (
         <View

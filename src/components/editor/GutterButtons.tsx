@@ -10,6 +10,7 @@ import { useEditorState } from '@/hooks/editor/useEditorState';
 import { playHaptic } from '@/hooks/haptics';
 import { findGutterMarkers } from '@/lib/editor/decorations';
 import { isOffsetHidden } from '@/lib/editor/folding/folds';
+import { FOLD_ARROW_GUTTER_WIDTH } from '@/lib/editor/folding/foldTargets';
 import { type DisplayRow, getDisplayMap } from '@/lib/editor/layout/DisplayMap';
 import { getPositionAtPoint } from '@/lib/grid/geometry';
 
@@ -39,7 +40,7 @@ function RunButtons(): ReactNode {
       key={index}
       role="button"
       aria-label={label}
-      className="absolute inset-x-0 h-11 justify-center rounded-lg pl-0.5 active:bg-muted/50"
+      className="absolute inset-x-0 h-11 justify-center rounded-lg active:bg-muted/50"
       style={{ top: (row + 0.5) * metrics.rowHeight - BUTTON_HEIGHT / 2 }}
       onPress={() => {
         playHaptic('medium');
@@ -71,6 +72,12 @@ export function GutterButtons(): ReactNode {
         onResponderRelease={({ nativeEvent }) => selectRowStart(nativeEvent.locationY)}
       />
       <RunButtons />
+      {/* Keeps a tap on a fold arrow, which the tap gesture handles, from the views under it. */}
+      <View
+        collapsable={false}
+        className="absolute inset-y-0 right-0"
+        style={{ width: FOLD_ARROW_GUTTER_WIDTH }}
+      />
     </View>
   );
 }

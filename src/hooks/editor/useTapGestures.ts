@@ -2,6 +2,7 @@ import { EditorSelection, type SelectionRange } from '@codemirror/state';
 import { useMemo } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 
+import { FOLD_ARROW_GUTTER_WIDTH, toggleFoldAtPoint } from '@/lib/editor/folding/foldTargets';
 import { getDisplayMap } from '@/lib/editor/layout/DisplayMap';
 import { getLongPressRange } from '@/lib/editor/longPress';
 import { recordPressedOffset } from '@/lib/editor/pressedOffset';
@@ -9,7 +10,8 @@ import { getPositionAtPoint, type GridPosition, type Point } from '@/lib/grid/ge
 import { createTapCounter } from '@/lib/grid/tapCounter';
 
 import { playHaptic } from '../haptics';
-import { isRepeatedTapGesture } from '../tapGuard';
+import { isRepeatedTapGesture, recordTapGesture } from '../tapGuard';
+import { useApp } from '../useApp';
 import { type EditorContextValue, useEditorContext, useEditorView } from './editorContext';
 
 interface Touch extends Point {
@@ -23,13 +25,17 @@ const MAX_TAP_DISTANCE = 12;
 function createTapGestures(
   { editor, geometry, viewStore }: EditorContextValue,
   excludedWidth: number,
+  isKeyboardOpen: () => boolean,
 ): ComposedGesture {
   const countTap = createTapCounter();
 
-  function getPositionAtTouch({ x, y }: Touch): GridPosition {
+  function getTextPoint({ x, y }: Touch): Point {
     const { viewport } = viewStore.getState();
-    const point = { x: x + viewport.left - geometry.gutterWidth, y: y + viewport.top };
-    return getPositionAtPoint(point, geometry.metrics);
+    return { x: x + viewport.left - geometry.gutterWidth, y: y + viewport.top };
+  }
+
+  function getPositionAtTouch(touch: Touch): GridPosition {
+    return getPositionAtPoint(getTextPoint(touch), geometry.metrics);
   }
 
   function getCursorAtTouch(touch: Touch): SelectionRange {
@@ -44,8 +50,7 @@ function createTapGestures(
     });
   }
 
-  function handleTap(touch: Touch): void {
-    if (isRepeatedTapGesture(touch)) return;
+  function selectAtTouch(touch: Touch): void {
     const state = editor.getState();
     // Later taps start from the selection: the first may have opened the keyboard and moved the text.
     const { from } = state.selection.main;
@@ -55,6 +60,23 @@ function createTapGestures(
     else if (tapCount === 2) selectRange(state.wordAt(from) ?? state.selection.main);
     else selectRange(EditorSelection.range(line.from, line.to));
     if (!state.readOnly) editor.showKeyboard();
+  }
+
+  function handleTap(touch: Touch): void {
+    if (isRepeatedTapGesture(touch)) return;
+    const spec = toggleFoldAtPoint(
+      editor.getState(),
+      getTextPoint(touch),
+      geometry,
+      isKeyboardOpen(),
+    );
+    if (spec === null) {
+      selectAtTouch(touch);
+      return;
+    }
+    editor.dispatchTransaction(spec);
+    recordTapGesture(touch, 'fold');
+    playHaptic('selection');
   }
 
   function handleLongPress(touch: Touch): void {
@@ -86,12 +108,13 @@ function createTapGestures(
 /** One tap places the cursor, two select a word, three a line. A long press opens the menu. */
 export function useTapGestures(): ComposedGesture {
   const context = useEditorContext();
-  // A gesture cancels the press of any button beneath it, so the gutter is left out.
-  const visibleGutterWidth = useEditorView(({ viewport }) =>
-    Math.max(0, context.geometry.gutterWidth - viewport.left),
+  const { softKeyboard } = useApp();
+  // A gesture cancels the press of any button beneath it, so it starts at the fold arrows.
+  const excludedWidth = useEditorView(({ viewport }) =>
+    Math.max(0, context.geometry.gutterWidth - FOLD_ARROW_GUTTER_WIDTH - viewport.left),
   );
   return useMemo(
-    () => createTapGestures(context, visibleGutterWidth),
-    [context, visibleGutterWidth],
+    () => createTapGestures(context, excludedWidth, softKeyboard.isOpen),
+    [context, excludedWidth, softKeyboard],
   );
 }

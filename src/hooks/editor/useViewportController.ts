@@ -19,7 +19,10 @@ export function useViewportController(scrollViewTo: (position: Point) => void): 
 
   useLayoutEffect(() => {
     controller.restoreSnapshot(getScrollSnapshot(editor.getState()));
-    return () => editor.dispatchTransaction(setScrollSnapshot(controller.takeSnapshot()));
+    return () => {
+      controller.finishScrolling();
+      editor.dispatchTransaction(setScrollSnapshot(controller.takeSnapshot()));
+    };
   }, [controller, editor]);
   useEffect(() => editor.onTransaction(controller.handleTransaction), [editor, controller]);
   return controller;

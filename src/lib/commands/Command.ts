@@ -18,7 +18,10 @@ export interface Command {
   id: string;
   label: string;
   icon: { body: string };
-  /** Modifiers go in the order `Ctrl+Alt+Shift+`, before a W3C key name or a capital letter. */
+  /**
+   * Modifiers go in the order `Ctrl+Alt+Shift+`, before a W3C key name or a capital letter. In the
+   * `code` scope, a space joins the two keys of a chord.
+   */
   shortcuts?: readonly string[];
   /** Where the shortcuts work. The default is `app`. */
   scope?: CommandScope;

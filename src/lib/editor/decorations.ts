@@ -8,14 +8,18 @@ import {
   StateField,
   type TransactionSpec,
 } from '@codemirror/state';
-import { mapValues } from 'es-toolkit';
+import { mapValues, partition } from 'es-toolkit';
 
 import { documentEffectTypes } from '@/lib/documents/documentEffects';
 import type { OffsetRange } from '@/lib/documents/positions';
 
+import { listRanges } from './RevisedRanges';
 import type { TokenKind } from './syntax/Language';
 
-export type MarkSeverity = 'error' | 'warning' | 'info';
+/** Most severe first. */
+export const MARK_SEVERITIES = ['error', 'warning', 'info'] as const;
+
+export type MarkSeverity = (typeof MARK_SEVERITIES)[number];
 
 export interface MarkStyle {
   /** Overrides the tokenizer's color. */
@@ -53,7 +57,8 @@ class Decoration<Value> extends RangeValue {
 
 interface DecorationLayer<Value> {
   field: Extension;
-  setRanges: (source: string, ranges: Range<Decoration<Value>>[]) => TransactionSpec;
+  setRanges: (source: string, ranges: Range<Decoration<Value>>[]) => StateEffect<unknown>;
+  getRevision: (state: EditorState) => object | null;
   findRanges: (state: EditorState, range: OffsetRange) => (OffsetRange & { value: Value })[];
 }
 
@@ -70,34 +75,35 @@ function defineDecorationLayer<Value>(): DecorationLayer<Value> {
       ),
   });
 
+  const revisionField = StateField.define<object | null>({
+    create: () => null,
+    update: (revision, { effects }) => effects.find((effect) => effect.is(setEffect)) ?? revision,
+  });
+
   return {
-    field: [field, documentEffectTypes.of(setEffect)],
-    setRanges: (source, ranges) => ({
-      effects: setEffect.of({ [source]: RangeSet.of(ranges, true) }),
-    }),
-    findRanges(state, range) {
-      const ranges: (OffsetRange & { value: Value })[] = [];
-      for (const set of Object.values(state.field(field))) {
-        set.between(range.from, range.to, (from, to, { value }) => {
-          ranges.push({ from, to, value });
-        });
-      }
-      return ranges;
-    },
+    field: [field, revisionField, documentEffectTypes.of(setEffect)],
+    setRanges: (source, ranges) => setEffect.of({ [source]: RangeSet.of(ranges, true) }),
+    getRevision: (state) => state.field(revisionField),
+    findRanges: (state, range) =>
+      Object.values(state.field(field))
+        .flatMap((set) => listRanges(set, range))
+        .map(({ from, to, value: { value } }) => ({ from, to, value })),
   };
 }
 
 const markLayer = defineDecorationLayer<MarkStyle>();
 const gutterLayer = defineDecorationLayer<GutterMarker>();
+/** Problems are also read for long ranges, where the other markers can be many thousands. */
+const problemLayer = defineDecorationLayer<GutterMarker>();
 
-export const decorationFields: Extension = [markLayer.field, gutterLayer.field];
+export const decorationFields: Extension = [markLayer.field, gutterLayer.field, problemLayer.field];
 
 /** Replaces the marks of `source`. */
 export function setMarks(source: string, marks: readonly Mark[]): TransactionSpec {
-  return markLayer.setRanges(
-    source,
-    marks.map(({ from, to, style }) => new Decoration(style, from === to).range(from, to)),
+  const ranges = marks.map(({ from, to, style }) =>
+    new Decoration(style, from === to).range(from, to),
   );
+  return { effects: markLayer.setRanges(source, ranges) };
 }
 
 /** Replaces the gutter markers of `source`. */
@@ -105,10 +111,16 @@ export function setGutterMarkers(
   source: string,
   markers: readonly GutterMarker[],
 ): TransactionSpec {
-  return gutterLayer.setRanges(
-    source,
+  const [problemRanges, otherRanges] = partition(
     markers.map((marker) => new Decoration(marker, true).range(marker.offset)),
+    (range) => MARK_SEVERITIES.some((severity) => severity === range.value.value.kind),
   );
+  return {
+    effects: [
+      problemLayer.setRanges(source, problemRanges),
+      gutterLayer.setRanges(source, otherRanges),
+    ],
+  };
 }
 
 /** Includes marks that only touch an end of `range`. */
@@ -118,9 +130,24 @@ export function findMarks(state: EditorState, range: OffsetRange): Mark[] {
     .map(({ from, to, value }) => ({ from, to, style: value }));
 }
 
+function findMarkers(
+  layer: DecorationLayer<GutterMarker>,
+  state: EditorState,
+  range: OffsetRange,
+): GutterMarker[] {
+  return layer.findRanges(state, range).map(({ from, value }) => ({ ...value, offset: from }));
+}
+
+export function findProblemMarkers(state: EditorState, range: OffsetRange): GutterMarker[] {
+  return findMarkers(problemLayer, state, range);
+}
+
+/** The result changes when problem markers are set, and not when they follow an edit. */
+export function getProblemRevision(state: EditorState): object | null {
+  return problemLayer.getRevision(state);
+}
+
 /** Includes markers at either end of `range`. */
 export function findGutterMarkers(state: EditorState, range: OffsetRange): GutterMarker[] {
-  return gutterLayer
-    .findRanges(state, range)
-    .map(({ from, value }) => ({ ...value, offset: from }));
+  return findProblemMarkers(state, range).concat(findMarkers(gutterLayer, state, range));
 }

@@ -6,6 +6,7 @@ import { foldExtension } from './folding/folds';
 import { inlayHintExtension } from './inlayHints';
 import { scrollSnapshotField } from './scrollSnapshot';
 import { getLanguageByPath, languageFacet } from './syntax/languages';
+import { viewportLinesField } from './viewportLines';
 
 /** Returns what the code view and its commands need in the `EditorState` of the file at `path`. */
 export function createEditorExtensions(path: string): Extension {
@@ -16,5 +17,6 @@ export function createEditorExtensions(path: string): Extension {
     inlayHintExtension,
     autoClosedPairsField,
     scrollSnapshotField,
+    viewportLinesField,
   ];
 }

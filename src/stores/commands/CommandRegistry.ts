@@ -23,6 +23,9 @@ export function selectCommands({ commandsBySource }: CommandRegistryState): Comm
 }
 
 export function createCommandRegistry({ feedback }: { feedback: FeedbackStore }): CommandRegistry {
+  /** The first key of a chord and a space, while its second key is awaited. */
+  let chordPrefix = '';
+
   function executeCommand(command: Command): void {
     Promise.resolve(command.runCommand()).catch((error: unknown) =>
       feedback.getState().reportError('The command failed', error),
@@ -43,12 +46,18 @@ export function createCommandRegistry({ feedback }: { feedback: FeedbackStore })
     },
 
     runShortcut(shortcut, activeScope) {
-      const command = selectCommands(getState()).find(
-        (candidate) =>
-          candidate.shortcuts?.includes(shortcut) && isCommandAvailable(candidate, activeScope),
+      const commands = selectCommands(getState()).filter((command) =>
+        isCommandAvailable(command, activeScope),
       );
+      const findCommand = (keys: string): Command | undefined =>
+        commands.find(({ shortcuts }) => shortcuts?.includes(keys));
+      const command = findCommand(chordPrefix + shortcut) ?? findCommand(shortcut);
+      const startsChord = commands.some(({ shortcuts }) =>
+        shortcuts?.some((keys) => keys.startsWith(`${shortcut} `)),
+      );
+      chordPrefix = startsChord ? `${shortcut} ` : '';
       if (command !== undefined) executeCommand(command);
-      return command !== undefined;
+      return command !== undefined || startsChord;
     },
   }));
 }

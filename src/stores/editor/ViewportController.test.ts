@@ -1,4 +1,7 @@
+import { setInlayHints } from '@/lib/editor/inlayHints';
 import { getCursorRectangle } from '@/lib/editor/layout/editorGeometry';
+import { viewportLinesField } from '@/lib/editor/viewportLines';
+import { registerCleanup } from '@tests/support/cleanup';
 import { openTestEditor } from '@tests/support/testEditor';
 
 import { createViewportController } from './ViewportController';
@@ -10,8 +13,11 @@ async function openViewport(text = 'a\n'.repeat(200), geometryFields = {}) {
   const scrollViewTo = jest.fn();
   const controller = createViewportController(editor, viewStore, geometry, scrollViewTo);
   editor.onTransaction(controller.handleTransaction);
+  registerCleanup(controller.finishScrolling);
   return {
     ...testEditor,
+    editor,
+    viewStore,
     controller,
     scrollViewTo,
     selectLine: (lineNumber: number, userEvent = 'select.keyboard') => {
@@ -98,4 +104,56 @@ test('a snapshot restores the scroll position', async () => {
   controller.restoreSnapshot(snapshot);
 
   expect(scrollViewTo).toHaveBeenLastCalledWith({ x: 0, y: 2_000 });
+});
+
+const WRAPPING_HINT = { offset: 1, label: ` ${'T'.repeat(50)}`, kind: 'type' } as const;
+
+test('a hint that wraps above the line being typed leaves it in place, even in a short file', async () => {
+  const { editor, actions, getCursorOnScreen } = await openViewport('a\n$0');
+  actions.typeText('b');
+
+  editor.dispatchTransaction(setInlayHints([WRAPPING_HINT]));
+
+  expect(getCursorOnScreen().row).toBe(1);
+});
+
+test('a hint that wraps above the screen leaves the visible text in place', async () => {
+  const { editor, controller } = await openViewport();
+  controller.handleScroll({ top: 2_000 });
+  const { topOffset } = controller.takeSnapshot();
+
+  editor.dispatchTransaction(setInlayHints([WRAPPING_HINT]));
+
+  expect(controller.takeSnapshot().topOffset).toBe(topOffset);
+});
+
+test('Fold all keeps the function at the top of the screen there', async () => {
+  const { actions, controller } = await openViewport('fn f() {\n    a();\n}\n\n'.repeat(100));
+  controller.handleScroll({ top: 2_000 });
+  const { topOffset } = controller.takeSnapshot();
+
+  ['Ctrl+K', 'Ctrl+0'].forEach(actions.pressKey);
+
+  expect(controller.takeSnapshot().topOffset).toBe(topOffset);
+});
+
+test('records the lines around the screen when the user scrolls away from the cursor', async () => {
+  const { editor, controller } = await openViewport('a\n'.repeat(2_000));
+
+  controller.handleScroll({ top: 1_200 * 20 });
+
+  expect(editor.getState().field(viewportLinesField)).toEqual({
+    startLine: 1_140,
+    endLine: 1_320,
+    isScrolling: true,
+  });
+});
+
+test('its own scrolling does not bring up the scroll handle', async () => {
+  const { controller, viewStore, selectLine } = await openViewport();
+  selectLine(100);
+
+  controller.handleScroll({ top: viewStore.getState().viewport.top });
+
+  expect(viewStore.getState().hasUserScrolled).toBe(false);
 });

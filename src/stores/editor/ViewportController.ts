@@ -1,24 +1,36 @@
 import { type EditorState, Transaction } from '@codemirror/state';
+import { debounce } from 'es-toolkit';
 
 import type { TextTarget } from '@/lib/editor/commands/EditorCommand';
+import { foldsField } from '@/lib/editor/folding/folds';
+import { getTypedLine, inlayHintsField } from '@/lib/editor/inlayHints';
 import { getDisplayMap } from '@/lib/editor/layout/DisplayMap';
 import {
   clampScrollPosition,
   type EditorGeometry,
+  getContentHeight,
   getCursorRectangle,
   getRevealPosition,
   isRowVisible,
 } from '@/lib/editor/layout/editorGeometry';
 import type { ScrollSnapshot } from '@/lib/editor/scrollSnapshot';
+import {
+  getLinesAround,
+  updateViewportLines,
+  viewportLinesField,
+} from '@/lib/editor/viewportLines';
 import type { Point, Rectangle } from '@/lib/grid/geometry';
 
 import type { EditorViewStore } from './editorViewStore';
 
-/** Decides where the code view scrolls. */
+/** Decides where the code view scrolls, and records the lines that it shows in its state. */
 export interface ViewportController {
   handleTransaction: (transaction: Transaction) => void;
   handleResize: (width: number, height: number) => void;
   handleScroll: (position: { left: number } | { top: number }) => void;
+  dragTo: (top: number) => void;
+  /** Ends a scroll by the user now, instead of after its timeout. */
+  finishScrolling: () => void;
   takeSnapshot: () => ScrollSnapshot;
   /** Centers the cursor when there is no snapshot, or when the selection has changed since. */
   restoreSnapshot: (snapshot: ScrollSnapshot | undefined) => void;
@@ -26,9 +38,11 @@ export interface ViewportController {
 
 /** The share of the remaining distance that each step of a handle drag scrolls. */
 const DRAG_SCROLL_RATIO = 0.3;
+/** A drag or a fling has ended when no scroll event has come for this long. */
+const SCROLL_END_TIMEOUT_MS = 150;
 
 export function createViewportController(
-  { getState }: TextTarget,
+  { getState, dispatchTransaction }: TextTarget,
   viewStore: EditorViewStore,
   geometry: EditorGeometry,
   scrollViewTo: (position: Point) => void,
@@ -38,20 +52,53 @@ export function createViewportController(
     getCursorRectangle(getState(), getState().selection.main, geometry);
   const isCursorVisible = (): boolean => isRowVisible(getCursorCell(), getViewport());
 
+  const scheduleScrollEnd = debounce(
+    () => dispatchTransaction(updateViewportLines({ isScrolling: false })),
+    SCROLL_END_TIMEOUT_MS,
+  );
+
+  function getOffsetAtTop(state: EditorState, top: number): number {
+    const row = Math.round(top / geometry.metrics.rowHeight);
+    return getDisplayMap(state, geometry.wrapOptions).getRow(row).from;
+  }
+
+  function recordViewportLines(): void {
+    const state = getState();
+    const { top, height } = getViewport();
+    const getLine = (y: number): number => state.doc.lineAt(getOffsetAtTop(state, y)).number - 1;
+    const lines = getLinesAround(getLine(top), getLine(top + height));
+    const { startLine, endLine } = state.field(viewportLinesField);
+    if (lines.startLine === startLine && lines.endLine === endLine) return;
+    dispatchTransaction(updateViewportLines(lines));
+  }
+
+  function recordUserScroll(): void {
+    if (!viewStore.getState().hasUserScrolled) viewStore.setState({ hasUserScrolled: true });
+    if (!getState().field(viewportLinesField).isScrolling) {
+      dispatchTransaction(updateViewportLines({ isScrolling: true }));
+    }
+    scheduleScrollEnd();
+  }
+
   function updateViewport(fields: Partial<Rectangle>): void {
     viewStore.setState({ viewport: { ...getViewport(), ...fields } });
+    recordViewportLines();
+  }
+
+  function clampPosition(position: Point): Point {
+    const { viewport, extraPadding } = viewStore.getState();
+    return clampScrollPosition(position, getState(), geometry, viewport, extraPadding);
   }
 
   function scrollTo(requestedPosition: Point): void {
-    const position = clampScrollPosition(requestedPosition, getState(), geometry, getViewport());
+    const position = clampPosition(requestedPosition);
     updateViewport({ left: position.x, top: position.y });
     scrollViewTo(position);
   }
 
   function revealCursor(distanceRatio = 1): void {
     const { left, top } = getViewport();
-    const { x, y } = getRevealPosition(getCursorCell(), geometry, getViewport());
-    const target = clampScrollPosition({ x, y }, getState(), geometry, getViewport());
+    const target = clampPosition(getRevealPosition(getCursorCell(), geometry, getViewport()));
     if (Math.abs(target.x - left) < 1 && Math.abs(target.y - top) < 1) return;
     scrollTo({
       x: left + (target.x - left) * distanceRatio,
@@ -65,27 +112,70 @@ export function createViewportController(
     revealCursor();
   }
 
-  function getTopOffset(state: EditorState): number {
-    const row = Math.round(getViewport().top / geometry.metrics.rowHeight);
-    return getDisplayMap(state, geometry.wrapOptions).getRow(row).from;
-  }
-
   function getRowTop(state: EditorState, offset: number): number {
     return getCursorRectangle(state, { head: offset, assoc: 1 }, geometry).top;
   }
 
-  /** Keeps the visible text in place when another view adds or removes rows above it. */
-  function followRemoteChange({ startState, changes, state }: Transaction): void {
+  /** Scrolls so that the text at `offset` stays where it was before `transaction`. */
+  function keepOffsetInPlace({ startState, changes, state }: Transaction, offset: number): void {
     const { left, top } = getViewport();
-    const offset = getTopOffset(startState);
     const distance = getRowTop(state, changes.mapPos(offset)) - getRowTop(startState, offset);
-    if (distance !== 0) scrollTo({ x: left, y: top + distance });
+    const position = clampPosition({ x: left, y: top + distance });
+    if (position.y !== top) scrollTo(position);
+  }
+
+  function keepTopRowInPlace(transaction: Transaction): void {
+    keepOffsetInPlace(transaction, getOffsetAtTop(transaction.startState, getViewport().top));
+  }
+
+  /** Hints that wrap add rows, which must not move the cursor's line while it is on screen. */
+  function followHintChange(transaction: Transaction): void {
+    const { startState } = transaction;
+    const { main } = startState.selection;
+    const viewport = getViewport();
+    if (!isRowVisible(getCursorRectangle(startState, main, geometry), viewport)) {
+      keepTopRowInPlace(transaction);
+      return;
+    }
+    const { from } = startState.doc.lineAt(main.head);
+    if (getTypedLine(startState) !== null) {
+      const distance = getRowTop(transaction.state, from) - getRowTop(startState, from);
+      const top = viewport.top + distance;
+      const missingHeight = top + viewport.height - getContentHeight(transaction.state, geometry);
+      viewStore.setState({ extraPadding: top > 0 ? Math.max(0, missingHeight) : 0 });
+    }
+    keepOffsetInPlace(transaction, from);
+  }
+
+  /** Follows the changes of the layout that are not the user's own edits. */
+  function followLayoutChange(transaction: Transaction): void {
+    const { startState, state, docChanged } = transaction;
+    if (docChanged) {
+      if (transaction.annotation(Transaction.remote)) keepTopRowInPlace(transaction);
+    } else if (state.field(foldsField).revision !== startState.field(foldsField).revision) {
+      viewStore.setState({ extraPadding: 0 });
+      keepTopRowInPlace(transaction);
+    } else if (
+      state.field(inlayHintsField).revision !== startState.field(inlayHintsField).revision
+    ) {
+      followHintChange(transaction);
+    }
   }
 
   return {
-    handleScroll: updateViewport,
+    handleScroll(position) {
+      // The controller's own scrolling has updated the viewport before its event arrives.
+      if ('top' in position && Math.abs(position.top - getViewport().top) >= 1) recordUserScroll();
+      updateViewport(position);
+    },
+    dragTo(top) {
+      recordUserScroll();
+      scrollTo({ x: getViewport().left, y: top });
+    },
+    finishScrolling: scheduleScrollEnd.flush,
     handleTransaction(transaction) {
-      if (transaction.annotation(Transaction.remote)) followRemoteChange(transaction);
+      followLayoutChange(transaction);
+      recordViewportLines();
       if (!transaction.scrollIntoView) return;
       if (transaction.isUserEvent('select.pointer')) revealCursor(DRAG_SCROLL_RATIO);
       else if (transaction.isUserEvent('select.jump') && !isCursorVisible()) centerCursor();
@@ -93,14 +183,17 @@ export function createViewportController(
     },
     handleResize(width, height) {
       const wasCursorVisible = isCursorVisible();
+      if (height !== getViewport().height) viewStore.setState({ extraPadding: 0 });
       updateViewport({ width, height });
       if (wasCursorVisible) revealCursor();
     },
     takeSnapshot() {
       const { selection } = getState();
-      return { topOffset: getTopOffset(getState()), selection, isCursorVisible: isCursorVisible() };
+      const topOffset = getOffsetAtTop(getState(), getViewport().top);
+      return { topOffset, selection, isCursorVisible: isCursorVisible() };
     },
     restoreSnapshot(snapshot) {
+      viewStore.setState({ extraPadding: 0, hasUserScrolled: false });
       const { selection } = getState();
       if (!snapshot?.selection.eq(selection)) {
         centerCursor();

@@ -14,6 +14,10 @@ export const NO_TOUCH_CONTROLS = { touchControls: 'none', isSelecting: false } a
 export interface EditorViewState {
   /** The visible part of the content. */
   viewport: Rectangle;
+  /** Room below a short file, so that it can scroll when a hint wraps above the line being typed. */
+  extraPadding: number;
+  /** Set by a drag or a fling, and cleared by the scroll handle when it times out. */
+  hasUserScrolled: boolean;
   keyInterceptors: readonly KeyInterceptor[];
   touchControls: TouchControls;
   areLineToolsVisible: boolean;
@@ -27,6 +31,8 @@ export type EditorViewStore = StoreApi<EditorViewState>;
 export function createEditorViewStore(width: number, height: number): EditorViewStore {
   return createStore<EditorViewState>(() => ({
     viewport: { left: 0, top: 0, width, height },
+    extraPadding: 0,
+    hasUserScrolled: false,
     keyInterceptors: [],
     areLineToolsVisible: false,
     ...NO_TOUCH_CONTROLS,

@@ -3,6 +3,8 @@ import type { TransactionSpec } from '@codemirror/state';
 import { parseMarkedText } from '@tests/support/markedText';
 
 import { type MarkStyle, setGutterMarkers, setMarks } from '../decorations';
+import { addFolds } from '../folding/folds';
+import { setInlayHints } from '../inlayHints';
 import { splitSpans } from '../syntax/highlightCode';
 import { getCodeRow } from './codeRow';
 
@@ -59,4 +61,23 @@ test('a gutter marker moves down with its line', () => {
   expect(getRow('a', 1, marker, { changes: { from: 0, insert: '\n' } }).gutterMarkers).toHaveLength(
     1,
   );
+});
+
+test('colors and underlines stay on their text after a hint', () => {
+  const hints = setInlayHints([{ offset: 1, label: ': u8', kind: 'type' }]);
+
+  const row = getRow('x = 1', 0, hints, markError(4, 5));
+
+  expect(row.tokens).toContainEqual({ from: 8, to: 9, kind: 'number' });
+  expect(row.marks).toContainEqual({ from: 8, to: 9, style: ERROR_STYLE });
+});
+
+test('a folded line shows the problem that it hides', () => {
+  const text = '{\nbad\n}';
+  const marker = { offset: 2, kind: 'error', label: 'Error on line 2' } as const;
+  const fold = addFolds(parseMarkedText(text), [{ from: 1, to: 7, placeholder: '...}' }]);
+
+  expect(getRow(text, 0, setGutterMarkers('diagnostics', [marker]), fold).gutterMarkers).toEqual([
+    marker,
+  ]);
 });

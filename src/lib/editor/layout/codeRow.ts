@@ -5,10 +5,13 @@ import type { OffsetRange } from '@/lib/documents/positions';
 import {
   findGutterMarkers,
   findMarks,
+  findProblemMarkers,
   type GutterMarker,
   type Mark,
   type MarkStyle,
 } from '../decorations';
+import { getFoldKind } from '../folding/foldRanges';
+import { findFoldAfter } from '../folding/folds';
 import type { Token } from '../syntax/Language';
 import { languageFacet } from '../syntax/languages';
 import { getLineState } from '../syntax/lineStates';
@@ -26,6 +29,8 @@ export interface CodeRowData {
   tokens: Token[];
   marks: Mark[];
   gutterMarkers: GutterMarker[];
+  /** Null in a row that starts no fold. */
+  foldState: 'folded' | 'unfolded' | null;
 }
 
 const HINT_STYLE: MarkStyle = { tokenKind: 'comment', background: 'hint' };
@@ -76,6 +81,23 @@ function getInlayMarks(row: DisplayRow): Mark[] {
     .filter(({ from, to }) => from < to);
 }
 
+/** A folded line also shows the problems that it hides. */
+function getGutterData(
+  state: EditorState,
+  line: Line,
+  row: DisplayRow,
+): Pick<CodeRowData, 'lineNumber' | 'gutterMarkers' | 'foldState'> {
+  const markers = findGutterMarkers(state, line);
+  if (row.wrappedRow.from > 0) return { lineNumber: null, gutterMarkers: markers, foldState: null };
+  const fold = row.line.inlays.at(-1)?.kind === 'fold' ? findFoldAfter(state, line.to) : undefined;
+  if (fold === undefined) {
+    const foldState = getFoldKind(state, line) === null ? null : 'unfolded';
+    return { lineNumber: line.number, gutterMarkers: markers, foldState };
+  }
+  const gutterMarkers = markers.concat(findProblemMarkers(state, fold));
+  return { lineNumber: line.number, gutterMarkers, foldState: 'folded' };
+}
+
 export function getCodeRow(
   state: EditorState,
   rowIndex: number,
@@ -95,10 +117,9 @@ export function getCodeRow(
   return {
     text: row.text,
     startColumn: row.startColumn,
-    lineNumber: row.wrappedRow.from === 0 ? line.number : null,
     tokens,
     marks: marks.filter(({ style }) => (style.underline ?? style.background) !== undefined),
-    gutterMarkers: findGutterMarkers(state, line),
+    ...getGutterData(state, line, row),
   };
 }
 
@@ -132,6 +153,7 @@ export function areCodeRowsEqual(first: CodeRowData | null, second: CodeRowData 
     first.text === second.text &&
     first.startColumn === second.startColumn &&
     first.lineNumber === second.lineNumber &&
+    first.foldState === second.foldState &&
     areListsEqual(first.tokens, second.tokens, areTokensEqual) &&
     areListsEqual(first.marks, second.marks, areMarksEqual) &&
     areListsEqual(first.gutterMarkers, second.gutterMarkers, areMarkersEqual)

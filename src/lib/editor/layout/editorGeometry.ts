@@ -19,9 +19,9 @@ export interface EditorGeometry {
   isWrapped: boolean;
 }
 
-/** The gutter holds a marker, the line number and a gap with the change bar. Sizes in dp. */
-const GUTTER_MARKER_WIDTH = 18;
-export const GUTTER_GAP_WIDTH = 12;
+/** The gutter holds a marker, the line number and a gap with the change bar and the fold arrow. */
+const GUTTER_MARKER_WIDTH = 15;
+export const GUTTER_GAP_WIDTH = 15;
 export const LINE_NUMBER_SCALE = 0.85;
 const MIN_DIGIT_COUNT = 2;
 
@@ -65,6 +65,13 @@ export function getContentWidth(
   return Math.max(viewportWidth, geometry.gutterWidth + textWidth);
 }
 
+export function getContentHeight(
+  state: EditorState,
+  { metrics, wrapOptions }: EditorGeometry,
+): number {
+  return getDisplayMap(state, wrapOptions).rowCount * metrics.rowHeight + BOTTOM_PADDING;
+}
+
 /** Returns the cell after `cursor` in content coordinates, which include the gutter. */
 export function getCursorRectangle(
   state: EditorState,
@@ -87,9 +94,9 @@ export function clampScrollPosition(
   state: EditorState,
   geometry: EditorGeometry,
   viewport: Rectangle,
+  extraPadding: number,
 ): Point {
-  const { rowCount } = getDisplayMap(state, geometry.wrapOptions);
-  const contentHeight = rowCount * geometry.metrics.rowHeight + BOTTOM_PADDING;
+  const contentHeight = getContentHeight(state, geometry) + extraPadding;
   return {
     x: clamp(x, 0, getContentWidth(state, geometry, viewport.width) - viewport.width),
     y: clamp(y, 0, Math.max(0, contentHeight - viewport.height)),

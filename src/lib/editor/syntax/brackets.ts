@@ -108,7 +108,7 @@ function findClosingBracket(state: EditorState, opener: Bracket): number | undef
   return undefined;
 }
 
-function findMatchingBracket(state: EditorState, offset: number): number | undefined {
+export function findMatchingBracket(state: EditorState, offset: number): number | undefined {
   const [bracket] = findBrackets(state, offset, offset + 1);
   if (bracket === undefined) return undefined;
   const opener = OPENERS_BY_CLOSER.get(bracket.character);

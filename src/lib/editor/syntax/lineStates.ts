@@ -36,21 +36,42 @@ export const getEndState: NodeScanner<LineState> = memoizeNodeScanner(
       : node.children.reduce((state, child) => getEndState(child, language, state), startState),
 );
 
-/** Scans no further than the leaf that holds `line`. */
-export function getLineState(editorState: EditorState, line: Line): LineState {
-  const language = editorState.facet(languageFacet);
-  let node = editorState.doc;
-  let lineIndex = line.number - 1;
+/** The state at the start of each line of one leaf. */
+interface LeafStates {
+  doc: Text;
+  language: Language;
+  firstLineNumber: number;
+  states: LineState[];
+}
+
+/** Lines are read in runs, so most of them are in the same leaf as the one before. */
+let lastLeaf: LeafStates | undefined;
+
+function findLeafStates(doc: Text, language: Language, lineNumber: number): LeafStates {
+  let node = doc;
+  let firstLineNumber = 1;
   let state = INITIAL_LINE_STATE;
   while (node.children !== null) {
     for (const child of node.children) {
       node = child;
-      if (lineIndex < child.lines) break;
-      lineIndex -= child.lines;
+      if (lineNumber < firstLineNumber + child.lines) break;
+      firstLineNumber += child.lines;
       state = getEndState(child, language, state);
     }
   }
-  return getLineEndStates(node, language, state)[lineIndex - 1] ?? state;
+  const states = [state, ...getLineEndStates(node, language, state)];
+  return { doc, language, firstLineNumber, states };
+}
+
+/** Scans no further than the leaf that holds `line`. */
+export function getLineState(editorState: EditorState, line: Line): LineState {
+  const language = editorState.facet(languageFacet);
+  if (lastLeaf?.doc === editorState.doc && lastLeaf.language === language) {
+    const state = lastLeaf.states[line.number - lastLeaf.firstLineNumber];
+    if (state !== undefined) return state;
+  }
+  lastLeaf = findLeafStates(editorState.doc, language, line.number);
+  return lastLeaf.states[line.number - lastLeaf.firstLineNumber] ?? INITIAL_LINE_STATE;
 }
 
 export interface SyntaxContext {
