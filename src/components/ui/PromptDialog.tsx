@@ -9,7 +9,7 @@ import { FormTextField } from './TextField';
 
 interface PromptDialogProps extends Pick<
   TextInputProps,
-  'inputMode' | 'placeholder' | 'secureTextEntry'
+  'inputMode' | 'onChangeText' | 'placeholder' | 'secureTextEntry'
 > {
   title: string;
   label: string;
@@ -21,6 +21,8 @@ interface PromptDialogProps extends Pick<
   /** The dialog closes when this succeeds, and shows its error under the field otherwise. */
   onSubmit: (value: string) => void | Promise<void>;
   onClose: () => void;
+  /** Options under the field. */
+  children?: ReactNode;
 }
 
 /** Asks for one line of text, while it is mounted. */
@@ -31,6 +33,7 @@ export function PromptDialog({
   confirmLabel,
   onSubmit,
   onClose,
+  children,
   ...fieldProps
 }: PromptDialogProps): ReactNode {
   const form = useForm({ defaultValues: { value: initialValue } });
@@ -69,6 +72,7 @@ export function PromptDialog({
           if (!isSubmitting) void submitForm();
         }}
       />
+      {children}
     </FormDialog>
   );
 }

@@ -1,0 +1,104 @@
+import { compact } from 'es-toolkit';
+import { basename } from 'pathe';
+
+import type { SourceFile } from '@/lib/documents/Replacement';
+import type { SourceReader } from '@/lib/language/compilerFixes';
+import { getParentDirectory, getRelativePath, isSameOrInside } from '@/lib/paths';
+
+import { findDeclarations, type ModuleDeclaration } from './declarations';
+
+/** The keywords of every edition, which name a module only after `r#`. */
+const KEYWORDS = new Set(
+  `abstract as async await become box break const continue do dyn else enum extern false final fn
+  for gen if impl in let loop macro match mod move mut override priv pub ref return static struct
+  trait true try type typeof unsafe unsized use virtual where while yield`.split(/\s+/),
+);
+
+/** rustc looks for a module's file only under an ASCII name. */
+const MODULE_NAME_PATTERN = /^(?!(_|crate|self|Self|super)$)[A-Za-z_]\w*$/;
+
+export interface ProjectSources {
+  projectDirectory: string;
+  /** Reads unsaved text where there is any. */
+  readSource: SourceReader;
+  isDirectory: (path: string) => Promise<boolean>;
+}
+
+export interface OwnedDeclaration extends ModuleDeclaration {
+  owner: SourceFile;
+}
+
+export function isCrateRoot(path: string): boolean {
+  return /\/(lib|main)\.rs$/.test(path);
+}
+
+/** Returns `src/net` for `src/net.rs` and `src/net/mod.rs`. The submodules are in that directory. */
+export function getModuleStem(filePath: string): string {
+  return filePath.replace(/(\/mod)?\.rs$/, '');
+}
+
+export function isValidModuleName(name: string): boolean {
+  return MODULE_NAME_PATTERN.test(name);
+}
+
+function escapeKeyword(name: string): string {
+  return KEYWORDS.has(name) ? `r#${name}` : name;
+}
+
+export function getModuleName(stem: string): string {
+  return escapeKeyword(basename(stem));
+}
+
+/** Returns the names that follow `crate::` in the module's path. */
+export function getModuleSegments(crateDirectory: string, stem: string): string[] {
+  return getRelativePath(crateDirectory, stem).split('/').map(escapeKeyword);
+}
+
+export async function readExistingFiles(
+  { readSource }: ProjectSources,
+  paths: string[],
+): Promise<SourceFile[]> {
+  const files = paths.map(async (path) => {
+    const content = await readSource(path);
+    return content && { path, content };
+  });
+  return compact(await Promise.all(files));
+}
+
+function readCrateRoots(sources: ProjectSources, directory: string): Promise<SourceFile[]> {
+  return readExistingFiles(sources, [`${directory}/lib.rs`, `${directory}/main.rs`]);
+}
+
+/** Resolves to the files in which a `mod` line would name the module at `stem`. */
+export async function readOwners(sources: ProjectSources, stem: string): Promise<SourceFile[]> {
+  const directory = getParentDirectory(stem);
+  const roots = await readCrateRoots(sources, directory);
+  if (roots.length > 0) return roots;
+  return readExistingFiles(sources, [`${directory}/mod.rs`, `${directory}.rs`]);
+}
+
+export async function readDeclarations(
+  sources: ProjectSources,
+  stem: string,
+): Promise<OwnedDeclaration[]> {
+  return (await readOwners(sources, stem)).flatMap((owner) =>
+    findDeclarations(owner.content.toString())
+      .filter(({ name }) => name.replace('r#', '') === basename(stem))
+      .map((declaration) => ({ ...declaration, owner })),
+  );
+}
+
+/** Resolves to the directory above `stem` that has a `lib.rs` or `main.rs`, within its package. */
+export async function findCrateDirectory(
+  sources: ProjectSources,
+  stem: string,
+): Promise<string | null> {
+  const directory = getParentDirectory(stem);
+  // Each file in `src/bin` is a crate of its own.
+  if (!isSameOrInside(directory, sources.projectDirectory) || directory.endsWith('/src/bin')) {
+    return null;
+  }
+  if ((await readCrateRoots(sources, directory)).length > 0) return directory;
+  const isPackageDirectory = (await sources.readSource(`${directory}/Cargo.toml`)) !== null;
+  return isPackageDirectory ? null : findCrateDirectory(sources, directory);
+}

@@ -1,0 +1,90 @@
+import { Text } from '@codemirror/state';
+import { basename } from 'pathe';
+
+import type { CreateOperation } from '@/lib/documents/FileOperation';
+import type { FileReplacement, SourceFile } from '@/lib/documents/Replacement';
+import { getParentDirectory } from '@/lib/paths';
+
+import { findLastDeclaration, insertDeclaration, type ModuleDeclaration } from './declarations';
+import {
+  findCrateDirectory,
+  getModuleName,
+  getModuleStem,
+  isCrateRoot,
+  isValidModuleName,
+  type ProjectSources,
+  readDeclarations,
+  readOwners,
+} from './moduleFiles';
+
+/** The changes that make the file at `modulePath` part of its crate. */
+export interface DeclarationPlan {
+  modulePath: string;
+  /** A file for each directory on the way that is no module yet. */
+  creations: CreateOperation[];
+  /** The new `mod` lines, the outermost first. */
+  replacements: [FileReplacement, ...FileReplacement[]];
+}
+
+interface DeclarationOptions {
+  /** Chooses between a `lib.rs` and a `main.rs` beside it. */
+  preferredRootPath: string | undefined;
+  /** The old declaration of a module that moves. */
+  movedDeclaration?: ModuleDeclaration;
+}
+
+function chooseVisibility(owner: SourceFile, { movedDeclaration }: DeclarationOptions): string {
+  const isRoot = isCrateRoot(owner.path);
+  if (movedDeclaration === undefined) {
+    return findLastDeclaration(owner.content.toString())?.visibility ?? (isRoot ? '' : 'pub ');
+  }
+  if (movedDeclaration.visibility.trim() === 'pub') return 'pub ';
+  // The code that used the module must still reach it.
+  return isRoot ? '' : 'pub(crate) ';
+}
+
+/** Resolves to null when the file can be no module, or when no declaration is missing. */
+export async function planDeclarations(
+  sources: ProjectSources,
+  modulePath: string,
+  options: DeclarationOptions,
+): Promise<DeclarationPlan | null> {
+  if (!modulePath.endsWith('.rs') || isCrateRoot(modulePath)) return null;
+  const moduleStem = getModuleStem(modulePath);
+  const crateDirectory = await findCrateDirectory(sources, moduleStem);
+  if (crateDirectory === null) return null;
+
+  const creations: CreateOperation[] = [];
+  const replacements: FileReplacement[] = [];
+  for (let stem = moduleStem; stem !== crateDirectory; stem = getParentDirectory(stem)) {
+    const declarations = await readDeclarations(sources, stem);
+    const isNameTaken = declarations.some(({ hasOwnFile }) => !hasOwnFile);
+    if (isNameTaken || !isValidModuleName(basename(stem))) return null;
+    if (declarations.length > 0) continue;
+
+    const owners = await readOwners(sources, stem);
+    const newOwner = { path: `${getParentDirectory(stem)}.rs`, content: Text.empty };
+    const preferredOwner = owners.find(({ path }) => path === options.preferredRootPath);
+    const owner = preferredOwner ?? owners[0] ?? newOwner;
+    if (owner === newOwner) creations.push({ type: 'create', path: owner.path });
+
+    const prefix = stem === moduleStem ? (options.movedDeclaration?.prefix ?? '') : '';
+    const statement = `${prefix}${chooseVisibility(owner, options)}mod ${getModuleName(stem)};`;
+    replacements.unshift({ ...owner, ...insertDeclaration(owner.content.toString(), statement) });
+  }
+  const [outermost, ...others] = replacements;
+  return outermost ? { modulePath, creations, replacements: [outermost, ...others] } : null;
+}
+
+/** Plans a module for a file that is to be created. One beside `Cargo.toml` goes into `src/`. */
+export async function planNewModule(
+  sources: ProjectSources,
+  path: string,
+  preferredRootPath: string | undefined,
+): Promise<DeclarationPlan | null> {
+  const directory = getParentDirectory(path);
+  const isBesideManifest = (await sources.readSource(`${directory}/Cargo.toml`)) !== null;
+  if (isBesideManifest && basename(path) === 'build.rs') return null;
+  const modulePath = isBesideManifest ? `${directory}/src/${basename(path)}` : path;
+  return planDeclarations(sources, modulePath, { preferredRootPath });
+}
