@@ -43,7 +43,7 @@ test("the compiler's fix removes a borrow error", async ({ page, openCode }) => 
 
   await tapControl(page, 'Problems');
   await tapControl(page, 'Show details');
-  await tapControl(page, /^Consider cloning/);
+  await tapControl(page, /^Fix: Consider cloning/);
 
   await expect(page.getByLabel('Code input')).toHaveValue(/drop\(name\.clone\(\)\)/);
   await expect(page.getByLabel('Error on line 4')).toBeHidden();

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useEditorContext } from '@/hooks/editor/editorContext';
 
+import { LabelMarkers } from '../report/LabelMarkers';
 import { Cursor } from './Cursor';
 import { GutterButtons } from './GutterButtons';
 import { SelectionHandles } from './SelectionHandles';
@@ -18,6 +19,7 @@ export function CodeOverlay(): ReactNode {
         className="absolute inset-y-0 right-0"
         style={{ left: gutterWidth }}
       >
+        <LabelMarkers />
         <Cursor />
         <SelectionHandles />
       </View>

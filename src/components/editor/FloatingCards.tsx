@@ -36,7 +36,7 @@ function createRequest(card: FloatingCard, fontScale: number): CardRequest<Float
     case 'signature':
       return { card, preferredSide: 'above', ...getSignatureHeights(fontScale) };
     case 'problem':
-      return { card, preferredSide: 'below', ...getLineMessageHeights(fontScale) };
+      return { card, preferredSide: 'below', ...getLineMessageHeights(card.diagnostic, fontScale) };
   }
 }
 

@@ -5,9 +5,9 @@ import { partition } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 
 import { useAnalysisNotice } from '@/hooks/language/useAnalysisNotice';
+import { useGoToProblem } from '@/hooks/language/useGoToProblem';
 import { useProblems } from '@/hooks/language/useProblems';
 import { useAppStore } from '@/hooks/useApp';
-import { getProblemLocation } from '@/lib/language/findAdjacentProblem';
 import { type Diagnostic, getDiagnosticKey } from '@/lib/model/diagnostic';
 
 import { EmptyState } from '../ui/EmptyState';
@@ -15,6 +15,7 @@ import { LoadingState } from '../ui/LoadingState';
 import { Notice } from '../ui/Notice';
 import { SheetList } from '../ui/SheetList';
 import { Text } from '../ui/Text';
+import { FixAllBanner } from './FixAllBanner';
 import { ProblemRow } from './ProblemRow';
 import { SheetMessage } from './SheetMessage';
 
@@ -37,7 +38,7 @@ function NoProblemsState({ notice }: { notice: string | null }): ReactNode {
 export function ProblemList({ initialDiagnostic }: { initialDiagnostic?: Diagnostic }): ReactNode {
   const problems = useProblems();
   const notice = useAnalysisNotice();
-  const jumpToLocation = useAppStore('languageTools', (state) => state.jumpToLocation);
+  const goToProblem = useGoToProblem();
   const sheet = useBottomSheet();
   const initialKey = initialDiagnostic && getDiagnosticKey(initialDiagnostic);
   const [expandedKey, setExpandedKey] = useState(initialKey);
@@ -64,9 +65,10 @@ export function ProblemList({ initialDiagnostic }: { initialDiagnostic?: Diagnos
   return (
     <>
       {notice !== null && <Notice variant="banner" tone="warning" message={notice} />}
+      <FixAllBanner problems={problems} />
       <SheetList
         data={[...initialProblems, ...otherProblems]}
-        onActivateItem={(problem) => void jumpToLocation(getProblemLocation(problem))}
+        onActivateItem={(problem) => goToProblem(problem)}
         renderItem={({ item, index }) => {
           const key = getDiagnosticKey(item);
           return (

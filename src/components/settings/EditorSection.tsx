@@ -40,6 +40,11 @@ export function EditorSection(): ReactNode {
         {...useSetting('backgroundBuild')}
       />
       <SwitchRow
+        title="Clippy hints"
+        subtitle="Adds Clippy’s advice to Problems as you type."
+        {...useSetting('clippyHints')}
+      />
+      <SwitchRow
         title="Sticky scroll"
         subtitle="Keeps the enclosing scope at the top."
         {...useSetting('stickyScroll')}

@@ -1,19 +1,40 @@
 import { useMemo } from 'react';
 
-import { type Diagnostic, sortBySeverity } from '@/lib/model/diagnostic';
-import { selectLineDiagnostics } from '@/stores/language/DiagnosticsState';
+import type { OpenFile } from '@/lib/documents/OpenFile';
+import { getSelectionStart } from '@/lib/language/sourceFile';
+import { type Diagnostic, getDiagnosticKey, sortBySeverity } from '@/lib/model/diagnostic';
+import { type DiagnosticsData, selectLineDiagnostics } from '@/stores/language/DiagnosticsState';
 import { selectActiveFile } from '@/stores/openFiles/selectors';
 
 import { useAppStore } from '../useApp';
 
-/** Returns the most severe diagnostic on the cursor's line, except while the user is typing. */
+/** Prefers the one that starts at the cursor, so that Next problem reaches each of a line. */
+function findCursorDiagnostic(
+  diagnosticsByPath: DiagnosticsData['diagnosticsByPath'],
+  file: OpenFile,
+): Diagnostic | undefined {
+  const diagnostics = sortBySeverity(selectLineDiagnostics({ diagnosticsByPath }, file));
+  const { line, column } = getSelectionStart(file);
+  return (
+    diagnostics.find(({ range }) => range.startLine === line && range.startCol === column) ??
+    diagnostics[0]
+  );
+}
+
+/** Returns the problem whose message the editor shows. It shows none while the user is typing. */
 export function useLineDiagnostic(): Diagnostic | undefined {
-  const path = useAppStore('openFiles', (state) => selectActiveFile(state)?.path);
-  const cursorLine = useAppStore('openFiles', (state) => selectActiveFile(state)?.cursorLine ?? 0);
   const diagnosticsByPath = useAppStore('diagnostics', (state) => state.diagnosticsByPath);
   const isTyping = useAppStore('diagnostics', (state) => state.isTyping);
-  return useMemo(() => {
-    if (isTyping || path === undefined) return undefined;
-    return sortBySeverity(selectLineDiagnostics({ diagnosticsByPath }, { path, cursorLine }))[0];
-  }, [isTyping, diagnosticsByPath, path, cursorLine]);
+  const isDismissed = useAppStore('problems', (state) => state.isMessageDismissed);
+  const selectedKey = useAppStore('problems', (state) => state.selectedKey);
+  const selectedDiagnostic = useMemo(() => {
+    const diagnostics = selectedKey === null ? [] : [...diagnosticsByPath.values()].flat();
+    return diagnostics.find((diagnostic) => getDiagnosticKey(diagnostic) === selectedKey);
+  }, [diagnosticsByPath, selectedKey]);
+
+  return useAppStore('openFiles', (state) => {
+    const file = selectActiveFile(state);
+    if (isTyping || isDismissed || file === undefined) return undefined;
+    return selectedDiagnostic ?? findCursorDiagnostic(diagnosticsByPath, file);
+  });
 }

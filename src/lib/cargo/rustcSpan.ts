@@ -12,6 +12,7 @@ export const spanSchema = z.object({
   is_primary: z.boolean().default(true),
   label: z.string().nullish(),
   suggested_replacement: z.string().nullish(),
+  suggestion_applicability: z.string().nullish(),
   /** The source lines that the span touches. */
   text: z.array(z.object({ text: z.string() })).default([]),
   get expansion() {

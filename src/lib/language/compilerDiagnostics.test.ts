@@ -39,13 +39,23 @@ test('makes a fix of each replacement at the same position', () => {
   ).toMatchObject([{ title: 'Try this: `use a;`' }, { title: 'Try this: `use b;`' }]);
 });
 
-test('offers no fix when alternatives have several parts each', () => {
+test('separates alternatives that have several parts each', () => {
   expect(
     parseSuggestions([
       [1, 'Ok('],
       [5, ')'],
       [1, 'Err('],
       [5, ')'],
+    ])?.map(({ spans }) => spans.map((span) => span.suggested_replacement).join('')),
+  ).toEqual(['Ok()', 'Err()']);
+});
+
+test('offers no fix when the parts of alternatives cannot be told apart', () => {
+  expect(
+    parseSuggestions([
+      [1, 'Ok('],
+      [5, ')'],
+      [1, '&'],
     ]),
   ).toEqual([]);
 });

@@ -2,14 +2,15 @@ import { compact, upperFirst } from 'es-toolkit';
 import { z } from 'zod';
 
 import {
-  findReportedSpan,
-  getSpanRange,
-  isWorkspaceSpan,
-  type Span,
-  spanSchema,
-} from '@/lib/cargo/rustcSpan';
-import type { Diagnostic } from '@/lib/model/diagnostic';
+  isErrorDiagnostic,
+  listSuggestions,
+  rustcDiagnosticSchema,
+  type RustcSuggestion,
+} from '@/lib/cargo/rustcDiagnostic';
+import { findReportedSpan, getSpanRange, isWorkspaceSpan, type Span } from '@/lib/cargo/rustcSpan';
+import type { Diagnostic, DiagnosticFix } from '@/lib/model/diagnostic';
 import { getParentDirectory, isInsideDirectory, normalizePath } from '@/lib/paths';
+import { createReport } from '@/lib/report/createReport';
 
 import { convertPathToUri } from './fileUri';
 
@@ -18,27 +19,18 @@ export const MAX_FULL_MESSAGE_LENGTH = 10_000;
 
 const UNSTABLE_FEATURE_CODE = 'E0554';
 
-const noteSchema = z.object({ message: z.string(), spans: z.array(spanSchema) });
-
 const compilerMessageSchema = z.object({
   package_id: z.string().default(''),
   manifest_path: z.string().default(''),
   target: z.object({ kind: z.array(z.string()) }).optional(),
-  message: noteSchema.extend({
-    level: z.string(),
-    code: z.object({ code: z.string() }).nullish(),
-    rendered: z.string().nullish(),
-    children: z.array(noteSchema).default([]),
-  }),
+  message: rustcDiagnosticSchema,
 });
 
-type Note = z.infer<typeof noteSchema>;
 type CompilerMessage = z.infer<typeof compilerMessageSchema>;
 export type DiagnosticLocation = Pick<Diagnostic, 'fileUri' | 'range'>;
 
 /** Each of `spans` has an absolute `file_name` and a `suggested_replacement`. */
-export interface Suggestion {
-  title: string;
+export interface Suggestion extends Omit<DiagnosticFix, 'operations'> {
   spans: Span[];
 }
 
@@ -67,30 +59,24 @@ function findLocalSpan(span: Span | undefined, localDirectories: string[]): Span
   return isLocal ? span : findLocalSpan(span.expansion?.span, localDirectories);
 }
 
-/**
- * rustc lists the parts of one suggestion and the alternatives to it in the same array. Parts never
- * start at the same position, and one-part alternatives always do. A mix cannot be told apart.
- */
-function splitAlternatives(spans: Span[]): Span[][] {
-  const starts = new Set(spans.map((span) => `${span.line_start}:${span.column_start}`));
-  if (starts.size === spans.length) return [spans];
-  return starts.size === 1 ? spans.map((span) => [span]) : [];
-}
+function convertSuggestion(
+  { index, note, spans }: RustcSuggestion,
+  projectDirectory: string,
+): Suggestion[] {
+  const parts = spans.map((span) => ({ ...span, file_name: getSpanPath(span, projectDirectory) }));
+  if (!parts.every((span) => isInsideDirectory(span.file_name, projectDirectory))) return [];
 
-function convertSuggestion({ message, spans }: Note, projectDirectory: string): Suggestion[] {
-  const isApplicable = (span: Span): boolean =>
-    typeof span.suggested_replacement === 'string' &&
-    isInsideDirectory(getSpanPath(span, projectDirectory), projectDirectory);
-  if (spans.length === 0 || !spans.every(isApplicable)) return [];
-
-  return splitAlternatives(spans).map((parts) => {
-    const preview = parts.length === 1 ? parts[0]?.suggested_replacement?.trim() : undefined;
-    const title = compact([upperFirst(message), preview && `\`${preview}\``]).join(': ');
-    return {
-      title,
-      spans: parts.map((span) => ({ ...span, file_name: getSpanPath(span, projectDirectory) })),
-    };
-  });
+  const preview = parts.length === 1 ? parts[0]?.suggested_replacement?.trim() : undefined;
+  return [
+    {
+      title: compact([upperFirst(note.message), preview && `\`${preview}\``]).join(': '),
+      suggestionIndex: index,
+      isMachineApplicable:
+        parts.length === note.spans.length &&
+        parts.every((span) => span.suggestion_applicability === 'MachineApplicable'),
+      spans: parts,
+    },
+  ];
 }
 
 export function getManifestLocation(
@@ -111,17 +97,20 @@ export function parseCompilerDiagnostic(
 ): CompilerDiagnostic | null {
   const compilerMessage = parseCompilerMessage(line);
   if (compilerMessage === null) return null;
-  const { level, message, code, rendered, spans, children } = compilerMessage.message;
+  const diagnostic = compilerMessage.message;
+  const { message, code, rendered, spans } = diagnostic;
 
   // Many crates have benchmarks for nightly Rust, which no build on the phone compiles.
   const isBenchmark = compilerMessage.target?.kind.includes('bench');
   if (isBenchmark && code?.code === UNSTABLE_FEATURE_CODE) return null;
 
-  const isError = level.startsWith('error');
+  const isError = isErrorDiagnostic(diagnostic);
+  const report = createReport(diagnostic);
   const details = {
     severity: isError ? ('error' as const) : ('warning' as const),
     code: code?.code,
-    fullMessage: rendered?.slice(0, MAX_FULL_MESSAGE_LENGTH).trimEnd(),
+    report,
+    fullMessage: report ? undefined : rendered?.slice(0, MAX_FULL_MESSAGE_LENGTH).trimEnd(),
   };
   const primarySpan = spans.find((span) => span.is_primary);
   const localDirectories = compilerMessage.package_id.startsWith('path+')
@@ -138,6 +127,8 @@ export function parseCompilerDiagnostic(
     fileUri: convertPathToUri(getSpanPath(span, projectDirectory)),
     range: getSpanRange(span),
     message: compact([message, primarySpan?.label]).join('\n'),
-    suggestions: children.flatMap((note) => convertSuggestion(note, projectDirectory)),
+    suggestions: listSuggestions(diagnostic).flatMap((suggestion) =>
+      convertSuggestion(suggestion, projectDirectory),
+    ),
   };
 }

@@ -2,7 +2,7 @@ import type { Text } from '@codemirror/state';
 import { compact, groupBy } from 'es-toolkit';
 
 import { getSpanRange, type Span } from '@/lib/cargo/rustcSpan';
-import type { FileOperation } from '@/lib/documents/FileOperation';
+import type { EditOperation } from '@/lib/documents/FileOperation';
 import type { Diagnostic, DiagnosticFix } from '@/lib/model/diagnostic';
 
 import type { CompilerDiagnostic, Suggestion } from './compilerDiagnostics';
@@ -19,10 +19,10 @@ function hasSpanLines(content: Text, span: Span): boolean {
 }
 
 async function createFix(
-  { title, spans }: Suggestion,
+  { spans, ...description }: Suggestion,
   readSource: SourceReader,
 ): Promise<DiagnosticFix | null> {
-  const operations: FileOperation[] = [];
+  const operations: EditOperation[] = [];
   for (const [path, fileSpans] of Object.entries(groupBy(spans, (span) => span.file_name))) {
     const content = await readSource(path);
     if (content === null || !fileSpans.every((span) => hasSpanLines(content, span))) return null;
@@ -32,7 +32,7 @@ async function createFix(
     }));
     operations.push({ type: 'edit', path, edits, expectedContent: content });
   }
-  return { title, operations };
+  return { ...description, operations };
 }
 
 /** Turns the compiler's suggestions into fixes that carry the text they were computed for. */

@@ -1,5 +1,6 @@
-import type { FileOperation } from '@/lib/documents/FileOperation';
+import type { EditOperation } from '@/lib/documents/FileOperation';
 
+import type { CompilerReport } from './compilerReport';
 import type { TextRange } from './position';
 
 /** The most severe comes first. */
@@ -10,7 +11,11 @@ export type Severity = (typeof SEVERITIES)[number];
 /** A change that the compiler suggests. It applies only to the text that the compiler saw. */
 export interface DiagnosticFix {
   title: string;
-  operations: FileOperation[];
+  /** Identifies its diff in the diagnostic's report. */
+  suggestionIndex: number;
+  /** True when the compiler is sure that it keeps the code's meaning. */
+  isMachineApplicable: boolean;
+  operations: EditOperation[];
 }
 
 export interface Diagnostic {
@@ -20,6 +25,8 @@ export interface Diagnostic {
   message: string;
   code?: string;
   /** The compiler's whole report, with source excerpts and notes. */
+  report?: CompilerReport;
+  /** The tool's own text, where there is no `report`. */
   fullMessage?: string;
   fixes?: DiagnosticFix[];
 }

@@ -19,6 +19,7 @@ export const settingsSchema = z.object({
   formatOnSave: z.boolean().default(false),
   keyboardComposition: z.boolean().default(false),
   backgroundBuild: z.boolean().default(true),
+  clippyHints: z.boolean().default(false),
   setupDone: z.boolean().default(false),
 });
 

@@ -6,11 +6,13 @@ import type { BuildsStore } from '../builds/BuildsState';
 import type { DependenciesStore } from '../cargo/dependenciesStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import type { ProjectsStore } from '../projects/ProjectsState';
+import type { SettingsStore } from '../settings/settingsStore';
 import type { DiagnosticsData } from './DiagnosticsState';
 import type { LanguageServerStore } from './LanguageServerState';
 
 export interface DiagnosticsDependencies {
   system: System;
+  settings: SettingsStore;
   projects: ProjectsStore;
   openFiles: OpenFilesStore;
   builds: BuildsStore;
@@ -24,5 +26,6 @@ export interface DiagnosticsSession extends DiagnosticsDependencies {
   collection: DiagnosticCollection;
   /** Shows the collection's changes in the store and in the editor. */
   publishChanges: () => void;
+  getState: () => DiagnosticsData;
   setState: (fields: Partial<DiagnosticsData>) => void;
 }

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { AnalyzedProject } from '@/api/lsp/AnalyzedProject';
+import type { CombinedFixes } from '@/api/lsp/check/combineFixes';
 import type { Disposable } from '@/lib/DisposableStore';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import type { Diagnostic } from '@/lib/model/diagnostic';
@@ -9,12 +10,16 @@ export interface DiagnosticsData {
   projectId: string | null;
   /** Keyed by absolute path. Each list is in text order, and none is empty. */
   diagnosticsByPath: ReadonlyMap<string, readonly Diagnostic[]>;
+  /** The open Rust files that rust-analyzer finds in no crate. */
+  unlinkedPaths: readonly string[];
   /** True from an edit until the positions in `diagnosticsByPath` have followed it. */
   isTyping: boolean;
   /** True from a change until the compiler has checked it. Its fixes are then out of date. */
   isChecking: boolean;
   /** Why the compiler could not check the project, or null. */
   checkError: unknown;
+  /** Works out Fix all for the current text, and changes nothing. Null without a project. */
+  computeAllFixes: (() => Promise<CombinedFixes>) | null;
 }
 
 interface DiagnosticsState extends DiagnosticsData {
@@ -27,9 +32,11 @@ export type DiagnosticsStore = StoreApi<DiagnosticsState>;
 export const EMPTY_DIAGNOSTICS: DiagnosticsData = {
   projectId: null,
   diagnosticsByPath: new Map(),
+  unlinkedPaths: [],
   isTyping: false,
   isChecking: false,
   checkError: null,
+  computeAllFixes: null,
 };
 
 export function selectHasErrors(state: DiagnosticsData, projectId: string): boolean {

@@ -1,5 +1,4 @@
 import type { FeedbackStore } from '../feedback/feedbackStore';
-import type { SettingsStore } from '../settings/settingsStore';
 import { type CompletionStore, createCompletionStore } from './completionStore';
 import type { DiagnosticsDependencies } from './DiagnosticsSession';
 import type { DiagnosticsStore } from './DiagnosticsState';
@@ -8,11 +7,13 @@ import type { LanguageServerStore } from './LanguageServerState';
 import { createLanguageServerStore } from './languageServerStore';
 import type { LanguageToolsStore } from './LanguageToolsState';
 import { createLanguageToolsStore } from './languageToolsStore';
+import { createProblemsStore, type ProblemsStore } from './problemsStore';
 import { createSignatureHelpStore, type SignatureHelpStore } from './signatureHelpStore';
 
 export interface LanguageStores {
   languageServer: LanguageServerStore;
   diagnostics: DiagnosticsStore;
+  problems: ProblemsStore;
   completion: CompletionStore;
   signatureHelp: SignatureHelpStore;
   languageTools: LanguageToolsStore;
@@ -20,7 +21,6 @@ export interface LanguageStores {
 
 interface LanguageDependencies extends Omit<DiagnosticsDependencies, 'languageServer'> {
   feedback: FeedbackStore;
-  settings: SettingsStore;
 }
 
 export function createLanguageStores(dependencies: LanguageDependencies): LanguageStores {
@@ -30,6 +30,7 @@ export function createLanguageStores(dependencies: LanguageDependencies): Langua
   return {
     languageServer,
     diagnostics,
+    problems: createProblemsStore(featureDependencies),
     completion: createCompletionStore(featureDependencies),
     signatureHelp: createSignatureHelpStore(featureDependencies),
     languageTools: createLanguageToolsStore(featureDependencies),

@@ -78,6 +78,7 @@ function trackProblems(
     project,
     collection,
     publishChanges,
+    getState: store.getState,
     setState: store.setState,
   };
   return createDisposableStore(

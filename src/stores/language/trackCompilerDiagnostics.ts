@@ -1,10 +1,15 @@
+import { noop } from 'es-toolkit';
+
 import type { CargoLease } from '@/api/cargo/CargoScheduler';
 import { canAffectBuildScript, checkProject } from '@/api/lsp/check/checkProject';
 import { createCheckScheduler } from '@/api/lsp/check/CheckScheduler';
 import { createCheckWatchdog } from '@/api/lsp/check/CheckWatchdog';
+import { type CombinedFixes, combineFixes } from '@/api/lsp/check/combineFixes';
 import { OutdatedCheckError } from '@/api/lsp/check/runCargoCheck';
 import { createDisposableStore } from '@/lib/DisposableStore';
+import type { OpenFile } from '@/lib/documents/OpenFile';
 import { convertPathToUri } from '@/lib/language/fileUri';
+import type { BuildRun } from '@/lib/model/buildRun';
 import type { Diagnostic } from '@/lib/model/diagnostic';
 
 import type { OpenFileEvent } from '../openFiles/OpenFilesStore';
@@ -22,22 +27,33 @@ function outdatesCheck({ type, file }: OpenFileEvent, projectDirectory: string):
 
 /** Runs the compiler on the open buffers after each change. Returns a function that stops it. */
 export function trackCompilerDiagnostics(session: DiagnosticsSession): () => Promise<void> {
-  const { system, openFiles, builds, dependencies, project, collection } = session;
+  const { system, settings, openFiles, builds, dependencies, project, collection } = session;
   const { projectId } = project;
   const scheduler = createCheckScheduler(runCheck);
   const watchdog = createCheckWatchdog();
   const urisSavedDuringCheck = new Set<string>();
+  /** Clippy's warnings then stay listed, and follow the user's fixes, until another run. */
+  let wasLastRunClippy = false;
+
+  function isClippyOn(): boolean {
+    return settings.getState().clippyHints || wasLastRunClippy;
+  }
+
+  function listUnsavedFiles(): OpenFile[] {
+    return selectProjectFiles(openFiles.getState(), projectId).filter(
+      (file) => file.isDirty && file.conflict !== 'deleted',
+    );
+  }
 
   async function checkBuffers({ jobCount, abortSignal }: CargoLease): Promise<Diagnostic[]> {
     scheduler.clearRequests();
     urisSavedDuringCheck.clear();
     watchdog.beginCheck();
     collection.beginCheck();
-    const unsavedFiles = selectProjectFiles(openFiles.getState(), projectId).filter(
-      (file) => file.isDirty && file.conflict !== 'deleted',
-    );
+    const unsavedFiles = listUnsavedFiles();
+    const usesClippy = isClippyOn();
     const onStallChange = (checkError: unknown): void => session.setState({ checkError });
-    const options = { project, jobCount, abortSignal, watchdog, onStallChange };
+    const options = { project, usesClippy, jobCount, abortSignal, watchdog, onStallChange };
     const diagnostics = await checkProject(system, options, unsavedFiles);
     // Of a file that was not in the overlay, the compiler may have read either version.
     for (const { path } of unsavedFiles) urisSavedDuringCheck.delete(convertPathToUri(path));
@@ -63,6 +79,27 @@ export function trackCompilerDiagnostics(session: DiagnosticsSession): () => Pro
     session.setState({ isChecking: scheduler.isCheckRequested(), checkError });
   }
 
+  function combineBufferFixes({ jobCount, abortSignal }: CargoLease): Promise<CombinedFixes> {
+    const options = {
+      project,
+      usesClippy: isClippyOn(),
+      jobCount,
+      abortSignal,
+      watchdog: createCheckWatchdog(),
+      onStallChange: noop,
+    };
+    return combineFixes((files) => checkProject(system, options, files), listUnsavedFiles());
+  }
+
+  function computeAllFixes(): Promise<CombinedFixes> {
+    return scheduler.runTask((abortSignal) =>
+      system.cargoScheduler.runTask(
+        { projectId, priority: 'check', cause: 'Fix all', abortSignal },
+        combineBufferFixes,
+      ),
+    );
+  }
+
   function requestCheck(changedPath?: string): void {
     watchdog.recordChange(changedPath);
     session.setState({ isChecking: true });
@@ -75,6 +112,14 @@ export function trackCompilerDiagnostics(session: DiagnosticsSession): () => Pro
     requestCheck();
   }
 
+  function handleRunEnd(run: BuildRun): void {
+    if (run.projectId !== projectId || run.state === 'cancelled') return;
+    const wasClippyOn = isClippyOn();
+    wasLastRunClippy = run.command.startsWith('cargo clippy');
+    // A failed download has updated the registry's index, from which cargo can now give the reason.
+    if (run.state === 'failed' || isClippyOn() !== wasClippyOn) requestCheck();
+  }
+
   function handleFileEvent(event: OpenFileEvent): void {
     if (event.file.projectId !== projectId) return;
     if (event.type === 'saved') urisSavedDuringCheck.add(convertPathToUri(event.file.path));
@@ -85,13 +130,14 @@ export function trackCompilerDiagnostics(session: DiagnosticsSession): () => Pro
     scheduler,
     trackBuildErrors(session),
     dependencies.getState().onDependenciesFetched(handleDependenciesFetched),
-    // A failed download has updated the registry's index, from which cargo can now give the reason.
-    builds.getState().onRunEnd((run) => {
-      if (run.projectId === projectId && run.state === 'failed') requestCheck();
+    builds.getState().onRunEnd(handleRunEnd),
+    settings.subscribe((state, previousState) => {
+      if (state.clippyHints !== previousState.clippyHints) requestCheck();
     }),
     openFiles.getState().onDiskChange(() => requestCheck()),
     openFiles.getState().onFileEvent(handleFileEvent),
   );
+  session.setState({ computeAllFixes });
   requestCheck();
   return disposables.disposeAsync;
 }

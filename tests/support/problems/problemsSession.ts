@@ -71,7 +71,7 @@ export async function createProblemsSession(
       expect(stores.diagnostics.getState().checkError).toBeNull();
       const problems = session
         .listDiagnostics()
-        .filter(({ fullMessage }) => fullMessage !== undefined)
+        .filter(({ report, fullMessage }) => (report ?? fullMessage) !== undefined)
         .map(({ fileUri, range, severity, code = '' }) => {
           const label = /^E\d+$/.test(code) ? code : severity;
           return formatProblem(convertUriToPath(fileUri), range.startLine + 1, label);

@@ -10,6 +10,8 @@ export interface CheckScheduler {
   /** Call it when a check reads the buffers, since it then answers every request so far. */
   clearRequests: () => void;
   isCheckRequested: () => boolean;
+  /** Runs `task` between two checks, and aborts it like one. */
+  runTask: <Result>(task: (abortSignal: AbortSignal) => Promise<Result>) => Promise<Result>;
   /** Resolves when the running check has ended. */
   dispose: () => Promise<void>;
 }
@@ -36,6 +38,7 @@ export function createCheckScheduler(
       isRequested = false;
     },
     isCheckRequested: () => isRequested,
+    runTask: (task) => enqueueTask(() => task(abortController.signal)),
     dispose() {
       abortController.abort();
       scheduleCheck.cancel();

@@ -36,6 +36,8 @@ interface RustcWrapper {
 
 export interface CheckOptions {
   project: AnalyzedProject;
+  /** Adds Clippy's lints. Only workspace members compile differently, so dependencies are reused. */
+  usesClippy?: boolean;
   jobCount: number;
   abortSignal: AbortSignal;
   watchdog: CheckWatchdog;
@@ -61,7 +63,7 @@ function createCheckCommand(options: CheckOptions, overlayEnvironment: Environme
   return {
     program: 'cargo',
     args: [
-      ...['check', '--all-targets', '--keep-going'],
+      ...[options.usesClippy ? 'clippy' : 'check', '--all-targets', '--keep-going'],
       ...['--offline', '--message-format=json'],
       // As variables, these would reach a cargo that a build script runs, and deadlock it.
       ...['--target-dir', outputDirectory],

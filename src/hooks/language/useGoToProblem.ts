@@ -1,0 +1,20 @@
+import { resolve } from 'pathe';
+
+import type { Diagnostic } from '@/lib/model/diagnostic';
+import type { SourceLocation } from '@/lib/output/outputEvent';
+
+import { useApp } from '../useApp';
+
+/** Returns a function that closes Problems and goes to a problem, or to a line of its report. */
+export function useGoToProblem(): (diagnostic: Diagnostic, location?: SourceLocation) => void {
+  const { languageServer, languageTools, problems } = useApp().stores;
+  return (diagnostic, location) => {
+    const projectDirectory = languageServer.getState().project?.projectDirectory ?? '/';
+    const fileLocation = location && {
+      ...location,
+      path: resolve(projectDirectory, location.path),
+    };
+    languageTools.getState().closePanel();
+    void problems.getState().showProblem(diagnostic, fileLocation);
+  };
+}

@@ -1,0 +1,23 @@
+import { resolve } from 'pathe';
+
+import { getOffsetAtPosition, type OffsetRange } from '@/lib/documents/positions';
+import type { SourceFile } from '@/lib/documents/Replacement';
+import { type CompilerReport, listExcerpts } from '@/lib/model/compilerReport';
+
+import type { ReportLabel } from './reportLabels';
+
+/** A report does not follow edits, so a label whose line has moved or changed is left out. */
+export function locateLabels(
+  report: CompilerReport,
+  projectDirectory: string,
+  { path, content }: SourceFile,
+): (ReportLabel & OffsetRange)[] {
+  return listExcerpts(report).flatMap((excerpt) => {
+    if (resolve(projectDirectory, excerpt.path) !== path) return [];
+    const offset = getOffsetAtPosition(content, excerpt);
+    if (content.sliceString(offset, offset + excerpt.text.length) !== excerpt.text) return [];
+    return excerpt.marks.flatMap(({ from, to, isPrimary, label }) =>
+      label ? { ...label, isPrimary, from: offset + from, to: offset + to } : [],
+    );
+  });
+}
