@@ -77,7 +77,11 @@ function ReportMarkers({ report, level }: { report: CompilerReport; level: strin
           key={label.number}
           number={label.number}
           tone={getMarkTone(label, level)}
-          rectangle={getCellRectangle(start, geometry.metrics, Math.max(1, endColumn - start.column))}
+          rectangle={getCellRectangle(
+            start,
+            geometry.metrics,
+            Math.max(1, endColumn - start.column),
+          )}
         />
       );
     });

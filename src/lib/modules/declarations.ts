@@ -88,6 +88,10 @@ export function findLastDeclaration(source: string): ModuleDeclaration | undefin
   );
 }
 
+function isInComment(source: string, offset: number): boolean {
+  return maskSource(`${source.slice(0, offset)};`).endsWith(' ');
+}
+
 /** Returns the start of the first item with its comments, after inner attributes and `//!`. */
 function findFirstItemOffset(source: string): number {
   const code = maskSource(source);
@@ -98,7 +102,8 @@ function findFirstItemOffset(source: string): number {
   );
   const headerEnd = Math.max(attributesEnd, ...docEnds);
   const commentOffset = includeLinesAbove(source, itemOffset, (line) => line.trim() !== '');
-  return Math.max(commentOffset, headerEnd > 0 ? includeLineEnd(source, headerEnd) : 0);
+  const bodyOffset = headerEnd > 0 ? includeLineEnd(source, headerEnd) : 0;
+  return isInComment(source, commentOffset) ? bodyOffset : Math.max(commentOffset, bodyOffset);
 }
 
 /** Puts `statement` on a line after the other declarations, or else before the first item. */

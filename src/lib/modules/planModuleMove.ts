@@ -104,9 +104,7 @@ function hasSameParent({ oldStem, newStem }: ModuleMove): boolean {
   return getParentDirectory(oldStem) === getParentDirectory(newStem);
 }
 
-async function planDeclarationChanges(
-  move: ModuleMove,
-): Promise<DeclarationChanges> {
+async function planDeclarationChanges(move: ModuleMove): Promise<DeclarationChanges> {
   const { sources, crateDirectory, oldStem, newStem, declarations } = move;
   if (hasSameParent(move)) {
     const replacements = declarations.map(({ owner, name, nameOffset }) => ({

@@ -92,7 +92,10 @@ function replaceQualifier(reference: Reference, code: string, path: string): Rep
   const indent = /^ */.exec(code.slice(code.lastIndexOf('\n', statement.from) + 1))?.[0] ?? '';
   const suffix = code.slice(to, findMemberEnd(code, to)).trimEnd();
   const insert = `\n${indent}${statement.keywords}${path}${suffix};`;
-  return [removeImport(reference, statement, code), { from: statement.to, to: statement.to, insert }];
+  return [
+    removeImport(reference, statement, code),
+    { from: statement.to, to: statement.to, insert },
+  ];
 }
 
 /** Rewrites the paths in `source` that have the module's name at `offsets`. */

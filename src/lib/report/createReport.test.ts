@@ -22,7 +22,9 @@ function createSpan(lineNumber: number, lineText: string, name: string, fields: 
 }
 
 function parseReport(spans: object[], children: object[] = []) {
-  return createReport(rustcDiagnosticSchema.parse({ level: 'error', message: '', spans, children }));
+  return createReport(
+    rustcDiagnosticSchema.parse({ level: 'error', message: '', spans, children }),
+  );
 }
 
 test('numbers the labels in text order, and goes on in the notes', () => {

@@ -36,7 +36,10 @@ async function fixAllLints(files: Record<string, string>) {
   await enableClippy(session);
   await session.stores.problems.getState().fixAllProblems();
   const paths = Object.keys(files);
-  return { ...session, listTexts: () => paths.map((path) => session.getFile(path).content.toString()) };
+  return {
+    ...session,
+    listTexts: () => paths.map((path) => session.getFile(path).content.toString()),
+  };
 }
 
 test('Clippy hints lists a lint in unsaved text', async () => {
@@ -99,7 +102,8 @@ test('one Undo reverts Fix all in every file', async () => {
 });
 
 test('Fix all changes nothing when the result would not compile', async () => {
-  const source = 'use std::env;\nfn main() {}\n#[test]\nfn reads() {\n    env::args().count();\n}\n';
+  const source =
+    'use std::env;\nfn main() {}\n#[test]\nfn reads() {\n    env::args().count();\n}\n';
 
   const session = await fixAllLints({ 'src/main.rs': source });
 

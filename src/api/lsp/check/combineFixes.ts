@@ -6,10 +6,7 @@ import { getTextRange } from '@/lib/documents/positions';
 import type { FileReplacement } from '@/lib/documents/Replacement';
 import { parseText } from '@/lib/documents/textFormat';
 import { UserError } from '@/lib/errors';
-import {
-  isCompileError,
-  selectCompatibleFixes,
-} from '@/lib/language/automaticFixes';
+import { isCompileError, selectCompatibleFixes } from '@/lib/language/automaticFixes';
 import type { Diagnostic } from '@/lib/model/diagnostic';
 
 import type { UnsavedFile } from './checkProject';
