@@ -4,6 +4,7 @@ import { KEYBOARD_HEIGHT, type KeyboardOptions } from './native/SoftKeyboard';
 import { launchApp } from './support/App';
 import { preparePhoneForEachTest } from './support/preparedPhone';
 import { expectText, openTab } from './support/steps';
+import { waitFor } from './support/waitFor';
 
 const getPhone = preparePhoneForEachTest();
 
@@ -53,4 +54,19 @@ test('a dialog above a scrolling screen gets the first tap while the keyboard is
   await app.tapControl('Save');
 
   await expectText(app, 'The two passwords differ.');
+});
+
+test('a hardware keyboard leads from Projects through the palette into a file', async () => {
+  const app = await launchApp(getPhone(), { hasHardwareKeyboard: true });
+  const pressShortcut = (shortcut: string) =>
+    waitFor(app, () => expect(app.hardwareKeyboard.pressShortcut(shortcut)).toBe(true));
+  await pressShortcut('Ctrl+P');
+  await app.fillField('Palette', 'toml');
+  await app.findControl('Cargo.toml');
+  await pressShortcut('Enter');
+  await app.findText('[package]');
+
+  await app.typeText('#');
+
+  await expectText(app, '#[package]');
 });

@@ -28,6 +28,9 @@ type ToolbarItem = CommandItem & { caption?: string; isSelected?: boolean };
 
 const BUTTON_WIDTH = 44;
 
+/** Three pinned keys, and two that scroll. */
+const MIN_KEY_ROW_WIDTH = 230;
+
 /** From this width in dp, the key row goes beside the buttons and leaves more code visible. */
 const MIN_SINGLE_ROW_WIDTH = 640;
 
@@ -68,8 +71,9 @@ export function EditorToolbar({ hasSymbolRow = false, children }: EditorToolbarP
       onSelect: () => viewStore.setState({ areLineToolsVisible: !areLineToolsVisible }),
     },
   ];
-  // The items that do not fit beside More go to the top of its menu.
-  const buttonCount = Math.max(0, Math.floor((width - childrenWidth) / BUTTON_WIDTH) - 1);
+  // The items that do not fit go to the top of the menu. More comes first, so that it never moves.
+  const buttonsWidth = width - childrenWidth - (isSingleRow ? MIN_KEY_ROW_WIDTH : 0);
+  const buttonCount = Math.max(0, Math.floor(buttonsWidth / BUTTON_WIDTH) - 1);
   const lineKeys = lineItems.map(({ label, icon, onSelect }) => ({
     label,
     icon,
@@ -80,6 +84,7 @@ export function EditorToolbar({ hasSymbolRow = false, children }: EditorToolbarP
     <View className={clsx('border-t border-border bg-surface', isSingleRow && 'flex-row-reverse')}>
       <GestureDetector gesture={cursorDrag}>
         <View role="toolbar" collapsable={false} className="flex-row items-center">
+          <IconButton icon={more2Line} label="More commands" caption="More" onPress={openMenu} />
           {toolbarItems.slice(0, buttonCount).map((item) => (
             <IconButton
               key={item.id}
@@ -92,7 +97,6 @@ export function EditorToolbar({ hasSymbolRow = false, children }: EditorToolbarP
               onPress={item.onSelect}
             />
           ))}
-          <IconButton icon={more2Line} label="More commands" caption="More" onPress={openMenu} />
           <View className="flex-1" />
           <View
             className="flex-row items-center"

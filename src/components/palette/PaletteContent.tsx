@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsCompactLayout } from '@/hooks/files/useIsCompactLayout';
 import type { PaletteActions } from '@/hooks/palette/usePaletteActions';
 import { useProjectPaths } from '@/hooks/palette/useProjectPaths';
 import { useProjectSymbols } from '@/hooks/palette/useProjectSymbols';
@@ -64,6 +65,7 @@ export function PaletteContent({
     'openFiles',
     (state) => selectActiveFile(state)?.content.lines ?? 0,
   );
+  const hasHeadings = !useIsCompactLayout();
   const query = parsePaletteQuery(text);
   const { mode, term } = query;
   const paths = useProjectPaths(projectDirectory);
@@ -77,7 +79,9 @@ export function PaletteContent({
     lineCount,
   };
   // Until the files are listed, Enter would run a command in place of opening the best file.
-  const rows = mode === 'all' && paths.status !== 'loaded' ? [] : listPaletteRows(sources, query);
+  const allRows =
+    mode === 'all' && paths.status !== 'loaded' ? [] : listPaletteRows(sources, query);
+  const rows = allRows.filter(({ type }) => hasHeadings || type !== 'heading');
 
   function activateRow(row: PaletteRow | undefined): void {
     if (row !== undefined && row.type !== 'heading') activateItem(row);

@@ -97,6 +97,7 @@ export function ProjectSearchScreen(): ReactNode {
           <IconButton
             icon={findReplaceLine}
             label="Replace in project"
+            caption="Replace"
             isSelected={isReplaceVisible}
             onPress={() => setReplaceVisibility(!isReplaceVisible)}
           />

@@ -136,7 +136,7 @@ export function SearchResultList({ result, onSelect }: SearchResultListProps): R
       onActivateItem={({ path, lineResult }) => lineResult && onSelect(path, lineResult)}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
-        isCompact && rows.length > 0 ? null : (
+        isCompact && !result.isTruncated ? null : (
           <Text aria-live="polite" variant="caption" tone="mutedForeground" className="px-3 py-2">
             {describeResult(result)}
           </Text>

@@ -5,8 +5,8 @@ interface KeyChord {
   isShiftPressed?: boolean;
 }
 
-/** Chords that a terminal cannot tell from a shorter one, so that no program misses them. */
-const TERMINAL_BYPASS_PATTERN = /^Ctrl\+(Shift\+([A-Z]|Tab)|Tab|[`,1])$/;
+/** Chords that a terminal cannot tell from a shorter one, except its own clipboard keys. */
+const TERMINAL_BYPASS_PATTERN = /^Ctrl\+(Shift\+((?![ACV])[A-Z]|Tab)|Tab|[`,1])$/;
 
 /** Returns the notation of `Command.shortcuts`. */
 export function formatShortcut({
