@@ -94,6 +94,8 @@ test('a selection that ends at a warning has its message and Cut apart', async (
   page,
   openCode,
 }) => {
+  // In less height the message gives way to the clipboard bar.
+  await page.setViewportSize({ width: 360, height: 740 });
   await openCode('fn main() {\n    let unused = 1;\n}\n');
   await tapAtCenter(page, page.getByLabel('Code editor'));
   await selectWord(page, getCode(page, 'main'));
