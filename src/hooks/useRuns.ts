@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 
 import type { BuildRun } from '@/lib/model/buildRun';
@@ -39,9 +38,4 @@ export function useRunEndHaptic(): void {
       }),
     [builds],
   );
-}
-
-/** Takes the result of an action that starts a run, which is null when the user declined. */
-export function showRunOutput(runId: string | null): void {
-  if (runId !== null) router.navigate('/run');
 }

@@ -8,7 +8,6 @@ import type { AppStores } from '@/stores/createAppStores';
 import { findProject } from '@/stores/projects/ProjectsState';
 
 import { useApp, useAppStore } from './useApp';
-import { showRunOutput } from './useRuns';
 
 /** The scan reads the whole file, so it waits for a pause. Markers follow the text meanwhile. */
 const SCAN_DELAY_MS = 800;
@@ -21,7 +20,7 @@ function runTestItem(stores: AppStores, fileId: string, { kind, itemPath }: Test
   const project = file && findProject(stores.projects.getState(), file.projectId);
   if (!project) return;
   const { runTests } = stores.runTargets.getState();
-  void runTests(project, { kind, filePath: file.path, itemPath }).then(showRunOutput);
+  void runTests(project, { kind, filePath: file.path, itemPath });
 }
 
 function createTestMarkers(stores: AppStores, file: OpenFile): GutterMarker[] {

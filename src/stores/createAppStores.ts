@@ -2,6 +2,7 @@ import type { System } from '@/api/System';
 
 import type { BuildsStore } from './builds/BuildsState';
 import { createBuildsStore } from './builds/buildsStore';
+import { createRunPanelStore, type RunPanelStore } from './builds/runPanelStore';
 import { createDependenciesStore, type DependenciesStore } from './cargo/dependenciesStore';
 import { createRunTargetsStore, type RunTargetsStore } from './cargo/runTargetsStore';
 import { type CommandRegistry, createCommandRegistry } from './commands/CommandRegistry';
@@ -46,6 +47,7 @@ export interface AppStores extends LanguageStores {
   terminal: TerminalStore;
   dependencies: DependenciesStore;
   builds: BuildsStore;
+  runPanel: RunPanelStore;
   runTargets: RunTargetsStore;
   storage: StorageStore;
   git: GitStore;
@@ -98,12 +100,14 @@ export async function createAppStores(system: System): Promise<AppStores> {
     builds,
     dependencies,
   });
+  const runPanel = createRunPanelStore({ builds });
   const runTargets = await createRunTargetsStore({
     system,
     feedback,
     projects,
     openFiles,
     builds,
+    runPanel,
     terminal,
   });
   const storage = createStorageStore({
@@ -168,6 +172,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
     dependencies,
     builds,
     ...language,
+    runPanel,
     runTargets,
     storage,
     git,

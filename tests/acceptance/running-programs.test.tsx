@@ -15,7 +15,7 @@ async function startWaitingProgram() {
 
 test('turns Run into Restart until Stop in the Editor’s status row', async () => {
   await startWaitingProgram();
-  await pressControl('Back');
+  await pressControl('Hide output panel');
   await screen.findByRole('button', { name: 'Restart' });
 
   await pressControl('Stop');
@@ -26,7 +26,6 @@ test('turns Run into Restart until Stop in the Editor’s status row', async () 
 test('shows as Running in Projects', async () => {
   await startWaitingProgram();
 
-  await pressControl('Back');
   await pressControl('Projects', 'tab');
 
   expect(await screen.findByLabelText('hello, Binary, Running')).toBeOnTheScreen();

@@ -1,3 +1,4 @@
+import { SINGLE_KEY_SOURCE } from '../support/interactivePrograms';
 import { ECHO_SOURCE, TYPE_ERROR_SOURCE } from '@tests/support/runs';
 
 import {
@@ -156,10 +157,16 @@ export const SCREENS: Screen[] = [
     ],
   },
 
+  { name: 'the output panel', steps: [...START_RUN, findText('Success')] },
   {
     name: 'Run Output',
     route: 'run',
-    steps: [...START_RUN, findText('Success')],
+    steps: [...START_RUN, findText('Success'), tapButton('Expand output'), findText('Run Output')],
+  },
+  {
+    name: 'a program that reads keys',
+    mainSource: SINGLE_KEY_SOURCE,
+    steps: [...START_RUN, findLabel('Terminal output')],
   },
   {
     name: 'a failed build',

@@ -1,4 +1,4 @@
-import type { ProgramInput } from '../cargo/streamCargo';
+import type { ProgramInput, ProgramScreen } from './ProgramConsole';
 
 /**
  * A started binary, test run or GUI preview. It is not a build: it holds no cargo lease, and the
@@ -13,6 +13,8 @@ export interface RunningProgram {
   isRunTarget: boolean;
   /** Null for tests and previews, and after the end of input. */
   input: ProgramInput | null;
+  /** Replaces the lines and `input` once the program moves the cursor or reads single keys. */
+  screen: ProgramScreen | null;
   /** Resolves when the program has exited. */
   stopProgram: () => Promise<void>;
 }

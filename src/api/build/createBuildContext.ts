@@ -10,16 +10,19 @@ import { configureRunner } from '../cargo/configureRunner';
 import { type DependencyStatus, fetchMissingDependencies } from '../cargo/fetch';
 import { prepareTestRun, type TestRun } from '../cargo/prepareTestRun';
 import { readWorkspace } from '../cargo/readWorkspace';
-import { type CargoListener, type ProgramInput, streamCargo } from '../cargo/streamCargo';
+import { type CargoListener, streamCargo } from '../cargo/streamCargo';
 import { retryWhileBusy } from '../process/retryWhileBusy';
 import type { System } from '../System';
 import type { BuildContext, RunCargoOptions } from './BuildJob';
 import { CargoExitError } from './CargoExitError';
+import type { ProgramDisplay, ProgramInput } from './ProgramConsole';
 
 const MESSAGE_FORMAT_ARG = '--message-format=json-diagnostic-rendered-ansi';
 
 /** Receives everything that a job reports while it runs. */
 export interface BuildObserver {
+  /** Where `cargo run` shows its program. */
+  display?: ProgramDisplay;
   onOutputEvent: (event: OutputEvent) => void;
   onCommandChange: (command: string) => void;
   onStepStart: (label: string) => void;
@@ -38,16 +41,15 @@ export interface BuildContextOptions {
 }
 
 function createProgramListener(observer: BuildObserver): Partial<CargoListener> {
-  return { onProgramStart: (input) => observer.onProgramStart('Running', input) };
+  return {
+    display: observer.display,
+    onProgramStart: (input) => observer.onProgramStart('Running', input),
+  };
 }
 
 function createTestListener(observer: BuildObserver, testRun: TestRun): Partial<CargoListener> {
   return {
-    onProgramStart(input) {
-      // A test that reads stdin would otherwise wait without end.
-      input.endInput();
-      observer.onProgramStart('Testing');
-    },
+    onProgramStart: () => observer.onProgramStart('Testing'),
     outputFilter: testRun.outputFilter,
   };
 }

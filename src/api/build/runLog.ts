@@ -98,7 +98,7 @@ export function createLogWriter(
   /** Results and messages go to the head for longer than text, so that a flood cannot evict them. */
   function belongsInHead(event: OutputEvent, byteCount: number): boolean {
     const newByteCount = headByteCount + byteCount;
-    if (event.type === 'text') {
+    if (event.type === 'text' || event.type === 'erase') {
       return segmentByteCount === 0 && newByteCount <= HEAD_TEXT_FRACTION * maxByteCount;
     }
     isHeadFull ||= newByteCount > HEAD_FRACTION * maxByteCount;

@@ -1,17 +1,22 @@
+import { once } from 'es-toolkit';
+
 import {
   type CargoOutputListener,
   type CargoSummary,
   createCargoOutputParser,
 } from '@/lib/cargo/CargoOutputParser';
-import { END_OF_INPUT, formatInputLine } from '@/lib/process/ptyInput';
+import { END_OF_INPUT } from '@/lib/process/ptyInput';
 import { createUtf8StreamDecoder, encodeUtf8 } from '@/lib/utf8';
 import type { PtySize } from '@/services/ProcessService';
 
+import {
+  createProgramConsole,
+  type ProgramConsole,
+  type ProgramDisplay,
+  type ProgramInput,
+} from '../build/ProgramConsole';
 import type { Command, ProcessRunner, RunningProcess } from '../process/ProcessRunner';
-
-/** Output is paused after this much, so that touches are handled while a program floods it. */
-const OUTPUT_BURST_BYTES = 64 * 1024;
-const OUTPUT_PAUSE_MS = 8;
+import { type ThrottledProcess, throttleOutput } from '../process/throttleOutput';
 
 const PTY_SIZE: PtySize = { columnCount: 80, rowCount: 24 };
 
@@ -25,72 +30,68 @@ const DISPLAY_ENVIRONMENT = {
   CARGO_TERM_HYPERLINKS: 'false',
 };
 
-const PTY_ENVIRONMENT = {
-  // Run Output shows lines, and cannot move a cursor between them.
-  TERM: 'dumb',
-  // Nothing can answer a prompt for a Git dependency's password.
-  GIT_TERMINAL_PROMPT: '0',
-};
+/** Nothing can answer a prompt for a Git dependency's password. */
+const PTY_ENVIRONMENT = { GIT_TERMINAL_PROMPT: '0' };
 
-export interface ProgramInput {
-  /** Writes `text` and a line feed to the program's stdin. The pty echoes them to the output. */
-  sendLine: (text: string) => void;
-  endInput: () => void;
-}
+/** Without a display the output is shown as lines, between which no cursor can move. */
+const LINE_ENVIRONMENT = { ...PTY_ENVIRONMENT, TERM: 'dumb' };
 
 export interface CargoListener extends Omit<CargoOutputListener, 'onProgramStart'> {
-  onProgramStart?: (input: ProgramInput) => void;
+  /** Makes the program interactive. Without it, stdin is empty and there is no `input`. */
+  display?: ProgramDisplay;
+  onProgramStart?: (input?: ProgramInput) => void;
 }
 
 interface CargoResult extends CargoSummary {
   exitCode: number;
 }
 
-function createProgramInput(child: RunningProcess): ProgramInput {
-  return {
-    sendLine: (text) => child.write(encodeUtf8(formatInputLine(text))),
-    endInput: () => child.write(encodeUtf8(END_OF_INPUT)),
-  };
-}
-
 /** Runs cargo on a pty, so that its output and its program's arrive in the order of writing. */
 export async function streamCargo(
   processRunner: ProcessRunner,
   command: Omit<Command, 'program'>,
-  listener: CargoListener,
+  { display, ...listener }: CargoListener,
 ): Promise<CargoResult> {
-  let cargoProcess: RunningProcess;
-  const parser = createCargoOutputParser({
-    ...listener,
-    onProgramStart: () => listener.onProgramStart?.(createProgramInput(cargoProcess)),
-  });
+  let cargoProcess: ThrottledProcess;
+  let programConsole: ProgramConsole | undefined;
+  const parser = createCargoOutputParser({ ...listener, onProgramStart: handleProgramStart });
+  const throttleOutputOnce = once(throttleOutput);
   const decodeChunk = createUtf8StreamDecoder();
-  let burstByteCount = 0;
-  let resumeTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function throttleOutput(child: RunningProcess, byteCount: number): void {
-    burstByteCount += byteCount;
-    if (burstByteCount < OUTPUT_BURST_BYTES || resumeTimer !== undefined) return;
-    child.pauseOutput();
-    resumeTimer = setTimeout(() => {
-      resumeTimer = undefined;
-      burstByteCount = 0;
-      child.resumeOutput();
-    }, OUTPUT_PAUSE_MS);
+  function handleProgramStart(): void {
+    if (display === undefined) cargoProcess.write(encodeUtf8(END_OF_INPUT));
+    else
+      programConsole = createProgramConsole(processRunner, cargoProcess, display, listener.onEvent);
+    listener.onProgramStart?.(programConsole?.input);
   }
 
   function handleOutput(bytes: Uint8Array, child: RunningProcess): void {
-    cargoProcess = child;
-    throttleOutput(child, bytes.length);
-    parser.appendText(decodeChunk(bytes));
+    cargoProcess = throttleOutputOnce(child);
+    cargoProcess.countOutput(bytes.length);
+    let text = decodeChunk(bytes);
+    // One chunk can hold both cargo's last line and the first output for the console.
+    while (display !== undefined && programConsole === undefined && text.includes('\n')) {
+      const lineLength = text.indexOf('\n') + 1;
+      parser.appendText(text.slice(0, lineLength));
+      text = text.slice(lineLength);
+    }
+    if (!programConsole?.takeOutput(text)) parser.appendText(text);
   }
 
-  const env = { ...PTY_ENVIRONMENT, ...command.env, ...DISPLAY_ENVIRONMENT };
+  const env = {
+    ...(display ? PTY_ENVIRONMENT : LINE_ENVIRONMENT),
+    ...command.env,
+    ...DISPLAY_ENVIRONMENT,
+  };
   const child = await processRunner.startProcess(
     { ...command, program: 'cargo', env },
-    { pty: PTY_SIZE, onStdout: handleOutput },
+    { pty: display?.getSize() ?? PTY_SIZE, onStdout: handleOutput },
   );
+  // The view can have been measured while the process was starting.
+  if (display !== undefined) child.resizePty(display.getSize());
+  const stopResizing = display?.onResize(child.resizePty);
   const exitCode = await child.exitCode;
-  clearTimeout(resumeTimer);
+  stopResizing?.();
+  await programConsole?.closeConsole();
   return { exitCode, ...parser.finishParsing() };
 }

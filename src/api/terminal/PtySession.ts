@@ -1,24 +1,19 @@
-import { createEmulator, type Emulator } from '@/lib/terminal/Emulator';
-import { encodeKey, encodePaste, type KeyPress } from '@/lib/terminal/keyEncoding';
 import { encodeUtf8 } from '@/lib/utf8';
 import type { PtySize } from '@/services/ProcessService';
 
 import type { Command, RunningProcess } from '../process/ProcessRunner';
 import type { System } from '../System';
+import { createPtyScreen, type PtyScreen } from './PtyScreen';
 import { createShellMonitor, type ShellStatus } from './ShellMonitor';
 
 /** Resets the colors and the character set, and hides the cursor. */
 const END_OF_SESSION_SEQUENCE = '\x1b[!p\x1b[?25l';
 
 /** A process on a pty, joined to the emulator that shows it. */
-export interface PtySession {
+export interface PtySession extends PtyScreen {
   pid: number;
-  emulator: Emulator;
   /** Resolves when the exit message is in the emulator. */
   exitCode: Promise<number>;
-  sendKeys: (keys: readonly KeyPress[]) => void;
-  pasteText: (text: string) => void;
-  resizeScreen: (size: PtySize) => void;
   /** Ends every process of the session, and keeps its scrollback. */
   killProcess: () => void;
   dispose: () => void;
@@ -31,15 +26,9 @@ export async function startPtySession(
   onShellStatus: (status: ShellStatus) => void,
 ): Promise<PtySession> {
   let child: RunningProcess;
-  const sendText = (text: string): void => child.write(encodeUtf8(text));
   const shellMonitor = createShellMonitor(fileSystem, onShellStatus);
-  const emulator = createEmulator({
-    size,
-    onShellReport: shellMonitor.handleReport,
-    onReply: sendText,
-    onBackpressureChange: (shouldPause) =>
-      shouldPause ? child.pauseOutput() : child.resumeOutput(),
-  });
+  const screen = createPtyScreen(() => child, size, shellMonitor.handleReport);
+  const { emulator } = screen;
   child = await processRunner.startProcess(command, {
     pty: size,
     onStdout(bytes, sourceProcess) {
@@ -61,18 +50,9 @@ export async function startPtySession(
   }
 
   return {
+    ...screen,
     pid: child.pid,
-    emulator,
     exitCode: child.exitCode.then(handleExit),
-    sendKeys(keys) {
-      const { applicationCursorKeysMode } = emulator.getModes();
-      sendText(keys.map((key) => encodeKey(key, applicationCursorKeysMode)).join(''));
-    },
-    pasteText: (text) => sendText(encodePaste(text, emulator.getModes().bracketedPasteMode)),
-    resizeScreen(newSize) {
-      emulator.resizeScreen(newSize);
-      child.resizePty(newSize);
-    },
     killProcess: () => child.killProcess(),
     dispose() {
       child.killProcess();

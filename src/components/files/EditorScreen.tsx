@@ -1,13 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useIsEditorCompact } from '@/hooks/editor/useIsEditorCompact';
 import { useEditorBackHandler } from '@/hooks/files/useEditorBackHandler';
 import { useProjectDirectory } from '@/hooks/files/useProjectDirectory';
+import { useAppStore } from '@/hooks/useApp';
+import { useIsPanelMaximized } from '@/hooks/useRunPanel';
 
 import { EditorProvider } from '../editor/EditorProvider';
 import { NoProjectState } from '../layout/NoProjectState';
-import { RunStatusRows } from '../run/RunStatusRows';
+import { RunPanel } from '../run/RunPanel';
 import { EditorPanes } from '../workbench/EditorPanes';
 import { FileTools } from '../workbench/FileTools';
 import { Workbench } from '../workbench/Workbench';
@@ -15,7 +16,8 @@ import { Workbench } from '../workbench/Workbench';
 export function EditorScreen(): ReactNode {
   const isFocused = useIsFocused();
   const projectDirectory = useProjectDirectory();
-  const isCompact = useIsEditorCompact();
+  const isPanelOpen = useAppStore('runPanel', (state) => state.isOpen);
+  const isPanelMaximized = useIsPanelMaximized();
   useEditorBackHandler(isFocused);
 
   if (projectDirectory === undefined) {
@@ -25,7 +27,9 @@ export function EditorScreen(): ReactNode {
     <EditorProvider>
       <Workbench
         projectDirectory={projectDirectory}
-        panel={!isCompact && <RunStatusRows />}
+        panel={<RunPanel />}
+        isPanelOpen={isPanelOpen}
+        isPanelMaximized={isPanelMaximized}
         toolbar={<FileTools />}
       >
         <EditorPanes />

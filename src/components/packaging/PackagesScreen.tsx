@@ -6,7 +6,6 @@ import { FlatList, View } from 'react-native';
 
 import { useAppStore } from '@/hooks/useApp';
 import { type PackageRun, usePackageRun, useProjectArtifacts } from '@/hooks/usePackaging';
-import { useRunEndHaptic } from '@/hooks/useRuns';
 import { isRunActive } from '@/lib/model/buildRun';
 
 import { StackScreen } from '../layout/StackScreen';
@@ -65,7 +64,6 @@ function EndedRunViews({ run }: Pick<PackageRun, 'run'>): ReactNode {
 function ProjectPackages({ projectId }: { projectId: string }): ReactNode {
   const packageRun = usePackageRun(projectId);
   const stopRun = useAppStore('builds', (state) => state.stopRun);
-  useRunEndHaptic();
   if (packageRun === undefined) {
     return (
       <StackScreen title={TITLE}>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useActiveProject } from '@/hooks/useActiveProject';
 import { useApp } from '@/hooks/useApp';
-import { showRunOutput } from '@/hooks/useRuns';
+import { useRevealOutput } from '@/hooks/useRunPanel';
 import type { RunFailure } from '@/lib/output/outputEvent';
 
 import { Button } from '../ui/Button';
@@ -19,7 +19,14 @@ export function FailureNotice({
   const { system, stores } = useApp();
   const { findJob, startBuild } = stores.builds.getState();
   const project = useActiveProject();
+  const revealOutput = useRevealOutput();
   const job = failure.canRetryWithOneJob ? findJob(runId) : undefined;
+
+  function showRetry(newRunId: string | null): void {
+    if (newRunId === null) return;
+    stores.runPanel.getState().showRun(newRunId);
+    revealOutput();
+  }
 
   return (
     <View className="gap-2 px-3 pt-3 pb-1">
@@ -29,7 +36,7 @@ export function FailureNotice({
           label="Retry with one job"
           onPress={() => {
             system.cargoScheduler.limitToOneJob(project.id);
-            void startBuild(project, job).then(showRunOutput);
+            void startBuild(project, job).then(showRetry);
           }}
         />
       )}

@@ -3,18 +3,21 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
 
-import { hasOmittedRows, type OutputRow } from '@/lib/output/OutputBuffer';
+import { hasOmittedRows, type OutputRow, type RunOutput } from '@/lib/output/OutputBuffer';
+import { groupRows, isBuildRow, type OutputItem } from '@/lib/output/outputItems';
 
 import { Button } from '../ui/Button';
+import { BuildOutputToggle } from './BuildOutputToggle';
+import { LineBlock } from './LineBlock';
 import { OutputRowView } from './OutputRowView';
 
 /** Within this distance of the end, the list follows new output. */
 const FOLLOW_DISTANCE = 48;
 
-const CONTENT_STYLE = { paddingHorizontal: 12, paddingVertical: 8 };
+const CONTENT_STYLE = { paddingHorizontal: 12, paddingBottom: 8 };
 
-function renderRow({ item }: { item: OutputRow }): ReactElement {
-  return <OutputRowView row={item} />;
+function renderItem({ item }: { item: OutputItem }): ReactElement {
+  return item.kind === 'lines' ? <LineBlock rows={item.rows} /> : <OutputRowView row={item} />;
 }
 
 /** While `isHeld`, takes only updates that append. An eviction would move the rows on screen. */
@@ -26,11 +29,16 @@ function useStableRows(rows: readonly OutputRow[], isHeld: boolean): readonly Ou
 }
 
 /** Follows the end of the output until the user scrolls up, or until a compiler error appears. */
-export function OutputList({ rows: latestRows }: { rows: readonly OutputRow[] }): ReactNode {
-  const listRef = useRef<FlashListRef<OutputRow>>(null);
+export function OutputList({ output }: { output: RunOutput }): ReactNode {
+  const { rows: latestRows, programStartIndex } = output;
+  const listRef = useRef<FlashListRef<OutputItem>>(null);
   const scrollState = useRef({ offset: 0, hasShownError: false }).current;
   const [isFollowing, setIsFollowing] = useState(true);
   const rows = useStableRows(latestRows, !isFollowing);
+  const [isBuildExpanded, setIsBuildExpanded] = useState(false);
+  const items = groupRows(
+    isBuildExpanded ? rows : rows.filter((row) => !isBuildRow(row, programStartIndex)),
+  );
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const offset = nativeEvent.contentOffset.y;
@@ -46,7 +54,7 @@ export function OutputList({ rows: latestRows }: { rows: readonly OutputRow[] })
 
   function followOutput(): void {
     if (!isFollowing || scrollState.hasShownError) return;
-    const index = rows.findIndex((row) => row.kind === 'message' && row.message.isError);
+    const index = items.findIndex((item) => item.kind === 'message' && item.message.isError);
     scrollState.hasShownError = index !== -1;
     if (index === -1) scrollToEnd();
     else void listRef.current?.scrollToIndex({ index });
@@ -57,16 +65,28 @@ export function OutputList({ rows: latestRows }: { rows: readonly OutputRow[] })
     scrollToEnd();
   }
 
+  const buildToggle = (
+    <BuildOutputToggle
+      warningCount={rows.filter((row) => row.kind === 'message').length}
+      isExpanded={isBuildExpanded}
+      onPress={() => {
+        setIsBuildExpanded(!isBuildExpanded);
+        setIsFollowing(isBuildExpanded);
+      }}
+    />
+  );
+
   return (
     <>
       <FlashList
         ref={listRef}
         role="log"
         accessibilityLabel="Output"
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={(row) => String(row.index)}
-        getItemType={(row) => row.kind}
+        data={items}
+        renderItem={renderItem}
+        ListHeaderComponent={programStartIndex === null ? <View className="h-2" /> : buildToggle}
+        keyExtractor={(item) => String(item.index)}
+        getItemType={(item) => item.kind}
         contentContainerStyle={CONTENT_STYLE}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

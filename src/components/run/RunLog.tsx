@@ -6,9 +6,9 @@ import { useRunOutput } from '@/hooks/useRuns';
 import type { TestResult } from '@/lib/output/outputEvent';
 
 import { LoadingState } from '../ui/LoadingState';
-import { SegmentedControl } from '../ui/SegmentedControl';
 import { FailureNotice } from './FailureNotice';
 import { OutputList } from './OutputList';
+import { TestBar, type TestView } from './TestBar';
 import { TestResultList } from './TestResultList';
 
 function countResults(results: readonly TestResult[], outcome: TestResult['outcome']): number {
@@ -19,10 +19,10 @@ function countResults(results: readonly TestResult[], outcome: TestResult['outco
 export function RunLog({ runId }: { runId: string }): ReactNode {
   const output = useRunOutput(runId);
   const hasFailed = useAppStore('builds', (state) => state.runs[runId]?.state === 'failed');
-  const [selectedView, setSelectedView] = useState<'tests' | 'output'>();
+  const [selectedView, setSelectedView] = useState<TestView>();
   if (output === null) return <LoadingState message="Reading the log…" />;
 
-  const { rows, testResults, failure } = output;
+  const { testResults, failure } = output;
   const hasTests = testResults.length > 0;
   const passedCount = countResults(testResults, 'passed');
   const failedCount = countResults(testResults, 'failed');
@@ -32,22 +32,17 @@ export function RunLog({ runId }: { runId: string }): ReactNode {
     <View key={runId} className="flex-1">
       {failure && <FailureNotice runId={runId} failure={failure} />}
       {hasTests && (
-        <View className="px-3 pt-3">
-          <SegmentedControl
-            label="View"
-            options={[
-              { value: 'tests', label: `${passedCount} passed, ${failedCount} failed` },
-              { value: 'output', label: 'Full output' },
-            ]}
-            value={view}
-            onChange={setSelectedView}
-          />
-        </View>
+        <TestBar
+          summary={`${passedCount} passed, ${failedCount} failed`}
+          view={view}
+          canRerunFailed={hasFailed && failedCount > 0}
+          onViewChange={setSelectedView}
+        />
       )}
       {hasTests && view === 'tests' ? (
         <TestResultList results={testResults} />
       ) : (
-        <OutputList rows={rows} />
+        <OutputList output={output} />
       )}
     </View>
   );

@@ -3,44 +3,45 @@ import boxLine from '@iconify-icons/ri/box-3-line';
 import brushLine from '@iconify-icons/ri/brush-2-line';
 import equalizerLine from '@iconify-icons/ri/equalizer-line';
 import fileCopyLine from '@iconify-icons/ri/file-copy-line';
-import flaskLine from '@iconify-icons/ri/flask-line';
-import hammerLine from '@iconify-icons/ri/hammer-line';
 import historyLine from '@iconify-icons/ri/history-line';
-import lightbulbLine from '@iconify-icons/ri/lightbulb-line';
 import moreLine from '@iconify-icons/ri/more-2-line';
 import stackLine from '@iconify-icons/ri/stack-line';
 import terminalLine from '@iconify-icons/ri/terminal-line';
 import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { showTab } from '@/hooks/navigation';
 import { useApp } from '@/hooks/useApp';
 import { useIsWorkspace } from '@/hooks/useIsWorkspace';
+import { useProjectRuns } from '@/hooks/useRuns';
 import type { Project } from '@/lib/model/project';
 import { getPlainText } from '@/lib/output/OutputBuffer';
-import { selectActiveFile } from '@/stores/openFiles/selectors';
 
+import { DependenciesSheet } from '../dependencies/DependenciesSheet';
 import { IconButton } from '../ui/IconButton';
 import { Menu, type MenuItem, useMenu } from '../ui/Menu';
+import { RUN_COMMAND_ICONS } from './runCommandIcons';
+import { RunHistorySheet } from './RunHistorySheet';
 
 /** Android passes the clipboard through a buffer of 1 MB that the whole app shares. */
 const MAX_COPIED_LENGTH = 200_000;
-
-export type RunSheetName = 'dependencies' | 'history';
 
 interface RunMenuProps {
   project: Project;
   /** The run on screen. */
   runId: string | undefined;
-  onOpenSheet: (sheetName: RunSheetName) => void;
 }
 
-export function RunMenu({ project, runId, onOpenSheet }: RunMenuProps): ReactNode {
-  const { builds, feedback, openFiles, runTargets } = useApp().stores;
-  const { cleanProject, runInTerminal, runSubcommand, runTests } = runTargets.getState();
+export function RunMenu({ project, runId }: RunMenuProps): ReactNode {
+  const { builds, feedback, runPanel, runTargets } = useApp().stores;
+  const { cleanProject, runInTerminal, runProject, runSubcommand, runTests, testOpenPackage } =
+    runTargets.getState();
   const isWorkspace = useIsWorkspace(project);
   const { anchor, openMenu, closeMenu } = useMenu();
+  const runs = useProjectRuns(project.id);
+  const [openSheet, setOpenSheet] = useState<'dependencies' | 'history' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
 
   async function copyOutput(): Promise<void> {
     if (runId === undefined) return;
@@ -56,11 +57,6 @@ export function RunMenu({ project, runId, onOpenSheet }: RunMenuProps): ReactNod
 
   async function showRunInTerminal(): Promise<void> {
     if (await runInTerminal(project)) showTab('/terminal');
-  }
-
-  function testPackage(): void {
-    const filePath = selectActiveFile(openFiles.getState())?.path;
-    void runTests(project, { kind: 'package', filePath });
   }
 
   const workspaceTestItem: MenuItem = {
@@ -79,18 +75,27 @@ export function RunMenu({ project, runId, onOpenSheet }: RunMenuProps): ReactNod
     onSelect: () => void showRunInTerminal(),
   };
   const items: MenuItem[] = [
-    project.kind === 'gui' ? packageItem : terminalItem,
-    { label: 'Build', icon: hammerLine, onSelect: () => void runSubcommand(project, 'build') },
-    { label: 'Test', icon: flaskLine, onSelect: testPackage },
+    { label: 'Run', icon: RUN_COMMAND_ICONS.run, onSelect: () => void runProject(project) },
+    {
+      label: 'Build',
+      icon: RUN_COMMAND_ICONS.build,
+      onSelect: () => void runSubcommand(project, 'build'),
+    },
+    { label: 'Test', icon: RUN_COMMAND_ICONS.test, onSelect: () => void testOpenPackage(project) },
     ...(isWorkspace ? [workspaceTestItem] : []),
-    { label: 'Clippy', icon: lightbulbLine, onSelect: () => void runSubcommand(project, 'clippy') },
+    {
+      label: 'Clippy',
+      icon: RUN_COMMAND_ICONS.clippy,
+      onSelect: () => void runSubcommand(project, 'clippy'),
+    },
+    project.kind === 'gui' ? packageItem : terminalItem,
     { label: 'Run target', icon: equalizerLine, onSelect: () => router.navigate('/run-target') },
-    { label: 'Dependencies', icon: boxLine, onSelect: () => onOpenSheet('dependencies') },
+    { label: 'Dependencies', icon: boxLine, onSelect: () => setOpenSheet('dependencies') },
     {
       label: 'Earlier runs',
       icon: historyLine,
       isDisabled: runId === undefined,
-      onSelect: () => onOpenSheet('history'),
+      onSelect: () => setOpenSheet('history'),
     },
     {
       label: 'Copy output',
@@ -110,6 +115,18 @@ export function RunMenu({ project, runId, onOpenSheet }: RunMenuProps): ReactNod
     <>
       <IconButton icon={moreLine} label="Cargo commands" onPress={openMenu} />
       <Menu anchor={anchor} items={items} onClose={closeMenu} />
+      <DependenciesSheet
+        project={project}
+        isOpen={openSheet === 'dependencies'}
+        onClose={closeSheet}
+      />
+      <RunHistorySheet
+        isOpen={openSheet === 'history'}
+        runs={runs}
+        selectedRunId={runId}
+        onSelect={runPanel.getState().showRun}
+        onClose={closeSheet}
+      />
     </>
   );
 }

@@ -1,5 +1,4 @@
 import { compact } from 'es-toolkit';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -16,11 +15,10 @@ import { StopButton } from './StopButton';
 interface RunStatusRowProps {
   run: BuildRun;
   isOnlyActiveRun: boolean;
-  onShowRun: (runId: string) => void;
 }
 
-function RunStatusRow({ run, isOnlyActiveRun, onShowRun }: RunStatusRowProps): ReactNode {
-  const { openProject } = useApp().stores.projects.getState();
+function RunStatusRow({ run, isOnlyActiveRun }: RunStatusRowProps): ReactNode {
+  const { projects, runPanel } = useApp().stores;
   const label = useAppStore('builds', (state) => selectPhaseLabel(state, run.id)) ?? 'Running';
   const otherProject = useAppStore('projects', (state) =>
     run.projectId === state.activeProjectId ? undefined : findProject(state, run.projectId),
@@ -28,8 +26,8 @@ function RunStatusRow({ run, isOnlyActiveRun, onShowRun }: RunStatusRowProps): R
   const subject = compact([otherProject?.name, run.command]).join(': ');
 
   function showRun(): void {
-    if (otherProject) openProject(otherProject.id);
-    onShowRun(run.id);
+    if (otherProject) projects.getState().openProject(otherProject.id);
+    runPanel.getState().showRun(run.id);
   }
 
   return (
@@ -57,21 +55,13 @@ function RunStatusRow({ run, isOnlyActiveRun, onShowRun }: RunStatusRowProps): R
   );
 }
 
-function openRunOutput(runId: string): void {
-  router.navigate({ pathname: '/run', params: { runId } });
-}
-
 interface RunStatusRowsProps {
   /** A run that already has its Stop on screen. */
   shownRunId?: string;
-  onShowRun?: (runId: string) => void;
 }
 
 /** One row with Stop for each program and build that is running, in any project. */
-export function RunStatusRows({
-  shownRunId,
-  onShowRun = openRunOutput,
-}: RunStatusRowsProps): ReactNode {
+export function RunStatusRows({ shownRunId }: RunStatusRowsProps): ReactNode {
   const activeRuns = Object.values(useAppStore('builds', ({ runs }) => runs)).filter(isRunActive);
   const listedRuns = activeRuns.filter(({ id, state }) => state === 'running' && id !== shownRunId);
   if (listedRuns.length === 0) return null;
@@ -79,12 +69,7 @@ export function RunStatusRows({
     <View className="max-h-28 border-t border-border bg-surface">
       <ScrollView keyboardShouldPersistTaps="handled">
         {listedRuns.map((run) => (
-          <RunStatusRow
-            key={run.id}
-            run={run}
-            isOnlyActiveRun={activeRuns.length === 1}
-            onShowRun={onShowRun}
-          />
+          <RunStatusRow key={run.id} run={run} isOnlyActiveRun={activeRuns.length === 1} />
         ))}
       </ScrollView>
     </View>

@@ -35,18 +35,47 @@ function describeRun({ state, exitCode, startedAt, endedAt }: BuildRun): string 
   ]).join(' · ');
 }
 
+/** A run's state or current step, for a row with a gap. */
+export function RunState({ run }: { run: BuildRun }): ReactNode {
+  const phaseLabel = useAppStore('builds', (state) => selectPhaseLabel(state, run.id));
+  const { label, dotClassName } = STATE_STYLES[run.state];
+  return (
+    <>
+      <View className={clsx('size-2 rounded-full', dotClassName)} />
+      <Text aria-live="polite" variant="label" numberOfLines={1} className="shrink">
+        {phaseLabel ?? label}
+      </Text>
+    </>
+  );
+}
+
+/** Renders nothing unless the run is compiling. */
+export function BuildProgressBar({
+  runId,
+  className,
+}: {
+  runId: string;
+  className?: string;
+}): ReactNode {
+  const progress = useAppStore('builds', (state) => state.activities[runId]?.progress);
+  if (!progress) return null;
+  return (
+    <View className={className}>
+      <ProgressBar
+        label="Build progress"
+        fraction={progress.completedUnitCount / progress.totalUnitCount}
+      />
+    </View>
+  );
+}
+
 /** A run's state or current step, over its command. */
 export function RunSummary({ run }: { run: BuildRun }): ReactNode {
-  const phaseLabel = useAppStore('builds', (state) => selectPhaseLabel(state, run.id));
   const progress = useAppStore('builds', (state) => state.activities[run.id]?.progress);
-  const { label, dotClassName } = STATE_STYLES[run.state];
   return (
     <View className="gap-1">
       <View className="flex-row items-center gap-2">
-        <View className={clsx('size-2 rounded-full', dotClassName)} />
-        <Text aria-live="polite" variant="label">
-          {phaseLabel ?? label}
-        </Text>
+        <RunState run={run} />
         <Text variant="caption" tone="mutedForeground" numberOfLines={1} className="flex-1">
           {progress
             ? `${progress.completedUnitCount} of ${progress.totalUnitCount}`
@@ -56,12 +85,7 @@ export function RunSummary({ run }: { run: BuildRun }): ReactNode {
       <Text variant="mono" tone="mutedForeground" numberOfLines={2}>
         {run.command}
       </Text>
-      {progress && (
-        <ProgressBar
-          label="Build progress"
-          fraction={progress.completedUnitCount / progress.totalUnitCount}
-        />
-      )}
+      <BuildProgressBar runId={run.id} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { navigateBack } from '@/hooks/navigation';
 import { useActiveProject } from '@/hooks/useActiveProject';
 import { useApp } from '@/hooks/useApp';
 import type { Project } from '@/lib/model/project';
@@ -14,7 +14,7 @@ function ProjectRunTarget({ project }: { project: Project }): ReactNode {
   const { runProject } = useApp().stores.runTargets.getState();
 
   async function runTarget(): Promise<void> {
-    if ((await runProject(project)) !== null) router.dismissTo('/run');
+    if ((await runProject(project)) !== null) navigateBack();
   }
 
   return (

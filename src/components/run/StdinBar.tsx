@@ -2,14 +2,21 @@ import cornerDownLeftLine from '@iconify-icons/ri/corner-down-left-line';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import type { ProgramInput } from '@/api/cargo/streamCargo';
+import type { ProgramInput } from '@/api/build/ProgramConsole';
+import { useApp } from '@/hooks/useApp';
 
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Input } from '../ui/Input';
 
 export function StdinBar({ input }: { input: ProgramInput }): ReactNode {
+  const { setFocus } = useApp().stores.runPanel.getState();
   const [text, setText] = useState('');
+
+  function changeText(newText: string): void {
+    setText(newText);
+    input.setDraft(newText);
+  }
 
   function sendLine(): void {
     input.sendLine(text);
@@ -22,7 +29,7 @@ export function StdinBar({ input }: { input: ProgramInput }): ReactNode {
   }
 
   return (
-    <View className="flex-row items-center gap-1 border-t border-border p-2">
+    <View className="flex-row items-center gap-1 border-t border-border px-2 py-1">
       <Input
         label="Program input"
         placeholder="Program input"
@@ -31,7 +38,8 @@ export function StdinBar({ input }: { input: ProgramInput }): ReactNode {
         enterKeyHint="send"
         submitBehavior="submit"
         value={text}
-        onChangeText={setText}
+        onChangeText={changeText}
+        onFocus={() => setFocus(true)}
         onSubmitEditing={sendLine}
       />
       <IconButton icon={cornerDownLeftLine} label="Send" tone="accent" onPress={sendLine} />

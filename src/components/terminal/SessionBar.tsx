@@ -11,29 +11,15 @@ import { useActiveProject } from '@/hooks/useActiveProject';
 import { useApp } from '@/hooks/useApp';
 import type { TerminalSession } from '@/stores/terminal/terminalStore';
 
-import { Button } from '../ui/Button';
 import { HideKeyboardButton } from '../ui/HideKeyboardButton';
 import { IconButton } from '../ui/IconButton';
+import { SelectionActions } from './SelectionActions';
 import { SessionTabs } from './SessionTabs';
 
 interface SessionBarProps {
   session: TerminalSession;
   input: TerminalInput;
   selection: TerminalSelection;
-}
-
-function SelectionActions({ session, input, selection }: SessionBarProps): ReactNode {
-  return (
-    <>
-      <Button label="Copy" variant="ghost" size="medium" onPress={selection.copySelection} />
-      {session.state === 'running' && (
-        <Button label="Paste" variant="ghost" size="medium" onPress={input.pasteClipboard} />
-      )}
-      <Button label="Select all" variant="ghost" size="medium" onPress={selection.selectAll} />
-      <View className="flex-1" />
-      <IconButton icon={closeLine} label="Clear selection" onPress={selection.clearSelection} />
-    </>
-  );
 }
 
 function SessionActions({ session, input }: SessionBarProps): ReactNode {
@@ -66,9 +52,15 @@ function SessionActions({ session, input }: SessionBarProps): ReactNode {
 }
 
 export function SessionBar(props: SessionBarProps): ReactNode {
+  const { session, input, selection } = props;
+  const onPaste = session.state === 'running' ? input.pasteClipboard : undefined;
   return (
     <View className="flex-row items-center border-b border-border bg-surface pr-1">
-      {props.selection.range ? <SelectionActions {...props} /> : <SessionActions {...props} />}
+      {selection.range ? (
+        <SelectionActions selection={selection} onPaste={onPaste} />
+      ) : (
+        <SessionActions {...props} />
+      )}
     </View>
   );
 }

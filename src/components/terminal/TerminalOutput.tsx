@@ -3,18 +3,11 @@ import { type ReactNode, useCallback, useRef } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import type { PtySession } from '@/api/terminal/PtySession';
 import { playHaptic } from '@/hooks/haptics';
 import { isRepeatedTapGesture } from '@/hooks/tapGuard';
 import { useFrame } from '@/hooks/terminal/useFrame';
-import type { TerminalScroll } from '@/hooks/terminal/useTerminalScroll';
-import type { TerminalSelection } from '@/hooks/terminal/useTerminalSelection';
-import {
-  type CellMetrics,
-  getPositionAtPoint,
-  type GridPosition,
-  type Point,
-} from '@/lib/grid/geometry';
+import type { TerminalController } from '@/hooks/terminal/useTerminalController';
+import { getPositionAtPoint, type GridPosition, type Point } from '@/lib/grid/geometry';
 
 import { GridList } from '../grid/GridList';
 import { SelectionHandle } from '../grid/SelectionHandle';
@@ -31,18 +24,12 @@ const MAX_TAP_DISTANCE = 10;
 const HANDLE_WIDTH = 20;
 
 interface TerminalOutputProps {
-  pty: PtySession;
-  metrics: CellMetrics;
-  scroll: TerminalScroll;
-  selection: TerminalSelection;
+  terminal: TerminalController;
   onTap: (position: GridPosition) => void;
 }
 
 export function TerminalOutput({
-  pty,
-  metrics,
-  scroll,
-  selection,
+  terminal: { pty, metrics, scroll, selection },
   onTap,
 }: TerminalOutputProps): ReactNode {
   const { emulator } = pty;
@@ -69,6 +56,11 @@ export function TerminalOutput({
     return (columnCount - column) * metrics.cellWidth < HANDLE_WIDTH ? 'start' : edge;
   }
 
+  function sendScrollStep(direction: 'Up' | 'Down', position: GridPosition): void {
+    if (pty.sendMouseAction(`wheel${direction}`, position)) return;
+    pty.sendKeys([{ key: `Arrow${direction}` }]);
+  }
+
   const tap = Gesture.Tap()
     .withTestId('terminal-tap')
     .runOnJS(true)
@@ -85,16 +77,17 @@ export function TerminalOutput({
       selection.selectWord(getTouchedCell(point));
     });
 
-  // A full-screen program has no scrollback, so a drag becomes its arrow keys.
+  // A full-screen program has no scrollback, so a drag becomes its mouse wheel or arrow keys.
   const arrowDrag = Gesture.Pan()
     .runOnJS(true)
     .enabled(isAlternateScreen)
     .onStart(() => (draggedRowCountRef.current = 0))
-    .onUpdate(({ translationY }) => {
+    .onUpdate(({ translationY, x, y }) => {
       const stepCount = Math.round(translationY / metrics.rowHeight) - draggedRowCountRef.current;
-      const key = stepCount > 0 ? 'ArrowUp' : 'ArrowDown';
       draggedRowCountRef.current += stepCount;
-      pty.sendKeys(Array.from({ length: Math.abs(stepCount) }, () => ({ key })));
+      for (let step = 0; step < Math.abs(stepCount); step++) {
+        sendScrollStep(stepCount > 0 ? 'Up' : 'Down', getTouchedCell({ x, y }));
+      }
     });
 
   // A list that grew before the emulator's resize would scroll up, and so stop following output.

@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useIsEditorCompact } from '@/hooks/editor/useIsEditorCompact';
 import { useAppStore } from '@/hooks/useApp';
 import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
+import { useIsProgramFocused } from '@/hooks/useRunPanel';
 
 import { CodeInput } from '../editor/CodeInput';
 import { EditorToolbar } from '../editor/EditorToolbar';
@@ -15,9 +16,10 @@ function FileToolbar(): ReactNode {
   const isCompact = useIsEditorCompact();
   const isKeyboardOpen = useIsKeyboardOpen();
   const isFindFocused = useAppStore('find', (state) => state.hasFocus);
-  if (isCompact && isFindFocused) return null;
+  const isCodeFocused = !useIsProgramFocused() && !isFindFocused;
+  if (isCompact && !isCodeFocused) return null;
   return (
-    <EditorToolbar hasSymbolRow={isKeyboardOpen && !isFindFocused}>
+    <EditorToolbar hasSymbolRow={isKeyboardOpen && isCodeFocused}>
       <ProblemsButton />
       <RunButton />
     </EditorToolbar>

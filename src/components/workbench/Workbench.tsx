@@ -1,4 +1,4 @@
-import { type ReactNode, useLayoutEffect } from 'react';
+import { createContext, type ReactNode, useLayoutEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useApp, useAppStore } from '@/hooks/useApp';
@@ -11,6 +11,9 @@ import { selectHasTwoPanes } from '@/stores/openFiles/selectors';
 import { FileTree, SIDEBAR_WIDTH } from '../fileTree/FileTree';
 import { SplitView } from './SplitView';
 
+/** The height that the panel has when it is maximized. */
+export const MaxPanelHeightContext = createContext(0);
+
 interface WorkbenchProps {
   projectDirectory: string;
   /** The panes. */
@@ -19,6 +22,8 @@ interface WorkbenchProps {
   panel?: ReactNode;
   /** Gives the panel a share of the space, under or beside the panes. */
   isPanelOpen?: boolean;
+  /** Gives an open panel under the panes their height too. */
+  isPanelMaximized?: boolean;
   /** Spans the panes and the panel, directly above the keyboard. */
   toolbar?: ReactNode;
 }
@@ -29,6 +34,7 @@ export function Workbench({
   children,
   panel,
   isPanelOpen = false,
+  isPanelMaximized = false,
   toolbar,
 }: WorkbenchProps): ReactNode {
   const { setDocked } = useApp().stores.fileTree.getState();
@@ -40,6 +46,9 @@ export function Workbench({
   const hasTwoPanes = useAppStore('openFiles', selectHasTwoPanes);
   // A third column would be too narrow, unless there is no height for a second row.
   const isPanelBeside = windowLayout !== 'narrow' && (!hasTwoPanes || isShortWindow);
+  const arePanesHidden = isPanelOpen && isPanelMaximized && !isPanelBeside;
+  const maximizedPart = arePanesHidden ? 'second' : undefined;
+  const [splitHeight, setSplitHeight] = useState(0);
 
   useLayoutEffect(() => setDocked(windowLayout === 'wide'), [setDocked, windowLayout]);
 
@@ -53,14 +62,27 @@ export function Workbench({
         style={{ marginLeft: sidebarWidth }}
       >
         <ContainerWidthContext value={windowWidth - sidebarWidth}>
-          <SplitView
-            direction={isPanelOpen && isPanelBeside ? 'row' : 'column'}
-            initialFraction={windowLayout === 'narrow' ? 0.5 : 0.58}
-            dividerLabel="Resize panel"
-            expandedPart={isPanelOpen ? undefined : 'first'}
-            first={children}
-            second={panel}
-          />
+          <View
+            className="flex-1"
+            onLayout={({ nativeEvent }) => setSplitHeight(nativeEvent.layout.height)}
+          >
+            <SplitView
+              direction={isPanelOpen && isPanelBeside ? 'row' : 'column'}
+              initialFraction={windowLayout === 'narrow' ? 0.5 : 0.58}
+              dividerLabel="Resize panel"
+              expandedPart={isPanelOpen ? maximizedPart : 'first'}
+              first={
+                <View
+                  collapsable={false}
+                  aria-hidden={arePanesHidden}
+                  className={arePanesHidden ? 'h-0' : 'flex-1'}
+                >
+                  {children}
+                </View>
+              }
+              second={<MaxPanelHeightContext value={splitHeight}>{panel}</MaxPanelHeightContext>}
+            />
+          </View>
           {toolbar}
         </ContainerWidthContext>
       </View>

@@ -2,7 +2,7 @@ import { getStringAsync } from 'expo-clipboard';
 import { type RefObject, useRef, useState } from 'react';
 
 import { createKeyboardMirror } from '@/api/terminal/KeyboardMirror';
-import type { PtySession } from '@/api/terminal/PtySession';
+import type { PtyScreen } from '@/api/terminal/PtyScreen';
 import { canBypassTerminal, formatShortcut } from '@/lib/commands/shortcuts';
 import type { KeyPress } from '@/lib/terminal/keyEncoding';
 import type {
@@ -38,7 +38,7 @@ export interface TerminalInput {
 
 /** Sends the soft keyboard, hardware keys, extra keys and the clipboard to one pty. */
 export function useTerminalInput(
-  pty: PtySession,
+  pty: PtyScreen,
   selection: TerminalSelection,
   onSend: () => void,
 ): TerminalInput {

@@ -2,24 +2,29 @@ import { useEffect, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
 import type { CellMetrics } from '@/lib/grid/geometry';
-
-import { useAppStore } from '../useApp';
+import type { PtySize } from '@/services/ProcessService';
 
 /** Reflowing a full scrollback takes several frames, so it waits until the layout has settled. */
 const RESIZE_DELAY_MS = 80;
 
-/** Returns the `onLayout` handler that fits every session to the view. */
-export function useTerminalResize(metrics: CellMetrics): (event: LayoutChangeEvent) => void {
-  const resizeSessions = useAppStore('terminal', (state) => state.resizeSessions);
+export const TERMINAL_MARGINS = { marginHorizontal: 8, marginTop: 4 };
+
+/** Returns an `onLayout` handler that reports how many cells fit in the view plus `extraHeight`. */
+export function useTerminalResize(
+  metrics: CellMetrics,
+  onResize: (size: PtySize) => void,
+  extraHeight = 0,
+): (event: LayoutChangeEvent) => void {
+  const { marginHorizontal, marginTop } = TERMINAL_MARGINS;
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
-  const columnCount = Math.floor(width / metrics.cellWidth);
-  const rowCount = Math.floor(height / metrics.rowHeight);
+  const columnCount = Math.floor((width - 2 * marginHorizontal) / metrics.cellWidth);
+  const rowCount = Math.floor((height + extraHeight - marginTop) / metrics.rowHeight);
 
   useEffect(() => {
-    if (columnCount === 0 || rowCount === 0) return undefined;
-    const timer = setTimeout(() => resizeSessions({ columnCount, rowCount }), RESIZE_DELAY_MS);
+    if (columnCount <= 0 || rowCount <= 0) return undefined;
+    const timer = setTimeout(() => onResize({ columnCount, rowCount }), RESIZE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [columnCount, rowCount, resizeSessions]);
+  }, [columnCount, rowCount, onResize]);
 
   return ({ nativeEvent }) => setLayout(nativeEvent.layout);
 }

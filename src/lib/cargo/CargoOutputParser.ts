@@ -1,5 +1,5 @@
 import { stripAnsi } from '@/lib/output/ansiLines';
-import type { OutputEvent } from '@/lib/output/outputEvent';
+import { createStatusEvent, type OutputEvent } from '@/lib/output/outputEvent';
 
 import { createLineBuffer } from '../LineBuffer';
 import {
@@ -68,10 +68,12 @@ export interface CargoOutputParser {
   finishParsing: () => CargoSummary;
 }
 
+function hasVerb(line: string): boolean {
+  return /^ +[A-Z][\w-]+ $/.test(stripAnsi(line).slice(0, VERB_FIELD_WIDTH));
+}
+
 /** Removes the padding before the verb and a package's directory, which would wrap on a phone. */
 function shortenStatusLine(line: string): string {
-  const verbField = stripAnsi(line).slice(0, VERB_FIELD_WIDTH);
-  if (!/^ +[A-Z][\w-]+ $/.test(verbField)) return line;
   return line.replace(/ +/, '').replace(/ \(\/.*\)$/m, '');
 }
 
@@ -102,7 +104,8 @@ export function createCargoOutputParser(listener: CargoOutputListener): CargoOut
   }
 
   function emitStatusLine(line: string): void {
-    emitText(shortenStatusLine(line));
+    if (hasVerb(line)) listener.onEvent(createStatusEvent(shortenStatusLine(line)));
+    else emitText(line);
     recordErrorText(line);
   }
 
@@ -141,6 +144,7 @@ export function createCargoOutputParser(listener: CargoOutputListener): CargoOut
     summary.hasProgramStarted = true;
     if (outputFilter) outputFilter.appendText(runningLine);
     else emitStatusLine(runningLine);
+    listener.onEvent({ type: 'start' });
     listener.onProgramStart?.();
   }
 

@@ -7,12 +7,14 @@ export const TAIL_ROW_COUNT = 10_000;
 
 /** `index` counts from the run's first row, so it identifies a row after others are dropped. */
 export type OutputRow =
-  | { kind: 'line'; index: number; spans: readonly StyledSpan[] }
+  | { kind: 'line'; index: number; spans: readonly StyledSpan[]; isStatus?: boolean }
   | { kind: 'message'; index: number; message: CompilerMessage }
   | { kind: 'omission'; index: number };
 
 export interface RunOutput {
   rows: readonly OutputRow[];
+  /** The `index` of the program's first row. Null until it has started. */
+  programStartIndex: number | null;
   testResults: readonly TestResult[];
   failure: RunFailure | null;
 }
@@ -39,9 +41,19 @@ export function createOutputBuffer(): OutputBuffer {
   let rowCount = 0;
   let failure: RunFailure | null = null;
   const testResults: TestResult[] = [];
-  const lineParser = createAnsiLineParser((spans) => {
-    appendRow({ kind: 'line', index: rowCount, spans });
-  });
+  let programStartIndex: number | null = null;
+  let isStatus: boolean | undefined;
+  let lineParser = createAnsiLineParser(appendLine);
+
+  function appendLine(spans: readonly StyledSpan[]): void {
+    appendRow({ kind: 'line', index: rowCount, spans, isStatus });
+  }
+
+  function eraseLines(lineCount: number): void {
+    rowCount = Math.max(programStartIndex ?? 0, rowCount - lineCount);
+    rows = rows.filter((row) => row.index < rowCount);
+    lineParser = createAnsiLineParser(appendLine);
+  }
 
   function appendRow(row: OutputRow): void {
     rows.push(row);
@@ -53,7 +65,14 @@ export function createOutputBuffer(): OutputBuffer {
   function applyEvent(event: OutputEvent): void {
     switch (event.type) {
       case 'text':
+        isStatus = event.isStatus;
         lineParser.appendText(event.text);
+        break;
+      case 'start':
+        programStartIndex = rowCount;
+        break;
+      case 'erase':
+        eraseLines(event.lineCount);
         break;
       case 'message':
         appendRow({ kind: 'message', index: rowCount, message: event.message });
@@ -73,6 +92,7 @@ export function createOutputBuffer(): OutputBuffer {
       spans.length > 0 ? [{ kind: 'line', index: rowCount, spans }] : [];
     return {
       rows: trimRows(rows.concat(openRows)),
+      programStartIndex,
       testResults: [...testResults],
       failure,
     };

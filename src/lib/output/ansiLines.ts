@@ -85,6 +85,7 @@ export function createAnsiLineParser(
     else if (control === '\t')
       appendPrintableText(' '.repeat(TAB_WIDTH - (lineLength % TAB_WIDTH)));
     else if (control === '\r') isAfterCarriageReturn = true;
+    else if (finalByte === 'K' && (isAfterCarriageReturn || parameters === '2')) clearLine();
     else if (finalByte === 'm') style = applySgrParameters(style, parameters);
   }
 

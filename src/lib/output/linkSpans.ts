@@ -1,11 +1,11 @@
 import { joinSpans, type StyledSpan } from './ansiLines';
-import { type FileLink, findFileLinks } from './fileLinks';
+import { findOutputLinks, type OutputLink } from './outputLinks';
 
 export interface LinkedSpan extends StyledSpan {
-  link?: FileLink;
+  link?: OutputLink;
 }
 
-function linkSpan({ text, style }: StyledSpan, offset: number, links: FileLink[]): LinkedSpan[] {
+function linkSpan({ text, style }: StyledSpan, offset: number, links: OutputLink[]): LinkedSpan[] {
   const innerBoundaries = links
     .flatMap((link) => [link.startIndex - offset, link.endIndex - offset])
     .filter((index) => index > 0 && index < text.length);
@@ -16,9 +16,9 @@ function linkSpan({ text, style }: StyledSpan, offset: number, links: FileLink[]
   });
 }
 
-/** Splits the spans of one line where its file links start and end. */
+/** Splits the spans of one line where its links start and end. */
 export function linkSpans(spans: readonly StyledSpan[]): LinkedSpan[] {
-  const links = findFileLinks(joinSpans(spans));
+  const links = findOutputLinks(joinSpans(spans));
   const linkedSpans: LinkedSpan[] = [];
   let offset = 0;
   for (const span of spans) {

@@ -28,7 +28,12 @@ const runFailureSchema = z.object({ message: z.string(), canRetryWithOneJob: z.b
 
 /** A run's output is a sequence of these. Its log stores them, one JSON object a line. */
 export const outputEventSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('text'), text: z.string() }),
+  /** `isStatus` marks one whole line of cargo's progress, such as "Compiling hello". */
+  z.object({ type: z.literal('text'), text: z.string(), isStatus: z.boolean().optional() }),
+  /** The build has ended, and the text that follows is the program's. */
+  z.object({ type: z.literal('start') }),
+  /** Removes the unfinished line, and `lineCount` lines before it. */
+  z.object({ type: z.literal('erase'), lineCount: z.int().min(0) }),
   z.object({ type: z.literal('message'), message: compilerMessageSchema }),
   z.object({ type: z.literal('test'), result: testResultSchema }),
   z.object({ type: z.literal('failure'), failure: runFailureSchema }),
@@ -39,6 +44,10 @@ export type CompilerMessage = z.infer<typeof compilerMessageSchema>;
 export type TestResult = z.infer<typeof testResultSchema>;
 export type RunFailure = z.infer<typeof runFailureSchema>;
 export type OutputEvent = z.infer<typeof outputEventSchema>;
+
+export function createStatusEvent(line: string): OutputEvent {
+  return { type: 'text', text: line, isStatus: true };
+}
 
 export function createFailureEvent(message: string): OutputEvent {
   return { type: 'failure', failure: { message, canRetryWithOneJob: false } };

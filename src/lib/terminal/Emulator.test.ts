@@ -42,6 +42,7 @@ test('passes on the reports of the shell', async () => {
 
   expect(onShellReport).toHaveBeenCalledWith({
     isCommandRunning: false,
+    hasSuspendedJob: false,
     jobPids: [12, 34],
     cwd: '/a;b c',
   });

@@ -8,6 +8,8 @@ import { createEmitter, type Unsubscribe } from '../emitter';
 import type { GridSize } from '../grid/geometry';
 import { createFrameReader, type TerminalFrame } from './frameReader';
 import { limitRepeatCounts } from './limitRepeatCounts';
+import { type MouseProtocol, trackMouseProtocol } from './mouseEncoding';
+import { serializeBuffer } from './serializeBuffer';
 import { parseShellReport, SHELL_REPORT_OSC_CODE, type ShellReport } from './shellIntegration';
 import { trackRowDirectories } from './trackRowDirectories';
 
@@ -28,7 +30,7 @@ interface EmulatorOptions {
   size: GridSize;
   /** The terminal's answer to a query from the program, such as the cursor position. */
   onReply: (text: string) => void;
-  onShellReport: (report: ShellReport) => void;
+  onShellReport?: (report: ShellReport) => void;
   onBackpressureChange: (shouldPause: boolean) => void;
 }
 
@@ -40,6 +42,9 @@ export interface Emulator {
   resizeScreen: (size: GridSize) => void;
   getBuffer: () => IBuffer;
   getModes: () => IModes;
+  getMouseProtocol: () => MouseProtocol | null;
+  /** The scrollback and the screen, then the alternate screen if it is still in use. */
+  readLines: () => string[];
   /** The shell's working directory when `row` was printed. Undefined before its first report. */
   getRowDirectory: (row: number) => string | undefined;
   getFrame: () => TerminalFrame;
@@ -59,12 +64,15 @@ export function createEmulator(options: EmulatorOptions): Emulator {
   terminal.unicode.activeVersion = '11';
   limitRepeatCounts(terminal);
   terminal.onData(options.onReply);
+  const mouse = trackMouseProtocol(terminal);
   const rowDirectories = trackRowDirectories(terminal);
   terminal.parser.registerOscHandler(SHELL_REPORT_OSC_CODE, (payload) => {
     const report = parseShellReport(payload);
     if (report === null) return true;
     rowDirectories.setDirectory(report.cwd);
-    options.onShellReport(report);
+    // After a program has crashed, taps would otherwise type mouse reports at the prompt.
+    mouse.resetProtocol();
+    options.onShellReport?.(report);
     return true;
   });
 
@@ -109,6 +117,11 @@ export function createEmulator(options: EmulatorOptions): Emulator {
     resizeScreen: ({ columnCount, rowCount }) => terminal.resize(columnCount, rowCount),
     getBuffer: () => terminal.buffer.active,
     getModes: () => terminal.modes,
+    getMouseProtocol: mouse.getProtocol,
+    readLines() {
+      const { active, normal } = terminal.buffer;
+      return (active.type === 'normal' ? [normal] : [normal, active]).flatMap(serializeBuffer);
+    },
     getRowDirectory: rowDirectories.getRowDirectory,
     getFrame: () => frame,
     subscribe: frameChanged.subscribe,

@@ -2,10 +2,13 @@ import type { IBuffer } from '@xterm/headless';
 import { range } from 'es-toolkit';
 
 import type { GridPosition } from '../grid/geometry';
-import { type FileLink, findFileLinks } from '../output/fileLinks';
+import { findOutputLinks, type OutputLink } from '../output/outputLinks';
 
 /** How far a wrapped line is followed in each direction. It bounds the work on an endless line. */
 const MAX_WRAPPED_ROW_COUNT = 4;
+
+/** A tap follows its line further, since a part of a long URL would open the wrong page. */
+const MAX_TAPPED_ROW_COUNT = 100;
 
 const WORD_PATTERN = /[^\s'"`()<>[\]{},;|]+/g;
 
@@ -29,11 +32,15 @@ export function containsPosition({ start, end }: GridRange, position: GridPositi
   return comparePositions(start, position) <= 0 && comparePositions(position, end) < 0;
 }
 
-function getWrappedRows(buffer: IBuffer, row: number): number[] {
+function getWrappedRows(
+  buffer: IBuffer,
+  row: number,
+  maxRowCount = MAX_WRAPPED_ROW_COUNT,
+): number[] {
   let firstRow = row;
   let lastRow = row;
-  while (row - firstRow < MAX_WRAPPED_ROW_COUNT && buffer.getLine(firstRow)?.isWrapped) firstRow--;
-  while (lastRow - row < MAX_WRAPPED_ROW_COUNT && isContinued(buffer, lastRow)) lastRow++;
+  while (row - firstRow < maxRowCount && buffer.getLine(firstRow)?.isWrapped) firstRow--;
+  while (lastRow - row < maxRowCount && isContinued(buffer, lastRow)) lastRow++;
   return range(Math.max(0, firstRow), lastRow + 1);
 }
 
@@ -72,17 +79,26 @@ function getGridRange(
 }
 
 /** Finds the links of the line that `row` belongs to, which may wrap over several rows. */
-export function findRowLinks(buffer: IBuffer, row: number): (FileLink & GridRange)[] {
-  const rows = getWrappedRows(buffer, row);
+export function findRowLinks(
+  buffer: IBuffer,
+  row: number,
+  maxRowCount?: number,
+): (OutputLink & GridRange)[] {
+  const rows = getWrappedRows(buffer, row, maxRowCount);
   // Most lines have no link, and their text costs far less to read than their cells.
   const text = rows.map((index) => buffer.getLine(index)?.translateToString(true)).join('');
-  if (findFileLinks(text).length === 0) return [];
+  if (findOutputLinks(text).length === 0) return [];
 
   const line = readLogicalLine(buffer, rows);
-  return findFileLinks(line.text).map((link) => ({
+  return findOutputLinks(line.text).map((link) => ({
     ...link,
     ...getGridRange(line, link.startIndex, link.endIndex),
   }));
+}
+
+export function findLinkAt(buffer: IBuffer, position: GridPosition): OutputLink | undefined {
+  const links = findRowLinks(buffer, position.row, MAX_TAPPED_ROW_COUNT);
+  return links.find((link) => containsPosition(link, position));
 }
 
 export function findWordRange(buffer: IBuffer, position: GridPosition): GridRange | undefined {

@@ -7,6 +7,7 @@ import type { Unsubscribe } from '@/lib/emitter';
 import type { BuildRun } from '@/lib/model/buildRun';
 import type { Project } from '@/lib/model/project';
 import type { RunOutput } from '@/lib/output/OutputBuffer';
+import type { PtySize } from '@/services/ProcessService';
 
 export interface BuildActivity {
   stepLabel: string;
@@ -20,6 +21,9 @@ export interface BuildsState {
   activities: Readonly<Record<string, BuildActivity>>;
   /** The programs that have started and not yet exited, by the id of their run. */
   programs: Readonly<Record<string, RunningProgram>>;
+  /** The size of the terminal that programs see. */
+  displaySize: PtySize;
+  resizeDisplay: (size: PtySize) => void;
   /** Asks for trust, saves dirty files and warns of low storage. False means do not build. */
   prepareBuild: (project: Project) => Promise<boolean>;
   /** Queues `job` after `prepareBuild`. Resolves to the run's id, or to null without a run. */

@@ -8,10 +8,12 @@ import type { RunRecorder } from '@/api/build/RunRecorder';
 import type { CargoLease } from '@/api/cargo/CargoScheduler';
 import { evictCachesIfStorageIsLow } from '@/api/storage/evictCaches';
 import type { System } from '@/api/System';
+import { INITIAL_PTY_SIZE } from '@/api/terminal/PtyScreen';
 import { createEmitter } from '@/lib/emitter';
 import { type BuildRun, isRunActive } from '@/lib/model/buildRun';
 import type { BuildStatus, Project } from '@/lib/model/project';
 import type { RunOutput } from '@/lib/output/OutputBuffer';
+import { createStatusEvent } from '@/lib/output/outputEvent';
 import { createTaskGroup } from '@/lib/TaskGroup';
 
 import type { DependenciesStore } from '../cargo/dependenciesStore';
@@ -164,7 +166,7 @@ export async function createBuildsStore({
 
   async function stopRestartablePrograms({ project, recorder }: RunRequest): Promise<void> {
     const programs = listRestartablePrograms(store.getState(), project.id);
-    if (programs.length > 0) recorder.recordEvent({ type: 'text', text: RESTART_NOTE });
+    if (programs.length > 0) recorder.recordEvent(createStatusEvent(RESTART_NOTE));
     await Promise.all(programs.map((program) => program.stopProgram()));
   }
 
@@ -179,7 +181,7 @@ export async function createBuildsStore({
         cause: `${job.command} in ${project.name}`,
         abortSignal,
         reusesBackgroundBuild: job.reusesBackgroundBuild,
-        onWait: (cause) => recorder.recordEvent({ type: 'text', text: `Waiting for ${cause}\n` }),
+        onWait: (cause) => recorder.recordEvent(createStatusEvent(`Waiting for ${cause}\n`)),
       })
       // A user's request is rejected only when it is stopped while it waits.
       .catch(() => null);
@@ -219,10 +221,12 @@ export async function createBuildsStore({
     }
   }
 
-  const store: BuildsStore = createStore<BuildsState>()((_set, get) => ({
+  const store: BuildsStore = createStore<BuildsState>()((set, get) => ({
     runs: {},
     activities: {},
     programs: {},
+    displaySize: INITIAL_PTY_SIZE,
+    resizeDisplay: (displaySize) => set({ displaySize }),
     prepareBuild,
     startBuild: async (project, job) =>
       (await prepareBuild(project)) ? enqueueJob(project, job) : null,

@@ -1,12 +1,15 @@
 import { omit } from 'es-toolkit';
 
 import type { BuildObserver } from '@/api/build/createBuildContext';
+import type { ProgramInput } from '@/api/build/ProgramConsole';
 import type { RunningProgram } from '@/api/build/RunningProgram';
-import type { ProgramInput } from '@/api/cargo/streamCargo';
 
 import type { BuildActivity, BuildsStore } from './BuildsState';
 
-type PhaseObserver = Pick<BuildObserver, 'onStepStart' | 'onProgress' | 'onProgramStart'>;
+type PhaseObserver = Pick<
+  BuildObserver,
+  'display' | 'onStepStart' | 'onProgress' | 'onProgramStart'
+>;
 
 /** Lists a run in `activities` while it builds, and in `programs` once its program has started. */
 export function trackRunPhases(
@@ -18,7 +21,7 @@ export function trackRunPhases(
   const stopProgram = (): Promise<void> => store.getState().stopRun(runId);
   let stepLabel = '';
 
-  /** A concurrent step, or a tap on End input, can report after the run has ended. */
+  /** A concurrent step can report after the run has ended. */
   function isRunning(): boolean {
     return store.getState().runs[runId]?.state === 'running';
   }
@@ -32,28 +35,42 @@ export function trackRunPhases(
     if (!isRunning()) return;
     store.setState(({ activities, programs }) => ({
       activities: omit(activities, [runId]),
-      programs: { ...programs, [runId]: { ...run, label, input, stopProgram } },
+      programs: { ...programs, [runId]: { ...run, label, input, screen: null, stopProgram } },
     }));
   }
 
-  function createClosableInput(label: string, input: ProgramInput): ProgramInput {
+  function updateProgram(changes: Partial<RunningProgram>): void {
+    const { programs } = store.getState();
+    const program = programs[runId];
+    if (program) store.setState({ programs: { ...programs, [runId]: { ...program, ...changes } } });
+  }
+
+  function createClosableInput(input: ProgramInput): ProgramInput {
     return {
-      sendLine: input.sendLine,
+      ...input,
       endInput() {
         input.endInput();
-        setProgram(label, null);
+        updateProgram({ input: null });
       },
     };
   }
 
   return {
+    display: {
+      getSize: () => store.getState().displaySize,
+      onResize: (listener) =>
+        store.subscribe(({ displaySize }, previousState) => {
+          if (displaySize !== previousState.displaySize) listener(displaySize);
+        }),
+      showScreen: (screen) => updateProgram({ screen }),
+    },
     onStepStart(label) {
       stepLabel = label;
       setActivity({ stepLabel, progress: null });
     },
     onProgress: (progress) => setActivity({ stepLabel, progress }),
     onProgramStart(label, input) {
-      setProgram(label, input ? createClosableInput(label, input) : null);
+      setProgram(label, input ? createClosableInput(input) : null);
       onBuildEnd();
     },
   };

@@ -10,13 +10,15 @@ import {
   createRunJob,
   createSubcommandJob,
 } from '@/api/build/cargoJobs';
-import { createTestJob } from '@/api/build/testJobs';
+import { createFailedTestsJob, createTestJob } from '@/api/build/testJobs';
 import { configureRunner } from '@/api/cargo/configureRunner';
 import { readWorkspace } from '@/api/cargo/readWorkspace';
 import { createPreviewJob } from '@/api/packaging/previewJob';
 import { createRecordCollection } from '@/api/records/RecordCollection';
 import type { System } from '@/api/System';
 import { getProjectDirectory } from '@/lib/appDirectories';
+import { planFailedTests } from '@/lib/cargo/failedTests';
+import { DEFAULT_RUN_COMMAND, type RunCommand } from '@/lib/cargo/RunCommand';
 import {
   DEFAULT_RUN_CONFIGURATION,
   parseEnvironment,
@@ -24,13 +26,16 @@ import {
   runConfigurationSchema,
 } from '@/lib/cargo/runConfiguration';
 import { applyActiveFile, planRun } from '@/lib/cargo/runTarget';
+import { listTargetChoices, type TargetChoice } from '@/lib/cargo/targetChoices';
 import type { TestScope } from '@/lib/cargo/testTargets';
 import type { CargoWorkspace } from '@/lib/cargo/workspace';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 import { UserError } from '@/lib/errors';
+import type { BuildRun } from '@/lib/model/buildRun';
 import type { Project } from '@/lib/model/project';
 
 import type { BuildsStore } from '../builds/BuildsState';
+import type { RunPanelStore } from '../builds/runPanelStore';
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { selectActiveFile } from '../openFiles/selectors';
@@ -43,14 +48,25 @@ const recordSchema = z.object({ projectId: z.string(), configuration: runConfigu
 interface RunTargetsState {
   /** By project id. A project without an entry has the default. */
   configurations: Readonly<Record<string, RunConfiguration>>;
+  /** By project id: what Run repeats. */
+  lastCommands: Readonly<Record<string, RunCommand>>;
   updateConfiguration: (projectId: string, changes: Partial<RunConfiguration>) => Promise<void>;
   /** Reads the packages to choose from, after asking for trust and saving dirty manifests. */
   loadWorkspace: (projectId: string) => Promise<CargoWorkspace>;
+  /** Asks and saves nothing. An untrusted or unreadable project has none. */
+  listTargets: (projectId: string) => Promise<TargetChoice[]>;
+  /** Makes `command` the one that Run repeats, and opens the panel on its run. */
+  startCommand: (project: Project, command: RunCommand) => Promise<string | null>;
+  /** Only the runs since the app started still have their command. */
+  findCommand: (runId: string) => RunCommand | undefined;
   runProject: (project: Project) => Promise<string | null>;
   /** Gives the program a pty instead of a BuildRun. Resolves to whether the session started. */
   runInTerminal: (project: Project) => Promise<boolean>;
   runSubcommand: (project: Project, subcommand: CargoSubcommand) => Promise<string | null>;
   runTests: (project: Project, scope: TestScope) => Promise<string | null>;
+  /** Tests the package of the open file. */
+  testOpenPackage: (project: Project) => Promise<string | null>;
+  rerunFailedTests: (project: Project, run: BuildRun) => Promise<string | null>;
   cleanProject: (project: Project) => Promise<string | null>;
   /** Fires when a Run has compiled something. */
   onCompilation: (listener: (compilation: Compilation) => void) => Unsubscribe;
@@ -62,6 +78,10 @@ export function selectConfiguration(state: RunTargetsState, projectId: string): 
   return state.configurations[projectId] ?? DEFAULT_RUN_CONFIGURATION;
 }
 
+export function selectLastCommand(state: RunTargetsState, projectId: string): RunCommand {
+  return state.lastCommands[projectId] ?? DEFAULT_RUN_COMMAND;
+}
+
 /** What each project runs, and the commands that run it. */
 export async function createRunTargetsStore({
   system,
@@ -69,6 +89,7 @@ export async function createRunTargetsStore({
   projects,
   openFiles,
   builds,
+  runPanel,
   terminal,
 }: {
   system: System;
@@ -76,12 +97,14 @@ export async function createRunTargetsStore({
   projects: ProjectsStore;
   openFiles: OpenFilesStore;
   builds: BuildsStore;
+  runPanel: RunPanelStore;
   terminal: TerminalStore;
 }): Promise<RunTargetsStore> {
   const records = createRecordCollection(system.keyValue, 'runConfigurations', recordSchema);
   const storedRecords = await records.readAllRecords();
   const compilations = createEmitter<Compilation>();
-  const { prepareBuild, startBuild } = builds.getState();
+  const commandsByJob = new WeakMap<BuildJob, RunCommand>();
+  const { findJob, prepareBuild, readOutput, startBuild } = builds.getState();
 
   function reportRecordError(error: unknown): void {
     feedback.getState().reportError('Cannot save the run target', error);
@@ -101,10 +124,38 @@ export async function createRunTargetsStore({
       : createRunJob(getConfiguration(project), getActiveFilePath(), compilations.emitEvent);
   }
 
+  function createJob(project: Project, command: RunCommand): BuildJob {
+    const configuration = getConfiguration(project);
+    switch (command.kind) {
+      case 'run':
+        return { ...createProjectJob(project), isRunTarget: true };
+      case 'build':
+      case 'clippy':
+        return createSubcommandJob(command.kind, configuration, system.packaging);
+      case 'test':
+        return createTestJob(command.scope, configuration);
+      case 'failedTests':
+        return createFailedTestsJob(command.args, configuration);
+    }
+  }
+
+  async function startCommand(project: Project, command: RunCommand): Promise<string | null> {
+    const job = createJob(project, command);
+    commandsByJob.set(job, command);
+    const runId = await startBuild(project, job);
+    if (runId === null) return null;
+    store.setState(({ lastCommands }) => ({
+      lastCommands: { ...lastCommands, [project.id]: command },
+    }));
+    runPanel.getState().showRun(runId);
+    return runId;
+  }
+
   const store = createStore<RunTargetsState>()((set, get) => ({
     configurations: Object.fromEntries(
       storedRecords.map(({ projectId, configuration }) => [projectId, configuration]),
     ),
+    lastCommands: {},
     async updateConfiguration(projectId, changes) {
       const configuration = { ...selectConfiguration(get(), projectId), ...changes };
       set({ configurations: { ...get().configurations, [projectId]: configuration } });
@@ -119,8 +170,19 @@ export async function createRunTargetsStore({
       const cwd = getProjectDirectory(system.directories, project);
       return readWorkspace(system.processRunner, { cwd });
     },
-    runProject: (project) =>
-      startBuild(project, { ...createProjectJob(project), isRunTarget: true }),
+    async listTargets(projectId) {
+      const project = findProject(projects.getState(), projectId);
+      if (!project?.isTrusted || project.kind === 'gui') return [];
+      const cwd = getProjectDirectory(system.directories, project);
+      // Any command of the menu then reports what is wrong with the manifest.
+      return readWorkspace(system.processRunner, { cwd }).then(listTargetChoices, () => []);
+    },
+    startCommand,
+    findCommand(runId) {
+      const job = findJob(runId);
+      return job && commandsByJob.get(job);
+    },
+    runProject: (project) => startCommand(project, { kind: 'run' }),
     async runInTerminal(project) {
       if (!(await prepareBuild(project))) return false;
       try {
@@ -141,19 +203,28 @@ export async function createRunTargetsStore({
         return false;
       }
     },
-    runSubcommand: (project, subcommand) =>
-      startBuild(
-        project,
-        createSubcommandJob(subcommand, getConfiguration(project), system.packaging),
-      ),
-    runTests: (project, scope) =>
-      startBuild(project, createTestJob(scope, getConfiguration(project))),
+    runSubcommand: (project, kind) => startCommand(project, { kind }),
+    runTests: (project, scope) => startCommand(project, { kind: 'test', scope }),
+    testOpenPackage: (project) =>
+      get().runTests(project, { kind: 'package', filePath: getActiveFilePath() }),
+    async rerunFailedTests(project, run) {
+      const { testResults } = await readOutput(run.id);
+      const failures = testResults.filter(({ outcome }) => outcome === 'failed');
+      const args = planFailedTests(
+        run.command,
+        failures.map(({ name }) => name),
+      );
+      return startCommand(project, { kind: 'failedTests', args });
+    },
     cleanProject: (project) => startBuild(project, CLEAN_JOB),
     onCompilation: compilations.subscribe,
   }));
 
   projects.getState().onProjectRemoved(({ id }) => {
-    store.setState(({ configurations }) => ({ configurations: omit(configurations, [id]) }));
+    store.setState(({ configurations, lastCommands }) => ({
+      configurations: omit(configurations, [id]),
+      lastCommands: omit(lastCommands, [id]),
+    }));
     records.deleteRecord(id).catch(reportRecordError);
   });
   return store;

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Command } from '@/api/process/ProcessRunner';
 import type { System } from '@/api/System';
 import { createBusySessionTask } from '@/api/terminal/BusySessionTask';
+import { INITIAL_PTY_SIZE } from '@/api/terminal/PtyScreen';
 import { type PtySession, startPtySession } from '@/api/terminal/PtySession';
 import { prepareShellCommand } from '@/api/terminal/shellCommand';
 import type { ShellStatus } from '@/api/terminal/ShellMonitor';
@@ -19,9 +20,6 @@ import type { ProjectsStore } from '../projects/ProjectsState';
 
 /** Android kills child processes beyond 32 on the whole device, and builds need their share. */
 const MAX_SESSION_COUNT = 5;
-
-/** A phone in portrait, until the Terminal tab has measured itself. */
-const INITIAL_SIZE: PtySize = { columnCount: 46, rowCount: 24 };
 
 type SessionCommand = Omit<Command, 'cwd'>;
 
@@ -74,7 +72,7 @@ export function createTerminalStore({
   projects,
 }: TerminalDependencies): TerminalStore {
   const enqueueStart = createSerialQueue();
-  let size = INITIAL_SIZE;
+  let size = INITIAL_PTY_SIZE;
 
   const store = createStore<TerminalState>()((set, get) => {
     function updateSession(sessionId: string, changes: Partial<TerminalSession>): void {

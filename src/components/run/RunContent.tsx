@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useTerminalResize } from '@/hooks/terminal/useTerminalResize';
+import { useApp, useAppStore } from '@/hooks/useApp';
+import { useCellMetrics } from '@/hooks/useCellMetrics';
+
+import { ProgramTerminal } from './ProgramTerminal';
+import { RunLog } from './RunLog';
+import { StdinBar } from './StdinBar';
+
+/** The extra keys of `ProgramTerminal`, with their rule. */
+const KEY_ROW_HEIGHT = 45;
+
+interface RunContentProps {
+  runId: string;
+  /** How much the view grows for a full-screen program. */
+  spareHeight?: number;
+}
+
+/** Reports the size that a terminal would have here, since a program can read it only once. */
+function LineOutput({ runId, spareHeight = 0 }: RunContentProps): ReactNode {
+  const { resizeDisplay } = useApp().stores.builds.getState();
+  const input = useAppStore('builds', (state) => state.programs[runId]?.input);
+  const metrics = useCellMetrics(useAppStore('settings', (state) => state.fontSize));
+  const handleLayout = useTerminalResize(metrics, resizeDisplay, spareHeight - KEY_ROW_HEIGHT);
+  return (
+    <View className="flex-1" onLayout={handleLayout}>
+      <RunLog runId={runId} />
+      {input && <StdinBar input={input} />}
+    </View>
+  );
+}
+
+/** A run's output and its program's input. */
+export function RunContent(props: RunContentProps): ReactNode {
+  const { runId } = props;
+  const screen = useAppStore('builds', (state) => state.programs[runId]?.screen);
+  return screen ? (
+    <ProgramTerminal key={runId} {...screen} />
+  ) : (
+    <LineOutput key={runId} {...props} />
+  );
+}

@@ -1,0 +1,16 @@
+import flaskLine from '@iconify-icons/ri/flask-line';
+import hammerLine from '@iconify-icons/ri/hammer-line';
+import lightbulbLine from '@iconify-icons/ri/lightbulb-line';
+import playFill from '@iconify-icons/ri/play-fill';
+
+import type { RunCommand } from '@/lib/cargo/RunCommand';
+
+import type { IconData } from '../ui/Icon';
+
+export const RUN_COMMAND_ICONS: Record<RunCommand['kind'], IconData> = {
+  run: playFill,
+  build: hammerLine,
+  clippy: lightbulbLine,
+  test: flaskLine,
+  failedTests: flaskLine,
+};

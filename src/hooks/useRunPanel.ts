@@ -1,0 +1,77 @@
+import { noop } from 'es-toolkit';
+import { usePathname } from 'expo-router';
+import { useEffect, useSyncExternalStore } from 'react';
+
+import type { BuildRun } from '@/lib/model/buildRun';
+import { listProjectRuns } from '@/stores/builds/BuildsState';
+
+import { useEditor } from './editor/useEditor';
+import { useIsCompactLayout } from './files/useIsCompactLayout';
+import { showTab } from './navigation';
+import { useApp, useAppStore } from './useApp';
+
+const PATHS_WITH_OUTPUT = ['/editor', '/run'];
+
+/** The run of the open project that Run Output shows. */
+export function useShownRun(): BuildRun | undefined {
+  const projectId = useAppStore('projects', (state) => state.activeProjectId);
+  const selectedRunId = useAppStore('runPanel', (state) => state.selectedRunId);
+  return useAppStore('builds', (state) => {
+    const runs = projectId === null ? [] : listProjectRuns(state, projectId);
+    return runs.find(({ id }) => id === selectedRunId) ?? runs[0];
+  });
+}
+
+/** Returns a function that goes to the Editor from a screen that has no Run Output. */
+export function useRevealOutput(): () => void {
+  const pathname = usePathname();
+  return () => {
+    if (!PATHS_WITH_OUTPUT.includes(pathname)) showTab('/editor');
+  };
+}
+
+/** True for a full-screen program, and for any that is typed into above a keyboard that leaves little room. */
+export function useIsPanelMaximized(): boolean {
+  const runId = useShownRun()?.id ?? '';
+  const emulator = useAppStore('builds', (state) => state.programs[runId]?.screen?.pty.emulator);
+  const isAlternateScreen = useSyncExternalStore(
+    emulator?.subscribe ?? (() => noop),
+    () => emulator?.getFrame().isAlternateScreen === true,
+  );
+  const hasFocus = useAppStore('runPanel', (state) => state.hasFocus);
+  const isCompact = useIsCompactLayout();
+  return isAlternateScreen || (hasFocus && isCompact);
+}
+
+/** Whether keys go to a program. A tap on the code takes them back. */
+export function useIsProgramFocused(): boolean {
+  const { setFocus } = useApp().stores.runPanel.getState();
+  const hasFocus = useAppStore('runPanel', (state) => state.hasFocus);
+  const editor = useEditor();
+  useEffect(() => {
+    if (!hasFocus) return undefined;
+    return editor.onTransaction((transaction) => {
+      if (transaction.isUserEvent('select') || transaction.isUserEvent('input')) setFocus(false);
+    });
+  }, [editor, hasFocus, setFocus]);
+  return hasFocus;
+}
+
+/** Gives the keyboard back to the code when the program that has it ends or leaves the screen. */
+export function useFocusReturn(isProgramShown: boolean): void {
+  const { softKeyboard, stores } = useApp();
+  // A keyboard that the user has closed stays closed.
+  useEffect(
+    () =>
+      softKeyboard.onChange(() => {
+        if (!softKeyboard.isOpen()) stores.runPanel.getState().setFocus(false);
+      }),
+    [softKeyboard, stores],
+  );
+  useEffect(() => {
+    const { hasFocus, setFocus } = stores.runPanel.getState();
+    if (isProgramShown || !hasFocus) return;
+    setFocus(false);
+    stores.commands.getState().runCommand('focusCode');
+  }, [stores, isProgramShown]);
+}

@@ -1,0 +1,26 @@
+import type { TestScope } from './testTargets';
+
+/** What the user asked for. Repeating it uses the current files and run target. */
+export type RunCommand =
+  | { kind: 'run' | 'build' | 'clippy' }
+  | { kind: 'test'; scope: TestScope }
+  | { kind: 'failedTests'; args: string[] };
+
+export const DEFAULT_RUN_COMMAND: RunCommand = { kind: 'run' };
+
+export const RUN_COMMAND_VERBS: Record<RunCommand['kind'], string> = {
+  run: 'Run',
+  build: 'Build',
+  clippy: 'Clippy',
+  test: 'Test',
+  failedTests: 'Test',
+};
+
+/** In the user's words, such as "Clippy" or "Test tests::adds". */
+export function describeRunCommand(command: RunCommand): string {
+  if (command.kind === 'failedTests') return 'Test the failures';
+  if (command.kind !== 'test' || command.scope.kind === 'package') {
+    return RUN_COMMAND_VERBS[command.kind];
+  }
+  return `Test ${command.scope.kind === 'workspace' ? 'all members' : command.scope.itemPath}`;
+}
