@@ -77,7 +77,6 @@ export async function createAppStores(system: System): Promise<AppStores> {
 
   const openFiles = createOpenFilesStore({ system, feedback, settings, projects });
   const errors = createErrorsStore({ system, openFiles });
-  const fileTree = createFileTreeStore({ system, feedback, projects, openFiles });
   const find = createFindStore({ feedback, openFiles });
   const palette = createPaletteStore({ openFiles });
   const projectSearch = createProjectSearchStore({ system, feedback, projects, openFiles });
@@ -101,6 +100,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
     dependencies,
   });
   const runPanel = createRunPanelStore({ builds });
+  const fileTree = createFileTreeStore({ system, feedback, projects, openFiles, ...language });
   const runTargets = await createRunTargetsStore({
     system,
     feedback,
@@ -164,7 +164,6 @@ export async function createAppStores(system: System): Promise<AppStores> {
     projects,
     openFiles,
     errors,
-    fileTree,
     find,
     palette,
     projectSearch,
@@ -172,6 +171,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
     dependencies,
     builds,
     ...language,
+    fileTree,
     runPanel,
     runTargets,
     storage,

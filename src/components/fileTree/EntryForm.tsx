@@ -2,11 +2,13 @@ import { extname } from 'pathe';
 import type { ReactNode } from 'react';
 
 import { useApp } from '@/hooks/useApp';
+import { useUnmountSignal } from '@/hooks/useUnmountSignal';
 import type { TreeEntry } from '@/lib/fileTree/treeRows';
 import { getParentDirectory, getRelativePath } from '@/lib/paths';
 
 import { PromptDialog } from '../ui/PromptDialog';
 import { MoveSheet } from './MoveSheet';
+import { NewFileDialog } from './NewFileDialog';
 
 export type EntryFormRequest =
   | { type: 'createFile' | 'createDirectory'; directory: string }
@@ -24,22 +26,15 @@ function getStemLength({ name, isDirectory }: TreeEntry): number {
 
 /** Asks for the name or destination that a change to the tree needs. */
 export function EntryForm({ request, projectDirectory, onClose }: EntryFormProps): ReactNode {
-  const { createDirectory, createFile, renameEntry } = useApp().stores.fileTree.getState();
+  const { createDirectory, renameEntry } = useApp().stores.fileTree.getState();
+  const getUnmountSignal = useUnmountSignal();
   const describeDirectory = (directory: string): string =>
     `Inside ${getRelativePath(getParentDirectory(projectDirectory), directory)}/`;
 
   switch (request.type) {
     case 'createFile':
       return (
-        <PromptDialog
-          title="New file"
-          label="File name"
-          placeholder={request.directory === projectDirectory ? 'src/parser.rs' : 'parser.rs'}
-          hint={describeDirectory(request.directory)}
-          confirmLabel="Create"
-          onSubmit={(name) => createFile(request.directory, name)}
-          onClose={onClose}
-        />
+        <NewFileDialog directory={request.directory} describeDirectory={describeDirectory} onClose={onClose} />
       );
     case 'createDirectory':
       return (
@@ -60,7 +55,7 @@ export function EntryForm({ request, projectDirectory, onClose }: EntryFormProps
           initialValue={request.entry.name}
           initialSelection={{ start: 0, end: getStemLength(request.entry) }}
           confirmLabel="Rename"
-          onSubmit={(name) => renameEntry(request.entry, name)}
+          onSubmit={(name) => renameEntry(request.entry, name, getUnmountSignal())}
           onClose={onClose}
         />
       );

@@ -1,12 +1,13 @@
 import arrowUpLine from '@iconify-icons/ri/arrow-up-line';
 import folderLine from '@iconify-icons/ri/folder-line';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useState, useTransition } from 'react';
 import { View } from 'react-native';
 
 import { listTreeEntries } from '@/api/files/listTreeEntries';
 import { type KeyHandlers, useKeyLayer } from '@/hooks/keyboard/useKeyLayer';
 import { useApp } from '@/hooks/useApp';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { useUnmountSignal } from '@/hooks/useUnmountSignal';
 import { describeError } from '@/lib/errors';
 import type { TreeEntry } from '@/lib/fileTree/treeRows';
 import { getParentDirectory, getRelativePath } from '@/lib/paths';
@@ -80,10 +81,12 @@ interface MoveSheetProps {
 export function MoveSheet({ entry, projectDirectory, onClose }: MoveSheetProps): ReactNode {
   const { feedback, fileTree } = useApp().stores;
   const [directory, setDirectory] = useState(projectDirectory);
+  const [isMoving, startMove] = useTransition();
+  const getUnmountSignal = useUnmountSignal();
 
   async function moveEntry(): Promise<void> {
     try {
-      await fileTree.getState().moveEntry(entry, directory);
+      await fileTree.getState().moveEntry(entry, directory, getUnmountSignal());
       onClose();
     } catch (error) {
       feedback.getState().reportError(`Cannot move ${entry.name}`, error);
@@ -110,7 +113,8 @@ export function MoveSheet({ entry, projectDirectory, onClose }: MoveSheetProps):
           label="Move here"
           size="medium"
           isDisabled={!canMove}
-          onPress={() => void moveEntry()}
+          isBusy={isMoving}
+          onPress={() => startMove(moveEntry)}
         />
       </View>
       <SheetKeys

@@ -4,9 +4,11 @@ import { MissingDependenciesError } from '@/api/lsp/check/checkProject';
 import { useActiveProject } from '@/hooks/useActiveProject';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import type { Project } from '@/lib/model/project';
+import { selectActiveFile } from '@/stores/openFiles/selectors';
 
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+import { UnlinkedFileBanner } from './UnlinkedFileBanner';
 
 function TrustBanner({ project }: { project: Project }): ReactNode {
   const requestTrust = useAppStore('projects', (state) => state.requestTrust);
@@ -70,6 +72,8 @@ export function LanguageBanner(): ReactNode {
     'diagnostics',
     (state) => state.checkError instanceof MissingDependenciesError,
   );
+  const path = useAppStore('openFiles', (state) => selectActiveFile(state)?.path ?? '');
+  const isUnlinked = useAppStore('diagnostics', (state) => state.unlinkedPaths.includes(path));
 
   if (project === undefined) return null;
   if (!project.isTrusted) return <TrustBanner project={project} />;
@@ -97,5 +101,7 @@ export function LanguageBanner(): ReactNode {
       </Notice>
     );
   }
-  return needsDependencies ? <DependenciesBanner project={project} /> : null;
+  if (needsDependencies) return <DependenciesBanner project={project} />;
+  // When the server cannot load the manifest, it finds every file in no crate.
+  return isUnlinked && statusMessage === null ? <UnlinkedFileBanner path={path} /> : null;
 }

@@ -1,11 +1,14 @@
+import { createAbsentLanguageServer } from '@tests/support/absentLanguageServer';
 import { type ProjectFiles, startEditing } from '@tests/support/editingSession';
 import { waitUntil } from '@tests/support/waitUntil';
 
 import { createFileTreeStore, selectIsSidebarVisible } from './fileTreeStore';
 
+const MODULE_FILES = { 'src/main.rs': 'mod lexer;\n', 'src/lexer.rs': '' };
+
 async function openTree(files: ProjectFiles = {}) {
   const session = await startEditing({ 'src/main.rs': '', ...files });
-  const store = createFileTreeStore(session.stores);
+  const store = createFileTreeStore({ ...session.stores, languageServer: createAbsentLanguageServer() });
   const tree = store.getState();
   tree.openDrawer();
   await tree.refreshTree();
@@ -121,6 +124,22 @@ test('a rename never replaces another file', async () => {
   await expect(tree.renameEntry(getEntry('main.rs'), 'lib.rs')).rejects.toThrow('already exists');
 
   expect(await disk.readText('src/lib.rs')).toBe('library');
+});
+
+test('without the language server, a rename still updates the mod line', async () => {
+  const { getActiveFile, getEntry, tree } = await openTree(MODULE_FILES);
+
+  await tree.renameEntry(getEntry('lexer.rs'), 'scanner.rs');
+
+  expect(getActiveFile().content.toString()).toBe('mod scanner;\n');
+});
+
+test('a cancelled rename changes nothing', async () => {
+  const { disk, getEntry, tree } = await openTree(MODULE_FILES);
+
+  await tree.renameEntry(getEntry('lexer.rs'), 'scanner.rs', AbortSignal.abort());
+
+  expect(await disk.hasPath('src/lexer.rs')).toBe(true);
 });
 
 test('a moved file is shown in its new directory', async () => {

@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { assertVisibleInTree, listTreeEntries } from '@/api/files/listTreeEntries';
-import type { System } from '@/api/System';
 import { getProjectDirectory } from '@/lib/appDirectories';
 import { describeError } from '@/lib/errors';
 import { resolveEntryPath } from '@/lib/fileTree/resolveEntryPath';
 import { flattenTree, type TreeEntry, type TreeRow } from '@/lib/fileTree/treeRows';
+import type { DeclarationPlan } from '@/lib/modules/planDeclarations';
 import {
   getParentDirectory,
   isInsideDirectory,
@@ -14,10 +14,9 @@ import {
 } from '@/lib/paths';
 import { createSerialQueue } from '@/lib/serialQueue';
 
-import type { FeedbackStore } from '../feedback/feedbackStore';
-import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { selectFocusedPath } from '../openFiles/selectors';
-import { type ProjectsStore, selectActiveProject } from '../projects/ProjectsState';
+import { selectActiveProject } from '../projects/ProjectsState';
+import { createModuleActions, type FileTreeDependencies } from './moduleActions';
 
 interface FileTreeState {
   /** Never true while `isDocked`. */
@@ -39,10 +38,17 @@ interface FileTreeState {
   toggleDirectory: (directory: string) => Promise<void>;
   /** Asks first, and reports its own failure. The other changes reject, for their form to show. */
   deleteEntry: (entry: TreeEntry) => Promise<void>;
-  createFile: (directory: string, typedName: string) => Promise<void>;
+  createFile: (directory: string, typedName: string, options?: { declaresModule: boolean }) => Promise<void>;
   createDirectory: (directory: string, typedName: string) => Promise<void>;
-  renameEntry: (entry: TreeEntry, typedName: string) => Promise<void>;
-  moveEntry: (entry: TreeEntry, destinationDirectory: string) => Promise<void>;
+  /** Moving a module waits for the language server. An abort until then changes nothing. */
+  renameEntry: (entry: TreeEntry, typedName: string, abortSignal?: AbortSignal) => Promise<void>;
+  moveEntry: (entry: TreeEntry, directory: string, abortSignal?: AbortSignal) => Promise<void>;
+  /** Resolves to what `declaresModule` would add to `createFile`. */
+  planNewModule: (directory: string, typedName: string) => Promise<DeclarationPlan | null>;
+  /** Resolves to what `declareModule` would do. */
+  planDeclaration: (path: string) => Promise<DeclarationPlan | null>;
+  /** Adds the missing `mod` lines of an existing file, and reports its own failure. */
+  declareModule: (path: string) => Promise<void>;
 }
 
 export type FileTreeStore = StoreApi<FileTreeState>;
@@ -51,17 +57,9 @@ export function selectIsSidebarVisible({ isDocked, isSidebarHidden }: FileTreeSt
   return isDocked && !isSidebarHidden;
 }
 
-export function createFileTreeStore({
-  system,
-  feedback,
-  projects,
-  openFiles,
-}: {
-  system: System;
-  feedback: FeedbackStore;
-  projects: ProjectsStore;
-  openFiles: OpenFilesStore;
-}): FileTreeStore {
+export function createFileTreeStore(dependencies: FileTreeDependencies): FileTreeStore {
+  const { system, feedback, projects, openFiles } = dependencies;
+  const modules = createModuleActions(dependencies);
   const { applyFileOperations, onDiskChange, openFile } = openFiles.getState();
   const enqueueListing = createSerialQueue();
   /** The entries of each expanded directory. No other directory is ever read. */
@@ -125,12 +123,12 @@ export function createFileTreeStore({
       set({ rows: flattenTree(rootDirectory, listings), errorMessage: null });
     }
 
-    async function movePath(path: string, newPath: string): Promise<void> {
+    async function movePath(path: string, newPath: string, abortSignal?: AbortSignal): Promise<void> {
       if (newPath === path) return;
       const expandedDirectories = [...listings.keys()]
         .filter((directory) => isSameOrInside(directory, path))
         .map((directory) => mapPathThroughMove(directory, path, newPath));
-      await applyFileOperations([{ type: 'rename', path, newPath }]);
+      if (!(await modules.movePath(path, newPath, abortSignal))) return;
       await enqueueListing(() => Promise.allSettled(expandedDirectories.map(loadListing)));
       await get().refreshTree(newPath);
     }
@@ -210,9 +208,12 @@ export function createFileTreeStore({
         }
         await get().refreshTree();
       },
-      async createFile(directory, typedName) {
-        const path = await resolveVisiblePath(directory, typedName);
-        await applyFileOperations([{ type: 'create', path }]);
+      async createFile(directory, typedName, options) {
+        const typedPath = await resolveVisiblePath(directory, typedName);
+        const plan = options?.declaresModule ? await modules.planNewFile(typedPath) : null;
+        const path = plan?.modulePath ?? typedPath;
+        if (plan === null) await applyFileOperations([{ type: 'create', path }]);
+        else await modules.applyPlan(plan, { type: 'create', path });
         await openFile(path);
         get().closeDrawer();
       },
@@ -221,10 +222,21 @@ export function createFileTreeStore({
         await applyFileOperations([{ type: 'createDirectory', path }]);
         await get().refreshTree(path);
       },
-      renameEntry: async ({ path }, typedName) =>
-        movePath(path, await resolveVisiblePath(getParentDirectory(path), typedName)),
-      moveEntry: ({ path, name }, destinationDirectory) =>
-        movePath(path, `${destinationDirectory}/${name}`),
+      renameEntry: async ({ path }, typedName, abortSignal) =>
+        movePath(path, await resolveVisiblePath(getParentDirectory(path), typedName), abortSignal),
+      moveEntry: ({ path, name }, directory, abortSignal) =>
+        movePath(path, `${directory}/${name}`, abortSignal),
+      planNewModule: async (directory, typedName) =>
+        modules.planNewFile(resolveEntryPath(directory, typedName)),
+      planDeclaration: modules.planExistingFile,
+      async declareModule(path) {
+        try {
+          const plan = await modules.planExistingFile(path);
+          if (plan !== null) await modules.applyPlan(plan);
+        } catch (error) {
+          feedback.getState().reportError('Cannot add the mod line', error);
+        }
+      },
     };
   });
 }

@@ -1,4 +1,4 @@
-import { debounce } from 'es-toolkit';
+import { debounce, partition, xor } from 'es-toolkit';
 
 import { requestDiagnostics } from '@/api/lsp/requests/diagnostics';
 import type { PublishedDiagnostics } from '@/api/lsp/runLanguageServer';
@@ -11,6 +11,9 @@ import type { DiagnosticsSession } from './DiagnosticsSession';
 /** Leaves the server time to publish by itself, which makes the request unnecessary. */
 const REQUEST_DELAY_MS = 500;
 
+/** The server underlines the whole file with this diagnostic. The app shows a banner instead. */
+const UNLINKED_FILE_CODE = 'unlinked-file';
+
 /**
  * Accepts the server's diagnostics only for the current text of a fully loaded project. The server
  * publishes a list only when it differs from the last one, so a list that was dropped or edited
@@ -21,6 +24,8 @@ export function trackServerDiagnostics({
   languageServer,
   collection,
   publishChanges,
+  getState,
+  setState,
 }: DiagnosticsSession): Unsubscribe {
   const pathsWithDiagnostics = new Set<string>();
   const outdatedPaths = new Set<string>();
@@ -33,6 +38,13 @@ export function trackServerDiagnostics({
     scheduleRequests();
   }
 
+  function setUnlinked(path: string, isUnlinked: boolean): void {
+    const { unlinkedPaths } = getState();
+    if (unlinkedPaths.includes(path) !== isUnlinked) {
+      setState({ unlinkedPaths: xor(unlinkedPaths, [path]) });
+    }
+  }
+
   function receiveDiagnostics({ path, version, diagnostics }: PublishedDiagnostics): void {
     const file = selectFileByPath(openFiles.getState(), path);
     const isStale = version !== undefined && version !== file?.version;
@@ -43,7 +55,12 @@ export function trackServerDiagnostics({
     outdatedPaths.delete(path);
     if (diagnostics.length > 0) pathsWithDiagnostics.add(path);
     else pathsWithDiagnostics.delete(path);
-    collection.setServerDiagnostics(path, diagnostics);
+    const [unlinkedNotices, problems] = partition(
+      diagnostics,
+      ({ code }) => code === UNLINKED_FILE_CODE,
+    );
+    setUnlinked(path, unlinkedNotices.length > 0);
+    collection.setServerDiagnostics(path, problems);
     publishChanges();
   }
 
@@ -61,10 +78,12 @@ export function trackServerDiagnostics({
     languageServer.subscribe(({ client, status }) => {
       if (status === 'ready') scheduleRequests();
       if (client !== null) return;
+      setState({ unlinkedPaths: [] });
       collection.clearServerDiagnostics();
       publishChanges();
     }),
     openFiles.getState().onFileEvent(({ type, file: { path } }) => {
+      if (type === 'closed') setUnlinked(path, false);
       const isAffected = pathsWithDiagnostics.has(path) || outdatedPaths.has(path);
       if (type === 'changed' && isAffected) markOutdated(path);
     }),
