@@ -1,7 +1,8 @@
 import arrowRightSLine from '@iconify-icons/ri/arrow-right-s-line';
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
+import { useContainerWidth } from '@/hooks/useContainerWidth';
 import { useOpenLocation } from '@/hooks/useOpenLocation';
 import { joinSpans, type StyledSpan } from '@/lib/output/ansiLines';
 import { formatLocation } from '@/lib/output/fileLinks';
@@ -24,12 +25,13 @@ interface LinkCardProps {
   title: ReactNode;
   /** Null when the tool named no line. The header is then not a link. */
   location: SourceLocation | null;
-  lines: readonly (readonly StyledSpan[])[];
+  children: ReactNode;
 }
 
 /** Prose wraps. An excerpt scrolls sideways, because wrapping would move carets off their code. */
-function CardBody({ lines }: Pick<LinkCardProps, 'lines'>): ReactNode {
-  const proseStyle = { width: useWindowDimensions().width - HORIZONTAL_INSET };
+export function LinkCardLines({ lines }: { lines: readonly (readonly StyledSpan[])[] }): ReactNode {
+  const proseStyle = { width: useContainerWidth() - HORIZONTAL_INSET };
+  if (lines.length === 0) return null;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" horizontal className="border-t border-border">
       <View className="px-3 py-2">
@@ -44,7 +46,7 @@ function CardBody({ lines }: Pick<LinkCardProps, 'lines'>): ReactNode {
 }
 
 /** A compiler message or test failure, whose header opens its line in the Editor. */
-export function LinkCard({ title, location, lines }: LinkCardProps): ReactNode {
+export function LinkCard({ title, location, children }: LinkCardProps): ReactNode {
   const openLocation = useOpenLocation();
   return (
     <Card className="my-1.5">
@@ -56,7 +58,7 @@ export function LinkCard({ title, location, lines }: LinkCardProps): ReactNode {
           className="min-h-11 flex-row items-center gap-2 px-3 py-2 active:bg-muted"
           onPress={() => void openLocation(location)}
         >
-          <View className="flex-1">
+          <View className="min-w-0 flex-1">
             {title}
             <Text variant="mono" tone="accent">
               {formatLocation(location)}
@@ -65,7 +67,7 @@ export function LinkCard({ title, location, lines }: LinkCardProps): ReactNode {
           <Icon icon={arrowRightSLine} />
         </Pressable>
       )}
-      {lines.length > 0 && <CardBody lines={lines} />}
+      {children}
     </Card>
   );
 }

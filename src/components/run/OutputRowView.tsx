@@ -1,31 +1,11 @@
 import { memo, type ReactNode } from 'react';
 
-import { joinSpans, parseAnsiLines } from '@/lib/output/ansiLines';
-import { formatLocation } from '@/lib/output/fileLinks';
 import { linkSpans } from '@/lib/output/linkSpans';
 import { OMISSION_TEXT, type OutputRow } from '@/lib/output/OutputBuffer';
-import type { CompilerMessage } from '@/lib/output/outputEvent';
 
 import { Text } from '../ui/Text';
-import { LinkCard } from './LinkCard';
+import { CompilerMessageCard } from './CompilerMessageCard';
 import { StyledText } from './StyledText';
-
-function CompilerMessageCard({ message }: { message: CompilerMessage }): ReactNode {
-  const [titleSpans = [], ...lines] = parseAnsiLines(message.rendered);
-  const linkLabel = formatLocation(message.location);
-  return (
-    <LinkCard
-      title={
-        <>
-          <StyledText spans={titleSpans} />
-          {message.label !== null && <Text variant="caption">{message.label}</Text>}
-        </>
-      }
-      location={message.location}
-      lines={lines.filter((spans) => joinSpans(spans).trim() !== `--> ${linkLabel}`)}
-    />
-  );
-}
 
 function OmissionNote(): ReactNode {
   return (

@@ -11,9 +11,12 @@ import type { TestResult } from '@/lib/output/outputEvent';
 
 import { Icon, type IconData } from '../ui/Icon';
 import { Text, type Tone } from '../ui/Text';
-import { LinkCard } from './LinkCard';
+import { LinkCard, LinkCardLines } from './LinkCard';
 
 const CONTENT_STYLE = { paddingHorizontal: 12, paddingVertical: 8 };
+
+/** Lets a long name wrap between its words. */
+const ZERO_WIDTH_SPACE = '\u200b';
 
 const OUTCOME_ICONS: Record<TestResult['outcome'], { icon: IconData; tone: Tone }> = {
   passed: { icon: checkboxCircleLine, tone: 'success' },
@@ -25,8 +28,8 @@ function TestName({ result: { name, outcome } }: { result: TestResult }): ReactN
   return (
     <View accessible aria-label={`${name} ${outcome}`} className="flex-row gap-2 py-1">
       <Icon {...OUTCOME_ICONS[outcome]} />
-      <Text variant="mono" className="flex-1">
-        {name}
+      <Text variant="mono" className="min-w-0 flex-1">
+        {name.replace(/::|_/g, `$&${ZERO_WIDTH_SPACE}`)}
       </Text>
     </View>
   );
@@ -34,11 +37,9 @@ function TestName({ result: { name, outcome } }: { result: TestResult }): ReactN
 
 function TestFailure({ result }: { result: TestResult }): ReactNode {
   return (
-    <LinkCard
-      title={<TestName result={result} />}
-      location={result.location}
-      lines={result.output === '' ? [] : parseAnsiLines(result.output)}
-    />
+    <LinkCard title={<TestName result={result} />} location={result.location}>
+      <LinkCardLines lines={result.output === '' ? [] : parseAnsiLines(result.output)} />
+    </LinkCard>
   );
 }
 

@@ -5,11 +5,10 @@ import { createLineBuffer } from '../LineBuffer';
 import {
   type CargoMessage,
   convertDiagnostic,
-  isErrorDiagnostic,
   parseCargoMessage,
   renderDiagnostic,
-  type RustcDiagnostic,
 } from './cargoMessage';
+import { isErrorDiagnostic, type RustcDiagnostic } from './rustcDiagnostic';
 
 /** Holds a failed build script's whole report. Only the end of a longer text is kept. */
 const MAX_ERROR_TEXT_LENGTH = 100_000;

@@ -1,21 +1,16 @@
 import { z } from 'zod';
 
 import type { OutputEvent } from '@/lib/output/outputEvent';
+import { createReport } from '@/lib/report/createReport';
 
-import { findReportedSpan, findWorkspaceSpan, getSpanRange, spanSchema } from './rustcSpan';
+import { isErrorDiagnostic, type RustcDiagnostic, rustcDiagnosticSchema } from './rustcDiagnostic';
+import { findReportedSpan, findWorkspaceSpan, getSpanRange } from './rustcSpan';
 
 /** A message about generated code can run to megabytes, which no screen can show. */
 const MAX_RENDERED_LENGTH = 20_000;
 
-const diagnosticSchema = z.object({
-  level: z.string(),
-  message: z.string(),
-  rendered: z.string().nullish(),
-  spans: z.array(spanSchema),
-});
-
 const cargoMessageSchema = z.discriminatedUnion('reason', [
-  z.object({ reason: z.literal('compiler-message'), message: diagnosticSchema }),
+  z.object({ reason: z.literal('compiler-message'), message: rustcDiagnosticSchema }),
   z.object({
     reason: z.literal('compiler-artifact'),
     target: z.object({ name: z.string() }),
@@ -26,7 +21,6 @@ const cargoMessageSchema = z.discriminatedUnion('reason', [
   z.object({ reason: z.literal('build-finished'), success: z.boolean() }),
 ]);
 
-export type RustcDiagnostic = z.infer<typeof diagnosticSchema>;
 export type CargoMessage = z.infer<typeof cargoMessageSchema>;
 
 /** Returns null for a line that is not one of cargo's JSON messages, such as a macro's print. */
@@ -36,10 +30,6 @@ export function parseCargoMessage(line: string): CargoMessage | null {
   } catch {
     return null;
   }
-}
-
-export function isErrorDiagnostic({ level }: RustcDiagnostic): boolean {
-  return level.startsWith('error');
 }
 
 export function renderDiagnostic({ level, message, rendered }: RustcDiagnostic): string {
@@ -61,6 +51,7 @@ export function convertDiagnostic(diagnostic: RustcDiagnostic): OutputEvent {
       label: primarySpan.label ?? null,
       location: { path: span.file_name, line: startLine, column: startCol },
       end: { line: endLine, column: endCol },
+      report: createReport(diagnostic),
     },
   };
 }

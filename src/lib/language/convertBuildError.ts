@@ -9,7 +9,7 @@ import { convertPathToUri } from './fileUri';
 
 /** Returns null for a warning, and for an error outside the project's sources. */
 export function convertBuildError(
-  { isError, rendered, label, location, end = location }: CompilerMessage,
+  { isError, rendered, label, location, end = location, report }: CompilerMessage,
   projectDirectory: string,
 ): Diagnostic | null {
   if (!isError || /^[/<]/.test(location.path)) return null;
@@ -26,6 +26,7 @@ export function convertBuildError(
     severity: 'error',
     code,
     message: compact([headline, label]).join('\n'),
-    fullMessage,
+    report,
+    fullMessage: report ? undefined : fullMessage,
   };
 }

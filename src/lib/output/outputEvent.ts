@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { compilerReportSchema } from '@/lib/model/compilerReport';
+
 /** Like `FileLocation`, but `path` is relative to the project directory unless it is outside. */
 const sourceLocationSchema = z.object({ path: z.string(), line: z.int(), column: z.int() });
 
@@ -12,6 +14,8 @@ const compilerMessageSchema = z.object({
   location: sourceLocationSchema,
   /** Where the text under the carets ends. */
   end: sourceLocationSchema.omit({ path: true }).optional(),
+  /** Absent in a version 1 log, and when it would be too large. */
+  report: compilerReportSchema.optional(),
 });
 
 const testResultSchema = z.object({
