@@ -3,6 +3,7 @@ import { type ReactNode, useTransition } from 'react';
 import { MissingDependenciesError } from '@/api/lsp/check/checkProject';
 import { useActiveProject } from '@/hooks/useActiveProject';
 import { useApp, useAppStore } from '@/hooks/useApp';
+import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import type { Project } from '@/lib/model/project';
 import { selectActiveFile } from '@/stores/openFiles/selectors';
 
@@ -12,6 +13,8 @@ import { UnlinkedFileBanner } from './UnlinkedFileBanner';
 
 function TrustBanner({ project }: { project: Project }): ReactNode {
   const requestTrust = useAppStore('projects', (state) => state.requestTrust);
+  // Unlike the other banners it is no news, so it gives its three lines to the code.
+  if (useIsKeyboardOpen()) return null;
   return (
     <Notice
       variant="banner"
