@@ -13,18 +13,20 @@ test.use({ viewport: { width: WINDOW_WIDTH, height: 4_000 } });
 
 /** Resolves to the text of each element that scrolls, is cut off or leaves the window. */
 function listOverflowingTexts(report: Locator) {
-  return report.locator('div, span').evaluateAll(
-    (elements, width) =>
-      elements
-        .filter(
-          (element) =>
-            element.getBoundingClientRect().right > width ||
-            element.scrollWidth > element.clientWidth ||
-            element.scrollHeight > element.clientHeight,
-        )
-        .map((element) => element.textContent),
-    WINDOW_WIDTH,
-  );
+  return report
+    .locator('div, span')
+    .evaluateAll(
+      (elements, width) =>
+        elements
+          .filter(
+            (element) =>
+              element.getBoundingClientRect().right > width ||
+              element.scrollWidth > element.clientWidth ||
+              element.scrollHeight > element.clientHeight,
+          )
+          .map((element) => element.textContent),
+      WINDOW_WIDTH,
+    );
 }
 
 test('the errors that learners meet most read whole in Problems', async ({ page, peacrab }) => {

@@ -34,7 +34,11 @@ export function EntryForm({ request, projectDirectory, onClose }: EntryFormProps
   switch (request.type) {
     case 'createFile':
       return (
-        <NewFileDialog directory={request.directory} describeDirectory={describeDirectory} onClose={onClose} />
+        <NewFileDialog
+          directory={request.directory}
+          describeDirectory={describeDirectory}
+          onClose={onClose}
+        />
       );
     case 'createDirectory':
       return (

@@ -8,7 +8,10 @@ const MODULE_FILES = { 'src/main.rs': 'mod lexer;\n', 'src/lexer.rs': '' };
 
 async function openTree(files: ProjectFiles = {}) {
   const session = await startEditing({ 'src/main.rs': '', ...files });
-  const store = createFileTreeStore({ ...session.stores, languageServer: createAbsentLanguageServer() });
+  const store = createFileTreeStore({
+    ...session.stores,
+    languageServer: createAbsentLanguageServer(),
+  });
   const tree = store.getState();
   tree.openDrawer();
   await tree.refreshTree();

@@ -38,7 +38,11 @@ interface FileTreeState {
   toggleDirectory: (directory: string) => Promise<void>;
   /** Asks first, and reports its own failure. The other changes reject, for their form to show. */
   deleteEntry: (entry: TreeEntry) => Promise<void>;
-  createFile: (directory: string, typedName: string, options?: { declaresModule: boolean }) => Promise<void>;
+  createFile: (
+    directory: string,
+    typedName: string,
+    options?: { declaresModule: boolean },
+  ) => Promise<void>;
   createDirectory: (directory: string, typedName: string) => Promise<void>;
   /** Moving a module waits for the language server. An abort until then changes nothing. */
   renameEntry: (entry: TreeEntry, typedName: string, abortSignal?: AbortSignal) => Promise<void>;
@@ -123,7 +127,11 @@ export function createFileTreeStore(dependencies: FileTreeDependencies): FileTre
       set({ rows: flattenTree(rootDirectory, listings), errorMessage: null });
     }
 
-    async function movePath(path: string, newPath: string, abortSignal?: AbortSignal): Promise<void> {
+    async function movePath(
+      path: string,
+      newPath: string,
+      abortSignal?: AbortSignal,
+    ): Promise<void> {
       if (newPath === path) return;
       const expandedDirectories = [...listings.keys()]
         .filter((directory) => isSameOrInside(directory, path))

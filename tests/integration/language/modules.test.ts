@@ -28,7 +28,8 @@ pub fn open() {
 }
 `,
   'src/net/tcp.rs': 'pub fn connect() {\n    super::open();\n}\n',
-  'src/net/udp.rs': 'use super::{open, tcp::connect};\n\npub fn send() {\n    open();\n    connect();\n}\n',
+  'src/net/udp.rs':
+    'use super::{open, tcp::connect};\n\npub fn send() {\n    open();\n    connect();\n}\n',
   'src/orphan.rs': '//! Nothing declares this file.\n',
 };
 
@@ -61,14 +62,16 @@ async function listCargoProblems() {
 beforeEach(() => session.openFile('src/lib.rs'));
 
 /** Each test makes one change, so one Undo must restore every file. */
-afterEach(async () => {
+async function expectUndoToRestoreFiles() {
   const { undoEdit, finishWrites, saveProjectFiles } = session.stores.openFiles.getState();
   undoEdit(session.getFile('src/lib.rs').id);
   await waitUntil(() => session.getFile('src/lib.rs').undoStack.length === 0);
   await saveProjectFiles(session.project.id);
   await finishWrites();
   expect(await Promise.all(Object.keys(FILES).map(session.readText))).toEqual(Object.values(FILES));
-});
+}
+
+afterEach(expectUndoToRestoreFiles);
 
 test.each([
   ['src/parser.rs', 'syntax.rs'],
