@@ -40,6 +40,7 @@ test('the code gets the focus back from every overlay and screen', async ({ page
     ['Control+Shift+F', 'Escape'],
     ['Control+`', 'Control+`'],
     ['Control+,', 'Control+1'],
+    ['Control+O', 'Control+J'],
   ] as const) {
     await test.step(openingKey, async () => {
       await page.keyboard.press(openingKey);
@@ -74,8 +75,13 @@ test('a change is made, fixed, tested and committed by keyboard alone', async ({
     await expect(page.getByLabel('Error on line 4')).toBeHidden();
   });
 
+  await test.step('run the test', async () => {
+    await chooseInPalette(page, 'Control+Shift+P', 'test', 'Test');
+    await page.getByText('1 passed, 0 failed').waitFor();
+    await expect(getCodeInput(page)).toBeFocused();
+  });
+
   await test.step('commit', async () => {
-    await page.keyboard.press('Control+S');
     await page.keyboard.press('Control+Shift+G');
     await expect(page.getByLabel('Commit message')).toBeFocused();
     await page.keyboard.type('Add twice');

@@ -25,7 +25,7 @@ export function PaletteHost(): ReactNode {
       icon: commandLine,
       shortcuts: ['Ctrl+Shift+P', 'F1'],
       placement: 'menu',
-      order: 1,
+      order: 0,
       runCommand: () => setText(PREFIXES_BY_MODE.commands),
     },
     {
@@ -34,7 +34,7 @@ export function PaletteHost(): ReactNode {
       icon: fileSearchLine,
       shortcuts: ['Ctrl+P'],
       placement: 'menu',
-      order: 2,
+      order: 12,
       runCommand: () => setText(PREFIXES_BY_MODE.all),
     },
     {
@@ -51,7 +51,7 @@ export function PaletteHost(): ReactNode {
       shortcuts: ['Ctrl+G'],
       isEnabled: hasActiveFile,
       placement: 'menu',
-      order: 3,
+      order: 13,
       runCommand: () => setText(PREFIXES_BY_MODE.line),
     },
   ]);

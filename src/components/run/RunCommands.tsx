@@ -8,6 +8,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useCommands } from '@/hooks/commands/useCommands';
+import { useScreenScope } from '@/hooks/commands/useScreenScope';
+import { showTab } from '@/hooks/navigation';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { useRevealOutput, useShownRun } from '@/hooks/useRunPanel';
 import { useRunEndHaptic } from '@/hooks/useRuns';
@@ -94,15 +96,18 @@ function useStartCommands(project: Project): Command[] {
 function usePanelCommands(project: Project): Command[] {
   const { builds, runPanel, runTargets } = useApp().stores;
   const isOpen = useAppStore('runPanel', (state) => state.isOpen);
+  const isVisible = useScreenScope() === 'editor' && isOpen;
   const run = useShownRun();
   return [
     {
       id: 'togglePanel',
-      label: isOpen ? 'Hide output panel' : 'Show output panel',
+      label: isVisible ? 'Hide output panel' : 'Show output panel',
       icon: layoutBottomLine,
       shortcuts: ['Ctrl+J', 'Ctrl+Shift+U'],
-      scope: 'editor',
-      runCommand: () => runPanel.getState().setOpen(!isOpen),
+      runCommand() {
+        runPanel.getState().setOpen(!isVisible);
+        showTab('/editor');
+      },
     },
     {
       id: 'stopRun',
