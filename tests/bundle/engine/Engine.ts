@@ -17,6 +17,7 @@ export type Engine = ReturnType<typeof createEngine>;
 /** The JavaScript runtime of one app process, with the globals of React Native's C++ core. */
 export function createEngine() {
   const errorMessages: string[] = [];
+  const pendingCalls = new Set<Promise<unknown>>();
   const callableModules = new Map<string, () => Record<string, AnyFunction>>();
   let clockOffsetMs = 0;
   const getTimeMs = () => performance.now() + clockOffsetMs;
@@ -43,11 +44,14 @@ export function createEngine() {
 
   function copyResult(result: unknown) {
     if (!types.isPromise(result)) return copyValue(result);
+    pendingCalls.add(result);
     return new realm.Promise((resolve, reject) => {
-      result.then(
-        (value) => eventLoop.postTask(() => resolve(copyValue(value))),
-        (error: unknown) => eventLoop.postTask(() => reject(copyError(error as Error))),
-      );
+      result
+        .finally(() => pendingCalls.delete(result))
+        .then(
+          (value) => eventLoop.postTask(() => resolve(copyValue(value))),
+          (error: unknown) => eventLoop.postTask(() => reject(copyError(error as Error))),
+        );
     });
   }
 
@@ -69,6 +73,7 @@ export function createEngine() {
     },
     copyValue,
     callModule,
+    waitForNativeCalls: () => Promise.allSettled(pendingCalls),
     emitDeviceEvent: (eventName: string, payload?: unknown) =>
       callModule('RCTDeviceEventEmitter', 'emit', eventName, payload),
     /** Wraps a stand-in so that its results belong to the realm, and arrive through its tasks. */

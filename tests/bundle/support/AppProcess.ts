@@ -95,6 +95,7 @@ export async function startAppProcess(phone: Phone, options: LaunchOptions) {
   const killProcess = once(async () => {
     engine.stopLoop();
     await phone.machine.processModule.closeEveryStdin();
+    await engine.waitForNativeCalls();
     surface.destroySurface();
   });
 

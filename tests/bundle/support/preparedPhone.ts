@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { cp, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -19,14 +20,24 @@ const MAIN_SOURCE = `fn main() {
 
 const README_SOURCE = '# Über hello\n\n- [x] *Run* it\n\n```rust\nmain();\n```\n';
 
-/** Replaces everything in `outputDirectory` except the extracted toolchain. */
-async function copyAppFiles(sourceDirectory: string, outputDirectory: string) {
-  const listNames = async (directory: string) =>
-    (await readdir(directory)).filter((name) => name !== 'toolchain');
-  for (const name of await listNames(outputDirectory)) {
-    await rm(join(outputDirectory, name), { recursive: true });
+/** Lists what a snapshot holds of `directory`: everything except the extracted toolchain. */
+async function listAppEntries(directory: string) {
+  const entries = await readdir(directory, { withFileTypes: true });
+  return entries.filter(({ name }) => name !== 'toolchain');
+}
+
+/** Keeps the directories that the snapshot has, since the app recognizes a project by its inode. */
+async function deleteAppFiles(directory: string, snapshotDirectory: string) {
+  for (const entry of await listAppEntries(directory)) {
+    const path = join(directory, entry.name);
+    const snapshotPath = join(snapshotDirectory, entry.name);
+    if (entry.isDirectory() && existsSync(snapshotPath)) await deleteAppFiles(path, snapshotPath);
+    else await rm(path, { recursive: true });
   }
-  for (const name of await listNames(sourceDirectory)) {
+}
+
+async function copyAppFiles(sourceDirectory: string, outputDirectory: string) {
+  for (const { name } of await listAppEntries(sourceDirectory)) {
     const options = { recursive: true, preserveTimestamps: true, verbatimSymlinks: true };
     await cp(join(sourceDirectory, name), join(outputDirectory, name), options);
   }
@@ -71,6 +82,7 @@ export function preparePhoneForEachTest(): () => Phone {
 
   beforeEach(async () => {
     phone.records = new Map(snapshotRecords);
+    await deleteAppFiles(phone.machine.dataDirectory, snapshotDirectory);
     await copyAppFiles(snapshotDirectory, phone.machine.dataDirectory);
   });
 
