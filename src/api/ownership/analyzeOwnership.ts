@@ -20,10 +20,13 @@ import {
 import type { System } from '../System';
 import { dumpMir, type DumpRequest } from './dumpMir';
 
+/** `#[test]` generates a constant with the name of its function. */
+const CONSTANT_PATTERN = /^(const|static) /m;
+
 function createFlowGraphs(dumps: readonly string[], source: SourceCode): FlowGraph[] {
   try {
     return dumps
-      .filter((dump) => dump.includes(`${basename(source.path)}:`))
+      .filter((dump) => dump.includes(`${basename(source.path)}:`) && !CONSTANT_PATTERN.test(dump))
       .map((dump) => createFlowGraph(parseMirDump(dump), source));
   } catch (error) {
     if (!(error instanceof MirFormatError)) throw error;

@@ -44,7 +44,7 @@ async function listPaths(fileSystem: FileSystemService, directory: string): Prom
 function isDumpOf(path: string, functionNames: readonly string[]): boolean {
   const itemPath = /\/[^/.]+\.([^/.]+)\.[^/]*mir$/.exec(path)?.[1] ?? '';
   const segments = itemPath.split('-').filter((segment) => !segment.startsWith('{closure#'));
-  return functionNames.includes(segments.at(-1)?.replace(/^r#/, '') ?? '');
+  return functionNames.includes(segments.at(-1)?.replace(/^r#|#\d+$/g, '') ?? '');
 }
 
 async function readDumps(

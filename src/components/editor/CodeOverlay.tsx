@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useEditorContext } from '@/hooks/editor/editorContext';
 
+import { OwnershipBar } from '../ownership/OwnershipBar';
 import { LabelMarkers } from '../report/LabelMarkers';
 import { Cursor } from './Cursor';
 import { GutterButtons } from './GutterButtons';
@@ -14,6 +15,7 @@ export function CodeOverlay(): ReactNode {
   return (
     <>
       <GutterButtons />
+      <OwnershipBar />
       <View
         pointerEvents="box-none"
         className="absolute inset-y-0 right-0"

@@ -4,6 +4,7 @@ import { useEditor, useIsEditorFocused } from '@/hooks/editor/useEditor';
 
 import { CodeEditor } from '../editor/CodeEditor';
 import { FileStatusBanner } from '../files/FileStatusBanner';
+import { OwnershipCard } from '../ownership/OwnershipCard';
 import { FindBar } from '../search/FindBar';
 
 export const CodeTabContent = memo(function CodeTabContent(): ReactNode {
@@ -14,6 +15,7 @@ export const CodeTabContent = memo(function CodeTabContent(): ReactNode {
       <FileStatusBanner fileId={fileId} />
       {isFocused && <FindBar />}
       <CodeEditor />
+      {isFocused && <OwnershipCard />}
     </>
   );
 });

@@ -3,6 +3,7 @@ import box3Line from '@iconify-icons/ri/box-3-line';
 import editLine from '@iconify-icons/ri/edit-line';
 import expandLeftRightLine from '@iconify-icons/ri/expand-left-right-line';
 import focus3Line from '@iconify-icons/ri/focus-3-line';
+import keyLine from '@iconify-icons/ri/key-line';
 import lightbulbLine from '@iconify-icons/ri/lightbulb-line';
 import linksLine from '@iconify-icons/ri/links-line';
 import listUnordered from '@iconify-icons/ri/list-unordered';
@@ -15,6 +16,7 @@ import type { EditorCommand } from '@/lib/editor/commands/EditorCommand';
 import { isRustFile } from '@/lib/language/sourceFile';
 import { selectActiveFile } from '@/stores/openFiles/selectors';
 
+import { useEditor } from '../editor/useEditor';
 import { useEditorCommands } from '../editor/useEditorCommands';
 import { useApp, useAppStore } from '../useApp';
 
@@ -29,6 +31,7 @@ const NAVIGATION_COMMANDS = [
 /** Adds the language features to the editor's menus and shortcuts while a Rust file is active. */
 export function useLanguageCommands(): void {
   const { stores } = useApp();
+  const editor = useEditor();
   const tools = stores.languageTools.getState();
   const isRust = useAppStore('openFiles', (state) => isRustFile(selectActiveFile(state)));
 
@@ -49,6 +52,16 @@ export function useLanguageCommands(): void {
       shortcuts: ['Ctrl+Q'],
       placement: 'symbol',
       runCommand: () => void tools.showDocumentation(),
+    },
+    {
+      id: 'showOwnership',
+      label: 'Show ownership',
+      icon: keyLine,
+      placement: 'symbol',
+      runCommand: () => {
+        editor.hideKeyboard();
+        return stores.ownership.getState().showOwnership();
+      },
     },
     ...NAVIGATION_COMMANDS.map((command) => ({
       ...command,

@@ -27,6 +27,9 @@ export function useLineDiagnostic(): Diagnostic | undefined {
   const isTyping = useAppStore('diagnostics', (state) => state.isTyping);
   const isDismissed = useAppStore('problems', (state) => state.isMessageDismissed);
   const selectedKey = useAppStore('problems', (state) => state.selectedKey);
+  const ownershipFileId = useAppStore('ownership', ({ view }) =>
+    view?.result.status === 'ready' ? view.fileId : null,
+  );
   const selectedDiagnostic = useMemo(() => {
     const diagnostics = selectedKey === null ? [] : [...diagnosticsByPath.values()].flat();
     return diagnostics.find((diagnostic) => getDiagnosticKey(diagnostic) === selectedKey);
@@ -35,6 +38,8 @@ export function useLineDiagnostic(): Diagnostic | undefined {
   return useAppStore('openFiles', (state) => {
     const file = selectActiveFile(state);
     if (isTyping || isDismissed || file === undefined) return undefined;
+    // The message would cover the code that the ownership card explains.
+    if (file.id === ownershipFileId) return undefined;
     return selectedDiagnostic ?? findCursorDiagnostic(diagnosticsByPath, file);
   });
 }

@@ -1,4 +1,5 @@
 import type { FeedbackStore } from '../feedback/feedbackStore';
+import { createOwnershipStore, type OwnershipStore } from '../ownership/ownershipStore';
 import { type CompletionStore, createCompletionStore } from './completionStore';
 import type { DiagnosticsDependencies } from './DiagnosticsSession';
 import type { DiagnosticsStore } from './DiagnosticsState';
@@ -17,6 +18,7 @@ export interface LanguageStores {
   completion: CompletionStore;
   signatureHelp: SignatureHelpStore;
   languageTools: LanguageToolsStore;
+  ownership: OwnershipStore;
 }
 
 interface LanguageDependencies extends Omit<DiagnosticsDependencies, 'languageServer'> {
@@ -34,5 +36,6 @@ export function createLanguageStores(dependencies: LanguageDependencies): Langua
     completion: createCompletionStore(featureDependencies),
     signatureHelp: createSignatureHelpStore(featureDependencies),
     languageTools: createLanguageToolsStore(featureDependencies),
+    ownership: createOwnershipStore(dependencies),
   };
 }

@@ -56,6 +56,7 @@ export function openSession(context: SessionContext, project: Project): ProjectS
     return createDisposableStore(
       languageServer.getState().serveProject(analyzedProject),
       diagnostics.getState().trackProblems(analyzedProject),
+      context.ownership.getState().trackProject(analyzedProject),
     ).disposeAsync;
   }
 

@@ -8,6 +8,7 @@ import type { GitStore } from '../git/GitState';
 import type { DiagnosticsStore } from '../language/DiagnosticsState';
 import type { LanguageServerStore } from '../language/LanguageServerState';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
+import type { OwnershipStore } from '../ownership/ownershipStore';
 import type { ProjectsStore } from '../projects/ProjectsState';
 import type { SettingsStore } from '../settings/settingsStore';
 import type { TerminalStore } from '../terminal/terminalStore';
@@ -24,6 +25,7 @@ export interface SessionContext {
   runTargets: RunTargetsStore;
   languageServer: LanguageServerStore;
   diagnostics: DiagnosticsStore;
+  ownership: OwnershipStore;
   git: GitStore;
   gitActions: GitActionsStore;
 }

@@ -1,0 +1,4 @@
+import { defineProjectTests } from '../../support/ownership/defineProjectTests';
+import { createTestHostServices } from '../../support/testServices';
+
+defineProjectTests(createTestHostServices);
