@@ -20,7 +20,7 @@ test.each([true, false])(
   async (isAnimated) => {
     const app = await openEditorKeyboard({ isAnimated });
 
-    const { y, height } = getWindowRect(await app.findControl('Tab'));
+    const { y, height } = getWindowRect(await app.findControl(/^left arrow$/i));
 
     expect(y + height).toBe(WINDOW_RECT.height - KEYBOARD_HEIGHT);
   },

@@ -19,8 +19,8 @@ const MIN_TOUCH_SIZE = 44;
 /** Layout rounds each edge to a pixel, and a spring stops near its target. */
 const CLIPPING_TOLERANCE = 1;
 
-/** The backdrop of a menu, a sheet or the drawer. It is meant to cover what is drawn before it. */
-const BACKDROP_LABELS = ['Close menu', 'Close sheet', 'Close file tree'];
+/** A backdrop is meant to cover what is drawn before it. */
+const BACKDROP_LABELS = ['Close menu', 'Close sheet', 'Close file tree', 'Close palette'];
 
 /** An animation ends, and a toast goes, well within this. */
 const SETTLING_TIMEOUT_MS = 20_000;
