@@ -89,6 +89,21 @@ export function createInitializeParams(
         dropGlue: { enable: false },
         maxSubstitutionLength: 'hide',
       },
+      inlayHints: {
+        // The default of 25 leaves no room for the item type of `impl Iterator<Item = …>`.
+        maxLength: 40,
+        closureReturnTypeHints: { enable: 'with_block' },
+        typeHints: { hideNamedConstructor: true },
+        closingBraceHints: { enable: false },
+      },
+      // Otherwise a cursor on a keyword such as `fn` or `if` highlights whole expressions.
+      highlightRelated: {
+        branchExitPoints: { enable: false },
+        breakPoints: { enable: false },
+        closureCaptures: { enable: false },
+        exitPoints: { enable: false },
+        yieldPoints: { enable: false },
+      },
       signatureInfo: { documentation: { enable: false } },
       semanticHighlighting: {
         operator: { enable: false },

@@ -30,7 +30,7 @@ const CHANGE_BAR_CLASSES: Partial<Record<GutterMarker['kind'], string>> = {
   deleted: 'absolute top-0 h-[3px] w-2 bg-error',
 };
 /** From the end of the line number to the change bar. */
-const CHANGE_BAR_MARGIN = 2;
+const CHANGE_BAR_MARGIN = 1;
 
 /** The line number of one row, with its problem dot, change bar and fold arrow. */
 export function Gutter({ lineNumber, foldState, markers, geometry }: GutterProps): ReactNode {

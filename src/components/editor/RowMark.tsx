@@ -16,6 +16,8 @@ interface RowMarkProps {
   geometry: EditorGeometry;
 }
 
+/** Keeps the inlays of adjacent rows from merging into one shape. */
+const INLAY_INSET = 1;
 const WAVE_LENGTH = 6;
 const WAVE_HEIGHT = 4;
 const WAVE_PATH = 'q 1.5 -2.5 3 0 t 3 0';
@@ -27,7 +29,7 @@ const markStyles = tv({
       match: 'bg-search-match',
       activeMatch: 'border border-accent bg-selection',
       occurrence: 'bg-selection/60',
-      hint: 'rounded-sm bg-current-line',
+      hint: 'rounded-sm border border-muted bg-current-line',
       placeholder: 'rounded-sm bg-muted',
     },
   },
@@ -40,9 +42,13 @@ export function RowMark({ mark: { from, to, style }, row, geometry }: RowMarkPro
   const column = getColumnAtOffset(row.text, from, cellOptions);
   const columnCount = Math.max(1, getColumnAtOffset(row.text, to, cellOptions) - column);
   const rectangle = getCellRectangle({ row: 0, column }, geometry.metrics, columnCount);
+  const inset = style.background === 'hint' || style.background === 'placeholder' ? INLAY_INSET : 0;
 
   return (
-    <View className={markStyles({ background: style.background })} style={rectangle}>
+    <View
+      className={markStyles({ background: style.background })}
+      style={{ ...rectangle, top: inset, height: rectangle.height - 2 * inset }}
+    >
       {style.underline !== undefined && (
         <Svg width={rectangle.width} height={WAVE_HEIGHT}>
           <Path

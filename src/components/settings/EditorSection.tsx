@@ -13,6 +13,8 @@ const TAB_WIDTH_OPTIONS = TAB_WIDTHS.map((value) => ({ value, label: String(valu
 
 export function EditorSection(): ReactNode {
   const autoSaveDelay = useSetting('autoSaveDelaySec');
+  const inlayHints = useSetting('inlayHints');
+  const parameterHints = useSetting('parameterHints');
   return (
     <Section title="Editor">
       <ControlRow title="Tab width">
@@ -54,6 +56,23 @@ export function EditorSection(): ReactNode {
         subtitle="Turn off to scroll sideways."
         {...useSetting('softWrap')}
       />
+      <SwitchRow
+        title="Narrow indentation"
+        subtitle="Gives deep code more room on a small screen. The file stays as it is."
+        {...useSetting('narrowIndentation')}
+      />
+      <SwitchRow
+        title="Type hints"
+        subtitle="Shows inferred types for let, closures and method chains."
+        {...inlayHints}
+      />
+      {inlayHints.value && (
+        <SwitchRow
+          title="Parameter names"
+          subtitle="Also shows a hint before each argument of a call."
+          {...parameterHints}
+        />
+      )}
       <SwitchRow
         title="Keyboard composition"
         subtitle="Needed for Chinese, Japanese and Korean. Some keyboards then autocorrect code."

@@ -5,6 +5,7 @@ import {
   type EditorGeometry,
   getGutterWidth,
   getWrapColumnCount,
+  isNarrowView,
 } from '@/lib/editor/layout/editorGeometry';
 import type { EditorDocument } from '@/stores/editor/EditorDocument';
 import type { EditorViewStore } from '@/stores/editor/editorViewStore';
@@ -25,8 +26,18 @@ export function useEditorGeometry(
   const columnCount = useStore(viewStore, ({ viewport }) =>
     getWrapColumnCount(viewport.width - gutterWidth, metrics, isWrapped),
   );
+  const allowsNarrowing = useAppStore('settings', (settings) => settings.narrowIndentation);
+  const hasNarrowIndentation = useStore(
+    viewStore,
+    ({ viewport }) => allowsNarrowing && isNarrowView(viewport.width - gutterWidth, metrics),
+  );
   return useMemo(
-    () => ({ metrics, gutterWidth, isWrapped, wrapOptions: { columnCount, tabWidth } }),
-    [metrics, gutterWidth, isWrapped, columnCount, tabWidth],
+    () => ({
+      metrics,
+      gutterWidth,
+      isWrapped,
+      wrapOptions: { columnCount, tabWidth, hasNarrowIndentation },
+    }),
+    [metrics, gutterWidth, isWrapped, columnCount, tabWidth, hasNarrowIndentation],
   );
 }

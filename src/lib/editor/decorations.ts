@@ -59,6 +59,7 @@ interface DecorationLayer<Value> {
   field: Extension;
   setRanges: (source: string, ranges: Range<Decoration<Value>>[]) => StateEffect<unknown>;
   getRevision: (state: EditorState) => object | null;
+  countRanges: (state: EditorState, source: string) => number;
   findRanges: (state: EditorState, range: OffsetRange) => (OffsetRange & { value: Value })[];
 }
 
@@ -84,6 +85,7 @@ function defineDecorationLayer<Value>(): DecorationLayer<Value> {
     field: [field, revisionField, documentEffectTypes.of(setEffect)],
     setRanges: (source, ranges) => setEffect.of({ [source]: RangeSet.of(ranges, true) }),
     getRevision: (state) => state.field(revisionField),
+    countRanges: (state, source) => state.field(field)[source]?.size ?? 0,
     findRanges: (state, range) =>
       Object.values(state.field(field))
         .flatMap((set) => listRanges(set, range))
@@ -121,6 +123,10 @@ export function setGutterMarkers(
       gutterLayer.setRanges(source, otherRanges),
     ],
   };
+}
+
+export function hasMarks(state: EditorState, source: string): boolean {
+  return markLayer.countRanges(state, source) > 0;
 }
 
 /** Includes marks that only touch an end of `range`. */

@@ -17,10 +17,14 @@ import { createTaskGroup } from '@/lib/TaskGroup';
 
 import type { DependenciesStore } from '../cargo/dependenciesStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
+import type { SettingsStore } from '../settings/settingsStore';
+import { inlayHintSource } from './decorations/inlayHints';
+import { occurrenceSource } from './decorations/occurrences';
+import { semanticColorSource } from './decorations/semanticColors';
+import { trackDecorations } from './decorations/trackDecorations';
 import type { LanguageServerState, LanguageServerStore } from './LanguageServerState';
 import { recoverFromEndlessLoops } from './recoverFromEndlessLoops';
 import { synchronizeDocuments } from './synchronizeDocuments';
-import { trackSemanticColors } from './trackSemanticColors';
 import { listUnsavedSources, watchSimdUse } from './watchSimdUse';
 
 /** The server's own message blames `linkedProjects`, a setting that the user cannot see. */
@@ -36,6 +40,7 @@ interface LanguageServerDependencies {
   system: System;
   openFiles: OpenFilesStore;
   dependencies: DependenciesStore;
+  settings: SettingsStore;
 }
 
 interface StartOptions {
@@ -54,6 +59,7 @@ export function createLanguageServerStore({
   system,
   openFiles,
   dependencies,
+  settings,
 }: LanguageServerDependencies): LanguageServerStore {
   const { cargoScheduler } = system;
   const publishedDiagnostics = createEmitter<PublishedDiagnostics>();
@@ -178,7 +184,9 @@ export function createLanguageServerStore({
       () => store.setState({ project: null, status: 'off', statusMessage: null }),
       () => servers.cancelTasks(),
       cargoScheduler.onAnalysisPauseChange(() => startServer()),
-      trackSemanticColors(openFiles, store),
+      ...[semanticColorSource, inlayHintSource, occurrenceSource].map((source) =>
+        trackDecorations({ openFiles, languageServer: store, settings }, source),
+      ),
       dependencies.getState().onDependenciesFetched((projectId) => {
         // The request fails only when the server ends, and the next one loads everything anyway.
         if (projectId === project.projectId) store.getState().client?.reloadWorkspace().catch(noop);

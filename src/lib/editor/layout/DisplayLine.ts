@@ -30,6 +30,11 @@ const BEFORE_INLAYS = -Infinity;
 const AT_CURSOR = 0;
 const AFTER_INLAYS = Infinity;
 
+/** A type moves to the next row as a whole, and leaves its colon or space behind. */
+function getInlayPhrase({ from, to, label }: Inlay & OffsetRange): OffsetRange {
+  return { from: from + label.search(/[^: ]|$/), to };
+}
+
 export function createDisplayLine(
   lineText: string,
   lineInlays: readonly Inlay[],
@@ -53,7 +58,7 @@ export function createDisplayLine(
     offset = inlay.offset;
   }
   text += lineText.slice(offset);
-  return { text, indentation, inlays, rows: wrapLine(text, options) };
+  return { text, indentation, inlays, rows: wrapLine(text, options, inlays.map(getInlayPhrase)) };
 }
 
 /** `order` tells where the result lies among the inlays at `offset`. */

@@ -71,12 +71,17 @@ function renderNaively(state: EditorState, options: WrapOptions) {
   return range(1, state.doc.lines + 1).flatMap((lineNumber) => {
     const line = state.doc.line(lineNumber);
     if (folds.some(({ from, to }) => from < line.from && line.to <= to)) return [];
-    let text = line.text + (folds.some(({ from }) => from === line.to) ? '...' : '');
-    const hints = sortBy(findInlayHints(state, line), ['offset', 'kind']);
-    for (const { offset, label } of hints.reverse()) {
-      text = text.slice(0, offset - line.from) + label + text.slice(offset - line.from);
-    }
-    return wrapLine(text, options).map(
+    const inlays = [
+      ...sortBy(findInlayHints(state, line), ['offset', 'kind']),
+      ...(folds.some(({ from }) => from === line.to) ? [{ offset: line.to, label: '...' }] : []),
+    ];
+    let { text } = line;
+    const phrases = inlays.map(({ offset, label }) => {
+      const index = text.length - (line.to - offset);
+      text = text.slice(0, index) + label + text.slice(index);
+      return { from: index + label.search(/[^: ]/), to: index + label.length };
+    });
+    return wrapLine(text, options, phrases).map(
       ({ from, to, startColumn }) => ' '.repeat(startColumn) + text.slice(from, to),
     );
   });

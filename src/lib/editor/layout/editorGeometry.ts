@@ -31,6 +31,8 @@ export const BOTTOM_PADDING = 120;
 /** Without soft wrap a line still wraps here, which bounds the width of a native text view. */
 const MAX_COLUMN_COUNT = 1_000;
 const MIN_COLUMN_COUNT = 8;
+/** With this many columns, most lines of formatted Rust fit at their full indentation. */
+const MIN_WIDE_COLUMN_COUNT = 80;
 /** The list lays out every row again when its width changes, so the width grows in steps. */
 const WIDTH_STEP_COLUMN_COUNT = 20;
 
@@ -51,6 +53,10 @@ export function getWrapColumnCount(
   // Half a cell stays free for the cursor at the end of a full row.
   const fittingCount = Math.floor(textWidth / cellWidth - 0.5);
   return isWrapped ? Math.max(MIN_COLUMN_COUNT, fittingCount) : MAX_COLUMN_COUNT;
+}
+
+export function isNarrowView(textWidth: number, { cellWidth }: CellMetrics): boolean {
+  return textWidth < MIN_WIDE_COLUMN_COUNT * cellWidth;
 }
 
 export function getContentWidth(

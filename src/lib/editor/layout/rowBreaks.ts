@@ -13,11 +13,11 @@ const TOKEN_PAIR_PATTERN =
 const FIRST_IDEOGRAPHIC_CHARACTER = '\u2E80';
 const TRAILING_PUNCTUATION = ' ,;:?)]}>';
 
-/** Returns the string and character literals of a line that are at most `maxLength` long. */
-export function findShortLiterals(text: string, maxLength: number): OffsetRange[] {
+/** Includes character literals. */
+export function findStringLiterals(text: string): OffsetRange[] {
   return rustLanguage
     .scanLiterals(text.slice(0, MAX_HIGHLIGHTED_LENGTH), INITIAL_LINE_STATE)
-    .literals.filter(({ from, to, kind }) => kind === 'string' && to - from <= maxLength);
+    .literals.filter(({ kind }) => kind === 'string');
 }
 
 /** Only after an ASCII character can this be told without reading the whole row. */
@@ -27,14 +27,17 @@ function isGraphemeStart(text: string, offset: number): boolean {
   return collectGraphemes(text.slice(offset - 1, offset + 2))[0]?.length === 1;
 }
 
-/** Holds where rustfmt would break a line: after a space, `,`, `(` or `::`, or before a method. */
-function isPreferredBreak(text: string, offset: number): boolean {
+/** Holds after a space or a comma, and before the dot of a method or a field. */
+function isBetweenExpressions(text: string, offset: number): boolean {
   const before = text.charAt(offset - 1);
   const after = text.charAt(offset);
-  if (after === ' ') return false;
-  if (before === ' ' || before === ',') return true;
-  if (after === '.') return before !== '.' && /[a-z_]/i.test(text.charAt(offset + 1));
-  return before === ':' ? after !== ':' : before === '(' && after !== ')';
+  if (before === ' ' || before === ',') return after !== ' ';
+  return after === '.' && before !== '.' && /[a-z_]/i.test(text.charAt(offset + 1));
+}
+
+/** Holds after the `::` of a path and the `(` of an argument list. */
+function isInsideCall(text: string, offset: number): boolean {
+  return /^(?::[^: ]|\([^) ])$/.test(text.slice(offset - 1, offset + 1));
 }
 
 function isTokenBoundary(text: string, offset: number): boolean {
@@ -45,30 +48,31 @@ function isTokenBoundary(text: string, offset: number): boolean {
 
 /**
  * Returns where a row should end that has room for `from` to `to`, which is a grapheme boundary. A
- * token or one of `literals` is split only when it fills the row.
+ * token or one of `unbrokenRanges` is split only when it fills the row.
  */
 export function findRowBreak(
   text: string,
   { from, to }: OffsetRange,
-  literals: readonly OffsetRange[],
+  unbrokenRanges: readonly OffsetRange[],
 ): number {
   const textStart = to - text.slice(from, to).trimStart().length;
 
   function findLastBreak(minOffset: number, isBreak: (offset: number) => boolean): number | null {
     for (let offset = to; offset > minOffset; offset--) {
       if (!isBreak(offset) || (offset < to && !isGraphemeStart(text, offset))) continue;
-      if (!literals.some((literal) => literal.from < offset && offset < literal.to)) return offset;
+      if (!unbrokenRanges.some((range) => range.from < offset && offset < range.to)) return offset;
     }
     return null;
   }
 
-  const startsPhrase = (offset: number): boolean =>
+  const startsOperand = (offset: number): boolean =>
     isTokenBoundary(text, offset) && !TRAILING_PUNCTUATION.includes(text.charAt(offset));
   // A preferred break is not worth a row that stays two thirds empty.
   const minPreferredOffset = textStart + (to - textStart) / 3;
   return (
-    findLastBreak(minPreferredOffset, (offset) => isPreferredBreak(text, offset)) ??
-    findLastBreak(textStart + 1, startsPhrase) ??
+    findLastBreak(minPreferredOffset, (offset) => isBetweenExpressions(text, offset)) ??
+    findLastBreak(minPreferredOffset, (offset) => isInsideCall(text, offset)) ??
+    findLastBreak(textStart + 1, startsOperand) ??
     findLastBreak(textStart, (offset) => isTokenBoundary(text, offset)) ??
     to
   );

@@ -26,6 +26,10 @@ test('breaks a method chain before the dot', () => {
   expect(renderRows('values.iter().enumerate()', 20)).toEqual(['values.iter()', '  .enumerate()']);
 });
 
+test('keeps a short call with its arguments', () => {
+  expect(renderRows('entry(part).or_insert(0);', 22)).toEqual(['entry(part)', '  .or_insert(0);']);
+});
+
 test('breaks a word that is longer than a row', () => {
   expect(renderRows('abcdefghijkl', 10)).toEqual(['abcdefghij', '  kl']);
 });

@@ -1,7 +1,7 @@
 import type { OffsetRange } from '@/lib/documents/positions';
 import { getColumnAtOffset, isPrintableAscii, splitCells } from '@/lib/grid/cells';
 
-import { findRowBreak, findShortLiterals } from './rowBreaks';
+import { findRowBreak, findStringLiterals } from './rowBreaks';
 
 export interface WrapOptions {
   columnCount: number;
@@ -46,19 +46,37 @@ function getHangingColumn(text: string, options: WrapOptions): number {
   return Math.min(indentColumn + HANGING_INDENT_COLUMN_COUNT, Math.floor(options.columnCount / 2));
 }
 
-/** Splits a line into at least one row. Rows after the first hang below the line's indentation. */
-export function wrapLine(text: string, options: WrapOptions): WrappedRow[] {
-  const { columnCount, tabWidth } = options;
+function listUnbrokenRanges(
+  text: string,
+  options: WrapOptions,
+  phrases: readonly OffsetRange[],
+): OffsetRange[] {
+  const maxLength = options.columnCount - getHangingColumn(text, options);
+  return findStringLiterals(text)
+    .concat(phrases)
+    .filter(({ from, to }) => to - from <= maxLength);
+}
+
+/**
+ * Splits a line into at least one row. Rows after the first hang below the line's indentation. A
+ * literal or one of `phrases` is split only when it is longer than such a row.
+ */
+export function wrapLine(
+  text: string,
+  options: WrapOptions,
+  phrases: readonly OffsetRange[] = [],
+): WrappedRow[] {
+  const { tabWidth } = options;
   const rows: WrappedRow[] = [];
-  let literals: OffsetRange[] | undefined;
+  let unbrokenRanges: OffsetRange[] | undefined;
   let from = 0;
   let startColumn = 0;
   do {
     if (rows.length === 1) startColumn = getHangingColumn(text, options);
     let to = findRowLimit(text, from, startColumn, options);
     if (to < text.length) {
-      literals ??= findShortLiterals(text, columnCount - getHangingColumn(text, options));
-      to = findRowBreak(text, { from, to }, literals);
+      unbrokenRanges ??= listUnbrokenRanges(text, options, phrases);
+      to = findRowBreak(text, { from, to }, unbrokenRanges);
     }
     const endColumn = getColumnAtOffset(text.slice(from, to), to - from, { tabWidth, startColumn });
     rows.push({ from, to, startColumn, endColumn });
