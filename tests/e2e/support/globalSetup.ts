@@ -1,9 +1,21 @@
-import { startBundler } from '@dev/startBundler';
+import { join } from 'node:path';
 
-/** Starts one Metro for all tests, unless `PEACRAB_BUNDLER_URL` names a running one. */
-export default async function setUpBundler() {
+import { runExpo } from '@tests/android/support/runExpo';
+
+import { serveExport } from './serveExport';
+
+const DEV_DIRECTORY = join(__dirname, '../../../dev');
+
+/**
+ * Exports one production bundle for all tests, unless `PEACRAB_BUNDLER_URL` names a running Metro.
+ * Metro would serialize a slower development bundle again for each test.
+ */
+export default async function setUpBundle() {
   if (process.env.PEACRAB_BUNDLER_URL !== undefined) return undefined;
-  const bundler = await startBundler('host');
-  process.env.PEACRAB_BUNDLER_URL = bundler.url;
-  return bundler.stopBundler;
+  await runExpo('expo', ['export', '--platform', 'web', '--no-minify'], DEV_DIRECTORY, {
+    EXPO_PUBLIC_SERVICES: 'host',
+  });
+  const server = await serveExport(join(DEV_DIRECTORY, 'dist'));
+  process.env.PEACRAB_BUNDLER_URL = server.url;
+  return server.stopServer;
 }
