@@ -10,14 +10,14 @@ import { findMatches } from '@/lib/search/findMatches';
 import type { SearchQuery } from '@/lib/search/SearchQuery';
 import { createTextArbitrary } from '@tests/support/textArbitraries';
 
-const CHARACTERS = ['a', 'a', 'b', 'A', 'é', 'É', '𐐀', '1', '_', ' ', '-', '.'];
+const CHARACTERS = ['a', 'a', 'b', 'A', 'é', 'É', '𐐀', '1', '٣', '_', ' ', '\u00A0', '-', '.'];
 
 /** ripgrep ends its output with a line break, so every text has one. */
 const texts = createTextArbitrary([...CHARACTERS, '\n'], 12).map((text) => `${text}\n`);
 
 const terms = fc
   .tuple(
-    fc.constantFrom(...String.raw`a b é . \w \W \d \s [^a] [\w.] [^\W1] (?:a|ab)`.split(' ')),
+    fc.constantFrom(...String.raw`a b é . \w \W \d \D \s \S [^a] [\w.] [\s\d] [^\W1] \pL \x{e9} (?:a|ab)`.split(' ')),
     fc.constantFrom('', '', '*', '+', '?', '*?', '{2}'),
   )
   .map((parts) => parts.join(''));
@@ -70,8 +70,16 @@ const regexQueries = fc.record<SearchQuery>({
   isRegex: fc.constant(true),
 });
 
+/** No match starts with a boundary at the end of another, which ripgrep 13 would miss. */
+const boundaryQueries = fc.record<SearchQuery>({
+  text: fc.constantFrom(...String.raw`\b(a)\b \b(é+)\b (\w)\b (a)\B (.)\b`.split(' ')),
+  isCaseSensitive: fc.boolean(),
+  isWholeWord: fc.constant(false),
+  isRegex: fc.constant(true),
+});
+
 const wordQueries = fc.record<SearchQuery>({
-  text: fc.constantFrom('a', 'aa', 'ab', 'é', '1', '_'),
+  text: fc.constantFrom('a', 'aa', 'ab', 'é', '𐐨', '1', '_'),
   isCaseSensitive: fc.boolean(),
   isWholeWord: fc.boolean(),
   isRegex: fc.boolean(),
@@ -79,6 +87,7 @@ const wordQueries = fc.record<SearchQuery>({
 
 test.each([
   ['a regex', regexQueries, replacements],
+  ['a regex with a word boundary', boundaryQueries, fc.constant<string>('<$1>')],
   ['a word', wordQueries, fc.constantFrom<string>('', 'a', 'xy')],
 ])('Replace all of %s equals rg --replace', async (_description, queries, templates) => {
   await fc.assert(

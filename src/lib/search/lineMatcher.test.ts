@@ -45,6 +45,35 @@ test.each([
   expect(findRanges(lineText, text, { isWholeWord: false })).toEqual([expectedRange]);
 });
 
+test.each([
+  [String.raw`\bfoo\b`, 'fooé foo', [5, 8]],
+  [String.raw`\bé\b`, 'aé é', [3, 4]],
+  [String.raw`o\B`, 'o oé', [2, 3]],
+  [String.raw`\d`, 'a٣', [1, 2]],
+  [String.raw`\s`, 'a\u00A0', [1, 2]],
+])('gives %s its Unicode meaning in %j', (text, lineText, expectedRange) => {
+  expect(findRanges(lineText, text, { isWholeWord: false })).toEqual([expectedRange]);
+});
+
+test('a word boundary treats é as it treats an ASCII letter', () => {
+  const lines = createTextArbitrary(['a', 'b', 'w', 'x', ' ', '-', '{', '\\'], 10);
+  const tokens = String.raw`\b \b \B a w . .*? [^a]+ (a|\W)? (?P<n>b{1,2}) \Qa\\E (?i:A) \x61 { ^ $ |`;
+  const patterns = fc.uniqueArray(fc.constantFrom(...tokens.split(' ')), { maxLength: 4 });
+  fc.assert(
+    fc.property(lines, patterns, fc.boolean(), (lineText, parts, isWholeWord) => {
+      const text = `${parts.join('')}\\b`;
+      const matchLine = createLineMatcher({ ...WHOLE_WORD_REGEX, isWholeWord, text });
+      const formatMatches = (line: string) =>
+        JSON.stringify(matchLine(line).map(({ from, groups }) => [from, ...groups!]));
+
+      expect(formatMatches(lineText.replaceAll('x', 'é'))).toBe(
+        formatMatches(lineText).replaceAll('x', 'é'),
+      );
+    }),
+    { numRuns: 500 },
+  );
+});
+
 test('a whole-word regex agrees with the lookarounds of the built-in engine', () => {
   const lines = createTextArbitrary(['a', 'b', 'é', '_', ' ', '-'], 12);
   const patterns = fc.constantFrom('a|ab', 'a+?', 'a*', '-', '^a', 'b$', 'a.', '.b|b');
