@@ -1,8 +1,12 @@
+import { attempt } from 'es-toolkit';
+
+import { DuplicateNameError, type ExtractionPlan } from '@/lib/archive/ArchiveScanner';
 import { createByteLimitError } from '@/lib/archive/importRules';
+import { unmarkDecomposedNames } from '@/lib/archive/unmarkDecomposedNames';
 import type { TransferContext } from '@/lib/model/transfer';
 
-import type { ProcessRunner } from '../process/ProcessRunner';
 import { measureDiskUsage } from '../storage/measureDiskUsage';
+import type { System } from '../System';
 import { getExcludeArgs, runBsdtar } from './runBsdtar';
 import { scanArchive } from './scanArchive';
 
@@ -15,21 +19,49 @@ const EXTRACT_ARGS = [
   '--passphrase=none',
 ];
 
+/** A zip is rewritten in memory. Android's heap limit for an app can be as low as 192 MB. */
+const MAX_REWRITTEN_ZIP_BYTES = 64 * 1024 ** 2;
+
+type ExtractionSystem = Pick<System, 'fileSystem' | 'processRunner'>;
+
 interface Extraction {
+  /** The app's own copy, which can be rewritten. */
   archivePath: string;
   /** An empty directory, which the caller deletes after a failure. */
   outputDirectory: string;
   maxByteCount: number;
 }
 
+/** When a zip has a name both in NFC and in NFD, this rewrites it so that bsdtar keeps both. */
+async function planExtraction(
+  { fileSystem, processRunner }: ExtractionSystem,
+  { archivePath, maxByteCount }: Extraction,
+  context: TransferContext,
+): Promise<ExtractionPlan> {
+  try {
+    return await scanArchive(processRunner, archivePath, maxByteCount, context);
+  } catch (error) {
+    if (!(error instanceof DuplicateNameError)) throw error;
+    const fileInfo = await fileSystem.getFileInfo(archivePath);
+    if (fileInfo === null || fileInfo.sizeBytes > MAX_REWRITTEN_ZIP_BYTES) throw error;
+    const bytes = await fileSystem.readFile(archivePath);
+    const [formatError] = attempt(() => unmarkDecomposedNames(bytes));
+    if (formatError !== null) throw error;
+    await fileSystem.writeFileAtomically(archivePath, bytes);
+    return scanArchive(processRunner, archivePath, maxByteCount, context);
+  }
+}
+
 /** Unpacks one project, and resolves to its directory, at or below `outputDirectory`. */
 export async function extractArchive(
-  processRunner: ProcessRunner,
-  { archivePath, outputDirectory: cwd, maxByteCount }: Extraction,
+  system: ExtractionSystem,
+  extraction: Extraction,
   context: TransferContext,
 ): Promise<string> {
   const { abortSignal, onProgress } = context;
-  const plan = await scanArchive(processRunner, archivePath, maxByteCount, context);
+  const { processRunner } = system;
+  const { archivePath, outputDirectory: cwd, maxByteCount } = extraction;
+  const plan = await planExtraction(system, extraction, context);
   const excludeArgs = getExcludeArgs(plan.excludedPaths);
   if (plan.hasAppleDoubleFiles) excludeArgs.push('--exclude=._*');
 

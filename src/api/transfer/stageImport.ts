@@ -62,5 +62,5 @@ export async function stageImport(
   await system.fileSystem.createDirectory(outputDirectory);
   const maxByteCount = getMaxImportByteCount(await system.device.getFreeStorageBytes());
   const extraction = { archivePath, outputDirectory, maxByteCount };
-  return extractArchive(system.processRunner, extraction, context);
+  return extractArchive(system, extraction, context);
 }

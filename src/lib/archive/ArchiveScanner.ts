@@ -36,6 +36,12 @@ export interface ArchiveScanner {
   createPlan: () => ExtractionPlan;
 }
 
+export class DuplicateNameError extends UserError {
+  constructor(path: string) {
+    super(`This archive has two files named “${path}”. Rename one, then pack it again.`);
+  }
+}
+
 /** Totals of entries that are all unpacked or all skipped. */
 interface EntryGroup {
   entryCount: number;
@@ -114,11 +120,7 @@ export function createArchiveScanner(maxByteCount: number): ArchiveScanner {
   /** bsdtar converts names to NFC, after which one spelling of `é` would overwrite the other. */
   function assertDistinctName({ type, path }: ArchiveEntry): void {
     if (type === 'directory' || !NON_ASCII_PATTERN.test(path)) return;
-    if (nonAsciiFilePaths.has(path)) {
-      throw new UserError(
-        `This archive has two files named “${path}”. Rename one, then pack it again.`,
-      );
-    }
+    if (nonAsciiFilePaths.has(path)) throw new DuplicateNameError(path);
     nonAsciiFilePaths.add(path);
   }
 
