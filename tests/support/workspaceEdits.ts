@@ -2,7 +2,7 @@ import type { FileOperation } from '@/lib/documents/FileOperation';
 import { createDocument } from '@/lib/documents/textFormat';
 import { selectFileByPath } from '@/stores/openFiles/selectors';
 
-import { type ProjectFiles, startEditing } from './editingSession';
+import { type EditingSession, type ProjectFiles, relaunchEditor, startEditing } from './editingSession';
 import { waitUntil } from './waitUntil';
 
 type LineEdit = [startCol: number, endCol: number, newText: string];
@@ -28,9 +28,8 @@ export function createReplacement(path: string, oldText: string, newText: string
   return createEdit(path, oldText, [0, oldText.length, newText]);
 }
 
-/** An editing session whose functions take paths that are relative to the project. */
-export async function startWorkspace(files: ProjectFiles) {
-  const session = await startEditing(files);
+/** Adds functions that take paths that are relative to the project. */
+function createWorkspace<Session extends EditingSession>(session: Session) {
   const { actions, disk, stores } = session;
   const getTab = (path: string) =>
     selectFileByPath(stores.openFiles.getState(), disk.resolvePath(path))!;
@@ -70,4 +69,13 @@ export async function startWorkspace(files: ProjectFiles) {
       return waitForReplay();
     },
   };
+}
+
+export async function startWorkspace(files: ProjectFiles) {
+  return createWorkspace(await startEditing(files));
+}
+
+export async function relaunchWorkspace(session: EditingSession) {
+  await session.actions.flushSession();
+  return createWorkspace(await relaunchEditor(session));
 }

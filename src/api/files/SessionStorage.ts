@@ -2,11 +2,14 @@ import { basename } from 'pathe';
 
 import { getProjectDataDirectory } from '@/lib/appDirectories';
 import { parseRecoveryFile, type RecoveryCopy } from '@/lib/documents/recoveryFormat';
+import { parseUnsavedSteps, serializeUnsavedSteps } from '@/lib/documents/refactoringsFormat';
+import type { UnsavedStep } from '@/lib/documents/unsavedRefactorings';
 import { type TabsRecord, tabsRecordSchema } from '@/lib/tabs/tabsRecord';
 import { decodeUtf8, encodeUtf8 } from '@/lib/utf8';
 
 import { createRecordCollection, type RecordCollection } from '../records/RecordCollection';
 import type { System } from '../System';
+import { readOptionalText } from './readOptionalText';
 
 const RECOVERY_FILE_EXTENSION = '.json';
 
@@ -22,6 +25,8 @@ export interface SessionStorage {
   /** Appends the result of `serializeJournalEntry`. A failure can leave a part of it. */
   appendRecoveryEntry: (projectId: string, fileId: string, entry: string) => Promise<void>;
   deleteRecoveryCopy: (projectId: string, fileId: string) => Promise<void>;
+  readUnsavedSteps: (projectId: string) => Promise<UnsavedStep[]>;
+  writeUnsavedSteps: (projectId: string, steps: readonly UnsavedStep[]) => Promise<void>;
 }
 
 export function createSessionStorage({
@@ -33,6 +38,8 @@ export function createSessionStorage({
     `${getProjectDataDirectory(directories, projectId)}/recovery`;
   const getCopyPath = (projectId: string, fileId: string): string =>
     `${getRecoveryDirectory(projectId)}/${fileId}${RECOVERY_FILE_EXTENSION}`;
+  const getRefactoringsPath = (projectId: string): string =>
+    `${getProjectDataDirectory(directories, projectId)}/refactorings.json`;
 
   return {
     tabsRecords: createRecordCollection(keyValue, 'editorTabs', tabsRecordSchema),
@@ -56,5 +63,15 @@ export function createSessionStorage({
       fileSystem.appendFile(getCopyPath(projectId, fileId), encodeUtf8(entry)),
     deleteRecoveryCopy: (projectId, fileId) =>
       fileSystem.deletePath(getCopyPath(projectId, fileId)),
+    async readUnsavedSteps(projectId) {
+      const fileText = await readOptionalText(fileSystem, getRefactoringsPath(projectId));
+      return fileText === null ? [] : parseUnsavedSteps(fileText);
+    },
+    async writeUnsavedSteps(projectId, steps) {
+      const path = getRefactoringsPath(projectId);
+      if (steps.length === 0) return fileSystem.deletePath(path);
+      await fileSystem.createDirectory(getProjectDataDirectory(directories, projectId));
+      await fileSystem.writeFileAtomically(path, encodeUtf8(serializeUnsavedSteps(steps)));
+    },
   };
 }

@@ -4,6 +4,7 @@ import type { SessionStorage } from '@/api/files/SessionStorage';
 import { createBatchTimer } from '@/lib/BatchTimer';
 import { createDisposableStore } from '@/lib/DisposableStore';
 import type { OpenFile } from '@/lib/documents/OpenFile';
+import { listUnsavedSteps, type UnsavedStep } from '@/lib/documents/unsavedRefactorings';
 import { createSerialQueue } from '@/lib/serialQueue';
 import { createTabsRecord, type TabsRecord } from '@/lib/tabs/tabsRecord';
 
@@ -18,6 +19,7 @@ const FLUSH_DELAY_MS = 500;
 interface ProjectSession {
   projectId: string;
   storedRecord?: TabsRecord;
+  storedSteps?: UnsavedStep[];
 }
 
 /** Keeps the stored tabs, cursors and recovery copies up to date with the open files. */
@@ -35,6 +37,14 @@ export interface SessionWriter {
 async function waitForAll(tasks: Promise<void>[]): Promise<void> {
   await Promise.allSettled(tasks);
   await Promise.all(tasks);
+}
+
+function isSameStep(step: UnsavedStep, otherStep: UnsavedStep | undefined): boolean {
+  return (
+    step.workspaceEdit === otherStep?.workspaceEdit &&
+    step.fileId === otherStep.fileId &&
+    step.savedChecksum === otherStep.savedChecksum
+  );
 }
 
 export function createSessionWriter(
@@ -60,6 +70,17 @@ export function createSessionWriter(
     session.storedRecord = record;
   }
 
+  async function writeUnsavedSteps(session: ProjectSession, state: OpenFilesData): Promise<void> {
+    const { projectId, storedSteps } = session;
+    const steps = selectProjectFiles(state, projectId).flatMap(listUnsavedSteps);
+    const isStored =
+      steps.length === storedSteps?.length &&
+      steps.every((step, index) => isSameStep(step, storedSteps[index]));
+    if (isStored) return;
+    await storage.writeUnsavedSteps(projectId, steps);
+    session.storedSteps = steps;
+  }
+
   /**
    * Records follow the copies and describe the same moment. One that named a moved file before its
    * copy did would reopen that file without its unsaved text.
@@ -70,6 +91,7 @@ export function createSessionWriter(
     try {
       await waitForAll(recoveryWriter.updateCopies());
       await waitForAll(projectSessions.map((session) => writeTabsRecord(session, state)));
+      await waitForAll(projectSessions.map((session) => writeUnsavedSteps(session, state)));
       isFailing = false;
     } catch (error) {
       if (!isFailing) feedback.getState().reportError('Cannot back up open files', error);

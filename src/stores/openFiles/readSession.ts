@@ -6,6 +6,7 @@ import { readTextFile } from '@/api/files/textFiles';
 import { createOpenFile, markFileSaved, updateOpenFile } from '@/lib/documents/fileState';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import type { RecoveryCopy } from '@/lib/documents/recoveryFormat';
+import { restoreUnsavedSteps, type UnsavedStep } from '@/lib/documents/unsavedRefactorings';
 import { normalizePath } from '@/lib/paths';
 import type { TabSession } from '@/lib/tabs/reconcileTabs';
 import { restoreTabSession, type TabsRecord, tabsRecordSchema } from '@/lib/tabs/tabsRecord';
@@ -55,13 +56,13 @@ export async function readSession(
     return null;
   }
 
-  async function recoverFile(id: string, copy: RecoveryCopy): Promise<OpenFile> {
+  async function recoverFile(id: string, copy: RecoveryCopy, unsavedSteps: UnsavedStep[]): Promise<OpenFile> {
     const path = resolvePath(copy.path);
     const identity = { id, projectId, path, isReadOnly: false };
     const file = createOpenFile(identity, { ...copy, checksum: copy.savedChecksum });
     const savedText = await readTextFile(fileSystem, path).catch(() => null);
     if (savedText?.checksum === copy.savedChecksum || savedText?.content.eq(file.content)) {
-      return markFileSaved(file, savedText);
+      return restoreUnsavedSteps(markFileSaved(file, savedText), savedText, unsavedSteps);
     }
     // The disk check that follows a restore tells a deleted file from a changed one.
     return updateOpenFile(file, { conflict: 'changed' });
@@ -78,7 +79,8 @@ export async function readSession(
     }
     // A file has two copies when an earlier start could not read the first.
     const newestCopies = uniqBy(orderBy(copies, ['writtenAt'], ['desc']), ({ path }) => path);
-    return Promise.all(newestCopies.map((copy) => recoverFile(copy.fileId, copy)));
+    const steps = await reportFailure('Cannot restore undo steps', storage.readUnsavedSteps(projectId));
+    return Promise.all(newestCopies.map((copy) => recoverFile(copy.fileId, copy, steps ?? [])));
   }
 
   async function reopenFile(path: string): Promise<OpenFile | null> {
