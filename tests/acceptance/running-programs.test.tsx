@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { pressControl, renderApp } from '../support/renderApp';
 import { ECHO_SOURCE } from '../support/runs';
@@ -40,4 +41,14 @@ test('has a row under the output of a later build, which leads back to its own',
   await pressControl('Running cargo run', 'link');
 
   expect(await screen.findByText('Please input your guess.')).toBeOnTheScreen();
+});
+
+test('a link does not start a build', async () => {
+  const { stores } = await renderApp({ prepareApp: createTestProject });
+  await screen.findByRole('button', { name: /^hello,/ });
+
+  act(() => router.navigate('/run'));
+
+  await screen.findByRole('button', { name: 'Back' });
+  expect(stores.builds.getState().runs).toEqual({});
 });
