@@ -17,7 +17,11 @@ const texts = createTextArbitrary([...CHARACTERS, '\n'], 12).map((text) => `${te
 
 const terms = fc
   .tuple(
-    fc.constantFrom(...String.raw`a b é . \w \W \d \D \s \S [^a] [\w.] [\s\d] [^\W1] \pL \x{e9} (?:a|ab)`.split(' ')),
+    fc.constantFrom(
+      ...String.raw`a b é . \w \W \d \D \s \S [^a] [\w.] [\s\d] [^\W1] \pL \x{e9} (?:a|ab)`.split(
+        ' ',
+      ),
+    ),
     fc.constantFrom('', '', '*', '+', '?', '*?', '{2}'),
   )
   .map((parts) => parts.join(''));

@@ -2,7 +2,12 @@ import type { FileOperation } from '@/lib/documents/FileOperation';
 import { createDocument } from '@/lib/documents/textFormat';
 import { selectFileByPath } from '@/stores/openFiles/selectors';
 
-import { type EditingSession, type ProjectFiles, relaunchEditor, startEditing } from './editingSession';
+import {
+  type EditingSession,
+  type ProjectFiles,
+  relaunchEditor,
+  startEditing,
+} from './editingSession';
 import { waitUntil } from './waitUntil';
 
 type LineEdit = [startCol: number, endCol: number, newText: string];

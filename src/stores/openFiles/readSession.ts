@@ -56,7 +56,11 @@ export async function readSession(
     return null;
   }
 
-  async function recoverFile(id: string, copy: RecoveryCopy, unsavedSteps: UnsavedStep[]): Promise<OpenFile> {
+  async function recoverFile(
+    id: string,
+    copy: RecoveryCopy,
+    unsavedSteps: UnsavedStep[],
+  ): Promise<OpenFile> {
     const path = resolvePath(copy.path);
     const identity = { id, projectId, path, isReadOnly: false };
     const file = createOpenFile(identity, { ...copy, checksum: copy.savedChecksum });
@@ -79,7 +83,10 @@ export async function readSession(
     }
     // A file has two copies when an earlier start could not read the first.
     const newestCopies = uniqBy(orderBy(copies, ['writtenAt'], ['desc']), ({ path }) => path);
-    const steps = await reportFailure('Cannot restore undo steps', storage.readUnsavedSteps(projectId));
+    const steps = await reportFailure(
+      'Cannot restore undo steps',
+      storage.readUnsavedSteps(projectId),
+    );
     return Promise.all(newestCopies.map((copy) => recoverFile(copy.fileId, copy, steps ?? [])));
   }
 

@@ -1,4 +1,8 @@
-import { createReplacement, relaunchWorkspace, startWorkspace } from '@tests/support/workspaceEdits';
+import {
+  createReplacement,
+  relaunchWorkspace,
+  startWorkspace,
+} from '@tests/support/workspaceEdits';
 
 const MAIN = 'src/main.rs';
 const LIB = 'src/lib.rs';
