@@ -26,3 +26,12 @@ export function CodeBlock({ code, isRust }: { code: string; isRust: boolean }): 
     </View>
   );
 }
+
+/** Wraps, so that a long type reads whole. */
+export function DeclarationBlock({ code }: { code: string }): ReactNode {
+  return (
+    <View className="mt-3 rounded-lg border border-border bg-background px-3 py-2">
+      <HighlightedCode code={code} fontSize={FONT_SIZE * useWindowDimensions().fontScale} />
+    </View>
+  );
+}

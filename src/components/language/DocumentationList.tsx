@@ -10,7 +10,7 @@ import {
 import { MarkdownBlock } from '../markdown/MarkdownBlock';
 import { MarkdownContext, type MarkdownOptions } from '../markdown/MarkdownContext';
 import { SheetList } from '../ui/SheetList';
-import { CodeBlock } from './CodeBlock';
+import { CodeBlock, DeclarationBlock } from './CodeBlock';
 
 /** Links are plain text: most lead to pages that are not offline. */
 const RUSTDOC_OPTIONS: MarkdownOptions = {
@@ -20,12 +20,27 @@ const RUSTDOC_OPTIONS: MarkdownOptions = {
   },
 };
 
-export function DocumentationList({ markdown }: { markdown: string }): ReactNode {
+interface DocumentationListProps {
+  declarations?: readonly string[];
+  markdown: string;
+}
+
+export function DocumentationList({
+  declarations = [],
+  markdown,
+}: DocumentationListProps): ReactNode {
   const blocks = useMemo(() => parseRustdocMarkdown(markdown), [markdown]);
   return (
     <SheetList
       data={blocks}
       getItemType={(block) => block.type}
+      ListHeaderComponent={
+        <View className="px-4">
+          {declarations.map((code) => (
+            <DeclarationBlock key={code} code={code} />
+          ))}
+        </View>
+      }
       ListFooterComponent={<View className="h-4" />}
       renderItem={({ item }) => (
         <View className="px-4 pt-3">

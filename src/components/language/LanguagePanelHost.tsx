@@ -11,6 +11,7 @@ import { Sheet } from '../ui/Sheet';
 import { CodeActionList } from './CodeActionList';
 import { DocumentationList } from './DocumentationList';
 import { LocationList } from './LocationList';
+import { MacroExpansionList } from './MacroExpansionList';
 import { OutlineList } from './OutlineList';
 import { ProblemList } from './ProblemList';
 
@@ -41,11 +42,17 @@ function getSheetProps(panel: Exclude<LanguagePanel, { type: 'rename' }>): {
       };
     case 'codeActions':
       return { title: 'Code Actions', children: <CodeActionList actions={panel.actions} /> };
+    case 'macroExpansion':
+      return {
+        title: `Expansion of ${panel.name}`,
+        isTall: true,
+        children: <MacroExpansionList code={panel.expansion} />,
+      };
     case 'documentation':
       return {
         title: panel.title,
         isTall: panel.previousPanel !== undefined,
-        children: <DocumentationList markdown={panel.markdown} />,
+        children: <DocumentationList declarations={panel.declarations} markdown={panel.markdown} />,
       };
     case 'outline':
       return { title: 'Outline', children: <OutlineList entries={panel.entries} /> };

@@ -1,5 +1,6 @@
 import bookOpenLine from '@iconify-icons/ri/book-open-line';
 import box3Line from '@iconify-icons/ri/box-3-line';
+import codeBoxLine from '@iconify-icons/ri/code-box-line';
 import editLine from '@iconify-icons/ri/edit-line';
 import expandLeftRightLine from '@iconify-icons/ri/expand-left-right-line';
 import focus3Line from '@iconify-icons/ri/focus-3-line';
@@ -13,11 +14,12 @@ import restartLine from '@iconify-icons/ri/restart-line';
 import stackLine from '@iconify-icons/ri/stack-line';
 
 import type { EditorCommand } from '@/lib/editor/commands/EditorCommand';
-import { isRustFile } from '@/lib/language/sourceFile';
+import { isMacroPressed, isRustFile } from '@/lib/language/sourceFile';
 import { selectActiveFile } from '@/stores/openFiles/selectors';
 
 import { useEditor } from '../editor/useEditor';
 import { useEditorCommands } from '../editor/useEditorCommands';
+import { useEditorState } from '../editor/useEditorState';
 import { useApp, useAppStore } from '../useApp';
 
 const NAVIGATION_COMMANDS = [
@@ -34,6 +36,7 @@ export function useLanguageCommands(): void {
   const editor = useEditor();
   const tools = stores.languageTools.getState();
   const isRust = useAppStore('openFiles', (state) => isRustFile(selectActiveFile(state)));
+  const isMacro = useEditorState(isMacroPressed);
 
   const commands: EditorCommand[] = [
     {
@@ -62,6 +65,13 @@ export function useLanguageCommands(): void {
         editor.hideKeyboard();
         return stores.ownership.getState().showOwnership();
       },
+    },
+    {
+      id: 'expandMacro',
+      label: 'Expand macro',
+      icon: codeBoxLine,
+      placement: isMacro ? 'symbol' : undefined,
+      runCommand: () => void tools.showMacroExpansion(),
     },
     ...NAVIGATION_COMMANDS.map((command) => ({
       ...command,

@@ -19,6 +19,9 @@ function createState(text: string) {
 function createCompletion(name: string, fields: Partial<Completion> = {}): Completion {
   return {
     label: name,
+    name,
+    isFromTrait: false,
+    isDiscouraged: false,
     kind: 'function',
     typeText: undefined,
     importPath: undefined,
@@ -99,8 +102,8 @@ describe('rankCompletions', () => {
     expect(rankCompletions([createCompletion('VecDeque'), vec], 'Vec')[0]).toBe(vec);
   });
 
-  test('keeps the relevance order of the server among prefix matches', () => {
-    const completions = [createCompletion('clone'), createCompletion('count', { sortText: '1' })];
+  test('keeps the given order among prefix matches', () => {
+    const completions = [createCompletion('count'), createCompletion('clone')];
 
     expect(rankCompletions(completions, 'c')[0]?.label).toBe('count');
   });

@@ -32,7 +32,12 @@ interface CompletionDetails {
 
 export interface Completion {
   label: string;
+  /** The label without its arguments, and without a `&` that accepting it adds. */
+  name: string;
   kind: SymbolKind;
+  isFromTrait: boolean;
+  /** Unsafe or deprecated. */
+  isDiscouraged: boolean;
   typeText: string | undefined;
   /** The path that accepting it imports. Only `resolveDetails` gives the edit for that. */
   importPath: string | undefined;
@@ -71,7 +76,7 @@ export function hasName({ filterText, label }: Completion, name: string): boolea
   return filterText === name || (name !== '' && label.split(/[(<]/, 1)[0] === name);
 }
 
-/** Fuzzy matches score between 0 and 1. Prefix matches tie, and so keep the server's order. */
+/** Fuzzy matches score between 0 and 1. Prefix matches tie, and so keep their order. */
 function scoreMatch(completion: Completion, prefix: string): number | undefined {
   const { filterText } = completion;
   if (filterText.startsWith(prefix)) return hasName(completion, prefix) ? 4 : 3;
@@ -79,23 +84,14 @@ function scoreMatch(completion: Completion, prefix: string): number | undefined 
   return fuzzysort.single(prefix, filterText)?.score;
 }
 
-function compareText(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
-}
-
-/** Returns the completions that match `prefix`, best first. */
+/** Returns the completions that match `prefix`, the closest match first. */
 export function rankCompletions(completions: readonly Completion[], prefix: string): Completion[] {
   return completions
     .flatMap((completion) => {
       const score = scoreMatch(completion, prefix);
       return score === undefined ? [] : [{ completion, score }];
     })
-    .sort(
-      (left, right) =>
-        right.score - left.score ||
-        compareText(left.completion.sortText, right.completion.sortText) ||
-        compareText(left.completion.filterText, right.completion.filterText),
-    )
+    .sort((left, right) => right.score - left.score)
     .map(({ completion }) => completion);
 }
 

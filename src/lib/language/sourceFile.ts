@@ -1,3 +1,5 @@
+import type { EditorState } from '@codemirror/state';
+
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import { getPositionAtOffset } from '@/lib/documents/positions';
 import { getPressedOffset } from '@/lib/editor/pressedOffset';
@@ -29,4 +31,12 @@ export function hasSameTextAndSelection(
     currentFile.version === file.version &&
     currentFile.editorState.selection.eq(file.editorState.selection)
   );
+}
+
+/** True when the name that the user pressed is followed by `!`, or is in an attribute. */
+export function isMacroPressed(state: EditorState): boolean {
+  const word = state.wordAt(getPressedOffset(state) ?? state.selection.main.from);
+  if (word === null) return false;
+  const isCall = state.sliceDoc(word.to, word.to + 1) === '!';
+  return isCall || /^\s*#\[/.test(state.doc.lineAt(word.from).text);
 }

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { MacroExpansion } from '@/api/lsp/requests/expandMacro';
 import type { NavigationKind } from '@/api/lsp/requests/navigation';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import type { RefactoringOperation } from '@/lib/language/refactoring';
@@ -27,7 +28,14 @@ export type LanguagePanel =
   | { type: 'problems'; expandedDiagnostic?: Diagnostic }
   | { type: 'locations'; kind: NavigationKind; locations: FileLocation[] }
   | { type: 'codeActions'; actions: CodeAction[] }
-  | { type: 'documentation'; title: string; markdown: string; previousPanel?: LanguagePanel }
+  | {
+      type: 'documentation';
+      title: string;
+      declarations?: string[];
+      markdown: string;
+      previousPanel?: LanguagePanel;
+    }
+  | ({ type: 'macroExpansion' } & MacroExpansion)
   | { type: 'outline'; entries: OutlineEntry[] }
   | RenamePanel;
 
@@ -43,6 +51,7 @@ export interface LanguageToolsState {
   /** Jumps to a single result, and lists several. */
   navigateToSymbol: (kind: NavigationKind) => Promise<void>;
   showDocumentation: () => Promise<void>;
+  showMacroExpansion: () => Promise<void>;
   showOutline: () => Promise<void>;
   showExplanation: (diagnostic: Diagnostic) => Promise<void>;
   expandSelection: () => Promise<void>;

@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { requestCompletions } from '@/api/lsp/requests/completion';
-import { createDisposableStore } from '@/lib/DisposableStore';
+import type { System } from '@/api/System';
+import { type Disposable, createDisposableStore } from '@/lib/DisposableStore';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import {
   type Completion,
@@ -9,6 +10,11 @@ import {
   getCompletionPrefix,
   rankCompletions,
 } from '@/lib/language/completion';
+import {
+  getChoiceKey,
+  orderCompletions,
+  type Receiver,
+} from '@/lib/language/ranking/orderCompletions';
 import { getSelectionStart, isRustFile } from '@/lib/language/sourceFile';
 import { createLatestTaskRunner } from '@/lib/LatestTaskRunner';
 
@@ -17,17 +23,24 @@ import type { OpenFileEvent, OpenFilesStore } from '../openFiles/OpenFilesStore'
 import { selectActiveFile } from '../openFiles/selectors';
 import type { SettingsStore } from '../settings/settingsStore';
 import { applyCompletion, LATE_IMPORT_USER_EVENT } from './applyCompletion';
+import { createCompletionRanker } from './CompletionRanker';
 import type { LanguageServerStore } from './LanguageServerState';
 
 /** A longer name filters the last list at once, and asks for more imports when typing pauses. */
 const REFRESH_DELAY_MS = 150;
 
+interface CompletionList {
+  /** The likeliest comes first. */
+  completions: Completion[];
+  receiver: Receiver | null;
+}
+
 /** The name that is being completed. */
 interface CompletionSession {
   file: OpenFile;
   prefix: CompletionPrefix;
-  /** The server's last answer, and the `OpenFile.version` that it is for. */
-  answer: { completions: Completion[]; version: number } | null;
+  /** The server's last response, and the `OpenFile.version` that it is for. */
+  response: (CompletionList & { version: number }) | null;
 }
 
 interface CompletionData {
@@ -45,12 +58,15 @@ interface CompletionState extends CompletionData {
   selectCompletion: (index: number) => void;
   /** Inserts the text at once, and resolves when its import has been added too. */
   acceptCompletion: (completion: Completion) => Promise<void>;
+  /** Makes the order follow what the project uses, until the release. */
+  countProjectUses: (projectDirectory: string) => Disposable;
   dispose: () => void;
 }
 
 export type CompletionStore = StoreApi<CompletionState>;
 
 interface CompletionDependencies {
+  system: System;
   feedback: FeedbackStore;
   settings: SettingsStore;
   openFiles: OpenFilesStore;
@@ -67,6 +83,7 @@ const CLOSED: CompletionData = {
 export function createCompletionStore(dependencies: CompletionDependencies): CompletionStore {
   const { feedback, openFiles, languageServer } = dependencies;
   const disposables = createDisposableStore(closeCompletions);
+  const ranker = createCompletionRanker(dependencies.system);
   const listRunner = createLatestTaskRunner();
   const detailsRunner = createLatestTaskRunner();
   let session: CompletionSession | null = null;
@@ -77,6 +94,7 @@ export function createCompletionStore(dependencies: CompletionDependencies): Com
     closeCompletions,
     selectCompletion,
     acceptCompletion,
+    countProjectUses: ranker.countProjectUses,
     dispose: disposables.dispose,
   }));
 
@@ -92,37 +110,41 @@ export function createCompletionStore(dependencies: CompletionDependencies): Com
     store.setState({ selectedIndex, documentation: '' });
     detailsRunner.cancelTask();
     const completion = store.getState().completions[selectedIndex];
-    if (completion === undefined || session?.answer?.version !== session?.file.version) return;
+    if (completion === undefined || session?.response?.version !== session?.file.version) return;
     detailsRunner.scheduleTask(0, async (abortSignal) => {
       const details = await completion.resolveDetails(abortSignal).catch(() => null);
       if (!abortSignal.aborted) store.setState({ documentation: details?.documentation ?? '' });
     });
   }
 
-  function showMatches({ prefix, answer }: CompletionSession): void {
+  function showMatches({ prefix, response }: CompletionSession): void {
     store.setState({
       prefix,
-      completions: rankCompletions(answer?.completions ?? [], prefix.text),
+      completions: rankCompletions(response?.completions ?? [], prefix.text),
     });
     selectCompletion(0);
   }
 
   /** A failed request shows no popup. A toast at each keystroke would only be in the way. */
   async function fetchCompletions(
-    file: OpenFile,
-    abortSignal?: AbortSignal,
-  ): Promise<Completion[]> {
+    { file, prefix }: CompletionSession,
+    abortSignal: AbortSignal,
+  ): Promise<CompletionList> {
     const { client } = languageServer.getState();
-    if (client === null) return [];
-    return requestCompletions(client, getSelectionStart(file), abortSignal).catch(() => []);
+    if (client === null) return { completions: [], receiver: null };
+    const [completions, context] = await Promise.all([
+      requestCompletions(client, getSelectionStart(file), abortSignal).catch(() => []),
+      ranker.readContext(client, file, prefix.from),
+    ]);
+    return { completions: orderCompletions(completions, context), receiver: context.receiver };
   }
 
   function scheduleRequest(requestSession: CompletionSession, delayMs: number): void {
     listRunner.scheduleTask(delayMs, async (abortSignal) => {
       const { file } = requestSession;
-      const completions = await fetchCompletions(file, abortSignal);
+      const list = await fetchCompletions(requestSession, abortSignal);
       if (abortSignal.aborted) return;
-      requestSession.answer = { completions, version: file.version };
+      requestSession.response = { ...list, version: file.version };
       // The list stays as it is once the user has moved through it.
       if (store.getState().selectedIndex === 0) showMatches(requestSession);
       if (requestSession.file !== file) scheduleRequest(requestSession, REFRESH_DELAY_MS);
@@ -134,21 +156,22 @@ export function createCompletionStore(dependencies: CompletionDependencies): Com
     if (prefix?.from !== session?.prefix.from) closeCompletions();
     if (file === undefined || prefix === null) return;
     if (session === null) {
-      session = { file, prefix, answer: null };
+      session = { file, prefix, response: null };
       scheduleRequest(session, 0);
       return;
     }
     session.file = file;
     session.prefix = prefix;
     // The first request goes on, or steady typing would never let the popup open.
-    if (session.answer === null) return;
+    if (session.response === null) return;
     showMatches(session);
     scheduleRequest(session, REFRESH_DELAY_MS);
   }
 
   async function acceptCompletion(completion: Completion): Promise<void> {
     if (session === null) return;
-    const { file } = session;
+    const { file, response } = session;
+    ranker.recordChoice(getChoiceKey(completion, response?.receiver ?? null));
     closeCompletions();
     try {
       await applyCompletion(dependencies, file.id, completion);

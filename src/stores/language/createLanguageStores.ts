@@ -1,6 +1,7 @@
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import { createOwnershipStore, type OwnershipStore } from '../ownership/ownershipStore';
 import { type CompletionStore, createCompletionStore } from './completionStore';
+import { createCursorTypeStore, type CursorTypeStore } from './cursorTypeStore';
 import type { DiagnosticsDependencies } from './DiagnosticsSession';
 import type { DiagnosticsStore } from './DiagnosticsState';
 import { createDiagnosticsStore } from './diagnosticsStore';
@@ -17,6 +18,7 @@ export interface LanguageStores {
   problems: ProblemsStore;
   completion: CompletionStore;
   signatureHelp: SignatureHelpStore;
+  cursorType: CursorTypeStore;
   languageTools: LanguageToolsStore;
   ownership: OwnershipStore;
 }
@@ -34,6 +36,7 @@ export function createLanguageStores(dependencies: LanguageDependencies): Langua
     diagnostics,
     problems: createProblemsStore(featureDependencies),
     completion: createCompletionStore(featureDependencies),
+    cursorType: createCursorTypeStore(featureDependencies),
     signatureHelp: createSignatureHelpStore(featureDependencies),
     languageTools: createLanguageToolsStore(featureDependencies),
     ownership: createOwnershipStore(dependencies),

@@ -2,9 +2,10 @@ import { lowerCase } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import { explainErrorCode } from '@/api/lsp/check/explainErrorCode';
-import { requestDocumentation } from '@/api/lsp/requests/documentation';
+import { requestMacroExpansion } from '@/api/lsp/requests/expandMacro';
 import { requestLocations } from '@/api/lsp/requests/navigation';
 import { requestEnclosingRanges, requestOutline } from '@/api/lsp/requests/structure';
+import { requestSymbolDocumentation } from '@/api/lsp/requests/symbolDocumentation';
 import { getOffsetRange } from '@/lib/documents/positions';
 import { scanOutline } from '@/lib/language/scanOutline';
 import { getSelectionStart, getSymbolLocation } from '@/lib/language/sourceFile';
@@ -55,11 +56,19 @@ export function createLanguageToolsStore(
       },
 
       async showDocumentation() {
-        const markdown = await runSymbolQuery('Cannot show documentation', (client, file, signal) =>
-          requestDocumentation(client, getSymbolLocation(file), signal),
+        const content = await runSymbolQuery('Cannot show documentation', (client, file, signal) =>
+          requestSymbolDocumentation(client, file, system.directories.workspace, signal),
         );
-        if (markdown === null) showToast('No documentation here');
-        else if (markdown) showPanel({ type: 'documentation', title: 'Documentation', markdown });
+        if (content === null) showToast('No documentation here');
+        else if (content) showPanel({ type: 'documentation', title: 'Documentation', ...content });
+      },
+
+      async showMacroExpansion() {
+        const macro = await runSymbolQuery('Cannot expand the macro', (client, file, signal) =>
+          requestMacroExpansion(client, getSymbolLocation(file), signal),
+        );
+        if (macro === null) showToast('Nothing to expand here');
+        else if (macro) showPanel({ type: 'macroExpansion', ...macro });
       },
 
       async showOutline() {

@@ -46,7 +46,7 @@ function watchGitStatus({ git, openFiles }: SessionContext): Disposable {
 
 /** A change of the project's directory, kind or trust needs a new session. */
 export function openSession(context: SessionContext, project: Project): ProjectSession {
-  const { system, openFiles, languageServer, diagnostics, git } = context;
+  const { system, openFiles, languageServer, diagnostics, completion, git } = context;
   const { checkActiveFile, checkDiskChanges } = openFiles.getState();
   const disposables = createDisposableStore(() => clearInterval(diskPollTimer));
   let diskPollTimer: ReturnType<typeof setInterval> | undefined;
@@ -56,6 +56,7 @@ export function openSession(context: SessionContext, project: Project): ProjectS
     return createDisposableStore(
       languageServer.getState().serveProject(analyzedProject),
       diagnostics.getState().trackProblems(analyzedProject),
+      completion.getState().countProjectUses(analyzedProject.projectDirectory),
       context.ownership.getState().trackProject(analyzedProject),
     ).disposeAsync;
   }

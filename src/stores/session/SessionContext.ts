@@ -5,6 +5,7 @@ import type { DependenciesStore } from '../cargo/dependenciesStore';
 import type { RunTargetsStore } from '../cargo/runTargetsStore';
 import type { GitActionsStore } from '../git/gitActionsStore';
 import type { GitStore } from '../git/GitState';
+import type { CompletionStore } from '../language/completionStore';
 import type { DiagnosticsStore } from '../language/DiagnosticsState';
 import type { LanguageServerStore } from '../language/LanguageServerState';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
@@ -24,6 +25,7 @@ export interface SessionContext {
   builds: BuildsStore;
   runTargets: RunTargetsStore;
   languageServer: LanguageServerStore;
+  completion: CompletionStore;
   diagnostics: DiagnosticsStore;
   ownership: OwnershipStore;
   git: GitStore;

@@ -26,7 +26,8 @@ afterEach(() => session.tools.closePanel());
 async function readDocumentation(markedText: string) {
   await session.setText(markedText);
   await session.tools.showDocumentation();
-  return session.getPanel('documentation').markdown;
+  const { declarations = [], markdown } = session.getPanel('documentation');
+  return [...declarations, markdown].join('\n');
 }
 
 test.each([

@@ -27,11 +27,16 @@ const SYMBOL_KINDS: Partial<Record<lsp.CompletionItemKind, SymbolKind>> = {
 function decodeCompletion(client: LanguageClient, item: lsp.CompletionItem): Completion {
   // rust-analyzer gives every item a plain edit, since `insertReplaceSupport` is not announced.
   const { range, newText } = item.textEdit as lsp.TextEdit;
+  const { description, detail = '' } = item.labelDetails ?? {};
+  const isDeprecated = item.tags?.includes(lsp.CompletionItemTag.Deprecated) ?? false;
   return {
     label: item.label,
+    name: item.label.replace(/^[&*]+(mut )?|[(<].*/g, ''),
+    isFromTrait: /\((as|use) /.test(detail),
+    isDiscouraged: isDeprecated || /^(\w+ )*unsafe fn/.test(description ?? ''),
     kind: SYMBOL_KINDS[item.kind ?? lsp.CompletionItemKind.Text] ?? 'variable',
-    typeText: item.labelDetails?.description,
-    importPath: /\(use (.+)\)/.exec(item.labelDetails?.detail ?? '')?.[1],
+    typeText: description,
+    importPath: /\(use (.+)\)/.exec(detail)?.[1],
     filterText: item.filterText ?? item.label,
     sortText: item.sortText ?? item.label,
     range: decodeRange(range),
