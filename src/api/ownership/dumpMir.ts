@@ -76,6 +76,7 @@ export async function dumpMir(
   { functionNames, lineNumber }: DumpTarget,
 ): Promise<{ dumps: string[]; diagnostics: Diagnostic[] }> {
   const scriptDirectory = await installScripts(system, { 'dump-mir': DUMP_SCRIPT });
+  const executablePath = `${scriptDirectory}/dump-mir`;
   const relativePath = getRelativePath(project.projectDirectory, file.path);
   return runInStagingDirectory(system, async (directory) => {
     const options = {
@@ -85,9 +86,11 @@ export async function dumpMir(
       watchdog: createCheckWatchdog(),
       onStallChange: noop,
       rustcWrapper: {
-        executablePath: `${scriptDirectory}/dump-mir`,
+        executablePath,
         recompiledPath: file.path,
         env: {
+          // The variable takes precedence over cargo's configuration.
+          ...('RUSTC_WRAPPER' in project.configuration.env && { RUSTC_WRAPPER: executablePath }),
           PEACRAB_MIR_DIRECTORY: directory,
           PEACRAB_MIR_FILTER: functionNames.map((name) => `${name} & nll`).join(' | '),
           PEACRAB_MIR_LOCATION: ` at ${relativePath}:${lineNumber}:`,

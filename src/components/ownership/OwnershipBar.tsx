@@ -14,7 +14,7 @@ import { Icon } from '../ui/Icon';
 import { EVENT_STYLES } from './ownershipStyles';
 import { StateLine } from './StateLine';
 
-const ICON_SIZE = 16;
+const ICON_SIZE = 14;
 /** The line lies between the line numbers and the code. */
 const LINE_COLUMN_WIDTH = 12;
 
@@ -32,9 +32,9 @@ function ReportBar({ report }: { report: OwnershipReport }): ReactNode {
 
   return (
     <View pointerEvents="none" className="absolute inset-y-0 left-0" style={{ width: gutterWidth }}>
-      {layout?.segments.map(({ state, startRow, endRow }) => (
+      {layout?.segments.map(({ state, startRow, endRow }, index) => (
         <View
-          key={startRow}
+          key={index}
           testID={`ownership-${state}`}
           className="absolute right-0 items-center bg-background"
           style={{ top: (startRow + 0.5) * rowHeight, width: LINE_COLUMN_WIDTH }}

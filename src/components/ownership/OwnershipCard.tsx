@@ -1,3 +1,4 @@
+import refreshLine from '@iconify-icons/ri/refresh-line';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -9,6 +10,7 @@ import type { OwnershipView } from '@/stores/ownership/ownershipStore';
 import { MessageText } from '../language/MessageText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
 import { Spinner } from '../ui/Spinner';
 import { CloseOwnershipButton } from './CloseOwnershipButton';
 import { OwnershipSteps } from './OwnershipSteps';
@@ -24,13 +26,17 @@ function OwnershipStatus({ view }: { view: OwnershipView }): ReactNode {
   const { updateOwnership } = useApp().stores.ownership.getState();
   const { status } = view.result;
   return (
-    <View className="flex-row items-center gap-2 pl-3">
-      {status === 'loading' && <Spinner />}
+    <View className="flex-row items-center pl-1">
+      {status === 'loading' && (
+        <View className="pl-2">
+          <Spinner />
+        </View>
+      )}
       <MessageText
         message={describeStatus(view)}
         variant="caption"
         aria-live="polite"
-        className="flex-1 py-2"
+        className="flex-1 p-2"
       />
       {status === 'outdated' && (
         <Button
@@ -39,6 +45,9 @@ function OwnershipStatus({ view }: { view: OwnershipView }): ReactNode {
           size="medium"
           onPress={() => void updateOwnership()}
         />
+      )}
+      {status === 'unknown' && (
+        <IconButton icon={refreshLine} label="Retry" onPress={() => void updateOwnership()} />
       )}
       <CloseOwnershipButton />
     </View>

@@ -18,6 +18,7 @@ import { EVENT_STYLES, STATE_STYLES } from './ownershipStyles';
 import { StateLine } from './StateLine';
 
 const LEGEND_SAMPLE_LENGTH = 22;
+const NO_BREAK_SPACE = '\u00a0';
 
 const STEP_COMMANDS = [
   {
@@ -42,9 +43,11 @@ interface StepProps {
 }
 
 function Legend({ report }: { report: OwnershipReport }): ReactNode {
+  const states = [...report.statesByLineNumber.values()];
+  if (report.events.some(({ isOverlap }) => isOverlap)) states.push('conflict');
   return (
     <View className="flex-row flex-wrap gap-x-3">
-      {uniq([...report.statesByLineNumber.values()]).map((state) => (
+      {uniq(states).map((state) => (
         <View key={state} className="flex-row items-center gap-1.5">
           <StateLine state={state} length={LEGEND_SAMPLE_LENGTH} isHorizontal />
           <Text tone="mutedForeground" className="text-xs">
@@ -58,7 +61,8 @@ function Legend({ report }: { report: OwnershipReport }): ReactNode {
 
 function EventSentence({ event }: { event: OwnershipEvent }): ReactNode {
   useEventMarks(event);
-  return <MessageText message={event.sentence} variant="caption" aria-live="polite" />;
+  const message = event.sentence.replace(/(?<=line) (?=\d)/g, NO_BREAK_SPACE);
+  return <MessageText message={message} variant="caption" aria-live="polite" />;
 }
 
 function StepButtons({ report, eventIndex }: StepProps): ReactNode {

@@ -34,6 +34,8 @@ export interface OwnershipEvent {
   sentence: string;
   /** The other code that the sentence refers to. */
   relatedRanges: OffsetRange[];
+  /** True for an error that a live borrow causes. */
+  isOverlap?: boolean;
 }
 
 /** The life of one variable. */

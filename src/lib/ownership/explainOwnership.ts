@@ -115,11 +115,12 @@ function listEvents(
   const events = [
     ...(isInitialized ? [] : [describeDeclaration(trace)]),
     ...useEvents,
-    ...conflicts.map(({ range, sentence, relatedRanges }) => ({
+    ...conflicts.map(({ range, sentence, relatedRanges, blockingBorrow }) => ({
       kind: 'error' as const,
       range,
       sentence,
       relatedRanges,
+      isOverlap: blockingBorrow !== undefined,
     })),
     ...uses
       .filter(({ kind }) => kind === 'borrow' || kind === 'mutableBorrow')

@@ -55,3 +55,12 @@ test('marks a row with its error rather than with a later event', () => {
 
   expect(markers).toEqual([{ row: 1, kind: 'error' }]);
 });
+
+test('covers the row of an access that a borrow forbids with an overlap', () => {
+  const report = createReport([], ['error']);
+  const events = report.events.map((event) => ({ ...event, isOverlap: true }));
+
+  const { segments } = layOutBar({ ...report, events }, mapLinesToRows([0, 1, 2, 3]));
+
+  expect(segments).toEqual([{ state: 'conflict', startRow: 0.5, endRow: 1.5 }]);
+});

@@ -5,6 +5,9 @@ import type { EventKind, LineState, OwnershipReport } from './OwnershipReport';
 /** Of the events in one row, the bar shows the last of these, or else the last that happens. */
 const PROMINENT_KINDS: EventKind[] = ['borrow', 'mutableBorrow', 'move', 'error'];
 
+/** Android draws a segment into one bitmap, which has to fit in a GPU texture. */
+const MAX_JOINED_ROW_COUNT = 24;
+
 interface BarSegment {
   state: LineState;
   /** It runs from the middle of one row to the middle of the other. */
@@ -13,6 +16,7 @@ interface BarSegment {
 }
 
 interface BarLayout {
+  /** A later one is drawn over an earlier one. */
   segments: BarSegment[];
   markers: { row: number; kind: EventKind }[];
 }
@@ -28,7 +32,8 @@ export function layOutBar(
     if (endRow === null) continue;
     const startRow = getRow(content.line(lineNumber - 1).from) ?? endRow - 1;
     const lastSegment = segments.at(-1);
-    if (lastSegment?.state === state && lastSegment.endRow === startRow) {
+    const isContinued = lastSegment?.state === state && lastSegment.endRow === startRow;
+    if (isContinued && endRow - lastSegment.startRow <= MAX_JOINED_ROW_COUNT) {
       lastSegment.endRow = endRow;
     } else {
       segments.push({ state, startRow, endRow });
@@ -36,9 +41,13 @@ export function layOutBar(
   }
 
   const kindsByRow = new Map<number, EventKind>();
-  for (const { kind, range } of sortBy(events, [({ kind }) => PROMINENT_KINDS.indexOf(kind)])) {
+  for (const { kind, range, isOverlap } of sortBy(events, [
+    ({ kind }) => PROMINENT_KINDS.indexOf(kind),
+  ])) {
     const row = getRow(content.lineAt(range.from).from);
-    if (row !== null) kindsByRow.set(row, kind);
+    if (row === null) continue;
+    kindsByRow.set(row, kind);
+    if (isOverlap) segments.push({ state: 'conflict', startRow: row - 0.5, endRow: row + 0.5 });
   }
   return { segments, markers: Array.from(kindsByRow, ([row, kind]) => ({ row, kind })) };
 }
