@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
 import { usePathname } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 
 import type { BuildRun } from '@/lib/model/buildRun';
 import { listProjectRuns } from '@/stores/builds/BuildsState';
@@ -9,8 +9,10 @@ import { useEditor } from './editor/useEditor';
 import { useIsCompactLayout } from './files/useIsCompactLayout';
 import { showTab } from './navigation';
 import { useApp, useAppStore } from './useApp';
+import { useWindowLayout } from './useWindowLayout';
 
 const PATHS_WITH_OUTPUT = ['/editor', '/run'];
+const USER_EVENTS = ['select', 'input', 'delete'];
 
 /** The run of the open project that Run Output shows. */
 export function useShownRun(): BuildRun | undefined {
@@ -43,18 +45,34 @@ export function useIsPanelMaximized(): boolean {
   return isAlternateScreen || (hasFocus && isCompact);
 }
 
+/** Calls `onActivity` when the user taps or edits the code while `isEnabled`. */
+function useCodeActivity(isEnabled: boolean, onActivity: () => void): void {
+  const editor = useEditor();
+  const handleActivity = useEffectEvent(onActivity);
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    return editor.onTransaction((transaction) => {
+      if (USER_EVENTS.some((event) => transaction.isUserEvent(event))) handleActivity();
+    });
+  }, [editor, isEnabled]);
+}
+
 /** Whether keys go to a program. A tap on the code takes them back. */
 export function useIsProgramFocused(): boolean {
   const { setFocus } = useApp().stores.runPanel.getState();
   const hasFocus = useAppStore('runPanel', (state) => state.hasFocus);
-  const editor = useEditor();
-  useEffect(() => {
-    if (!hasFocus) return undefined;
-    return editor.onTransaction((transaction) => {
-      if (transaction.isUserEvent('select') || transaction.isUserEvent('input')) setFocus(false);
-    });
-  }, [editor, hasFocus, setFocus]);
+  useCodeActivity(hasFocus, () => setFocus(false));
   return hasFocus;
+}
+
+/** Above a small phone's keyboard the panel needs the symbol row's room, until typing closes it. */
+export function useIsSymbolRowDisplaced(): boolean {
+  const { setOpen } = useApp().stores.runPanel.getState();
+  const isOpen = useAppStore('runPanel', (state) => state.isOpen);
+  const isNarrow = useWindowLayout() === 'narrow';
+  const isDisplaced = useIsCompactLayout() && isNarrow && isOpen;
+  useCodeActivity(isDisplaced, () => setOpen(false));
+  return isDisplaced;
 }
 
 /** Gives the keyboard back to the code when the program that has it ends or leaves the screen. */

@@ -1,4 +1,4 @@
-import { SINGLE_KEY_SOURCE } from '../support/interactivePrograms';
+import { SINGLE_KEY_SOURCE } from '@tests/support/interactivePrograms';
 import { ECHO_SOURCE, TYPE_ERROR_SOURCE } from '@tests/support/runs';
 
 import {

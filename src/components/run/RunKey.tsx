@@ -18,6 +18,7 @@ import { Text } from '../ui/Text';
 import { RunChoiceMenu } from './RunChoiceMenu';
 import { RUN_COMMAND_ICONS } from './runCommandIcons';
 
+/** The menu keeps this distance from the touch, so that it never covers the key. */
 const KEY_HEIGHT = 44;
 
 interface RunKeyProps {
@@ -42,9 +43,9 @@ export function RunKey({
   /** Waits for the targets, since items that arrived later would move the others. */
   async function openMenu({ nativeEvent }: GestureResponderEvent): Promise<void> {
     playHaptic('light');
-    const keyTop = nativeEvent.pageY - nativeEvent.locationY;
     // A press by screen reader or keyboard has no coordinates.
-    const anchor = { x: nativeEvent.pageX || 0, y: keyTop || 0, height: KEY_HEIGHT };
+    const y = (nativeEvent.pageY || 0) - KEY_HEIGHT;
+    const anchor = { x: nativeEvent.pageX || 0, y: Math.max(0, y), height: 2 * KEY_HEIGHT };
     setMenu({ anchor, targets: await runTargets.getState().listTargets(projectId) });
   }
 
@@ -78,7 +79,7 @@ export function RunKey({
             variant="label"
             tone="accentForeground"
             maxFontSizeMultiplier={isStacked ? 1 : 1.2}
-            className={clsx(isStacked && 'text-[11px] leading-[13px]')}
+            className={clsx(isStacked && 'text-[10px] leading-[13px]')}
           >
             {isRestart ? 'Restart' : RUN_COMMAND_VERBS[command.kind]}
           </Text>

@@ -47,16 +47,16 @@ export function RunPanel(): ReactNode {
       className={clsx(isOpen && 'flex-1')}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
-      {hasHeader && (
-        <View className={clsx('border-border', isOpen ? 'border-b' : 'border-t')}>
-          <RunPanelHeader project={project} run={run} isOpen={isOpen} />
-        </View>
-      )}
-      {isOpen && run && (
-        <ContainerWidthContext value={size?.width ?? null}>
+      <ContainerWidthContext value={size?.width ?? null}>
+        {hasHeader && (
+          <View className={clsx('border-border', isOpen ? 'border-b' : 'border-t')}>
+            <RunPanelHeader project={project} run={run} isOpen={isOpen} />
+          </View>
+        )}
+        {isOpen && run && (
           <RunContent runId={run.id} spareHeight={size && maxHeight - size.height} />
-        </ContainerWidthContext>
-      )}
+        )}
+      </ContainerWidthContext>
       {isOpen && !run && (
         <Text variant="caption" tone="mutedForeground" className="flex-1 p-3">
           Tap Run to build {project.name} and see its output here.

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { playHaptic } from '@/hooks/haptics';
 import { useApp } from '@/hooks/useApp';
+import { useContainerWidth } from '@/hooks/useContainerWidth';
 import { type BuildRun, isRunActive } from '@/lib/model/buildRun';
 import type { Project } from '@/lib/model/project';
 
@@ -19,6 +20,9 @@ import { RunMenu } from './RunMenu';
 import { BuildProgressBar, RunState } from './RunSummary';
 import { StopButton } from './StopButton';
 
+/** In a narrower panel, the buttons leave room for the state only. */
+const MIN_WIDTH_FOR_COMMAND = 300;
+
 interface RunPanelHeaderProps {
   project: Project;
   run: BuildRun | undefined;
@@ -28,6 +32,7 @@ interface RunPanelHeaderProps {
 /** The status row, which is all of the closed panel. A tap opens or closes the rest. */
 export function RunPanelHeader({ project, run, isOpen }: RunPanelHeaderProps): ReactNode {
   const { setOpen } = useApp().stores.runPanel.getState();
+  const hasCommand = useContainerWidth() >= MIN_WIDTH_FOR_COMMAND;
   return (
     <View className="bg-surface">
       <View className="flex-row items-center">
@@ -35,7 +40,7 @@ export function RunPanelHeader({ project, run, isOpen }: RunPanelHeaderProps): R
           role="button"
           aria-label={isOpen ? 'Hide output panel' : 'Show output panel'}
           aria-valuetext={run && `${run.command}, ${run.state}`}
-          className="min-h-11 flex-1 flex-row items-center gap-1.5 pl-1.5 active:bg-muted"
+          className="min-h-11 flex-1 flex-row items-center gap-1 pl-1 active:bg-muted"
           onPress={() => {
             playHaptic('light');
             setOpen(!isOpen);
@@ -43,9 +48,11 @@ export function RunPanelHeader({ project, run, isOpen }: RunPanelHeaderProps): R
         >
           <Icon icon={isOpen ? arrowDownSLine : arrowUpSLine} />
           {run ? <RunState run={run} /> : <Text variant="label">Run Output</Text>}
-          <Text variant="mono" tone="mutedForeground" numberOfLines={1} className="flex-1">
-            {run?.command}
-          </Text>
+          {hasCommand && (
+            <Text variant="mono" tone="mutedForeground" numberOfLines={1} className="ml-1 flex-1">
+              {run?.command}
+            </Text>
+          )}
         </Pressable>
         {run && isRunActive(run) && <StopButton key={run.id} runId={run.id} variant="icon" />}
         {run && !isRunActive(run) && <RerunButton project={project} runId={run.id} />}

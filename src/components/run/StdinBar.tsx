@@ -1,17 +1,33 @@
 import cornerDownLeftLine from '@iconify-icons/ri/corner-down-left-line';
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { type TextInput, View } from 'react-native';
 
 import type { ProgramInput } from '@/api/build/ProgramConsole';
+import { useCommands } from '@/hooks/commands/useCommands';
 import { useApp } from '@/hooks/useApp';
+import { useContainerWidth } from '@/hooks/useContainerWidth';
 
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Input } from '../ui/Input';
 
+/** In a narrower panel the field needs the room, and the keyboard's Enter sends. */
+const MIN_WIDTH_FOR_SEND = 300;
+
 export function StdinBar({ input }: { input: ProgramInput }): ReactNode {
   const { setFocus } = useApp().stores.runPanel.getState();
   const [text, setText] = useState('');
+  const fieldRef = useRef<TextInput>(null);
+  const hasSendButton = useContainerWidth() >= MIN_WIDTH_FOR_SEND;
+  useCommands([
+    {
+      id: 'focusProgramInput',
+      label: 'Type into the program',
+      icon: cornerDownLeftLine,
+      shortcuts: ['Ctrl+Shift+J'],
+      runCommand: () => fieldRef.current?.focus(),
+    },
+  ]);
 
   function changeText(newText: string): void {
     setText(newText);
@@ -31,8 +47,9 @@ export function StdinBar({ input }: { input: ProgramInput }): ReactNode {
   return (
     <View className="flex-row items-center gap-1 border-t border-border px-2 py-1">
       <Input
+        ref={fieldRef}
         label="Program input"
-        placeholder="Program input"
+        placeholder={hasSendButton ? 'Program input' : 'Input'}
         isMonospace
         className="flex-1"
         enterKeyHint="send"
@@ -42,7 +59,9 @@ export function StdinBar({ input }: { input: ProgramInput }): ReactNode {
         onFocus={() => setFocus(true)}
         onSubmitEditing={sendLine}
       />
-      <IconButton icon={cornerDownLeftLine} label="Send" tone="accent" onPress={sendLine} />
+      {hasSendButton && (
+        <IconButton icon={cornerDownLeftLine} label="Send" tone="accent" onPress={sendLine} />
+      )}
       <Button label="End input" variant="outline" size="medium" onPress={endInput} />
     </View>
   );

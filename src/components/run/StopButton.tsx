@@ -10,7 +10,7 @@ import { Spinner } from '../ui/Spinner';
 
 interface StopButtonProps {
   runId: string;
-  variant: 'outline' | 'ghost' | 'icon';
+  variant: 'ghost' | 'icon';
   accessibilityLabel?: string;
 }
 

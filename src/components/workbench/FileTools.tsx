@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useIsEditorCompact } from '@/hooks/editor/useIsEditorCompact';
 import { useAppStore } from '@/hooks/useApp';
 import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
-import { useIsProgramFocused } from '@/hooks/useRunPanel';
+import { useIsProgramFocused, useIsSymbolRowDisplaced } from '@/hooks/useRunPanel';
 
 import { CodeInput } from '../editor/CodeInput';
 import { EditorToolbar } from '../editor/EditorToolbar';
@@ -17,9 +17,10 @@ function FileToolbar(): ReactNode {
   const isKeyboardOpen = useIsKeyboardOpen();
   const isFindFocused = useAppStore('find', (state) => state.hasFocus);
   const isCodeFocused = !useIsProgramFocused() && !isFindFocused;
+  const isDisplaced = useIsSymbolRowDisplaced();
   if (isCompact && !isCodeFocused) return null;
   return (
-    <EditorToolbar hasSymbolRow={isKeyboardOpen && isCodeFocused}>
+    <EditorToolbar hasSymbolRow={isKeyboardOpen && isCodeFocused && !isDisplaced}>
       <ProblemsButton />
       <RunButton />
     </EditorToolbar>
