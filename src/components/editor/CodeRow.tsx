@@ -13,8 +13,14 @@ import { Gutter } from './Gutter';
 import { RowMark } from './RowMark';
 import { getTokenColor } from './tokenColor';
 
+interface CodeRowProps {
+  rowIndex: number;
+  /** A sticky row is one button, so it has no fold arrow. */
+  isSticky?: boolean;
+}
+
 /** Subscribes to its own row, so that it renders only when that row's content changes. */
-export function CodeRow({ rowIndex }: { rowIndex: number }): ReactNode {
+export function CodeRow({ rowIndex, isSticky = false }: CodeRowProps): ReactNode {
   const { geometry } = useEditorContext();
   const { metrics, gutterWidth, wrapOptions } = geometry;
   const { syntax } = useTheme();
@@ -36,7 +42,7 @@ export function CodeRow({ rowIndex }: { rowIndex: number }): ReactNode {
     <>
       <Gutter
         lineNumber={row.lineNumber}
-        foldState={row.foldState}
+        foldState={isSticky ? null : row.foldState}
         markers={row.gutterMarkers}
         geometry={geometry}
       />

@@ -24,6 +24,12 @@ const FOLD_ARROWS = {
   unfolded: <Icon icon={arrowDownLine} size={14} />,
 };
 
+/** Beside a run button, the problem dot becomes a badge in its corner. */
+const DOT_CLASSES = {
+  centered: 'absolute left-1 -mt-1 size-2 rounded-full',
+  badge: 'absolute left-2.5 -mt-2.5 size-1.5 rounded-full',
+};
+
 const CHANGE_BAR_CLASSES: Partial<Record<GutterMarker['kind'], string>> = {
   added: 'absolute inset-y-0 w-[3px] bg-success',
   modified: 'absolute inset-y-0 w-[3px] bg-info',
@@ -39,6 +45,7 @@ export function Gutter({ lineNumber, foldState, markers, geometry }: GutterProps
   const numberEnd = geometry.gutterWidth - GUTTER_GAP_WIDTH;
   const isFirstRow = lineNumber !== null;
   const severity = MARK_SEVERITIES.find((kind) => markers.some((marker) => marker.kind === kind));
+  const hasRunButton = markers.some(({ kind }) => kind === 'run');
   const change = markers.find(
     ({ kind }) => kind in CHANGE_BAR_CLASSES && (isFirstRow || kind !== 'deleted'),
   );
@@ -67,7 +74,7 @@ export function Gutter({ lineNumber, foldState, markers, geometry }: GutterProps
           accessible
           role="img"
           aria-label={markers.find(({ kind }) => kind === severity)?.label}
-          className="absolute left-1 -mt-1 size-2 rounded-full"
+          className={hasRunButton ? DOT_CLASSES.badge : DOT_CLASSES.centered}
           style={{ top: rowHeight / 2, backgroundColor: colors[severity] }}
         />
       )}

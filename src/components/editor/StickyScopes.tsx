@@ -39,7 +39,7 @@ export function StickyScopes(): ReactNode {
           style={{ marginLeft: -scrollLeft }}
           onPress={() => jumpToRow(row)}
         >
-          <CodeRow rowIndex={row} />
+          <CodeRow rowIndex={row} isSticky />
         </Pressable>
       ))}
     </View>

@@ -137,6 +137,18 @@ test('Fold all keeps the function at the top of the screen there', async () => {
   expect(controller.takeSnapshot().topOffset).toBe(topOffset);
 });
 
+test('an import that opens a fold above the screen does not move the visible text', async () => {
+  const { editor, actions, selectLine, getCursorOnScreen } = await openViewport(
+    'use a;\n'.repeat(30) + 'b\n'.repeat(200),
+  );
+  ['Ctrl+K', 'Ctrl+0'].forEach(actions.pressKey);
+  selectLine(100, 'select.jump');
+
+  editor.dispatchTransaction({ changes: { from: 14, insert: 'use c;\n' } });
+
+  expect(getCursorOnScreen().row).toBe(10);
+});
+
 test('records the lines around the screen when the user scrolls away from the cursor', async () => {
   const { editor, controller } = await openViewport('a\n'.repeat(2_000));
 

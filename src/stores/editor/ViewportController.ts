@@ -117,15 +117,15 @@ export function createViewportController(
   }
 
   /** Scrolls so that the text at `offset` stays where it was before `transaction`. */
-  function keepOffsetInPlace({ startState, changes, state }: Transaction, offset: number): void {
+  function anchorOffset({ startState, changes, state }: Transaction, offset: number): void {
     const { left, top } = getViewport();
     const distance = getRowTop(state, changes.mapPos(offset)) - getRowTop(startState, offset);
     const position = clampPosition({ x: left, y: top + distance });
     if (position.y !== top) scrollTo(position);
   }
 
-  function keepTopRowInPlace(transaction: Transaction): void {
-    keepOffsetInPlace(transaction, getOffsetAtTop(transaction.startState, getViewport().top));
+  function anchorTopRow(transaction: Transaction): void {
+    anchorOffset(transaction, getOffsetAtTop(transaction.startState, getViewport().top));
   }
 
   /** Hints that wrap add rows, which must not move the cursor's line while it is on screen. */
@@ -134,7 +134,7 @@ export function createViewportController(
     const { main } = startState.selection;
     const viewport = getViewport();
     if (!isRowVisible(getCursorRectangle(startState, main, geometry), viewport)) {
-      keepTopRowInPlace(transaction);
+      anchorTopRow(transaction);
       return;
     }
     const { from } = startState.doc.lineAt(main.head);
@@ -144,17 +144,17 @@ export function createViewportController(
       const missingHeight = top + viewport.height - getContentHeight(transaction.state, geometry);
       viewStore.setState({ extraPadding: top > 0 ? Math.max(0, missingHeight) : 0 });
     }
-    keepOffsetInPlace(transaction, from);
+    anchorOffset(transaction, from);
   }
 
   /** Follows the changes of the layout that are not the user's own edits. */
   function followLayoutChange(transaction: Transaction): void {
     const { startState, state, docChanged } = transaction;
-    if (docChanged) {
-      if (transaction.annotation(Transaction.remote)) keepTopRowInPlace(transaction);
-    } else if (state.field(foldsField).revision !== startState.field(foldsField).revision) {
+    if (state.field(foldsField).revision !== startState.field(foldsField).revision) {
       viewStore.setState({ extraPadding: 0 });
-      keepTopRowInPlace(transaction);
+      anchorTopRow(transaction);
+    } else if (docChanged) {
+      if (transaction.annotation(Transaction.remote)) anchorTopRow(transaction);
     } else if (
       state.field(inlayHintsField).revision !== startState.field(inlayHintsField).revision
     ) {
