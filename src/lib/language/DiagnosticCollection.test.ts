@@ -119,6 +119,15 @@ test('lists once an error that a build and the check both report', () => {
   expect(listMarkedTexts()).toEqual(['one', 'four']);
 });
 
+test('lists once an error that a build and Clippy word differently', () => {
+  const { collection, createError, listMarkedTexts } = createFixture();
+
+  collection.finishCheck([createError('one', { message: 'expected `std::string::String`' })]);
+  collection.setBuildErrors([createError('one', { message: 'expected `String`' })]);
+
+  expect(listMarkedTexts()).toEqual(['one']);
+});
+
 test('a check that passes ends only those errors of a build that a check can find', () => {
   const { collection, createError, listMarkedTexts } = createFixture();
   collection.setBuildErrors([createError('one'), createError('four')]);

@@ -1,7 +1,7 @@
 import type { Transaction } from '@codemirror/state';
 import { differenceBy, groupBy, uniqBy } from 'es-toolkit';
 
-import { type Diagnostic, getDiagnosticKey } from '@/lib/model/diagnostic';
+import type { Diagnostic } from '@/lib/model/diagnostic';
 
 import { convertUriToPath } from './fileUri';
 import { type EditHistory, extendHistory, mapDiagnostics } from './mapDiagnostics';
@@ -96,6 +96,16 @@ function findRepeatedFalsePositives(
   );
 }
 
+/** The messages can differ, because Clippy writes `std::string::String` for rustc's `String`. */
+function omitReportedErrors(
+  buildErrors: readonly Diagnostic[],
+  checkDiagnostics: readonly Diagnostic[],
+): Diagnostic[] {
+  return differenceBy(buildErrors, checkDiagnostics, ({ fileUri, range, severity }) =>
+    [fileUri, range.startLine, range.startCol, severity].join(':'),
+  );
+}
+
 function listVisibleDiagnostics(
   entry: FileEntry,
   buildErrors: readonly Diagnostic[],
@@ -103,7 +113,7 @@ function listVisibleDiagnostics(
   const hiddenMessages = countMessages(entry.falsePositives);
   return mergeDiagnostics(
     entry.serverDiagnostics.filter(({ message }) => !hiddenMessages.has(message)),
-    uniqBy([...entry.compilerDiagnostics, ...buildErrors], getDiagnosticKey),
+    [...entry.compilerDiagnostics, ...omitReportedErrors(buildErrors, entry.compilerDiagnostics)],
   );
 }
 
@@ -155,7 +165,7 @@ export function createDiagnosticCollection(): DiagnosticCollection {
     },
     finishCheck(diagnostics) {
       hasCheckPassed = diagnostics?.every(({ severity }) => severity !== 'error') ?? false;
-      setBuildErrors(differenceBy(buildErrors, diagnostics ?? [], getDiagnosticKey));
+      setBuildErrors(omitReportedErrors(buildErrors, diagnostics ?? []));
       for (const path of entries.keys()) getEntryForUpdate(path).compilerDiagnostics = [];
       const diagnosticsByUri = groupBy(diagnostics ?? [], ({ fileUri }) => fileUri);
       for (const [uri, group] of Object.entries(diagnosticsByUri)) {
