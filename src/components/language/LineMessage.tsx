@@ -81,7 +81,7 @@ export function LineMessage({ diagnostic, isCompact, className }: LineMessagePro
             message={message}
             variant="caption"
             numberOfLines={COMPACT_LINE_COUNT}
-            className="flex-1"
+            className="min-w-0 flex-1"
           />
         </Pressable>
         <LineMessageButtons diagnostic={diagnostic} />
@@ -102,7 +102,7 @@ export function LineMessage({ diagnostic, isCompact, className }: LineMessagePro
             message={headline}
             variant="label"
             numberOfLines={getLineLimit(headline, fontScale)}
-            className="flex-1"
+            className="min-w-0 flex-1"
           />
         </View>
         {listShownLabels(diagnostic).map((label) => (

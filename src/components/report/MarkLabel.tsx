@@ -26,7 +26,7 @@ export function MarkLabel({ number, text, tone, numberOfLines }: MarkLabelProps)
         message={text}
         variant={tone === 'info' ? 'caption' : 'label'}
         numberOfLines={numberOfLines}
-        className="flex-1"
+        className="min-w-0 flex-1"
       />
     </View>
   );

@@ -32,7 +32,7 @@ export function MarkedLine({ gutterText, text, marks }: MarkedLineProps): ReactN
       <Text variant="mono" tone="mutedForeground" className="min-w-5 text-center text-xs leading-5">
         {gutterText}
       </Text>
-      <Text variant="mono" className="flex-1 text-[13px] leading-5">
+      <Text variant="mono" className="min-w-0 flex-1 text-[13px] leading-5">
         {splitMarkedLine(text, marks).map((segment, index) => (
           <Fragment key={index}>
             {segment.startingMarks.map(

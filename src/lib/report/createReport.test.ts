@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 
 import { rustcDiagnosticSchema } from '@/lib/cargo/rustcDiagnostic';
+import { createDocument } from '@/lib/documents/textFormat';
 import { listExcerpts } from '@/lib/model/compilerReport';
 
 import { createReport } from './createReport';
 import { getHunkRows } from './hunkRows';
+import { locateLabels } from './locateLabels';
 import { listLabels } from './reportLabels';
 import { splitMarkedLine } from './splitMarkedLine';
 
@@ -68,6 +70,16 @@ test.each([
 
 test('makes no report of a message that is too large to show', () => {
   expect(parseReport([], [{ message: 'a'.repeat(1_000_000), spans: [] }])).toBeUndefined();
+});
+
+test.each([
+  ['  drop(name);', [{ number: 1, from: 7, to: 11 }]],
+  ['\n  drop(name);', []],
+])('puts a number in the code only where its line still is: %j', (text, expectedLabels) => {
+  const report = parseReport([createSpan(1, '  drop(name);', 'name', { label: 'moved' })])!;
+  const file = { path: '/demo/src/main.rs', content: createDocument(text) };
+
+  expect(locateLabels(report, '/demo', file)).toMatchObject(expectedLabels);
 });
 
 test('a diff marks the words that a fix adds', () => {

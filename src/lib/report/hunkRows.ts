@@ -16,11 +16,19 @@ export interface HunkRow {
   changedRanges: OffsetRange[];
 }
 
+/** Otherwise the `)` of an added call would be taken for the old one that ends the line. */
+function trimCommonPunctuation(oldText: string, newText: string): [string, string] {
+  const punctuation = /[)\]};,]*$/.exec(oldText)?.[0] ?? '';
+  if (punctuation === '' || !newText.endsWith(punctuation)) return [oldText, newText];
+  return [oldText.slice(0, -punctuation.length), newText.slice(0, -punctuation.length)];
+}
+
 function markChangedWords(removedRow: HunkRow, addedRow: HunkRow): void {
   const options = { maxEditLength: MAX_CHANGED_WORD_COUNT };
+  const [oldText, newText] = trimCommonPunctuation(removedRow.text, addedRow.text);
   let oldOffset = 0;
   let newOffset = 0;
-  for (const change of diffWordsWithSpace(removedRow.text, addedRow.text, options) ?? []) {
+  for (const change of diffWordsWithSpace(oldText, newText, options) ?? []) {
     const { length } = change.value;
     if (change.removed) removedRow.changedRanges.push({ from: oldOffset, to: oldOffset + length });
     if (change.added) addedRow.changedRanges.push({ from: newOffset, to: newOffset + length });

@@ -16,8 +16,10 @@ export function locateLabels(
     if (resolve(projectDirectory, excerpt.path) !== path) return [];
     const offset = getOffsetAtPosition(content, excerpt);
     if (content.sliceString(offset, offset + excerpt.text.length) !== excerpt.text) return [];
-    return excerpt.marks.flatMap(({ from, to, isPrimary, label }) =>
-      label ? { ...label, isPrimary, from: offset + from, to: offset + to } : [],
-    );
+    const isInNote = !report.excerpts.includes(excerpt);
+    return excerpt.marks.flatMap(({ from, to, isPrimary, label }) => {
+      if (label === null) return [];
+      return { ...label, isPrimary: isPrimary && !isInNote, from: offset + from, to: offset + to };
+    });
   });
 }
