@@ -1,4 +1,4 @@
-import { resolve } from 'node:path';
+import { readFileSync } from 'node:fs';
 
 import { render, screen } from '@testing-library/react-native';
 import type { ContextType } from 'react';
@@ -6,15 +6,16 @@ import type { ContextType } from 'react';
 import { readLogEvents } from '@/api/build/runLog';
 import { AppContext } from '@/hooks/useApp';
 import { createFakeServices } from '@dev/fake/createFakeServices';
-import { createHostFileSystemService } from '@dev/host/hostFileSystemService';
 import { startTestApp } from '@tests/support/testApp';
 
 import { CompilerMessageCard } from './CompilerMessageCard';
 
-async function renderStoredMessage(logPath: string) {
+async function renderStoredMessage(fixturePath: string) {
   const { system, stores } = await startTestApp(createFakeServices());
-  const fixturePath = resolve('tests/fixtures/stored-data', logPath);
-  const events = await readLogEvents(createHostFileSystemService(), fixturePath);
+  const logPath = `${system.directories.data}/run.jsonl`;
+  const bytes = readFileSync(`tests/fixtures/stored-data/${fixturePath}`);
+  await system.fileSystem.writeFileAtomically(logPath, bytes);
+  const events = await readLogEvents(system.fileSystem, logPath);
   render(
     <AppContext value={{ system, stores } as ContextType<typeof AppContext>}>
       <CompilerMessageCard message={events.find((event) => event.type === 'message')!.message} />
