@@ -106,6 +106,16 @@ export const SCREENS: Screen[] = [
     ],
   },
   {
+    name: 'the ownership card',
+    mainSource: 'fn main() {\n    let unused_variable = 1;\n}\n',
+    steps: [
+      openAnalyzedEditor,
+      longPressText(/^let unused_variable/),
+      tapText('Show ownership'),
+      findButton('Next ownership step'),
+    ],
+  },
+  {
     name: 'the completions',
     steps: [openAnalyzedEditor, tapText('}'), typeText('\nstr'), findLabel('Completions')],
   },
