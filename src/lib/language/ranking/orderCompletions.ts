@@ -43,7 +43,7 @@ const OWN_MEMBER_SHARE = 0.85;
 const NEUTRAL_SORT_VALUE = 0x7fffffff;
 
 /** Larger bonuses are for a matching return type, which says little before the chain is complete. */
-const MAX_RELEVANCE = 5;
+const MAX_RELEVANCE = 2;
 
 /** Rounded from a softmax regression, on crates that neither the table nor the benchmark uses. */
 const WEIGHTS = {
