@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit';
 import * as lsp from 'vscode-languageserver-protocol';
 
 import { createByteConnection } from '@/api/lsp/connection';
@@ -36,7 +37,7 @@ function applyChange(text: string, change: lsp.TextDocumentContentChangeEvent): 
 
 /**
  * Replays recorded frames at the requested position: the fields of one struct after a dot, and the
- * signature and documentation of `add`. It finds definitions and references by their text.
+ * signature and documentation of `add`. It finds and renames names by their text.
  */
 export const runRustAnalyzer: FakeProgram = async (context) => {
   const { cwd, fileSystem } = context;
@@ -65,6 +66,31 @@ export const runRustAnalyzer: FakeProgram = async (context) => {
       .flatMap((uri) =>
         findRanges(readText(uri), new RegExp(pattern, 'g')).map((range) => ({ uri, range })),
       );
+  }
+
+  function findReferences(params: lsp.TextDocumentPositionParams): lsp.Location[] {
+    return findLocations(String.raw`\b(?=\w)${getWord(params)}(?!\w)`);
+  }
+
+  function getWordRange(params: lsp.TextDocumentPositionParams): lsp.Range | null {
+    const from = splitLine(params)[0].search(/\w*$/);
+    const { length } = getWord(params);
+    return length === 0 ? null : createRange(params.position.line, from, from + length);
+  }
+
+  /** A name with a file in `src` is a module, whose file moves too. */
+  function createRenameEdit(params: lsp.RenameParams): lsp.WorkspaceEdit {
+    const { newName } = params;
+    const referencesByUri = groupBy(findReferences(params), ({ uri }) => uri);
+    const textEdits = Object.entries(referencesByUri).map(([uri, references]) => ({
+      textDocument: { uri, version: null },
+      edits: references.map(({ range }) => ({ range, newText: newName })),
+    }));
+    const modulePath = `${cwd}/src/${getWord(params)}.rs`;
+    if (!fileSystem.hasPath(modulePath)) return { documentChanges: textEdits };
+    const newUri = convertPathToUri(`${cwd}/src/${newName}.rs`);
+    const move = lsp.RenameFile.create(convertPathToUri(modulePath), newUri);
+    return { documentChanges: [...textEdits, move] };
   }
 
   function listDiagnostics(uri: string): object[] {
@@ -104,7 +130,9 @@ export const runRustAnalyzer: FakeProgram = async (context) => {
       case lsp.DefinitionRequest.method:
         return findLocations(String.raw`(?<=(fn|struct) )(?=\w)${getWord(params)}(?!\w)`);
       case lsp.ReferencesRequest.method:
-        return findLocations(String.raw`\b(?=\w)${getWord(params)}(?!\w)`);
+        return findReferences(params);
+      case lsp.PrepareRenameRequest.method:
+        return getWordRange(params);
       default:
         return null;
     }
@@ -112,6 +140,10 @@ export const runRustAnalyzer: FakeProgram = async (context) => {
 
   connection.onRequest((method, params) =>
     answerRequest(method, params as lsp.TextDocumentPositionParams),
+  );
+  connection.onRequest(lsp.RenameRequest.type, createRenameEdit);
+  connection.onRequest('rust-analyzer/viewFileText', ({ uri }: lsp.TextDocumentIdentifier) =>
+    readText(uri),
   );
   connection.onRequest(lsp.CompletionResolveRequest.type, (item) =>
     item.label === frames.resolvedCompletion.label
