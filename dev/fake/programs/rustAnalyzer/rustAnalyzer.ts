@@ -9,6 +9,7 @@ import { createDocument } from '@/lib/documents/textFormat';
 import { convertPathToUri, convertUriToPath } from '@/lib/language/fileUri';
 
 import type { FakeProgram } from '../../FakeProgram';
+import { listInlayHints } from './inlayHints';
 // Recorded from rust-analyzer 1.96, with fewer capabilities and completions.
 import frames from './recordings/frames.json';
 
@@ -144,6 +145,14 @@ export const runRustAnalyzer: FakeProgram = async (context) => {
   connection.onRequest(lsp.RenameRequest.type, createRenameEdit);
   connection.onRequest('rust-analyzer/viewFileText', ({ uri }: lsp.TextDocumentIdentifier) =>
     readText(uri),
+  );
+  connection.onRequest(lsp.InlayHintRequest.type, (params) =>
+    listInlayHints(params, (uri, pattern) => findRanges(readText(uri), pattern)),
+  );
+  connection.onRequest(lsp.DocumentHighlightRequest.type, (params) =>
+    findReferences(params)
+      .filter(({ uri }) => uri === params.textDocument.uri)
+      .map(({ range }) => ({ range })),
   );
   connection.onRequest(lsp.CompletionResolveRequest.type, (item) =>
     item.label === frames.resolvedCompletion.label
