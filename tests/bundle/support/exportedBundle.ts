@@ -8,11 +8,15 @@ interface ExportMetadata {
   fileMetadata: { android: { bundle: string } };
 }
 
-/** Compiles the exported bundle. A negative control passes `editSource` to plant a fault. */
-export function compileBundle(editSource = (source: string) => source): Script {
+export function getBundlePath(): string {
   const metadata = JSON.parse(
     readFileSync(join(EXPORT_DIRECTORY, 'metadata.json'), 'utf8'),
   ) as ExportMetadata;
-  const filename = join(EXPORT_DIRECTORY, metadata.fileMetadata.android.bundle);
+  return join(EXPORT_DIRECTORY, metadata.fileMetadata.android.bundle);
+}
+
+/** Compiles the exported bundle. A negative control passes `editSource` to plant a fault. */
+export function compileBundle(editSource = (source: string) => source): Script {
+  const filename = getBundlePath();
   return new Script(editSource(readFileSync(filename, 'utf8')), { filename });
 }
