@@ -9,7 +9,7 @@ import {
 } from '@/api/device/phoneCheck/buildChecks';
 import { NETWORK_CHECK } from '@/api/device/phoneCheck/networkCheck';
 import { formatPhoneReport } from '@/api/device/phoneCheck/phoneReport';
-import { PROGRAM_CHECK, PTY_CHECK, SIGNAL_CHECK } from '@/api/device/phoneCheck/processChecks';
+import { PROCFS_CHECK, PROGRAM_CHECK, PTY_CHECK, SIGNAL_CHECK } from '@/api/device/phoneCheck/processChecks';
 import { createPosixError } from '@dev/posixError';
 import { createPhoneCheckFixture } from '@tests/support/phoneCheck';
 import { createTemporaryDirectory } from '@tests/support/temporaryDirectory';
@@ -58,6 +58,22 @@ test('a SIGINT that is not delivered', async () => {
   };
 
   expect(await runCheck(SIGNAL_CHECK)).toEqual(matchFailure('Ctrl-C', 'SIGINT did not end cat'));
+});
+
+test('a /proc that hides child processes', async () => {
+  const { services, runCheck } = await createFixture();
+  jest.spyOn(services.fileSystem, 'listDirectory').mockResolvedValue([]);
+
+  expect(await runCheck(PROCFS_CHECK)).toEqual(matchFailure('screen on', 'does not list'));
+});
+
+test('a pty whose mode another process cannot read', async () => {
+  const { services, runCheck } = await createFixture();
+  const { spawn } = services.process;
+  services.process.spawn = (program, ...rest) =>
+    spawn(program === 'stty' ? 'false' : program, ...rest);
+
+  expect(await runCheck(PROCFS_CHECK)).toEqual(matchFailure('single keys', 'pty mode'));
 });
 
 test('a linker that fails', async () => {

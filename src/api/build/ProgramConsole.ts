@@ -5,7 +5,8 @@ import { needsEmulator } from '@/lib/terminal/needsEmulator';
 import { encodeUtf8 } from '@/lib/utf8';
 import type { PtySize } from '@/services/ProcessService';
 
-import type { ProcessRunner, RunningProcess } from '../process/ProcessRunner';
+import type { RunningProcess } from '../process/ProcessRunner';
+import type { System } from '../System';
 import { isReadingKeys } from '../terminal/isReadingKeys';
 import { createKeyModeMonitor } from '../terminal/KeyModeMonitor';
 import { createPtyScreen, type PtyScreen } from '../terminal/PtyScreen';
@@ -47,7 +48,7 @@ export interface ProgramConsole {
 
 /** Moves a started program into an emulator once it moves the cursor or reads single keys. */
 export function createProgramConsole(
-  processRunner: ProcessRunner,
+  system: Pick<System, 'fileSystem' | 'processRunner'>,
   child: RunningProcess,
   display: ProgramDisplay,
   onEvent: (event: OutputEvent) => void,
@@ -57,7 +58,7 @@ export function createProgramConsole(
   let draftText = '';
   const stopResizing = display.onResize((size) => pty?.emulator.resizeScreen(size));
   const keyMode = createKeyModeMonitor(
-    () => isReadingKeys(processRunner, child.pid),
+    () => isReadingKeys(system, child.pid),
     () => showScreen(true),
   );
 

@@ -115,7 +115,7 @@ export function createBuildContext(options: BuildContextOptions): BuildContext {
       onCompiled: () => onCompiled?.(Date.now() - startTimeMs),
     };
     const { exitCode, ...summary } = await retryWhileBusy(
-      () => streamCargo(processRunner, command, listener),
+      () => streamCargo(system, command, listener),
       ({ isBinaryBusy }) => isBinaryBusy && !abortSignal.aborted,
     );
     await testRun?.waitForResults();

@@ -48,7 +48,7 @@ function getFetchArgs(project: Pick<Project, 'kind'>): string[] {
 
 /** Asks cargo whether the project's dependencies are present, and downloads them if not. */
 export async function fetchMissingDependencies(
-  { device, processRunner }: Pick<System, 'device' | 'processRunner'>,
+  { device, fileSystem, processRunner }: Pick<System, 'device' | 'fileSystem' | 'processRunner'>,
   project: Pick<Project, 'kind'>,
   options: CargoOptions,
   listener: FetchListener,
@@ -73,7 +73,7 @@ export async function fetchMissingDependencies(
   if (!isOnline) throw offlineError;
   listener.onDownloadStart();
   const { exitCode, errorText } = await streamCargo(
-    processRunner,
+    { fileSystem, processRunner },
     { ...options, args, env: NETWORK_ENVIRONMENT },
     { onEvent: listener.onOutputEvent },
   );

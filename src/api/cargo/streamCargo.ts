@@ -15,8 +15,9 @@ import {
   type ProgramDisplay,
   type ProgramInput,
 } from '../build/ProgramConsole';
-import type { Command, ProcessRunner, RunningProcess } from '../process/ProcessRunner';
+import type { Command, RunningProcess } from '../process/ProcessRunner';
 import { type ThrottledProcess, throttleOutput } from '../process/throttleOutput';
+import type { System } from '../System';
 
 const PTY_SIZE: PtySize = { columnCount: 80, rowCount: 24 };
 
@@ -48,7 +49,7 @@ interface CargoResult extends CargoSummary {
 
 /** Runs cargo on a pty, so that its output and its program's arrive in the order of writing. */
 export async function streamCargo(
-  processRunner: ProcessRunner,
+  system: Pick<System, 'fileSystem' | 'processRunner'>,
   command: Omit<Command, 'program'>,
   { display, ...listener }: CargoListener,
 ): Promise<CargoResult> {
@@ -61,7 +62,7 @@ export async function streamCargo(
   function handleProgramStart(): void {
     if (display === undefined) cargoProcess.write(encodeUtf8(END_OF_INPUT));
     else
-      programConsole = createProgramConsole(processRunner, cargoProcess, display, listener.onEvent);
+      programConsole = createProgramConsole(system, cargoProcess, display, listener.onEvent);
     listener.onProgramStart?.(programConsole?.input);
   }
 
@@ -83,7 +84,7 @@ export async function streamCargo(
     ...command.env,
     ...DISPLAY_ENVIRONMENT,
   };
-  const child = await processRunner.startProcess(
+  const child = await system.processRunner.startProcess(
     { ...command, program: 'cargo', env },
     { pty: display?.getSize() ?? PTY_SIZE, onStdout: handleOutput },
   );

@@ -1,6 +1,10 @@
+import { noop } from 'es-toolkit';
+
 import { decodeUtf8, encodeUtf8 } from '@/lib/utf8';
 
 import type { RunningProcess, StreamOptions } from '../../process/ProcessRunner';
+import { isReadingKeys } from '../../terminal/isReadingKeys';
+import { listProcesses } from '../listProcesses';
 import {
   assertCommandOutput,
   type PhoneCheck,
@@ -80,5 +84,37 @@ export const SIGNAL_CHECK: PhoneCheck = {
     await assertInterruptible(system, abortSignal, { pty: PTY_SIZE }, (child) => {
       child.write(encodeUtf8('\x03'));
     });
+  },
+};
+
+async function assertObservable(
+  system: PhoneCheckSystem,
+  pid: number,
+): Promise<void> {
+  if ((await listProcesses(system.fileSystem, [pid])).length === 0) {
+    throw new Error(`/proc does not list a child process: pid=${pid}`);
+  }
+  if (!(await isReadingKeys(system, pid))) {
+    throw new Error(`Cannot read the pty mode of a child process: pid=${pid}`);
+  }
+}
+
+/** The features that read `/proc` take a denial for an ended process, and so report no error. */
+export const PROCFS_CHECK: PhoneCheck = {
+  title: 'Watch a program',
+  remedy:
+    'Start programs that read single keys in the terminal, and keep the screen on while a program computes for long. Send the report to the developers.',
+  timeoutMs: TIMEOUT_MS,
+  async runCheck(system, abortSignal) {
+    const args = ['-c', 'stty raw && echo ready && exec cat'];
+    const command = { program: 'sh', args, cwd: system.directories.data, abortSignal };
+    let reportOutput = noop;
+    const firstOutput = new Promise<void>((resolve) => (reportOutput = resolve));
+    const child = await system.processRunner.startProcess(command, {
+      pty: PTY_SIZE,
+      onStdout: () => reportOutput(),
+    });
+    await Promise.race([firstOutput, child.exitCode]);
+    await assertObservable(system, child.pid).finally(child.killProcess);
   },
 };

@@ -4,12 +4,16 @@
 #include <string.h>
 #include <sys/mount.h>
 #include <sys/stat.h>
+#include <sys/sysmacros.h>
 #include <unistd.h>
 
 #include "sandbox.h"
 
 // Covered only inside the new mount namespace.
 #define MOUNT_POINT "/mnt"
+
+#define PTMX_MAJOR_NUMBER 5
+#define PTMX_MINOR_NUMBER 2
 
 static const char *const DEVICE_PATHS[] = {
     "/dev/null", "/dev/random", "/dev/tty", "/dev/urandom", "/dev/zero", NULL,
@@ -36,13 +40,13 @@ static void bind_directory(const char *path) {
 }
 
 static void mount_devices(void) {
-  create_directories("dev/pts");
-  CHECK(mount("devpts", "dev/pts", "devpts", 0, "ptmxmode=0666"));
+  // A new devpts would hide each command's pty from the app's other commands.
+  bind_directory("/dev/pts");
+  CHECK(mknod("dev/ptmx", S_IFCHR | 0666, makedev(PTMX_MAJOR_NUMBER, PTMX_MINOR_NUMBER)));
   for (const char *const *path = DEVICE_PATHS; *path != NULL; path++) {
     write_file(get_inner_path(*path), "");
     CHECK(mount(*path, get_inner_path(*path), NULL, MS_BIND, NULL));
   }
-  CHECK(symlink("pts/ptmx", "dev/ptmx"));
   CHECK(symlink("/proc/self/fd", "dev/fd"));
   CHECK(symlink("fd/0", "dev/stdin"));
   CHECK(symlink("fd/1", "dev/stdout"));
