@@ -25,8 +25,15 @@ async function createFixture() {
   };
 }
 
-async function createSavedFixture() {
+async function createCommittedFixture() {
   const fixture = await createFixture();
+  runHostGit(fixture.directory, 'init');
+  commitAllFiles(fixture.directory, 'First');
+  return fixture;
+}
+
+async function createSavedFixture() {
+  const fixture = await createCommittedFixture();
   await fixture.saveProject();
   // The clock of file times lags by up to one timer tick.
   await waitUntil(() => Date.now() > Date.parse(fixture.readProject().copiedAt!) + 20);
@@ -34,11 +41,9 @@ async function createSavedFixture() {
 }
 
 async function createPushedFixture() {
-  const fixture = await createFixture();
+  const fixture = await createCommittedFixture();
   const remoteDirectory = await createTemporaryDirectory();
   runHostGit(remoteDirectory, 'init', '--bare');
-  runHostGit(fixture.directory, 'init');
-  commitAllFiles(fixture.directory, 'First');
   runHostGit(fixture.directory, 'remote', 'add', 'origin', remoteDirectory);
   runHostGit(fixture.directory, 'push', 'origin', 'HEAD');
   return fixture;
@@ -79,6 +84,19 @@ describe('a project that was saved to storage', () => {
     const { writeText, isMarked } = await createSavedFixture();
 
     await writeText(path, '');
+
+    expect(await isMarked()).toBe(expectedMark);
+  });
+
+  test.each([
+    [['stash --include-untracked'], true],
+    [['switch -c notes', 'add .', 'commit -m Notes', 'switch -'], true],
+    [['add .', 'rm --force notes.txt', 'update-ref refs/remotes/origin/main HEAD'], false],
+  ])('after a new file and git %j, is marked: %s', async (commands, expectedMark) => {
+    const { directory, writeText, isMarked } = await createSavedFixture();
+    await writeText('notes.txt', 'notes');
+
+    for (const command of commands) runHostGit(directory, ...command.split(' '));
 
     expect(await isMarked()).toBe(expectedMark);
   });

@@ -4,8 +4,15 @@ import type { Project } from '@/lib/model/project';
 import { findBuildOutput } from '../files/buildOutput';
 import { openRepository, type RepositorySystem } from '../git/Repository';
 
-/** Tools write these on their own, so a change in them is not the user's work. */
-const GENERATED_PATH_ARGS = ['-name', '.git', '-o', '-name', 'Cargo.lock'];
+/**
+ * Tools write these on their own, so a change in them is not the user's work. Local refs are not
+ * among them, because a stash or another branch holds work that no file shows.
+ */
+const GENERATED_PATH_ARGS = [
+  ['-name', 'Cargo.lock'],
+  ['-o', '-path', '*/.git/*', '!', '-path', '*/.git/refs*'],
+  ['-o', '-path', '*/.git/refs/remotes'],
+].flat();
 
 /** The glob matches the stash, and unlike its name is no error when there is none. */
 const LOCAL_REF_ARGS = ['HEAD', '--branches', '--glob=refs/stash*'];
