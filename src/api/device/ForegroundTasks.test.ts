@@ -80,6 +80,16 @@ test('forwards Stop only to the tasks that are still held', () => {
   expect(releasedTask.onStopRequest).not.toHaveBeenCalled();
 });
 
+test('takes no wake lock for a task that starts after dispose', () => {
+  const { device, tasks } = createFixture();
+  const renewWakeLock = jest.spyOn(device, 'renewWakeLock');
+  tasks.dispose();
+
+  tasks.holdTask(createTask('Building hello'));
+
+  expect(renewWakeLock).not.toHaveBeenCalled();
+});
+
 test('runs the operation when Android refuses the service', async () => {
   const { device, tasks } = createFixture();
   jest.spyOn(device, 'startForegroundService').mockRejectedValue(new Error('in background'));

@@ -31,6 +31,7 @@ export function createForegroundTasks(dependencies: WakeLockDependencies): Foreg
   const heldTasks = new Map<symbol, ForegroundTask>();
   const enqueueUpdate = createSerialQueue();
   let wakeLock: WakeLock | null = null;
+  let isDisposed = false;
 
   function isWakeLockRequired(): boolean {
     return [...heldTasks.values()].some((task) => !task.canIdle);
@@ -54,6 +55,8 @@ export function createForegroundTasks(dependencies: WakeLockDependencies): Foreg
   }
 
   function holdTask(task: ForegroundTask): () => void {
+    // Work that is still unwinding must not restart the wake lock's timer.
+    if (isDisposed) return noop;
     const key = Symbol(task.label);
     const unsubscribe = device.onStopRequest(() => task.onStopRequest());
     heldTasks.set(key, task);
@@ -70,7 +73,10 @@ export function createForegroundTasks(dependencies: WakeLockDependencies): Foreg
 
   return {
     holdTask,
-    dispose: disposeWakeLock,
+    dispose() {
+      isDisposed = true;
+      disposeWakeLock();
+    },
     async runTask(task, operation) {
       const releaseTask = holdTask(task);
       try {
