@@ -5,6 +5,7 @@ import {
   createAndroidToolchainService,
   getRuntimeLayout,
 } from '@/services/android/androidToolchainService';
+import type { Environment } from '@/services/ProcessService';
 import { buildToolchain } from '@toolchain/builder/buildToolchain';
 import { HOST_ARCHITECTURE } from '@toolchain/builder/crossCompiler';
 
@@ -17,6 +18,17 @@ import { createNodeToolchainModule } from './nodeToolchainModule';
 
 /** The directories that toolchain/runtime/preload/path_mapping.c redirects into the archive. */
 const MAPPED_PATH_PATTERN = /^\/(bin|etc|lib|lib64|sbin|tmp|usr|var)(\/|$)/;
+
+const PROXY_VARIABLE_PATTERN = /^(HTTPS?|NO)_PROXY$/i;
+
+/** What the archive's cargo and git need to reach the network as this computer does. */
+async function prepareNetworkVariables(dataDirectory: string): Promise<Environment> {
+  const entries = Object.entries(process.env as Environment);
+  return {
+    ...Object.fromEntries(entries.filter(([name]) => PROXY_VARIABLE_PATTERN.test(name))),
+    ...(await shareHostCertificates(dataDirectory)),
+  };
+}
 
 /**
  * Builds the archive for this computer. The returned services are the dev host's, except that the
@@ -31,7 +43,7 @@ export async function prepareBundledServices(requestedDirectory: string): Promis
     );
   }
   const { outputDirectory } = await buildToolchain(HOST_ARCHITECTURE);
-  const certificateVariables = await shareHostCertificates(dataDirectory);
+  const networkVariables = await prepareNetworkVariables(dataDirectory);
 
   return (disposables) => {
     const services = createHostServices(dataDirectory, createProcessTable());
@@ -47,7 +59,7 @@ export async function prepareBundledServices(requestedDirectory: string): Promis
         ...toolchain,
         async getLayout() {
           const { baseEnvironment, ...layout } = await toolchain.getLayout();
-          return { ...layout, baseEnvironment: { ...baseEnvironment, ...certificateVariables } };
+          return { ...layout, baseEnvironment: { ...baseEnvironment, ...networkVariables } };
         },
       },
       // The archive includes the Android target.

@@ -12,6 +12,8 @@ import type { SystemServices } from '@/services/Services';
 import { SERVICES_PATH } from './rpc/protocol';
 import { serveConnection } from './rpc/serveConnection';
 
+const LOOPBACK_ADDRESS = '127.0.0.1';
+
 /** Any other Host header means that a foreign name was pointed at loopback (DNS rebinding). */
 const LOOPBACK_HOST_PATTERN = /^(localhost|127\.0\.0\.1)(:\d+)?$/;
 
@@ -93,10 +95,11 @@ export async function startDevHost(options: DevHostOptions): Promise<DevHost> {
   }
 
   const server = createServer(handleRequest).on('upgrade', handleUpgrade);
-  await once(server.listen(options.port, '127.0.0.1'), 'listening');
+  await once(server.listen(options.port, LOOPBACK_ADDRESS), 'listening');
 
   return {
-    url: `http://localhost:${(server.address() as AddressInfo).port}/?token=${token}`,
+    // A browser tries `localhost` on ::1 first, where another account could listen for the token.
+    url: `http://${LOOPBACK_ADDRESS}:${(server.address() as AddressInfo).port}/?token=${token}`,
     stopHost() {
       for (const connection of connections) connection.dispose();
       for (const socket of socketServer.clients) socket.terminate();

@@ -21,13 +21,12 @@ async function sendRequest(url: string, headers: Record<string, string> = {}) {
 async function startTestHost() {
   const dataDirectory = await createTemporaryDirectory();
   const bundler = createServer((_request, response) => response.end('page'));
-  const { url, stopHost } = await startDevHost({
+  const { url: printedUrl, stopHost } = await startDevHost({
     port: 0,
     bundlerUrl: `http://${await listenOnLoopback(bundler)}`,
     createServices: (disposables) => createPageServices(dataDirectory, disposables),
   });
   registerCleanup(stopHost);
-  const printedUrl = url.replace('localhost', '127.0.0.1');
   const { origin } = new URL(printedUrl);
   const cookie = (await sendRequest(printedUrl)).headers['set-cookie']![0]!.split(';')[0]!;
   return { printedUrl, socketUrl: origin + SERVICES_PATH, origin, cookie, stopHost };
@@ -57,6 +56,12 @@ test('refuses a wrong token', async () => {
   const host = await startTestHost();
 
   await expect(openSocket({ ...host, cookie: `${host.cookie}0` })).rejects.toThrow('401');
+});
+
+test('prints the address that it listens on, and no name that also has another', async () => {
+  const { printedUrl } = await startTestHost();
+
+  expect(new URL(printedUrl).hostname).toBe('127.0.0.1');
 });
 
 test('moves the token from the address into a cookie', async () => {
