@@ -9,7 +9,12 @@ import {
 } from '@/api/device/phoneCheck/buildChecks';
 import { NETWORK_CHECK } from '@/api/device/phoneCheck/networkCheck';
 import { formatPhoneReport } from '@/api/device/phoneCheck/phoneReport';
-import { PROCFS_CHECK, PROGRAM_CHECK, PTY_CHECK, SIGNAL_CHECK } from '@/api/device/phoneCheck/processChecks';
+import {
+  PROCFS_CHECK,
+  PROGRAM_CHECK,
+  PTY_CHECK,
+  SIGNAL_CHECK,
+} from '@/api/device/phoneCheck/processChecks';
 import { createPosixError } from '@dev/posixError';
 import { createPhoneCheckFixture } from '@tests/support/phoneCheck';
 import { createTemporaryDirectory } from '@tests/support/temporaryDirectory';

@@ -61,8 +61,7 @@ export async function streamCargo(
 
   function handleProgramStart(): void {
     if (display === undefined) cargoProcess.write(encodeUtf8(END_OF_INPUT));
-    else
-      programConsole = createProgramConsole(system, cargoProcess, display, listener.onEvent);
+    else programConsole = createProgramConsole(system, cargoProcess, display, listener.onEvent);
     listener.onProgramStart?.(programConsole?.input);
   }
 

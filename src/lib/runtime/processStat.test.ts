@@ -9,7 +9,12 @@ test('reads the same fields whatever the name of the program is', () => {
     fc.property(names, (name) => {
       const text = `70 (${name}) S 69 68 67 34816 70 4194304 95 0 0 0 1 20 300 4000 20 0 1 0\n`;
 
-      expect(parseProcessStat(text)).toEqual({ groupId: 68, sessionId: 67, ptyPath: '/dev/pts/0', cpuTimeMs: 43_210 });
+      expect(parseProcessStat(text)).toEqual({
+        groupId: 68,
+        sessionId: 67,
+        ptyPath: '/dev/pts/0',
+        cpuTimeMs: 43_210,
+      });
     }),
   );
 });

@@ -26,5 +26,10 @@ export function parseProcessStat(text: string): ProcessStat {
   const fields = text.slice(text.lastIndexOf(')') + 2).split(' ');
   const readField = (fieldNumber: number): number => Number(fields[fieldNumber - 3]);
   const tickCount = readField(14) + readField(15) + readField(16) + readField(17);
-  return { groupId: readField(5), sessionId: readField(6), ptyPath: getPtyPath(readField(7)), cpuTimeMs: tickCount * CLOCK_TICK_MS };
+  return {
+    groupId: readField(5),
+    sessionId: readField(6),
+    ptyPath: getPtyPath(readField(7)),
+    cpuTimeMs: tickCount * CLOCK_TICK_MS,
+  };
 }

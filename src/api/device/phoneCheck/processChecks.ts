@@ -87,10 +87,7 @@ export const SIGNAL_CHECK: PhoneCheck = {
   },
 };
 
-async function assertObservable(
-  system: PhoneCheckSystem,
-  pid: number,
-): Promise<void> {
+async function assertObservable(system: PhoneCheckSystem, pid: number): Promise<void> {
   if ((await listProcesses(system.fileSystem, [pid])).length === 0) {
     throw new Error(`/proc does not list a child process: pid=${pid}`);
   }
