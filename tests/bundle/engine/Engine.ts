@@ -2,6 +2,7 @@ import { inspect, types } from 'node:util';
 
 import { mapValues, noop } from 'es-toolkit';
 
+import { excludeFromAppTime } from './appClock';
 import { createEventLoop } from './EventLoop';
 import { copyIntoRealm, createRealm } from './Realm';
 import { createRuntimeScheduler } from './runtimeScheduler';
@@ -81,7 +82,7 @@ export function createEngine() {
       mapValues(module as Record<string, unknown>, (member) => {
         if (typeof member !== 'function') return copyValue(member);
         return function (this: unknown, ...args: unknown[]) {
-          return copyResult(member.apply(this, args));
+          return copyResult(excludeFromAppTime((): unknown => member.apply(this, args))());
         };
       }),
   };

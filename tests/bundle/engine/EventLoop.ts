@@ -1,3 +1,5 @@
+import { countCurrentTask } from './appClock';
+
 const FRAME_INTERVAL_MS = 16;
 
 type Task = (...args: unknown[]) => void;
@@ -10,13 +12,19 @@ export function createEventLoop(onUncaughtError: (error: unknown) => void) {
   let lastTimerId = 0;
   let isStopped = false;
 
-  function runTask(task: () => void) {
+  /** Runs what a phone runs on a thread other than the JavaScript thread. */
+  function runNativeTask(task: () => void) {
     if (isStopped) return;
     try {
       task();
     } catch (error) {
       onUncaughtError(error);
     }
+  }
+
+  function runTask(task: () => void) {
+    countCurrentTask();
+    runNativeTask(task);
   }
 
   function startTimer(task: () => void, delayMs: number, isRepeating: boolean) {
@@ -38,6 +46,9 @@ export function createEventLoop(onUncaughtError: (error: unknown) => void) {
   return {
     runTask,
     postTask: (task: () => void) => void setImmediate(() => runTask(task)),
+    postNativeTask: (task: () => void) => void setImmediate(() => runNativeTask(task)),
+    requestNativeFrame: (task: Task) =>
+      void setTimeout(() => runNativeTask(() => task(performance.now())), FRAME_INTERVAL_MS),
     /** React Native's timer functions, whose ids are numbers. */
     timerGlobals: {
       setTimeout: (task: Task, delayMs = 0, ...args: unknown[]) =>

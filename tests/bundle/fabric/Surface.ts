@@ -2,6 +2,7 @@ import { difference, isNil, omitBy } from 'es-toolkit';
 
 import { createEmitter } from '@/lib/emitter';
 
+import { excludeFromAppTime } from '../engine/appClock';
 import type { Engine } from '../engine/Engine';
 import type { LayoutTree } from './LayoutTree';
 import {
@@ -72,7 +73,7 @@ export function createSurface(engine: Engine, layoutTree: LayoutTree) {
     if (node === previousNode) return view;
     if (previousNode === undefined) {
       layoutTree.addView(view);
-      engine.postTask(() => mounts.emitEvent(view));
+      engine.postNativeTask(() => mounts.emitEvent(view));
     }
     mountedNodes.set(view.tag, node);
     updateProps(node);
@@ -91,7 +92,7 @@ export function createSurface(engine: Engine, layoutTree: LayoutTree) {
     layoutTree.computeLayout(root, (view) => {
       if (view.props.onLayout) dispatchEvent(view, 'topLayout', { layout: view.frame });
     });
-    engine.postTask(commits.emitEvent);
+    engine.postNativeTask(commits.emitEvent);
   }
 
   return {
@@ -99,20 +100,21 @@ export function createSurface(engine: Engine, layoutTree: LayoutTree) {
     findNode: (tag: number) => mountedNodes.get(tag),
     /** Returns the root of the window that gets touches: the last modal, or the activity's. */
     getTopWindow: () => listDrawnViews(root).findLast(isModal) ?? root,
-    commitTree: (children: ShadowNode[]) => {
+    commitTree: excludeFromAppTime((children: ShadowNode[]) => {
       mountNode({ view: root, props: {}, children });
       updateLayout();
-    },
+    }),
     /** Sets props from outside React, as an animation does. */
-    overrideProps: (view: NativeView, props: NativeProps) => {
+    overrideProps: excludeFromAppTime((view: NativeView, props: NativeProps) => {
       const node = mountedNodes.get(view.tag);
       if (node === undefined) return;
       overridingProps.set(view, { ...overridingProps.get(view), ...props });
       updateProps(node);
       updateLayout();
-    },
+    }),
     // As on Android, mounts, commands and events arrive after the task that caused them.
-    dispatchCommand: (command: ViewCommand) => engine.postTask(() => commands.emitEvent(command)),
+    dispatchCommand: (command: ViewCommand) =>
+      engine.postNativeTask(() => commands.emitEvent(command)),
     dispatchEvent,
     onMount: mounts.subscribe,
     onCommit: commits.subscribe,

@@ -1,5 +1,6 @@
 import { sumBy, takeWhile } from 'es-toolkit';
 
+import { excludeFromAppTime } from '../engine/appClock';
 import { getWindowRect } from './geometry';
 import { listAncestors, type NativeProps } from './NativeView';
 import type { ShadowNode, Surface } from './Surface';
@@ -17,24 +18,26 @@ export function createMeasureFunctions(surface: Surface) {
       onSuccess(x, y, width, height);
     },
     /** Unlike the other two, it ignores scrolling and transforms. */
-    measureLayout(
-      { view }: ShadowNode,
-      ancestor: ShadowNode,
-      onFailure: () => void,
-      onSuccess: MeasureCallback,
-    ) {
-      const path = [view, ...listAncestors(view)];
-      if (surface.findNode(view.tag) === undefined || !path.includes(ancestor.view)) {
-        onFailure();
-        return;
-      }
-      const frames = takeWhile(path, (pathView) => pathView !== ancestor.view).map(
-        ({ frame }) => frame,
-      );
-      const x = sumBy(frames, (frame) => frame.x);
-      const y = sumBy(frames, (frame) => frame.y);
-      onSuccess(x, y, view.frame.width, view.frame.height);
-    },
+    measureLayout: excludeFromAppTime(
+      (
+        { view }: ShadowNode,
+        ancestor: ShadowNode,
+        onFailure: () => void,
+        onSuccess: MeasureCallback,
+      ) => {
+        const path = [view, ...listAncestors(view)];
+        if (surface.findNode(view.tag) === undefined || !path.includes(ancestor.view)) {
+          onFailure();
+          return;
+        }
+        const frames = takeWhile(path, (pathView) => pathView !== ancestor.view).map(
+          ({ frame }) => frame,
+        );
+        const x = sumBy(frames, (frame) => frame.x);
+        const y = sumBy(frames, (frame) => frame.y);
+        onSuccess(x, y, view.frame.width, view.frame.height);
+      },
+    ),
   };
 }
 

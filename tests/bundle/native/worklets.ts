@@ -22,7 +22,7 @@ export function createWorklets(engine: Engine) {
   const runWorklet = (worklet: Reference) => (readReference(worklet, uiRealm) as AnyFunction)();
 
   function postUiTask(task: () => void) {
-    engine.postTask(() => {
+    engine.postNativeTask(() => {
       task();
       uiRealm.__callMicrotasks();
     });
@@ -72,7 +72,7 @@ export function createWorklets(engine: Engine) {
     __DEV__: false,
     __RUNTIME_KIND: UI_RUNTIME_KIND,
     __RUNTIME_NAME: 'UI',
-    __nativeRequestAnimationFrame: engine.timerGlobals.requestAnimationFrame,
+    __nativeRequestAnimationFrame: engine.requestNativeFrame,
     __workletsModuleProxy: createModuleProxy(uiRealm),
   });
 
