@@ -23,7 +23,7 @@ test('check 1: creates a project, changes its message and runs it', async ({ pag
   await tapControl(page, 'Run');
 
   await expect(page.getByRole('log').getByText('Hello, small world!')).toBeInViewport();
-  await expect(page.getByText('Success').filter({ visible: true })).toBeVisible();
+  await expect(page.getByLabel('Hide output panel').getByText('Success')).toBeVisible();
 });
 
 test('answers a program, and keeps the soft keyboard for the next line', async ({
