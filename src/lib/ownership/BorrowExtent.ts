@@ -74,7 +74,7 @@ export function measureBorrow(trace: VariableTrace, borrow: VariableAccess): Bor
     (node) =>
       holder !== undefined &&
       getUseOffset(node) > endLine.from &&
-      node.accesses.some(({ place }) => findOwner(graph, place) === holder),
+      node.accesses.some(({ mirPlace }) => findOwner(graph, mirPlace) === holder),
   );
   if (!holderUse?.range) return extent;
   const endCause = holderUse.position === null ? 'holderDrop' : 'holderUse';

@@ -2,7 +2,7 @@ import { escapeRegExp, isEqual, sortBy } from 'es-toolkit';
 
 import type { OffsetRange } from '@/lib/documents/positions';
 
-import { isWithinPlace, type MirBody, type Place, type Statement } from './mir';
+import { isWithinPlace, type MirBody, type MirPlace, type Statement } from './mir';
 import {
   convertSpan,
   getLineNumber,
@@ -34,7 +34,7 @@ export interface FlowNode extends Statement {
 /** A variable that the user has written, unlike those of macros, `for`, `?` and `.await`. */
 export interface Variable {
   name: string;
-  place: Place;
+  mirPlace: MirPlace;
   /** The name in the declaration. */
   range: OffsetRange;
 }
@@ -54,8 +54,8 @@ export interface FlowGraph {
 }
 
 function listVariables(body: MirBody, source: SourceCode): Variable[] {
-  const variables = sortBy(body.variables, [({ place }) => place.projections.length]);
-  return variables.flatMap(({ name, place, span }) => {
+  const variables = sortBy(body.variables, [({ mirPlace }) => mirPlace.projections.length]);
+  return variables.flatMap(({ name, mirPlace, span }) => {
     const patternRange = convertSpan(source, span);
     if (patternRange === null) return [];
     const { from, to } = patternRange;
@@ -64,7 +64,7 @@ function listVariables(body: MirBody, source: SourceCode): Variable[] {
     // The hidden variable of a `for` loop is named `iter`, and has the span of what follows `in`.
     const isIterator = name === 'iter' && /\bin\s+$/.test(source.maskedText.slice(0, from));
     const [range] = listOccurrences(source, name, patternRange);
-    return isBinding && !isIterator && range !== undefined ? [{ name, place, range }] : [];
+    return isBinding && !isIterator && range !== undefined ? [{ name, mirPlace, range }] : [];
   });
 }
 
@@ -150,10 +150,10 @@ function locateMacroUses(graph: FlowGraph, name: string): void {
   const namesakes = graph.variables.filter((variable) => variable.name === name);
   const uses = nodes.filter(({ accesses, code }) =>
     accesses.some(
-      ({ kind, place }) =>
+      ({ kind, mirPlace }) =>
         kind !== 'assign' &&
         kind !== 'storageLive' &&
-        namesakes.some((variable) => isWithinPlace(place, variable.place)) &&
+        namesakes.some((variable) => isWithinPlace(mirPlace, variable.mirPlace)) &&
         !UNORDERED_STATEMENT_PATTERN.test(code),
     ),
   );
@@ -205,11 +205,11 @@ export function createFlowGraph(body: MirBody, source: SourceCode): FlowGraph {
   return graph;
 }
 
-/** Returns the variable that `place` is, or is a part of. */
-export function findOwner({ variables }: FlowGraph, place: Place): Variable | undefined {
-  return variables.find((variable) => isWithinPlace(place, variable.place));
+/** Returns the variable that `mirPlace` is, or is a part of. */
+export function findOwner({ variables }: FlowGraph, mirPlace: MirPlace): Variable | undefined {
+  return variables.find((variable) => isWithinPlace(mirPlace, variable.mirPlace));
 }
 
-export function getDestination({ accesses }: Statement): Place | undefined {
-  return accesses.find(({ kind }) => kind === 'assign')?.place;
+export function getDestination({ accesses }: Statement): MirPlace | undefined {
+  return accesses.find(({ kind }) => kind === 'assign')?.mirPlace;
 }

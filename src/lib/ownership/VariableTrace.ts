@@ -54,8 +54,8 @@ function countFacts({ mayHaveValue, mayBeUninitialized, moves, borrows }: Facts)
 }
 
 /** False for an access to a field, an element, or what the variable points to. */
-export function isWholeAccess({ place }: Access, variable: Variable): boolean {
-  return isWithinPlace(variable.place, place);
+export function isWholeAccess({ mirPlace }: Access, variable: Variable): boolean {
+  return isWithinPlace(variable.mirPlace, mirPlace);
 }
 
 function applyAccess(facts: Facts, access: VariableAccess, variable: Variable): Facts {
@@ -63,10 +63,10 @@ function applyAccess(facts: Facts, access: VariableAccess, variable: Variable): 
   // What was borrowed through a reference no longer concerns a variable that loses that reference.
   // Any other borrow that is live here is an error, and stays so that the overlap can be shown.
   const remainingBorrows = facts.borrows.filter(
-    ({ place }) =>
-      !place.isIndirect ||
-      !isWithinPlace(place, access.place) ||
-      !place.projections.includes('*', access.place.projections.length),
+    ({ mirPlace }) =>
+      !mirPlace.isIndirect ||
+      !isWithinPlace(mirPlace, access.mirPlace) ||
+      !mirPlace.projections.includes('*', access.mirPlace.projections.length),
   );
   switch (access.kind) {
     case 'storageLive':
@@ -77,12 +77,12 @@ function applyAccess(facts: Facts, access: VariableAccess, variable: Variable): 
       return {
         mayHaveValue: facts.mayHaveValue || isWhole,
         mayBeUninitialized: facts.mayBeUninitialized && !isWhole,
-        moves: facts.moves.filter(({ place }) => !isWithinPlace(place, access.place)),
+        moves: facts.moves.filter(({ mirPlace }) => !isWithinPlace(mirPlace, access.mirPlace)),
         borrows: remainingBorrows,
       };
     case 'move':
       // rustc rejects a move out of a reference or an index, and goes on as if it had not happened.
-      if (access.place.isIndirect || access.place.projections.includes('[]')) return facts;
+      if (access.mirPlace.isIndirect || access.mirPlace.projections.includes('[]')) return facts;
       return {
         ...facts,
         mayHaveValue: facts.mayHaveValue && !isWhole,
@@ -107,11 +107,11 @@ export function traceVariable(graph: FlowGraph, variable: Variable): VariableTra
     graph.nodes.map((node) => [
       node,
       node.accesses
-        .filter(({ place }) => doPlacesOverlap(place, variable.place))
+        .filter(({ mirPlace }) => doPlacesOverlap(mirPlace, variable.mirPlace))
         .map((access) => ({ ...access, node })),
     ]),
   );
-  const hasValueOnEntry = variable.place.localIndex <= graph.body.parameterCount;
+  const hasValueOnEntry = variable.mirPlace.localIndex <= graph.body.parameterCount;
   const entryFacts = { ...OUT_OF_SCOPE, mayHaveValue: hasValueOnEntry };
   const factsByNode = new Map(graph.nodes.slice(0, 1).map((node) => [node, entryFacts]));
   const getFacts = (node: FlowNode): Facts => factsByNode.get(node) ?? OUT_OF_SCOPE;

@@ -48,8 +48,8 @@ export function getAccessRange(trace: VariableTrace, access: VariableAccess): Of
 /** Returns the variable's name, a path such as `user.name`, or "part of" the name. */
 export function describeSubject(trace: VariableTrace, access: VariableAccess): string {
   const { graph, variable } = trace;
-  const projections = access.place.projections
-    .slice(variable.place.projections.length)
+  const projections = access.mirPlace.projections
+    .slice(variable.mirPlace.projections.length)
     .filter((projection) => projection !== '*');
   if (projections.length === 0) return `\`${variable.name}\``;
 
@@ -87,7 +87,7 @@ function describeReceiver(graph: FlowGraph, node: FlowNode): string | undefined 
   const consumer = graph.nodes.find(
     ({ depth, accesses }) =>
       depth > node.depth &&
-      accesses.some(({ kind, place }) => kind === 'move' && isEqual(place, destination)),
+      accesses.some(({ kind, mirPlace }) => kind === 'move' && isEqual(mirPlace, destination)),
   );
   return consumer && describeReceiver(graph, consumer);
 }
@@ -136,18 +136,18 @@ function describeBorrow(trace: VariableTrace, access: VariableAccess): Descripti
 function describeInitialization(trace: VariableTrace, { node }: VariableAccess): string {
   const { graph, variable } = trace;
   const name = `\`${variable.name}\``;
-  if (variable.place.type.startsWith('&')) {
+  if (variable.mirPlace.type.startsWith('&')) {
     const borrowNode = graph.nodes.find(
       (other) =>
         other.span?.startLine === node.span?.startLine && findHolder(trace, other) === variable,
     );
-    const borrowedPlace = borrowNode?.accesses[0]?.place;
-    const lender = borrowedPlace && findOwner(graph, borrowedPlace);
+    const borrowedMirPlace = borrowNode?.accesses[0]?.mirPlace;
+    const lender = borrowedMirPlace && findOwner(graph, borrowedMirPlace);
     const origin = lender === undefined ? '' : ` that borrows from \`${lender.name}\``;
     return `${name} gets a reference${origin}. It doesn't own the value behind it.`;
   }
   const [operand] = node.accesses;
-  const oldOwner = operand && findOwner(graph, operand.place);
+  const oldOwner = operand && findOwner(graph, operand.mirPlace);
   if (oldOwner === undefined || !/^_\d+ = (move|copy) _\d+$/.test(node.code)) {
     return `${name} gets its value here, and owns it.`;
   }
@@ -162,7 +162,7 @@ function describeAssignment(trace: VariableTrace, access: VariableAccess): Descr
   }
   const subject = describeSubject(trace, access);
   const { moves, mayBeUninitialized } = trace.getFacts(access.node);
-  if (moves.some(({ place }) => isWithinPlace(place, access.place))) {
+  if (moves.some(({ mirPlace }) => isWithinPlace(mirPlace, access.mirPlace))) {
     const sentence = `${upperFirst(subject)} gets a new value, so it can be used again.`;
     return { kind: 'own', sentence };
   }

@@ -150,7 +150,7 @@ export function explainOwnership(
 ): OwnershipReport | null {
   const match = findVariable(graphs, nameRange);
   if (match === undefined) return null;
-  const { name, place, range } = match.variable;
+  const { name, mirPlace, range } = match.variable;
   const trace = traceVariable(match.graph, match.variable);
   const uses = sortBy(
     trace.accesses.filter(({ kind }) => !['drop', 'storageDead', 'storageLive'].includes(kind)),
@@ -166,8 +166,8 @@ export function explainOwnership(
   return {
     content: match.graph.source.content,
     name,
-    declarationOffset: place.projections.length === 0 ? range.from : null,
-    isReference: place.type.startsWith('&'),
+    declarationOffset: mirPlace.projections.length === 0 ? range.from : null,
+    isReference: mirPlace.type.startsWith('&'),
     statesByLineNumber,
     events: listEvents(trace, uses, conflicts),
   };

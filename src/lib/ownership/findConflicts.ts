@@ -65,7 +65,7 @@ function explainBlockedAccess(trace: VariableTrace, access: VariableAccess): Con
   return trace
     .getFacts(access.node)
     .borrows.filter(({ kind }) => kind === 'mutableBorrow' || !isRead)
-    .filter(({ place }) => doPlacesOverlap(place, access.place))
+    .filter(({ mirPlace }) => doPlacesOverlap(mirPlace, access.mirPlace))
     .map((blockingBorrow) => ({
       ...explainBorrow(trace, clause, blockingBorrow),
       range: getAccessRange(trace, access),
@@ -80,7 +80,7 @@ function explainUseAfterMove(trace: VariableTrace, access: VariableAccess): Conf
   const range = getAccessRange(trace, access);
   const clause = `${upperFirst(describeSubject(trace, access))} can't be used here, because`;
   return moves
-    .filter(({ place }) => doPlacesOverlap(place, access.place))
+    .filter(({ mirPlace }) => doPlacesOverlap(mirPlace, access.mirPlace))
     .map((move) => {
       const moveRange = getAccessRange(trace, move);
       const isWhole = isWholeAccess(move, variable);
@@ -100,7 +100,7 @@ function explainDanglingBorrow(trace: VariableTrace): Conflict[] {
   const clause = `\`${trace.variable.name}\` goes out of scope here, but`;
   return listScopeEnds(trace).flatMap(({ range, facts }) =>
     facts.borrows
-      .filter(({ place }) => !place.isIndirect)
+      .filter(({ mirPlace }) => !mirPlace.isIndirect)
       .map((blockingBorrow) => ({
         ...explainBorrow(trace, clause, blockingBorrow),
         range,

@@ -13,11 +13,11 @@ function isMentionedAt({ nodes }: FlowGraph, variable: Variable, nameRange: Offs
     return (
       isWithinRange(nameRange, mentionRange) &&
       accesses.some(
-        ({ kind, place }) =>
-          isWithinPlace(place, variable.place) &&
+        ({ kind, mirPlace }) =>
+          isWithinPlace(mirPlace, variable.mirPlace) &&
           // In `let a = a.len()`, the assignment to the new `a` has a span around the old one.
           (kind !== 'assign' ||
-            place.projections.length > 0 ||
+            mirPlace.projections.length > 0 ||
             mentionRange.from === nameRange.from),
       )
     );
@@ -31,11 +31,11 @@ function findInGraph(graph: FlowGraph, nameRange: OffsetRange): Variable | undef
   const name = content.sliceString(nameRange.from, nameRange.to);
   // What a closure captures by reference belongs to the enclosing body.
   const candidates = graph.variables.filter(
-    (variable) => variable.name === name && variable.place.projections.at(-1) !== '*',
+    (variable) => variable.name === name && variable.mirPlace.projections.at(-1) !== '*',
   );
   const match =
     candidates.find(
-      ({ range, place }) => place.projections.length === 0 && isEqual(range, nameRange),
+      ({ range, mirPlace }) => mirPlace.projections.length === 0 && isEqual(range, nameRange),
     ) ?? candidates.find((variable) => isMentionedAt(graph, variable, nameRange));
   return candidates.find(({ range }) => isEqual(range, match?.range));
 }

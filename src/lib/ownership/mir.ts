@@ -13,7 +13,7 @@ export interface MirSpan {
 }
 
 /** rustc's term for a memory location: a local, or a path into one. */
-export interface Place {
+export interface MirPlace {
   localIndex: number;
   /** From the local outwards: `*`, `.0`, `as Some`, `[]` or `[0 of 2]`. */
   projections: string[];
@@ -36,7 +36,7 @@ export type AccessKind =
 
 export interface Access {
   kind: AccessKind;
-  place: Place;
+  mirPlace: MirPlace;
 }
 
 /** A statement or a terminator. */
@@ -65,7 +65,7 @@ export interface Loan {
 export interface MirVariable {
   name: string;
   /** Has projections for a variable that a closure has captured. */
-  place: Place;
+  mirPlace: MirPlace;
   span: MirSpan | null;
 }
 
@@ -84,14 +84,14 @@ export interface MirBody {
   expansionIdsByStatementIndex: Map<number, string>;
 }
 
-/** True when `place` is `ancestor`, or is reached through it. */
-export function isWithinPlace(place: Place, ancestor: Place): boolean {
+/** True when `mirPlace` is `ancestor`, or is reached through it. */
+export function isWithinPlace(mirPlace: MirPlace, ancestor: MirPlace): boolean {
   return (
-    place.localIndex === ancestor.localIndex &&
-    ancestor.projections.every((projection, index) => projection === place.projections[index])
+    mirPlace.localIndex === ancestor.localIndex &&
+    ancestor.projections.every((projection, index) => projection === mirPlace.projections[index])
   );
 }
 
-export function doPlacesOverlap(first: Place, second: Place): boolean {
+export function doPlacesOverlap(first: MirPlace, second: MirPlace): boolean {
   return isWithinPlace(first, second) || isWithinPlace(second, first);
 }

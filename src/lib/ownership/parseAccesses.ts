@@ -1,4 +1,4 @@
-import { type Access, type AccessKind, MirFormatError, type Place } from './mir';
+import { type Access, type AccessKind, MirFormatError, type MirPlace } from './mir';
 
 /** By the text that precedes the place. A fake borrow only keeps a match guard from changing it. */
 const KINDS_BY_PREFIX: Record<string, AccessKind> = {
@@ -26,7 +26,7 @@ const BOX_TYPE_PATTERN = /^(?:(?:std|alloc)::boxed::)?Box<(.*)>$/;
 const ARRAY_TYPE_PATTERN = /^\[(.*?)(?:; [^;\]]+)?\]$/;
 
 interface ParsedPlace {
-  place: Place;
+  mirPlace: MirPlace;
   startIndex: number;
   endIndex: number;
 }
@@ -40,36 +40,40 @@ function findClosingParenthesis(code: string, startIndex: number): number {
   throw new MirFormatError(`Unclosed parenthesis in MIR: code=${code}`);
 }
 
-function projectPlace(place: Place, projection: string, type = ''): Place {
-  return { ...place, projections: [...place.projections, projection], type };
+function projectPlace(mirPlace: MirPlace, projection: string, type = ''): MirPlace {
+  return { ...mirPlace, projections: [...mirPlace.projections, projection], type };
 }
 
-function dereferencePlace(place: Place): Place {
-  const boxedType = BOX_TYPE_PATTERN.exec(place.type)?.[1];
-  if (boxedType !== undefined) return projectPlace(place, '*', boxedType);
-  const targetType = POINTER_TYPE_PATTERN.exec(place.type)?.[1];
-  return { ...projectPlace(place, '*', targetType), isIndirect: true };
+function dereferencePlace(mirPlace: MirPlace): MirPlace {
+  const boxedType = BOX_TYPE_PATTERN.exec(mirPlace.type)?.[1];
+  if (boxedType !== undefined) return projectPlace(mirPlace, '*', boxedType);
+  const targetType = POINTER_TYPE_PATTERN.exec(mirPlace.type)?.[1];
+  return { ...projectPlace(mirPlace, '*', targetType), isIndirect: true };
 }
 
 /** Parses one of `BASE[…]`, `(*BASE)`, `(BASE as Variant)` and `(BASE.0: Type)` around `base`. */
 function parseProjection(code: string, base: ParsedPlace): ParsedPlace | null {
-  const { place, startIndex, endIndex } = base;
+  const { mirPlace, startIndex, endIndex } = base;
   const suffix = code.slice(endIndex);
   const subscript = /^\[[^\]]*\]/.exec(suffix)?.[0];
   if (subscript !== undefined) {
     const projection = subscript.startsWith('[_') ? '[]' : subscript;
-    const element = projectPlace(place, projection, ARRAY_TYPE_PATTERN.exec(place.type)?.[1]);
-    return { place: element, startIndex, endIndex: endIndex + subscript.length };
+    const element = projectPlace(mirPlace, projection, ARRAY_TYPE_PATTERN.exec(mirPlace.type)?.[1]);
+    return { mirPlace: element, startIndex, endIndex: endIndex + subscript.length };
   }
   if (code.endsWith('(*', startIndex) && suffix.startsWith(')')) {
-    return { place: dereferencePlace(place), startIndex: startIndex - 2, endIndex: endIndex + 1 };
+    return {
+      mirPlace: dereferencePlace(mirPlace),
+      startIndex: startIndex - 2,
+      endIndex: endIndex + 1,
+    };
   }
   if (!code.endsWith('(', startIndex) || !/^(\.\d+: | as )/.test(suffix)) return null;
 
   const closingIndex = findClosingParenthesis(code, endIndex);
   const [projection = '', ...typeParts] = code.slice(endIndex, closingIndex).trim().split(': ');
   return {
-    place: projectPlace(place, projection, typeParts.join(': ')),
+    mirPlace: projectPlace(mirPlace, projection, typeParts.join(': ')),
     startIndex: startIndex - 1,
     endIndex: closingIndex + 1,
   };
@@ -77,23 +81,23 @@ function parseProjection(code: string, base: ParsedPlace): ParsedPlace | null {
 
 /** Parses each place in `code`, from its local outwards. */
 export function parsePlaces(code: string, localTypes: ReadonlyMap<number, string>): ParsedPlace[] {
-  const places: ParsedPlace[] = [];
+  const mirPlaces: ParsedPlace[] = [];
   for (const match of code.matchAll(/(?<![\w:/])_(\d+)\b/g)) {
-    if (match.index < (places.at(-1)?.endIndex ?? 0)) continue;
+    if (match.index < (mirPlaces.at(-1)?.endIndex ?? 0)) continue;
     const localIndex = Number(match[1]);
     const type = localTypes.get(localIndex);
     if (type === undefined) throw new MirFormatError(`Undeclared local in MIR: code=${code}`);
     let parsed: ParsedPlace = {
-      place: { localIndex, projections: [], isIndirect: false, type },
+      mirPlace: { localIndex, projections: [], isIndirect: false, type },
       startIndex: match.index,
       endIndex: match.index + match[0].length,
     };
     for (let outer = parseProjection(code, parsed); outer; outer = parseProjection(code, parsed)) {
       parsed = outer;
     }
-    places.push(parsed);
+    mirPlaces.push(parsed);
   }
-  return places;
+  return mirPlaces;
 }
 
 /** Throws for a place whose use is unknown, since that use could move or borrow it. */
@@ -101,14 +105,14 @@ export function parseAccesses(code: string, localTypes: ReadonlyMap<number, stri
   if (ANNOTATION_PATTERN.test(code)) return [];
   const operands: Access[] = [];
   const destinations: Access[] = [];
-  for (const { place, startIndex, endIndex } of parsePlaces(code, localTypes)) {
+  for (const { mirPlace, startIndex, endIndex } of parsePlaces(code, localTypes)) {
     const kind = Object.entries(KINDS_BY_PREFIX).find(([prefix]) =>
       code.endsWith(prefix, startIndex),
     )?.[1];
     if (kind !== undefined) {
-      operands.push({ kind, place });
+      operands.push({ kind, mirPlace });
     } else if (startIndex === 0 && code.startsWith(' = ', endIndex)) {
-      destinations.push({ kind: 'assign', place });
+      destinations.push({ kind: 'assign', mirPlace });
     } else {
       throw new MirFormatError(`Unknown use of a local in MIR: code=${code}`);
     }

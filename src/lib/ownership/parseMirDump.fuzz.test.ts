@@ -95,11 +95,11 @@ test('parses any chain of projections', () => {
       fc.array(projectionArbitrary),
       fc.constantFrom('drop(', 'f(move '),
       (steps, prefix) => {
-        const placeText = steps.reduce((base, { format }) => format.replace('BASE', base), '_1');
+        const mirPlaceText = steps.reduce((base, { format }) => format.replace('BASE', base), '_1');
 
-        const accesses = parseAccesses(`${prefix}${placeText})`, new Map([[1, 'T']]));
+        const accesses = parseAccesses(`${prefix}${mirPlaceText})`, new Map([[1, 'T']]));
 
-        expect(accesses.map(({ place }) => place.projections)).toEqual([
+        expect(accesses.map(({ mirPlace }) => mirPlace.projections)).toEqual([
           steps.map(({ projection }) => projection),
         ]);
       },

@@ -6,7 +6,7 @@ import { parseMirDump } from './parseMirDump';
 test('reads the variables with their types', () => {
   const { variables } = parseMirDump(RECORDED_MIR_DUMP);
 
-  expect(variables.map(({ name, place }) => `${name}: ${place.type}`)).toEqual([
+  expect(variables.map(({ name, mirPlace }) => `${name}: ${mirPlace.type}`)).toEqual([
     'name: std::string::String',
     'view: &std::string::String',
   ]);

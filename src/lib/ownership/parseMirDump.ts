@@ -102,9 +102,9 @@ function parseStatements(blocks: BlocksByName, localTypes: Map<number, string>):
 
 function parseVariables(dump: string, localTypes: Map<number, string>): MirVariable[] {
   return Array.from(dump.matchAll(VARIABLE_PATTERN), ([line, name = '', code = '', span = '']) => {
-    const place = parsePlaces(code, localTypes)[0]?.place;
-    if (place === undefined) throw new MirFormatError(`Unknown MIR variable: line=${line}`);
-    return { name: name.replace(/^r#/, ''), place, span: parseSpan(span) };
+    const mirPlace = parsePlaces(code, localTypes)[0]?.mirPlace;
+    if (mirPlace === undefined) throw new MirFormatError(`Unknown MIR variable: line=${line}`);
+    return { name: name.replace(/^r#/, ''), mirPlace, span: parseSpan(span) };
   });
 }
 
@@ -148,7 +148,7 @@ function checkLoans({ statements, loansByStatementIndex }: MirBody): void {
   const isBorrow = ({ kind }: Access): boolean => kind === 'borrow' || kind === 'mutableBorrow';
   for (const [index, { code, accesses }] of statements.entries()) {
     const borrow = accesses.find(isBorrow);
-    if (borrow?.place.isIndirect || code.includes('&fake ')) continue;
+    if (borrow?.mirPlace.isIndirect || code.includes('&fake ')) continue;
     if (loansByStatementIndex.has(index) !== (borrow !== undefined)) {
       throw new MirFormatError(`MIR statement does not match the loans: code=${code}`);
     }

@@ -15,7 +15,7 @@ export interface ScopeEnd {
 export function listScopeEnds(trace: VariableTrace): ScopeEnd[] {
   const { graph, variable, accesses, getFacts } = trace;
   // A closure that can be called again keeps what it has captured.
-  if (variable.place.isIndirect) return [];
+  if (variable.mirPlace.isIndirect) return [];
   const nodes = trace.hasValueOnEntry
     ? graph.nodes.filter(({ code }) => code === 'return')
     : accesses.filter(({ kind }) => kind === 'storageDead').map(({ node }) => node);
@@ -35,7 +35,7 @@ function describeDrop(
   facts: Facts,
 ): Pick<OwnershipEvent, 'kind' | 'sentence'> {
   const clause = `\`${trace.variable.name}\` goes out of scope`;
-  if (trace.variable.place.type.startsWith('&')) {
+  if (trace.variable.mirPlace.type.startsWith('&')) {
     return { kind: 'scopeEnd', sentence: `${clause}. It is a reference, so nothing is dropped.` };
   }
   const state = getValueState(facts, trace.variable);
@@ -59,19 +59,19 @@ export function describeScopeEnd(trace: VariableTrace, { range, facts }: ScopeEn
 
 /** Describes a declaration on whose line no statement gives the variable a value. */
 export function describeDeclaration({ variable, hasValueOnEntry }: VariableTrace): OwnershipEvent {
-  const { place, range } = variable;
+  const { mirPlace, range } = variable;
   const name = `\`${variable.name}\``;
   const event = { kind: 'own' as const, range, relatedRanges: [] };
   if (!hasValueOnEntry) {
     return { ...event, kind: 'declare', sentence: `${name} is declared, and has no value yet.` };
   }
-  if (place.projections.length > 0) {
+  if (mirPlace.projections.length > 0) {
     return {
       ...event,
       sentence: `${name} is declared here. The closure or async block below takes its value.`,
     };
   }
-  const sentence = place.type.startsWith('&')
+  const sentence = mirPlace.type.startsWith('&')
     ? `${name} is a reference. The function borrows the value, and doesn't own it.`
     : `${name} owns the value that the caller passes in.`;
   return { ...event, sentence };
