@@ -1,3 +1,5 @@
+import { basename, dirname } from 'pathe';
+
 import { createDocument } from '@/lib/documents/textFormat';
 import type { ProjectSources } from '@/lib/modules/moduleFiles';
 
@@ -14,5 +16,11 @@ export function createMemorySources(files: Record<string, string>): ProjectSourc
     readSource: (path) => Promise.resolve(contentsByPath.get(path) ?? null),
     isDirectory: (directory) =>
       Promise.resolve([...contentsByPath.keys()].some((path) => path.startsWith(`${directory}/`))),
+    listEntryNames: (directory) =>
+      Promise.resolve(
+        [...contentsByPath.keys()]
+          .filter((path) => dirname(path) === directory)
+          .map((path) => basename(path)),
+      ),
   };
 }

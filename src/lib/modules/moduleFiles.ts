@@ -17,11 +17,15 @@ const KEYWORDS = new Set(
 /** rustc looks for a module's file only under an ASCII name. */
 const MODULE_NAME_PATTERN = /^(?!(_|crate|self|Self|super)$)[A-Za-z_]\w*$/;
 
+const CRATE_PER_FILE_PATTERN = /^(.*)\/(?:benches|examples|src\/bin|tests)$/;
+
 export interface ProjectSources {
   projectDirectory: string;
   /** Reads unsaved text where there is any. */
   readSource: SourceReader;
   isDirectory: (path: string) => Promise<boolean>;
+  /** Resolves to no names for a directory that does not exist. */
+  listEntryNames: (directory: string) => Promise<string[]>;
 }
 
 export interface OwnedDeclaration extends ModuleDeclaration {
@@ -65,8 +69,22 @@ export async function readExistingFiles(
   return compact(await Promise.all(files));
 }
 
-function readCrateRoots(sources: ProjectSources, directory: string): Promise<SourceFile[]> {
-  return readExistingFiles(sources, [`${directory}/lib.rs`, `${directory}/main.rs`]);
+export async function isPackageDirectory(sources: ProjectSources, path: string): Promise<boolean> {
+  return (await sources.readSource(`${path}/Cargo.toml`)) !== null;
+}
+
+/** True for a directory such as `tests`, in which cargo builds each file as a crate of its own. */
+export async function hasCratePerFile(sources: ProjectSources, path: string): Promise<boolean> {
+  const parentDirectory = CRATE_PER_FILE_PATTERN.exec(path)?.[1];
+  return parentDirectory !== undefined && (await isPackageDirectory(sources, parentDirectory));
+}
+
+async function readCrateRoots(sources: ProjectSources, directory: string): Promise<SourceFile[]> {
+  const names = (await hasCratePerFile(sources, directory))
+    ? (await sources.listEntryNames(directory)).filter((name) => name.endsWith('.rs')).sort()
+    : ['lib.rs', 'main.rs'];
+  const paths = names.map((name) => `${directory}/${name}`);
+  return readExistingFiles(sources, paths);
 }
 
 /** Resolves to the files in which a `mod` line would name the module at `stem`. */
@@ -88,17 +106,15 @@ export async function readDeclarations(
   );
 }
 
-/** Resolves to the directory above `stem` that has a `lib.rs` or `main.rs`, within its package. */
+/** Resolves to the directory above `stem` that has a crate's root file, within its package. */
 export async function findCrateDirectory(
   sources: ProjectSources,
   stem: string,
 ): Promise<string | null> {
   const directory = getParentDirectory(stem);
-  // Each file in `src/bin` is a crate of its own.
-  if (!isSameOrInside(directory, sources.projectDirectory) || directory.endsWith('/src/bin')) {
-    return null;
-  }
+  if (!isSameOrInside(directory, sources.projectDirectory)) return null;
   if ((await readCrateRoots(sources, directory)).length > 0) return directory;
-  const isPackageDirectory = (await sources.readSource(`${directory}/Cargo.toml`)) !== null;
-  return isPackageDirectory ? null : findCrateDirectory(sources, directory);
+  const isOutermost =
+    (await isPackageDirectory(sources, directory)) || (await hasCratePerFile(sources, directory));
+  return isOutermost ? null : findCrateDirectory(sources, directory);
 }

@@ -3,14 +3,16 @@ import { basename } from 'pathe';
 
 import type { CreateOperation } from '@/lib/documents/FileOperation';
 import type { FileReplacement, SourceFile } from '@/lib/documents/Replacement';
-import { getParentDirectory } from '@/lib/paths';
+import { getParentDirectory, getRelativePath } from '@/lib/paths';
 
 import { findLastDeclaration, insertDeclaration, type ModuleDeclaration } from './declarations';
 import {
   findCrateDirectory,
   getModuleName,
   getModuleStem,
+  hasCratePerFile,
   isCrateRoot,
+  isPackageDirectory,
   isValidModuleName,
   type ProjectSources,
   readDeclarations,
@@ -33,14 +35,32 @@ interface DeclarationOptions {
   movedDeclaration?: ModuleDeclaration;
 }
 
-function chooseVisibility(owner: SourceFile, { movedDeclaration }: DeclarationOptions): string {
-  const isRoot = isCrateRoot(owner.path);
+function chooseVisibility(
+  owner: SourceFile,
+  isRoot: boolean,
+  { movedDeclaration }: DeclarationOptions,
+): string {
   if (movedDeclaration === undefined) {
     return findLastDeclaration(owner.content.toString())?.visibility ?? (isRoot ? '' : 'pub ');
   }
   if (movedDeclaration.visibility.trim() === 'pub') return 'pub ';
   // The code that used the module must still reach it.
   return isRoot ? '' : 'pub(crate) ';
+}
+
+/**
+ * In `tests` and the like, a module is in a directory with a `mod.rs`. Any other file there is a
+ * crate of its own, or a test's data.
+ */
+async function canBeModule(
+  sources: ProjectSources,
+  crateDirectory: string,
+  path: string,
+): Promise<boolean> {
+  if (!(await hasCratePerFile(sources, crateDirectory))) return true;
+  const [outermostName = ''] = getRelativePath(crateDirectory, path).split('/');
+  const outermostPath = `${crateDirectory}/${outermostName}/mod.rs`;
+  return path === outermostPath || (await sources.readSource(outermostPath)) !== null;
 }
 
 /** Resolves to null when the file can be no module, or when no declaration is missing. */
@@ -53,6 +73,7 @@ export async function planDeclarations(
   const moduleStem = getModuleStem(modulePath);
   const crateDirectory = await findCrateDirectory(sources, moduleStem);
   if (crateDirectory === null) return null;
+  if (!(await canBeModule(sources, crateDirectory, modulePath))) return null;
 
   const creations: CreateOperation[] = [];
   const replacements: FileReplacement[] = [];
@@ -69,7 +90,12 @@ export async function planDeclarations(
     if (owner === newOwner) creations.push({ type: 'create', path: owner.path });
 
     const prefix = stem === moduleStem ? (options.movedDeclaration?.prefix ?? '') : '';
-    const statement = `${prefix}${chooseVisibility(owner, options)}mod ${getModuleName(stem)};`;
+    const visibility = chooseVisibility(
+      owner,
+      getParentDirectory(stem) === crateDirectory,
+      options,
+    );
+    const statement = `${prefix}${visibility}mod ${getModuleName(stem)};`;
     replacements.unshift({ ...owner, ...insertDeclaration(owner.content.toString(), statement) });
   }
   const [outermost, ...others] = replacements;
@@ -83,7 +109,7 @@ export async function planNewModule(
   preferredRootPath: string | undefined,
 ): Promise<DeclarationPlan | null> {
   const directory = getParentDirectory(path);
-  const isBesideManifest = (await sources.readSource(`${directory}/Cargo.toml`)) !== null;
+  const isBesideManifest = await isPackageDirectory(sources, directory);
   if (isBesideManifest && basename(path) === 'build.rs') return null;
   const modulePath = isBesideManifest ? `${directory}/src/${basename(path)}` : path;
   return planDeclarations(sources, modulePath, { preferredRootPath });

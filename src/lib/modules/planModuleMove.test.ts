@@ -42,3 +42,22 @@ test('a module that leaves its crate loses its mod line', async () => {
     rename,
   ]);
 });
+
+test('renames a shared test module in each test that declares it', async () => {
+  const sources = createMemorySources({
+    'tests/api.rs': 'mod common;\n',
+    'tests/cli.rs': 'mod common;\n',
+    'tests/common/mod.rs': '',
+  });
+  const rename = { path: '/demo/tests/common', newPath: '/demo/tests/support' };
+
+  const operations = await planModuleMove(sources, { type: 'rename', ...rename }, () =>
+    Promise.resolve([]),
+  );
+
+  expect(operations).toMatchObject([
+    { path: '/demo/tests/api.rs', edits: [{ newText: 'support' }] },
+    { path: '/demo/tests/cli.rs', edits: [{ newText: 'support' }] },
+    rename,
+  ]);
+});

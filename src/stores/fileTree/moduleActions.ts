@@ -62,6 +62,8 @@ export function createModuleActions(dependencies: FileTreeDependencies): ModuleA
       }),
       isDirectory: async (path) =>
         (await system.fileSystem.getFileInfo(path))?.kind === 'directory',
+      listEntryNames: async (directory) =>
+        (await system.fileSystem.listDirectory(directory).catch(() => [])).map(({ name }) => name),
     };
   }
 
