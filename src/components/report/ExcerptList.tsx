@@ -1,3 +1,4 @@
+import { maxBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -10,13 +11,36 @@ import { MarkLabel } from './MarkLabel';
 import { getMarkTone } from './markTone';
 import { PathHeading } from './PathHeading';
 
-function ExcerptContent({ excerpt, level }: { excerpt: ReportExcerpt; level: string }): ReactNode {
-  const { line, text, marks } = excerpt;
+interface ExcerptProps {
+  excerpt: ReportExcerpt;
+  level: string;
+}
+
+function ContinuationLines({ excerpt, level }: ExcerptProps): ReactNode {
+  const { marks, continuation = [] } = excerpt;
+  const mark = maxBy(marks, ({ endLine }) => endLine);
+  if (mark === undefined) return null;
+  return continuation.map(({ line, text, to }, index) => {
+    const nextLine = continuation[index + 1]?.line ?? line + 1;
+    return (
+      <MarkedLine
+        key={line}
+        gutterText={String(line + 1)}
+        text={nextLine > line + 1 ? `${text} …` : text}
+        marks={[{ from: 0, to, tone: getMarkTone(mark, level) }]}
+      />
+    );
+  });
+}
+
+function ExcerptContent({ excerpt, level }: ExcerptProps): ReactNode {
+  const { line, text, marks, continuation } = excerpt;
+  const isCut = continuation === undefined && marks.some(({ endLine }) => endLine > line);
   return (
     <>
       <MarkedLine
         gutterText={String(line + 1)}
-        text={marks.some(({ endLine }) => endLine > line) ? `${text} …` : text}
+        text={isCut ? `${text} …` : text}
         marks={marks.map((mark) => ({
           ...mark,
           tone: getMarkTone(mark, level),
@@ -24,6 +48,7 @@ function ExcerptContent({ excerpt, level }: { excerpt: ReportExcerpt; level: str
           number: marks.length > 1 || mark.from === mark.to ? mark.label?.number : undefined,
         }))}
       />
+      <ContinuationLines excerpt={excerpt} level={level} />
       {marks.map(
         (mark, index) =>
           mark.label && <MarkLabel key={index} {...mark.label} tone={getMarkTone(mark, level)} />,

@@ -11,6 +11,9 @@ const markSchema = z.object({
   label: z.object({ number: z.int(), text: z.string() }).nullable(),
 });
 
+/** A later line of a mark that spans lines. The mark covers `text` up to the offset `to`. */
+const continuationLineSchema = z.object({ line: z.int(), text: z.string(), to: z.int() });
+
 /** One line of source. `path` is relative to the project directory unless it is outside. */
 const excerptSchema = z.object({
   path: z.string(),
@@ -19,6 +22,8 @@ const excerptSchema = z.object({
   column: z.int(),
   text: z.string(),
   marks: z.array(markSchema),
+  /** The rest of the mark that ends last. The middle of a long one is left out. */
+  continuation: z.array(continuationLineSchema).optional(),
 });
 
 /** The whole lines from `line` on that a suggestion changes. */

@@ -103,3 +103,37 @@ test('the segments of a line keep all of its text and each of its marks', () => 
     }),
   );
 });
+
+describe('a span over several lines', () => {
+  /** It starts on line 1, and ends before the last character of `lineTexts`. */
+  function createLongSpan(lineTexts: string[]) {
+    return {
+      file_name: 'src/main.rs',
+      line_start: 1,
+      line_end: lineTexts.length,
+      column_end: lineTexts.at(-1)!.length,
+      text: lineTexts.map((text) => ({ text })),
+    };
+  }
+
+  test('shows its later lines, marked up to its end', () => {
+    const report = parseReport([createLongSpan(['scores', '    .iter()', '    .max();'])])!;
+
+    expect(report.excerpts[0]!.continuation).toEqual([
+      { line: 1, text: '.iter()', to: '.iter()'.length },
+      { line: 2, text: '.max();', to: '.max()'.length },
+    ]);
+  });
+
+  test('leaves out the middle when it is long', () => {
+    const report = parseReport([createLongSpan(Array<string>(100).fill('f();'))])!;
+
+    expect(report.excerpts[0]!.continuation!.map(({ line }) => line)).toEqual([1, 2, 3, 99]);
+  });
+
+  test('does not repeat a line that has a span of its own', () => {
+    const report = parseReport([createLongSpan(['if a {', 'b', '};']), createSpan(2, 'b', 'b')])!;
+
+    expect(report.excerpts[0]!.continuation).toBeUndefined();
+  });
+});

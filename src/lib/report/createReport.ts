@@ -1,4 +1,4 @@
-import { clamp, groupBy, sortBy } from 'es-toolkit';
+import { clamp, groupBy, maxBy, sortBy } from 'es-toolkit';
 
 import { isReplacement, listSuggestions, type RustcDiagnostic } from '@/lib/cargo/rustcDiagnostic';
 import { findWorkspaceSpan, getSpanRange, type Span } from '@/lib/cargo/rustcSpan';
@@ -12,6 +12,9 @@ const MAX_REPORT_JSON_LENGTH = 20_000;
 /** About six rows on a phone. A longer line is cut, from shortly before its first mark. */
 const MAX_EXCERPT_LENGTH = 240;
 const LEADING_CONTEXT_LENGTH = 40;
+
+/** Enough for a short chain or call. A longer span keeps its first lines and its last. */
+const MAX_CONTINUATION_LINE_COUNT = 4;
 
 function findOutermostCall(span: Span): Span {
   return span.expansion ? findOutermostCall(span.expansion.span) : span;
@@ -53,6 +56,27 @@ function createExcerpt(firstSpan: Span, spans: Span[], takeNumber: () => number)
   return { path: firstSpan.file_name, line, column, text, marks };
 }
 
+/** Returns undefined for one line, and when another of `allSpans` shows a line inside `span`. */
+function createContinuation(span: Span, allSpans: Span[]): ReportExcerpt['continuation'] {
+  const { startLine, endLine, endCol } = getSpanRange(span);
+  const hasInnerSpan = allSpans
+    .filter((other) => other.file_name === span.file_name)
+    .map((other) => getSpanRange(other).startLine)
+    .some((line) => startLine < line && line <= endLine);
+  if (span.text.length <= 1 || hasInnerSpan) return undefined;
+
+  const lines = span.text.slice(1).map(({ text: lineText }, index) => {
+    const line = startLine + 1 + index;
+    const indentLength = lineText.length - lineText.trimStart().length;
+    const text = lineText.trim().slice(0, MAX_EXCERPT_LENGTH);
+    const to = line < endLine ? text.length : clamp(endCol - indentLength, 0, text.length);
+    return { line, text, to };
+  });
+  return lines.filter(
+    ({ line }, index) => index < MAX_CONTINUATION_LINE_COUNT - 1 || line === endLine,
+  );
+}
+
 /** Returns the lines in text order, starting with the file of the primary span. */
 function createExcerpts(rawSpans: Span[], takeNumber: () => number): ReportExcerpt[] {
   const spans = rawSpans.filter((span) => !isReplacement(span)).flatMap(resolveExpansion);
@@ -64,9 +88,15 @@ function createExcerpts(rawSpans: Span[], takeNumber: () => number): ReportExcer
     'column_start',
   ]);
   const spansByLine = groupBy(sortedSpans, (span) => `${span.file_name}:${span.line_start}`);
-  return Object.values(spansByLine).flatMap((lineSpans) =>
-    lineSpans[0] ? createExcerpt(lineSpans[0], lineSpans, takeNumber) : [],
-  );
+  return Object.values(spansByLine).flatMap((lineSpans) => {
+    const [firstSpan] = lineSpans;
+    const longestSpan = maxBy(lineSpans, (span) => getSpanRange(span).endLine);
+    if (firstSpan === undefined || longestSpan === undefined) return [];
+    return {
+      ...createExcerpt(firstSpan, lineSpans, takeNumber),
+      continuation: createContinuation(longestSpan, spans),
+    };
+  });
 }
 
 /** Returns undefined for a report that is too large to show. */
