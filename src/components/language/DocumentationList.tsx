@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
+import { type ComponentProps, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -20,35 +20,44 @@ const RUSTDOC_OPTIONS: MarkdownOptions = {
   },
 };
 
+function RustdocBlock({ token }: ComponentProps<typeof MarkdownBlock>): ReactNode {
+  return (
+    <View className="px-4 pt-3">
+      <MarkdownContext value={RUSTDOC_OPTIONS}>
+        <MarkdownBlock token={token} />
+      </MarkdownContext>
+    </View>
+  );
+}
+
 interface DocumentationListProps {
   declarations?: readonly string[];
   markdown: string;
 }
 
+/** The first paragraph comes before the declarations, which alone can fill a half-open sheet. */
 export function DocumentationList({
   declarations = [],
   markdown,
 }: DocumentationListProps): ReactNode {
   const blocks = useMemo(() => parseRustdocMarkdown(markdown), [markdown]);
+  const summary = blocks[0]?.type === 'paragraph' ? blocks[0] : undefined;
   return (
     <SheetList
-      data={blocks}
+      data={summary ? blocks.slice(1) : blocks}
       getItemType={(block) => block.type}
       ListHeaderComponent={
-        <View className="px-4">
-          {declarations.map((code) => (
-            <DeclarationBlock key={code} code={code} />
-          ))}
-        </View>
+        <>
+          {summary && <RustdocBlock token={summary} />}
+          <View className="px-4">
+            {declarations.map((code) => (
+              <DeclarationBlock key={code} code={code} />
+            ))}
+          </View>
+        </>
       }
       ListFooterComponent={<View className="h-4" />}
-      renderItem={({ item }) => (
-        <View className="px-4 pt-3">
-          <MarkdownContext value={RUSTDOC_OPTIONS}>
-            <MarkdownBlock token={item} />
-          </MarkdownContext>
-        </View>
-      )}
+      renderItem={({ item }) => <RustdocBlock token={item} />}
     />
   );
 }

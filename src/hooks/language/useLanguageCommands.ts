@@ -60,7 +60,7 @@ export function useLanguageCommands(): void {
       id: 'showOwnership',
       label: 'Show ownership',
       icon: keyLine,
-      placement: 'symbol',
+      placement: isMacro ? undefined : 'symbol',
       runCommand: () => {
         editor.hideKeyboard();
         return stores.ownership.getState().showOwnership();
