@@ -31,6 +31,13 @@ interface Screen {
 
 const FAILING_TEST_SOURCE = 'fn main() {}\n#[test]\nfn fails() { panic!() }\n';
 
+const USE_AFTER_MOVE_SOURCE = `fn main() {
+    let names = vec![String::new()];
+    drop(names);
+    drop(names);
+}
+`;
+
 const OPEN_ABOUT = [tapTab('Settings'), tapButton(/^About Peacrab/)];
 const OPEN_LICENSES = [...OPEN_ABOUT, tapButton(/^Tool licenses/)];
 const OPEN_FILE_TREE = [tapTab('Editor'), tapButton('Files')];
@@ -116,6 +123,11 @@ export const SCREENS: Screen[] = [
     ],
   },
   {
+    name: 'the type at the cursor',
+    mainSource: 'fn main() {\n    let unused_variable: u8 = 1;\n}\n',
+    steps: [openAnalyzedEditor, tapText(/^let unused_variable/), findText('unused_variable: u8')],
+  },
+  {
     name: 'the completions',
     steps: [openAnalyzedEditor, tapText('}'), typeText('\nstr'), findLabel('Completions')],
   },
@@ -132,8 +144,27 @@ export const SCREENS: Screen[] = [
       findButton('Hide details'),
     ],
   },
+  {
+    name: 'an expanded error report',
+    mainSource: USE_AFTER_MOVE_SOURCE,
+    steps: [
+      tapTab('Editor'),
+      tapButton('Problems'),
+      tapButton('Show details'),
+      findText('value moved here'),
+    ],
+  },
   { name: 'Dependencies', steps: [runCommand('Dependencies'), findText(/^No dependencies yet/)] },
   { name: 'the file tree', steps: [...OPEN_FILE_TREE, findLabel('Actions for Cargo.toml')] },
+  {
+    name: 'New file',
+    steps: [
+      ...OPEN_FILE_TREE,
+      tapButton('New file'),
+      fillField('File name', 'parser.rs'),
+      findText('Add as a module'),
+    ],
+  },
   {
     name: 'the Markdown preview',
     steps: [

@@ -3,7 +3,14 @@ import { range } from 'es-toolkit';
 
 import { createTestProject } from '@tests/support/testApp';
 
-import { getCode, isOverlapping, ROW_HEIGHT, selectWord, tapAtCenter } from './support/editor';
+import {
+  getBox,
+  getCode,
+  isOverlapping,
+  ROW_HEIGHT,
+  selectWord,
+  tapAtCenter,
+} from './support/editor';
 import { test as baseTest } from './support/test';
 import { getCenter, performDrag, performLongPress, tapControl } from './support/touch';
 
@@ -59,6 +66,25 @@ test('the long-press menu renames a symbol', async ({ page, openCode }) => {
   await tapControl(page, 'Rename');
 
   await expect(getCode(page, 'start')).toBeVisible();
+});
+
+test('the type of a tapped name appears above the keyboard, and moves no code', async ({
+  page,
+  openCode,
+}) => {
+  await openCode(MAIN);
+  await waitForIndexing(page);
+  await tapAtCenter(page, page.getByText('// End.'));
+  const readLayout = () =>
+    Promise.all([page.getByLabel('Code editor'), getCode(page, 'drop')].map(getBox));
+  const expectedLayout = await readLayout();
+
+  await tapAtCenter(page, getCode(page, 'drop'));
+
+  const typeLine = page.getByText('drop(…): ()');
+  await expect(typeLine).toBeVisible();
+  expect(await isOverlapping(typeLine, page.getByTestId('cursor'))).toBe(false);
+  expect(await readLayout()).toEqual(expectedLayout);
 });
 
 test('the completion list opens clear of the cursor and the toolbar', async ({

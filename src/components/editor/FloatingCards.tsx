@@ -7,6 +7,7 @@ import { HANDLE_TARGET_SIZE } from '@/components/grid/SelectionHandle';
 import { COMPLETION_HEIGHTS, CompletionPopup } from '@/components/language/CompletionPopup';
 import { getLineMessageHeights, LineMessage } from '@/components/language/LineMessage';
 import { getSignatureHeights, SignaturePopup } from '@/components/language/SignaturePopup';
+import { getTypeLineHeights, TypeLine } from '@/components/language/TypeLine';
 import { useEditorContext, useEditorView } from '@/hooks/editor/editorContext';
 import type { FloatingCard } from '@/hooks/editor/useFloatingCards';
 import { useSelectionAnchor } from '@/hooks/editor/useSelectionAnchor';
@@ -19,8 +20,19 @@ import { ClipboardBar, getClipboardBarHeights } from './ClipboardBar';
 const MAX_POPUP_WIDTH = 340;
 const EDGE_MARGIN = 8;
 
+/**
+ * These lie at the edge of the view, and leave the lines around the cursor readable. The problem is
+ * outermost, so that its buttons stay where they are when the type arrives.
+ */
+const EDGE_CARD_TYPES: FloatingCard['type'][] = ['cursorType', 'problem'];
+
 /** From the selection outward. */
-const CARD_ORDER: FloatingCard['type'][] = ['clipboardBar', 'signature', 'completions', 'problem'];
+const CARD_ORDER: FloatingCard['type'][] = [
+  'clipboardBar',
+  'signature',
+  'completions',
+  ...EDGE_CARD_TYPES,
+];
 
 function createRequest(card: FloatingCard, fontScale: number): CardRequest<FloatingCard> {
   switch (card.type) {
@@ -37,6 +49,8 @@ function createRequest(card: FloatingCard, fontScale: number): CardRequest<Float
       return { card, preferredSide: 'above', ...getSignatureHeights(fontScale) };
     case 'problem':
       return { card, preferredSide: 'below', ...getLineMessageHeights(card.diagnostic, fontScale) };
+    case 'cursorType':
+      return { card, preferredSide: 'below', ...getTypeLineHeights(card.typeText, fontScale) };
   }
 }
 
@@ -44,11 +58,22 @@ interface CardViewProps {
   card: FloatingCard;
   isAbove: boolean;
   isCompact: boolean;
+  height: number;
+  /** True for the card that takes the region's free height as its margin. */
+  isFirstAtEdge: boolean;
   /** Aligns a popup with the name at the cursor. */
   popupStyle: ViewStyle;
 }
 
-function CardView({ card, isAbove, isCompact, popupStyle }: CardViewProps): ReactNode {
+function CardView({
+  card,
+  isAbove,
+  isCompact,
+  height,
+  isFirstAtEdge,
+  popupStyle,
+}: CardViewProps): ReactNode {
+  const edgeClassName = clsx(isFirstAtEdge && (isAbove ? 'mb-auto' : 'mt-auto'));
   switch (card.type) {
     case 'clipboardBar':
       return <ClipboardBar />;
@@ -58,14 +83,15 @@ function CardView({ card, isAbove, isCompact, popupStyle }: CardViewProps): Reac
       return <SignaturePopup signature={card.signature} isCompact={isCompact} style={popupStyle} />;
     case 'problem':
       return (
-        <LineMessage
-          diagnostic={card.diagnostic}
-          isCompact={isCompact}
-          // At the edge of the view, it leaves the lines around the problem readable.
-          className={isAbove ? 'mb-auto' : 'mt-auto'}
-        />
+        <LineMessage diagnostic={card.diagnostic} isCompact={isCompact} className={edgeClassName} />
       );
+    case 'cursorType':
+      return <TypeLine typeText={card.typeText} maxHeight={height} className={edgeClassName} />;
   }
+}
+
+function findFirstEdgeType(placements: { card: FloatingCard }[]): FloatingCard['type'] | undefined {
+  return EDGE_CARD_TYPES.find((type) => placements.some(({ card }) => card.type === type));
 }
 
 /** Draws `cards` around the selection. All lie inside the code view, and so above the keyboard. */
@@ -102,12 +128,14 @@ export function FloatingCards({ cards }: { cards: FloatingCard[] }): ReactNode {
       style={{ top, height: bottom - top, gap: CARD_GAP, paddingVertical: CARD_GAP }}
     >
       {sortBy(placements, [({ card }) => CARD_ORDER.indexOf(card.type)]).map(
-        ({ card, isCompact }) => (
+        ({ card, isCompact, height }) => (
           <CardView
             key={card.type}
             card={card}
             isAbove={side === 'above'}
             isCompact={isCompact}
+            height={height}
+            isFirstAtEdge={card.type === findFirstEdgeType(placements)}
             popupStyle={{ marginLeft, width }}
           />
         ),

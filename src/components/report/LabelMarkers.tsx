@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { useEditorContext } from '@/hooks/editor/editorContext';
 import { useEditorState } from '@/hooks/editor/useEditorState';
-import { useLineDiagnostic } from '@/hooks/language/useLineDiagnostic';
+import { useFloatingCards } from '@/hooks/editor/useFloatingCards';
 import { useAppStore } from '@/hooks/useApp';
 import { isOffsetHidden } from '@/lib/editor/folding/folds';
 import { getDisplayMap } from '@/lib/editor/layout/DisplayMap';
@@ -92,7 +92,7 @@ function ReportMarkers({ report, level }: { report: CompilerReport; level: strin
  * would move the line between the two taps that select a word.
  */
 export function LabelMarkers(): ReactNode {
-  const diagnostic = useLineDiagnostic();
+  const diagnostic = useFloatingCards().find((card) => card.type === 'problem')?.diagnostic;
   if (diagnostic?.report === undefined) return null;
   return <ReportMarkers report={diagnostic.report} level={diagnostic.severity} />;
 }

@@ -4,7 +4,6 @@ import { useEditor, useIsEditorFocused } from '@/hooks/editor/useEditor';
 
 import { CodeEditor } from '../editor/CodeEditor';
 import { FileStatusBanner } from '../files/FileStatusBanner';
-import { TypeLine } from '../language/TypeLine';
 import { OwnershipCard } from '../ownership/OwnershipCard';
 import { FindBar } from '../search/FindBar';
 
@@ -16,7 +15,6 @@ export const CodeTabContent = memo(function CodeTabContent(): ReactNode {
       <FileStatusBanner fileId={fileId} />
       {isFocused && <FindBar />}
       <CodeEditor />
-      {isFocused && <TypeLine />}
       {isFocused && <OwnershipCard />}
     </>
   );

@@ -2,6 +2,7 @@ import type { Signature } from '@/api/lsp/requests/signatureHelp';
 import type { Diagnostic } from '@/lib/model/diagnostic';
 
 import { useLineDiagnostic } from '../language/useLineDiagnostic';
+import { useOwnershipView } from '../ownership/useOwnershipView';
 import { useAppStore } from '../useApp';
 import { useEditorView } from './editorContext';
 import { useEditorState } from './useEditorState';
@@ -10,7 +11,8 @@ export type FloatingCard =
   | { type: 'clipboardBar' }
   | { type: 'completions' }
   | { type: 'signature'; signature: Signature }
-  | { type: 'problem'; diagnostic: Diagnostic };
+  | { type: 'problem'; diagnostic: Diagnostic }
+  | { type: 'cursorType'; typeText: string };
 
 /** Decides which cards float over the code together, the most important first. */
 export function useFloatingCards(): FloatingCard[] {
@@ -19,13 +21,18 @@ export function useFloatingCards(): FloatingCard[] {
   const hasCompletions = useAppStore('completion', (state) => state.completions.length > 0);
   const signature = useAppStore('signatureHelp', (state) => state.signature);
   const diagnostic = useLineDiagnostic();
+  const typeText = useAppStore('cursorType', (state) => state.typeText);
+  // The ownership card moves the cursor at each step, and leaves few lines of code in view.
+  const isOwnershipShown = useOwnershipView()?.result.status === 'ready';
   const signatureCards: FloatingCard[] = signature ? [{ type: 'signature', signature }] : [];
   const problemCards: FloatingCard[] = diagnostic ? [{ type: 'problem', diagnostic }] : [];
+  const typeCards: FloatingCard[] =
+    typeText && !isOwnershipShown ? [{ type: 'cursorType', typeText }] : [];
 
   if (touchControls === 'menu' || touchControls === 'draggedHandle') return [];
   if (touchControls === 'cursorBar' || (touchControls === 'handles' && hasSelection)) {
-    return [{ type: 'clipboardBar' }, ...problemCards];
+    return [{ type: 'clipboardBar' }, ...problemCards, ...typeCards];
   }
   if (hasCompletions) return [{ type: 'completions' }, ...signatureCards];
-  return signature ? signatureCards : problemCards;
+  return [...(signature ? signatureCards : problemCards), ...typeCards];
 }

@@ -47,10 +47,10 @@ export function createCursorTypeStore({
     const file = selectActiveFile(state);
     const previousFile = selectActiveFile(previousState);
     const isEdit = file?.id === previousFile?.id && file?.version !== previousFile?.version;
-    if (!isRustFile(file) || isEdit) {
-      runner.cancelTask();
-      showType(null);
-    } else if (!hasSameTextAndSelection(file, previousFile)) {
+    if (file !== undefined && hasSameTextAndSelection(file, previousFile)) return;
+    runner.cancelTask();
+    showType(null);
+    if (isRustFile(file) && !isEdit) {
       runner.scheduleTask(REQUEST_DELAY_MS, (abortSignal) => updateType(file, abortSignal));
     }
   });

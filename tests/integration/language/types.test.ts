@@ -46,15 +46,32 @@ describe('the type at the cursor', () => {
     expect(await request).toBe(expectedText);
   });
 
-  test('appears after a cursor move, and goes at the next keystroke', async () => {
-    const getTypeText = () => session.stores.cursorType.getState().typeText;
-    await setStatements('scores$0;');
-    const { id, editorState } = session.getActiveFile();
+  const getTypeText = () => session.stores.cursorType.getState().typeText;
 
-    const selection = { anchor: editorState.selection.main.head - 1 };
+  function moveCursor(distance: number) {
+    const { id, editorState } = session.getActiveFile();
+    const selection = { anchor: editorState.selection.main.head + distance };
     session.stores.openFiles.getState().dispatchTransaction(id, { selection });
+  }
+
+  async function showTypeOfScores() {
+    await setStatements('scores$0; point;');
+    moveCursor(-1);
     await waitUntil(() => getTypeText() === 'scores: Vec<u32>');
+  }
+
+  test('goes at the next keystroke', async () => {
+    await showTypeOfScores();
+
     session.typeText('x');
+
+    expect(getTypeText()).toBeNull();
+  });
+
+  test('goes as soon as the cursor is on another name', async () => {
+    await showTypeOfScores();
+
+    moveCursor('s; p'.length);
 
     expect(getTypeText()).toBeNull();
   });
