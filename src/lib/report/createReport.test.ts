@@ -91,6 +91,15 @@ test('a diff marks the words that a fix adds', () => {
   ]);
 });
 
+test.each([
+  ['drop(name);', 'drop(name.clone());'],
+  ['names.first();', 'names.first().clone();'],
+])('a diff from %j to %j marks the added call whole', (oldText, newText) => {
+  const { changedRanges } = getHunkRows({ path: '', line: 0, oldText, newText })[1]!;
+
+  expect(changedRanges.map(({ from, to }) => newText.slice(from, to))).toEqual(['.clone()']);
+});
+
 test('the segments of a line keep all of its text and each of its marks', () => {
   const text = 'let (a, b) = (&mut text, "two"); // Note.';
   const offsets = fc.nat(text.length);

@@ -18,7 +18,11 @@ export interface HunkRow {
 
 /** Otherwise the `)` of an added call would be taken for the old one that ends the line. */
 function trimCommonPunctuation(oldText: string, newText: string): [string, string] {
-  const punctuation = /[)\]};,]*$/.exec(oldText)?.[0] ?? '';
+  let prefixLength = 0;
+  while (prefixLength < oldText.length && oldText[prefixLength] === newText[prefixLength]) {
+    prefixLength++;
+  }
+  const punctuation = /[)\]};,]*$/.exec(oldText.slice(prefixLength))?.[0] ?? '';
   if (punctuation === '' || !newText.endsWith(punctuation)) return [oldText, newText];
   return [oldText.slice(0, -punctuation.length), newText.slice(0, -punctuation.length)];
 }
