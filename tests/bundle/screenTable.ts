@@ -1,6 +1,8 @@
 import { SINGLE_KEY_SOURCE } from '@tests/support/interactivePrograms';
 import { ECHO_SOURCE, TYPE_ERROR_SOURCE } from '@tests/support/runs';
 
+import { LANGUAGE_SCREENS } from './languageScreens';
+import type { Screen } from './support/Screen';
 import {
   fillField,
   findButton,
@@ -9,34 +11,14 @@ import {
   longPressText,
   pressBack,
   runCommand,
-  type Step,
   tapButton,
   tapMenuItem,
   tapTab,
   tapText,
   throwUncaughtError,
-  typeText,
 } from './support/screenSteps';
-import { openAnalyzedEditor } from './support/steps';
-
-interface Screen {
-  name: string;
-  /** The file in app/, without its extension. A sheet, menu or dialog has none. */
-  route?: string;
-  /** Replaces src/main.rs of `hello` before the app starts. */
-  mainSource?: string;
-  /** They lead from Projects, on the phone of `preparePhoneForEachTest`, to the loaded screen. */
-  steps: Step[];
-}
 
 const FAILING_TEST_SOURCE = 'fn main() {}\n#[test]\nfn fails() { panic!() }\n';
-
-const USE_AFTER_MOVE_SOURCE = `fn main() {
-    let names = vec![String::new()];
-    drop(names);
-    drop(names);
-}
-`;
 
 const OPEN_ABOUT = [tapTab('Settings'), tapButton(/^About Peacrab/)];
 const OPEN_LICENSES = [...OPEN_ABOUT, tapButton(/^Tool licenses/)];
@@ -103,57 +85,11 @@ export const SCREENS: Screen[] = [
       findLabel('Selection actions'),
     ],
   },
-  {
-    name: 'Code Actions',
-    steps: [
-      openAnalyzedEditor,
-      longPressText(/^let name/),
-      tapText('Code Actions'),
-      findButton(/underscore/),
-    ],
-  },
-  {
-    name: 'the ownership card',
-    mainSource: 'fn main() {\n    let unused_variable = 1;\n}\n',
-    steps: [
-      openAnalyzedEditor,
-      longPressText(/^let unused_variable/),
-      tapText('Show ownership'),
-      findButton('Next ownership step'),
-    ],
-  },
-  {
-    name: 'the type at the cursor',
-    mainSource: 'fn main() {\n    let unused_variable: u8 = 1;\n}\n',
-    steps: [openAnalyzedEditor, tapText(/^let unused_variable/), findText('unused_variable: u8')],
-  },
-  {
-    name: 'the completions',
-    steps: [openAnalyzedEditor, tapText('}'), typeText('\nstr'), findLabel('Completions')],
-  },
+  ...LANGUAGE_SCREENS,
   { name: 'Replace', steps: [runCommand('Replace'), findLabel('Replace all')] },
   { name: 'Go to line', steps: [runCommand('Go to line'), findText(/^Enter a line number/)] },
   { name: 'All commands', steps: [runCommand('All commands'), findButton('Browse files')] },
   { name: 'Outline', steps: [runCommand('Outline'), findLabel(/^main, /)] },
-  {
-    name: 'Problems',
-    steps: [
-      tapTab('Editor'),
-      tapButton('Problems'),
-      tapButton('Show details'),
-      findButton('Hide details'),
-    ],
-  },
-  {
-    name: 'an expanded error report',
-    mainSource: USE_AFTER_MOVE_SOURCE,
-    steps: [
-      tapTab('Editor'),
-      tapButton('Problems'),
-      tapButton('Show details'),
-      findText('value moved here'),
-    ],
-  },
   { name: 'Dependencies', steps: [runCommand('Dependencies'), findText(/^No dependencies yet/)] },
   { name: 'the file tree', steps: [...OPEN_FILE_TREE, findLabel('Actions for Cargo.toml')] },
   {
