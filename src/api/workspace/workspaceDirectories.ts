@@ -93,13 +93,23 @@ export async function matchDirectories<Claim extends DirectoryClaim>(
     }
   }
 
+  /** Projects that are deleted and restored together can exchange their file keys. */
+  function haveOtherMatchesByName(record: Claim, directory: WorkspaceDirectory): boolean {
+    return (
+      directories.some((other) => hasSameName(record, other)) &&
+      records.some((other) => hasSameName(other, directory))
+    );
+  }
+
   await addMatches(
     (record, directory) => hasSameFileKey(record, directory) && hasSameName(record, directory),
   );
   // After `mv a old; cargo new a`, the record belongs to `old`, so the name alone comes last.
   await addMatches(
     (record, directory) =>
-      hasSameFileKey(record, directory) && hasEntryFromLastListing(fileSystem, record, directory),
+      hasSameFileKey(record, directory) &&
+      !haveOtherMatchesByName(record, directory) &&
+      hasEntryFromLastListing(fileSystem, record, directory),
   );
   await addMatches(hasSameName);
   return directoriesByRecord;

@@ -109,6 +109,18 @@ test('a new project with the inode of a deleted one gets a new id', async () => 
   expect(findProject(getState(), project.id)).toBeUndefined();
 });
 
+test("a project that is restored from a backup with another one's inode keeps its id", async () => {
+  const { fileSystem, project, directory, getState } = await createFixture();
+  await getState().createProject({ name: 'other', packageKind: 'bin' });
+  await fileSystem.movePath(directory, '/data/temporary');
+  await fileSystem.movePath('/data/workspace/other', directory);
+  await fileSystem.movePath('/data/temporary', '/data/workspace/other');
+
+  await getState().refreshProjects();
+
+  expect(findProject(getState(), project.id)?.name).toBe(project.name);
+});
+
 test('drops a project whose directory is gone', async () => {
   const { fileSystem, directory, getState } = await createFixture();
   await fileSystem.deletePath(directory);
