@@ -79,6 +79,7 @@ export function SelectionHandle({
   useInterval(isDragging, DRAG_INTERVAL_MS, reportDrag);
 
   const pan = Gesture.Pan()
+    .withTestId(`${side}-handle-drag`)
     .runOnJS(true)
     .minDistance(MIN_DRAG_DISTANCE)
     .onBegin(({ absoluteX, absoluteY }) => {
