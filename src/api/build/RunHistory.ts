@@ -17,7 +17,7 @@ const INTERRUPTION_MESSAGE = 'Peacrab was closed before this run finished.';
 
 /** The stored BuildRun records and their logs. */
 export interface RunHistory {
-  /** A run that was active when the app died is returned as failed, with no `endedAt`. */
+  /** A run that was active when the app died is returned as ended, with no `endedAt`. */
   readRuns: (projectId: string) => Promise<BuildRun[]>;
   createRun: (projectId: string, command: string) => BuildRun;
   saveRun: (run: BuildRun) => Promise<void>;
@@ -29,6 +29,11 @@ export interface RunHistory {
 
 function getRecordId(run: BuildRun): string {
   return `${run.projectId}/${run.id}`;
+}
+
+/** A program that ended with the app was stopped, whereas an unfinished build has failed. */
+function endInterruptedRun(run: BuildRun): BuildRun {
+  return { ...run, state: run.hasProgramStarted ? 'cancelled' : 'failed' };
 }
 
 export function createRunHistory({
@@ -51,7 +56,7 @@ export function createRunHistory({
   return {
     async readRuns(projectId) {
       const runs = await records.readAllRecords(`${projectId}/`);
-      return runs.map((run) => (isRunActive(run) ? { ...run, state: 'failed' } : run));
+      return runs.map((run) => (isRunActive(run) ? endInterruptedRun(run) : run));
     },
     createRun(projectId, command) {
       const id = createId();

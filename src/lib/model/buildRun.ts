@@ -8,6 +8,8 @@ export const buildRunSchema = z.object({
   endedAt: z.iso.datetime().optional(),
   exitCode: z.int().optional(),
   state: z.enum(['queued', 'running', 'succeeded', 'failed', 'cancelled']),
+  /** True once the build has succeeded and its program, tests or preview have started. */
+  hasProgramStarted: z.boolean().optional(),
   /** Relative to the data directory. */
   logPath: z.string().min(1),
 });

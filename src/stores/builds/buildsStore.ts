@@ -139,9 +139,10 @@ export async function createBuildsStore({
       abortSignal: lease.abortSignal,
       jobCount: lease.jobCount,
       observer: {
-        ...trackRunPhases(store, { runId, projectId: project.id, isRunTarget }, () =>
-          endBuild('success'),
-        ),
+        ...trackRunPhases(store, { runId, projectId: project.id, isRunTarget }, () => {
+          updateRun(runId, { hasProgramStarted: true });
+          endBuild('success');
+        }),
         onOutputEvent: recorder.recordEvent,
         onCommandChange: (command) => updateRun(runId, { command }),
         onDependencyStatus: (status) => dependencies.getState().recordStatus(project.id, status),
@@ -149,16 +150,9 @@ export async function createBuildsStore({
     });
     if (isDisposed) return;
 
-    const hasFailed = result.state === 'failed';
-    const isLatestRun = listProjectRuns(store.getState(), project.id)[0]?.id === runId;
-    if (runId in store.getState().programs) {
-      // The failure of a program must not replace the status of a later build.
-      if (hasFailed && isLatestRun) setBuildStatus(project.id, 'failed');
-    } else if (hasFailed) {
-      endBuild('failed');
-    } else {
-      endBuild(result.state === 'succeeded' ? successStatus : previousStatus);
-    }
+    // After a program has started, the build has already ended with success.
+    if (result.state === 'failed') endBuild('failed');
+    else endBuild(result.state === 'succeeded' ? successStatus : previousStatus);
     await endRun(request, result);
     // Cargo writes Cargo.lock, and the program can write anything.
     void openFiles.getState().checkDiskChanges();

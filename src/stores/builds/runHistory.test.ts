@@ -62,6 +62,16 @@ test('keeps the result of the build after the app dies while its program runs', 
   expect(getProject().lastBuildStatus).toBe('success');
 });
 
+test('lists a program that ended with the app as cancelled, not as failed', async () => {
+  const { startRun, waitForInput, relaunchApp } = await createFixture(ECHO_SOURCE);
+  const runId = await startRun();
+  await waitForInput(runId);
+
+  const { getRun } = await relaunchApp();
+
+  expect(getRun(runId).state).toBe('cancelled');
+});
+
 test('shows the output of an interrupted run up to a half-written log line', async () => {
   const { services, startRun, waitForInput, listLogPaths, relaunchApp } =
     await createFixture(ECHO_SOURCE);
