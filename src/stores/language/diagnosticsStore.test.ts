@@ -32,6 +32,16 @@ test('lists once an error that the server and the compiler both report', async (
   expect(selectHasErrors(session.stores.diagnostics.getState(), session.project.id)).toBe(true);
 });
 
+test('a check adds no build output to the project', async () => {
+  const { stores, listChecks } = await startSession();
+
+  const usage = stores.storage.getState().measureUsage();
+  await advancePastDebounces();
+
+  expect(listChecks()).toMatchObject([{ exitCode: 0 }]);
+  expect((await usage).buildOutputs).toEqual([]);
+});
+
 test('checks once after a burst of typing', async () => {
   const session = await startSession();
   const earlierCheckCount = session.listChecks().length;

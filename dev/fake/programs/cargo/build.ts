@@ -50,13 +50,14 @@ function findTypeError(
 /** A build for another target is a GUI project's, which makes a shared library. */
 function writeArtifact({ args, cwd, fileSystem }: FakeProgramContext, packageName: string): object {
   const target = findOption(args, '--target');
+  const targetDirectory = findOption(args, '--target-dir') ?? `${cwd}/target`;
   const profile = args.includes('--release') ? 'release' : 'debug';
   const name = target === undefined ? packageName : packageName.replaceAll('-', '_');
   const path =
     target === undefined
-      ? `${cwd}/target/${profile}/${name}`
-      : `${cwd}/target/${target}/${profile}/lib${name}.so`;
-  fileSystem.writeText(`${cwd}/target/CACHEDIR.TAG`, '');
+      ? `${targetDirectory}/${profile}/${name}`
+      : `${targetDirectory}/${target}/${profile}/lib${name}.so`;
+  fileSystem.writeText(`${targetDirectory}/CACHEDIR.TAG`, '');
   fileSystem.writeText(path, `\x7fELF ${name}`);
   const { artifact } = recordedMessages;
   return { ...artifact, target: { ...artifact.target, name }, filenames: [path] };
