@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { type DependencyRequest, dependencyRequestSchema } from '@/lib/cargo/dependencyRequest';
 import { describeError } from '@/lib/errors';
+import { OperationCancelledError } from '@/stores/cargo/dependenciesStore';
 
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
@@ -35,6 +36,7 @@ export function AddDependencyForm({ onAdd, onCancel }: AddDependencyFormProps): 
       await onAdd(request);
       reset();
     } catch (error) {
+      if (error instanceof OperationCancelledError) return;
       setError('crate', { message: describeError(error) });
     }
   });

@@ -1,5 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { useApp } from '@/hooks/useApp';
@@ -29,10 +29,17 @@ function DependencyEditor({ project, workspace, onChange }: DependencyEditorProp
     selectConfiguration(runTargets.getState(), project.id).packageName,
   );
   const cargoPackage = selectProjectPackage(project, workspace, packageName);
+  const formViewRef = useRef<View>(null);
   const dependencyCount = cargoPackage.dependencies.length;
 
   async function addDependency(request: DependencyRequest): Promise<void> {
-    await dependencies.getState().addDependency(project, cargoPackage, request).finally(onChange);
+    try {
+      await dependencies.getState().addDependency(project, cargoPackage, request).finally(onChange);
+    } catch (error) {
+      // The form shows the error beside its field, unless the sheet has been closed meanwhile.
+      if (formViewRef.current !== null) throw error;
+      feedback.getState().reportError(`Cannot add ${request.crate}`, error);
+    }
   }
 
   async function removeDependency(dependency: CargoDependency): Promise<void> {
@@ -53,7 +60,7 @@ function DependencyEditor({ project, workspace, onChange }: DependencyEditorProp
 
   return (
     <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-      <View className="gap-6 px-4 pt-4">
+      <View ref={formViewRef} className="gap-6 px-4 pt-4">
         <PackageChips
           workspace={workspace}
           selectedName={cargoPackage.name}

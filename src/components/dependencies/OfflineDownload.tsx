@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useApp } from '@/hooks/useApp';
 import { describeError } from '@/lib/errors';
 import type { Project } from '@/lib/model/project';
+import { OperationCancelledError } from '@/stores/cargo/dependenciesStore';
 
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -26,7 +27,8 @@ export function OfflineDownload({ project }: { project: Project }): ReactNode {
       await downloadDependencies(project);
       setResult({ tone: 'success', message: 'All dependencies are on this phone.' });
     } catch (error) {
-      setResult({ tone: 'error', message: describeError(error) });
+      const isCancelled = error instanceof OperationCancelledError;
+      setResult(isCancelled ? undefined : { tone: 'error', message: describeError(error) });
     }
     setIsDownloading(false);
   }

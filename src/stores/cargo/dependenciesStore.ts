@@ -18,6 +18,9 @@ import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { findProject, type ProjectsStore } from '../projects/ProjectsState';
 
+/** The rejection of an operation that `stopOperations` has ended. */
+export class OperationCancelledError extends UserError {}
+
 interface DependenciesState {
   /** Downloads whatever the project lacks for offline builds, or rejects with the reason. */
   downloadDependencies: (project: Project) => Promise<void>;
@@ -78,7 +81,7 @@ export function createDependenciesStore({
           (lease) => runCommands({ cwd, abortSignal: lease.abortSignal }),
         );
       } catch (error) {
-        throw abortSignal.aborted ? new UserError('Cancelled.') : error;
+        throw abortSignal.aborted ? new OperationCancelledError('Cancelled.') : error;
       }
     });
   }
