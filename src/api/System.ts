@@ -2,6 +2,7 @@ import { type AppDirectories, getAppDirectories } from '@/lib/appDirectories';
 import type { SystemServices } from '@/services/Services';
 
 import { type CargoScheduler, createCargoScheduler } from './cargo/CargoScheduler';
+import { createRegistryFailures, type RegistryFailures } from './cargo/RegistryFailures';
 import { getToolEnvironment } from './cargo/toolEnvironment';
 import { createForegroundTasks, type ForegroundTasks } from './device/ForegroundTasks';
 import { createProcessRunner, type ProcessRunner } from './process/ProcessRunner';
@@ -11,6 +12,7 @@ export interface System extends Omit<SystemServices, 'process'> {
   directories: AppDirectories;
   processRunner: ProcessRunner;
   cargoScheduler: CargoScheduler;
+  registryFailures: RegistryFailures;
   foregroundTasks: ForegroundTasks;
 }
 
@@ -27,6 +29,7 @@ export async function createSystem(services: SystemServices): Promise<System> {
     directories,
     processRunner,
     cargoScheduler: createCargoScheduler(services.device, totalMemoryBytes),
+    registryFailures: createRegistryFailures(),
     foregroundTasks: createForegroundTasks({ ...services, processRunner }),
   };
 }

@@ -33,7 +33,10 @@ export interface BuildObserver {
 }
 
 export interface BuildContextOptions {
-  system: Pick<System, 'device' | 'directories' | 'fileSystem' | 'processRunner'>;
+  system: Pick<
+    System,
+    'device' | 'directories' | 'fileSystem' | 'processRunner' | 'registryFailures'
+  >;
   project: Project;
   jobCount: number;
   abortSignal: AbortSignal;

@@ -25,6 +25,8 @@ const GIT_NETWORK_ERROR_PATTERN = /^\s*failed to (resolve address|connect to)/m;
 
 export type DependencyStatus = 'fetched' | 'missing' | 'downloaded';
 
+type FetchSystem = Pick<System, 'device' | 'fileSystem' | 'processRunner' | 'registryFailures'>;
+
 interface FetchListener {
   onStatus: (status: DependencyStatus) => void;
   onDownloadStart: () => void;
@@ -48,7 +50,7 @@ function getFetchArgs(project: Pick<Project, 'kind'>): string[] {
 
 /** Asks cargo whether the project's dependencies are present, and downloads them if not. */
 export async function fetchMissingDependencies(
-  { device, fileSystem, processRunner }: Pick<System, 'device' | 'fileSystem' | 'processRunner'>,
+  { device, fileSystem, processRunner, registryFailures }: FetchSystem,
   project: Pick<Project, 'kind'>,
   options: CargoOptions,
   listener: FetchListener,
@@ -78,6 +80,7 @@ export async function fetchMissingDependencies(
     { onEvent: listener.onOutputEvent },
   );
   if (exitCode !== 0) {
+    registryFailures.recordFailure(errorText);
     throw isNetworkFailure(errorText) ? offlineError : new UserError(describeFetchError(errorText));
   }
   // Cargo prints nothing when it only writes the Cargo.lock of a project without dependencies.

@@ -16,6 +16,10 @@ const MISSING_VERSION_PATTERN =
 /** Unlike a registry, a directory has nothing more to download. */
 const MISSING_PATH_PATTERN = /no matching package .*\n(?:.+\n)*?location searched: \/.*/;
 
+/** The groups are the package's name and the source that lacks it. */
+const UNKNOWN_PACKAGE_PATTERN =
+  /no matching package [^`]*`(.+?)`.*\n(?:.+\n)*?location searched: (.*)/;
+
 const KILLED_COMPILER_FAILURE: RunFailure = {
   message:
     'Android stopped the compiler, most likely because the phone ran low on memory. Building one crate at a time needs less.',
@@ -71,10 +75,19 @@ const BUILD_FAILURE_CAUSES: { pattern: RegExp; getMessage: (...groups: string[])
   },
 ];
 
+/** Returns cargo's reason when no known release has the feature or version that a manifest asks for. */
+export function findRegistryRequirement(errorText: string): string | undefined {
+  return (MISSING_FEATURE_PATTERN.exec(errorText) ?? MISSING_VERSION_PATTERN.exec(errorText))?.[0];
+}
+
+/** Returns `<name> in <source>` when cargo knows no package of that name. */
+export function findUnknownPackage(errorText: string): string | undefined {
+  return UNKNOWN_PACKAGE_PATTERN.exec(errorText)?.slice(1).join(' in ');
+}
+
 /** Returns cargo's reason when a manifest asks for a feature, version or path that does not exist. */
 export function findUnmetRequirement(errorText: string): string | undefined {
-  const patterns = [MISSING_FEATURE_PATTERN, MISSING_VERSION_PATTERN, MISSING_PATH_PATTERN];
-  return patterns.find((pattern) => pattern.test(errorText))?.exec(errorText)?.[0];
+  return findRegistryRequirement(errorText) ?? MISSING_PATH_PATTERN.exec(errorText)?.[0];
 }
 
 /**

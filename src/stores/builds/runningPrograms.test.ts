@@ -48,7 +48,7 @@ test('no process remains after Run, Run again and Stop', async () => {
   expect(runProcesses.map(({ exitCode }) => exitCode)).not.toContain(null);
 });
 
-test('Test leaves the program running', async () => {
+test('leaves the program running', async () => {
   const { stores, project, runId, waitForRunEnd, getRun } = await createRunningProgram();
 
   const testRunId = await stores.runTargets.getState().runTests(project, { kind: 'package' });

@@ -1,11 +1,13 @@
+import { MissingDependenciesError } from '@/api/lsp/check/checkProject';
 import type { StandInServices } from '@dev/StandInServices';
 
 import { detachCleanups } from '../cleanup';
-import { formatManifest, startLoopbackRegistry } from '../loopbackRegistry';
+import { formatManifest, type RegistryCrate, startLoopbackRegistry } from '../loopbackRegistry';
 import { type ProblemsSession, startCheckSession } from './problemsSession';
 import { createLibraryFiles, formatDemoManifest } from './sources';
 
 const MISSPELLED_FEATURE = 'greeting = { version = "1", features = ["luod"] }';
+const MISSPELLED_NAME = 'greting = "1"';
 const MISSPELLED_VERSION = 'greeting = "11"';
 
 /** These read cargo's prose, which can differ between its versions. */
@@ -79,17 +81,35 @@ export function defineManifestTests(createServices: () => Promise<StandInService
     expect(session.getProject().depsFetched).toBe(true);
   });
 
-  test('shows the reason after the first download of a crate has failed', async () => {
-    const newSession = await startCheckSession(
-      {
-        'Cargo.toml': formatDemoManifest(`[dependencies]\n${MISSPELLED_FEATURE}`),
-      },
-      createServices,
-    );
-    await startLoopbackRegistry(newSession.system);
+  async function startRegistrySession(lines: string, crates?: RegistryCrate[]) {
+    const files = { 'Cargo.toml': formatDemoManifest(`[dependencies]\n${lines}`) };
+    const newSession = await startCheckSession(files, createServices);
+    await startLoopbackRegistry(newSession.system, crates);
+    return newSession;
+  }
 
-    await newSession.runToEnd();
+  test.each([MISSPELLED_FEATURE, MISSPELLED_NAME])(
+    'shows the reason after the first download of %s has failed',
+    async (lines) => {
+      const newSession = await startRegistrySession(lines);
 
-    expect(await newSession.listProblems()).toEqual(['Cargo.toml:6 error']);
+      await newSession.runToEnd();
+
+      expect(await newSession.listProblems()).toEqual(['Cargo.toml:6 error']);
+    },
+  );
+
+  test('asks for a download of a version that is newer than the cached index', async () => {
+    const crates = [{ name: 'greeting', version: '1.0.0', source: '' }];
+    const newSession = await startRegistrySession('greeting = "1"', crates);
+    const { dependencies, diagnostics } = newSession.stores;
+    await dependencies.getState().downloadDependencies(newSession.project);
+    crates.push({ name: 'greeting', version: '2.0.0', source: '' });
+
+    await newSession.setText(formatDemoManifest('[dependencies]\ngreeting = "2"'), 'Cargo.toml');
+    await newSession.waitForCheck();
+
+    expect(newSession.describeErrors()).toEqual([]);
+    expect(diagnostics.getState().checkError).toBeInstanceOf(MissingDependenciesError);
   });
 }

@@ -19,6 +19,7 @@ import {
   getCheckDirectory,
   runCargoCheck,
 } from './runCargoCheck';
+import { needsIndexUpdate, updateRegistryIndex } from './updateRegistryIndex';
 
 /** `strerror(EROFS)`, as a build script prints it. */
 const REFUSED_WRITE_TEXT = 'Read-only file system';
@@ -62,6 +63,9 @@ async function checkWithOverlay(
       canAffectBuildScript(projectDirectory, path),
     ),
   });
+  const output = await runCargoCheck(system, options, overlayEnvironment);
+  if (!(await needsIndexUpdate(system, output.stderr))) return output;
+  await updateRegistryIndex(system, options, overlayEnvironment);
   return runCargoCheck(system, options, overlayEnvironment);
 }
 
@@ -108,7 +112,9 @@ export async function checkProject(
     options,
     unsavedFiles,
   );
-  if (exitCode !== 0 && isMissingDependencyFailure(stderr)) {
+  const needsDownload =
+    isMissingDependencyFailure(stderr) && !system.registryFailures.hasFailure(stderr);
+  if (exitCode !== 0 && needsDownload) {
     throw new MissingDependenciesError('Some dependencies are not downloaded yet.');
   }
 
