@@ -6,18 +6,21 @@ export interface LatestTaskRunner {
 
 export function createLatestTaskRunner(): LatestTaskRunner {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let abortController = new AbortController();
+  /** Only a task that has started has one. Typing cancels most tasks before that. */
+  let abortController: AbortController | undefined;
 
   function cancelTask(): void {
     clearTimeout(timer);
-    abortController.abort();
+    abortController?.abort();
   }
 
   return {
     scheduleTask(delayMs, task) {
       cancelTask();
-      abortController = new AbortController();
-      timer = setTimeout(() => void task(abortController.signal), delayMs);
+      timer = setTimeout(() => {
+        abortController = new AbortController();
+        void task(abortController.signal);
+      }, delayMs);
     },
     cancelTask,
   };

@@ -5,15 +5,19 @@ import { View } from 'react-native';
 import { SelectionHighlight } from '@/components/grid/SelectionHighlight';
 import { useEditorContext } from '@/hooks/editor/editorContext';
 import { useEditorState } from '@/hooks/editor/useEditorState';
-import { useCursorPosition, useSelectionPositions } from '@/hooks/editor/useSelectionPositions';
+import { useSelectionPositions } from '@/hooks/editor/useSelectionPositions';
 import { isOffsetHidden } from '@/lib/editor/folding/folds';
 import { getDisplayMap } from '@/lib/editor/layout/DisplayMap';
 import { findBracketPairAtCursor } from '@/lib/editor/syntax/brackets';
 import { getCellRectangle, type GridPosition } from '@/lib/grid/geometry';
 
 function CurrentRowHighlight(): ReactNode {
-  const { metrics } = useEditorContext().geometry;
-  const { top, height } = getCellRectangle(useCursorPosition(), metrics);
+  const { metrics, wrapOptions } = useEditorContext().geometry;
+  const row = useEditorState((state) => {
+    const { head, assoc } = state.selection.main;
+    return getDisplayMap(state, wrapOptions).getCursorPosition(head, assoc).row;
+  });
+  const { top, height } = getCellRectangle({ row, column: 0 }, metrics);
   return <View className="absolute inset-x-0 bg-current-line" style={{ top, height }} />;
 }
 

@@ -23,14 +23,19 @@ function BlinkingBar(): ReactNode {
   useEffect(() => {
     if (!isBlinking) return undefined;
     let interval: ReturnType<typeof setInterval> | undefined;
+    let isVisible = true;
+    function toggleVisibility(): void {
+      isVisible = !isVisible;
+      opacity.set(isVisible ? 1 : 0);
+    }
+    // Each write to a shared value serializes a worklet, so steady typing makes none.
     function stopBlinking(): void {
       clearInterval(interval);
-      opacity.set(1);
+      if (!isVisible) toggleVisibility();
     }
     function restartBlinking(): void {
       stopBlinking();
-      let tickCount = 0;
-      interval = setInterval(() => opacity.set(tickCount++ % 2), BLINK_INTERVAL_MS);
+      interval = setInterval(toggleVisibility, BLINK_INTERVAL_MS);
     }
     restartBlinking();
     const unsubscribe = editor.onTransaction(restartBlinking);

@@ -34,6 +34,8 @@ interface GridListProps {
   /** Drawn over the rows, in their coordinates. */
   overlay?: ReactElement;
   paddingBottom?: number;
+  /** How far rows are mounted beyond each end of the screen, in dp. */
+  drawDistance?: number;
   onScroll?: (y: number) => void;
   onScrollBeginDrag?: () => void;
 }
@@ -44,6 +46,10 @@ interface GridListProps {
  */
 const CALIBRATION_ROWS = range(-6, 0);
 const DISABLED = { disabled: true };
+/** FlashList's own default, to which it does not return once it has had another value. */
+const DEFAULT_DRAW_DISTANCE = 250;
+/** A row that waits to be recycled stays mounted, and so follows every change of its data. */
+const MAX_POOLED_ROW_COUNT = 2;
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
@@ -65,6 +71,7 @@ export function GridList({
   underlay,
   overlay,
   paddingBottom,
+  drawDistance = DEFAULT_DRAW_DISTANCE,
   onScroll,
   onScrollBeginDrag,
 }: GridListProps): ReactNode {
@@ -91,6 +98,8 @@ export function GridList({
         ref={listRef}
         data={calibratedHeight === rowHeight ? rowIndexes : CALIBRATION_ROWS}
         renderItem={renderItem}
+        drawDistance={drawDistance}
+        maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
         ListHeaderComponent={underlay}
         ListHeaderComponentStyle={styles.layer}
         ListFooterComponent={overlay}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
@@ -19,7 +19,12 @@ interface IconProps {
   color?: string;
 }
 
-export function Icon({ icon, size = 20, tone = 'mutedForeground', color }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon,
+  size = 20,
+  tone = 'mutedForeground',
+  color,
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden className="pointer-events-none">
@@ -31,4 +36,4 @@ export function Icon({ icon, size = 20, tone = 'mutedForeground', color }: IconP
       />
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { isEqual } from 'es-toolkit';
+import { useCallback } from 'react';
 
 import { getDisplayMap } from '@/lib/editor/layout/DisplayMap';
 import type { GridPosition } from '@/lib/grid/geometry';
@@ -15,10 +16,20 @@ export function useSelectionPositions(): { start: GridPosition; end: GridPositio
   }, isEqual);
 }
 
+function arePositionsEqual(first: GridPosition, second: GridPosition): boolean {
+  return first.row === second.row && first.column === second.column;
+}
+
 export function useCursorPosition(): GridPosition {
   const { wrapOptions } = useEditorContext().geometry;
-  return useEditorState((state) => {
-    const { head, assoc } = state.selection.main;
-    return getDisplayMap(state, wrapOptions).getCursorPosition(head, assoc);
-  }, isEqual);
+  return useEditorState<GridPosition>(
+    useCallback(
+      (state) => {
+        const { head, assoc } = state.selection.main;
+        return getDisplayMap(state, wrapOptions).getCursorPosition(head, assoc);
+      },
+      [wrapOptions],
+    ),
+    arePositionsEqual,
+  );
 }

@@ -27,7 +27,9 @@ import { createCompletionRanker } from './CompletionRanker';
 import type { LanguageServerStore } from './LanguageServerState';
 
 /** A longer name filters the last list at once, and asks for more imports when typing pauses. */
-const REFRESH_DELAY_MS = 150;
+const REFRESH_DELAY_MS = 400;
+/** A name that starts nothing in the last list needs an import, so it asks between two keys. */
+const IMPORT_REFRESH_DELAY_MS = 150;
 
 interface CompletionList {
   /** The likeliest comes first. */
@@ -147,8 +149,14 @@ export function createCompletionStore(dependencies: CompletionDependencies): Com
       requestSession.response = { ...list, version: file.version };
       // The list stays as it is once the user has moved through it.
       if (store.getState().selectedIndex === 0) showMatches(requestSession);
-      if (requestSession.file !== file) scheduleRequest(requestSession, REFRESH_DELAY_MS);
+      if (requestSession.file !== file) scheduleRefresh(requestSession);
     });
+  }
+
+  function scheduleRefresh(requestSession: CompletionSession): void {
+    const [bestMatch] = store.getState().completions;
+    const hasPrefixMatch = bestMatch?.filterText.startsWith(requestSession.prefix.text);
+    scheduleRequest(requestSession, hasPrefixMatch ? REFRESH_DELAY_MS : IMPORT_REFRESH_DELAY_MS);
   }
 
   function updateSession(file: OpenFile | undefined, isExplicit: boolean): void {
@@ -165,7 +173,7 @@ export function createCompletionStore(dependencies: CompletionDependencies): Com
     // The first request goes on, or steady typing would never let the popup open.
     if (session.response === null) return;
     showMatches(session);
-    scheduleRequest(session, REFRESH_DELAY_MS);
+    scheduleRefresh(session);
   }
 
   async function acceptCompletion(completion: Completion): Promise<void> {

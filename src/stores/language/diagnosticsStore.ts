@@ -47,6 +47,11 @@ function trackProblems(
     for (const [path] of changes) decorateFile(path);
   }
 
+  /** Each completion request syncs the text, so the server also reports on half-typed code. */
+  function publishUnlessTyping(): void {
+    if (!store.getState().isTyping) publishChanges();
+  }
+
   function handleFileEvent(event: OpenFileEvent): void {
     const { projectId, path, isDirty } = event.file;
     if (projectId !== project.projectId) return;
@@ -85,7 +90,7 @@ function trackProblems(
     clearProblems,
     schedulePublishing.cancel,
     openFiles.getState().onFileEvent(handleFileEvent),
-    trackServerDiagnostics(session),
+    trackServerDiagnostics({ ...session, publishChanges: publishUnlessTyping }),
     trackCompilerDiagnostics(session),
   ).disposeAsync;
 }

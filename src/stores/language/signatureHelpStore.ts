@@ -1,4 +1,5 @@
 import type { Transaction } from '@codemirror/state';
+import { isEqual } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { requestSignature, type Signature } from '@/api/lsp/requests/signatureHelp';
@@ -62,8 +63,8 @@ export function createSignatureHelpStore({
       const request = client && requestSignature(client, getSelectionStart(file), abortSignal);
       const signature = await request?.catch(() => null);
       if (abortSignal.aborted) return;
-      if (signature) store.setState({ signature });
-      else closeSignature();
+      if (!signature) closeSignature();
+      else if (!isEqual(signature, store.getState().signature)) store.setState({ signature });
     });
   }
 
