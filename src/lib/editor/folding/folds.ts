@@ -105,14 +105,16 @@ export function removeFolds({ from, to }: OffsetRange): TransactionSpec {
   return { effects: unfoldEffect.of({ from, to }) };
 }
 
-/** Replaces an edit that would delete hidden text with the opening of its folds. */
+/** Replaces an edit that would delete hidden, unselected text with the opening of its folds. */
 function revealDeletedText(transaction: Transaction): Transaction | TransactionSpec[] {
   if (!DIRECT_EDIT_EVENTS.some((event) => transaction.isUserEvent(event))) return transaction;
+  const selection = transaction.startState.selection.main;
+  const isSelected = (fold: Fold): boolean => selection.from <= fold.from && fold.to <= selection.to;
   const specs: TransactionSpec[] = [];
   transaction.changes.iterChangedRanges((from, to) => {
     // The line break after a header is not hidden text.
     const firstFold = findFolds(transaction.startState, { from, to }).find(
-      (fold) => from < fold.to && to > fold.from + 1,
+      (fold) => from < fold.to && to > fold.from + 1 && !isSelected(fold),
     );
     if (firstFold !== undefined && from < to) specs.push(removeFolds({ from: firstFold.from, to }));
   });
