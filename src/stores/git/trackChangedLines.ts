@@ -1,4 +1,6 @@
+import type { Text } from '@codemirror/state';
 import { debounce } from 'es-toolkit';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { readCommittedText } from '@/api/git/diff';
 import type { OpenFile } from '@/lib/documents/OpenFile';
@@ -8,8 +10,8 @@ import type { Unsubscribe } from '@/lib/emitter';
 import { computeLineChanges } from '@/lib/git/lineChanges';
 import { getRelativePath } from '@/lib/paths';
 
-import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
-import { selectActiveFile } from '../openFiles/selectors';
+import type { OpenFilesData, OpenFilesStore } from '../openFiles/OpenFilesStore';
+import { selectPaneFiles } from '../openFiles/selectors';
 import type { GitStore, RepositoryState } from './GitState';
 
 /** The comparison reads the whole file, so it waits for a pause in typing. */
@@ -20,34 +22,39 @@ const MAX_LINE_COUNT = 20_000;
 
 const MARKER_LABELS = { added: 'Added line', modified: 'Changed line', deleted: 'Deleted lines' };
 
-/** Marks the lines of the active file that differ from the last commit, saved or not. */
-export function trackChangedLines(git: GitStore, openFiles: OpenFilesStore): Unsubscribe {
-  let cache: { key: string; lines: string[] | null } | undefined;
+function selectPaneContents(state: OpenFilesData): Text[] {
+  return selectPaneFiles(state).map(({ content }) => content);
+}
 
-  async function readBaseLines(state: RepositoryState, file: OpenFile): Promise<string[] | null> {
+/** Marks the lines of each pane's file that differ from the last commit, saved or not. */
+export function trackChangedLines(git: GitStore, openFiles: OpenFilesStore): Unsubscribe {
+  /** One entry for each index of `selectPaneFiles`. */
+  const cache: { key: string; lines: string[] | null }[] = [];
+
+  async function readBaseLines(state: RepositoryState, file: OpenFile, cacheIndex: number): Promise<string[] | null> {
     if (state.kind !== 'ready' || state.status.headHash === null) return null;
     if (file.isReadOnly || file.content.lines > MAX_LINE_COUNT) return null;
     const key = `${state.status.headHash}:${file.path}`;
-    if (cache?.key !== key) {
-      const path = getRelativePath(state.repository.directory, file.path);
-      // The Git tab reports a broken repository, and the editor works without marks.
-      const text = await readCommittedText(state.repository, state.status.headHash, path).catch(
-        () => null,
-      );
-      cache = { key, lines: text === null ? null : createDocument(text).toJSON() };
-    }
-    return cache.lines;
+    const cachedEntry = cache[cacheIndex];
+    if (cachedEntry?.key === key) return cachedEntry.lines;
+    const path = getRelativePath(state.repository.directory, file.path);
+    // The Git tab reports a broken repository, and the editor works without marks.
+    const text = await readCommittedText(state.repository, state.status.headHash, path).catch(
+      () => null,
+    );
+    const lines = text === null ? null : createDocument(text).toJSON();
+    cache[cacheIndex] = { key, lines };
+    return lines;
   }
 
-  async function updateMarkers(): Promise<void> {
+  async function updateMarkers(file: OpenFile, cacheIndex: number): Promise<void> {
     const { repositoryState } = git.getState();
-    const file = selectActiveFile(openFiles.getState());
-    if (file === undefined || repositoryState.kind === 'unknown') return;
-    const baseLines = await readBaseLines(repositoryState, file);
+    if (repositoryState.kind === 'unknown') return;
+    const baseLines = await readBaseLines(repositoryState, file, cacheIndex);
 
     // Either change has scheduled another update.
     if (git.getState().repositoryState !== repositoryState) return;
-    if (selectActiveFile(openFiles.getState())?.content !== file.content) return;
+    if (openFiles.getState().files[file.id]?.content !== file.content) return;
 
     const changes = baseLines === null ? [] : computeLineChanges(baseLines, file.content.toJSON());
     const markers = changes.map(({ lineIndex, kind }) => ({
@@ -58,14 +65,14 @@ export function trackChangedLines(git: GitStore, openFiles: OpenFilesStore): Uns
     openFiles.getState().dispatchTransaction(file.id, setGutterMarkers('git', markers));
   }
 
-  const scheduleUpdate = debounce(() => void updateMarkers(), UPDATE_DELAY_MS);
+  const scheduleUpdate = debounce(() => {
+    selectPaneFiles(openFiles.getState()).forEach((file, index) => void updateMarkers(file, index));
+  }, UPDATE_DELAY_MS);
   const unsubscribeFromGit = git.subscribe((state, previousState) => {
     if (state.repositoryState !== previousState.repositoryState) scheduleUpdate();
   });
   const unsubscribeFromFiles = openFiles.subscribe((state, previousState) => {
-    if (selectActiveFile(state)?.content !== selectActiveFile(previousState)?.content) {
-      scheduleUpdate();
-    }
+    if (!shallow(selectPaneContents(state), selectPaneContents(previousState))) scheduleUpdate();
   });
 
   return () => {

@@ -79,6 +79,23 @@ describe('status', () => {
     await waitUntil(() => getMarkers().length > 0);
     expect(getMarkers()).toMatchObject([{ offset: 4, kind: 'added' }]);
   });
+
+  test('the gutter of the pane without the focus is marked too', async () => {
+    const { app, directory, readGitTab, writeText } = await startCommittedRepository();
+    const getState = app.stores.openFiles.getState;
+    await writeText('other.txt', '');
+    await readGitTab();
+    const fileId = (await getState().openFile(`${directory}/a.txt`))!;
+    await getState().openFile(`${directory}/other.txt`);
+    getState().moveTab(selectActiveFile(getState())!.viewId);
+    const getMarkers = () =>
+      findGutterMarkers(getState().files[fileId]!.editorState, { from: 0, to: 12 });
+
+    getState().dispatchTransaction(fileId, { changes: { from: 4, insert: 'new\n' } });
+
+    await waitUntil(() => getMarkers().length > 0);
+    expect(getMarkers()).toMatchObject([{ offset: 4, kind: 'added' }]);
+  });
 });
 
 describe('diff', () => {
