@@ -16,9 +16,9 @@ export function AppCommands(): ReactNode {
     <>
       <ShortcutListener />
       <NavigationCommands />
+      <PaletteHost />
       {project !== undefined && (
         <>
-          <PaletteHost />
           <ProjectCommands />
           <ProblemCommands />
           <RunCommands project={project} />

@@ -66,6 +66,16 @@ test('on another screen the palette leaves out the commands that edit the code',
   expect(await screen.findByText('No match')).toBeOnTheScreen();
 });
 
+test('with no project open, the palette lists the commands that need none', async () => {
+  const app = await renderApp({ hasHardwareKeyboard: true });
+  await screen.findByRole('tab', { name: 'Settings' });
+
+  app.pressShortcut('Ctrl+Shift+P');
+
+  expect(await screen.findByRole('button', { name: 'Show Settings' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Go to file' })).toBeNull();
+});
+
 test('the arrow keys and Enter choose a menu item', async () => {
   await renderWithKeyboard();
   await pressControl('More commands');

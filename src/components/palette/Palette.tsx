@@ -15,9 +15,9 @@ import { Pressable } from '../ui/Pressable';
 import { PaletteContent } from './PaletteContent';
 
 /** One field for files, symbols, commands and lines, in a card at the top of the window. */
-export function Palette({ projectDirectory }: { projectDirectory: string }): ReactNode {
+export function Palette(): ReactNode {
   const registry = useApp().stores.commands;
-  const actions = usePaletteActions(projectDirectory);
+  const actions = usePaletteActions();
   const scope = useScreenScope() === 'editor' ? 'code' : 'app';
   const [commands] = useState(() =>
     selectCommands(registry.getState()).filter((command) => isCommandAvailable(command, scope)),
@@ -35,7 +35,7 @@ export function Palette({ projectDirectory }: { projectDirectory: string }): Rea
       />
       <View pointerEvents="box-none" className="absolute inset-0 items-center p-2">
         <Card className="max-h-140 w-full max-w-2xl flex-1 shadow-lg">
-          <PaletteContent projectDirectory={projectDirectory} commands={commands} {...actions} />
+          <PaletteContent commands={commands} {...actions} />
         </Card>
       </View>
     </Portal>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useIsCompactLayout } from '@/hooks/files/useIsCompactLayout';
 import type { PaletteActions } from '@/hooks/palette/usePaletteActions';
-import { useProjectPaths } from '@/hooks/palette/useProjectPaths';
+import { NO_PATHS, useProjectPaths } from '@/hooks/palette/useProjectPaths';
 import { useProjectSymbols } from '@/hooks/palette/useProjectSymbols';
 import { useAppStore } from '@/hooks/useApp';
 import type { Command } from '@/lib/commands/Command';
@@ -19,10 +19,7 @@ import { Text } from '../ui/Text';
 import { PaletteField } from './PaletteField';
 import { PaletteRowView } from './PaletteRowView';
 
-const NO_PATHS = { rankPaths: () => [], recentPaths: [] };
-
 interface PaletteContentProps extends PaletteActions {
-  projectDirectory: string;
   commands: readonly Command[];
 }
 
@@ -54,7 +51,6 @@ function LineHint(): ReactNode {
 }
 
 export function PaletteContent({
-  projectDirectory,
   commands,
   activateItem,
   dismissPalette,
@@ -68,7 +64,7 @@ export function PaletteContent({
   const hasHeadings = !useIsCompactLayout();
   const query = parsePaletteQuery(text);
   const { mode, term } = query;
-  const paths = useProjectPaths(projectDirectory);
+  const paths = useProjectPaths();
   const needsSymbols = mode === 'symbols' || (mode === 'all' && term !== '');
   const { symbols, isSearching, errorMessage } = useProjectSymbols(needsSymbols ? term : null);
   const sources = {
@@ -121,7 +117,6 @@ export function PaletteContent({
           renderItem={({ item }) => (
             <PaletteRowView
               row={item}
-              projectDirectory={projectDirectory}
               onPress={() => activateRow(item)}
             />
           )}

@@ -5,7 +5,6 @@ import listOrdered from '@iconify-icons/ri/list-ordered';
 import type { ReactNode } from 'react';
 
 import { useCommands } from '@/hooks/commands/useCommands';
-import { useProjectDirectory } from '@/hooks/files/useProjectDirectory';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { PREFIXES_BY_MODE } from '@/lib/palette/paletteQuery';
 
@@ -16,7 +15,7 @@ export function PaletteHost(): ReactNode {
   const { setText } = useApp().stores.palette.getState();
   const isOpen = useAppStore('palette', (state) => state.text !== null);
   const hasActiveFile = useAppStore('openFiles', (state) => state.activeFileId !== null);
-  const projectDirectory = useProjectDirectory();
+  const hasProject = useAppStore('projects', (state) => state.activeProjectId !== null);
 
   useCommands([
     {
@@ -33,6 +32,7 @@ export function PaletteHost(): ReactNode {
       label: 'Go to file',
       icon: fileSearchLine,
       shortcuts: ['Ctrl+P'],
+      isEnabled: hasProject,
       placement: 'menu',
       order: 12,
       runCommand: () => setText(PREFIXES_BY_MODE.all),
@@ -42,6 +42,7 @@ export function PaletteHost(): ReactNode {
       label: 'Go to symbol',
       icon: hashtag,
       shortcuts: ['Ctrl+T'],
+      isEnabled: hasProject,
       runCommand: () => setText(PREFIXES_BY_MODE.symbols),
     },
     {
@@ -56,7 +57,5 @@ export function PaletteHost(): ReactNode {
     },
   ]);
 
-  return (
-    isOpen && projectDirectory !== undefined && <Palette projectDirectory={projectDirectory} />
-  );
+  return isOpen && <Palette />;
 }

@@ -2,6 +2,7 @@ import listOrdered from '@iconify-icons/ri/list-ordered';
 import type { ReactNode } from 'react';
 import { Text as NativeText, View } from 'react-native';
 
+import { useProjectDirectory } from '@/hooks/files/useProjectDirectory';
 import { useApp } from '@/hooks/useApp';
 import { describeShortcut } from '@/lib/commands/shortcuts';
 import type { PaletteItem, PaletteRow } from '@/lib/palette/paletteRows';
@@ -78,12 +79,12 @@ function getRowContent(item: PaletteItem, projectDirectory: string): RowContent 
 
 interface PaletteRowViewProps {
   row: PaletteRow;
-  projectDirectory: string;
   onPress: () => void;
 }
 
-export function PaletteRowView({ row, projectDirectory, onPress }: PaletteRowViewProps): ReactNode {
+export function PaletteRowView({ row, onPress }: PaletteRowViewProps): ReactNode {
   const { hardwareKeyboard } = useApp();
+  const projectDirectory = useProjectDirectory() ?? '/';
   if (row.type === 'heading') {
     return (
       <Text role="heading" variant="overline" tone="mutedForeground" className="px-4 pt-3 pb-1">

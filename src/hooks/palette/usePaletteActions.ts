@@ -4,6 +4,7 @@ import type { PaletteItem } from '@/lib/palette/paletteRows';
 import { selectActiveFile } from '@/stores/openFiles/selectors';
 
 import { useScreenScope } from '../commands/useScreenScope';
+import { useProjectDirectory } from '../files/useProjectDirectory';
 import { showTab } from '../navigation';
 import { useApp } from '../useApp';
 
@@ -13,15 +14,17 @@ export interface PaletteActions {
 }
 
 /** Both actions close the palette, and give the code its soft keyboard back if that was open. */
-export function usePaletteActions(projectDirectory: string): PaletteActions {
+export function usePaletteActions(): PaletteActions {
   const { softKeyboard, stores } = useApp();
   const { closePalette, addRecentCommand } = stores.palette.getState();
   const { runCommand } = stores.commands.getState();
   const { openFile, openLocation } = stores.openFiles.getState();
+  const projectDirectory = useProjectDirectory();
   const scope = useScreenScope();
   const [wasTyping] = useState(() => scope === 'editor' && softKeyboard.isOpen());
 
   async function openItem(item: Exclude<PaletteItem, { type: 'command' }>): Promise<string | null> {
+    if (projectDirectory === undefined) return null;
     if (item.type === 'symbol') return openLocation(item.symbol.location);
     const path =
       item.type === 'file'
