@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { createTestProject } from '../support/testApp';
-import { tapAtCenter } from './support/editor';
+import { getBox, tapAtCenter } from './support/editor';
 import { test } from './support/test';
 import { getCenter, performLongPress, tapControl } from './support/touch';
 
@@ -20,6 +20,15 @@ test('one tap leads to the next error, ready to type', async ({ page }) => {
   await expect(page.getByLabel('Code input')).toBeFocused();
   await page.keyboard.type('t');
   await expect(page.getByLabel('Code input')).toHaveValue(/total \+ total/);
+});
+
+test('Run keeps a margin when errors fill the toolbar', async ({ page }) => {
+  await page.getByLabel('Next error').waitFor();
+  const runButton = page.getByRole('button', { name: 'Run', exact: true });
+
+  await expect
+    .poll(() => getBox(runButton).then(({ x, width }) => 360 - x - width))
+    .toBeGreaterThanOrEqual(6);
 });
 
 test('the arrows and the ten commonest symbols need no scrolling', async ({ page }) => {

@@ -94,16 +94,23 @@ test('folding keeps a form that the docked tree opened', async ({ page }) => {
   await expect(field).toHaveValue('notes.md');
 });
 
-test('dragging the divider resizes the panes', async ({ page }) => {
+test('dragging the divider resizes the panes, also after a relaunch', async ({ page, peacrab }) => {
+  const getWidth = async () => (await getBox(getPane(page, 0))).width;
   await tapControl(page, 'Split editor');
   const start = await getCenter(page.getByLabel('Resize panes'));
-  const { width } = await getBox(getPane(page, 0));
+  const initialWidth = await getWidth();
 
   await performDrag(page, start, { ...start, x: start.x + 200 });
 
-  await expect
-    .poll(async () => (await getBox(getPane(page, 0))).width)
-    .toBeGreaterThan(width + 100);
+  await expect.poll(getWidth).toBeGreaterThan(initialWidth + 100);
+
+  await peacrab.openApp('/editor');
+
+  // The second pane may not have been stored yet.
+  await getPane(page, 0).waitFor();
+  if (!(await getPane(page, 1).isVisible())) await tapControl(page, 'Split editor');
+  await getPane(page, 1).waitFor();
+  await expect.poll(getWidth).toBeGreaterThan(initialWidth + 100);
 });
 
 test('a sheet opens as a popover at its button', async ({ page }) => {

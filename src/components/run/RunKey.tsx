@@ -50,7 +50,7 @@ export function RunKey({
   }
 
   return (
-    <View className="flex-row gap-px pr-0.5">
+    <View className={clsx('flex-row gap-px', !hasMenuButton && 'pr-1.5')}>
       <Pressable
         role="button"
         aria-label={isRestart ? 'Restart' : 'Run'}

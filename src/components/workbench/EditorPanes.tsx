@@ -56,6 +56,7 @@ export const EditorPanes = memo(function EditorPanes(): ReactNode {
   return (
     <>
       <SplitView
+        dividerId="panes"
         direction="row"
         initialFraction={0.5}
         dividerLabel="Resize panes"

@@ -3,6 +3,7 @@ import { clamp } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useApp, useAppStore } from '@/hooks/useApp';
 import type { Size } from '@/lib/layout/windowLayout';
 
 import { Divider } from './Divider';
@@ -13,6 +14,8 @@ type Direction = 'row' | 'column';
 const MIN_PART_LENGTHS: Record<Direction, number> = { row: 240, column: 120 };
 
 interface SplitViewProps {
+  /** With `direction`, the key in `Settings.dividerFractions`. */
+  dividerId: 'panel' | 'panes';
   direction: Direction;
   /** The share of `first`, until the user drags the divider. */
   initialFraction: number;
@@ -25,6 +28,7 @@ interface SplitViewProps {
 
 /** Two parts with a draggable divider. No change of its props remounts a part. */
 export function SplitView({
+  dividerId,
   direction,
   initialFraction,
   dividerLabel,
@@ -32,12 +36,18 @@ export function SplitView({
   first,
   second,
 }: SplitViewProps): ReactNode {
-  const [fractions, setFractions] = useState<Partial<Record<Direction, number>>>({});
+  const { updateSettings } = useApp().stores.settings.getState();
+  const fractions = useAppStore('settings', (state) => state.dividerFractions);
+  const fractionKey = `${dividerId}-${direction}`;
   const [size, setSize] = useState<Size>(useWindowDimensions());
   const length = direction === 'row' ? size.width : size.height;
   const min = Math.min(MIN_PART_LENGTHS[direction], length / 2);
   const max = length - min;
-  const position = clamp((fractions[direction] ?? initialFraction) * length, min, max);
+  const position = clamp((fractions[fractionKey] ?? initialFraction) * length, min, max);
+
+  function moveDivider(newPosition: number): void {
+    void updateSettings({ dividerFractions: { ...fractions, [fractionKey]: newPosition / length } });
+  }
 
   function getFlex(part: 'first' | 'second'): number | undefined {
     if (expandedPart !== undefined) return part === expandedPart ? 1 : undefined;
@@ -61,9 +71,7 @@ export function SplitView({
           isVertical={direction === 'row'}
           position={position}
           range={{ min, max }}
-          onMove={(newPosition) =>
-            setFractions({ ...fractions, [direction]: newPosition / length })
-          }
+          onMove={moveDivider}
         />
       )}
       <View className="overflow-hidden" style={{ flex: getFlex('second') }}>

@@ -67,6 +67,7 @@ export function Workbench({
             onLayout={({ nativeEvent }) => setSplitHeight(nativeEvent.layout.height)}
           >
             <SplitView
+              dividerId="panel"
               direction={isPanelOpen && isPanelBeside ? 'row' : 'column'}
               initialFraction={windowLayout === 'narrow' ? 0.5 : 0.58}
               dividerLabel="Resize panel"

@@ -23,6 +23,8 @@ export const settingsSchema = z.object({
   keyboardComposition: z.boolean().default(false),
   backgroundBuild: z.boolean().default(true),
   clippyHints: z.boolean().default(false),
+  /** The share of the first part, for each divider and direction that the user has dragged. */
+  dividerFractions: z.record(z.string(), z.number().min(0).max(1)).default({}),
   setupDone: z.boolean().default(false),
 });
 
