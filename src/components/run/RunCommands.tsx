@@ -50,7 +50,8 @@ const SCREEN_COMMANDS: Command[] = [
 ];
 
 function useStartCommands(project: Project): Command[] {
-  const runTargets = useApp().stores.runTargets.getState();
+  const { stores } = useApp();
+  const runTargets = stores.runTargets.getState();
   const lastCommand = useAppStore('runTargets', (state) => selectLastCommand(state, project.id));
   const revealOutput = useRevealOutput();
 
@@ -63,6 +64,8 @@ function useStartCommands(project: Project): Command[] {
       label: RUN_COMMAND_VERBS[kind],
       icon: RUN_COMMAND_ICONS[kind],
       async runCommand() {
+        stores.completion.getState().closeCompletions();
+        stores.signatureHelp.getState().closeSignature();
         if ((await startRun()) !== null) revealOutput();
       },
     };

@@ -10,8 +10,8 @@ import { Divider } from './Divider';
 
 type Direction = 'row' | 'column';
 
-/** In dp: about 24 columns of code, or a header and three lines. */
-const MIN_PART_LENGTHS: Record<Direction, number> = { row: 240, column: 120 };
+/** In dp: about 24 columns of code, or a header and two lines. */
+const MIN_PART_LENGTHS: Record<Direction, number> = { row: 240, column: 88 };
 
 interface SplitViewProps {
   /** With `direction`, the key in `Settings.dividerFractions`. */

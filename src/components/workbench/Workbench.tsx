@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, useLayoutEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useIsCompactLayout } from '@/hooks/files/useIsCompactLayout';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { ContainerWidthContext } from '@/hooks/useContainerWidth';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
@@ -48,6 +49,8 @@ export function Workbench({
   const isPanelBeside = windowLayout !== 'narrow' && (!hasTwoPanes || isShortWindow);
   const arePanesHidden = isPanelOpen && isPanelMaximized && !isPanelBeside;
   const maximizedPart = arePanesHidden ? 'second' : undefined;
+  // Above a small phone's keyboard, the panel's header would leave a half only two lines.
+  const narrowFraction = useIsCompactLayout() ? 1 / 3 : 0.5;
   const [splitHeight, setSplitHeight] = useState(0);
 
   useLayoutEffect(() => setDocked(windowLayout === 'wide'), [setDocked, windowLayout]);
@@ -69,7 +72,7 @@ export function Workbench({
             <SplitView
               dividerId="panel"
               direction={isPanelOpen && isPanelBeside ? 'row' : 'column'}
-              initialFraction={windowLayout === 'narrow' ? 0.5 : 0.58}
+              initialFraction={windowLayout === 'narrow' ? narrowFraction : 0.58}
               dividerLabel="Resize panel"
               expandedPart={isPanelOpen ? maximizedPart : 'first'}
               first={

@@ -75,6 +75,16 @@ test('keeps the cursor above a keyboard that opens', async () => {
   expect(getCursorOnScreen().row).toBe(8);
 });
 
+test('keeps the scroll position while a maximized panel hides the view', async () => {
+  const { controller, selectLine, getCursorOnScreen } = await openViewport();
+  selectLine(10);
+
+  controller.handleResize(400, 0);
+  controller.handleResize(400, 400);
+
+  expect(getCursorOnScreen().row).toBe(10);
+});
+
 test('a resize does not return to a cursor that the user has scrolled away from', async () => {
   const { controller, scrollViewTo } = await openViewport();
   controller.handleScroll({ top: 2_000 });

@@ -182,6 +182,8 @@ export function createViewportController(
       else revealCursor();
     },
     handleResize(width, height) {
+      // A maximized panel hides the view.
+      if (height === 0) return;
       const wasCursorVisible = isCursorVisible();
       if (height !== getViewport().height) viewStore.setState({ extraPadding: 0 });
       updateViewport({ width, height });
