@@ -114,12 +114,7 @@ export function PaletteContent({
           resetKey={text}
           isItemSelectable={({ type }) => type !== 'heading'}
           onActivateItem={activateRow}
-          renderItem={({ item }) => (
-            <PaletteRowView
-              row={item}
-              onPress={() => activateRow(item)}
-            />
-          )}
+          renderItem={({ item }) => <PaletteRowView row={item} onPress={() => activateRow(item)} />}
         />
       )}
     </>

@@ -46,7 +46,9 @@ export function SplitView({
   const position = clamp((fractions[fractionKey] ?? initialFraction) * length, min, max);
 
   function moveDivider(newPosition: number): void {
-    void updateSettings({ dividerFractions: { ...fractions, [fractionKey]: newPosition / length } });
+    void updateSettings({
+      dividerFractions: { ...fractions, [fractionKey]: newPosition / length },
+    });
   }
 
   function getFlex(part: 'first' | 'second'): number | undefined {

@@ -31,7 +31,11 @@ export function trackChangedLines(git: GitStore, openFiles: OpenFilesStore): Uns
   /** One entry for each index of `selectPaneFiles`. */
   const cache: { key: string; lines: string[] | null }[] = [];
 
-  async function readBaseLines(state: RepositoryState, file: OpenFile, cacheIndex: number): Promise<string[] | null> {
+  async function readBaseLines(
+    state: RepositoryState,
+    file: OpenFile,
+    cacheIndex: number,
+  ): Promise<string[] | null> {
     if (state.kind !== 'ready' || state.status.headHash === null) return null;
     if (file.isReadOnly || file.content.lines > MAX_LINE_COUNT) return null;
     const key = `${state.status.headHash}:${file.path}`;

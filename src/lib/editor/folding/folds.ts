@@ -109,7 +109,8 @@ export function removeFolds({ from, to }: OffsetRange): TransactionSpec {
 function revealDeletedText(transaction: Transaction): Transaction | TransactionSpec[] {
   if (!DIRECT_EDIT_EVENTS.some((event) => transaction.isUserEvent(event))) return transaction;
   const selection = transaction.startState.selection.main;
-  const isSelected = (fold: Fold): boolean => selection.from <= fold.from && fold.to <= selection.to;
+  const isSelected = (fold: Fold): boolean =>
+    selection.from <= fold.from && fold.to <= selection.to;
   const specs: TransactionSpec[] = [];
   transaction.changes.iterChangedRanges((from, to) => {
     // The line break after a header is not hidden text.
