@@ -1,6 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { selectActiveFile } from '@/stores/openFiles/selectors';
+
 import { pressControl, renderApp } from '../support/renderApp';
 import { createTestProject } from '../support/testApp';
 
@@ -63,6 +65,22 @@ test('runs a target from Run’s menu', async () => {
   await chooseFromRunMenu('Run example demo');
 
   expect(await screen.findByText('From the example')).toBeOnTheScreen();
+});
+
+test('Down and Enter open the line of a failed test from the expanded output', async () => {
+  const app = await openProject({ 'src/main.rs': TESTS_SOURCE });
+  await chooseFromRunMenu('Test');
+  await screen.findByText('1 passed, 1 failed');
+  await pressControl('Expand output');
+  await screen.findByRole('heading', { name: 'Run Output' });
+  await screen.findByLabelText('fails failed');
+
+  app.pressShortcut('ArrowDown');
+  app.pressShortcut('Enter');
+
+  await waitFor(() =>
+    expect(selectActiveFile(app.stores.openFiles.getState())?.cursorLine).toBe(5),
+  );
 });
 
 test('Run names the failures after Rerun failed', async () => {

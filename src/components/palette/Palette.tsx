@@ -20,7 +20,9 @@ export function Palette(): ReactNode {
   const actions = usePaletteActions();
   const scope = useScreenScope() === 'editor' ? 'code' : 'app';
   const [commands] = useState(() =>
-    selectCommands(registry.getState()).filter((command) => isCommandAvailable(command, scope)),
+    selectCommands(registry.getState()).filter(
+      (command) => command.id !== 'showCommands' && isCommandAvailable(command, scope),
+    ),
   );
   useBackHandler(true, actions.dismissPalette);
   useKeyLayer({ Escape: actions.dismissPalette }, { isModal: true });

@@ -23,3 +23,13 @@ test('marks a copied project that has since been edited', async () => {
 
   expect(await screen.findByText('No backup')).toBeOnTheScreen();
 });
+
+test('Down and Enter open a project', async () => {
+  const app = await renderApp({ hasHardwareKeyboard: true, prepareApp: createTestProject });
+  await screen.findByText('No backup');
+
+  app.pressShortcut('ArrowDown');
+  app.pressShortcut('Enter');
+
+  expect(await screen.findByLabelText('Code editor')).toBeOnTheScreen();
+});

@@ -3,8 +3,7 @@ import deleteBinLine from '@iconify-icons/ri/delete-bin-line';
 import downloadLine from '@iconify-icons/ri/download-2-line';
 import editLine from '@iconify-icons/ri/edit-line';
 import shareLine from '@iconify-icons/ri/share-line';
-import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { showTab } from '@/hooks/navigation';
@@ -15,6 +14,7 @@ import type { Project } from '@/lib/model/project';
 
 import { Menu, type MenuItem, useMenu } from '../ui/Menu';
 import { PromptDialog } from '../ui/PromptDialog';
+import { SelectableList } from '../ui/SelectableList';
 import { ProjectRow } from './ProjectRow';
 
 interface ProjectListProps {
@@ -32,6 +32,12 @@ export function ProjectList({ projects, nowMs }: ProjectListProps): ReactNode {
   const { anchor, openMenu, closeMenu } = useMenu();
   const [menuProject, setMenuProject] = useState<Project | null>(null);
   const [projectToRename, setProjectToRename] = useState<Project | null>(null);
+  const isFocused = useIsFocused();
+
+  function openInEditor(project: Project): void {
+    openProject(project.id);
+    showTab('/editor');
+  }
 
   function getMenuItems(project: Project): MenuItem[] {
     const packageItem: MenuItem = {
@@ -58,21 +64,20 @@ export function ProjectList({ projects, nowMs }: ProjectListProps): ReactNode {
 
   return (
     <>
-      <FlashList
-        keyboardShouldPersistTaps="handled"
+      <SelectableList
         data={projects}
         keyExtractor={(project) => project.id}
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialIndex={-1}
+        resetKey={activeProjectId}
+        areKeysEnabled={isFocused}
+        onActivateItem={openInEditor}
         renderItem={({ item: project }) => (
           <ProjectRow
             project={project}
             isActive={project.id === activeProjectId}
             hasUniqueWork={hasUniqueWork(project)}
             nowMs={nowMs}
-            onOpen={() => {
-              openProject(project.id);
-              showTab('/editor');
-            }}
+            onOpen={() => openInEditor(project)}
             onOpenMenu={(event) => {
               setMenuProject(project);
               openMenu(event);

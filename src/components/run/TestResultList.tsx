@@ -1,15 +1,17 @@
 import checkboxCircleLine from '@iconify-icons/ri/checkbox-circle-line';
 import closeCircleLine from '@iconify-icons/ri/close-circle-line';
 import indeterminateCircleLine from '@iconify-icons/ri/indeterminate-circle-line';
-import { FlashList } from '@shopify/flash-list';
 import { partition } from 'es-toolkit';
+import { usePathname } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useOpenLocation } from '@/hooks/useOpenLocation';
 import { parseAnsiLines } from '@/lib/output/ansiLines';
 import type { TestResult } from '@/lib/output/outputEvent';
 
 import { Icon, type IconData } from '../ui/Icon';
+import { SelectableList } from '../ui/SelectableList';
 import { Text, type Tone } from '../ui/Text';
 import { LinkCard, LinkCardLines } from './LinkCard';
 
@@ -54,15 +56,21 @@ function renderResult({ item }: { item: TestResult }): ReactElement {
 
 /** Lists the failures first. */
 export function TestResultList({ results }: { results: readonly TestResult[] }): ReactNode {
+  const openLocation = useOpenLocation();
+  // In the Editor's panel, the arrow keys belong to the code.
+  const isFullScreen = usePathname() === '/run';
   return (
-    <FlashList
-      keyboardShouldPersistTaps="handled"
+    <SelectableList
       data={partition(results, ({ outcome }) => outcome === 'failed').flat()}
       renderItem={renderResult}
       keyExtractor={(result) => String(result.index)}
       getItemType={(result) => result.outcome}
       contentContainerStyle={CONTENT_STYLE}
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialIndex={-1}
+      areKeysEnabled={isFullScreen}
+      onActivateItem={({ location }) => {
+        if (location !== null) void openLocation(location);
+      }}
     />
   );
 }
