@@ -56,6 +56,17 @@ test("the compiler's fix removes a borrow error", async ({ page, openCode }) => 
   await expect(page.getByLabel('Error on line 4')).toBeHidden();
 });
 
+test('Run closes the completion list', async ({ page, openCode }) => {
+  await openCode(MAIN);
+  await typeAfterComment(page, 'name.push_s');
+  const completion = page.getByText(/^push_str/).first();
+  await completion.waitFor();
+
+  await tapControl(page, 'Run');
+
+  await expect(completion).toBeHidden();
+});
+
 test('the long-press menu renames a symbol', async ({ page, openCode }) => {
   await openCode(MAIN);
   await waitForIndexing(page);
