@@ -63,7 +63,9 @@ async function openSettingsAfterRun() {
 
 async function expectEditorCursor({ stores }: AppRuntime, cursorLine: number, cursorCol: number) {
   await screen.findByRole('tab', { name: 'Editor', selected: true });
-  expect(selectActiveFile(stores.openFiles.getState())).toMatchObject({ cursorLine, cursorCol });
+  await waitFor(() => {
+    expect(selectActiveFile(stores.openFiles.getState())).toMatchObject({ cursorLine, cursorCol });
+  });
 }
 
 describe('Run', () => {
