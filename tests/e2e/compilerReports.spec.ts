@@ -4,7 +4,7 @@ import { LEARNER_ERROR_FILES, LEARNER_ERROR_SOURCES } from '@tests/support/probl
 import { createTestProject } from '@tests/support/testApp';
 
 import { test } from './support/test';
-import { tapControl } from './support/touch';
+import { tapControl, tapElement } from './support/touch';
 
 const WINDOW_WIDTH = 360;
 
@@ -38,7 +38,7 @@ test('the errors that learners meet most read whole in Problems', async ({ page,
   const report = page.getByLabel('Compiler report');
 
   for (const [index, code] of codes.entries()) {
-    await toggles.nth(index).tap();
+    await tapElement(toggles.nth(index));
     await expect(page.getByRole('button', { name: `Explain ${code}` })).toBeVisible();
 
     await expect(report.getByRole('link').first()).toBeVisible();

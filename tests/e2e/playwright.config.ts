@@ -23,7 +23,8 @@ export default defineConfig({
   outputDir: '../../test-results',
   globalSetup: './support/globalSetup.ts',
   reporter: 'list',
-  workers: 1,
+  // A test spends about half of its time waiting for animations and between taps.
+  workers: 2,
   timeout: 300_000,
   expect: { timeout: 60_000 },
   use: {

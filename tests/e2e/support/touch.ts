@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { delay } from 'es-toolkit';
 
-import { MAX_REPEATED_TAP_DISTANCE, REPEATED_TAP_TIMEOUT_MS, type Tap } from '@/lib/TapGuard';
+import { REPEATED_TAP_TIMEOUT_MS } from '@/lib/TapGuard';
 
 const LONG_PRESS_DURATION_MS = 900;
 const DOUBLE_TAP_INTERVAL_MS = 150;
@@ -47,18 +47,13 @@ export function performDrag(page: Page, start: Point, end: Point) {
   return performTouch(page, points, DRAG_RELEASE_DELAY_MS);
 }
 
-let lastTap: Tap = { x: 0, y: 0, timestamp: 0 };
+let lastTapTimeMs = 0;
 
-/** Taps once. Near the previous tap, it first waits until the app no longer sees a double tap. */
-async function tapElement(locator: Locator) {
-  // This also waits until the element has stopped moving.
-  await locator.scrollIntoViewIfNeeded();
-  const { x, y } = await getCenter(locator);
-  if (Math.hypot(x - lastTap.x, y - lastTap.y) <= MAX_REPEATED_TAP_DISTANCE) {
-    await delay(Math.max(0, lastTap.timestamp + REPEATED_TAP_TIMEOUT_MS - Date.now()));
-  }
+/** Taps once, and late enough that the app cannot take it for the second tap of a double tap. */
+export async function tapElement(locator: Locator) {
+  await delay(Math.max(0, lastTapTimeMs + REPEATED_TAP_TIMEOUT_MS - Date.now()));
   await locator.tap();
-  lastTap = { x, y, timestamp: Date.now() };
+  lastTapTimeMs = Date.now();
 }
 
 /** The events carry their own times, so that the taps are a double tap on a busy machine too. */
@@ -86,7 +81,7 @@ export async function performDoubleTap(
   await waitBetweenTaps?.();
   await dispatchTap(endTime);
   await session.detach();
-  lastTap = { ...point, timestamp: endTime };
+  lastTapTimeMs = endTime;
 }
 
 export function tapControl(
