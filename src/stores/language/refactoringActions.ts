@@ -45,8 +45,7 @@ function convertCompilerFix({ title, operations }: DiagnosticFix): CodeAction {
 /** A diagnostic stays listed through edits, whereas its fix is for the text of one check. */
 function isFixCurrent({ operations }: DiagnosticFix, { path, content }: OpenFile): boolean {
   return operations.every(
-    (operation) =>
-      operation.type !== 'edit' || operation.path !== path || operation.expectedContent.eq(content),
+    (operation) => operation.path !== path || operation.expectedContent.eq(content),
   );
 }
 
