@@ -26,6 +26,9 @@ export const TOOLCHAIN_PACKAGES: PackageSet = {
     'libssl-dev',
     'make',
     'pkgconf',
+    // The debugger, with Rust's pretty printers
+    'gdb',
+    'rust-gdb',
     // Git over HTTPS
     'ca-certificates',
     'git',
@@ -72,6 +75,7 @@ export const TOOL_PACKAGE_NAMES = {
   'rust-analyzer': 'rust-analyzer',
   lld: `lld-${LLVM_VERSION}`,
   gcc: 'gcc',
+  gdb: 'gdb',
   git: 'git',
   bash: 'bash',
   glibc: 'libc6',

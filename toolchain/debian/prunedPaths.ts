@@ -10,7 +10,7 @@ export function getPrunedGlobs(architecture: Architecture): string[] {
     '{boot,dev,home,proc,root,run,sys,usr/games,usr/lib/tmpfiles.d,usr/sbin/*,var/!(tmp)}',
     'etc/!(bash.bashrc|nanorc|os-release|ssl)',
     // Manuals, translations and shell completions
-    'usr/share/!(common-licenses|doc|git-core|nano|pkgconfig|tabset|terminfo)',
+    'usr/share/!(common-licenses|doc|gdb|git-core|nano|pkgconfig|tabset|terminfo)',
     'usr/share/doc/*/!(copyright)',
     // The compiler's sources
     'usr/src/*/!(library)',
@@ -27,6 +27,10 @@ export function getPrunedGlobs(architecture: Architecture): string[] {
     'usr/bin/{*lto-dump*,*gcov*,*gprof*,gp-*}',
     'usr/lib/{*/gprofng,gcc/*/*/plugin}',
     'usr/lib/gcc/*/*/lib{asan,hwasan,lsan,tsan,ubsan,itm}*',
+    // gdb's helper scripts, and the parts of its Python that no script inside gdb needs
+    'usr/bin/{gcore,gdb-add-index,gdbtui,gstack}',
+    'usr/lib/python3.*/{_pyrepl,pydoc_data,test,unittest,venv,wsgiref,xmlrpc}',
+    'usr/lib/python3.*/lib-dynload/{_dbm,_test,_ctypes_test,_xxtest,xx}*',
     // Git's servers, mail and WebDAV
     'usr/{bin,lib/git-core}/{scalar,git-shell,git-daemon,git-instaweb,git-imap-send}',
     'usr/lib/git-core/git-http-{backend,push}',
