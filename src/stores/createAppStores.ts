@@ -7,6 +7,11 @@ import { createDependenciesStore, type DependenciesStore } from './cargo/depende
 import { createRunTargetsStore, type RunTargetsStore } from './cargo/runTargetsStore';
 import { type CommandRegistry, createCommandRegistry } from './commands/CommandRegistry';
 import { createKeyLayersStore, type KeyLayersStore } from './commands/keyLayersStore';
+import { type BreakpointsStore, createBreakpointsStore } from './debugger/breakpointsStore';
+import {
+  createExecutionPointStore,
+  type ExecutionPointStore,
+} from './debugger/executionPointStore';
 import { createPhoneCheckStore, type PhoneCheckStore } from './device/phoneCheckStore';
 import { createErrorsStore, type ErrorsStore } from './errors/errorsStore';
 import { createFeedbackStore, type FeedbackStore } from './feedback/feedbackStore';
@@ -48,6 +53,8 @@ export interface AppStores extends LanguageStores {
   dependencies: DependenciesStore;
   builds: BuildsStore;
   runPanel: RunPanelStore;
+  breakpoints: BreakpointsStore;
+  executionPoint: ExecutionPointStore;
   runTargets: RunTargetsStore;
   storage: StorageStore;
   git: GitStore;
@@ -101,6 +108,8 @@ export async function createAppStores(system: System): Promise<AppStores> {
   });
   const runPanel = createRunPanelStore({ builds });
   const fileTree = createFileTreeStore({ system, feedback, projects, openFiles, ...language });
+  const breakpoints = await createBreakpointsStore({ system, feedback, projects, openFiles });
+  const executionPoint = createExecutionPointStore({ openFiles });
   const runTargets = await createRunTargetsStore({
     system,
     feedback,
@@ -173,6 +182,8 @@ export async function createAppStores(system: System): Promise<AppStores> {
     ...language,
     fileTree,
     runPanel,
+    breakpoints,
+    executionPoint,
     runTargets,
     storage,
     git,

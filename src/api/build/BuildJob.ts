@@ -10,6 +10,8 @@ export interface RunCargoOptions {
   /** Limits `cargo test` to the tests whose names start with it. */
   modulePrefix?: string;
   onTestResult?: () => void;
+  /** A program that cargo starts in place of each executable. The run then stays a build. */
+  replacementRunner?: string;
 }
 
 /** The operations available to a job during its run. */

@@ -43,6 +43,11 @@ export interface BuildContextOptions {
   observer: BuildObserver;
 }
 
+/** How a cargo command starts its executables, and who reads their output. */
+interface ProgramSetup extends Partial<TestRun> {
+  listener?: Partial<CargoListener>;
+}
+
 function createProgramListener(observer: BuildObserver): Partial<CargoListener> {
   return {
     display: observer.display,
@@ -94,6 +99,18 @@ export function createBuildContext(options: BuildContextOptions): BuildContext {
     });
   }
 
+  async function prepareProgram(
+    subcommand: string,
+    args: string[],
+    runOptions: RunCargoOptions,
+  ): Promise<ProgramSetup> {
+    const { replacementRunner } = runOptions;
+    if (replacementRunner !== undefined) return { wrapRunner: () => [replacementRunner] };
+    if (subcommand !== 'test') return { listener: createProgramListener(observer) };
+    const testRun = await createTestRun(args, runOptions);
+    return { ...testRun, listener: createTestListener(observer, testRun) };
+  }
+
   async function runCargo(
     [subcommand = '', ...args]: readonly string[],
     runOptions: RunCargoOptions = {},
@@ -103,16 +120,16 @@ export function createBuildContext(options: BuildContextOptions): BuildContext {
     if (isCompiling) await ensureDependencies();
     startStep(isCompiling ? 'Building' : 'Cleaning');
 
-    const testRun = subcommand === 'test' ? await createTestRun(args, runOptions) : null;
+    const program = await prepareProgram(subcommand, args, runOptions);
     const startTimeMs = Date.now();
     const plainCommand = {
       ...cargoOptions,
       args: [subcommand, ...(isCompiling ? [MESSAGE_FORMAT_ARG] : []), ...args],
-      env: { ...env, ...testRun?.env, CARGO_BUILD_JOBS: String(jobCount) },
+      env: { ...env, ...program.env, CARGO_BUILD_JOBS: String(jobCount) },
     };
-    const command = await configureRunner(processRunner, plainCommand, testRun?.wrapRunner);
+    const command = await configureRunner(processRunner, plainCommand, program.wrapRunner);
     const listener: CargoListener = {
-      ...(testRun ? createTestListener(observer, testRun) : createProgramListener(observer)),
+      ...program.listener,
       onEvent: observer.onOutputEvent,
       onProgress: observer.onProgress,
       onCompiled: () => onCompiled?.(Date.now() - startTimeMs),
@@ -121,7 +138,7 @@ export function createBuildContext(options: BuildContextOptions): BuildContext {
       () => streamCargo(system, command, listener),
       ({ isBinaryBusy }) => isBinaryBusy && !abortSignal.aborted,
     );
-    await testRun?.waitForResults();
+    await program.waitForResults?.();
     if (exitCode !== 0) throw new CargoExitError(exitCode, explainFailure(exitCode, summary));
     return summary.artifacts;
   }

@@ -14,6 +14,8 @@ import {
   LINE_NUMBER_SCALE,
 } from '@/lib/editor/layout/editorGeometry';
 
+import { DebugMarks, isDebugMarker } from './DebugMarks';
+
 interface GutterProps extends Pick<CodeRowData, 'lineNumber' | 'foldState'> {
   markers: readonly GutterMarker[];
   geometry: EditorGeometry;
@@ -37,6 +39,8 @@ const CHANGE_BAR_CLASSES: Partial<Record<GutterMarker['kind'], string>> = {
 };
 /** From the end of the line number to the change bar. */
 const CHANGE_BAR_MARGIN = 1;
+/** From the end of the line number to the end of a breakpoint's tag. */
+const TAG_PADDING = 5;
 
 /** The line number of one row, with its problem dot, change bar and fold arrow. */
 export function Gutter({ lineNumber, foldState, markers, geometry }: GutterProps): ReactNode {
@@ -49,9 +53,14 @@ export function Gutter({ lineNumber, foldState, markers, geometry }: GutterProps
   const change = markers.find(
     ({ kind }) => kind in CHANGE_BAR_CLASSES && (isFirstRow || kind !== 'deleted'),
   );
+  const hasDebugMark = markers.some(isDebugMarker);
+  const plainColor = severity === undefined ? syntax.comment : colors[severity];
 
   return (
     <>
+      {hasDebugMark && (
+        <DebugMarks markers={markers} isFirstRow={isFirstRow} tagWidth={numberEnd + TAG_PADDING} />
+      )}
       {isFirstRow && (
         <Text
           allowFontScaling={false}
@@ -62,7 +71,7 @@ export function Gutter({ lineNumber, foldState, markers, geometry }: GutterProps
               textAlign: 'right',
               fontSize: fontSize * LINE_NUMBER_SCALE,
               lineHeight: rowHeight,
-              color: severity === undefined ? syntax.comment : colors[severity],
+              color: hasDebugMark ? colors.foreground : plainColor,
             },
           ]}
         >

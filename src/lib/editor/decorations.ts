@@ -32,14 +32,17 @@ export interface Mark extends OffsetRange {
   style: MarkStyle;
 }
 
+type BreakpointKind = 'breakpoint' | 'conditionalBreakpoint' | 'logpoint' | 'inactiveBreakpoint';
+
 export interface GutterMarker {
   /** Any offset in the marked line. */
   offset: number;
-  kind: MarkSeverity | 'run' | 'added' | 'modified' | 'deleted';
+  kind: MarkSeverity | BreakpointKind | 'execution' | 'run' | 'added' | 'modified' | 'deleted';
   /** The accessibility label. */
   label: string;
   /** Required for a `run` marker, the only kind that is a button. */
   onPress?: () => void;
+  onLongPress?: () => void;
 }
 
 /** Text typed at either end of a decoration stays outside it. */

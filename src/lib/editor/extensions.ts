@@ -6,6 +6,7 @@ import { foldExtension } from './folding/folds';
 import { inlayHintExtension } from './inlayHints';
 import { scrollSnapshotField } from './scrollSnapshot';
 import { getLanguageByPath, languageFacet } from './syntax/languages';
+import { valueHintExtension } from './valueHints';
 import { viewportLinesField } from './viewportLines';
 
 /** Returns what the code view and its commands need in the `EditorState` of the file at `path`. */
@@ -15,6 +16,7 @@ export function createEditorExtensions(path: string): Extension {
     decorationFields,
     foldExtension,
     inlayHintExtension,
+    valueHintExtension,
     autoClosedPairsField,
     scrollSnapshotField,
     viewportLinesField,

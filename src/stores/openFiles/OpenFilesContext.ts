@@ -11,6 +11,7 @@ import type { FeedbackStore } from '../feedback/feedbackStore';
 import { getProject, type ProjectsStore } from '../projects/ProjectsState';
 import type { SettingsStore } from '../settings/settingsStore';
 import type { FileTable } from './FileTable';
+import type { PathOperationEvent } from './OpenFilesStore';
 
 export interface OpenFilesDependencies {
   system: System;
@@ -28,6 +29,7 @@ export interface OpenFilesContext extends OpenFilesDependencies {
    * a task reads a file from `table` again after each `await`.
    */
   enqueueDiskTask: SerialQueue;
+  reportPathOperation: (event: PathOperationEvent) => void;
 }
 
 export function resolveProjectDirectory(

@@ -16,6 +16,11 @@ export type OpenFileEvent =
   | { type: 'changed' | 'selected'; file: OpenFile; transaction: Transaction }
   | { type: 'renamed'; file: OpenFile; oldPath: string };
 
+export interface PathOperationEvent {
+  projectId: string;
+  operation: PathOperation;
+}
+
 interface PageRequest {
   kind: PageKind;
   /** The absolute path of the file that the page renders, if it has one. */
@@ -105,6 +110,8 @@ export interface OpenFilesActions {
   onFileEvent: (listener: (event: OpenFileEvent) => void) => Unsubscribe;
   /** Fires for each view that a transaction reaches. In the others it is `Transaction.remote`. */
   onViewUpdate: (listener: (update: ViewUpdate) => void) => Unsubscribe;
+  /** Fires for each file or directory that the app has created, moved or deleted. */
+  onPathOperation: (listener: (event: PathOperationEvent) => void) => Unsubscribe;
   /** Fires when files may have been created, moved or deleted. */
   onDiskChange: (listener: () => void) => Unsubscribe;
   /** Stops timers and subscriptions without writing anything. */

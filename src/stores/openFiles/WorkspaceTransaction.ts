@@ -144,6 +144,7 @@ function createWorkspaceTransaction(
       commitDrafts(table, drafts, updateTab);
       const jumpHistory = pathOperations.reduce(mapJumpHistory, table.getState().jumpHistory);
       table.setState({ jumpHistory });
+      for (const operation of pathOperations) context.reportPathOperation({ projectId, operation });
     },
   };
 }

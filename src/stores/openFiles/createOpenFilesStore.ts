@@ -11,7 +11,7 @@ import { createEditActions } from './editActions';
 import { createFileTable } from './FileTable';
 import { createNavigationActions } from './navigationActions';
 import type { OpenFilesDependencies } from './OpenFilesContext';
-import type { OpenFilesState, OpenFilesStore } from './OpenFilesStore';
+import type { OpenFilesState, OpenFilesStore, PathOperationEvent } from './OpenFilesStore';
 import { createProjectTabs } from './ProjectTabs';
 import { createSaveActions } from './saveActions';
 import { createTabActions } from './tabActions';
@@ -21,7 +21,13 @@ import { createUndoHistory } from './UndoHistory';
 export function createOpenFilesStore(dependencies: OpenFilesDependencies): OpenFilesStore {
   return createStore<OpenFilesState>()((set, _get, store) => {
     const table = createFileTable(store, set);
-    const context = { ...dependencies, table, enqueueDiskTask: createSerialQueue() };
+    const pathOperations = createEmitter<PathOperationEvent>();
+    const context = {
+      ...dependencies,
+      table,
+      enqueueDiskTask: createSerialQueue(),
+      reportPathOperation: pathOperations.emitEvent,
+    };
     const diskChanged = createEmitter();
     const editActions = createEditActions(context);
     const diskCheckActions = createDiskCheckActions(context, diskChanged.emitEvent);
@@ -71,6 +77,7 @@ export function createOpenFilesStore(dependencies: OpenFilesDependencies): OpenF
       finishWrites: () => context.enqueueDiskTask(projectTabs.flushSession),
       onFileEvent: table.onFileEvent,
       onViewUpdate: table.onViewUpdate,
+      onPathOperation: pathOperations.subscribe,
       onDiskChange: diskChanged.subscribe,
       dispose() {
         saveActions.dispose();

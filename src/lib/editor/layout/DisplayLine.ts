@@ -1,6 +1,7 @@
 import type { OffsetRange } from '@/lib/documents/positions';
 
 import type { InlayHint } from '../inlayHints';
+import type { ValueHint } from '../valueHints';
 import {
   getIndentColumn,
   getIndentOffset,
@@ -9,9 +10,9 @@ import {
 } from './narrowIndentation';
 import { wrapLine, type WrapOptions, type WrappedRow } from './wrapLine';
 
-/** A hint, or the placeholder of a fold. `offset` is relative to the line. */
+/** A hint, a value, or the placeholder of a fold. `offset` is relative to the line. */
 export interface Inlay extends Omit<InlayHint, 'kind'> {
-  kind: InlayHint['kind'] | 'fold';
+  kind: InlayHint['kind'] | ValueHint['kind'] | 'fold';
 }
 
 /** One line as it is drawn. A display offset is an offset in `text`. */
@@ -25,7 +26,7 @@ export interface DisplayLine {
 }
 
 /** The order of the inlays at one offset. The cursor is drawn after a `parameter`. */
-const KIND_ORDER = { parameter: -1, type: 1, fold: 2 };
+const KIND_ORDER = { parameter: -1, type: 1, value: 2, changedValue: 2, fold: 3 };
 const BEFORE_INLAYS = -Infinity;
 const AT_CURSOR = 0;
 const AFTER_INLAYS = Infinity;

@@ -16,7 +16,7 @@ import type { Token } from '../syntax/Language';
 import { languageFacet } from '../syntax/languages';
 import { getLineState } from '../syntax/lineStates';
 import { tokenizeLine } from '../syntax/tokenizeLine';
-import { getDisplayRange } from './DisplayLine';
+import { getDisplayRange, type Inlay } from './DisplayLine';
 import { type DisplayRow, getDisplayMap } from './DisplayMap';
 import type { WrapOptions } from './wrapLine';
 
@@ -34,7 +34,13 @@ export interface CodeRowData {
 }
 
 const HINT_STYLE: MarkStyle = { tokenKind: 'comment', background: 'hint' };
-const PLACEHOLDER_STYLE: MarkStyle = { tokenKind: 'variable', background: 'placeholder' };
+const INLAY_STYLES: Record<Inlay['kind'], MarkStyle> = {
+  parameter: HINT_STYLE,
+  type: HINT_STYLE,
+  value: { tokenKind: 'variable', background: 'hint' },
+  changedValue: { tokenKind: 'variable', background: 'activeMatch' },
+  fold: { tokenKind: 'variable', background: 'placeholder' },
+};
 
 /** Converts a range of display offsets in the row's line to one in the row's text. */
 function clipRange({ from, to }: OffsetRange, { wrappedRow }: DisplayRow): OffsetRange {
@@ -76,7 +82,7 @@ function getInlayMarks(row: DisplayRow): Mark[] {
         from: label.startsWith(' ') ? from + 1 : from,
         to: label.endsWith(' ') ? to - 1 : to,
       };
-      return { ...clipRange(range, row), style: kind === 'fold' ? PLACEHOLDER_STYLE : HINT_STYLE };
+      return { ...clipRange(range, row), style: INLAY_STYLES[kind] };
     })
     .filter(({ from, to }) => from < to);
 }

@@ -6,6 +6,7 @@ import type { GridSize } from '@/lib/grid/geometry';
 import { findFolds, foldsField } from '../folding/folds';
 import { findInlayHints, inlayHintsField } from '../inlayHints';
 import { hasRanges, type RevisedRanges } from '../RevisedRanges';
+import { findValueHints, valueHintsField } from '../valueHints';
 import { createDisplayLine, type DisplayLine, type Inlay } from './DisplayLine';
 import type { WrapOptions, WrappedRow } from './wrapLine';
 
@@ -33,6 +34,7 @@ interface LayoutContext {
   optionsKey: string;
   folds: RevisedRanges<RangeValue>;
   hints: RevisedRanges<RangeValue>;
+  values: RevisedRanges<RangeValue>;
 }
 
 /** Two panes can show one file at different widths and with different folds. */
@@ -51,7 +53,7 @@ function addLeafRows(
   { state, options, optionsKey }: LayoutContext,
 ): void {
   const folds = findFolds(state, range);
-  const inlays: Inlay[] = findInlayHints(state, range);
+  const inlays: Inlay[] = [...findInlayHints(state, range), ...findValueHints(state, range)];
   for (const [index, { from, placeholder }] of folds.entries()) {
     if (from !== folds[index - 1]?.from) {
       inlays.push({ offset: from, label: placeholder, kind: 'fold' });
@@ -106,10 +108,11 @@ function getFoldKey(node: Text, range: OffsetRange, { state, folds }: LayoutCont
 }
 
 function getNodeLayout(node: Text, startOffset: number, context: LayoutContext): NodeLayout {
-  const { optionsKey, hints } = context;
+  const { optionsKey, hints, values } = context;
   const range = { from: startOffset, to: startOffset + node.length };
   const hintKey = hasRanges(hints.ranges, range) ? ` hints ${hints.revision}` : '';
-  const cacheKey = optionsKey + hintKey + getFoldKey(node, range, context);
+  const valueKey = hasRanges(values.ranges, range) ? ` values ${values.revision}` : '';
+  const cacheKey = optionsKey + hintKey + valueKey + getFoldKey(node, range, context);
   const cachedLayouts = layoutsByNode.get(node) ?? [];
   const cachedLayout = cachedLayouts.find((layout) => layout.cacheKey === cacheKey);
   if (cachedLayout !== undefined) return cachedLayout;
@@ -136,5 +139,6 @@ export function getLayoutTree(state: EditorState, options: WrapOptions): NodeLay
     optionsKey: [options.columnCount, options.tabWidth, options.hasNarrowIndentation].join(),
     folds: state.field(foldsField),
     hints: state.field(inlayHintsField),
+    values: state.field(valueHintsField),
   });
 }

@@ -1,0 +1,43 @@
+import type { Transaction } from '@codemirror/state';
+import { z } from 'zod';
+
+export const breakpointSchema = z.object({
+  id: z.string(),
+  /** Relative to the project's directory. */
+  path: z.string(),
+  /** 1-based. */
+  line: z.int().positive(),
+  /** A Rust expression that must be true for a stop. */
+  condition: z.string().optional(),
+  /** The first hit that stops. */
+  hitCount: z.int().positive().optional(),
+  /** Printed in place of a stop. */
+  logMessage: z.string().optional(),
+});
+
+export type Breakpoint = z.infer<typeof breakpointSchema>;
+
+export type BreakpointOptions = Pick<Breakpoint, 'condition' | 'hitCount' | 'logMessage'>;
+
+const optionalTextSchema = z
+  .string()
+  .trim()
+  .transform((text) => (text === '' ? undefined : text));
+
+/** Converts the fields of the form to `BreakpointOptions`. gdb counts hits in 32 bits. */
+export const breakpointFormSchema = z.object({
+  condition: optionalTextSchema,
+  hitCount: z
+    .string()
+    .trim()
+    .regex(/^([1-9]\d{0,8})?$/, 'Enter a whole number from 1 to 999999999.')
+    .transform((text) => (text === '' ? undefined : Number(text))),
+  logMessage: optionalTextSchema,
+});
+
+/** Returns the 1-based line on which the code of `lineNumber` starts after `transaction`. */
+export function mapLineNumber(lineNumber: number, transaction: Transaction): number {
+  const { startState, changes, newDoc } = transaction;
+  const { from, text } = startState.doc.line(Math.min(lineNumber, startState.doc.lines));
+  return newDoc.lineAt(changes.mapPos(from + text.search(/\S|$/), 1)).number;
+}
