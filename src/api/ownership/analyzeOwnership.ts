@@ -23,7 +23,7 @@ import { dumpMir, type DumpRequest } from './dumpMir';
 /** `#[test]` generates a constant with the name of its function. */
 const CONSTANT_PATTERN = /^(const|static) /m;
 
-function createFlowGraphs(dumps: readonly string[], source: SourceCode): FlowGraph[] {
+export function createFlowGraphs(dumps: readonly string[], source: SourceCode): FlowGraph[] {
   try {
     return dumps
       .filter((dump) => dump.includes(`${basename(source.path)}:`) && !CONSTANT_PATTERN.test(dump))

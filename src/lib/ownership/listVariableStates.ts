@@ -1,25 +1,97 @@
 import { uniqBy } from 'es-toolkit';
 
+import { findEndedBorrows } from './findEndedBorrows';
 import { findNodesAtOffset } from './findNodesAtOffset';
-import type { FlowGraph } from './FlowGraph';
+import { type FlowGraph, type FlowNode, isLoopEntry, type Variable } from './FlowGraph';
 import { getLineNumber } from './SourceCode';
-import { getValueState, mergeFacts, traceVariable, type ValueState } from './VariableTrace';
+import {
+  getValueState,
+  mergeFacts,
+  traceVariable,
+  type ValueState,
+  type VariableTrace,
+} from './VariableTrace';
 
-interface VariableState {
+export interface AnalyzedVariable {
   name: string;
   /** Tells a variable from the one that it shadows. */
   declarationLineNumber: number;
-  state: ValueState;
+  /** As the dump writes it. */
+  type: string;
+  state: ValueState | 'borrowEnded';
 }
 
-/** Returns the variables that are in scope when execution reaches the start of a 1-based line. */
-export function listVariableStates(graph: FlowGraph, lineNumber: number): VariableState[] {
-  const { source } = graph;
-  const nodes = findNodesAtOffset(graph, source.content.line(lineNumber).from);
+interface Dataflow extends VariableTrace {
+  endedBorrows: Set<FlowNode>;
+}
+
+/** A debugger asks about one line after another, and the dataflow is the same for all. */
+const dataflows = new WeakMap<Variable, Dataflow>();
+
+function getDataflow(graph: FlowGraph, variable: Variable): Dataflow {
+  const cachedDataflow = dataflows.get(variable);
+  if (cachedDataflow !== undefined) return cachedDataflow;
+  const trace = traceVariable(graph, variable);
+  const dataflow = { ...trace, endedBorrows: findEndedBorrows(trace) };
+  dataflows.set(variable, dataflow);
+  return dataflow;
+}
+
+function listNodesOnLine({ nodes, source }: FlowGraph, lineNumber: number): FlowNode[] {
+  const { from, to } = source.content.line(lineNumber);
+  return nodes.filter(({ range }) => range !== null && from <= range.from && range.from <= to);
+}
+
+/** True where execution comes back to a line: at a loop's head, or after operands on later lines. */
+function isReentry(node: FlowNode, lineEnd: number): boolean {
+  if (node.position === null) return false;
+  let previousNode = node.parent;
+  while (previousNode?.position === null) previousNode = previousNode.parent;
+  return isLoopEntry(node) || (previousNode?.range?.from ?? 0) > lineEnd;
+}
+
+/**
+ * Returns the variables that are in scope when execution reaches a 1-based line. With `isInsideLine`,
+ * as in the frame of a caller, any part of the line may have run.
+ */
+export function listVariableStates(
+  graph: FlowGraph,
+  lineNumber: number,
+  isInsideLine = false,
+): AnalyzedVariable[] {
+  const line = graph.source.content.line(lineNumber);
+  const startNodes = findNodesAtOffset(graph, line.from);
+  const lineNodes = listNodesOnLine(graph, lineNumber);
+  const laterNodes = isInsideLine
+    ? lineNodes
+        .filter(({ position }) => position !== null)
+        .flatMap((node) => [node, ...node.successors])
+    : lineNodes.filter((node) => isReentry(node, line.to));
+
   return uniqBy(graph.variables, ({ range }) => range.from).flatMap((variable) => {
-    const { getFacts } = traceVariable(graph, variable);
-    const state = getValueState(mergeFacts(nodes.map(getFacts)), variable);
-    const declarationLineNumber = getLineNumber(source, variable.range.from);
-    return state === null ? [] : [{ name: variable.name, declarationLineNumber, state }];
+    const { getFacts, accesses, endedBorrows } = getDataflow(graph, variable);
+    const declarationLineNumber = getLineNumber(graph.source, variable.range.from);
+    // A pattern such as that of a match arm binds its variables before the rest of its line runs.
+    const isPatternBinding = declarationLineNumber === lineNumber && !/^\s*let\b/.test(line.text);
+    const binding = isPatternBinding ? accesses.find(({ kind }) => kind === 'assign') : undefined;
+    const nodes = binding?.node.successors ?? startNodes;
+
+    let state: AnalyzedVariable['state'] | null = getValueState(
+      mergeFacts(nodes.map(getFacts)),
+      variable,
+    );
+    if (state === 'live' && laterNodes.some((node) => getFacts(node).moves.length > 0))
+      state = 'maybeMoved';
+    if (
+      state === 'live' &&
+      [...nodes, ...laterNodes].some(
+        (node) => endedBorrows.has(node) && getFacts(node).mayHaveValue,
+      )
+    ) {
+      state = 'borrowEnded';
+    }
+    return state === null
+      ? []
+      : [{ name: variable.name, declarationLineNumber, type: variable.mirPlace.type, state }];
   });
 }

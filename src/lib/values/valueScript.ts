@@ -1,0 +1,124 @@
+import { LAYOUT_SCRIPT } from './layoutScript';
+
+/** Children per request: about two screens of rows. */
+export const PAGE_SIZE = 50;
+
+/**
+ * Python for gdb that adds the MI commands `-peacrab-variables`, `-peacrab-children` and
+ * `-peacrab-watch`. Each takes and returns JSON. Through plain MI, each field and element would cost
+ * a round trip.
+ */
+export const VALUE_SCRIPT = String.raw`${LAYOUT_SCRIPT}
+# Bounds on one summary, which is about three lines on a phone.
+MAX_SUMMARY_ITEMS = 40
+MAX_SUMMARY_DEPTH = 8
+READ_ERRORS = (RuntimeError, ValueError, OverflowError, TypeError, IndexError)
+
+containers_by_handle = {}
+handles = itertools.count(1)
+gdb.events.cont.connect(lambda event: containers_by_handle.clear())
+
+class Summary:
+    """Reads the first items of a value into raw_value."""
+
+    def __init__(self, value):
+        self.remaining_count = MAX_SUMMARY_ITEMS
+        self.container = None
+        self.raw_value = self.read_value(value, set(), 0)
+
+    def read_value(self, value, ancestors, depth):
+        if isinstance(value, str):
+            return value
+        try:
+            ancestors = set(ancestors)
+            shape = inspect(value, ancestors)
+            if not isinstance(shape, Container):
+                return shape
+            items = []
+            for item in shape.read_items(0):
+                if self.remaining_count == 0 or depth == MAX_SUMMARY_DEPTH:
+                    break
+                self.remaining_count -= 1
+                items.append([self.read_value(part, ancestors, depth + 1) for part in item])
+            if depth == 0:
+                self.container = shape
+            return {"kind": shape.kind, "name": shape.name, "count": shape.count, "items": items}
+        except READ_ERRORS:
+            return {"kind": "optimizedOut" if value.is_optimized_out else "unreadable"}
+
+def describe_value(value):
+    summary = Summary(value)
+    children = None
+    if summary.container and summary.container.count:
+        children = {"handle": next(handles), "count": summary.container.count}
+        containers_by_handle[children["handle"]] = summary.container
+    return {"type": str(value.type), "value": summary.raw_value, "children": children}
+
+def list_symbols(frame):
+    """Returns the variables in scope, outermost block first."""
+    symbols = []
+    block = frame.block()
+    while True:
+        symbols[:0] = [symbol for symbol in block if symbol.is_variable or symbol.is_argument]
+        if block.function:
+            return symbols
+        block = block.superblock
+
+def read_variables():
+    frame = gdb.selected_frame()
+    location = frame.find_sal()
+    symbols = list_symbols(frame) if frame.function() else []
+    return {
+        "functionName": frame.name() or "",
+        "isInsideLine": frame.pc() != location.pc,
+        "variables": [
+            {"name": symbol.name, "lineNumber": symbol.line, **describe_value(symbol.value(frame))}
+            for symbol in symbols],
+    }
+
+def read_children(handle, start):
+    if handle not in containers_by_handle:
+        return []
+    items = itertools.islice(containers_by_handle[handle].read_items(start), ${PAGE_SIZE})
+    return [{"key": Summary(key).raw_value, **describe_value(value)} for key, value in items]
+
+def evaluate_collection_access(match):
+    """Returns an expression for the result of a[i] or a.len(), which gdb knows only for slices."""
+    shape = inspect(gdb.parse_and_eval(match[1]), set())
+    if not isinstance(shape, Container) or shape.kind not in ("list", "set", "map"):
+        raise ValueError("This is not a collection.")
+    if match[2] is None:
+        return str(shape.count)
+    if shape.kind != "list":
+        raise ValueError("Expand the collection to see its entries.")
+    index = int(gdb.parse_and_eval(match[2]))
+    if not 0 <= index < shape.count:
+        raise ValueError("The length is %d but the index is %d." % (shape.count, index))
+    name = "peacrab_element_%d" % next(handles)
+    gdb.set_convenience_variable(name, next(shape.read_items(index))[1].address)
+    return "(*$" + name + ")"
+
+ACCESS_PATTERN = re.compile(r"((?:\(\*\$\w+\)|\w)[\w.]*)(?:\[((?:(?!\.len\(\))[^\[\]])+)\]|\.len\(\))")
+
+def read_watch(expression):
+    try:
+        with gdb.with_parameter("may-call-functions", False):
+            while ACCESS_PATTERN.search(expression):
+                expression = ACCESS_PATTERN.sub(evaluate_collection_access, expression, count=1)
+            result = describe_value(gdb.parse_and_eval(expression))
+    except READ_ERRORS as error:
+        result = str(error)
+    return {"frame": read_variables(), "result": result}
+
+class JsonCommand(gdb.MICommand):
+    def __init__(self, name, function):
+        super().__init__(name)
+        self.function = function
+
+    def invoke(self, arguments):
+        return {"json": json.dumps(self.function(*json.loads(arguments[0])))}
+
+JsonCommand("-peacrab-variables", read_variables)
+JsonCommand("-peacrab-children", read_children)
+JsonCommand("-peacrab-watch", read_watch)
+`;
