@@ -19,6 +19,7 @@ const TOOLS: Tool[] = [
   },
   { command: 'rustfmt', feature: 'Format', remedy: 'run `rustup component add rustfmt`' },
   { command: 'cargo-clippy', feature: 'Clippy', remedy: 'run `rustup component add clippy`' },
+  { command: 'gdb', feature: 'Debug and Trace', remedy: 'install gdb' },
   { command: 'bash', feature: 'the terminal', remedy: 'install bash' },
   { command: 'rg', feature: 'search and Open file', remedy: 'install ripgrep' },
   { command: 'bsdtar', feature: 'Import and Save to storage', remedy: 'install libarchive-tools' },

@@ -3,6 +3,7 @@ import { openSandbox, type Sandbox } from '@tests/support/sandbox/Sandbox';
 import type { SandboxMachine } from '@tests/support/sandbox/SandboxMachine';
 
 import { defineCargoChecks } from './cargoChecks';
+import { defineDebuggerChecks } from './debuggerChecks';
 import { defineHttpsChecks } from './httpsChecks';
 import { defineLanguageServerChecks } from './languageServerChecks';
 import { defineLibcChecks } from './libcChecks';
@@ -24,6 +25,7 @@ export function defineRuntimeChecks(startMachine: () => Promise<SandboxMachine>)
   describe('the sandbox', () => defineNegativeControls(getSandbox));
   describe('cargo', () => defineCargoChecks(getSandbox));
   describe('rust-analyzer', () => defineLanguageServerChecks(getSandbox));
+  describe('the debugger', () => defineDebuggerChecks(getSandbox));
   describe('HTTPS by host name', () => defineHttpsChecks(getSandbox));
   describe('the shell', () => defineShellChecks(getSandbox));
   describe('a terminal', () => defineTerminalChecks(getSandbox));

@@ -1,5 +1,5 @@
 // Shows unsaved text to the processes of a check, which load this library through LD_PRELOAD.
-// src/api/lsp/check/Overlay.ts writes the entries, and its names must match those in overlay.c.
+// src/api/lsp/check/overlay.ts writes the entries, and its names must match those in overlay.c.
 
 #pragma once
 

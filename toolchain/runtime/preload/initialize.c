@@ -11,6 +11,8 @@ __attribute__((constructor)) static void initialize_library(int argc, char **arg
   resolve_real_functions();
   install_sigsys_handler();
   initialize_path_mapping();
+  // A kernel with Yama lets only an ancestor attach. This allows the app's own gdb.
+  prctl(PR_SET_PTRACER, PR_SET_PTRACER_ANY);
   // Without this, ps and pkill would see every process under the loader's name.
   if (argc > 0) {
     prctl(PR_SET_NAME, basename(argv[0]));

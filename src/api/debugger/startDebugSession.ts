@@ -1,0 +1,210 @@
+import { noop } from 'es-toolkit';
+
+import { createEmitter } from '@/lib/emitter';
+import { UserError } from '@/lib/errors';
+
+import type { ProcessRunner } from '../process/ProcessRunner';
+import { createBreakpointTable, insertBreakpoint } from './BreakpointTable';
+import type {
+  DebugEvent,
+  DebugSession,
+  DebugSessionOptions,
+  SourceLine,
+  StopCause,
+  StopEvent,
+} from './DebugSession';
+import { createEntryBreakpoints } from './EntryBreakpoints';
+import { connectToGdb, GdbCommandError, type GdbConnection } from './GdbConnection';
+import { type ProgramController, startProgramController } from './ProgramController';
+import { PANIC_FUNCTION_NAMES, readPanicMessage } from './readPanicMessage';
+import {
+  convertFrame,
+  type GdbStop,
+  gdbStopSchema,
+  getLocationArgs,
+  listFrames,
+  listThreads,
+} from './stackFrames';
+import { stepInProject, type StepKind } from './stepInProject';
+
+const SETUP_COMMANDS = [
+  'set mi-async on',
+  'set confirm off',
+  'set breakpoint pending on',
+  'set print frame-arguments none',
+  // Signals reach the program as they do in Run. Only crashes and Pause stop it.
+  'handle all SIGINT nostop noprint pass',
+  'handle SIGABRT SIGBUS SIGFPE SIGILL SIGSEGV stop',
+  'handle SIGSTOP stop nopass',
+];
+
+const PTRACE_REFUSED_MESSAGE =
+  'This phone does not let apps debug their programs, so Debug and Trace cannot work. Run still does.';
+
+async function attachToProgram(gdb: GdbConnection, pid: string): Promise<void> {
+  try {
+    await gdb.runUntilStop('-target-attach', [pid]);
+  } catch (error) {
+    const isRefused = error instanceof GdbCommandError && /ptrace: (?!No such)/.test(error.message);
+    throw isRefused ? new UserError(PTRACE_REFUSED_MESSAGE, { cause: error }) : error;
+  }
+}
+
+async function createSession(
+  processRunner: ProcessRunner,
+  gdb: GdbConnection,
+  controller: ProgramController,
+  { projectDirectory, abortSignal }: DebugSessionOptions,
+): Promise<DebugSession> {
+  const { subscribe, emitEvent } = createEmitter<DebugEvent>();
+  await Promise.all(SETUP_COMMANDS.map(gdb.runConsoleCommand));
+  const panicBreakpointNumbers = await Promise.all(
+    PANIC_FUNCTION_NAMES.map((name) => insertBreakpoint(gdb, ['-f', name])),
+  );
+  const breakpoints = await createBreakpointTable(gdb, emitEvent);
+  const entryBreakpoints = createEntryBreakpoints(gdb, processRunner, projectDirectory);
+  let state: { type: 'starting' | 'running' | 'exited' } | StopEvent = { type: 'starting' };
+  let isStopRequested = false;
+
+  function setState(event: { type: 'running' } | { type: 'exited' } | StopEvent): void {
+    if (state.type === 'exited') return;
+    state = event;
+    emitEvent(event);
+  }
+
+  const hasExited = (): boolean => state.type === 'exited';
+
+  const ended = gdb.exited.then(async (exitError) => {
+    const hasCrashed = !isStopRequested;
+    abortSignal?.removeEventListener('abort', killProcesses);
+    controller.killProgram();
+    setState({ type: 'exited' });
+    await controller.exited;
+    if (hasCrashed) throw exitError;
+  });
+  const settled = ended.catch(noop);
+
+  /** The program goes first, because it would run on once gdb is gone. */
+  function killProcesses(): void {
+    isStopRequested = true;
+    controller.killProgram();
+    void controller.exited.then(gdb.killProcess);
+  }
+
+  async function findStopCause(stop: GdbStop): Promise<StopCause> {
+    const { bkptno = '', 'signal-name': signalName, 'signal-meaning': description } = stop;
+    if (signalName === 'SIGSTOP') return { reason: 'pause' };
+    if (signalName !== undefined) return { reason: 'signal', signalName, description };
+    if (panicBreakpointNumbers.includes(bkptno)) {
+      const message = await readPanicMessage(gdb, stop['thread-id'], stop.frame?.arch);
+      return { reason: 'panic', message };
+    }
+    const breakpointId = breakpoints.findBreakpointId(bkptno);
+    return breakpointId === undefined ? { reason: 'step' } : { reason: 'breakpoint', breakpointId };
+  }
+
+  async function reportStop(stop: GdbStop): Promise<void> {
+    if (stop.frame === undefined) {
+      controller.handleProgramExit();
+      setState({ type: 'exited' });
+      return;
+    }
+    const threadId = stop['thread-id'];
+    const topFrame = convertFrame(stop.frame, projectDirectory);
+    const frames = topFrame.isProjectCode ? [] : await listFrames(gdb, threadId, projectDirectory);
+    const frame = frames.find(({ isProjectCode }) => isProjectCode) ?? topFrame;
+    setState({ type: 'stopped', threadId, frame, ...(await findStopCause(stop)) });
+  }
+
+  /** `ended` reports the end of gdb, so an operation that it interrupts has no error of its own. */
+  function rethrowUnlessEnded(error: unknown): void {
+    if (!isStopRequested && !hasExited()) throw error;
+  }
+
+  async function resumeProgram(runUntilStop: () => Promise<GdbStop>): Promise<void> {
+    if (state.type !== 'stopped') return;
+    const previousStop = state;
+    setState({ type: 'running' });
+    try {
+      await reportStop(await runUntilStop());
+    } catch (error) {
+      if (!isStopRequested) setState(previousStop);
+      rethrowUnlessEnded(error);
+    }
+  }
+
+  async function continueUntilStop(): Promise<GdbStop> {
+    return gdbStopSchema.parse(await gdb.runUntilStop('-exec-continue'));
+  }
+
+  async function continueUntilLine(line: SourceLine): Promise<GdbStop> {
+    const breakpointNumber = await insertBreakpoint(gdb, getLocationArgs(line)).catch(
+      (cause: unknown) => {
+        throw new UserError('The program has no code at that line.', { cause });
+      },
+    );
+    return continueUntilStop().finally(() => gdb.sendCommand('-break-delete', [breakpointNumber]));
+  }
+
+  function stepThread(kind: StepKind, threadId: number): Promise<void> {
+    const context = { gdb, entryBreakpoints, projectDirectory };
+    return resumeProgram(() => stepInProject(context, kind, threadId));
+  }
+
+  async function startProgram(): Promise<void> {
+    const pid = await controller.programPid;
+    if (pid === null) return;
+    await attachToProgram(gdb, pid);
+    controller.releaseProgram();
+    setState({ type: 'running' });
+    await reportStop(await continueUntilStop());
+  }
+
+  gdb.onRecord((record) => {
+    if (record.type === 'console') emitEvent({ type: 'console', text: record.text });
+  });
+  abortSignal?.addEventListener('abort', killProcesses);
+  if (abortSignal?.aborted) killProcesses();
+
+  return {
+    runner: controller.runner,
+    ended,
+    onEvent: subscribe,
+    setBreakpoints: (requests) => breakpoints.setBreakpoints(requests).catch(rethrowUnlessEnded),
+    startProgram: () => startProgram().catch(rethrowUnlessEnded),
+    continueProgram: () => resumeProgram(continueUntilStop),
+    pauseProgram() {
+      if (state.type === 'running') controller.pauseProgram();
+      return Promise.resolve();
+    },
+    stepOver: (threadId) => stepThread('over', threadId),
+    stepInto: (threadId) => stepThread('into', threadId),
+    stepOut: (threadId) => stepThread('out', threadId),
+    runToLine: (line) => resumeProgram(() => continueUntilLine(line)),
+    listThreads: () => listThreads(gdb),
+    listFrames: (threadId) => listFrames(gdb, threadId, projectDirectory),
+    sendCommand: gdb.sendCommand,
+    runPython: gdb.runPython,
+    stopSession() {
+      killProcesses();
+      return settled;
+    },
+  };
+}
+
+/** Starts gdb, which runs until `stopSession`, also after the program's exit. */
+export async function startDebugSession(
+  processRunner: ProcessRunner,
+  options: DebugSessionOptions,
+): Promise<DebugSession> {
+  const gdb = await connectToGdb(processRunner, options.projectDirectory);
+  let controller: ProgramController | undefined;
+  try {
+    controller = await startProgramController(processRunner, options.projectDirectory);
+    return await createSession(processRunner, gdb, controller, options);
+  } catch (error) {
+    controller?.killProgram();
+    gdb.killProcess();
+    throw error;
+  }
+}
