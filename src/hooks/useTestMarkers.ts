@@ -15,12 +15,12 @@ const SCAN_DELAY_MS = 800;
 /** Scanning a longer file would hold up the next keystroke for more than 100 ms. */
 const MAX_SCANNED_LENGTH = 300_000;
 
-function runTestItem(stores: AppStores, fileId: string, { kind, itemPath }: TestItem): void {
+function runTestItem(stores: AppStores, fileId: string, { kind, itemPath }: TestItem, commandKind: 'test' | 'debug'): void {
   const file = stores.openFiles.getState().files[fileId];
   const project = file && findProject(stores.projects.getState(), file.projectId);
   if (!project) return;
-  const { runTests } = stores.runTargets.getState();
-  void runTests(project, { kind, filePath: file.path, itemPath });
+  const scope = { kind, filePath: file.path, itemPath };
+  void stores.runTargets.getState().startCommand(project, { kind: commandKind, scope });
 }
 
 function createTestMarkers(stores: AppStores, file: OpenFile): GutterMarker[] {
@@ -29,7 +29,8 @@ function createTestMarkers(stores: AppStores, file: OpenFile): GutterMarker[] {
     offset: file.content.line(item.line + 1).from,
     kind: 'run',
     label: item.kind === 'module' ? `Run tests in ${item.name}` : `Run test ${item.name}`,
-    onPress: () => runTestItem(stores, file.id, item),
+    onPress: () => runTestItem(stores, file.id, item, 'test'),
+    onLongPress: () => runTestItem(stores, file.id, item, 'debug'),
   }));
 }
 

@@ -8,6 +8,7 @@ import { createRunTargetsStore, type RunTargetsStore } from './cargo/runTargetsS
 import { type CommandRegistry, createCommandRegistry } from './commands/CommandRegistry';
 import { createKeyLayersStore, type KeyLayersStore } from './commands/keyLayersStore';
 import { type BreakpointsStore, createBreakpointsStore } from './debugger/breakpointsStore';
+import { createDebuggerStore, type DebuggerStore } from './debugger/debuggerStore';
 import {
   createExecutionPointStore,
   type ExecutionPointStore,
@@ -55,6 +56,7 @@ export interface AppStores extends LanguageStores {
   runPanel: RunPanelStore;
   breakpoints: BreakpointsStore;
   executionPoint: ExecutionPointStore;
+  debugger: DebuggerStore;
   runTargets: RunTargetsStore;
   storage: StorageStore;
   git: GitStore;
@@ -110,6 +112,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
   const fileTree = createFileTreeStore({ system, feedback, projects, openFiles, ...language });
   const breakpoints = await createBreakpointsStore({ system, feedback, projects, openFiles });
   const executionPoint = createExecutionPointStore({ openFiles });
+  const debuggerStore = createDebuggerStore({ system, feedback, projects, openFiles, builds, breakpoints, executionPoint });
   const runTargets = await createRunTargetsStore({
     system,
     feedback,
@@ -118,6 +121,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
     builds,
     runPanel,
     terminal,
+    debuggerStore,
   });
   const storage = createStorageStore({
     system,
@@ -184,6 +188,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
     runPanel,
     breakpoints,
     executionPoint,
+    debugger: debuggerStore,
     runTargets,
     storage,
     git,

@@ -1,4 +1,5 @@
 import type { CargoArtifact } from '@/lib/cargo/CargoOutputParser';
+import type { RunnerWrapper } from '@/lib/cargo/runnerConfig';
 import type { CargoWorkspace } from '@/lib/cargo/workspace';
 import type { BuildStatus, Project } from '@/lib/model/project';
 import type { Environment } from '@/services/ProcessService';
@@ -10,8 +11,8 @@ export interface RunCargoOptions {
   /** Limits `cargo test` to the tests whose names start with it. */
   modulePrefix?: string;
   onTestResult?: () => void;
-  /** A program that cargo starts in place of each executable. The run then stays a build. */
-  replacementRunner?: string;
+  /** With it, a test executable runs as a program does: with input, and without test results. */
+  wrapRunner?: RunnerWrapper;
 }
 
 /** The operations available to a job during its run. */
@@ -24,6 +25,8 @@ export interface BuildContext {
   startStep: (label: string) => void;
   /** Ends the build, and makes the rest of the run a `RunningProgram` with `label`. */
   reportProgramStart: (label: string) => void;
+  /** Sets `RunningProgram.isPaused`. */
+  reportPause: (isPaused: boolean) => void;
   /** Replaces `BuildRun.command`, for a job that learns its arguments from the workspace. */
   setCommand: (command: string) => void;
   /** Appends `text`, which may hold ANSI colors, to the output and the log. */

@@ -11,6 +11,8 @@ export interface RunningProgram {
   label: string;
   /** True when Run started it, so that the next Run replaces it. */
   isRunTarget: boolean;
+  /** True while the debugger holds it. */
+  isPaused?: boolean;
   /** Null for tests and previews, and after the end of input. */
   input: ProgramInput | null;
   /** Replaces the lines and `input` once the program moves the cursor or reads single keys. */

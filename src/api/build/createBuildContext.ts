@@ -29,6 +29,7 @@ export interface BuildObserver {
   onProgress: (progress: BuildProgress) => void;
   /** Compilation is over and the user's code runs. Tests and previews have no `input`. */
   onProgramStart: (label: string, input?: ProgramInput) => void;
+  onPauseChange?: (isPaused: boolean) => void;
   onDependencyStatus: (status: DependencyStatus) => void;
 }
 
@@ -104,9 +105,10 @@ export function createBuildContext(options: BuildContextOptions): BuildContext {
     args: string[],
     runOptions: RunCargoOptions,
   ): Promise<ProgramSetup> {
-    const { replacementRunner } = runOptions;
-    if (replacementRunner !== undefined) return { wrapRunner: () => [replacementRunner] };
-    if (subcommand !== 'test') return { listener: createProgramListener(observer) };
+    const { wrapRunner } = runOptions;
+    if (subcommand !== 'test' || wrapRunner !== undefined) {
+      return { wrapRunner, listener: createProgramListener(observer) };
+    }
     const testRun = await createTestRun(args, runOptions);
     return { ...testRun, listener: createTestListener(observer, testRun) };
   }
@@ -149,6 +151,7 @@ export function createBuildContext(options: BuildContextOptions): BuildContext {
     abortSignal,
     startStep,
     reportProgramStart: observer.onProgramStart,
+    reportPause: (isPaused) => observer.onPauseChange?.(isPaused),
     setCommand: observer.onCommandChange,
     writeOutput,
     readWorkspace: readWorkspaceOnce,

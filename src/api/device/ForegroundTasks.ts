@@ -9,6 +9,8 @@ interface ForegroundTask {
   label: string;
   /** The task can wait for input without end. The CPU may then suspend until it continues. */
   canIdle?: boolean;
+  /** While it returns true, the task needs no wake lock. */
+  isPaused?: () => boolean;
   /** Called when the user taps Stop in the notification. */
   onStopRequest: () => void;
 }
@@ -37,6 +39,10 @@ export function createForegroundTasks(dependencies: WakeLockDependencies): Foreg
     return [...heldTasks.values()].some((task) => !task.canIdle);
   }
 
+  function areAllTasksPaused(): boolean {
+    return [...heldTasks.values()].every((task) => task.isPaused?.());
+  }
+
   function disposeWakeLock(): void {
     wakeLock?.dispose();
     wakeLock = null;
@@ -60,7 +66,7 @@ export function createForegroundTasks(dependencies: WakeLockDependencies): Foreg
     const key = Symbol(task.label);
     const unsubscribe = device.onStopRequest(() => task.onStopRequest());
     heldTasks.set(key, task);
-    wakeLock ??= createWakeLock(dependencies, isWakeLockRequired);
+    wakeLock ??= createWakeLock(dependencies, isWakeLockRequired, areAllTasksPaused);
     wakeLock.renewLock();
     scheduleServiceUpdate();
     return () => {

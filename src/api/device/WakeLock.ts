@@ -30,10 +30,14 @@ export interface WakeLock {
   dispose: () => void;
 }
 
-/** While `isRequired` returns true, the lock is renewed whatever the child processes do. */
+/**
+ * While `isRequired` returns true, the lock is renewed whatever the child processes do. While
+ * `isPaused` does, each poll releases it.
+ */
 export function createWakeLock(
   { device, fileSystem, processRunner }: WakeLockDependencies,
   isRequired: () => boolean,
+  isPaused: () => boolean,
 ): WakeLock {
   let cpuTimeMs = 0;
   let isRenewed = false;
@@ -57,6 +61,7 @@ export function createWakeLock(
   const pollTimer = setInterval(() => {
     isRenewed = false;
     if (isRequired()) renewLock();
+    else if (isPaused()) device.renewWakeLock(0).catch(noop);
     // Work that cannot be measured counts as active.
     else pollCpuTime().catch(renewLock);
   }, POLL_INTERVAL_MS);

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useActiveProject } from '@/hooks/useActiveProject';
 
+import { DebugCommands } from '../debugger/DebugCommands';
 import { ProblemCommands } from '../language/ProblemCommands';
 import { PaletteHost } from '../palette/PaletteHost';
 import { RunCommands } from '../run/RunCommands';
@@ -22,6 +23,7 @@ export function AppCommands(): ReactNode {
           <ProjectCommands />
           <ProblemCommands />
           <RunCommands project={project} />
+          <DebugCommands project={project} />
         </>
       )}
     </>

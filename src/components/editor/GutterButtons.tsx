@@ -12,7 +12,8 @@ import { findGutterMarkers } from '@/lib/editor/decorations';
 import { isOffsetHidden } from '@/lib/editor/folding/folds';
 import { FOLD_ARROW_GUTTER_WIDTH } from '@/lib/editor/folding/foldTargets';
 import { type DisplayRow, getDisplayMap } from '@/lib/editor/layout/DisplayMap';
-import { getPositionAtPoint } from '@/lib/grid/geometry';
+
+import { LineNumberTarget } from './LineNumberTarget';
 
 const BUTTON_HEIGHT = 44;
 
@@ -28,14 +29,15 @@ function RunButtons(): ReactNode {
     const nearbyRange = { from: getPageRow(pageIndex - 1).from, to: getPageRow(pageIndex + 2).to };
     return findGutterMarkers(state, nearbyRange)
       .filter(({ kind, offset }) => kind === 'run' && !isOffsetHidden(state, offset))
-      .map(({ offset, label, onPress }) => ({
+      .map(({ offset, label, onPress, onLongPress }) => ({
         row: displayMap.getCursorPosition(state.doc.lineAt(offset).from).row,
         label,
         onPress,
+        onLongPress,
       }));
   }, isEqual);
 
-  return buttons.map(({ row, label, onPress }, index) => (
+  return buttons.map(({ row, label, onPress, onLongPress }, index) => (
     <Pressable
       key={index}
       role="button"
@@ -46,31 +48,22 @@ function RunButtons(): ReactNode {
         playHaptic('medium');
         onPress?.();
       }}
+      onLongPress={() => {
+        playHaptic('medium');
+        onLongPress?.();
+      }}
     >
       <Icon icon={playFill} size={16} tone="success" />
     </Pressable>
   ));
 }
 
-/** Makes the gutter tappable: a line number puts the cursor at the start of its row. */
+/** The touch targets of the gutter. */
 export function GutterButtons(): ReactNode {
-  const { editor, geometry } = useEditorContext();
-
-  function selectRowStart(y: number): void {
-    const state = editor.getState();
-    const position = getPositionAtPoint({ x: 0, y }, geometry.metrics);
-    const { head } = getDisplayMap(state, geometry.wrapOptions).getCursorAt(position);
-    editor.dispatchTransaction({ selection: { anchor: head }, userEvent: 'select.pointer' });
-    if (!state.readOnly) editor.showKeyboard();
-  }
-
+  const { geometry } = useEditorContext();
   return (
     <View className="absolute inset-y-0 left-0" style={{ width: geometry.gutterWidth }}>
-      <View
-        className="flex-1"
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={({ nativeEvent }) => selectRowStart(nativeEvent.locationY)}
-      />
+      <LineNumberTarget />
       <RunButtons />
       {/* Keeps a tap on a fold arrow, which the tap gesture handles, from the views under it. */}
       <View

@@ -3,7 +3,7 @@ import playLine from '@iconify-icons/ri/play-line';
 import type { ReactNode } from 'react';
 
 import { useApp } from '@/hooks/useApp';
-import { RUN_COMMAND_VERBS } from '@/lib/cargo/RunCommand';
+import { RUN_COMMAND_VERBS, type RunCommand } from '@/lib/cargo/RunCommand';
 import type { TargetChoice } from '@/lib/cargo/targetChoices';
 
 import { Menu, type MenuAnchor, type MenuItem } from '../ui/Menu';
@@ -23,7 +23,7 @@ export function RunChoiceMenu({ projectId, targets, ...menuProps }: RunChoiceMen
   const { commands, runTargets } = useApp().stores;
   const { runCommand } = commands.getState();
 
-  function createCommandItem(kind: 'run' | 'test' | 'clippy', commandId: string): MenuItem {
+  function createCommandItem(kind: RunCommand['kind'], commandId: string): MenuItem {
     const onSelect = (): void => runCommand(commandId);
     return { label: RUN_COMMAND_VERBS[kind], icon: RUN_COMMAND_ICONS[kind], onSelect };
   }
@@ -38,6 +38,7 @@ export function RunChoiceMenu({ projectId, targets, ...menuProps }: RunChoiceMen
 
   const items = [
     createCommandItem('run', 'runProgram'),
+    createCommandItem('debug', 'debug'),
     createCommandItem('test', 'test'),
     createCommandItem('clippy', 'clippy'),
     ...targets.slice(0, MAX_TARGET_COUNT).map(createTargetItem),

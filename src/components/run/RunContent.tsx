@@ -5,6 +5,7 @@ import { useTerminalResize } from '@/hooks/terminal/useTerminalResize';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { useCellMetrics } from '@/hooks/useCellMetrics';
 
+import { DebugPanel } from '../debugger/DebugPanel';
 import { ProgramTerminal } from './ProgramTerminal';
 import { RunLog } from './RunLog';
 import { StdinBar } from './StdinBar';
@@ -36,9 +37,9 @@ function LineOutput({ runId, spareHeight = 0 }: RunContentProps): ReactNode {
 export function RunContent(props: RunContentProps): ReactNode {
   const { runId } = props;
   const screen = useAppStore('builds', (state) => state.programs[runId]?.screen);
-  return screen ? (
+  return <DebugPanel runId={runId}>{screen ? (
     <ProgramTerminal key={runId} {...screen} />
   ) : (
     <LineOutput key={runId} {...props} />
-  );
+  )}</DebugPanel>;
 }

@@ -34,7 +34,7 @@ interface RunMenuProps {
 }
 
 export function RunMenu({ project, runId }: RunMenuProps): ReactNode {
-  const { builds, feedback, runPanel, runTargets } = useApp().stores;
+  const { builds, commands, feedback, runPanel, runTargets } = useApp().stores;
   const { cleanProject, runInTerminal, runProject, runSubcommand, runTests, testOpenPackage } =
     runTargets.getState();
   const isWorkspace = useIsWorkspace(project);
@@ -76,6 +76,7 @@ export function RunMenu({ project, runId }: RunMenuProps): ReactNode {
   };
   const items: MenuItem[] = [
     { label: 'Run', icon: RUN_COMMAND_ICONS.run, onSelect: () => void runProject(project) },
+    { label: 'Debug', icon: RUN_COMMAND_ICONS.debug, onSelect: () => commands.getState().runCommand('debug') },
     {
       label: 'Build',
       icon: RUN_COMMAND_ICONS.build,

@@ -1,3 +1,4 @@
+import bugLine from '@iconify-icons/ri/bug-line';
 import flaskLine from '@iconify-icons/ri/flask-line';
 import hammerLine from '@iconify-icons/ri/hammer-line';
 import lightbulbLine from '@iconify-icons/ri/lightbulb-line';
@@ -9,6 +10,7 @@ import type { IconData } from '../ui/Icon';
 
 export const RUN_COMMAND_ICONS: Record<RunCommand['kind'], IconData> = {
   run: playFill,
+  debug: bugLine,
   build: hammerLine,
   clippy: lightbulbLine,
   test: flaskLine,

@@ -1,15 +1,18 @@
-import type { TestScope } from './testTargets';
+import type { TestItemScope, TestScope } from './testTargets';
 
 /** What the user asked for. Repeating it uses the current files and run target. */
 export type RunCommand =
   | { kind: 'run' | 'build' | 'clippy' }
   | { kind: 'test'; scope: TestScope }
+  /** Without a scope, the run target is debugged. */
+  | { kind: 'debug'; scope?: TestItemScope }
   | { kind: 'failedTests'; args: string[] };
 
 export const DEFAULT_RUN_COMMAND: RunCommand = { kind: 'run' };
 
 export const RUN_COMMAND_VERBS: Record<RunCommand['kind'], string> = {
   run: 'Run',
+  debug: 'Debug',
   build: 'Build',
   clippy: 'Clippy',
   test: 'Test',
@@ -19,6 +22,7 @@ export const RUN_COMMAND_VERBS: Record<RunCommand['kind'], string> = {
 /** In the user's words, such as "Clippy" or "Test tests::adds". */
 export function describeRunCommand(command: RunCommand): string {
   if (command.kind === 'failedTests') return 'Test the failures';
+  if (command.kind === 'debug' && command.scope) return `Debug ${command.scope.itemPath}`;
   if (command.kind !== 'test' || command.scope.kind === 'package') {
     return RUN_COMMAND_VERBS[command.kind];
   }

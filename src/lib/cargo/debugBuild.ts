@@ -1,25 +1,22 @@
-import { omit } from 'es-toolkit';
-
 import type { RunConfiguration } from './runConfiguration';
 import type { CargoWorkspace } from './workspace';
 
-/** A command as cargo would have started it. */
-export interface ProgramLaunch {
-  program: string;
-  args: string[];
-  cwd: string;
-  env: Record<string, string>;
-}
-
 const DEBUG_PROFILE_SETTINGS = ['debug=2', 'opt-level=0', 'strip=false'];
 
-/** These describe the recording shell and its pty, not the program's. */
-const SHELL_VARIABLE_NAMES = ['_', 'OLDPWD', 'SHLVL', 'TERM'];
-
-/** A cargo runner that writes its command to a file instead of starting it. */
-export const LAUNCH_SCRIPTS = {
-  debug: `#!/bin/bash
-{ printf '%s\\0' "$PWD" "$#" "$@"; env -0; } > "$PEACRAB_LAUNCH_DIRECTORY/$$"
+/**
+ * A module beside both `lib.rs` and `main.rs` gives two test executables, and a session debugs one.
+ * This cargo runner skips all but the first that has the test. It takes the path of a marker file
+ * and the word count of the runner that follows.
+ */
+export const TEST_SELECTION_SCRIPTS = {
+  'select-test': `#!/bin/bash
+marker_path=$1
+runner_word_count=$2
+shift 2
+[[ -e $marker_path ]] && exit 0
+[[ $("\${@:runner_word_count + 1}" --list </dev/null) == *': test'* ]] || exit 0
+: > "$marker_path"
+exec "$@"
 `,
 };
 
@@ -34,21 +31,4 @@ export function getDebugProfileArgs(
       (setting) => `--config=profile.${profileName}.package."${name}".${setting}`,
     ),
   );
-}
-
-/** Parses a file that the runner of `LAUNCH_SCRIPTS` has written. */
-export function parseLaunchRecord(text: string): ProgramLaunch {
-  const [cwd = '', wordCountText, ...fields] = text.split('\0').slice(0, -1);
-  const wordCount = Number(wordCountText);
-  const [program = '', ...args] = fields.slice(0, wordCount);
-  const entries = fields.slice(wordCount).map((assignment): [string, string] => {
-    const separatorIndex = assignment.indexOf('=');
-    return [assignment.slice(0, separatorIndex), assignment.slice(separatorIndex + 1)];
-  });
-  return {
-    program: program.startsWith('/') ? program : `${cwd}/${program}`,
-    args,
-    cwd,
-    env: omit(Object.fromEntries(entries), SHELL_VARIABLE_NAMES),
-  };
 }

@@ -9,7 +9,7 @@ import { selectPackage } from './runTarget';
 import type { CargoPackage, CargoTarget, CargoWorkspace } from './workspace';
 
 /** A test function or a module of tests, as `findTests` reports it. */
-interface TestItemScope {
+export interface TestItemScope {
   kind: 'function' | 'module';
   filePath: string;
   itemPath: string;

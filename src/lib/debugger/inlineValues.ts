@@ -2,6 +2,7 @@ import type { Text } from '@codemirror/state';
 import { uniqBy } from 'es-toolkit';
 
 import type { ValueHint } from '../editor/valueHints';
+import type { TreeNode } from './VariableTree';
 
 export interface InlineValue {
   name: string;
@@ -23,6 +24,15 @@ function truncateValue(text: string): string {
   const characters = Array.from(text);
   if (characters.length <= MAX_VALUE_LENGTH) return text;
   return `${characters.slice(0, MAX_VALUE_LENGTH - 1).join('')}…`;
+}
+
+/** Leaves out the variables that have no value to show. */
+export function listInlineValues(nodes: readonly TreeNode[]): InlineValue[] {
+  return nodes.flatMap((node) =>
+    node.kind === 'variable' && node.depth === 0 && node.variable.state === 'live'
+      ? [{ name: node.variable.name, text: node.variable.summary, isChanged: node.isChanged }]
+      : [],
+  );
 }
 
 /**

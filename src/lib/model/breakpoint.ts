@@ -1,4 +1,3 @@
-import type { Transaction } from '@codemirror/state';
 import { z } from 'zod';
 
 export const breakpointSchema = z.object({
@@ -34,10 +33,3 @@ export const breakpointFormSchema = z.object({
     .transform((text) => (text === '' ? undefined : Number(text))),
   logMessage: optionalTextSchema,
 });
-
-/** Returns the 1-based line on which the code of `lineNumber` starts after `transaction`. */
-export function mapLineNumber(lineNumber: number, transaction: Transaction): number {
-  const { startState, changes, newDoc } = transaction;
-  const { from, text } = startState.doc.line(Math.min(lineNumber, startState.doc.lines));
-  return newDoc.lineAt(changes.mapPos(from + text.search(/\S|$/), 1)).number;
-}

@@ -46,7 +46,9 @@ export type BuildsStore = StoreApi<BuildsState>;
 
 /** What a running run does now, such as "Building" or "Testing". */
 export function selectPhaseLabel(state: BuildsState, runId: string): string | undefined {
-  return state.programs[runId]?.label ?? state.activities[runId]?.stepLabel;
+  const program = state.programs[runId];
+  if (program?.isPaused) return 'Paused';
+  return program?.label ?? state.activities[runId]?.stepLabel;
 }
 
 export function listProjectPrograms(state: BuildsState, projectId: string): RunningProgram[] {

@@ -193,6 +193,7 @@ export async function createBuildsStore({
     const releaseTask = system.foregroundTasks.holdTask({
       label: `Building or running ${project.name}`,
       canIdle: true,
+      isPaused: () => store.getState().programs[run.id]?.isPaused === true,
       onStopRequest: () => void stopProjectRuns(project.id),
     });
     jobsByRunId.set(run.id, job);

@@ -8,7 +8,7 @@ import type { BuildActivity, BuildsStore } from './BuildsState';
 
 type PhaseObserver = Pick<
   BuildObserver,
-  'display' | 'onStepStart' | 'onProgress' | 'onProgramStart'
+  'display' | 'onStepStart' | 'onProgress' | 'onProgramStart' | 'onPauseChange'
 >;
 
 /** Lists a run in `activities` while it builds, and in `programs` once its program has started. */
@@ -69,6 +69,7 @@ export function trackRunPhases(
       setActivity({ stepLabel, progress: null });
     },
     onProgress: (progress) => setActivity({ stepLabel, progress }),
+    onPauseChange: (isPaused) => updateProgram({ isPaused }),
     onProgramStart(label, input) {
       setProgram(label, input ? createClosableInput(input) : null);
       onBuildEnd();

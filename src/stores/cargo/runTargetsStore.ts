@@ -36,6 +36,7 @@ import type { Project } from '@/lib/model/project';
 
 import type { BuildsStore } from '../builds/BuildsState';
 import type { RunPanelStore } from '../builds/runPanelStore';
+import type { DebuggerStore } from '../debugger/debuggerStore';
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { selectActiveFile } from '../openFiles/selectors';
@@ -91,6 +92,7 @@ export async function createRunTargetsStore({
   builds,
   runPanel,
   terminal,
+  debuggerStore,
 }: {
   system: System;
   feedback: FeedbackStore;
@@ -99,6 +101,7 @@ export async function createRunTargetsStore({
   builds: BuildsStore;
   runPanel: RunPanelStore;
   terminal: TerminalStore;
+  debuggerStore: DebuggerStore;
 }): Promise<RunTargetsStore> {
   const records = createRecordCollection(system.keyValue, 'runConfigurations', recordSchema);
   const storedRecords = await records.readAllRecords();
@@ -129,6 +132,8 @@ export async function createRunTargetsStore({
     switch (command.kind) {
       case 'run':
         return { ...createProjectJob(project), isRunTarget: true };
+      case 'debug':
+        return debuggerStore.getState().createJob({ configuration, activeFilePath: getActiveFilePath(), scope: command.scope });
       case 'build':
       case 'clippy':
         return createSubcommandJob(command.kind, configuration, system.packaging);

@@ -7,6 +7,7 @@ import type { System } from '@/api/System';
 import { getProjectDirectory } from '@/lib/appDirectories';
 import { createId } from '@/lib/createId';
 import { createBreakpointMarkers, type ResolvedLines } from '@/lib/debugger/breakpointMarkers';
+import { getTextChange, mapLineNumber } from '@/lib/debugger/LineMap';
 import type { PathOperation } from '@/lib/documents/FileOperation';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import { setGutterMarkers } from '@/lib/editor/decorations';
@@ -14,7 +15,6 @@ import {
   type Breakpoint,
   type BreakpointOptions,
   breakpointSchema,
-  mapLineNumber,
 } from '@/lib/model/breakpoint';
 import { getRelativePath, isSameOrInside, mapPathThroughMove } from '@/lib/paths';
 
@@ -132,10 +132,11 @@ export async function createBreakpointsStore({
     const fileBreakpoints = listFileBreakpoints(id);
     if (fileBreakpoints.length === 0) return;
     if (event.type === 'changed') {
+      const change = getTextChange(event.transaction);
       updateBreakpoints(projectId, (breakpoints) =>
         breakpoints.map((breakpoint) =>
           fileBreakpoints.includes(breakpoint)
-            ? { ...breakpoint, line: mapLineNumber(breakpoint.line, event.transaction) }
+            ? { ...breakpoint, line: mapLineNumber(breakpoint.line, change) }
             : breakpoint,
         ),
       );

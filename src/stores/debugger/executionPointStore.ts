@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createValueHints, type InlineValue } from '@/lib/debugger/inlineValues';
@@ -60,9 +61,10 @@ export function createExecutionPointStore({
     if (file !== undefined) markLine(file, point);
   }
 
-  const store = createStore<ExecutionPointState>()((set) => ({
+  const store = createStore<ExecutionPointState>()((set, get) => ({
     point: null,
     showPoint(point) {
+      if (isEqual(point, get().point)) return;
       set({ point });
       if (point === null) clearMarks();
       else void revealPoint(point);

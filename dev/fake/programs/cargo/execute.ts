@@ -30,14 +30,6 @@ function formatPanic(thread: string, path: string, lineIndex: number, lineText: 
   return `\nthread '${thread}' (1) panicked at ${location}:\n${MACRO_PATTERN.exec(lineText)?.[2] ?? ''}\n`;
 }
 
-/** Stands in for the runner of `LAUNCH_SCRIPTS`. Returns false when cargo has not been given it. */
-function recordLaunch({ cwd, env, fileSystem }: FakeProgramContext, command: string[]): boolean {
-  const directory = env.PEACRAB_LAUNCH_DIRECTORY;
-  if (directory === undefined) return false;
-  fileSystem.writeText(`${directory}/1`, [cwd, command.length, ...command, ''].join('\0'));
-  return true;
-}
-
 /**
  * Interprets the `println!`, `read_line` and `panic!` calls of the target's source, top to bottom.
  * Every placeholder prints the last input.
@@ -51,7 +43,6 @@ export const runCargoRun: FakeProgram = async (context) => {
   );
   if (target === undefined) throw new Error('a bin target must be available for `cargo run`');
   writeStderr(formatStatus('Running', `\`target/debug/${target.name}\``));
-  if (recordLaunch(context, [`target/debug/${target.name}`])) return 0;
 
   let input = '';
   for (const [lineIndex, lineText] of fileSystem.readText(target.src_path).split('\n').entries()) {
@@ -100,8 +91,6 @@ export const runCargoTest: FakeProgram = (context) => {
   }
 
   writeStderr(formatStatus('Running', 'unittests'));
-  const harnessArgs = args.slice(args.indexOf('--') + 1);
-  if (recordLaunch(context, ['target/debug/deps/unittests', ...harnessArgs])) return 0;
   writeEvent('suite', { event: 'started', test_count: tests.length });
   for (const { name, panicText } of tests) {
     writeEvent('test', { event: 'started', name });

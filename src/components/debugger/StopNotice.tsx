@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+import type { StopEvent } from '@/api/debugger/DebugSession';
+
+import { Notice } from '../ui/Notice';
+
+/** Renders nothing for a stop that the user asked for. */
+export function StopNotice({ stopEvent }: { stopEvent: StopEvent }): ReactNode {
+  if (stopEvent.reason === 'panic') {
+    const message = stopEvent.message ?? 'The panic has no message.';
+    return <Notice variant="banner" tone="error" title="Panic" message={message} />;
+  }
+  if (stopEvent.reason !== 'signal') return null;
+  const { signalName, description } = stopEvent;
+  return <Notice variant="banner" tone="error" title={signalName} message={description} />;
+}
