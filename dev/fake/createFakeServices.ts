@@ -10,6 +10,7 @@ import { runFakeBash } from './programs/bash';
 import { runFakeBsdtar } from './programs/bsdtar';
 import { runFakeCargo } from './programs/cargo';
 import { runFakeDu } from './programs/du';
+import { runFakeGdb } from './programs/gdb/gdb';
 import { runFakeGit } from './programs/git';
 import { LANGUAGE_PROGRAMS } from './programs/languagePrograms';
 import { runFakeRipgrep } from './programs/ripgrep';
@@ -25,6 +26,7 @@ const PROGRAMS = {
   du: runFakeDu,
   git: runFakeGit,
   rg: runFakeRipgrep,
+  'rust-gdb': runFakeGdb,
   rustfmt: runFakeRustfmt,
 };
 

@@ -234,6 +234,7 @@ test.describe('with soft wrap off', () => {
 
 test('a tap on a line number goes to the start of that line', async ({ page, openCode }) => {
   await openCode('first();\nsecond();\n');
+  await openKeyboard(page);
 
   await tapAtCenter(page, getCode(page, '2'));
   await page.keyboard.type('_');

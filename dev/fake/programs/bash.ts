@@ -6,6 +6,7 @@ import { decodeUtf8 } from '@/lib/utf8';
 
 import type { FakeProgram } from '../FakeProgram';
 import { runFakeCargo } from './cargo';
+import { runFakeController } from './gdb/FakeTracee';
 
 const COMMAND_NOT_FOUND_EXIT_CODE = 127;
 
@@ -22,6 +23,7 @@ const COMMANDS = new Map<string, FakeProgram>([
 
 /** A shell that knows `cargo`, `echo`, `pwd`, `exit` and `$?`. */
 export const runFakeBash: FakeProgram = (context) => {
+  if (context.args.some((arg) => arg.includes('mkfifo'))) return runFakeController(context);
   const enqueueLine = createSerialQueue();
   let exitCode = 0;
 

@@ -25,7 +25,7 @@ export function BreakpointDialog({ fileLine }: { fileLine: FileLine }): ReactNod
   return (
     <FormDialog
       title={`Breakpoint on line ${fileLine.line}`}
-      submitLabel="Save"
+      submitLabel="Set"
       isSubmitting={false}
       onSubmit={submitForm}
       onCancel={() => editBreakpoint(null)}

@@ -5,10 +5,12 @@ import { decodeUtf8 } from '@/lib/utf8';
 
 import type { FakeProgram, FakeProgramContext } from '../../FakeProgram';
 import { findOption } from '../findOption';
+import { waitForDebugger } from '../gdb/FakeTracee';
 import { replayBuild } from './build';
 import { formatStatus, readFakePackage } from './fakePackage';
 
 const PANIC_EXIT_CODE = 101;
+const KILLED_EXIT_CODE = 137;
 const MACRO_PATTERN = /\b(println|panic)!\("([^"]*)"/;
 
 interface FakeTest {
@@ -44,8 +46,11 @@ export const runCargoRun: FakeProgram = async (context) => {
   if (target === undefined) throw new Error('a bin target must be available for `cargo run`');
   writeStderr(formatStatus('Running', `\`target/debug/${target.name}\``));
 
+  const enterLine = await waitForDebugger(context);
   let input = '';
   for (const [lineIndex, lineText] of fileSystem.readText(target.src_path).split('\n').entries()) {
+    const line = { path: target.src_path, lineNumber: lineIndex + 1 };
+    if (enterLine && !(await enterLine(line))) return KILLED_EXIT_CODE;
     if (lineText.includes('.read_line(')) input = await readInput(context);
     const [, macroName, text = ''] = MACRO_PATTERN.exec(lineText) ?? [];
     if (macroName === 'println') writeStdout(`${text.replace(/\{.*?\}/g, () => input)}\n`);

@@ -1,0 +1,88 @@
+import { expect, type Page } from '@playwright/test';
+
+import { createTestProject } from '../support/testApp';
+import { getCode, isOverlapping } from './support/editor';
+import { test as baseTest } from './support/test';
+import { getCenter, performLongPress, tapControl } from './support/touch';
+
+const THREAD_SOURCE = `fn main() {
+    let worker = std::thread::spawn(|| {
+        let scores = vec![70, 80];
+        let index = scores.len();
+        println!("{}", scores[index]);
+    });
+    worker.join().unwrap();
+}
+`;
+
+const TEST_SOURCE = `fn main() {}
+#[test]
+fn adds() {
+    let total = 20 + 20;
+    assert_eq!(total, 44);
+}
+`;
+
+const ASYNC_SOURCE = `use std::task::{Context, Waker};
+async fn sum_scores() -> u32 {
+    let mut total = 10;
+    total += async { 20 }.await;
+    total += 30;
+    total
+}
+fn main() {
+    let mut context = Context::from_waker(Waker::noop());
+    let _ = std::pin::pin!(sum_scores()).poll(&mut context);
+}
+`;
+
+const test = baseTest.extend<{ openSource: (source: string) => Promise<void> }>({
+  openSource: ({ peacrab }, runTest) =>
+    runTest(async (source) => {
+      await peacrab.prepareData((app) => createTestProject(app, 'hello', { 'src/main.rs': source }));
+      await peacrab.openApp('/editor');
+    }),
+});
+
+async function startDebugging(page: Page) {
+  await tapControl(page, 'Choose what to run');
+  await tapControl(page, 'Debug', 'menuitem');
+}
+
+async function expectCurrentLine(page: Page, line: number) {
+  await expect
+    .poll(() => isOverlapping(page.getByLabel('Current line'), getCode(page, String(line))))
+    .toBe(true);
+}
+
+test('a panic in a thread stops at its line, with its message', async ({ page, openSource }) => {
+  await openSource(THREAD_SOURCE);
+
+  await startDebugging(page);
+
+  await expectCurrentLine(page, 5);
+  await expect(page.getByLabel('Variables').getByText(/^index out of bounds/)).toBeInViewport();
+  await expect(page.getByLabel('scores = [70, 80]')).toBeVisible();
+});
+
+test('holding the play button debugs a failing test', async ({ page, openSource }) => {
+  await openSource(TEST_SOURCE);
+
+  await performLongPress(page, await getCenter(page.getByLabel('Run test adds')));
+
+  await expectCurrentLine(page, 5);
+  await expect(page.getByLabel('total = 40')).toBeVisible();
+});
+
+test('a step in an async function marks the changed value', async ({ page, openSource }) => {
+  await openSource(ASYNC_SOURCE);
+  const { x, y } = await getCenter(getCode(page, '5'));
+  await page.touchscreen.tap(x, y);
+  await startDebugging(page);
+  await expect(page.getByLabel('total = 30')).toBeVisible();
+
+  await tapControl(page, 'Step over');
+
+  await expectCurrentLine(page, 6);
+  await expect(page.getByLabel('total = 60, changed')).toBeInViewport();
+});

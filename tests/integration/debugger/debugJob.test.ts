@@ -1,0 +1,102 @@
+import { createBackendServices } from '@tests/support/backend';
+import { AREA_SOURCE, createDebugFixture } from '@tests/support/debugFixture';
+import { ECHO_SOURCE } from '@tests/support/runs';
+import { waitUntil } from '@tests/support/waitUntil';
+
+const LOOP_SOURCE = `fn main() {
+    let numbers: Vec<u32> = (1..=1000).collect();
+    let mut total = 0;
+    for number in &numbers {
+        // No code.
+        total += number;
+    }
+    println!("{total}");
+}
+`;
+
+async function createProject(files: Record<string, string>) {
+  return createDebugFixture(await createBackendServices(), files);
+}
+
+test('debugging a stripped release target compiles only the project, and shows its values', async () => {
+  const fixture = await createProject({
+    'Cargo.toml': `[package]
+name = "hello"
+edition = "2021"
+[dependencies]
+helper.path = "helper"
+[workspace]
+exclude = ["helper"]
+[profile.release]
+strip = true`,
+    'helper/Cargo.toml': '[package]\nname = "helper"\nedition = "2021"',
+    'helper/src/lib.rs': '',
+    'src/main.rs': AREA_SOURCE,
+  });
+  const { stores, project } = fixture;
+  await stores.runTargets.getState().updateConfiguration(project.id, { profile: 'release' });
+  await fixture.runToEnd();
+
+  const runId = await fixture.pauseAtLine(4);
+
+  expect(fixture.listValueLabels()).toEqual(['width = 3', 'height = 4']);
+  await fixture.stopRun(runId);
+  const { text } = await fixture.waitForRunEnd(runId);
+  expect(text.match(/Compiling \w+/g)).toEqual(['Compiling hello']);
+});
+
+test('a debugged program reads input and prints as in Run', async () => {
+  const fixture = await createProject({ 'src/main.rs': ECHO_SOURCE });
+  const runId = await fixture.startDebugging();
+
+  (await fixture.waitForInput(runId)).sendLine('42');
+
+  expect((await fixture.waitForRunEnd(runId)).text).toContain('You guessed: 42.');
+});
+
+test('a breakpoint on a line without code shows where it moved', async () => {
+  const fixture = await createProject({ 'src/main.rs': LOOP_SOURCE });
+  fixture.setBreakpoint(5);
+
+  await fixture.startDebugging();
+  await fixture.waitForLine(6);
+
+  expect(fixture.listMarkers().filter(({ kind }) => kind !== 'execution')).toEqual([
+    { kind: 'inactiveBreakpoint', line: 5 },
+    { kind: 'breakpoint', line: 6 },
+  ]);
+});
+
+test('a long vector expands one page at a time', async () => {
+  const { pauseAtLine, getPause, getActive, listValueLabels } = await createProject({ 'src/main.rs': LOOP_SOURCE });
+  const findRemainingCount = () =>
+    getPause()!.variables.find((node) => node.kind === 'nextPage')?.remainingCount;
+  await pauseAtLine(6);
+  await waitUntil(() => listValueLabels().some((label) => label.startsWith('numbers')));
+  const { key } = getPause()!.variables[0]!;
+  getActive().inspector.toggleNode(key);
+  await waitUntil(() => findRemainingCount() !== undefined);
+  const pageSize = 1000 - findRemainingCount()!;
+
+  getActive().inspector.addPage(key);
+  await waitUntil(() => findRemainingCount() !== 1000 - pageSize);
+
+  expect(findRemainingCount()).toBe(1000 - 2 * pageSize);
+});
+
+test('a test in a module beside lib.rs and main.rs stops at its panic', async () => {
+  const { startDebugging, directory, getPause } = await createProject({
+    'src/lib.rs': '',
+    'src/main.rs': 'mod shapes;\nfn main() {}\n',
+    'src/shapes.rs': '#[test]\nfn fails() {\n    panic!("no area");\n}\n',
+  });
+  const filePath = `${directory}/src/shapes.rs`;
+
+  await startDebugging({ kind: 'function', filePath, itemPath: 'fails' });
+  await waitUntil(() => getPause() !== null);
+
+  expect(getPause()).toMatchObject({
+    stopEvent: { message: 'no area' },
+    frame: { source: { path: filePath, lineNumber: 3 } },
+  });
+});
