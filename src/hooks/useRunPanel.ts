@@ -75,6 +75,19 @@ export function useIsSymbolRowDisplaced(): boolean {
   return isDisplaced;
 }
 
+/** A paused program's values need the keyboard's room. */
+export function useHideKeyboardAtPause(): void {
+  const editor = useEditor();
+  const debuggerStore = useApp().stores.debugger;
+  useEffect(
+    () =>
+      debuggerStore.subscribe(({ pause }, previousState) => {
+        if (pause !== null && previousState.pause === null) editor.hideKeyboard();
+      }),
+    [debuggerStore, editor],
+  );
+}
+
 /** Gives the keyboard back to the code when the program that has it ends or leaves the screen. */
 export function useFocusReturn(isProgramShown: boolean): void {
   const { softKeyboard, stores } = useApp();

@@ -15,7 +15,12 @@ const SCAN_DELAY_MS = 800;
 /** Scanning a longer file would hold up the next keystroke for more than 100 ms. */
 const MAX_SCANNED_LENGTH = 300_000;
 
-function runTestItem(stores: AppStores, fileId: string, { kind, itemPath }: TestItem, commandKind: 'test' | 'debug'): void {
+function runTestItem(
+  stores: AppStores,
+  fileId: string,
+  { kind, itemPath }: TestItem,
+  commandKind: 'test' | 'debug',
+): void {
   const file = stores.openFiles.getState().files[fileId];
   const project = file && findProject(stores.projects.getState(), file.projectId);
   if (!project) return;

@@ -112,7 +112,15 @@ export async function createAppStores(system: System): Promise<AppStores> {
   const fileTree = createFileTreeStore({ system, feedback, projects, openFiles, ...language });
   const breakpoints = await createBreakpointsStore({ system, feedback, projects, openFiles });
   const executionPoint = createExecutionPointStore({ openFiles });
-  const debuggerStore = createDebuggerStore({ system, feedback, projects, openFiles, builds, breakpoints, executionPoint });
+  const debuggerStore = createDebuggerStore({
+    system,
+    feedback,
+    projects,
+    openFiles,
+    builds,
+    breakpoints,
+    executionPoint,
+  });
   const runTargets = await createRunTargetsStore({
     system,
     feedback,

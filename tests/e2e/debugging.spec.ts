@@ -39,7 +39,9 @@ fn main() {
 const test = baseTest.extend<{ openSource: (source: string) => Promise<void> }>({
   openSource: ({ peacrab }, runTest) =>
     runTest(async (source) => {
-      await peacrab.prepareData((app) => createTestProject(app, 'hello', { 'src/main.rs': source }));
+      await peacrab.prepareData((app) =>
+        createTestProject(app, 'hello', { 'src/main.rs': source }),
+      );
       await peacrab.openApp('/editor');
     }),
 });

@@ -106,7 +106,10 @@ export function createDebugJob(
         { env: parseEnvironment(configuration.environmentText), wrapRunner },
       );
 
-    const session = await startDebugSession(system.processRunner, { projectDirectory, abortSignal });
+    const session = await startDebugSession(system.processRunner, {
+      projectDirectory,
+      abortSignal,
+    });
     const wrapRunner: RunnerWrapper = (projectRunner) => [...session.runner, ...projectRunner];
     const disposables = createDisposableStore(session.stopSession);
     try {

@@ -31,9 +31,25 @@ export function BreakpointDialog({ fileLine }: { fileLine: FileLine }): ReactNod
       onCancel={() => editBreakpoint(null)}
       onShow={() => setFocus('condition')}
     >
-      <FormTextField {...fieldProps} name="condition" label="Stop only if" placeholder="index == 3" />
-      <FormTextField {...fieldProps} name="hitCount" label="From hit number" placeholder="1" inputMode="numeric" />
-      <FormTextField {...fieldProps} name="logMessage" label="Print instead of stopping" placeholder="total is {total}" />
+      <FormTextField
+        {...fieldProps}
+        name="condition"
+        label="Stop only if"
+        placeholder="index == 3"
+      />
+      <FormTextField
+        {...fieldProps}
+        name="hitCount"
+        label="From hit number"
+        placeholder="1"
+        inputMode="numeric"
+      />
+      <FormTextField
+        {...fieldProps}
+        name="logMessage"
+        label="Print instead of stopping"
+        placeholder="total is {total}"
+      />
     </FormDialog>
   );
 }

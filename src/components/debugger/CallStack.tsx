@@ -25,7 +25,11 @@ interface FrameRowProps {
   onPress: () => void;
 }
 
-function FrameRow({ frame: { functionName, source }, isSelected, onPress }: FrameRowProps): ReactNode {
+function FrameRow({
+  frame: { functionName, source },
+  isSelected,
+  onPress,
+}: FrameRowProps): ReactNode {
   const location = source === null ? '' : `${basename(source.path)}:${source.lineNumber}`;
   return (
     <Pressable
@@ -52,7 +56,10 @@ function FrameRow({ frame: { functionName, source }, isSelected, onPress }: Fram
 export function CallStack({ pause, session, inspector }: CallStackProps): ReactNode {
   const { threadId, stopEvent } = pause;
   const readStack = useCallback(async () => {
-    const [threads, frames] = await Promise.all([session.listThreads(), session.listFrames(threadId)]);
+    const [threads, frames] = await Promise.all([
+      session.listThreads(),
+      session.listFrames(threadId),
+    ]);
     return { stopEvent, threads, frames: frames.filter(({ isProjectCode }) => isProjectCode) };
   }, [session, threadId, stopEvent]);
   const stack = useAsyncValue(readStack);
@@ -68,7 +75,12 @@ export function CallStack({ pause, session, inspector }: CallStackProps): ReactN
   }
   const { threads, frames } = stack.value;
   const threadChips = (
-    <ScrollView horizontal role="radiogroup" aria-label="Threads" contentContainerClassName="gap-2 px-3">
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label="Threads"
+      contentContainerClassName="gap-2 px-3"
+    >
       {threads.map(({ id, name }) => (
         <ToggleChip
           key={id}

@@ -48,7 +48,10 @@ function useStartCommands(project: Project): Command[] {
 
   async function debugTestAtCursor({ content, cursorLine, path }: OpenFile): Promise<void> {
     const test = findTests(content.toString()).findLast(({ line }) => line <= cursorLine);
-    if (test === undefined) return feedback.getState().showToast('Put the cursor in a test first');
+    if (test === undefined) {
+      feedback.getState().showToast('Put the cursor in a test first');
+      return;
+    }
     const { kind, itemPath } = test;
     await startDebugging({ kind: 'debug', scope: { kind, filePath: path, itemPath } });
   }
@@ -82,7 +85,9 @@ function useBreakpointCommands({ id: projectId }: Project): Command[] {
       label: 'Toggle breakpoint',
       icon: checkboxBlankCircleLine,
       shortcuts: ['F9'],
-      ...createFileAction((file) => toggleBreakpoint({ fileId: file.id, line: file.cursorLine + 1 })),
+      ...createFileAction((file) =>
+        toggleBreakpoint({ fileId: file.id, line: file.cursorLine + 1 }),
+      ),
     },
     {
       id: 'editBreakpoint',
@@ -122,7 +127,8 @@ function useSessionCommands(): Command[] {
       ...DEBUG_CONTROLS.runToCursor,
       placement: 'symbol',
       ...createFileAction(
-        ({ path, cursorLine }) => session.runToLine({ path, lineNumber: lineMap.getBuiltLine(path, cursorLine + 1) }),
+        ({ path, cursorLine }) =>
+          session.runToLine({ path, lineNumber: lineMap.getBuiltLine(path, cursorLine + 1) }),
         isPaused,
       ),
     },

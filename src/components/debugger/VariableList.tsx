@@ -65,7 +65,11 @@ export function VariableList({ pause, inspector }: VariableListProps): ReactNode
         onPress={children === null ? undefined : () => inspector.toggleNode(node.key)}
       >
         {isWatch && (
-          <IconButton icon={closeLine} label={`Remove watch ${name}`} onPress={() => removeWatch(name)} />
+          <IconButton
+            icon={closeLine}
+            label={`Remove watch ${name}`}
+            onPress={() => removeWatch(name)}
+          />
         )}
       </VariableRow>
     );

@@ -13,10 +13,40 @@ export interface DebugControl extends Pick<Command, 'id' | 'label' | 'icon' | 's
 
 /** The commands that resume or pause the program. The keys are those of VS Code. */
 export const DEBUG_CONTROLS = {
-  continue: { id: 'debugContinue', label: 'Continue', caption: 'Continue', icon: playFill, shortcuts: ['F5'] },
+  continue: {
+    id: 'debugContinue',
+    label: 'Continue',
+    caption: 'Continue',
+    icon: playFill,
+    shortcuts: ['F5'],
+  },
   pause: { id: 'debugPause', label: 'Pause', caption: 'Pause', icon: pauseFill, shortcuts: ['F6'] },
-  stepOver: { id: 'stepOver', label: 'Step over', caption: 'Over', icon: arrowGoForwardLine, shortcuts: ['F10'] },
-  stepInto: { id: 'stepInto', label: 'Step into', caption: 'Into', icon: arrowDownLine, shortcuts: ['F11'] },
-  stepOut: { id: 'stepOut', label: 'Step out', caption: 'Out', icon: arrowUpLine, shortcuts: ['Shift+F11'] },
-  runToCursor: { id: 'runToCursor', label: 'Run to cursor', caption: 'Cursor', icon: skipForwardLine, shortcuts: ['Ctrl+F10'] },
+  stepOver: {
+    id: 'stepOver',
+    label: 'Step over',
+    caption: 'Over',
+    icon: arrowGoForwardLine,
+    shortcuts: ['F10'],
+  },
+  stepInto: {
+    id: 'stepInto',
+    label: 'Step into',
+    caption: 'Into',
+    icon: arrowDownLine,
+    shortcuts: ['F11'],
+  },
+  stepOut: {
+    id: 'stepOut',
+    label: 'Step out',
+    caption: 'Out',
+    icon: arrowUpLine,
+    shortcuts: ['Shift+F11'],
+  },
+  runToCursor: {
+    id: 'runToCursor',
+    label: 'Run to cursor',
+    caption: 'Cursor',
+    icon: skipForwardLine,
+    shortcuts: ['Ctrl+F10'],
+  },
 } satisfies Record<string, DebugControl>;

@@ -60,7 +60,10 @@ export function LineNumberTarget(): ReactNode {
       className="flex-1"
       onStartShouldSetResponder={() => true}
       onResponderGrant={({ nativeEvent: { locationY } }) => {
-        longPressTimer.current = setTimeout(() => handleLongPress(locationY), LONG_PRESS_DURATION_MS);
+        longPressTimer.current = setTimeout(
+          () => handleLongPress(locationY),
+          LONG_PRESS_DURATION_MS,
+        );
       }}
       onResponderRelease={({ nativeEvent }) => handleRelease(nativeEvent.locationY)}
       onResponderTerminate={cancelLongPress}

@@ -37,9 +37,9 @@ function LineOutput({ runId, spareHeight = 0 }: RunContentProps): ReactNode {
 export function RunContent(props: RunContentProps): ReactNode {
   const { runId } = props;
   const screen = useAppStore('builds', (state) => state.programs[runId]?.screen);
-  return <DebugPanel runId={runId}>{screen ? (
-    <ProgramTerminal key={runId} {...screen} />
-  ) : (
-    <LineOutput key={runId} {...props} />
-  )}</DebugPanel>;
+  return (
+    <DebugPanel runId={runId}>
+      {screen ? <ProgramTerminal key={runId} {...screen} /> : <LineOutput key={runId} {...props} />}
+    </DebugPanel>
+  );
 }

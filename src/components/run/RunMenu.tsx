@@ -76,7 +76,11 @@ export function RunMenu({ project, runId }: RunMenuProps): ReactNode {
   };
   const items: MenuItem[] = [
     { label: 'Run', icon: RUN_COMMAND_ICONS.run, onSelect: () => void runProject(project) },
-    { label: 'Debug', icon: RUN_COMMAND_ICONS.debug, onSelect: () => commands.getState().runCommand('debug') },
+    {
+      label: 'Debug',
+      icon: RUN_COMMAND_ICONS.debug,
+      onSelect: () => commands.getState().runCommand('debug'),
+    },
     {
       label: 'Build',
       icon: RUN_COMMAND_ICONS.build,

@@ -3,7 +3,11 @@ import { memo, type ReactNode } from 'react';
 import { useIsEditorCompact } from '@/hooks/editor/useIsEditorCompact';
 import { useAppStore } from '@/hooks/useApp';
 import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
-import { useIsProgramFocused, useIsSymbolRowDisplaced } from '@/hooks/useRunPanel';
+import {
+  useHideKeyboardAtPause,
+  useIsProgramFocused,
+  useIsSymbolRowDisplaced,
+} from '@/hooks/useRunPanel';
 
 import { CodeInput } from '../editor/CodeInput';
 import { EditorToolbar } from '../editor/EditorToolbar';
@@ -18,6 +22,7 @@ function FileToolbar(): ReactNode {
   const isFindFocused = useAppStore('find', (state) => state.hasFocus);
   const isCodeFocused = !useIsProgramFocused() && !isFindFocused;
   const isDisplaced = useIsSymbolRowDisplaced();
+  useHideKeyboardAtPause();
   if (isCompact && !isCodeFocused) return null;
   return (
     <EditorToolbar hasSymbolRow={isKeyboardOpen && isCodeFocused && !isDisplaced}>

@@ -133,7 +133,9 @@ export async function createRunTargetsStore({
       case 'run':
         return { ...createProjectJob(project), isRunTarget: true };
       case 'debug':
-        return debuggerStore.getState().createJob({ configuration, activeFilePath: getActiveFilePath(), scope: command.scope });
+        return debuggerStore
+          .getState()
+          .createJob({ configuration, activeFilePath: getActiveFilePath(), scope: command.scope });
       case 'build':
       case 'clippy':
         return createSubcommandJob(command.kind, configuration, system.packaging);

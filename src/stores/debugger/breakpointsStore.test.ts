@@ -69,5 +69,7 @@ test('the stored fixture opens whole', async () => {
 
   const { breakpoints } = (await startTestApp(services)).stores;
 
-  expect(selectBreakpoints(breakpoints.getState(), 'project1')).toEqual(storedRecord.data.breakpoints);
+  expect(selectBreakpoints(breakpoints.getState(), 'project1')).toEqual(
+    storedRecord.data.breakpoints,
+  );
 });

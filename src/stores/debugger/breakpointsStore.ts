@@ -11,11 +11,7 @@ import { getTextChange, mapLineNumber } from '@/lib/debugger/LineMap';
 import type { PathOperation } from '@/lib/documents/FileOperation';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import { setGutterMarkers } from '@/lib/editor/decorations';
-import {
-  type Breakpoint,
-  type BreakpointOptions,
-  breakpointSchema,
-} from '@/lib/model/breakpoint';
+import { type Breakpoint, type BreakpointOptions, breakpointSchema } from '@/lib/model/breakpoint';
 import { getRelativePath, isSameOrInside, mapPathThroughMove } from '@/lib/paths';
 
 import type { FeedbackStore } from '../feedback/feedbackStore';

@@ -19,7 +19,8 @@ test('a step moves the current line, and shows the values beside their lines', a
 });
 
 test('the end of the program removes the current line and the values', async () => {
-  const { getActive, runId, waitForRunEnd, listMarkers, listValueLabels } = await createPausedProgram();
+  const { getActive, runId, waitForRunEnd, listMarkers, listValueLabels } =
+    await createPausedProgram();
 
   await getActive().session.continueProgram();
 
@@ -58,7 +59,10 @@ test('Stop leaves no process', async () => {
 test('a crash of gdb fails the run, and leaves no process', async () => {
   const { services, runId, waitForRunEnd, listLiveProcesses } = await createPausedProgram();
 
-  services.process.signal(listLiveProcesses().find(({ program }) => program === 'rust-gdb')!.pid, 'KILL');
+  services.process.signal(
+    listLiveProcesses().find(({ program }) => program === 'rust-gdb')!.pid,
+    'KILL',
+  );
 
   expect((await waitForRunEnd(runId)).failure?.message).toContain('stopped unexpectedly');
   expect(listLiveProcesses()).toEqual([]);

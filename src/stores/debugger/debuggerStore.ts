@@ -4,7 +4,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { BuildJob } from '@/api/build/BuildJob';
 import { createDebugJob, type DebugContext, type DebugTarget } from '@/api/build/debugJob';
 import type { DebugSession } from '@/api/debugger/DebugSession';
-import { createPauseInspector, type Pause, type PauseInspector } from '@/api/debugger/PauseInspector';
+import {
+  createPauseInspector,
+  type Pause,
+  type PauseInspector,
+} from '@/api/debugger/PauseInspector';
 import type { System } from '@/api/System';
 import { createValueReader } from '@/api/values/createValueReader';
 import { createVariableStateCache } from '@/api/values/VariableStateCache';
@@ -87,7 +91,10 @@ export function createDebuggerStore(dependencies: DebuggerDependencies): Debugge
     store.setState({ pause });
     build.reportPause(pause !== null);
     const source = pause?.frame.isProjectCode ? pause.frame.source : null;
-    if (pause === null || source === null) return showPoint(null);
+    if (pause === null || source === null) {
+      showPoint(null);
+      return;
+    }
     const line = lineMap.getEditedLine(source.path, source.lineNumber);
     showPoint({ path: source.path, line, values: listInlineValues(pause.variables) });
   }

@@ -68,7 +68,9 @@ test('a breakpoint on a line without code shows where it moved', async () => {
 });
 
 test('a long vector expands one page at a time', async () => {
-  const { pauseAtLine, getPause, getActive, listValueLabels } = await createProject({ 'src/main.rs': LOOP_SOURCE });
+  const { pauseAtLine, getPause, getActive, listValueLabels } = await createProject({
+    'src/main.rs': LOOP_SOURCE,
+  });
   const findRemainingCount = () =>
     getPause()!.variables.find((node) => node.kind === 'nextPage')?.remainingCount;
   await pauseAtLine(6);

@@ -48,10 +48,16 @@ export const runFakeGdb: FakeProgram = (context) => {
   }
 
   function handleLine(line: FakeLine | null): void {
-    if (line === null) return writeStdout('*stopped,reason="exited"\n');
+    if (line === null) {
+      writeStdout('*stopped,reason="exited"\n');
+      return;
+    }
     currentLine = line;
     const number = breakpoints.indexOf(`${line.path}:${line.lineNumber}`);
-    if (number === -1 && !isStepping) return tracee.resumeProgram();
+    if (number === -1 && !isStepping) {
+      tracee.resumeProgram();
+      return;
+    }
     const reason = number === -1 ? '"end-stepping-range"' : `"breakpoint-hit",bkptno="${number}"`;
     writeStdout(`*stopped,reason=${reason},${formatFrame()},thread-id="1"\n`);
   }
@@ -86,9 +92,11 @@ export const runFakeGdb: FakeProgram = (context) => {
 
   tracee.reachedLine.subscribe(handleLine);
   context.onStdin((bytes) => {
-    const [, token = '', name = '', argumentText = ''] = /^(\d+)(\S+)(.*)/.exec(decodeUtf8(bytes)) ?? [];
+    const [, token = '', name = '', argumentText = ''] =
+      /^(\d+)(\S+)(.*)/.exec(decodeUtf8(bytes)) ?? [];
     const fields = operations[name]?.(splitArguments(argumentText));
-    const result = fields === undefined ? `error,msg="Undefined MI command: ${name}"` : `done${fields}`;
+    const result =
+      fields === undefined ? `error,msg="Undefined MI command: ${name}"` : `done${fields}`;
     writeStdout(`${token}^${result}\n`);
   });
   return new Promise(noop);
