@@ -53,7 +53,7 @@ export async function createDebugFixture<Services extends StandInServices>(
       findValueHints(getEditorState(), getWholeRange()).map(({ label }) => label.trim()),
     insertText: (from: number, insert: string) =>
       stores.openFiles.getState().dispatchTransaction(fileId, { changes: { from, insert } }),
-    async pauseAtLine(line: number) {
+    pauseAtLine: async (line: number) => {
       setBreakpoint(line);
       const runId = await startDebugging();
       await waitForLine(line);

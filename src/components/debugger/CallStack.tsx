@@ -78,7 +78,7 @@ export function CallStack({ pause, session, inspector }: CallStackProps): ReactN
     <ScrollView
       horizontal
       role="radiogroup"
-      aria-label="Threads"
+      accessibilityLabel="Threads" keyboardShouldPersistTaps="always"
       contentContainerClassName="gap-2 px-3"
     >
       {threads.map(({ id, name }) => (
@@ -95,7 +95,7 @@ export function CallStack({ pause, session, inspector }: CallStackProps): ReactN
   );
   return (
     <FlatList
-      aria-label="Call stack"
+      accessibilityLabel="Call stack"
       data={frames}
       keyboardShouldPersistTaps="always"
       ListHeaderComponent={threads.length > 1 ? threadChips : null}

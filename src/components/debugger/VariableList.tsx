@@ -78,7 +78,7 @@ export function VariableList({ pause, inspector }: VariableListProps): ReactNode
   return (
     <>
       <FlatList
-        aria-label="Variables"
+        accessibilityLabel="Variables"
         data={[...pause.watches, ...pause.variables]}
         keyboardShouldPersistTaps="always"
         renderItem={({ item, index }) => renderNode(item, index)}
