@@ -78,7 +78,8 @@ export function CallStack({ pause, session, inspector }: CallStackProps): ReactN
     <ScrollView
       horizontal
       role="radiogroup"
-      accessibilityLabel="Threads" keyboardShouldPersistTaps="always"
+      accessibilityLabel="Threads"
+      keyboardShouldPersistTaps="always"
       contentContainerClassName="gap-2 px-3"
     >
       {threads.map(({ id, name }) => (

@@ -1,6 +1,6 @@
-import { createBackendServices } from '@tests/support/backend';
 import { AREA_SOURCE, createDebugFixture } from '@tests/support/debugFixture';
 import { ECHO_SOURCE } from '@tests/support/runs';
+import { createTestHostServices } from '@tests/support/testServices';
 import { waitUntil } from '@tests/support/waitUntil';
 
 const LOOP_SOURCE = `fn main() {
@@ -15,7 +15,7 @@ const LOOP_SOURCE = `fn main() {
 `;
 
 async function createProject(files: Record<string, string>) {
-  return createDebugFixture(await createBackendServices(), files);
+  return createDebugFixture(await createTestHostServices(), files);
 }
 
 test('debugging a stripped release target compiles only the project, and shows its values', async () => {
