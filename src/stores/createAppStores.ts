@@ -34,6 +34,7 @@ import { createSettingsStore, type SettingsStore } from './settings/settingsStor
 import { createSetupStore, type SetupStore } from './setup/setupStore';
 import { createStorageStore, type StorageStore } from './storage/storageStore';
 import { createTerminalStore, type TerminalStore } from './terminal/terminalStore';
+import { createTraceStore, type TraceStore } from './trace/traceStore';
 import { createExportStore, type ExportStore } from './transfer/exportStore';
 import { createImportStore, type ImportStore } from './transfer/importStore';
 import { createTransferStore, type TransferStore } from './transfer/transferStore';
@@ -57,6 +58,7 @@ export interface AppStores extends LanguageStores {
   breakpoints: BreakpointsStore;
   executionPoint: ExecutionPointStore;
   debugger: DebuggerStore;
+  trace: TraceStore;
   runTargets: RunTargetsStore;
   storage: StorageStore;
   git: GitStore;
@@ -121,6 +123,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
     breakpoints,
     executionPoint,
   });
+  const trace = createTraceStore({ system, feedback, openFiles, builds, executionPoint });
   const runTargets = await createRunTargetsStore({
     system,
     feedback,
@@ -130,6 +133,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
     runPanel,
     terminal,
     debuggerStore,
+    trace,
   });
   const storage = createStorageStore({
     system,
@@ -172,6 +176,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
     dependencies,
     builds,
     runTargets,
+    trace,
     ...language,
     git,
     gitActions,
@@ -197,6 +202,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
     breakpoints,
     executionPoint,
     debugger: debuggerStore,
+    trace,
     runTargets,
     storage,
     git,

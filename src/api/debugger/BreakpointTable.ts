@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { MiRecord, MiTuple } from '@/lib/debugger/mi/MiRecord';
 import { createSerialQueue } from '@/lib/serialQueue';
+import { formatEmbeddedValues } from '@/lib/values/formatValue';
 
 import type { BreakpointRequest, BreakpointResolution, DebugEvent } from './DebugSession';
 import type { GdbConnection } from './GdbConnection';
@@ -86,7 +87,7 @@ export async function createBreakpointTable(
     } else if (record.type === 'console' && record.text.startsWith(LOG_PREFIX)) {
       const json: unknown = JSON.parse(record.text.slice(LOG_PREFIX.length));
       const [breakpointId, text] = logSchema.parse(json);
-      emitEvent({ type: 'log', breakpointId, text });
+      emitEvent({ type: 'log', breakpointId, text: formatEmbeddedValues(text) });
     }
   }
 

@@ -65,7 +65,11 @@ export function createVariableStateCache({
     pendingCount: 0,
   }));
 
-  function dumpFunctions(source: SourceCode, functionNames: string[], lineNumber: number) {
+  function dumpFunctions(
+    source: SourceCode,
+    functionNames: string[],
+    lineNumber: number,
+  ): Promise<{ dumps: string[] }> {
     const file = { path: source.path, ...parseText(source.content.toString()) };
     return tasks.runTask(null, (abortSignal) =>
       system.cargoScheduler.runTask(

@@ -6,6 +6,7 @@ import { DebugCommands } from '../debugger/DebugCommands';
 import { ProblemCommands } from '../language/ProblemCommands';
 import { PaletteHost } from '../palette/PaletteHost';
 import { RunCommands } from '../run/RunCommands';
+import { TraceCommands } from '../trace/TraceCommands';
 import { NavigationCommands } from './NavigationCommands';
 import { ProjectCommands } from './ProjectCommands';
 import { ShortcutListener } from './ShortcutListener';
@@ -24,6 +25,7 @@ export function AppCommands(): ReactNode {
           <ProblemCommands />
           <RunCommands project={project} />
           <DebugCommands project={project} />
+          <TraceCommands project={project} />
         </>
       )}
     </>

@@ -39,6 +39,8 @@ export function RunChoiceMenu({ projectId, targets, ...menuProps }: RunChoiceMen
   const items = [
     createCommandItem('run', 'runProgram'),
     createCommandItem('debug', 'debug'),
+    createCommandItem('trace', 'trace'),
+    { ...createCommandItem('trace', 'traceFunction'), label: 'Trace this function' },
     createCommandItem('test', 'test'),
     createCommandItem('clippy', 'clippy'),
     ...targets.slice(0, MAX_TARGET_COUNT).map(createTargetItem),

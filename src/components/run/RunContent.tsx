@@ -6,6 +6,7 @@ import { useApp, useAppStore } from '@/hooks/useApp';
 import { useCellMetrics } from '@/hooks/useCellMetrics';
 
 import { DebugPanel } from '../debugger/DebugPanel';
+import { TracedRun } from '../trace/TracedRun';
 import { ProgramTerminal } from './ProgramTerminal';
 import { RunLog } from './RunLog';
 import { StdinBar } from './StdinBar';
@@ -39,7 +40,13 @@ export function RunContent(props: RunContentProps): ReactNode {
   const screen = useAppStore('builds', (state) => state.programs[runId]?.screen);
   return (
     <DebugPanel runId={runId}>
-      {screen ? <ProgramTerminal key={runId} {...screen} /> : <LineOutput key={runId} {...props} />}
+      <TracedRun runId={runId}>
+        {screen ? (
+          <ProgramTerminal key={runId} {...screen} />
+        ) : (
+          <LineOutput key={runId} {...props} />
+        )}
+      </TracedRun>
     </DebugPanel>
   );
 }

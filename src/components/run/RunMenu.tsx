@@ -82,6 +82,11 @@ export function RunMenu({ project, runId }: RunMenuProps): ReactNode {
       onSelect: () => commands.getState().runCommand('debug'),
     },
     {
+      label: 'Trace',
+      icon: RUN_COMMAND_ICONS.trace,
+      onSelect: () => commands.getState().runCommand('trace'),
+    },
+    {
       label: 'Build',
       icon: RUN_COMMAND_ICONS.build,
       onSelect: () => void runSubcommand(project, 'build'),

@@ -1,5 +1,6 @@
 import bugLine from '@iconify-icons/ri/bug-line';
 import flaskLine from '@iconify-icons/ri/flask-line';
+import footprintLine from '@iconify-icons/ri/footprint-line';
 import hammerLine from '@iconify-icons/ri/hammer-line';
 import lightbulbLine from '@iconify-icons/ri/lightbulb-line';
 import playFill from '@iconify-icons/ri/play-fill';
@@ -11,6 +12,7 @@ import type { IconData } from '../ui/Icon';
 export const RUN_COMMAND_ICONS: Record<RunCommand['kind'], IconData> = {
   run: playFill,
   debug: bugLine,
+  trace: footprintLine,
   build: hammerLine,
   clippy: lightbulbLine,
   test: flaskLine,

@@ -1,3 +1,4 @@
+import type { TracedFunction } from '../trace/listFunctions';
 import type { TestItemScope, TestScope } from './testTargets';
 
 /** What the user asked for. Repeating it uses the current files and run target. */
@@ -6,6 +7,7 @@ export type RunCommand =
   | { kind: 'test'; scope: TestScope }
   /** Without a scope, the run target is debugged. */
   | { kind: 'debug'; scope?: TestItemScope }
+  | { kind: 'trace'; tracedFunction?: TracedFunction }
   | { kind: 'failedTests'; args: string[] };
 
 export const DEFAULT_RUN_COMMAND: RunCommand = { kind: 'run' };
@@ -13,6 +15,7 @@ export const DEFAULT_RUN_COMMAND: RunCommand = { kind: 'run' };
 export const RUN_COMMAND_VERBS: Record<RunCommand['kind'], string> = {
   run: 'Run',
   debug: 'Debug',
+  trace: 'Trace',
   build: 'Build',
   clippy: 'Clippy',
   test: 'Test',
@@ -23,6 +26,9 @@ export const RUN_COMMAND_VERBS: Record<RunCommand['kind'], string> = {
 export function describeRunCommand(command: RunCommand): string {
   if (command.kind === 'failedTests') return 'Test the failures';
   if (command.kind === 'debug' && command.scope) return `Debug ${command.scope.itemPath}`;
+  if (command.kind === 'trace' && command.tracedFunction) {
+    return `Trace ${command.tracedFunction.name}`;
+  }
   if (command.kind !== 'test' || command.scope.kind === 'package') {
     return RUN_COMMAND_VERBS[command.kind];
   }

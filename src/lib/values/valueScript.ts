@@ -110,6 +110,10 @@ def read_watch(expression):
         result = str(error)
     return {"frame": read_variables(), "result": result}
 
+def peacrab_format_value(value):
+    """Embeds a value in a breakpoint's log message, for formatEmbeddedValues."""
+    return chr(0) + json.dumps(Summary(value).raw_value) + chr(0)
+
 class JsonCommand(gdb.MICommand):
     def __init__(self, name, function):
         super().__init__(name)

@@ -62,15 +62,24 @@ function countClosures(functionName: string): number {
   return functionName.match(/\{(closure|async_fn|async_block|async_closure)#\d+\}/g)?.length ?? 0;
 }
 
+/** The history of a variable in a trace asks about one line thousands of times. */
+const cachedVariables = new WeakMap<readonly FlowGraph[], Map<string, AnalyzedVariable[]>>();
+
 function listAnalyzedVariables(
   graphs: readonly FlowGraph[],
   { functionName, lineNumber, isInsideLine }: ExecutionLocation,
 ): AnalyzedVariable[] {
-  // A closure shares lines with the function around it.
-  return graphs
-    .filter((graph) => countClosures(graph.body.name) === countClosures(functionName))
-    .filter((graph) => isLineInBody(graph, lineNumber))
-    .flatMap((graph) => listVariableStates(graph, lineNumber, isInsideLine));
+  const variablesByLocation = cachedVariables.get(graphs) ?? new Map<string, AnalyzedVariable[]>();
+  const key = `${functionName} ${lineNumber} ${isInsideLine}`;
+  const variables =
+    variablesByLocation.get(key) ??
+    graphs
+      // A closure shares lines with the function around it.
+      .filter((graph) => countClosures(graph.body.name) === countClosures(functionName))
+      .filter((graph) => isLineInBody(graph, lineNumber))
+      .flatMap((graph) => listVariableStates(graph, lineNumber, isInsideLine));
+  cachedVariables.set(graphs, variablesByLocation.set(key, variables));
+  return variables;
 }
 
 function isLineInBody({ source, range }: FlowGraph, lineNumber: number): boolean {

@@ -42,6 +42,7 @@ import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { selectActiveFile } from '../openFiles/selectors';
 import { findProject, type ProjectsStore } from '../projects/ProjectsState';
 import type { TerminalStore } from '../terminal/terminalStore';
+import type { TraceStore } from '../trace/traceStore';
 
 const recordSchema = z.object({ projectId: z.string(), configuration: runConfigurationSchema });
 
@@ -93,6 +94,7 @@ export async function createRunTargetsStore({
   runPanel,
   terminal,
   debuggerStore,
+  trace,
 }: {
   system: System;
   feedback: FeedbackStore;
@@ -102,6 +104,7 @@ export async function createRunTargetsStore({
   runPanel: RunPanelStore;
   terminal: TerminalStore;
   debuggerStore: DebuggerStore;
+  trace: TraceStore;
 }): Promise<RunTargetsStore> {
   const records = createRecordCollection(system.keyValue, 'runConfigurations', recordSchema);
   const storedRecords = await records.readAllRecords();
@@ -136,6 +139,13 @@ export async function createRunTargetsStore({
         return debuggerStore
           .getState()
           .createJob({ configuration, activeFilePath: getActiveFilePath(), scope: command.scope });
+      case 'trace':
+        return trace
+          .getState()
+          .createJob(
+            { configuration, activeFilePath: getActiveFilePath() },
+            command.tracedFunction,
+          );
       case 'build':
       case 'clippy':
         return createSubcommandJob(command.kind, configuration, system.packaging);

@@ -48,7 +48,10 @@ function watchGitStatus({ git, openFiles }: SessionContext): Disposable {
 export function openSession(context: SessionContext, project: Project): ProjectSession {
   const { system, openFiles, languageServer, diagnostics, completion, git } = context;
   const { checkActiveFile, checkDiskChanges } = openFiles.getState();
-  const disposables = createDisposableStore(() => clearInterval(diskPollTimer));
+  const disposables = createDisposableStore(
+    () => clearInterval(diskPollTimer),
+    context.trace.getState().closeTrace,
+  );
   let diskPollTimer: ReturnType<typeof setInterval> | undefined;
 
   function analyzeProject(configuration: BuildConfiguration): Disposable {

@@ -13,6 +13,7 @@ import type { OwnershipStore } from '../ownership/ownershipStore';
 import type { ProjectsStore } from '../projects/ProjectsState';
 import type { SettingsStore } from '../settings/settingsStore';
 import type { TerminalStore } from '../terminal/terminalStore';
+import type { TraceStore } from '../trace/traceStore';
 
 /** The stores that a session reads and drives. */
 export interface SessionContext {
@@ -24,6 +25,7 @@ export interface SessionContext {
   dependencies: DependenciesStore;
   builds: BuildsStore;
   runTargets: RunTargetsStore;
+  trace: TraceStore;
   languageServer: LanguageServerStore;
   completion: CompletionStore;
   diagnostics: DiagnosticsStore;

@@ -1,0 +1,4 @@
+import { createTestHostServices } from '@tests/support/testServices';
+import { defineTraceTests } from '@tests/support/values/defineTraceTests';
+
+defineTraceTests(createTestHostServices);
