@@ -12,6 +12,7 @@ import { formatPhoneReport } from '@/api/device/phoneCheck/phoneReport';
 import {
   PROCFS_CHECK,
   PROGRAM_CHECK,
+  PTRACE_CHECK,
   PTY_CHECK,
   SIGNAL_CHECK,
 } from '@/api/device/phoneCheck/processChecks';
@@ -79,6 +80,18 @@ test('a pty whose mode another process cannot read', async () => {
     spawn(program === 'stty' ? 'false' : program, ...rest);
 
   expect(await runCheck(PROCFS_CHECK)).toEqual(matchFailure('single keys', 'pty mode'));
+});
+
+test('a program that gdb may not trace', async () => {
+  const { services, runCheck } = await createFixture();
+  const { spawn } = services.process;
+  // The kernel refuses a second tracer with the error of a phone that refuses any.
+  services.process.spawn = (program, args, ...rest) =>
+    args.includes('traced')
+      ? spawn('gdb', ['--batch', '--eval-command=run', '--args', program, ...args], ...rest)
+      : spawn(program, args, ...rest);
+
+  expect(await runCheck(PTRACE_CHECK)).toEqual(matchFailure('does not let apps debug', 'ptrace'));
 });
 
 test('a linker that fails', async () => {

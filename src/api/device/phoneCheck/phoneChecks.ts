@@ -6,7 +6,7 @@ import {
 } from './buildChecks';
 import { NETWORK_CHECK } from './networkCheck';
 import type { PhoneCheck } from './PhoneCheck';
-import { PROCFS_CHECK, PROGRAM_CHECK, PTY_CHECK, SIGNAL_CHECK } from './processChecks';
+import { PROCFS_CHECK, PROGRAM_CHECK, PTRACE_CHECK, PTY_CHECK, SIGNAL_CHECK } from './processChecks';
 import { SCREEN_OFF_CHECK } from './screenOffCheck';
 
 /** The checks that need nothing from the user. */
@@ -15,6 +15,7 @@ export const AUTOMATIC_CHECKS: readonly PhoneCheck[] = [
   PTY_CHECK,
   SIGNAL_CHECK,
   PROCFS_CHECK,
+  PTRACE_CHECK,
   COMPILE_CHECK,
   BUILD_SCRIPT_CHECK,
   PROC_MACRO_CHECK,

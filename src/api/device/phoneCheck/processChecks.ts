@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 
 import { decodeUtf8, encodeUtf8 } from '@/lib/utf8';
 
+import { startDebugSession } from '../../debugger/startDebugSession';
 import type { RunningProcess, StreamOptions } from '../../process/ProcessRunner';
 import { isReadingKeys } from '../../terminal/isReadingKeys';
 import { listProcesses } from '../listProcesses';
@@ -113,5 +114,22 @@ export const PROCFS_CHECK: PhoneCheck = {
     });
     await Promise.race([firstOutput, child.exitCode]);
     await assertObservable(system, child.pid).finally(child.killProcess);
+  },
+};
+
+export const PTRACE_CHECK: PhoneCheck = {
+  title: 'Debug a program',
+  remedy: `Debug and Trace cannot work. ${REINSTALL_REMEDY}`,
+  timeoutMs: TIMEOUT_MS,
+  async runCheck({ directories, processRunner }, abortSignal) {
+    const cwd = directories.data;
+    const session = await startDebugSession(processRunner, { projectDirectory: cwd, abortSignal });
+    const [program = '', ...args] = [...session.runner, 'echo', 'traced'];
+    const command = { program, args, cwd, abortSignal };
+    const [result] = await Promise.all([
+      processRunner.runCommand(command),
+      session.startProgram(),
+    ]).finally(session.stopSession);
+    assertCommandOutput(command, result, 'traced');
   },
 };
