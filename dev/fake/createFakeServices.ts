@@ -10,7 +10,6 @@ import { runFakeBash } from './programs/bash';
 import { runFakeBsdtar } from './programs/bsdtar';
 import { runFakeCargo } from './programs/cargo';
 import { runFakeDu } from './programs/du';
-import { runFakeGdb } from './programs/gdb/gdb';
 import { runFakeGit } from './programs/git';
 import { LANGUAGE_PROGRAMS } from './programs/languagePrograms';
 import { runFakeRipgrep } from './programs/ripgrep';
@@ -26,7 +25,6 @@ const PROGRAMS = {
   du: runFakeDu,
   git: runFakeGit,
   rg: runFakeRipgrep,
-  'rust-gdb': runFakeGdb,
   rustfmt: runFakeRustfmt,
 };
 

@@ -7,6 +7,7 @@ import { decodeUtf8 } from '@/lib/utf8';
 import type { FakeProgram } from '../FakeProgram';
 import { runFakeCargo } from './cargo';
 import { runFakeController } from './gdb/FakeTracee';
+import { runFakeGdb } from './gdb/gdb';
 
 const COMMAND_NOT_FOUND_EXIT_CODE = 127;
 
@@ -24,6 +25,7 @@ const COMMANDS = new Map<string, FakeProgram>([
 /** A shell that knows `cargo`, `echo`, `pwd`, `exit` and `$?`. */
 export const runFakeBash: FakeProgram = (context) => {
   if (context.args.some((arg) => arg.includes('mkfifo'))) return runFakeController(context);
+  if (context.args.some((arg) => arg.includes('$0/records'))) return runFakeGdb(context);
   const enqueueLine = createSerialQueue();
   let exitCode = 0;
 

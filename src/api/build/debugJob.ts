@@ -71,9 +71,13 @@ async function runSelectedTest(
 }
 
 /** A failure of gdb also kills the program, and explains more than cargo's exit code then does. */
-async function superviseProgram(session: DebugSession, cargoExit: Promise<unknown>): Promise<void> {
+async function superviseProgram(
+  session: DebugSession,
+  preparation: Promise<void>,
+  cargoExit: Promise<unknown>,
+): Promise<void> {
   const sessionErrors: unknown[] = [];
-  Promise.all([session.startProgram(), session.ended]).catch((error: unknown) => {
+  Promise.all([preparation.then(session.startProgram), session.ended]).catch((error: unknown) => {
     sessionErrors.push(error);
     void session.stopSession();
   });
@@ -83,7 +87,7 @@ async function superviseProgram(session: DebugSession, cargoExit: Promise<unknow
 
 /**
  * Builds `target` with full debuginfo, and runs it under gdb with Run's input and output.
- * `prepareSession` is awaited before the build.
+ * `prepareSession` is called before the build, and the program starts once it has resolved.
  */
 export function createDebugJob(
   system: System,
@@ -113,9 +117,9 @@ export function createDebugJob(
     const wrapRunner: RunnerWrapper = (projectRunner) => [...session.runner, ...projectRunner];
     const disposables = createDisposableStore(session.stopSession);
     try {
-      await prepareSession({ session, project, build, disposables });
       await superviseProgram(
         session,
+        prepareSession({ session, project, build, disposables }),
         scope === undefined ? runCargo(wrapRunner) : runSelectedTest(system, wrapRunner, runCargo),
       );
     } finally {

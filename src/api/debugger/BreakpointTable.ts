@@ -13,10 +13,10 @@ const LOG_PREFIX = 'peacrab-log:';
 
 /**
  * A stop would cancel the step in progress, so gdb evaluates a log message itself, in a `dprintf`.
- * A later script may replace `peacrab_format_value`.
+ * Another script may define `peacrab_format_value`.
  */
 const LOG_SCRIPT = `import json, re
-peacrab_format_value = str
+globals().setdefault("peacrab_format_value", str)
 peacrab_log_messages = {}
 
 class PeacrabLog(gdb.Function):
@@ -66,10 +66,10 @@ function getResolution({ bkpt }: z.infer<typeof breakpointSchema>): BreakpointRe
   return { status: validLocation ? 'resolved' : 'invalidCondition', lineNumber };
 }
 
-export async function createBreakpointTable(
+export function createBreakpointTable(
   gdb: GdbConnection,
   emitEvent: (event: DebugEvent) => void,
-): Promise<BreakpointTable> {
+): BreakpointTable {
   const requestsByNumber = new Map<string, BreakpointRequest>();
   const enqueueUpdate = createSerialQueue();
   let nextLogKey = 0;
@@ -102,6 +102,7 @@ export async function createBreakpointTable(
     if (!logMessage) return (await gdb.sendCommand('-break-insert', args)).results;
 
     const key = nextLogKey++;
+    if (key === 0) await gdb.runPython(LOG_SCRIPT);
     await gdb.runPython(`peacrab_log_messages[${key}] = ${JSON.stringify([id, logMessage])}`);
     const logArgs = [...args, SILENT_FORMAT, `$peacrab_log(${key})`];
     return (await gdb.sendCommand('-dprintf-insert', logArgs)).results;
@@ -122,7 +123,6 @@ export async function createBreakpointTable(
   }
 
   gdb.onRecord(handleRecord);
-  await gdb.runPython(LOG_SCRIPT);
   return {
     setBreakpoints: (requests) => enqueueUpdate(() => applyRequests(requests)),
     findBreakpointId: (breakpointNumber) => requestsByNumber.get(breakpointNumber)?.id,

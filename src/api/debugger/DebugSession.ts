@@ -81,6 +81,7 @@ export interface DebugSessionOptions {
 /**
  * One gdb and one program. The caller starts the program as Run does, with `runner` in front of
  * it, so its arguments, variables, directory, pty and exit code never pass through gdb.
+ * The runner starts gdb, so no command resolves before the runner has started.
  *
  * The methods that resume the program resolve at its next stop or its end, after the event.
  * They do nothing unless the program is stopped.

@@ -5,16 +5,15 @@ import type { MiRecord, MiTuple } from '@/lib/debugger/mi/MiRecord';
 import { parseMiRecord } from '@/lib/debugger/mi/parseMiRecord';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 import { UserError } from '@/lib/errors';
-import { createUtf8LineDecoder, decodeUtf8, encodeUtf8 } from '@/lib/utf8';
+import { createUtf8LineDecoder, encodeUtf8 } from '@/lib/utf8';
 
 import type { ProcessRunner } from '../process/ProcessRunner';
 import type { DebugSession, MiResponse } from './DebugSession';
 
-/** `--nh` skips the user's settings and keeps the archive's, which find a program behind the loader. */
-const GDB_ARGS = ['--interpreter=mi3', '--nh', '--quiet'];
+/** Joins its own stdin and stdout to gdb's FIFOs, and exits when gdb does. */
+const RELAY_SCRIPT = 'cat <&0 >"$0/commands" & exec cat "$0/records"';
 
-/** The end of gdb's stderr says why it exited. */
-const MAX_STDERR_LENGTH = 300;
+const PROMPT = '(gdb) ';
 
 const errorSchema = z.object({ msg: z.string() });
 
@@ -23,14 +22,17 @@ export class GdbCommandError extends Error {
   override name = 'GdbCommandError';
 }
 
+export class GdbExitError extends UserError {}
+
 export interface GdbConnection extends Pick<DebugSession, 'sendCommand' | 'runPython'> {
   /** Resolves when gdb has exited, to the error with which commands then reject. */
-  exited: Promise<UserError>;
+  exited: Promise<GdbExitError>;
   onRecord: (listener: (record: MiRecord) => void) => Unsubscribe;
   runConsoleCommand: (command: string) => Promise<string>;
   /** Sends a command that lets the program run, and returns the next `*stopped` record. */
   runUntilStop: (operation: string, args?: readonly string[]) => Promise<MiTuple>;
-  killProcess: () => void;
+  /** gdb exits at the end of its input. */
+  closeConnection: () => void;
 }
 
 interface Settlers<Result> {
@@ -38,18 +40,20 @@ interface Settlers<Result> {
   reject: (error: Error) => void;
 }
 
+/** Connects to the gdb that a runner starts. Commands wait in the pipe until then. */
 export async function connectToGdb(
   processRunner: ProcessRunner,
   cwd: string,
+  fifoDirectory: string,
 ): Promise<GdbConnection> {
   const records = createEmitter<MiRecord>();
   const pendingCommands = new Map<number | null, Settlers<MiResponse>>();
   const decodeLines = createUtf8LineDecoder();
   let pendingStop: Settlers<MiTuple> | undefined;
-  let exitError: UserError | undefined;
+  let exitError: GdbExitError | undefined;
   let nextToken = 1;
   let consoleText = '';
-  let stderr = '';
+  let lastStderrLine = '';
 
   function handleRecord(record: MiRecord): void {
     if (record.type === 'console' && pendingCommands.size > 0) consoleText += record.text;
@@ -68,20 +72,19 @@ export async function connectToGdb(
     records.emitEvent(record);
   }
 
+  function handleLine(line: string): void {
+    const record = parseMiRecord(line);
+    if (record !== null) handleRecord(record);
+    else if (line !== PROMPT) lastStderrLine = line;
+  }
+
   const child = await processRunner.startProcess(
-    { program: 'rust-gdb', args: GDB_ARGS, cwd },
-    {
-      onStdout(bytes) {
-        for (const record of decodeLines(bytes).map(parseMiRecord)) {
-          if (record !== null) handleRecord(record);
-        }
-      },
-      onStderr: (bytes) => (stderr = (stderr + decodeUtf8(bytes)).slice(-MAX_STDERR_LENGTH)),
-    },
+    { program: 'bash', args: ['-pc', RELAY_SCRIPT, fifoDirectory], cwd },
+    { onStdout: (bytes) => decodeLines(bytes).forEach(handleLine) },
   );
 
   const exited = child.exitCode.then(() => {
-    exitError = new UserError(`The debugger stopped unexpectedly. ${stderr}`.trim());
+    exitError = new GdbExitError(`The debugger stopped unexpectedly. ${lastStderrLine}`.trim());
     for (const command of pendingCommands.values()) command.reject(exitError);
     pendingStop?.reject(exitError);
     return exitError;
@@ -112,6 +115,6 @@ export async function connectToGdb(
         pendingStop = { resolve, reject };
         sendCommand(operation, args).catch(reject);
       }),
-    killProcess: child.killProcess,
+    closeConnection: child.killProcess,
   };
 }

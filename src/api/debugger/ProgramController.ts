@@ -6,13 +6,14 @@ import type { ProcessRunner } from '../process/ProcessRunner';
 
 /**
  * Prints the directory of its FIFOs, then the runner's pid. The first line of input releases the
- * runner, and each later one pauses the program. It kills the program when it exits.
+ * runner, and each later one pauses the program. When it exits it kills the program, and prints a
+ * third line if that was still alive.
  */
 const CONTROLLER_SCRIPT = `set -e
 pid=
 directory=$(mktemp -d)
-trap 'rm -rf "$directory"; [ -z "$pid" ] || kill -KILL "$pid"' EXIT
-mkfifo "$directory/pid" "$directory/start"
+trap 'rm -rf "$directory"; [ -z "$pid" ] || { kill -KILL "$pid" && echo killed; }' EXIT
+mkfifo "$directory"/{pid,start,commands,records}
 exec 3<>"$directory/pid" 4<>"$directory/start"
 echo "$directory"
 read -r pid <&3
@@ -22,15 +23,23 @@ read -r
 echo >&4
 while read -r; do kill -STOP "$pid"; done`;
 
-/** If the controller exits first, `read` fails and the program never starts. */
-const RUNNER_SCRIPT = '{ echo $$ >"$0/pid" && read -r; } <"$0/start" && exec "$@"';
+/**
+ * Starts gdb as an orphan in its own process group, so that the program has no extra child and
+ * Ctrl-C does not reach gdb. `--nh` keeps the archive's gdb settings, which `--nx` would skip.
+ * If the controller exits first, `read` fails and the program never starts.
+ */
+const RUNNER_SCRIPT =
+  '{ (set -m; rust-gdb --interpreter=mi3 --nh --quiet &) <"$0/commands" &>"$0/records" && ' +
+  'echo $$ >"$0/pid" && read -r; } <"$0/start" && exec "$@"';
 
 /** Holds a program that someone else starts until gdb has attached, and signals it without gdb. */
 export interface ProgramController {
   runner: string[];
+  fifoDirectory: string;
   /** Resolves when the runner has started, or to null if the controller exits first. */
   programPid: Promise<string | null>;
-  exited: Promise<unknown>;
+  /** Resolves when the controller has exited. */
+  exited: Promise<{ hasKilledProgram: boolean }>;
   releaseProgram: () => void;
   /** Sends SIGSTOP, which unlike gdb's own SIGINT cannot be blocked or mistaken for Ctrl-C. */
   pauseProgram: () => void;
@@ -47,6 +56,8 @@ export async function startProgramController(
   const lineListeners: ((line: string) => void)[] = [];
   const readLine = (): Promise<string> => new Promise((resolve) => lineListeners.push(resolve));
   const [directoryLine, pidLine] = [readLine(), readLine()];
+  let hasKilledProgram = false;
+  lineListeners.push(() => (hasKilledProgram = true));
   let stderr = '';
 
   // With -p, Bash runs no startup file and imports no function from the environment.
@@ -64,7 +75,8 @@ export async function startProgramController(
   return {
     runner: ['bash', '-pc', RUNNER_SCRIPT, directory],
     programPid: Promise.race([pidLine, child.exitCode.then(() => null)]),
-    exited: child.exitCode,
+    fifoDirectory: directory,
+    exited: child.exitCode.then(() => ({ hasKilledProgram })),
     releaseProgram: writeLine,
     pauseProgram: writeLine,
     killProgram: child.stopProcess,

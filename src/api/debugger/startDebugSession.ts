@@ -14,7 +14,7 @@ import type {
   StopEvent,
 } from './DebugSession';
 import { createEntryBreakpoints } from './EntryBreakpoints';
-import { connectToGdb, GdbCommandError, type GdbConnection } from './GdbConnection';
+import { connectToGdb, GdbCommandError, type GdbConnection, GdbExitError } from './GdbConnection';
 import { type ProgramController, startProgramController } from './ProgramController';
 import { PANIC_FUNCTION_NAMES, readPanicMessage } from './readPanicMessage';
 import {
@@ -50,21 +50,18 @@ async function attachToProgram(gdb: GdbConnection, pid: string): Promise<void> {
   }
 }
 
-async function createSession(
+function createSession(
   processRunner: ProcessRunner,
   gdb: GdbConnection,
   controller: ProgramController,
   { projectDirectory, abortSignal }: DebugSessionOptions,
-): Promise<DebugSession> {
+): DebugSession {
   const { subscribe, emitEvent } = createEmitter<DebugEvent>();
-  await Promise.all(SETUP_COMMANDS.map(gdb.runConsoleCommand));
-  const panicBreakpointNumbers = await Promise.all(
-    PANIC_FUNCTION_NAMES.map((name) => insertBreakpoint(gdb, ['-f', name])),
-  );
-  const breakpoints = await createBreakpointTable(gdb, emitEvent);
+  const breakpoints = createBreakpointTable(gdb, emitEvent);
   const entryBreakpoints = createEntryBreakpoints(gdb, processRunner, projectDirectory);
   let state: { type: 'starting' | 'running' | 'exited' } | StopEvent = { type: 'starting' };
   let isStopRequested = false;
+  let panicBreakpointNumbers: string[] = [];
 
   function setState(event: { type: 'running' } | { type: 'exited' } | StopEvent): void {
     if (state.type === 'exited') return;
@@ -72,15 +69,15 @@ async function createSession(
     emitEvent(event);
   }
 
-  const hasExited = (): boolean => state.type === 'exited';
-
   const ended = gdb.exited.then(async (exitError) => {
-    const hasCrashed = !isStopRequested;
+    // A running program can exit by itself, which also kills gdb.
+    const wasHeld = state.type === 'starting' || state.type === 'stopped';
+    const isExpected = isStopRequested;
     abortSignal?.removeEventListener('abort', killProcesses);
     controller.killProgram();
     setState({ type: 'exited' });
-    await controller.exited;
-    if (hasCrashed) throw exitError;
+    const { hasKilledProgram } = await controller.exited;
+    if (!isExpected && (wasHeld || hasKilledProgram)) throw exitError;
   });
   const settled = ended.catch(noop);
 
@@ -88,7 +85,7 @@ async function createSession(
   function killProcesses(): void {
     isStopRequested = true;
     controller.killProgram();
-    void controller.exited.then(gdb.killProcess);
+    void controller.exited.then(gdb.closeConnection);
   }
 
   async function findStopCause(stop: GdbStop): Promise<StopCause> {
@@ -118,7 +115,7 @@ async function createSession(
 
   /** `ended` reports the end of gdb, so an operation that it interrupts has no error of its own. */
   function rethrowUnlessEnded(error: unknown): void {
-    if (!isStopRequested && !hasExited()) throw error;
+    if (!isStopRequested && !(error instanceof GdbExitError)) throw error;
   }
 
   async function resumeProgram(runUntilStop: () => Promise<GdbStop>): Promise<void> {
@@ -126,10 +123,10 @@ async function createSession(
     const previousStop = state;
     setState({ type: 'running' });
     try {
-      await reportStop(await runUntilStop());
+      await runUntilStop().then(reportStop).catch(rethrowUnlessEnded);
     } catch (error) {
-      if (!isStopRequested) setState(previousStop);
-      rethrowUnlessEnded(error);
+      setState(previousStop);
+      throw error;
     }
   }
 
@@ -154,6 +151,10 @@ async function createSession(
   async function startProgram(): Promise<void> {
     const pid = await controller.programPid;
     if (pid === null) return;
+    await Promise.all(SETUP_COMMANDS.map(gdb.runConsoleCommand));
+    panicBreakpointNumbers = await Promise.all(
+      PANIC_FUNCTION_NAMES.map((name) => insertBreakpoint(gdb, ['-f', name])),
+    );
     await attachToProgram(gdb, pid);
     controller.releaseProgram();
     setState({ type: 'running' });
@@ -192,19 +193,18 @@ async function createSession(
   };
 }
 
-/** Starts gdb, which runs until `stopSession`, also after the program's exit. */
+/** The caller must call `stopSession`, also when it never starts the runner. */
 export async function startDebugSession(
   processRunner: ProcessRunner,
   options: DebugSessionOptions,
 ): Promise<DebugSession> {
-  const gdb = await connectToGdb(processRunner, options.projectDirectory);
-  let controller: ProgramController | undefined;
+  const cwd = options.projectDirectory;
+  const controller = await startProgramController(processRunner, cwd);
   try {
-    controller = await startProgramController(processRunner, options.projectDirectory);
-    return await createSession(processRunner, gdb, controller, options);
+    const gdb = await connectToGdb(processRunner, cwd, controller.fifoDirectory);
+    return createSession(processRunner, gdb, controller, options);
   } catch (error) {
-    controller?.killProgram();
-    gdb.killProcess();
+    controller.killProgram();
     throw error;
   }
 }

@@ -60,7 +60,7 @@ test('a crash of gdb fails the run, and leaves no process', async () => {
   const { services, runId, waitForRunEnd, listLiveProcesses } = await createPausedProgram();
 
   services.process.signal(
-    listLiveProcesses().find(({ program }) => program === 'rust-gdb')!.pid,
+    listLiveProcesses().find(({ args }) => args.join().includes('exec cat'))!.pid,
     'KILL',
   );
 

@@ -18,7 +18,6 @@ export async function startDebuggee(
   registerCleanup(session.stopSession);
   const events: DebugEvent[] = [];
   session.onEvent((event) => events.push(event));
-  await session.setBreakpoints(breakpoints);
 
   let output = '';
   const [program = '', ...args] = [...session.runner, command.program, ...command.args];
@@ -26,6 +25,7 @@ export async function startDebuggee(
     { ...command, program, args },
     { pty: PTY_SIZE, onStdout: (bytes) => (output += decodeUtf8(bytes)) },
   );
+  await session.setBreakpoints(breakpoints);
 
   const getStop = () => events.findLast((event) => event.type === 'stopped')!;
 

@@ -27,8 +27,8 @@ type LineGate = (line: FakeLine) => Promise<boolean>;
 
 const traceesByMachine = new WeakMap<object, FakeTracee>();
 
-/** The newest gdb of a machine gets its next controller and its next program. */
-export function createTracee({ fileSystem }: FakeProgramContext): FakeTracee {
+/** The newest controller of a machine gets its next gdb and its next program. */
+function createTracee({ fileSystem }: FakeProgramContext): FakeTracee {
   const tracee = {
     started: createEmitter(),
     reachedLine: createEmitter<FakeLine | null>(),
@@ -39,10 +39,16 @@ export function createTracee({ fileSystem }: FakeProgramContext): FakeTracee {
   return tracee;
 }
 
-/** Stands in for the script of `ProgramController`. It cannot pause a program. */
-export const runFakeController: FakeProgram = ({ fileSystem, writeStdout, exitSignal }) => {
+export function getTracee({ fileSystem }: FakeProgramContext): FakeTracee {
   const tracee = traceesByMachine.get(fileSystem);
-  if (tracee === undefined) throw new Error('No gdb has started');
+  if (tracee === undefined) throw new Error('No controller has started');
+  return tracee;
+}
+
+/** Stands in for the script of `ProgramController`. It cannot pause a program. */
+export const runFakeController: FakeProgram = (context) => {
+  const { writeStdout, exitSignal } = context;
+  const tracee = createTracee(context);
   tracee.started.subscribe(() => writeStdout('1\n'));
   exitSignal.addEventListener('abort', () => {
     tracee.isKilled = true;

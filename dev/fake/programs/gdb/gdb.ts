@@ -6,7 +6,7 @@ import type { RawFrame } from '@/lib/values/RawValue';
 
 import type { FakeProgram } from '../../FakeProgram';
 import { findOption } from '../findOption';
-import { createTracee, type FakeLine } from './FakeTracee';
+import { type FakeLine, getTracee } from './FakeTracee';
 
 const DECLARATION_PATTERN = /let (?:mut )?(\w+) = (\d+);/;
 
@@ -30,7 +30,7 @@ function readFrame(source: string, lineNumber: number): RawFrame {
  */
 export const runFakeGdb: FakeProgram = (context) => {
   const { fileSystem, writeStdout } = context;
-  const tracee = createTracee(context);
+  const tracee = getTracee(context);
   /** Each holds `path:line`, and its index is its number. */
   const breakpoints = [''];
   let currentLine: FakeLine = { path: '', lineNumber: 0 };
@@ -90,14 +90,18 @@ export const runFakeGdb: FakeProgram = (context) => {
     '-peacrab-watch': () => formatJson({ frame: readCurrentFrame(), result: 'Not a variable.' }),
   };
 
-  tracee.reachedLine.subscribe(handleLine);
-  context.onStdin((bytes) => {
+  function handleCommand(bytes: Uint8Array): void {
     const [, token = '', name = '', argumentText = ''] =
       /^(\d+)(\S+)(.*)/.exec(decodeUtf8(bytes)) ?? [];
     const fields = operations[name]?.(splitArguments(argumentText));
     const result =
       fields === undefined ? `error,msg="Undefined MI command: ${name}"` : `done${fields}`;
     writeStdout(`${token}^${result}\n`);
-  });
+  }
+
+  // The real gdb starts with the runner.
+  const started = new Promise<void>((resolve) => tracee.started.subscribe(resolve));
+  context.onStdin((bytes) => void started.then(() => handleCommand(bytes)));
+  tracee.reachedLine.subscribe(handleLine);
   return new Promise(noop);
 };

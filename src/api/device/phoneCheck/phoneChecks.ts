@@ -6,7 +6,13 @@ import {
 } from './buildChecks';
 import { NETWORK_CHECK } from './networkCheck';
 import type { PhoneCheck } from './PhoneCheck';
-import { PROCFS_CHECK, PROGRAM_CHECK, PTRACE_CHECK, PTY_CHECK, SIGNAL_CHECK } from './processChecks';
+import {
+  PROCFS_CHECK,
+  PROGRAM_CHECK,
+  PTRACE_CHECK,
+  PTY_CHECK,
+  SIGNAL_CHECK,
+} from './processChecks';
 import { SCREEN_OFF_CHECK } from './screenOffCheck';
 
 /** The checks that need nothing from the user. */

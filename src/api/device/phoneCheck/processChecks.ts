@@ -124,7 +124,7 @@ export const PTRACE_CHECK: PhoneCheck = {
   async runCheck({ directories, processRunner }, abortSignal) {
     const cwd = directories.data;
     const session = await startDebugSession(processRunner, { projectDirectory: cwd, abortSignal });
-    const [program = '', ...args] = [...session.runner, 'echo', 'traced'];
+    const [program, ...args] = [...session.runner, 'echo', 'traced'];
     const command = { program, args, cwd, abortSignal };
     const [result] = await Promise.all([
       processRunner.runCommand(command),
