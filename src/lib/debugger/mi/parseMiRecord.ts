@@ -41,11 +41,13 @@ function decodeEscape(escape: string, character: string | undefined): string {
 function readString(cursor: Cursor): string {
   if (!skipCharacter(cursor, '"')) throw createSyntaxError(cursor);
   const { line, offset: startOffset } = cursor;
-  while (!skipCharacter(cursor, '"')) {
-    if (cursor.offset >= line.length) throw createSyntaxError(cursor);
-    cursor.offset += line[cursor.offset] === '\\' ? 2 : 1;
+  let endOffset = startOffset;
+  while (line[endOffset] !== '"') {
+    if (endOffset >= line.length) throw createSyntaxError(cursor);
+    endOffset += line[endOffset] === '\\' ? 2 : 1;
   }
-  return line.slice(startOffset, cursor.offset - 1).replace(ESCAPE_PATTERN, decodeEscape);
+  cursor.offset = endOffset + 1;
+  return line.slice(startOffset, endOffset).replace(ESCAPE_PATTERN, decodeEscape);
 }
 
 /** Returns '' before a value that has no name. */
