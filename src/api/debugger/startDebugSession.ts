@@ -118,14 +118,16 @@ function createSession(
     if (!isStopRequested && !(error instanceof GdbExitError)) throw error;
   }
 
-  async function resumeProgram(runUntilStop: () => Promise<GdbStop>): Promise<void> {
+  async function resumeProgram(
+    runUntilStop: (lastStop: StopEvent) => Promise<GdbStop>,
+  ): Promise<void> {
     if (state.type !== 'stopped') return;
-    const previousStop = state;
+    const lastStop = state;
     setState({ type: 'running' });
     try {
-      await runUntilStop().then(reportStop).catch(rethrowUnlessEnded);
+      await runUntilStop(lastStop).then(reportStop).catch(rethrowUnlessEnded);
     } catch (error) {
-      setState(previousStop);
+      setState(lastStop);
       throw error;
     }
   }
@@ -145,7 +147,7 @@ function createSession(
 
   function stepThread(kind: StepKind, threadId: number): Promise<void> {
     const context = { gdb, entryBreakpoints, projectDirectory };
-    return resumeProgram(() => stepInProject(context, kind, threadId));
+    return resumeProgram((lastStop) => stepInProject(context, kind, threadId, lastStop));
   }
 
   async function startProgram(): Promise<void> {

@@ -1,5 +1,6 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, noop } from 'es-toolkit';
 
+import type { StopEvent } from './DebugSession';
 import type { EntryBreakpoints } from './EntryBreakpoints';
 import type { GdbConnection } from './GdbConnection';
 import { convertFrame, type GdbStop, gdbStopSchema, listFrames } from './stackFrames';
@@ -20,9 +21,13 @@ export async function stepInProject(
   { gdb, entryBreakpoints, projectDirectory }: StepContext,
   kind: StepKind,
   threadId: number,
+  lastStop: StopEvent,
 ): Promise<GdbStop> {
-  const originFrames = await listFrames(gdb, threadId, projectDirectory);
-  const origin = originFrames.find((frame) => frame.isProjectCode);
+  // The usual step starts without waiting for this round trip, and fails by itself if gdb is gone.
+  const originFrames = listFrames(gdb, threadId, projectDirectory);
+  originFrames.catch(noop);
+  const candidates = lastStop.threadId === threadId ? [lastStop.frame] : await originFrames;
+  const origin = candidates.find((frame) => frame.isProjectCode);
 
   async function resumeThread(operation: string, frameIndex = 0): Promise<GdbStop> {
     const args = ['--thread', String(threadId), '--frame', String(frameIndex)];
@@ -47,7 +52,7 @@ export async function stepInProject(
     const { source } = convertFrame(stop.frame, projectDirectory);
     if (stop['thread-id'] !== threadId || !isEqual(source, origin?.source)) return false;
     const frames = await listFrames(gdb, threadId, projectDirectory);
-    return frames.length === originFrames.length - (origin?.index ?? 0);
+    return frames.length === (await originFrames).length - (origin?.index ?? 0);
   }
 
   async function stepRange(): Promise<GdbStop> {
