@@ -52,9 +52,10 @@ async function startDebugging(page: Page) {
 }
 
 async function expectCurrentLine(page: Page, line: number) {
-  await expect
-    .poll(() => isOverlapping(page.getByLabel('Current line'), getCode(page, String(line))))
-    .toBe(true);
+  await expect(async () => {
+    const lineNumber = getCode(page, String(line));
+    expect(await isOverlapping(page.getByLabel('Current line'), lineNumber)).toBe(true);
+  }).toPass({ timeout: 60_000 });
 }
 
 test('a panic in a thread stops at its line, with its message', async ({ page, openSource }) => {

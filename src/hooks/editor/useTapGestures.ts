@@ -100,6 +100,7 @@ function createTapGestures(
     Gesture.LongPress()
       .withTestId('code-long-press')
       .runOnJS(true)
+      .hitSlop({ left: -excludedWidth })
       .minDuration(LONG_PRESS_DURATION_MS)
       .onStart(handleLongPress),
   );
