@@ -80,6 +80,8 @@ function createTapGestures(
   }
 
   function handleLongPress(touch: Touch): void {
+    // In a browser, a long press activates outside its `hitSlop` too.
+    if (touch.x < excludedWidth) return;
     const state = editor.getState();
     const range = getLongPressRange(state, getPositionAtTouch(touch), geometry.wrapOptions);
     selectRange(range);

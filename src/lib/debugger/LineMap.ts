@@ -9,6 +9,7 @@ interface TextChange {
 /** Converts 1-based line numbers between the text that was built and the edited text. */
 export interface LineMap {
   recordEdit: (path: string, transaction: Transaction) => void;
+  forgetEdits: (path: string) => void;
   getEditedLine: (path: string, builtLine: number) => number;
   getBuiltLine: (path: string, editedLine: number) => number;
 }
@@ -40,6 +41,7 @@ export function createLineMap(): LineMap {
         newContent: change.newContent,
       });
     },
+    forgetEdits: (path) => changesByPath.delete(path),
     getEditedLine(path, builtLine) {
       const change = changesByPath.get(path);
       return change === undefined ? builtLine : mapLineNumber(builtLine, change);

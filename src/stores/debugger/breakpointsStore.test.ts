@@ -1,7 +1,7 @@
 import { createFakeServices } from '@dev/fake/createFakeServices';
 import storedRecord from '@tests/fixtures/stored-data/v2/breakpoints.json';
 import { AREA_SOURCE, createDebugFixture } from '@tests/support/debugFixture';
-import { startTestApp } from '@tests/support/testApp';
+import { answerDialog, startTestApp } from '@tests/support/testApp';
 
 import { selectBreakpoints } from './breakpointsStore';
 
@@ -33,6 +33,17 @@ test.each([
 
   expect(listBreakpoints()).toMatchObject([{ line: expectedLine }]);
   expect(listMarkers()).toEqual([{ kind: 'breakpoint', line: expectedLine }]);
+});
+
+test('discarding an edit moves a breakpoint back', async () => {
+  const fixture = await createBreakpoint();
+  fixture.insertText(0, '\n');
+
+  const closing = fixture.openFiles.closeFile(fixture.fileId);
+  await answerDialog(fixture, 'discard');
+  await closing;
+
+  expect(fixture.listBreakpoints()).toMatchObject([{ line: 3 }]);
 });
 
 test('a breakpoint in a closed file follows the move of its directory', async () => {

@@ -7,7 +7,7 @@ import type { System } from '@/api/System';
 import { getProjectDirectory } from '@/lib/appDirectories';
 import { createId } from '@/lib/createId';
 import { createBreakpointMarkers, type ResolvedLines } from '@/lib/debugger/breakpointMarkers';
-import { getTextChange, mapLineNumber } from '@/lib/debugger/LineMap';
+import { createLineMap, getTextChange, mapLineNumber } from '@/lib/debugger/LineMap';
 import type { PathOperation } from '@/lib/documents/FileOperation';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import { setGutterMarkers } from '@/lib/editor/decorations';
@@ -70,6 +70,7 @@ export async function createBreakpointsStore({
 }): Promise<BreakpointsStore> {
   const records = createRecordCollection(system.keyValue, 'breakpoints', recordSchema);
   const storedRecords = await records.readAllRecords();
+  const unsavedEdits = createLineMap();
 
   function getProjectPath(projectId: string, path: string): string {
     const project = findProject(projects.getState(), projectId);
@@ -122,23 +123,28 @@ export async function createBreakpointsStore({
     });
   }
 
+  function moveBreakpoints(file: OpenFile, mapLine: (line: number) => number): void {
+    const path = getProjectPath(file.projectId, file.path);
+    updateBreakpoints(file.projectId, (breakpoints) =>
+      breakpoints.map((breakpoint) =>
+        breakpoint.path === path ? { ...breakpoint, line: mapLine(breakpoint.line) } : breakpoint,
+      ),
+    );
+  }
+
   function followFileEvent(event: OpenFileEvent): void {
-    if (event.type === 'selected' || event.type === 'saved') return;
-    const { id, projectId } = event.file;
-    const fileBreakpoints = listFileBreakpoints(id);
-    if (fileBreakpoints.length === 0) return;
+    const { type, file } = event;
+    if (type === 'selected') return;
     if (event.type === 'changed') {
-      const change = getTextChange(event.transaction);
-      updateBreakpoints(projectId, (breakpoints) =>
-        breakpoints.map((breakpoint) =>
-          fileBreakpoints.includes(breakpoint)
-            ? { ...breakpoint, line: mapLineNumber(breakpoint.line, change) }
-            : breakpoint,
-        ),
-      );
+      unsavedEdits.recordEdit(file.path, event.transaction);
+      moveBreakpoints(file, (line) => mapLineNumber(line, getTextChange(event.transaction)));
+    } else if (type === 'closed' && file.isDirty) {
+      // The user has discarded the edits.
+      moveBreakpoints(file, (line) => unsavedEdits.getBuiltLine(file.path, line));
     }
+    if (type === 'closed' || !file.isDirty) unsavedEdits.forgetEdits(file.path);
     // The other listeners must see this event before the markers' transaction.
-    void Promise.resolve(id).then(drawMarkers);
+    if (listFileBreakpoints(file.id).length > 0) void Promise.resolve(file.id).then(drawMarkers);
   }
 
   function followPathOperation(projectId: string, operation: PathOperation): void {

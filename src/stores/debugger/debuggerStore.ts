@@ -103,7 +103,8 @@ export function createDebuggerStore(dependencies: DebuggerDependencies): Debugge
     const { session, project, disposables } = context;
     // An earlier run can have started its program while this one was queued.
     const programs = listRestartablePrograms(builds.getState(), project.projectId);
-    await Promise.all(programs.map((program) => program.stopProgram()));
+    const otherPrograms = programs.filter((program) => program.runId !== runId);
+    await Promise.all(otherPrograms.map((program) => program.stopProgram()));
 
     const lineMap = trackEdits(context);
     const states = createVariableStateCache({
