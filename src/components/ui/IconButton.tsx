@@ -58,7 +58,7 @@ export function IconButton({
     >
       <Icon icon={icon} tone={contentTone} />
       {caption !== undefined && (
-        <Text tone={contentTone} allowFontScaling={false} className="text-[11px] leading-3.5">
+        <Text tone={contentTone} allowFontScaling={false} className="-mx-1 text-[11px] leading-3.5">
           {caption}
         </Text>
       )}

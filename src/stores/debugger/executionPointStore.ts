@@ -42,8 +42,7 @@ export function createExecutionPointStore({
   }
 
   function markLine({ id, content, editorState }: OpenFile, point: ExecutionPoint): void {
-    const { from, text, number } = content.line(Math.min(point.line, content.lines));
-    const offset = from + text.search(/\S|$/);
+    const { from: offset, number } = content.line(Math.min(point.line, content.lines));
     markedFileId = id;
     const transaction = editorState.update(
       setGutterMarkers(MARKER_SOURCE, [{ offset, kind: 'execution', label: 'Current line' }]),
