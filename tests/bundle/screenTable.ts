@@ -146,6 +146,15 @@ export const SCREENS: Screen[] = [
     steps: [...START_RUN, findLabel('Terminal output')],
   },
   {
+    name: 'the debugger at a panic',
+    mainSource: 'fn main() {\n    let count = 3;\n    panic!("{count} left");\n}\n',
+    steps: [
+      runCommand('Run Output'),
+      tapMenuItem('Cargo commands', 'Debug'),
+      findLabel('count = 3'),
+    ],
+  },
+  {
     name: 'a failed build',
     mainSource: TYPE_ERROR_SOURCE,
     steps: [...START_RUN, findText('Failed')],
