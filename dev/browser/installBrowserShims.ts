@@ -61,9 +61,11 @@ window.addEventListener(
 );
 
 // Android views have no focus ring or permanent scrollbar, and a long press selects no label.
+// Chromium would take a drag of a slider for a swipe to the previous page.
 const style = document.createElement('style');
 style.textContent = `
   * { scrollbar-width: none; -webkit-tap-highlight-color: transparent; }
+  html { overscroll-behavior: none; }
   body { user-select: none; }
   input, textarea { outline: none; }
 `;

@@ -1,4 +1,4 @@
-import { range, uniq } from 'es-toolkit';
+import { isEqual, sumBy } from 'es-toolkit';
 
 import { UserError } from '@/lib/errors';
 import type { SourceCode } from '@/lib/ownership/SourceCode';
@@ -27,19 +27,14 @@ interface TraceOptions extends RecordingListeners {
 
 type ProjectFunction = SourceFunction & { path: string };
 
-function selectLines(
-  functions: readonly ProjectFunction[],
+function selectFunctions(
+  allFunctions: readonly ProjectFunction[],
   tracedFunction: TracedFunction | undefined,
-): Record<string, number[]> {
-  const linesByPath: Record<string, number[]> = {};
-  for (const { path, name, firstLineNumber, lastLineNumber } of functions) {
-    if (tracedFunction && (tracedFunction.path !== path || tracedFunction.name !== name)) continue;
-    linesByPath[path] = uniq([
-      ...(linesByPath[path] ?? []),
-      ...range(firstLineNumber, lastLineNumber + 1),
-    ]);
-  }
-  const lineCount = Object.values(linesByPath).flat().length;
+): ProjectFunction[] {
+  const functions = allFunctions.filter(
+    ({ path, name }) => tracedFunction === undefined || isEqual({ path, name }, tracedFunction),
+  );
+  const lineCount = sumBy(functions, (item) => item.lastLineNumber - item.firstLineNumber + 1);
   if (tracedFunction && lineCount === 0) {
     throw new UserError(`The function ${tracedFunction.name} is no longer in its file.`);
   }
@@ -48,7 +43,7 @@ function selectLines(
       'This is too much code to trace at once. Put the cursor in a function and choose Trace this function.',
     );
   }
-  return linesByPath;
+  return functions;
 }
 
 /** Makes `session` record its program, which must not have started yet. */
@@ -57,14 +52,14 @@ export async function recordTrace(session: DebugSession, options: TraceOptions):
   const functions = options.sources.flatMap((source) =>
     listFunctions(source).map((item) => ({ ...item, path: source.path })),
   );
-  const linesByPath = selectLines(functions, options.tracedFunction);
+  const tracedFunctions = selectFunctions(functions, options.tracedFunction);
   const builder = createRecordingBuilder({ onProgress, onEnd });
 
   async function handleStop({ reason }: StopEvent): Promise<void> {
     if (reason === 'breakpoint') {
       await session.setBreakpoints([]);
       await session.sendCommand('-peacrab-start-trace', [
-        JSON.stringify([linesByPath, maxStepCount]),
+        JSON.stringify([tracedFunctions, maxStepCount]),
       ]);
     }
     // Unwinding runs through lines whose variables are already dropped.

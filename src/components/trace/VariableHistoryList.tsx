@@ -25,7 +25,8 @@ export function VariableHistoryList({
       keyExtractor={(entry) => String(entry.stepIndex)}
       keyboardShouldPersistTaps="handled"
       renderItem={({ item: entry, index }) => {
-        const label = history.kind === 'iterations' ? `#${index + 1}` : `Line ${entry.lineNumber}`;
+        const label =
+          history.kind === 'iterations' ? `Pass ${index + 1}` : `Line ${entry.lineNumber}`;
         const isSelected = entry.stepIndex === stepIndex;
         return (
           <Pressable
@@ -41,7 +42,7 @@ export function VariableHistoryList({
               selectStep(entry.stepIndex);
             }}
           >
-            <Text variant="caption" tone="mutedForeground" className="min-w-8">
+            <Text variant="caption" tone="mutedForeground" className="min-w-14">
               {label}
             </Text>
             <Text

@@ -62,11 +62,13 @@ export function listVariableStates(
   const line = graph.source.content.line(lineNumber);
   const startNodes = findNodesAtOffset(graph, line.from);
   const lineNodes = listNodesOnLine(graph, lineNumber);
+  // Every path out of a block, such as an early return, passes its closing brace.
+  const isBlockEnd = /^\s*\};?\s*$/.test(line.text);
   const laterNodes = isInsideLine
     ? lineNodes
         .filter(({ position }) => position !== null)
         .flatMap((node) => [node, ...node.successors])
-    : lineNodes.filter((node) => isReentry(node, line.to));
+    : lineNodes.filter((node) => isBlockEnd || isReentry(node, line.to));
 
   return uniqBy(graph.variables, ({ range }) => range.from).flatMap((variable) => {
     const { getFacts, accesses, endedBorrows } = getDataflow(graph, variable);

@@ -21,11 +21,9 @@ def print_record(**record):
     gdb.write("${RECORD_PREFIX}" + json.dumps(record, separators=(",", ":")) + "\n")
     gdb.flush()
 
-def find_loop_head(address):
-    """gdb breaks a while loop at the jump to its condition, which runs only once."""
+def list_line_addresses(address):
     location = gdb.find_pc_line(address)
-    entries = location.symtab.linetable()
-    return min((entry.pc for entry in entries if entry.line == location.line and entry.pc > address), default=address)
+    return [entry.pc for entry in location.symtab.linetable() if entry.line == location.line and entry.pc > address]
 
 class TracePoint(gdb.Breakpoint):
     def __init__(self, on_hit, **location):
@@ -40,23 +38,30 @@ class Recorder:
     def __init__(self):
         self.trace_points = []
         self.addresses = set()
+        self.paths_by_line = {}
         self.calls_by_thread = collections.defaultdict(list)
         self.call_ids = itertools.count()
         self.decoder = codecs.getincrementaldecoder("utf-8")("replace")
         self.remaining_byte_count = ${MAX_OUTPUT_BYTES}
 
-    def start_trace(self, lines_by_path, max_step_count):
-        self.lines_by_path = {os.path.realpath(path): (path, set(lines)) for path, lines in lines_by_path.items()}
+    def start_trace(self, functions, max_step_count):
         self.remaining_step_count = max_step_count
-        for path, line_numbers in lines_by_path.items():
-            for line_number in line_numbers:
-                addresses = self.add_trace_point(self.record_step, source=path, line=line_number)
-                if re.search(r"\bwhile\b", linecache.getline(path, line_number)):
-                    for address in addresses:
-                        self.add_trace_point(self.record_step, spec="*%d" % find_loop_head(address))
+        for function in functions:
+            self.trace_function(function["path"], function["firstLineNumber"], function["lastLineNumber"])
         with gdb.with_parameter("language", "c"):
             self.add_trace_point(self.record_output, spec="*%d" % int(gdb.parse_and_eval("(long) &__write")))
         self.record_step(gdb.newest_frame())
+
+    def trace_function(self, path, first_line_number, last_line_number):
+        for line_number in range(first_line_number, last_line_number + 1):
+            self.paths_by_line[resolve_path(path), line_number] = path
+            addresses = self.add_trace_point(self.record_step, source=path, line=line_number)
+            # gdb takes a line's lowest address. That of a while loop may run only before the first
+            # iteration, and that of a function's closing brace only during a panic.
+            is_closing_brace = first_line_number < line_number == last_line_number
+            if is_closing_brace or re.search(r"\bwhile\b", linecache.getline(path, line_number)):
+                for address in itertools.chain.from_iterable(map(list_line_addresses, addresses)):
+                    self.add_trace_point(self.record_step, spec="*%d" % address)
 
     def add_trace_point(self, on_hit, **location):
         trace_point = TracePoint(on_hit, **location)
@@ -93,8 +98,8 @@ class Recorder:
 
     def record_step(self, frame):
         location = frame.find_sal()
-        path, line_numbers = self.lines_by_path.get(resolve_path(location.symtab.fullname()), (None, ()))
-        call_id = self.advance_call(frame, location.line) if location.line in line_numbers else None
+        path = location.symtab and self.paths_by_line.get((resolve_path(location.symtab.fullname()), location.line))
+        call_id = self.advance_call(frame, location.line) if path else None
         if call_id is None:
             return
         if self.remaining_step_count == 0:

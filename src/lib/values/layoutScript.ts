@@ -92,12 +92,19 @@ def inspect_btree(kind, tree):
         yield from iterate_node(unwrap_scalar(root["node"]), int(root["height"]))
     return inspect_entries(kind, int(tree["length"]), iterate_entries)
 
+def count_dimensions(value_type):
+    return 1 + count_dimensions(value_type.target()) if value_type.code == gdb.TYPE_CODE_ARRAY else 0
+
 def inspect_slice(value):
     address, length = value["data_ptr"], int(value["length"])
     element_type = address.type.target()
-    if re.match(r"alloc::\w+::(Rc|Arc)Inner<", element_type.name or ""):
+    inner_name = element_type.name or ""
+    if re.match(r"alloc::\w+::(Rc|Arc)Inner<", inner_name):
         field = element_type.fields()[-1]
         address, element_type = int(address) + field.bitpos // 8, field.type
+        # Depending on the versions of rustc and gdb, the field is one element or an array of them.
+        if count_dimensions(element_type) >= max(len(re.search(r"<(\[*)", inner_name)[1]), 1):
+            element_type = element_type.target()
     if re.match(r"(&(mut )?|[^<\[]*<)(str|std::path::Path|std::ffi::os_str::OsStr)\b", value.type.name):
         return inspect_string(address, length)
     return inspect_sequence(address, element_type, length)
@@ -110,7 +117,7 @@ def find_concrete_value(value):
 def inspect_standard_type(value, name, ancestors):
     if re.search(r"::Atomic(Bool|<bool>)$", value.type.name):
         return {"kind": "literal", "text": "true" if int(unwrap_scalar(value)) else "false"}
-    if name in INNER_FIELDS or re.match(r"Atomic|NonZero", name):
+    if name in INNER_FIELDS or re.match(r"Atomic|Align\d|NonZero", name):
         return inspect(get_field(value, INNER_FIELDS.get(name, 0)), ancestors)
     if name in CELL_FIELDS:
         return inspect_fields("struct", name, [(CELL_FIELDS[name], value[CELL_FIELDS[name]])])

@@ -29,11 +29,13 @@ println!(); // types
 fn main() {
     show_types();
     show_states(true, &mut vec![7]);
+    let mut context = std::task::Context::from_waker(std::task::Waker::noop());
+    std::pin::pin!(show_future("Oslo".into(), "Bern".into())).poll(&mut context);
     show_collections();
 }`;
 
 /** In the order in which the program reaches them, which is also that of the tests. */
-const MARKERS = ['types', 'before', 'callee', 'after', 'collections', 'closure', 'arm'];
+const MARKERS = ['types', 'before', 'callee', 'after', 'future', 'collections', 'closure', 'arm'];
 
 function findLineNumber(marker: string) {
   return SOURCE.split('\n').findIndex((line) => line.endsWith(`// ${marker}`)) + 1;
@@ -216,6 +218,14 @@ export function defineValueTests(createServices: () => Promise<StandInServices>)
       const variables = await reader.readVariables(frame);
 
       expect(getSummaries(variables)).toMatchObject({ town: 'ownership unknown', count: '2' });
+    });
+  });
+
+  describe('in an async function', () => {
+    pauseAtMarker('future');
+
+    test('shows what it holds across an await', () => {
+      expect(summaries).toEqual({ town: '"Oslo"', other: 'moved', numbers: '[1]' });
     });
   });
 

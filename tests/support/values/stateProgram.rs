@@ -49,3 +49,10 @@ fn show_collections() {
     }
     println!(); // log
 }
+
+async fn show_future(town: String, other: String) {
+    let numbers = vec![1];
+    drop(other);
+    async {}.await;
+    println!("{town} {numbers:?}"); // future
+}

@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 import { split as splitArguments } from 'shlex';
 
+import { RECORD_PREFIX } from '@/lib/trace/traceScript';
 import { decodeUtf8 } from '@/lib/utf8';
 import type { RawFrame } from '@/lib/values/RawValue';
 
@@ -35,6 +36,7 @@ export const runFakeGdb: FakeProgram = (context) => {
   const breakpoints = [''];
   let currentLine: FakeLine = { path: '', lineNumber: 0 };
   let isStepping = false;
+  let isTracing = false;
 
   function formatFrame(): string {
     const { path, lineNumber } = currentLine;
@@ -47,12 +49,18 @@ export const runFakeGdb: FakeProgram = (context) => {
     return '';
   }
 
+  function printStep(): void {
+    const record = { type: 'step', ...currentLine, callId: 0, frame: readCurrentFrame() };
+    writeStdout(`~${JSON.stringify(`${RECORD_PREFIX}${JSON.stringify(record)}\n`)}\n`);
+  }
+
   function handleLine(line: FakeLine | null): void {
     if (line === null) {
       writeStdout('*stopped,reason="exited"\n');
       return;
     }
     currentLine = line;
+    if (isTracing) printStep();
     const number = breakpoints.indexOf(`${line.path}:${line.lineNumber}`);
     if (number === -1 && !isStepping) {
       tracee.resumeProgram();
@@ -86,6 +94,11 @@ export const runFakeGdb: FakeProgram = (context) => {
     '-file-list-exec-source-files': () => ',files=[]',
     '-stack-list-frames': () => `,stack=[${formatFrame()}]`,
     '-thread-info': () => ',threads=[{id="1",name="main"}]',
+    '-peacrab-start-trace'() {
+      isTracing = true;
+      printStep();
+      return '';
+    },
     '-peacrab-variables': () => formatJson(readCurrentFrame()),
     '-peacrab-watch': () => formatJson({ frame: readCurrentFrame(), result: 'Not a variable.' }),
   };
