@@ -7,6 +7,12 @@ import { createDependenciesStore, type DependenciesStore } from './cargo/depende
 import { createRunTargetsStore, type RunTargetsStore } from './cargo/runTargetsStore';
 import { type CommandRegistry, createCommandRegistry } from './commands/CommandRegistry';
 import { createKeyLayersStore, type KeyLayersStore } from './commands/keyLayersStore';
+import { type BreakpointsStore, createBreakpointsStore } from './debugger/breakpointsStore';
+import { createDebuggerStore, type DebuggerStore } from './debugger/debuggerStore';
+import {
+  createExecutionPointStore,
+  type ExecutionPointStore,
+} from './debugger/executionPointStore';
 import { createPhoneCheckStore, type PhoneCheckStore } from './device/phoneCheckStore';
 import { createErrorsStore, type ErrorsStore } from './errors/errorsStore';
 import { createFeedbackStore, type FeedbackStore } from './feedback/feedbackStore';
@@ -28,6 +34,7 @@ import { createSettingsStore, type SettingsStore } from './settings/settingsStor
 import { createSetupStore, type SetupStore } from './setup/setupStore';
 import { createStorageStore, type StorageStore } from './storage/storageStore';
 import { createTerminalStore, type TerminalStore } from './terminal/terminalStore';
+import { createTraceStore, type TraceStore } from './trace/traceStore';
 import { createExportStore, type ExportStore } from './transfer/exportStore';
 import { createImportStore, type ImportStore } from './transfer/importStore';
 import { createTransferStore, type TransferStore } from './transfer/transferStore';
@@ -48,6 +55,10 @@ export interface AppStores extends LanguageStores {
   dependencies: DependenciesStore;
   builds: BuildsStore;
   runPanel: RunPanelStore;
+  breakpoints: BreakpointsStore;
+  executionPoint: ExecutionPointStore;
+  debugger: DebuggerStore;
+  trace: TraceStore;
   runTargets: RunTargetsStore;
   storage: StorageStore;
   git: GitStore;
@@ -101,6 +112,18 @@ export async function createAppStores(system: System): Promise<AppStores> {
   });
   const runPanel = createRunPanelStore({ builds });
   const fileTree = createFileTreeStore({ system, feedback, projects, openFiles, ...language });
+  const breakpoints = await createBreakpointsStore({ system, feedback, projects, openFiles });
+  const executionPoint = createExecutionPointStore({ openFiles });
+  const debuggerStore = createDebuggerStore({
+    system,
+    feedback,
+    projects,
+    openFiles,
+    builds,
+    breakpoints,
+    executionPoint,
+  });
+  const trace = createTraceStore({ system, feedback, openFiles, builds, executionPoint });
   const runTargets = await createRunTargetsStore({
     system,
     feedback,
@@ -109,6 +132,8 @@ export async function createAppStores(system: System): Promise<AppStores> {
     builds,
     runPanel,
     terminal,
+    debuggerStore,
+    trace,
   });
   const storage = createStorageStore({
     system,
@@ -151,6 +176,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
     dependencies,
     builds,
     runTargets,
+    trace,
     ...language,
     git,
     gitActions,
@@ -173,6 +199,10 @@ export async function createAppStores(system: System): Promise<AppStores> {
     ...language,
     fileTree,
     runPanel,
+    breakpoints,
+    executionPoint,
+    debugger: debuggerStore,
+    trace,
     runTargets,
     storage,
     git,

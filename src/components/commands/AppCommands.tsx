@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 
 import { useActiveProject } from '@/hooks/useActiveProject';
 
+import { DebugCommands } from '../debugger/DebugCommands';
 import { ProblemCommands } from '../language/ProblemCommands';
 import { PaletteHost } from '../palette/PaletteHost';
 import { RunCommands } from '../run/RunCommands';
+import { TraceCommands } from '../trace/TraceCommands';
 import { NavigationCommands } from './NavigationCommands';
 import { ProjectCommands } from './ProjectCommands';
 import { ShortcutListener } from './ShortcutListener';
@@ -22,6 +24,8 @@ export function AppCommands(): ReactNode {
           <ProjectCommands />
           <ProblemCommands />
           <RunCommands project={project} />
+          <DebugCommands project={project} />
+          <TraceCommands project={project} />
         </>
       )}
     </>

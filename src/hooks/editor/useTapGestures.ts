@@ -80,6 +80,8 @@ function createTapGestures(
   }
 
   function handleLongPress(touch: Touch): void {
+    // In a browser, a long press activates outside its `hitSlop` too.
+    if (touch.x < excludedWidth) return;
     const state = editor.getState();
     const range = getLongPressRange(state, getPositionAtTouch(touch), geometry.wrapOptions);
     selectRange(range);
@@ -100,6 +102,7 @@ function createTapGestures(
     Gesture.LongPress()
       .withTestId('code-long-press')
       .runOnJS(true)
+      .hitSlop({ left: -excludedWidth })
       .minDuration(LONG_PRESS_DURATION_MS)
       .onStart(handleLongPress),
   );

@@ -36,11 +36,13 @@ import type { Project } from '@/lib/model/project';
 
 import type { BuildsStore } from '../builds/BuildsState';
 import type { RunPanelStore } from '../builds/runPanelStore';
+import type { DebuggerStore } from '../debugger/debuggerStore';
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { selectActiveFile } from '../openFiles/selectors';
 import { findProject, type ProjectsStore } from '../projects/ProjectsState';
 import type { TerminalStore } from '../terminal/terminalStore';
+import type { TraceStore } from '../trace/traceStore';
 
 const recordSchema = z.object({ projectId: z.string(), configuration: runConfigurationSchema });
 
@@ -91,6 +93,8 @@ export async function createRunTargetsStore({
   builds,
   runPanel,
   terminal,
+  debuggerStore,
+  trace,
 }: {
   system: System;
   feedback: FeedbackStore;
@@ -99,6 +103,8 @@ export async function createRunTargetsStore({
   builds: BuildsStore;
   runPanel: RunPanelStore;
   terminal: TerminalStore;
+  debuggerStore: DebuggerStore;
+  trace: TraceStore;
 }): Promise<RunTargetsStore> {
   const records = createRecordCollection(system.keyValue, 'runConfigurations', recordSchema);
   const storedRecords = await records.readAllRecords();
@@ -129,6 +135,17 @@ export async function createRunTargetsStore({
     switch (command.kind) {
       case 'run':
         return { ...createProjectJob(project), isRunTarget: true };
+      case 'debug':
+        return debuggerStore
+          .getState()
+          .createJob({ configuration, activeFilePath: getActiveFilePath(), scope: command.scope });
+      case 'trace':
+        return trace
+          .getState()
+          .createJob(
+            { configuration, activeFilePath: getActiveFilePath() },
+            command.tracedFunction,
+          );
       case 'build':
       case 'clippy':
         return createSubcommandJob(command.kind, configuration, system.packaging);

@@ -1,0 +1,34 @@
+import type { RunConfiguration } from './runConfiguration';
+import type { CargoWorkspace } from './workspace';
+
+const DEBUG_PROFILE_SETTINGS = ['debug=2', 'opt-level=0', 'strip=false'];
+
+/**
+ * A module beside both `lib.rs` and `main.rs` gives two test executables, and a session debugs one.
+ * This cargo runner skips all but the first that has the test. It takes the path of a marker file
+ * and the word count of the runner that follows.
+ */
+export const TEST_SELECTION_SCRIPTS = {
+  'select-test': `#!/bin/bash
+marker_path=$1
+runner_word_count=$2
+shift 2
+[[ -e $marker_path ]] && exit 0
+[[ $("\${@:runner_word_count + 1}" --list </dev/null) == *': test'* ]] || exit 0
+: > "$marker_path"
+exec "$@"
+`,
+};
+
+/** Overrides the profile for the workspace's members only, so dependencies stay up to date. */
+export function getDebugProfileArgs(
+  { packages }: CargoWorkspace,
+  profile: RunConfiguration['profile'],
+): string[] {
+  const profileName = profile === 'release' ? 'release' : 'dev';
+  return packages.flatMap(({ name }) =>
+    DEBUG_PROFILE_SETTINGS.map(
+      (setting) => `--config=profile.${profileName}.package."${name}".${setting}`,
+    ),
+  );
+}
