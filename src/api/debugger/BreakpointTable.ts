@@ -13,26 +13,40 @@ const LOG_PREFIX = 'peacrab-log:';
 
 /**
  * A stop would cancel the step in progress, so gdb evaluates a log message itself, in a `dprintf`.
- * Another script may define `peacrab_format_value`.
+ * Another script may define `peacrab_evaluate` and `peacrab_format_value`.
  */
-const LOG_SCRIPT = `import json, re
+const BREAKPOINT_SCRIPT = `import json, re
+globals().setdefault("peacrab_evaluate", gdb.parse_and_eval)
 globals().setdefault("peacrab_format_value", str)
-peacrab_log_messages = {}
+peacrab_requests = {}
+
+class PeacrabCondition(gdb.Function):
+    def invoke(self, key):
+        try:
+            return peacrab_evaluate(peacrab_requests[int(key)]["condition"])
+        except (RuntimeError, ValueError) as error:
+            raise gdb.GdbError(str(error))
 
 class PeacrabLog(gdb.Function):
     def format_expression(self, match):
         try:
-            return peacrab_format_value(gdb.parse_and_eval(match[1]))
-        except gdb.error as error:
+            return peacrab_format_value(peacrab_evaluate(match[1]))
+        except (RuntimeError, ValueError) as error:
             return f"<{error}>"
 
     def invoke(self, key):
-        breakpoint_id, message = peacrab_log_messages[int(key)]
-        text = re.sub(r"{([^{}]+?)(:#?[?])?}", self.format_expression, message)
-        gdb.write("${LOG_PREFIX}" + json.dumps([breakpoint_id, text]) + "\\n")
+        request = peacrab_requests[int(key)]
+        text = re.sub(r"{([^{}]+?)(:#?[?])?}", self.format_expression, request["logMessage"])
+        gdb.write("${LOG_PREFIX}" + json.dumps([request["id"], text]) + "\\n")
         return 0
 
+PeacrabCondition("peacrab_condition")
 PeacrabLog("peacrab_log")`;
+
+/** An index, a length or a string, which gdb cannot evaluate. It validates other conditions early. */
+const SCRIPTED_CONDITION_PATTERN = /[["]|\.len\(\)/;
+
+const CONDITION_ERROR_PATTERN = /^Error in testing .*\n(.+)/m;
 
 /** Prints nothing for 0. */
 const SILENT_FORMAT = '%.0d';
@@ -50,6 +64,8 @@ const breakpointSchema = z.object({
 export interface BreakpointTable {
   setBreakpoints: (requests: readonly BreakpointRequest[]) => Promise<void>;
   findBreakpointId: (breakpointNumber: string) => string | undefined;
+  /** Returns the error of a condition that has failed since the program last resumed. */
+  getConditionError: () => string | undefined;
 }
 
 /** Returns gdb's number for the new breakpoint. */
@@ -72,7 +88,8 @@ export function createBreakpointTable(
 ): BreakpointTable {
   const requestsByNumber = new Map<string, BreakpointRequest>();
   const enqueueUpdate = createSerialQueue();
-  let nextLogKey = 0;
+  let nextScriptKey = 0;
+  let logText = '';
 
   function reportResolution(results: MiTuple): void {
     const breakpoint = breakpointSchema.parse(results);
@@ -84,6 +101,10 @@ export function createBreakpointTable(
   function handleRecord(record: MiRecord): void {
     if (record.type === 'async' && record.className === 'breakpoint-modified') {
       reportResolution(record.results);
+    } else if (record.type === 'result' && record.className === 'running') {
+      logText = '';
+    } else if (record.type === 'log') {
+      logText += record.text;
     } else if (record.type === 'console' && record.text.startsWith(LOG_PREFIX)) {
       const json: unknown = JSON.parse(record.text.slice(LOG_PREFIX.length));
       const [breakpointId, text] = logSchema.parse(json);
@@ -91,19 +112,33 @@ export function createBreakpointTable(
     }
   }
 
+  /** Returns the key with which the script's functions find `request`. */
+  async function registerRequest(request: BreakpointRequest): Promise<number> {
+    const key = nextScriptKey++;
+    if (key === 0) await gdb.runPython(BREAKPOINT_SCRIPT);
+    await gdb.runPython(`peacrab_requests[${key}] = ${JSON.stringify(request)}`);
+    return key;
+  }
+
+  async function prepareConditionArgs(request: BreakpointRequest): Promise<string[]> {
+    if (!request.condition) return [];
+    const expression = SCRIPTED_CONDITION_PATTERN.test(request.condition)
+      ? `$peacrab_condition(${await registerRequest(request)})`
+      : request.condition;
+    return ['--force-condition', '-c', expression];
+  }
+
   async function sendRequest(request: BreakpointRequest): Promise<MiTuple> {
-    const { id, condition, hitCount = 1, logMessage } = request;
+    const { hitCount = 1, logMessage } = request;
     const args = [
       '-f',
-      ...(condition ? ['--force-condition', '-c', condition] : []),
+      ...(await prepareConditionArgs(request)),
       ...(hitCount > 1 ? ['-i', String(hitCount - 1)] : []),
       ...getLocationArgs(request),
     ];
     if (!logMessage) return (await gdb.sendCommand('-break-insert', args)).results;
 
-    const key = nextLogKey++;
-    if (key === 0) await gdb.runPython(LOG_SCRIPT);
-    await gdb.runPython(`peacrab_log_messages[${key}] = ${JSON.stringify([id, logMessage])}`);
+    const key = await registerRequest(request);
     const logArgs = [...args, SILENT_FORMAT, `$peacrab_log(${key})`];
     return (await gdb.sendCommand('-dprintf-insert', logArgs)).results;
   }
@@ -126,5 +161,6 @@ export function createBreakpointTable(
   return {
     setBreakpoints: (requests) => enqueueUpdate(() => applyRequests(requests)),
     findBreakpointId: (breakpointNumber) => requestsByNumber.get(breakpointNumber)?.id,
+    getConditionError: () => CONDITION_ERROR_PATTERN.exec(logText)?.[1],
   };
 }

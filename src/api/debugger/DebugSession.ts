@@ -40,7 +40,8 @@ export interface DebugThread {
 }
 
 export type StopCause =
-  | { reason: 'breakpoint'; breakpointId: string }
+  /** gdb also stops when it cannot evaluate the condition. */
+  | { reason: 'breakpoint'; breakpointId: string; conditionError: string | undefined }
   /** Also the end of `runToLine`. */
   | { reason: 'step' }
   | { reason: 'pause' }

@@ -97,7 +97,8 @@ function createSession(
       return { reason: 'panic', message };
     }
     const breakpointId = breakpoints.findBreakpointId(bkptno);
-    return breakpointId === undefined ? { reason: 'step' } : { reason: 'breakpoint', breakpointId };
+    if (breakpointId === undefined) return { reason: 'step' };
+    return { reason: 'breakpoint', breakpointId, conditionError: breakpoints.getConditionError() };
   }
 
   async function reportStop(stop: GdbStop): Promise<void> {

@@ -1,3 +1,4 @@
+import { hasAssignment } from '@/lib/debugger/hasAssignment';
 import type { DebugVariable, FrameLocation, ValueReader } from '@/lib/values/DebugVariable';
 import { describeFrame, describeValue } from '@/lib/values/describeValue';
 import { formatKey } from '@/lib/values/formatValue';
@@ -8,7 +9,6 @@ import { verifyVariables } from '@/lib/values/verifyVariables';
 import type { DebugSession } from '../debugger/DebugSession';
 import type { VariableStateCache } from './VariableStateCache';
 
-const ASSIGNMENT_PATTERN = /(^|[^=!<>'"]|<<|>>)=(?!=)/;
 /** A name that is not a field. */
 const VARIABLE_NAME_PATTERN = /(?<![\w\u0080-\uffff]|[^.]\.)[\w\u0080-\uffff]+/g;
 
@@ -61,7 +61,7 @@ export async function createValueReader(
     },
 
     async readWatch(frame, expression) {
-      if (ASSIGNMENT_PATTERN.test(expression))
+      if (hasAssignment(expression))
         return describeWatchError(expression, "A watch can't change a value.");
       const response = await callScript<{ frame: RawFrame; result: RawDescription | string }>(
         '-peacrab-watch',

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { hasAssignment } from '../debugger/hasAssignment';
+
 export const breakpointSchema = z.object({
   id: z.string(),
   /** Relative to the project's directory. */
@@ -25,11 +27,14 @@ const optionalTextSchema = z
 
 /** Converts the fields of the form to `BreakpointOptions`. gdb counts hits in 32 bits. */
 export const breakpointFormSchema = z.object({
-  condition: optionalTextSchema,
+  condition: optionalTextSchema.refine((text = '') => !hasAssignment(text), 'Use == to compare.'),
   hitCount: z
     .string()
     .trim()
     .regex(/^([1-9]\d{0,8})?$/, 'Enter a whole number from 1 to 999999999.')
     .transform((text) => (text === '' ? undefined : Number(text))),
-  logMessage: optionalTextSchema,
+  logMessage: optionalTextSchema.refine(
+    (text = '') => !text.match(/\{[^{}]+\}/g)?.some(hasAssignment),
+    "A message can't change a value.",
+  ),
 });

@@ -82,7 +82,7 @@ def read_children(handle, start):
     items = itertools.islice(containers_by_handle[handle].read_items(start), ${PAGE_SIZE})
     return [{"key": Summary(key).raw_value, **describe_value(value)} for key, value in items]
 
-def evaluate_collection_access(match):
+def evaluate_collection_access(match, variable_name):
     """Returns an expression for the result of a[i] or a.len(), which gdb knows only for slices."""
     shape = inspect(gdb.parse_and_eval(match[1]), set())
     if not isinstance(shape, Container) or shape.kind not in ("list", "set", "map"):
@@ -94,18 +94,34 @@ def evaluate_collection_access(match):
     index = int(gdb.parse_and_eval(match[2]))
     if not 0 <= index < shape.count:
         raise ValueError("The length is %d but the index is %d." % (shape.count, index))
-    name = "peacrab_element_%d" % next(handles)
-    gdb.set_convenience_variable(name, next(shape.read_items(index))[1].address)
-    return "(*$" + name + ")"
+    gdb.set_convenience_variable(variable_name, next(shape.read_items(index))[1].address)
+    return "(*$" + variable_name + ")"
 
-ACCESS_PATTERN = re.compile(r"((?:\(\*\$\w+\)|\w)[\w.]*)(?:\[((?:(?!\.len\(\))[^\[\]])+)\]|\.len\(\))")
+def evaluate_text_comparison(match):
+    """Returns the result of a == "text", for which gdb would compare addresses."""
+    shape = inspect(gdb.parse_and_eval(match[1]), set())
+    if isinstance(shape, Container) or shape["kind"] != "string":
+        raise ValueError("This is not text.")
+    is_equal = not shape["isTruncated"] and shape["text"] == json.loads(match[3])
+    return "true" if is_equal == (match[2] == "==") else "false"
+
+OPERAND_PATTERN = r"((?:\(\*\$\w+\)|\w)[\w.]*)"
+ACCESS_PATTERN = re.compile(OPERAND_PATTERN + r"(?:\[((?:(?!\.len\(\))[^\[\]])+)\]|\.len\(\))")
+TEXT_COMPARISON_PATTERN = re.compile(OPERAND_PATTERN + r'\s*([=!]=)\s*("(?:[^"\\]|\\.)*")')
+
+def peacrab_evaluate(expression):
+    """Evaluates a watch, a breakpoint's condition or an expression in a log message."""
+    variable_names = ("peacrab_element_%d" % index for index in itertools.count())
+    # While gdb tests a breakpoint, its language is still that of the previous stop.
+    with gdb.with_parameter("language", "rust"), gdb.with_parameter("may-call-functions", False):
+        while ACCESS_PATTERN.search(expression):
+            expression = ACCESS_PATTERN.sub(
+                lambda match: evaluate_collection_access(match, next(variable_names)), expression, count=1)
+        return gdb.parse_and_eval(TEXT_COMPARISON_PATTERN.sub(evaluate_text_comparison, expression))
 
 def read_watch(expression):
     try:
-        with gdb.with_parameter("may-call-functions", False):
-            while ACCESS_PATTERN.search(expression):
-                expression = ACCESS_PATTERN.sub(evaluate_collection_access, expression, count=1)
-            result = describe_value(gdb.parse_and_eval(expression))
+        result = describe_value(peacrab_evaluate(expression))
     except READ_ERRORS as error:
         result = str(error)
     return {"frame": read_variables(), "result": result}

@@ -14,6 +14,14 @@ const LOOP_SOURCE = `fn main() {
 }
 `;
 
+const NAMES_SOURCE = `fn main() {
+    let names = vec!["Ada", "Bo", "Cy"];
+    for (index, name) in names.iter().enumerate() {
+        println!("{index} {name}");
+    }
+}
+`;
+
 async function createProject(files: Record<string, string>) {
   return createDebugFixture(await createTestHostServices(), files);
 }
@@ -65,6 +73,28 @@ test('a breakpoint on a line without code shows where it moved', async () => {
     { kind: 'inactiveBreakpoint', line: 5 },
     { kind: 'breakpoint', line: 6 },
   ]);
+});
+
+test.each(['name == "Bo"', 'names[index] != "Ada"', 'index == names.len() - 2'])(
+  'the condition %s stops in the second iteration',
+  async (condition) => {
+    const fixture = await createProject({ 'src/main.rs': NAMES_SOURCE });
+    fixture.setBreakpoint(4, { condition });
+
+    await fixture.startDebugging();
+    await fixture.waitForLine(4);
+
+    expect(fixture.listValueLabels()).toContain('index = 1');
+  },
+);
+
+test('a log message reads an element of a vector', async () => {
+  const fixture = await createProject({ 'src/main.rs': NAMES_SOURCE });
+  fixture.setBreakpoint(4, { logMessage: 'next is {names[index]}' });
+
+  const runId = await fixture.startDebugging();
+
+  expect((await fixture.waitForRunEnd(runId)).text).toContain('next is "Bo"');
 });
 
 test('a long vector expands one page at a time', async () => {

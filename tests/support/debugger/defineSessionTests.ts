@@ -91,6 +91,24 @@ export function defineSessionTests(
     expect(await debuggee.evaluateExpression('index')).toBe(expectedIndex);
   });
 
+  test.each(['1 / index == 1', 'numbers[1 / index] == 1'])(
+    'the failing condition %s stops with its error',
+    async (condition) => {
+      const { getStop } = await runProgram('steps', createBreakpoint('loop-body', { condition }));
+
+      expect(getStop()).toMatchObject({ conditionError: 'Division by zero' });
+    },
+  );
+
+  test("a condition's error does not outlast its stop", async () => {
+    const breakpoint = createBreakpoint('loop-body', { condition: '1 / index == 1' });
+    const { session, getStop } = await runProgram('steps', breakpoint);
+
+    await session.continueProgram();
+
+    expect(getStop()).toMatchObject({ conditionError: undefined });
+  });
+
   test('a log message does not interrupt a step', async () => {
     const logpoint = createBreakpoint('double', { logMessage: '100% "é" {number}' });
     const { session, events, getStop } = await runProgram(

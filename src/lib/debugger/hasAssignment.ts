@@ -1,0 +1,7 @@
+const LITERAL_PATTERN = /"(?:[^"\\]|\\.)*"|'(?:[^'\\]|\\.)'/g;
+const ASSIGNMENT_PATTERN = /(^|[^=!<>.]|<<|>>)=(?!=)/;
+
+/** gdb would execute an assignment in `expression`, and so change the debugged program. */
+export function hasAssignment(expression: string): boolean {
+  return ASSIGNMENT_PATTERN.test(expression.replace(LITERAL_PATTERN, '""'));
+}
