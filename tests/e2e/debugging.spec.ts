@@ -36,6 +36,25 @@ fn main() {
 }
 `;
 
+const CALL_SOURCE = `fn double(number: u32) -> u32 {
+    number + number
+}
+fn main() {
+    let (a, b, c, d) = (10, 20, 30, 40);
+    let total = double(a + b);
+    println!("{total} {c} {d}");
+}
+`;
+
+const WAITING_SOURCE = `fn main() {
+    let worker = std::thread::spawn(|| {
+        println!("parked {}", 1 + 1);
+        loop { std::thread::park(); }
+    });
+    worker.join().unwrap();
+}
+`;
+
 const test = baseTest.extend<{ openSource: (source: string) => Promise<void> }>({
   openSource: ({ peacrab }, runTest) =>
     runTest(async (source) => {
@@ -56,6 +75,13 @@ async function expectCurrentLine(page: Page, line: number) {
     const lineNumber = getCode(page, String(line));
     expect(await isOverlapping(page.getByLabel('Current line'), lineNumber)).toBe(true);
   }).toPass({ timeout: 60_000 });
+}
+
+async function pauseAtLine(page: Page, line: number) {
+  const { x, y } = await getCenter(getCode(page, String(line)));
+  await page.touchscreen.tap(x, y);
+  await startDebugging(page);
+  await expectCurrentLine(page, line);
 }
 
 test('a panic in a thread stops at its line, with its message', async ({ page, openSource }) => {
@@ -79,13 +105,46 @@ test('holding the play button debugs a failing test', async ({ page, openSource 
 
 test('a step in an async function marks the changed value', async ({ page, openSource }) => {
   await openSource(ASYNC_SOURCE);
-  const { x, y } = await getCenter(getCode(page, '5'));
-  await page.touchscreen.tap(x, y);
-  await startDebugging(page);
+  await pauseAtLine(page, 5);
   await expect(page.getByLabel('total = 30')).toBeVisible();
 
   await tapControl(page, 'Step over');
 
   await expectCurrentLine(page, 6);
   await expect(page.getByLabel('total = 60, changed')).toBeInViewport();
+});
+
+test('Step into enters a call, and Step out returns from it', async ({ page, openSource }) => {
+  await openSource(CALL_SOURCE);
+  await pauseAtLine(page, 6);
+
+  await tapControl(page, 'Step into');
+  await expectCurrentLine(page, 2);
+
+  await tapControl(page, 'Step out');
+  await expectCurrentLine(page, 6);
+});
+
+test('a new watch scrolls into view on a small phone', async ({ page, openSource }) => {
+  await openSource(CALL_SOURCE);
+  await pauseAtLine(page, 7);
+  await page.setViewportSize({ width: 360, height: 640 });
+
+  await tapControl(page, 'Add watch');
+  await page.getByLabel('Expression').fill('c + d');
+  await tapControl(page, 'Add');
+
+  await expect(page.getByLabel('c + d = 70')).toBeInViewport();
+});
+
+test("after Pause, a thread's chip shows its line", async ({ page, openSource }) => {
+  await openSource(WAITING_SOURCE);
+  await startDebugging(page);
+  await page.getByText('parked 2').waitFor();
+
+  await tapControl(page, 'Pause');
+  await tapControl(page, 'Stack');
+  await tapControl(page, /^Thread 2/, 'radio');
+
+  await expectCurrentLine(page, 4);
 });

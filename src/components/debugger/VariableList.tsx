@@ -1,6 +1,6 @@
 import addLine from '@iconify-icons/ri/add-line';
 import closeLine from '@iconify-icons/ri/close-line';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import type { Pause, PauseInspector } from '@/api/debugger/PauseInspector';
@@ -20,12 +20,13 @@ interface VariableListProps {
   inspector: PauseInspector;
 }
 
-function WatchDialog({ onClose }: { onClose: () => void }): ReactNode {
+function WatchDialog({ onAdd, onClose }: { onAdd: () => void; onClose: () => void }): ReactNode {
   const { addWatch } = useApp().stores.debugger.getState();
 
   function submitExpression(text: string): void {
     if (text.trim() === '') throw new UserError('Enter an expression.');
     addWatch(text.trim());
+    onAdd();
   }
 
   return (
@@ -44,6 +45,9 @@ function WatchDialog({ onClose }: { onClose: () => void }): ReactNode {
 export function VariableList({ pause, inspector }: VariableListProps): ReactNode {
   const { removeWatch } = useApp().stores.debugger.getState();
   const [isAddingWatch, setIsAddingWatch] = useState(false);
+  const listRef = useRef<FlatList<TreeNode>>(null);
+  const scrollToWatches = (): void =>
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
 
   function renderNode(node: TreeNode, index: number): ReactElement {
     if (node.kind === 'nextPage') {
@@ -78,6 +82,7 @@ export function VariableList({ pause, inspector }: VariableListProps): ReactNode
   return (
     <>
       <FlatList
+        ref={listRef}
         accessibilityLabel="Variables"
         data={[...pause.watches, ...pause.variables]}
         keyboardShouldPersistTaps="always"
@@ -101,7 +106,9 @@ export function VariableList({ pause, inspector }: VariableListProps): ReactNode
           />
         }
       />
-      {isAddingWatch && <WatchDialog onClose={() => setIsAddingWatch(false)} />}
+      {isAddingWatch && (
+        <WatchDialog onAdd={scrollToWatches} onClose={() => setIsAddingWatch(false)} />
+      )}
     </>
   );
 }
