@@ -3,7 +3,6 @@ import { z } from 'zod';
 
 import type { MiRecord, MiTuple } from '@/lib/debugger/mi/MiRecord';
 import { createSerialQueue } from '@/lib/serialQueue';
-import { formatEmbeddedValues } from '@/lib/values/formatValue';
 
 import type { BreakpointRequest, BreakpointResolution, DebugEvent } from './DebugSession';
 import type { GdbConnection } from './GdbConnection';
@@ -13,11 +12,11 @@ const LOG_PREFIX = 'peacrab-log:';
 
 /**
  * A stop would cancel the step in progress, so gdb evaluates a log message itself, in a `dprintf`.
- * Another script may define `peacrab_evaluate` and `peacrab_format_value`.
+ * Another script may define `peacrab_evaluate` and `peacrab_format_expression`.
  */
 const BREAKPOINT_SCRIPT = `import json, re
 globals().setdefault("peacrab_evaluate", gdb.parse_and_eval)
-globals().setdefault("peacrab_format_value", str)
+globals().setdefault("peacrab_format_expression", lambda text: str(peacrab_evaluate(text)))
 peacrab_requests = {}
 
 class PeacrabCondition(gdb.Function):
@@ -30,14 +29,15 @@ class PeacrabCondition(gdb.Function):
 class PeacrabLog(gdb.Function):
     def format_expression(self, match):
         try:
-            return peacrab_format_value(peacrab_evaluate(match[1]))
+            return peacrab_format_expression(match[1])
         except (RuntimeError, ValueError) as error:
             return f"<{error}>"
 
     def invoke(self, key):
         request = peacrab_requests[int(key)]
         text = re.sub(r"{([^{}]+?)(:#?[?])?}", self.format_expression, request["logMessage"])
-        gdb.write("${LOG_PREFIX}" + json.dumps([request["id"], text]) + "\\n")
+        line_number = gdb.selected_frame().find_sal().line
+        gdb.write("${LOG_PREFIX}" + json.dumps([request["path"], line_number, text]) + "\\n")
         return 0
 
 PeacrabCondition("peacrab_condition")
@@ -51,7 +51,7 @@ const CONDITION_ERROR_PATTERN = /^Error in testing .*\n(.+)/m;
 /** Prints nothing for 0. */
 const SILENT_FORMAT = '%.0d';
 
-const logSchema = z.tuple([z.string(), z.string()]);
+const logSchema = z.tuple([z.string(), z.number(), z.string()]);
 const locationSchema = z.object({ enabled: z.string(), line: z.coerce.number().optional() });
 const breakpointSchema = z.object({
   bkpt: locationSchema.extend({
@@ -107,8 +107,8 @@ export function createBreakpointTable(
       logText += record.text;
     } else if (record.type === 'console' && record.text.startsWith(LOG_PREFIX)) {
       const json: unknown = JSON.parse(record.text.slice(LOG_PREFIX.length));
-      const [breakpointId, text] = logSchema.parse(json);
-      emitEvent({ type: 'log', breakpointId, text: formatEmbeddedValues(text) });
+      const [path, lineNumber, text] = logSchema.parse(json);
+      emitEvent({ type: 'log', source: { path, lineNumber }, text });
     }
   }
 

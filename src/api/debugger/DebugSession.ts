@@ -60,7 +60,8 @@ export type DebugEvent =
   | StopEvent
   | { type: 'running' }
   | { type: 'breakpoint'; breakpointId: string; resolution: BreakpointResolution }
-  | { type: 'log'; breakpointId: string; text: string }
+  /** With a `ValueReader`, `text` has to pass its `formatLogMessage`. */
+  | { type: 'log'; source: SourceLine; text: string }
   /** What gdb or a script inside it prints. The program's own output is not included. */
   | { type: 'console'; text: string }
   /** The program has ended. Its exit code is that of the command that started it. */

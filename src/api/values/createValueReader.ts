@@ -12,6 +12,14 @@ import type { VariableStateCache } from './VariableStateCache';
 /** A name that is not a field. */
 const VARIABLE_NAME_PATTERN = /(?<![\w\u0080-\uffff]|[^.]\.)[\w\u0080-\uffff]+/g;
 
+type SourceFrame = Omit<FrameLocation, 'threadId'>;
+
+interface RawWatch {
+  frame: RawFrame;
+  /** A string is gdb's error. */
+  result: RawDescription | string;
+}
+
 function describeWatchError(name: string, summary: string): DebugVariable {
   return { name, type: '', state: 'error', summary, children: null, declarationLineNumber: null };
 }
@@ -35,7 +43,7 @@ export async function createValueReader(
 
   async function verifyFrame(
     rawFrame: RawFrame,
-    { path, lineNumber, frameIndex }: FrameLocation,
+    { path, lineNumber, frameIndex }: SourceFrame,
   ): Promise<DebugVariable[]> {
     void states.analyzeLines(path, [lineNumber]);
     const location = {
@@ -44,6 +52,23 @@ export async function createValueReader(
       isInsideLine: frameIndex > 0 || rawFrame.isInsideLine,
     };
     return verifyVariables(describeFrame(rawFrame), await states.readAnalysis(path), location);
+  }
+
+  async function verifyWatch(
+    expression: string,
+    { frame: rawFrame, result }: RawWatch,
+    frame: SourceFrame,
+  ): Promise<DebugVariable> {
+    const names: string[] = expression.match(VARIABLE_NAME_PATTERN) ?? [];
+    const variables = await verifyFrame(rawFrame, frame);
+    const variable = variables.find(
+      ({ name, state }) => name === expression || (names.includes(name) && state !== 'live'),
+    );
+    if (variable !== undefined)
+      return { ...variable, name: expression, declarationLineNumber: null };
+    return typeof result === 'string'
+      ? describeWatchError(expression, result)
+      : describeValue(expression, result);
   }
 
   return {
@@ -63,22 +88,20 @@ export async function createValueReader(
     async readWatch(frame, expression) {
       if (hasAssignment(expression))
         return describeWatchError(expression, "A watch can't change a value.");
-      const response = await callScript<{ frame: RawFrame; result: RawDescription | string }>(
-        '-peacrab-watch',
-        frame,
-        [expression],
-      );
-      const names: string[] = expression.match(VARIABLE_NAME_PATTERN) ?? [];
-      const variables = await verifyFrame(response.frame, frame);
-      const variable = variables.find(
-        ({ name, state }) => name === expression || (names.includes(name) && state !== 'live'),
-      );
-      if (variable !== undefined)
-        return { ...variable, name: expression, declarationLineNumber: null };
-      const { result } = response;
-      return typeof result === 'string'
-        ? describeWatchError(expression, result)
-        : describeValue(expression, result);
+      const rawWatch = await callScript<RawWatch>('-peacrab-watch', frame, [expression]);
+      return verifyWatch(expression, rawWatch, frame);
+    },
+
+    async formatLogMessage(source, text) {
+      const frame = { ...source, frameIndex: 0 };
+      // NUL characters separate the literal parts from the embedded watches.
+      const parts = text.split('\0').map(async (part, index) => {
+        if (index % 2 === 0) return part;
+        const [expression, rawWatch] = JSON.parse(part) as [string, RawWatch];
+        const { state, summary } = await verifyWatch(expression, rawWatch, frame);
+        return state === 'live' ? summary : `<${summary}>`;
+      });
+      return (await Promise.all(parts)).join('');
     },
   };
 }

@@ -46,4 +46,9 @@ export interface ValueReader {
   readChildren: (children: ChildrenReference, startIndex: number) => Promise<DebugVariable[]>;
   /** An expression that gdb refuses has the state `error`, with the reason as its summary. */
   readWatch: (frame: FrameLocation, expression: string) => Promise<DebugVariable>;
+  /** Verifies and formats the values that gdb has embedded in `text`. It takes no round trip. */
+  formatLogMessage: (
+    source: Pick<FrameLocation, 'path' | 'lineNumber'>,
+    text: string,
+  ) => Promise<string>;
 }

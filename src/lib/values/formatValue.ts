@@ -131,10 +131,3 @@ export function formatValue(value: RawValue): string {
       return formatContainer(value);
   }
 }
-
-/** Formats each `RawValue` that `text` holds as JSON between two NUL characters. */
-export function formatEmbeddedValues(text: string): string {
-  return text.replace(/\0(\{.*?\})\0/g, (_match, json: string) =>
-    formatValue(JSON.parse(json) as RawValue),
-  );
-}

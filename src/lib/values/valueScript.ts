@@ -126,9 +126,9 @@ def read_watch(expression):
         result = str(error)
     return {"frame": read_variables(), "result": result}
 
-def peacrab_format_value(value):
-    """Embeds a value in a breakpoint's log message, for formatEmbeddedValues."""
-    return chr(0) + json.dumps(Summary(value).raw_value) + chr(0)
+def peacrab_format_expression(expression):
+    """Embeds a watch in a breakpoint's log message, for formatLogMessage."""
+    return chr(0) + json.dumps([expression, read_watch(expression)]) + chr(0)
 
 class JsonCommand(gdb.MICommand):
     def __init__(self, name, function):

@@ -112,8 +112,9 @@ export function createDebuggerStore(dependencies: DebuggerDependencies): Debugge
       project,
       onChange: () => inspector.refreshValues(),
     });
+    const reader = await createValueReader(session, states);
     const inspector = createPauseInspector({
-      reader: await createValueReader(session, states),
+      reader,
       getWatchExpressions: () => store.getState().watchExpressions,
       onPause: (pause) => showPause(context, lineMap, pause),
       onError: (error) => feedback.getState().reportError('Cannot read the variables', error),
@@ -135,7 +136,7 @@ export function createDebuggerStore(dependencies: DebuggerDependencies): Debugge
       store.setState({ active: null, pause: null, isOutdated: false });
     });
     store.setState({ active: { runId, session, inspector, lineMap } });
-    await synchronizeBreakpoints(context, breakpoints, lineMap);
+    await synchronizeBreakpoints(context, breakpoints, { lineMap, reader, states });
   }
 
   function setWatchExpressions(watchExpressions: readonly string[]): void {

@@ -1,19 +1,33 @@
 import { isEqual, noop } from 'es-toolkit';
 
 import type { DebugContext } from '@/api/build/debugJob';
-import type { BreakpointRequest, BreakpointResolution } from '@/api/debugger/DebugSession';
+import type {
+  BreakpointRequest,
+  BreakpointResolution,
+  SourceLine,
+} from '@/api/debugger/DebugSession';
+import type { VariableStateCache } from '@/api/values/VariableStateCache';
 import type { LineMap } from '@/lib/debugger/LineMap';
+import { createSerialQueue } from '@/lib/serialQueue';
+import type { ValueReader } from '@/lib/values/DebugVariable';
 
 import { type BreakpointsStore, selectBreakpoints } from './breakpointsStore';
+
+interface SessionDependencies {
+  lineMap: LineMap;
+  reader: ValueReader;
+  states: VariableStateCache;
+}
 
 /** Gives gdb the project's breakpoints until the run ends, and shows where it has put them. */
 export async function synchronizeBreakpoints(
   { session, build, disposables }: DebugContext,
   breakpoints: BreakpointsStore,
-  lineMap: LineMap,
+  { lineMap, reader, states }: SessionDependencies,
 ): Promise<void> {
   const { setResolvedLines } = breakpoints.getState();
   const resolutions = new Map<string, BreakpointResolution>();
+  const enqueueLog = createSerialQueue();
   let requests = listRequests();
   let hasStopped = false;
 
@@ -50,18 +64,33 @@ export async function synchronizeBreakpoints(
     resolutions.set(id, resolution);
   }
 
+  /** The program does not wait at a log message, so the ownership analysis has to precede it. */
+  async function analyzeLogLines(): Promise<void> {
+    const logRequests = requests.filter(({ logMessage }) => logMessage?.includes('{'));
+    await Promise.all(
+      logRequests.map(({ path, lineNumber }) => states.analyzeLines(path, [lineNumber])),
+    );
+  }
+
+  function writeLogMessage(source: SourceLine, text: string): void {
+    void enqueueLog(async () =>
+      build.writeOutput(`${await reader.formatLogMessage(source, text)}\n`),
+    );
+  }
+
   function updateRequests(): void {
     const oldRequests = requests;
     requests = listRequests();
     // This fails only when gdb has ended, which the run reports.
     if (!isEqual(requests, oldRequests)) session.setBreakpoints(requests).catch(noop);
+    void analyzeLogLines();
     showResolutions();
   }
 
   disposables.add(
     () => setResolvedLines({}),
     session.onEvent((event) => {
-      if (event.type === 'log') build.writeOutput(`${event.text}\n`);
+      if (event.type === 'log') writeLogMessage(event.source, event.text);
       if (event.type === 'breakpoint') recordResolution(event.breakpointId, event.resolution);
       hasStopped ||= event.type === 'stopped';
       if (event.type === 'breakpoint' || event.type === 'stopped') showResolutions();
@@ -72,5 +101,5 @@ export async function synchronizeBreakpoints(
       void Promise.resolve().then(updateRequests);
     }),
   );
-  await session.setBreakpoints(requests);
+  await Promise.all([session.setBreakpoints(requests), analyzeLogLines()]);
 }

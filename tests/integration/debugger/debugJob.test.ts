@@ -19,6 +19,8 @@ const NAMES_SOURCE = `fn main() {
     for (index, name) in names.iter().enumerate() {
         println!("{index} {name}");
     }
+    drop(names);
+    println!("done");
 }
 `;
 
@@ -95,6 +97,24 @@ test('a log message reads an element of a vector', async () => {
   const runId = await fixture.startDebugging();
 
   expect((await fixture.waitForRunEnd(runId)).text).toContain('next is "Bo"');
+});
+
+test('a log message withholds a moved value', async () => {
+  const fixture = await createProject({ 'src/main.rs': NAMES_SOURCE });
+  fixture.setBreakpoint(7, { logMessage: 'names are {names}' });
+
+  const runId = await fixture.startDebugging();
+
+  expect((await fixture.waitForRunEnd(runId)).text).toContain('names are <moved>');
+});
+
+test('a failed build ends a session that has a log message', async () => {
+  const fixture = await createProject({ 'src/main.rs': `${NAMES_SOURCE}use missing;` });
+  fixture.setBreakpoint(4, { logMessage: '{names}' });
+
+  const runId = await fixture.startDebugging();
+
+  expect((await fixture.waitForRunEnd(runId)).text).toContain('could not compile');
 });
 
 test('a long vector expands one page at a time', async () => {
