@@ -155,6 +155,15 @@ export const SCREENS: Screen[] = [
     ],
   },
   {
+    name: 'Trace',
+    mainSource: 'fn main() {\n    let count = 3;\n    println!("{count} left");\n}\n',
+    steps: [
+      runCommand('Run Output'),
+      tapMenuItem('Cargo commands', 'Trace'),
+      findLabel(/^Step 1 of/),
+    ],
+  },
+  {
     name: 'a failed build',
     mainSource: TYPE_ERROR_SOURCE,
     steps: [...START_RUN, findText('Failed')],

@@ -36,6 +36,26 @@ test('Step over shows the next variable', async () => {
   expect(await screen.findByLabelText('height = 4')).toBeOnTheScreen();
 });
 
+test("Run to cursor stops at the cursor's line", async () => {
+  const { stores, fixture } = await pauseAtLine3();
+  const path = `${fixture.directory}/src/main.rs`;
+  await act(() => stores.openFiles.getState().openLocation({ path, line: 3, column: 0 }));
+
+  await pressControl('Run to cursor');
+
+  expect(await screen.findByLabelText('height = 4')).toBeOnTheScreen();
+});
+
+test("a stop shows the error of its breakpoint's condition", async () => {
+  const { stores } = await pauseAtLine3();
+  const { active, pause } = stores.debugger.getState();
+  const stopEvent = { ...pause!.stopEvent, conditionError: 'Division by zero' };
+
+  act(() => active!.inspector.setStop(stopEvent));
+
+  expect(await screen.findByText('Division by zero')).toBeOnTheScreen();
+});
+
 test('F5 continues a paused program', async () => {
   const { pressShortcut } = await pauseAtLine3();
 
