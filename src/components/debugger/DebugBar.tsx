@@ -1,7 +1,7 @@
 import bracesLine from '@iconify-icons/ri/braces-line';
 import stackLine from '@iconify-icons/ri/stack-line';
 import terminalLine from '@iconify-icons/ri/terminal-line';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useApp } from '@/hooks/useApp';
@@ -33,7 +33,11 @@ interface DebugBarProps {
 }
 
 /** One row, since the panel has few: its three views, then the controls. */
-export function DebugBar({ isPaused, shownView, onViewChange }: DebugBarProps): ReactNode {
+export const DebugBar = memo(function DebugBar({
+  isPaused,
+  shownView,
+  onViewChange,
+}: DebugBarProps): ReactNode {
   const { runCommand } = useApp().stores.commands.getState();
 
   function renderControl(control: DebugControl, tone: Tone, isDisabled = false): ReactNode {
@@ -71,4 +75,4 @@ export function DebugBar({ isPaused, shownView, onViewChange }: DebugBarProps): 
       </View>
     </View>
   );
-}
+});

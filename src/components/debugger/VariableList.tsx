@@ -1,6 +1,7 @@
 import addLine from '@iconify-icons/ri/add-line';
 import closeLine from '@iconify-icons/ri/close-line';
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, type ReactNode, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 
 import type { Pause, PauseInspector } from '@/api/debugger/PauseInspector';
@@ -41,43 +42,49 @@ function WatchDialog({ onAdd, onClose }: { onAdd: () => void; onClose: () => voi
   );
 }
 
+interface NodeRowProps {
+  node: TreeNode;
+  isWatch: boolean;
+  inspector: PauseInspector;
+}
+
+/** A step creates every node anew, but changes few of them. */
+const NodeRow = memo(function NodeRow({ node, isWatch, inspector }: NodeRowProps): ReactNode {
+  const { removeWatch } = useApp().stores.debugger.getState();
+  if (node.kind === 'nextPage') {
+    const label = `Show more (${node.remainingCount} left)`;
+    const showPage = (): void => inspector.addPage(node.parentKey);
+    return <Button label={label} variant="ghost" size="medium" onPress={showPage} />;
+  }
+  const { name, summary, state, type, children } = node.variable;
+  return (
+    <VariableRow
+      name={name}
+      text={summary}
+      typeName={type}
+      depth={node.depth}
+      isChanged={node.isChanged}
+      isUnavailable={state !== 'live'}
+      isExpanded={children === null ? undefined : node.isExpanded}
+      onPress={children === null ? undefined : () => inspector.toggleNode(node.key)}
+    >
+      {isWatch && node.depth === 0 && (
+        <IconButton
+          icon={closeLine}
+          label={`Remove watch ${name}`}
+          onPress={() => removeWatch(name)}
+        />
+      )}
+    </VariableRow>
+  );
+}, isEqual);
+
 /** The watch expressions and the variables of the selected frame, as one tree. */
 export function VariableList({ pause, inspector }: VariableListProps): ReactNode {
-  const { removeWatch } = useApp().stores.debugger.getState();
   const [isAddingWatch, setIsAddingWatch] = useState(false);
   const listRef = useRef<FlatList<TreeNode>>(null);
   const scrollToWatches = (): void =>
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-
-  function renderNode(node: TreeNode, index: number): ReactElement {
-    if (node.kind === 'nextPage') {
-      const label = `Show more (${node.remainingCount} left)`;
-      const showPage = (): void => inspector.addPage(node.parentKey);
-      return <Button label={label} variant="ghost" size="medium" onPress={showPage} />;
-    }
-    const { name, summary, state, type, children } = node.variable;
-    const isWatch = node.depth === 0 && index < pause.watches.length;
-    return (
-      <VariableRow
-        name={name}
-        text={summary}
-        typeName={type}
-        depth={node.depth}
-        isChanged={node.isChanged}
-        isUnavailable={state !== 'live'}
-        isExpanded={children === null ? undefined : node.isExpanded}
-        onPress={children === null ? undefined : () => inspector.toggleNode(node.key)}
-      >
-        {isWatch && (
-          <IconButton
-            icon={closeLine}
-            label={`Remove watch ${name}`}
-            onPress={() => removeWatch(name)}
-          />
-        )}
-      </VariableRow>
-    );
-  }
 
   return (
     <>
@@ -86,7 +93,9 @@ export function VariableList({ pause, inspector }: VariableListProps): ReactNode
         accessibilityLabel="Variables"
         data={[...pause.watches, ...pause.variables]}
         keyboardShouldPersistTaps="always"
-        renderItem={({ item, index }) => renderNode(item, index)}
+        renderItem={({ item, index }) => (
+          <NodeRow node={item} isWatch={index < pause.watches.length} inspector={inspector} />
+        )}
         ListHeaderComponent={<StopNotice stopEvent={pause.stopEvent} />}
         ListEmptyComponent={
           <Text variant="caption" tone="mutedForeground" className="p-3">
