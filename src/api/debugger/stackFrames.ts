@@ -15,6 +15,7 @@ const frameSchema = z.object({
   arch: z.string().optional(),
 });
 const stackSchema = z.object({ stack: z.array(frameSchema) });
+const depthSchema = z.object({ depth: z.coerce.number() });
 const threadsSchema = z.object({
   threads: z.array(z.object({ id: z.coerce.number(), name: z.string().default('') })),
 });
@@ -52,6 +53,12 @@ export async function listFrames(
   const args = ['--thread', String(threadId), '0', String(MAX_FRAME_COUNT - 1)];
   const { results } = await gdb.sendCommand('-stack-list-frames', args);
   return stackSchema.parse(results).stack.map((frame) => convertFrame(frame, projectDirectory));
+}
+
+/** Cheaper than `listFrames`, since gdb looks up no names or lines. */
+export async function countFrames(gdb: GdbConnection, threadId: number): Promise<number> {
+  const args = ['--thread', String(threadId), String(MAX_FRAME_COUNT)];
+  return depthSchema.parse((await gdb.sendCommand('-stack-info-depth', args)).results).depth;
 }
 
 export async function listThreads(gdb: GdbConnection): Promise<DebugThread[]> {

@@ -3,7 +3,7 @@ import { isEqual, noop } from 'es-toolkit';
 import type { StopEvent } from './DebugSession';
 import type { EntryBreakpoints } from './EntryBreakpoints';
 import type { GdbConnection } from './GdbConnection';
-import { convertFrame, type GdbStop, gdbStopSchema, listFrames } from './stackFrames';
+import { convertFrame, countFrames, type GdbStop, gdbStopSchema, listFrames } from './stackFrames';
 
 /** gdb gives no reason after it has finished an inlined function. */
 const STEP_END_REASONS = ['end-stepping-range', 'function-finished', undefined];
@@ -24,9 +24,12 @@ export async function stepInProject(
   lastStop: StopEvent,
 ): Promise<GdbStop> {
   // The usual step starts without waiting for this round trip, and fails by itself if gdb is gone.
-  const originFrames = listFrames(gdb, threadId, projectDirectory);
-  originFrames.catch(noop);
-  const candidates = lastStop.threadId === threadId ? [lastStop.frame] : await originFrames;
+  const originFrameCount = countFrames(gdb, threadId);
+  originFrameCount.catch(noop);
+  const candidates =
+    lastStop.threadId === threadId
+      ? [lastStop.frame]
+      : await listFrames(gdb, threadId, projectDirectory);
   const origin = candidates.find((frame) => frame.isProjectCode);
 
   async function resumeThread(operation: string, frameIndex = 0): Promise<GdbStop> {
@@ -51,8 +54,7 @@ export async function stepInProject(
     if (stop.frame === undefined || stop['signal-name'] !== undefined) return false;
     const { source } = convertFrame(stop.frame, projectDirectory);
     if (stop['thread-id'] !== threadId || !isEqual(source, origin?.source)) return false;
-    const frames = await listFrames(gdb, threadId, projectDirectory);
-    return frames.length === (await originFrames).length - (origin?.index ?? 0);
+    return (await countFrames(gdb, threadId)) === (await originFrameCount) - (origin?.index ?? 0);
   }
 
   async function stepRange(): Promise<GdbStop> {

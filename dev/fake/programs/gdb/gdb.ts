@@ -92,6 +92,7 @@ export const runFakeGdb: FakeProgram = (context) => {
     '-exec-next': () => resumeProgram(true),
     '-exec-step': () => resumeProgram(true),
     '-file-list-exec-source-files': () => ',files=[]',
+    '-stack-info-depth': () => ',depth="1"',
     '-stack-list-frames': () => `,stack=[${formatFrame()}]`,
     '-thread-info': () => ',threads=[{id="1",name="main"}]',
     '-peacrab-start-trace'() {
