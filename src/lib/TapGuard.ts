@@ -4,7 +4,7 @@ import type { Point } from './grid/geometry';
 export const REPEATED_TAP_TIMEOUT_MS = 400;
 
 /** About half a touch target, in dp, so that a tap on a neighboring control is not a repeat. */
-export const MAX_REPEATED_TAP_DISTANCE = 24;
+const MAX_REPEATED_TAP_DISTANCE = 24;
 
 /** A release, in window coordinates and on the clock of `performance.now()`. */
 export interface Tap extends Point {
