@@ -46,7 +46,17 @@ export function defineDecorationTests(getSession: () => LanguageSession, waitUnt
     await waitUntil(() => listOccurrenceLines(getSession()).length > 0);
   }
 
+  /** The line that an earlier test typed in would get no hints. */
+  async function leaveTypedLine() {
+    const { stores, setText, getActiveFile } = getSession();
+    await setText('$0\n');
+    stores.openFiles
+      .getState()
+      .dispatchTransaction(getActiveFile().id, { selection: { anchor: 1 } });
+  }
+
   beforeEach(async () => {
+    await leaveTypedLine();
     await updateSettings({ inlayHints: true, parameterHints: false });
     scrollToLine(getSession(), 0);
   });
