@@ -17,9 +17,7 @@ import { createPhoneCheckStore, type PhoneCheckStore } from './device/phoneCheck
 import { createErrorsStore, type ErrorsStore } from './errors/errorsStore';
 import { createFeedbackStore, type FeedbackStore } from './feedback/feedbackStore';
 import { createFileTreeStore, type FileTreeStore } from './fileTree/fileTreeStore';
-import { createGitActionsStore, type GitActionsStore } from './git/gitActionsStore';
-import type { GitStore } from './git/GitState';
-import { createGitStore } from './git/gitStore';
+import { createGitStores, type GitStores } from './git/createGitStores';
 import { createLanguageStores, type LanguageStores } from './language/createLanguageStores';
 import { createOpenFilesStore } from './openFiles/createOpenFilesStore';
 import type { OpenFilesStore } from './openFiles/OpenFilesStore';
@@ -39,7 +37,7 @@ import { createExportStore, type ExportStore } from './transfer/exportStore';
 import { createImportStore, type ImportStore } from './transfer/importStore';
 import { createTransferStore, type TransferStore } from './transfer/transferStore';
 
-export interface AppStores extends LanguageStores {
+export interface AppStores extends LanguageStores, GitStores {
   feedback: FeedbackStore;
   commands: CommandRegistry;
   keyLayers: KeyLayersStore;
@@ -61,8 +59,6 @@ export interface AppStores extends LanguageStores {
   trace: TraceStore;
   runTargets: RunTargetsStore;
   storage: StorageStore;
-  git: GitStore;
-  gitActions: GitActionsStore;
   transfer: TransferStore;
   imports: ImportStore;
   exports: ExportStore;
@@ -144,16 +140,8 @@ export async function createAppStores(system: System): Promise<AppStores> {
     terminal,
   });
 
-  const git = createGitStore({ system, projects });
   const transfer = createTransferStore({ system });
-  const gitActions = createGitActionsStore({
-    system,
-    feedback,
-    projects,
-    openFiles,
-    git,
-    transfer,
-  });
+  const gitStores = createGitStores({ system, feedback, projects, openFiles, terminal, transfer });
   const imports = createImportStore({ system, feedback, projects, transfer });
   const exportStore = createExportStore({ system, feedback, projects, openFiles, transfer });
   const packaging = await createPackagingStore({
@@ -178,8 +166,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
     runTargets,
     trace,
     ...language,
-    git,
-    gitActions,
+    ...gitStores,
   });
   // In order of creation, because `startApp` disposes of them in reverse.
   return {
@@ -205,9 +192,8 @@ export async function createAppStores(system: System): Promise<AppStores> {
     trace,
     runTargets,
     storage,
-    git,
-    gitActions,
     transfer,
+    ...gitStores,
     imports,
     exports: exportStore,
     packaging,

@@ -18,8 +18,8 @@ interface BranchChipProps {
 }
 
 export function BranchChip({ repository, branchName }: BranchChipProps): ReactNode {
-  const createBranch = useAppStore('gitActions', (state) => state.createBranch);
-  const switchBranch = useAppStore('gitActions', (state) => state.switchBranch);
+  const createBranch = useAppStore('branches', (state) => state.createBranch);
+  const switchBranch = useAppStore('branches', (state) => state.switchBranch);
   const [overlay, setOverlay] = useState<'branches' | 'newBranch' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
   const label = branchName ?? 'No branch';

@@ -21,7 +21,7 @@ interface CommitDetailsProps {
 }
 
 export function CommitDetails({ repository, commit }: CommitDetailsProps): ReactNode {
-  const sharePatch = useAppStore('gitActions', (state) => state.sharePatch);
+  const sharePatch = useAppStore('remote', (state) => state.sharePatch);
   const files = useAsyncValue(
     useCallback(() => readCommitFiles(repository, commit.hash), [repository, commit.hash]),
   );

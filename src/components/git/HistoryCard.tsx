@@ -13,7 +13,7 @@ import { GitCard } from './GitCard';
 export function HistoryCard({ repository }: { repository: Repository }): ReactNode {
   const details = useAppStore('git', (state) => state.details);
   const showMoreCommits = useAppStore('git', (state) => state.showMoreCommits);
-  const sharePatch = useAppStore('gitActions', (state) => state.sharePatch);
+  const sharePatch = useAppStore('remote', (state) => state.sharePatch);
   if (details === null) return <GitCard title="History" subtitle="Reading commits" />;
   if (details.commits.length === 0) return <GitCard title="History" subtitle="No commits yet" />;
 

@@ -3,7 +3,7 @@ import type { System } from '@/api/System';
 import type { BuildsStore } from '../builds/BuildsState';
 import type { DependenciesStore } from '../cargo/dependenciesStore';
 import type { RunTargetsStore } from '../cargo/runTargetsStore';
-import type { GitActionsStore } from '../git/gitActionsStore';
+import type { GitOperationsStore } from '../git/gitOperationsStore';
 import type { GitStore } from '../git/GitState';
 import type { CompletionStore } from '../language/completionStore';
 import type { DiagnosticsStore } from '../language/DiagnosticsState';
@@ -31,5 +31,5 @@ export interface SessionContext {
   diagnostics: DiagnosticsStore;
   ownership: OwnershipStore;
   git: GitStore;
-  gitActions: GitActionsStore;
+  gitOperations: GitOperationsStore;
 }

@@ -23,7 +23,7 @@ function getSessionKey(project: Project | undefined): Partial<Project> | undefin
 
 /** Keeps one session open, for the active project. */
 export function createSessionStore(context: SessionContext): SessionStore {
-  const { projects, openFiles, terminal, dependencies, builds, gitActions } = context;
+  const { projects, openFiles, terminal, dependencies, builds, gitOperations } = context;
   let sessionProject: Project | undefined;
   let session: ProjectSession | undefined;
   let visibleScreen: VisibleScreen | undefined;
@@ -56,7 +56,7 @@ export function createSessionStore(context: SessionContext): SessionStore {
         previousSessionsClosed,
         builds.getState().stopProjectRuns(id),
         dependencies.getState().stopOperations(id),
-        gitActions.getState().waitForOperations(),
+        gitOperations.getState().waitForOperations(),
         // A shell follows its directory through a rename, so only a delete ends it.
         reason === 'delete' && terminal.getState().closeProjectSessions(id),
       ]);

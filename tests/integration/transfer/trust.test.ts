@@ -61,7 +61,7 @@ async function visitEveryFeature({ stores, system }: AppRuntime) {
   await openFiles.saveFile(fileId);
   await stores.git.getState().refreshStatus();
   await stores.git.getState().refreshDetails();
-  await stores.gitActions.getState().sharePatch();
+  await stores.remote.getState().sharePatch();
   await describeLocalWork(system, stores.openFiles, project);
   await stores.dependencies.getState().fetchDependencies(project);
   await stores.runTargets.getState().runProject(project);

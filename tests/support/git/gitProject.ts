@@ -12,7 +12,8 @@ export async function startEmptyRepository(hostServices?: StandInServices) {
     'a.txt': 'one\ntwo\n',
     'b.txt': 'b\n',
   });
-  const actions = app.stores.gitActions.getState();
+  const { gitActions, branches, remote } = app.stores;
+  const actions = { ...gitActions.getState(), ...branches.getState(), ...remote.getState() };
   const runGit = (...args: string[]) => runHostGit(testProject.directory, ...args);
   runGit('symbolic-ref', 'HEAD', 'refs/heads/main');
   await actions.saveIdentity({ name: 'Ada', email: 'ada@example.com' });

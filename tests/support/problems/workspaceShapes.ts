@@ -66,7 +66,7 @@ export const WORKSPACE_SHAPES: ProjectShape[] = [
       runHostGit(directory, 'branch', 'without-b');
       commitAllFiles(directory, 'Add b', createLibraryFiles('crates/b', 'b', INVALID_FUNCTION));
     },
-    changeProject: ({ stores }) => stores.gitActions.getState().switchBranch('without-b'),
+    changeProject: ({ stores }) => stores.branches.getState().switchBranch('without-b'),
     expected: ['crates/a/src/lib.rs:1 E0308'],
   },
   {
