@@ -18,20 +18,24 @@ export async function readProcessFile(
   return bytes === null ? null : decodeUtf8(bytes);
 }
 
-/** Returns the live processes in the groups and sessions that `leaderPids` lead. */
-export async function listProcesses(
-  fileSystem: FileSystemService,
-  leaderPids: readonly number[],
-): Promise<LiveProcess[]> {
+/** Android shows an app only its own processes. */
+export async function listVisibleProcesses(fileSystem: FileSystemService): Promise<LiveProcess[]> {
   async function readProcess(pid: number): Promise<LiveProcess | null> {
     const text = await readProcessFile(fileSystem, pid, 'stat');
     return text === null ? null : { pid, ...parseProcessStat(text) };
   }
 
-  // Android lists only the app's own processes.
   const entries = await fileSystem.listDirectory('/proc');
   const pids = entries.map(({ name }) => Number(name)).filter(Number.isInteger);
-  return compact(await Promise.all(pids.map(readProcess))).filter(
+  return compact(await Promise.all(pids.map(readProcess)));
+}
+
+/** Returns the live processes in the groups and sessions that `leaderPids` lead. */
+export async function listProcesses(
+  fileSystem: FileSystemService,
+  leaderPids: readonly number[],
+): Promise<LiveProcess[]> {
+  return (await listVisibleProcesses(fileSystem)).filter(
     ({ groupId, sessionId }) => leaderPids.includes(groupId) || leaderPids.includes(sessionId),
   );
 }

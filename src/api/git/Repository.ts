@@ -1,12 +1,20 @@
 import { getProjectDirectory } from '@/lib/appDirectories';
+import { decodeLossless, encodeLossless, hasEscapedBytes } from '@/lib/losslessText';
 import type { Project } from '@/lib/model/project';
-import type { FileKind } from '@/services/FileSystemService';
+import type { FileKind, FileSystemService } from '@/services/FileSystemService';
+import type { Environment } from '@/services/ProcessService';
 
 import { createCommandFailure } from '../process/commandFailure';
+import type { Command } from '../process/ProcessRunner';
 import type { System } from '../System';
+
+/** Expands the `\xHH` escapes of each argument, and runs git with the results. */
+const UNESCAPE_ARGS_SCRIPT =
+  'for arg; do printf -v arg %b "$arg"; args+=("$arg"); done; exec git "${args[@]}"';
 
 interface GitOptions {
   stdin?: Uint8Array;
+  env?: Environment;
   /** For commands whose exit code 1 means "no match" or "the files differ". */
   allowsExitCodeOne?: boolean;
   /** Precedes git's explanation when the command fails. */
@@ -17,15 +25,28 @@ interface GitOptions {
 
 export interface Repository {
   directory: string;
+  fileSystem: FileSystemService;
   /** Whether the project has a `.git` of its own. */
   isInitialized: () => Promise<boolean>;
   /** Looks at the working tree, where git does not report ignored files. Null when absent. */
   getFileKind: (path: string) => Promise<FileKind | null>;
-  /** Resolves to stdout, and rejects with git's explanation when the command fails. */
+  /**
+   * Resolves to stdout, and rejects with git's explanation when the command fails. Paths and file
+   * contents are bytes to git, so `args` and stdout are in the encoding of `decodeLossless`.
+   */
   runGit: (args: readonly string[], options?: GitOptions) => Promise<string>;
 }
 
 export type RepositorySystem = Pick<System, 'directories' | 'fileSystem' | 'processRunner'>;
+
+/** A `ProcessService` passes arguments as UTF-8, which cannot express every file name. */
+function getInvocation(args: readonly string[]): Pick<Command, 'program' | 'args'> {
+  if (!args.some(hasEscapedBytes)) return { program: 'git', args };
+  const escapedArgs = args.map((arg) =>
+    Array.from(encodeLossless(arg), (byte) => `\\x${byte.toString(16).padStart(2, '0')}`).join(''),
+  );
+  return { program: 'bash', args: ['-c', UNESCAPE_ARGS_SCRIPT, 'git', ...escapedArgs] };
+}
 
 export function openRepository(system: RepositorySystem, project: Project): Repository {
   const directory = getProjectDirectory(system.directories, project);
@@ -40,8 +61,14 @@ export function openRepository(system: RepositorySystem, project: Project): Repo
     // `.git/config` can make any git command run a program.
     if (!project.isTrusted) throw new Error(`Project is not trusted: name=${project.name}`);
     const { exitCode, stdout, stderr } = await system.processRunner.runCommand(
-      { program: 'git', args, cwd: directory, env, abortSignal: options.abortSignal },
+      {
+        ...getInvocation(args),
+        cwd: directory,
+        env: { ...env, ...options.env },
+        abortSignal: options.abortSignal,
+      },
       options.stdin,
+      decodeLossless,
     );
     if (exitCode === 0 || (exitCode === 1 && options.allowsExitCodeOne)) return stdout;
     const summary = options.failureSummary ?? 'Git reported a problem:';
@@ -54,6 +81,7 @@ export function openRepository(system: RepositorySystem, project: Project): Repo
 
   return {
     directory,
+    fileSystem: system.fileSystem,
     isInitialized: async () => (await getFileKind('.git')) !== null,
     getFileKind,
     runGit,
@@ -64,6 +92,7 @@ export function openRepository(system: RepositorySystem, project: Project): Repo
 export function openSubmodule(parent: Repository, submodulePath: string): Repository {
   return {
     directory: `${parent.directory}/${submodulePath}`,
+    fileSystem: parent.fileSystem,
     isInitialized: async () => (await parent.getFileKind(`${submodulePath}/.git`)) !== null,
     getFileKind: (path) => parent.getFileKind(`${submodulePath}/${path}`),
     runGit: (args, options) => parent.runGit(['-C', submodulePath, ...args], options),

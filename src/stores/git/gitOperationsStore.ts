@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { openRepository, type Repository } from '@/api/git/Repository';
+import { removeStaleLocks } from '@/api/git/staleLocks';
 import type { System } from '@/api/System';
 import { UserError } from '@/lib/errors';
 import { createSerialQueue } from '@/lib/serialQueue';
@@ -44,7 +45,11 @@ export function createGitOperationsStore({
     async runOperation(operation) {
       const project = selectActiveProject(projects.getState());
       if (project === undefined) throw new UserError('No project is open.');
-      return enqueueOperation(() => operation(openRepository(system, project), project.id));
+      return enqueueOperation(async () => {
+        const repository = openRepository(system, project);
+        await removeStaleLocks(system, repository);
+        return operation(repository, project.id);
+      });
     },
 
     runOnWorkingTree: (operation) =>
