@@ -1,5 +1,5 @@
 import { resolve } from 'pathe';
-import { useCallback } from 'react';
+import { createContext, use, useCallback } from 'react';
 
 import { getProjectDirectory } from '@/lib/appDirectories';
 import type { SourceLocation } from '@/lib/output/outputEvent';
@@ -8,10 +8,15 @@ import { selectActiveProject } from '@/stores/projects/ProjectsState';
 import { showTab } from './navigation';
 import { useApp } from './useApp';
 
+type LocationOpener = (location: SourceLocation) => Promise<void>;
+
+/** Surrounds output whose paths are not those of the open project. */
+export const LocationOpenerContext = createContext<LocationOpener | null>(null);
+
 /** Returns a function that shows a location from a tool's output in the Editor. */
-export function useOpenLocation(): (location: SourceLocation) => Promise<void> {
+export function useOpenLocation(): LocationOpener {
   const { stores, system } = useApp();
-  return useCallback(
+  const openInProject = useCallback<LocationOpener>(
     async ({ path, line, column }) => {
       const project = selectActiveProject(stores.projects.getState());
       if (project === undefined) return;
@@ -21,4 +26,5 @@ export function useOpenLocation(): (location: SourceLocation) => Promise<void> {
     },
     [stores, system],
   );
+  return use(LocationOpenerContext) ?? openInProject;
 }

@@ -8,6 +8,8 @@ export interface RunCargoOptions {
   env?: Environment;
   /** Called when the build has succeeded, unless everything was up to date. */
   onCompiled?: (durationMs: number) => void;
+  /** Ends the input of the program of `cargo run` as soon as it starts. */
+  hasEmptyInput?: boolean;
   /** Limits `cargo test` to the tests whose names start with it. */
   modulePrefix?: string;
   onTestResult?: () => void;

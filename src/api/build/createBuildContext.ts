@@ -49,9 +49,12 @@ interface ProgramSetup extends Partial<TestRun> {
   listener?: Partial<CargoListener>;
 }
 
-function createProgramListener(observer: BuildObserver): Partial<CargoListener> {
+function createProgramListener(
+  observer: BuildObserver,
+  { hasEmptyInput }: RunCargoOptions,
+): Partial<CargoListener> {
   return {
-    display: observer.display,
+    display: hasEmptyInput ? undefined : observer.display,
     onProgramStart: (input) => observer.onProgramStart('Running', input),
   };
 }
@@ -68,6 +71,7 @@ export function createBuildContext(options: BuildContextOptions): BuildContext {
   const { processRunner } = system;
   const projectDirectory = getProjectDirectory(system.directories, project);
   const cargoOptions = { cwd: projectDirectory, abortSignal };
+  const shownMessages = new Set<string>();
 
   function startStep(label: string): void {
     if (abortSignal.aborted) throw new Error(`The run was stopped: label=${label}`);
@@ -76,6 +80,15 @@ export function createBuildContext(options: BuildContextOptions): BuildContext {
 
   function writeOutput(text: string): void {
     observer.onOutputEvent({ type: 'text', text });
+  }
+
+  /** Each cargo command of a job repeats the warnings of the one before it. */
+  function forwardCargoEvent(event: OutputEvent): void {
+    if (event.type === 'message') {
+      if (shownMessages.has(event.message.rendered)) return;
+      shownMessages.add(event.message.rendered);
+    }
+    observer.onOutputEvent(event);
   }
 
   const readWorkspaceOnce = once(() => readWorkspace(processRunner, cargoOptions));
@@ -107,7 +120,7 @@ export function createBuildContext(options: BuildContextOptions): BuildContext {
   ): Promise<ProgramSetup> {
     const { wrapRunner } = runOptions;
     if (subcommand !== 'test' || wrapRunner !== undefined) {
-      return { wrapRunner, listener: createProgramListener(observer) };
+      return { wrapRunner, listener: createProgramListener(observer, runOptions) };
     }
     const testRun = await createTestRun(args, runOptions);
     return { ...testRun, listener: createTestListener(observer, testRun) };
@@ -132,7 +145,7 @@ export function createBuildContext(options: BuildContextOptions): BuildContext {
     const command = await configureRunner(processRunner, plainCommand, program.wrapRunner);
     const listener: CargoListener = {
       ...program.listener,
-      onEvent: observer.onOutputEvent,
+      onEvent: forwardCargoEvent,
       onProgress: observer.onProgress,
       onCompiled: () => onCompiled?.(Date.now() - startTimeMs),
     };

@@ -1,7 +1,6 @@
-import { dirname } from 'pathe';
-
-import { encodeUtf8 } from '@/lib/utf8';
 import type { FileSystemService } from '@/services/FileSystemService';
+
+import { writeTextFiles } from '../files/writeTextFiles';
 
 export function formatTestManifest(name: string, additionalTables: string): string {
   return `[package]\nname = "${name}"\nversion = "0.1.0"\nedition = "2021"\n\n${additionalTables}\n`;
@@ -15,8 +14,5 @@ export async function writeTestPackage(
 ): Promise<void> {
   // The workspace table keeps cargo from looking for one in a parent directory.
   const allFiles = { 'Cargo.toml': formatTestManifest('check', '[workspace]'), ...files };
-  for (const [path, text] of Object.entries(allFiles)) {
-    await fileSystem.createDirectory(dirname(`${directory}/${path}`));
-    await fileSystem.writeFileAtomically(`${directory}/${path}`, encodeUtf8(text));
-  }
+  await writeTextFiles(fileSystem, directory, allFiles);
 }

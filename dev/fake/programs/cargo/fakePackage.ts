@@ -10,6 +10,7 @@ const dependencyTableSchema = z
 
 const manifestSchema = z.object({
   package: z.object({ name: z.string(), version: z.string().default('0.0.0') }),
+  bin: z.array(z.object({ name: z.string(), path: z.string().optional() })).default([]),
   dependencies: dependencyTableSchema,
   features: z.record(z.string(), z.array(z.string())).default({}),
 });
@@ -27,25 +28,27 @@ interface FakeTarget {
   src_path: string;
 }
 
-/** The fake knows single packages with cargo's default layout, and no workspaces. */
+/** The fake knows single packages with cargo's default layout or `[[bin]]`, and no workspaces. */
 export interface FakePackage {
   name: string;
   version: string;
   features: Record<string, string[]>;
   dependencies: { name: string; req: string }[];
   targets: FakeTarget[];
-  /** Relative to the package. */
+  /** What is compiled, relative to the package. With `[[bin]]`, that is the targets' roots alone. */
   sourcePaths: string[];
 }
 
 export function readFakePackage({ cwd, fileSystem }: FakeProgramContext): FakePackage {
   const manifest = manifestSchema.parse(parseToml(fileSystem.readText(`${cwd}/Cargo.toml`)));
-  const sourcePaths = fileSystem
+  const rustPaths = fileSystem
     .listFilePaths(cwd)
     .map((path) => relative(cwd, path))
     .filter((path) => path.endsWith('.rs'));
 
-  const targets = sourcePaths.flatMap((path) => {
+  const targets = rustPaths.flatMap((path) => {
+    const binary = manifest.bin.find((declaredBinary) => declaredBinary.path === path);
+    if (binary) return [{ name: binary.name, kind: ['bin'], src_path: `${cwd}/${path}` }];
     const kind = TARGET_KINDS_BY_PATTERN.find(([pattern]) => pattern.test(path))?.[1];
     const name = /^src\/\w+\.rs$/.test(path) ? manifest.package.name : basename(path, '.rs');
     return kind === undefined ? [] : [{ name, kind: [kind], src_path: `${cwd}/${path}` }];
@@ -54,6 +57,8 @@ export function readFakePackage({ cwd, fileSystem }: FakeProgramContext): FakePa
     name,
     req: `^${typeof value === 'string' ? value : value.version}`,
   }));
+  const sourcePaths =
+    manifest.bin.length > 0 ? targets.map(({ src_path }) => relative(cwd, src_path)) : rustPaths;
   return { ...manifest.package, features: manifest.features, dependencies, targets, sourcePaths };
 }
 

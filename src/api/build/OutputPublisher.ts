@@ -1,0 +1,51 @@
+import { createBatchTimer } from '@/lib/BatchTimer';
+import { createEmitter, type Unsubscribe } from '@/lib/emitter';
+import { createOutputBuffer, type RunOutput } from '@/lib/output/OutputBuffer';
+import type { OutputEvent } from '@/lib/output/outputEvent';
+
+/** Output that arrives within this time is rendered together. */
+const PUBLISH_DELAY_MS = 30;
+
+/** Nobody can read a batch of this many characters, so it waits longer and touches get the time. */
+const FLOOD_TEXT_LENGTH = 4_000;
+const FLOOD_PUBLISH_DELAY_MS = 250;
+
+/** Sends output to the screen in batches. */
+export interface OutputPublisher {
+  showEvent: (event: OutputEvent) => void;
+  /** Calls `listener` at once, and after each batch of events. */
+  watchOutput: (listener: (output: RunOutput) => void) => Unsubscribe;
+  /** Ends the current batch. */
+  publishOutput: () => void;
+}
+
+export function createOutputPublisher(): OutputPublisher {
+  const buffer = createOutputBuffer();
+  const outputChanged = createEmitter();
+  let pendingTextLength = 0;
+  const floodTimer = createBatchTimer(FLOOD_PUBLISH_DELAY_MS, publishOutput);
+  const publishTimer = createBatchTimer(PUBLISH_DELAY_MS, () => {
+    if (pendingTextLength > FLOOD_TEXT_LENGTH) floodTimer.startTimer();
+    else publishOutput();
+  });
+
+  function publishOutput(): void {
+    publishTimer.cancelTimer();
+    floodTimer.cancelTimer();
+    pendingTextLength = 0;
+    outputChanged.emitEvent();
+  }
+
+  return {
+    showEvent(event) {
+      buffer.applyEvent(event);
+      if (event.type === 'text') pendingTextLength += event.text.length;
+      publishTimer.startTimer();
+    },
+    watchOutput(listener) {
+      listener(buffer.getOutput());
+      return outputChanged.subscribe(() => listener(buffer.getOutput()));
+    },
+    publishOutput,
+  };
+}
