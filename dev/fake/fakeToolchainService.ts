@@ -4,6 +4,7 @@ import type { ToolchainService } from '@/services/ToolchainService';
 
 import { createPosixError } from '../posixError';
 import type { FakeFileSystem } from './fakeFileSystem';
+import { prepareSampleContent } from './learn/prepareSampleContent';
 
 const MIB = 1024 * 1024;
 
@@ -61,6 +62,7 @@ export function createFakeToolchainService(fileSystem: FakeFileSystem): FakeTool
         overlayLibrary: '/usr/lib/peacrab/liboverlay.so',
       }),
     getToolVersions: () => Promise.resolve(FAKE_MANIFEST.tools),
+    prepareLearnContent: (section) => Promise.resolve(prepareSampleContent(fileSystem, section)),
     getBundle: () =>
       Promise.resolve(
         state.manifest && { manifest: state.manifest, rootDirectory: FAKE_ROOT_DIRECTORY },

@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '@/lib/emitter';
+import type { LearnSection } from '@/lib/learn/learnContent';
 import type { ToolchainManifest } from '@/lib/runtime/manifest';
 
 import type { Environment } from './ProcessService';
@@ -26,6 +27,8 @@ export interface ToolchainService {
   /** Constant for the life of the app process, and available before the toolchain is extracted. */
   getLayout: () => Promise<ToolchainLayout>;
   getToolVersions: () => Promise<ToolVersion[]>;
+  /** Resolves to the section's directory. The dev host converts the content at the first call. */
+  prepareLearnContent: (section: LearnSection) => Promise<string>;
   /** Describes the archive in the app. Null when the tools are already part of the system. */
   getBundle: () => Promise<ToolchainBundle | null>;
   /**

@@ -19,6 +19,8 @@ import { createFeedbackStore, type FeedbackStore } from './feedback/feedbackStor
 import { createFileTreeStore, type FileTreeStore } from './fileTree/fileTreeStore';
 import { createGitStores, type GitStores } from './git/createGitStores';
 import { createLanguageStores, type LanguageStores } from './language/createLanguageStores';
+import { createDocHistoryStore, type DocHistoryStore } from './learn/docHistoryStore';
+import { createReadingStore, type ReadingStore } from './learn/readingStore';
 import { createOpenFilesStore } from './openFiles/createOpenFilesStore';
 import type { OpenFilesStore } from './openFiles/OpenFilesStore';
 import { createPackagingStore, type PackagingStore } from './packaging/packagingStore';
@@ -63,6 +65,8 @@ export interface AppStores extends LanguageStores, GitStores {
   imports: ImportStore;
   exports: ExportStore;
   packaging: PackagingStore;
+  docHistory: DocHistoryStore;
+  reading: ReadingStore;
   setup: SetupStore;
   phoneCheck: PhoneCheckStore;
   session: SessionStore;
@@ -197,6 +201,8 @@ export async function createAppStores(system: System): Promise<AppStores> {
     imports,
     exports: exportStore,
     packaging,
+    docHistory: createDocHistoryStore(),
+    reading: createReadingStore({ system, feedback }),
     setup,
     phoneCheck,
     session,

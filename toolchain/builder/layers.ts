@@ -9,6 +9,7 @@ import { checkElfFiles } from '../debian/checkElfFiles';
 import { downloadPackages, getUpstreamVersion } from '../debian/downloadPackages';
 import { TOOLCHAIN_PACKAGES } from '../debian/packageList';
 import { patchGlibc } from '../glibc/patchGlibc';
+import { buildLearnLayer } from '../learn/buildLearnLayer';
 import { writeStdSources } from '../stdSources/writeStdSources';
 import type { Layer } from './archive';
 import { runCachedStep } from './cache';
@@ -112,6 +113,7 @@ export async function buildLayers(
     { name: 'runtime', directory: await buildRuntime(sysroot) },
     { name: 'std-sources', directory: await buildStdSources(sysroot) },
     { name: 'android-target', directory: await buildAndroidTarget(architecture) },
+    await buildLearnLayer(),
   ];
   return { sysroot, layers };
 }

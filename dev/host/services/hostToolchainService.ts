@@ -10,6 +10,7 @@ import type { Environment } from '@/services/ProcessService';
 import type { ToolchainLayout, ToolchainService, ToolVersion } from '@/services/ToolchainService';
 
 import { prepareLanguageServer } from '../prepareLanguageServer';
+import { prepareLearnContent } from '../prepareLearnContent';
 import { OVERLAY_LIBRARY_NAME, prepareOverlayLibrary } from '../prepareOverlayLibrary';
 
 /** What the computer's tools need to find each other, a proxy and its certificates. */
@@ -82,6 +83,8 @@ export function createHostToolchainService(dataDirectory: string): ToolchainServ
       const { baseEnvironment } = await getLayout();
       return Promise.all(TOOL_NAMES.map((name) => readToolVersion(name, baseEnvironment)));
     },
+    prepareLearnContent: async (section) =>
+      prepareLearnContent(section, (await getLayout()).baseEnvironment),
     getBundle: () => Promise.resolve(null),
     extractArchive: () => Promise.reject(new Error('The dev host has no toolchain archive')),
     cancelExtraction: noop,

@@ -7,12 +7,12 @@ import { useApp, useAppStore } from '@/hooks/useApp';
 import { APP_VERSION } from '@/lib/appVersion';
 
 import { StackScreen } from '../layout/StackScreen';
+import { AsyncContent } from '../ui/AsyncContent';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { AppIdentity } from './AppIdentity';
-import { AsyncContent } from './AsyncContent';
 import { HelpSection } from './HelpSection';
 import { TroubleshootingSection } from './TroubleshootingSection';
 

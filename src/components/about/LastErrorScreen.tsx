@@ -5,8 +5,8 @@ import { ScrollView } from 'react-native';
 import { useApp } from '@/hooks/useApp';
 
 import { StackScreen } from '../layout/StackScreen';
+import { AsyncContent } from '../ui/AsyncContent';
 import { EmptyState } from '../ui/EmptyState';
-import { AsyncContent } from './AsyncContent';
 import { ERROR_REPORT_NOTE, ReportSection } from './ReportSection';
 
 export function LastErrorScreen(): ReactNode {

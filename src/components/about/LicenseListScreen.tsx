@@ -8,10 +8,10 @@ import { useApp } from '@/hooks/useApp';
 
 import { CenteredColumn } from '../layout/CenteredColumn';
 import { StackScreen } from '../layout/StackScreen';
+import { AsyncContent } from '../ui/AsyncContent';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { AsyncContent } from './AsyncContent';
 
 function SourceNotice(): ReactNode {
   return (

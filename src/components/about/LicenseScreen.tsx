@@ -7,8 +7,8 @@ import { useApp } from '@/hooks/useApp';
 
 import { CenteredColumn } from '../layout/CenteredColumn';
 import { StackScreen } from '../layout/StackScreen';
+import { AsyncContent } from '../ui/AsyncContent';
 import { Text } from '../ui/Text';
-import { AsyncContent } from './AsyncContent';
 
 export function LicenseScreen(): ReactNode {
   const { system } = useApp();

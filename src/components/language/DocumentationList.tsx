@@ -1,11 +1,8 @@
 import { type ComponentProps, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
-import {
-  isRustCodeBlock,
-  parseRustdocMarkdown,
-  removeHiddenLines,
-} from '@/lib/language/rustdocMarkdown';
+import { parseRustdocMarkdown } from '@/lib/language/rustdocMarkdown';
+import { getVisibleCode, parseListing } from '@/lib/learn/Listing';
 
 import { MarkdownBlock } from '../markdown/MarkdownBlock';
 import { MarkdownContext, type MarkdownOptions } from '../markdown/MarkdownContext';
@@ -14,9 +11,10 @@ import { CodeBlock, DeclarationBlock } from './CodeBlock';
 
 /** Links are plain text: most lead to pages that are not offline. */
 const RUSTDOC_OPTIONS: MarkdownOptions = {
-  renderCode({ text, lang }) {
-    const isRust = isRustCodeBlock(lang);
-    return <CodeBlock code={isRust ? removeHiddenLines(text) : text} isRust={isRust} />;
+  renderCode(token) {
+    const listing = parseListing(token);
+    const code = listing === null ? token.text : getVisibleCode(listing);
+    return <CodeBlock code={code} isRust={listing !== null} />;
   },
 };
 

@@ -11,15 +11,22 @@ interface StackScreenProps {
   title: string;
   /** Controls at the end of the bar. */
   actions?: ReactNode;
+  /** Replaces closing the screen. */
+  onBack?: () => void;
   children: ReactNode;
 }
 
 /** A screen above the tabs, with Back and a title. */
-export function StackScreen({ title, actions, children }: StackScreenProps): ReactNode {
+export function StackScreen({
+  title,
+  actions,
+  onBack = navigateBack,
+  children,
+}: StackScreenProps): ReactNode {
   return (
     <View className="flex-1 bg-background">
       <View className="min-h-13 flex-row items-center gap-1 border-b border-border px-1">
-        <IconButton icon={arrowLeftLine} label="Back" tone="foreground" onPress={navigateBack} />
+        <IconButton icon={arrowLeftLine} label="Back" tone="foreground" onPress={onBack} />
         <Text role="heading" variant="title" numberOfLines={1} className="flex-1">
           {title}
         </Text>

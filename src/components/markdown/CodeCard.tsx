@@ -6,6 +6,7 @@ import { ScrollView } from 'react-native-gesture-handler';
 
 import { useApp } from '@/hooks/useApp';
 import { getLanguageByPath } from '@/lib/editor/syntax/languages';
+import type { CodeToken } from '@/lib/markdown/tokens';
 
 import { HighlightedCode } from '../editor/HighlightedCode';
 import { FileIcon } from '../files/FileIcon';
@@ -28,13 +29,16 @@ const EXTENSIONS_BY_LANGUAGE = new Map([
 ]);
 
 interface CodeCardProps {
-  code: string;
-  /** What follows the opening fence, such as `rust,no_run`. */
-  infoString?: string;
+  token: CodeToken;
+  /** Buttons in the header row, before Copy. */
+  actions?: ReactNode;
+  /** Under the code, such as its output. */
+  children?: ReactNode;
 }
 
-/** A listing under a header row with its language and Copy. */
-export function CodeCard({ code, infoString = '' }: CodeCardProps): ReactNode {
+/** A listing under a header row with its file name or language, and Copy. */
+export function CodeCard({ token, actions, children }: CodeCardProps): ReactNode {
+  const { text: code, lang: infoString = '', fileName } = token;
   const { reportError, showToast } = useApp().stores.feedback.getState();
   const { fontScale } = useWindowDimensions();
   const [shownLineCount, setShownLineCount] = useState(LINE_COUNT_STEP);
@@ -54,8 +58,9 @@ export function CodeCard({ code, infoString = '' }: CodeCardProps): ReactNode {
       <View className="flex-row items-center gap-2 border-b border-border pl-3">
         <FileIcon path={path} />
         <Text variant="label" tone="mutedForeground" numberOfLines={1} className="flex-1">
-          {languageName}
+          {fileName ?? languageName}
         </Text>
+        {actions}
         <IconButton icon={fileCopyLine} label="Copy code" onPress={copyCode} />
       </View>
       <ScrollView keyboardShouldPersistTaps="handled" horizontal>
@@ -75,6 +80,7 @@ export function CodeCard({ code, infoString = '' }: CodeCardProps): ReactNode {
           onPress={() => setShownLineCount(shownLineCount + LINE_COUNT_STEP)}
         />
       )}
+      {children}
     </Card>
   );
 }

@@ -1,11 +1,11 @@
 import checkboxBlankLine from '@iconify-icons/ri/checkbox-blank-line';
 import checkboxLine from '@iconify-icons/ri/checkbox-line';
 import { clsx } from 'clsx';
-import type { MarkedToken, Token, Tokens } from 'marked';
 import { type ReactNode, use } from 'react';
 import { View } from 'react-native';
 
 import { unwrapHtmlBlock } from '@/lib/markdown/parseBlocks';
+import type { BlockToken, ListToken } from '@/lib/markdown/tokens';
 
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -21,8 +21,8 @@ const HEADING_CLASSES_BY_DEPTH: Record<number, string> = {
   3: 'text-lg',
 };
 
-function NestedBlocks({ tokens }: { tokens: readonly Token[] }): ReactNode {
-  return tokens.map((token, index) => <MarkdownBlock key={index} token={token as MarkedToken} />);
+function NestedBlocks({ tokens }: { tokens: readonly BlockToken[] }): ReactNode {
+  return tokens.map((token, index) => <MarkdownBlock key={index} token={token} />);
 }
 
 function TaskMarker({ isChecked }: { isChecked: boolean }): ReactNode {
@@ -37,7 +37,7 @@ function TaskMarker({ isChecked }: { isChecked: boolean }): ReactNode {
   );
 }
 
-function MarkdownList({ list }: { list: Tokens.List }): ReactNode {
+function MarkdownList({ list }: { list: ListToken }): ReactNode {
   return (
     <View className="gap-2">
       {list.items.map((item, index) => (
@@ -58,7 +58,7 @@ function MarkdownList({ list }: { list: Tokens.List }): ReactNode {
   );
 }
 
-export function MarkdownBlock({ token }: { token: MarkedToken }): ReactNode {
+export function MarkdownBlock({ token }: { token: BlockToken }): ReactNode {
   const { renderCode } = use(MarkdownContext);
   switch (token.type) {
     case 'heading':
@@ -75,7 +75,7 @@ export function MarkdownBlock({ token }: { token: MarkedToken }): ReactNode {
     case 'text':
       return <MarkdownParagraph tokens={token.tokens} />;
     case 'code':
-      return renderCode?.(token) ?? <CodeCard code={token.text} infoString={token.lang} />;
+      return renderCode?.(token) ?? <CodeCard token={token} />;
     case 'html':
       return <NestedBlocks tokens={unwrapHtmlBlock(token.raw)} />;
     case 'table':

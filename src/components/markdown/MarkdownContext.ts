@@ -1,12 +1,12 @@
-import type { Tokens } from 'marked';
 import { createContext, type ReactNode } from 'react';
 
 import type { LoadedImage } from '@/api/files/readImage';
+import type { CodeToken } from '@/lib/markdown/tokens';
 
 /** What differs between the sources of Markdown, such as hover documentation and project files. */
 export interface MarkdownOptions {
   /** The default is a `CodeCard`. */
-  renderCode?: (token: Tokens.Code) => ReactNode;
+  renderCode?: (token: CodeToken) => ReactNode;
   /** A link with no handler is plain text. */
   getLinkHandler?: (href: string) => (() => void) | undefined;
   /** An image that this does not accept is replaced with its description. */

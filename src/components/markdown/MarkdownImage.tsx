@@ -1,9 +1,9 @@
 import imageLine from '@iconify-icons/ri/image-line';
-import type { Tokens } from 'marked';
 import { type ReactNode, use, useCallback } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { useAsyncValue } from '@/hooks/useAsyncValue';
+import type { ImageToken } from '@/lib/markdown/tokens';
 
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 import { MarkdownContext } from './MarkdownContext';
 
 /** At its own size, or the page's width if that is less. Until it loads, a card describes it. */
-export function MarkdownImage({ token: { href, text } }: { token: Tokens.Image }): ReactNode {
+export function MarkdownImage({ token: { href, text } }: { token: ImageToken }): ReactNode {
   const { loadImage } = use(MarkdownContext);
   const image = useAsyncValue(useCallback(async () => loadImage?.(href), [loadImage, href]));
   const description = text === '' ? href : text;

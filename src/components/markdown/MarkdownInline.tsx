@@ -1,9 +1,9 @@
-import type { MarkedToken, Token, Tokens } from 'marked';
 import { type ReactNode, use, useId } from 'react';
 import { Text } from 'react-native';
 
 import { acceptPress } from '@/hooks/tapGuard';
 import { decodeEntities } from '@/lib/language/rustdocMarkdown';
+import type { InlineToken, LinkToken } from '@/lib/markdown/tokens';
 
 import { MarkdownContext } from './MarkdownContext';
 
@@ -16,7 +16,7 @@ const CLASSES_BY_SPAN_TYPE = {
 /** Other tags are dropped. Without these, `2<sup>32</sup>` would read as 232. */
 const TEXT_BY_HTML_TAG: Record<string, string> = { '<sup>': '^(', '</sup>': ')', '<br>': '\n' };
 
-function Link({ token }: { token: Tokens.Link }): ReactNode {
+function Link({ token }: { token: LinkToken }): ReactNode {
   const controlId = useId();
   const followLink = use(MarkdownContext).getLinkHandler?.(token.href);
   const spans = <MarkdownInline tokens={token.tokens} />;
@@ -34,7 +34,7 @@ function Link({ token }: { token: Tokens.Link }): ReactNode {
   );
 }
 
-function InlineToken({ token }: { token: MarkedToken }): ReactNode {
+function Span({ token }: { token: InlineToken }): ReactNode {
   switch (token.type) {
     case 'codespan':
       return <Text className="font-mono-semibold">{token.text}</Text>;
@@ -52,6 +52,8 @@ function InlineToken({ token }: { token: MarkedToken }): ReactNode {
     case 'text':
     case 'escape':
       return decodeEntities(token.text).replace(/\s*\n\s*/g, ' ');
+    case 'literal':
+      return token.text;
     case 'br':
       return '\n';
     case 'html':
@@ -62,6 +64,6 @@ function InlineToken({ token }: { token: MarkedToken }): ReactNode {
 }
 
 /** Spans for use inside a `Text`. */
-export function MarkdownInline({ tokens = [] }: { tokens?: readonly Token[] }): ReactNode {
-  return tokens.map((token, index) => <InlineToken key={index} token={token as MarkedToken} />);
+export function MarkdownInline({ tokens = [] }: { tokens?: readonly InlineToken[] }): ReactNode {
+  return tokens.map((token, index) => <Span key={index} token={token} />);
 }

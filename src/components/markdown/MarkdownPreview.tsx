@@ -57,7 +57,7 @@ export function MarkdownPreview({ tab }: { tab: PageTab }): ReactNode {
     const message = `A preview shows up to ${MAX_PREVIEW_LENGTH.toLocaleString('en-US')} characters. Tap Edit source to read this file.`;
     return <EmptyState icon={markdownLine} title="Too long to preview" message={message} />;
   }
-  if (page.blocks.length === 0) {
+  if (page.blockTypes.length === 0) {
     const message = 'What you write in the file appears here.';
     return <EmptyState icon={markdownLine} title="Nothing to preview" message={message} />;
   }

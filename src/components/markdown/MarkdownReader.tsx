@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { clsx } from 'clsx';
 import { debounce } from 'es-toolkit';
-import type { MarkedToken } from 'marked';
 import {
   type ReactElement,
   type ReactNode,
@@ -14,6 +13,7 @@ import {
 import { View } from 'react-native';
 
 import { findBlockIndex, type MarkdownPage } from '@/lib/markdown/markdownPage';
+import type { BlockToken } from '@/lib/markdown/tokens';
 
 import { MarkdownBlock } from './MarkdownBlock';
 
@@ -31,13 +31,15 @@ interface MarkdownReaderProps {
   onAddressChange: (address: string) => void;
 }
 
-function renderBlock({ item, index }: ListRenderItemInfo<MarkedToken>): ReactElement {
+function renderBlock(page: MarkdownPage, index: number): ReactElement | null {
+  const block = page.getBlock(index);
+  if (block === undefined) return null;
   return (
     <View
-      className={clsx('w-full max-w-178 self-center px-4', item.type === 'list' ? 'pt-2' : 'pt-4')}
+      className={clsx('w-full max-w-178 self-center px-4', block.type === 'list' ? 'pt-2' : 'pt-4')}
     >
       {/* A recycled row must not keep the previous block's sideways scroll position. */}
-      <MarkdownBlock key={index} token={item} />
+      <MarkdownBlock key={index} token={block} />
     </View>
   );
 }
@@ -49,7 +51,7 @@ export function MarkdownReader({
   address,
   onAddressChange,
 }: MarkdownReaderProps): ReactNode {
-  const listRef = useRef<FlashListRef<MarkedToken>>(null);
+  const listRef = useRef<FlashListRef<BlockToken['type']>>(null);
   const reportedAddressRef = useRef<string>(null);
   const [width, setWidth] = useState(0);
   const blockIndex = findBlockIndex(page, address);
@@ -81,12 +83,13 @@ export function MarkdownReader({
       <FlashList
         ref={listRef}
         accessibilityLabel={label}
-        data={page.blocks}
-        getItemType={(block) => block.type}
+        data={page.blockTypes}
+        getItemType={(blockType) => blockType}
         initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
         keyboardShouldPersistTaps="always"
         ListFooterComponent={<View className="h-12" />}
-        renderItem={renderBlock}
+        extraData={page}
+        renderItem={({ index }) => renderBlock(page, index)}
         onScroll={() => reportAddress(listRef.current?.getFirstVisibleIndex() ?? 0)}
       />
     </View>

@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
 import { clamp } from 'es-toolkit';
-import type { Tokens } from 'marked';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
+
+import { getInlineText, type TableCell, type TableToken } from '@/lib/markdown/tokens';
 
 import { Text } from '../ui/Text';
 import { MarkdownInline } from './MarkdownInline';
@@ -18,13 +19,13 @@ const MIN_COLUMN_LENGTH = 5;
 /** A cell with more characters wraps. */
 const MAX_COLUMN_LENGTH = 16;
 
-function getColumnLength(rows: readonly Tokens.TableCell[][], columnIndex: number): number {
-  const cellLengths = rows.map((cells) => cells[columnIndex]?.text.length ?? 0);
+function getColumnLength(rows: readonly TableCell[][], columnIndex: number): number {
+  const cellLengths = rows.map((cells) => getInlineText(cells[columnIndex]?.tokens ?? []).length);
   return clamp(Math.max(...cellLengths), MIN_COLUMN_LENGTH, MAX_COLUMN_LENGTH);
 }
 
 /** Scrolls sideways when its columns are wider than the page. */
-export function MarkdownTable({ table }: { table: Tokens.Table }): ReactNode {
+export function MarkdownTable({ table }: { table: TableToken }): ReactNode {
   const { fontScale } = useWindowDimensions();
   const rows = [table.header, ...table.rows];
   const columnStyles = table.align.map((align, columnIndex) => ({
@@ -53,8 +54,8 @@ export function MarkdownTable({ table }: { table: Tokens.Table }): ReactNode {
               {cells.map((cell, columnIndex) => (
                 <Text
                   key={columnIndex}
-                  role={cell.header ? 'columnheader' : 'cell'}
-                  variant={cell.header ? 'label' : 'caption'}
+                  role={rowIndex === 0 ? 'columnheader' : 'cell'}
+                  variant={rowIndex === 0 ? 'label' : 'caption'}
                   className="grow py-2"
                   style={columnStyles[columnIndex]}
                 >

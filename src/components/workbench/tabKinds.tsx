@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { CodeTab, PageKind, PageTab, Tab } from '@/lib/tabs/Tab';
 
+import { DocTabActions, DocTabContent, getDocTabTitle } from '../learn/DocTab';
 import { MarkdownPreview } from '../markdown/MarkdownPreview';
 import { PreviewButton, SourceButton } from '../markdown/PreviewButtons';
 import { CodeTabContent } from './CodeTabContent';
@@ -25,6 +26,11 @@ const TAB_KINDS: { code: TabKind<CodeTab> } & Record<PageKind, TabKind<PageTab>>
     getTitle: (fileTitle) => `Preview ${fileTitle}`,
     renderContent: (tab) => <MarkdownPreview key={tab.id} tab={tab} />,
     renderActions: (tab) => <SourceButton tab={tab} />,
+  },
+  docs: {
+    getTitle: (_fileTitle, tab) => getDocTabTitle(tab),
+    renderContent: (tab) => <DocTabContent key={tab.id} tab={tab} />,
+    renderActions: (tab) => <DocTabActions tab={tab} />,
   },
 };
 

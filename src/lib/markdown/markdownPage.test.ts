@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { findBlockIndex, parseMarkdownPage } from './markdownPage';
+import { findBlockIndex, parseMarkdownPage, parsePageContent } from './markdownPage';
 
 test.each([
   ['## Getting started', '#getting-started'],
@@ -12,11 +12,11 @@ test.each([
 });
 
 test('each item of a list is a block that keeps its number', () => {
-  expect(parseMarkdownPage('3. a\n4. b').blocks).toMatchObject([{ start: 3 }, { start: 4 }]);
+  expect(parsePageContent('3. a\n4. b').blocks).toMatchObject([{ start: 3 }, { start: 4 }]);
 });
 
 test('a long table becomes several that keep every row', () => {
-  const { blocks } = parseMarkdownPage(`|a|\n|-|\n${'|b|\n'.repeat(100)}`);
+  const { blocks } = parsePageContent(`|a|\n|-|\n${'|b|\n'.repeat(100)}`);
 
   expect(blocks.map((block) => block.type === 'table' && block.rows.length)).toEqual([40, 40, 20]);
 });
@@ -24,7 +24,7 @@ test('a long table becomes several that keep every row', () => {
 test('an HTML title and logo become a heading and an image', () => {
   const html = '<h1 align="center">\n  Crab\n</h1>\n<p>\n    <img src="a b.png" alt="Logo">\n</p>';
 
-  expect(parseMarkdownPage(html).blocks).toMatchObject([
+  expect(parsePageContent(html).blocks).toMatchObject([
     { type: 'heading', text: 'Crab' },
     { type: 'paragraph', tokens: [{ type: 'image', href: 'a b.png', text: 'Logo' }] },
   ]);
@@ -35,7 +35,7 @@ test.each([
   ['lists', '1. '.repeat(10_000) + 'deep'],
   ['emphasis', '*'.repeat(1_000) + 'deep' + '*'.repeat(1_000)],
 ])('deeply nested %s become a few levels that keep the text', (_name, source) => {
-  const json = JSON.stringify(parseMarkdownPage(source).blocks);
+  const json = JSON.stringify(parsePageContent(source).blocks);
 
   expect(json.match(/"tokens"/g)!.length).toBeLessThan(20);
   expect(json).toMatch(/"type":"text","raw":"[^"]*deep/);
@@ -44,8 +44,11 @@ test.each([
 test('every address names a block', () => {
   const page = parseMarkdownPage('# a\n\nb\n\nc');
   fc.assert(
-    fc.property(fc.oneof(fc.string(), fc.double().map(String)), (address) => {
-      expect(page.blocks[findBlockIndex(page, address)]).toBeDefined();
-    }),
+    fc.property(
+      fc.oneof(fc.string(), fc.constant('#constructor'), fc.double().map(String)),
+      (address) => {
+        expect(page.getBlock(findBlockIndex(page, address))).toBeDefined();
+      },
+    ),
   );
 });

@@ -1,18 +1,25 @@
 import { chunk, clamp } from 'es-toolkit';
-import type { MarkedToken, Token } from 'marked';
 
 import { parseBlocks } from './parseBlocks';
+import { type BlockToken, getInlineText } from './tokens';
 
 /** A list mounts whole blocks, so a longer table becomes several, each with the header. */
 const MAX_TABLE_ROW_COUNT = 40;
 
-export interface MarkdownPage {
-  blocks: readonly MarkedToken[];
-  /** By the heading's id as GitHub derives it, such as `getting-started`. */
-  blockIndexesByAnchor: ReadonlyMap<string, number>;
+export interface PageContent {
+  blocks: readonly BlockToken[];
+  /** By an element's id, such as `getting-started`. */
+  blockIndexesByAnchor: Readonly<Record<string, number>>;
 }
 
-function splitLongBlock(token: MarkedToken): MarkedToken[] {
+/** What `MarkdownReader` shows. It gets only the blocks that are on screen. */
+export interface MarkdownPage extends Pick<PageContent, 'blockIndexesByAnchor'> {
+  blockTypes: readonly BlockToken['type'][];
+  getBlock: (index: number) => BlockToken | undefined;
+}
+
+/** Makes each item of a list, and each part of a long table, a block of its own. */
+export function splitLongBlock(token: BlockToken): BlockToken[] {
   if (token.type === 'list') {
     const start = Number(token.start);
     return token.items.map((item, index) => ({ ...token, start: start + index, items: [item] }));
@@ -21,15 +28,7 @@ function splitLongBlock(token: MarkedToken): MarkedToken[] {
   return chunk(token.rows, MAX_TABLE_ROW_COUNT).map((rows) => ({ ...token, rows }));
 }
 
-function getPlainText(tokens: readonly Token[]): string {
-  const texts = (tokens as MarkedToken[]).map((token) => {
-    if (token.type === 'html' || token.type === 'image') return '';
-    if ('tokens' in token && token.tokens !== undefined) return getPlainText(token.tokens);
-    return 'text' in token ? token.text : '';
-  });
-  return texts.join('');
-}
-
+/** Returns the id that GitHub gives a heading. */
 function createAnchor(heading: string): string {
   return heading
     .toLowerCase()
@@ -37,26 +36,39 @@ function createAnchor(heading: string): string {
     .replaceAll(' ', '-');
 }
 
-export function parseMarkdownPage(source: string): MarkdownPage {
+export function parsePageContent(source: string): PageContent {
   const blocks = parseBlocks(source).flatMap(splitLongBlock);
-  const blockIndexesByAnchor = new Map<string, number>();
+  const anchorEntries: [string, number][] = [];
   const useCounts = new Map<string, number>();
   for (const [index, block] of blocks.entries()) {
     if (block.type !== 'heading') continue;
-    const anchor = createAnchor(getPlainText(block.tokens));
+    const anchor = createAnchor(getInlineText(block.tokens));
     const useCount = useCounts.get(anchor) ?? 0;
     useCounts.set(anchor, useCount + 1);
-    blockIndexesByAnchor.set(useCount === 0 ? anchor : `${anchor}-${useCount}`, index);
+    anchorEntries.push([useCount === 0 ? anchor : `${anchor}-${useCount}`, index]);
   }
-  return { blocks, blockIndexesByAnchor };
+  return { blocks, blockIndexesByAnchor: Object.fromEntries(anchorEntries) };
+}
+
+export function parseMarkdownPage(source: string): MarkdownPage {
+  const { blocks, blockIndexesByAnchor } = parsePageContent(source);
+  return {
+    blockTypes: blocks.map(({ type }) => type),
+    getBlock: (index) => blocks[index],
+    blockIndexesByAnchor,
+  };
 }
 
 /** `address` is `#` and an anchor, or the index of a block. Anything else means the top. */
 export function findBlockIndex(page: MarkdownPage, address: string): number {
-  if (address.startsWith('#')) {
-    return page.blockIndexesByAnchor.get(address.slice(1).toLowerCase()) ?? 0;
+  const { blockTypes, blockIndexesByAnchor } = page;
+  if (!address.startsWith('#')) {
+    return clamp(Number.parseInt(address, 10) || 0, 0, Math.max(blockTypes.length - 1, 0));
   }
-  return clamp(Number.parseInt(address, 10) || 0, 0, Math.max(page.blocks.length - 1, 0));
+  const anchor = [address.slice(1), address.slice(1).toLowerCase()].find((spelling) =>
+    Object.hasOwn(blockIndexesByAnchor, spelling),
+  );
+  return anchor === undefined ? 0 : (blockIndexesByAnchor[anchor] ?? 0);
 }
 
 export function isMarkdownPath(path: string): boolean {

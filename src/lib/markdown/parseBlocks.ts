@@ -1,6 +1,5 @@
-import type { MarkedToken } from 'marked';
-
 import { BoundedLexer } from './BoundedLexer';
+import type { BlockToken } from './tokens';
 
 const HTML_TAG_PATTERN = /<!--[\s\S]*?(?:-->|$)|<(\/?[a-z]\w*)\b[^<>]*>/g;
 
@@ -15,14 +14,13 @@ function convertTag(tag: string, name = ''): string {
   return /^\/(?:h[1-6]|p|summary|li|tr)$/.test(name) ? '\n\n' : '';
 }
 
-function lexBlocks(source: string): MarkedToken[] {
-  return (new BoundedLexer().lex(source) as MarkedToken[]).filter(
-    ({ type }) => type !== 'space' && type !== 'def',
-  );
+function lexBlocks(source: string): BlockToken[] {
+  const tokens = new BoundedLexer().lex(source);
+  return tokens.filter(({ type }) => type !== 'space' && type !== 'def') as BlockToken[];
 }
 
 /** Returns the blocks of the text in an element such as `<div class="warning">`. */
-export function unwrapHtmlBlock(html: string): MarkedToken[] {
+export function unwrapHtmlBlock(html: string): BlockToken[] {
   const source = html
     .replace(HTML_TAG_PATTERN, convertTag)
     .replace(/^(#+) \s+/gm, '$1 ')
@@ -32,7 +30,7 @@ export function unwrapHtmlBlock(html: string): MarkedToken[] {
 }
 
 /** Returns the visible top-level blocks of GitHub Flavored Markdown. */
-export function parseBlocks(source: string): MarkedToken[] {
+export function parseBlocks(source: string): BlockToken[] {
   return lexBlocks(source).flatMap((token) =>
     token.type === 'html' ? unwrapHtmlBlock(token.raw) : [token],
   );

@@ -11,6 +11,7 @@ export interface RuntimeLayout {
 
 /** Paths relative to `rootDirectory`. */
 export const LAUNCHER_PATH = 'usr/lib/peacrab/launcher';
+export const LEARN_CONTENT_PATH = 'usr/share/peacrab/learn';
 export const OVERLAY_LIBRARY_PATH = 'usr/lib/peacrab/liboverlay.so';
 export const PRELOAD_LIBRARY_PATH = 'usr/lib/peacrab/libpreload.so';
 export const STD_SOURCE_PATH = 'usr/share/peacrab/std';

@@ -1,5 +1,5 @@
 /** The kinds of tab that show something other than code. `TAB_KINDS` has an entry for each. */
-export const PAGE_KINDS = ['markdown'] as const;
+export const PAGE_KINDS = ['markdown', 'docs'] as const;
 
 export type PageKind = (typeof PAGE_KINDS)[number];
 

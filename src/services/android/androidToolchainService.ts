@@ -1,5 +1,10 @@
 import { buildBaseEnvironment } from '@/lib/runtime/baseEnvironment';
-import { OVERLAY_LIBRARY_PATH, type RuntimeLayout, STD_SOURCE_PATH } from '@/lib/runtime/layout';
+import {
+  LEARN_CONTENT_PATH,
+  OVERLAY_LIBRARY_PATH,
+  type RuntimeLayout,
+  STD_SOURCE_PATH,
+} from '@/lib/runtime/layout';
 import {
   ARCHIVE_FILE_NAME,
   LOADER_FILE_NAME,
@@ -51,6 +56,8 @@ export function createAndroidToolchainService(
   return {
     getLayout,
     getToolVersions: async () => (await readManifest()).tools,
+    prepareLearnContent: (section) =>
+      Promise.resolve(`${rootDirectory}/${LEARN_CONTENT_PATH}/${section}`),
     getBundle: async () => ({ manifest: await readManifest(), rootDirectory }),
     async extractArchive(outputDirectory) {
       const { sizeBytes, sha256 } = (await readManifest()).archive;

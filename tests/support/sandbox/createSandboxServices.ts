@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-import { OVERLAY_LIBRARY_PATH, STD_SOURCE_PATH } from '@/lib/runtime/layout';
+import { LEARN_CONTENT_PATH, OVERLAY_LIBRARY_PATH, STD_SOURCE_PATH } from '@/lib/runtime/layout';
 import { createAndroidProcessService } from '@/services/android/androidProcessService';
 import { shareHostCertificates } from '@dev/bundled/hostCertificates';
 import { createHostServices } from '@dev/host/createHostServices';
@@ -34,6 +34,8 @@ export async function createSandboxServices(): Promise<StandInServices> {
       ...services.toolchain,
       getLayout: () => Promise.resolve(toolchainLayout),
       getToolVersions: () => Promise.resolve(manifest.tools),
+      prepareLearnContent: (section) =>
+        Promise.resolve(join(layout.rootDirectory, LEARN_CONTENT_PATH, section)),
     },
     // The archive includes the Android target.
     packaging: { ...services.packaging, prepareAndroidTarget: () => Promise.resolve() },

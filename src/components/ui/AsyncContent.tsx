@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { describeError } from '@/lib/errors';
 
-import { ErrorState } from '../ui/ErrorState';
-import { LoadingState } from '../ui/LoadingState';
+import { ErrorState } from './ErrorState';
+import { LoadingState } from './LoadingState';
 
 interface AsyncContentProps<Value> {
   /** Completes "Reading …" and "Cannot read …". */

@@ -1,0 +1,1 @@
+export { DocScreen as default } from '@/components/learn/DocScreen';

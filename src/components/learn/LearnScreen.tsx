@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { StackScreen } from '../layout/StackScreen';
+import { Text } from '../ui/Text';
+import { BookCard } from './BookCard';
+import { ContinueCard } from './ContinueCard';
+
+function GroupHeading({ title }: { title: string }): ReactNode {
+  return (
+    <Text role="heading" variant="overline" tone="mutedForeground" className="px-1 pt-3">
+      {title}
+    </Text>
+  );
+}
+
+export function LearnScreen(): ReactNode {
+  return (
+    <StackScreen title="Learn">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="w-full max-w-2xl gap-2 self-center p-3"
+      >
+        <ContinueCard />
+        <GroupHeading title="Learn Rust" />
+        <BookCard bookId="book" />
+        <BookCard bookId="rust-by-example" />
+        <GroupHeading title="Look up" />
+        <BookCard bookId="reference" />
+        <BookCard bookId="error_codes" />
+        <BookCard bookId="guide" />
+      </ScrollView>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,29 @@
+import { join } from 'node:path';
+
+import { LEARN_SECTIONS } from '@/lib/learn/learnContent';
+import { LEARN_CONTENT_PATH } from '@/lib/runtime/layout';
+
+import type { Layer } from '../builder/archive';
+import { runCachedStep } from '../builder/cache';
+import { linkTrees } from '../builder/fileTree';
+import { buildLearnSection } from './buildLearnSection';
+import { createDebianSource } from './debianSource';
+
+/** Returns the archive's layer with every section of Learn. */
+export async function buildLearnLayer(): Promise<Layer> {
+  const source = await createDebianSource();
+  const directoriesBySection = new Map<string, string>();
+  for (const section of LEARN_SECTIONS) {
+    directoriesBySection.set(section, await buildLearnSection(section, source));
+  }
+  const directory = await runCachedStep({
+    name: 'learn',
+    inputs: [[...directoriesBySection], LEARN_CONTENT_PATH],
+    async writeOutput(outputDirectory) {
+      for (const [section, sectionDirectory] of directoriesBySection) {
+        await linkTrees([sectionDirectory], join(outputDirectory, LEARN_CONTENT_PATH, section));
+      }
+    },
+  });
+  return { name: 'learn', directory };
+}
