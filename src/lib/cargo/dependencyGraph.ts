@@ -8,7 +8,7 @@ interface MetadataPackage {
   version: string;
   source: string | null;
   manifest_path: string;
-  targets: { kind: string[]; src_path: string }[];
+  targets: { name: string; kind: string[]; src_path: string }[];
   features: Record<string, string[]>;
   dependencies: { name: string; rename: string | null; kind: string | null; optional: boolean }[];
 }
@@ -27,6 +27,9 @@ export interface ResolvedPackage {
   isFromCratesIo: boolean;
   manifestPath: string;
   libraryPath: string | undefined;
+  /** As code names it, such as `serde_json`. */
+  libraryName: string | undefined;
+  enabledFeatures: string[];
   dependencyIds: string[];
   /** The dependencies that the library's code can name, by the names of their packages. */
   importableNames: string[];
@@ -46,26 +49,26 @@ function listImportableNames(
     .map(({ name }) => name);
 }
 
-function findLibraryPath({ targets }: MetadataPackage): string | undefined {
-  return targets.find(({ kind }) => getTargetKind(kind) === 'lib')?.src_path;
-}
-
 /** Parses the output of `cargo metadata --format-version=1`. */
 export function parseDependencyGraph(json: string): ResolvedPackage[] {
   const { packages, resolve } = JSON.parse(json) as Metadata;
   const nodesById = new Map(resolve.nodes.map((node) => [node.id, node]));
   return packages.map((metadataPackage) => {
-    const { id, name, version, source, manifest_path } = metadataPackage;
+    const { id, name, version, source, manifest_path, targets } = metadataPackage;
     const node = nodesById.get(id);
+    const library = targets.find(({ kind }) => getTargetKind(kind) === 'lib');
+    const enabledFeatures = node?.features ?? [];
     return {
       id,
       name,
       version,
       isFromCratesIo: source === CRATES_IO_SOURCE,
       manifestPath: manifest_path,
-      libraryPath: findLibraryPath(metadataPackage),
+      libraryPath: library?.src_path,
+      libraryName: library?.name,
+      enabledFeatures,
       dependencyIds: node?.dependencies ?? [],
-      importableNames: listImportableNames(metadataPackage, node?.features ?? []),
+      importableNames: listImportableNames(metadataPackage, enabledFeatures),
     };
   });
 }

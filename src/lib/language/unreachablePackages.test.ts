@@ -16,6 +16,8 @@ function createPackage(
     isFromCratesIo: true,
     manifestPath: `/${name}/Cargo.toml`,
     libraryPath: `/${name}/src/lib.rs`,
+    libraryName: name,
+    enabledFeatures: [],
     dependencyIds: dependencyNames,
     importableNames: dependencyNames,
     ...fields,

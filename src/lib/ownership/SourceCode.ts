@@ -20,20 +20,25 @@ export interface SourceCode {
   maskedText: string;
 }
 
-export function createSourceCode(
-  workspaceDirectory: string,
-  path: string,
-  content: Text,
-): SourceCode {
+/** Joins `lines` of Rust, with spaces in place of their comments and literals. */
+export function maskRustLines(lines: Iterable<string>): string {
   let state = INITIAL_LINE_STATE;
-  const maskedLines = Array.from(content.iterLines(), (text) => {
+  const maskedLines = Array.from(lines, (text) => {
     const { literals, endState } = rustLanguage.scanLiterals(text, state);
     state = endState;
     const characters = text.split('');
     for (const { from, to } of literals) characters.fill(' ', from, to);
     return characters.join('');
   });
-  return { path, workspaceDirectory, content, maskedText: maskedLines.join('\n') };
+  return maskedLines.join('\n');
+}
+
+export function createSourceCode(
+  workspaceDirectory: string,
+  path: string,
+  content: Text,
+): SourceCode {
+  return { path, workspaceDirectory, content, maskedText: maskRustLines(content.iterLines()) };
 }
 
 /** Returns null for a span in another file. */

@@ -35,6 +35,10 @@ export function trackBuildErrors(session: DiagnosticsSession): Unsubscribe {
 
   function handleBuildsChange(state: BuildsState, previousState: BuildsState): void {
     if (state.runs === previousState.runs) return;
+    if (currentRunId !== undefined && !(currentRunId in state.runs)) {
+      clearErrors();
+      session.publishChanges();
+    }
     const [latestRun] = listProjectRuns(state, project.projectId);
     if (latestRun === undefined || latestRun.id in previousState.runs) return;
     clearErrors();
