@@ -1,4 +1,4 @@
-import { rename } from 'node:fs/promises';
+import { rename, stat } from 'node:fs/promises';
 
 import { hasUniqueWork } from '@/api/workspace/hasUniqueWork';
 import { getProject } from '@/stores/projects/ProjectsState';
@@ -63,6 +63,17 @@ test('an import is not marked', async () => {
   const project = await importPath(app, directory);
 
   expect(await isMarked(project!.id)).toBe(false);
+});
+
+test('a file written in the millisecond of the copy is part of it', async () => {
+  const { app, project, directory, writeText, isMarked } = await createFixture();
+  await writeText('notes.txt', 'notes');
+  const { ctimeMs } = await stat(`${directory}/notes.txt`);
+
+  const copiedAt = new Date(Math.floor(ctimeMs)).toISOString();
+  await app.stores.projects.getState().updateProject(project.id, { copiedAt });
+
+  expect(await isMarked()).toBe(false);
 });
 
 test('a save that fails leaves the mark', async () => {

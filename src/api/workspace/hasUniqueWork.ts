@@ -1,3 +1,5 @@
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+
 import { getProjectDirectory } from '@/lib/appDirectories';
 import type { Project } from '@/lib/model/project';
 
@@ -26,7 +28,9 @@ async function isUnchangedSinceCopy(system: RepositorySystem, project: Project):
     '-path',
     `./${path.replace(/[*?[\\]/g, '\\$&')}`,
   ]);
-  const changedFileArgs = ['!', '-type', 'd', '-newerct', project.copiedAt, '-print', '-quit'];
+  // `copiedAt` is truncated to milliseconds, and file times are not.
+  const cutoffTime = addMilliseconds(project.copiedAt, 1).toISOString();
+  const changedFileArgs = ['!', '-type', 'd', '-newerct', cutoffTime, '-print', '-quit'];
   const { exitCode, stdout } = await system.processRunner.runCommand({
     program: 'find',
     args: [
