@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGES = [
   'nanoid',
   'restructure',
   'standard-navigation',
+  'toml-eslint-parser',
   'unicode-(properties|trie)',
   'uniwind',
   'yoga-layout',
