@@ -1,12 +1,15 @@
 import type { FakeProgram } from '../FakeProgram';
 import { runFakeClone } from './git/clone';
 import { type FakeGitCommand, loadGitContext } from './git/FakeRepository';
+import { MERGE_COMMANDS } from './git/mergeCommands';
 import { READ_COMMANDS } from './git/readCommands';
 import { WRITE_COMMANDS } from './git/writeCommands';
 
+/** A key is a command's name, with its first argument where that chooses another function. */
 const COMMANDS: Record<string, FakeGitCommand> = {
   ...READ_COMMANDS,
   ...WRITE_COMMANDS,
+  ...MERGE_COMMANDS,
   'ls-remote': () => '0\trefs/heads/main\n',
 };
 
@@ -14,7 +17,7 @@ const COMMANDS: Record<string, FakeGitCommand> = {
 export const runFakeGit: FakeProgram = async (context) => {
   const args = context.args.slice(context.args[0] === '-c' ? 2 : 0);
   if (args[0] === 'clone') return runFakeClone(context);
-  const runCommand = COMMANDS[args[0] ?? ''];
+  const runCommand = COMMANDS[args.slice(0, 2).join(' ')] ?? COMMANDS[args[0] ?? ''];
   if (runCommand === undefined) throw new Error(`Unknown command: args=${args.join(' ')}`);
   context.writeStdout(await runCommand(loadGitContext(context)));
   return 0;

@@ -5,7 +5,7 @@ import type { FileKind, FileSystemService } from '@/services/FileSystemService';
 import type { Environment } from '@/services/ProcessService';
 
 import { createCommandFailure } from '../process/commandFailure';
-import type { Command } from '../process/ProcessRunner';
+import type { Command, CommandResult } from '../process/ProcessRunner';
 import type { System } from '../System';
 
 /** Expands the `\xHH` escapes of each argument, and runs git with the results. */
@@ -35,6 +35,8 @@ export interface Repository {
    * contents are bytes to git, so `args` and stdout are in the encoding of `decodeLossless`.
    */
   runGit: (args: readonly string[], options?: GitOptions) => Promise<string>;
+  /** As `runGit`, but resolves whatever the exit code. */
+  attemptGit: (args: readonly string[], options?: GitOptions) => Promise<CommandResult>;
 }
 
 export type RepositorySystem = Pick<System, 'directories' | 'fileSystem' | 'processRunner'>;
@@ -57,10 +59,13 @@ export function openRepository(system: RepositorySystem, project: Project): Repo
     GIT_OPTIONAL_LOCKS: '0',
   };
 
-  async function runGit(args: readonly string[], options: GitOptions = {}): Promise<string> {
+  async function attemptGit(
+    args: readonly string[],
+    options: GitOptions = {},
+  ): Promise<CommandResult> {
     // `.git/config` can make any git command run a program.
     if (!project.isTrusted) throw new Error(`Project is not trusted: name=${project.name}`);
-    const { exitCode, stdout, stderr } = await system.processRunner.runCommand(
+    return system.processRunner.runCommand(
       {
         ...getInvocation(args),
         cwd: directory,
@@ -70,6 +75,10 @@ export function openRepository(system: RepositorySystem, project: Project): Repo
       options.stdin,
       decodeLossless,
     );
+  }
+
+  async function runGit(args: readonly string[], options: GitOptions = {}): Promise<string> {
+    const { exitCode, stdout, stderr } = await attemptGit(args, options);
     if (exitCode === 0 || (exitCode === 1 && options.allowsExitCodeOne)) return stdout;
     const summary = options.failureSummary ?? 'Git reported a problem:';
     throw createCommandFailure(summary, stdout + stderr);
@@ -85,6 +94,7 @@ export function openRepository(system: RepositorySystem, project: Project): Repo
     isInitialized: async () => (await getFileKind('.git')) !== null,
     getFileKind,
     runGit,
+    attemptGit,
   };
 }
 
@@ -96,6 +106,7 @@ export function openSubmodule(parent: Repository, submodulePath: string): Reposi
     isInitialized: async () => (await parent.getFileKind(`${submodulePath}/.git`)) !== null,
     getFileKind: (path) => parent.getFileKind(`${submodulePath}/${path}`),
     runGit: (args, options) => parent.runGit(['-C', submodulePath, ...args], options),
+    attemptGit: (args, options) => parent.attemptGit(['-C', submodulePath, ...args], options),
   };
 }
 

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { Repository } from '@/api/git/Repository';
 import type { Commit } from '@/lib/git/log';
+import type { PendingOperation } from '@/lib/git/PendingOperation';
 import type { GitStatus, LineCounts } from '@/lib/git/status';
 
 export type RepositoryState =
@@ -9,7 +10,12 @@ export type RepositoryState =
   | { kind: 'unknown' }
   | { kind: 'uninitialized' }
   | { kind: 'failed'; error: unknown }
-  | { kind: 'ready'; repository: Repository; status: GitStatus };
+  | {
+      kind: 'ready';
+      repository: Repository;
+      status: GitStatus;
+      operation: PendingOperation | null;
+    };
 
 /** What only the Git tab shows, and so is read only while it is on screen. */
 export interface RepositoryDetails {
@@ -33,5 +39,6 @@ export interface GitState {
 export type GitStore = StoreApi<GitState>;
 
 export function selectHasChanges({ repositoryState }: GitState): boolean {
-  return repositoryState.kind === 'ready' && repositoryState.status.changes.length > 0;
+  if (repositoryState.kind !== 'ready') return false;
+  return repositoryState.status.changes.length > 0 || repositoryState.operation !== null;
 }

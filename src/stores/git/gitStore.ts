@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { readLineCounts, readStatus } from '@/api/git/changes';
 import { countCommits, readCommits, UNPUSHED_REVISIONS } from '@/api/git/history';
+import { readPendingOperation } from '@/api/git/pendingOperation';
 import { openRepository, type Repository } from '@/api/git/Repository';
 import type { System } from '@/api/System';
 import type { GitStatus } from '@/lib/git/status';
@@ -14,7 +15,9 @@ const COMMIT_PAGE_SIZE = 20;
 
 async function readRepositoryState(repository: Repository): Promise<RepositoryState> {
   if (!(await repository.isInitialized())) return { kind: 'uninitialized' };
-  return { kind: 'ready', repository, status: await readStatus(repository) };
+  const status = await readStatus(repository);
+  const operation = await readPendingOperation(repository, status);
+  return { kind: 'ready', repository, status, operation };
 }
 
 async function readDetails(

@@ -11,6 +11,7 @@ import { createMissingManifestError, MAX_IMPORT_BYTES } from '@/lib/archive/impo
 import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
 import { describeError, hasErrorCode } from '@/lib/errors';
 import { formatCount } from '@/lib/formatCount';
+import { formatPathList } from '@/lib/formatPathList';
 import type { Project } from '@/lib/model/project';
 import type { TransferContext } from '@/lib/model/transfer';
 import { getRelativePath } from '@/lib/paths';
@@ -21,9 +22,6 @@ import type { ProjectsStore } from '../projects/ProjectsState';
 import { chooseDestination } from './chooseDestination';
 import { type SaveResult, summarizeSave } from './summarizeSave';
 import type { TransferStore } from './transferStore';
-
-/** More would push a dialog's buttons off a small screen. */
-const MAX_LISTED_PATH_COUNT = 8;
 
 /** Each action reports its own result to the user, and resolves to whether it succeeded. */
 interface ExportState {
@@ -55,12 +53,6 @@ function describeSaveError(error: unknown): string {
   return hasErrorCode(error, 'EINVAL')
     ? 'It has a link or a file name that this storage cannot hold in a folder. Save it as a zip.'
     : describeError(error);
-}
-
-function formatPathList(paths: readonly string[]): string {
-  const lines = paths.slice(0, MAX_LISTED_PATH_COUNT);
-  if (paths.length > lines.length) lines.push(`and ${paths.length - lines.length} more`);
-  return lines.join('\n');
 }
 
 export function createExportStore({

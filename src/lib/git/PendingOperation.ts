@@ -1,0 +1,33 @@
+import type { Side } from './unmergedFiles';
+
+/** The git commands that have `--continue` and `--abort`. */
+export type ResumableCommand = 'merge' | 'rebase' | 'cherry-pick' | 'revert' | 'am';
+
+/** What has stopped halfway in a repository, whether it began in the app or in the terminal. */
+export type PendingOperation = { labels: Record<Side, string> } & (
+  | { kind: ResumableCommand }
+  | { kind: 'stash'; stashHash: string }
+  /** Conflicts whose source git does not record, such as those of `git merge --squash`. */
+  | { kind: 'unknown' }
+);
+
+/** Completes "Finish …" and "Abort …". */
+export const OPERATION_NAMES: Record<PendingOperation['kind'], string> = {
+  merge: 'merge',
+  rebase: 'rebase',
+  'cherry-pick': 'cherry-pick',
+  revert: 'revert',
+  am: 'patch',
+  stash: 'restore',
+  unknown: 'merge',
+};
+
+/** The others end when their last conflict is resolved. */
+export function isResumable(kind: PendingOperation['kind']): kind is ResumableCommand {
+  return kind !== 'stash' && kind !== 'unknown';
+}
+
+/** A rebase and a stash apply the user's work to another commit, so git calls that work "theirs". */
+export function getUserSide({ kind }: PendingOperation): Side {
+  return kind === 'rebase' || kind === 'stash' ? 'theirs' : 'ours';
+}
