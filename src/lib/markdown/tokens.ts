@@ -9,11 +9,21 @@ export interface LinkToken {
   tokens: InlineToken[];
 }
 
+/** What the converter of a book knows about an image before it is loaded. */
+export interface Figure {
+  /** In dp. */
+  width: number;
+  height: number;
+  /** The image has only an alpha channel, and is drawn in the theme's text color. */
+  isLineArt: boolean;
+}
+
 export interface ImageToken {
   type: 'image';
   href: string;
   /** The description. */
   text: string;
+  figure?: Figure;
 }
 
 export type InlineToken =
@@ -77,4 +87,41 @@ export function getInlineText(tokens: readonly InlineToken[]): string {
     return 'tokens' in token ? getInlineText(token.tokens) : token.text;
   });
   return texts.join('');
+}
+
+/** Returns `blocks` and the blocks nested in them, in reading order. */
+export function listBlocks(blocks: readonly BlockToken[]): BlockToken[] {
+  return blocks.flatMap((block) => {
+    if (block.type === 'list')
+      return [block, ...listBlocks(block.items.flatMap((item) => item.tokens))];
+    const isContainer = block.type === 'note' || block.type === 'blockquote';
+    return isContainer ? [block, ...listBlocks(block.tokens)] : block;
+  });
+}
+
+/** Returns the spans of a paragraph or of each table cell. A container has none of its own. */
+function listSpanGroups(block: BlockToken): InlineToken[][] {
+  if (block.type === 'table')
+    return [block.header, ...block.rows].flat().map((cell) => cell.tokens);
+  return block.type === 'note' || block.type === 'blockquote' || !('tokens' in block)
+    ? []
+    : [block.tokens];
+}
+
+function flattenSpan(token: InlineToken): InlineToken[] {
+  return 'tokens' in token ? [token, ...token.tokens.flatMap(flattenSpan)] : [token];
+}
+
+/** Returns every span in `blocks`, at any depth. */
+export function listSpans(blocks: readonly BlockToken[]): InlineToken[] {
+  return listBlocks(blocks).flatMap(listSpanGroups).flat().flatMap(flattenSpan);
+}
+
+/** Returns the text of `block` and its nested blocks, with a line for each. Code is included. */
+export function getBlockText(block: BlockToken): string {
+  const texts = listBlocks([block]).flatMap((token) => {
+    if (token.type === 'note') return token.title ?? [];
+    return token.type === 'code' ? token.text : listSpanGroups(token).map(getInlineText);
+  });
+  return texts.join('\n');
 }
