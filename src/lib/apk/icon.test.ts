@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { SAMPLE_ICON } from '@tests/support/packaging/sampleApk';
 
 import { validateIcon } from './icon';
@@ -19,4 +21,24 @@ test('names the limit for an image with too many pixels', () => {
   wideIcon.writeUInt32BE(4000, 16);
 
   expect(() => validateIcon(wideIcon)).toThrow('at most 2048 by 2048');
+});
+
+test('rejects a PNG that is cut to any length', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 24, max: SAMPLE_ICON.length - 1 }), (length) => {
+      expect(() => validateIcon(SAMPLE_ICON.slice(0, length))).toThrow('damaged or incomplete');
+    }),
+    { examples: [[40]] },
+  );
+});
+
+test('rejects a PNG with a flipped bit in its image data', () => {
+  const corruptIcon = SAMPLE_ICON.slice();
+  corruptIcon[1000]! ^= 1;
+
+  expect(() => validateIcon(corruptIcon)).toThrow('damaged or incomplete');
+});
+
+test('accepts bytes after the image, as some screenshot tools append', () => {
+  expect(() => validateIcon(Buffer.concat([SAMPLE_ICON, Buffer.from('trailer')]))).not.toThrow();
 });
