@@ -50,6 +50,7 @@ function defineScreenProject(displayName, backendModule, testPatterns) {
     ...sharedOptions,
     displayName,
     preset: 'jest-expo/android',
+    transform: { '\\.mjs$': '@swc/jest' },
     testMatch: testPatterns.map((pattern) => `<rootDir>/${pattern}`),
     moduleNameMapper: {
       '\\.css$': '<rootDir>/tests/support/setup/emptyStylesheet.ts',

@@ -1,5 +1,5 @@
 import { createEmitter } from '@/lib/emitter';
-import type { PackagingService, PreviewService } from '@/services/PackagingService';
+import type { PackagingService, PreviewRequest, PreviewService } from '@/services/PackagingService';
 
 import { createPosixError } from '../posixError';
 
@@ -7,8 +7,8 @@ const SIGKILL_EXIT_CODE = 137;
 
 /** A computer cannot load an Android library, so this preview stays open and shows nothing. */
 interface SimulatedPreview extends PreviewService {
-  /** The library of the open preview. */
-  getPreviewLibraryPath: () => string | undefined;
+  /** The request of the open preview. */
+  getPreviewRequest: () => PreviewRequest | undefined;
   /** Ends the open preview as its program would, after printing `output`. */
   exitPreview: (exitCode: number, output?: string) => void;
 }
@@ -17,7 +17,7 @@ export type StandInPackagingService = PackagingService & SimulatedPreview;
 
 export function createSimulatedPreview(): SimulatedPreview {
   const outputEmitter = createEmitter<string>();
-  let openPreview: { libraryPath: string; reportExit: (exitCode: number) => void } | undefined;
+  let openPreview: { request: PreviewRequest; reportExit: (exitCode: number) => void } | undefined;
 
   function exitPreview(exitCode: number, output?: string): void {
     if (output !== undefined) outputEmitter.emitEvent(output);
@@ -26,10 +26,10 @@ export function createSimulatedPreview(): SimulatedPreview {
   }
 
   return {
-    runPreview(libraryPath) {
+    runPreview(request) {
       return new Promise((resolve) => {
-        if (openPreview !== undefined) throw createPosixError('EBUSY', libraryPath);
-        openPreview = { libraryPath, reportExit: resolve };
+        if (openPreview !== undefined) throw createPosixError('EBUSY', request.libraryPath);
+        openPreview = { request, reportExit: resolve };
         outputEmitter.emitEvent(
           'Only a phone shows the preview. For a window on this computer, type `cargo run` in the Terminal.\n',
         );
@@ -37,7 +37,7 @@ export function createSimulatedPreview(): SimulatedPreview {
     },
     stopPreview: () => exitPreview(SIGKILL_EXIT_CODE),
     onPreviewOutput: outputEmitter.subscribe,
-    getPreviewLibraryPath: () => openPreview?.libraryPath,
+    getPreviewRequest: () => openPreview?.request,
     exitPreview,
   };
 }

@@ -41,13 +41,21 @@ export interface PackagingPrimitives {
   decodeKeyStore: (keyStore: Uint8Array, password: string) => Promise<SigningKey | null>;
 }
 
+export interface PreviewRequest {
+  libraryPath: string;
+  /** A zip file with the app's `assets/`, which exists until the preview has ended. */
+  assetArchivePath: string | null;
+  /** A value of `ORIENTATION_CODES`. */
+  orientationCode: number;
+}
+
 /** Shows a GUI project's library in a separate process, one at a time. */
 export interface PreviewService {
   /**
    * Resolves to the exit code once the preview has ended. Death by signal N gives 128 + N.
    * Rejects with `EBUSY` while another is open, and with `ETIMEDOUT` when Android does not start it.
    */
-  runPreview: (libraryPath: string) => Promise<number>;
+  runPreview: (request: PreviewRequest) => Promise<number>;
   /** Kills the preview, if there is one. */
   stopPreview: () => void;
   /** Receives the preview's stdout, stderr and crash report. */

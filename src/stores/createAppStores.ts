@@ -148,16 +148,18 @@ export async function createAppStores(system: System): Promise<AppStores> {
   const gitStores = createGitStores({ system, feedback, projects, openFiles, terminal, transfer });
   const imports = createImportStore({ system, feedback, projects, transfer });
   const exportStore = createExportStore({ system, feedback, projects, openFiles, transfer });
+  const setup = await createSetupStore({ system, feedback, settings });
   const packaging = await createPackagingStore({
     system,
     feedback,
     projects,
+    openFiles,
     builds,
     runTargets,
     exports: exportStore,
+    setup,
   });
 
-  const setup = await createSetupStore({ system, feedback, settings });
   const phoneCheck = createPhoneCheckStore({ system, feedback });
   const session = createSessionStore({
     system,

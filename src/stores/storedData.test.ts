@@ -5,12 +5,14 @@ import { dirname } from 'pathe';
 import { createPackageStorage } from '@/api/packaging/PackageStorage';
 import { createSigningKeys } from '@/api/packaging/SigningKeys';
 import { getPlainText } from '@/lib/output/OutputBuffer';
+import { decodeUtf8 } from '@/lib/utf8';
 import { createFakeServices } from '@dev/fake/createFakeServices';
 import records from '@tests/fixtures/stored-data/v1/records.json';
 import { startTestApp } from '@tests/support/testApp';
 import { waitUntil } from '@tests/support/waitUntil';
 
 import { selectActiveFile } from './openFiles/selectors';
+import { getProject } from './projects/ProjectsState';
 
 // Users' phones hold data like this fixture. When a test here fails, migrate the data in the app,
 // and never edit the fixture: see docs/data-formats.md.
@@ -110,19 +112,34 @@ describe('data stored in format version 1', () => {
   });
 
   test('keeps the package options', async () => {
-    const { packaging } = await startAppOnFixture();
+    const { packaging, projects } = await startAppOnFixture();
 
-    const options = await packaging.getState().readOptions({ id: 'project2', name: 'counter' });
+    const values = await packaging
+      .getState()
+      .readFormValues(getProject(projects.getState(), 'project2'));
 
-    expect(options).toMatchObject(records['packageOptions/project2'].data);
+    expect(values).toMatchObject(records['packageOptions/project2'].data);
   });
 
   test('keeps the package icon', async () => {
-    const { packaging } = await startAppOnFixture();
+    const { packaging, projects } = await startAppOnFixture();
 
-    const icon = await packaging.getState().readIcon('project2');
+    const icon = await packaging.getState().readIcon(getProject(projects.getState(), 'project2'));
 
     expect(icon).toEqual(readFixtureFile('project-data/project2/icon.png'));
+  });
+
+  test('moves the package details into Cargo.toml at launch', async () => {
+    const { system } = await startAppOnFixture();
+
+    await waitUntil(
+      async () => !(await system.fileSystem.getFileInfo('/data/project-data/project2/icon.png')),
+    );
+
+    const manifest = await system.fileSystem.readFile('/data/workspace/counter/Cargo.toml');
+    expect(decodeUtf8(manifest)).toBe(
+      readFileSync(`${FIXTURE_DIRECTORY}/../../package-details/Cargo.toml`, 'utf8'),
+    );
   });
 
   test('keeps each artifact with its APK', async () => {

@@ -54,6 +54,10 @@ export const SCREENS: Screen[] = [
     steps: [...OPEN_PACKAGE_FORM, findLabel('Package id')],
   },
   {
+    name: 'More options of Build & Package',
+    steps: [...OPEN_PACKAGE_FORM, tapButton('More options'), findText('Permissions')],
+  },
+  {
     name: 'Packages',
     route: 'packages',
     steps: [...OPEN_PACKAGE_FORM, tapButton('Build package'), findLabel(/, failed$/)],

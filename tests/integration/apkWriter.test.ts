@@ -1,3 +1,4 @@
+import { writeAssetArchive } from '@/api/packaging/apkWriter';
 import { generateSigningKey } from '@/api/packaging/SigningKeys';
 import type { SigningKey } from '@/services/PackagingService';
 import { hostPackagingPrimitives } from '@dev/host/services/hostPackagingService';
@@ -5,11 +6,19 @@ import { hostPackagingPrimitives } from '@dev/host/services/hostPackagingService
 import {
   computeSha256Hex,
   createCorruptedCopy,
+  readApkAssets,
   readApkDataOffsets,
   readApkManifest,
   verifyApkSignature,
 } from '../support/packaging/inspectApk';
 import { SAMPLE_ICON, writeSampleApk } from '../support/packaging/sampleApk';
+import { createTemporaryDirectory } from '../support/temporaryDirectory';
+
+const ASSET = {
+  name: 'größe/螃蟹.png',
+  path: 'assets/images/icon.png',
+  sizeBytes: SAMPLE_ICON.length,
+};
 
 let key: SigningKey;
 
@@ -47,6 +56,7 @@ test('an independent parser reads back the id, label, version and icon', async (
     version: '1.2.3',
     versionCode: 1_002_004,
     mainActivity: 'android.app.NativeActivity',
+    permissions: ['android.permission.INTERNET'],
     iconSha256: computeSha256Hex(SAMPLE_ICON),
   });
 });
@@ -62,4 +72,18 @@ test('the library is aligned to 16 KB and the resource table to 4 bytes', async 
 
   expect(offsets['lib/arm64-v8a/libmain.so']! % 16_384).toBe(0);
   expect(offsets['resources.arsc']! % 4).toBe(0);
+});
+
+test('an independent parser reads back an asset whose name is not ASCII', async () => {
+  const apkPath = await writeSampleApk(hostPackagingPrimitives, key, { assets: [ASSET] });
+
+  expect(await readApkAssets(apkPath)).toEqual({ [ASSET.name]: computeSha256Hex(SAMPLE_ICON) });
+});
+
+test('an independent parser reads the asset archive of the preview', async () => {
+  const path = `${await createTemporaryDirectory()}/assets.zip`;
+
+  await writeAssetArchive(hostPackagingPrimitives, path, [ASSET]);
+
+  expect(await readApkAssets(path)).toEqual({ [ASSET.name]: computeSha256Hex(SAMPLE_ICON) });
 });

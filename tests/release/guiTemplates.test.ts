@@ -46,7 +46,7 @@ describe.each(['canvas', 'egui', 'slint'] as const)('the %s template', (template
     project = await createGuiProject(app, templateName, templateName);
     await app.stores.dependencies.getState().downloadDependencies(project);
     await setPickedFile(services, SAMPLE_ICON);
-    await app.stores.packaging.getState().chooseIcon(project.id);
+    await app.stores.packaging.getState().chooseIcon(project);
     runCleanups = detachCleanups();
   }, TEMPLATE_BUILD_TIMEOUT_MS);
 

@@ -1,10 +1,10 @@
-import { orderBy } from 'es-toolkit';
-import { basename, dirname, relative } from 'pathe';
+import { orderBy, pick } from 'es-toolkit';
+import { basename, relative } from 'pathe';
 
 import { getProjectDataDirectory } from '@/lib/appDirectories';
 import { createId } from '@/lib/createId';
 import { type PackageArtifact, packageArtifactSchema } from '@/lib/model/packageArtifact';
-import { type PackageOptions, packageOptionsSchema } from '@/lib/model/packageOptions';
+import type { PackageOptions } from '@/lib/model/packageOptions';
 
 import { createRecordCollection } from '../records/RecordCollection';
 import type { System } from '../System';
@@ -15,13 +15,8 @@ interface SignedApk {
   options: PackageOptions;
 }
 
-/** What Build & Package keeps for each project: the form's values, the icon and the APKs. */
+/** The APKs that Build & Package has made. */
 export interface PackageStorage {
-  readOptions: (projectId: string) => Promise<PackageOptions | null>;
-  writeOptions: (projectId: string, options: PackageOptions) => Promise<void>;
-  readIcon: (projectId: string) => Promise<Uint8Array | null>;
-  /** Null removes the icon. */
-  writeIcon: (projectId: string, icon: Uint8Array | null) => Promise<void>;
   /** Lists the artifacts of all projects. The newest comes first. */
   listArtifacts: () => Promise<PackageArtifact[]>;
   /** Moves the APK into the project's data directory, keeping its file name. */
@@ -37,12 +32,7 @@ export function createPackageStorage({
   fileSystem,
   keyValue,
 }: Pick<System, 'directories' | 'fileSystem' | 'keyValue'>): PackageStorage {
-  const optionRecords = createRecordCollection(keyValue, 'packageOptions', packageOptionsSchema);
   const artifactRecords = createRecordCollection(keyValue, 'artifacts', packageArtifactSchema);
-
-  function getIconPath(projectId: string): string {
-    return `${getProjectDataDirectory(directories, projectId)}/icon.png`;
-  }
 
   function getArtifactPath(artifact: PackageArtifact): string {
     return `${directories.data}/${artifact.filePath}`;
@@ -58,7 +48,7 @@ export function createPackageStorage({
     const directory = getArtifactDirectory(projectId, id);
     const path = `${directory}/${basename(apk.path)}`;
     const artifact: PackageArtifact = {
-      ...apk.options,
+      ...pick(apk.options, ['label', 'packageId', 'version', 'variant']),
       id,
       projectId,
       filePath: relative(directories.data, path),
@@ -77,18 +67,6 @@ export function createPackageStorage({
   }
 
   return {
-    readOptions: optionRecords.readRecord,
-    writeOptions: optionRecords.writeRecord,
-    async readIcon(projectId) {
-      const path = getIconPath(projectId);
-      return (await fileSystem.getFileInfo(path)) === null ? null : fileSystem.readFile(path);
-    },
-    async writeIcon(projectId, icon) {
-      const path = getIconPath(projectId);
-      if (icon === null) return fileSystem.deletePath(path);
-      await fileSystem.createDirectory(dirname(path));
-      return fileSystem.writeFileAtomically(path, icon);
-    },
     listArtifacts: async () =>
       orderBy(await artifactRecords.readAllRecords(), ['createdAt'], ['desc']),
     addArtifact,
@@ -101,7 +79,6 @@ export function createPackageStorage({
       for (const artifact of await artifactRecords.readAllRecords()) {
         if (artifact.projectId === projectId) await artifactRecords.deleteRecord(artifact.id);
       }
-      await optionRecords.deleteRecord(projectId);
     },
   };
 }

@@ -1,7 +1,7 @@
 import { open as openApk } from '@devicefarmer/adbkit-apkreader';
 import fc from 'fast-check';
 
-import type { PackageOptions } from '@/lib/model/packageOptions';
+import type { PackageFormValues } from '@/lib/model/packageOptions';
 import { createFakeFileSystem } from '@dev/fake/fakeFileSystem';
 import { createFakePackagingService } from '@dev/fake/fakePackagingService';
 import { nodeCryptoPrimitives } from '@dev/packaging/nodeCrypto';
@@ -12,7 +12,7 @@ import { generateSigningKey } from './SigningKeys';
 
 const keyPromise = generateSigningKey(nodeCryptoPrimitives, 'debug');
 
-async function writeApk(overrides: Partial<PackageOptions> = {}) {
+async function writeApk(overrides: Partial<PackageFormValues> = {}, maxSdkVersions = {}) {
   const fileSystem = createFakeFileSystem();
   const primitives = createFakePackagingService(fileSystem);
   fileSystem.writeText('/libapp.so', 'library');
@@ -20,6 +20,8 @@ async function writeApk(overrides: Partial<PackageOptions> = {}) {
     options: { ...SAMPLE_OPTIONS, ...overrides },
     libraryPath: '/libapp.so',
     icon: null,
+    maxSdkVersions,
+    assets: [],
   });
   const sizeBytes = await signApk(primitives, unsignedApk, await keyPromise);
   const bytes = Buffer.from(await fileSystem.readFile('/demo.apk'));
@@ -71,4 +73,22 @@ test('keeps a label in any script', async () => {
     }),
     { numRuns: 40 },
   );
+});
+
+test.each([
+  ['unspecified', -1],
+  ['portrait', 1],
+  ['sensorLandscape', 6],
+] as const)('the orientation %s has the code %d', async (orientation, screenOrientation) => {
+  const { manifest } = await writeApk({ orientation });
+
+  expect(manifest).toMatchObject({ application: { activities: [{ screenOrientation }] } });
+});
+
+test('declares each permission, with its last API level if it has one', async () => {
+  const { manifest } = await writeApk({ permissions: ['first', 'second'] }, { second: 32 });
+
+  expect(manifest).toMatchObject({
+    usesPermissions: [{ name: 'first' }, { name: 'second', maxSdkVersion: 32 }],
+  });
 });

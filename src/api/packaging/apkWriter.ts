@@ -17,18 +17,22 @@ import {
   getDataOffset,
   type ZipEntry,
 } from '@/lib/apk/zip';
+import type { AndroidMetadata } from '@/lib/gui/androidMetadata';
 import { ANDROID_PAGE_SIZE } from '@/lib/gui/androidTarget';
-import type { PackageOptions } from '@/lib/model/packageOptions';
+import type { PackageFormValues } from '@/lib/model/packageOptions';
 import type { PackagingPrimitives, SigningKey } from '@/services/PackagingService';
+
+import type { Asset } from './listAssets';
 
 /** Android refuses an APK whose resource table is not aligned to this. */
 const WORD_ALIGNMENT = 4;
 
-export interface ApkContents {
-  options: PackageOptions;
+export interface ApkContents extends Pick<AndroidMetadata, 'maxSdkVersions'> {
+  options: PackageFormValues;
   libraryPath: string;
   /** A PNG file. */
   icon: Uint8Array | null;
+  assets: readonly Asset[];
 }
 
 /** An APK that has its entries, but no signature or central directory yet. */
@@ -40,8 +44,13 @@ export interface UnsignedApk {
 
 type EntrySource = { name: string; alignment: number } & ({ bytes: Uint8Array } | { path: string });
 
-function listEntrySources({ options, libraryPath, icon }: ApkContents): EntrySource[] {
-  const manifest = encodeManifest(options, icon !== null);
+function createAssetSource({ name, path }: Asset): EntrySource {
+  return { name: `assets/${name}`, alignment: WORD_ALIGNMENT, path };
+}
+
+function listEntrySources(contents: ApkContents): EntrySource[] {
+  const { options, maxSdkVersions, libraryPath, icon, assets } = contents;
+  const manifest = encodeManifest({ options, maxSdkVersions, hasIcon: icon !== null });
   const sources: EntrySource[] = [
     { name: 'AndroidManifest.xml', alignment: WORD_ALIGNMENT, bytes: manifest },
     { name: LIBRARY_ENTRY_NAME, alignment: ANDROID_PAGE_SIZE, path: libraryPath },
@@ -53,7 +62,7 @@ function listEntrySources({ options, libraryPath, icon }: ApkContents): EntrySou
       { name: ICON_ENTRY_NAME, alignment: WORD_ALIGNMENT, bytes: icon },
     );
   }
-  return sources;
+  return [...sources, ...assets.map(createAssetSource)];
 }
 
 async function writeEntryData(
@@ -67,15 +76,14 @@ async function writeEntryData(
   return { crc32: await primitives.computeCrc32(source.bytes), sizeBytes: source.bytes.length };
 }
 
-/** `apkPath` must not exist. */
-export async function assembleApk(
+async function writeEntries(
   primitives: PackagingPrimitives,
   apkPath: string,
-  contents: ApkContents,
+  sources: readonly EntrySource[],
 ): Promise<UnsignedApk> {
   const entries: ZipEntry[] = [];
   let sizeBytes = 0;
-  for (const source of listEntrySources(contents)) {
+  for (const source of sources) {
     const position = { name: source.name, alignment: source.alignment, headerOffset: sizeBytes };
     const dataOffset = getDataOffset(position);
     // The header holds the data's checksum, so it is written after the data.
@@ -88,6 +96,30 @@ export async function assembleApk(
     sizeBytes = dataOffset + entry.sizeBytes;
   }
   return { path: apkPath, entries, sizeBytes };
+}
+
+/** `apkPath` must not exist. */
+export function assembleApk(
+  primitives: PackagingPrimitives,
+  apkPath: string,
+  contents: ApkContents,
+): Promise<UnsignedApk> {
+  return writeEntries(primitives, apkPath, listEntrySources(contents));
+}
+
+/** Writes the zip file from which the preview reads its assets. `path` must not exist. */
+export async function writeAssetArchive(
+  primitives: PackagingPrimitives,
+  path: string,
+  assets: readonly Asset[],
+): Promise<void> {
+  const { entries, sizeBytes } = await writeEntries(
+    primitives,
+    path,
+    assets.map(createAssetSource),
+  );
+  const trailer = concatBytes(encodeCentralDirectory(entries), encodeEndRecord(entries, sizeBytes));
+  await primitives.writeBytesAt(path, sizeBytes, trailer);
 }
 
 async function digestSections(

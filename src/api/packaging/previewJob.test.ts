@@ -18,14 +18,16 @@ async function createFixture() {
 async function openPreview() {
   const fixture = await createFixture();
   const runId = await fixture.startRun();
-  await waitUntil(() => fixture.packaging.getPreviewLibraryPath() !== undefined);
+  await waitUntil(() => fixture.packaging.getPreviewRequest() !== undefined);
   return { ...fixture, runId };
 }
 
 test('Run opens the library that was built for Android', async () => {
   const { packaging } = await openPreview();
 
-  expect(packaging.getPreviewLibraryPath()).toMatch(/\/aarch64-linux-android\/debug\/lib\w+\.so$/);
+  expect(packaging.getPreviewRequest()?.libraryPath).toMatch(
+    /\/aarch64-linux-android\/debug\/lib\w+\.so$/,
+  );
 });
 
 test('closing the preview ends the run as a success, with its output', async () => {
@@ -57,7 +59,7 @@ test('Stop closes the preview and cancels the run', async () => {
 
   await stopRun(runId);
 
-  expect(packaging.getPreviewLibraryPath()).toBeUndefined();
+  expect(packaging.getPreviewRequest()).toBeUndefined();
   expect(getRun(runId).state).toBe('cancelled');
 });
 

@@ -1,10 +1,16 @@
 import type { RunConfiguration } from '@/lib/cargo/runConfiguration';
 import { hasErrorCode, UserError } from '@/lib/errors';
+import { ORIENTATION_CODES } from '@/lib/gui/orientation';
 import { describePreviewExit } from '@/lib/gui/previewExit';
-import type { PackagingService } from '@/services/PackagingService';
+import type { PackagingService, PreviewRequest } from '@/services/PackagingService';
 
 import type { BuildContext, BuildJob } from '../build/BuildJob';
+import type { System } from '../System';
+import { runInStagingDirectory } from '../workspace/staging';
+import { readAndroidPackage } from './AndroidPackage';
+import { writeAssetArchive } from './apkWriter';
 import { compileAndroidLibrary } from './compileAndroidLibrary';
+import { listAssets } from './listAssets';
 
 function explainStartFailure(error: unknown): unknown {
   if (hasErrorCode(error, 'EBUSY')) {
@@ -21,13 +27,13 @@ function explainStartFailure(error: unknown): unknown {
 async function streamPreview(
   packaging: PackagingService,
   context: BuildContext,
-  libraryPath: string,
+  request: PreviewRequest,
 ): Promise<number> {
   const unsubscribe = packaging.onPreviewOutput(context.writeOutput);
   const stopPreview = (): void => packaging.stopPreview();
   context.abortSignal.addEventListener('abort', stopPreview);
   try {
-    return await packaging.runPreview(libraryPath);
+    return await packaging.runPreview(request);
   } catch (error) {
     throw explainStartFailure(error);
   } finally {
@@ -38,15 +44,32 @@ async function streamPreview(
 
 /** What Run does for a GUI project. The run lasts until the preview closes. */
 export function createPreviewJob(
-  packaging: PackagingService,
+  system: Pick<System, 'directories' | 'fileSystem' | 'packaging'>,
   configuration: RunConfiguration,
 ): BuildJob {
-  async function runJob(context: BuildContext): Promise<void> {
+  const { packaging } = system;
+
+  async function runPreview(context: BuildContext, stagingDirectory: string): Promise<void> {
     const libraryPath = await compileAndroidLibrary(packaging, context, configuration);
+
+    context.startStep('Copying the assets');
+    const androidPackage = await readAndroidPackage(system, context, configuration.packageName);
+    const assets = await listAssets(system, androidPackage);
+    // Android cannot open a zip file that has no entry.
+    const assetArchivePath = assets.length === 0 ? null : `${stagingDirectory}/assets.zip`;
+    if (assetArchivePath !== null) await writeAssetArchive(packaging, assetArchivePath, assets);
+    const orientationCode = ORIENTATION_CODES[androidPackage.details.orientation];
+
     context.startStep('Opening the preview');
     context.reportProgramStart('Previewing');
-    const exitCode = await streamPreview(packaging, context, libraryPath);
+    const request = { libraryPath, assetArchivePath, orientationCode };
+    const exitCode = await streamPreview(packaging, context, request);
     if (exitCode !== 0) throw new UserError(describePreviewExit(exitCode));
   }
-  return { command: `preview (${configuration.profile})`, runJob };
+
+  return {
+    command: `preview (${configuration.profile})`,
+    runJob: (context) =>
+      runInStagingDirectory(system, (directory) => runPreview(context, directory)),
+  };
 }

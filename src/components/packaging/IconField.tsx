@@ -6,25 +6,26 @@ import { Image, View } from 'react-native';
 import { useApp } from '@/hooks/useApp';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { describeError } from '@/lib/errors';
+import type { Project } from '@/lib/model/project';
 
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { Icon } from '../ui/Icon';
 
-export function IconField({ projectId }: { projectId: string }): ReactNode {
+export function IconField({ project }: { project: Project }): ReactNode {
   const { readIcon, chooseIcon, removeIcon } = useApp().stores.packaging.getState();
   const [changeError, setChangeError] = useState<string>();
   const icon = useAsyncValue(
     useCallback(async () => {
-      const bytes = await readIcon(projectId);
+      const bytes = await readIcon(project);
       return bytes && `data:image/png;base64,${fromByteArray(bytes)}`;
-    }, [readIcon, projectId]),
+    }, [readIcon, project]),
   );
   const iconUri = icon.status === 'loaded' ? icon.value : null;
 
-  async function changeIcon(applyChange: (projectId: string) => Promise<void>): Promise<void> {
+  async function changeIcon(applyChange: (project: Project) => Promise<void>): Promise<void> {
     try {
-      await applyChange(projectId);
+      await applyChange(project);
       setChangeError(undefined);
       icon.reloadValue();
     } catch (error) {
@@ -36,7 +37,7 @@ export function IconField({ projectId }: { projectId: string }): ReactNode {
     <Field
       label="Icon"
       hint="Optional. A square PNG, such as 512 by 512."
-      error={icon.status === 'failed' ? describeError(icon.error) : changeError}
+      error={changeError ?? (icon.status === 'failed' ? describeError(icon.error) : undefined)}
     >
       <View className="flex-row flex-wrap items-center gap-3">
         <View className="size-14 items-center justify-center overflow-hidden rounded-xl border border-border bg-surface">
@@ -52,7 +53,7 @@ export function IconField({ projectId }: { projectId: string }): ReactNode {
           size="medium"
           onPress={() => void changeIcon(chooseIcon)}
         />
-        {iconUri !== null && (
+        {(iconUri !== null || icon.status === 'failed') && (
           <Button
             label="Remove"
             accessibilityLabel="Remove icon"

@@ -1,13 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { type ReactNode, useState } from 'react';
+import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { useApp } from '@/hooks/useApp';
+import { usePackageForm } from '@/hooks/usePackageForm';
 import { usePackageRun, useProjectArtifacts } from '@/hooks/usePackaging';
 import { isRunActive } from '@/lib/model/buildRun';
-import { type PackageOptions, packageOptionsSchema } from '@/lib/model/packageOptions';
+import type { PackageFormValues } from '@/lib/model/packageOptions';
 import type { Project } from '@/lib/model/project';
 
 import { FormScreen } from '../layout/FormScreen';
@@ -18,13 +17,14 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { FormTextField } from '../ui/TextField';
 import { IconField } from './IconField';
 import { KeyBackupDialog } from './KeyBackupDialog';
+import { MorePackageOptions } from './MorePackageOptions';
 import { VARIANT_OPTIONS, VARIANTS } from './variants';
 
 export const PACKAGE_FORM_TITLE = 'Build & Package';
 
 interface PackageFormProps {
   project: Project;
-  initialOptions: PackageOptions;
+  initialValues: PackageFormValues;
 }
 
 function showPackages(): void {
@@ -32,29 +32,12 @@ function showPackages(): void {
   router.navigate('/packages');
 }
 
-export function PackageForm({ project, initialOptions }: PackageFormProps): ReactNode {
-  const { saveOptions, startPackaging } = useApp().stores.packaging.getState();
+export function PackageForm({ project, initialValues }: PackageFormProps): ReactNode {
   const artifactCount = useProjectArtifacts(project.id).length;
   const packageRun = usePackageRun(project.id);
   const [isBackupOpen, setIsBackupOpen] = useState(false);
-  const form = useForm({
-    resolver: zodResolver(packageOptionsSchema),
-    defaultValues: initialOptions,
-  });
+  const { form, submitForm } = usePackageForm(project, initialValues, showPackages);
   const { field: variantField } = useController({ control: form.control, name: 'variant' });
-
-  // Leaving the screen without building keeps what was typed.
-  useEffect(
-    () => () => {
-      const { data: options } = packageOptionsSchema.safeParse(form.getValues());
-      if (options) void saveOptions(project.id, options);
-    },
-    [form, project.id, saveOptions],
-  );
-
-  const submitForm = form.handleSubmit(async (options) => {
-    if ((await startPackaging(project, options)) !== null) showPackages();
-  });
 
   const isBuilding = packageRun && isRunActive(packageRun.run);
   const buildButton: ButtonProps = {
@@ -92,7 +75,7 @@ export function PackageForm({ project, initialOptions }: PackageFormProps): Reac
         placeholder="1.0.0"
         isMonospace
       />
-      <IconField projectId={project.id} />
+      <IconField project={project} />
       <Field label="Variant" hint={VARIANTS[variantField.value].description}>
         <SegmentedControl
           label="Variant"
@@ -111,6 +94,7 @@ export function PackageForm({ project, initialOptions }: PackageFormProps): Reac
           />
         </Notice>
       )}
+      <MorePackageOptions project={project} control={form.control} />
       {isBackupOpen && <KeyBackupDialog onClose={() => setIsBackupOpen(false)} />}
     </FormScreen>
   );

@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 
 import { useAppStore } from '@/hooks/useApp';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
@@ -11,24 +11,25 @@ import { LoadingState } from '../ui/LoadingState';
 import { GuiProjectGuard } from './GuiProjectGuard';
 import { PACKAGE_FORM_TITLE, PackageForm } from './PackageForm';
 
-function PackageFormLoader({ project }: { project: Project }): ReactNode {
-  const { id, name } = project;
-  const readOptions = useAppStore('packaging', (state) => state.readOptions);
-  const options = useAsyncValue(
-    useCallback(() => readOptions({ id, name }), [readOptions, id, name]),
+function PackageFormLoader({ initialProject }: { initialProject: Project }): ReactNode {
+  const readFormValues = useAppStore('packaging', (state) => state.readFormValues);
+  // A build updates the project's record, which must not reload the form.
+  const [project] = useState(initialProject);
+  const values = useAsyncValue(
+    useCallback(() => readFormValues(project), [readFormValues, project]),
   );
 
-  if (options.status === 'loaded')
-    return <PackageForm project={project} initialOptions={options.value} />;
+  if (values.status === 'loaded')
+    return <PackageForm project={project} initialValues={values.value} />;
   return (
     <StackScreen title={PACKAGE_FORM_TITLE}>
-      {options.status === 'loading' ? (
+      {values.status === 'loading' ? (
         <LoadingState message="Loading the package details…" />
       ) : (
         <ErrorState
           title="Cannot load the package details"
-          message={describeError(options.error)}
-          onRetry={options.reloadValue}
+          message={describeError(values.error)}
+          onRetry={values.reloadValue}
         />
       )}
     </StackScreen>
@@ -38,7 +39,7 @@ function PackageFormLoader({ project }: { project: Project }): ReactNode {
 export function PackageFormScreen(): ReactNode {
   return (
     <GuiProjectGuard title={PACKAGE_FORM_TITLE}>
-      {(project) => <PackageFormLoader project={project} />}
+      {(project) => <PackageFormLoader key={project.rootPath} initialProject={project} />}
     </GuiProjectGuard>
   );
 }

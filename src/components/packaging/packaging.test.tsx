@@ -66,6 +66,34 @@ test('the form keeps its values after leaving without a build', async () => {
   expect(await screen.findByLabelText('Version')).toHaveDisplayValue('2.5.0');
 });
 
+test('leaving with one invalid field keeps every edit', async () => {
+  await renderPackageForm();
+  await fillField('App label', 'Sketch');
+  await fillField('Version', '2.');
+
+  await pressControl('Back');
+  await openPackageForm();
+
+  expect(await screen.findByLabelText('App label')).toHaveDisplayValue('Sketch');
+  expect(screen.getByLabelText('Version')).toHaveDisplayValue('2.');
+});
+
+test('More options saves the orientation and the permissions', async () => {
+  const { stores, fixture: project } = await renderPackageForm();
+
+  await pressControl('More options');
+  await pressControl('Landscape', 'radio');
+  await pressControl('Internet', 'checkbox');
+  await pressControl('Camera', 'checkbox');
+  await pressControl('Build package');
+
+  await screen.findByLabelText('Sign, done');
+  expect(await stores.packaging.getState().readFormValues(project)).toMatchObject({
+    orientation: 'sensorLandscape',
+    permissions: ['android.permission.CAMERA'],
+  });
+});
+
 test('a chosen icon is shown until it is removed', async () => {
   const { services } = await renderPackageForm();
   await setPickedFile(services, SAMPLE_ICON);

@@ -19,11 +19,13 @@ const ATTRIBUTE_IDS = new Map([
   ['debuggable', 0x0101000f],
   ['exported', 0x01010010],
   ['launchMode', 0x0101001d],
+  ['screenOrientation', 0x0101001e],
   ['configChanges', 0x0101001f],
   ['minSdkVersion', 0x0101020c],
   ['versionCode', 0x0101021b],
   ['versionName', 0x0101021c],
   ['targetSdkVersion', 0x01010270],
+  ['maxSdkVersion', 0x01010271],
   ['extractNativeLibs', 0x010104ea],
   ['enableOnBackInvokedCallback', 0x0101066c],
 ]);
@@ -53,7 +55,7 @@ function encodeValue(stringPool: string[], value: AttributeValue): Uint8Array {
     case 'string':
       return encodeTypedValue('string', internString(stringPool, value));
     case 'number':
-      return encodeTypedValue('integer', value);
+      return encodeTypedValue('integer', value >>> 0);
     case 'boolean':
       return encodeTypedValue('boolean', value ? BOOLEAN_TRUE : 0);
     default:

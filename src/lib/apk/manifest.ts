@@ -1,4 +1,6 @@
-import { getVersionCode, type PackageOptions } from '../model/packageOptions';
+import type { AndroidMetadata } from '../gui/androidMetadata';
+import { type Orientation, ORIENTATION_CODES } from '../gui/orientation';
+import { getVersionCode, type PackageFormValues } from '../model/packageOptions';
 import { encodeBinaryXml, type XmlElement } from './binaryXml';
 import { ICON_RESOURCE_ID } from './resourceTable';
 
@@ -16,27 +18,42 @@ const ALL_CONFIG_CHANGES = 0xd000ffff;
 /** NativeActivity loads the library named `main` unless its metadata names another. */
 export const LIBRARY_ENTRY_NAME = 'lib/arm64-v8a/libmain.so';
 
-const ACTIVITY: XmlElement = {
-  name: 'activity',
-  attributes: {
-    name: 'android.app.NativeActivity',
-    exported: true,
-    launchMode: SINGLE_TASK_LAUNCH_MODE,
-    configChanges: ALL_CONFIG_CHANGES,
-  },
-  children: [
-    {
-      name: 'intent-filter',
-      children: [
-        { name: 'action', attributes: { name: 'android.intent.action.MAIN' } },
-        { name: 'category', attributes: { name: 'android.intent.category.LAUNCHER' } },
-      ],
-    },
-  ],
-};
+interface ManifestContents extends Pick<AndroidMetadata, 'maxSdkVersions'> {
+  options: PackageFormValues;
+  hasIcon: boolean;
+}
 
-export function encodeManifest(options: PackageOptions, hasIcon: boolean): Uint8Array {
-  const { label, packageId, version, variant } = options;
+function createActivityElement(orientation: Orientation): XmlElement {
+  return {
+    name: 'activity',
+    attributes: {
+      name: 'android.app.NativeActivity',
+      exported: true,
+      launchMode: SINGLE_TASK_LAUNCH_MODE,
+      configChanges: ALL_CONFIG_CHANGES,
+      screenOrientation: ORIENTATION_CODES[orientation],
+    },
+    children: [
+      {
+        name: 'intent-filter',
+        children: [
+          { name: 'action', attributes: { name: 'android.intent.action.MAIN' } },
+          { name: 'category', attributes: { name: 'android.intent.category.LAUNCHER' } },
+        ],
+      },
+    ],
+  };
+}
+
+function createPermissionElement(name: string, maxSdkVersion: number | undefined): XmlElement {
+  return {
+    name: 'uses-permission',
+    attributes: { name, ...(maxSdkVersion !== undefined && { maxSdkVersion }) },
+  };
+}
+
+export function encodeManifest({ options, maxSdkVersions, hasIcon }: ManifestContents): Uint8Array {
+  const { label, packageId, version, variant, orientation, permissions } = options;
   return encodeBinaryXml({
     name: 'manifest',
     attributes: { package: packageId, versionCode: getVersionCode(version), versionName: version },
@@ -45,8 +62,7 @@ export function encodeManifest(options: PackageOptions, hasIcon: boolean): Uint8
         name: 'uses-sdk',
         attributes: { minSdkVersion: MIN_SDK_VERSION, targetSdkVersion: TARGET_SDK_VERSION },
       },
-      // The preview has Peacrab's network access, and an app must behave the same once installed.
-      { name: 'uses-permission', attributes: { name: 'android.permission.INTERNET' } },
+      ...permissions.map((name) => createPermissionElement(name, maxSdkVersions[name])),
       {
         name: 'application',
         attributes: {
@@ -59,7 +75,7 @@ export function encodeManifest(options: PackageOptions, hasIcon: boolean): Uint8
           // From API level 36, Android otherwise sends no key event for Back.
           enableOnBackInvokedCallback: false,
         },
-        children: [ACTIVITY],
+        children: [createActivityElement(orientation)],
       },
     ],
   });

@@ -7,6 +7,7 @@ const END_RECORD_SIGNATURE = 0x06054b50;
 const LOCAL_HEADER_SIZE = 30;
 const ZIP_VERSION = 10;
 const STORED_METHOD = 0;
+const UTF8_NAME_FLAG = 0x0800;
 
 /** 1 January 1981 in MS-DOS form. A fixed date makes equal inputs give equal APKs. */
 const MODIFICATION_DATE = 0x0221;
@@ -41,7 +42,7 @@ function encodeAlignmentField({ name, headerOffset, alignment }: EntryPosition):
 function encodeEntryFields({ name, crc32, sizeBytes }: ZipEntry): Uint8Array {
   return concatBytes(
     encodeUint16(ZIP_VERSION),
-    encodeUint16(0), // flags
+    encodeUint16(UTF8_NAME_FLAG),
     encodeUint16(STORED_METHOD),
     encodeUint16(0), // modification time
     encodeUint16(MODIFICATION_DATE),

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { getDefaultPackageOptions, getVersionCode, packageOptionsSchema } from './packageOptions';
+import { getDefaultPackageDetails, getVersionCode, packageOptionsSchema } from './packageOptions';
 
 const { label, packageId, version } = packageOptionsSchema.shape;
 
@@ -54,7 +54,7 @@ test.each([
 test('the default package id is valid for any project name', () => {
   fc.assert(
     fc.property(fc.oneof(fc.string(), fc.string({ unit: 'grapheme' })), (projectName) => {
-      expect(packageId.safeParse(getDefaultPackageOptions(projectName).packageId).success).toBe(
+      expect(packageId.safeParse(getDefaultPackageDetails(projectName).packageId).success).toBe(
         true,
       );
     }),

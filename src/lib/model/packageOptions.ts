@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { UserError } from '../errors';
+import { ORIENTATIONS } from '../gui/orientation';
+
 const PACKAGE_ID_PATTERN = /^[a-z][a-z0-9_]*(\.[a-z][a-z0-9_]*)+$/;
 const VERSION_PATTERN = /^\d+\.\d+\.\d+$/;
 const PEACRAB_PACKAGE_ID = 'dev.peacrab.ide';
@@ -51,8 +54,43 @@ export const packageOptionsSchema = z.object({
 export type PackageOptions = z.infer<typeof packageOptionsSchema>;
 export type PackageVariant = PackageOptions['variant'];
 
+export const packageFormSchema = packageOptionsSchema.extend({
+  orientation: z.enum(ORIENTATIONS),
+  /** Full names, such as `android.permission.CAMERA`. */
+  permissions: z.array(z.string()),
+});
+
+export type PackageFormValues = z.infer<typeof packageFormSchema>;
+export type PackageFormField = keyof PackageFormValues;
+
+/** The fields that make two packages releases of one app. They are also the ones that are typed. */
+export const IDENTITY_FIELDS = ['label', 'packageId', 'version'] as const;
+
+/** Throws a `UserError` that gives the rule of the first invalid field. */
+export function parsePackageValues(values: PackageFormValues): PackageFormValues {
+  const { data, error } = packageFormSchema.safeParse(values);
+  if (error) throw new UserError(`The package details are not valid. ${error.issues[0]?.message}`);
+  return data;
+}
+
+/** Returns the parsed values of `fields`, with undefined for each invalid one. */
+export function parseValidFields(
+  values: PackageFormValues,
+  fields: readonly PackageFormField[],
+): Partial<PackageFormValues> {
+  return Object.fromEntries(
+    fields.map((field) => [field, packageFormSchema.shape[field].safeParse(values[field]).data]),
+  );
+}
+
+/** The values that belong to the app, and so are stored in its Cargo.toml. */
+export type PackageDetails = Omit<PackageFormValues, 'variant'>;
+
+/** The preview has Peacrab's network access, and an app must behave the same once installed. */
+export const DEFAULT_PERMISSIONS = ['android.permission.INTERNET'];
+
 /** An imported project can have any directory name, so the id keeps only what its rule allows. */
-export function getDefaultPackageOptions(projectName: string): PackageOptions {
+export function getDefaultPackageDetails(projectName: string): PackageDetails {
   const idSegment = projectName
     .toLowerCase()
     .replace(/[^a-z0-9]+/g, '_')
@@ -61,6 +99,7 @@ export function getDefaultPackageOptions(projectName: string): PackageOptions {
     label: projectName,
     packageId: `com.example.${idSegment || 'app'}`,
     version: '1.0.0',
-    variant: 'debug',
+    orientation: 'unspecified',
+    permissions: DEFAULT_PERMISSIONS,
   };
 }

@@ -74,7 +74,9 @@ export function setTomlValue(text: string, path: readonly string[], value: TomlV
     (candidate) => countSharedSegments(candidate.path, path) === candidate.path.length,
   );
   // The root is an ancestor of every path.
-  const { node, path: nodePath } = maxBy(ancestors, (ancestor) => ancestor.path.length)!;
+  const { node, path: nodePath } = ancestors.reduce((nearest, ancestor) =>
+    ancestor.path.length > nearest.path.length ? ancestor : nearest,
+  );
   const keyPath = path.slice(nodePath.length);
 
   if (keyPath.length === 0) return replaceRange(text, ...node.range, formatValue(value));

@@ -4,6 +4,7 @@ import { encodeUtf8 } from '@/lib/utf8';
 import { createAndroidPreviewService } from './androidPreviewService';
 
 const NORMAL_EXIT = { reason: 1, status: 0 };
+const REQUEST = { libraryPath: '/libapp.so', assetArchivePath: null, orientationCode: -1 };
 
 /** The native module delivers `log` one byte at a time, then reports `exitInfo`. */
 function createTestService(log: string, exitInfo: ExitInfo | null = NORMAL_EXIT) {
@@ -30,7 +31,7 @@ test('forwards whole messages without the prefixes and headings of logcat', asyn
     '--------- beginning of main\nI/RustStdoutStderr:   größe: 🦀\nF/libc    : Fatal signal 11\n',
   );
 
-  await service.runPreview('/libapp.so');
+  await service.runPreview(REQUEST);
 
   expect(getOutput()).toBe('  größe: 🦀\nFatal signal 11\n');
 });
@@ -38,7 +39,7 @@ test('forwards whole messages without the prefixes and headings of logcat', asyn
 test('a panic gives exit code 101, although the process exits normally', async () => {
   const { service } = createTestService('E/RustPanic: index out of bounds\n');
 
-  expect(await service.runPreview('/libapp.so')).toBe(101);
+  expect(await service.runPreview(REQUEST)).toBe(101);
 });
 
 test.each([
@@ -51,12 +52,12 @@ test.each([
 ])('maps %s to its exit code', async (_cause, exitInfo, expectedExitCode) => {
   const { service } = createTestService('', exitInfo);
 
-  expect(await service.runPreview('/libapp.so')).toBe(expectedExitCode);
+  expect(await service.runPreview(REQUEST)).toBe(expectedExitCode);
 });
 
 test('a stop during the start kills the process once it exists', async () => {
   const { service, nativeProcess } = createTestService('');
-  const completion = service.runPreview('/libapp.so');
+  const completion = service.runPreview(REQUEST);
 
   service.stopPreview();
   await completion;
@@ -66,8 +67,8 @@ test('a stop during the start kills the process once it exists', async () => {
 
 test('refuses a second preview while one is open', async () => {
   const { service } = createTestService('');
-  const completion = service.runPreview('/first.so');
+  const completion = service.runPreview(REQUEST);
 
-  await expect(service.runPreview('/second.so')).rejects.toMatchObject({ code: 'EBUSY' });
+  await expect(service.runPreview(REQUEST)).rejects.toMatchObject({ code: 'EBUSY' });
   await completion;
 });

@@ -24,7 +24,7 @@ export function createAndroidPreviewService(native: PreviewModule): PreviewServi
   }
 
   return {
-    async runPreview(libraryPath) {
+    async runPreview({ libraryPath, assetArchivePath, orientationCode }) {
       if (openPreview !== undefined) {
         throw Object.assign(new Error(`A preview is already open: libraryPath=${libraryPath}`), {
           code: 'EBUSY',
@@ -33,7 +33,7 @@ export function createAndroidPreviewService(native: PreviewModule): PreviewServi
       const preview = { isStopRequested: false };
       openPreview = preview;
       try {
-        await native.startPreview(libraryPath, LOGCAT_ARGS);
+        await native.startPreview(libraryPath, assetArchivePath, orientationCode, LOGCAT_ARGS);
         // A stop during the start had no process to kill.
         if (preview.isStopRequested) native.killPreview();
         const { hasPanicked } = await forwardLog();

@@ -126,7 +126,7 @@ export async function createRunTargetsStore({
 
   function createProjectJob(project: Project): BuildJob {
     return project.kind === 'gui'
-      ? createPreviewJob(system.packaging, getConfiguration(project))
+      ? createPreviewJob(system, getConfiguration(project))
       : createRunJob(getConfiguration(project), getActiveFilePath(), compilations.emitEvent);
   }
 

@@ -5,35 +5,30 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { BuildJob } from '@/api/build/BuildJob';
 import { createPackageJob, type PackageStep } from '@/api/packaging/packageJob';
 import { createPackageStorage } from '@/api/packaging/PackageStorage';
-import { pickFileBytes } from '@/api/packaging/pickFileBytes';
 import { createSigningKeys } from '@/api/packaging/SigningKeys';
 import type { System } from '@/api/System';
-import { MAX_ICON_BYTE_COUNT, validateIcon } from '@/lib/apk/icon';
 import { APK_MIME_TYPE } from '@/lib/apk/mimeType';
 import type { PackageArtifact } from '@/lib/model/packageArtifact';
-import { getDefaultPackageOptions, type PackageOptions } from '@/lib/model/packageOptions';
+import type { PackageVariant } from '@/lib/model/packageOptions';
 import type { Project } from '@/lib/model/project';
 
 import type { BuildsStore } from '../builds/BuildsState';
 import { type RunTargetsStore, selectConfiguration } from '../cargo/runTargetsStore';
 import type { FeedbackStore } from '../feedback/feedbackStore';
+import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import type { ProjectsStore } from '../projects/ProjectsState';
+import type { SetupStore } from '../setup/setupStore';
 import type { ExportStore } from '../transfer/exportStore';
+import { createPackageFormActions, type PackageFormActions } from './packageFormActions';
 import { createReleaseKeyActions, type ReleaseKeyActions } from './releaseKeyActions';
 
-interface PackagingState extends ReleaseKeyActions {
+interface PackagingState extends PackageFormActions, ReleaseKeyActions {
   /** The artifacts of all projects. The newest comes first. */
   artifacts: readonly PackageArtifact[];
   /** Each project's latest job since the app started. A retry runs the same job again. */
   latestJobs: Readonly<Record<string, { job: BuildJob; step: PackageStep }>>;
-  readOptions: (project: Pick<Project, 'id' | 'name'>) => Promise<PackageOptions>;
-  saveOptions: (projectId: string, options: PackageOptions) => Promise<void>;
-  readIcon: (projectId: string) => Promise<Uint8Array | null>;
-  /** Opens the picker. Rejects with a `UserError` for a file that cannot be an icon. */
-  chooseIcon: (projectId: string) => Promise<void>;
-  removeIcon: (projectId: string) => Promise<void>;
-  /** Resolves to the queued run's id, or to null when the user declined. */
-  startPackaging: (project: Project, options: PackageOptions) => Promise<string | null>;
+  /** Uses the saved details. Resolves to the queued run's id, or to null when the user declined. */
+  startPackaging: (project: Project, variant: PackageVariant) => Promise<string | null>;
   shareArtifact: (artifact: PackageArtifact) => Promise<void>;
   saveArtifact: (artifact: PackageArtifact) => Promise<boolean>;
   installArtifact: (artifact: PackageArtifact) => Promise<void>;
@@ -47,15 +42,17 @@ interface PackagingDependencies {
   system: System;
   feedback: FeedbackStore;
   projects: ProjectsStore;
+  openFiles: OpenFilesStore;
   builds: BuildsStore;
   runTargets: RunTargetsStore;
   exports: ExportStore;
+  setup: SetupStore;
 }
 
 export async function createPackagingStore(
   dependencies: PackagingDependencies,
 ): Promise<PackagingStore> {
-  const { system, feedback, projects, builds, runTargets } = dependencies;
+  const { system, feedback, projects, builds, runTargets, setup } = dependencies;
   const { documents } = system;
   const { reportError, requestConfirmation } = feedback.getState();
   const storage = createPackageStorage(system);
@@ -66,7 +63,7 @@ export async function createPackagingStore(
     return operation.catch((error: unknown) => reportError(summary, error));
   }
 
-  async function startPackaging(project: Project, options: PackageOptions): Promise<string | null> {
+  async function startPackaging(project: Project, variant: PackageVariant): Promise<string | null> {
     function setStep(step: PackageStep): void {
       store.setState(({ latestJobs }) => ({
         latestJobs: { ...latestJobs, [project.id]: { job, step } },
@@ -77,14 +74,13 @@ export async function createPackagingStore(
       system,
       storage,
       signingKeys,
-      options,
+      variant,
       configuration: selectConfiguration(runTargets.getState(), project.id),
       onStepStart: setStep,
       onArtifact: (artifact) =>
         store.setState(({ artifacts }) => ({ artifacts: [artifact, ...artifacts] })),
     });
-    await store.getState().saveOptions(project.id, options);
-    if (options.variant === 'release' && !(await store.getState().prepareReleaseKey())) return null;
+    if (variant === 'release' && !(await store.getState().prepareReleaseKey())) return null;
     setStep('compile');
     return builds.getState().startBuild(project, job);
   }
@@ -97,21 +93,10 @@ export async function createPackagingStore(
   }
 
   const store = createStore<PackagingState>()(() => ({
+    ...createPackageFormActions(dependencies),
     ...createReleaseKeyActions({ ...dependencies, signingKeys }),
     artifacts: storedArtifacts,
     latestJobs: {},
-    readOptions: async ({ id, name }) =>
-      (await storage.readOptions(id)) ?? getDefaultPackageOptions(name),
-    saveOptions: (projectId, options) =>
-      reportFailure('Cannot save the package details', storage.writeOptions(projectId, options)),
-    readIcon: storage.readIcon,
-    async chooseIcon(projectId) {
-      const icon = await pickFileBytes(system, 'image/png', MAX_ICON_BYTE_COUNT);
-      if (icon === null) return;
-      validateIcon(icon);
-      await storage.writeIcon(projectId, icon);
-    },
-    removeIcon: (projectId) => storage.writeIcon(projectId, null),
     startPackaging,
     shareArtifact: (artifact) =>
       reportFailure(
@@ -141,6 +126,17 @@ export async function createPackagingStore(
       latestJobs: omit(latestJobs, [id]),
     }));
     void reportFailure('Cannot delete the package list', storage.deleteProjectRecords(id));
+    void reportFailure('Cannot delete the package details', store.getState().deleteFormRecords(id));
   });
+
+  /** A project must hold its details before the user saves or commits it. A workspace needs cargo. */
+  function migrateAfterSetup(): void {
+    if (setup.getState().isInstallationPending) return;
+    for (const project of projects.getState().projects) {
+      if (project.kind === 'gui') void store.getState().migrateStoredOptions(project);
+    }
+  }
+  migrateAfterSetup();
+  setup.subscribe(migrateAfterSetup);
   return store;
 }

@@ -6,7 +6,6 @@ import {
   createGuiProject,
   getOnlyFilePath,
 } from '@tests/support/packaging/guiProject';
-import { SAMPLE_OPTIONS } from '@tests/support/packaging/sampleApk';
 import { createRunDriver } from '@tests/support/runs';
 import { answerDialog, startTestApp } from '@tests/support/testApp';
 
@@ -87,9 +86,7 @@ describe('a release build with an unreadable key', () => {
     writeText(`${keyDirectory}/release.p12`, 'damaged');
     const project = await createGuiProject(app);
     const [runId] = await Promise.all([
-      app.stores.packaging
-        .getState()
-        .startPackaging(project, { ...SAMPLE_OPTIONS, variant: 'release' }),
+      app.stores.packaging.getState().startPackaging(project, 'release'),
       answerDialog(app, answer),
     ]);
     const { waitForRunEnd } = createRunDriver(app, project);

@@ -1,7 +1,12 @@
 import { applyTemplate } from '@/api/packaging/applyTemplate';
 import type { TemplateName } from '@/lib/gui/templates';
 import { isRunActive } from '@/lib/model/buildRun';
-import type { PackageOptions } from '@/lib/model/packageOptions';
+import {
+  IDENTITY_FIELDS,
+  type PackageFormField,
+  type PackageFormValues,
+  type PackageVariant,
+} from '@/lib/model/packageOptions';
 import type { Project } from '@/lib/model/project';
 import type { AppRuntime } from '@/stores/startApp';
 import type { StandInServices } from '@dev/StandInServices';
@@ -25,16 +30,26 @@ export function createGuiProject(
   });
 }
 
-/** Runs Build & Package to its end. Rejects, with the log, unless it succeeds. */
+/** Saves the sample identity and `overrides` as the form does, then packages the project. */
 export async function buildPackage(
   app: AppRuntime,
   project: Project,
-  overrides: Partial<PackageOptions> = {},
+  overrides: Partial<PackageFormValues> = {},
+) {
+  const values = { ...SAMPLE_OPTIONS, ...overrides };
+  const fields = [...IDENTITY_FIELDS, ...(Object.keys(overrides) as PackageFormField[])];
+  await app.stores.packaging.getState().saveFormValues(project, values, fields);
+  return packageProject(app, project, values.variant);
+}
+
+/** Packages the project with the details that it holds. Rejects, with the log, unless it succeeds. */
+export async function packageProject(
+  app: AppRuntime,
+  project: Project,
+  variant: PackageVariant = 'debug',
 ) {
   const { packaging } = app.stores;
-  const runId = await packaging
-    .getState()
-    .startPackaging(project, { ...SAMPLE_OPTIONS, ...overrides });
+  const runId = await packaging.getState().startPackaging(project, variant);
   const { getRun, waitForRunEnd } = createRunDriver(app, project);
   await waitUntil(() => !isRunActive(getRun(runId!)), TEMPLATE_BUILD_TIMEOUT_MS);
   const result = await waitForRunEnd(runId);

@@ -46,6 +46,11 @@ export function readApkManifest(apkPath: string) {
   return runInspector('manifest', apkPath);
 }
 
+/** Resolves to the SHA-256 of each asset, by its path inside `assets/`. */
+export async function readApkAssets(apkPath: string) {
+  return (await runInspector('assets', apkPath)) as Record<string, string>;
+}
+
 /** Resolves to the offset of each entry's data, by entry name. Rejects for a wrong CRC. */
 export async function readApkDataOffsets(apkPath: string) {
   return (await runInspector('offsets', apkPath)) as Record<string, number>;

@@ -31,8 +31,18 @@ def read_manifest(apk_path):
         "version": apk.version_name,
         "versionCode": int(apk.version_code),
         "mainActivity": apk.get_main_activity(),
+        "permissions": sorted(apk.get_permissions()),
         "iconSha256": hashlib.sha256(apk.icon_data).hexdigest() if apk.get_app_icon() else None,
     }
+
+
+def read_assets(apk_path):
+    with zipfile.ZipFile(apk_path) as archive:
+        return {
+            name.removeprefix("assets/"): hashlib.sha256(archive.read(name)).hexdigest()
+            for name in archive.namelist()
+            if name.startswith("assets/")
+        }
 
 
 def read_data_offsets(apk_path):
@@ -63,6 +73,7 @@ def read_library(apk_path):
 COMMANDS = {
     "signature": verify_signature,
     "manifest": read_manifest,
+    "assets": read_assets,
     "offsets": read_data_offsets,
     "library": read_library,
 }
