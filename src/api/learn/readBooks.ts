@@ -8,6 +8,7 @@ import { decodePageFile } from '@/lib/learn/pageFile';
 import type { MarkdownPage } from '@/lib/markdown/markdownPage';
 import { decodeUtf8 } from '@/lib/utf8';
 
+import { type LoadedImage, readImage } from '../files/readImage';
 import type { System } from '../System';
 
 type BookSystem = Pick<System, 'fileSystem' | 'toolchain'>;
@@ -42,4 +43,9 @@ export async function readBookPage(
   if (entry === undefined) return null;
   const page = decodePageFile(await readBookFile(system, getPageFilePath(bookId, entry.path)));
   return { bookId, contents, entry, page };
+}
+
+/** `href` is that of an image token in a page. */
+export async function readFigure({ fileSystem, toolchain }: BookSystem, href: string): Promise<LoadedImage | null> {
+  return readImage(fileSystem, `${await toolchain.prepareLearnContent('books')}/${href}`);
 }

@@ -14,6 +14,7 @@ import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { AppIdentity } from './AppIdentity';
 import { HelpSection } from './HelpSection';
+import { LearnCreditsSection } from './LearnCreditsSection';
 import { TroubleshootingSection } from './TroubleshootingSection';
 
 const APP_LICENSES = [
@@ -78,6 +79,7 @@ export function AboutScreen(): ReactNode {
                 <Row key={name} title={name} subtitle={license} />
               ))}
             </Section>
+            <LearnCreditsSection />
           </ScrollView>
         )}
       </AsyncContent>

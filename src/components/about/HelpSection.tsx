@@ -1,41 +1,35 @@
+import arrowRightSLine from '@iconify-icons/ri/arrow-right-s-line';
 import externalLinkLine from '@iconify-icons/ri/external-link-line';
-import { openSettings, openURL } from 'expo-linking';
+import { openSettings } from 'expo-linking';
 import type { ReactNode } from 'react';
 
+import { useOpenDoc } from '@/hooks/learn/useOpenDoc';
 import { useApp } from '@/hooks/useApp';
+import { BOOKS } from '@/lib/learn/books';
 
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 
-const LINKS = [
-  {
-    title: 'The Rust Book',
-    subtitle: 'Opens in your browser',
-    openLink: () => openURL('https://doc.rust-lang.org/book/'),
-  },
-  {
-    title: 'Android settings',
-    subtitle: 'Notifications and battery use, for long builds',
-    openLink: () => openSettings(),
-  },
-];
-
 export function HelpSection(): ReactNode {
   const { reportError } = useApp().stores.feedback.getState();
+  const openDoc = useOpenDoc();
   return (
     <Section title="Help">
-      {LINKS.map(({ title, subtitle, openLink }) => (
-        <Row
-          key={title}
-          title={title}
-          subtitle={subtitle}
-          trailing={<Icon icon={externalLinkLine} />}
-          onPress={() => {
-            openLink().catch((error: unknown) => reportError(`Cannot open ${title}`, error));
-          }}
-        />
-      ))}
+      <Row
+        title={BOOKS.guide.title}
+        subtitle={BOOKS.guide.description}
+        trailing={<Icon icon={arrowRightSLine} />}
+        onPress={() => openDoc({ source: 'guide', path: '', position: '' })}
+      />
+      <Row
+        title="Android settings"
+        subtitle="Notifications and battery use, for long builds"
+        trailing={<Icon icon={externalLinkLine} />}
+        onPress={() => {
+          openSettings().catch((error: unknown) => reportError('Cannot open Android settings', error));
+        }}
+      />
     </Section>
   );
 }

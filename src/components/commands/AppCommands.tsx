@@ -4,6 +4,7 @@ import { useActiveProject } from '@/hooks/useActiveProject';
 
 import { DebugCommands } from '../debugger/DebugCommands';
 import { ProblemCommands } from '../language/ProblemCommands';
+import { LearnCommands } from '../learn/LearnCommands';
 import { PaletteHost } from '../palette/PaletteHost';
 import { RunCommands } from '../run/RunCommands';
 import { TraceCommands } from '../trace/TraceCommands';
@@ -18,6 +19,7 @@ export function AppCommands(): ReactNode {
     <>
       <ShortcutListener />
       <NavigationCommands />
+      <LearnCommands />
       <PaletteHost />
       {project !== undefined && (
         <>

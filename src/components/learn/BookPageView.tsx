@@ -5,8 +5,8 @@ import type { DocNavigation } from '@/hooks/learn/useDocNavigation';
 import { useApp } from '@/hooks/useApp';
 import type { BookId } from '@/lib/learn/books';
 
-import { MarkdownReader } from '../markdown/MarkdownReader';
 import { AsyncContent } from '../ui/AsyncContent';
+import { BookReader } from './BookReader';
 import { DocContent } from './DocContent';
 import { MissingPageState } from './MissingPageState';
 
@@ -21,26 +21,25 @@ export function BookPageView({ bookId, path, position, navigation }: BookPageVie
   const { system } = useApp();
   const loadPage = useCallback(() => readBookPage(system, bookId, path), [bookId, path, system]);
   const reportPosition = useCallback(
-    (newPosition: string) =>
-      navigation.reportPosition({ source: bookId, path, position: newPosition }),
+    (newPosition: string) => navigation.reportPosition({ source: bookId, path, position: newPosition }),
     [bookId, navigation, path],
   );
   return (
-    <DocContent source={bookId} path={path} navigation={navigation}>
-      <AsyncContent subject="the page" loadValue={loadPage}>
-        {(bookPage) =>
-          bookPage === null ? (
-            <MissingPageState />
-          ) : (
-            <MarkdownReader
-              page={bookPage.page}
-              label={bookPage.entry.title}
-              address={position}
-              onAddressChange={reportPosition}
+    <AsyncContent subject="the page" loadValue={loadPage}>
+      {(bookPage) =>
+        bookPage === null ? (
+          <MissingPageState />
+        ) : (
+          <DocContent source={bookId} path={bookPage.entry.path} navigation={navigation}>
+            <BookReader
+              bookPage={bookPage}
+              position={position}
+              onPositionChange={reportPosition}
+              onTurnPage={(entry) => navigation.replaceAddress({ source: bookId, path: entry.path, position: '' })}
             />
-          )
-        }
-      </AsyncContent>
-    </DocContent>
+          </DocContent>
+        )
+      }
+    </AsyncContent>
   );
 }

@@ -5,6 +5,7 @@ import { BOOKS } from '@/lib/learn/books';
 import type { DocAddress } from '@/lib/learn/DocAddress';
 
 import { BookPageView } from './BookPageView';
+import { ContentsButton } from './ContentsButton';
 import { MissingPageState } from './MissingPageState';
 
 /** What a tab or a screen shows for an address. */
@@ -25,5 +26,6 @@ export function getDocKind(address: DocAddress | null): DocKind {
     renderPage: (navigation) => (
       <BookPageView bookId={bookId} path={path} position={position} navigation={navigation} />
     ),
+    renderActions: (navigation) => <ContentsButton bookId={bookId} path={path} navigation={navigation} />,
   };
 }

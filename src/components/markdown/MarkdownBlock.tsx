@@ -5,8 +5,9 @@ import { type ReactNode, use } from 'react';
 import { View } from 'react-native';
 
 import { unwrapHtmlBlock } from '@/lib/markdown/parseBlocks';
-import type { BlockToken, ListToken } from '@/lib/markdown/tokens';
+import type { BlockToken, ListToken, NoteToken } from '@/lib/markdown/tokens';
 
+import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { CodeCard } from './CodeCard';
@@ -58,6 +59,22 @@ function MarkdownList({ list }: { list: ListToken }): ReactNode {
   );
 }
 
+function MarkdownNote({ note: { tone, title, tokens } }: { note: NoteToken }): ReactNode {
+  return (
+    <Card className="flex-row">
+      <View className={clsx('w-1', tone === 'warning' ? 'bg-warning' : 'bg-info')} />
+      <View className="flex-1 gap-3 p-3">
+        {title !== undefined && (
+          <Text variant="header" tone={tone}>
+            {title}
+          </Text>
+        )}
+        <NestedBlocks tokens={tokens} />
+      </View>
+    </Card>
+  );
+}
+
 export function MarkdownBlock({ token }: { token: BlockToken }): ReactNode {
   const { renderCode } = use(MarkdownContext);
   switch (token.type) {
@@ -74,6 +91,22 @@ export function MarkdownBlock({ token }: { token: BlockToken }): ReactNode {
     case 'paragraph':
     case 'text':
       return <MarkdownParagraph tokens={token.tokens} />;
+    case 'caption':
+      return (
+        <Text variant="caption" tone="mutedForeground">
+          <MarkdownInline tokens={token.tokens} />
+        </Text>
+      );
+    case 'grammar':
+      return (
+        <View className="border-l-2 border-border pl-3">
+          <Text variant="caption" className="leading-6">
+            <MarkdownInline tokens={token.tokens} />
+          </Text>
+        </View>
+      );
+    case 'note':
+      return <MarkdownNote note={token} />;
     case 'code':
       return renderCode?.(token) ?? <CodeCard token={token} />;
     case 'html':

@@ -3,40 +3,48 @@ import { type ReactNode, use, useCallback } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { useTheme } from '@/hooks/useTheme';
 import type { ImageToken } from '@/lib/markdown/tokens';
 
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { FigureFrame } from './FigureFrame';
 import { MarkdownContext } from './MarkdownContext';
 
-/** At its own size, or the page's width if that is less. Until it loads, a card describes it. */
-export function MarkdownImage({ token: { href, text } }: { token: ImageToken }): ReactNode {
+/** At its own size, or the page's width if that is less. Until that is known, a card describes it. */
+export function MarkdownImage({ token: { href, text, figure } }: { token: ImageToken }): ReactNode {
   const { loadImage } = use(MarkdownContext);
-  const image = useAsyncValue(useCallback(async () => loadImage?.(href), [loadImage, href]));
+  const { colors } = useTheme();
+  const result = useAsyncValue(useCallback(async () => loadImage?.(href), [loadImage, href]));
+  const image = result.status === 'loaded' ? result.value : undefined;
   const description = text === '' ? href : text;
+  const imageView = image && (
+    <Image
+      accessible
+      aria-label={description}
+      source={{ uri: image.uri }}
+      tintColor={figure?.isLineArt ? colors.foreground : undefined}
+      style={StyleSheet.absoluteFill}
+    />
+  );
 
-  if (image.status !== 'loaded' || !image.value) {
+  if (figure !== undefined && (image || result.status === 'loading')) {
+    return <FigureFrame figure={figure}>{imageView}</FigureFrame>;
+  }
+  if (!image) {
     return (
       <Card className="flex-row items-center gap-2 p-3">
         <Icon icon={imageLine} />
         <Text variant="caption" tone="mutedForeground" className="flex-1">
-          {image.status === 'loading' ? description : `Cannot show this image: ${description}`}
+          {result.status === 'loading' ? description : `Cannot show this image: ${description}`}
         </Text>
       </Card>
     );
   }
-  const { uri, width, height } = image.value;
   return (
-    <View className="w-full" style={{ maxWidth: width }}>
-      <View style={{ aspectRatio: width / height }}>
-        <Image
-          accessible
-          aria-label={description}
-          source={{ uri }}
-          style={StyleSheet.absoluteFill}
-        />
-      </View>
+    <View className="w-full" style={{ maxWidth: image.width }}>
+      <View style={{ aspectRatio: image.width / image.height }}>{imageView}</View>
     </View>
   );
 }

@@ -37,7 +37,7 @@ function Link({ token }: { token: LinkToken }): ReactNode {
 function Span({ token }: { token: InlineToken }): ReactNode {
   switch (token.type) {
     case 'codespan':
-      return <Text className="font-mono-semibold">{token.text}</Text>;
+      return <Text className="bg-muted/50 font-mono">{token.text}</Text>;
     case 'strong':
     case 'em':
     case 'del':

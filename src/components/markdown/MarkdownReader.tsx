@@ -12,7 +12,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
-import { findBlockIndex, type MarkdownPage } from '@/lib/markdown/markdownPage';
+import { findBlockIndex, formatScrollAddress, getBlockFraction, type MarkdownPage } from '@/lib/markdown/markdownPage';
 import type { BlockToken } from '@/lib/markdown/tokens';
 
 import { MarkdownBlock } from './MarkdownBlock';
@@ -23,25 +23,41 @@ const ADDRESS_REPORT_DELAY_MS = 300;
 /** Scrolls this far into a block's padding, so that rounding never shows the block before. */
 const BLOCK_OFFSET = 2;
 
+const COLUMN_CLASSES = 'w-full max-w-178 self-center px-4';
+
+/** These belong to the block before them. */
+const CLOSE_BLOCK_TYPES = new Set<BlockToken['type']>(['list', 'caption', 'grammar']);
+
 interface MarkdownReaderProps {
   page: MarkdownPage;
   label: string;
   /** The first visible block: see `findBlockIndex`. It stays at the top when the width changes. */
   address: string;
   onAddressChange: (address: string) => void;
+  /** Follows the last block. */
+  footer?: ReactNode;
+  onEndReached?: () => void;
 }
+
+type BlockListRef = FlashListRef<BlockToken['type']>;
 
 function renderBlock(page: MarkdownPage, index: number): ReactElement | null {
   const block = page.getBlock(index);
   if (block === undefined) return null;
   return (
     <View
-      className={clsx('w-full max-w-178 self-center px-4', block.type === 'list' ? 'pt-2' : 'pt-4')}
+      className={clsx(COLUMN_CLASSES, CLOSE_BLOCK_TYPES.has(block.type) ? 'pt-2' : 'pt-4')}
     >
       {/* A recycled row must not keep the previous block's sideways scroll position. */}
       <MarkdownBlock key={index} token={block} />
     </View>
   );
+}
+
+function getScrollAddress(list: BlockListRef): string {
+  const blockIndex = list.getFirstVisibleIndex();
+  const { y = 0, height = 0 } = list.getLayout(blockIndex) ?? {};
+  return formatScrollAddress(blockIndex, (list.getAbsoluteLastScrollOffset() - y) / height);
 }
 
 /** A page of any length, of which only the visible blocks are mounted. Needs `MarkdownContext`. */
@@ -50,8 +66,10 @@ export function MarkdownReader({
   label,
   address,
   onAddressChange,
+  footer,
+  onEndReached,
 }: MarkdownReaderProps): ReactNode {
-  const listRef = useRef<FlashListRef<BlockToken['type']>>(null);
+  const listRef = useRef<BlockListRef>(null);
   const reportedAddressRef = useRef<string>(null);
   const [width, setWidth] = useState(0);
   const blockIndex = findBlockIndex(page, address);
@@ -59,21 +77,25 @@ export function MarkdownReader({
 
   const reportAddress = useMemo(
     () =>
-      debounce((index: number) => {
-        reportedAddressRef.current = String(index);
-        onAddressChange(String(index));
+      debounce((newAddress: string) => {
+        reportedAddressRef.current = newAddress;
+        onAddressChange(newAddress);
       }, ADDRESS_REPORT_DELAY_MS),
     [onAddressChange],
   );
   useEffect(() => reportAddress.flush, [reportAddress]);
 
   const scrollToAddress = useEffectEvent(() => {
-    const viewOffset = blockIndex === 0 ? 0 : BLOCK_OFFSET;
+    const hiddenHeight = getBlockFraction(address) * (listRef.current?.getLayout(blockIndex)?.height ?? 0);
+    const viewOffset = Math.max(hiddenHeight, blockIndex === 0 ? 0 : BLOCK_OFFSET);
     void listRef.current?.scrollToIndex({ index: blockIndex, viewOffset, animated: false });
   });
   useEffect(() => {
-    if (address !== reportedAddressRef.current) scrollToAddress();
-  }, [address]);
+    if (address === reportedAddressRef.current) return;
+    reportedAddressRef.current = null;
+    reportAddress.cancel();
+    scrollToAddress();
+  }, [address, reportAddress]);
   useEffect(() => {
     if (width > 0) scrollToAddress();
   }, [width]);
@@ -87,10 +109,13 @@ export function MarkdownReader({
         getItemType={(blockType) => blockType}
         initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
         keyboardShouldPersistTaps="always"
-        ListFooterComponent={<View className="h-12" />}
+        ListFooterComponent={<View className={clsx(COLUMN_CLASSES, 'py-6')}>{footer}</View>}
+        onEndReached={onEndReached}
         extraData={page}
         renderItem={({ index }) => renderBlock(page, index)}
-        onScroll={() => reportAddress(listRef.current?.getFirstVisibleIndex() ?? 0)}
+        onScroll={() => {
+ if (listRef.current !== null) reportAddress(getScrollAddress(listRef.current));
+}}
       />
     </View>
   );

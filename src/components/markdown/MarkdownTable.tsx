@@ -7,6 +7,7 @@ import { ScrollView } from 'react-native-gesture-handler';
 import { getInlineText, type TableCell, type TableToken } from '@/lib/markdown/tokens';
 
 import { Text } from '../ui/Text';
+import { MarkdownImage } from './MarkdownImage';
 import { MarkdownInline } from './MarkdownInline';
 
 /** A little over the average in a cell's text, at a font scale of 1. */
@@ -24,15 +25,30 @@ function getColumnLength(rows: readonly TableCell[][], columnIndex: number): num
   return clamp(Math.max(...cellLengths), MIN_COLUMN_LENGTH, MAX_COLUMN_LENGTH);
 }
 
+interface CellContentProps {
+  cell: TableCell;
+  isHeader: boolean;
+  align: 'left' | 'center' | 'right';
+}
+
+function CellContent({ cell: { tokens }, isHeader, align }: CellContentProps): ReactNode {
+  const [firstToken] = tokens;
+  const isFigure = tokens.length === 1 && firstToken?.type === 'image' && firstToken.figure !== undefined;
+  if (isFigure) return <MarkdownImage token={firstToken} />;
+  return (
+    <Text role={isHeader ? 'columnheader' : 'cell'} variant={isHeader ? 'label' : 'caption'} style={{ textAlign: align }}>
+      <MarkdownInline tokens={tokens} />
+    </Text>
+  );
+}
+
 /** Scrolls sideways when its columns are wider than the page. */
 export function MarkdownTable({ table }: { table: TableToken }): ReactNode {
   const { fontScale } = useWindowDimensions();
   const rows = [table.header, ...table.rows];
-  const columnStyles = table.align.map((align, columnIndex) => ({
-    width: getColumnLength(rows, columnIndex) * CHARACTER_WIDTH * fontScale + 2 * CELL_PADDING,
-    paddingHorizontal: CELL_PADDING,
-    textAlign: align ?? 'left',
-  }));
+  const columnWidths = table.header.map(
+    (_cell, columnIndex) => getColumnLength(rows, columnIndex) * CHARACTER_WIDTH * fontScale + 2 * CELL_PADDING,
+  );
   return (
     <View className="overflow-hidden rounded-lg border border-border">
       <ScrollView
@@ -52,15 +68,13 @@ export function MarkdownTable({ table }: { table: TableToken }): ReactNode {
               )}
             >
               {cells.map((cell, columnIndex) => (
-                <Text
+                <View
                   key={columnIndex}
-                  role={rowIndex === 0 ? 'columnheader' : 'cell'}
-                  variant={rowIndex === 0 ? 'label' : 'caption'}
                   className="grow py-2"
-                  style={columnStyles[columnIndex]}
+                  style={{ width: columnWidths[columnIndex], paddingHorizontal: CELL_PADDING }}
                 >
-                  <MarkdownInline tokens={cell.tokens} />
-                </Text>
+                  <CellContent cell={cell} isHeader={rowIndex === 0} align={table.align[columnIndex] ?? 'left'} />
+                </View>
               ))}
             </View>
           ))}

@@ -10,6 +10,7 @@ import { useAppStore } from '@/hooks/useApp';
 import { useProjectsRefresh } from '@/hooks/useProjectsRefresh';
 
 import { CenteredColumn } from '../layout/CenteredColumn';
+import { LearnEntryCard } from '../learn/LearnEntryCard';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ProjectList } from './ProjectList';
@@ -38,6 +39,7 @@ export function ProjectsScreen(): ReactNode {
           message="Start a new one, clone a repository, or import a project from your phone."
         />
       )}
+      <LearnEntryCard />
       <View className="flex-row gap-2 border-t border-border p-3">
         {PROJECT_SOURCES.map(({ path, ...button }) => (
           <Button key={path} {...button} className="flex-1" onPress={() => router.navigate(path)} />

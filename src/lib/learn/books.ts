@@ -27,6 +27,10 @@ export interface ContentsEntry {
   depth: number;
 }
 
+export function formatEntryTitle({ sectionNumber, title }: ContentsEntry): string {
+  return sectionNumber === '' ? title : `${sectionNumber} ${title}`;
+}
+
 /** The paths that these functions return are relative to the directory of the `books` section. */
 export function getContentsFilePath(bookId: BookId): string {
   return `${bookId}/contents.json`;

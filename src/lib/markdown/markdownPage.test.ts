@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { findBlockIndex, parseMarkdownPage, parsePageContent } from './markdownPage';
+import { findBlockIndex, formatScrollAddress, getBlockFraction, parseMarkdownPage, parsePageContent } from './markdownPage';
 
 test.each([
   ['## Getting started', '#getting-started'],
@@ -51,4 +51,16 @@ test('every address names a block', () => {
       },
     ),
   );
+});
+
+test.each([
+  [0.256, 0.26],
+  [1, 0.99],
+  [-1, 0],
+  [NaN, 0],
+])('a scroll address keeps its block, and the fraction %d as %d', (fraction, expectedFraction) => {
+  const address = formatScrollAddress(1, fraction);
+
+  expect(findBlockIndex(parseMarkdownPage('a\n\nb\n\nc'), address)).toBe(1);
+  expect(getBlockFraction(address)).toBe(expectedFraction);
 });

@@ -71,6 +71,17 @@ export function findBlockIndex(page: MarkdownPage, address: string): number {
   return anchor === undefined ? 0 : (blockIndexesByAnchor[anchor] ?? 0);
 }
 
+/** Returns the share of the block at `address` that is scrolled out of view: 0.25 for `3.25`. */
+export function getBlockFraction(address: string): number {
+  return Number(/^\d+(\.\d+)$/.exec(address)?.[1] ?? 0);
+}
+
+/** The inverse of `findBlockIndex` and `getBlockFraction`, to a hundredth of the block. */
+export function formatScrollAddress(blockIndex: number, fraction: number): string {
+  const percent = clamp(Math.round(fraction * 100) || 0, 0, 99);
+  return percent === 0 ? String(blockIndex) : (blockIndex + percent / 100).toFixed(2);
+}
+
 export function isMarkdownPath(path: string): boolean {
   return /\.(?:md|markdown)$/i.test(path);
 }
