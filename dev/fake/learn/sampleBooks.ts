@@ -32,6 +32,12 @@ fn main() {
 ~~~`,
     },
     {
+      path: 'ch03-02-data-types',
+      sectionNumber: '3.2',
+      title: 'Types',
+      markdown: 'Each value has one type, which the compiler checks.',
+    },
+    {
       path: 'ch04-00-understanding-ownership',
       sectionNumber: '4',
       title: 'Ownership',

@@ -46,6 +46,9 @@ export async function readBookPage(
 }
 
 /** `href` is that of an image token in a page. */
-export async function readFigure({ fileSystem, toolchain }: BookSystem, href: string): Promise<LoadedImage | null> {
+export async function readFigure(
+  { fileSystem, toolchain }: BookSystem,
+  href: string,
+): Promise<LoadedImage | null> {
   return readImage(fileSystem, `${await toolchain.prepareLearnContent('books')}/${href}`);
 }

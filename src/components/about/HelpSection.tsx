@@ -27,7 +27,9 @@ export function HelpSection(): ReactNode {
         subtitle="Notifications and battery use, for long builds"
         trailing={<Icon icon={externalLinkLine} />}
         onPress={() => {
-          openSettings().catch((error: unknown) => reportError('Cannot open Android settings', error));
+          openSettings().catch((error: unknown) =>
+            reportError('Cannot open Android settings', error),
+          );
         }}
       />
     </Section>

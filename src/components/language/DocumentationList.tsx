@@ -3,11 +3,13 @@ import { View } from 'react-native';
 
 import { parseRustdocMarkdown } from '@/lib/language/rustdocMarkdown';
 import { getVisibleCode, parseListing } from '@/lib/learn/Listing';
+import type { DocLink } from '@/stores/language/LanguageToolsState';
 
 import { MarkdownBlock } from '../markdown/MarkdownBlock';
 import { MarkdownContext, type MarkdownOptions } from '../markdown/MarkdownContext';
 import { SheetList } from '../ui/SheetList';
 import { CodeBlock, DeclarationBlock } from './CodeBlock';
+import { DocLinkButton } from './DocLinkButton';
 
 /** Links are plain text: most lead to pages that are not offline. */
 const RUSTDOC_OPTIONS: MarkdownOptions = {
@@ -31,12 +33,14 @@ function RustdocBlock({ token }: ComponentProps<typeof MarkdownBlock>): ReactNod
 interface DocumentationListProps {
   declarations?: readonly string[];
   markdown: string;
+  link?: DocLink;
 }
 
 /** The first paragraph comes before the declarations, which alone can fill a half-open sheet. */
 export function DocumentationList({
   declarations = [],
   markdown,
+  link,
 }: DocumentationListProps): ReactNode {
   const blocks = useMemo(() => parseRustdocMarkdown(markdown), [markdown]);
   const summary = blocks[0]?.type === 'paragraph' ? blocks[0] : undefined;
@@ -52,6 +56,7 @@ export function DocumentationList({
               <DeclarationBlock key={code} code={code} />
             ))}
           </View>
+          {link && <DocLinkButton link={link} />}
         </>
       }
       ListFooterComponent={<View className="h-4" />}

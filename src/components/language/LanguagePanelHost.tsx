@@ -52,7 +52,13 @@ function getSheetProps(panel: Exclude<LanguagePanel, { type: 'rename' }>): {
       return {
         title: panel.title,
         isTall: panel.previousPanel !== undefined,
-        children: <DocumentationList declarations={panel.declarations} markdown={panel.markdown} />,
+        children: (
+          <DocumentationList
+            declarations={panel.declarations}
+            markdown={panel.markdown}
+            link={panel.link}
+          />
+        ),
       };
     case 'outline':
       return { title: 'Outline', children: <OutlineList entries={panel.entries} /> };

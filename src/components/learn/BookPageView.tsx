@@ -21,7 +21,8 @@ export function BookPageView({ bookId, path, position, navigation }: BookPageVie
   const { system } = useApp();
   const loadPage = useCallback(() => readBookPage(system, bookId, path), [bookId, path, system]);
   const reportPosition = useCallback(
-    (newPosition: string) => navigation.reportPosition({ source: bookId, path, position: newPosition }),
+    (newPosition: string) =>
+      navigation.reportPosition({ source: bookId, path, position: newPosition }),
     [bookId, navigation, path],
   );
   return (
@@ -35,7 +36,9 @@ export function BookPageView({ bookId, path, position, navigation }: BookPageVie
               bookPage={bookPage}
               position={position}
               onPositionChange={reportPosition}
-              onTurnPage={(entry) => navigation.replaceAddress({ source: bookId, path: entry.path, position: '' })}
+              onTurnPage={(entry) =>
+                navigation.replaceAddress({ source: bookId, path: entry.path, position: '' })
+              }
             />
           </DocContent>
         )

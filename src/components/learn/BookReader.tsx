@@ -26,7 +26,12 @@ function useFigureOptions(): MarkdownOptions {
 }
 
 /** One page, which records how far it is read. Mount a new reader for each page. */
-export function BookReader({ bookPage, position, onPositionChange, onTurnPage }: BookReaderProps): ReactNode {
+export function BookReader({
+  bookPage,
+  position,
+  onPositionChange,
+  onTurnPage,
+}: BookReaderProps): ReactNode {
   const { recordVisit } = useApp().stores.reading.getState();
   const { bookId, entry, page } = bookPage;
   const pageTitle = formatEntryTitle(entry);

@@ -29,18 +29,18 @@ export function ContentsButton({ bookId, path, navigation }: ContentsButtonProps
     async () => (await readBookPage(system, bookId, path)) ?? readBookPage(system, bookId, ''),
     [bookId, path, system],
   );
-  const command = { id: 'showContents', label: 'Contents', icon: listUnordered, runCommand: () => setIsOpen(true) };
+  const command = {
+    id: 'showContents',
+    label: 'Contents',
+    icon: listUnordered,
+    runCommand: () => setIsOpen(true),
+  };
   useCommands(isFocused ? [command] : []);
 
   return (
     <>
       <IconButton icon={command.icon} label={command.label} onPress={command.runCommand} />
-      <Sheet
-        isOpen={isOpen && isFocused}
-        isTall
-        title="Contents"
-        onClose={() => setIsOpen(false)}
-      >
+      <Sheet isOpen={isOpen && isFocused} isTall title="Contents" onClose={() => setIsOpen(false)}>
         <AsyncContent subject="the contents" loadValue={loadPage}>
           {(bookPage) =>
             bookPage && (

@@ -22,17 +22,23 @@ interface ContentsListProps {
   onSelect: (address: DocAddress) => void;
 }
 
-export function ContentsList({ bookPage: { bookId, contents, entry, page }, onSelect }: ContentsListProps): ReactNode {
+export function ContentsList({
+  bookPage: { bookId, contents, entry, page },
+  onSelect,
+}: ContentsListProps): ReactNode {
   const finishedPaths = useReadingProgress(bookId)?.finishedPaths ?? [];
   const rows = useMemo(() => listContentsRows(contents, entry, page), [contents, entry, page]);
   const currentIndex = contents.indexOf(entry);
-  const selectRow = ({ path, position }: ContentsRow): void => onSelect({ source: bookId, path, position });
+  const selectRow = ({ path, position }: ContentsRow): void =>
+    onSelect({ source: bookId, path, position });
 
   return (
     <SheetList
       data={rows}
       initialIndex={currentIndex}
-      initialScrollIndex={currentIndex > CONTEXT_ROW_COUNT ? currentIndex - CONTEXT_ROW_COUNT : undefined}
+      initialScrollIndex={
+        currentIndex > CONTEXT_ROW_COUNT ? currentIndex - CONTEXT_ROW_COUNT : undefined
+      }
       onActivateItem={selectRow}
       renderItem={({ item: row, index }) => {
         const isHeading = row.position !== '';

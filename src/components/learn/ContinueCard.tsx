@@ -9,5 +9,12 @@ import { LearnCard } from './LearnCard';
 export function ContinueCard(): ReactNode {
   const { description, continueReading } = useContinueReading();
   if (description === undefined) return null;
-  return <LearnCard icon={bookmarkLine} title="Continue" description={description} onPress={continueReading} />;
+  return (
+    <LearnCard
+      icon={bookmarkLine}
+      title="Continue"
+      description={description}
+      onPress={continueReading}
+    />
+  );
 }

@@ -10,7 +10,12 @@ import { useContinueReading } from '@/hooks/learn/useContinueReading';
 export function LearnCommands(): ReactNode {
   const { description, continueReading } = useContinueReading();
   useCommands([
-    { id: 'showLearn', label: 'Learn', icon: graduationCapLine, runCommand: () => router.navigate('/learn') },
+    {
+      id: 'showLearn',
+      label: 'Learn',
+      icon: graduationCapLine,
+      runCommand: () => router.navigate('/learn'),
+    },
     {
       id: 'continueReading',
       label: 'Continue reading',

@@ -17,7 +17,13 @@ import { Text } from '../ui/Text';
 /** Next comes first, where the text ends. */
 const DIRECTIONS = [
   { name: 'Next', step: 1, icon: arrowRightSLine, tone: 'accent', className: 'flex-row' },
-  { name: 'Previous', step: -1, icon: arrowLeftSLine, tone: 'foreground', className: 'flex-row-reverse' },
+  {
+    name: 'Previous',
+    step: -1,
+    icon: arrowLeftSLine,
+    tone: 'foreground',
+    className: 'flex-row-reverse',
+  },
 ] as const;
 
 type PageTurn = (typeof DIRECTIONS)[number] & { title: string; turnPage: () => void };
@@ -31,7 +37,11 @@ export function usePageTurns(
   const pageTurns = DIRECTIONS.flatMap((direction) => {
     const neighbor = contents[contents.indexOf(entry) + direction.step];
     if (neighbor === undefined) return [];
-    return { ...direction, title: formatEntryTitle(neighbor), turnPage: () => onTurnPage(neighbor) };
+    return {
+      ...direction,
+      title: formatEntryTitle(neighbor),
+      turnPage: () => onTurnPage(neighbor),
+    };
   });
   useCommands(
     (isFocused ? pageTurns : []).map(({ name, icon, turnPage }) => ({

@@ -26,6 +26,8 @@ export function getDocKind(address: DocAddress | null): DocKind {
     renderPage: (navigation) => (
       <BookPageView bookId={bookId} path={path} position={position} navigation={navigation} />
     ),
-    renderActions: (navigation) => <ContentsButton bookId={bookId} path={path} navigation={navigation} />,
+    renderActions: (navigation) => (
+      <ContentsButton bookId={bookId} path={path} navigation={navigation} />
+    ),
   };
 }

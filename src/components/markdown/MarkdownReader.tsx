@@ -12,7 +12,12 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
-import { findBlockIndex, formatScrollAddress, getBlockFraction, type MarkdownPage } from '@/lib/markdown/markdownPage';
+import {
+  findBlockIndex,
+  formatScrollAddress,
+  getBlockFraction,
+  type MarkdownPage,
+} from '@/lib/markdown/markdownPage';
 import type { BlockToken } from '@/lib/markdown/tokens';
 
 import { MarkdownBlock } from './MarkdownBlock';
@@ -45,9 +50,7 @@ function renderBlock(page: MarkdownPage, index: number): ReactElement | null {
   const block = page.getBlock(index);
   if (block === undefined) return null;
   return (
-    <View
-      className={clsx(COLUMN_CLASSES, CLOSE_BLOCK_TYPES.has(block.type) ? 'pt-2' : 'pt-4')}
-    >
+    <View className={clsx(COLUMN_CLASSES, CLOSE_BLOCK_TYPES.has(block.type) ? 'pt-2' : 'pt-4')}>
       {/* A recycled row must not keep the previous block's sideways scroll position. */}
       <MarkdownBlock key={index} token={block} />
     </View>
@@ -86,7 +89,8 @@ export function MarkdownReader({
   useEffect(() => reportAddress.flush, [reportAddress]);
 
   const scrollToAddress = useEffectEvent(() => {
-    const hiddenHeight = getBlockFraction(address) * (listRef.current?.getLayout(blockIndex)?.height ?? 0);
+    const hiddenHeight =
+      getBlockFraction(address) * (listRef.current?.getLayout(blockIndex)?.height ?? 0);
     const viewOffset = Math.max(hiddenHeight, blockIndex === 0 ? 0 : BLOCK_OFFSET);
     void listRef.current?.scrollToIndex({ index: blockIndex, viewOffset, animated: false });
   });
@@ -114,8 +118,8 @@ export function MarkdownReader({
         extraData={page}
         renderItem={({ index }) => renderBlock(page, index)}
         onScroll={() => {
- if (listRef.current !== null) reportAddress(getScrollAddress(listRef.current));
-}}
+          if (listRef.current !== null) reportAddress(getScrollAddress(listRef.current));
+        }}
       />
     </View>
   );

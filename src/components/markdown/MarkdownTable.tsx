@@ -33,10 +33,15 @@ interface CellContentProps {
 
 function CellContent({ cell: { tokens }, isHeader, align }: CellContentProps): ReactNode {
   const [firstToken] = tokens;
-  const isFigure = tokens.length === 1 && firstToken?.type === 'image' && firstToken.figure !== undefined;
+  const isFigure =
+    tokens.length === 1 && firstToken?.type === 'image' && firstToken.figure !== undefined;
   if (isFigure) return <MarkdownImage token={firstToken} />;
   return (
-    <Text role={isHeader ? 'columnheader' : 'cell'} variant={isHeader ? 'label' : 'caption'} style={{ textAlign: align }}>
+    <Text
+      role={isHeader ? 'columnheader' : 'cell'}
+      variant={isHeader ? 'label' : 'caption'}
+      style={{ textAlign: align }}
+    >
       <MarkdownInline tokens={tokens} />
     </Text>
   );
@@ -47,7 +52,8 @@ export function MarkdownTable({ table }: { table: TableToken }): ReactNode {
   const { fontScale } = useWindowDimensions();
   const rows = [table.header, ...table.rows];
   const columnWidths = table.header.map(
-    (_cell, columnIndex) => getColumnLength(rows, columnIndex) * CHARACTER_WIDTH * fontScale + 2 * CELL_PADDING,
+    (_cell, columnIndex) =>
+      getColumnLength(rows, columnIndex) * CHARACTER_WIDTH * fontScale + 2 * CELL_PADDING,
   );
   return (
     <View className="overflow-hidden rounded-lg border border-border">
@@ -73,7 +79,11 @@ export function MarkdownTable({ table }: { table: TableToken }): ReactNode {
                   className="grow py-2"
                   style={{ width: columnWidths[columnIndex], paddingHorizontal: CELL_PADDING }}
                 >
-                  <CellContent cell={cell} isHeader={rowIndex === 0} align={table.align[columnIndex] ?? 'left'} />
+                  <CellContent
+                    cell={cell}
+                    isHeader={rowIndex === 0}
+                    align={table.align[columnIndex] ?? 'left'}
+                  />
                 </View>
               ))}
             </View>

@@ -20,7 +20,12 @@ function listSectionRows({ path, depth }: ContentsEntry, page: MarkdownPage): Co
   const sectionDepth = Math.min(...headings.map((heading) => heading.depth));
   return headings
     .filter((heading) => heading.depth === sectionDepth)
-    .map(({ tokens, index }) => ({ title: getInlineText(tokens), depth: depth + 1, path, position: String(index) }));
+    .map(({ tokens, index }) => ({
+      title: getInlineText(tokens),
+      depth: depth + 1,
+      path,
+      position: String(index),
+    }));
 }
 
 /** Returns a row for each page, and under `currentEntry` one for each of its sections. */

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
-import { findBlockIndex, formatScrollAddress, getBlockFraction, parseMarkdownPage, parsePageContent } from './markdownPage';
+import {
+  findBlockIndex,
+  formatScrollAddress,
+  getBlockFraction,
+  parseMarkdownPage,
+  parsePageContent,
+} from './markdownPage';
 
 test.each([
   ['## Getting started', '#getting-started'],

@@ -5,6 +5,7 @@ import type { NavigationKind } from '@/api/lsp/requests/navigation';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import type { RefactoringOperation } from '@/lib/language/refactoring';
 import type { OutlineEntry } from '@/lib/language/symbols';
+import type { DocAddress } from '@/lib/learn/DocAddress';
 import type { Diagnostic, DiagnosticFix } from '@/lib/model/diagnostic';
 import type { FileLocation } from '@/lib/model/position';
 
@@ -24,6 +25,11 @@ export interface RenamePanel {
 }
 
 /** The sheet or dialog that is open over the editor. */
+export interface DocLink {
+  label: string;
+  address: DocAddress;
+}
+
 export type LanguagePanel =
   | { type: 'problems'; expandedDiagnostic?: Diagnostic }
   | { type: 'locations'; kind: NavigationKind; locations: FileLocation[] }
@@ -33,6 +39,7 @@ export type LanguagePanel =
       title: string;
       declarations?: string[];
       markdown: string;
+      link?: DocLink;
       previousPanel?: LanguagePanel;
     }
   | ({ type: 'macroExpansion' } & MacroExpansion)
@@ -46,6 +53,8 @@ export interface LanguageToolsState {
   isWaiting: boolean;
   showPanel: (panel: LanguagePanel) => void;
   closePanel: () => void;
+  /** Does not return to the previous panel. */
+  closeAllPanels: () => void;
   /** Closes the panel and moves the cursor there. */
   jumpToLocation: (location: FileLocation) => Promise<void>;
   /** Jumps to a single result, and lists several. */

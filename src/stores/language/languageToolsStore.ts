@@ -9,6 +9,7 @@ import { requestSymbolDocumentation } from '@/api/lsp/requests/symbolDocumentati
 import { getOffsetRange } from '@/lib/documents/positions';
 import { scanOutline } from '@/lib/language/scanOutline';
 import { getSelectionStart, getSymbolLocation } from '@/lib/language/sourceFile';
+import { findErrorChapter } from '@/lib/learn/errorChapters';
 
 import { selectActiveFile } from '../openFiles/selectors';
 import { createLanguageToolsContext, type LanguageToolsDependencies } from './LanguageToolsContext';
@@ -37,6 +38,7 @@ export function createLanguageToolsStore(
         const { panel } = get();
         set({ panel: panel?.type === 'documentation' ? (panel.previousPanel ?? null) : null });
       },
+      closeAllPanels: () => set({ panel: null }),
 
       async jumpToLocation(location) {
         set({ panel: null });
@@ -89,7 +91,15 @@ export function createLanguageToolsStore(
         const previousPanel: LanguagePanel = { type: 'problems', expandedDiagnostic: diagnostic };
         try {
           const markdown = await explainErrorCode(system, code);
-          showPanel({ type: 'documentation', title: `Error ${code}`, markdown, previousPanel });
+          const address = findErrorChapter(code);
+          const link = address && { label: 'Read the chapter in the Rust Book', address };
+          showPanel({
+            type: 'documentation',
+            title: `Error ${code}`,
+            markdown,
+            link,
+            previousPanel,
+          });
         } catch (error) {
           reportError('Cannot explain the error', error);
         }

@@ -19,6 +19,7 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual<object>('expo-linking'),
   createURL: (path: string) => `peacrab://${path}`,
   addEventListener: () => ({ remove: jest.fn() }),
+  openURL: jest.fn(() => Promise.resolve(true)),
 }));
 
 // FlashList's own jestSetup refers to an export that the package lacks.

@@ -13,11 +13,14 @@ import { writeFigures } from './writeFigures';
 
 async function writeBooks(htmlDirectory: string, outputDirectory: string): Promise<void> {
   const books = await Promise.all(
-    BOOK_IDS.map((bookId) => (bookId === 'guide' ? convertGuide() : convertMdBook(htmlDirectory, bookId))),
+    BOOK_IDS.map((bookId) =>
+      bookId === 'guide' ? convertGuide() : convertMdBook(htmlDirectory, bookId),
+    ),
   );
   resolveLinks(books, htmlDirectory);
   for (const book of books) {
-    const sourceDirectory = book.bookId === 'guide' ? GUIDE_DIRECTORY : join(htmlDirectory, book.bookId);
+    const sourceDirectory =
+      book.bookId === 'guide' ? GUIDE_DIRECTORY : join(htmlDirectory, book.bookId);
     await writeFigures(book, sourceDirectory, outputDirectory);
     for (const [path, text] of formatBookFiles(book)) {
       await mkdir(dirname(join(outputDirectory, path)), { recursive: true });
@@ -42,6 +45,7 @@ export function buildBooks(source: LearnSource): Promise<string> {
       'src/lib/markdown',
       'toolchain/learn/books',
     ],
-    writeOutput: async (outputDirectory) => writeBooks(await source.prepareHtmlDirectory(), outputDirectory),
+    writeOutput: async (outputDirectory) =>
+      writeBooks(await source.prepareHtmlDirectory(), outputDirectory),
   });
 }

@@ -1,8 +1,10 @@
-import { readFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { readdir, readFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+
+import { uniq } from 'es-toolkit';
 
 import { parsePageContent } from '@/lib/markdown/markdownPage';
-import { getInlineText } from '@/lib/markdown/tokens';
+import { getInlineText, listBlocks } from '@/lib/markdown/tokens';
 
 import { PROJECT_DIRECTORY } from '../../builder/cache';
 import type { ConvertedBook, ConvertedPage } from './ConvertedBook';
@@ -19,6 +21,10 @@ function readSource(path: string): Promise<string> {
 
 async function convertPage(path: string): Promise<ConvertedPage> {
   const content = parsePageContent(await readSource(path));
+  // The guide's code is commands and fragments, none of which is a listing to run.
+  for (const block of listBlocks(content.blocks)) {
+    if (block.type === 'code') block.lang = `${block.lang || 'text'},ignore`;
+  }
   const [heading] = content.blocks;
   if (heading?.type !== 'heading') throw new Error(`Guide page has no title: path=${path}`);
   return { path, title: getInlineText(heading.tokens), sectionNumber: '', depth: 0, content };
@@ -26,6 +32,7 @@ async function convertPage(path: string): Promise<ConvertedPage> {
 
 export async function convertGuide(): Promise<ConvertedBook> {
   const rows = [...(await readSource(FIRST_PAGE_PATH)).matchAll(TABLE_ROW_PATTERN)];
-  const paths = [FIRST_PAGE_PATH, ...rows.map(([, path = '']) => path)];
+  const allPaths = (await readdir(GUIDE_DIRECTORY)).map((name) => basename(name, '.md')).sort();
+  const paths = uniq([FIRST_PAGE_PATH, ...rows.map(([, path = '']) => path), ...allPaths]);
   return { bookId: 'guide', pages: await Promise.all(paths.map(convertPage)) };
 }

@@ -17,7 +17,10 @@ const DEFAULT_EDITIONS: Record<MdBookId, string> = {
   error_codes: '2015',
 };
 
-export async function convertMdBook(htmlDirectory: string, bookId: MdBookId): Promise<ConvertedBook> {
+export async function convertMdBook(
+  htmlDirectory: string,
+  bookId: MdBookId,
+): Promise<ConvertedBook> {
   const readHtml = (path: string): Promise<string> =>
     readFile(join(htmlDirectory, bookId, `${path}.html`), 'utf8');
   const pages: ConvertedPage[] = [];

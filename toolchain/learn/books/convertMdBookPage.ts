@@ -74,7 +74,7 @@ function convertAlert(element: Element, convertBlocks: BlockConverter): BlockTok
       type: 'note',
       tone: hasClass(element, 'alert-warning') ? 'warning' : 'info',
       title: collapseWhitespace(DomUtils.textContent(titleElement)).trim(),
-      tokens: convertBlocks(nodes as ChildNode[]),
+      tokens: convertBlocks(nodes),
     },
   ];
 }
@@ -86,9 +86,10 @@ function convertListing(element: Element, defaultEdition: string): CodeToken {
 }
 
 /** Returns the nodes of the page's text, without mdBook's menus. */
-export function parseMainElement(html: string): ChildNode[] {
+function parseMainElement(html: string): ChildNode[] {
   const content = /<main>(.*)<\/main>/s.exec(html)?.[1];
-  if (content === undefined) throw new Error(`Page has no main element: html=${html.slice(0, 200)}`);
+  if (content === undefined)
+    throw new Error(`Page has no main element: html=${html.slice(0, 200)}`);
   return parseDocument(content).children;
 }
 

@@ -11,7 +11,10 @@ function countEnclosingLists({ parent }: Element): number {
 
 /** Parses mdBook's `toc.html`, in which each page is a link such as `4.1. What Is Ownership?`. */
 export function parseContents(html: string): ContentsEntry[] {
-  const links = DomUtils.findAll(({ name, attribs }) => name === 'a' && 'href' in attribs, parseDocument(html));
+  const links = DomUtils.findAll(
+    ({ name, attribs }) => name === 'a' && 'href' in attribs,
+    parseDocument(html),
+  );
   return links.map((link) => {
     const text = collapseWhitespace(DomUtils.textContent(link)).trim();
     const [, sectionNumber = '', title = text] = /^([\d.]+)\. (.+)/.exec(text) ?? [];

@@ -8,7 +8,9 @@ const PIXEL_RATIO = 3;
 /** The app's own typeface, so that the result does not depend on this computer's fonts. */
 const FONT_OPTIONS = {
   loadSystemFonts: false,
-  fontFiles: [require.resolve('@expo-google-fonts/ibm-plex-sans/400Regular/IBMPlexSans_400Regular.ttf')],
+  fontFiles: [
+    require.resolve('@expo-google-fonts/ibm-plex-sans/400Regular/IBMPlexSans_400Regular.ttf'),
+  ],
   defaultFontFamily: 'IBM Plex Sans',
   serifFamily: 'IBM Plex Sans',
 };
@@ -37,7 +39,11 @@ export interface RasterizedSvg {
 }
 
 /** Returns the bounds of the pixels that are not white. Many diagrams have wide, uneven margins. */
-function findContentBounds({ pixels, width, height }: RenderedImage): Record<'x' | 'y' | 'width' | 'height', number> {
+function findContentBounds({
+  pixels,
+  width,
+  height,
+}: RenderedImage): Record<'x' | 'y' | 'width' | 'height', number> {
   let [left, top, right, bottom] = [width, height, 0, 0];
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {

@@ -65,7 +65,10 @@ export function resolveLinks(books: readonly ConvertedBook[], htmlDirectory: str
     const address: DocAddress | null = isApiPage
       ? { source: 'api', path, position: url.hash }
       : findBookAddress(books, url);
-    return address === null ? url.href : formatDocAddress(address);
+    // Debian's links have the path at which it installs Cargo's manual.
+    return address === null
+      ? url.href.replace('/cargo/book/', '/cargo/')
+      : formatDocAddress(address);
   }
 
   for (const { bookId, pages } of books) {

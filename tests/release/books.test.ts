@@ -1,0 +1,4 @@
+import { defineBookTests } from '@tests/support/learn/defineBookTests';
+import { createDebianSource } from '@toolchain/learn/debianSource';
+
+defineBookTests(createDebianSource);
