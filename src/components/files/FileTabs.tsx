@@ -93,7 +93,7 @@ export function FileTabs({ tabs, activeTab, isFocused }: FileTabsProps): ReactNo
           />
         ))}
       </ScrollView>
-      {isFocused && getTabKind(activeTab).renderActions?.(activeTab)}
+      {(isFocused || activeTab.kind !== 'code') && getTabKind(activeTab).renderActions?.(activeTab)}
       {!isNarrow && !hasTwoPanes && (
         <IconButton
           icon={layoutColumnLine}

@@ -11,7 +11,7 @@ interface TabKind<KindTab extends Tab> {
   /** `fileTitle` is the shortest unique name of the tab's file, and empty if it has none. */
   getTitle: (fileTitle: string, tab: KindTab) => string;
   renderContent: (tab: KindTab) => ReactNode;
-  /** Buttons at the end of the tab row, while the tab has the focus. */
+  /** Buttons at the end of the tab row. A code tab has them only with the focus. */
   renderActions?: (tab: KindTab) => ReactNode;
 }
 

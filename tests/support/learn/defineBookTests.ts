@@ -1,6 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { isEqual } from 'es-toolkit';
 import { DomUtils, parseDocument } from 'htmlparser2';
 import { imageDimensionsFromData } from 'image-dimensions';
 
@@ -59,7 +60,9 @@ function getConvertedText(blocks: BlockToken[]) {
   }
   for (const [index, block] of copies.entries()) {
     // Each part of a long table repeats its header.
-    if (block.type === 'table' && copies[index - 1]?.type === 'table') block.header = [];
+    const previousBlock = blocks[index - 1];
+    if (block.type !== 'table' || previousBlock?.type !== 'table') continue;
+    if (isEqual(block.header, previousBlock.header)) block.header = [];
   }
   return copies.map(getBlockText).join('');
 }

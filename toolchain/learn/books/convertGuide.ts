@@ -23,7 +23,7 @@ async function convertPage(path: string): Promise<ConvertedPage> {
   const content = parsePageContent(await readSource(path));
   // The guide's code is commands and fragments, none of which is a listing to run.
   for (const block of listBlocks(content.blocks)) {
-    if (block.type === 'code') block.lang = `${block.lang || 'text'},ignore`;
+    if (block.type === 'code') block.lang = block.lang ? `${block.lang},ignore` : 'text';
   }
   const [heading] = content.blocks;
   if (heading?.type !== 'heading') throw new Error(`Guide page has no title: path=${path}`);
