@@ -5,6 +5,7 @@ import { getErrorMessage } from '@/lib/errors';
 import type { FakeProgram } from '../FakeProgram';
 import { replayBuild } from './cargo/build';
 import { runCargoEdit, runCargoFetch, runCargoMetadata } from './cargo/dependencies';
+import { runCargoDoc } from './cargo/doc';
 import { runCargoRun, runCargoTest } from './cargo/execute';
 import { formatStatus } from './cargo/fakePackage';
 import { runCargoNew } from './cargo/newPackage';
@@ -34,6 +35,7 @@ const SUBCOMMANDS = new Map([
   ['clean', runCargoClean],
   ['clippy', runCargoBuild],
   ['config', runCargoConfig],
+  ['doc', runCargoDoc],
   ['fetch', runCargoFetch],
   ['metadata', runCargoMetadata],
   ['new', runCargoNew],

@@ -62,7 +62,7 @@ function formatMessage(
   return `${JSON.stringify({ type: 'match', data })}\n`;
 }
 
-/** Answers `rg --files --null` and `rg --json`. It reads no ignore files. */
+/** Answers `--files --null`, `--json` and `--only-matching --with-filename`. It reads no ignore files. */
 export const runFakeRipgrep: FakeProgram = async (context) => {
   const { args, writeStdout, writeStderr } = context;
   if (args.at(-1) === '--null') {
@@ -80,7 +80,11 @@ export const runFakeRipgrep: FakeProgram = async (context) => {
     for (const [lineIndex, line] of text.split(/\r?\n/).entries()) {
       const matches = matchLine(line);
       if (matches.length === 0) continue;
-      writeStdout(formatMessage(path, line, lineIndex, matches));
+      writeStdout(
+        args.includes('--with-filename') && args.includes('--only-matching')
+          ? matches.map(({ from, to }) => `${path}:${line.slice(from, to)}\n`).join('')
+          : formatMessage(path, line, lineIndex, matches),
+      );
       exitCode = 0;
     }
   }

@@ -1,11 +1,9 @@
 import type { Text } from '@codemirror/state';
 import { delay } from 'es-toolkit';
 
+import { TIME_SLICE_MS } from '../timeSlices';
 import { createLineMatcher, type TextMatch } from './lineMatcher';
 import type { SearchQuery } from './SearchQuery';
-
-/** How long a search runs before it lets keystrokes through. */
-const TIME_SLICE_MS = 25;
 
 /** Resolves to the matches in document order, or to null once `abortSignal` has aborted. */
 export async function findMatches(

@@ -32,6 +32,23 @@ export const runCargoFetch: FakeProgram = (context) => {
   return 0;
 };
 
+function describeDownload(
+  { env }: FakeProgramContext,
+  name: string,
+): Record<string, unknown> & { id: string } {
+  const directory = `${env.CARGO_HOME ?? ''}/registry/src/${name}`;
+  return {
+    id: `${REGISTRY_SOURCE}#${name}@1.0.0`,
+    name,
+    version: '1.0.0',
+    source: REGISTRY_SOURCE,
+    features: {},
+    targets: [{ name, kind: ['lib'], src_path: `${directory}/src/lib.rs` }],
+    manifest_path: `${directory}/Cargo.toml`,
+    dependencies: [],
+  };
+}
+
 export const runCargoMetadata: FakeProgram = (context) => {
   const { dependencies, features, name, targets, version } = readFakePackage(context);
   const id = `path+file://${context.cwd}#${version}`;
@@ -46,14 +63,23 @@ export const runCargoMetadata: FakeProgram = (context) => {
     default_run: null,
     dependencies: dependencies.map((dependency) => ({ ...dependency, ...dependencyDefaults })),
   };
-  const resolve = context.args.includes('--no-deps')
-    ? null
-    : { nodes: [{ id, dependencies: [], features: [] }] };
+  const isResolved = !context.args.includes('--no-deps');
+  if (isResolved) fetchCrates(context);
+  const downloads = isResolved
+    ? dependencies.map(({ name }) => describeDownload(context, name))
+    : [];
+  const node = {
+    id,
+    dependencies: downloads.map((download) => download.id),
+    deps: downloads.map((download) => ({ pkg: download.id, dep_kinds: [{ kind: null }] })),
+    features: [],
+  };
   context.writeStdout(
     JSON.stringify({
-      packages: [cargoPackage],
-      resolve,
+      packages: [cargoPackage, ...downloads],
+      resolve: isResolved ? { nodes: [node] } : null,
       target_directory: `${context.cwd}/target`,
+      workspace_members: [id],
       workspace_default_members: [id],
     }),
   );

@@ -9,6 +9,7 @@ import { createDocument } from '@/lib/documents/textFormat';
 import { convertPathToUri, convertUriToPath } from '@/lib/language/fileUri';
 
 import type { FakeProgram } from '../../FakeProgram';
+import { readFakePackage } from '../cargo/fakePackage';
 import { listInlayHints } from './inlayHints';
 // Recorded from rust-analyzer 1.96, with fewer capabilities and completions.
 import frames from './recordings/frames.json';
@@ -127,6 +128,10 @@ export const runRustAnalyzer: FakeProgram = async (context) => {
         return /\badd\([^)]*$/.test(splitLine(params)[0]) ? frames.signatureHelp : null;
       case lsp.HoverRequest.method:
         return getWord(params) === 'add' ? frames.hover : null;
+      case 'experimental/externalDocs': {
+        const crateName = readFakePackage(context).name.replaceAll('-', '_');
+        return { local: `file://${cwd}/target/doc/${crateName}/fn.${getWord(params)}.html` };
+      }
       case lsp.DeclarationRequest.method:
       case lsp.DefinitionRequest.method:
         return findLocations(String.raw`(?<=(fn|struct) )(?=\w)${getWord(params)}(?!\w)`);
