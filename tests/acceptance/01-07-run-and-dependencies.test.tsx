@@ -250,6 +250,7 @@ describe('dependencies', () => {
     await chooseCargoCommand('Dependencies');
 
     await fillField('Add a crate', 'greeting');
+    await pressControl(/^greeting, /);
     await pressControl('Add');
     await pressControl('Remove greeting');
     await pressControl('Remove');

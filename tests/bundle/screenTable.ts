@@ -97,6 +97,10 @@ export const SCREENS: Screen[] = [
   { name: 'All commands', steps: [runCommand('All commands'), findButton('Browse files')] },
   { name: 'Outline', steps: [runCommand('Outline'), findLabel(/^main, /)] },
   { name: 'Dependencies', steps: [runCommand('Dependencies'), findText(/^No dependencies yet/)] },
+  {
+    name: 'a crate in Dependencies',
+    steps: [runCommand('Dependencies'), tapButton(/^rand, /), findText('Used by')],
+  },
   { name: 'the file tree', steps: [...OPEN_FILE_TREE, findLabel('Actions for Cargo.toml')] },
   {
     name: 'New file',

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 
-import { memoize } from 'es-toolkit';
+import { memoize, uniqBy } from 'es-toolkit';
 
 import type { System } from '@/api/System';
 import { encodeUtf8 } from '@/lib/utf8';
@@ -46,7 +46,7 @@ function createCrateArchive(directory: string, crate: RegistryCrate) {
   const { name, version, source, dependencyNames = [] } = crate;
   const crateDirectory = `${directory}/${getCrateId(crate)}`;
   const dependencyLines = dependencyNames.map((dependencyName) => `${dependencyName} = "*"\n`);
-  const sections = `[dependencies]\n${dependencyLines.join('')}[features]\nloud = []`;
+  const sections = `description = "Says hello"\n[dependencies]\n${dependencyLines.join('')}[features]\nloud = []`;
   mkdirSync(`${crateDirectory}/src`, { recursive: true });
   writeFileSync(`${crateDirectory}/Cargo.toml`, formatManifest(name, sections, version));
   writeFileSync(`${crateDirectory}/src/lib.rs`, source);
@@ -72,8 +72,18 @@ export async function startLoopbackRegistry(
     });
   }
 
+  function formatSearchResponse(path: string) {
+    const query = new URL(path, url).searchParams.get('q')!;
+    const results = uniqBy(crates, ({ name }) => name)
+      .filter(({ name }) => name.includes(query))
+      .map(({ name, version }) => ({ name, max_version: version, description: 'Says hello' }));
+    return JSON.stringify({ crates: results, meta: { total: results.length } });
+  }
+
   function getResponseBody(path: string) {
-    if (path === '/config.json') return JSON.stringify({ dl: `${url}/crates/{crate}-{version}` });
+    if (path === '/config.json')
+      return JSON.stringify({ dl: `${url}/crates/{crate}-{version}`, api: url });
+    if (path.startsWith('/api/v1/crates?')) return formatSearchResponse(path);
     const requestedCrate = crates.find((crate) => path === `/crates/${getCrateId(crate)}`);
     if (requestedCrate !== undefined) return getArchive(requestedCrate);
     const versions = crates.filter(({ name }) => path.endsWith(`/${name}`));
@@ -96,6 +106,14 @@ export async function startLoopbackRegistry(
   await fileSystem.createDirectory(directories.cargoHome);
   await fileSystem.writeFileAtomically(`${directories.cargoHome}/config.toml`, encodeUtf8(config));
   return {
+    /** `cargo search` refuses a replaced source, and asks the default registry. */
+    enableSearch: () =>
+      fileSystem.appendFile(
+        `${directories.cargoHome}/config.toml`,
+        encodeUtf8(
+          `[registry]\ndefault = "search"\n[registries.search]\nindex = "sparse+${url}/"\n`,
+        ),
+      ),
     stopRegistry: () => server.close().closeAllConnections(),
     /** Leaves the next request unanswered, and resolves when it has arrived. */
     stallNextRequest: () => new Promise<void>((resolve) => (onStalledRequest = resolve)),

@@ -4,11 +4,18 @@ import { getErrorMessage } from '@/lib/errors';
 
 import type { FakeProgram } from '../FakeProgram';
 import { replayBuild } from './cargo/build';
-import { runCargoEdit, runCargoFetch, runCargoMetadata } from './cargo/dependencies';
+import { runCargoFetch, runCargoMetadata } from './cargo/dependencies';
 import { runCargoDoc } from './cargo/doc';
 import { runCargoRun, runCargoTest } from './cargo/execute';
 import { formatStatus } from './cargo/fakePackage';
 import { runCargoNew } from './cargo/newPackage';
+import {
+  runCargoAdd,
+  runCargoInfo,
+  runCargoRemove,
+  runCargoSearch,
+  runCargoUpdate,
+} from './cargo/registry';
 import { findOption } from './findOption';
 
 const ERROR_EXIT_CODE = 101;
@@ -29,7 +36,7 @@ const runCargoClean: FakeProgram = async ({ cwd, fileSystem, writeStderr }) => {
 const runCargoConfig: FakeProgram = () => 0;
 
 const SUBCOMMANDS = new Map([
-  ['add', runCargoEdit],
+  ['add', runCargoAdd],
   ['build', runCargoBuild],
   ['check', runCargoBuild],
   ['clean', runCargoClean],
@@ -37,12 +44,15 @@ const SUBCOMMANDS = new Map([
   ['config', runCargoConfig],
   ['doc', runCargoDoc],
   ['fetch', runCargoFetch],
+  ['info', runCargoInfo],
   ['metadata', runCargoMetadata],
   ['new', runCargoNew],
-  ['remove', runCargoEdit],
+  ['remove', runCargoRemove],
   ['run', runCargoRun],
   ['rustc', runCargoBuild],
+  ['search', runCargoSearch],
   ['test', runCargoTest],
+  ['update', runCargoUpdate],
 ]);
 
 export const runFakeCargo: FakeProgram = async (context) => {

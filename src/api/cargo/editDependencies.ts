@@ -1,19 +1,26 @@
-import { parse as parseToml } from 'smol-toml';
-
-import type { DependencyRequest } from '@/lib/cargo/dependencyRequest';
 import type { CargoDependency, CargoPackage } from '@/lib/cargo/workspace';
-import { getErrorMessage, UserError } from '@/lib/errors';
-import { decodeUtf8 } from '@/lib/utf8';
+import {
+  type DependencyRequest,
+  type FeatureSelection,
+  getAddArgs,
+  getCrateSpec,
+  getKindArgs,
+} from '@/lib/crates/DependencyRequest';
+import {
+  listManifestDependencies,
+  type ManifestDependency,
+  setDependencyFeatures,
+} from '@/lib/crates/manifestDependencies';
+import { UserError } from '@/lib/errors';
+import { encodeUtf8 } from '@/lib/utf8';
 
+import { explainLookupFailure } from '../crates/registry';
 import type { System } from '../System';
-import { isNetworkFailure, NETWORK_ENVIRONMENT } from './fetch';
+import { NETWORK_ENVIRONMENT } from './fetch';
+import { readManifestText } from './readManifestText';
 import { type CargoOptions, runCargoCommand } from './runCargoCommand';
 
-type CargoSystem = Pick<System, 'device' | 'fileSystem' | 'processRunner'>;
-
-function getSectionArgs(cargoPackage: CargoPackage, kind: CargoDependency['kind']): string[] {
-  return ['--package', cargoPackage.name, ...(kind === 'normal' ? [] : [`--${kind}`])];
-}
+export type CargoSystem = Pick<System, 'device' | 'fileSystem' | 'processRunner'>;
 
 /**
  * Cargo edits the manifest first and then updates Cargo.lock, which fails when the registry's index
@@ -25,13 +32,11 @@ async function runManifestCommand(
   args: readonly string[],
   options: CargoOptions,
 ): Promise<void> {
-  const readManifest = async (): Promise<string> =>
-    decodeUtf8(await fileSystem.readFile(manifestPath));
-  const previousManifest = await readManifest();
+  const previousManifest = await readManifestText(fileSystem, manifestPath);
   try {
     await runCargoCommand(processRunner, args, options);
   } catch (error) {
-    if ((await readManifest()) === previousManifest) throw error;
+    if ((await readManifestText(fileSystem, manifestPath)) === previousManifest) throw error;
   }
 }
 
@@ -39,48 +44,70 @@ async function runManifestCommand(
 export async function addDependency(
   system: CargoSystem,
   cargoPackage: CargoPackage,
-  { crate, features, kind }: DependencyRequest,
+  request: DependencyRequest,
   options: CargoOptions,
 ): Promise<void> {
   const isOnline = await system.device.isOnline();
-  const args = ['add', ...getSectionArgs(cargoPackage, kind)];
-  if (features !== '') args.push(`--features=${features}`);
+  const args = ['add', '--package', cargoPackage.name];
   if (!isOnline) args.push('--offline');
-  args.push('--', crate);
-
+  args.push(...getAddArgs(request));
   try {
     await runManifestCommand(system, cargoPackage, args, { ...options, env: NETWORK_ENVIRONMENT });
   } catch (error) {
-    const message = getErrorMessage(error);
-    const isUnknownCrate = message.includes('could not be found in registry index');
-    if (isNetworkFailure(message) || (isUnknownCrate && !isOnline)) {
-      throw new UserError(`Connect to the internet to add “${crate}”.`);
-    }
-    throw isUnknownCrate ? new UserError(`There is no crate “${crate}” on crates.io.`) : error;
+    throw explainLookupFailure(error, getCrateSpec(request), isOnline);
   }
 }
 
-/** Metadata respaces a `cfg(...)` expression, but `cargo remove` needs the manifest's spelling. */
-async function findPlatformKey(
+export async function readDependencies(
   { fileSystem }: CargoSystem,
-  manifestPath: string,
-  platform: string,
-): Promise<string> {
-  const removeSpaces = (text: string): string => text.replace(/\s/g, '');
-  const manifest = parseToml(decodeUtf8(await fileSystem.readFile(manifestPath)));
-  const keys = Object.keys(manifest.target ?? {});
-  return keys.find((key) => removeSpaces(key) === removeSpaces(platform)) ?? platform;
+  { manifestPath }: CargoPackage,
+): Promise<ManifestDependency[]> {
+  return listManifestDependencies(await readManifestText(fileSystem, manifestPath));
+}
+
+/** Finds the manifest's entry for a dependency that `cargo metadata` reported. */
+export async function readDependencyEntry(
+  system: CargoSystem,
+  cargoPackage: CargoPackage,
+  { name, kind, platform }: CargoDependency,
+): Promise<ManifestDependency> {
+  // Metadata respaces a `cfg(...)` expression.
+  const removeSpaces = (text?: string | null): string | undefined => text?.replace(/\s/g, '');
+  const entry = (await readDependencies(system, cargoPackage)).find(
+    ({ request }) =>
+      (request.alias ?? request.name) === name &&
+      request.kind === kind &&
+      removeSpaces(request.platform) === removeSpaces(platform),
+  );
+  if (entry === undefined) throw new UserError(`Cargo.toml no longer lists “${name}”.`);
+  return entry;
+}
+
+export async function writeFeatures(
+  system: CargoSystem,
+  cargoPackage: CargoPackage,
+  dependency: CargoDependency,
+  selection: FeatureSelection,
+): Promise<void> {
+  const { fileSystem } = system;
+  const { manifestPath } = cargoPackage;
+  const entry = await readDependencyEntry(system, cargoPackage, dependency);
+  const text = setDependencyFeatures(
+    await readManifestText(fileSystem, manifestPath),
+    entry,
+    selection,
+  );
+  await fileSystem.writeFileAtomically(manifestPath, encodeUtf8(text));
 }
 
 export async function removeDependency(
   system: CargoSystem,
   cargoPackage: CargoPackage,
-  { name, kind, platform }: CargoDependency,
+  dependency: CargoDependency,
   options: CargoOptions,
 ): Promise<void> {
-  const args = ['remove', '--offline', ...getSectionArgs(cargoPackage, kind)];
-  if (platform !== null) {
-    args.push(`--target=${await findPlatformKey(system, cargoPackage.manifestPath, platform)}`);
-  }
-  await runManifestCommand(system, cargoPackage, [...args, '--', name], options);
+  const { kind, platform } = (await readDependencyEntry(system, cargoPackage, dependency)).request;
+  const args = ['remove', '--offline', '--package', cargoPackage.name, ...getKindArgs(kind)];
+  if (platform !== undefined) args.push(`--target=${platform}`);
+  await runManifestCommand(system, cargoPackage, [...args, '--', dependency.name], options);
 }

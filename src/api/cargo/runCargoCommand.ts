@@ -7,21 +7,30 @@ export type CargoOptions = Pick<Command, 'cwd' | 'env' | 'abortSignal'>;
 /** Its message is cargo's own, which can span many lines. */
 export class CargoCommandError extends UserError {}
 
-/** Resolves to the stdout of a short cargo command, or rejects with a `CargoCommandError`. */
-export async function runCargoCommand(
+/** Resolves to the output of a short cargo command, or rejects with a `CargoCommandError`. */
+export async function captureCargoOutput(
   processRunner: ProcessRunner,
   args: readonly string[],
   options: CargoOptions,
-): Promise<string> {
+): Promise<{ stdout: string; stderr: string }> {
   const { exitCode, stdout, stderr } = await processRunner.runCommand({
     ...options,
     program: 'cargo',
     args,
     env: { ...options.env, CARGO_TERM_COLOR: 'never' },
   });
-  if (exitCode === 0) return stdout;
+  if (exitCode === 0) return { stdout, stderr };
   const errorMessage = /^error: (.*)/ms.exec(stderr)?.[1]?.trim();
   throw new CargoCommandError(
     errorMessage ?? `Cargo stopped with exit code ${exitCode}. ${stderr}`.trim(),
   );
+}
+
+/** Like `captureCargoOutput`, for stdout alone. */
+export async function runCargoCommand(
+  processRunner: ProcessRunner,
+  args: readonly string[],
+  options: CargoOptions,
+): Promise<string> {
+  return (await captureCargoOutput(processRunner, args, options)).stdout;
 }

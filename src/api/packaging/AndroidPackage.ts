@@ -1,8 +1,7 @@
 import { getProjectDirectory } from '@/lib/appDirectories';
 import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
 import { selectProjectPackage } from '@/lib/cargo/runTarget';
-import { serializeText } from '@/lib/documents/textFormat';
-import { describeError, UserError } from '@/lib/errors';
+import { UserError } from '@/lib/errors';
 import {
   type AndroidMetadata,
   type MetadataChanges,
@@ -14,7 +13,7 @@ import { getParentDirectory, isInsideDirectory, normalizePath } from '@/lib/path
 import { encodeUtf8 } from '@/lib/utf8';
 
 import type { BuildContext } from '../build/BuildJob';
-import { readTextFile } from '../files/textFiles';
+import { readManifestText } from '../cargo/readManifestText';
 import type { System } from '../System';
 import { hasWorkspaceTable } from '../workspace/detectProjectKind';
 
@@ -27,14 +26,6 @@ export interface AndroidPackage {
   metadata: AndroidMetadata;
   /** `metadata.details` over the defaults. */
   details: PackageDetails;
-}
-
-async function readManifestText({ fileSystem }: PackageSystem, path: string): Promise<string> {
-  try {
-    return serializeText(await readTextFile(fileSystem, path));
-  } catch (error) {
-    throw new UserError(`Cannot read Cargo.toml. ${describeError(error)}`, { cause: error });
-  }
 }
 
 /**
@@ -50,7 +41,7 @@ export async function readAndroidPackage(
   const manifestPath = (await hasWorkspaceTable(system.fileSystem, projectDirectory))
     ? selectProjectPackage(project, await readWorkspace(), packageName).manifestPath
     : `${projectDirectory}/${CARGO_MANIFEST_NAME}`;
-  const metadata = parseAndroidMetadata(await readManifestText(system, manifestPath));
+  const metadata = parseAndroidMetadata(await readManifestText(system.fileSystem, manifestPath));
   const details = { ...getDefaultPackageDetails(project.name), ...metadata.details };
   return { projectDirectory, manifestPath, metadata, details };
 }
@@ -61,7 +52,7 @@ export async function writeAndroidMetadata(
   { manifestPath }: AndroidPackage,
   changes: MetadataChanges,
 ): Promise<void> {
-  const text = await readManifestText(system, manifestPath);
+  const text = await readManifestText(system.fileSystem, manifestPath);
   const updatedText = updateAndroidMetadata(text, changes);
   if (updatedText === text) return;
   await system.fileSystem.writeFileAtomically(manifestPath, encodeUtf8(updatedText));

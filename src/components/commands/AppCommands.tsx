@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useActiveProject } from '@/hooks/useActiveProject';
 
 import { DebugCommands } from '../debugger/DebugCommands';
+import { DependenciesSheet } from '../dependencies/DependenciesSheet';
 import { ProblemCommands } from '../language/ProblemCommands';
 import { LearnCommands } from '../learn/LearnCommands';
 import { PaletteHost } from '../palette/PaletteHost';
@@ -28,6 +29,7 @@ export function AppCommands(): ReactNode {
           <RunCommands project={project} />
           <DebugCommands project={project} />
           <TraceCommands project={project} />
+          <DependenciesSheet project={project} />
         </>
       )}
     </>

@@ -3,49 +3,38 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { useApp } from '@/hooks/useApp';
-import { describeError } from '@/lib/errors';
+import { useCargoOperation } from '@/hooks/useCargoOperation';
 import type { Project } from '@/lib/model/project';
-import { OperationCancelledError } from '@/stores/cargo/dependenciesStore';
 
-import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-
-interface DownloadResult {
-  tone: 'success' | 'error';
-  message: string;
-}
+import { OperationButton } from './OperationButton';
 
 /** Reports only what cargo has just confirmed, since a stored `depsFetched` can be stale. */
 export function OfflineDownload({ project }: { project: Project }): ReactNode {
-  const { downloadDependencies, stopOperations } = useApp().stores.dependencies.getState();
-  const [isDownloading, setIsDownloading] = useState(false);
-  const [result, setResult] = useState<DownloadResult>();
+  const { downloadDependencies } = useApp().stores.dependencies.getState();
+  const operation = useCargoOperation(project.id);
+  const [isComplete, setIsComplete] = useState(false);
 
-  async function startDownload(): Promise<void> {
-    setIsDownloading(true);
-    try {
-      await downloadDependencies(project);
-      setResult({ tone: 'success', message: 'All dependencies are on this phone.' });
-    } catch (error) {
-      const isCancelled = error instanceof OperationCancelledError;
-      setResult(isCancelled ? undefined : { tone: 'error', message: describeError(error) });
-    }
-    setIsDownloading(false);
+  async function downloadCrates(): Promise<void> {
+    setIsComplete(false);
+    await downloadDependencies(project);
+    setIsComplete(true);
   }
 
   return (
-    <View className="gap-3 p-4">
-      <Button
+    <>
+      <OperationButton
+        operation={operation}
         label="Download for offline use"
         icon={downloadLine}
         variant="outline"
-        isBusy={isDownloading}
-        onPress={() => void startDownload()}
+        onPress={() => operation.runOperation('Cannot download the dependencies', downloadCrates)}
       />
-      {isDownloading && (
-        <Button label="Cancel" variant="ghost" onPress={() => void stopOperations(project.id)} />
+      {isComplete && (
+        <View className="px-4 pt-3">
+          <Notice tone="success" message="All dependencies are on this phone." />
+        </View>
       )}
-      {result && !isDownloading && <Notice {...result} />}
-    </View>
+    </>
   );
 }

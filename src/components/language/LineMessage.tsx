@@ -4,10 +4,12 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useAppStore } from '@/hooks/useApp';
+import { findMissingCrate } from '@/lib/crates/findMissingCrate';
 import type { CardHeights } from '@/lib/editor/layout/cardLayout';
 import type { Diagnostic } from '@/lib/model/diagnostic';
 import { getHeadline, listLabels, type ReportLabel } from '@/lib/report/reportLabels';
 
+import { AddCrateButton } from '../dependencies/AddCrateButton';
 import { MarkLabel } from '../report/MarkLabel';
 import { getMarkTone } from '../report/markTone';
 import { Button } from '../ui/Button';
@@ -115,13 +117,13 @@ export function LineMessage({ diagnostic, isCompact, className }: LineMessagePro
         ))}
       </Pressable>
       <View className="flex-row">
-        <Button
-          label="Details"
-          variant="ghost"
-          size="medium"
-          className="mr-auto"
-          onPress={showDetails}
-        />
+        <View className="mr-auto shrink">
+          {findMissingCrate(diagnostic) === undefined ? (
+            <Button label="Details" variant="ghost" size="medium" onPress={showDetails} />
+          ) : (
+            <AddCrateButton diagnostic={diagnostic} variant="ghost" />
+          )}
+        </View>
         <LineMessageButtons diagnostic={diagnostic} />
       </View>
     </Card>

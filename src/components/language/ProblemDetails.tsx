@@ -8,6 +8,7 @@ import { useGoToProblem } from '@/hooks/language/useGoToProblem';
 import { useAppStore } from '@/hooks/useApp';
 import type { Diagnostic, DiagnosticFix } from '@/lib/model/diagnostic';
 
+import { AddCrateButton } from '../dependencies/AddCrateButton';
 import { ReportView } from '../report/ReportView';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
@@ -61,6 +62,7 @@ export function ProblemDetails({ diagnostic }: { diagnostic: Diagnostic }): Reac
           Reported by rust-analyzer.
         </Text>
       )}
+      <AddCrateButton diagnostic={diagnostic} variant="outline" />
       {isExplainableCode(code) && (
         <Button
           label={`Explain ${code}`}

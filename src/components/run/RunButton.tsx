@@ -1,13 +1,13 @@
 import boxLine from '@iconify-icons/ri/box-3-line';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { useEditor } from '@/hooks/editor/useEditor';
 import { useEditorCommands } from '@/hooks/editor/useEditorCommands';
 import { useActiveProject } from '@/hooks/useActiveProject';
+import { useAppStore } from '@/hooks/useApp';
 import { useContainerWidth } from '@/hooks/useContainerWidth';
 import { useTestMarkers } from '@/hooks/useTestMarkers';
 
-import { DependenciesSheet } from '../dependencies/DependenciesSheet';
 import { RunKey } from './RunKey';
 
 /** The toolbar widths in dp that have room for the menu's button, and for a label beside the icon. */
@@ -19,13 +19,12 @@ export function RunButton(): ReactNode {
   const toolbarWidth = useContainerWidth();
   const project = useActiveProject();
   const editor = useEditor();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = useAppStore('dependencies', (state) => state.openSheet);
+  const isSheetOpen = useAppStore('dependencies', (state) => state.sheetRequest !== null);
 
-  function showDependencies(): void {
-    editor.hideKeyboard();
-    setIsSheetOpen(true);
-  }
-
+  useEffect(() => {
+    if (isSheetOpen) editor.hideKeyboard();
+  }, [editor, isSheetOpen]);
   useTestMarkers();
   useEditorCommands([
     {
@@ -34,23 +33,16 @@ export function RunButton(): ReactNode {
       icon: boxLine,
       placement: 'menu',
       order: 72,
-      runCommand: showDependencies,
+      runCommand: () => openSheet(),
     },
   ]);
 
   if (!project) return null;
   return (
-    <>
-      <RunKey
-        projectId={project.id}
-        isStacked={toolbarWidth < MIN_WIDTH_FOR_WIDE_KEY}
-        hasMenuButton={toolbarWidth >= MIN_WIDTH_FOR_MENU_BUTTON}
-      />
-      <DependenciesSheet
-        project={project}
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-      />
-    </>
+    <RunKey
+      projectId={project.id}
+      isStacked={toolbarWidth < MIN_WIDTH_FOR_WIDE_KEY}
+      hasMenuButton={toolbarWidth >= MIN_WIDTH_FOR_MENU_BUTTON}
+    />
   );
 }

@@ -18,7 +18,6 @@ import { useProjectRuns } from '@/hooks/useRuns';
 import type { Project } from '@/lib/model/project';
 import { getPlainText } from '@/lib/output/OutputBuffer';
 
-import { DependenciesSheet } from '../dependencies/DependenciesSheet';
 import { IconButton } from '../ui/IconButton';
 import { Menu, type MenuItem, useMenu } from '../ui/Menu';
 import { RUN_COMMAND_ICONS } from './runCommandIcons';
@@ -34,14 +33,13 @@ interface RunMenuProps {
 }
 
 export function RunMenu({ project, runId }: RunMenuProps): ReactNode {
-  const { builds, commands, feedback, runPanel, runTargets } = useApp().stores;
+  const { builds, commands, dependencies, feedback, runPanel, runTargets } = useApp().stores;
   const { cleanProject, runInTerminal, runProject, runSubcommand, runTests, testOpenPackage } =
     runTargets.getState();
   const isWorkspace = useIsWorkspace(project);
   const { anchor, openMenu, closeMenu } = useMenu();
   const runs = useProjectRuns(project.id);
-  const [openSheet, setOpenSheet] = useState<'dependencies' | 'history' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [isHistoryOpen, setIsHistoryOpen] = useState(false);
 
   async function copyOutput(): Promise<void> {
     if (runId === undefined) return;
@@ -100,12 +98,12 @@ export function RunMenu({ project, runId }: RunMenuProps): ReactNode {
     },
     project.kind === 'gui' ? packageItem : terminalItem,
     { label: 'Run target', icon: equalizerLine, onSelect: () => router.navigate('/run-target') },
-    { label: 'Dependencies', icon: boxLine, onSelect: () => setOpenSheet('dependencies') },
+    { label: 'Dependencies', icon: boxLine, onSelect: () => dependencies.getState().openSheet() },
     {
       label: 'Earlier runs',
       icon: historyLine,
       isDisabled: runId === undefined,
-      onSelect: () => setOpenSheet('history'),
+      onSelect: () => setIsHistoryOpen(true),
     },
     {
       label: 'Copy output',
@@ -125,17 +123,12 @@ export function RunMenu({ project, runId }: RunMenuProps): ReactNode {
     <>
       <IconButton icon={moreLine} label="Cargo commands" onPress={openMenu} />
       <Menu anchor={anchor} items={items} onClose={closeMenu} />
-      <DependenciesSheet
-        project={project}
-        isOpen={openSheet === 'dependencies'}
-        onClose={closeSheet}
-      />
       <RunHistorySheet
-        isOpen={openSheet === 'history'}
+        isOpen={isHistoryOpen}
         runs={runs}
         selectedRunId={runId}
         onSelect={runPanel.getState().showRun}
-        onClose={closeSheet}
+        onClose={() => setIsHistoryOpen(false)}
       />
     </>
   );

@@ -61,7 +61,10 @@ function getTargetArgs({ kind, name }: CargoTarget): string[] {
   return kind === 'lib' ? ['--lib'] : [`--${kind}`, name];
 }
 
-function findOwningPackage({ packages }: CargoWorkspace, filePath = ''): CargoPackage | undefined {
+export function findOwningPackage(
+  { packages }: CargoWorkspace,
+  filePath = '',
+): CargoPackage | undefined {
   return findClosestOwners(packages, filePath, ({ manifestPath }) => manifestPath)[0];
 }
 

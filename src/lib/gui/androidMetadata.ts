@@ -1,10 +1,10 @@
-import { attempt, difference, isEqual, isUndefined, omitBy, uniq } from 'es-toolkit';
+import { attempt, isEqual, isUndefined, omitBy, uniq } from 'es-toolkit';
 import { TomlError } from 'smol-toml';
 import { z } from 'zod';
 
 import { UserError } from '../errors';
 import type { PackageDetails } from '../model/packageOptions';
-import { appendTomlTable, deleteTomlValue, setTomlValue } from '../toml/editToml';
+import { deleteTomlValue, setTomlValue, updateTomlArray } from '../toml/editToml';
 import { parseTomlData } from '../toml/tomlNodes';
 import { ORIENTATIONS } from './orientation';
 
@@ -96,16 +96,12 @@ export function parseAndroidMetadata(manifestText: string): AndroidMetadata {
   };
 }
 
-/** Edits single entries, so that the others keep their comments and attributes. */
 function setPermissions(manifestText: string, names: readonly string[]): string {
-  const currentNames = parseTable(manifestText).uses_permission?.map(({ name }) => name) ?? [];
-  let text = manifestText;
-  for (const name of difference(names, currentNames)) {
-    text = appendTomlTable(text, PERMISSIONS_PATH, { name });
-  }
-  for (const [index, name] of [...currentNames.entries()].reverse()) {
-    if (!names.includes(name)) text = deleteTomlValue(text, [...PERMISSIONS_PATH, index]);
-  }
+  const text = updateTomlArray(manifestText, PERMISSIONS_PATH, {
+    currentKeys: parseTable(manifestText).uses_permission?.map(({ name }) => name) ?? [],
+    keys: names,
+    createElement: (name) => ({ name }),
+  });
   // A missing key would mean the default permissions.
   return names.length === 0 ? setTomlValue(text, PERMISSIONS_PATH, []) : text;
 }

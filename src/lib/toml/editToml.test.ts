@@ -1,4 +1,4 @@
-import { appendTomlTable, deleteTomlValue, setTomlValue } from './editToml';
+import { deleteTomlValue, setTomlValue, updateTomlArray } from './editToml';
 
 test.each([
   ['a value, before its comment', '[a.b]\nc  =  1 # note\n', '[a.b]\nc  =  "x" # note\n'],
@@ -24,8 +24,10 @@ test.each([
     '[a]\nb = [\n  { n = 1 }, # note\n  { n = "x" },\n]\n',
   ],
   ['sections', '[[a.b]]\nn = 1\n\n[e]\n', '[[a.b]]\nn = 1\n\n[[a.b]]\nn = "x"\n\n[e]\n'],
-])('appendTomlTable appends to %s', (_description, text, expectedText) => {
-  expect(appendTomlTable(text, ['a', 'b'], { n: 'x' })).toBe(expectedText);
+])('updateTomlArray appends to %s', (_description, text, expectedText) => {
+  const update = { currentKeys: [], keys: ['x'], createElement: (n: string) => ({ n }) };
+
+  expect(updateTomlArray(text, ['a', 'b'], update)).toBe(expectedText);
 });
 
 test.each([

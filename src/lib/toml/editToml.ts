@@ -1,4 +1,4 @@
-import { isEqual, maxBy } from 'es-toolkit';
+import { difference, isEqual, maxBy } from 'es-toolkit';
 import { stringify } from 'smol-toml';
 import type { AST } from 'toml-eslint-parser';
 
@@ -12,14 +12,15 @@ import {
 
 /** Keys, here and in a path to a new value, must be bare: letters, digits, `_` and `-`. */
 type TomlFields = Readonly<Record<string, string>>;
-type TomlValue = string | TomlFields | readonly TomlFields[];
+type TomlElement = string | TomlFields;
+type TomlValue = boolean | TomlElement | TomlElement[];
 
 type InlineCollection = AST.TOMLInlineTable | AST.TOMLArray;
 
 function formatValue(value: TomlValue): string {
-  if (typeof value === 'string') return stringify({ key: value }).replace('key = ', '').trimEnd();
+  if (typeof value !== 'object') return stringify({ key: value }).replace('key = ', '').trimEnd();
   if (Array.isArray(value)) return `[${value.map(formatValue).join(', ')}]`;
-  return `{ ${formatEntries(value as TomlFields).join(', ')} }`;
+  return `{ ${formatEntries(value).join(', ')} }`;
 }
 
 function formatEntry(keyPath: TomlPath, value: TomlValue): string {
@@ -96,13 +97,15 @@ export function setTomlValue(text: string, path: readonly string[], value: TomlV
   return insertSection(text, path, [header, formatEntry(path.slice(-1), value)]);
 }
 
-/** Appends to the array of tables at `path`, in the notation that the array already has. */
-export function appendTomlTable(text: string, path: readonly string[], fields: TomlFields): string {
+/** Appends in the notation that the array already has. */
+function appendElement(text: string, path: readonly string[], element: TomlElement): string {
   const nodes = listTomlNodes(text);
   const array = findNode(nodes, path);
-  if (array?.type === 'TOMLArray') return appendItem(text, array, formatValue(fields));
-  if (findNode(nodes, [...path, 0]) === undefined) return setTomlValue(text, path, [fields]);
-  return insertSection(text, path, [`[[${path.join('.')}]]`, ...formatEntries(fields)]);
+  if (array?.type === 'TOMLArray') return appendItem(text, array, formatValue(element));
+  if (typeof element === 'string' || findNode(nodes, [...path, 0]) === undefined) {
+    return setTomlValue(text, path, [element]);
+  }
+  return insertSection(text, path, [`[[${path.join('.')}]]`, ...formatEntries(element)]);
 }
 
 /** Deletes the range, and its lines if they hold nothing else but a trailing comment. */
@@ -141,4 +144,27 @@ export function deleteTomlValue(text: string, path: TomlPath): string {
   if (item.type !== 'TOMLTable') return editedText;
   // The blank line that separated the section from the next goes with it.
   return editedText.slice(0, from) + editedText.slice(from).replace(/^\r?\n/, '');
+}
+
+interface ArrayUpdate {
+  /** Identifies each element that the array has, in order. */
+  currentKeys: readonly string[];
+  keys: readonly string[];
+  createElement: (key: string) => TomlElement;
+}
+
+/** Adds and deletes single elements, so that the others keep their layout and comments. */
+export function updateTomlArray(
+  originalText: string,
+  path: readonly string[],
+  { currentKeys, keys, createElement }: ArrayUpdate,
+): string {
+  let text = originalText;
+  for (const key of difference(keys, currentKeys)) {
+    text = appendElement(text, path, createElement(key));
+  }
+  for (const [index, key] of [...currentKeys.entries()].reverse()) {
+    if (!keys.includes(key)) text = deleteTomlValue(text, [...path, index]);
+  }
+  return text;
 }

@@ -2,13 +2,11 @@ import { noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { CargoRequest } from '@/api/cargo/CargoScheduler';
-import { addDependency, removeDependency } from '@/api/cargo/editDependencies';
 import { type DependencyStatus, fetchMissingDependencies } from '@/api/cargo/fetch';
 import type { CargoOptions } from '@/api/cargo/runCargoCommand';
+import { type DependencyUpdates, findDependencyUpdates } from '@/api/crates/dependencyUpdates';
 import type { System } from '@/api/System';
 import { getProjectDirectory } from '@/lib/appDirectories';
-import type { DependencyRequest } from '@/lib/cargo/dependencyRequest';
-import type { CargoDependency, CargoPackage } from '@/lib/cargo/workspace';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 import { UserError } from '@/lib/errors';
 import type { Project } from '@/lib/model/project';
@@ -17,25 +15,30 @@ import { createTaskGroup } from '@/lib/TaskGroup';
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { findProject, type ProjectsStore } from '../projects/ProjectsState';
+import {
+  createDependencyEditActions,
+  type DependencyEditActions,
+  type PackageTarget,
+} from './dependencyEditActions';
 
 /** The rejection of an operation that `stopOperations` has ended. */
 export class OperationCancelledError extends UserError {}
 
-interface DependenciesState {
+/** With `missingCrate`, the sheet opens on that crate, for the package that holds the file. */
+export interface DependenciesSheetRequest {
+  missingCrate?: { name: string; filePath: string };
+}
+
+interface DependenciesState extends DependencyEditActions {
+  /** Null while the Dependencies sheet is closed. */
+  sheetRequest: DependenciesSheetRequest | null;
+  openSheet: (request?: DependenciesSheetRequest) => void;
+  closeSheet: () => void;
   /** Downloads whatever the project lacks for offline builds, or rejects with the reason. */
   downloadDependencies: (project: Project) => Promise<void>;
   /** The same without being asked, so a failure is left for the next build to report. */
   fetchDependencies: (project: Project) => Promise<void>;
-  addDependency: (
-    project: Project,
-    cargoPackage: CargoPackage,
-    request: DependencyRequest,
-  ) => Promise<void>;
-  removeDependency: (
-    project: Project,
-    cargoPackage: CargoPackage,
-    dependency: CargoDependency,
-  ) => Promise<void>;
+  findUpdates: (target: PackageTarget) => Promise<DependencyUpdates>;
   /** Updates `depsFetched` with what cargo reported. */
   recordStatus: (projectId: string, status: DependencyStatus) => void;
   /** Fires after a download, not after a check that found nothing missing. */
@@ -64,19 +67,19 @@ export function createDependenciesStore({
     feedback.getState().showToast(`Waiting for ${cause}`);
   }
 
-  async function runOperation(
+  async function runOperation<Result>(
     project: Project,
     request: Pick<CargoRequest, 'priority' | 'onWait'>,
-    runCommands: (options: CargoOptions) => Promise<void>,
-  ): Promise<void> {
+    runCommands: (options: CargoOptions) => Promise<Result>,
+  ): Promise<Result> {
     if (!findProject(projects.getState(), project.id)?.isTrusted) {
       throw new UserError('Trust this project first.');
     }
     const cwd = getProjectDirectory(system.directories, project);
     const cause = `the dependencies of ${project.name}`;
-    await operations.runTask(project.id, async (abortSignal) => {
+    return operations.runTask(project.id, async (abortSignal) => {
       try {
-        await system.cargoScheduler.runTask(
+        return await system.cargoScheduler.runTask(
           { ...request, projectId: project.id, cause, abortSignal },
           (lease) => runCommands({ cwd, abortSignal: lease.abortSignal }),
         );
@@ -89,7 +92,7 @@ export function createDependenciesStore({
   async function editManifest(
     project: Project,
     priority: CargoRequest['priority'],
-    runCommands: (options: CargoOptions) => Promise<void>,
+    runCommands: (options: CargoOptions) => Promise<unknown>,
   ): Promise<void> {
     await openFiles.getState().saveProjectFiles(project.id);
     try {
@@ -121,16 +124,16 @@ export function createDependenciesStore({
     );
   }
 
-  const store = createStore<DependenciesState>()(() => ({
+  const store = createStore<DependenciesState>()((set) => ({
+    ...createDependencyEditActions(system, editManifest),
+    sheetRequest: null,
+    openSheet: (sheetRequest = {}) => set({ sheetRequest }),
+    closeSheet: () => set({ sheetRequest: null }),
     downloadDependencies: (project) => scheduleDownload(project, reportWait),
     fetchDependencies: (project) => scheduleDownload(project).catch(noop),
-    addDependency: (project, cargoPackage, request) =>
-      editManifest(project, 'download', (options) =>
-        addDependency(system, cargoPackage, request, options),
-      ),
-    removeDependency: (project, cargoPackage, dependency) =>
-      editManifest(project, 'user', (options) =>
-        removeDependency(system, cargoPackage, dependency, options),
+    findUpdates: ({ project, cargoPackage }) =>
+      runOperation(project, { priority: 'download', onWait: reportWait }, (options) =>
+        findDependencyUpdates(system, cargoPackage, options),
       ),
     recordStatus(projectId, status) {
       const depsFetched = status !== 'missing';

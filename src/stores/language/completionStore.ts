@@ -25,6 +25,7 @@ import type { SettingsStore } from '../settings/settingsStore';
 import { applyCompletion, LATE_IMPORT_USER_EVENT } from './applyCompletion';
 import { createCompletionRanker } from './CompletionRanker';
 import type { LanguageServerStore } from './LanguageServerState';
+import { getManifestPrefix, isManifestFile, listManifestCompletions } from './manifestCompletions';
 
 /** A longer name filters the last list at once, and asks for more imports when typing pauses. */
 const REFRESH_DELAY_MS = 400;
@@ -82,6 +83,11 @@ const CLOSED: CompletionData = {
   documentation: '',
 };
 
+function getPrefix(file: OpenFile, isExplicit: boolean): CompletionPrefix | null {
+  if (isRustFile(file)) return getCompletionPrefix(file.editorState, isExplicit);
+  return isManifestFile(file) ? getManifestPrefix(file, isExplicit) : null;
+}
+
 export function createCompletionStore(dependencies: CompletionDependencies): CompletionStore {
   const { feedback, openFiles, languageServer } = dependencies;
   const disposables = createDisposableStore(closeCompletions);
@@ -132,6 +138,10 @@ export function createCompletionStore(dependencies: CompletionDependencies): Com
     { file, prefix }: CompletionSession,
     abortSignal: AbortSignal,
   ): Promise<CompletionList> {
+    if (isManifestFile(file)) {
+      const completions = await listManifestCompletions(dependencies.system, file).catch(() => []);
+      return { completions, receiver: null };
+    }
     const { client } = languageServer.getState();
     if (client === null) return { completions: [], receiver: null };
     const [completions, context] = await Promise.all([
@@ -154,13 +164,15 @@ export function createCompletionStore(dependencies: CompletionDependencies): Com
   }
 
   function scheduleRefresh(requestSession: CompletionSession): void {
+    // A manifest's list does not depend on the prefix.
+    if (isManifestFile(requestSession.file)) return;
     const [bestMatch] = store.getState().completions;
     const hasPrefixMatch = bestMatch?.filterText.startsWith(requestSession.prefix.text);
     scheduleRequest(requestSession, hasPrefixMatch ? REFRESH_DELAY_MS : IMPORT_REFRESH_DELAY_MS);
   }
 
   function updateSession(file: OpenFile | undefined, isExplicit: boolean): void {
-    const prefix = isRustFile(file) ? getCompletionPrefix(file.editorState, isExplicit) : null;
+    const prefix = file ? getPrefix(file, isExplicit) : null;
     if (prefix?.from !== session?.prefix.from) closeCompletions();
     if (file === undefined || prefix === null) return;
     if (session === null) {

@@ -1,4 +1,4 @@
-import type { DependencyRequest } from '@/lib/cargo/dependencyRequest';
+import { createDependencyRequest, type DependencyRequest } from '@/lib/crates/DependencyRequest';
 import {
   formatManifest,
   GREETING_PROJECT_FILES,
@@ -19,8 +19,9 @@ async function createFixture(files: Record<string, string> = {}) {
     ...(await startLoopbackRegistry(fixture.system)),
     loadPackage,
     addCrate: async (fields: Partial<DependencyRequest>) => {
-      const request = { crate: 'greeting', features: '', kind: 'normal' as const, ...fields };
-      await stores.dependencies.getState().addDependency(project, await loadPackage(), request);
+      const request = { ...createDependencyRequest('greeting'), ...fields };
+      const target = { project, cargoPackage: await loadPackage() };
+      await stores.dependencies.getState().addDependencies(target, [request]);
     },
   };
 }
@@ -135,7 +136,7 @@ test('fetches when a project becomes trusted', async () => {
 test('adds a crate with its features to the chosen section', async () => {
   const { addCrate, readText } = await createFixture();
 
-  await addCrate({ features: 'loud', kind: 'dev' });
+  await addCrate({ features: ['loud'], kind: 'dev' });
 
   expect(await readText('Cargo.toml')).toContain(
     '[dev-dependencies]\ngreeting = { version = "1.0.0", features = ["loud"] }',
@@ -143,8 +144,8 @@ test('adds a crate with its features to the chosen section', async () => {
 });
 
 test.each([
-  ['an unknown crate', { crate: 'absent' }, true, 'There is no crate “absent”'],
-  ['an unknown feature', { features: 'quiet' }, true, 'unrecognized feature'],
+  ['an unknown crate', { name: 'absent' }, true, 'There is no crate “absent”'],
+  ['an unknown feature', { features: ['quiet'] }, true, 'unrecognized feature'],
   ['a new crate offline', {}, false, 'Connect to the internet to add “greeting”'],
 ])(
   'refuses %s and leaves the manifest unchanged',
@@ -170,7 +171,7 @@ test('removes a renamed dependency of one platform', async () => {
 
   await stores.dependencies
     .getState()
-    .removeDependency(project, cargoPackage, cargoPackage.dependencies[0]!);
+    .removeDependency({ project, cargoPackage }, cargoPackage.dependencies[0]!);
 
   expect((await loadPackage()).dependencies).toEqual([]);
 });
@@ -191,7 +192,7 @@ describe('offline, when the cache lacks another dependency', () => {
 
     await stores.dependencies
       .getState()
-      .removeDependency(project, cargoPackage, cargoPackage.dependencies[0]!);
+      .removeDependency({ project, cargoPackage }, cargoPackage.dependencies[0]!);
 
     expect(await readText('Cargo.toml')).not.toContain('greeting');
   });
@@ -199,7 +200,7 @@ describe('offline, when the cache lacks another dependency', () => {
   test('reports an addition that left Cargo.toml unchanged as a failure', async () => {
     const { addCrate, readText } = await createOfflineFixture();
 
-    await expect(addCrate({ crate: 'absent' })).rejects.toThrow('Connect to the internet');
+    await expect(addCrate({ name: 'absent' })).rejects.toThrow('Connect to the internet');
 
     expect(await readText('Cargo.toml')).not.toContain('absent');
   });

@@ -1,5 +1,3 @@
-import { parse as parseToml, stringify as stringifyToml, type TomlTable } from 'smol-toml';
-
 import type { FakeProgram, FakeProgramContext } from '../../FakeProgram';
 import { formatStatus, readFakePackage } from './fakePackage';
 
@@ -83,17 +81,5 @@ export const runCargoMetadata: FakeProgram = (context) => {
       workspace_default_members: [id],
     }),
   );
-  return 0;
-};
-
-/** Stands in for `cargo add` and `cargo remove`, which both take the crate last. */
-export const runCargoEdit: FakeProgram = ({ args, cwd, fileSystem }) => {
-  const [name = '', version = '1.0.0'] = (args.at(-1) ?? '').split('@');
-  const manifest = parseToml(fileSystem.readText(`${cwd}/Cargo.toml`));
-  const dependencies = {
-    ...(manifest.dependencies as TomlTable | undefined),
-    [name]: args[0] === 'add' ? version : undefined,
-  };
-  fileSystem.writeText(`${cwd}/Cargo.toml`, stringifyToml({ ...manifest, dependencies }));
   return 0;
 };

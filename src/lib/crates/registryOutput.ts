@@ -1,0 +1,73 @@
+import { compact } from 'es-toolkit';
+
+export interface CrateSummary {
+  name: string;
+  description: string;
+}
+
+export interface CrateDetails extends CrateSummary {
+  version: string;
+  license: string | undefined;
+  features: { name: string; isDefault: boolean }[];
+}
+
+/** One line of `cargo update --dry-run --verbose`. */
+export interface VersionChange {
+  name: string;
+  lockedVersion: string;
+  /** The newest version that Cargo.toml allows, if that is newer. */
+  compatibleVersion: string | undefined;
+  /** A still newer one, which needs another requirement. */
+  latestVersion: string | undefined;
+}
+
+/** Parses the stdout of `cargo search`. */
+export function parseSearchOutput(stdout: string): CrateSummary[] {
+  return Array.from(
+    stdout.matchAll(/^([\w-]+) = "[^"]*"(?: +# (.*))?/gm),
+    ([, name = '', description = '']) => ({ name, description: description.trim() }),
+  );
+}
+
+/** Parses the stdout of `cargo info --verbose`. */
+export function parseInfoOutput(stdout: string): CrateDetails {
+  const [, name, description = '', version, fields = ''] =
+    /^([\w-]+).*\n([^]*)^version: (\S+)([^]*)/m.exec(stdout) ?? [];
+  if (name === undefined || version === undefined) {
+    throw new Error(`cargo info printed no version: stdout=${JSON.stringify(stdout)}`);
+  }
+  const features = Array.from(
+    fields.matchAll(/^ ([ +])(\S+) += \[/gm),
+    ([, marker, featureName = '']) => ({ name: featureName, isDefault: marker === '+' }),
+  );
+  return {
+    name,
+    version,
+    description: description.replace(/\s+/g, ' ').trim(),
+    license: /^license: (?!unknown$)(.+)$/m.exec(fields)?.[1],
+    // By convention, a leading underscore marks a feature for the crate's own use.
+    features: features.filter((feature) => !/^(_|default$)/.test(feature.name)),
+  };
+}
+
+/** Parses the stderr of `cargo update`. A version that needs a newer Rust is left out. */
+export function parseUpdateOutput(stderr: string): VersionChange[] {
+  const pattern =
+    /^ *(?:Updating|Unchanged) (\S+) v(\S+)(?: -> v(\S+))?(?: \(available: v(\S+)\))?/gm;
+  const changes = Array.from(
+    stderr.matchAll(pattern),
+    ([, name = '', lockedVersion = '', compatibleVersion, latestVersion]) =>
+      (compatibleVersion ?? latestVersion) !== undefined && {
+        name,
+        lockedVersion,
+        compatibleVersion,
+        latestVersion,
+      },
+  );
+  return compact(changes);
+}
+
+/** Returns what all compatible releases share: `1` for `^1.2.3`, and `0.8` for `0.8.5`. */
+export function getReleaseSeries(versionOrRequirement: string): string | undefined {
+  return /(?:0\.){0,2}\d+/.exec(versionOrRequirement)?.[0];
+}
