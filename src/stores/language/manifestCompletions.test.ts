@@ -17,8 +17,7 @@ test.each([
   ],
 ])('in %j, the first completion of “%s” gives %j', async (markedText, typedText, expectedText) => {
   const session = await createFakeLanguageSession();
-  await session.openFile('Cargo.toml');
-  await session.setText(markedText);
+  await session.setText(markedText, 'Cargo.toml');
 
   session.typeText(typedText);
   await advancePastDebounces();
