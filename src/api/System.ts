@@ -2,6 +2,7 @@ import { type AppDirectories, getAppDirectories } from '@/lib/appDirectories';
 import type { SystemServices } from '@/services/Services';
 
 import { type CargoScheduler, createCargoScheduler } from './cargo/CargoScheduler';
+import { createPreparationCache, type PreparationCache } from './cargo/PreparationCache';
 import { createRegistryFailures, type RegistryFailures } from './cargo/RegistryFailures';
 import { getToolEnvironment } from './cargo/toolEnvironment';
 import { createForegroundTasks, type ForegroundTasks } from './device/ForegroundTasks';
@@ -12,6 +13,7 @@ export interface System extends Omit<SystemServices, 'process'> {
   directories: AppDirectories;
   processRunner: ProcessRunner;
   cargoScheduler: CargoScheduler;
+  preparationCache: PreparationCache;
   registryFailures: RegistryFailures;
   foregroundTasks: ForegroundTasks;
 }
@@ -29,6 +31,7 @@ export async function createSystem(services: SystemServices): Promise<System> {
     directories,
     processRunner,
     cargoScheduler: createCargoScheduler(services.device, totalMemoryBytes),
+    preparationCache: createPreparationCache({ ...services, directories }),
     registryFailures: createRegistryFailures(),
     foregroundTasks: createForegroundTasks({ ...services, processRunner }),
   };

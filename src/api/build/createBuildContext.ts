@@ -9,6 +9,7 @@ import type { OutputEvent } from '@/lib/output/outputEvent';
 import { configureRunner } from '../cargo/configureRunner';
 import { type DependencyStatus, fetchMissingDependencies } from '../cargo/fetch';
 import { prepareTestRun, type TestRun } from '../cargo/prepareTestRun';
+import { readPathDependencies } from '../cargo/readPathDependencies';
 import { readWorkspace } from '../cargo/readWorkspace';
 import { type CargoListener, streamCargo } from '../cargo/streamCargo';
 import { retryWhileBusy } from '../process/retryWhileBusy';
@@ -36,7 +37,12 @@ export interface BuildObserver {
 export interface BuildContextOptions {
   system: Pick<
     System,
-    'device' | 'directories' | 'fileSystem' | 'processRunner' | 'registryFailures'
+    | 'device'
+    | 'directories'
+    | 'fileSystem'
+    | 'preparationCache'
+    | 'processRunner'
+    | 'registryFailures'
   >;
   project: Project;
   jobCount: number;
@@ -91,14 +97,27 @@ export function createBuildContext(options: BuildContextOptions): BuildContext {
     observer.onOutputEvent(event);
   }
 
-  const readWorkspaceOnce = once(() => readWorkspace(processRunner, cargoOptions));
-  const ensureDependencies = once(() =>
-    fetchMissingDependencies(system, project, cargoOptions, {
+  const loadPreparation = once(() => system.preparationCache.loadPreparation(projectDirectory));
+
+  const readWorkspaceOnce = once(async () => {
+    const preparation = await loadPreparation();
+    preparation.workspace ??= await readWorkspace(processRunner, cargoOptions);
+    return preparation.workspace;
+  });
+
+  const ensureDependencies = once(async () => {
+    const preparation = await loadPreparation();
+    if (preparation.hasAllDependencies) return;
+    await fetchMissingDependencies(system, project, cargoOptions, {
       onStatus: observer.onDependencyStatus,
       onDownloadStart: () => startStep('Downloading dependencies'),
       onOutputEvent: observer.onOutputEvent,
-    }),
-  );
+    });
+    // The cache watches only the members' manifests, and any other can gain a dependency too.
+    const workspace = await readWorkspaceOnce();
+    const pathNames = await readPathDependencies(system.fileSystem, projectDirectory, workspace);
+    preparation.hasAllDependencies = pathNames.length === 0;
+  });
 
   async function createTestRun(args: string[], runOptions: RunCargoOptions): Promise<TestRun> {
     return prepareTestRun(system, {

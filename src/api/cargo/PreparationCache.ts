@@ -1,0 +1,36 @@
+import type { CargoWorkspace } from '@/lib/cargo/workspace';
+
+import { readWorkspaceSignature, type SignatureSystem } from './workspaceSignature';
+
+/** What a build has learned from cargo before compiling. The build fills it in. */
+interface Preparation {
+  workspace?: CargoWorkspace;
+  hasAllDependencies?: boolean;
+}
+
+/** Spares a build `cargo metadata` and `cargo fetch` while their inputs are unchanged. */
+export interface PreparationCache {
+  /** Resolves to the project's last preparation, or to an empty one after a change. */
+  loadPreparation: (projectDirectory: string) => Promise<Preparation>;
+}
+
+export function createPreparationCache(system: SignatureSystem): PreparationCache {
+  const entries = new Map<string, { signature: string; preparation: Preparation }>();
+
+  async function loadPreparation(projectDirectory: string): Promise<Preparation> {
+    const entry = entries.get(projectDirectory);
+    // Without a signature the build asks cargo, which reports whatever is wrong.
+    const signature = await readWorkspaceSignature(
+      system,
+      projectDirectory,
+      entry?.preparation.workspace,
+    ).catch(() => null);
+    if (signature === null) return {};
+    if (signature === entry?.signature) return entry.preparation;
+    const preparation = {};
+    entries.set(projectDirectory, { signature, preparation });
+    return preparation;
+  }
+
+  return { loadPreparation };
+}
