@@ -5,6 +5,7 @@ import { createTaskGroup } from '@/lib/TaskGroup';
 import type { CargoLease } from '../cargo/CargoScheduler';
 import type { Command } from '../process/ProcessRunner';
 import type { System } from '../System';
+import { runBackgroundCargo } from './runBackgroundCargo';
 
 /** Repeating a longer build after each save would cost too much battery. */
 export const MAX_SHORT_BUILD_MS = 15_000;
@@ -44,23 +45,12 @@ export function createBackgroundBuilder({
 
   async function executeBuild(
     { command, targetDirectory }: Compilation,
-    { jobCount, abortSignal }: CargoLease,
+    lease: CargoLease,
   ): Promise<void> {
     // After a clean the build is no longer short, and would refill the storage that was freed.
     if ((await fileSystem.getFileInfo(targetDirectory)) === null) return;
-    const child = await processRunner.startProcess({
-      ...command,
-      program: 'cargo',
-      args: [...command.args, '--offline', '--message-format=short'],
-      env: { ...command.env, CARGO_BUILD_JOBS: String(jobCount) },
-      abortSignal,
-    });
-    const timer = setTimeout(() => {
-      lastCompilation = null;
-      child.stopProcess();
-    }, BUILD_TIMEOUT_MS);
-    await child.exitCode;
-    clearTimeout(timer);
+    const result = await runBackgroundCargo(processRunner, command, lease, BUILD_TIMEOUT_MS);
+    if (result.hasTimedOut) lastCompilation = null;
   }
 
   function scheduleBuild(compilation: Compilation, abortSignal: AbortSignal): Promise<void> {

@@ -30,6 +30,8 @@ export interface CargoRequest {
   abortSignal?: AbortSignal;
   /** Lets the project's background build finish first, because it compiles the same units. */
   reusesBackgroundBuild?: boolean;
+  /** Marks a background build that nothing waits for, since the user would see no progress. */
+  isLongRunning?: boolean;
   /** Called with the cause of an equally or more urgent request that has to finish first. */
   onWait?: (cause: string) => void;
 }
@@ -127,6 +129,7 @@ export function createCargoScheduler(
     const isReusing =
       entry.request.reusesBackgroundBuild === true &&
       holder.request.priority === 'background' &&
+      holder.request.isLongRunning !== true &&
       holder.request.projectId === entry.request.projectId;
     return getRank(entry) < getRank(holder) && !isReusing;
   }

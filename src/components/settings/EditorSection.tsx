@@ -38,7 +38,7 @@ export function EditorSection(): ReactNode {
       />
       <SwitchRow
         title="Build after saving"
-        subtitle="Builds in the background, so that Run starts at once."
+        subtitle="Builds your code and new crates in the background, so that Run starts at once."
         {...useSetting('backgroundBuild')}
       />
       <SwitchRow

@@ -6,6 +6,7 @@ import { createDisposableStore, type Disposable } from '@/lib/DisposableStore';
 import type { Project } from '@/lib/model/project';
 
 import { trackChangedLines } from '../git/trackChangedLines';
+import { buildAfterDownload } from './buildAfterDownload';
 import { buildAfterSave } from './buildAfterSave';
 import { followBuildConfiguration } from './followBuildConfiguration';
 import type { SessionContext } from './SessionContext';
@@ -83,7 +84,11 @@ export function openSession(context: SessionContext, project: Project): ProjectS
   }
 
   if (project.isTrusted) {
-    disposables.add(watchGitStatus(context), buildAfterSave(context, project.id));
+    disposables.add(
+      watchGitStatus(context),
+      buildAfterSave(context, project.id),
+      buildAfterDownload(context, project),
+    );
   }
   return { handleScreenChange, closeSession: disposables.disposeAsync };
 }
