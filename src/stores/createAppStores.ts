@@ -24,6 +24,9 @@ import { createReadingStore, type ReadingStore } from './learn/readingStore';
 import { createOpenFilesStore } from './openFiles/createOpenFilesStore';
 import type { OpenFilesStore } from './openFiles/OpenFilesStore';
 import { createPackagingStore, type PackagingStore } from './packaging/packagingStore';
+import { createExamplesStore, type ExamplesStore } from './practice/examplesStore';
+import { createExercisesStore, type ExercisesStore } from './practice/exercisesStore';
+import { createScratchesStore, type ScratchesStore } from './practice/scratchesStore';
 import type { ProjectsStore } from './projects/ProjectsState';
 import { createProjectsStore } from './projects/projectsStore';
 import { createFindStore, type FindStore } from './search/findStore';
@@ -59,6 +62,9 @@ export interface AppStores extends LanguageStores, GitStores {
   executionPoint: ExecutionPointStore;
   debugger: DebuggerStore;
   trace: TraceStore;
+  examples: ExamplesStore;
+  exercises: ExercisesStore;
+  scratches: ScratchesStore;
   runTargets: RunTargetsStore;
   storage: StorageStore;
   transfer: TransferStore;
@@ -124,6 +130,10 @@ export async function createAppStores(system: System): Promise<AppStores> {
     executionPoint,
   });
   const trace = createTraceStore({ system, feedback, openFiles, builds, executionPoint });
+  const practiceDependencies = { system, feedback, projects, openFiles, builds, runPanel, ...language };
+  const examples = createExamplesStore(practiceDependencies);
+  const exercises = createExercisesStore(practiceDependencies);
+  const scratches = createScratchesStore(practiceDependencies);
   const runTargets = await createRunTargetsStore({
     system,
     feedback,
@@ -134,6 +144,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
     terminal,
     debuggerStore,
     trace,
+    exercises,
   });
   const storage = createStorageStore({
     system,
@@ -196,6 +207,9 @@ export async function createAppStores(system: System): Promise<AppStores> {
     executionPoint,
     debugger: debuggerStore,
     trace,
+    examples,
+    exercises,
+    scratches,
     runTargets,
     storage,
     transfer,

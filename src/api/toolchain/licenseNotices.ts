@@ -1,4 +1,5 @@
 import { UserError } from '@/lib/errors';
+import { LICENSE_FILE_NAME } from '@/lib/practice/exercises';
 import { decodeUtf8 } from '@/lib/utf8';
 
 import type { System } from '../System';
@@ -36,6 +37,11 @@ export async function listLicenseNotices({
     summary: `${debianPackage.version} · ${summarizeLicenses(debianPackage.licenses)}`,
     path: `${bundle.rootDirectory}/${debianPackage.copyrightPath}`,
   }));
+  const rustlingsNotice = {
+    name: 'rustlings',
+    summary: 'Exercises · MIT',
+    path: `${await toolchain.prepareLearnContent('exercises')}/${LICENSE_FILE_NAME}`,
+  };
   const licenseDirectory = `${bundle.rootDirectory}/${COMMON_LICENSE_DIRECTORY}`;
   const licenseNames = (await fileSystem.listDirectory(licenseDirectory)).map(({ name }) => name);
   const licenseTexts = licenseNames.sort().map((name) => ({
@@ -43,7 +49,7 @@ export async function listLicenseNotices({
     summary: 'License text',
     path: `${licenseDirectory}/${name}`,
   }));
-  return [...packageNotices, ...licenseTexts];
+  return [...packageNotices, rustlingsNotice, ...licenseTexts];
 }
 
 export async function readLicenseParagraphs(

@@ -23,7 +23,16 @@ export function DocContent({ source, path, navigation, children }: DocContentPro
     () => ({
       renderCode(token) {
         const listing = parseListing(token);
-        return listing && <ListingCard token={token} listing={listing} page={{ source, path }} />;
+        return (
+          listing && (
+            <ListingCard
+              token={token}
+              listing={listing}
+              page={{ source, path }}
+              getPosition={navigation.getPosition}
+            />
+          )
+        );
       },
       getLinkHandler(href) {
         if (/^https?:\/\//.test(href)) return () => openUrl(href);

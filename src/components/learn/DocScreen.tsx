@@ -2,6 +2,7 @@ import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useId, useState } from 'react';
 
 import { useDocNavigation, useHasDocHistory } from '@/hooks/learn/useDocNavigation';
+import { useStopExampleOnLeave } from '@/hooks/practice/useStopExampleOnLeave';
 import { useApp } from '@/hooks/useApp';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { parseDocAddress } from '@/lib/learn/DocAddress';
@@ -18,6 +19,7 @@ export function DocScreen(): ReactNode {
   const navigation = useDocNavigation(viewerId, address, setAddress);
   const hasHistory = useHasDocHistory(viewerId);
   const { title, renderPage, renderActions } = getDocKind(address);
+  useStopExampleOnLeave(address);
   useBackHandler(useIsFocused() && hasHistory, navigation.navigateBack);
   useEffect(() => () => clearHistory(viewerId), [clearHistory, viewerId]);
 

@@ -6,6 +6,7 @@ import {
   useDocNavigation,
   useHasDocHistory,
 } from '@/hooks/learn/useDocNavigation';
+import { useStopExampleOnLeave } from '@/hooks/practice/useStopExampleOnLeave';
 import { useApp } from '@/hooks/useApp';
 import { type DocAddress, formatDocAddress, parseDocAddress } from '@/lib/learn/DocAddress';
 import type { PageTab } from '@/lib/tabs/Tab';
@@ -27,7 +28,9 @@ export function getDocTabTitle(tab: PageTab): string {
 }
 
 export function DocTabContent({ tab }: { tab: PageTab }): ReactNode {
-  return getDocKind(parseDocAddress(tab.address)).renderPage(useTabNavigation(tab));
+  const address = parseDocAddress(tab.address);
+  useStopExampleOnLeave(address);
+  return getDocKind(address).renderPage(useTabNavigation(tab));
 }
 
 export function DocTabActions({ tab }: { tab: PageTab }): ReactNode {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { StackScreen } from '../layout/StackScreen';
+import { ExercisesCard } from '../practice/ExercisesCard';
 import { Text } from '../ui/Text';
 import { BookCard } from './BookCard';
 import { ContinueCard } from './ContinueCard';
@@ -25,6 +26,7 @@ export function LearnScreen(): ReactNode {
         <GroupHeading title="Learn Rust" />
         <BookCard bookId="book" />
         <BookCard bookId="rust-by-example" />
+        <ExercisesCard />
         <GroupHeading title="Look up" />
         <BookCard bookId="reference" />
         <BookCard bookId="error_codes" />

@@ -23,13 +23,14 @@ interface RunContentProps {
 /** Reports the size that a terminal would have here, since a program can read it only once. */
 function LineOutput({ runId, spareHeight = 0 }: RunContentProps): ReactNode {
   const { resizeDisplay } = useApp().stores.builds.getState();
+  const { setFocus } = useApp().stores.runPanel.getState();
   const input = useAppStore('builds', (state) => state.programs[runId]?.input);
   const metrics = useCellMetrics(useAppStore('settings', (state) => state.fontSize));
   const handleLayout = useTerminalResize(metrics, resizeDisplay, spareHeight - KEY_ROW_HEIGHT);
   return (
     <View className="flex-1" onLayout={handleLayout}>
       <RunLog runId={runId} />
-      {input && <StdinBar input={input} />}
+      {input && <StdinBar input={input} onFocus={() => setFocus(true)} />}
     </View>
   );
 }

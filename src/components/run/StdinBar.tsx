@@ -4,7 +4,6 @@ import { type TextInput, View } from 'react-native';
 
 import type { ProgramInput } from '@/api/build/ProgramConsole';
 import { useCommands } from '@/hooks/commands/useCommands';
-import { useApp } from '@/hooks/useApp';
 import { useContainerWidth } from '@/hooks/useContainerWidth';
 
 import { Button } from '../ui/Button';
@@ -14,8 +13,12 @@ import { Input } from '../ui/Input';
 /** In a narrower panel the field needs the room, and the keyboard's Enter sends. */
 const MIN_WIDTH_FOR_SEND = 300;
 
-export function StdinBar({ input }: { input: ProgramInput }): ReactNode {
-  const { setFocus } = useApp().stores.runPanel.getState();
+interface StdinBarProps {
+  input: ProgramInput;
+  onFocus?: () => void;
+}
+
+export function StdinBar({ input, onFocus }: StdinBarProps): ReactNode {
   const [text, setText] = useState('');
   const fieldRef = useRef<TextInput>(null);
   const hasSendButton = useContainerWidth() >= MIN_WIDTH_FOR_SEND;
@@ -56,7 +59,7 @@ export function StdinBar({ input }: { input: ProgramInput }): ReactNode {
         submitBehavior="submit"
         value={text}
         onChangeText={changeText}
-        onFocus={() => setFocus(true)}
+        onFocus={onFocus}
         onSubmitEditing={sendLine}
       />
       {hasSendButton && (

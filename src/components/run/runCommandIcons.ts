@@ -1,4 +1,5 @@
 import bugLine from '@iconify-icons/ri/bug-line';
+import checkDoubleLine from '@iconify-icons/ri/check-double-line';
 import flaskLine from '@iconify-icons/ri/flask-line';
 import footprintLine from '@iconify-icons/ri/footprint-line';
 import hammerLine from '@iconify-icons/ri/hammer-line';
@@ -15,6 +16,7 @@ export const RUN_COMMAND_ICONS: Record<RunCommand['kind'], IconData> = {
   trace: footprintLine,
   build: hammerLine,
   clippy: lightbulbLine,
+  check: checkDoubleLine,
   test: flaskLine,
   failedTests: flaskLine,
 };

@@ -10,6 +10,7 @@ import { PaneEditorProvider } from '../editor/EditorProvider';
 import { FileTabs } from '../files/FileTabs';
 import { NoFileState } from '../files/NoFileState';
 import { LanguageBanner } from '../language/LanguageBanner';
+import { PracticeBar } from '../practice/PracticeBar';
 import { ProjectNotices } from '../transfer/ProjectNotices';
 import { PaneCommands } from './PaneCommands';
 import { SplitView } from './SplitView';
@@ -29,6 +30,7 @@ export const EditorPanes = memo(function EditorPanes(): ReactNode {
     const isFocused = paneIndex === layout.focusedPaneIndex;
     if (pane === undefined || activeTab === undefined || !(isSplit || isFocused)) return null;
     const hasNotices = !isCompact && (!isSplit || paneIndex === 0);
+    const followsCodePane = isSplit && paneIndex === 1 && getActiveTab(layout, 0)?.kind === 'code';
     return (
       <PaneEditorProvider paneIndex={paneIndex}>
         {!isCompact && (
@@ -38,6 +40,7 @@ export const EditorPanes = memo(function EditorPanes(): ReactNode {
             isFocused={isFocused}
           />
         )}
+        {activeTab.kind === 'code' && !followsCodePane && <PracticeBar />}
         {hasNotices && <ProjectNotices />}
         {hasNotices && activeTab.kind === 'code' && <LanguageBanner />}
         {getTabKind(activeTab).renderContent(activeTab)}

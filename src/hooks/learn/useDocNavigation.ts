@@ -12,6 +12,8 @@ export interface DocNavigation {
   replaceAddress: (address: DocAddress) => void;
   /** Stores a scroll position. It is ignored once the viewer shows another page. */
   reportPosition: (address: DocAddress) => void;
+  /** Returns the last position that was opened or reported. */
+  getPosition: () => string;
   navigateBack: () => void;
 }
 
@@ -38,6 +40,7 @@ export function useDocNavigation(
         const { source, path } = addressRef.current ?? {};
         if (newAddress.source === source && newAddress.path === path) setAddress(newAddress);
       },
+      getPosition: () => addressRef.current?.position ?? '',
       navigateBack() {
         const previousAddress = popAddress(viewerId);
         if (previousAddress !== undefined) setAddress(previousAddress);

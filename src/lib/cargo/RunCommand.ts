@@ -4,6 +4,8 @@ import type { TestItemScope, TestScope } from './testTargets';
 /** What the user asked for. Repeating it uses the current files and run target. */
 export type RunCommand =
   | { kind: 'run' | 'build' | 'clippy' }
+  /** Checks the open exercise. */
+  | { kind: 'check' }
   | { kind: 'test'; scope: TestScope }
   /** Without a scope, the run target is debugged. */
   | { kind: 'debug'; scope?: TestItemScope }
@@ -18,6 +20,7 @@ export const RUN_COMMAND_VERBS: Record<RunCommand['kind'], string> = {
   trace: 'Trace',
   build: 'Build',
   clippy: 'Clippy',
+  check: 'Check',
   test: 'Test',
   failedTests: 'Test',
 };

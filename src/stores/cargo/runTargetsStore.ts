@@ -40,6 +40,7 @@ import type { DebuggerStore } from '../debugger/debuggerStore';
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { selectActiveFile } from '../openFiles/selectors';
+import type { ExercisesStore } from '../practice/exercisesStore';
 import { findProject, type ProjectsStore } from '../projects/ProjectsState';
 import type { TerminalStore } from '../terminal/terminalStore';
 import type { TraceStore } from '../trace/traceStore';
@@ -95,6 +96,7 @@ export async function createRunTargetsStore({
   terminal,
   debuggerStore,
   trace,
+  exercises,
 }: {
   system: System;
   feedback: FeedbackStore;
@@ -105,6 +107,7 @@ export async function createRunTargetsStore({
   terminal: TerminalStore;
   debuggerStore: DebuggerStore;
   trace: TraceStore;
+  exercises: ExercisesStore;
 }): Promise<RunTargetsStore> {
   const records = createRecordCollection(system.keyValue, 'runConfigurations', recordSchema);
   const storedRecords = await records.readAllRecords();
@@ -149,6 +152,8 @@ export async function createRunTargetsStore({
       case 'build':
       case 'clippy':
         return createSubcommandJob(command.kind, configuration, system.packaging);
+      case 'check':
+        return exercises.getState().createCheckJob();
       case 'test':
         return createTestJob(command.scope, configuration);
       case 'failedTests':
@@ -156,14 +161,16 @@ export async function createRunTargetsStore({
     }
   }
 
+  function setLastCommand(projectId: string, command: RunCommand): void {
+    store.setState(({ lastCommands }) => ({ lastCommands: { ...lastCommands, [projectId]: command } }));
+  }
+
   async function startCommand(project: Project, command: RunCommand): Promise<string | null> {
     const job = createJob(project, command);
     commandsByJob.set(job, command);
     const runId = await startBuild(project, job);
     if (runId === null) return null;
-    store.setState(({ lastCommands }) => ({
-      lastCommands: { ...lastCommands, [project.id]: command },
-    }));
+    setLastCommand(project.id, command);
     runPanel.getState().showRun(runId);
     return runId;
   }
@@ -237,6 +244,10 @@ export async function createRunTargetsStore({
     onCompilation: compilations.subscribe,
   }));
 
+  exercises.subscribe(({ projectId, currentExercise }, previousState) => {
+    const isNewExercise = projectId !== previousState.projectId || currentExercise !== previousState.currentExercise;
+    if (projectId !== null && isNewExercise) setLastCommand(projectId, { kind: 'check' });
+  });
   projects.getState().onProjectRemoved(({ id }) => {
     store.setState(({ configurations, lastCommands }) => ({
       configurations: omit(configurations, [id]),

@@ -1,0 +1,81 @@
+import editLine from '@iconify-icons/ri/edit-line';
+import playLine from '@iconify-icons/ri/play-line';
+import stopFill from '@iconify-icons/ri/stop-fill';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { showTab } from '@/hooks/navigation';
+import { useApp, useAppStore } from '@/hooks/useApp';
+import { LocationOpenerContext } from '@/hooks/useOpenLocation';
+import type { DocAddress } from '@/lib/learn/DocAddress';
+import type { SourceLocation } from '@/lib/output/outputEvent';
+import type { Example, ExampleResult } from '@/lib/practice/Example';
+import { selectActiveFile } from '@/stores/openFiles/selectors';
+import { selectExampleRun } from '@/stores/practice/examplesStore';
+
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { ExampleOutput } from './ExampleOutput';
+
+const RUN_LABELS: Record<Example['subcommand'], string> = {
+  run: 'Run example',
+  test: 'Run tests',
+  build: 'Compile example',
+};
+
+const WARNINGS: Partial<Record<ExampleResult, string>> = {
+  compileError: 'This example is meant not to compile.',
+  failure: 'This example is meant to panic.',
+};
+
+interface ExampleRunnerProps {
+  example: Example;
+  /** Returns the page at its current scroll position. */
+  getPage: () => DocAddress;
+}
+
+/** Run and Edit under a listing, and its output. */
+export function ExampleRunner({ example, getPage }: ExampleRunnerProps): ReactNode {
+  const { examples, openFiles, scratches } = useApp().stores;
+  const { startExample, stopExample } = examples.getState();
+  const run = useAppStore('examples', (state) => selectExampleRun(state, example));
+  const isActive = run?.result === null;
+  const warning = example.expectedResult && WARNINGS[example.expectedResult];
+
+  async function editExample(location?: SourceLocation): Promise<void> {
+    if (!(await scratches.getState().editExample(example, getPage()))) return;
+    showTab('/editor');
+    const path = selectActiveFile(openFiles.getState())?.path;
+    if (location?.path.endsWith('src/main.rs') && path !== undefined) {
+      await openFiles.getState().openLocation({ ...location, path });
+    }
+  }
+
+  return (
+    <View className="border-t border-border">
+      {warning && <Notice tone="warning" variant="banner" message={warning} />}
+      <View className="flex-row flex-wrap justify-between">
+        <Button
+          label={isActive ? 'Stop example' : RUN_LABELS[example.subcommand]}
+          icon={isActive ? stopFill : playLine}
+          variant="ghost"
+          size="medium"
+          haptic="medium"
+          onPress={() => void (isActive ? stopExample() : startExample(example))}
+        />
+        <Button
+          label="Edit"
+          icon={editLine}
+          variant="ghost"
+          size="medium"
+          onPress={() => void editExample()}
+        />
+      </View>
+      {run && (
+        <LocationOpenerContext value={editExample}>
+          <ExampleOutput run={run} />
+        </LocationOpenerContext>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import listCheck from '@iconify-icons/ri/list-check-2';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useSolvedCount } from '@/hooks/practice/useExercises';
+import { useApp } from '@/hooks/useApp';
+import { useAsyncValue } from '@/hooks/useAsyncValue';
+
+import { LearnCard } from '../learn/LearnCard';
+
+/** Exercises that cannot be read say why once they are opened. */
+export function ExercisesCard(): ReactNode {
+  const catalog = useAsyncValue(useApp().stores.exercises.getState().loadExercises);
+  const doneCount = useSolvedCount();
+  return (
+    <LearnCard
+      icon={listCheck}
+      title="Exercises"
+      description="Rustlings: small programs for you to fix"
+      progress={
+        catalog.status === 'loaded'
+          ? { doneCount, totalCount: catalog.value.exercises.length }
+          : undefined
+      }
+      onPress={() => router.navigate('/exercises')}
+    />
+  );
+}
