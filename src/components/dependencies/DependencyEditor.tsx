@@ -52,6 +52,11 @@ export function DependencyEditor({
     setChoice(crateChoice);
   }
 
+  function clearField(): void {
+    Keyboard.dismiss();
+    setText('');
+  }
+
   function renderResults(): ReactNode {
     const resultProps = { query, onSelect: (name: string) => openCrate({ name }) };
     if (isPastedDependencyText(query)) {
@@ -60,7 +65,7 @@ export function DependencyEditor({
           target={target}
           text={query}
           onChange={onChange}
-          onAdded={() => setText('')}
+          onAdded={clearField}
         />
       );
     }
@@ -101,7 +106,7 @@ export function DependencyEditor({
         onBack={() => setChoice(undefined)}
         onSaved={() => {
           setChoice(undefined);
-          setText('');
+          clearField();
           onChange();
         }}
       />

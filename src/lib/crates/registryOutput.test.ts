@@ -8,7 +8,7 @@ test('any description leaves the version and the features as they are', () => {
   fc.assert(
     fc.property(fc.array(lines), (descriptionLines) => {
       const fields = ['version: 1.2.3 (latest 2.0.0)', 'features:', ' +default = [std]'];
-      const features = [' +std     = []', '  _private = []', '  derive  = [dep:macros]', ''];
+      const features = ['  std     = []', '  _private = []', '  derive  = [dep:macros]', ''];
       const stdout = ['demo #tag', ...descriptionLines, ...fields, ...features].join('\n');
 
       expect(parseInfoOutput(stdout)).toMatchObject({

@@ -29,6 +29,21 @@ export function parseSearchOutput(stdout: string): CrateSummary[] {
   );
 }
 
+function parseFeatures(text: string): CrateDetails['features'] {
+  const activations = new Map<string, string[]>();
+  for (const [, name = '', list = ''] of text.matchAll(/^ [ +](\S+) += \[(.*)\]/gm)) {
+    activations.set(name, list.split(', '));
+  }
+  // A set's iterator also visits what is added meanwhile.
+  const defaultNames = new Set(['default']);
+  for (const name of defaultNames) {
+    for (const activatedName of activations.get(name) ?? []) defaultNames.add(activatedName);
+  }
+  // By convention, a leading underscore marks a feature for the crate's own use.
+  const names = [...activations.keys()].filter((name) => !/^(_|default$)/.test(name));
+  return names.map((name) => ({ name, isDefault: defaultNames.has(name) }));
+}
+
 /** Parses the stdout of `cargo info --verbose`. */
 export function parseInfoOutput(stdout: string): CrateDetails {
   const [, name, description = '', version, fields = ''] =
@@ -36,17 +51,12 @@ export function parseInfoOutput(stdout: string): CrateDetails {
   if (name === undefined || version === undefined) {
     throw new Error(`cargo info printed no version: stdout=${JSON.stringify(stdout)}`);
   }
-  const features = Array.from(
-    fields.matchAll(/^ ([ +])(\S+) += \[/gm),
-    ([, marker, featureName = '']) => ({ name: featureName, isDefault: marker === '+' }),
-  );
   return {
     name,
     version,
     description: description.replace(/\s+/g, ' ').trim(),
     license: /^license: (?!unknown$)(.+)$/m.exec(fields)?.[1],
-    // By convention, a leading underscore marks a feature for the crate's own use.
-    features: features.filter((feature) => !/^(_|default$)/.test(feature.name)),
+    features: parseFeatures(fields),
   };
 }
 

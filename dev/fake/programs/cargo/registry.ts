@@ -20,7 +20,7 @@ export const runCargoSearch: FakeProgram = ({ args, writeStdout }) => {
 };
 
 export const runCargoInfo: FakeProgram = ({ args, writeStdout }) => {
-  const features = ' +default = [std]\n +std     = []\n  derive  = []\n';
+  const features = ' +default = [std]\n  std     = []\n  derive  = []\n';
   writeStdout(
     `${getCrateSpec(args).name}\nA sample crate\nversion: ${VERSION}\nfeatures:\n${features}`,
   );
