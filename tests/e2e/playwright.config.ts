@@ -23,6 +23,7 @@ export default defineConfig({
   outputDir: '../../test-results',
   globalSetup: './support/globalSetup.ts',
   reporter: 'list',
+  retries: Number(process.env.TEST_RETRY_COUNT ?? 0),
   // A test spends about half of its time waiting for animations and between taps.
   workers: 2,
   timeout: 300_000,
