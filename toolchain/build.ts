@@ -1,5 +1,5 @@
 import { formatBytes } from '@/lib/formatBytes';
-import { architectureSchema } from '@/lib/runtime/manifest';
+import { architectureSchema, ARCHIVE_FILE_NAMES, archiveNameSchema } from '@/lib/runtime/manifest';
 
 import { buildToolchain } from './builder/buildToolchain';
 
@@ -11,10 +11,12 @@ async function main([architectureName = 'arm64']: string[]): Promise<void> {
     return;
   }
   const { outputDirectory, manifest } = await buildToolchain(architecture);
-  const { sizeBytes, unpackedSizeBytes } = manifest.archive;
-  console.log(
-    `Built ${outputDirectory}: ${formatBytes(sizeBytes)}, ${formatBytes(unpackedSizeBytes)} unpacked`,
-  );
+  for (const name of archiveNameSchema.options) {
+    const { sizeBytes, unpackedSizeBytes } = manifest.archives[name];
+    console.log(
+      `Built ${outputDirectory}/${ARCHIVE_FILE_NAMES[name]}: ${formatBytes(sizeBytes)}, ${formatBytes(unpackedSizeBytes)} unpacked`,
+    );
+  }
 }
 
 void main(process.argv.slice(2));

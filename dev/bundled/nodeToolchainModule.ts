@@ -9,6 +9,7 @@ import { createEmitter } from '@/lib/emitter';
 import type { ToolchainModule } from '@modules/toolchain/src/ToolchainModule';
 
 import { createPosixError } from '../posixError';
+import { createNodeFileWatcher } from './nodeFileWatcher';
 
 /** ToolchainModule.kt on Node. `assetDirectory` holds the output of the archive builder. */
 export function createNodeToolchainModule(
@@ -42,6 +43,7 @@ export function createNodeToolchainModule(
   }
 
   return {
+    ...createNodeFileWatcher(),
     dataDirectory,
     nativeLibraryDirectory: assetDirectory,
     // Without a forwarder, glibc uses the computer's own resolver.

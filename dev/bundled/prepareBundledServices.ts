@@ -51,7 +51,11 @@ export async function prepareBundledServices(requestedDirectory: string): Promis
     const processModule = createNodeProcessModule((argv) => argv);
     const toolchain = createAndroidToolchainService(toolchainModule, services.fileSystem);
     const runtimeLayout = { ...getRuntimeLayout(toolchainModule), architecture: HOST_ARCHITECTURE };
-    disposables.add(toolchainModule.cancelExtraction, processModule.closeEveryStdin);
+    disposables.add(
+      toolchain.cancelExtraction,
+      toolchain.cancelFileWait,
+      processModule.closeEveryStdin,
+    );
     return {
       ...services,
       process: createAndroidProcessService(processModule, runtimeLayout),

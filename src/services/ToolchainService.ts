@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@/lib/emitter';
 import type { LearnSection } from '@/lib/learn/learnContent';
-import type { ToolchainManifest } from '@/lib/runtime/manifest';
+import type { ArchiveName, ToolchainManifest } from '@/lib/runtime/manifest';
 
 import type { Environment } from './ProcessService';
 
@@ -29,15 +29,19 @@ export interface ToolchainService {
   getToolVersions: () => Promise<ToolVersion[]>;
   /** Resolves to the section's directory. The dev host converts the content at the first call. */
   prepareLearnContent: (section: LearnSection) => Promise<string>;
-  /** Describes the archive in the app. Null when the tools are already part of the system. */
+  /** Describes the archives in the app. Null when the tools are already part of the system. */
   getBundle: () => Promise<ToolchainBundle | null>;
   /**
-   * Extracts the archive into a new directory and flushes it to storage. Rejects with `ENOSPC` on
+   * Extracts an archive into a new directory and flushes it to storage. Rejects with `ENOSPC` on
    * a full disk and `EBADMSG` on a hash mismatch, and then leaves a partial directory.
    */
-  extractArchive: (outputDirectory: string) => Promise<void>;
+  extractArchive: (name: ArchiveName, outputDirectory: string) => Promise<void>;
   /** Makes a pending `extractArchive` reject with `ECANCELED`. */
   cancelExtraction: () => void;
   /** `fraction` grows from 0 to 1. */
   onExtractionProgress: (listener: (fraction: number) => void) => Unsubscribe;
+  /** Resolves when a file exists at `path`, whose directory must exist. One call may be pending. */
+  waitForFile: (path: string) => Promise<void>;
+  /** Makes a pending `waitForFile` reject. */
+  cancelFileWait: () => void;
 }

@@ -34,6 +34,7 @@ import { createPaletteStore, type PaletteStore } from './search/paletteStore';
 import { createProjectSearchStore, type ProjectSearchStore } from './search/projectSearchStore';
 import { createSessionStore, type SessionStore } from './session/sessionStore';
 import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
+import { type BuildToolsStore, createBuildToolsStore } from './setup/buildToolsStore';
 import { createSetupStore, type SetupStore } from './setup/setupStore';
 import { createStorageStore, type StorageStore } from './storage/storageStore';
 import { createTerminalStore, type TerminalStore } from './terminal/terminalStore';
@@ -74,6 +75,7 @@ export interface AppStores extends LanguageStores, GitStores {
   docHistory: DocHistoryStore;
   reading: ReadingStore;
   setup: SetupStore;
+  buildTools: BuildToolsStore;
   phoneCheck: PhoneCheckStore;
   session: SessionStore;
 }
@@ -171,6 +173,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
     setup,
   });
 
+  const buildTools = await createBuildToolsStore({ system, feedback, setup, ...language });
   const phoneCheck = createPhoneCheckStore({ system, feedback });
   const session = createSessionStore({
     system,
@@ -220,6 +223,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
     docHistory: createDocHistoryStore(),
     reading: createReadingStore({ system, feedback }),
     setup,
+    buildTools,
     phoneCheck,
     session,
   };

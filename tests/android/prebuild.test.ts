@@ -5,7 +5,7 @@ import { join } from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
-import { ARCHIVE_FILE_NAME, LOADER_FILE_NAME, MANIFEST_FILE_NAME } from '@/lib/runtime/manifest';
+import { ARCHIVE_FILE_NAMES, LOADER_FILE_NAME, MANIFEST_FILE_NAME } from '@/lib/runtime/manifest';
 import { createTemporaryDirectory } from '@tests/support/temporaryDirectory';
 
 import {
@@ -152,7 +152,7 @@ describe('the generated project', () => {
     ['gradle.properties', 'hermesEnabled=true'],
     ['gradle.properties', 'org.gradle.jvmargs=-Xmx4g -XX:MaxMetaspaceSize=1536m'],
     ['app/build.gradle', "applicationId 'dev.peacrab.ide'"],
-    ['app/build.gradle', `noCompress '${ARCHIVE_FILE_NAME}'`],
+    ['app/build.gradle', "noCompress 'toolchain.tar.zst', 'build-tools.tar.zst'"],
     ['app/build.gradle', 'useLegacyPackaging = true'],
     ['app/build.gradle', `keepDebugSymbols.add('**/${LOADER_FILE_NAME}')`],
   ])('%s has the line %s', async (path, expectedLine) => {
@@ -162,7 +162,8 @@ describe('the generated project', () => {
   });
 
   test.each([
-    [ARCHIVE_FILE_NAME, 'assets'],
+    [ARCHIVE_FILE_NAMES.main, 'assets'],
+    [ARCHIVE_FILE_NAMES.buildTools, 'assets'],
     [MANIFEST_FILE_NAME, 'assets'],
     [LOADER_FILE_NAME, 'jniLibs/arm64-v8a'],
   ] as const)('has %s in %s', async (fileName, directory) => {
@@ -178,14 +179,16 @@ test('prebuild names the command to run when the toolchain is not built', async 
   await rm(join(projectDirectory, TOOLCHAIN_DIRECTORY), { recursive: true });
 
   await expect(runPrebuild(projectDirectory)).rejects.toThrow(
-    `${ARCHIVE_FILE_NAME} is missing. Run "npm run build:toolchain" first.`,
+    `${ARCHIVE_FILE_NAMES.main} is missing. Run "npm run build:toolchain" first.`,
   );
 });
 
 test('prebuild refuses a truncated archive', async () => {
   const projectDirectory = await createTemporaryDirectory();
   await copyProject(projectDirectory);
-  await writeFile(join(projectDirectory, TOOLCHAIN_DIRECTORY, ARCHIVE_FILE_NAME), '');
+  await writeFile(join(projectDirectory, TOOLCHAIN_DIRECTORY, ARCHIVE_FILE_NAMES.buildTools), '');
 
-  await expect(runPrebuild(projectDirectory)).rejects.toThrow(`${ARCHIVE_FILE_NAME} has 0 bytes`);
+  await expect(runPrebuild(projectDirectory)).rejects.toThrow(
+    `${ARCHIVE_FILE_NAMES.buildTools} has 0 bytes`,
+  );
 });

@@ -37,7 +37,9 @@ describe('the extracted archive', () => {
       layout.rootDirectory,
     ]);
 
-    expect(parseInt(usage, 10) / manifest.archive.unpackedSizeBytes).toBeCloseTo(1, 1);
+    const { main, buildTools } = manifest.archives;
+    const expectedBytes = main.unpackedSizeBytes + buildTools.unpackedSizeBytes;
+    expect(parseInt(usage, 10) / expectedBytes).toBeCloseTo(1, 1);
   });
 
   test('has the copyright notice of every package', async () => {

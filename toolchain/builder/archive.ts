@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { sumBy } from 'es-toolkit';
 import picomatch from 'picomatch';
 
-import type { Architecture, ToolchainManifest } from '@/lib/runtime/manifest';
+import type { Architecture, ArchiveDescription } from '@/lib/runtime/manifest';
 
 import { runCachedStep } from './cache';
 import { hashFile, listTree, type TreeEntry } from './fileTree';
@@ -89,7 +89,7 @@ export async function writeArchive(
   layers: readonly Layer[],
   architecture: Architecture,
   archivePath: string,
-): Promise<ToolchainManifest['archive']> {
+): Promise<ArchiveDescription> {
   const tarPath = `${archivePath}.part`;
   let unpackedSizeBytes = 0;
   await writeFile(archivePath, '');

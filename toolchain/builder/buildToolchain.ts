@@ -3,59 +3,59 @@ import { join } from 'node:path';
 
 import {
   type Architecture,
-  ARCHIVE_FILE_NAME,
+  ARCHIVE_FILE_NAMES,
+  type ArchiveName,
   LOADER_FILE_NAME,
   MANIFEST_FILE_NAME,
   type ToolchainManifest,
   toolchainManifestSchema,
 } from '@/lib/runtime/manifest';
 
+import { type BuildTools, prepareBuildTools } from '../buildTools/prepareBuildTools';
 import { describePackages } from '../debian/describePackages';
-import { downloadPackages } from '../debian/downloadPackages';
-import { TOOLCHAIN_PACKAGES } from '../debian/packageList';
 import { getLoaderPath } from '../glibc/patchGlibc';
 import { type Layer, writeArchive } from './archive';
 import { PROJECT_DIRECTORY, runCachedStep } from './cache';
 import type { Sysroot } from './crossCompiler';
 import { linkTrees } from './fileTree';
 import { buildLayers } from './layers';
-
-/** With the app, both must fit in the 2 GB that setup asks for and leave room for projects. */
-const MAX_ARCHIVE_SIZE_BYTES = 250_000_000;
-const MAX_UNPACKED_SIZE_BYTES = 1_100_000_000;
+import { checkSizeLimits } from './sizeLimits';
 
 export interface BuiltToolchain {
-  /** Holds the archive, the loader and the manifest. */
+  /** Holds the archives, the loader and the manifest. */
   outputDirectory: string;
   manifest: ToolchainManifest;
-}
-
-function checkSizeLimits({ sizeBytes, unpackedSizeBytes }: ToolchainManifest['archive']): void {
-  if (sizeBytes > MAX_ARCHIVE_SIZE_BYTES || unpackedSizeBytes > MAX_UNPACKED_SIZE_BYTES) {
-    throw new Error(
-      `Archive is too large: sizeBytes=${sizeBytes} (limit ${MAX_ARCHIVE_SIZE_BYTES}), ` +
-        `unpackedSizeBytes=${unpackedSizeBytes} (limit ${MAX_UNPACKED_SIZE_BYTES})`,
-    );
-  }
 }
 
 async function writeDistribution(
   sysroot: Sysroot,
   layers: readonly Layer[],
+  buildTools: BuildTools,
   outputDirectory: string,
 ): Promise<void> {
   const { architecture, directory } = sysroot;
-  const archivePath = join(outputDirectory, ARCHIVE_FILE_NAME);
-  const archive = await writeArchive(layers, architecture, archivePath);
-  // The amd64 archive never reaches a phone, and is compressed for speed.
-  if (architecture === 'arm64') checkSizeLimits(archive);
+  const getArchivePath = (name: ArchiveName): string =>
+    join(outputDirectory, ARCHIVE_FILE_NAMES[name]);
+  const archives = {
+    main: await writeArchive(
+      [...layers, buildTools.stubsLayer],
+      architecture,
+      getArchivePath('main'),
+    ),
+    buildTools: await writeArchive(
+      [buildTools.toolsLayer],
+      architecture,
+      getArchivePath('buildTools'),
+    ),
+  };
+  // The amd64 archives never reach a phone, and are compressed for speed.
+  if (architecture === 'arm64') checkSizeLimits(archives);
 
-  const packages = await downloadPackages(TOOLCHAIN_PACKAGES, architecture);
   const manifest: ToolchainManifest = {
-    formatVersion: 1,
+    formatVersion: 2,
     architecture,
-    archive,
-    ...(await describePackages(packages, directory)),
+    archives,
+    ...(await describePackages(buildTools.allPackages, buildTools.mergedDirectory)),
   };
   await writeFile(join(outputDirectory, MANIFEST_FILE_NAME), JSON.stringify(manifest, null, 2));
   await copyFile(
@@ -67,11 +67,12 @@ async function writeDistribution(
 /** Brings `toolchain/dist/<architecture>/` up to date. It takes a moment when nothing changed. */
 export async function buildToolchain(architecture: Architecture): Promise<BuiltToolchain> {
   const { sysroot, layers } = await buildLayers(architecture);
+  const buildTools = await prepareBuildTools(sysroot);
   const cachedDirectory = await runCachedStep({
     name: `distribution-${architecture}`,
-    inputs: [layers],
+    inputs: [layers, buildTools],
     sourcePaths: ['src/lib/runtime/manifest.ts', 'toolchain/builder', 'toolchain/debian'],
-    writeOutput: (directory) => writeDistribution(sysroot, layers, directory),
+    writeOutput: (directory) => writeDistribution(sysroot, layers, buildTools, directory),
   });
 
   const outputDirectory = join(PROJECT_DIRECTORY, 'toolchain/dist', architecture);

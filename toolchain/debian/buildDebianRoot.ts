@@ -1,15 +1,12 @@
-import { existsSync } from 'node:fs';
-import { mkdir, readdir, readFile, readlink, rm, symlink, writeFile } from 'node:fs/promises';
-import { dirname, isAbsolute, join, relative } from 'node:path';
-
-import picomatch from 'picomatch';
+import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 
 import { GNU_TRIPLES } from '@/lib/runtime/layout';
 import type { Architecture } from '@/lib/runtime/manifest';
 
 import type { Sysroot } from '../builder/crossCompiler';
-import { listTree } from '../builder/fileTree';
 import { type DebianPackage, extractPackages } from './downloadPackages';
+import { addSymlinks, listDanglingSymlinks, makeSymlinksRelative, pruneTree } from './editTree';
 import { GCC_VERSION, LLVM_VERSION } from './packageList';
 import { getPrunedGlobs } from './prunedPaths';
 
@@ -31,26 +28,6 @@ function getAddedSymlinks(architecture: Architecture): Record<string, string> {
   };
 }
 
-/** The archive is extracted to a directory that is unknown here, so every symlink is relative. */
-async function writeRelativeSymlink(linkPath: string, targetPath: string): Promise<void> {
-  await rm(linkPath, { force: true });
-  await symlink(relative(dirname(linkPath), targetPath), linkPath);
-}
-
-async function listSymlinks(directory: string): Promise<string[]> {
-  const entries = await listTree(directory);
-  return entries.filter((entry) => entry.isSymlink).map((entry) => join(directory, entry.path));
-}
-
-async function repairSymlinks(directory: string): Promise<void> {
-  const linkPaths = await listSymlinks(directory);
-  for (const linkPath of linkPaths) {
-    const target = await readlink(linkPath);
-    if (isAbsolute(target)) await writeRelativeSymlink(linkPath, join(directory, target));
-  }
-  for (const linkPath of linkPaths.filter((path) => !existsSync(path))) await rm(linkPath);
-}
-
 /** Does the work of `update-ca-certificates`. */
 async function writeCertificateBundle(directory: string): Promise<void> {
   const sourceDirectory = join(directory, 'usr/share/ca-certificates/mozilla');
@@ -62,13 +39,6 @@ async function writeCertificateBundle(directory: string): Promise<void> {
   await writeFile(join(directory, 'etc/ssl/certs/ca-certificates.crt'), certificates.join('\n'));
 }
 
-async function pruneRoot({ architecture, directory }: Sysroot): Promise<void> {
-  const isPruned = picomatch(getPrunedGlobs(architecture), { dot: true });
-  for (const { path } of await listTree(directory)) {
-    if (isPruned(path)) await rm(join(directory, path), { recursive: true, force: true });
-  }
-}
-
 /** Makes `packages` usable from `sysroot.directory`, as if they had been installed there. */
 export async function buildDebianRoot(
   packages: readonly DebianPackage[],
@@ -77,9 +47,8 @@ export async function buildDebianRoot(
   const { architecture, directory } = sysroot;
   await extractPackages(packages, directory);
   await writeCertificateBundle(directory);
-  await pruneRoot(sysroot);
-  await repairSymlinks(directory);
-  for (const [linkPath, targetPath] of Object.entries(getAddedSymlinks(architecture))) {
-    await writeRelativeSymlink(join(directory, linkPath), join(directory, targetPath));
-  }
+  await pruneTree(directory, getPrunedGlobs(architecture));
+  await makeSymlinksRelative(directory);
+  for (const path of await listDanglingSymlinks(directory)) await rm(join(directory, path));
+  await addSymlinks(directory, getAddedSymlinks(architecture));
 }

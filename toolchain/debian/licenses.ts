@@ -11,6 +11,7 @@ const PROSE_NOTICE_LICENSES: Record<string, string[]> = {
   libxcrypt: ['LGPL-2.1+'],
   mpclib3: ['LGPL-3+'],
   mpfr4: ['LGPL-3+'],
+  'python3-defaults': ['PSF-2.0'],
   'python3.13': ['PSF-2.0'],
   rtmpdump: ['LGPL-2.1+'],
   unzip: ['Info-ZIP'],

@@ -8,6 +8,18 @@ export const LLVM_VERSION = 22;
 /** Backports replaces its packages, so an exact version cannot be pinned. */
 const MINIMUM_RUST_VERSION = '1.99';
 
+/** Dependencies that neither archive takes. */
+export const UNUSED_PACKAGE_GLOBS = [
+  // Used only by maintainer scripts
+  '{adduser,base-passwd,debconf,dpkg,init-system-helpers,login.defs,passwd}',
+  'lib{audit,cap-ng,debconfclient,pam,semanage,sepol}*',
+  // Manuals, LDAP authentication, Perl's databases and SSH's hardware keys
+  '{git-man,libsasl2-modules-db}',
+  'lib{cbor,db5,fido2,gdbm,udev}*',
+  // gcc's sanitizers and profiler
+  'lib{asan,hwasan,lsan,tsan,ubsan,cc1-,gprofng,itm}[0-9]*',
+];
+
 export const TOOLCHAIN_PACKAGES: PackageSet = {
   name: 'toolchain',
   requirements: [
@@ -23,9 +35,12 @@ export const TOOLCHAIN_PACKAGES: PackageSet = {
     'binutils',
     'gcc',
     'libc6-dev',
+    'libsqlite3-dev',
     'libssl-dev',
     'make',
+    'patch',
     'pkgconf',
+    'zlib1g-dev',
     // The debugger, with Rust's pretty printers
     'gdb',
     'rust-gdb',
@@ -35,6 +50,7 @@ export const TOOLCHAIN_PACKAGES: PackageSet = {
     // The terminal, and the commands that the app runs
     'bash',
     'coreutils',
+    'curl',
     'dash',
     'debianutils',
     'diffutils',
@@ -46,6 +62,7 @@ export const TOOLCHAIN_PACKAGES: PackageSet = {
     'mawk',
     'nano',
     'ncurses-bin',
+    'openssh-client',
     'procps',
     'ripgrep',
     'sed',
@@ -57,15 +74,8 @@ export const TOOLCHAIN_PACKAGES: PackageSet = {
     'libc-bin',
     'ncurses-base',
   ],
-  excludedGlobs: [
-    // Used only by maintainer scripts
-    '{debconf,init-system-helpers}',
-    // Perl, which only git's rarely used commands need
-    '{perl*,libperl*,*-perl,libgdbm*}',
-    // Manuals, LDAP authentication, and gcc's sanitizers and profiler
-    '{git-man,libsasl2-modules-db,libdb5*}',
-    'lib{asan,hwasan,lsan,tsan,ubsan,cc1-,gprofng,itm}[0-9]*',
-  ],
+  // Only git's rarely used commands need Perl, which is among the build tools.
+  excludedGlobs: [...UNUSED_PACKAGE_GLOBS, '{perl*,libperl*,*-perl}'],
 };
 
 /** The tools that the About screen lists, each with the package that gives its version. */

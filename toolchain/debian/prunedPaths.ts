@@ -7,7 +7,7 @@ const KERNEL_ARCHITECTURE_NAMES: Record<Architecture, string> = { arm64: 'arm64'
 export function getPrunedGlobs(architecture: Architecture): string[] {
   return [
     // System administration
-    '{boot,dev,home,proc,root,run,sys,usr/games,usr/lib/tmpfiles.d,usr/sbin/*,var/!(tmp)}',
+    '{boot,dev,home,proc,root,run,sys,usr/games,usr/lib/{systemd,tmpfiles.d},usr/sbin/*,var/!(tmp)}',
     'etc/!(bash.bashrc|nanorc|os-release|ssl)',
     // Manuals, translations and shell completions
     'usr/share/!(common-licenses|doc|gdb|git-core|nano|pkgconfig|tabset|terminfo)',
@@ -18,7 +18,7 @@ export function getPrunedGlobs(architecture: Architecture): string[] {
     `usr/include/!(${GNU_TRIPLES[architecture]})/asm`,
     `usr/lib/linux/uapi/!(${KERNEL_ARCHITECTURE_NAMES[architecture]})`,
     // Static executables cannot start without execve, so their libraries are of no use.
-    'usr/lib/*/lib{c,crypt,crypto,m,m-*,mvec,resolv,ssl}.a',
+    'usr/lib/*/lib{c,crypt,crypto,m,m-*,mvec,resolv,sqlite3,ssl,z}.a',
     // These use paths or exec calls inside glibc, which the preload library cannot reach.
     'usr/lib/*/gconv',
     'usr/bin/{ld.so,ldd,pldd}',
@@ -27,10 +27,12 @@ export function getPrunedGlobs(architecture: Architecture): string[] {
     'usr/bin/{*lto-dump*,*gcov*,*gprof*,gp-*}',
     'usr/lib/{*/gprofng,gcc/*/*/plugin}',
     'usr/lib/gcc/*/*/lib{asan,hwasan,lsan,tsan,ubsan,itm}*',
-    // gdb's helper scripts, and the parts of its Python that no script inside gdb needs
+    // gdb's helper scripts, and Python's own tests
     'usr/bin/{gcore,gdb-add-index,gdbtui,gstack}',
-    'usr/lib/python3.*/{_pyrepl,pydoc_data,test,unittest,venv,wsgiref,xmlrpc}',
+    'usr/lib/python3.*/test',
     'usr/lib/python3.*/lib-dynload/{_dbm,_test,_ctypes_test,_xxtest,xx}*',
+    // SSH's helpers for host-based authentication and hardware keys
+    'usr/lib/openssh',
     // Git's servers, mail and WebDAV
     'usr/{bin,lib/git-core}/{scalar,git-shell,git-daemon,git-instaweb,git-imap-send}',
     'usr/lib/git-core/git-http-{backend,push}',

@@ -74,6 +74,10 @@ async function readToolVersion(name: string, environment: Environment): Promise<
   }
 }
 
+function rejectWithoutArchive(): Promise<never> {
+  return Promise.reject(new Error('The dev host has no toolchain archive'));
+}
+
 /** Uses the computer's own Rust and git, with a private home directory. */
 export function createHostToolchainService(dataDirectory: string): ToolchainService {
   const getLayout = once(() => createLayout(dataDirectory));
@@ -86,8 +90,10 @@ export function createHostToolchainService(dataDirectory: string): ToolchainServ
     prepareLearnContent: async (section) =>
       prepareLearnContent(section, (await getLayout()).baseEnvironment),
     getBundle: () => Promise.resolve(null),
-    extractArchive: () => Promise.reject(new Error('The dev host has no toolchain archive')),
+    extractArchive: rejectWithoutArchive,
     cancelExtraction: noop,
     onExtractionProgress: () => noop,
+    waitForFile: rejectWithoutArchive,
+    cancelFileWait: noop,
   };
 }

@@ -5,6 +5,7 @@ import type { Project } from '@/lib/model/project';
 
 import { findBuildOutput } from '../files/buildOutput';
 import type { System } from '../System';
+import { areBuildToolsUnpacked } from '../toolchain/buildTools';
 import { listEvictableCaches } from './evictCaches';
 import { measureDiskUsage } from './measureDiskUsage';
 
@@ -20,10 +21,17 @@ const DEPENDENCY_CACHE_DIRECTORIES = [
   'git/db',
 ];
 
+export interface BuildToolsUsage {
+  isUnpacked: boolean;
+  /** When they are unpacked. */
+  sizeBytes: number;
+}
+
 export interface StorageUsage {
   freeBytes: number;
   /** Null when the app did not install the tools. */
   toolchainBytes: number | null;
+  buildTools: BuildToolsUsage | null;
   dependencyCacheBytes: number;
   /** The language server's caches of closed projects. */
   analysisCacheBytes: number;
@@ -72,7 +80,11 @@ export async function measureStorageUsage(
   const bundle = await system.toolchain.getBundle();
   return {
     freeBytes: await system.device.getFreeStorageBytes(),
-    toolchainBytes: bundle?.manifest.archive.unpackedSizeBytes ?? null,
+    toolchainBytes: bundle?.manifest.archives.main.unpackedSizeBytes ?? null,
+    buildTools: bundle && {
+      isUnpacked: await areBuildToolsUnpacked(system, bundle),
+      sizeBytes: bundle.manifest.archives.buildTools.unpackedSizeBytes,
+    },
     dependencyCacheBytes: await measurePaths(getDependencyCachePaths(system.directories)),
     analysisCacheBytes: await measurePaths(await listEvictableCaches(system, openProjectId)),
     runLogBytes: await measurePaths(await listRunLogDirectories(system, projects)),

@@ -1,14 +1,14 @@
-import { hasErrorCode, UserError } from '@/lib/errors';
-import { formatBytes } from '@/lib/formatBytes';
 import type { ToolchainBundle } from '@/services/ToolchainService';
 
 import type { System } from '../System';
+import { unpackArchive, type UnpackOptions } from './unpackArchive';
 
 type InstallationSystem = Pick<System, 'device' | 'fileSystem' | 'toolchain'>;
 
-/** An empty file whose name says which archive the directory holds, and that it passed the test. */
+/** An empty file whose name says which archives the directory is from, and that it passed the test. */
 function getMarkerPath({ rootDirectory, manifest }: ToolchainBundle): string {
-  return `${rootDirectory}/.installed-${manifest.archive.sha256}`;
+  const { main, buildTools } = manifest.archives;
+  return `${rootDirectory}/.installed-${main.sha256}-${buildTools.sha256}`;
 }
 
 /** A tree is written and deleted only here, so the root directory is always whole or absent. */
@@ -42,44 +42,20 @@ export async function removeToolchain(
   await fileSystem.deletePath(partialDirectory);
 }
 
-async function assertFreeStorage(
-  { device }: InstallationSystem,
-  requiredBytes: number,
-): Promise<void> {
-  const freeBytes = await device.getFreeStorageBytes();
-  if (freeBytes < requiredBytes) {
-    throw new UserError(
-      `The Rust tools need ${formatBytes(requiredBytes)}, but only ${formatBytes(freeBytes)} is free. Free some space and try again.`,
-    );
-  }
-}
-
 /** Creates the root directory, which must not exist. A failure leaves no file behind. */
 export async function extractToolchain(
   system: InstallationSystem,
   bundle: ToolchainBundle,
-  options: { abortSignal: AbortSignal; onProgress: (fraction: number) => void },
+  options: UnpackOptions,
 ): Promise<void> {
-  const { fileSystem, toolchain } = system;
-  const partialDirectory = getPartialDirectory(bundle);
-  await assertFreeStorage(system, bundle.manifest.archive.unpackedSizeBytes);
-
-  const unsubscribe = toolchain.onExtractionProgress(options.onProgress);
-  const cancelExtraction = (): void => toolchain.cancelExtraction();
-  options.abortSignal.addEventListener('abort', cancelExtraction);
+  const { fileSystem } = system;
+  const outputDirectory = getPartialDirectory(bundle);
   try {
-    await toolchain.extractArchive(partialDirectory);
-    await fileSystem.movePath(partialDirectory, bundle.rootDirectory);
+    await unpackArchive(system, bundle, { ...options, name: 'main', outputDirectory });
+    await fileSystem.movePath(outputDirectory, bundle.rootDirectory);
   } catch (error) {
-    await fileSystem.deletePath(partialDirectory);
-    if (!hasErrorCode(error, 'EBADMSG')) throw error;
-    throw new UserError(
-      'This copy of Peacrab is damaged. Download it again and install it over this one.',
-      { cause: error },
-    );
-  } finally {
-    options.abortSignal.removeEventListener('abort', cancelExtraction);
-    unsubscribe();
+    await fileSystem.deletePath(outputDirectory);
+    throw error;
   }
 }
 

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppCommands } from '../commands/AppCommands';
+import { BuildToolsBanner } from '../setup/BuildToolsBanner';
 import { SessionEvents } from './SessionEvents';
 
 export function RootStack(): ReactNode {
@@ -12,6 +13,7 @@ export function RootStack(): ReactNode {
     <>
       <SessionEvents />
       <AppCommands />
+      <BuildToolsBanner />
       <Stack
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
       />

@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import type { StorageUsage } from '@/api/storage/storageUsage';
-import { useApp } from '@/hooks/useApp';
+import { useApp, useAppStore } from '@/hooks/useApp';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { describeError } from '@/lib/errors';
 import { formatBytes } from '@/lib/formatBytes';
@@ -13,13 +13,19 @@ import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { Spinner } from '../ui/Spinner';
+import { BuildToolsRow } from './BuildToolsRow';
 
 const CLEAR_CACHE_LABEL = 'Clear dependency cache';
 
 function UsageRows({ usage, onChange }: { usage: StorageUsage; onChange: () => void }): ReactNode {
   const { feedback, storage } = useApp().stores;
-  const { clearAnalysisCaches, clearDependencyCache, deleteBuildOutput, deleteRunLogs } =
-    storage.getState();
+  const {
+    clearAnalysisCaches,
+    clearDependencyCache,
+    deleteBuildOutput,
+    deleteRunLogs,
+    removeBuildTools,
+  } = storage.getState();
   const [busyLabel, setBusyLabel] = useState<string | null>(null);
 
   async function freeStorage(label: string, deleteFiles: () => Promise<void>): Promise<void> {
@@ -51,6 +57,12 @@ function UsageRows({ usage, onChange }: { usage: StorageUsage; onChange: () => v
         <Row
           title="Rust toolchain"
           subtitle={`${formatBytes(usage.toolchainBytes)} · needed for every build`}
+        />
+      )}
+      {usage.buildTools !== null && (
+        <BuildToolsRow
+          usage={usage.buildTools}
+          removeButton={renderDeleteButton('Remove extra build tools', removeBuildTools)}
         />
       )}
       {usage.buildOutputs.map(({ project, sizeBytes }) => (
@@ -102,12 +114,13 @@ function StorageRows(): ReactNode {
   );
 }
 
-/** Tabs stay mounted, so the rows are mounted on each visit to measure again. */
+/** Tabs stay mounted, so the rows are mounted on each visit and unpacking, to measure again. */
 export function StorageSection(): ReactNode {
   const isFocused = useIsFocused();
+  const unpackCount = useAppStore('buildTools', (state) => state.unpackCount);
   return (
     <Section title="Storage" footer="Your code is never deleted here. The next build takes longer.">
-      {isFocused && <StorageRows />}
+      {isFocused && <StorageRows key={unpackCount} />}
     </Section>
   );
 }

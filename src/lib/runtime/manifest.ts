@@ -1,27 +1,35 @@
 import { z } from 'zod';
 
 /** The files that `npm run build:toolchain` writes to `toolchain/dist/<architecture>/`. */
-export const ARCHIVE_FILE_NAME = 'toolchain.tar.zst';
+export const ARCHIVE_FILE_NAMES: Record<ArchiveName, string> = {
+  main: 'toolchain.tar.zst',
+  buildTools: 'build-tools.tar.zst',
+};
 export const LOADER_FILE_NAME = 'libloader.so';
 export const MANIFEST_FILE_NAME = 'manifest.json';
 
 export const architectureSchema = z.enum(['arm64', 'amd64']);
 
+/** Setup extracts `main`. `buildTools` is extracted into the same root on first use. */
+export const archiveNameSchema = z.enum(['main', 'buildTools']);
+
 const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
 
+const archiveSchema = z.object({
+  /** Identifies the archive: a toolchain that was extracted for another hash is out of date. */
+  sha256: sha256Schema,
+  sizeBytes: z.int().positive(),
+  /** The storage that the extracted tree occupies, in whole 4 KB blocks. */
+  unpackedSizeBytes: z.int().positive(),
+});
+
 export const toolchainManifestSchema = z.object({
-  formatVersion: z.literal(1),
+  formatVersion: z.literal(2),
   architecture: architectureSchema,
-  archive: z.object({
-    /** Identifies the toolchain: an extracted one with another hash is out of date. */
-    sha256: sha256Schema,
-    sizeBytes: z.int().positive(),
-    /** The storage that the extracted tree occupies, in whole 4 KB blocks. */
-    unpackedSizeBytes: z.int().positive(),
-  }),
+  archives: z.record(archiveNameSchema, archiveSchema),
   /** The main tools, with their upstream versions. */
   tools: z.array(z.object({ name: z.string(), version: z.string() })),
-  /** Every Debian package that the archive takes files from. */
+  /** Every Debian package that an archive takes files from. */
   packages: z.array(
     z.object({
       name: z.string(),
@@ -35,4 +43,6 @@ export const toolchainManifestSchema = z.object({
 });
 
 export type Architecture = z.infer<typeof architectureSchema>;
+export type ArchiveName = z.infer<typeof archiveNameSchema>;
+export type ArchiveDescription = z.infer<typeof archiveSchema>;
 export type ToolchainManifest = z.infer<typeof toolchainManifestSchema>;

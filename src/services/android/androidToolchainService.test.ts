@@ -11,6 +11,8 @@ function createFixture() {
     readAssetText: () => Promise.resolve(JSON.stringify(FAKE_MANIFEST)),
     extractArchive: jest.fn(),
     cancelExtraction: jest.fn(),
+    waitForFile: jest.fn(),
+    cancelFileWait: jest.fn(),
     addListener: jest.fn(),
   };
   const fileSystem = createFakeFileSystem();
@@ -45,16 +47,17 @@ test('creates a home directory outside the toolchain, which an update replaces',
   expect(fileSystem.hasPath('/data/files/home')).toBe(true);
 });
 
-test("extracts the archive against the manifest's size and hash", async () => {
-  const { native, service } = createFixture();
-  const { sizeBytes, sha256 } = FAKE_MANIFEST.archive;
+test.each([
+  ['main', 'toolchain.tar.zst'],
+  ['buildTools', 'build-tools.tar.zst'],
+] as const)(
+  "extracts the archive %s against the manifest's size and hash",
+  async (name, assetName) => {
+    const { native, service } = createFixture();
+    const { sizeBytes, sha256 } = FAKE_MANIFEST.archives[name];
 
-  await service.extractArchive('/out');
+    await service.extractArchive(name, '/out');
 
-  expect(native.extractArchive).toHaveBeenCalledWith(
-    'toolchain.tar.zst',
-    sizeBytes,
-    sha256,
-    '/out',
-  );
-});
+    expect(native.extractArchive).toHaveBeenCalledWith(assetName, sizeBytes, sha256, '/out');
+  },
+);

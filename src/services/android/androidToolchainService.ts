@@ -6,7 +6,7 @@ import {
   STD_SOURCE_PATH,
 } from '@/lib/runtime/layout';
 import {
-  ARCHIVE_FILE_NAME,
+  ARCHIVE_FILE_NAMES,
   LOADER_FILE_NAME,
   MANIFEST_FILE_NAME,
   type ToolchainManifest,
@@ -59,9 +59,9 @@ export function createAndroidToolchainService(
     prepareLearnContent: (section) =>
       Promise.resolve(`${rootDirectory}/${LEARN_CONTENT_PATH}/${section}`),
     getBundle: async () => ({ manifest: await readManifest(), rootDirectory }),
-    async extractArchive(outputDirectory) {
-      const { sizeBytes, sha256 } = (await readManifest()).archive;
-      await native.extractArchive(ARCHIVE_FILE_NAME, sizeBytes, sha256, outputDirectory);
+    async extractArchive(name, outputDirectory) {
+      const { sizeBytes, sha256 } = (await readManifest()).archives[name];
+      await native.extractArchive(ARCHIVE_FILE_NAMES[name], sizeBytes, sha256, outputDirectory);
     },
     cancelExtraction: () => native.cancelExtraction(),
     onExtractionProgress(listener) {
@@ -70,5 +70,7 @@ export function createAndroidToolchainService(
       });
       return () => subscription.remove();
     },
+    waitForFile: (path) => native.waitForFile(path),
+    cancelFileWait: () => void native.cancelFileWait(),
   };
 }

@@ -26,8 +26,11 @@ async function runSetup(services: FakeServices) {
 }
 
 function updateApp(services: FakeServices) {
-  const archive = { ...FAKE_MANIFEST.archive, sha256: 'c'.repeat(64) };
-  services.toolchain.state.manifest = { ...FAKE_MANIFEST, archive };
+  const main = { ...FAKE_MANIFEST.archives.main, sha256: 'c'.repeat(64) };
+  services.toolchain.state.manifest = {
+    ...FAKE_MANIFEST,
+    archives: { ...FAKE_MANIFEST.archives, main },
+  };
 }
 
 function interceptExtraction(services: FakeServices, onFirstFile: () => Promise<void>) {

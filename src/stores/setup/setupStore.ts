@@ -48,6 +48,11 @@ interface SetupDependencies {
   settings: SettingsStore;
 }
 
+/** False also when the user has opened the app after a failed setup. */
+export function isSetupComplete({ isInstallationPending, phase }: SetupState): boolean {
+  return !isInstallationPending && phase.name === 'idle';
+}
+
 function listErrorMessages(error: unknown): string[] {
   const cause = error instanceof Error ? error.cause : undefined;
   return [getErrorMessage(error), ...(cause === undefined ? [] : listErrorMessages(cause))];

@@ -14,7 +14,7 @@ test('reports the unpacked size of the toolchain', async () => {
 
   const { toolchainBytes } = await storage.measureUsage();
 
-  expect(toolchainBytes).toBe(FAKE_MANIFEST.archive.unpackedSizeBytes);
+  expect(toolchainBytes).toBe(FAKE_MANIFEST.archives.main.unpackedSizeBytes);
 });
 
 test('keeps a target directory that cargo did not create', async () => {

@@ -9,6 +9,7 @@ import {
   type StorageUsage,
 } from '@/api/storage/storageUsage';
 import type { System } from '@/api/System';
+import { getBuildToolsDirectory } from '@/api/toolchain/buildTools';
 import { getProjectDirectory } from '@/lib/appDirectories';
 import { UserError } from '@/lib/errors';
 import { isRunActive } from '@/lib/model/buildRun';
@@ -30,6 +31,7 @@ interface StorageState {
   deleteBuildOutput: (project: Project) => Promise<void>;
   /** Asks first, because a run's output cannot be restored. An active run keeps its log. */
   deleteRunLogs: () => Promise<void>;
+  removeBuildTools: () => Promise<void>;
 }
 
 export type StorageStore = StoreApi<StorageState>;
@@ -108,6 +110,15 @@ export function createStorageStore({
     async deleteBuildOutput(project) {
       assertIdle(project);
       await deleteCargoFiles(await listBuildOutputPaths(system, project));
+    },
+
+    async removeBuildTools() {
+      const bundle = await system.toolchain.getBundle();
+      projects.getState().projects.forEach(assertIdle);
+      if (terminal.getState().sessions.some(({ isBusy }) => isBusy)) {
+        throw new UserError('A terminal is running a command. Stop it first.');
+      }
+      if (bundle !== null) await deleteCargoFiles([getBuildToolsDirectory(bundle)]);
     },
 
     async deleteRunLogs() {

@@ -1,7 +1,9 @@
 import { cp, mkdir, symlink, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 
-import { ARCHIVE_FILE_NAME, LOADER_FILE_NAME, MANIFEST_FILE_NAME } from '@/lib/runtime/manifest';
+import { mapValues } from 'es-toolkit';
+
+import { ARCHIVE_FILE_NAMES, LOADER_FILE_NAME, MANIFEST_FILE_NAME } from '@/lib/runtime/manifest';
 import { FAKE_MANIFEST } from '@dev/fake/fakeToolchainService';
 
 import { runExpo } from './runExpo';
@@ -21,11 +23,15 @@ export const TOOLCHAIN_DIRECTORY = 'toolchain/dist/arm64';
 
 /** Prebuild only copies these files, so placeholders serve. */
 export const TOOLCHAIN_FILES = {
-  [ARCHIVE_FILE_NAME]: ARCHIVE_CONTENT,
+  [ARCHIVE_FILE_NAMES.main]: ARCHIVE_CONTENT,
+  [ARCHIVE_FILE_NAMES.buildTools]: ARCHIVE_CONTENT,
   [LOADER_FILE_NAME]: 'loader',
   [MANIFEST_FILE_NAME]: JSON.stringify({
     ...FAKE_MANIFEST,
-    archive: { ...FAKE_MANIFEST.archive, sizeBytes: ARCHIVE_CONTENT.length },
+    archives: mapValues(FAKE_MANIFEST.archives, (archive) => ({
+      ...archive,
+      sizeBytes: ARCHIVE_CONTENT.length,
+    })),
   }),
 };
 

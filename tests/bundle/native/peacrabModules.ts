@@ -1,9 +1,13 @@
-import { dirname } from 'node:path';
+import { rm } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 
 import { asyncNoop, noop } from 'es-toolkit';
 
 import { createEmitter } from '@/lib/emitter';
+import { BUILD_TOOLS_PATH } from '@/lib/runtime/buildTools';
 import { getLibraryDirectory } from '@/lib/runtime/layout';
+import { ARCHIVE_FILE_NAMES } from '@/lib/runtime/manifest';
+import { createNodeFileWatcher } from '@dev/bundled/nodeFileWatcher';
 import { createHostFileSystemService } from '@dev/host/services/hostFileSystemService';
 import { hostPackagingPrimitives } from '@dev/host/services/hostPackagingService';
 import { STAND_IN_KEY_STORE_PASSWORD } from '@dev/packaging/nodeCrypto';
@@ -57,12 +61,20 @@ function createProcessModule({ processModule }: SandboxMachine): ProcessModule {
 function createToolchainModule(machine: SandboxMachine, dnsPort: number): ToolchainModule {
   const progress = createEmitter<{ percent: number }>();
   return {
+    ...createNodeFileWatcher(),
     dataDirectory: machine.dataDirectory,
     nativeLibraryDirectory: dirname(machine.layout.loaderPath),
     startDnsForwarder: resolveTo(dnsPort),
     readAssetText: resolveTo(JSON.stringify(machine.manifest)),
-    async extractArchive(_assetName, _sizeBytes, _sha256, outputDirectory) {
-      await linkTrees([machine.layout.rootDirectory], outputDirectory);
+    async extractArchive(assetName, _sizeBytes, _sha256, outputDirectory) {
+      const { rootDirectory } = machine.layout;
+      const buildToolsDirectory = join(outputDirectory, BUILD_TOOLS_PATH);
+      if (assetName === ARCHIVE_FILE_NAMES.buildTools) {
+        await linkTrees([join(rootDirectory, BUILD_TOOLS_PATH)], buildToolsDirectory);
+      } else {
+        await linkTrees([rootDirectory], outputDirectory);
+        await rm(buildToolsDirectory, { recursive: true });
+      }
       progress.emitEvent({ percent: 100 });
     },
     cancelExtraction: noop,

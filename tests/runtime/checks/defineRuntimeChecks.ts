@@ -2,6 +2,7 @@ import { INSTALL_TIMEOUT_MS } from '@tests/support/sandbox/localMachine';
 import { openSandbox, type Sandbox } from '@tests/support/sandbox/Sandbox';
 import type { SandboxMachine } from '@tests/support/sandbox/SandboxMachine';
 
+import { defineBuildToolChecks } from './buildToolChecks';
 import { defineCargoChecks } from './cargoChecks';
 import { defineDebuggerChecks } from './debuggerChecks';
 import { defineHttpsChecks } from './httpsChecks';
@@ -27,6 +28,7 @@ export function defineRuntimeChecks(startMachine: () => Promise<SandboxMachine>)
   describe('rust-analyzer', () => defineLanguageServerChecks(getSandbox));
   describe('the debugger', () => defineDebuggerChecks(getSandbox));
   describe('HTTPS by host name', () => defineHttpsChecks(getSandbox));
+  describe('the build tools', () => defineBuildToolChecks(getSandbox));
   describe('the shell', () => defineShellChecks(getSandbox));
   describe('a terminal', () => defineTerminalChecks(getSandbox));
   describe('libc', () => defineLibcChecks(getSandbox));

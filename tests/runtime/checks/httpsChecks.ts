@@ -2,8 +2,6 @@ import { runHostGit } from '@tests/support/git/hostGit';
 import { startHttpsServer } from '@tests/support/sandbox/httpsServer';
 import type { Sandbox } from '@tests/support/sandbox/Sandbox';
 
-const BUNDLE_PATH = '/etc/ssl/certs/ca-certificates.crt';
-
 const GREETING_SCRIPT = `
   cargo init --name hello
   echo "greeting = $DEPENDENCY" >> Cargo.toml
@@ -23,11 +21,7 @@ export function defineHttpsChecks(getSandbox: () => Sandbox) {
   /** Extends the archive's own bundle, to show that each client finds it without any setting. */
   async function startTrustedServer() {
     const server = await startUntrustedServer();
-    // The bundle can be a hard link into the cached installation, so it is replaced, not edited.
-    await getSandbox().runScript('cat "$BUNDLE_PATH" - > bundle; mv bundle "$BUNDLE_PATH"', {
-      env: { BUNDLE_PATH },
-      stdin: server.certificate,
-    });
+    await getSandbox().trustCertificate(server.certificate);
     return server;
   }
 
@@ -59,6 +53,19 @@ export function defineHttpsChecks(getSandbox: () => Sandbox) {
       await expect(output).rejects.toThrow(/certificate/);
     },
   );
+
+  function downloadIndexEntry({ indexUrl }: { indexUrl: string }) {
+    const env = { URL: `${indexUrl.replace('sparse+', '')}gr/ee/greeting` };
+    return getSandbox().runScript('curl --fail --silent --show-error "$URL"', { env });
+  }
+
+  test('curl downloads a file', async () => {
+    expect(await downloadIndexEntry(await startTrustedServer())).toContain('"vers":"1.0.0"');
+  });
+
+  test('curl rejects an unknown certificate authority', async () => {
+    await expect(downloadIndexEntry(await startUntrustedServer())).rejects.toThrow(/certificate/);
+  });
 
   test('clones, commits and pushes', async () => {
     const { repositoryUrl, repositoryDirectory } = await startTrustedServer();

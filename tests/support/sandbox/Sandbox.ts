@@ -10,6 +10,7 @@ import { prepareBaseEnvironment } from './baseEnvironment';
 import type { SandboxMachine } from './SandboxMachine';
 
 const FIXTURE_DIRECTORY = resolve('tests/runtime/fixtures');
+const BUNDLE_PATH = '/etc/ssl/certs/ca-certificates.crt';
 
 interface ScriptOptions {
   /** Defaults to a new, empty directory. */
@@ -59,6 +60,15 @@ export async function openSandbox(machine: SandboxMachine) {
     );
   }
 
+  /** Extends the archive's own bundle, so the machine must have a private toolchain. */
+  async function trustCertificate(certificate: Uint8Array) {
+    // The bundle can be a hard link into the cached installation, so it is replaced, not edited.
+    await runScript('cat "$BUNDLE_PATH" - > bundle; mv bundle "$BUNDLE_PATH"', {
+      env: { BUNDLE_PATH },
+      stdin: certificate,
+    });
+  }
+
   return {
     machine,
     processRunner,
@@ -66,6 +76,7 @@ export async function openSandbox(machine: SandboxMachine) {
     createDirectory,
     copyFixture,
     runCStatements,
+    trustCertificate,
     closeSandbox: detachCleanups(),
   };
 }

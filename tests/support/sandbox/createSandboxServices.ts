@@ -9,13 +9,13 @@ import type { StandInServices } from '@dev/StandInServices';
 
 import { prepareBaseEnvironment } from './baseEnvironment';
 import { startLocalMachine } from './localMachine';
+import type { SandboxMachine } from './SandboxMachine';
 
 /**
  * The dev host's services, except that processes are the archive's tools, started by the phone's
- * `ProcessService` inside the sandbox. Its files and processes end with the current test.
+ * `ProcessService` inside the sandbox of `machine`.
  */
-export async function createSandboxServices(): Promise<StandInServices> {
-  const machine = await startLocalMachine();
+export async function createMachineServices(machine: SandboxMachine): Promise<StandInServices> {
   const { layout, manifest, dataDirectory, processModule } = machine;
   const toolchainLayout = {
     dataDirectory,
@@ -40,4 +40,9 @@ export async function createSandboxServices(): Promise<StandInServices> {
     // The archive includes the Android target.
     packaging: { ...services.packaging, prepareAndroidTarget: () => Promise.resolve() },
   };
+}
+
+/** The services of a new sandbox, whose files and processes end with the current test. */
+export async function createSandboxServices(): Promise<StandInServices> {
+  return createMachineServices(await startLocalMachine());
 }

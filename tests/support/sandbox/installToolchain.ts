@@ -1,10 +1,16 @@
-import { copyFile, mkdir, rm } from 'node:fs/promises';
+import { copyFile, mkdir, rename, rm } from 'node:fs/promises';
 import { homedir } from 'node:os';
 import { join } from 'node:path';
 
+import { BUILD_TOOLS_PATH } from '@/lib/runtime/buildTools';
 import type { RuntimeLayout } from '@/lib/runtime/layout';
-import { type Architecture, ARCHIVE_FILE_NAME, LOADER_FILE_NAME } from '@/lib/runtime/manifest';
-import { buildToolchain } from '@toolchain/builder/buildToolchain';
+import {
+  type Architecture,
+  ARCHIVE_FILE_NAMES,
+  type ArchiveName,
+  LOADER_FILE_NAME,
+} from '@/lib/runtime/manifest';
+import { buildToolchain, type BuiltToolchain } from '@toolchain/builder/buildToolchain';
 import { runCachedStep } from '@toolchain/builder/cache';
 import { listCSourceFiles, runCompiler } from '@toolchain/builder/crossCompiler';
 import { downloadPackages, extractPackages } from '@toolchain/debian/downloadPackages';
@@ -53,17 +59,34 @@ async function compileSandboxProgram(architecture: Architecture, outputPath: str
   ]);
 }
 
+async function extractArchives(
+  { outputDirectory, manifest }: BuiltToolchain,
+  rootDirectory: string,
+) {
+  const extractArchive = (name: ArchiveName, directory: string) =>
+    runKotlinMain(EXTRACTOR_CLASS, [
+      join(outputDirectory, ARCHIVE_FILE_NAMES[name]),
+      manifest.archives[name].sha256,
+      directory,
+    ]);
+  const stagingDirectory = `${rootDirectory}.staging`;
+  await extractArchive('main', rootDirectory);
+  await extractArchive('buildTools', stagingDirectory);
+  await rename(join(stagingDirectory, BUILD_TOOLS_PATH), join(rootDirectory, BUILD_TOOLS_PATH));
+  await rm(stagingDirectory, { recursive: true });
+}
+
 /**
- * Builds the archive and extracts it with the app's Kotlin core. The returned directory holds
+ * Builds the archives and extracts both with the app's Kotlin core. The returned directory holds
  * `toolchain/`, the native library directory `lib/` and the `sandbox` program.
  */
 export async function installToolchain(architecture: Architecture) {
-  const { outputDirectory, manifest } = await buildToolchain(architecture);
-  const { sha256 } = manifest.archive;
+  const toolchain = await buildToolchain(architecture);
+  const { outputDirectory, manifest } = toolchain;
   const installDirectory = await runCachedStep({
     name: `installation-${architecture}`,
     cacheDirectory: SANDBOX_CACHE_DIRECTORY,
-    inputs: [sha256],
+    inputs: [manifest.archives],
     sourcePaths: [
       'modules/toolchain/android/src/main/java/dev/peacrab/toolchain/core/archive',
       'tests/support/sandbox/installToolchain.ts',
@@ -71,9 +94,8 @@ export async function installToolchain(architecture: Architecture) {
       'toolchain/glibc/allowed-syscalls.txt',
     ],
     async writeOutput(directory) {
-      const archivePath = join(outputDirectory, ARCHIVE_FILE_NAME);
       const libraryDirectory = join(directory, 'lib');
-      await runKotlinMain(EXTRACTOR_CLASS, [archivePath, sha256, join(directory, 'toolchain')]);
+      await extractArchives(toolchain, join(directory, 'toolchain'));
       await mkdir(libraryDirectory);
       await copyFile(
         join(outputDirectory, LOADER_FILE_NAME),
@@ -83,7 +105,7 @@ export async function installToolchain(architecture: Architecture) {
       await compileSandboxProgram(architecture, join(directory, 'sandbox'));
     },
   });
-  return { installDirectory, manifest };
+  return { installDirectory, ...toolchain };
 }
 
 /** Describes the output of `installToolchain` on a machine that has it at `installDirectory`. */
