@@ -3,47 +3,24 @@ import { encodeUtf8 } from '@/lib/utf8';
 import type { PackagingPrimitives, SigningKey } from '@/services/PackagingService';
 import { hostPackagingPrimitives } from '@dev/host/services/hostPackagingService';
 
-import { runKotlinMain } from '../support/kotlinCore';
 import { readApkDataOffsets, verifyApkSignature } from '../support/packaging/inspectApk';
+import { startKotlinPrimitives } from '../support/packaging/kotlinPrimitives';
 import { writeSampleApk } from '../support/packaging/sampleApk';
 
-const MAIN_CLASS = 'dev.peacrab.toolchain.core.packaging.CallPrimitiveKt';
 const PASSWORD = 'correct horse';
 
-function encodeArgument(value: string | number | Uint8Array) {
-  return typeof value === 'object' ? Buffer.from(value).toString('base64') : String(value);
-}
-
-function decodeJsonValue(_key: string, value: unknown) {
-  return typeof value === 'string' ? new Uint8Array(Buffer.from(value, 'base64')) : value;
-}
-
-function bindPrimitive(name: keyof PackagingPrimitives) {
-  return async <Result>(...args: (string | number | Uint8Array)[]) => {
-    const json = await runKotlinMain(MAIN_CLASS, [name, ...args.map(encodeArgument)]);
-    return JSON.parse(json, decodeJsonValue) as Result;
-  };
-}
-
-const kotlinPrimitives: PackagingPrimitives = {
-  writeBytesAt: bindPrimitive('writeBytesAt'),
-  writeFileAt: bindPrimitive('writeFileAt'),
-  computeCrc32: bindPrimitive('computeCrc32'),
-  digestBytes: bindPrimitive('digestBytes'),
-  digestFileRange: bindPrimitive('digestFileRange'),
-  generateKeyPair: bindPrimitive('generateKeyPair'),
-  signBytes: bindPrimitive('signBytes'),
-  encodeKeyStore: bindPrimitive('encodeKeyStore'),
-  decodeKeyStore: bindPrimitive('decodeKeyStore'),
-};
-
+let kotlinPrimitives: PackagingPrimitives;
+let stopProcess: () => void;
 let key: SigningKey;
 let keyStore: Uint8Array;
 
 beforeAll(async () => {
+  ({ primitives: kotlinPrimitives, stopProcess } = await startKotlinPrimitives());
   key = await generateSigningKey(kotlinPrimitives, 'release');
   keyStore = await kotlinPrimitives.encodeKeyStore(key.privateKey, key.certificate, PASSWORD);
 });
+
+afterAll(() => stopProcess());
 
 test('the Kotlin primitives make an APK that independent tools accept', async () => {
   const apkPath = await writeSampleApk(kotlinPrimitives, key);

@@ -1,4 +1,4 @@
-import { execFile } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import { delimiter, join, resolve } from 'node:path';
@@ -12,6 +12,9 @@ const MODULES_DIRECTORY = resolve('modules');
 const POM_PATH = join(MODULES_DIRECTORY, 'pom.xml');
 const CACHE_DIRECTORY = resolve('.cache/kotlin');
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
+
+/** As on Android, file names are UTF-8. */
+const JAVA_ENVIRONMENT = { ...process.env, LC_ALL: 'C.UTF-8' };
 
 /** Runs Maven on modules/pom.xml. A rejection includes Maven's report, which goes to stdout. */
 export async function runMaven(args: readonly string[]): Promise<string> {
@@ -46,21 +49,32 @@ async function compileCores(): Promise<string> {
   return outputDirectory;
 }
 
-/**
- * Runs a `main` function of a module's Kotlin test sources and returns its stdout.
- * Rejects, with its stderr, when it exits with a code other than 0.
- */
-export async function runKotlinMain(mainClass: string, args: readonly string[]): Promise<string> {
+async function getJavaArgs(mainClass: string): Promise<string[]> {
   const outputDirectory = await compileCores();
   const classpath = [
     join(outputDirectory, 'classes'),
     join(outputDirectory, 'test-classes'),
     await readFile(join(outputDirectory, 'classpath.txt'), 'utf8'),
   ].join(delimiter);
-  const { stdout } = await runProgram('java', ['-classpath', classpath, mainClass, ...args], {
-    // As on Android, file names are UTF-8.
-    env: { ...process.env, LC_ALL: 'C.UTF-8' },
+  return ['-classpath', classpath, mainClass];
+}
+
+/**
+ * Runs a `main` function of a module's Kotlin test sources and returns its stdout.
+ * Rejects, with its stderr, when it exits with a code other than 0.
+ */
+export async function runKotlinMain(mainClass: string, args: readonly string[]): Promise<string> {
+  const { stdout } = await runProgram('java', [...(await getJavaArgs(mainClass)), ...args], {
+    env: JAVA_ENVIRONMENT,
     maxBuffer: MAX_OUTPUT_BYTES,
   });
   return stdout;
+}
+
+/** Starts such a `main` function with pipes for its stdin and stdout. */
+export async function startKotlinMain(mainClass: string) {
+  return spawn('java', await getJavaArgs(mainClass), {
+    env: JAVA_ENVIRONMENT,
+    stdio: ['pipe', 'pipe', 'inherit'],
+  });
 }
