@@ -4,6 +4,7 @@ test.each([
   ['this version of Cargo is older than the `2027` edition, and only supports', '2027 edition'],
   ['lock file version `9` was found, but this version of Cargo', 'Cargo.lock has version 9'],
   ['error[E0554]: `#![feature]` may not be used on the stable release channel', 'nightly Rust'],
+  ['cmake: the extra build tools are not unpacked.', 'Unpack them'],
   ['The system library `alsa` required by crate `alsa-sys` was not found.', 'library “alsa”'],
   ['Could not run `pkg-config --libs --cflags gtk4 gtk4 >= 4.0`', 'library “gtk4”'],
   ['Could not find directory of OpenSSL installation', 'library “OpenSSL”'],

@@ -44,6 +44,11 @@ function describeNewerRust(requirement: string): string {
 const BUILD_FAILURE_CAUSES: { pattern: RegExp; getMessage: (...groups: string[]) => string }[] = [
   ...ANDROID_FAILURE_CAUSES,
   {
+    pattern: /the extra build tools are not unpacked/,
+    getMessage: () =>
+      'This project needs the extra build tools. Unpack them under Storage in Settings, and build again.',
+  },
+  {
     pattern:
       /rustc (\S+) is not supported by the following packages?:\s+(\S+) requires rustc (\S+)/,
     getMessage: (installedVersion, packageName, requiredVersion) =>

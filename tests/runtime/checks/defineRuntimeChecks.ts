@@ -10,6 +10,7 @@ import { defineLanguageServerChecks } from './languageServerChecks';
 import { defineLibcChecks } from './libcChecks';
 import { defineNegativeControls } from './negativeControls';
 import { defineShellChecks } from './shellChecks';
+import { defineSshChecks } from './sshChecks';
 import { defineTerminalChecks } from './terminalChecks';
 
 /** Defines the checks that the archive of each architecture must pass inside the sandbox. */
@@ -28,6 +29,7 @@ export function defineRuntimeChecks(startMachine: () => Promise<SandboxMachine>)
   describe('rust-analyzer', () => defineLanguageServerChecks(getSandbox));
   describe('the debugger', () => defineDebuggerChecks(getSandbox));
   describe('HTTPS by host name', () => defineHttpsChecks(getSandbox));
+  describe('SSH', () => defineSshChecks(getSandbox));
   describe('the build tools', () => defineBuildToolChecks(getSandbox));
   describe('the shell', () => defineShellChecks(getSandbox));
   describe('a terminal', () => defineTerminalChecks(getSandbox));

@@ -1,10 +1,10 @@
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-import { ensureCacheEntry } from '@toolchain/builder/ensureCacheEntry';
+import { preparePythonEnvironment } from '../pythonPackages';
 
 const runProgram = promisify(execFile);
 
@@ -23,13 +23,8 @@ export function computeSha256Hex(bytes: Uint8Array) {
 }
 
 async function runInspector(command: string, apkPath: string): Promise<unknown> {
-  const requirementsHash = computeSha256Hex(await readFile(REQUIREMENTS_PATH));
-  const packageDirectory = resolve('.cache/apk-inspector', requirementsHash.slice(0, 16));
-  await ensureCacheEntry(packageDirectory, (directory) =>
-    runProgram('python3', ['-m', 'pip', 'install', '--target', directory, '-r', REQUIREMENTS_PATH]),
-  );
   const { stdout } = await runProgram('python3', [SCRIPT_PATH, command, apkPath], {
-    env: { ...process.env, PYTHONPATH: packageDirectory },
+    env: await preparePythonEnvironment(REQUIREMENTS_PATH),
   });
   return JSON.parse(stdout);
 }
