@@ -11,6 +11,9 @@ import type { LearnSource } from '@toolchain/learn/LearnSource';
 /** Relative to the sysroot: rustup's `rust-docs` component, and Debian's `rust-doc` package. */
 const HTML_PATHS = ['share/doc/rust/html', 'share/doc/rust-doc/html'];
 
+/** The app asks before each file that it reads, and computing a cache key starts processes. */
+const directoriesBySection = new Map<LearnSection, string>();
+
 export async function createHostSource(environment?: Environment): Promise<LearnSource> {
   return {
     name: 'host',
@@ -33,5 +36,9 @@ export async function prepareLearnContent(
   section: LearnSection,
   environment: Environment,
 ): Promise<string> {
-  return buildLearnSection(section, await createHostSource(environment));
+  const knownDirectory = directoriesBySection.get(section);
+  if (knownDirectory !== undefined && existsSync(knownDirectory)) return knownDirectory;
+  const directory = await buildLearnSection(section, await createHostSource(environment));
+  directoriesBySection.set(section, directory);
+  return directory;
 }

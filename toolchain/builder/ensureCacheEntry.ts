@@ -2,12 +2,11 @@ import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
-/** Unless `entryDirectory` exists, has `writeEntry` fill a new directory and renames it to that. */
-export async function ensureCacheEntry(
-  entryDirectory: string,
-  writeEntry: (directory: string) => Promise<unknown>,
-): Promise<void> {
-  if (existsSync(entryDirectory)) return;
+type EntryWriter = (directory: string) => Promise<unknown>;
+
+const pendingWritesByDirectory = new Map<string, Promise<void>>();
+
+async function writeAtomically(entryDirectory: string, writeEntry: EntryWriter): Promise<void> {
   await mkdir(dirname(entryDirectory), { recursive: true });
   const stagingDirectory = await mkdtemp(`${entryDirectory}-`);
   try {
@@ -19,4 +18,22 @@ export async function ensureCacheEntry(
   } finally {
     await rm(stagingDirectory, { recursive: true, force: true });
   }
+}
+
+/**
+ * Unless `entryDirectory` exists, has `writeEntry` fill a new directory and renames it to that.
+ * Concurrent calls in one process share one write.
+ */
+export async function ensureCacheEntry(
+  entryDirectory: string,
+  writeEntry: EntryWriter,
+): Promise<void> {
+  if (existsSync(entryDirectory)) return;
+  if (!pendingWritesByDirectory.has(entryDirectory)) {
+    const write = writeAtomically(entryDirectory, writeEntry).finally(() =>
+      pendingWritesByDirectory.delete(entryDirectory),
+    );
+    pendingWritesByDirectory.set(entryDirectory, write);
+  }
+  await pendingWritesByDirectory.get(entryDirectory);
 }

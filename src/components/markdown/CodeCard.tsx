@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { useApp } from '@/hooks/useApp';
+import { useSetting } from '@/hooks/useSetting';
 import { getLanguageByPath } from '@/lib/editor/syntax/languages';
 import type { CodeToken } from '@/lib/markdown/tokens';
 
@@ -15,7 +16,8 @@ import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
-const FONT_SIZE = 13;
+/** A listing does not wrap, so it is a little smaller than the editor's code. */
+const FONT_SIZE_REDUCTION = 1;
 
 /** The shown lines are one native text view, which is laid out whole. */
 const LINE_COUNT_STEP = 150;
@@ -41,6 +43,7 @@ export function CodeCard({ token, actions, children }: CodeCardProps): ReactNode
   const { text: code, lang: infoString = '', fileName } = token;
   const { reportError, showToast } = useApp().stores.feedback.getState();
   const { fontScale } = useWindowDimensions();
+  const fontSize = useSetting('fontSize').value - FONT_SIZE_REDUCTION;
   const [shownLineCount, setShownLineCount] = useState(LINE_COUNT_STEP);
   const languageName = /^[\w+#-]+/.exec(infoString)?.[0].toLowerCase() ?? 'text';
   const path = `code.${EXTENSIONS_BY_LANGUAGE.get(languageName) ?? languageName}`;
@@ -68,7 +71,7 @@ export function CodeCard({ token, actions, children }: CodeCardProps): ReactNode
           <HighlightedCode
             code={lines.slice(0, shownLineCount).join('\n')}
             language={getLanguageByPath(path)}
-            fontSize={FONT_SIZE * fontScale}
+            fontSize={fontSize * fontScale}
           />
         </View>
       </ScrollView>

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { clsx } from 'clsx';
-import { debounce } from 'es-toolkit';
+import { debounce, range } from 'es-toolkit';
 import {
   type ReactElement,
   type ReactNode,
@@ -44,8 +44,6 @@ interface MarkdownReaderProps {
   onEndReached?: () => void;
 }
 
-type BlockListRef = FlashListRef<BlockToken['type']>;
-
 function renderBlock(page: MarkdownPage, index: number): ReactElement | null {
   const block = page.getBlock(index);
   if (block === undefined) return null;
@@ -57,7 +55,7 @@ function renderBlock(page: MarkdownPage, index: number): ReactElement | null {
   );
 }
 
-function getScrollAddress(list: BlockListRef): string {
+function getScrollAddress(list: FlashListRef<number>): string {
   const blockIndex = list.getFirstVisibleIndex();
   const { y = 0, height = 0 } = list.getLayout(blockIndex) ?? {};
   return formatScrollAddress(blockIndex, (list.getAbsoluteLastScrollOffset() - y) / height);
@@ -72,9 +70,10 @@ export function MarkdownReader({
   footer,
   onEndReached,
 }: MarkdownReaderProps): ReactNode {
-  const listRef = useRef<BlockListRef>(null);
+  const listRef = useRef<FlashListRef<number>>(null);
   const reportedAddressRef = useRef<string>(null);
   const [width, setWidth] = useState(0);
+  const blockIndexes = useMemo(() => range(page.blockTypes.length), [page]);
   const blockIndex = findBlockIndex(page, address);
   const [initialIndex] = useState(blockIndex);
 
@@ -109,14 +108,14 @@ export function MarkdownReader({
       <FlashList
         ref={listRef}
         accessibilityLabel={label}
-        data={page.blockTypes}
-        getItemType={(blockType) => blockType}
+        data={blockIndexes}
+        getItemType={(index) => page.blockTypes[index]}
         initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
         keyboardShouldPersistTaps="always"
         ListFooterComponent={<View className={clsx(COLUMN_CLASSES, 'py-6')}>{footer}</View>}
         onEndReached={onEndReached}
         extraData={page}
-        renderItem={({ index }) => renderBlock(page, index)}
+        renderItem={({ item }) => renderBlock(page, item)}
         onScroll={() => {
           if (listRef.current !== null) reportAddress(getScrollAddress(listRef.current));
         }}

@@ -44,6 +44,13 @@ function moveFileName(label: Element): void {
   DomUtils.removeElement(container);
 }
 
+/** A heading and a listing's number link to themselves, and a production's name to its diagram. */
+function isPermalink(element: Element): boolean {
+  const { href = '' } = element.attribs;
+  const isListingNumber = href.startsWith('#listing-') && element.prev === null;
+  return hasClass(element, 'header') || isListingNumber || href.includes('#railroad-');
+}
+
 /** Replaces what a class means with the standard element that means the same. */
 function simplifyElement(element: Element): void {
   const classNames = listClasses(element);
@@ -52,8 +59,7 @@ function simplifyElement(element: Element): void {
   for (const [className, tagName] of Object.entries(TAG_NAMES_BY_CLASS)) {
     if (classNames.includes(className)) element.name = tagName;
   }
-  // A production's name links to its diagram.
-  if (element.attribs.href?.includes('#railroad-')) element.name = 'span';
+  if (isPermalink(element)) element.name = 'span';
 }
 
 /** The first paragraph starts with the title, `Syntax` or `Lexer`, on a line of its own. */
