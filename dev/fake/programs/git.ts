@@ -1,14 +1,20 @@
 import type { FakeProgram } from '../FakeProgram';
 import { runFakeClone } from './git/clone';
+import { COMMIT_COMMANDS } from './git/commitCommands';
 import { type FakeGitCommand, loadGitContext } from './git/FakeRepository';
 import { MERGE_COMMANDS } from './git/mergeCommands';
+import { OBJECT_COMMANDS } from './git/objectCommands';
 import { READ_COMMANDS } from './git/readCommands';
+import { STASH_COMMANDS } from './git/stashCommands';
 import { WRITE_COMMANDS } from './git/writeCommands';
 
 /** A key is a command's name, with its first argument where that chooses another function. */
 const COMMANDS: Record<string, FakeGitCommand> = {
   ...READ_COMMANDS,
   ...WRITE_COMMANDS,
+  ...OBJECT_COMMANDS,
+  ...COMMIT_COMMANDS,
+  ...STASH_COMMANDS,
   ...MERGE_COMMANDS,
   'ls-remote': () => '0\trefs/heads/main\n',
 };

@@ -1,4 +1,4 @@
-import { getProjectDirectory } from '@/lib/appDirectories';
+import { getProjectDataDirectory, getProjectDirectory } from '@/lib/appDirectories';
 import { decodeLossless, encodeLossless, hasEscapedBytes } from '@/lib/losslessText';
 import type { Project } from '@/lib/model/project';
 import type { FileKind, FileSystemService } from '@/services/FileSystemService';
@@ -25,6 +25,8 @@ interface GitOptions {
 
 export interface Repository {
   directory: string;
+  /** For the app's own files about the project. It may not exist yet. */
+  dataDirectory: string;
   fileSystem: FileSystemService;
   /** Whether the project has a `.git` of its own. */
   isInitialized: () => Promise<boolean>;
@@ -90,6 +92,7 @@ export function openRepository(system: RepositorySystem, project: Project): Repo
 
   return {
     directory,
+    dataDirectory: getProjectDataDirectory(system.directories, project.id),
     fileSystem: system.fileSystem,
     isInitialized: async () => (await getFileKind('.git')) !== null,
     getFileKind,
@@ -102,6 +105,7 @@ export function openRepository(system: RepositorySystem, project: Project): Repo
 export function openSubmodule(parent: Repository, submodulePath: string): Repository {
   return {
     directory: `${parent.directory}/${submodulePath}`,
+    dataDirectory: parent.dataDirectory,
     fileSystem: parent.fileSystem,
     isInitialized: async () => (await parent.getFileKind(`${submodulePath}/.git`)) !== null,
     getFileKind: (path) => parent.getFileKind(`${submodulePath}/${path}`),

@@ -35,7 +35,8 @@ export async function readLineCounts(
   let numstatOutput = '';
   let grepOutput = '';
   if (headHash !== null && changes.length > newFiles.length) {
-    numstatOutput = await runGit(['diff', '--numstat', '-z', '--no-renames', headHash, '--']);
+    // `git diff` would lock the index to refresh it, whatever `GIT_OPTIONAL_LOCKS` says.
+    numstatOutput = await runGit(['diff-index', '--numstat', '-z', '--no-renames', headHash, '--']);
   }
   if (newFiles.length > 0) {
     const pathspecs = newFiles

@@ -1,32 +1,28 @@
+import { noop } from 'es-toolkit';
+
 import { UserError } from '@/lib/errors';
-import type { FileChange } from '@/lib/git/status';
+import type { FileSelections } from '@/lib/git/fileSelection';
+import { type FileChange, type GitStatus, isNewFile } from '@/lib/git/status';
 import { parseSubmoduleChanges } from '@/lib/git/submoduleChanges';
-import { encodeUtf8 } from '@/lib/utf8';
 
 import { readStatus } from './changes';
+import { applyCommitIndex, createCommitIndex, recoverCommitIndex } from './commitIndex';
 import { isAncestorOfHead } from './history';
-import { openSubmodule, type Repository, toPathspec } from './Repository';
+import { assertRewritable } from './lastCommit';
+import { readIdleStatus } from './readIdleStatus';
+import { openSubmodule, type Repository } from './Repository';
+import { stageChanges } from './stageChanges';
 
-/** Passes the paths on stdin, because their number has no bound. */
-async function runOnFiles(
-  { runGit }: Repository,
-  args: readonly string[],
-  changes: readonly FileChange[],
-  abortSignal: AbortSignal,
-): Promise<void> {
-  const stdin = encodeUtf8(changes.map((change) => toPathspec(change.path)).join('\0'));
-  await runGit([...args, '--pathspec-from-file=-', '--pathspec-file-nul'], { stdin, abortSignal });
+export interface CommitOptions {
+  /** Limits a file to the hunks that this lists for it. */
+  selections?: FileSelections;
+  /** The last commit, which the new one replaces. */
+  amendedHash?: string;
 }
 
-/**
- * An ignored file is listed as deleted after `git rm --cached`, and `git commit --only` would
- * commit its current text instead of its removal.
- */
-async function assertDeleted({ getFileKind }: Repository, path: string): Promise<void> {
-  if ((await getFileKind(path)) !== 'file') return;
-  throw new UserError(
-    `${path} was removed from Git but is still on the phone. Commit that in the terminal.`,
-  );
+interface CommitRequest extends CommitOptions {
+  paths: ReadonlySet<string>;
+  message: string;
 }
 
 /** git would commit it as a submodule that has no URL. Only a repository is listed with a `/`. */
@@ -52,40 +48,66 @@ async function assertNoSubmoduleReverted(
   }
 }
 
-/** Commits `paths` as they are on disk. Other files stay as they are, staged or not. */
-export async function commitFiles(
-  repository: Repository,
+/** A commit cannot hold a file and a directory of the same name. */
+function assertReplacementsSelected(
+  changes: readonly FileChange[],
   paths: ReadonlySet<string>,
-  message: string,
-  abortSignal: AbortSignal,
-): Promise<void> {
-  const status = await readStatus(repository);
-  if (status.changes.some((change) => change.kind === 'conflicted')) {
-    throw new UserError('Some files have merge conflicts. Resolve them in the terminal first.');
+): void {
+  const newFiles = changes.filter((change) => isNewFile(change) && paths.has(change.path));
+  for (const { path: oldPath, kind } of changes) {
+    if (kind !== 'deleted' || paths.has(oldPath)) continue;
+    const newFile = newFiles.find(
+      ({ path }) => path.startsWith(`${oldPath}/`) || oldPath.startsWith(`${path}/`),
+    );
+    if (newFile)
+      throw new UserError(`${newFile.path} replaces ${oldPath}. Select both or neither.`);
   }
+}
+
+async function assertCommittable(
+  repository: Repository,
+  status: GitStatus,
+  { paths, amendedHash }: CommitRequest,
+): Promise<void> {
   if (status.branchName === null) {
     throw new UserError('You are not on a branch. Create one first, so that the commit is kept.');
   }
-  const changes = status.changes.filter((change) => paths.has(change.path));
-  if (changes.length === 0) throw new UserError('The chosen files have no changes to commit.');
-  for (const { path, kind } of changes) {
-    if (kind === 'deleted') await assertDeleted(repository, path);
-    if (kind === 'untracked') assertNotNestedRepository(path);
-  }
+  if (amendedHash !== undefined) await assertRewritable(repository, status, amendedHash);
+  paths.forEach(assertNotNestedRepository);
+  assertReplacementsSelected(status.changes, paths);
   await assertNoSubmoduleReverted(repository, paths);
+}
 
-  const untrackedFiles = changes.filter((change) => change.kind === 'untracked');
-  if (untrackedFiles.length > 0) {
-    await runOnFiles(repository, ['add', '--intent-to-add'], untrackedFiles, abortSignal);
-  }
-  // A detached garbage collection would be killed when git exits, and leave its locks behind.
-  const args = ['-c', 'gc.autoDetach=false', 'commit', '--only', `--message=${message}`];
+/** Commits `request.paths` as they are on disk. Other files stay as they are, staged or not. */
+export async function commitFiles(
+  repository: Repository,
+  request: CommitRequest,
+  abortSignal: AbortSignal,
+): Promise<void> {
+  const { paths, selections, message } = request;
+  const isAmending = request.amendedHash !== undefined;
+  const status = await readIdleStatus(repository);
+  await assertCommittable(repository, status, request);
+
+  const changes = status.changes.filter((change) => paths.has(change.path));
+  const index = await createCommitIndex(repository, status.headHash);
   try {
-    await runOnFiles(repository, args, changes, abortSignal);
+    await stageChanges(repository, index, { changes, selections }, abortSignal);
+    if (!isAmending && (await index.runGit(['write-tree'])).trim() === index.baseTree) {
+      throw new UserError('The chosen files have no changes to commit.');
+    }
+    // A detached garbage collection would be killed when git exits, and leave its locks behind.
+    const args = ['-c', 'gc.autoDetach=false', 'commit', `--message=${message}`];
+    await index.runGit(isAmending ? [...args, '--amend'] : args, { abortSignal });
   } catch (error) {
     // The commit already exists when its post-commit hook is interrupted.
     const isCommitted =
       abortSignal.aborted && (await readStatus(repository)).headHash !== status.headHash;
-    if (!isCommitted) throw error;
+    if (!isCommitted) {
+      await recoverCommitIndex(repository);
+      throw error;
+    }
   }
+  // The commit is made. If the user's index is locked just now, the next operation tries again.
+  await applyCommitIndex(repository, index).catch(noop);
 }

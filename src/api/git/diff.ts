@@ -1,17 +1,26 @@
-import { getLanguageByPath } from '@/lib/editor/syntax/languages';
-import { buildDiffRows, type DiffRow } from '@/lib/git/diffRows';
+import { type FileDiff, parseFileDiff } from '@/lib/git/hunks';
 import { type FileChange, isNewFile } from '@/lib/git/status';
+import { encodeUtf8 } from '@/lib/utf8';
 
+import { readCommittedFile, writeBlob } from './blobs';
 import { type Repository, toPathspec } from './Repository';
 
 /** git reports a larger file as binary. This is the editor's limit too. */
 const SIZE_LIMIT_ARGS = ['-c', 'core.bigFileThreshold=5m'];
 
-/** Overrides the settings that change the format of a patch. */
-const PATCH_ARGS = ['--no-color', '--no-ext-diff', '--no-renames', '--submodule=short'];
-
-/** The patch of a new, binary or oversized file has no such hunk. */
-const OLD_LINES_HUNK_PATTERN = /^@@ -[1-9]/m;
+/** Makes each run of changed lines a hunk, and overrides the settings that change a patch. */
+const PATCH_ARGS = [
+  '--unified=0',
+  '--inter-hunk-context=0',
+  '--diff-algorithm=histogram',
+  '--indent-heuristic',
+  '--no-color',
+  '--no-ext-diff',
+  '--no-textconv',
+  '--no-prefix',
+  '--no-renames',
+  '--submodule=short',
+];
 
 export interface DiffTarget {
   change: FileChange;
@@ -19,35 +28,46 @@ export interface DiffTarget {
   commitHash: string | null;
 }
 
+function readPatch(
+  { runGit }: Repository,
+  [command = '', ...args]: readonly string[],
+  stdin?: Uint8Array,
+): Promise<string> {
+  const options = { stdin, allowsExitCodeOne: true };
+  return runGit([...SIZE_LIMIT_ARGS, command, ...PATCH_ARGS, ...args], options);
+}
+
 function getDiffArgs({ change, commitHash }: DiffTarget): string[] {
   const pathspec = toPathspec(change.path);
   if (commitHash !== null) {
-    return ['show', '--format=', '--first-parent', ...PATCH_ARGS, commitHash, '--', pathspec];
+    return ['show', '--format=', '--first-parent', commitHash, '--', pathspec];
   }
-  if (isNewFile(change)) {
-    return ['diff', '--no-index', ...PATCH_ARGS, '--', '/dev/null', `./${change.path}`];
-  }
-  return ['diff', ...PATCH_ARGS, 'HEAD', '--', pathspec];
+  if (isNewFile(change)) return ['diff', '--no-index', '--', '/dev/null', `./${change.path}`];
+  return ['diff-index', 'HEAD', '--', pathspec];
 }
 
-/** Returns the text of `path` in a commit, or null unless it is a regular file there. */
-export async function readCommittedText(
-  { runGit }: Repository,
-  revision: string,
-  path: string,
-): Promise<string | null> {
-  const treeEntry = await runGit(['ls-tree', revision, '--', toPathspec(path)]);
-  const blobHash = /^100\d{3} blob (\w+)/.exec(treeEntry)?.[1];
-  return blobHash === undefined ? null : runGit(['cat-file', 'blob', blobHash]);
-}
-
-export async function readDiff(repository: Repository, target: DiffTarget): Promise<DiffRow[]> {
+export async function readDiff(repository: Repository, target: DiffTarget): Promise<FileDiff> {
   const { change, commitHash } = target;
-  const args = [...SIZE_LIMIT_ARGS, ...getDiffArgs(target)];
-  const patch = await repository.runGit(args, { allowsExitCodeOne: true });
+  const patch = await readPatch(repository, getDiffArgs(target));
+  // The patch of a binary or oversized file has no hunk.
+  if (isNewFile(change) || !patch.includes('\n@@ ')) return parseFileDiff(patch, null);
   const oldRevision = commitHash === null ? 'HEAD' : `${commitHash}^`;
-  const oldText = OLD_LINES_HUNK_PATTERN.test(patch)
-    ? await readCommittedText(repository, oldRevision, change.path)
-    : null;
-  return buildDiffRows(patch, oldText ?? '', getLanguageByPath(change.path));
+  return parseFileDiff(patch, await readCommittedFile(repository, oldRevision, change.path));
+}
+
+/** Returns the diff that the file of `change` will have once `text` is saved to it. */
+export async function readUnsavedDiff(
+  repository: Repository,
+  change: FileChange,
+  text: string,
+): Promise<FileDiff> {
+  const oldFile = isNewFile(change)
+    ? null
+    : await readCommittedFile(repository, 'HEAD', change.path);
+  if (oldFile === null) {
+    const args = ['diff', '--no-index', '--', '/dev/null', '-'];
+    return parseFileDiff(await readPatch(repository, args, encodeUtf8(text)), null);
+  }
+  const newHash = await writeBlob(repository, text, change.path);
+  return parseFileDiff(await readPatch(repository, ['diff', oldFile.hash, newHash]), oldFile);
 }

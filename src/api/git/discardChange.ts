@@ -1,7 +1,8 @@
 import { UserError } from '@/lib/errors';
-import type { ChangeKind, FileChange } from '@/lib/git/status';
+import type { ChangeKind, FileChange, GitStatus } from '@/lib/git/status';
 
 import { readStatus } from './changes';
+import { readIdleStatus } from './readIdleStatus';
 import { type Repository, toPathspec } from './Repository';
 
 function getDiscardArgs(kind: ChangeKind): string[] {
@@ -10,13 +11,12 @@ function getDiscardArgs(kind: ChangeKind): string[] {
   return ['restore', '--source=HEAD', '--staged', '--worktree'];
 }
 
-async function readChangeKind(repository: Repository, path: string): Promise<ChangeKind | null> {
-  const { changes } = await readStatus(repository);
+function findChangeKind({ changes }: GitStatus, path: string): ChangeKind | null {
   return changes.find((change) => change.path === path)?.kind ?? null;
 }
 
 /** To restore a deleted file, git deletes whatever has taken its name or that of a parent. */
-async function assertPathIsFree({ getFileKind }: Repository, path: string): Promise<void> {
+export async function assertPathIsFree({ getFileKind }: Repository, path: string): Promise<void> {
   const segments = path.split('/');
   for (let depth = 1; depth <= segments.length; depth++) {
     const prefix = segments.slice(0, depth).join('/');
@@ -33,7 +33,7 @@ export async function discardChange(
   repository: Repository,
   { path, kind }: FileChange,
 ): Promise<void> {
-  if ((await readChangeKind(repository, path)) !== kind) {
+  if (findChangeKind(await readIdleStatus(repository), path) !== kind) {
     throw new UserError(`${path} has changed since you opened it. Go back and check it again.`);
   }
   if (kind === 'deleted') await assertPathIsFree(repository, path);
@@ -41,7 +41,7 @@ export async function discardChange(
   await repository.runGit([...getDiscardArgs(kind), '--', toPathspec(path)]);
 
   // git succeeds without changing a submodule or a nested repository.
-  if ((await readChangeKind(repository, path)) !== null) {
+  if (findChangeKind(await readStatus(repository), path) !== null) {
     throw new UserError(`Git still reports ${path} as changed. Check it in the terminal.`);
   }
 }

@@ -1,17 +1,39 @@
-import type { GitIdentity } from '@/lib/validation/git';
+import { type GitIdentity, identitySchema } from '@/lib/validation/git';
 
-import type { Repository } from './Repository';
+import { createCommandFailure } from '../process/commandFailure';
+import type { Repository, RepositorySystem } from './Repository';
 
-async function hasSetting({ runGit }: Repository, key: string): Promise<boolean> {
-  return (await runGit(['config', '--get', key], { allowsExitCodeOne: true })).trim() !== '';
+/** Whether git can commit, with the global identity or the repository's own. */
+export async function hasIdentity({ runGit }: Repository): Promise<boolean> {
+  const options = { allowsExitCodeOne: true };
+  const name = await runGit(['config', '--get', 'user.name'], options);
+  if (!identitySchema.shape.name.safeParse(name).success) return false;
+  return (await runGit(['config', '--get', 'user.email'], options)).trim() !== '';
 }
 
-export async function hasIdentity(repository: Repository): Promise<boolean> {
-  return (await hasSetting(repository, 'user.name')) && hasSetting(repository, 'user.email');
+/** Every project and the terminal share git's global configuration, which needs no repository. */
+async function runGlobalConfig(
+  { processRunner, directories }: RepositorySystem,
+  args: readonly string[],
+): Promise<string> {
+  const { exitCode, stdout, stderr } = await processRunner.runCommand({
+    program: 'git',
+    args: ['config', '--global', ...args],
+    cwd: directories.data,
+  });
+  if (exitCode !== 0) throw createCommandFailure('Git cannot use its settings:', stderr);
+  return stdout.trim();
 }
 
-/** Uses git's global configuration, which every project and the terminal share. */
-export async function saveIdentity({ runGit }: Repository, identity: GitIdentity): Promise<void> {
-  await runGit(['config', '--global', '--', 'user.name', identity.name]);
-  await runGit(['config', '--global', '--', 'user.email', identity.email]);
+/** A missing value is empty. */
+export async function readIdentity(system: RepositorySystem): Promise<GitIdentity> {
+  return {
+    name: await runGlobalConfig(system, ['--default=', '--get', 'user.name']),
+    email: await runGlobalConfig(system, ['--default=', '--get', 'user.email']),
+  };
+}
+
+export async function saveIdentity(system: RepositorySystem, identity: GitIdentity): Promise<void> {
+  await runGlobalConfig(system, ['--replace-all', '--', 'user.name', identity.name]);
+  await runGlobalConfig(system, ['--replace-all', '--', 'user.email', identity.email]);
 }

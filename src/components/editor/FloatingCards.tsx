@@ -3,6 +3,7 @@ import { clamp, sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View, type ViewStyle } from 'react-native';
 
+import { getOldTextHeights, OldTextCard } from '@/components/git/OldTextCard';
 import { HANDLE_TARGET_SIZE } from '@/components/grid/SelectionHandle';
 import { COMPLETION_HEIGHTS, CompletionPopup } from '@/components/language/CompletionPopup';
 import { getLineMessageHeights, LineMessage } from '@/components/language/LineMessage';
@@ -14,6 +15,7 @@ import { useSelectionAnchor } from '@/hooks/editor/useSelectionAnchor';
 import { useStickyRows } from '@/hooks/editor/useStickyRows';
 import { useAppStore } from '@/hooks/useApp';
 import { CARD_GAP, type CardRequest, layOutCards } from '@/lib/editor/layout/cardLayout';
+import { selectHasHandles } from '@/stores/editor/editorViewStore';
 
 import { ClipboardBar, getClipboardBarHeights } from './ClipboardBar';
 
@@ -28,13 +30,18 @@ const EDGE_CARD_TYPES: FloatingCard['type'][] = ['cursorType', 'problem'];
 
 /** From the selection outward. */
 const CARD_ORDER: FloatingCard['type'][] = [
+  'oldText',
   'clipboardBar',
   'signature',
   'completions',
   ...EDGE_CARD_TYPES,
 ];
 
-function createRequest(card: FloatingCard, fontScale: number): CardRequest<FloatingCard> {
+function createRequest(
+  card: FloatingCard,
+  fontScale: number,
+  rowHeight: number,
+): CardRequest<FloatingCard> {
   switch (card.type) {
     case 'clipboardBar':
       return {
@@ -42,6 +49,13 @@ function createRequest(card: FloatingCard, fontScale: number): CardRequest<Float
         preferredSide: 'above',
         isRequired: true,
         ...getClipboardBarHeights(fontScale),
+      };
+    case 'oldText':
+      return {
+        card,
+        preferredSide: 'above',
+        isRequired: true,
+        ...getOldTextHeights(card.change, rowHeight),
       };
     case 'completions':
       return { card, preferredSide: 'below', isRequired: true, ...COMPLETION_HEIGHTS };
@@ -77,6 +91,8 @@ function CardView({
   switch (card.type) {
     case 'clipboardBar':
       return <ClipboardBar />;
+    case 'oldText':
+      return <OldTextCard change={card.change} height={height} />;
     case 'completions':
       return <CompletionPopup isAboveCursor={isAbove} hasSummary={!isCompact} style={popupStyle} />;
     case 'signature':
@@ -98,14 +114,14 @@ function findFirstEdgeType(placements: { card: FloatingCard }[]): FloatingCard['
 export function FloatingCards({ cards }: { cards: FloatingCard[] }): ReactNode {
   const { rowHeight } = useEditorContext().geometry.metrics;
   const viewport = useEditorView((state) => state.viewport);
-  const hasHandles = useEditorView((state) => state.touchControls !== 'none');
+  const hasHandles = useEditorView(selectHasHandles);
   const selection = useSelectionAnchor(useAppStore('completion', (state) => state.prefix?.from));
   const stickyHeight = useStickyRows().length * rowHeight;
   const { fontScale } = useWindowDimensions();
   if (selection.bottom <= stickyHeight || selection.top >= viewport.height) return null;
 
   const regions = layOutCards(
-    cards.map((card) => createRequest(card, fontScale)),
+    cards.map((card) => createRequest(card, fontScale, rowHeight)),
     {
       viewport: { top: stickyHeight, bottom: viewport.height },
       selection,

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useEditorView } from '@/hooks/editor/editorContext';
 import { useFloatingCards } from '@/hooks/editor/useFloatingCards';
+import { useOldTextCommand } from '@/hooks/git/useOldTextCommand';
 import type { Point } from '@/lib/grid/geometry';
 
 import { CodeMenu } from './CodeMenu';
@@ -16,6 +17,7 @@ export function FloatingLayer(): ReactNode {
   const isMenuOpen = useEditorView((state) => state.touchControls === 'menu');
   const viewRef = useRef<View>(null);
   const [origin, setOrigin] = useState<Point>({ x: 0, y: 0 });
+  useOldTextCommand(isFocused);
 
   function measureOrigin(): void {
     viewRef.current?.measure((_left, _top, _width, _height, x, y) => setOrigin({ x, y }));

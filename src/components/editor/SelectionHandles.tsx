@@ -7,6 +7,7 @@ import { useCursorPosition, useSelectionPositions } from '@/hooks/editor/useSele
 import { playHaptic } from '@/hooks/haptics';
 import { getDisplayMap } from '@/lib/editor/layout/DisplayMap';
 import type { GridPosition } from '@/lib/grid/geometry';
+import { selectHasHandles } from '@/stores/editor/editorViewStore';
 
 const HANDLE_LABELS = { start: 'Selection start', end: 'Selection end', cursor: 'Cursor handle' };
 /** The same as in Android's text fields. */
@@ -97,6 +98,5 @@ function VisibleHandles(): ReactNode {
 }
 
 export function SelectionHandles(): ReactNode {
-  const touchControls = useEditorView((state) => state.touchControls);
-  return touchControls !== 'none' && touchControls !== 'menu' && <VisibleHandles />;
+  return useEditorView(selectHasHandles) && <VisibleHandles />;
 }

@@ -24,7 +24,7 @@ export function ChangeList({
   commitHash,
   renderCheckbox,
 }: ChangeListProps): ReactNode {
-  const selectDiff = useAppStore('gitActions', (state) => state.selectDiff);
+  const selectDiff = useAppStore('diff', (state) => state.selectDiff);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   return (
     <>
@@ -35,7 +35,7 @@ export function ChangeList({
           lineCounts={lineCounts?.get(change.path)}
           checkbox={renderCheckbox?.(change.path)}
           onPress={() => {
-            selectDiff({ change, commitHash });
+            selectDiff({ change, commitHash }, changes);
             router.navigate('/diff');
           }}
         />

@@ -1,15 +1,16 @@
-import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { useAppStore } from '@/hooks/useApp';
 import { formatCount } from '@/lib/formatCount';
+import { getSelection } from '@/lib/git/fileSelection';
 import type { FileChange } from '@/lib/git/status';
-import { selectDraft } from '@/stores/git/gitActionsStore';
+import { selectSelections } from '@/stores/git/commitDraftsStore';
 
 import { Button } from '../ui/Button';
+import { Checkbox } from '../ui/Checkbox';
 import { ChangeList } from './ChangeList';
-import { FileCheckbox } from './FileCheckbox';
 import { GitCard } from './GitCard';
+import { StashButton } from './StashButton';
 
 interface ChangesCardProps {
   projectId: string;
@@ -18,28 +19,35 @@ interface ChangesCardProps {
 
 export function ChangesCard({ projectId, changes }: ChangesCardProps): ReactNode {
   const lineCounts = useAppStore('git', (state) => state.details?.lineCounts);
-  const excludedPaths = useAppStore(
-    'gitActions',
-    (state) => selectDraft(state, projectId).excludedPaths,
-  );
-  const updateDraft = useAppStore('gitActions', (state) => state.updateDraft);
+  const selections = useAppStore('commitDrafts', (state) => selectSelections(state, projectId));
+  const setSelection = useAppStore('commitDrafts', (state) => state.setSelection);
   if (changes.length === 0) return <GitCard title="Changes" subtitle="No uncommitted changes" />;
 
-  const chosenCount = changes.filter(({ path }) => !excludedPaths.has(path)).length;
-  const isAllChosen = chosenCount === changes.length;
-  const excludePaths = (paths: string[]): void =>
-    updateDraft(projectId, { excludedPaths: new Set(paths) });
+  const paths = changes.map(({ path }) => path);
+  const selectedCount = paths.filter((path) => getSelection(selections, path) !== 'none').length;
+  const isAllSelected = paths.every((path) => getSelection(selections, path) === 'all');
+
+  function renderCheckbox(path: string): ReactNode {
+    const selection = getSelection(selections, path);
+    return (
+      <Checkbox
+        label={`Include ${path}`}
+        value={Array.isArray(selection) ? 'mixed' : selection === 'all'}
+        onToggle={() => setSelection(projectId, [path], selection === 'all' ? 'none' : 'all')}
+      />
+    );
+  }
 
   return (
     <GitCard
       title="Changes"
-      subtitle={`${chosenCount} of ${formatCount(changes.length, 'file')} selected`}
+      subtitle={`${selectedCount} of ${formatCount(changes.length, 'file')} selected`}
       action={
         <Button
-          label={isAllChosen ? 'Select none' : 'Select all'}
+          label={isAllSelected ? 'Select none' : 'Select all'}
           variant="ghost"
           size="medium"
-          onPress={() => excludePaths(isAllChosen ? changes.map(({ path }) => path) : [])}
+          onPress={() => setSelection(projectId, paths, isAllSelected ? 'none' : 'all')}
         />
       }
     >
@@ -47,14 +55,9 @@ export function ChangesCard({ projectId, changes }: ChangesCardProps): ReactNode
         changes={changes}
         lineCounts={lineCounts}
         commitHash={null}
-        renderCheckbox={(path) => (
-          <FileCheckbox
-            path={path}
-            isChecked={!excludedPaths.has(path)}
-            onToggle={() => excludePaths(xor([...excludedPaths], [path]))}
-          />
-        )}
+        renderCheckbox={renderCheckbox}
       />
+      <StashButton changes={changes} />
     </GitCard>
   );
 }

@@ -4,11 +4,11 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { useCommands } from '@/hooks/commands/useCommands';
-import { useApp, useAppStore } from '@/hooks/useApp';
+import { useCommitDraft } from '@/hooks/git/useCommitDraft';
+import { useApp } from '@/hooks/useApp';
 import { describeError } from '@/lib/errors';
 import { formatCount } from '@/lib/formatCount';
-import type { FileChange } from '@/lib/git/status';
-import { selectDraft } from '@/stores/git/gitActionsStore';
+import type { GitStatus } from '@/lib/git/status';
 
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -18,19 +18,26 @@ import { IdentityDialog } from './IdentityDialog';
 
 interface CommitCardProps {
   projectId: string;
-  changes: readonly FileChange[];
+  status: GitStatus;
 }
 
-export function CommitCard({ projectId, changes }: CommitCardProps): ReactNode {
+function getSubmitLabel(fileCount: number, isAmending: boolean): string {
+  if (!isAmending) return `Commit ${formatCount(fileCount, 'file')}`;
+  return fileCount === 0 ? 'Amend message' : `Amend with ${formatCount(fileCount, 'file')}`;
+}
+
+export function CommitCard({ projectId, status }: CommitCardProps): ReactNode {
   const { stores, hardwareKeyboard } = useApp();
-  const { commitFiles, updateDraft } = stores.gitActions.getState();
-  const { message, excludedPaths } = useAppStore('gitActions', (state) =>
-    selectDraft(state, projectId),
+  const { commitFiles } = stores.gitActions.getState();
+  const { paths, selections, amendedHash, message, setMessage, cancelAmendment } = useCommitDraft(
+    projectId,
+    status,
   );
   const [step, setStep] = useState<'editing' | 'committing' | 'identity'>('editing');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const chosenPaths = changes.map(({ path }) => path).filter((path) => !excludedPaths.has(path));
-  const canCommit = chosenPaths.length > 0 && message.trim() !== '';
+  const isAmending = amendedHash !== undefined;
+  const isVisible = isAmending || status.changes.length > 0;
+  const canCommit = (isAmending || paths.length > 0) && message.trim() !== '';
   const isFocused = useIsFocused();
   const inputRef = useRef<TextInput>(null);
 
@@ -38,7 +45,7 @@ export function CommitCard({ projectId, changes }: CommitCardProps): ReactNode {
     setStep('committing');
     setErrorMessage(null);
     try {
-      const result = await commitFiles(chosenPaths, message);
+      const result = await commitFiles(paths, message, { selections, amendedHash });
       setStep(result === 'needsIdentity' ? 'identity' : 'editing');
     } catch (error) {
       setErrorMessage(describeError(error));
@@ -48,7 +55,7 @@ export function CommitCard({ projectId, changes }: CommitCardProps): ReactNode {
 
   useEffect(() => {
     if (isFocused && hardwareKeyboard.isConnected()) inputRef.current?.focus();
-  }, [isFocused, hardwareKeyboard]);
+  }, [isFocused, isVisible, hardwareKeyboard]);
   useCommands([
     {
       id: 'commit',
@@ -59,9 +66,21 @@ export function CommitCard({ projectId, changes }: CommitCardProps): ReactNode {
       runCommand: submitCommit,
     },
   ]);
+  if (!isVisible) return null;
 
   return (
     <Card className="gap-3 p-3">
+      {isAmending && (
+        <Notice tone="info" message="This replaces your last commit.">
+          <Button
+            label="Cancel"
+            accessibilityLabel="Cancel amend"
+            variant="ghost"
+            size="medium"
+            onPress={cancelAmendment}
+          />
+        </Notice>
+      )}
       <TextField
         ref={inputRef}
         label="Commit message"
@@ -71,13 +90,13 @@ export function CommitCard({ projectId, changes }: CommitCardProps): ReactNode {
         autoCapitalize="sentences"
         autoCorrect
         className="max-h-40 min-h-20 bg-background"
-        onChangeText={(text) => updateDraft(projectId, { message: text })}
+        onChangeText={setMessage}
       />
       {errorMessage !== null && (
         <Notice tone="error" title="Cannot commit" message={errorMessage} />
       )}
       <Button
-        label={`Commit ${formatCount(chosenPaths.length, 'file')}`}
+        label={getSubmitLabel(paths.length, isAmending)}
         isDisabled={!canCommit}
         isBusy={step === 'committing'}
         onPress={() => void submitCommit()}

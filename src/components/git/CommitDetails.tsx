@@ -6,6 +6,7 @@ import { readCommitFiles } from '@/api/git/history';
 import type { Repository } from '@/api/git/Repository';
 import { useAppStore } from '@/hooks/useApp';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
+import type { Command } from '@/lib/commands/Command';
 import { describeError } from '@/lib/errors';
 import type { Commit } from '@/lib/git/log';
 
@@ -18,9 +19,11 @@ import { ChangeList } from './ChangeList';
 interface CommitDetailsProps {
   repository: Repository;
   commit: Commit;
+  /** Shown as buttons under the commit's files. */
+  commands: readonly Command[];
 }
 
-export function CommitDetails({ repository, commit }: CommitDetailsProps): ReactNode {
+export function CommitDetails({ repository, commit, commands }: CommitDetailsProps): ReactNode {
   const sharePatch = useAppStore('remote', (state) => state.sharePatch);
   const files = useAsyncValue(
     useCallback(() => readCommitFiles(repository, commit.hash), [repository, commit.hash]),
@@ -42,6 +45,9 @@ export function CommitDetails({ repository, commit }: CommitDetailsProps): React
           />
         )}
         {files.status === 'loaded' && <ChangeList {...files.value} commitHash={commit.hash} />}
+        {commands.map(({ id, label, icon, runCommand }) => (
+          <CardButton key={id} label={label} icon={icon} onPress={runCommand} />
+        ))}
         {!commit.isMerge && (
           <CardButton
             label="Share this commit"

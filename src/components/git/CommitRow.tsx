@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import type { Repository } from '@/api/git/Repository';
+import type { Command } from '@/lib/commands/Command';
 import type { Commit } from '@/lib/git/log';
 
 import { Icon } from '../ui/Icon';
@@ -15,9 +16,11 @@ import { CommitDetails } from './CommitDetails';
 interface CommitRowProps {
   repository: Repository;
   commit: Commit;
+  /** Shown as buttons under the commit's files. */
+  commands: readonly Command[];
 }
 
-export function CommitRow({ repository, commit }: CommitRowProps): ReactNode {
+export function CommitRow({ repository, commit, commands }: CommitRowProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const age = formatDistanceToNow(commit.authoredAtMs, { addSuffix: true });
   const lineCount = isExpanded ? undefined : 1;
@@ -37,7 +40,7 @@ export function CommitRow({ repository, commit }: CommitRowProps): ReactNode {
         </View>
         <Icon icon={isExpanded ? arrowUpLine : arrowDownLine} />
       </Pressable>
-      {isExpanded && <CommitDetails repository={repository} commit={commit} />}
+      {isExpanded && <CommitDetails repository={repository} commit={commit} commands={commands} />}
     </View>
   );
 }

@@ -1,48 +1,47 @@
 import arrowGoBackLine from '@iconify-icons/ri/arrow-go-back-line';
 import editLine from '@iconify-icons/ri/edit-line';
+import eyeOffLine from '@iconify-icons/ri/eye-off-line';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { navigateBack, showTab } from '@/hooks/navigation';
-import { useApp } from '@/hooks/useApp';
-import type { FileChange } from '@/lib/git/status';
+import type { ChangeActions } from '@/hooks/git/useChangeActions';
+import { type FileChange, isNewFile } from '@/lib/git/status';
 
 import { Button } from '../ui/Button';
 
 interface DiffActionsProps {
-  repositoryDirectory: string;
   change: FileChange;
+  actions: ChangeActions;
 }
 
-/** What the user can do with an uncommitted change. */
-export function DiffActions({ repositoryDirectory, change }: DiffActionsProps): ReactNode {
-  const { gitActions, openFiles } = useApp().stores;
+const BUTTON_PROPS = { variant: 'outline', className: 'grow' } as const;
 
-  async function discardChange(): Promise<void> {
-    if (await gitActions.getState().discardChange(change)) navigateBack();
-  }
-
-  async function openFile(): Promise<void> {
-    const fileId = await openFiles.getState().openFile(`${repositoryDirectory}/${change.path}`);
-    if (fileId !== null) showTab('/editor');
-  }
-
+/** The buttons under the diff of an uncommitted change. */
+export function DiffActions({ change, actions }: DiffActionsProps): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-2 border-t border-border p-3">
-      <Button
-        label="Discard changes"
-        icon={arrowGoBackLine}
-        variant="outline"
-        className="grow"
-        onPress={() => void discardChange()}
-      />
+      {!actions.isReadOnly && (
+        <Button
+          {...BUTTON_PROPS}
+          label="Discard changes"
+          icon={arrowGoBackLine}
+          onPress={() => void actions.discardChange()}
+        />
+      )}
       {change.kind !== 'deleted' && (
         <Button
+          {...BUTTON_PROPS}
           label="Open file"
           icon={editLine}
-          variant="outline"
-          className="grow"
-          onPress={() => void openFile()}
+          onPress={() => void actions.openFile()}
+        />
+      )}
+      {!actions.isReadOnly && isNewFile(change) && (
+        <Button
+          {...BUTTON_PROPS}
+          label="Add to .gitignore"
+          icon={eyeOffLine}
+          onPress={() => void actions.ignoreFile()}
         />
       )}
     </View>

@@ -1,24 +1,51 @@
+import arrowDownLine from '@iconify-icons/ri/arrow-down-s-line';
+import arrowUpLine from '@iconify-icons/ri/arrow-up-s-line';
 import { Redirect } from 'expo-router';
-import { basename } from 'pathe';
+import { basename, dirname } from 'pathe';
 import type { ReactNode } from 'react';
 
+import { useActiveProject } from '@/hooks/useActiveProject';
 import { useAppStore } from '@/hooks/useApp';
 
 import { StackScreen } from '../layout/StackScreen';
-import { DiffActions } from './DiffActions';
+import { IconButton } from '../ui/IconButton';
 import { DiffView } from './DiffView';
 
+const FILE_STEPS = [
+  { label: 'Previous file', icon: arrowUpLine, offset: -1 },
+  { label: 'Next file', icon: arrowDownLine, offset: 1 },
+];
+
 export function DiffScreen(): ReactNode {
-  const target = useAppStore('gitActions', (state) => state.diffTarget);
+  const { target, changes, selectDiff } = useAppStore('diff', (state) => state);
   const state = useAppStore('git', ({ repositoryState }) => repositoryState);
-  if (target === null || state.kind !== 'ready') return <Redirect href="/git" />;
+  const project = useActiveProject();
+  if (target === null || state.kind !== 'ready' || project === undefined) {
+    return <Redirect href="/git" />;
+  }
+
+  const { path } = target.change;
+  const stepButtons = FILE_STEPS.map(({ label, icon, offset }) => {
+    const change = changes[changes.indexOf(target.change) + offset];
+    return (
+      <IconButton
+        key={label}
+        label={label}
+        icon={icon}
+        isRepeatable
+        isDisabled={change === undefined}
+        onPress={() => change && selectDiff({ ...target, change }, changes)}
+      />
+    );
+  });
 
   return (
-    <StackScreen title={basename(target.change.path)}>
-      <DiffView repository={state.repository} target={target} />
-      {target.commitHash === null && (
-        <DiffActions repositoryDirectory={state.repository.directory} change={target.change} />
-      )}
+    <StackScreen
+      title={basename(path)}
+      subtitle={dirname(path) === '.' ? undefined : dirname(path)}
+      actions={changes.length > 1 && stepButtons}
+    >
+      <DiffView projectId={project.id} repository={state.repository} target={target} />
     </StackScreen>
   );
 }

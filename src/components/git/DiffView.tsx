@@ -1,63 +1,65 @@
-import fileLine from '@iconify-icons/ri/file-line';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useCallback } from 'react';
 
-import { type DiffTarget, readDiff } from '@/api/git/diff';
+import type { DiffTarget } from '@/api/git/diff';
 import type { Repository } from '@/api/git/Repository';
+import { useChangeActions } from '@/hooks/git/useChangeActions';
 import { useAppStore } from '@/hooks/useApp';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
-import { getLanguageByPath } from '@/lib/editor/syntax/languages';
 import { describeError } from '@/lib/errors';
+import { isSelectionStale } from '@/lib/git/fileSelection';
 
-import { EmptyState } from '../ui/EmptyState';
+import { Button } from '../ui/Button';
 import { ErrorState } from '../ui/ErrorState';
 import { LoadingState } from '../ui/LoadingState';
-import { DiffRowView } from './DiffRowView';
+import { Notice } from '../ui/Notice';
+import { DiffActions } from './DiffActions';
+import { DiffList } from './DiffList';
 
 interface DiffViewProps {
+  projectId: string;
   repository: Repository;
   target: DiffTarget;
 }
 
-export function DiffView({ repository, target }: DiffViewProps): ReactNode {
-  const fontSize = useAppStore('settings', (state) => state.fontSize);
-  const rows = useAsyncValue(useCallback(() => readDiff(repository, target), [repository, target]));
-  if (rows.status === 'loading') return <LoadingState message="Comparing" />;
-  if (rows.status === 'failed') {
-    const message = describeError(rows.error);
-    return (
-      <ErrorState title="Cannot show the changes" message={message} onRetry={rows.reloadValue} />
-    );
-  }
-  if (rows.value.length === 0) {
-    return (
-      <EmptyState
-        icon={fileLine}
-        title="No changed lines"
-        message="This file is empty, or its text is the same."
-      />
-    );
-  }
-
-  const language = getLanguageByPath(target.change.path);
-  const maxLineNumber = rows.value.reduce(
-    (max, row) => (row.kind === 'note' ? max : Math.max(max, row.lineNumber)),
-    0,
+export function DiffView({ projectId, repository, target }: DiffViewProps): ReactNode {
+  const { change } = target;
+  const readDiff = useAppStore('diff', (state) => state.readDiff);
+  const diff = useAsyncValue(
+    useCallback(() => readDiff(repository, target), [readDiff, repository, target]),
   );
+  const changeActions = useChangeActions({
+    projectId,
+    repositoryDirectory: repository.directory,
+    change,
+    hunks: diff.status === 'loaded' ? diff.value.hunks : [],
+    reloadDiff: diff.reloadValue,
+  });
+  if (diff.status === 'loading') return <LoadingState message="Comparing" />;
+
+  const actions = target.commitHash === null ? changeActions : null;
   return (
-    <FlashList
-      keyboardShouldPersistTaps="handled"
-      data={rows.value}
-      getItemType={(row) => row.kind}
-      maintainVisibleContentPosition={{ disabled: true }}
-      renderItem={({ item }) => (
-        <DiffRowView
-          row={item}
-          language={language}
-          fontSize={fontSize}
-          digitCount={String(maxLineNumber).length}
+    <>
+      {diff.status === 'failed' ? (
+        <ErrorState
+          title="Cannot show the changes"
+          message={describeError(diff.error)}
+          onRetry={diff.reloadValue}
         />
+      ) : (
+        <>
+          {actions && isSelectionStale(actions.selection, diff.value.hunks) && (
+            <Notice
+              tone="warning"
+              variant="banner"
+              message="Lines that you had selected have changed since. They are now left out."
+            >
+              <Button label="OK" variant="ghost" size="medium" onPress={actions.confirmSelection} />
+            </Notice>
+          )}
+          <DiffList path={change.path} diff={diff.value} actions={actions} />
+        </>
       )}
-    />
+      {actions && <DiffActions change={change} actions={actions} />}
+    </>
   );
 }

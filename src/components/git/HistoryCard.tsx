@@ -1,7 +1,10 @@
 import shareLine from '@iconify-icons/ri/share-line';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { Repository } from '@/api/git/Repository';
+import { useCommands } from '@/hooks/commands/useCommands';
+import { useLastCommitCommands } from '@/hooks/git/useLastCommitCommands';
 import { useAppStore } from '@/hooks/useApp';
 import { formatCount } from '@/lib/formatCount';
 
@@ -14,6 +17,8 @@ export function HistoryCard({ repository }: { repository: Repository }): ReactNo
   const details = useAppStore('git', (state) => state.details);
   const showMoreCommits = useAppStore('git', (state) => state.showMoreCommits);
   const sharePatch = useAppStore('remote', (state) => state.sharePatch);
+  const lastCommitCommands = useLastCommitCommands();
+  useCommands(useIsFocused() ? lastCommitCommands : []);
   if (details === null) return <GitCard title="History" subtitle="Reading commits" />;
   if (details.commits.length === 0) return <GitCard title="History" subtitle="No commits yet" />;
 
@@ -38,8 +43,13 @@ export function HistoryCard({ repository }: { repository: Repository }): ReactNo
         )
       }
     >
-      {details.commits.map((commit) => (
-        <CommitRow key={commit.hash} repository={repository} commit={commit} />
+      {details.commits.map((commit, index) => (
+        <CommitRow
+          key={commit.hash}
+          repository={repository}
+          commit={commit}
+          commands={index === 0 ? lastCommitCommands : []}
+        />
       ))}
       {details.hasMoreCommits && (
         <CardButton label="Show older commits" onPress={() => void showMoreCommits()} />

@@ -4,21 +4,28 @@ import { useForm } from 'react-hook-form';
 
 import { useAppStore } from '@/hooks/useApp';
 import { describeError } from '@/lib/errors';
-import { identitySchema } from '@/lib/validation/git';
+import { type GitIdentity, identitySchema } from '@/lib/validation/git';
 
 import { FormDialog } from '../ui/FormDialog';
 import { FormTextField } from '../ui/TextField';
 
 interface IdentityDialogProps {
+  submitLabel?: string;
+  identity?: GitIdentity;
   onSaved: () => void;
   onCancel: () => void;
 }
 
-export function IdentityDialog({ onSaved, onCancel }: IdentityDialogProps): ReactNode {
+export function IdentityDialog({
+  submitLabel = 'Commit',
+  identity = { name: '', email: '' },
+  onSaved,
+  onCancel,
+}: IdentityDialogProps): ReactNode {
   const saveIdentity = useAppStore('gitActions', (state) => state.saveIdentity);
   const form = useForm({
     resolver: zodResolver(identitySchema),
-    defaultValues: { name: '', email: '' },
+    defaultValues: identity,
   });
   const { errors, isSubmitting } = form.formState;
 
@@ -34,7 +41,7 @@ export function IdentityDialog({ onSaved, onCancel }: IdentityDialogProps): Reac
   return (
     <FormDialog
       title="Who is committing?"
-      submitLabel="Commit"
+      submitLabel={submitLabel}
       isSubmitting={isSubmitting}
       errorMessage={errors.root?.message}
       onSubmit={submitForm}
@@ -55,7 +62,7 @@ export function IdentityDialog({ onSaved, onCancel }: IdentityDialogProps): Reac
         control={form.control}
         name="email"
         label="Email"
-        hint="Asked once. Both go in each commit."
+        hint="Both go in each new commit."
         inputMode="email"
         autoComplete="email"
         onSubmitEditing={() => void submitForm()}

@@ -3,15 +3,17 @@ import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
 import type { Repository } from '@/api/git/Repository';
-import { useApp } from '@/hooks/useApp';
+import { useApp, useAppStore } from '@/hooks/useApp';
 import type { GitStatus } from '@/lib/git/status';
 
 import { FormScrollView } from '../ui/FormScrollView';
 import { IconButton } from '../ui/IconButton';
+import { LoadingState } from '../ui/LoadingState';
 import { BranchChip } from './BranchChip';
 import { ChangesCard } from './ChangesCard';
 import { CommitCard } from './CommitCard';
 import { HistoryCard } from './HistoryCard';
+import { StashesCard } from './StashesCard';
 import { UnsavedFilesNotice } from './UnsavedFilesNotice';
 
 interface RepositoryViewProps {
@@ -22,8 +24,10 @@ interface RepositoryViewProps {
 
 export function RepositoryView({ projectId, repository, status }: RepositoryViewProps): ReactNode {
   const { refreshDetails, refreshStatus } = useApp().stores.git.getState();
+  const areDraftsLoaded = useAppStore('commitDrafts', (state) => state.isLoaded);
 
   useEffect(() => void refreshDetails(), [refreshDetails, status]);
+  if (!areDraftsLoaded) return <LoadingState message="Reading the repository" />;
 
   return (
     <FormScrollView className="w-full max-w-2xl gap-3 self-center p-3">
@@ -33,7 +37,8 @@ export function RepositoryView({ projectId, repository, status }: RepositoryView
       </View>
       <UnsavedFilesNotice projectId={projectId} />
       <ChangesCard projectId={projectId} changes={status.changes} />
-      {status.changes.length > 0 && <CommitCard projectId={projectId} changes={status.changes} />}
+      <CommitCard projectId={projectId} status={status} />
+      <StashesCard />
       <HistoryCard repository={repository} />
     </FormScrollView>
   );

@@ -27,7 +27,7 @@ export function UnsavedFilesNotice({ projectId }: { projectId: string }): ReactN
   return (
     <Notice
       tone="info"
-      message={`Unsaved edits in ${formatCount(dirtyFileCount, 'file')} are not shown.`}
+      message={`Unsaved edits in ${formatCount(dirtyFileCount, 'file')} are not counted below.`}
     >
       <Button label="Save all" variant="ghost" size="medium" onPress={saveFiles} />
     </Notice>

@@ -9,6 +9,8 @@ import { Text } from '../ui/Text';
 
 interface StackScreenProps {
   title: string;
+  /** A path, which is cut at its start when it does not fit. */
+  subtitle?: string;
   /** Controls at the end of the bar. */
   actions?: ReactNode;
   /** Replaces closing the screen. */
@@ -19,6 +21,7 @@ interface StackScreenProps {
 /** A screen above the tabs, with Back and a title. */
 export function StackScreen({
   title,
+  subtitle,
   actions,
   onBack = navigateBack,
   children,
@@ -27,9 +30,22 @@ export function StackScreen({
     <View className="flex-1 bg-background">
       <View className="min-h-13 flex-row items-center gap-1 border-b border-border px-1">
         <IconButton icon={arrowLeftLine} label="Back" tone="foreground" onPress={onBack} />
-        <Text role="heading" variant="title" numberOfLines={1} className="flex-1">
-          {title}
-        </Text>
+        <View className="flex-1">
+          <Text role="heading" variant="title" numberOfLines={1}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text
+              variant="mono"
+              tone="mutedForeground"
+              numberOfLines={1}
+              ellipsizeMode="head"
+              className="text-xs"
+            >
+              {subtitle}
+            </Text>
+          )}
+        </View>
         {actions}
       </View>
       {children}

@@ -10,7 +10,7 @@ import { createLineReplacer, type LineReplacer } from '@/lib/search/lineReplacer
 import type { LineResult } from '@/lib/search/ripgrepOutput';
 
 import { FileIcon } from '../files/FileIcon';
-import { FileCheckbox } from '../git/FileCheckbox';
+import { Checkbox } from '../ui/Checkbox';
 import { Pressable } from '../ui/Pressable';
 import { SelectableList } from '../ui/SelectableList';
 import { Text } from '../ui/Text';
@@ -59,7 +59,11 @@ function FileHeading({ path }: { path: string }): ReactNode {
         </Text>
       </View>
       {isReplaceVisible && (
-        <FileCheckbox path={path} isChecked={!isExcluded} onToggle={() => toggleExclusion(path)} />
+        <Checkbox
+          label={`Include ${path}`}
+          value={!isExcluded}
+          onToggle={() => toggleExclusion(path)}
+        />
       )}
     </View>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { AboutSection } from '../about/AboutSection';
+import { IdentitySection } from '../git/IdentitySection';
 import { ReleaseKeySection } from '../packaging/ReleaseKeySection';
 import { StorageSection } from '../storage/StorageSection';
 import { BackupSection } from '../transfer/BackupSection';
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactNode {
     >
       <AppearanceSection />
       <EditorSection />
+      <IdentitySection />
       <BackupSection />
       <ReleaseKeySection />
       <AboutSection />

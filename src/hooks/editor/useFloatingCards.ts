@@ -1,4 +1,6 @@
 import type { Signature } from '@/api/lsp/requests/signatureHelp';
+import type { MarkedChange } from '@/lib/editor/decorations';
+import { findCursorChange } from '@/lib/git/changeMarkers';
 import type { Diagnostic } from '@/lib/model/diagnostic';
 
 import { useLineDiagnostic } from '../language/useLineDiagnostic';
@@ -10,6 +12,7 @@ import { useEditorState } from './useEditorState';
 export type FloatingCard =
   | { type: 'clipboardBar' }
   | { type: 'completions' }
+  | { type: 'oldText'; change: MarkedChange }
   | { type: 'signature'; signature: Signature }
   | { type: 'problem'; diagnostic: Diagnostic }
   | { type: 'cursorType'; typeText: string };
@@ -18,6 +21,9 @@ export type FloatingCard =
 export function useFloatingCards(): FloatingCard[] {
   const touchControls = useEditorView((state) => state.touchControls);
   const hasSelection = useEditorState(({ selection }) => !selection.main.empty);
+  const change = useEditorState((state) =>
+    touchControls === 'oldText' ? findCursorChange(state) : undefined,
+  );
   const hasCompletions = useAppStore('completion', (state) => state.completions.length > 0);
   const signature = useAppStore('signatureHelp', (state) => state.signature);
   const diagnostic = useLineDiagnostic();
@@ -30,6 +36,7 @@ export function useFloatingCards(): FloatingCard[] {
     typeText && !isOwnershipShown ? [{ type: 'cursorType', typeText }] : [];
 
   if (touchControls === 'menu' || touchControls === 'draggedHandle') return [];
+  if (change !== undefined) return [{ type: 'oldText', change }];
   if (touchControls === 'cursorBar' || (touchControls === 'handles' && hasSelection)) {
     return [{ type: 'clipboardBar' }, ...problemCards, ...typeCards];
   }

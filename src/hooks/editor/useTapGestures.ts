@@ -6,6 +6,7 @@ import { FOLD_ARROW_GUTTER_WIDTH, toggleFoldAtPoint } from '@/lib/editor/folding
 import { getDisplayMap } from '@/lib/editor/layout/DisplayMap';
 import { getLongPressRange } from '@/lib/editor/longPress';
 import { recordPressedOffset } from '@/lib/editor/pressedOffset';
+import { findChangeMarkerAtPoint } from '@/lib/git/changeMarkers';
 import { getPositionAtPoint, type GridPosition, type Point } from '@/lib/grid/geometry';
 import { createTapCounter } from '@/lib/grid/tapCounter';
 
@@ -62,8 +63,19 @@ function createTapGestures(
     if (!state.readOnly) editor.showKeyboard();
   }
 
+  function showOldText(touch: Touch): void {
+    selectRange(getCursorAtTouch(touch));
+    viewStore.setState({ touchControls: 'oldText' });
+    recordTapGesture(touch, 'oldText');
+    playHaptic('selection');
+  }
+
   function handleTap(touch: Touch): void {
     if (isRepeatedTapGesture(touch)) return;
+    if (findChangeMarkerAtPoint(editor.getState(), getTextPoint(touch), geometry)) {
+      showOldText(touch);
+      return;
+    }
     const spec = toggleFoldAtPoint(
       editor.getState(),
       getTextPoint(touch),

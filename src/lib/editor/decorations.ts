@@ -1,4 +1,5 @@
 import {
+  type ChangeSpec,
   type EditorState,
   type Extension,
   type Range,
@@ -6,6 +7,7 @@ import {
   RangeValue,
   StateEffect,
   StateField,
+  type Text,
   type TransactionSpec,
 } from '@codemirror/state';
 import { mapValues, partition } from 'es-toolkit';
@@ -34,6 +36,14 @@ export interface Mark extends OffsetRange {
 
 type BreakpointKind = 'breakpoint' | 'conditionalBreakpoint' | 'logpoint' | 'inactiveBreakpoint';
 
+/** A run of lines that differs from the last commit. */
+export interface MarkedChange {
+  oldLines: readonly string[];
+  /** The text that `revertEdit` was computed for. */
+  content: Text;
+  revertEdit: ChangeSpec;
+}
+
 export interface GutterMarker {
   /** Any offset in the marked line. */
   offset: number;
@@ -43,6 +53,8 @@ export interface GutterMarker {
   /** Required for a `run` marker, the only kind that is a button. */
   onPress?: () => void;
   onLongPress?: () => void;
+  /** Set for an `added`, `modified` or `deleted` marker. */
+  change?: MarkedChange;
 }
 
 /** Text typed at either end of a decoration stays outside it. */

@@ -1,54 +1,129 @@
-import { createPatch } from 'diff';
+import { uniq } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { rustLanguage } from '@/lib/editor/syntax/rust';
+import { createFileDiff } from '@tests/support/git/fileDiff';
 
-import { buildDiffRows } from './diffRows';
+import { buildDiffRows, getDisplayText } from './diffRows';
+import { highlightDiffLine } from './diffSpans';
+import { parseFileDiff } from './hunks';
 
 const buildRows = (oldText: string, newText: string) =>
-  buildDiffRows(createPatch('a.rs', oldText, newText), oldText, rustLanguage);
+  buildDiffRows(createFileDiff(oldText, newText), rustLanguage);
+
+const buildLines = (oldText: string, newText: string) =>
+  buildRows(oldText, newText).filter((row) => 'line' in row);
+
+const files = fc.array(
+  fc.constantFrom('a\n', '\n', '-- a/x\n', '++ b/x\n', '@@ -1 +1 @@\n', '\\\n'),
+  {
+    size: 'medium',
+  },
+);
 
 test('an empty patch has no rows', () => {
-  expect(buildDiffRows('', '', rustLanguage)).toEqual([]);
+  expect(buildDiffRows(parseFileDiff('', null), rustLanguage)).toEqual([]);
 });
 
-test('hides the CR of a CRLF line', () => {
-  expect(buildRows('', 'a\r\n').at(-1)?.text).toBe('a');
+test.each([
+  ['hides the CR of a CRLF line', 'a\r\n', 'a'],
+  ['cuts a very long line', 'x'.repeat(5_000), `${'x'.repeat(2_000)}…`],
+  ['replaces a byte that is not UTF-8', 'caf\udce9 🦀', 'caf\uFFFD 🦀'],
+])('the display text %s', (_description, line, expectedText) => {
+  expect(getDisplayText(line)).toBe(expectedText);
 });
 
 test('notes a change of line endings, which the lines do not show', () => {
-  expect(buildRows('a\n', 'a\r\n')[0]?.text).toBe('Line endings changed from LF to CRLF');
-});
-
-test('a string that only the old file opens does not continue in the new one', () => {
-  expect(buildRows('"\nold\n', 'new\n').slice(-2)).toMatchObject([
-    { text: 'old', startState: '"' },
-    { text: 'new', startState: '' },
-  ]);
+  expect(buildRows('a\n', 'a\r\n')[0]).toMatchObject({
+    text: 'Line endings changed from LF to CRLF',
+  });
 });
 
 test('notes a missing final line break', () => {
-  expect(buildRows('a\n', 'a').at(-1)?.text).toBe('No line break at the end of the file');
+  expect(buildRows('a\n', 'a').at(-1)).toMatchObject({
+    text: 'No line break at the end of the file',
+  });
 });
 
-test('cuts a very long line', () => {
-  expect(buildRows('', `${'x'.repeat(5_000)}\n`).at(-1)?.text).toBe(`${'x'.repeat(2_000)}…`);
+test('a string that only the old file opens does not continue in the new one', () => {
+  const rows = buildLines('"\nold\n', 'new\n');
+
+  expect(rows.map(({ side, lineIndex }) => side.getStartState(lineIndex))).toEqual(['', '"', '']);
+});
+
+test('building the rows scans no line', () => {
+  const scanLiterals = jest.fn(rustLanguage.scanLiterals);
+
+  buildDiffRows(createFileDiff('a\nb\n', 'a\nc\n'), { ...rustLanguage, scanLiterals });
+
+  expect(scanLiterals).not.toHaveBeenCalled();
 });
 
 test('each row has the text of the line that it numbers', () => {
-  const files = fc.array(fc.constantFrom('a', '', '-- a/x', '++ b/x', '@@ -1 +1 @@', '\\'), {
-    size: 'medium',
-  });
-  const joinLines = (lines: string[]) => lines.map((line) => `${line}\n`).join('');
   fc.assert(
     fc.property(files, files, (oldLines, newLines) => {
-      const rows = buildRows(joinLines(oldLines), joinLines(newLines)).filter(
-        (row) => row.kind !== 'note',
+      const rows = buildLines(oldLines.join(''), newLines.join(''));
+      expect(rows.map(({ line }) => line)).toEqual(
+        rows.map(({ kind, lineIndex }) => (kind === 'removed' ? oldLines : newLines)[lineIndex]),
       );
-      const expectedTexts = rows.map(
-        (row) => (row.kind === 'removed' ? oldLines : newLines)[row.lineNumber - 1],
-      );
-      expect(rows.map((row) => row.text)).toEqual(expectedTexts);
     }),
   );
+});
+
+test('no line between two hunks is shown twice', () => {
+  fc.assert(
+    fc.property(files, files, (oldLines, newLines) => {
+      const lineIndexes = buildLines(oldLines.join(''), newLines.join(''))
+        .filter(({ kind }) => kind !== 'removed')
+        .map(({ lineIndex }) => lineIndex);
+      expect(lineIndexes).toEqual(uniq(lineIndexes));
+    }),
+  );
+});
+
+describe('changed words', () => {
+  /** Returns the rows with their changed words in brackets. */
+  const drawRows = (oldText: string, newText: string) =>
+    buildLines(oldText, newText).map((row) =>
+      highlightDiffLine(row, rustLanguage)
+        .flatMap((segment) =>
+          'spans' in segment ? segment.spans.map(({ text }) => text) : `[${segment.changedText}]`,
+        )
+        .join(''),
+    );
+
+  test.each([
+    [
+      'a whole identifier',
+      'let count = a + b;',
+      'let counter = a + b;',
+      ['let [count] = a + b;', 'let [counter] = a + b;'],
+    ],
+    ['indentation', 'run();', '    run();', ['run();', '[    ]run();']],
+    [
+      'nothing in unrelated lines',
+      'let a = 1;',
+      'return result;',
+      ['let a = 1;', 'return result;'],
+    ],
+    [
+      'a line that has moved down',
+      'run(1);',
+      '// Start\nrun(2);',
+      ['run([1]);', '// Start', 'run([2]);'],
+    ],
+    ['a whole emoji', 'say("🦀");', 'say("🦞");', ['say("[🦀]");', 'say("[🦞]");']],
+  ])('marks %s', (_description, oldText, newText, expectedRows) => {
+    expect(drawRows(oldText, newText)).toEqual(expectedRows);
+  });
+
+  test('the segments of a row add up to its text', () => {
+    const lines = fc.string({ unit: fc.constantFrom('a', ' ', '"', 'é', '//', '1'), minLength: 1 });
+    fc.assert(
+      fc.property(lines, lines, (sharedText, addedText) => {
+        const row = drawRows(sharedText + sharedText, sharedText + addedText + sharedText).at(-1);
+        expect(row?.replace(/[[\]]/g, '')).toBe(sharedText + addedText + sharedText);
+      }),
+    );
+  });
 });

@@ -1,85 +1,116 @@
-import { parsePatch, type StructuredPatch, type StructuredPatchHunk } from 'diff';
-
 import { INITIAL_LINE_STATE, type Language, type LineState } from '@/lib/editor/syntax/Language';
+
+import { applyHunks, type FileDiff, type Hunk, splitLines } from './hunks';
 
 /** A row is one wrapping text view, which a minified file would make too tall to lay out. */
 const MAX_ROW_LENGTH = 2_000;
 
-interface DiffLine {
-  kind: 'context' | 'added' | 'removed';
-  /** 1-based; in the old file for a removed line, and in the new file otherwise. */
-  lineNumber: number;
-  text: string;
-  /** The syntax state at the start of the line, in the same file as `lineNumber`. */
-  startState: LineState;
+const CONTEXT_LINE_COUNT = 3;
+
+/** The old or the new file. */
+interface DiffSide {
+  lines: readonly string[];
+  /** Returns the syntax state at the start of a line. */
+  getStartState: (lineIndex: number) => LineState;
 }
 
-export type DiffRow = DiffLine | { kind: 'note'; text: string };
+export interface DiffLine {
+  kind: 'context' | 'added' | 'removed';
+  hunk: Hunk;
+  /** The old file for a removed line, and the new file otherwise. */
+  side: DiffSide;
+  /** In `side`. */
+  lineIndex: number;
+  /** With its line break. */
+  line: string;
+}
 
-/** The position of the next line in the old or the new file. */
-type FileCursor = Pick<DiffLine, 'lineNumber' | 'startState'>;
+export type DiffRow = DiffLine | { kind: 'hunk'; hunk: Hunk } | { kind: 'note'; text: string };
 
 function createNote(text: string): DiffRow {
   return { kind: 'note', text };
 }
 
-function getDisplayText(line: string): string {
-  const text = line.replace(/\r$/, '');
-  return text.length > MAX_ROW_LENGTH ? `${text.slice(0, MAX_ROW_LENGTH)}…` : text;
+/** Drops the line break, and replaces the lone surrogates that stand for bytes that are not UTF-8. */
+export function getDisplayText(line: string): string {
+  const text = line.length > MAX_ROW_LENGTH ? `${line.slice(0, MAX_ROW_LENGTH)}…` : line;
+  return text.replace(/\r?\n$/, '').replace(/[\ud800-\udfff]/gu, '\uFFFD');
 }
 
-/** Reads both files from the top, because a string or comment can open above a hunk. */
-function buildLineRows(
-  hunks: readonly StructuredPatchHunk[],
-  oldLines: readonly string[],
-  language: Language,
-): DiffRow[] {
-  let oldCursor: FileCursor = { lineNumber: 1, startState: INITIAL_LINE_STATE };
-  let newCursor = oldCursor;
+/** Returns text such as `lines 4–6`. A deletion is named by the line that follows it. */
+export function describeHunkLines({ newIndex, addedLines }: Hunk): string {
+  return addedLines.length > 1
+    ? `lines ${newIndex + 1}–${newIndex + addedLines.length}`
+    : `line ${newIndex + 1}`;
+}
 
-  function advanceCursor({ lineNumber, startState }: FileCursor, line: string): FileCursor {
-    const { endState } = language.scanLiterals(line, startState);
-    return { lineNumber: lineNumber + 1, startState: endState };
-  }
+/** Scans from the top, because a string can open above a hunk, but only as far as rows are drawn. */
+function createSide(lines: readonly string[], language: Language): DiffSide {
+  const states = [INITIAL_LINE_STATE];
+  return {
+    lines,
+    getStartState(lineIndex) {
+      for (const line of lines.slice(states.length - 1, lineIndex)) {
+        const startState = states.at(-1) ?? INITIAL_LINE_STATE;
+        states.push(language.scanLiterals(line.trimEnd(), startState).endState);
+      }
+      return states[lineIndex] ?? INITIAL_LINE_STATE;
+    },
+  };
+}
 
-  function readLine(kind: DiffLine['kind'], line: string): DiffLine {
-    const cursor = kind === 'removed' ? oldCursor : newCursor;
-    if (kind !== 'added') oldCursor = advanceCursor(oldCursor, line);
-    if (kind !== 'removed') newCursor = advanceCursor(newCursor, line);
-    return { kind, text: getDisplayText(line), ...cursor };
-  }
+function buildLineRows({ hunks, oldFile }: FileDiff, language: Language): DiffRow[] {
+  const oldSide = createSide(splitLines(oldFile?.text ?? ''), language);
+  // Only a modified regular file has unchanged lines, and its hunks have ids.
+  const keptLines = hunks[0]?.id === null ? [] : oldSide.lines;
+  const newSide = createSide(applyHunks(keptLines, hunks), language);
+  const rows: DiffRow[] = [];
 
-  function readPatchLine(patchLine: string): DiffRow {
-    if (patchLine.startsWith('\\')) return createNote('No line break at the end of the file');
-    if (patchLine.startsWith('-')) return readLine('removed', patchLine.slice(1));
-    return readLine(patchLine.startsWith('+') ? 'added' : 'context', patchLine.slice(1));
-  }
-
-  return hunks.flatMap((hunk) => {
-    while (oldCursor.lineNumber < hunk.oldStart) {
-      readLine('context', oldLines[oldCursor.lineNumber - 1] ?? '');
+  function addLines(
+    kind: DiffLine['kind'],
+    hunk: Hunk,
+    startIndex: number,
+    lines: readonly string[],
+  ): void {
+    const side = kind === 'removed' ? oldSide : newSide;
+    lines.forEach((line, index) =>
+      rows.push({ kind, hunk, side, lineIndex: startIndex + index, line }),
+    );
+    if (kind !== 'context' && lines.at(-1)?.endsWith('\n') === false) {
+      rows.push(createNote('No line break at the end of the file'));
     }
-    return [createNote(`From line ${hunk.newStart}`), ...hunk.lines.map(readPatchLine)];
+  }
+
+  let shownLineCount = 0;
+  hunks.forEach((hunk, hunkIndex) => {
+    const endIndex = hunk.newIndex + hunk.addedLines.length;
+    // Two hunks that are close share the lines between them.
+    const gapLineCount = (hunks[hunkIndex + 1]?.newIndex ?? Infinity) - endIndex;
+    const startIndex = Math.max(shownLineCount, hunk.newIndex - CONTEXT_LINE_COUNT);
+    shownLineCount = endIndex + Math.min(CONTEXT_LINE_COUNT, Math.floor(gapLineCount / 2));
+
+    rows.push({ kind: 'hunk', hunk });
+    addLines('context', hunk, startIndex, newSide.lines.slice(startIndex, hunk.newIndex));
+    addLines('removed', hunk, hunk.oldIndex, hunk.removedLines);
+    addLines('added', hunk, hunk.newIndex, hunk.addedLines);
+    addLines('context', hunk, endIndex, newSide.lines.slice(endIndex, shownLineCount));
   });
+  return rows;
 }
 
-/** Returns the ending of the first line that has `sign` and a line break. */
-function findLineEnding(patchLines: readonly string[], sign: '+' | '-'): 'CRLF' | 'LF' | null {
-  const line = patchLines.find(
-    (text, index) => text.startsWith(sign) && !patchLines[index + 1]?.startsWith('\\'),
-  );
-  if (line === undefined) return null;
-  return line.endsWith('\r') ? 'CRLF' : 'LF';
+function getLineEnding(line = ''): 'CRLF' | 'LF' | null {
+  if (line.endsWith('\r\n')) return 'CRLF';
+  return line.endsWith('\n') ? 'LF' : null;
 }
 
 /** Describes the changes that the lines do not show. */
-function buildFileNotes({ isBinary, oldMode, newMode, hunks }: StructuredPatch): DiffRow[] {
+function buildFileNotes({ isBinary, modeChange, hunks }: FileDiff): DiffRow[] {
   const notes = [];
-  if (oldMode !== undefined && newMode !== undefined && oldMode !== newMode) {
-    notes.push(`File mode changed from ${oldMode} to ${newMode}`);
+  if (modeChange !== null) {
+    notes.push(`File mode changed from ${modeChange.oldMode} to ${modeChange.newMode}`);
   }
-  const oldEnding = findLineEnding(hunks[0]?.lines ?? [], '-');
-  const newEnding = findLineEnding(hunks[0]?.lines ?? [], '+');
+  const oldEnding = getLineEnding(hunks[0]?.removedLines[0]);
+  const newEnding = getLineEnding(hunks[0]?.addedLines[0]);
   if (oldEnding !== null && newEnding !== null && oldEnding !== newEnding) {
     notes.push(`Line endings changed from ${oldEnding} to ${newEnding}`);
   }
@@ -87,10 +118,6 @@ function buildFileNotes({ isBinary, oldMode, newMode, hunks }: StructuredPatch):
   return notes.map(createNote);
 }
 
-/** Converts the patch of one file to the rows of the diff screen. `oldText` affects only colors. */
-export function buildDiffRows(patch: string, oldText: string, language: Language): DiffRow[] {
-  return parsePatch(patch).flatMap((file) => [
-    ...buildFileNotes(file),
-    ...buildLineRows(file.hunks, oldText.split('\n'), language),
-  ]);
+export function buildDiffRows(diff: FileDiff, language: Language): DiffRow[] {
+  return buildFileNotes(diff).concat(buildLineRows(diff, language));
 }

@@ -13,8 +13,15 @@ export const branchNameSchema = z
     'Git does not allow this name. Try one like fix-parser or feature/login.',
   );
 
+/** git strips every other character from the ends of a name, and refuses an empty result. */
+const NAME_CHARACTER_PATTERN = /[^\0- .,:;<>"'\\]/;
+
 export const identitySchema = z.object({
-  name: z.string().trim().min(1, 'Enter your name.'),
+  name: z
+    .string()
+    .trim()
+    .min(1, 'Enter your name.')
+    .regex(NAME_CHARACTER_PATTERN, 'Git needs a name with more than punctuation.'),
   email: z
     .string()
     .trim()

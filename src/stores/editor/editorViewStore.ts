@@ -6,7 +6,7 @@ import type { Rectangle } from '@/lib/grid/geometry';
 export type KeyInterceptor = (shortcut: string) => boolean;
 
 /** What a touch has brought up. With `handles`, a selection has its clipboard bar too. */
-type TouchControls = 'none' | 'handles' | 'draggedHandle' | 'cursorBar' | 'menu';
+type TouchControls = 'none' | 'handles' | 'draggedHandle' | 'cursorBar' | 'menu' | 'oldText';
 
 export const NO_TOUCH_CONTROLS = { touchControls: 'none', isSelecting: false } as const;
 
@@ -26,6 +26,10 @@ export interface EditorViewState {
 }
 
 export type EditorViewStore = StoreApi<EditorViewState>;
+
+export function selectHasHandles({ touchControls }: EditorViewState): boolean {
+  return ['handles', 'draggedHandle', 'cursorBar'].includes(touchControls);
+}
 
 /** `width` and `height` estimate the viewport until it has been laid out. */
 export function createEditorViewStore(width: number, height: number): EditorViewStore {

@@ -23,6 +23,7 @@ export interface RepositoryDetails {
   commits: readonly Commit[];
   hasMoreCommits: boolean;
   unpushedCommitCount: number;
+  stashes: readonly Commit[];
 }
 
 /** The active project's repository. The actions never reject: a failure becomes its state. */

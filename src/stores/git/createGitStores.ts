@@ -1,15 +1,21 @@
 import { type BranchesStore, createBranchesStore } from './branchesStore';
+import { type CommitDraftsStore, createCommitDraftsStore } from './commitDraftsStore';
+import { createDiffStore, type DiffStore } from './diffStore';
 import { createGitActionsStore, type GitActionsStore } from './gitActionsStore';
 import type { GitContext } from './GitContext';
 import { createGitOperationsStore, type GitOperationsStore } from './gitOperationsStore';
 import type { GitStore } from './GitState';
 import { createGitStore } from './gitStore';
 import { createRemoteStore, type RemoteStore } from './remoteStore';
+import { createStashesStore, type StashesStore } from './stashesStore';
 
 export interface GitStores {
   git: GitStore;
   gitOperations: GitOperationsStore;
+  commitDrafts: CommitDraftsStore;
   gitActions: GitActionsStore;
+  diff: DiffStore;
+  stashes: StashesStore;
   branches: BranchesStore;
   remote: RemoteStore;
 }
@@ -18,10 +24,14 @@ export function createGitStores(dependencies: Omit<GitContext, keyof GitStores>)
   const git = createGitStore(dependencies);
   const gitOperations = createGitOperationsStore({ ...dependencies, git });
   const context = { ...dependencies, git, gitOperations };
+  const commitDrafts = createCommitDraftsStore(context);
   return {
     git,
     gitOperations,
-    gitActions: createGitActionsStore(context),
+    commitDrafts,
+    gitActions: createGitActionsStore(context, commitDrafts),
+    diff: createDiffStore(context),
+    stashes: createStashesStore(context),
     branches: createBranchesStore(context),
     remote: createRemoteStore(context),
   };

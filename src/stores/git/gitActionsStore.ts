@@ -1,84 +1,100 @@
-import { omit } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { basename } from 'pathe';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { commitFiles } from '@/api/git/commitFiles';
-import type { DiffTarget } from '@/api/git/diff';
+import { commitFiles, type CommitOptions } from '@/api/git/commitFiles';
 import { discardChange } from '@/api/git/discardChange';
 import { hasIdentity, saveIdentity } from '@/api/git/identity';
+import { ignorePath } from '@/api/git/ignorePath';
 import { initializeRepository } from '@/api/git/initializeRepository';
+import { readCommitMessage, undoCommit } from '@/api/git/lastCommit';
+import { revertHunk } from '@/api/git/revertHunk';
+import { getSelection } from '@/lib/git/fileSelection';
+import type { Commit } from '@/lib/git/log';
 import { type FileChange, isNewFile } from '@/lib/git/status';
 import type { GitIdentity } from '@/lib/validation/git';
 
+import { type CommitDraftsStore, selectMessages, selectSelections } from './commitDraftsStore';
 import type { GitContext } from './GitContext';
 
-interface CommitDraft {
-  message: string;
-  /** Every other changed file is chosen, including one that changes later. */
-  excludedPaths: ReadonlySet<string>;
-}
-
-const EMPTY_COMMIT_DRAFT: CommitDraft = { message: '', excludedPaths: new Set() };
-
-/** What the user does in the active project's repository. */
+/** What the user does with the changes and the last commit of the active project. */
 interface GitActionsState {
-  draftsByProjectId: Readonly<Record<string, CommitDraft>>;
-  /** What the diff screen shows. A route parameter would let a link pass arguments to git. */
-  diffTarget: DiffTarget | null;
-  updateDraft: (projectId: string, changes: Partial<CommitDraft>) => void;
-  selectDiff: (diffTarget: DiffTarget) => void;
-
   // A form shows the failure of these, so they reject.
   commitFiles: (
     paths: readonly string[],
     message: string,
+    options?: CommitOptions,
   ) => Promise<'committed' | 'cancelled' | 'needsIdentity'>;
   saveIdentity: (identity: GitIdentity) => Promise<void>;
 
   // These report their own failure, and resolve to whether they succeeded.
   initializeRepository: () => Promise<boolean>;
+  /** Makes the draft amend `commit`, starting from its message. */
+  startAmendment: (commit: Commit) => Promise<boolean>;
+  undoCommit: (commit: Commit) => Promise<boolean>;
   discardChange: (change: FileChange) => Promise<boolean>;
+  revertHunk: (change: FileChange, hunkId: string) => Promise<boolean>;
+  ignoreFile: (path: string) => Promise<boolean>;
 }
 
 export type GitActionsStore = StoreApi<GitActionsState>;
 
-export function selectDraft(state: GitActionsState, projectId: string): CommitDraft {
-  return state.draftsByProjectId[projectId] ?? EMPTY_COMMIT_DRAFT;
-}
-
-export function createGitActionsStore({
-  system,
-  feedback,
-  transfer,
-  gitOperations,
-}: GitContext): GitActionsStore {
+export function createGitActionsStore(
+  { system, feedback, transfer, gitOperations }: GitContext,
+  commitDrafts: CommitDraftsStore,
+): GitActionsStore {
   const { runTransfer } = transfer.getState();
   const { runOperation, runOnWorkingTree, reportFailure } = gitOperations.getState();
+  const { requestChoice, requestConfirmation, showToast } = feedback.getState();
+  const { updateMessages, setSelection } = commitDrafts.getState();
 
-  return createStore<GitActionsState>()((set, get) => ({
-    draftsByProjectId: {},
-    diffTarget: null,
+  /** Null unless only some hunks of the file are selected. */
+  function getSelectedHunkIds(projectId: string, path: string): string[] | null {
+    const selection = getSelection(selectSelections(commitDrafts.getState(), projectId), path);
+    return Array.isArray(selection) ? selection : null;
+  }
 
-    updateDraft(projectId, changes) {
-      const draft = { ...selectDraft(get(), projectId), ...changes };
-      set({ draftsByProjectId: { ...get().draftsByProjectId, [projectId]: draft } });
-    },
+  /** For hunks that have been committed or discarded. The other hunks stay unselected. */
+  function clearHunkSelections(projectId: string, paths: readonly string[]): void {
+    const partialPaths = paths.filter((path) => getSelectedHunkIds(projectId, path) !== null);
+    setSelection(projectId, partialPaths, 'none');
+  }
 
-    selectDiff: (diffTarget) => set({ diffTarget }),
+  /** Offers the file, its directory and its outermost directory. */
+  async function requestIgnoredPath(path: string): Promise<string | null> {
+    const segments = path.split('/').slice(0, -1);
+    if (segments.length === 0 || path.endsWith('/')) return path;
+    const directories = uniq([segments.join('/'), ...segments.slice(0, 1)]);
+    return requestChoice({
+      title: 'Add to .gitignore',
+      message: `Git can ignore ${path} alone, or every new file in a folder.`,
+      choices: [
+        { value: path, label: 'This file' },
+        ...directories.map((name) => ({ value: `${name}/`, label: `Folder ${name}` })),
+      ],
+    });
+  }
 
-    commitFiles: (paths, message) =>
+  return createStore<GitActionsState>()(() => ({
+    commitFiles: (paths, message, options = {}) =>
       runOnWorkingTree(async (repository, projectId) => {
         if (!(await hasIdentity(repository))) return 'needsIdentity';
+        const request = { ...options, paths: new Set(paths), message };
         const result = await runTransfer('Committing', ({ abortSignal, onProgress }) => {
           onProgress({ label: 'Waiting for Git and its hooks', fraction: null });
-          return commitFiles(repository, new Set(paths), message, abortSignal);
+          return commitFiles(repository, request, abortSignal);
         });
         if (result === null) return 'cancelled';
-        set({ draftsByProjectId: omit(get().draftsByProjectId, [projectId]) });
+        clearHunkSelections(projectId, paths);
+        const isAmended = options.amendedHash !== undefined;
+        updateMessages(
+          projectId,
+          isAmended ? { amendment: null } : { amendment: null, message: '' },
+        );
         return 'committed';
       }),
 
-    saveIdentity: (identity) => runOperation((repository) => saveIdentity(repository, identity)),
+    saveIdentity: (identity) => saveIdentity(system, identity),
 
     initializeRepository: () =>
       reportFailure(
@@ -86,8 +102,29 @@ export function createGitActionsStore({
         runOnWorkingTree((repository) => initializeRepository(system.fileSystem, repository)),
       ),
 
+    startAmendment: ({ hash }) =>
+      reportFailure(
+        'Cannot amend the commit',
+        runOperation(async (repository, projectId) => {
+          const message = await readCommitMessage(repository, hash);
+          updateMessages(projectId, { amendment: { hash, message } });
+        }),
+      ),
+
+    undoCommit: (commit) =>
+      reportFailure(
+        'Cannot undo the commit',
+        runOnWorkingTree(async (repository, projectId) => {
+          const oldMessage = await readCommitMessage(repository, commit.hash);
+          await undoCommit(repository, commit);
+          const { message } = selectMessages(commitDrafts.getState(), projectId);
+          updateMessages(projectId, { message: `${oldMessage}\n\n${message}`.trim() });
+          showToast('Commit undone. Its changes and its message are kept.');
+        }),
+      ),
+
     async discardChange(change) {
-      const isConfirmed = await feedback.getState().requestConfirmation({
+      const isConfirmed = await requestConfirmation({
         title: `Discard changes to ${basename(change.path)}?`,
         message: isNewFile(change)
           ? `${change.path} is in no commit, so it will be deleted. This cannot be undone.`
@@ -98,7 +135,42 @@ export function createGitActionsStore({
       if (!isConfirmed) return false;
       return reportFailure(
         'Cannot discard changes',
-        runOnWorkingTree((repository) => discardChange(repository, change)),
+        runOnWorkingTree(async (repository, projectId) => {
+          await discardChange(repository, change);
+          clearHunkSelections(projectId, [change.path]);
+        }),
+      );
+    },
+
+    async revertHunk(change, hunkId) {
+      const isConfirmed = await requestConfirmation({
+        title: 'Revert this change?',
+        message: `These lines of ${change.path} go back to the last commit. This cannot be undone.`,
+        confirmLabel: 'Revert',
+        isDestructive: true,
+      });
+      if (!isConfirmed) return false;
+      return reportFailure(
+        'Cannot revert the change',
+        runOnWorkingTree(async (repository, projectId) => {
+          await revertHunk(repository, change, hunkId);
+          const hunkIds = getSelectedHunkIds(projectId, change.path)?.filter((id) => id !== hunkId);
+          if (hunkIds)
+            setSelection(projectId, [change.path], hunkIds.length > 0 ? hunkIds : 'none');
+        }),
+      );
+    },
+
+    async ignoreFile(path) {
+      const ignoredPath = await requestIgnoredPath(path);
+      if (ignoredPath === null) return false;
+      return reportFailure(
+        'Cannot add to .gitignore',
+        runOnWorkingTree(async (repository, projectId) => {
+          await ignorePath(repository, ignoredPath);
+          // The file is listed again when the change to `.gitignore` is stashed or discarded.
+          setSelection(projectId, [path], 'none');
+        }),
       );
     },
   }));

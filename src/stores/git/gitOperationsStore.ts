@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { recoverCommitIndex } from '@/api/git/commitIndex';
 import { openRepository, type Repository } from '@/api/git/Repository';
 import { removeStaleLocks } from '@/api/git/staleLocks';
 import type { System } from '@/api/System';
@@ -48,6 +49,7 @@ export function createGitOperationsStore({
       return enqueueOperation(async () => {
         const repository = openRepository(system, project);
         await removeStaleLocks(system, repository);
+        await recoverCommitIndex(repository);
         return operation(repository, project.id);
       });
     },

@@ -4,6 +4,7 @@ import { readLineCounts, readStatus } from '@/api/git/changes';
 import { countCommits, readCommits, UNPUSHED_REVISIONS } from '@/api/git/history';
 import { readPendingOperation } from '@/api/git/pendingOperation';
 import { openRepository, type Repository } from '@/api/git/Repository';
+import { readStashes } from '@/api/git/stashes';
 import type { System } from '@/api/System';
 import type { GitStatus } from '@/lib/git/status';
 import { createSerialQueue } from '@/lib/serialQueue';
@@ -31,6 +32,7 @@ async function readDetails(
     commits: commits.slice(0, commitCount),
     hasMoreCommits: commits.length > commitCount,
     unpushedCommitCount: await countCommits(repository, UNPUSHED_REVISIONS),
+    stashes: status.stashCount === 0 ? [] : await readStashes(repository),
   };
 }
 

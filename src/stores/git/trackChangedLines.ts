@@ -2,12 +2,13 @@ import type { Text } from '@codemirror/state';
 import { debounce } from 'es-toolkit';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { readCommittedText } from '@/api/git/diff';
+import { readCommittedFile } from '@/api/git/blobs';
 import type { OpenFile } from '@/lib/documents/OpenFile';
-import { createDocument } from '@/lib/documents/textFormat';
+import { parseText } from '@/lib/documents/textFormat';
 import { setGutterMarkers } from '@/lib/editor/decorations';
 import type { Unsubscribe } from '@/lib/emitter';
-import { computeLineChanges } from '@/lib/git/lineChanges';
+import { createChangeMarkers } from '@/lib/git/changeMarkers';
+import { hasEscapedBytes } from '@/lib/losslessText';
 import { getRelativePath } from '@/lib/paths';
 
 import type { OpenFilesData, OpenFilesStore } from '../openFiles/OpenFilesStore';
@@ -19,8 +20,6 @@ const UPDATE_DELAY_MS = 400;
 
 /** Comparing a longer file would delay the next keystroke. */
 const MAX_LINE_COUNT = 20_000;
-
-const MARKER_LABELS = { added: 'Added line', modified: 'Changed line', deleted: 'Deleted lines' };
 
 function selectPaneContents(state: OpenFilesData): Text[] {
   return selectPaneFiles(state).map(({ content }) => content);
@@ -43,10 +42,14 @@ export function trackChangedLines(git: GitStore, openFiles: OpenFilesStore): Uns
     if (cachedEntry?.key === key) return cachedEntry.lines;
     const path = getRelativePath(state.repository.directory, file.path);
     // The Git tab reports a broken repository, and the editor works without marks.
-    const text = await readCommittedText(state.repository, state.status.headHash, path).catch(
+    const oldFile = await readCommittedFile(state.repository, state.status.headHash, path).catch(
       () => null,
     );
-    const lines = text === null ? null : createDocument(text).toJSON();
+    // The editor could not write back old text that is not UTF-8.
+    const lines =
+      oldFile === null || hasEscapedBytes(oldFile.text)
+        ? null
+        : parseText(oldFile.text).content.toJSON();
     cache[cacheIndex] = { key, lines };
     return lines;
   }
@@ -60,12 +63,7 @@ export function trackChangedLines(git: GitStore, openFiles: OpenFilesStore): Uns
     if (git.getState().repositoryState !== repositoryState) return;
     if (openFiles.getState().files[file.id]?.content !== file.content) return;
 
-    const changes = baseLines === null ? [] : computeLineChanges(baseLines, file.content.toJSON());
-    const markers = changes.map(({ lineIndex, kind }) => ({
-      offset: file.content.line(lineIndex + 1).from,
-      kind,
-      label: MARKER_LABELS[kind],
-    }));
+    const markers = baseLines === null ? [] : createChangeMarkers(baseLines, file.content);
     openFiles.getState().dispatchTransaction(file.id, setGutterMarkers('git', markers));
   }
 

@@ -1,29 +1,31 @@
-import { chmodSync, readdirSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 
-import { selectDraft } from '@/stores/git/gitActionsStore';
+import { selectMessages } from '@/stores/git/commitDraftsStore';
 import { startCommittedRepository } from '@tests/support/git/gitProject';
+import { installHook, readRepositoryState } from '@tests/support/git/repositoryState';
 import { writeFiles } from '@tests/support/hostFiles';
 import { isProcessAlive } from '@tests/support/isProcessAlive';
 import { waitUntil } from '@tests/support/waitUntil';
 
-const HANGING_HOOK = "#!/bin/sh\ntrap '' INT\necho $$ > .git/pid\nexec sleep 600\n";
+const HANGING_HOOK = "trap '' INT\necho $$ > .git/pid\nexec sleep 600";
 
 async function cancelCommitDuringHook(hookName: string) {
   const { app, actions, directory, project, readText } = await startCommittedRepository();
-  const hookPath = `.git/hooks/${hookName}`;
-  writeFiles(directory, { 'a.txt': '', '.git/pid': '', [hookPath]: HANGING_HOOK });
-  chmodSync(`${directory}/${hookPath}`, 0o755);
-  actions.updateDraft(project.id, { message: 'Empty a' });
-  const commit = actions.commitFiles(['a.txt'], 'Empty a');
+  writeFiles(directory, { 'a.txt': '', '.env': '', '.git/pid': '' });
+  installHook(directory, hookName, HANGING_HOOK);
+  app.stores.commitDrafts.getState().updateMessages(project.id, { message: 'Empty a' });
+  const initialState = readRepositoryState(directory);
+  const commit = actions.commitFiles(['a.txt', '.env'], 'Empty a');
   await waitUntil(async () => (await readText('.git/pid')) !== '');
 
   app.stores.transfer.getState().cancelTransfer();
 
   return {
     directory,
+    initialState,
     result: await commit,
     hookPid: Number(await readText('.git/pid')),
-    draft: selectDraft(app.stores.gitActions.getState(), project.id),
+    draft: selectMessages(app.stores.commitDrafts.getState(), project.id),
   };
 }
 
@@ -37,6 +39,12 @@ test('Cancel leaves no lock file', async () => {
   const { directory } = await cancelCommitDuringHook('pre-commit');
 
   expect(readdirSync(`${directory}/.git`).filter((name) => name.endsWith('.lock'))).toEqual([]);
+});
+
+test('Cancel leaves HEAD, the index and the files as they were', async () => {
+  const { directory, initialState } = await cancelCommitDuringHook('pre-commit');
+
+  expect(readRepositoryState(directory)).toEqual(initialState);
 });
 
 test.each(['pre-commit', 'commit-msg'])('Cancel during %s keeps the message', async (hookName) => {

@@ -35,9 +35,9 @@ describe('history', () => {
     const { repository, headHash } = await readGitTab();
 
     const { changes } = await readCommitFiles(repository, headHash!);
-    const rows = await readDiff(repository, { change: changes[0]!, commitHash: headHash });
+    const { hunks } = await readDiff(repository, { change: changes[0]!, commitHash: headHash });
 
-    expect(rows.filter(({ kind }) => kind === 'removed')).toMatchObject([{ text: 'two' }]);
+    expect(hunks).toMatchObject([{ removedLines: ['two\n'], addedLines: [] }]);
   });
 });
 

@@ -18,10 +18,16 @@ export interface FakeCommit {
   isPushed: boolean;
 }
 
+export interface FakeStash extends FakeCommit {
+  baseFiles: FileTexts;
+}
+
 export interface FakeRepository {
   branchName: string;
   /** Each branch's commits, newest first. */
   branches: Record<string, FakeCommit[]>;
+  /** Newest first. */
+  stashes?: FakeStash[];
 }
 
 export interface FakeGitContext extends FakeProgramContext {
@@ -47,24 +53,41 @@ export function saveRepository(
   fileSystem.writeText(`${cwd}/${STATE_PATH}`, JSON.stringify(repository));
 }
 
+/** Of the root `.gitignore`, only the patterns `/path` and `/path/` count. */
+export function isIgnored({ fileSystem, cwd }: FakeProgramContext, path: string): boolean {
+  const ignoreFilePath = `${cwd}/.gitignore`;
+  if (!fileSystem.hasPath(ignoreFilePath)) return false;
+  const patterns = fileSystem.readText(ignoreFilePath).match(/^\/.*[^/\s]/gm) ?? [];
+  return patterns.some((pattern) => `/${path}/`.startsWith(`${pattern}/`));
+}
+
 export function loadGitContext(context: FakeProgramContext): FakeGitContext {
   const { fileSystem, cwd } = context;
   const repository: FakeRepository = fileSystem.hasPath(`${cwd}/${STATE_PATH}`)
     ? (JSON.parse(fileSystem.readText(`${cwd}/${STATE_PATH}`)) as FakeRepository)
     : { branchName: 'master', branches: {} };
   const commits = repository.branches[repository.branchName] ?? [];
+  const committedFiles = commits[0]?.files ?? {};
   const workingEntries = fileSystem
     .listFilePaths(cwd)
     .map((path) => path.slice(cwd.length + 1))
     .filter((path) => !/^(\.git|target)\//.test(path))
+    .filter((path) => path in committedFiles || !isIgnored(context, path))
     .map((path) => [path, fileSystem.readText(`${cwd}/${path}`)] as const);
   return {
     ...context,
     repository,
     commits,
-    committedFiles: commits[0]?.files ?? {},
+    committedFiles,
     workingFiles: Object.fromEntries(workingEntries),
   };
+}
+
+/** `revision` is `HEAD` or a hash of the current branch, with an optional `^` and `^{commit}`. */
+export function findCommit({ commits }: FakeGitContext, revision = ''): FakeCommit | undefined {
+  const [name, ...parentSuffixes] = revision.replace('^{commit}', '').split('^');
+  const index = name === 'HEAD' ? 0 : commits.findIndex(({ hash }) => hash === name);
+  return index === -1 ? undefined : commits[index + parentSuffixes.length];
 }
 
 export function listChangedPaths(oldFiles: FileTexts, newFiles: FileTexts): string[] {

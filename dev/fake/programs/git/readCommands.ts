@@ -3,19 +3,26 @@ import { sumBy } from 'es-toolkit';
 
 import { findOption } from '../findOption';
 import {
+  type FakeCommit,
   type FakeGitCommand,
   type FakeGitContext,
   type FileTexts,
+  isIgnored,
   listChangedPaths,
   parsePathspec,
 } from './FakeRepository';
+import { readBlob } from './objectCommands';
 
 function getStatusLetter(path: string, oldFiles: FileTexts, newFiles: FileTexts): string {
   if (!(path in oldFiles)) return 'A';
   return path in newFiles ? 'M' : 'D';
 }
 
-function formatChange(
+function formatPatch(oldText: string, newText: string): string {
+  return createPatch('file', oldText, newText, undefined, undefined, { context: 0 });
+}
+
+export function formatChange(
   args: readonly string[],
   path: string,
   oldFiles: FileTexts,
@@ -25,6 +32,7 @@ function formatChange(
     return `${getStatusLetter(path, oldFiles, newFiles)}\0${path}\0`;
   const oldText = oldFiles[path] ?? '';
   const newText = newFiles[path] ?? '';
+  if (args.includes('--unified=0')) return formatPatch(oldText, newText);
   if (!args.includes('--numstat')) return createPatch(path, oldText, newText);
   const parts = diffLines(oldText, newText);
   const addedCount = sumBy(parts, (part) => (part.added ? part.count : 0));
@@ -57,6 +65,7 @@ const printStatus: FakeGitCommand = ({ repository, commits, committedFiles, work
   return [
     `# branch.oid ${headHash}`,
     `# branch.head ${repository.branchName}`,
+    `# stash ${repository.stashes?.length ?? 0}`,
     ...changes,
     '',
   ].join('\0');
@@ -67,9 +76,8 @@ const printLineCounts: FakeGitCommand = ({ args, workingFiles }) =>
     .map((path) => `${path}\0${workingFiles[path]?.trimEnd().split('\n').length ?? 0}\n`)
     .join('');
 
-const printLog: FakeGitCommand = ({ args, commits }) =>
-  commits
-    .slice(0, Number(findOption(args, '--max-count')))
+export function formatLog(commits: readonly FakeCommit[]): string {
+  return commits
     .map(({ hash, authorName, authoredAtSec, message }) => {
       const [subject, ...bodyLines] = message.split('\n');
       return [
@@ -84,16 +92,22 @@ const printLog: FakeGitCommand = ({ args, commits }) =>
       ].join('\0');
     })
     .join('');
+}
 
-/** A blob's hash is the index of its file in the last commit. */
-const printTreeEntry: FakeGitCommand = ({ args, committedFiles }) => {
-  const path = parsePathspec(args.at(-1));
-  const index = Object.keys(committedFiles).indexOf(path);
-  return index === -1 ? '' : `100644 blob ${index}\t${path}\n`;
+const printLog: FakeGitCommand = ({ args, commits }) => {
+  if (args.includes('--format=%B'))
+    return commits.find(({ hash }) => args.includes(hash))?.message ?? '';
+  return formatLog(commits.slice(0, Number(findOption(args, '--max-count'))));
 };
 
-const printBlob: FakeGitCommand = ({ args, committedFiles }) =>
-  Object.values(committedFiles)[Number(args.at(-1))] ?? '';
+/** Compares two blobs, or with `--no-index`, nothing with a file or with stdin. */
+const printDiff: FakeGitCommand = async (context) => {
+  const [oldName, newName] = context.args.slice(-2);
+  if (newName === '-') return formatPatch('', await context.stdinText);
+  if (oldName === '/dev/null')
+    return formatPatch('', context.workingFiles[parsePathspec(newName)] ?? '');
+  return formatPatch(readBlob(context, oldName), readBlob(context, newName));
+};
 
 const printBranches: FakeGitCommand = ({ repository }) =>
   Object.keys(repository.branches)
@@ -108,7 +122,9 @@ const printCommit: FakeGitCommand = (context) =>
 
 export const READ_COMMANDS: Record<string, FakeGitCommand> = {
   status: printStatus,
-  diff: ({ args, committedFiles, workingFiles }) =>
+  diff: printDiff,
+  'diff-index --cached': () => '',
+  'diff-index': ({ args, committedFiles, workingFiles }) =>
     formatChanges(args, committedFiles, workingFiles),
   // The app reads only submodules from these, and the fake has none.
   'diff-files': () => '',
@@ -120,7 +136,9 @@ export const READ_COMMANDS: Record<string, FakeGitCommand> = {
     const isCountingUnpushed = args.includes('--remotes') && !args.includes('--merges');
     return `${commits.filter(({ isPushed }) => isCountingUnpushed && !isPushed).length}\n`;
   },
-  'ls-tree': printTreeEntry,
-  'cat-file': printBlob,
+  'check-ignore': (context) =>
+    getPathArgs(context.args)
+      .filter((path) => isIgnored(context, path))
+      .join('\n'),
   'for-each-ref': printBranches,
 };

@@ -1,9 +1,6 @@
-import { omit, pick } from 'es-toolkit';
-
 import { findOption } from '../findOption';
 import {
   checkOutPaths,
-  createCommit,
   type FakeGitCommand,
   type FakeGitContext,
   listChangedPaths,
@@ -16,28 +13,20 @@ function getSettingPath({ env }: FakeGitContext, key = ''): string {
   return `${env.HOME ?? ''}/.fake-gitconfig/${key}`;
 }
 
+export function readSetting(context: FakeGitContext, key?: string): string {
+  const path = getSettingPath(context, key);
+  return context.fileSystem.hasPath(path) ? context.fileSystem.readText(path) : '';
+}
+
 const runConfig: FakeGitCommand = (context) => {
   const { args, fileSystem } = context;
-  if (args.includes('--get')) return fileSystem.readText(getSettingPath(context, args.at(-1)));
+  if (args.includes('--get')) return readSetting(context, args.at(-1));
   fileSystem.writeText(getSettingPath(context, args.at(-2)), args.at(-1) ?? '');
   return '';
 };
 
 const runInit: FakeGitCommand = (context) => {
   saveRepository(context, { branchName: 'main', branches: {} });
-  return '';
-};
-
-const runCommit: FakeGitCommand = async (context) => {
-  const { args, fileSystem, repository, commits, committedFiles, workingFiles } = context;
-  const paths = (await context.stdinText).split('\0').map(parsePathspec);
-  const commit = createCommit(
-    findOption(args, '--message') ?? '',
-    fileSystem.readText(getSettingPath(context, 'user.name')),
-    { ...omit(committedFiles, paths), ...pick(workingFiles, paths) },
-  );
-  repository.branches[repository.branchName] = [commit, ...commits];
-  saveRepository(context, repository);
   return '';
 };
 
@@ -57,6 +46,7 @@ const runSwitch: FakeGitCommand = async (context) => {
   }
   await checkOutPaths(context, branchFiles, paths);
   saveRepository(context, {
+    ...repository,
     branchName,
     branches: { ...repository.branches, [branchName]: branchCommits },
   });
@@ -76,9 +66,6 @@ const runFormatPatch: FakeGitCommand = (context) => {
 export const WRITE_COMMANDS: Record<string, FakeGitCommand> = {
   config: runConfig,
   init: runInit,
-  // The fake has no index.
-  add: () => '',
-  commit: runCommit,
   clean: runRestore,
   restore: runRestore,
   switch: runSwitch,

@@ -1,13 +1,16 @@
-import { range } from 'es-toolkit';
+import { ChangeSet, Text } from '@codemirror/state';
+import { range, uniq } from 'es-toolkit';
 import fc from 'fast-check';
 
+import { createChangeMarkers } from './changeMarkers';
 import { computeLineChanges } from './lineChanges';
 
 /** Each character is one line. The result has the first letter of each line's mark. */
 function drawMarks(base: string, current: string) {
+  const content = Text.of(current.split(''));
   const marks = Array.from(current, () => '.');
-  for (const { lineIndex, kind } of computeLineChanges(base.split(''), current.split(''))) {
-    marks[lineIndex] = kind[0]!;
+  for (const { offset, kind } of createChangeMarkers(base.split(''), content)) {
+    marks[content.lineAt(offset).number - 1] = kind[0]!;
   }
   return marks.join('');
 }
@@ -32,7 +35,9 @@ test('marks one range when there are too many edits to compare', () => {
 
   const changes = computeLineChanges(createLines('old'), createLines('new'));
 
-  expect(changes).toEqual(range(1, 501).map((lineIndex) => ({ lineIndex, kind: 'modified' })));
+  expect(changes).toEqual([
+    { startIndex: 1, lineCount: 500, oldLines: createLines('old').slice(1, -1) },
+  ]);
 });
 
 test('the lines that are not added or modified appear in the base, in order', () => {
@@ -42,6 +47,17 @@ test('the lines that are not added or modified appear in the base, in order', ()
       const marks = drawMarks(base, current);
       const keptLines = current.split('').filter((_line, index) => '.d'.includes(marks[index]!));
       expect(base).toMatch(new RegExp(keptLines.join('.*')));
+    }),
+  );
+});
+
+test('reverting every change gives the base', () => {
+  const files = fc.array(fc.constantFrom('1', '2', ''), { minLength: 1 });
+  fc.assert(
+    fc.property(files, files, (baseLines, currentLines) => {
+      const content = Text.of(currentLines);
+      const edits = createChangeMarkers(baseLines, content).map(({ change }) => change!.revertEdit);
+      expect(ChangeSet.of(uniq(edits), content.length).apply(content).toJSON()).toEqual(baseLines);
     }),
   );
 });
