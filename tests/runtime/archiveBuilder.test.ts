@@ -8,6 +8,7 @@ import {
   startLocalMachine,
 } from '@tests/support/sandbox/localMachine';
 import { createTemporaryDirectory } from '@tests/support/temporaryDirectory';
+import { writeArchive } from '@toolchain/builder/archive';
 import { runCachedStep } from '@toolchain/builder/cache';
 import { HOST_ARCHITECTURE, runCompiler } from '@toolchain/builder/crossCompiler';
 import { listTree } from '@toolchain/builder/fileTree';
@@ -120,4 +121,17 @@ describe('the build cache', () => {
 
     expect(await runStep(secondInput, 'second')).toBe(expectedText);
   });
+});
+
+test.each([
+  { sizeBytes: 1, unpackedSizeBytes: 10_000 },
+  { sizeBytes: 10_000, unpackedSizeBytes: 1 },
+])('a layer that exceeds %j fails the build', async (maxSize) => {
+  const directory = await createTemporaryDirectory();
+  writeFileSync(join(directory, 'page'), 'text');
+  const archivePath = join(await createTemporaryDirectory(), 'archive');
+
+  const writing = writeArchive([{ name: 'sample', directory, maxSize }], 'arm64', archivePath);
+
+  await expect(writing).rejects.toThrow('Layer is too large: name=sample');
 });

@@ -22,11 +22,15 @@ const TAR_END_MARKER = new Uint8Array(1024);
 const FILE_SYSTEM_BLOCK_BYTES = 4096;
 const FRAME_FILE_NAME = 'frame.zst';
 
+type LayerSize = Pick<ArchiveDescription, 'sizeBytes' | 'unpackedSizeBytes'>;
+
 /** A tree that becomes one zstd frame of the archive. No file may be in two layers. */
 export interface Layer {
   name: string;
   directory: string;
   excludedGlobs?: string[];
+  /** The build fails when the layer is larger. */
+  maxSize?: LayerSize;
 }
 
 async function listLayerEntries({ directory, excludedGlobs = [] }: Layer): Promise<TreeEntry[]> {
@@ -81,6 +85,15 @@ function getStorageBytes({ sizeBytes }: TreeEntry): number {
   return Math.ceil(sizeBytes / FILE_SYSTEM_BLOCK_BYTES) * FILE_SYSTEM_BLOCK_BYTES;
 }
 
+function checkLayerSize({ name, maxSize }: Layer, size: LayerSize, architecture: Architecture): void {
+  if (maxSize === undefined) return;
+  // The amd64 archive never reaches a phone, and is compressed for speed.
+  const isFrameTooLarge = architecture === 'arm64' && size.sizeBytes > maxSize.sizeBytes;
+  if (isFrameTooLarge || size.unpackedSizeBytes > maxSize.unpackedSizeBytes) {
+    throw new Error(`Layer is too large: name=${name}, size=${JSON.stringify(size)}, maxSize=${JSON.stringify(maxSize)}`);
+  }
+}
+
 /**
  * Writes one tar stream as concatenated zstd frames. Each layer's frame is cached, so a change to a
  * small layer does not compress the large ones again.
@@ -96,8 +109,11 @@ export async function writeArchive(
   for (const layer of layers) {
     const entries = await listLayerEntries(layer);
     await writeTarEntries(layer.directory, entries, tarPath);
-    await appendFile(archivePath, await compressFile(layer.name, tarPath, architecture));
-    unpackedSizeBytes += sumBy(entries, getStorageBytes);
+    const frame = await compressFile(layer.name, tarPath, architecture);
+    const size = { sizeBytes: frame.length, unpackedSizeBytes: sumBy(entries, getStorageBytes) };
+    checkLayerSize(layer, size, architecture);
+    await appendFile(archivePath, frame);
+    unpackedSizeBytes += size.unpackedSizeBytes;
   }
   await writeFile(tarPath, TAR_END_MARKER);
   await appendFile(archivePath, await compressFile('end-marker', tarPath, architecture));

@@ -9,6 +9,9 @@ import { linkTrees } from '../builder/fileTree';
 import { buildLearnSection } from './buildLearnSection';
 import { createDebianSource } from './debianSource';
 
+/** Those who never open Learn download and store it too. */
+const MAX_LAYER_SIZE = { sizeBytes: 15_000_000, unpackedSizeBytes: 60_000_000 };
+
 /** Returns the archive's layer with every section of Learn. */
 export async function buildLearnLayer(): Promise<Layer> {
   const source = await createDebianSource();
@@ -25,5 +28,5 @@ export async function buildLearnLayer(): Promise<Layer> {
       }
     },
   });
-  return { name: 'learn', directory };
+  return { name: 'learn', directory, maxSize: MAX_LAYER_SIZE };
 }
