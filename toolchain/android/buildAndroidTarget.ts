@@ -18,6 +18,8 @@ const UNSTABLE_ENVIRONMENT = { RUSTC_BOOTSTRAP: '1' };
 /** `test` lets `cargo check --all-targets` run for the target. */
 const STANDARD_CRATES = ['std', 'panic_abort', 'panic_unwind', 'proc_macro', 'test'];
 
+const SOURCE_NAMES = ['startup.rs', 'newer_symbols.rs', 'stub.rs'];
+
 /** Cargo builds the standard library only as the dependency of some package. */
 const EMPTY_CRATE_NAME = 'empty';
 const EMPTY_CRATE_MANIFEST = `
@@ -99,7 +101,6 @@ export async function buildAndroidTarget(options: AndroidTargetOptions): Promise
     outputName: string,
     args: string[],
   ): Promise<void> {
-    await copyFile(join(__dirname, sourceName), join(workDirectory, sourceName));
     await runTool('rustc', [
       sourceName,
       '--edition=2024',
@@ -114,6 +115,7 @@ export async function buildAndroidTarget(options: AndroidTargetOptions): Promise
   await mkdir(workDirectory, { recursive: true });
   await mkdir(libraryDirectory, { recursive: true });
   await buildStandardLibrary();
+  for (const name of SOURCE_NAMES) await copyFile(join(__dirname, name), join(workDirectory, name));
   await compileFile('startup.rs', STARTUP_OBJECT_NAME, ['--crate-type=lib', '--emit=obj', '-O']);
   for (const name of PLATFORM_LIBRARIES) {
     await compileFile('stub.rs', `lib${name}.so`, [

@@ -5,6 +5,8 @@
 
 #![no_std]
 
+mod newer_symbols;
+
 use core::ffi::{c_int, c_void};
 
 type Handler = Option<unsafe extern "C" fn()>;

@@ -4,9 +4,13 @@ import { selectProjectPackage } from '@/lib/cargo/runTarget';
 import { UserError } from '@/lib/errors';
 import { MISSING_ENTRY_POINT_MESSAGE } from '@/lib/gui/androidFailures';
 import { ANDROID_TARGET } from '@/lib/gui/androidTarget';
-import type { PackagingService } from '@/services/PackagingService';
+import { getStripArgs } from '@/lib/gui/getStripArgs';
+import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
+import { decodeUtf8 } from '@/lib/utf8';
 
 import type { BuildContext } from '../build/BuildJob';
+import type { System } from '../System';
+import { checkAndroidDependencies } from './checkAndroidDependencies';
 
 const LINKER_ARGS = [
   '-soname=libmain.so',
@@ -18,21 +22,25 @@ const LINKER_ARGS = [
 
 /** Builds the project as the shared library that NativeActivity loads, and resolves to its path. */
 export async function compileAndroidLibrary(
-  packaging: PackagingService,
+  system: Pick<System, 'fileSystem' | 'packaging' | 'processRunner'>,
   context: BuildContext,
   configuration: RunConfiguration,
 ): Promise<string> {
   const workspace = await context.readWorkspace();
   const cargoPackage = selectProjectPackage(context.project, workspace, configuration.packageName);
-  const hasLibrary = cargoPackage.targets.some((target) => target.kind === 'lib');
-  if (!hasLibrary) throw new UserError(MISSING_ENTRY_POINT_MESSAGE);
-
   const build = resolveBuildConfiguration(
     configuration,
     { workspace, cargoPackage },
     ANDROID_TARGET,
   );
-  await packaging.prepareAndroidTarget();
+  await checkAndroidDependencies(system, context, build);
+  const hasLibrary = cargoPackage.targets.some((target) => target.kind === 'lib');
+  if (!hasLibrary) throw new UserError(MISSING_ENTRY_POINT_MESSAGE);
+
+  // Cargo reads profiles only from the workspace's root manifest.
+  const manifestPath = `${context.projectDirectory}/${CARGO_MANIFEST_NAME}`;
+  const manifestText = decodeUtf8(await system.fileSystem.readFile(manifestPath));
+  await system.packaging.prepareAndroidTarget();
   const artifacts = await context.runCargo(
     [
       'rustc',
@@ -41,6 +49,7 @@ export async function compileAndroidLibrary(
       'cdylib',
       ...getPackageArgs(build),
       '--',
+      ...getStripArgs(manifestText, build.profile),
       ...LINKER_ARGS.map((arg) => `-Clink-arg=${arg}`),
     ],
     { env: build.env },

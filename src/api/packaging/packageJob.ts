@@ -19,7 +19,7 @@ export const PACKAGE_STEPS = ['compile', 'assemble', 'sign'] as const;
 export type PackageStep = (typeof PACKAGE_STEPS)[number];
 
 interface PackageJobOptions {
-  system: Pick<System, 'directories' | 'fileSystem' | 'packaging'>;
+  system: Pick<System, 'directories' | 'fileSystem' | 'packaging' | 'processRunner'>;
   storage: PackageStorage;
   signingKeys: SigningKeys;
   variant: PackageVariant;
@@ -42,7 +42,7 @@ export function createPackageJob(jobOptions: PackageJobOptions): BuildJob {
     const icon = await readPackageIcon(system, androidPackage);
     const options = parsePackageValues({ ...androidPackage.details, variant });
     context.setCommand(`package ${options.packageId} ${options.version} (${variant})`);
-    const libraryPath = await compileAndroidLibrary(packaging, context, configuration);
+    const libraryPath = await compileAndroidLibrary(system, context, configuration);
 
     context.startStep('Assembling');
     onStepStart('assemble');

@@ -44,13 +44,13 @@ async function streamPreview(
 
 /** What Run does for a GUI project. The run lasts until the preview closes. */
 export function createPreviewJob(
-  system: Pick<System, 'directories' | 'fileSystem' | 'packaging'>,
+  system: Pick<System, 'directories' | 'fileSystem' | 'packaging' | 'processRunner'>,
   configuration: RunConfiguration,
 ): BuildJob {
   const { packaging } = system;
 
   async function runPreview(context: BuildContext, stagingDirectory: string): Promise<void> {
-    const libraryPath = await compileAndroidLibrary(packaging, context, configuration);
+    const libraryPath = await compileAndroidLibrary(system, context, configuration);
 
     context.startStep('Copying the assets');
     const androidPackage = await readAndroidPackage(system, context, configuration.packageName);

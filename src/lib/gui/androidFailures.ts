@@ -13,4 +13,10 @@ export const ANDROID_FAILURE_CAUSES = [
     getMessage: (): string =>
       'A dependency compiles C or C++ for Android, which Peacrab cannot do. Look for a pure Rust feature of that crate, and use “native-activity” instead of “game-activity”.',
   },
+  {
+    // toolchain/android/newer_symbols.rs hides these symbols. The group is the symbol's name.
+    pattern: /undefined hidden symbol: (?!_ZN|_R|anon\.)(\w+)\s/,
+    getMessage: (symbolName: string): string =>
+      `This app calls “${symbolName}”, which Android 11 does not have, so it would not start there. Turn off the feature that uses it, or look the function up at run time with dlsym.`,
+  },
 ];
