@@ -1,23 +1,31 @@
-import { readdirSync, readFileSync, statSync } from 'node:fs';
-import { join } from 'node:path';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { join, relative } from 'node:path';
 
 const TEMPLATES_DIRECTORY = join(__dirname, '../templates');
 
 /** What running a template on a computer, or browsing it, leaves behind. */
-const IGNORED_PATH_PATTERN = /^target\/|(^|\/)\./;
+const IGNORED_NAME_PATTERN = /^target$|^\./;
+
+/** Follows symlinks, which is how a template includes the files of `templates/shared`. */
+function listFilePaths(path: string): string[] {
+  if (statSync(path).isFile()) return [path];
+  return readdirSync(path)
+    .filter((name) => !IGNORED_NAME_PATTERN.test(name))
+    .flatMap((name) => listFilePaths(join(path, name)));
+}
 
 function readTemplate(directory: string): Record<string, string> {
-  const paths = readdirSync(directory, { recursive: true, encoding: 'utf8' })
-    .filter((path) => !IGNORED_PATH_PATTERN.test(path) && statSync(join(directory, path)).isFile())
-    .sort();
+  const paths = listFilePaths(directory).sort();
   return Object.fromEntries(
-    paths.map((path) => [path, readFileSync(join(directory, path), 'utf8')]),
+    paths.map((path) => [relative(directory, path), readFileSync(path, 'utf8')]),
   );
 }
 
 /** Returns the text of each file in `templates/`, by template name and relative path. */
 export function readTemplates(): Record<string, Record<string, string>> {
-  const names = readdirSync(TEMPLATES_DIRECTORY).filter((name) => !IGNORED_PATH_PATTERN.test(name));
+  const names = readdirSync(TEMPLATES_DIRECTORY).filter((name) =>
+    existsSync(join(TEMPLATES_DIRECTORY, name, 'Cargo.toml')),
+  );
   return Object.fromEntries(
     names.map((name) => [name, readTemplate(join(TEMPLATES_DIRECTORY, name))]),
   );

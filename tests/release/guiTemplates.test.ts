@@ -1,9 +1,12 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readFileSync, statSync } from 'node:fs';
+import { join, relative } from 'node:path';
 
-import { difference, uniq } from 'es-toolkit';
+import { difference, pick, uniq } from 'es-toolkit';
 
 import { getProjectDirectory } from '@/lib/appDirectories';
+import { renderTemplate, type TemplateName } from '@/lib/gui/templates';
+import { encodeUtf8 } from '@/lib/utf8';
+import { IDENTITY_FIELDS } from '@/lib/model/packageOptions';
 import type { Project } from '@/lib/model/project';
 import type { AppRuntime } from '@/stores/startApp';
 
@@ -11,18 +14,22 @@ import { detachCleanups } from '../support/cleanup';
 import {
   buildPackage,
   createGuiProject,
+  packageProject,
   setPickedFile,
   TEMPLATE_BUILD_TIMEOUT_MS,
 } from '../support/packaging/guiProject';
 import {
   computeSha256Hex,
   createCorruptedCopy,
+  readApkAssets,
   readApkDataOffsets,
   readApkLibrary,
   readApkManifest,
   verifyApkSignature,
 } from '../support/packaging/inspectApk';
 import { SAMPLE_ICON, SAMPLE_OPTIONS } from '../support/packaging/sampleApk';
+import { TEMPLATE_NAMES } from '../support/packaging/templateNames';
+import { importPath } from '../support/git/transfers';
 import { createSandboxServices } from '../support/sandbox/createSandboxServices';
 import { INSTALL_TIMEOUT_MS, installLocalToolchain } from '../support/sandbox/localMachine';
 import { startTestApp } from '../support/testApp';
@@ -32,21 +39,43 @@ const CHECKED_SYMBOLS = readFileSync(join(__dirname, 'checkedAndroidSymbols.txt'
   .replace(/^#.*/gm, '')
   .split(/\s+/);
 
+const MAX_MEGABYTES = { debug: 30, release: 12 };
+const PERMISSIONS = ['android.permission.CAMERA', 'android.permission.INTERNET'];
+const IDENTITY = {
+  ...pick(SAMPLE_OPTIONS, ['packageId', 'label', 'version']),
+  iconSha256: computeSha256Hex(SAMPLE_ICON),
+};
+
+async function createProjectWithIcon(templateName: TemplateName) {
+  const services = await createSandboxServices();
+  const app = await startTestApp(services);
+  // For egui, Slint and wgpu, this is also the name of a dependency.
+  const project = await createGuiProject(app, templateName, templateName);
+  await app.stores.dependencies.getState().downloadDependencies(project);
+  await setPickedFile(services, SAMPLE_ICON);
+  await app.stores.packaging.getState().chooseIcon(project);
+  return { services, app, project };
+}
+
+function computeAssetHashes(templateName: TemplateName) {
+  const entries = renderTemplate(templateName, templateName)
+    .filter(({ relativePath }) => relativePath.startsWith('assets/'))
+    .map(
+      ({ relativePath, text }) =>
+        [relative('assets', relativePath), computeSha256Hex(encodeUtf8(text))] as const,
+    );
+  return Object.fromEntries(entries);
+}
+
 beforeAll(installLocalToolchain, INSTALL_TIMEOUT_MS);
 
-describe.each(['canvas', 'egui', 'slint'] as const)('the %s template', (templateName) => {
+describe.each(TEMPLATE_NAMES)('the %s template', (templateName) => {
   let app: AppRuntime;
   let project: Project;
   let runCleanups: () => Promise<void>;
 
   beforeAll(async () => {
-    const services = await createSandboxServices();
-    app = await startTestApp(services);
-    // For egui and Slint, this is also the name of a dependency.
-    project = await createGuiProject(app, templateName, templateName);
-    await app.stores.dependencies.getState().downloadDependencies(project);
-    await setPickedFile(services, SAMPLE_ICON);
-    await app.stores.packaging.getState().chooseIcon(project);
+    ({ app, project } = await createProjectWithIcon(templateName));
     runCleanups = detachCleanups();
   }, TEMPLATE_BUILD_TIMEOUT_MS);
 
@@ -56,7 +85,7 @@ describe.each(['canvas', 'egui', 'slint'] as const)('the %s template', (template
     let apkPath: string;
 
     beforeAll(async () => {
-      ({ apkPath } = await buildPackage(app, project, { variant }));
+      ({ apkPath } = await buildPackage(app, project, { variant, permissions: PERMISSIONS }));
     }, TEMPLATE_BUILD_TIMEOUT_MS);
 
     test('has a signature that an independent verifier accepts', async () => {
@@ -70,15 +99,19 @@ describe.each(['canvas', 'egui', 'slint'] as const)('the %s template', (template
     });
 
     test('has the id, label, version and icon that were chosen', async () => {
-      const { packageId, label, version } = SAMPLE_OPTIONS;
-      const iconSha256 = computeSha256Hex(SAMPLE_ICON);
+      expect(await readApkManifest(apkPath)).toMatchObject(IDENTITY);
+    });
 
-      expect(await readApkManifest(apkPath)).toMatchObject({
-        packageId,
-        label,
-        version,
-        iconSha256,
-      });
+    test('has the permissions that were chosen', async () => {
+      expect(await readApkManifest(apkPath)).toMatchObject({ permissions: PERMISSIONS });
+    });
+
+    test('has the assets of the project', async () => {
+      expect(await readApkAssets(apkPath)).toEqual(computeAssetHashes(templateName));
+    });
+
+    test(`is smaller than ${MAX_MEGABYTES[variant]} MB`, () => {
+      expect(statSync(apkPath).size / 1e6).toBeLessThan(MAX_MEGABYTES[variant]);
     });
 
     test('has an arm64 library that exports the entry point', async () => {
@@ -126,3 +159,19 @@ describe.each(['canvas', 'egui', 'slint'] as const)('the %s template', (template
     TEMPLATE_BUILD_TIMEOUT_MS,
   );
 });
+
+test(
+  'a project that is exported and imported packages as the same app',
+  async () => {
+    const { services, app, project } = await createProjectWithIcon('canvas');
+    await app.stores.packaging.getState().saveFormValues(project, SAMPLE_OPTIONS, IDENTITY_FIELDS);
+    await app.stores.exports.getState().shareProject(project);
+
+    const importedProject = (await importPath(app, services.documents.state.sharedFiles[0]!.path))!;
+    await app.stores.projects.getState().updateProject(importedProject.id, { isTrusted: true });
+    const { apkPath } = await packageProject(app, { ...importedProject, isTrusted: true });
+
+    expect(await readApkManifest(apkPath)).toMatchObject(IDENTITY);
+  },
+  TEMPLATE_BUILD_TIMEOUT_MS,
+);

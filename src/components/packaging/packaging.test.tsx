@@ -32,9 +32,8 @@ async function submitBackupDialog(password: string, repeatedPassword: string) {
   await pressControl('Save');
 }
 
-test('New Project creates the chosen template', async () => {
-  const services = createFakeServices();
-  const { system } = await renderApp({ services });
+test('New Project creates the chosen template, and opens the file to start in', async () => {
+  await renderApp({ services: createFakeServices() });
 
   await pressControl('New');
   await fillField('Project name', 'demo');
@@ -42,10 +41,7 @@ test('New Project creates the chosen template', async () => {
   await pressControl('Slint', 'radio');
   await pressControl('Create');
 
-  await screen.findByRole('tab', { name: 'Editor', selected: true });
-  expect(
-    services.fileSystem.hasPath(`${system.directories.workspace}/demo/ui/scoreboard.slint`),
-  ).toBe(true);
+  expect(await screen.findByRole('tab', { name: /scoreboard\.slint/ })).toBeSelected();
 });
 
 test('a binary project cannot be packaged', async () => {

@@ -5,6 +5,15 @@ const PLACEHOLDER_CRATE_NAME = 'template-app';
 
 export type TemplateName = keyof typeof templateFiles;
 
+/** The file that a new project opens, which each README and the guide say to start in. */
+export const TEMPLATE_START_PATHS: Record<TemplateName, string> = {
+  canvas: 'src/sketch.rs',
+  egui: 'src/bill_splitter.rs',
+  iced: 'src/checklist.rs',
+  slint: 'ui/scoreboard.slint',
+  wgpu: 'src/fractal.rs',
+};
+
 export function renderTemplate(
   templateName: TemplateName,
   crateName: string,

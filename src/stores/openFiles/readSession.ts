@@ -7,14 +7,23 @@ import { createOpenFile, markFileSaved, updateOpenFile } from '@/lib/documents/f
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import type { RecoveryCopy } from '@/lib/documents/recoveryFormat';
 import { restoreUnsavedSteps, type UnsavedStep } from '@/lib/documents/unsavedRefactorings';
+import { TEMPLATE_START_PATHS } from '@/lib/gui/templates';
 import { normalizePath } from '@/lib/paths';
 import type { TabSession } from '@/lib/tabs/reconcileTabs';
 import { restoreTabSession, type TabsRecord, tabsRecordSchema } from '@/lib/tabs/tabsRecord';
 
+import { getProject } from '../projects/ProjectsState';
 import { loadFile, type OpenFilesContext, resolveProjectDirectory } from './OpenFilesContext';
 
 /** A project that has never been opened shows the first of these that it has. */
 const INITIAL_FILE_PATHS = ['src/main.rs', 'src/lib.rs', 'Cargo.toml', 'README.md'];
+
+/** In a GUI project, src/main.rs only starts the app on a computer. */
+const GUI_INITIAL_FILE_PATHS = uniq([
+  ...Object.values(TEMPLATE_START_PATHS),
+  'src/lib.rs',
+  ...INITIAL_FILE_PATHS,
+]);
 
 const EMPTY_RECORD: TabsRecord = { tabs: [], focusedPaneIndex: 0 };
 
@@ -30,6 +39,7 @@ export async function readSession(
   projectId: string,
 ): Promise<Session> {
   const { fileSystem } = context.system;
+  const { kind } = getProject(context.projects.getState(), projectId);
   const projectDirectory = resolveProjectDirectory(context, projectId);
   const resolvePath = (relativePath: string): string =>
     normalizePath(`${projectDirectory}/${relativePath}`);
@@ -49,7 +59,7 @@ export async function readSession(
   async function readTabsRecord(): Promise<TabsRecord | null> {
     const storedRecord = await storage.tabsRecords.readRecord(projectId);
     if (storedRecord !== null) return storedRecord;
-    for (const path of INITIAL_FILE_PATHS) {
+    for (const path of kind === 'gui' ? GUI_INITIAL_FILE_PATHS : INITIAL_FILE_PATHS) {
       if ((await fileSystem.getFileInfo(resolvePath(path))) === null) continue;
       return tabsRecordSchema.parse({ tabs: [{ path, cursorLine: 0, cursorCol: 0 }] });
     }

@@ -1,7 +1,6 @@
 //! Draws shapes into a pixel buffer.
 
-/// A position in density-independent pixels.
-pub type Point = winit::dpi::LogicalPosition<f32>;
+use crate::windowing::Point;
 
 /// A color in the form 0xRRGGBB.
 pub type Color = u32;
@@ -18,8 +17,24 @@ pub struct Canvas<'a> {
 }
 
 impl Canvas<'_> {
+    pub fn height(&self) -> f32 {
+        (self.pixels.len() / self.width) as f32 / self.scale_factor
+    }
+
+    pub fn fill_rows(&mut self, top: f32, bottom: f32, color: Color) {
+        let top = (top * self.scale_factor).round() as usize;
+        let bottom = (bottom * self.scale_factor).round() as usize;
+        let rows = self.pixels.chunks_exact_mut(self.width);
+        for row in rows.take(bottom).skip(top) {
+            row.fill(color);
+        }
+    }
+
     pub fn fill_circle(&mut self, center: Point, radius: f32, color: Color) {
-        let center = center.to_physical::<f32>(self.scale_factor.into());
+        let center = Point {
+            x: center.x * self.scale_factor,
+            y: center.y * self.scale_factor,
+        };
         let radius = radius * self.scale_factor;
 
         // Casting a negative float to usize gives 0, which clips the top and left edges.
@@ -40,7 +55,7 @@ impl Canvas<'_> {
             let fraction = step_index as f32 / step_count as f32;
             let x = start.x + (end.x - start.x) * fraction;
             let y = start.y + (end.y - start.y) * fraction;
-            self.fill_circle(Point::new(x, y), radius, color);
+            self.fill_circle(Point { x, y }, radius, color);
         }
     }
 }

@@ -2,100 +2,130 @@
 
 use std::collections::HashMap;
 
-use crate::canvas::{Canvas, Color, Point, compute_distance};
+use serde::{Deserialize, Serialize};
+use winit::event::TouchPhase;
+
+use crate::canvas::{Canvas, Color, compute_distance};
+use crate::platform::{self, Insets};
+use crate::windowing::{Point, Touch};
 
 const BACKGROUND_COLOR: Color = 0xfbf7ee;
 const PALETTE: [Color; 5] = [0xe4572e, 0xf3a712, 0x3f9b5b, 0x2e86de, 0x2b2b33];
 const OUTLINE_COLOR: Color = 0x6d6860;
+/// Android draws the icons of its system bars in white.
+const SYSTEM_BAR_COLOR: Color = 0x2b2b33;
 const BRUSH_RADIUS: f32 = 6.0;
 const BUTTON_RADIUS: f32 = 24.0;
-
-/// Android draws its status and navigation bars over the edges of the window.
-const SYSTEM_BAR_MARGIN: f32 = 48.0;
+const TOOLBAR_MARGIN: f32 = 16.0;
 
 /// One button per color comes first.
 const CLEAR_BUTTON_INDEX: usize = PALETTE.len();
 
+#[derive(Deserialize, Serialize)]
 struct Stroke {
     color: Color,
     points: Vec<Point>,
 }
 
-#[derive(Default)]
+#[derive(Default, Deserialize, Serialize)]
+#[serde(default)]
 pub struct Sketch {
     strokes: Vec<Stroke>,
-    stroke_indexes_by_pointer_id: HashMap<u64, usize>,
-    color_index: usize,
+    selected_color: Option<Color>,
+    #[serde(skip)]
+    stroke_indexes_by_touch_id: HashMap<u64, usize>,
 }
 
 impl Sketch {
-    pub fn press_pointer(&mut self, pointer_id: u64, point: Point) {
-        match find_button(point) {
-            Some(CLEAR_BUTTON_INDEX) => {
-                println!("Cleared {} strokes", self.strokes.len());
-                self.strokes.clear();
-                self.stroke_indexes_by_pointer_id.clear();
+    pub fn handle_touch(&mut self, touch: Touch, insets: Insets) {
+        match touch.phase {
+            TouchPhase::Started => match find_button(touch.point, insets) {
+                Some(CLEAR_BUTTON_INDEX) => self.clear_strokes(),
+                Some(color_index) => self.selected_color = Some(PALETTE[color_index]),
+                None => self.start_stroke(touch),
+            },
+            TouchPhase::Moved => {
+                if let Some(&stroke_index) = self.stroke_indexes_by_touch_id.get(&touch.id) {
+                    self.strokes[stroke_index].points.push(touch.point);
+                }
             }
-            Some(color_index) => self.color_index = color_index,
-            None => {
-                self.stroke_indexes_by_pointer_id
-                    .insert(pointer_id, self.strokes.len());
-                self.strokes.push(Stroke {
-                    color: PALETTE[self.color_index],
-                    // A line of zero length makes a tap leave a dot.
-                    points: vec![point, point],
-                });
+            TouchPhase::Ended | TouchPhase::Cancelled => {
+                self.stroke_indexes_by_touch_id.remove(&touch.id);
+                platform::save_state(self);
             }
         }
     }
 
-    pub fn move_pointer(&mut self, pointer_id: u64, point: Point) {
-        if let Some(&stroke_index) = self.stroke_indexes_by_pointer_id.get(&pointer_id) {
-            self.strokes[stroke_index].points.push(point);
-        }
-    }
-
-    pub fn release_pointer(&mut self, pointer_id: u64) {
-        self.stroke_indexes_by_pointer_id.remove(&pointer_id);
-    }
-
-    pub fn draw_frame(&self, canvas: &mut Canvas) {
+    pub fn draw_frame(&self, canvas: &mut Canvas, insets: Insets) {
         canvas.pixels.fill(BACKGROUND_COLOR);
         for stroke in &self.strokes {
             for segment in stroke.points.windows(2) {
                 canvas.draw_line(segment[0], segment[1], BRUSH_RADIUS, stroke.color);
             }
         }
-        draw_palette(canvas, self.color_index);
-        draw_clear_button(canvas);
+        let height = canvas.height();
+        canvas.fill_rows(0.0, insets.top, SYSTEM_BAR_COLOR);
+        canvas.fill_rows(height - insets.bottom, height, SYSTEM_BAR_COLOR);
+        draw_palette(canvas, self.brush_color(), insets);
+        draw_clear_button(canvas, get_button_center(CLEAR_BUTTON_INDEX, insets));
+    }
+
+    fn brush_color(&self) -> Color {
+        self.selected_color.unwrap_or(PALETTE[0])
+    }
+
+    fn start_stroke(&mut self, touch: Touch) {
+        self.stroke_indexes_by_touch_id
+            .insert(touch.id, self.strokes.len());
+        self.strokes.push(Stroke {
+            color: self.brush_color(),
+            // A line of zero length makes a tap leave a dot.
+            points: vec![touch.point, touch.point],
+        });
+    }
+
+    fn clear_strokes(&mut self) {
+        println!("Cleared {} strokes", self.strokes.len());
+        self.strokes.clear();
+        self.stroke_indexes_by_touch_id.clear();
     }
 }
 
-fn get_button_center(button_index: usize) -> Point {
-    let offset = SYSTEM_BAR_MARGIN + BUTTON_RADIUS;
-    Point::new(offset + button_index as f32 * 2.0 * BUTTON_RADIUS, offset)
+fn get_button_center(button_index: usize, insets: Insets) -> Point {
+    let offset = TOOLBAR_MARGIN + BUTTON_RADIUS;
+    Point {
+        x: insets.left + offset + button_index as f32 * 2.0 * BUTTON_RADIUS,
+        y: insets.top + offset,
+    }
 }
 
-fn find_button(point: Point) -> Option<usize> {
+fn find_button(point: Point, insets: Insets) -> Option<usize> {
     (0..=CLEAR_BUTTON_INDEX)
-        .find(|&index| compute_distance(get_button_center(index), point) <= BUTTON_RADIUS)
+        .find(|&index| compute_distance(get_button_center(index, insets), point) <= BUTTON_RADIUS)
 }
 
-fn draw_palette(canvas: &mut Canvas, selected_index: usize) {
-    let selected_center = get_button_center(selected_index);
-    canvas.fill_circle(selected_center, BUTTON_RADIUS, OUTLINE_COLOR);
-    canvas.fill_circle(selected_center, BUTTON_RADIUS - 2.0, BACKGROUND_COLOR);
+fn draw_palette(canvas: &mut Canvas, brush_color: Color, insets: Insets) {
     for (index, color) in PALETTE.into_iter().enumerate() {
-        canvas.fill_circle(get_button_center(index), BUTTON_RADIUS - 6.0, color);
+        let center = get_button_center(index, insets);
+        if color == brush_color {
+            canvas.fill_circle(center, BUTTON_RADIUS, OUTLINE_COLOR);
+            canvas.fill_circle(center, BUTTON_RADIUS - 2.0, BACKGROUND_COLOR);
+        }
+        canvas.fill_circle(center, BUTTON_RADIUS - 6.0, color);
     }
 }
 
-fn draw_clear_button(canvas: &mut Canvas) {
-    let center = get_button_center(CLEAR_BUTTON_INDEX);
+fn draw_clear_button(canvas: &mut Canvas, center: Point) {
     canvas.fill_circle(center, BUTTON_RADIUS - 6.0, BACKGROUND_COLOR);
     for y_offset in [-8.0, 8.0] {
-        let start = Point::new(center.x - 8.0, center.y - y_offset);
-        let end = Point::new(center.x + 8.0, center.y + y_offset);
+        let start = Point {
+            x: center.x - 8.0,
+            y: center.y - y_offset,
+        };
+        let end = Point {
+            x: center.x + 8.0,
+            y: center.y + y_offset,
+        };
         canvas.draw_line(start, end, 2.0, OUTLINE_COLOR);
     }
 }

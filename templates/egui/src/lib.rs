@@ -1,26 +1,23 @@
 mod bill_splitter;
+pub mod platform;
+mod screen;
 
-use bill_splitter::BillSplitter;
+use eframe::egui::ViewportBuilder;
 
-pub fn run_app(options: eframe::NativeOptions) -> eframe::Result {
+use screen::Screen;
+
+pub fn run_app() -> platform::Result<()> {
+    let options = eframe::NativeOptions {
+        viewport: ViewportBuilder::default().with_inner_size(platform::DESKTOP_WINDOW_SIZE),
+        #[cfg(target_os = "android")]
+        android_app: Some(platform::get_android_app().clone()),
+        ..Default::default()
+    };
+    let bill_splitter = platform::load_state()?;
     eframe::run_native(
         env!("CARGO_PKG_NAME"),
         options,
-        Box::new(|creation| Ok(Box::new(BillSplitter::new(&creation.egui_ctx)))),
-    )
-}
-
-#[cfg(target_os = "android")]
-#[unsafe(no_mangle)]
-fn android_main(android_app: android_activity::AndroidApp) {
-    let options = eframe::NativeOptions {
-        android_app: Some(android_app),
-        ..Default::default()
-    };
-    run_app(options).expect("the event loop failed");
-
-    // winit creates one event loop per process, so the next launch needs a new process.
-    // `std::process::exit` would destroy the state of Android's threads while they still run.
-    // SAFETY: `_exit` has no preconditions.
-    unsafe { libc::_exit(0) }
+        Box::new(|creation| Ok(Box::new(Screen::new(&creation.egui_ctx, bill_splitter)))),
+    )?;
+    Ok(())
 }

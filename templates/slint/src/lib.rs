@@ -1,41 +1,39 @@
-mod platform;
+mod backend;
+mod input;
+mod pixel_surface;
+pub mod platform;
+mod scoreboard;
+pub mod windowing;
 
 use slint::ComponentHandle;
-use winit::event_loop::EventLoopBuilder;
 
 slint::slint! {
+    export { Phone } from "ui/phone.slint";
     export { Scoreboard } from "ui/scoreboard.slint";
 }
 
-pub type Result<T> = std::result::Result<T, Box<dyn std::error::Error>>;
+pub fn run_app() -> platform::Result<()> {
+    let has_text_focus = backend::install_backend()?;
+    let window = scoreboard::create_scoreboard()?;
 
-pub fn run_app(mut builder: EventLoopBuilder<platform::UserEvent>) -> Result<()> {
-    platform::install_platform(builder.build()?)?;
+    window
+        .global::<Phone>()
+        .on_text_focus_changed(move |has_focus| has_text_focus.set(has_focus));
+    let weak_window = window.as_weak();
+    platform::add_insets_listener(move || {
+        // This fails only when the event loop has ended.
+        let _ = weak_window.upgrade_in_event_loop(|window| copy_insets(&window.global()));
+    });
+    copy_insets(&window.global());
 
-    let scoreboard = Scoreboard::new()?;
-    scoreboard.on_describe_score(|home, away| describe_score(home, away).into());
-    Ok(scoreboard.run()?)
+    Ok(window.run()?)
 }
 
-fn describe_score(home_score: i32, away_score: i32) -> String {
-    match home_score - away_score {
-        0 => "The score is level".to_owned(),
-        lead @ 1.. => format!("Home leads by {lead}"),
-        lead => format!("Away leads by {}", -lead),
-    }
-}
-
-#[cfg(target_os = "android")]
-#[unsafe(no_mangle)]
-fn android_main(android_app: winit::platform::android::activity::AndroidApp) {
-    use winit::platform::android::EventLoopBuilderExtAndroid;
-
-    let mut builder = winit::event_loop::EventLoop::with_user_event();
-    builder.with_android_app(android_app);
-    run_app(builder).expect("the event loop failed");
-
-    // winit creates one event loop per process, so the next launch needs a new process.
-    // `std::process::exit` would destroy the state of Android's threads while they still run.
-    // SAFETY: `_exit` has no preconditions.
-    unsafe { libc::_exit(0) }
+fn copy_insets(phone: &Phone) {
+    // The properties are in physical pixels.
+    let insets = platform::get_insets(1.0);
+    phone.set_left_inset(insets.left);
+    phone.set_top_inset(insets.top);
+    phone.set_right_inset(insets.right);
+    phone.set_bottom_inset(insets.bottom);
 }

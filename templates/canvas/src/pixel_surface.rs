@@ -1,0 +1,1 @@
+../../shared/pixel_surface.rs
