@@ -132,7 +132,15 @@ export async function createAppStores(system: System): Promise<AppStores> {
     executionPoint,
   });
   const trace = createTraceStore({ system, feedback, openFiles, builds, executionPoint });
-  const practiceDependencies = { system, feedback, projects, openFiles, builds, runPanel, ...language };
+  const practiceDependencies = {
+    system,
+    feedback,
+    projects,
+    openFiles,
+    builds,
+    runPanel,
+    ...language,
+  };
   const examples = createExamplesStore(practiceDependencies);
   const exercises = createExercisesStore(practiceDependencies);
   const scratches = createScratchesStore(practiceDependencies);

@@ -106,6 +106,16 @@ test('the terminal runs a command in the project', async () => {
   await expectText(app, 'main.rs');
 });
 
+test('the terminal unpacks a build tool on its first use', async () => {
+  const app = await launchApp(getPhone());
+  await openTab(app, 'Terminal');
+  await app.tapText('hello $');
+
+  await app.typeText("perl -le 'print uc q(unpacked)'\n");
+
+  await expectText(app, 'UNPACKED');
+});
+
 test('a commit reaches the repository', async () => {
   const app = await launchApp(getPhone());
   await openTab(app, 'Git');

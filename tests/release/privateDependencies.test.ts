@@ -4,8 +4,9 @@ import { difference, groupBy, intersection, snakeCase, xor } from 'es-toolkit';
 
 import { runCargoCommand } from '@/api/cargo/runCargoCommand';
 import {
+  type AnalysisScope,
   computeProjectScope,
-  type ExcludedCrate,
+  FULL_SCOPE,
   listExcludedCrates,
 } from '@/api/lsp/AnalysisScope';
 import type { LanguageClient } from '@/api/lsp/LanguageClient';
@@ -84,13 +85,13 @@ async function classifyNames(client: LanguageClient, path: string, items: Public
 async function queryServer(
   { system, analyzedProject }: Fixture,
   items: PublicItem[],
-  excludedCrates: ExcludedCrate[],
+  scope: AnalysisScope,
 ) {
   let isQuiescent = false;
   const { client, stopServer } = await startLanguageServer(
     system,
     analyzedProject,
-    () => Promise.resolve({ stdView: 'reduced', excludedCrates }),
+    () => Promise.resolve({ ...scope, stdView: 'reduced' }),
     ({ quiescent }) => (isQuiescent = quiescent),
   );
   await waitUntil(() => isQuiescent, TIMEOUT_MS);
@@ -111,7 +112,11 @@ async function queryServer(
  * rustc sees through macros and private type aliases, but misses a macro or an alias that a
  * dependency provides. The server shows those, as names that it no longer resolves.
  */
-async function findPublicUses(crateSpec: string, crateNames: readonly string[]) {
+async function findPublicUses(
+  crateSpec: string,
+  crateNames: readonly string[],
+  scopeChanges: Partial<AnalysisScope> = {},
+) {
   const fixture = await createFixture(crateSpec);
   const { system, analyzedProject, packages, dependency } = fixture;
   const exportedCrates = await listExportedCrates(
@@ -122,11 +127,13 @@ async function findPublicUses(crateSpec: string, crateNames: readonly string[]) 
   const items = await listPublicItems(system, analyzedProject.projectDirectory, dependency);
   const listedPackages = packages.filter(({ name }) => crateNames.includes(name));
 
-  const expected = await queryServer(fixture, items, []);
-  const actual = await queryServer(fixture, items, [
-    ...(await computeProjectScope(system, analyzedProject)).excludedCrates,
-    ...listExcludedCrates(system, listedPackages),
-  ]);
+  const scope = await computeProjectScope(system, analyzedProject);
+  const expected = await queryServer(fixture, items, FULL_SCOPE);
+  const actual = await queryServer(fixture, items, {
+    ...scope,
+    excludedCrates: [...scope.excludedCrates, ...listExcludedCrates(system, listedPackages)],
+    ...scopeChanges,
+  });
   return {
     exportedCrates: intersection(exportedCrates.map(snakeCase), crateNames.map(snakeCase)),
     unresolvedNames: difference(expected.names, actual.names),
@@ -143,6 +150,12 @@ test.each(Object.entries(PRIVATE_DEPENDENCIES))(
   },
 );
 
+test('serde_derive adds no method to an unrelated type without syn', async () => {
+  const { changedMethodNames } = await findPublicUses('serde_derive@1.0.230', []);
+
+  expect(changedMethodNames).toEqual([]);
+});
+
 describe('negative controls', () => {
   test('rustc reports a re-exported dependency', async () => {
     const { exportedCrates } = await findPublicUses('rand@0.9.5', ['rand_core']);
@@ -151,7 +164,9 @@ describe('negative controls', () => {
   });
 
   test('the server reports an impl for a type of the dependency', async () => {
-    const { changedMethodNames } = await findPublicUses('serde_derive@1.0.230', ['proc-macro2']);
+    const { changedMethodNames } = await findPublicUses('serde_derive@1.0.230', ['syn'], {
+      excludedFilePaths: [],
+    });
 
     expect(changedMethodNames).toContain('eq');
   });

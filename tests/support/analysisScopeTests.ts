@@ -11,7 +11,20 @@ import { waitUntil } from './waitUntil';
 
 const RESTART_TIMEOUT_MS = 120_000;
 
-/** Stand-ins for two crates of which `PRIVATE_DEPENDENCIES` lists the second under the first. */
+/** As in serde_derive. */
+const REFERENCE_IMPL = `struct Symbol;
+impl PartialEq<Symbol> for &syn::Ident { fn eq(&self, _: &Symbol) -> bool { true } }`;
+
+function createMacroCrate(version: string, items: string): RegistryCrate {
+  const source = `${items}
+#[proc_macro]
+pub fn define_probe(_: proc_macro::TokenStream) -> proc_macro::TokenStream {
+    "struct Probe; impl Probe { fn generated(&self) {} }".parse().unwrap()
+}`;
+  return { name: 'macros', version, source, dependencyNames: ['syn'], isProceduralMacro: true };
+}
+
+/** Stand-ins. `PRIVATE_DEPENDENCIES` lists rustix under tempfile. */
 const CRATES: RegistryCrate[] = [
   {
     name: 'tempfile',
@@ -21,6 +34,9 @@ const CRATES: RegistryCrate[] = [
     dependencyNames: ['rustix'],
   },
   { name: 'rustix', version: '1.0.0', source: 'pub fn mkdir() {}' },
+  { name: 'syn', version: '2.0.0', source: 'pub struct Ident;' },
+  { ...createMacroCrate('1.0.0', 'mod module;'), moduleSource: REFERENCE_IMPL },
+  createMacroCrate('2.0.0', REFERENCE_IMPL),
 ];
 
 const MANIFEST = formatManifest('demo', '[dependencies]\ntempfile = "3"');
@@ -109,6 +125,33 @@ export function defineAnalysisScopeTests(createServices: () => Promise<SystemSer
 
     expect(fixture.getMarkedText()).toBe('pub fn $0mkdir() {}');
   });
+
+  test.each([
+    ['is left out', 'a module', '1', 1],
+    ['stays', 'the crate root', '2', 0],
+  ])(
+    "a macro's syn %s with an impl for a reference in %s, and completion is right",
+    async (_outcome, _location, version, expectedExcludedCount) => {
+      const fixture = await createFixture(await createServices());
+      await fixture.writeText(
+        'Cargo.toml',
+        formatManifest('demo', `[dependencies]\nmacros = "${version}"`),
+      );
+      await fixture.setText('macros::define_probe!(); fn run(probe: &Probe) { probe.$0 }');
+      await fixture.downloadDependencies();
+      await fixture.startServer();
+
+      const completions = await requestCompletions(
+        fixture.getClient()!,
+        getSelectionStart(fixture.getActiveFile()),
+      );
+
+      const names = completions.map(({ filterText }) => filterText);
+      expect(fixture.getExcludedCrates()).toHaveLength(expectedExcludedCount);
+      expect(names).toContain('generated');
+      expect(names).not.toContain('eq');
+    },
+  );
 
   test('navigation goes on while the manifest is broken', async () => {
     const fixture = await startFixture();

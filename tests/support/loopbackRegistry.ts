@@ -23,6 +23,9 @@ export interface RegistryCrate {
   /** The text of `src/lib.rs`. */
   source: string;
   dependencyNames?: string[];
+  isProceduralMacro?: boolean;
+  /** The text of `src/module.rs`. */
+  moduleSource?: string;
 }
 
 const GREETING_CRATES: RegistryCrate[] = ['0.1.0', '1.0.0'].map((version) => ({
@@ -46,10 +49,12 @@ function createCrateArchive(directory: string, crate: RegistryCrate) {
   const { name, version, source, dependencyNames = [] } = crate;
   const crateDirectory = `${directory}/${getCrateId(crate)}`;
   const dependencyLines = dependencyNames.map((dependencyName) => `${dependencyName} = "*"\n`);
-  const sections = `description = "Says hello"\n[dependencies]\n${dependencyLines.join('')}[features]\nloud = []`;
+  const libraryTable = crate.isProceduralMacro ? '[lib]\nproc-macro = true\n' : '';
+  const sections = `description = "Says hello"\n${libraryTable}[dependencies]\n${dependencyLines.join('')}[features]\nloud = []`;
   mkdirSync(`${crateDirectory}/src`, { recursive: true });
   writeFileSync(`${crateDirectory}/Cargo.toml`, formatManifest(name, sections, version));
   writeFileSync(`${crateDirectory}/src/lib.rs`, source);
+  if (crate.moduleSource) writeFileSync(`${crateDirectory}/src/module.rs`, crate.moduleSource);
   return execFileSync('tar', ['-czf', '-', getCrateId(crate)], { cwd: directory });
 }
 

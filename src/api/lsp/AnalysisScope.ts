@@ -1,3 +1,5 @@
+import { difference } from 'es-toolkit';
+
 import { parseDependencyGraph, type ResolvedPackage } from '@/lib/cargo/dependencyGraph';
 import { SIMD_PATH_PATTERN } from '@/lib/language/simdUse';
 import { findUnreachablePackages } from '@/lib/language/unreachablePackages';
@@ -5,6 +7,7 @@ import { getParentDirectory, isInsideDirectory } from '@/lib/paths';
 
 import type { System } from '../System';
 import type { AnalyzedProject } from './AnalyzedProject';
+import { findMacroInternals } from './findMacroInternals';
 
 export interface ExcludedCrate {
   directory: string;
@@ -15,9 +18,15 @@ export interface ExcludedCrate {
 export interface AnalysisScope {
   stdView: 'reduced' | 'full';
   excludedCrates: readonly ExcludedCrate[];
+  /** In crates that are otherwise loaded. */
+  excludedFilePaths: readonly string[];
 }
 
-export const FULL_SCOPE: AnalysisScope = { stdView: 'full', excludedCrates: [] };
+export const FULL_SCOPE: AnalysisScope = {
+  stdView: 'full',
+  excludedCrates: [],
+  excludedFilePaths: [],
+};
 
 export async function checkUsesSimd(
   system: System,
@@ -66,8 +75,17 @@ export async function computeProjectScope(
     checkUsesSimd(system, project.projectDirectory, unsavedSources),
     readPackages(system, project),
   ]);
+  const unreachablePackages = findUnreachablePackages(packages);
+  const reachablePackages = difference(packages, unreachablePackages);
+  const macroInternals = await findMacroInternals(system, reachablePackages);
   return {
     stdView: usesSimd ? 'full' : 'reduced',
-    excludedCrates: listExcludedCrates(system, findUnreachablePackages(packages)),
+    excludedCrates: listExcludedCrates(system, [
+      ...unreachablePackages,
+      ...macroInternals.packages,
+    ]),
+    excludedFilePaths: macroInternals.filePaths.filter((path) =>
+      isInsideDirectory(path, system.directories.cargoHome),
+    ),
   };
 }

@@ -145,8 +145,10 @@ export async function runLanguageServer(
     });
     void connection.sendNotification(lsp.InitializedNotification.type, {});
     // Until an excluded crate root is opened, the server answers diagnostic requests with nothing.
-    for (const { libraryPath } of scope.excludedCrates) {
-      client.documents.openDocument({ path: libraryPath, content: Text.empty, version: 0 });
+    const rootPaths = scope.excludedCrates.map(({ libraryPath }) => libraryPath);
+    // `files.exclude` applies only to directories, so a single file is replaced by an empty one.
+    for (const path of [...rootPaths, ...scope.excludedFilePaths]) {
+      client.documents.openDocument({ path, content: Text.empty, version: 0 });
     }
   }
 

@@ -25,6 +25,7 @@ export interface ResolvedPackage {
   version: string;
   /** False for a package on a local path, in a Git repository or in another registry. */
   isFromCratesIo: boolean;
+  isProceduralMacro: boolean;
   manifestPath: string;
   libraryPath: string | undefined;
   /** As code names it, such as `serde_json`. */
@@ -63,6 +64,7 @@ export function parseDependencyGraph(json: string): ResolvedPackage[] {
       name,
       version,
       isFromCratesIo: source === CRATES_IO_SOURCE,
+      isProceduralMacro: library?.kind.includes('proc-macro') ?? false,
       manifestPath: manifest_path,
       libraryPath: library?.src_path,
       libraryName: library?.name,

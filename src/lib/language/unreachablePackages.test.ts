@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import type { ResolvedPackage } from '@/lib/cargo/dependencyGraph';
 
-import { findUnreachablePackages } from './unreachablePackages';
+import { findMacroOnlyPackages, findUnreachablePackages } from './unreachablePackages';
 
 function createPackage(
   name: string,
@@ -14,6 +14,7 @@ function createPackage(
     name,
     version: '3.27.0',
     isFromCratesIo: true,
+    isProceduralMacro: false,
     manifestPath: `/${name}/Cargo.toml`,
     libraryPath: `/${name}/src/lib.rs`,
     libraryName: name,
@@ -73,6 +74,26 @@ test('a dependency that a published library cannot import is unreachable', () =>
   const rustix = { ...RUSTIX, importableNames: [] };
 
   expect(findNames(createProject('rustix'), rustix, ERRNO)).toEqual(['errno']);
+});
+
+describe("a procedural macro's dependency", () => {
+  const derive = createPackage('derive', ['syn'], { isProceduralMacro: true });
+  const syn = createPackage('syn', []);
+
+  test('is macro-only', () => {
+    expect(findMacroOnlyPackages([createProject('derive'), derive, syn])).toEqual([syn]);
+  });
+
+  test.each([
+    ['the project depends on it', [createProject('derive', 'syn'), derive]],
+    [
+      'a library depends on it',
+      [createProject('derive', 'other'), derive, createPackage('other', ['syn'])],
+    ],
+    ['the macro is local', [createProject('derive'), { ...derive, isFromCratesIo: false }]],
+  ])('is not macro-only when %s', (_description, packages) => {
+    expect(findMacroOnlyPackages([...packages, syn])).toEqual([]);
+  });
 });
 
 test('no reachable package loses a dependency in a graph without private ones', () => {

@@ -1,3 +1,5 @@
+import { difference } from 'es-toolkit';
+
 import type { ResolvedPackage } from '@/lib/cargo/dependencyGraph';
 
 import { listPrivateDependencies } from './privateDependencies';
@@ -8,17 +10,32 @@ function canExposeDependency(dependent: ResolvedPackage, { name }: ResolvedPacka
   return dependent.importableNames.includes(name) && !privateNames.includes(name);
 }
 
-/** Returns the published packages whose items the user's code can neither name nor receive. */
-export function findUnreachablePackages(packages: readonly ResolvedPackage[]): ResolvedPackage[] {
+function findReachablePackages(
+  packages: readonly ResolvedPackage[],
+  canFollow: typeof canExposeDependency,
+): ResolvedPackage[] {
   const packagesById = new Map(packages.map((cargoPackage) => [cargoPackage.id, cargoPackage]));
   const reachablePackages = new Set(packages.filter(({ isFromCratesIo }) => !isFromCratesIo));
   // The iterator of a set also yields the elements that are added during the loop.
   for (const dependent of reachablePackages) {
     for (const id of dependent.dependencyIds) {
       const dependency = packagesById.get(id);
-      if (dependency && canExposeDependency(dependent, dependency))
-        reachablePackages.add(dependency);
+      if (dependency && canFollow(dependent, dependency)) reachablePackages.add(dependency);
     }
   }
-  return packages.filter((cargoPackage) => !reachablePackages.has(cargoPackage));
+  return [...reachablePackages];
+}
+
+/** Returns the published packages whose items the user's code can neither name nor receive. */
+export function findUnreachablePackages(packages: readonly ResolvedPackage[]): ResolvedPackage[] {
+  return difference(packages, findReachablePackages(packages, canExposeDependency));
+}
+
+/** Returns the packages that are reachable only through published procedural macros. */
+export function findMacroOnlyPackages(packages: readonly ResolvedPackage[]): ResolvedPackage[] {
+  const packagesOutsideMacros = findReachablePackages(packages, (dependent, dependency) => {
+    const isPublishedMacro = dependent.isFromCratesIo && dependent.isProceduralMacro;
+    return !isPublishedMacro && canExposeDependency(dependent, dependency);
+  });
+  return difference(findReachablePackages(packages, canExposeDependency), packagesOutsideMacros);
 }

@@ -18,7 +18,8 @@ async function requestTokenTypes(
   { path, line, column }: FileLocation,
   abortSignal: AbortSignal,
 ): Promise<string[] | null> {
-  const { excludedCrates } = client.scope;
+  const { excludedCrates, excludedFilePaths } = client.scope;
+  if (excludedFilePaths.includes(path)) return null;
   if (excludedCrates.some(({ directory }) => isInsideDirectory(path, directory))) return null;
 
   const range = { startLine: line, startCol: column, endLine: line, endCol: column + 1 };
