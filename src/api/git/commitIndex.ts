@@ -111,7 +111,7 @@ export async function applyCommitIndex(repository: Repository, index: CommitInde
 
   async function createEntry(change: TreeChange): Promise<TreeEntry> {
     const { path, oldEntry: base, newEntry: committed } = change;
-    // git wants a hash of the right length, and ignores its value.
+    // git requires a hash of the right length, and ignores its value.
     if (committed === null) return { mode: '0', hash: index.baseTree };
     const staged = partialPaths.has(path) ? stagedEntries.get(path) : null;
     if (!base || !staged || ![base, staged, committed].every(isRegularFile)) return committed;

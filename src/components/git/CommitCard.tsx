@@ -40,6 +40,7 @@ export function CommitCard({ projectId, status }: CommitCardProps): ReactNode {
   const canCommit = (isAmending || paths.length > 0) && message.trim() !== '';
   const isFocused = useIsFocused();
   const inputRef = useRef<TextInput>(null);
+  const wasAmending = useRef(isAmending);
 
   async function submitCommit(): Promise<void> {
     setStep('committing');
@@ -56,6 +57,11 @@ export function CommitCard({ projectId, status }: CommitCardProps): ReactNode {
   useEffect(() => {
     if (isFocused && hardwareKeyboard.isConnected()) inputRef.current?.focus();
   }, [isFocused, isVisible, hardwareKeyboard]);
+  useEffect(() => {
+    // Amend starts further down, in History. The focus scrolls this card into view.
+    if (isAmending && !wasAmending.current) inputRef.current?.focus();
+    wasAmending.current = isAmending;
+  }, [isAmending]);
   useCommands([
     {
       id: 'commit',
