@@ -1,15 +1,18 @@
+import { getCenter, getWindowRect } from './fabric/geometry';
+import { findTouchTarget } from './fabric/hitTest';
+import type { App } from './support/App';
 import type { Screen } from './support/Screen';
 import {
   fillField,
   findButton,
   findLabel,
   findText,
-  type Step,
   tapButton,
   tapTab,
   tapText,
   typeText,
 } from './support/screenSteps';
+import { performTouch } from './support/touch';
 
 const COMMIT_FILES = [
   tapTab('Git'),
@@ -29,7 +32,14 @@ const CHANGE_LINE = [
   tapButton('Hide keyboard'),
 ];
 
-const tapChangeMarker: Step = (app) => app.tapLabel('Changed line');
+/** The marker is drawn under the gutter's touch target, so this taps its position. */
+async function tapChangeMarker(app: App) {
+  // The top bar returns when the keyboard has closed, and moves the code down.
+  await app.findControl('Git', 'tab');
+  const point = getCenter(getWindowRect(await app.findLabel('Changed line')));
+  const target = findTouchTarget(app.surface.getTopWindow(), point)!;
+  await performTouch(app, { target, point }, 'TapGestureHandler');
+}
 
 /** The part of the screen table that reviews and commits changes. */
 export const COMMIT_SCREENS: Screen[] = [

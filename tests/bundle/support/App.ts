@@ -105,7 +105,6 @@ export async function launchApp(phone: Phone, options: LaunchOptions = {}) {
       waitFor(appProcess, () => getControl(name, role)),
     tapControl: (name: TextPattern, role = 'button') => touchView(() => getControl(name, role)),
     tapText: (text: TextPattern) => touchView(() => getText(text)),
-    tapLabel: (label: TextPattern) => touchView(() => getLabel(label)),
     longPressText: (text: TextPattern) => touchView(() => getText(text), 'LongPressGestureHandler'),
     /** Taps a text field and replaces its text. */
     fillField: async (label: string, text: string) => {
