@@ -17,8 +17,9 @@ interface FakeNode {
 export interface FakeFileSystem extends FileSystemService {
   hasPath: (path: string) => boolean;
   readText: (path: string) => string;
-  /** Creates missing parent directories. */
+  /** These two create missing parent directories. */
   writeText: (path: string, text: string) => void;
+  writeBytes: (path: string, bytes: Uint8Array) => void;
   /** Returns the absolute paths of all files below `directory`, sorted. */
   listFilePaths: (directory: string) => string[];
 }
@@ -102,6 +103,10 @@ export function createFakeFileSystem(): FakeFileSystem {
     writeText(path, text) {
       createDirectory(dirname(path));
       writeFile(path, encodeUtf8(text));
+    },
+    writeBytes(path, bytes) {
+      createDirectory(dirname(path));
+      writeFile(path, bytes);
     },
     listFilePaths: (directory) =>
       listSubtree(directory)

@@ -1,5 +1,7 @@
 import type { System } from '@/api/System';
 
+import { type ApiDocsStore, createApiDocsStore } from './apiDocs/apiDocsStore';
+import { createDocSearchStore, type DocSearchStore } from './apiDocs/docSearchStore';
 import type { BuildsStore } from './builds/BuildsState';
 import { createBuildsStore } from './builds/buildsStore';
 import { createRunPanelStore, type RunPanelStore } from './builds/runPanelStore';
@@ -74,6 +76,8 @@ export interface AppStores extends LanguageStores, GitStores {
   packaging: PackagingStore;
   docHistory: DocHistoryStore;
   reading: ReadingStore;
+  apiDocs: ApiDocsStore;
+  docSearch: DocSearchStore;
   setup: SetupStore;
   buildTools: BuildToolsStore;
   phoneCheck: PhoneCheckStore;
@@ -169,6 +173,9 @@ export async function createAppStores(system: System): Promise<AppStores> {
   const gitStores = createGitStores({ system, feedback, projects, openFiles, terminal, transfer });
   const imports = createImportStore({ system, feedback, projects, transfer });
   const exportStore = createExportStore({ system, feedback, projects, openFiles, transfer });
+  const apiDocs = createApiDocsStore({ system, openFiles, dependencies, runTargets });
+  const docSearch = createDocSearchStore({ system, feedback, projects });
+
   const setup = await createSetupStore({ system, feedback, settings });
   const packaging = await createPackagingStore({
     system,
@@ -184,6 +191,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
   const buildTools = await createBuildToolsStore({ system, feedback, setup, ...language });
   const phoneCheck = createPhoneCheckStore({ system, feedback });
   const session = createSessionStore({
+    apiDocs,
     system,
     settings,
     projects,
@@ -230,6 +238,8 @@ export async function createAppStores(system: System): Promise<AppStores> {
     packaging,
     docHistory: createDocHistoryStore(),
     reading: createReadingStore({ system, feedback }),
+    apiDocs,
+    docSearch,
     setup,
     buildTools,
     phoneCheck,

@@ -2,6 +2,7 @@ import { SINGLE_KEY_SOURCE } from '@tests/support/interactivePrograms';
 import { ECHO_SOURCE, TYPE_ERROR_SOURCE } from '@tests/support/runs';
 
 import { COMMIT_SCREENS } from './commitScreens';
+import { API_DOCS_SCREENS } from './apiDocsScreens';
 import { LANGUAGE_SCREENS } from './languageScreens';
 import { READER_SCREENS } from './readerScreens';
 import type { Screen } from './support/Screen';
@@ -93,6 +94,7 @@ export const SCREENS: Screen[] = [
   },
   ...LANGUAGE_SCREENS,
   ...READER_SCREENS,
+  ...API_DOCS_SCREENS,
   ...COMMIT_SCREENS,
   { name: 'Replace', steps: [runCommand('Replace'), findLabel('Replace all')] },
   { name: 'Go to line', steps: [runCommand('Go to line'), findText(/^Enter a line number/)] },

@@ -1,23 +1,35 @@
 import type { LearnSection } from '@/lib/learn/learnContent';
 import { LEARN_CONTENT_PATH } from '@/lib/runtime/layout';
+import { encodeUtf8 } from '@/lib/utf8';
 
 import type { FakeFileSystem } from '../fakeFileSystem';
 import { formatSampleBookFiles } from './sampleBooks';
 import { formatSampleExerciseFiles } from './sampleExercises';
+import { formatSampleSearchFiles, formatSampleStdFiles, writeSampleStdSource } from './sampleStd';
 
-/** Each function returns the text of its section's files, by their path in the section. */
-const SAMPLE_FORMATTERS: Record<LearnSection, () => Map<string, string>> = {
+type SampleFiles = Map<string, string | Uint8Array>;
+
+/** Each function returns the content of its section's files, by their path in the section. */
+const SAMPLE_FORMATTERS: Record<LearnSection, () => SampleFiles | Promise<SampleFiles>> = {
   books: formatSampleBookFiles,
   exercises: formatSampleExerciseFiles,
+  std: formatSampleStdFiles,
+  search: formatSampleSearchFiles,
 };
 
 /** Returns the directory of a small sample of `section`, which the first call writes. */
-export function prepareSampleContent(fileSystem: FakeFileSystem, section: LearnSection): string {
+export async function prepareSampleContent(
+  fileSystem: FakeFileSystem,
+  section: LearnSection,
+): Promise<string> {
   const directory = `/${LEARN_CONTENT_PATH}/${section}`;
-  if (!fileSystem.hasPath(directory)) {
-    for (const [path, text] of SAMPLE_FORMATTERS[section]()) {
-      fileSystem.writeText(`${directory}/${path}`, text);
-    }
+  if (fileSystem.hasPath(directory)) return directory;
+  if (section === 'std') writeSampleStdSource(fileSystem);
+  for (const [path, content] of await SAMPLE_FORMATTERS[section]()) {
+    fileSystem.writeBytes(
+      `${directory}/${path}`,
+      typeof content === 'string' ? encodeUtf8(content) : content,
+    );
   }
   return directory;
 }

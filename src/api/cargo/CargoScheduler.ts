@@ -11,7 +11,14 @@ import { checkFreeStorage } from '../device/lowStorage';
  * The most urgent comes first. A download yields to a build because it holds cargo's lock on the
  * package cache, for a minute on a stalled connection.
  */
-const PRIORITIES = ['user', 'download', 'indexing', 'check', 'background'] as const;
+const PRIORITIES = [
+  'user',
+  'download',
+  'indexing',
+  'check',
+  'documentation',
+  'background',
+] as const;
 
 /** Analysis stops above a full disk, so that files can still be saved. */
 const MIN_ANALYSIS_STORAGE_BYTES = 100 * 1024 * 1024;

@@ -48,7 +48,7 @@ const CLIENT_CAPABILITIES: lsp.ClientCapabilities = {
       augmentsSyntaxTokens: true,
     },
   },
-  experimental: { serverStatusNotification: true, snippetTextEdit: true },
+  experimental: { localDocs: true, serverStatusNotification: true, snippetTextEdit: true },
 };
 
 function getCargoOptions({ cacheDirectory, configuration }: AnalyzedProject): lsp.LSPObject {

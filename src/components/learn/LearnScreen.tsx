@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
+import { ApiCards } from '../apiDocs/ApiCards';
+import { SearchDocsCard } from '../docSearch/SearchDocsCard';
 import { StackScreen } from '../layout/StackScreen';
 import { ExercisesCard } from '../practice/ExercisesCard';
 import { Text } from '../ui/Text';
@@ -23,11 +25,13 @@ export function LearnScreen(): ReactNode {
         contentContainerClassName="w-full max-w-2xl gap-2 self-center p-3"
       >
         <ContinueCard />
+        <SearchDocsCard />
         <GroupHeading title="Learn Rust" />
         <BookCard bookId="book" />
         <BookCard bookId="rust-by-example" />
         <ExercisesCard />
         <GroupHeading title="Look up" />
+        <ApiCards />
         <BookCard bookId="reference" />
         <BookCard bookId="error_codes" />
         <BookCard bookId="guide" />

@@ -1,9 +1,14 @@
+import searchLine from '@iconify-icons/ri/search-line';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { DocNavigation } from '@/hooks/learn/useDocNavigation';
+import { getApiTitle } from '@/lib/apiDocs/apiPaths';
 import { BOOKS } from '@/lib/learn/books';
 import type { DocAddress } from '@/lib/learn/DocAddress';
 
+import { ApiPageView } from '../apiDocs/ApiPageView';
+import { IconButton } from '../ui/IconButton';
 import { BookPageView } from './BookPageView';
 import { ContentsButton } from './ContentsButton';
 import { MissingPageState } from './MissingPageState';
@@ -17,10 +22,24 @@ interface DocKind {
 }
 
 export function getDocKind(address: DocAddress | null): DocKind {
-  if (address === null || address.source === 'api') {
-    return { title: 'Learn', renderPage: () => <MissingPageState /> };
+  if (address === null) return { title: 'Learn', renderPage: () => <MissingPageState /> };
+  const { path, position } = address;
+  if (address.source === 'api') {
+    return {
+      title: getApiTitle(path, position),
+      renderPage: (navigation) => (
+        <ApiPageView path={path} position={position} navigation={navigation} />
+      ),
+      renderActions: () => (
+        <IconButton
+          icon={searchLine}
+          label="Search docs"
+          onPress={() => router.navigate('/search-docs')}
+        />
+      ),
+    };
   }
-  const { source: bookId, path, position } = address;
+  const bookId = address.source;
   return {
     title: BOOKS[bookId].title,
     renderPage: (navigation) => (

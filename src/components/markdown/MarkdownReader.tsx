@@ -39,6 +39,8 @@ interface MarkdownReaderProps {
   /** The first visible block: see `findBlockIndex`. It stays at the top when the width changes. */
   address: string;
   onAddressChange: (address: string) => void;
+  /** Precedes the first block, and is part of the top of the page. */
+  header?: ReactElement;
   /** Follows the last block. */
   footer?: ReactNode;
   onEndReached?: () => void;
@@ -58,7 +60,8 @@ function renderBlock(page: MarkdownPage, index: number): ReactElement | null {
 function getScrollAddress(list: FlashListRef<number>): string {
   const blockIndex = list.getFirstVisibleIndex();
   const { y = 0, height = 0 } = list.getLayout(blockIndex) ?? {};
-  return formatScrollAddress(blockIndex, (list.getAbsoluteLastScrollOffset() - y) / height);
+  const hiddenHeight = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset() - y;
+  return formatScrollAddress(blockIndex, hiddenHeight / height);
 }
 
 /** A page of any length, of which only the visible blocks are mounted. Needs `MarkdownContext`. */
@@ -67,6 +70,7 @@ export function MarkdownReader({
   label,
   address,
   onAddressChange,
+  header,
   footer,
   onEndReached,
 }: MarkdownReaderProps): ReactNode {
@@ -91,7 +95,8 @@ export function MarkdownReader({
     const hiddenHeight =
       getBlockFraction(address) * (listRef.current?.getLayout(blockIndex)?.height ?? 0);
     const viewOffset = Math.max(hiddenHeight, blockIndex === 0 ? 0 : BLOCK_OFFSET);
-    void listRef.current?.scrollToIndex({ index: blockIndex, viewOffset, animated: false });
+    if (viewOffset === 0) listRef.current?.scrollToTop();
+    else void listRef.current?.scrollToIndex({ index: blockIndex, viewOffset, animated: false });
   });
   useEffect(() => {
     if (address === reportedAddressRef.current) return;
@@ -112,6 +117,7 @@ export function MarkdownReader({
         getItemType={(index) => page.blockTypes[index]}
         initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
         keyboardShouldPersistTaps="always"
+        ListHeaderComponent={header}
         ListFooterComponent={<View className={clsx(COLUMN_CLASSES, 'py-6')}>{footer}</View>}
         onEndReached={onEndReached}
         extraData={page}

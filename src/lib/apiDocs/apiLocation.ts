@@ -60,12 +60,13 @@ export function findAnchorLocation(page: ApiPage, anchor: string): ApiLocation |
 }
 
 function parsePosition(page: ApiPage, position: string): ApiLocation | null {
-  const [, anchor, blockIndex] = /^#(.*?)(?:\?(\d+))?$/s.exec(position) ?? [];
+  const [, anchor, blockIndex] = /^#(.*?)(?:\?([\d.]+))?$/s.exec(position) ?? [];
   if (anchor !== undefined) {
     const location = findAnchorLocation(page, normalizeAnchor(anchor));
     return location && { ...location, scrollAddress: blockIndex ?? location.scrollAddress };
   }
-  const [, name, scrollAddress = '', filterText = ''] = /^(\w+)\/(\d+)\/(.*)/s.exec(position) ?? [];
+  const [, name, scrollAddress = '', filterText = ''] =
+    /^(\w+)\/([\d.]+)\/(.*)/s.exec(position) ?? [];
   const viewName = VIEW_NAMES.find((candidate) => candidate === name);
   return viewName === undefined ? null : { viewName, scrollAddress, filterText };
 }

@@ -62,7 +62,10 @@ export function createLanguageToolsStore(
           requestSymbolDocumentation(client, file, system.directories.workspace, signal),
         );
         if (content === null) showToast('No documentation here');
-        else if (content) showPanel({ type: 'documentation', title: 'Documentation', ...content });
+        if (!content) return;
+        const { pageAddress, ...text } = content;
+        const link = pageAddress ? { label: 'Open its page', address: pageAddress } : undefined;
+        showPanel({ type: 'documentation', title: 'Documentation', ...text, link });
       },
 
       async showMacroExpansion() {

@@ -84,6 +84,7 @@ export function openSession(context: SessionContext, project: Project): ProjectS
   }
 
   if (project.isTrusted) {
+    disposables.add(context.apiDocs.getState().trackProject(project));
     disposables.add(
       watchGitStatus(context),
       buildAfterSave(context, project.id),

@@ -1,5 +1,6 @@
 import type { System } from '@/api/System';
 
+import type { ApiDocsStore } from '../apiDocs/apiDocsStore';
 import type { BuildsStore } from '../builds/BuildsState';
 import type { DependenciesStore } from '../cargo/dependenciesStore';
 import type { RunTargetsStore } from '../cargo/runTargetsStore';
@@ -30,6 +31,7 @@ export interface SessionContext {
   completion: CompletionStore;
   diagnostics: DiagnosticsStore;
   ownership: OwnershipStore;
+  apiDocs: ApiDocsStore;
   git: GitStore;
   gitOperations: GitOperationsStore;
 }

@@ -1,0 +1,1 @@
+export { DocSearchScreen as default } from '@/components/docSearch/DocSearchScreen';

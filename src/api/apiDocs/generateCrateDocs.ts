@@ -1,0 +1,84 @@
+import {
+  getCrateSelectionArgs,
+  getFeatureArgs,
+  getRustdocFlags,
+  RUSTDOC_SCRIPT,
+} from '@/lib/apiDocs/cargoDocCommand';
+import { parseProjectCrates, type ProjectCrate } from '@/lib/apiDocs/projectCrates';
+import { explainBuildError } from '@/lib/cargo/explainFailure';
+import { UserError } from '@/lib/errors';
+import { ANDROID_TARGET } from '@/lib/gui/androidTarget';
+
+import type { CargoLease } from '../cargo/CargoScheduler';
+import { runCargoCommand } from '../cargo/runCargoCommand';
+import { installScripts } from '../files/installScripts';
+import { type AnalyzedProject, prepareCompileTarget } from '../lsp/AnalyzedProject';
+import type { System } from '../System';
+
+/** Its own, so that documentation outdates no unit of Run or of the check, and takes no lock. */
+function getTargetDirectory(cacheDirectory: string): string {
+  return `${cacheDirectory}/docs`;
+}
+
+/** Where cargo puts each crate's directory. A GUI project's macro crates are in the first. */
+export function listHtmlDirectories(cacheDirectory: string): string[] {
+  const targetDirectory = getTargetDirectory(cacheDirectory);
+  return [`${targetDirectory}/doc`, `${targetDirectory}/${ANDROID_TARGET}/doc`];
+}
+
+/** Needs a current lock file and downloaded dependencies. */
+export async function listProjectCrates(
+  { processRunner }: System,
+  { projectDirectory, configuration }: AnalyzedProject,
+  abortSignal: AbortSignal,
+): Promise<ProjectCrate[]> {
+  const args = [
+    ...['metadata', '--format-version=1', '--frozen', ...getFeatureArgs(configuration)],
+    `--filter-platform=${configuration.compileTarget ?? 'host-tuple'}`,
+  ];
+  const options = { cwd: projectDirectory, abortSignal };
+  return parseProjectCrates(await runCargoCommand(processRunner, args, options));
+}
+
+function createFailureError({ name }: ProjectCrate, stderr: string): UserError {
+  const firstError = /^error(?:\[\w+\])?: (.*)/m.exec(stderr)?.[1] ?? 'cargo was stopped';
+  return new UserError(
+    explainBuildError(stderr) ??
+      `${name} has to compile before it can be documented. The first error is: ${firstError}`,
+  );
+}
+
+/** Runs `cargo doc` for one of `crates`, which takes a moment when nothing has changed. */
+export async function generateCrateDocs(
+  system: System,
+  project: AnalyzedProject,
+  { crate, crates }: { crate: ProjectCrate; crates: readonly ProjectCrate[] },
+  { jobCount, abortSignal }: CargoLease,
+): Promise<void> {
+  await prepareCompileTarget(system, project);
+  const scriptDirectory = await installScripts(system, { 'run-rustdoc': RUSTDOC_SCRIPT });
+  const targetDirectory = getTargetDirectory(project.cacheDirectory);
+  const buildSettings = {
+    'build-dir': targetDirectory,
+    rustdoc: `${scriptDirectory}/run-rustdoc`,
+    rustdocflags: getRustdocFlags(crates),
+  };
+  const { exitCode, stderr } = await system.processRunner.runCommand({
+    program: 'cargo',
+    args: [
+      ...['doc', '--no-deps', '--frozen', '--color=never', '--target-dir', targetDirectory],
+      ...Object.entries(buildSettings).map(
+        ([key, value]) => `--config=build.${key}=${JSON.stringify(value)}`,
+      ),
+      ...getCrateSelectionArgs(crate, crates, project.configuration),
+    ],
+    cwd: project.projectDirectory,
+    env: {
+      ...project.configuration.env,
+      CARGO_BUILD_JOBS: String(jobCount),
+      PEACRAB_DOCUMENTED_CRATE: crate.name,
+    },
+    abortSignal,
+  });
+  if (exitCode !== 0) throw createFailureError(crate, stderr);
+}

@@ -1,0 +1,121 @@
+import { noop } from 'es-toolkit';
+
+import type { LoadedApiPage } from '@/lib/apiDocs/ApiPage';
+import { decodeApiPageFile, encodeApiPageFile } from '@/lib/apiDocs/apiPageFile';
+import { formatApiAddress, getCrateName, STD_CRATE_NAMES } from '@/lib/apiDocs/apiPaths';
+import { convertRustdocPage } from '@/lib/apiDocs/rustdoc/convertRustdocPage';
+import { findRedirectPath, MAX_REDIRECT_SIZE_BYTES } from '@/lib/apiDocs/rustdoc/links';
+import { APP_VERSION } from '@/lib/appVersion';
+import { buildSearchIndex } from '@/lib/docSearch/buildSearchIndex';
+import { ITEM_ID_PATTERN, listCrateDocuments } from '@/lib/docSearch/crateDocuments';
+import {
+  decodeSearchIndex,
+  encodeSearchIndex,
+  type SearchIndex,
+} from '@/lib/docSearch/SearchIndex';
+import { UserError } from '@/lib/errors';
+import { formatBytes } from '@/lib/formatBytes';
+import { decodeUtf8InSlices } from '@/lib/timeSlices';
+import type { FileInfo, FileSystemService } from '@/services/FileSystemService';
+
+import { readOptionalText } from '../files/readOptionalText';
+import { createRipgrepError, hasRipgrepFailed } from '../ripgrep/ripgrepCommand';
+import type { System } from '../System';
+import { listHtmlDirectories } from './generateCrateDocs';
+
+/** The converter holds a page's element tree in memory, which takes ten times its size. */
+const MAX_PAGE_SIZE_BYTES = 16 * 1024 * 1024;
+
+/**
+ * Keeps what was computed from one of rustdoc's files beside it. Cargo deletes a crate's directory
+ * before it documents the crate again, and the time in the name covers a write that comes after that.
+ */
+async function readDerivedFile(
+  fileSystem: FileSystemService,
+  htmlPath: string,
+  { modifiedAtMs }: FileInfo,
+  computeBytes: () => Promise<Uint8Array>,
+): Promise<Uint8Array> {
+  const path = `${htmlPath}.${modifiedAtMs}.${APP_VERSION}.cache`;
+  if ((await fileSystem.getFileInfo(path)) !== null) return fileSystem.readFile(path);
+  const bytes = await computeBytes();
+  // A full disk costs only another conversion.
+  await fileSystem.writeFileAtomically(path, bytes).catch(noop);
+  return bytes;
+}
+
+/**
+ * Reads a page that `generateCrateDocs` has written, and converts it the first time. Links to
+ * `crateNames` and to std stay in the app. Resolves to null when there is no such page.
+ */
+export async function readCratePage(
+  fileSystem: FileSystemService,
+  cacheDirectory: string,
+  path: string,
+  crateNames: readonly string[],
+): Promise<LoadedApiPage | null> {
+  const linkedNames = new Set([...crateNames, ...STD_CRATE_NAMES]);
+  const resolvePath = (linkPath: string): string | null =>
+    linkedNames.has(getCrateName(linkPath)) ? formatApiAddress(linkPath) : null;
+
+  for (const directory of listHtmlDirectories(cacheDirectory)) {
+    const htmlPath = `${directory}/${path}.html`;
+    const fileInfo = await fileSystem.getFileInfo(htmlPath);
+    if (fileInfo === null) continue;
+    if (fileInfo.sizeBytes > MAX_PAGE_SIZE_BYTES) {
+      throw new UserError(`This page is too large to show: ${formatBytes(fileInfo.sizeBytes)}.`);
+    }
+    const shortHtml = await readOptionalText(fileSystem, htmlPath, MAX_REDIRECT_SIZE_BYTES);
+    const publicPath = findRedirectPath(shortHtml ?? '', path) ?? path;
+    if (publicPath !== path)
+      return readCratePage(fileSystem, cacheDirectory, publicPath, crateNames);
+
+    const bytes = await readDerivedFile(fileSystem, htmlPath, fileInfo, async () => {
+      const html = await decodeUtf8InSlices(await fileSystem.readFile(htmlPath));
+      return encodeApiPageFile(await convertRustdocPage(html, { pagePath: path, resolvePath }));
+    });
+    return { path, page: decodeApiPageFile(bytes) };
+  }
+  return null;
+}
+
+/** ripgrep finds the items and members, since converting every page would take minutes. */
+async function indexCrate(
+  { processRunner }: System,
+  htmlDirectory: string,
+  crateName: string,
+): Promise<Uint8Array> {
+  const { exitCode, stdout, stderr } = await processRunner.runCommand({
+    program: 'rg',
+    args: [
+      ...['--no-config', '--no-ignore', '--type=html', '--sort=path'],
+      ...['--only-matching', '--with-filename', ITEM_ID_PATTERN.source, '.'],
+    ],
+    cwd: `${htmlDirectory}/${crateName}`,
+  });
+  if (hasRipgrepFailed(exitCode, stderr)) throw createRipgrepError(exitCode, stderr);
+  return encodeSearchIndex(await buildSearchIndex(listCrateDocuments(crateName, stdout)));
+}
+
+/** Resolves to an index of each crate that has been documented. It runs no code of the project. */
+export async function readCrateIndexes(
+  system: System,
+  cacheDirectory: string,
+): Promise<SearchIndex[]> {
+  const { fileSystem } = system;
+  const indexes: SearchIndex[] = [];
+  for (const directory of listHtmlDirectories(cacheDirectory)) {
+    if ((await fileSystem.getFileInfo(directory)) === null) continue;
+    for (const { name, kind } of await fileSystem.listDirectory(directory)) {
+      // rustdoc writes this page after all others.
+      const lastPath = `${directory}/${name}/all.html`;
+      const fileInfo = kind === 'directory' ? await fileSystem.getFileInfo(lastPath) : null;
+      if (fileInfo === null) continue;
+      const computeBytes = (): Promise<Uint8Array> => indexCrate(system, directory, name);
+      indexes.push(
+        decodeSearchIndex(await readDerivedFile(fileSystem, lastPath, fileInfo, computeBytes)),
+      );
+    }
+  }
+  return indexes;
+}
