@@ -34,13 +34,15 @@ const sharedOptions = {
 };
 
 /** A project whose tests need no React. */
-function defineNodeProject(displayName, testPatterns) {
+function defineNodeProject(displayName, testPatterns, setupModules = []) {
   return {
     ...sharedOptions,
     displayName,
     testMatch: testPatterns.map((pattern) => `<rootDir>/${pattern}`),
     transform: { '\\.(ts|m?js)$': '@swc/jest' },
-    setupFilesAfterEnv: ['<rootDir>/tests/support/setup/common.ts'],
+    setupFilesAfterEnv: ['tests/support/setup/common.ts', ...setupModules].map(
+      (path) => `<rootDir>/${path}`,
+    ),
   };
 }
 
@@ -76,7 +78,11 @@ module.exports = {
       '{src,dev,modules}/**/*.test.tsx',
       'tests/acceptance/**/*.test.tsx',
     ]),
-    defineNodeProject('integration', ['tests/integration/**/*.test.ts']),
+    defineNodeProject(
+      'integration',
+      ['tests/integration/**/*.test.ts'],
+      ['tests/support/setup/hostServices.ts'],
+    ),
     defineScreenProject('integration-screens', 'tests/support/setup/hostBackend.ts', [
       // Check 9 needs the Android standard library of the archive, so it runs in the sandbox.
       'tests/acceptance/!(09-*).test.tsx',
@@ -84,6 +90,11 @@ module.exports = {
     ]),
     defineNodeProject('android', ['tests/android/**/*.test.ts']),
     defineNodeProject('runtime', ['tests/runtime/**/*.test.ts']),
+    defineNodeProject(
+      'runtime-git',
+      ['tests/integration/git/*.test.ts'],
+      ['tests/support/setup/sandboxServices.ts'],
+    ),
     defineScreenProject('runtime-screens', 'tests/support/setup/sandboxBackend.ts', [
       'tests/acceptance/{01,02,09,11,12}-*.test.tsx',
     ]),

@@ -1,13 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { encodeUtf8 } from '@/lib/utf8';
+import type { AppRuntime } from '@/stores/startApp';
 
 import { serveDemoRepository } from '../support/git/serveDemoRepository';
 import { cloneUrl } from '../support/git/transfers';
 import { fillField, pressControl, renderApp } from '../support/renderApp';
 
 describe('the Git tab of a clone, offline', () => {
-  async function openGitTab() {
+  async function openGitTab(prepareRepository?: (app: AppRuntime) => Promise<void>) {
     const { services, getUrl } = await serveDemoRepository();
     await renderApp({
       services,
@@ -19,6 +20,7 @@ describe('the Git tab of a clone, offline', () => {
           const absolutePath = `${app.system.directories.workspace}/demo/${path}`;
           await services.fileSystem.appendFile(absolutePath, encodeUtf8('// Fix\n'));
         }
+        await prepareRepository?.(app);
       },
     });
     await pressControl('Git', 'tab');
@@ -61,6 +63,31 @@ describe('the Git tab of a clone, offline', () => {
     await pressControl('Discard');
 
     expect(await screen.findByText('1 of 1 file selected')).toBeOnTheScreen();
+  });
+
+  test('merges a branch through a conflict', async () => {
+    await openGitTab(async ({ stores, system }) => {
+      const { commitFiles, saveIdentity } = stores.gitActions.getState();
+      const mainPath = `${system.directories.workspace}/demo/src/main.rs`;
+      await saveIdentity({ name: 'Ada', email: 'ada@example.com' });
+      await stores.branches.getState().createBranch('fix');
+      await commitFiles(['src/main.rs'], 'Fix');
+      await stores.branches.getState().switchBranch('main');
+      await system.fileSystem.appendFile(mainPath, encodeUtf8('// Note\n'));
+      await commitFiles(['src/main.rs'], 'Note');
+    });
+
+    await pressControl('Branch: main');
+    await pressControl('Actions for fix');
+    await pressControl('Merge fix into main', 'menuitem');
+    await pressControl('src/main.rs, conflicted');
+    await screen.findByText('Theirs: fix');
+    await pressControl('Keep both');
+    await pressControl('Continue');
+    await screen.findByText('No conflicts are left');
+    await pressControl('Finish merge');
+
+    expect(await screen.findByText(/^3 ahead, 0 behind/)).toBeOnTheScreen();
   });
 
   test('creates a branch and switches back', async () => {

@@ -4,6 +4,7 @@ import { ECHO_SOURCE, TYPE_ERROR_SOURCE } from '@tests/support/runs';
 import { COMMIT_SCREENS } from './commitScreens';
 import { API_DOCS_SCREENS } from './apiDocsScreens';
 import { LANGUAGE_SCREENS } from './languageScreens';
+import { MERGE_SCREENS } from './mergeScreens';
 import { READER_SCREENS } from './readerScreens';
 import type { Screen } from './support/Screen';
 import {
@@ -96,6 +97,7 @@ export const SCREENS: Screen[] = [
   ...READER_SCREENS,
   ...API_DOCS_SCREENS,
   ...COMMIT_SCREENS,
+  ...MERGE_SCREENS,
   { name: 'Replace', steps: [runCommand('Replace'), findLabel('Replace all')] },
   { name: 'Go to line', steps: [runCommand('Go to line'), findText(/^Enter a line number/)] },
   { name: 'All commands', steps: [runCommand('All commands'), findButton('Browse files')] },

@@ -3,7 +3,7 @@ import { readdirSync } from 'node:fs';
 import { SCREENS } from './screenTable';
 import { launchApp } from './support/App';
 import { expectUsableControls } from './support/controlFaults';
-import { createPhone } from './support/Phone';
+import { createPhone, getProjectPath } from './support/Phone';
 import { preparePhoneForEachTest, writeMainSource } from './support/preparedPhone';
 
 /** Layouts, and the redirect for an unknown address. */
@@ -21,7 +21,9 @@ test('every route has an entry in the screen table', () => {
 });
 
 describe.each([1, 2])('at font scale %d', (fontScale) => {
-  test.each(SCREENS)('the controls of $name are usable', async ({ mainSource, steps }) => {
+  test.each(SCREENS)('the controls of $name are usable', async (screen) => {
+    const { mainSource, prepareProject, steps } = screen;
+    prepareProject?.(getProjectPath(getPhone(), 'hello'));
     if (mainSource !== undefined) await writeMainSource(getPhone(), mainSource);
     const app = await launchApp(getPhone(), { fontScale });
 

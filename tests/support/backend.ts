@@ -4,7 +4,7 @@ type ServicesFactory = () => StandInServices | Promise<StandInServices>;
 
 let servicesFactory: ServicesFactory | undefined;
 
-/** Called by the setup file of each Jest project that renders screens. */
+/** Called by the setup file of each Jest project whose tests also run on other services. */
 export function setBackend(createServices: ServicesFactory): void {
   servicesFactory = createServices;
 }

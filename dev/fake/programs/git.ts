@@ -1,4 +1,5 @@
 import type { FakeProgram } from '../FakeProgram';
+import { BRANCH_COMMANDS } from './git/branchCommands';
 import { runFakeClone } from './git/clone';
 import { COMMIT_COMMANDS } from './git/commitCommands';
 import { type FakeGitCommand, loadGitContext } from './git/FakeRepository';
@@ -15,6 +16,7 @@ const COMMANDS: Record<string, FakeGitCommand> = {
   ...OBJECT_COMMANDS,
   ...COMMIT_COMMANDS,
   ...STASH_COMMANDS,
+  ...BRANCH_COMMANDS,
   ...MERGE_COMMANDS,
   'ls-remote': () => '0\trefs/heads/main\n',
 };

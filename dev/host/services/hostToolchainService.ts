@@ -17,6 +17,8 @@ import { OVERLAY_LIBRARY_NAME, prepareOverlayLibrary } from '../prepareOverlayLi
 const INHERITED_VARIABLE_PATTERN =
   /^(PATH|TMPDIR|RUSTUP_\w+|SSL_CERT_(FILE|DIR)|GIT_SSL_CAINFO|CURL_CA_BUNDLE|(HTTPS?|NO)_PROXY)$/i;
 
+const PHONE_GIT_CONFIG_PATH = join(__dirname, '../../../toolchain/runtime/files/etc/gitconfig');
+
 const TOOL_NAMES = ['rustc', 'cargo', 'rust-analyzer', 'rustfmt', 'git'];
 
 function getInheritedVariables(): Environment {
@@ -45,6 +47,7 @@ async function createLayout(dataDirectory: string): Promise<ToolchainLayout> {
   const canonicalDirectory = await realpath(dataDirectory);
   const environment = await pinToolchain({
     HOME: join(canonicalDirectory, 'home'),
+    GIT_CONFIG_SYSTEM: PHONE_GIT_CONFIG_PATH,
     LANG: 'C.UTF-8',
     TERM: 'xterm-256color',
     RUSTUP_HOME: join(homedir(), '.rustup'),

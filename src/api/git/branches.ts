@@ -1,45 +1,108 @@
-import { uniqBy } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 
-import { getErrorMessage, UserError } from '@/lib/errors';
+import { UserError } from '@/lib/errors';
 import { branchNameSchema } from '@/lib/validation/git';
 
+import type { System } from '../System';
+import { readStatus } from './changes';
 import { countCommits } from './history';
+import { assertNoPendingOperation } from './pendingOperation';
+import { type CheckoutPlan, planCheckout } from './planCheckout';
 import type { Repository } from './Repository';
+
+const LOCAL_PREFIX = 'refs/heads/';
+const REMOTE_PREFIX = 'refs/remotes/origin/';
 
 export interface Branch {
   name: string;
-  /** True for a branch that came with the clone and has not been checked out yet. */
+  /** True for a branch that came from the server and has not been checked out yet. */
   isRemote: boolean;
+  /** The local ref, then the remote one if it differs. A branch without a commit has neither. */
+  refs: string[];
+}
+
+/** Returns `main` for a local ref, and `origin/main` for a remote one. */
+export function getRefLabel(ref: string): string {
+  return ref.replace(/^refs\/\w+\//, '');
 }
 
 export async function readBranches({ runGit }: Repository): Promise<Branch[]> {
-  const prefixes = ['refs/heads', 'refs/remotes/origin'];
-  const output = await runGit(['for-each-ref', '--format=%(refname)', ...prefixes]);
-  const branches = [...output.matchAll(/^refs\/(heads|remotes\/origin)\/(.+)$/gm)]
-    .map(([, namespace, name = '']) => ({ name, isRemote: namespace !== 'heads' }))
-    .filter(({ name }) => name !== 'HEAD');
-  return uniqBy(branches, ({ name }) => name);
+  const format = '--format=%(objectname) %(refname)';
+  const output = await runGit(['for-each-ref', format, LOCAL_PREFIX, REMOTE_PREFIX]);
+  const records = [...output.matchAll(/^(\w+) (refs\/(?:heads|remotes\/origin)\/(.+))$/gm)];
+  const hashesByRef = new Map(records.map(([, hash, ref]) => [ref, hash]));
+  const currentName = (await runGit(['branch', '--show-current'])).trim();
+  return uniq(compact([currentName, ...records.map(([, , , name]) => name)]))
+    .filter((name) => name !== 'HEAD')
+    .map((name) => {
+      const localHash = hashesByRef.get(LOCAL_PREFIX + name);
+      const remoteHash = hashesByRef.get(REMOTE_PREFIX + name) ?? localHash;
+      return {
+        name,
+        isRemote: localHash === undefined && name !== currentName,
+        refs: compact([
+          localHash !== undefined && LOCAL_PREFIX + name,
+          remoteHash !== localHash && REMOTE_PREFIX + name,
+        ]),
+      };
+    });
+}
+
+/** git stores a branch as a file, so `main` and `main/sub` cannot both exist. */
+function assertNotNested(branches: readonly Branch[], name: string): void {
+  const other = branches.find(
+    (branch) =>
+      !branch.isRemote &&
+      (name.startsWith(`${branch.name}/`) || branch.name.startsWith(`${name}/`)),
+  );
+  if (other === undefined) return;
+  throw new UserError(`Git cannot have a branch ${name} beside your branch ${other.name}.`);
 }
 
 export async function createBranch(repository: Repository, name: string): Promise<void> {
   const result = branchNameSchema.safeParse(name);
   if (!result.success) throw new UserError(result.error.issues[0]?.message);
-  if ((await readBranches(repository)).some((branch) => branch.name === result.data)) {
+  await assertNoPendingOperation(repository, await readStatus(repository));
+  const branches = await readBranches(repository);
+  if (branches.some((branch) => branch.name === result.data)) {
     throw new UserError('A branch with this name already exists.');
   }
+  assertNotNested(branches, result.data);
   await repository.runGit(['switch', `--create=${result.data}`]);
 }
 
-/** Carries uncommitted changes along, and refuses when that would lose any. */
-export async function switchBranch(repository: Repository, name: string): Promise<void> {
+/** The switch carries uncommitted changes along. */
+export async function planSwitch(
+  system: Pick<System, 'device'>,
+  repository: Repository,
+  name: string,
+): Promise<CheckoutPlan> {
+  const branches = await readBranches(repository);
+  const targetRevision = branches.find((branch) => branch.name === name)?.refs[0];
+  if (targetRevision === undefined) throw new UserError(`The branch ${name} no longer exists.`);
+  assertNotNested(branches, name);
+  const args = [
+    'switch',
+    '--guess',
+    '--no-overwrite-ignore',
+    '--no-recurse-submodules',
+    '--',
+    name,
+  ];
+  const plan = await planCheckout(system, repository, { args, targetRevision });
   if ((await countCommits(repository, ['HEAD', '--not', '--glob=refs/*'])) > 0) {
     throw new UserError('Your latest commits are on no branch. Create one first to keep them.');
   }
-  const optionArgs = ['--guess', '--no-overwrite-ignore', '--no-recurse-submodules'];
-  try {
-    await repository.runGit(['switch', ...optionArgs, '--', name]);
-  } catch (error) {
-    if (!getErrorMessage(error).includes('before you switch branches')) throw error;
-    throw new UserError(`Switching to ${name} would overwrite your changes. Commit them first.`);
-  }
+  return plan;
+}
+
+/** Counts the commits that no other branch or tag holds, here or on a server. */
+export function countUniqueCommits(repository: Repository, name: string): Promise<number> {
+  const otherRefArgs = [`--exclude=${name}`, '--branches', '--remotes', '--tags'];
+  return countCommits(repository, [LOCAL_PREFIX + name, '--not', ...otherRefArgs]);
+}
+
+export async function deleteBranch(repository: Repository, name: string): Promise<void> {
+  await assertNoPendingOperation(repository, await readStatus(repository));
+  await repository.runGit(['branch', '--delete', '--force', '--', name]);
 }

@@ -4,10 +4,8 @@ import { type CloneSource, findPageRef } from '@/lib/git/cloneUrl';
 import type { TransferContext } from '@/lib/model/transfer';
 
 import { createCommandFailure } from '../process/commandFailure';
-import type { System } from '../System';
+import { downloadMissingSubmodules, type SubmoduleSystem } from './missingSubmodules';
 import { runRemoteCommand } from './runRemoteCommand';
-
-type CloneSystem = Pick<System, 'directories' | 'processRunner'>;
 
 function createCloneError(stderr: string): Error {
   const message = describeRemoteFailure(stderr);
@@ -15,7 +13,7 @@ function createCloneError(stderr: string): Error {
 }
 
 async function getBranchArgs(
-  system: CloneSystem,
+  system: SubmoduleSystem,
   { repositoryUrl, pagePath }: CloneSource,
   context: TransferContext,
 ): Promise<string[]> {
@@ -39,18 +37,17 @@ async function getBranchArgs(
 
 /** Clones into `directory`, which the caller deletes after a failure. It runs no cloned code. */
 export async function cloneRepository(
-  system: CloneSystem,
+  system: SubmoduleSystem,
   source: CloneSource,
   directory: string,
   context: TransferContext,
-): Promise<{ hasMissingSubmodules: boolean }> {
+): Promise<void> {
   context.onProgress({ label: 'Connecting', fraction: null });
   const branchArgs = await getBranchArgs(system, source, context);
-  const optionArgs = ['--progress', '--recurse-submodules', ...branchArgs];
-  const args = ['clone', ...optionArgs, '--', source.repositoryUrl, directory];
+  const args = ['clone', '--progress', ...branchArgs, '--', source.repositoryUrl, directory];
   const command = { args, cwd: system.directories.staging };
   const { exitCode, stderr } = await runRemoteCommand(system.processRunner, command, context);
-  // git exits with 128 when the repository itself fails, and with 1 when only a submodule does.
-  if (exitCode > 1) throw createCloneError(stderr);
-  return { hasMissingSubmodules: exitCode === 1 };
+  if (exitCode !== 0) throw createCloneError(stderr);
+  // The project is usable without a submodule that fails, and a notice names it.
+  await downloadMissingSubmodules(system, directory, context);
 }

@@ -1,4 +1,3 @@
-import { UserError } from '@/lib/errors';
 import { type Commit, LOG_FORMAT, parseLog } from '@/lib/git/log';
 import { type FileChange, type LineCounts, parseNameStatus, parseNumstat } from '@/lib/git/status';
 
@@ -49,17 +48,4 @@ export async function isAncestorOfHead(repository: Repository, hash: string): Pr
 
 export function countUnpushedCommitsOfAllBranches(repository: Repository): Promise<number> {
   return countCommits(repository, ['--branches', ...UNPUSHED_REVISIONS]);
-}
-
-/** Writes `revisions` as one file that `git am` applies. */
-export async function writePatch(
-  repository: Repository,
-  revisions: readonly string[],
-  outputPath: string,
-): Promise<void> {
-  // format-patch silently leaves out merges, and with them any conflict resolution.
-  if ((await countCommits(repository, ['--merges', ...revisions])) > 0) {
-    throw new UserError('A patch cannot hold a merge commit. Share the project as a zip instead.');
-  }
-  await repository.runGit(['format-patch', '--root', `--output=${outputPath}`, ...revisions, '--']);
 }

@@ -1,14 +1,19 @@
 import { encodeUtf8 } from '@/lib/utf8';
-import type { FileSystemService } from '@/services/FileSystemService';
 
-import type { Repository } from './Repository';
+import { createCommandFailure } from '../process/commandFailure';
+import type { System } from '../System';
 
-/** Like `cargo new`, it also keeps build output out of the repository. */
+/** Like `cargo new`, it keeps build output out. Unlike it, it reads all of git's settings. */
 export async function initializeRepository(
-  fileSystem: FileSystemService,
-  { directory, runGit }: Repository,
+  { fileSystem, processRunner }: Pick<System, 'fileSystem' | 'processRunner'>,
+  directory: string,
 ): Promise<void> {
-  await runGit(['init', '--initial-branch=main']);
+  const { exitCode, stderr } = await processRunner.runCommand({
+    program: 'git',
+    args: ['init'],
+    cwd: directory,
+  });
+  if (exitCode !== 0) throw createCommandFailure('Git reported a problem:', stderr);
   const ignoreFilePath = `${directory}/.gitignore`;
   if ((await fileSystem.getFileInfo(ignoreFilePath)) === null) {
     await fileSystem.writeFileAtomically(ignoreFilePath, encodeUtf8('/target\n'));

@@ -1,9 +1,18 @@
 import { compact } from 'es-toolkit';
 
 import { UserError } from '@/lib/errors';
-import { isResumable, OPERATION_NAMES, type PendingOperation } from '@/lib/git/PendingOperation';
+import {
+  isResumable,
+  OPERATION_NAMES,
+  type OperationSource,
+  type PendingOperation,
+} from '@/lib/git/PendingOperation';
 import type { GitStatus } from '@/lib/git/status';
-import { parseUnmergedPaths, type UnmergedPath } from '@/lib/git/unmergedFiles';
+import {
+  listConflictedFiles,
+  parseUnmergedPaths,
+  type UnmergedPath,
+} from '@/lib/git/unmergedFiles';
 
 import { readOptionalText } from '../files/readOptionalText';
 import type { Repository } from './Repository';
@@ -38,7 +47,7 @@ async function readResumableOperation(
   repository: Repository,
   readState: StateReader,
   ours: string,
-): Promise<PendingOperation | null> {
+): Promise<OperationSource | null> {
   if ((await readState('rebase-apply/applying')) !== undefined) {
     return { kind: 'am', labels: { ours, theirs: 'the patch' } };
   }
@@ -69,8 +78,10 @@ async function readResumableOperation(
 }
 
 /** git does not record a restore, so this looks for the stash that made the conflicting change. */
-async function findRestoredStash(repository: Repository): Promise<string | null> {
-  const unmergedPaths = await readUnmergedPaths(repository);
+async function findRestoredStash(
+  repository: Repository,
+  unmergedPaths: readonly UnmergedPath[],
+): Promise<string | null> {
   const stashList = await repository.runGit(['stash', 'list', '--format=%H']);
   for (const hash of compact(stashList.split('\n'))) {
     const changes = await readTreeChanges(repository, `${hash}^`, hash);
@@ -92,13 +103,17 @@ export async function readPendingOperation(
   const readFirstLine: StateReader = async (name) =>
     (await readOptionalText(repository.fileSystem, `${gitDirectory}/${name}`))?.split('\n')[0];
   const ours = branchName ?? 'the current commit';
+  const hasConflicts = changes.some(({ kind }) => kind === 'conflicted');
+  const unmergedPaths = hasConflicts ? await readUnmergedPaths(repository) : [];
+  const conflictedFiles = listConflictedFiles(unmergedPaths);
 
-  const operation = await readResumableOperation(repository, readFirstLine, ours);
-  if (operation !== null || !changes.some(({ kind }) => kind === 'conflicted')) return operation;
-  const stashHash = await findRestoredStash(repository);
+  const source = await readResumableOperation(repository, readFirstLine, ours);
+  if (source !== null) return { ...source, conflictedFiles };
+  if (!hasConflicts) return null;
+  const stashHash = await findRestoredStash(repository, unmergedPaths);
   return stashHash === null
-    ? { kind: 'unknown', labels: { ours, theirs: 'incoming changes' } }
-    : { kind: 'stash', stashHash, labels: { ours, theirs: 'stashed changes' } };
+    ? { kind: 'unknown', labels: { ours, theirs: 'incoming changes' }, conflictedFiles }
+    : { kind: 'stash', stashHash, labels: { ours, theirs: 'stashed changes' }, conflictedFiles };
 }
 
 export async function assertNoPendingOperation(

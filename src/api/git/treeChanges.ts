@@ -20,3 +20,8 @@ export async function readIndexChanges(
 ): Promise<TreeChange[]> {
   return parseTreeChanges(await runGit(['diff-index', '--cached', ...RAW_ARGS, oldRevision, '--']));
 }
+
+/** It depends on the repository's hash function. */
+export async function readEmptyTreeHash({ runGit }: Repository): Promise<string> {
+  return (await runGit(['hash-object', '-t', 'tree', '--stdin'])).trim();
+}

@@ -24,6 +24,10 @@ const MAX_REWRITTEN_ZIP_BYTES = 64 * 1024 ** 2;
 
 type ExtractionSystem = Pick<System, 'fileSystem' | 'processRunner'>;
 
+export interface StagedImport extends Pick<ExtractionPlan, 'skippedFileCount'> {
+  directory: string;
+}
+
 interface Extraction {
   /** The app's own copy, which can be rewritten. */
   archivePath: string;
@@ -57,7 +61,7 @@ export async function extractArchive(
   system: ExtractionSystem,
   extraction: Extraction,
   context: TransferContext,
-): Promise<string> {
+): Promise<StagedImport> {
   const { abortSignal, onProgress } = context;
   const { processRunner } = system;
   const { archivePath, outputDirectory: cwd, maxByteCount } = extraction;
@@ -82,5 +86,6 @@ export async function extractArchive(
   if (plan.needsPermissions) {
     await processRunner.runCommand({ program: 'chmod', args: ['-R', 'u+rwX', '.'], cwd });
   }
-  return plan.rootPath === '' ? cwd : `${cwd}/${plan.rootPath}`;
+  const directory = plan.rootPath === '' ? cwd : `${cwd}/${plan.rootPath}`;
+  return { directory, skippedFileCount: plan.skippedFileCount };
 }

@@ -1,4 +1,7 @@
+import { compact } from 'es-toolkit';
+
 import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
+import { formatPathList } from '@/lib/formatPathList';
 import {
   isChannelSatisfied,
   parseToolchainChannel,
@@ -6,12 +9,13 @@ import {
 } from '@/lib/rustToolchain';
 
 import { readOptionalText } from '../files/readOptionalText';
+import { listMissingSubmodules, type SubmoduleSystem } from '../git/missingSubmodules';
 import type { System } from '../System';
 
 /** Far above any real toolchain file. The project is not trusted, so its size is checked. */
 const MAX_TOOLCHAIN_FILE_BYTES = 64 * 1024;
 
-type NoticeSystem = Pick<System, 'fileSystem' | 'toolchain'>;
+type NoticeSystem = SubmoduleSystem & Pick<System, 'toolchain'>;
 
 async function readRequestedChannel(
   { fileSystem }: NoticeSystem,
@@ -24,25 +28,59 @@ async function readRequestedChannel(
   return null;
 }
 
-/** Returns what the user should know about a project that has just been cloned or imported. */
+export interface ProjectNotice {
+  message: string;
+  /** True for missing submodules, unless the project has no repository to download them into. */
+  canRetry?: boolean;
+}
+
+async function findManifestNotice(
+  { fileSystem }: NoticeSystem,
+  directory: string,
+): Promise<ProjectNotice | null> {
+  if ((await fileSystem.getFileInfo(`${directory}/${CARGO_MANIFEST_NAME}`)) !== null) return null;
+  return {
+    message: `This repository has no ${CARGO_MANIFEST_NAME} at its top level. You can edit it, but Run will not work.`,
+  };
+}
+
+async function findToolchainNotice(
+  system: NoticeSystem,
+  directory: string,
+): Promise<ProjectNotice | null> {
+  const channel = await readRequestedChannel(system, directory);
+  if (channel === null) return null;
+  const tools = await system.toolchain.getToolVersions();
+  const rustVersion = tools.find(({ name }) => name === 'rustc')?.version;
+  if (rustVersion === undefined || isChannelSatisfied(channel, rustVersion)) return null;
+  return {
+    message: `This project asks for Rust ${channel}. Peacrab builds it with Rust ${rustVersion}.`,
+  };
+}
+
+async function findSubmoduleNotice(
+  system: NoticeSystem,
+  directory: string,
+): Promise<ProjectNotice | null> {
+  const names = (await listMissingSubmodules(system, directory)).map(({ path }) => `“${path}”`);
+  if (names.length === 0) return null;
+  const nameList = formatPathList(names).replaceAll('\n', ', ');
+  const subject = names.length === 1 ? `submodule ${nameList} is` : `submodules ${nameList} are`;
+  const canRetry = (await system.fileSystem.getFileInfo(`${directory}/.git`)) !== null;
+  const advice = canRetry
+    ? 'Peacrab can download only public ones, over HTTPS.'
+    : 'Submodules come only with a clone.';
+  return { message: `The ${subject} missing. ${advice}`, canRetry };
+}
+
+/** Returns what keeps a cloned or imported project from building as its authors intend. */
 export async function findProjectNotices(
   system: NoticeSystem,
   directory: string,
-): Promise<string[]> {
-  const notices = [];
-  if ((await system.fileSystem.getFileInfo(`${directory}/${CARGO_MANIFEST_NAME}`)) === null) {
-    notices.push(
-      `This repository has no ${CARGO_MANIFEST_NAME} at its top level. You can edit it, but Run will not work.`,
-    );
-  }
-  const channel = await readRequestedChannel(system, directory);
-  if (channel === null) return notices;
-  const tools = await system.toolchain.getToolVersions();
-  const rustVersion = tools.find(({ name }) => name === 'rustc')?.version;
-  if (rustVersion !== undefined && !isChannelSatisfied(channel, rustVersion)) {
-    notices.push(
-      `This project asks for Rust ${channel}. Peacrab builds it with Rust ${rustVersion}.`,
-    );
-  }
-  return notices;
+): Promise<ProjectNotice[]> {
+  return compact([
+    await findManifestNotice(system, directory),
+    await findToolchainNotice(system, directory),
+    await findSubmoduleNotice(system, directory),
+  ]);
 }

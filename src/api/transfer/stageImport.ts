@@ -12,7 +12,7 @@ import type { StorageDocument } from '@/services/DocumentService';
 
 import { runCopy } from '../documents/runCopy';
 import type { System } from '../System';
-import { extractArchive } from './extractArchive';
+import { extractArchive, type StagedImport } from './extractArchive';
 import { findStoredBuildOutput } from './findStoredBuildOutput';
 
 type ImportSystem = Pick<System, 'device' | 'documents' | 'fileSystem' | 'processRunner'>;
@@ -42,7 +42,7 @@ export async function stageImport(
   source: StorageDocument,
   stagingDirectory: string,
   context: TransferContext,
-): Promise<string> {
+): Promise<StagedImport> {
   const outputDirectory = `${stagingDirectory}/project`;
   if (source.isDirectory) {
     const entries = await system.documents.listDocuments(source.uri);
@@ -54,7 +54,7 @@ export async function stageImport(
       context.abortSignal,
     );
     await copyWithinLimits(system, { uri: source.uri, excludedPaths }, outputDirectory, context);
-    return outputDirectory;
+    return { directory: outputDirectory, skippedFileCount: 0 };
   }
 
   const archivePath = `${stagingDirectory}/archive`;

@@ -27,7 +27,7 @@ import {
 /** A project that is complete in a staging directory and not yet in the workspace. */
 export interface StagedProject extends Pick<
   Project,
-  'name' | 'source' | 'remoteUrl' | 'copiedAt' | 'isUnopened'
+  'name' | 'source' | 'remoteUrl' | 'copiedAt' | 'isUnopened' | 'mayLackFileModes'
 > {
   directory: string;
 }

@@ -20,7 +20,7 @@ export async function createCargoPackage(
   function runCargoNew(crateName: string): Promise<CommandResult> {
     return processRunner.runCommand({
       program: 'cargo',
-      args: ['new', `--${kind}`, '--vcs', 'git', '--color=never', '--name', crateName, directory],
+      args: ['new', `--${kind}`, '--vcs', 'none', '--color=never', '--name', crateName, directory],
       cwd: dirname(directory),
     });
   }

@@ -14,6 +14,7 @@ import {
   LINE_NUMBER_SCALE,
 } from '@/lib/editor/layout/editorGeometry';
 
+import { ConflictFill, isConflictMarker } from './ConflictFill';
 import { DebugMarks, isDebugMarker } from './DebugMarks';
 
 interface GutterProps extends Pick<CodeRowData, 'lineNumber' | 'foldState'> {
@@ -54,10 +55,12 @@ export function Gutter({ lineNumber, foldState, markers, geometry }: GutterProps
     ({ kind }) => kind in CHANGE_BAR_CLASSES && (isFirstRow || kind !== 'deleted'),
   );
   const hasDebugMark = markers.some(isDebugMarker);
+  const conflictMarker = markers.find(isConflictMarker);
   const plainColor = severity === undefined ? syntax.comment : colors[severity];
 
   return (
     <>
+      {conflictMarker && <ConflictFill marker={conflictMarker} />}
       {hasDebugMark && (
         <DebugMarks markers={markers} isFirstRow={isFirstRow} tagWidth={numberEnd + TAG_PADDING} />
       )}

@@ -3,6 +3,7 @@ import gitBranchLine from '@iconify-icons/ri/git-branch-line';
 import { type ReactNode, useState } from 'react';
 
 import type { Repository } from '@/api/git/Repository';
+import { useCommands } from '@/hooks/commands/useCommands';
 import { useAppStore } from '@/hooks/useApp';
 
 import { Icon } from '../ui/Icon';
@@ -23,6 +24,14 @@ export function BranchChip({ repository, branchName }: BranchChipProps): ReactNo
   const [overlay, setOverlay] = useState<'branches' | 'newBranch' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
   const label = branchName ?? 'No branch';
+  useCommands([
+    {
+      id: 'showBranches',
+      label: 'Switch, merge or delete a branch',
+      icon: gitBranchLine,
+      runCommand: () => setOverlay('branches'),
+    },
+  ]);
 
   return (
     <>
@@ -47,6 +56,7 @@ export function BranchChip({ repository, branchName }: BranchChipProps): ReactNo
             closeOverlay();
             if (name !== branchName) void switchBranch(name);
           }}
+          onClose={closeOverlay}
         />
       </Sheet>
       {overlay === 'newBranch' && (

@@ -1,6 +1,4 @@
 import addLine from '@iconify-icons/ri/add-line';
-import checkLine from '@iconify-icons/ri/check-line';
-import gitBranchLine from '@iconify-icons/ri/git-branch-line';
 import { type ReactNode, useCallback } from 'react';
 
 import { readBranches } from '@/api/git/branches';
@@ -9,16 +7,17 @@ import { useAsyncValue } from '@/hooks/useAsyncValue';
 import { describeError } from '@/lib/errors';
 
 import { ErrorState } from '../ui/ErrorState';
-import { Icon } from '../ui/Icon';
 import { LoadingState } from '../ui/LoadingState';
 import { Row } from '../ui/Row';
 import { SheetList } from '../ui/SheetList';
+import { BranchRow } from './BranchRow';
 
 interface BranchListProps {
   repository: Repository;
   currentName: string | null;
   onCreate: () => void;
   onSelect: (name: string) => void;
+  onClose: () => void;
 }
 
 export function BranchList({
@@ -26,6 +25,7 @@ export function BranchList({
   currentName,
   onCreate,
   onSelect,
+  onClose,
 }: BranchListProps): ReactNode {
   const branches = useAsyncValue(useCallback(() => readBranches(repository), [repository]));
   if (branches.status === 'loading') return <LoadingState message="Reading branches" />;
@@ -46,15 +46,11 @@ export function BranchList({
         branch === null ? (
           <Row icon={addLine} title="New branch" tone="accent" onPress={onCreate} />
         ) : (
-          <Row
-            role="radio"
-            aria-label={branch.name}
-            aria-checked={branch.name === currentName}
-            icon={gitBranchLine}
-            title={branch.name}
-            subtitle={branch.isRemote ? 'From origin' : undefined}
-            trailing={branch.name === currentName && <Icon icon={checkLine} tone="accent" />}
-            onPress={() => onSelect(branch.name)}
+          <BranchRow
+            branch={branch}
+            currentName={currentName}
+            onSelect={() => onSelect(branch.name)}
+            onClose={onClose}
           />
         )
       }

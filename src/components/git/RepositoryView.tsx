@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import type { Repository } from '@/api/git/Repository';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import type { GitStatus } from '@/lib/git/status';
+import { selectOperation } from '@/stores/git/GitState';
 
+import { ProjectNotices } from '../transfer/ProjectNotices';
 import { FormScrollView } from '../ui/FormScrollView';
 import { IconButton } from '../ui/IconButton';
 import { LoadingState } from '../ui/LoadingState';
@@ -13,6 +15,9 @@ import { BranchChip } from './BranchChip';
 import { ChangesCard } from './ChangesCard';
 import { CommitCard } from './CommitCard';
 import { HistoryCard } from './HistoryCard';
+import { MergeCards } from './MergeCards';
+import { MergeIdentityDialog } from './MergeIdentityDialog';
+import { RemoteCard } from './RemoteCard';
 import { StashesCard } from './StashesCard';
 import { UnsavedFilesNotice } from './UnsavedFilesNotice';
 
@@ -24,6 +29,7 @@ interface RepositoryViewProps {
 
 export function RepositoryView({ projectId, repository, status }: RepositoryViewProps): ReactNode {
   const { refreshDetails, refreshStatus } = useApp().stores.git.getState();
+  const operation = useAppStore('git', selectOperation);
   const areDraftsLoaded = useAppStore('commitDrafts', (state) => state.isLoaded);
 
   useEffect(() => void refreshDetails(), [refreshDetails, status]);
@@ -35,11 +41,20 @@ export function RepositoryView({ projectId, repository, status }: RepositoryView
         <BranchChip repository={repository} branchName={status.branchName} />
         <IconButton icon={refreshLine} label="Refresh" onPress={() => void refreshStatus()} />
       </View>
+      <ProjectNotices variant="card" />
       <UnsavedFilesNotice projectId={projectId} />
-      <ChangesCard projectId={projectId} changes={status.changes} />
-      <CommitCard projectId={projectId} status={status} />
-      <StashesCard />
+      {operation ? (
+        <MergeCards operation={operation} changes={status.changes} />
+      ) : (
+        <>
+          <RemoteCard />
+          <ChangesCard projectId={projectId} changes={status.changes} />
+          <CommitCard projectId={projectId} status={status} />
+          <StashesCard />
+        </>
+      )}
       <HistoryCard repository={repository} />
+      <MergeIdentityDialog projectId={projectId} />
     </FormScrollView>
   );
 }

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 
 import { useEditor, useIsEditorFocused } from '@/hooks/editor/useEditor';
 
+import { MergeConflictBanner } from '../conflicts/MergeConflictBanner';
 import { CodeEditor } from '../editor/CodeEditor';
 import { FileStatusBanner } from '../files/FileStatusBanner';
 import { OwnershipCard } from '../ownership/OwnershipCard';
@@ -13,6 +14,7 @@ export const CodeTabContent = memo(function CodeTabContent(): ReactNode {
   return (
     <>
       <FileStatusBanner fileId={fileId} />
+      <MergeConflictBanner fileId={fileId} />
       {isFocused && <FindBar />}
       <CodeEditor />
       {isFocused && <OwnershipCard />}

@@ -35,9 +35,15 @@ test.each([
   [[]],
   [['main.rs']],
   [['a/Cargo.toml', 'b/Cargo.toml']],
-  [['a/Cargo.toml', 'notes.txt']],
+  [['a/Cargo.toml', 'assets/logo.png']],
 ])('refuses %j, which has no manifest at its root', (paths) => {
   expect(() => createPlan(...paths)).toThrow('No Cargo.toml found');
+});
+
+test('finds the project beside loose files, and counts those', () => {
+  const plan = createPlan('README.md', 'all/LICENSE', 'all/a/Cargo.toml', 'all/a/b/Cargo.toml');
+
+  expect(plan).toMatchObject({ rootPath: 'all/a', skippedFileCount: 2 });
 });
 
 test('excludes build output and keeps a source directory of the same name', () => {

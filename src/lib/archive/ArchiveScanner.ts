@@ -9,7 +9,8 @@ import {
   isBuildOutputDirectory,
 } from '../cargo/projectLayout';
 import type { ArchiveEntry } from './archiveEntry';
-import { assertWithinLimits, createMissingManifestError } from './importRules';
+import { findProjectRoot } from './findProjectRoot';
+import { assertWithinLimits } from './importRules';
 
 /** The phone's file system allocates whole blocks, which many small files make significant. */
 const BLOCK_SIZE_BYTES = 4096;
@@ -20,6 +21,8 @@ const NON_ASCII_PATTERN = /[^ -~]/;
 export interface ExtractionPlan {
   /** The project's directory inside the archive. Empty when nothing wraps the project. */
   rootPath: string;
+  /** The files beside that directory, such as a README. */
+  skippedFileCount: number;
   excludedPaths: string[];
   /** Whether the tar of macOS has stored file attributes as `._<name>` entries. */
   hasAppleDoubleFiles: boolean;
@@ -94,7 +97,7 @@ export function createArchiveScanner(maxByteCount: number): ArchiveScanner {
   const manifestDirectories = new Set<string>();
   const symlinkPaths = new Set<string>();
   const nonAsciiFilePaths = new Set<string>();
-  let rootSegments: string[] | undefined;
+  const fileCountsByDirectory = new Map<string, number>();
   let previousPath = '';
   let hasAppleDoubleFiles = false;
   let needsPermissions = false;
@@ -141,25 +144,21 @@ export function createArchiveScanner(maxByteCount: number): ArchiveScanner {
     return segments.length > targetDepth + 1 ? addToGroup(segments, targetDepth + 1) : targetGroup;
   }
 
-  function isBuildOutput(path: string, { entryNames }: EntryGroup): boolean {
+  function isBuildOutput(path: string, { entryNames }: EntryGroup, rootDepth: number): boolean {
     const segments = splitPath(path);
-    const projectPath = segments.slice(rootSegments?.length).join('/');
+    const projectPath = segments.slice(rootDepth).join('/');
     if (DEFAULT_PROFILE_PATHS.includes(projectPath)) return true;
     // The project's `target` can be a link to build output elsewhere.
     if (projectPath === DEFAULT_TARGET_DIRECTORY_NAME && symlinkPaths.has(path)) return true;
     return isBuildOutputDirectory(segments.at(-1) ?? '', [...entryNames]);
   }
 
-  /** The root is the deepest directory that holds every file. */
-  function narrowRoot(fileSegments: string[]): void {
+  function recordFile(fileSegments: string[]): void {
     const fileName = fileSegments.at(-1) ?? '';
     if (MACOS_METADATA_FILE_PATTERN.test(fileName)) return;
-    const directorySegments = fileSegments.slice(0, -1);
-    if (fileName === CARGO_MANIFEST_NAME) manifestDirectories.add(directorySegments.join('/'));
-    rootSegments = takeWhile(
-      rootSegments ?? directorySegments,
-      (segment, index) => segment === directorySegments[index],
-    );
+    const directory = fileSegments.slice(0, -1).join('/');
+    if (fileName === CARGO_MANIFEST_NAME) manifestDirectories.add(directory);
+    fileCountsByDirectory.set(directory, (fileCountsByDirectory.get(directory) ?? 0) + 1);
   }
 
   function addEntry(entry: ArchiveEntry): void {
@@ -167,7 +166,7 @@ export function createArchiveScanner(maxByteCount: number): ArchiveScanner {
     assertDistinctName(entry);
     const segments = splitPath(entry.path);
     if (segments[0] === MACOS_METADATA_DIRECTORY) return;
-    if (entry.type !== 'directory') narrowRoot(segments);
+    if (entry.type !== 'directory') recordFile(segments);
     // macOS puts `._<name>` directly before `<name>`. Such a name alone can be the user's own.
     hasAppleDoubleFiles ||= previousPath === getAppleDoublePath(segments);
     previousPath = segments.join('/');
@@ -185,26 +184,24 @@ export function createArchiveScanner(maxByteCount: number): ArchiveScanner {
   }
 
   function createPlan(): ExtractionPlan {
-    const rootPath = rootSegments?.join('/') ?? '';
-    if (rootSegments === undefined || !manifestDirectories.has(rootPath)) {
-      throw createMissingManifestError();
-    }
+    const root = findProjectRoot(manifestDirectories, fileCountsByDirectory);
+    const rootDepth = splitPath(root.rootPath).length;
     const excludedPaths = new Set([MACOS_METADATA_DIRECTORY]);
     const groups = [sourceGroup];
     for (const [path, group] of groupsByPath) {
       if (excludedPaths.has(splitPath(path).slice(0, -1).join('/'))) continue;
-      if (isBuildOutput(path, group)) excludedPaths.add(path);
+      if (isBuildOutput(path, group, rootDepth)) excludedPaths.add(path);
       else groups.push(group);
     }
 
     for (const { outermostLink } of groups) {
-      if (outermostLink.depth < rootSegments.length) throw createEscapeError(outermostLink.path);
+      if (outermostLink.depth < rootDepth) throw createEscapeError(outermostLink.path);
     }
     const entryCount = sumBy(groups, (group) => group.entryCount);
     const byteCount = sumBy(groups, (group) => group.byteCount);
     assertWithinLimits({ entryCount, byteCount }, maxByteCount);
     return {
-      rootPath,
+      ...root,
       excludedPaths: [...excludedPaths],
       hasAppleDoubleFiles,
       diskUsageBytes: byteCount,

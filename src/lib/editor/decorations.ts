@@ -36,6 +36,8 @@ export interface Mark extends OffsetRange {
 
 type BreakpointKind = 'breakpoint' | 'conditionalBreakpoint' | 'logpoint' | 'inactiveBreakpoint';
 
+type ConflictSideKind = 'myConflictSide' | 'theirConflictSide';
+
 /** A run of lines that differs from the last commit. */
 export interface MarkedChange {
   oldLines: readonly string[];
@@ -47,7 +49,15 @@ export interface MarkedChange {
 export interface GutterMarker {
   /** Any offset in the marked line. */
   offset: number;
-  kind: MarkSeverity | BreakpointKind | 'execution' | 'run' | 'added' | 'modified' | 'deleted';
+  kind:
+    | MarkSeverity
+    | BreakpointKind
+    | ConflictSideKind
+    | 'execution'
+    | 'run'
+    | 'added'
+    | 'modified'
+    | 'deleted';
   /** The accessibility label. */
   label: string;
   /** Required for a `run` marker, the only kind that is a button. */

@@ -1,15 +1,17 @@
-import type { Side } from './unmergedFiles';
+import type { ConflictedFile, Side } from './unmergedFiles';
 
 /** The git commands that have `--continue` and `--abort`. */
 export type ResumableCommand = 'merge' | 'rebase' | 'cherry-pick' | 'revert' | 'am';
 
-/** What has stopped halfway in a repository, whether it began in the app or in the terminal. */
-export type PendingOperation = { labels: Record<Side, string> } & (
+export type OperationSource = { labels: Record<Side, string> } & (
   | { kind: ResumableCommand }
   | { kind: 'stash'; stashHash: string }
   /** Conflicts whose source git does not record, such as those of `git merge --squash`. */
   | { kind: 'unknown' }
 );
+
+/** What has stopped halfway in a repository, whether it began in the app or in the terminal. */
+export type PendingOperation = OperationSource & { conflictedFiles: readonly ConflictedFile[] };
 
 /** Completes "Finish …" and "Abort …". */
 export const OPERATION_NAMES: Record<PendingOperation['kind'], string> = {

@@ -15,6 +15,12 @@ const FAILURE_MESSAGES: readonly (readonly [RegExp, string])[] = [
     'This repository is private or does not exist. Only public repositories can be cloned.',
   ],
   [/returned error: 403/, 'This repository is private. Only public repositories can be cloned.'],
+  [
+    /returned error: 429|HTTP 429/,
+    'The server is limiting requests. Wait a few minutes and try again.',
+  ],
+  [/returned error: 5\d\d|HTTP 5\d\d/, 'The server has a problem. Try again later.'],
+  [/transport '\w+' not allowed/, 'Only HTTPS repositories can be cloned.'],
   [/repository '.*' not found|is this a git repository/, 'Repository not found. Check the URL.'],
   [
     /Protocol "?http"? (not supported|is disabled|disabled)/,
@@ -43,6 +49,11 @@ export function parseCloneProgress(stderr: string): TransferProgress | null {
 }
 
 /** Returns the cause of a failed request in the user's words, when it is a known one. */
-export function describeRemoteFailure(stderr: string): string | undefined {
-  return FAILURE_MESSAGES.find(([pattern]) => pattern.test(stderr))?.[1];
+export function describeRemoteFailure(
+  stderr: string,
+  action: 'cloned' | 'updated' = 'cloned',
+): string | undefined {
+  // A full disk also breaks the connection, and is the cause to report.
+  if (stderr.includes('No space left on device')) return undefined;
+  return FAILURE_MESSAGES.find(([pattern]) => pattern.test(stderr))?.[1].replace('cloned', action);
 }

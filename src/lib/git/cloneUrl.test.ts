@@ -6,6 +6,8 @@ const getError = (text: string) => cloneUrlSchema.safeParse(text).error?.issues[
 
 test.each([
   ['  https://github.com/a/demo\n', 'https://github.com/a/demo', null],
+  ['github.com/a/demo', 'https://github.com/a/demo', null],
+  ['git.example.com:8443/a/demo/tree/v1', 'https://git.example.com:8443/a/demo', 'v1'],
   ['https://github.com/a/demo/', 'https://github.com/a/demo', null],
   ['https://github.com/a/demo.git', 'https://github.com/a/demo.git', null],
   ['Https://GitHub.com/a/demo?tab=readme#usage', 'https://github.com/a/demo', null],
@@ -25,7 +27,7 @@ test.each([
 test.each([
   '',
   'not a url',
-  'github.com/a/demo',
+  'a/demo',
   'https://github.com/',
   'https://a b/demo',
   'https://a/%',

@@ -6,6 +6,8 @@ import { z } from 'zod';
  */
 const PAGE_PATTERN = /^((?:\/[^/]+){2,}?)\/(?:(?:-\/)?(?:tree|blob)|src\/(?:branch|tag))\/(.+)$/;
 const SCHEME_PATTERN = /^[a-z][a-z0-9+.-]*:(\/\/|:)|^[\w.-]+@[\w.-]+:/i;
+/** An address as a browser shows it. The dot tells a host from `owner/repository`. */
+const BARE_ADDRESS_PATTERN = /^[a-z0-9-]+(\.[a-z0-9-]+)+(:\d+)?\//i;
 
 const INVALID_URL_MESSAGE = 'Invalid URL. Enter one like https://github.com/owner/repository';
 const SCHEME_MESSAGE = 'Invalid URL. Only addresses that start with https:// can be cloned.';
@@ -40,6 +42,7 @@ function parseHttpsUrl(text: string): CloneSource | null {
 export const cloneUrlSchema = z
   .string()
   .trim()
+  .overwrite((text) => (BARE_ADDRESS_PATTERN.test(text) ? `https://${text}` : text))
   .refine((text) => /^https:/i.test(text) || !SCHEME_PATTERN.test(text), SCHEME_MESSAGE)
   .regex(/^https:\/\/[^\s/\\][^\s\\]*$/i, INVALID_URL_MESSAGE)
   .refine((text) => !/^https:\/\/[^/]*@/i.test(text), CREDENTIALS_MESSAGE)

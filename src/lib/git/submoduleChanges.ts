@@ -1,7 +1,4 @@
-const SUBMODULE_MODE = '160000';
-
-/** `:<old mode> <new mode> <old hash> <new hash> <status>`, then the path. */
-const RAW_DIFF_RECORD_PATTERN = /:(\d+) (\d+) (\w+) (\w+) \w\0([^\0]+)\0/g;
+import { isSubmodule, parseTreeChanges, type TreeChange } from './treeChanges';
 
 export interface SubmoduleChange {
   path: string;
@@ -10,11 +7,15 @@ export interface SubmoduleChange {
   newHash: string;
 }
 
-/** Parses a `--raw -z` diff without renames, and returns its added and changed submodules. */
-export function parseSubmoduleChanges(output: string): SubmoduleChange[] {
-  return [...output.matchAll(RAW_DIFF_RECORD_PATTERN)].flatMap((record) => {
-    const [, oldMode, newMode, oldHash = '', newHash = '', path = ''] = record;
-    if (newMode !== SUBMODULE_MODE) return [];
-    return [{ path, oldHash: oldMode === SUBMODULE_MODE ? oldHash : null, newHash }];
+/** Returns the added and changed submodules among `changes`. */
+export function listSubmoduleChanges(changes: readonly TreeChange[]): SubmoduleChange[] {
+  return changes.flatMap(({ path, oldEntry, newEntry }) => {
+    if (newEntry === null || !isSubmodule(newEntry)) return [];
+    const oldHash = oldEntry !== null && isSubmodule(oldEntry) ? oldEntry.hash : null;
+    return [{ path, oldHash, newHash: newEntry.hash }];
   });
+}
+
+export function parseSubmoduleChanges(rawDiff: string): SubmoduleChange[] {
+  return listSubmoduleChanges(parseTreeChanges(rawDiff));
 }

@@ -38,3 +38,8 @@ export function parseTreeChanges(output: string): TreeChange[] {
     }),
   );
 }
+
+/** Returns `a` and `a/b` for `a/b/c`. */
+export function listParentPaths(path: string): string[] {
+  return [...path.matchAll(/\//g)].map(({ index }) => path.slice(0, index));
+}

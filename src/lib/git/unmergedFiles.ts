@@ -25,16 +25,16 @@ export function parseUnmergedPaths(output: string): UnmergedPath[] {
   return [...versionsByPath.values()];
 }
 
-/** Returns the input of `git update-index -z --index-info` that makes `path` unmerged again. */
-export function formatUnmergedPath({ path, ...versions }: UnmergedPath): string {
+/** Returns the records for `git update-index --index-info` that make `path` unmerged again. */
+export function formatUnmergedPath({ path, ...versions }: UnmergedPath): string[] {
   const entries = STAGES.flatMap((stage, index) => {
     const entry = versions[stage];
     return entry === null ? [] : [{ ...entry, stageNumber: index + 1 }];
   });
   // Mode 0 removes the resolved entry.
-  return [{ ...entries[0], mode: '0', stageNumber: 0 }, ...entries]
-    .map(({ mode, hash = '', stageNumber }) => `${mode} ${hash} ${stageNumber}\t${path}\0`)
-    .join('');
+  return [{ ...entries[0], mode: '0', stageNumber: 0 }, ...entries].map(
+    ({ mode, hash = '', stageNumber }) => `${mode} ${hash} ${stageNumber}\t${path}`,
+  );
 }
 
 /** True for the old name of a file that both sides have renamed. It leaves nothing to choose. */

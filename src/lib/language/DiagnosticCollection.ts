@@ -6,7 +6,7 @@ import type { Diagnostic } from '@/lib/model/diagnostic';
 import { convertUriToPath } from './fileUri';
 import { type EditHistory, extendHistory, mapDiagnostics } from './mapDiagnostics';
 
-const SYNTAX_ERROR_CODE = 'syntax-error';
+export const SYNTAX_ERROR_CODE = 'syntax-error';
 
 interface FileEntry {
   serverDiagnostics: readonly Diagnostic[];

@@ -18,6 +18,10 @@ export const projectSchema = z.object({
   depsFetched: z.boolean(),
   /** No cargo, git or language server command runs in a project until this is true. */
   isTrusted: z.boolean(),
+  /** True from an import until git has been asked which files are executable. */
+  mayLackFileModes: z.boolean().optional(),
+  /** The messages of the warnings about this project that the user has closed. */
+  dismissedNotices: z.array(z.string()).optional(),
 });
 
 export type Project = z.infer<typeof projectSchema>;

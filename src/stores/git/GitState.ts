@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { Remote } from '@/api/git/remote';
 import type { Repository } from '@/api/git/Repository';
 import type { Commit } from '@/lib/git/log';
 import type { PendingOperation } from '@/lib/git/PendingOperation';
@@ -23,6 +24,7 @@ export interface RepositoryDetails {
   commits: readonly Commit[];
   hasMoreCommits: boolean;
   unpushedCommitCount: number;
+  remote: Remote | null;
   stashes: readonly Commit[];
 }
 
@@ -42,4 +44,8 @@ export type GitStore = StoreApi<GitState>;
 export function selectHasChanges({ repositoryState }: GitState): boolean {
   if (repositoryState.kind !== 'ready') return false;
   return repositoryState.status.changes.length > 0 || repositoryState.operation !== null;
+}
+
+export function selectOperation({ repositoryState }: GitState): PendingOperation | null {
+  return repositoryState.kind === 'ready' ? repositoryState.operation : null;
 }

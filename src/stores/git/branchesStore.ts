@@ -1,43 +1,51 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createBranch, switchBranch } from '@/api/git/branches';
-import {
-  type BranchSwitch,
-  cloneMissingSubmodules,
-  planBranchSwitch,
-  switchWithSubmodules,
-} from '@/api/git/submodules';
+import { countUniqueCommits, createBranch, deleteBranch, planSwitch } from '@/api/git/branches';
+import type { Repository } from '@/api/git/Repository';
+import { runCheckout } from '@/api/git/runCheckout';
+import { formatCount } from '@/lib/formatCount';
 
+import { applyCheckout, confirmReplacedPaths } from './applyCheckout';
 import type { GitContext } from './GitContext';
 
 interface BranchesState {
   /** Rejects, because a form shows the failure. */
   createBranch: (name: string) => Promise<void>;
-  /** Reports its own failure, and resolves to whether it succeeded. */
+
+  // These report their own failure, and resolve to whether they succeeded.
   switchBranch: (name: string) => Promise<boolean>;
+  deleteBranch: (name: string) => Promise<boolean>;
 }
 
 export type BranchesStore = StoreApi<BranchesState>;
 
-export function createBranchesStore({
-  system,
-  feedback,
-  transfer,
-  gitOperations,
-}: GitContext): BranchesStore {
+export function createBranchesStore(context: GitContext): BranchesStore {
+  const { system, feedback, transfer, gitOperations } = context;
   const { runTransfer } = transfer.getState();
-  const { runOnWorkingTree, reportFailure } = gitOperations.getState();
+  const { runOperation, runOnWorkingTree, reportFailure } = gitOperations.getState();
 
-  function runSubmoduleSwitch(plan: BranchSwitch): Promise<unknown> {
-    return runTransfer(`Switching to ${plan.branchName}`, async (context) => {
-      await switchWithSubmodules(system, plan, context);
-      // As in a clone, a submodule that cannot be cloned does not make the branch unusable.
-      await cloneMissingSubmodules(system, plan, context).catch((error: unknown) => {
-        const summary = `Switched to ${plan.branchName}, but a submodule may be missing`;
-        if (context.abortSignal.aborted) feedback.getState().showToast(summary);
-        else feedback.getState().reportError(summary, error);
-      });
+  async function switchBranch(repository: Repository, name: string): Promise<unknown> {
+    const plan = await planSwitch(system, repository, name);
+    if (!(await confirmReplacedPaths(context, plan, name))) return null;
+    // With nothing to download, a progress dialog would only flash.
+    if (plan.submoduleChanges.length === 0) return runCheckout(system, plan);
+    return runTransfer(`Switching to ${name}`, (transferContext) =>
+      applyCheckout(context, plan, transferContext),
+    );
+  }
+
+  async function confirmAndDelete(repository: Repository, name: string): Promise<unknown> {
+    const commitCount = await countUniqueCommits(repository, name);
+    const isConfirmed = await feedback.getState().requestConfirmation({
+      title: `Delete ${name}?`,
+      message:
+        commitCount > 0
+          ? `You will lose ${formatCount(commitCount, 'commit')} that no other branch has, here or on the server.`
+          : 'All of its commits are also on another branch or on the server.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
     });
+    return isConfirmed ? deleteBranch(repository, name) : null;
   }
 
   return createStore<BranchesState>()(() => ({
@@ -46,12 +54,13 @@ export function createBranchesStore({
     switchBranch: (name) =>
       reportFailure(
         'Cannot switch branch',
-        runOnWorkingTree(async (repository) => {
-          const plan = await planBranchSwitch(repository, name);
-          return plan.submoduleChanges.length > 0
-            ? runSubmoduleSwitch(plan)
-            : switchBranch(repository, name);
-        }),
+        runOnWorkingTree((repository) => switchBranch(repository, name)),
+      ),
+
+    deleteBranch: (name) =>
+      reportFailure(
+        'Cannot delete the branch',
+        runOperation((repository) => confirmAndDelete(repository, name)),
       ),
   }));
 }

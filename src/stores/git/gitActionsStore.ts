@@ -99,7 +99,7 @@ export function createGitActionsStore(
     initializeRepository: () =>
       reportFailure(
         'Cannot create the repository',
-        runOnWorkingTree((repository) => initializeRepository(system.fileSystem, repository)),
+        runOnWorkingTree(({ directory }) => initializeRepository(system, directory)),
       ),
 
     startAmendment: ({ hash }) =>

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { readLineCounts, readStatus } from '@/api/git/changes';
 import { countCommits, readCommits, UNPUSHED_REVISIONS } from '@/api/git/history';
 import { readPendingOperation } from '@/api/git/pendingOperation';
+import { readRemote } from '@/api/git/remote';
 import { openRepository, type Repository } from '@/api/git/Repository';
 import { readStashes } from '@/api/git/stashes';
 import type { System } from '@/api/System';
@@ -32,6 +33,7 @@ async function readDetails(
     commits: commits.slice(0, commitCount),
     hasMoreCommits: commits.length > commitCount,
     unpushedCommitCount: await countCommits(repository, UNPUSHED_REVISIONS),
+    remote: await readRemote(repository, status.branchName),
     stashes: status.stashCount === 0 ? [] : await readStashes(repository),
   };
 }

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { AnalyzedProject } from '@/api/lsp/AnalyzedProject';
 import { createDisposableStore, type Disposable } from '@/lib/DisposableStore';
+import { summarizeConflicts } from '@/lib/git/conflictDiagnostics';
 import { createDiagnosticCollection } from '@/lib/language/DiagnosticCollection';
 import { decorateDiagnostics } from '@/lib/language/diagnosticDecorations';
 
@@ -39,8 +40,13 @@ function trackProblems(
       ([path, diagnostics]) => diagnostics.length > 0 || diagnosticsByPath.has(path),
     );
     for (const [path, diagnostics] of changes) {
-      if (diagnostics.length > 0) diagnosticsByPath.set(path, diagnostics);
-      else diagnosticsByPath.delete(path);
+      const content = selectFileByPath(openFiles.getState(), path)?.content;
+      if (diagnostics.length === 0) diagnosticsByPath.delete(path);
+      else
+        diagnosticsByPath.set(
+          path,
+          content ? summarizeConflicts(content, diagnostics) : diagnostics,
+        );
     }
     if (changes.length > 0) store.setState({ diagnosticsByPath });
     store.setState({ isTyping: false });

@@ -1,6 +1,7 @@
 import { differenceBy, orderBy } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
+import { initializeRepository } from '@/api/git/initializeRepository';
 import type { System } from '@/api/System';
 import { createCargoPackage } from '@/api/workspace/createCargoPackage';
 import { detectProjectKind } from '@/api/workspace/detectProjectKind';
@@ -118,6 +119,7 @@ export async function createProjectsStore({
         return runInStagingDirectory(system, async (stagingDirectory) => {
           const directory = `${stagingDirectory}/${validName}`;
           await createCargoPackage(system.processRunner, directory, validName, packageKind);
+          await initializeRepository(system, directory);
           await applyTemplate?.(directory);
           const isUnopened = shouldOpen?.() === false;
           return get().addProject({ directory, name: validName, source: 'new', isUnopened });

@@ -6,9 +6,11 @@ import { createDisposableStore, type Disposable } from '@/lib/DisposableStore';
 import type { Project } from '@/lib/model/project';
 
 import { trackChangedLines } from '../git/trackChangedLines';
+import { trackConflicts } from '../git/trackConflicts';
 import { buildAfterDownload } from './buildAfterDownload';
 import { buildAfterSave } from './buildAfterSave';
 import { followBuildConfiguration } from './followBuildConfiguration';
+import { restoreImportedModes } from './restoreImportedModes';
 import type { SessionContext } from './SessionContext';
 
 /** A terminal command can change the visible file long after the user has left the terminal. */
@@ -31,17 +33,27 @@ export interface ProjectSession {
   closeSession: () => Promise<void>;
 }
 
-function watchGitStatus({ git, openFiles }: SessionContext): Disposable {
+function watchGitStatus({ git, openFiles, conflicts }: SessionContext): Disposable {
   const { refreshStatus, clearStatus } = git.getState();
   const scheduleRefresh = debounce(() => void refreshStatus(), GIT_REFRESH_DELAY_MS);
   return createDisposableStore(
     clearStatus,
     scheduleRefresh.cancel,
     trackChangedLines(git, openFiles),
+    trackConflicts({ git, openFiles, conflicts }),
     openFiles.getState().onDiskChange(scheduleRefresh),
     openFiles.getState().onFileEvent(({ type }) => {
       if (type === 'saved') scheduleRefresh();
     }),
+  ).disposeAsync;
+}
+
+function watchNotices({ notices, openFiles }: SessionContext): Disposable {
+  const { refreshNotices, clearNotices } = notices.getState();
+  void refreshNotices();
+  return createDisposableStore(
+    clearNotices,
+    openFiles.getState().onDiskChange(() => void refreshNotices()),
   ).disposeAsync;
 }
 
@@ -83,8 +95,10 @@ export function openSession(context: SessionContext, project: Project): ProjectS
     if (isEditor) startAnalysis();
   }
 
+  disposables.add(watchNotices(context));
   if (project.isTrusted) {
     disposables.add(context.apiDocs.getState().trackProject(project));
+    void restoreImportedModes(context, project);
     disposables.add(
       watchGitStatus(context),
       buildAfterSave(context, project.id),

@@ -4,8 +4,10 @@ import type { ApiDocsStore } from '../apiDocs/apiDocsStore';
 import type { BuildsStore } from '../builds/BuildsState';
 import type { DependenciesStore } from '../cargo/dependenciesStore';
 import type { RunTargetsStore } from '../cargo/runTargetsStore';
+import type { ConflictsStore } from '../git/conflictsStore';
 import type { GitOperationsStore } from '../git/gitOperationsStore';
 import type { GitStore } from '../git/GitState';
+import type { NoticesStore } from '../git/noticesStore';
 import type { CompletionStore } from '../language/completionStore';
 import type { DiagnosticsStore } from '../language/DiagnosticsState';
 import type { LanguageServerStore } from '../language/LanguageServerState';
@@ -34,4 +36,6 @@ export interface SessionContext {
   apiDocs: ApiDocsStore;
   git: GitStore;
   gitOperations: GitOperationsStore;
+  conflicts: ConflictsStore;
+  notices: NoticesStore;
 }

@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Command } from '@/api/process/ProcessRunner';
@@ -23,6 +24,12 @@ const MAX_SESSION_COUNT = 5;
 
 type SessionCommand = Omit<Command, 'cwd'>;
 
+interface SessionRequest {
+  project: Project | undefined;
+  command?: SessionCommand;
+  input?: string;
+}
+
 export interface TerminalSession extends ShellStatus {
   id: string;
   projectId?: string;
@@ -39,6 +46,8 @@ interface TerminalState {
    * Resolves to false when the user declines to trust the project, or after showing an error.
    */
   startSession: (project: Project | undefined, command?: SessionCommand) => Promise<boolean>;
+  /** As `startSession`, and types `input` at the first prompt without running it. */
+  startShellWithInput: (project: Project | undefined, input: string) => Promise<boolean>;
   selectSession: (sessionId: string) => void;
   closeSession: (sessionId: string) => void;
   /** Resolves when their processes have exited. */
@@ -91,14 +100,19 @@ export function createTerminalStore({
       get().closeSession(exitedSession.id);
     }
 
-    async function addSession(project?: Project, command?: SessionCommand): Promise<void> {
+    async function addSession({ project, command, input }: SessionRequest): Promise<void> {
       freeSessionSlot();
       const { directories } = system;
       const id = createId();
       const cwd = project ? getProjectDirectory(directories, project) : directories.workspace;
       const fullCommand = { ...(command ?? (await prepareShellCommand(system))), cwd };
+      // Before its prompt, the shell would echo the input twice, or `.bashrc` could read it.
+      const typeInput = once((): void => {
+        if (input !== undefined) pty.pasteText(input);
+      });
       const pty = await startPtySession(system, fullCommand, size, (status) => {
         updateSession(id, status);
+        if (!status.isBusy) typeInput();
       });
       // The view can have been measured while the process was starting.
       pty.resizeScreen(size);
@@ -118,20 +132,24 @@ export function createTerminalStore({
       );
     }
 
+    async function requestSession(request: SessionRequest): Promise<boolean> {
+      const { project } = request;
+      try {
+        if (project && !(await projects.getState().requestTrust(project.id))) return false;
+        await enqueueStart(() => addSession(request));
+        return true;
+      } catch (error) {
+        feedback.getState().reportError('Cannot start a session', error);
+        return false;
+      }
+    }
+
     return {
       sessions: [],
       activeSessionId: null,
 
-      async startSession(project, command) {
-        try {
-          if (project && !(await projects.getState().requestTrust(project.id))) return false;
-          await enqueueStart(() => addSession(project, command));
-          return true;
-        } catch (error) {
-          feedback.getState().reportError('Cannot start a session', error);
-          return false;
-        }
-      },
+      startSession: (project, command) => requestSession({ project, command }),
+      startShellWithInput: (project, input) => requestSession({ project, input }),
 
       selectSession: (activeSessionId) => set({ activeSessionId }),
 

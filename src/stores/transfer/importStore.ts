@@ -1,13 +1,12 @@
-import { omit } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { cloneRepository } from '@/api/git/cloneRepository';
 import type { System } from '@/api/System';
-import { findProjectNotices } from '@/api/transfer/projectNotices';
 import { stageImport } from '@/api/transfer/stageImport';
 import { runInStagingDirectory } from '@/api/workspace/staging';
 import type { StagedProject } from '@/api/workspace/Workspace';
 import { UserError } from '@/lib/errors';
+import { formatCount } from '@/lib/formatCount';
 import type { CloneSource } from '@/lib/git/cloneUrl';
 import type { Project } from '@/lib/model/project';
 import type { StorageDocument } from '@/services/DocumentService';
@@ -17,16 +16,10 @@ import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { ProjectsStore } from '../projects/ProjectsState';
 import type { TransferStore } from './transferStore';
 
-const MISSING_SUBMODULES_NOTICE =
-  'Some submodules could not be cloned. Peacrab can fetch only public ones, over HTTPS.';
-
 /** Both actions open the new project. They resolve to null when the user cancels. */
 interface ImportState {
-  /** Warnings about a project that has just arrived, until the user dismisses them. */
-  noticesByProjectId: Readonly<Record<string, readonly string[]>>;
   cloneProject: (source: CloneSource, name: string) => Promise<Project | null>;
   importProject: (source: StorageDocument, name: string) => Promise<Project | null>;
-  dismissNotices: (projectId: string) => void;
 }
 
 export type ImportStore = StoreApi<ImportState>;
@@ -44,54 +37,53 @@ export function createImportStore({
 }): ImportStore {
   const { runTransfer } = transfer.getState();
 
-  return createStore<ImportState>()((set, get) => {
-    async function addProject(
-      stagedProject: StagedProject,
-      abortSignal: AbortSignal,
-      transferNotices: string[] = [],
-    ): Promise<Project | null> {
-      const notices = [
-        ...(await findProjectNotices(system, stagedProject.directory)),
-        ...transferNotices,
-      ];
-      if (abortSignal.aborted) return null;
-      const copiedAt = new Date().toISOString();
-      const project = await projects.getState().addProject({ ...stagedProject, copiedAt });
-      set({ noticesByProjectId: { ...get().noticesByProjectId, [project.id]: notices } });
-      return project;
-    }
+  async function addProject(
+    stagedProject: StagedProject,
+    abortSignal: AbortSignal,
+  ): Promise<Project | null> {
+    if (abortSignal.aborted) return null;
+    return projects.getState().addProject({ ...stagedProject, copiedAt: new Date().toISOString() });
+  }
 
-    return {
-      noticesByProjectId: {},
+  return createStore<ImportState>()(() => ({
+    async cloneProject(source, name) {
+      if (!(await system.device.isOnline())) {
+        throw new UserError('You are offline. Connect to the internet to clone a repository.');
+      }
+      if (!(await confirmFreeStorage(system.device, feedback))) return null;
+      return runTransfer(`Cloning ${name}`, (context) =>
+        runInStagingDirectory(system, async (stagingDirectory) => {
+          const directory = `${stagingDirectory}/project`;
+          await cloneRepository(system, source, directory, context);
+          return addProject(
+            { directory, name, source: 'clone', remoteUrl: source.repositoryUrl },
+            context.abortSignal,
+          );
+        }),
+      );
+    },
 
-      async cloneProject(source, name) {
-        if (!(await system.device.isOnline())) {
-          throw new UserError('You are offline. Connect to the internet to clone a repository.');
-        }
-        if (!(await confirmFreeStorage(system.device, feedback))) return null;
-        return runTransfer(`Cloning ${name}`, (context) =>
-          runInStagingDirectory(system, async (stagingDirectory) => {
-            const directory = `${stagingDirectory}/project`;
-            const result = await cloneRepository(system, source, directory, context);
-            return addProject(
-              { directory, name, source: 'clone', remoteUrl: source.repositoryUrl },
-              context.abortSignal,
-              result.hasMissingSubmodules ? [MISSING_SUBMODULES_NOTICE] : [],
-            );
-          }),
-        );
-      },
-
-      importProject: (source, name) =>
-        runTransfer(`Importing ${name}`, (context) =>
-          runInStagingDirectory(system, async (stagingDirectory) => {
-            const directory = await stageImport(system, source, stagingDirectory, context);
-            return addProject({ directory, name, source: 'import' }, context.abortSignal);
-          }),
-        ),
-
-      dismissNotices: (projectId) =>
-        set({ noticesByProjectId: omit(get().noticesByProjectId, [projectId]) }),
-    };
-  });
+    importProject: (source, name) =>
+      runTransfer(`Importing ${name}`, (context) =>
+        runInStagingDirectory(system, async (stagingDirectory) => {
+          const { directory, skippedFileCount } = await stageImport(
+            system,
+            source,
+            stagingDirectory,
+            context,
+          );
+          const project = await addProject(
+            { directory, name, source: 'import', mayLackFileModes: true },
+            context.abortSignal,
+          );
+          if (project !== null && skippedFileCount > 0) {
+            const files = formatCount(skippedFileCount, 'file');
+            feedback
+              .getState()
+              .showToast(`Imported the project’s folder, without the ${files} beside it.`);
+          }
+          return project;
+        }),
+      ),
+  }));
 }

@@ -6,6 +6,8 @@ export interface Screen {
   route?: string;
   /** Replaces src/main.rs of `hello` before the app starts. */
   mainSource?: string;
+  /** Changes the directory of `hello` before the app starts. */
+  prepareProject?: (directory: string) => void;
   /** They lead from Projects, on the phone of `preparePhoneForEachTest`, to the loaded screen. */
   steps: Step[];
 }

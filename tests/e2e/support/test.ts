@@ -5,8 +5,10 @@ import { join } from 'node:path';
 import { test as baseTest, expect } from '@playwright/test';
 import { noop } from 'es-toolkit';
 
+import type { ToolchainService } from '@/services/ToolchainService';
 import { type AppRuntime, startApp } from '@/stores/startApp';
 import { createHostServices, createPageServices } from '@dev/host/createHostServices';
+import { createHostToolchainService } from '@dev/host/services/hostToolchainService';
 import { startDevHost } from '@dev/host/startDevHost';
 import { createProcessTable } from '@dev/ProcessTable';
 import { createSimulatedDevice, type SimulatedDevice } from '@dev/simulatedDevice';
@@ -14,6 +16,7 @@ import { createSimulatedDevice, type SimulatedDevice } from '@dev/simulatedDevic
 interface Peacrab {
   dataDirectory: string;
   device: SimulatedDevice;
+  toolchain: ToolchainService;
   /** Skips first-run setup, then runs `prepareApp` on the stores in Node, before the page opens. */
   prepareData: <Fixture>(prepareApp?: (app: AppRuntime) => Promise<Fixture>) => Promise<Fixture>;
   /** Opens or relaunches the app, by default with the simulated soft keyboard. */
@@ -25,12 +28,14 @@ export const test = baseTest.extend<{ peacrab: Peacrab }>({
   peacrab: async ({ page }, runTest) => {
     const dataDirectory = await realpath(await mkdtemp(join(tmpdir(), 'peacrab-e2e-')));
     const device = createSimulatedDevice();
+    const toolchain = createHostToolchainService(dataDirectory);
     const host = await startDevHost({
       port: 0,
       bundlerUrl: String(process.env.PEACRAB_BUNDLER_URL),
       createServices: (disposables) => ({
         ...createPageServices(dataDirectory, disposables),
         device,
+        toolchain,
       }),
     });
     const pageErrors: Error[] = [];
@@ -41,6 +46,7 @@ export const test = baseTest.extend<{ peacrab: Peacrab }>({
     await runTest({
       dataDirectory,
       device,
+      toolchain,
       async prepareData<Fixture>(prepareApp?: (app: AppRuntime) => Promise<Fixture>) {
         const app = await startApp(createHostServices(dataDirectory, createProcessTable()));
         await app.stores.settings.getState().updateSettings({ setupDone: true });

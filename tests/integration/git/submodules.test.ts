@@ -1,9 +1,10 @@
 import { rmSync } from 'node:fs';
 
+import { createBackendServices } from '@tests/support/backend';
 import { startEmptyRepository } from '@tests/support/git/gitProject';
 import { startGitServer } from '@tests/support/git/gitServer';
 import { commitAllFiles, runHostGit } from '@tests/support/git/hostGit';
-import { createTestHostServices } from '@tests/support/testServices';
+import { answerDialog } from '@tests/support/testApp';
 import { waitUntil } from '@tests/support/waitUntil';
 
 /**
@@ -11,10 +12,10 @@ import { waitUntil } from '@tests/support/waitUntil';
  * commit that is only on the server, and `bare` has no submodule.
  */
 async function startWithSubmodule() {
-  const services = await createTestHostServices();
+  const services = await createBackendServices();
   const server = await startGitServer(services);
   const fixture = await startEmptyRepository(services);
-  const { app, directory, runGit } = fixture;
+  const { directory, runGit } = fixture;
   const remoteDirectory = server.addRepository('library', {
     '.gitignore': 'Cargo.lock',
     'lib.rs': 'old',
@@ -44,7 +45,6 @@ async function startWithSubmodule() {
   return {
     ...fixture,
     server,
-    getToast: () => app.stores.feedback.getState().toast?.message,
     fetchNewCommit: () => runGit('-C', 'library', 'fetch', remoteDirectory),
     disconnectNetwork: () => {
       services.device.state.isOnline = false;
@@ -212,6 +212,47 @@ describe('a switch to a branch that adds a submodule', () => {
     await actions.switchBranch('next');
 
     expect(await readText('library/lib.rs')).toBe('new');
+  });
+});
+
+describe('a merge', () => {
+  test('downloads and checks out the submodule’s new commit', async () => {
+    const { actions, directory, readText, runGit } = await startWithSubmodule();
+    commitAllFiles(directory, 'Edit a', { 'a.txt': '' });
+
+    await actions.mergeRef('refs/heads/next');
+
+    expect(await readText('library/lib.rs')).toBe('new');
+    expect(runGit('status', '--short')).toBe('');
+  });
+
+  test('that is aborted moves the submodule back', async () => {
+    const { app, actions, readText, runGit, writeText } = await startWithSubmodule();
+    for (const branchName of ['next', 'main']) {
+      runGit('switch', branchName);
+      await writeText('a.txt', branchName);
+      runGit('commit', '--message=Edit a', 'a.txt');
+    }
+    await actions.mergeRef('refs/heads/next');
+    expect(await readText('library/lib.rs')).toBe('new');
+
+    await Promise.all([actions.abortMerge(), answerDialog(app, 'confirm')]);
+
+    expect(await readText('library/lib.rs')).toBe('old');
+  });
+
+  test('of two commits of the submodule checks out the chosen one', async () => {
+    const { actions, directory, readText, runGit } = await startWithSubmodule();
+    commitAllFiles(`${directory}/library`, 'Edit', { 'lib.rs': 'mine' });
+    commitAllFiles(directory, 'Update the library');
+    await actions.mergeRef('refs/heads/next');
+    await actions.openConflict('library');
+
+    await actions.keepSide('theirs');
+    await actions.finishMerge();
+
+    expect(await readText('library/lib.rs')).toBe('new');
+    expect(runGit('status', '--short')).toBe('');
   });
 });
 

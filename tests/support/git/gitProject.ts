@@ -1,21 +1,27 @@
 import type { StandInServices } from '@dev/StandInServices';
 
+import { createBackendServices } from '../backend';
 import { createTestProject, startTestApp } from '../testApp';
-import { createTestHostServices } from '../testServices';
 import { commitAllFiles, runHostGit } from './hostGit';
 
 /** Starts the app on real git, with a new project on the branch `main` and no commit. */
 export async function startEmptyRepository(hostServices?: StandInServices) {
-  const services = hostServices ?? (await createTestHostServices());
+  const services = hostServices ?? (await createBackendServices());
   const app = await startTestApp(services);
   const testProject = await createTestProject(app, 'hello', {
     'a.txt': 'one\ntwo\n',
     'b.txt': 'b\n',
   });
-  const { gitActions, branches, remote } = app.stores;
-  const actions = { ...gitActions.getState(), ...branches.getState(), ...remote.getState() };
+  const { gitActions, branches, remote, merges, conflicts } = app.stores;
+  const actions = {
+    ...gitActions.getState(),
+    ...branches.getState(),
+    ...remote.getState(),
+    ...merges.getState(),
+    ...conflicts.getState(),
+  };
   const runGit = (...args: string[]) => runHostGit(testProject.directory, ...args);
-  runGit('symbolic-ref', 'HEAD', 'refs/heads/main');
+  const getToast = () => app.stores.feedback.getState().toast?.message;
   await actions.saveIdentity({ name: 'Ada', email: 'ada@example.com' });
 
   /** Returns what the Git tab would show now. */
@@ -29,7 +35,7 @@ export async function startEmptyRepository(hostServices?: StandInServices) {
     return { repository: repositoryState.repository, ...repositoryState.status, ...details! };
   }
 
-  return { ...testProject, app, services, actions, runGit, readGitTab };
+  return { ...testProject, app, services, actions, runGit, readGitTab, getToast };
 }
 
 /** As `startEmptyRepository`, with every file committed and pushed. */

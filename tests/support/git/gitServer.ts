@@ -12,7 +12,12 @@ import { createCertificate, listenOnLoopback } from '../loopbackServer';
 import { createTemporaryDirectory } from '../temporaryDirectory';
 import { commitAllFiles, runHostGit } from './hostGit';
 
-const STATUS_CODES: Record<string, number> = { private: 401, forbidden: 403 };
+const STATUS_CODES: Record<string, number> = {
+  private: 401,
+  forbidden: 403,
+  limited: 429,
+  broken: 500,
+};
 
 /** Answers the two requests of git's smart HTTP protocol. */
 function serveRepository(
@@ -37,10 +42,10 @@ function serveRepository(
 
 /**
  * Starts a loopback HTTPS server and makes `services` trust it, so call it before the app starts.
- * `private` answers 401, `forbidden` 403 and an unknown name 404. `stalled` never answers, and
- * `insecure` redirects to `demo` over HTTP.
+ * `private` answers 401, `forbidden` 403, `limited` 429, `broken` 500 and an unknown name 404.
+ * `stalled` never answers, and `insecure` redirects to `demo` over HTTP.
  */
-export async function startGitServer(services: StandInServices) {
+export async function startGitServer(services: Pick<StandInServices, 'toolchain'>) {
   const rootDirectory = await createTemporaryDirectory();
   const layout = await services.toolchain.getLayout();
   const { certificatePath, ...tlsOptions } = createCertificate(

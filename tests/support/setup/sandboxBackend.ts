@@ -1,9 +1,5 @@
+import './sandboxServices';
+
 import { configure } from '@testing-library/react-native';
 
-import { setBackend } from '../backend';
-import { createSandboxServices } from '../sandbox/createSandboxServices';
-import { INSTALL_TIMEOUT_MS, installLocalToolchain } from '../sandbox/localMachine';
-
-beforeAll(installLocalToolchain, INSTALL_TIMEOUT_MS);
-setBackend(createSandboxServices);
 configure({ asyncUtilTimeout: 120_000 });

@@ -30,8 +30,6 @@ export const runCargoNew: FakeProgram = ({ args, fileSystem }) => {
     `${directory}/Cargo.toml`,
     `[package]\nname = "${name}"\nversion = "0.1.0"\nedition = "2024"\n\n[dependencies]\n`,
   );
-  fileSystem.writeText(`${directory}/.gitignore`, '/target\n');
-  fileSystem.writeText(`${directory}/.git/HEAD`, 'ref: refs/heads/master\n');
   if (args.includes('--lib')) fileSystem.writeText(`${directory}/src/lib.rs`, LIBRARY_SOURCE);
   else fileSystem.writeText(`${directory}/src/main.rs`, MAIN_SOURCE);
   return 0;

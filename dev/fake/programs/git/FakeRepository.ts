@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit';
+import { dropWhile, mapKeys, union } from 'es-toolkit';
 
 import { createId } from '@/lib/createId';
 
@@ -16,10 +16,17 @@ export interface FakeCommit {
   authoredAtSec: number;
   files: FileTexts;
   isPushed: boolean;
+  isMerge?: true;
 }
 
 export interface FakeStash extends FakeCommit {
   baseFiles: FileTexts;
+}
+
+export interface FakeMerge {
+  ref: string;
+  paths: string[];
+  unmergedPaths: string[];
 }
 
 export interface FakeRepository {
@@ -28,6 +35,10 @@ export interface FakeRepository {
   branches: Record<string, FakeCommit[]>;
   /** Newest first. */
   stashes?: FakeStash[];
+  /** `origin`, with the commits of its only branch, `main`. */
+  remote?: { url: string; commits: FakeCommit[] };
+  /** Set while a merge is in progress. */
+  merge?: FakeMerge;
 }
 
 export interface FakeGitContext extends FakeProgramContext {
@@ -65,7 +76,7 @@ export function loadGitContext(context: FakeProgramContext): FakeGitContext {
   const { fileSystem, cwd } = context;
   const repository: FakeRepository = fileSystem.hasPath(`${cwd}/${STATE_PATH}`)
     ? (JSON.parse(fileSystem.readText(`${cwd}/${STATE_PATH}`)) as FakeRepository)
-    : { branchName: 'master', branches: {} };
+    : { branchName: 'main', branches: {} };
   const commits = repository.branches[repository.branchName] ?? [];
   const committedFiles = commits[0]?.files ?? {};
   const workingEntries = fileSystem
@@ -83,11 +94,28 @@ export function loadGitContext(context: FakeProgramContext): FakeGitContext {
   };
 }
 
-/** `revision` is `HEAD` or a hash of the current branch, with an optional `^` and `^{commit}`. */
-export function findCommit({ commits }: FakeGitContext, revision = ''): FakeCommit | undefined {
-  const [name, ...parentSuffixes] = revision.replace('^{commit}', '').split('^');
-  const index = name === 'HEAD' ? 0 : commits.findIndex(({ hash }) => hash === name);
-  return index === -1 ? undefined : commits[index + parentSuffixes.length];
+export function getCommitsByRef({
+  branches,
+  remote,
+}: FakeRepository): Record<string, FakeCommit[]> {
+  const localRefs = mapKeys(branches, (_commits, name) => `refs/heads/${name}`);
+  return { ...localRefs, 'refs/remotes/origin/main': remote?.commits ?? [] };
+}
+
+/** `name` is `HEAD`, a full ref or a hash. Anything else has no history. */
+export function listHistory({ repository, commits }: FakeGitContext, name = ''): FakeCommit[] {
+  if (name === 'HEAD') return commits;
+  const commitsByRef = getCommitsByRef(repository);
+  const histories = Object.values(commitsByRef).map((history) =>
+    dropWhile(history, ({ hash }) => hash !== name),
+  );
+  return commitsByRef[name] ?? histories.find((history) => history.length > 0) ?? [];
+}
+
+/** `revision` is a name for `listHistory`, with an optional `^` and `^{commit}`. */
+export function findCommit(context: FakeGitContext, revision = ''): FakeCommit | undefined {
+  const [name, ...parentSuffixes] = revision.replace(/\^\{\w+\}/, '').split('^');
+  return listHistory(context, name)[parentSuffixes.length];
 }
 
 export function listChangedPaths(oldFiles: FileTexts, newFiles: FileTexts): string[] {

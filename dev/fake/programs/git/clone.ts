@@ -24,7 +24,10 @@ export const runFakeClone: FakeProgram = async ({ args, fileSystem, writeStderr 
   }
 
   const commit = { ...createCommit('Initial commit', 'Ferris', CLONED_FILES), isPushed: true };
-  saveRepository({ fileSystem, cwd }, { branchName: 'main', branches: { main: [commit] } });
+  saveRepository(
+    { fileSystem, cwd },
+    { branchName: 'main', branches: { main: [commit] }, remote: { url, commits: [commit] } },
+  );
   if (repositoryName === 'stalled') await new Promise(noop);
   CLONE_PROGRESS_LINES.forEach(writeStderr);
   await checkOutPaths({ fileSystem, cwd }, CLONED_FILES, Object.keys(CLONED_FILES));

@@ -12,6 +12,7 @@ import {
   listChangedPaths,
   saveRepository,
 } from './FakeRepository';
+import { updateUnmergedPaths } from './mergeCommands';
 import { readBlob } from './objectCommands';
 import { readSetting } from './writeCommands';
 
@@ -35,7 +36,7 @@ const runReadTree: FakeGitCommand = ({ args, fileSystem, committedFiles }) => {
 
 const runUpdateIndex: FakeGitCommand = async (context) => {
   const { args, env, fileSystem, workingFiles } = context;
-  if (env.GIT_INDEX_FILE === undefined) return '';
+  if (env.GIT_INDEX_FILE === undefined) return updateUnmergedPaths(context);
   const records = compact((await context.stdinText).split('\0'));
   let files = readIndex(context);
   if (args.includes('--index-info')) {

@@ -8,7 +8,7 @@ import {
 } from './FakeRepository';
 
 /** A blob is stored when a command first prints its hash. */
-function writeBlob({ fileSystem, cwd }: FakeGitContext, text: string): string {
+export function writeBlob({ fileSystem, cwd }: FakeGitContext, text: string): string {
   const hash = (computeCrc32(text) >>> 0).toString(16);
   fileSystem.writeText(`${cwd}/.git/objects/${hash}`, text);
   return hash;

@@ -1,5 +1,5 @@
 import { createPatch, diffLines } from 'diff';
-import { sumBy } from 'es-toolkit';
+import { sumBy, union } from 'es-toolkit';
 
 import { findOption } from '../findOption';
 import {
@@ -8,6 +8,7 @@ import {
   type FakeGitContext,
   type FileTexts,
   isIgnored,
+  findCommit,
   listChangedPaths,
   parsePathspec,
 } from './FakeRepository';
@@ -57,10 +58,15 @@ export function formatCommit({ args, commits }: FakeGitContext, index: number): 
 }
 
 const printStatus: FakeGitCommand = ({ repository, commits, committedFiles, workingFiles }) => {
-  const changes = listChangedPaths(committedFiles, workingFiles).map((path) => {
-    const letter = getStatusLetter(path, committedFiles, workingFiles);
-    return letter === 'A' ? `? ${path}` : `1 .${letter} N... 100644 100644 100644 0 0 ${path}`;
-  });
+  const unmergedPaths = repository.merge?.unmergedPaths ?? [];
+  const changes = union(unmergedPaths, listChangedPaths(committedFiles, workingFiles)).map(
+    (path) => {
+      if (unmergedPaths.includes(path))
+        return `u UU N... 100644 100644 100644 100644 0 0 0 ${path}`;
+      const letter = getStatusLetter(path, committedFiles, workingFiles);
+      return letter === 'A' ? `? ${path}` : `1 .${letter} N... 100644 100644 100644 0 0 ${path}`;
+    },
+  );
   const headHash = commits[0]?.hash ?? '(initial)';
   return [
     `# branch.oid ${headHash}`,
@@ -109,16 +115,21 @@ const printDiff: FakeGitCommand = async (context) => {
   return formatPatch(readBlob(context, oldName), readBlob(context, newName));
 };
 
-const printBranches: FakeGitCommand = ({ repository }) =>
-  Object.keys(repository.branches)
-    .map((name) => `refs/heads/${name}\n`)
-    .join('');
-
 const printCommit: FakeGitCommand = (context) =>
   formatCommit(
     context,
     context.commits.findIndex(({ hash }) => context.args.includes(hash)),
   );
+
+const printTreeChanges: FakeGitCommand = (context) => {
+  const [oldFiles = {}, newFiles = {}] = context.args
+    .slice(-3, -1)
+    .map((revision) => findCommit(context, revision)?.files);
+  const getMode = (files: FileTexts, path: string): string => (path in files ? '100644' : '000000');
+  return listChangedPaths(oldFiles, newFiles)
+    .map((path) => `:${getMode(oldFiles, path)} ${getMode(newFiles, path)} 0 0 M\0${path}\0`)
+    .join('');
+};
 
 export const READ_COMMANDS: Record<string, FakeGitCommand> = {
   status: printStatus,
@@ -126,19 +137,14 @@ export const READ_COMMANDS: Record<string, FakeGitCommand> = {
   'diff-index --cached': () => '',
   'diff-index': ({ args, committedFiles, workingFiles }) =>
     formatChanges(args, committedFiles, workingFiles),
-  // The app reads only submodules from these, and the fake has none.
+  // The fake has no index to compare the files with.
   'diff-files': () => '',
-  'diff-tree': () => '',
+  'diff-tree': printTreeChanges,
   grep: printLineCounts,
   log: printLog,
   show: printCommit,
-  'rev-list': ({ args, commits }) => {
-    const isCountingUnpushed = args.includes('--remotes') && !args.includes('--merges');
-    return `${commits.filter(({ isPushed }) => isCountingUnpushed && !isPushed).length}\n`;
-  },
   'check-ignore': (context) =>
     getPathArgs(context.args)
       .filter((path) => isIgnored(context, path))
       .join('\n'),
-  'for-each-ref': printBranches,
 };

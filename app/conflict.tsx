@@ -1,0 +1,1 @@
+export { ConflictScreen as default } from '@/components/conflicts/ConflictScreen';

@@ -1,0 +1,72 @@
+import { chunk, filterAsync, noop, uniq } from 'es-toolkit';
+
+import { isSubmodule, listParentPaths, type TreeEntry } from '@/lib/git/treeChanges';
+import { encodeLossless } from '@/lib/losslessText';
+
+import { type Repository, toPathspec } from './Repository';
+
+/** Keeps a command line far below the kernel's limit. */
+export const MAX_PATH_ARG_COUNT = 200;
+
+export interface PathEntry {
+  path: string;
+  /** Null when the path must not exist. */
+  entry: TreeEntry | null;
+}
+
+/** Runs a plumbing command that reads NUL-terminated records, unless there are none. */
+export async function runOnRecords(
+  { runGit }: Repository,
+  args: readonly string[],
+  records: readonly string[],
+): Promise<void> {
+  if (records.length > 0) await runGit(args, { stdin: encodeLossless(`${records.join('\0')}\0`) });
+}
+
+/** Replaces every stage of each path in the index, and changes no file. */
+export async function writeIndexEntries(
+  repository: Repository,
+  entries: readonly PathEntry[],
+): Promise<void> {
+  const paths = entries.map(({ path }) => path);
+  await runOnRecords(repository, ['update-index', '--force-remove', '-z', '--stdin'], paths);
+  const records = entries.flatMap(({ path, entry }) =>
+    entry === null ? [] : [`${entry.mode} ${entry.hash}\t${path}`],
+  );
+  await runOnRecords(repository, ['update-index', '-z', '--index-info'], records);
+}
+
+/** Writes nothing, so it also works on a full disk. */
+async function deleteFiles(repository: Repository, paths: readonly string[]): Promise<void> {
+  const { directory, fileSystem, getFileKind, runGit } = repository;
+  // A pathspec that names a directory would match the user's files in it.
+  const filePaths = await filterAsync(
+    paths,
+    async (path) => (await getFileKind(path)) !== 'directory',
+  );
+  // Without an index, every file is untracked.
+  const env = { GIT_INDEX_FILE: '' };
+  for (const pathspecs of chunk(filePaths.map(toPathspec), MAX_PATH_ARG_COUNT)) {
+    await runGit(['clean', '-x', '--force', '--', ...pathspecs], { env });
+  }
+  for (const parentPath of uniq(filePaths.flatMap(listParentPaths)).sort().reverse()) {
+    const children = await fileSystem.listDirectory(`${directory}/${parentPath}`).catch(noop);
+    if (children?.length === 0) await fileSystem.deletePath(`${directory}/${parentPath}`);
+  }
+}
+
+/** Sets paths in the index and in the working tree. A submodule's directory stays as it is. */
+export async function restoreEntries(
+  repository: Repository,
+  entries: readonly PathEntry[],
+): Promise<void> {
+  await deleteFiles(
+    repository,
+    entries.map(({ path }) => path),
+  );
+  await writeIndexEntries(repository, entries);
+  const paths = entries
+    .filter(({ entry }) => entry !== null && !isSubmodule(entry))
+    .map(({ path }) => path);
+  await runOnRecords(repository, ['checkout-index', '--force', '--index', '-z', '--stdin'], paths);
+}

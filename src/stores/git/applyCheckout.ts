@@ -1,0 +1,58 @@
+import { type CheckoutPlan, describePaths } from '@/api/git/planCheckout';
+import { runCheckout } from '@/api/git/runCheckout';
+import { moveSubmodules, type SubmoduleUpdate, updateSubmodules } from '@/api/git/submodules';
+import { readIndexChanges } from '@/api/git/treeChanges';
+import { formatPathList } from '@/lib/formatPathList';
+import { listSubmoduleChanges } from '@/lib/git/submoduleChanges';
+import type { TransferContext } from '@/lib/model/transfer';
+
+import type { GitContext } from './GitContext';
+
+/** Resolves to whether `plan` may run. It asks only when files would be replaced. */
+export async function confirmReplacedPaths(
+  { feedback }: GitContext,
+  { replacedPaths }: CheckoutPlan,
+  sourceName: string,
+): Promise<boolean> {
+  if (replacedPaths.length === 0) return true;
+  return feedback.getState().requestConfirmation({
+    title: `Replace ${describePaths(replacedPaths)}?`,
+    message: `${sourceName} has its own version of:\n\n${formatPathList(replacedPaths)}\n\nYours is new or ignored, so Git cannot bring it back.`,
+    confirmLabel: 'Replace',
+    isDestructive: true,
+  });
+}
+
+/** As in a clone, a submodule that cannot be downloaded is a warning and not a failure. */
+export async function followSubmodules(
+  { system, feedback }: GitContext,
+  update: SubmoduleUpdate,
+  transferContext: TransferContext,
+): Promise<void> {
+  try {
+    await updateSubmodules(system, update, transferContext);
+  } catch (error) {
+    const summary = 'Done, but a submodule is not up to date';
+    if (transferContext.abortSignal.aborted) feedback.getState().showToast(summary);
+    else feedback.getState().reportError(summary, error);
+  }
+}
+
+/** Runs a switch or a merge together with its submodules. `onApplied` precedes any warning. */
+export async function applyCheckout(
+  context: GitContext,
+  plan: CheckoutPlan,
+  transferContext: TransferContext,
+  onApplied?: () => Promise<void>,
+): Promise<void> {
+  const { system } = context;
+  const { repository, headRevision } = plan;
+  const { abortSignal, onProgress } = transferContext;
+  await moveSubmodules(system, plan, transferContext, () => {
+    onProgress({ label: 'Writing files', fraction: null });
+    return runCheckout(system, plan, { abortSignal });
+  });
+  await onApplied?.();
+  const submoduleChanges = listSubmoduleChanges(await readIndexChanges(repository, headRevision));
+  await followSubmodules(context, { repository, submoduleChanges }, transferContext);
+}

@@ -1,0 +1,4 @@
+import { setBackend } from '../backend';
+import { createTestHostServices } from '../testServices';
+
+setBackend(createTestHostServices);
