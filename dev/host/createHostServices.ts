@@ -7,6 +7,7 @@ import { createSimulatedDocuments } from '../documents/simulatedDocuments';
 import { createProcessTable, type ProcessTable } from '../ProcessTable';
 import { createSimulatedDevice } from '../simulatedDevice';
 import type { StandInServices } from '../StandInServices';
+import { addCrateCache } from './addCrateCache';
 import { createHostFileSystemService } from './services/hostFileSystemService';
 import { createHostKeyValueService } from './services/hostKeyValueService';
 import { createHostPackagingService } from './services/hostPackagingService';
@@ -19,7 +20,7 @@ export function createHostServices(
   processTable: ProcessTable,
 ): StandInServices {
   const fileSystem = createHostFileSystemService();
-  const toolchain = createHostToolchainService(dataDirectory);
+  const toolchain = addCrateCache(createHostToolchainService(dataDirectory));
   return {
     process: createHostProcessService(processTable),
     fileSystem,

@@ -6,6 +6,8 @@ export interface AppDirectories {
   /** One directory per project. */
   workspace: string;
   cargoHome: string;
+  /** Compiled registry and Git crates, which the build directories of all projects link to. */
+  crateCache: string;
   /** Clones and imports in progress, and directories being deleted. Emptied at start. */
   staging: string;
   /** Holds `<project id>/`: logs, recovery copies and packages. Removed with the project. */
@@ -19,6 +21,7 @@ export function getAppDirectories(dataDirectory: string): AppDirectories {
     data: dataDirectory,
     workspace: `${dataDirectory}/workspace`,
     cargoHome: `${dataDirectory}/cargo`,
+    crateCache: `${dataDirectory}/crate-cache`,
     staging: `${dataDirectory}/staging`,
     projectData: `${dataDirectory}/project-data`,
     projectCache: `${dataDirectory}/project-cache`,

@@ -38,6 +38,7 @@ import { createSessionStore, type SessionStore } from './session/sessionStore';
 import { createSettingsStore, type SettingsStore } from './settings/settingsStore';
 import { type BuildToolsStore, createBuildToolsStore } from './setup/buildToolsStore';
 import { createSetupStore, type SetupStore } from './setup/setupStore';
+import { limitCrateCache } from './storage/limitCrateCache';
 import { createStorageStore, type StorageStore } from './storage/storageStore';
 import { createTerminalStore, type TerminalStore } from './terminal/terminalStore';
 import { createTraceStore, type TraceStore } from './trace/traceStore';
@@ -167,7 +168,9 @@ export async function createAppStores(system: System): Promise<AppStores> {
     dependencies,
     builds,
     terminal,
+    languageServer: language.languageServer,
   });
+  limitCrateCache({ system, feedback, settings, builds });
 
   const transfer = createTransferStore({ system });
   const gitStores = createGitStores({ system, feedback, projects, openFiles, terminal, transfer });

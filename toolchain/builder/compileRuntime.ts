@@ -6,6 +6,7 @@ import {
   LAUNCHER_PATH,
   OVERLAY_LIBRARY_PATH,
   PRELOAD_LIBRARY_PATH,
+  WRAPPER_DIRECTORY,
 } from '@/lib/runtime/layout';
 
 import { getSysrootFlags, listCSourceFiles, runCompiler, type Sysroot } from './crossCompiler';
@@ -22,9 +23,38 @@ export const INTERPOSER_FLAGS = [
   '-Wl,-z,defs',
 ];
 
-async function compileComponent(
+interface Wrapper {
+  name: string;
+  componentNames: string[];
+  flags: string[];
+}
+
+/** The programs of the crate cache. `cargoPath` is the cargo that the first one starts. */
+export function listWrappers(cargoPath: string): Wrapper[] {
+  return [
+    {
+      name: 'cargo',
+      componentNames: ['cargo_wrapper', 'crate_cache'],
+      flags: [`-DCARGO_PATH=${JSON.stringify(cargoPath)}`],
+    },
+    { name: 'peacrab-rustc', componentNames: ['rustc_wrapper', 'crate_cache'], flags: [] },
+    {
+      name: 'peacrab-build-script',
+      componentNames: ['build_script_wrapper', 'crate_cache'],
+      flags: [],
+    },
+  ];
+}
+
+/** Lists the C files of these directories of toolchain/runtime/, and of `common`. */
+export async function listComponentSources(componentNames: readonly string[]): Promise<string[]> {
+  const directories = [...componentNames, 'common'].map((name) => join(RUNTIME_DIRECTORY, name));
+  return (await Promise.all(directories.map(listCSourceFiles))).flat();
+}
+
+async function compileComponents(
   sysroot: Sysroot,
-  componentName: string,
+  componentNames: readonly string[],
   outputPath: string,
   flags: readonly string[] = [],
 ): Promise<void> {
@@ -32,17 +62,16 @@ async function compileComponent(
   await runCompiler(sysroot.architecture, [
     ...getSysrootFlags(sysroot),
     ...flags,
-    ...(await listCSourceFiles(join(RUNTIME_DIRECTORY, componentName))),
-    ...(await listCSourceFiles(join(RUNTIME_DIRECTORY, 'common'))),
+    ...(await listComponentSources(componentNames)),
     `-o${outputPath}`,
   ]);
 }
 
-/** Writes the launcher, the two libraries and toolchain/runtime/files/ to `outputDirectory`. */
+/** Writes the launcher, the libraries, the wrappers and toolchain/runtime/files/. */
 export async function compileRuntime(sysroot: Sysroot, outputDirectory: string): Promise<void> {
   await cp(join(RUNTIME_DIRECTORY, 'files'), outputDirectory, { recursive: true });
-  await compileComponent(sysroot, 'launcher', join(outputDirectory, LAUNCHER_PATH));
-  await compileComponent(sysroot, 'preload', join(outputDirectory, PRELOAD_LIBRARY_PATH), [
+  await compileComponents(sysroot, ['launcher'], join(outputDirectory, LAUNCHER_PATH));
+  await compileComponents(sysroot, ['preload'], join(outputDirectory, PRELOAD_LIBRARY_PATH), [
     ...INTERPOSER_FLAGS,
     // Argument vectors are copied onto the stack, and can be longer than its guard page.
     '-fstack-clash-protection',
@@ -53,5 +82,9 @@ export async function compileRuntime(sysroot: Sysroot, outputDirectory: string):
     '-Wl,-Bsymbolic-functions',
   ]);
   const overlayPath = join(outputDirectory, OVERLAY_LIBRARY_PATH);
-  await compileComponent(sysroot, 'overlay', overlayPath, INTERPOSER_FLAGS);
+  await compileComponents(sysroot, ['overlay'], overlayPath, INTERPOSER_FLAGS);
+  for (const { name, componentNames, flags } of listWrappers('/usr/bin/cargo')) {
+    const outputPath = join(outputDirectory, WRAPPER_DIRECTORY, name);
+    await compileComponents(sysroot, componentNames, outputPath, flags);
+  }
 }

@@ -9,6 +9,7 @@ import type { CargoWorkspace } from '@/lib/cargo/workspace';
 import { createDisposableStore, type DisposableStore } from '@/lib/DisposableStore';
 import { UserError } from '@/lib/errors';
 
+import { readPathDependencies } from '../cargo/readPathDependencies';
 import type { DebugSession } from '../debugger/DebugSession';
 import { startDebugSession } from '../debugger/startDebugSession';
 import { installScripts } from '../files/installScripts';
@@ -104,11 +105,13 @@ export function createDebugJob(
     build.setCommand(joinArguments(['cargo', subcommand, ...args]));
     const runBuild = resolveRunBuild(build.project, workspace, configuration, activeFilePath);
     const project = describeAnalyzedProject(system.directories, build.project, runBuild);
+    const pathNames = await readPathDependencies(system.fileSystem, projectDirectory, workspace);
+    const profileArgs = getDebugProfileArgs(workspace, pathNames, configuration.profile);
     const runCargo: CargoStarter = (wrapRunner) =>
-      build.runCargo(
-        [subcommand, ...getDebugProfileArgs(workspace, configuration.profile), ...args],
-        { env: parseEnvironment(configuration.environmentText), wrapRunner },
-      );
+      build.runCargo([subcommand, ...profileArgs, ...args], {
+        env: parseEnvironment(configuration.environmentText),
+        wrapRunner,
+      });
 
     const session = await startDebugSession(system.processRunner, {
       projectDirectory,

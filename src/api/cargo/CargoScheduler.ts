@@ -68,6 +68,8 @@ export interface CargoScheduler {
     request: CargoRequest,
     task: (lease: CargoLease) => Promise<Result>,
   ) => Promise<Result>;
+  /** Resolves when the user has no build of the project queued or compiling, or on abort. */
+  waitForBuilds: (projectId: string, abortSignal: AbortSignal) => Promise<void>;
   getJobCount: (projectId: string | null) => number;
   /** Compiles the project one crate at a time until the app restarts. */
   limitToOneJob: (projectId: string) => void;
@@ -100,6 +102,7 @@ export function createCargoScheduler(
   const waitingEntries: QueueEntry[] = [];
   const singleJobProjectIds = new Set<string | null>();
   const analysisPauseChanged = createEmitter();
+  const entryReleased = createEmitter();
   let activeEntry: QueueEntry | null = null;
   let terminalUsage: TerminalUsage = { sessionCount: 0, isBusy: false, isCompiling: false };
   let isAnalysisPaused = false;
@@ -165,6 +168,7 @@ export function createCargoScheduler(
         dispatchEntries();
         const isLastBuild = request.priority === 'user' && activeEntry?.request.priority !== 'user';
         if (isLastBuild) setAnalysisPaused(false);
+        entryReleased.emitEvent();
       });
 
       function startTurn(): void {
@@ -213,6 +217,27 @@ export function createCargoScheduler(
     }
   };
 
+  function hasBuild(projectId: string): boolean {
+    return [activeEntry, ...waitingEntries].some(
+      (entry) => entry?.request.priority === 'user' && entry.request.projectId === projectId,
+    );
+  }
+
+  function waitForBuilds(projectId: string, abortSignal: AbortSignal): Promise<void> {
+    return new Promise((resolve) => {
+      const unsubscribe = entryReleased.subscribe(resolveIfDone);
+      abortSignal.addEventListener('abort', resolveIfDone);
+      resolveIfDone();
+
+      function resolveIfDone(): void {
+        if (hasBuild(projectId) && !abortSignal.aborted) return;
+        unsubscribe();
+        abortSignal.removeEventListener('abort', resolveIfDone);
+        resolve();
+      }
+    });
+  }
+
   function setAnalysisPaused(isPaused: boolean): void {
     if (isPaused === isAnalysisPaused) return;
     isAnalysisPaused = isPaused;
@@ -228,6 +253,7 @@ export function createCargoScheduler(
   return {
     acquireLease,
     runTask,
+    waitForBuilds,
     getJobCount,
     limitToOneJob: (projectId) => singleJobProjectIds.add(projectId),
     setTerminalUsage(usage) {

@@ -22,5 +22,8 @@ export function getToolEnvironment(
     CARGO_BUILD_JOBS: String(chooseJobCount(totalMemoryBytes, 0)),
     // Cargo otherwise deletes crates unused for three months, which breaks offline builds.
     CARGO_CACHE_AUTO_CLEAN_FREQUENCY: 'never',
+    // For the wrappers of cargo and rustc, in toolchain/runtime/.
+    PEACRAB_CRATE_CACHE: directories.crateCache,
+    PEACRAB_WORKSPACE: directories.workspace,
   };
 }

@@ -31,6 +31,23 @@ export function describeAnalyzedProject(
   };
 }
 
+export function getServerOutputDirectory({ cacheDirectory }: AnalyzedProject): string {
+  return `${cacheDirectory}/server-output`;
+}
+
+/**
+ * A project's first server compiles the same macros and build scripts as its first build. Beside
+ * that build it would only slow it down, and afterwards it finds them in the crate cache.
+ */
+export async function waitForFirstBuild(
+  { cargoScheduler, fileSystem }: System,
+  project: AnalyzedProject,
+  abortSignal: AbortSignal,
+): Promise<void> {
+  if ((await fileSystem.getFileInfo(getServerOutputDirectory(project))) !== null) return;
+  await cargoScheduler.waitForBuilds(project.projectId, abortSignal);
+}
+
 export async function prepareCompileTarget(
   system: System,
   { configuration }: AnalyzedProject,

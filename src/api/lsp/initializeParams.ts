@@ -4,7 +4,7 @@ import { listWorkspaceFeatures } from '@/lib/cargo/BuildConfiguration';
 import { convertPathToUri } from '@/lib/language/fileUri';
 
 import type { AnalysisScope } from './AnalysisScope';
-import type { AnalyzedProject } from './AnalyzedProject';
+import { type AnalyzedProject, getServerOutputDirectory } from './AnalyzedProject';
 
 /** File watching is absent on purpose: the server then watches the project by itself. */
 const CLIENT_CAPABILITIES: lsp.ClientCapabilities = {
@@ -51,10 +51,11 @@ const CLIENT_CAPABILITIES: lsp.ClientCapabilities = {
   experimental: { localDocs: true, serverStatusNotification: true, snippetTextEdit: true },
 };
 
-function getCargoOptions({ cacheDirectory, configuration }: AnalyzedProject): lsp.LSPObject {
+function getCargoOptions(project: AnalyzedProject): lsp.LSPObject {
+  const { configuration } = project;
   return {
     target: configuration.compileTarget,
-    targetDir: `${cacheDirectory}/server-target`,
+    targetDir: getServerOutputDirectory(project),
     features: listWorkspaceFeatures(configuration),
     noDefaultFeatures: !configuration.usesDefaultFeatures,
     // `miri` is one of the server's defaults, which this list replaces.

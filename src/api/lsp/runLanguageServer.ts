@@ -10,7 +10,7 @@ import { createUtf8StreamDecoder } from '@/lib/utf8';
 
 import type { System } from '../System';
 import type { AnalysisScope } from './AnalysisScope';
-import { type AnalyzedProject, prepareCompileTarget } from './AnalyzedProject';
+import { type AnalyzedProject, prepareCompileTarget, waitForFirstBuild } from './AnalyzedProject';
 import { createByteConnection } from './connection';
 import { decodeDiagnostic } from './conversions';
 import { createInitializeParams } from './initializeParams';
@@ -79,6 +79,7 @@ export async function runLanguageServer(
   await prepareCompileTarget(system, project);
   const scope = await getScope();
   const stdSources = await createStdSources(system, scope);
+  await waitForFirstBuild(system, project, abortSignal);
   const { connection, receiveBytes } = createByteConnection((bytes) => server.write(bytes));
   const decodeStderr = createUtf8StreamDecoder();
   let stderr = '';

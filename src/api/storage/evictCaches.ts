@@ -1,10 +1,12 @@
 import { getProjectCacheDirectory } from '@/lib/appDirectories';
+import { selectUnusedEntries } from '@/lib/cargo/crateCacheEviction';
 
 import { checkFreeStorage } from '../device/lowStorage';
 import type { System } from '../System';
 import { deleteAtomically } from './deleteAtomically';
+import { evictCrates } from './evictCrates';
 
-type CacheSystem = Pick<System, 'device' | 'directories' | 'fileSystem'>;
+type CacheSystem = Pick<System, 'device' | 'directories' | 'fileSystem' | 'processRunner'>;
 
 /** The open project's cache is left out, because its language server is using it. */
 export async function listEvictableCaches(
@@ -23,5 +25,7 @@ export async function evictCachesIfStorageIsLow(
   openProjectId: string | null,
 ): Promise<void> {
   const { isLow } = await checkFreeStorage(system.device);
-  if (isLow) await deleteAtomically(system, await listEvictableCaches(system, openProjectId));
+  if (!isLow) return;
+  await deleteAtomically(system, await listEvictableCaches(system, openProjectId));
+  await evictCrates(system, selectUnusedEntries);
 }

@@ -33,6 +33,7 @@ export interface StorageUsage {
   toolchainBytes: number | null;
   buildTools: BuildToolsUsage | null;
   dependencyCacheBytes: number;
+  crateCacheBytes: number;
   /** The language server's caches of closed projects. */
   analysisCacheBytes: number;
   /** The output of earlier runs, in all projects. */
@@ -86,6 +87,7 @@ export async function measureStorageUsage(
       sizeBytes: bundle.manifest.archives.buildTools.unpackedSizeBytes,
     },
     dependencyCacheBytes: await measurePaths(getDependencyCachePaths(system.directories)),
+    crateCacheBytes: await measurePaths([system.directories.crateCache]),
     analysisCacheBytes: await measurePaths(await listEvictableCaches(system, openProjectId)),
     runLogBytes: await measurePaths(await listRunLogDirectories(system, projects)),
     buildOutputs,

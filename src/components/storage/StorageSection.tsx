@@ -14,6 +14,7 @@ import { Row } from '../ui/Row';
 import { Section } from '../ui/Section';
 import { Spinner } from '../ui/Spinner';
 import { BuildToolsRow } from './BuildToolsRow';
+import { CrateCacheLimitRow } from './CrateCacheLimitRow';
 
 const CLEAR_CACHE_LABEL = 'Clear dependency cache';
 
@@ -21,6 +22,7 @@ function UsageRows({ usage, onChange }: { usage: StorageUsage; onChange: () => v
   const { feedback, storage } = useApp().stores;
   const {
     clearAnalysisCaches,
+    clearCrateCache,
     clearDependencyCache,
     deleteBuildOutput,
     deleteRunLogs,
@@ -75,6 +77,16 @@ function UsageRows({ usage, onChange }: { usage: StorageUsage; onChange: () => v
           )}
         />
       ))}
+      {usage.crateCacheBytes > 0 && (
+        <>
+          <Row
+            title="Compiled crates"
+            subtitle={`${formatBytes(usage.crateCacheBytes)} shared by all projects`}
+            trailing={renderDeleteButton('Clear compiled crates', clearCrateCache)}
+          />
+          <CrateCacheLimitRow />
+        </>
+      )}
       {usage.analysisCacheBytes > 0 && (
         <Row
           title="Code intelligence cache"

@@ -1,7 +1,8 @@
 import type { RunConfiguration } from './runConfiguration';
 import type { CargoWorkspace } from './workspace';
 
-const DEBUG_PROFILE_SETTINGS = ['debug=2', 'opt-level=0', 'strip=false'];
+const FULL_DEBUGINFO = 'debug=2';
+const DEBUG_PROFILE_SETTINGS = [FULL_DEBUGINFO, 'opt-level=0', 'strip=false'];
 
 /**
  * A module beside both `lib.rs` and `main.rs` gives two test executables, and a session debugs one.
@@ -20,15 +21,18 @@ exec "$@"
 `,
 };
 
-/** Overrides the profile for the workspace's members only, so dependencies stay up to date. */
+/** Overrides the profile for the user's own packages only, so downloaded ones stay up to date. */
 export function getDebugProfileArgs(
   { packages }: CargoWorkspace,
+  pathDependencyNames: readonly string[],
   profile: RunConfiguration['profile'],
 ): string[] {
   const profileName = profile === 'release' ? 'release' : 'dev';
-  return packages.flatMap(({ name }) =>
-    DEBUG_PROFILE_SETTINGS.map(
-      (setting) => `--config=profile.${profileName}.package."${name}".${setting}`,
-    ),
+  const formatArg = (name: string, setting: string): string =>
+    `--config=profile.${profileName}.package."${name}".${setting}`;
+  const memberArgs = packages.flatMap(({ name }) =>
+    DEBUG_PROFILE_SETTINGS.map((setting) => formatArg(name, setting)),
   );
+  if (profile === 'release') return memberArgs;
+  return [...memberArgs, ...pathDependencyNames.map((name) => formatArg(name, FULL_DEBUGINFO))];
 }

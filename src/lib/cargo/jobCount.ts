@@ -11,7 +11,7 @@ const MAX_JOB_COUNT = 4;
 const BASE_PROCESS_COUNT = 8;
 /** A launcher, a shell and a foreground command. */
 const PROCESS_COUNT_PER_TERMINAL = 3;
-/** rustc, cc, collect2 and the linker. */
+/** rustc, cc, collect2 and the linker. The crate cache's wrapper fits into the margin below 32. */
 const PROCESS_COUNT_PER_JOB = 4;
 
 export function chooseJobCount(totalMemoryBytes: number, terminalCount: number): number {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 export const THEME_NAMES = ['ember', 'tide', 'moss', 'graphite'] as const;
 export const TAB_WIDTHS = [2, 4, 8] as const;
+export const CRATE_CACHE_LIMITS_GB = [1, 2, 4, 8] as const;
 export const MIN_FONT_SIZE = 10;
 export const MAX_FONT_SIZE = 24;
 export const MAX_AUTO_SAVE_DELAY_SEC = 60;
@@ -22,6 +23,7 @@ export const settingsSchema = z.object({
   formatOnSave: z.boolean().default(false),
   keyboardComposition: z.boolean().default(false),
   backgroundBuild: z.boolean().default(true),
+  crateCacheLimitGb: z.literal(CRATE_CACHE_LIMITS_GB).default(2),
   clippyHints: z.boolean().default(false),
   /** The share of the first part, for each divider and direction that the user has dragged. */
   dividerFractions: z.record(z.string(), z.number().min(0).max(1)).default({}),

@@ -3,13 +3,14 @@ export const UNIT_KINDS = ['normal', 'test'] as const;
 
 /**
  * A rustc wrapper. For a workspace member it first runs a second rustc that only writes MIR dumps,
- * so that cargo's artifacts, diagnostics and build scripts never depend on RUSTC_BOOTSTRAP.
+ * so that cargo's artifacts, diagnostics and build scripts never depend on RUSTC_BOOTSTRAP. A
+ * dependency goes to the wrapper that this one has replaced.
  *
  * PEACRAB_MIR_DIRECTORY receives one directory per unit, under its kind. PEACRAB_MIR_FILTER selects
  * the functions. PEACRAB_MIR_LOCATION is text whose presence in a dump ends the search.
  */
 export const DUMP_SCRIPT = `#!/bin/bash
-[[ -n $CARGO_PRIMARY_PACKAGE ]] || exec "$@"
+[[ -n $CARGO_PRIMARY_PACKAGE ]] || exec \${CARGO_BUILD_RUSTC_WRAPPER:+"$CARGO_BUILD_RUSTC_WRAPPER"} "$@"
 
 unit_kind=normal
 searched_directory=$PEACRAB_MIR_DIRECTORY/normal

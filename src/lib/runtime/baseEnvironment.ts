@@ -1,3 +1,5 @@
+import { WRAPPER_DIRECTORY } from './layout';
+
 export interface BaseEnvironmentOptions {
   rootDirectory: string;
   homeDirectory: string;
@@ -24,7 +26,7 @@ export function buildBaseEnvironment(options: BaseEnvironmentOptions): Record<st
     HOME: homeDirectory,
     LANG: 'C.UTF-8',
     LOCPATH: `${rootDirectory}/usr/lib/locale`,
-    PATH: `${rootDirectory}/usr/bin`,
+    PATH: `${rootDirectory}/${WRAPPER_DIRECTORY}:${rootDirectory}/usr/bin`,
     ...(dnsPort !== null && { PEACRAB_DNS_PORT: String(dnsPort) }),
     SHELL: `${rootDirectory}/usr/bin/bash`,
     TERM: 'xterm-256color',

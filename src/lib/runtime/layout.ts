@@ -15,6 +15,7 @@ export const LEARN_CONTENT_PATH = 'usr/share/peacrab/learn';
 export const OVERLAY_LIBRARY_PATH = 'usr/lib/peacrab/liboverlay.so';
 export const PRELOAD_LIBRARY_PATH = 'usr/lib/peacrab/libpreload.so';
 export const STD_SOURCE_PATH = 'usr/share/peacrab/std';
+export const WRAPPER_DIRECTORY = 'usr/lib/peacrab/bin';
 
 export const GNU_TRIPLES: Record<Architecture, string> = {
   arm64: 'aarch64-linux-gnu',

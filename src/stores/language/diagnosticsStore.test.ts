@@ -179,10 +179,10 @@ describe('a check that never ends', () => {
   });
 });
 
-test('deletes at launch the copy in which an earlier release checked a project', async () => {
+test('deletes at launch the analysis directories of earlier releases', async () => {
   const { services, system, dispose } = await createFakeLanguageSession();
   const cacheDirectory = `${system.directories.projectCache}/id`;
-  for (const name of ['shadow', 'check-target', 'server-target']) {
+  for (const name of ['shadow', 'check/target', 'server-target', 'server-output']) {
     services.fileSystem.writeText(`${cacheDirectory}/${name}/file`, '');
   }
   await dispose();
@@ -191,6 +191,6 @@ test('deletes at launch the copy in which an earlier release checked a project',
   await advancePastDebounces();
 
   expect(services.fileSystem.listFilePaths(cacheDirectory)).toEqual([
-    `${cacheDirectory}/server-target/file`,
+    `${cacheDirectory}/server-output/file`,
   ]);
 });

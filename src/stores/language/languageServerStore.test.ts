@@ -215,3 +215,25 @@ test('the server has exited when its project is deleted', async () => {
 
   expect(session.listServers()).toMatchObject([{ exitCode: 130 }]);
 });
+
+test('a project’s first server starts only after its build', async () => {
+  const session = await createFakeLanguageSession();
+  const finishBuild = await session.startBuild();
+  await session.startServer();
+  expect(session.listServers()).toHaveLength(0);
+
+  await finishBuild();
+
+  expect(session.getServerState().status).toBe('ready');
+});
+
+test('a later server starts beside a build', async () => {
+  const session = await createFakeLanguageSession();
+  const cacheDirectory = `${session.system.directories.projectCache}/${session.project.id}`;
+  session.services.fileSystem.writeText(`${cacheDirectory}/server-output/file`, '');
+  await session.startBuild();
+
+  await session.startServer();
+
+  expect(session.getServerState().status).toBe('ready');
+});

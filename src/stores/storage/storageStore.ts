@@ -19,6 +19,7 @@ import { isSameOrInside } from '@/lib/paths';
 import { type BuildsStore, listProjectRuns } from '../builds/BuildsState';
 import type { DependenciesStore } from '../cargo/dependenciesStore';
 import type { FeedbackStore } from '../feedback/feedbackStore';
+import type { LanguageServerStore } from '../language/LanguageServerState';
 import type { ProjectsStore } from '../projects/ProjectsState';
 import type { TerminalStore } from '../terminal/terminalStore';
 
@@ -27,6 +28,7 @@ interface StorageState {
   measureUsage: () => Promise<StorageUsage>;
   /** Asks first, because the crates cannot be restored offline. */
   clearDependencyCache: () => Promise<void>;
+  clearCrateCache: () => Promise<void>;
   clearAnalysisCaches: () => Promise<void>;
   deleteBuildOutput: (project: Project) => Promise<void>;
   /** Asks first, because a run's output cannot be restored. An active run keeps its log. */
@@ -43,6 +45,7 @@ export function createStorageStore({
   dependencies,
   builds,
   terminal,
+  languageServer,
 }: {
   system: System;
   feedback: FeedbackStore;
@@ -50,6 +53,7 @@ export function createStorageStore({
   dependencies: DependenciesStore;
   builds: BuildsStore;
   terminal: TerminalStore;
+  languageServer: LanguageServerStore;
 }): StorageStore {
   function assertIdle(project: Project): void {
     if (listProjectRuns(builds.getState(), project.id).some(isRunActive)) {
@@ -63,6 +67,13 @@ export function createStorageStore({
       )
     ) {
       throw new UserError(`A terminal is running a command in “${project.name}”. Stop it first.`);
+    }
+  }
+
+  function assertAllIdle(): void {
+    projects.getState().projects.forEach(assertIdle);
+    if (terminal.getState().sessions.some(({ isBusy }) => isBusy)) {
+      throw new UserError('A terminal is running a command. Stop it first.');
     }
   }
 
@@ -102,6 +113,14 @@ export function createStorageStore({
       }
     },
 
+    async clearCrateCache() {
+      assertAllIdle();
+      await deleteCargoFiles([system.directories.crateCache]);
+      // The server's procedural macros were in the cache.
+      const { client, restartServer } = languageServer.getState();
+      if (client !== null) restartServer();
+    },
+
     async clearAnalysisCaches() {
       const paths = await listEvictableCaches(system, projects.getState().activeProjectId);
       await deleteAtomically(system, paths);
@@ -114,10 +133,7 @@ export function createStorageStore({
 
     async removeBuildTools() {
       const bundle = await system.toolchain.getBundle();
-      projects.getState().projects.forEach(assertIdle);
-      if (terminal.getState().sessions.some(({ isBusy }) => isBusy)) {
-        throw new UserError('A terminal is running a command. Stop it first.');
-      }
+      assertAllIdle();
       if (bundle !== null) await deleteCargoFiles([getBuildToolsDirectory(bundle)]);
     },
 

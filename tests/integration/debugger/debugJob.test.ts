@@ -1,4 +1,5 @@
 import { AREA_SOURCE, createDebugFixture } from '@tests/support/debugFixture';
+import { formatManifest } from '@tests/support/loopbackRegistry';
 import { ECHO_SOURCE } from '@tests/support/runs';
 import { createTestHostServices } from '@tests/support/testServices';
 import { waitUntil } from '@tests/support/waitUntil';
@@ -53,6 +54,22 @@ strip = true`,
   await fixture.stopRun(runId);
   const { text } = await fixture.waitForRunEnd(runId);
   expect(text.match(/Compiling \w+/g)).toEqual(['Compiling hello']);
+});
+
+test('a path dependency has its variables', async () => {
+  const { stores, directory, startDebugging, getPause } = await createProject({
+    'Cargo.toml': formatManifest('hello', '[dependencies]\nhelper.path = "helper"'),
+    'helper/Cargo.toml': formatManifest('helper'),
+    'helper/src/lib.rs': `pub ${AREA_SOURCE}`,
+    'src/main.rs': 'fn main() {\n    helper::main();\n}\n',
+  });
+  const fileId = (await stores.openFiles.getState().openFile(`${directory}/helper/src/lib.rs`))!;
+  stores.breakpoints.getState().setBreakpoint({ fileId, line: 4 }, {});
+
+  await startDebugging();
+  await waitUntil(() => getPause() !== null);
+
+  expect(getPause()!.variables).toHaveLength(2);
 });
 
 test('a debugged program reads input and prints as in Run', async () => {

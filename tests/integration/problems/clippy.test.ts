@@ -60,9 +60,9 @@ test('turning Clippy hints on compiles no dependency again', async () => {
   });
   const directory = getProjectCacheDirectory(session.system.directories, session.project.id);
   const listWriteTimes = () =>
-    readdirSync(`${directory}/check/target`, { recursive: true, encoding: 'utf8' })
+    readdirSync(`${directory}/check/output`, { recursive: true, encoding: 'utf8' })
       .filter((path) => /libhelper-.*\.rmeta$/.test(path))
-      .map((path) => statSync(`${directory}/check/target/${path}`).mtimeMs);
+      .map((path) => statSync(`${directory}/check/output/${path}`).mtimeMs);
   const [expectedTime] = listWriteTimes();
 
   await enableClippy(session);

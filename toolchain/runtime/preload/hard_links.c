@@ -7,10 +7,11 @@
 #include <stdio.h>
 #include <stdlib.h>
 #include <string.h>
-#include <sys/sendfile.h>
 #include <sys/stat.h>
 #include <unistd.h>
 
+#include "../common/cache_links.h"
+#include "../common/file_copy.h"
 #include "interpose.h"
 #include "path_mapping.h"
 
@@ -23,20 +24,6 @@ struct location {
 };
 
 // The functions below return 0 or an errno value.
-
-static int copy_open_file(int source_fd, int target_fd, const struct stat *status) {
-  ssize_t byte_count;
-  do {
-    byte_count = sendfile(target_fd, source_fd, NULL, status->st_size);
-  } while (byte_count > 0);
-
-  const struct timespec times[] = {status->st_atim, status->st_mtim};
-  if (byte_count < 0 || fchmod(target_fd, status->st_mode) != 0 ||
-      futimens(target_fd, times) != 0) {
-    return errno;
-  }
-  return 0;
-}
 
 static int publish_copy(int source_fd, const struct stat *status, struct location target) {
   char temporary_path[MAPPED_PATH_SIZE];
@@ -122,9 +109,13 @@ static ino_t get_shared_inode_number(const struct statx *status) {
 // Meanwhile, another cargo could not start that binary.
 INTERPOSE int statx(int fd, const char *path, int flags, unsigned mask, struct statx *status) {
   int result = REAL(statx)(fd, MAP_PATH(path), flags, mask, status);
-  bool is_open_executable = result == 0 && (flags & AT_EMPTY_PATH) && S_ISREG(status->stx_mode) &&
-                            (status->stx_mode & S_IXUSR);
-  if (is_open_executable && is_program_named("cargo")) {
+  if (result != 0 || !is_program_named("cargo")) {
+    return result;
+  }
+  bool is_open_file = flags & AT_EMPTY_PATH;
+  if (!is_open_file) {
+    observe_cache_link(fd, path, status);
+  } else if (S_ISREG(status->stx_mode) && (status->stx_mode & S_IXUSR)) {
     status->stx_ino = get_shared_inode_number(status);
   }
   return result;

@@ -1,7 +1,7 @@
 import type { System } from '../../System';
 
-/** Earlier releases checked a copy of each project, and left it and its build output behind. */
-const OBSOLETE_DIRECTORY_NAMES = ['shadow', 'check-target'];
+/** Earlier releases left a copy of each project, and build output with unshared dependencies. */
+const OBSOLETE_DIRECTORY_NAMES = ['shadow', 'check-target', 'check/target', 'server-target'];
 
 /** The paths need not exist. */
 export async function listObsoleteCachePaths({

@@ -1,0 +1,6 @@
+import { defineRandomProjectsTest } from '@tests/support/crateCache/defineRandomProjectsTest';
+import { defineSharingTests } from '@tests/support/crateCache/defineSharingTests';
+import { createTestHostServices } from '@tests/support/testServices';
+
+defineSharingTests(createTestHostServices);
+defineRandomProjectsTest(createTestHostServices);

@@ -1,0 +1,14 @@
+// What the three wrappers know of each other. Their names must match those in
+// toolchain/builder/compileRuntime.ts.
+
+#pragma once
+
+#define RUSTC_WRAPPER_NAME "peacrab-rustc"
+#define BUILD_SCRIPT_WRAPPER_NAME "peacrab-build-script"
+
+// In the instance of a wrapped build script: its executable.
+#define WRAPPED_SCRIPT_NAME "script"
+
+// Set when the dev profile's `debug` is this default, and not the project's choice.
+#define DEFAULT_PROFILE_VARIABLE "PEACRAB_DEFAULT_PROFILE"
+#define DEFAULT_DEBUG_LEVEL "line-tables-only"
