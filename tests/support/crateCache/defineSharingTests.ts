@@ -93,6 +93,15 @@ export function defineSharingTests(createServices: () => Promise<StandInServices
     expect(await runProject(project)).toContain('<edited 1.0.0 0>');
   });
 
+  test('a check leaves the cached crates usable for another project', async () => {
+    const fixture = await runFirstProject();
+    await fixture.runScript(fixture.project, 'cargo check');
+
+    await fixture.runProject(await fixture.createProject('second'));
+
+    expect(fixture.listInstancePaths()).toEqual(fixture.instancePaths);
+  });
+
   test('a patch and the crates that depend on it stay out of the cache', async () => {
     const { createProject, getFiles, runProject, listCachedPackages } = await createFixture();
 

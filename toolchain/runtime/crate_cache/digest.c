@@ -77,6 +77,15 @@ void hash_tree(struct digest *digest, const char *path) {
   }
 }
 
+void hash_tree_sizes(struct digest *digest, const char *path) {
+  struct stat status;
+  if (lstat(path, &status) != 0 || S_ISDIR(status.st_mode)) {
+    hash_children(digest, path, hash_tree_sizes);
+  } else {
+    hash_bytes(digest, &status.st_size, sizeof status.st_size);
+  }
+}
+
 void hash_tree_status(struct digest *digest, const char *path) {
   struct stat status;
   if (lstat(path, &status) != 0) {

@@ -66,10 +66,11 @@ static char *get_stamp_path(const char *instance_directory) {
   return format_string("%s" STAMP_SUFFIX, instance_directory);
 }
 
-// Covers the instance's own files too, which a power failure can truncate.
+// Covers the instance's own files too, which a power failure can truncate. Their mtimes are left
+// out, because `cargo check` sets that of an rmeta file through its link.
 static char *compute_stamp(const char *instance_directory, char **input_paths, size_t input_count) {
   struct digest digest = create_digest();
-  hash_tree_status(&digest, instance_directory);
+  hash_tree_sizes(&digest, instance_directory);
   for (size_t index = 0; index < input_count; index++) {
     hash_tree_status(&digest, input_paths[index]);
   }

@@ -22,6 +22,17 @@ static struct string_list remove_default_debuginfo(const struct string_list *com
   return result;
 }
 
+// A build script or a macro is otherwise linked with 4 MB of the standard library's debuginfo.
+static void strip_unrequested_debuginfo(struct string_list *command) {
+  for (size_t index = 0; index < command->count; index++) {
+    const char *argument = command->items[index];
+    if (strstr(argument, "debuginfo=") != NULL || strstr(argument, "strip=") != NULL) {
+      return;
+    }
+  }
+  append_string(command, "-Cstrip=debuginfo");
+}
+
 int main(int argc, char **argv) {
   if (argc < 2) {
     errx(EXIT_FAILURE, "usage: " RUSTC_WRAPPER_NAME " RUSTC [ARGUMENT...]");
@@ -32,6 +43,7 @@ int main(int argc, char **argv) {
   }
   if (getenv(DEFAULT_PROFILE_VARIABLE) != NULL) {
     command = remove_default_debuginfo(&command);
+    strip_unrequested_debuginfo(&command);
   }
   struct unit unit = parse_unit(&command);
   if (!build_shared_unit(&unit)) {
