@@ -41,7 +41,7 @@ export function BuildToolsBanner(): ReactNode {
       className="flex-row items-center gap-3 border-b border-border bg-surface px-3 py-0.5"
     >
       <View className="flex-1 gap-2 py-2">
-        <Text variant="caption">Unpacking C++, CMake and other build tools…</Text>
+        <Text variant="caption">Unpacking extra build tools…</Text>
         <ProgressBar label="Unpacking extra build tools" fraction={phase.fraction} />
       </View>
       <IconButton icon={closeLine} label="Stop unpacking" onPress={cancelUnpacking} />
