@@ -85,7 +85,8 @@ test.each([
 test(
   "reqwest's default TLS trusts the archive's certificate bundle",
   async () => {
-    const { certificate, indexUrl } = await startHttpsServer();
+    // rustls refuses a server certificate that is also an authority's.
+    const { certificate, indexUrl } = await startHttpsServer(['basicConstraints=CA:FALSE']);
     await sandbox.trustCertificate(certificate);
     const URL = `${indexUrl.replace('sparse+', '')}config.json`;
 

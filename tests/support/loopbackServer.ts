@@ -10,14 +10,24 @@ import { registerCleanup } from './cleanup';
 const KEY_ARGS = ['-newkey', 'ec', '-pkeyopt', 'ec_paramgen_curve:P-256', '-nodes'];
 
 /** Writes a self-signed certificate for `host`, and its key, into `directory`. */
-export function createCertificate(directory: string, hostType: 'IP' | 'DNS', host: string) {
+export function createCertificate(
+  directory: string,
+  hostType: 'IP' | 'DNS',
+  host: string,
+  extensions: readonly string[] = [],
+) {
   const keyPath = join(directory, 'key.pem');
   const certificatePath = join(directory, 'certificate.pem');
   const subjectArgs = ['-subj', `/CN=${host}`, '-addext', `subjectAltName=${hostType}:${host}`];
+  const extensionArgs = extensions.flatMap((extension) => ['-addext', extension]);
   const outputArgs = ['-keyout', keyPath, '-out', certificatePath];
-  execFileSync('openssl', ['req', '-x509', ...KEY_ARGS, ...subjectArgs, ...outputArgs], {
-    stdio: 'pipe',
-  });
+  execFileSync(
+    'openssl',
+    ['req', '-x509', ...KEY_ARGS, ...subjectArgs, ...extensionArgs, ...outputArgs],
+    {
+      stdio: 'pipe',
+    },
+  );
   return { certificatePath, key: readFileSync(keyPath), cert: readFileSync(certificatePath) };
 }
 

@@ -61,13 +61,13 @@ function createRegistryFiles(origin: string): Record<string, string | Buffer> {
  * Serves the crate `greeting` as a git repository that accepts pushes, and from a sparse registry.
  * The server is on loopback under `TEST_HOST_NAME`, and stops at the end of the current test.
  */
-export async function startHttpsServer() {
+export async function startHttpsServer(certificateExtensions: readonly string[] = []) {
   const directory = await createTemporaryDirectory();
   const repositoryDirectory = join(directory, 'greeting');
   runHostGit(directory, 'init', '--initial-branch=main', repositoryDirectory);
   commitAllFiles(repositoryDirectory, 'Initial commit', CRATE_FILES);
 
-  const { cert, key } = createCertificate(directory, 'DNS', TEST_HOST_NAME);
+  const { cert, key } = createCertificate(directory, 'DNS', TEST_HOST_NAME, certificateExtensions);
   const server = createServer({ cert, key });
   await listenOnLoopback(server);
   const { port } = server.address() as AddressInfo;
