@@ -144,6 +144,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
     openFiles,
     builds,
     runPanel,
+    trace,
     ...language,
   };
   const examples = createExamplesStore(practiceDependencies);

@@ -5,6 +5,7 @@ import { COMMIT_SCREENS } from './commitScreens';
 import { API_DOCS_SCREENS } from './apiDocsScreens';
 import { LANGUAGE_SCREENS } from './languageScreens';
 import { MERGE_SCREENS } from './mergeScreens';
+import { PRACTICE_SCREENS } from './practiceScreens';
 import { READER_SCREENS } from './readerScreens';
 import type { Screen } from './support/Screen';
 import {
@@ -96,6 +97,7 @@ export const SCREENS: Screen[] = [
   ...LANGUAGE_SCREENS,
   ...READER_SCREENS,
   ...API_DOCS_SCREENS,
+  ...PRACTICE_SCREENS,
   ...COMMIT_SCREENS,
   ...MERGE_SCREENS,
   { name: 'Replace', steps: [runCommand('Replace'), findLabel('Replace all')] },

@@ -3,6 +3,8 @@ import { dirname } from 'pathe';
 import { encodeUtf8 } from '@/lib/utf8';
 import type { FileSystemService } from '@/services/FileSystemService';
 
+import { readOptionalText } from './readOptionalText';
+
 /** Writes `textsByPath` in order, relative to `directory`, and creates missing directories. */
 export async function writeTextFiles(
   fileSystem: FileSystemService,
@@ -12,5 +14,17 @@ export async function writeTextFiles(
   for (const [path, text] of Object.entries(textsByPath)) {
     await fileSystem.createDirectory(dirname(`${directory}/${path}`));
     await fileSystem.writeFileAtomically(`${directory}/${path}`, encodeUtf8(text));
+  }
+}
+
+/** Skips each file that already has its text, since cargo takes any write for a change. */
+export async function writeChangedFiles(
+  fileSystem: FileSystemService,
+  directory: string,
+  textsByPath: Record<string, string>,
+): Promise<void> {
+  for (const [path, text] of Object.entries(textsByPath)) {
+    const oldText = await readOptionalText(fileSystem, `${directory}/${path}`);
+    if (text !== oldText) await writeTextFiles(fileSystem, directory, { [path]: text });
   }
 }

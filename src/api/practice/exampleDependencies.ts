@@ -4,11 +4,12 @@ import { relative } from 'pathe';
 import { parseDependencyGraph, type ResolvedPackage } from '@/lib/cargo/dependencyGraph';
 import { UserError } from '@/lib/errors';
 import { getParentDirectory, isInsideDirectory } from '@/lib/paths';
-import { BOOK_DEPENDENCIES, type Example } from '@/lib/practice/Example';
+import type { Example } from '@/lib/practice/Example';
 import { listCrateNames } from '@/lib/practice/listCrateNames';
 
 import { runCargoCommand } from '../cargo/runCargoCommand';
-import type { ProcessRunner } from '../process/ProcessRunner';
+import type { System } from '../System';
+import { readBookDependencies } from './readBookDependencies';
 
 const METADATA_ARGS = [
   'metadata',
@@ -45,16 +46,19 @@ function formatDependency(resolvedPackage: ResolvedPackage, packageDirectory: st
 
 /** Resolves to the example's `[dependencies]`, for a manifest in `packageDirectory`. */
 export async function resolveExampleDependencies(
-  processRunner: ProcessRunner,
+  system: System,
   { example, projectDirectory, abortSignal }: DependencyRequest,
   packageDirectory: string,
 ): Promise<Record<string, unknown>> {
   const crateNames = listCrateNames(example.source);
-  if (example.crateSource === 'book') return pick(BOOK_DEPENDENCIES, crateNames);
+  if (crateNames.length === 0) return {};
+  if (example.docSource !== 'api') {
+    return pick(await readBookDependencies(system, example.docSource), crateNames);
+  }
   if (projectDirectory === null) return {};
 
   const options = { cwd: projectDirectory, abortSignal };
-  const json = await runCargoCommand(processRunner, METADATA_ARGS, options).catch(
+  const json = await runCargoCommand(system.processRunner, METADATA_ARGS, options).catch(
     (cause: unknown) => {
       throw new UserError(UNREADABLE_PROJECT_MESSAGE, { cause });
     },

@@ -12,7 +12,7 @@ import {
 import type { FileSystemService } from '@/services/FileSystemService';
 
 import { readOptionalText } from '../files/readOptionalText';
-import { writeTextFiles } from '../files/writeTextFiles';
+import { writeChangedFiles } from '../files/writeTextFiles';
 
 /** A project of many small programs, of which Cargo.toml names one at a time. */
 export interface PracticeKind<Index> {
@@ -69,7 +69,7 @@ export function writePracticeIndex<Index>(
   { indexFileName }: PracticeKind<Index>,
   index: Index,
 ): Promise<void> {
-  return writeTextFiles(fileSystem, directory, {
+  return writeChangedFiles(fileSystem, directory, {
     [indexFileName]: `${JSON.stringify(index, null, 2)}\n`,
   });
 }
@@ -79,7 +79,7 @@ export function writePracticeManifest(
   directory: string,
   manifest: PracticeManifest,
 ): Promise<void> {
-  return writeTextFiles(fileSystem, directory, {
+  return writeChangedFiles(fileSystem, directory, {
     [CARGO_MANIFEST_NAME]: formatPracticeManifest(manifest),
   });
 }

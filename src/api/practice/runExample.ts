@@ -10,7 +10,7 @@ import type { ExampleResult } from '@/lib/practice/Example';
 import { fetchMissingDependencies } from '../cargo/fetch';
 import { type CargoListener, streamCargo } from '../cargo/streamCargo';
 import { readOptionalText } from '../files/readOptionalText';
-import { writeTextFiles } from '../files/writeTextFiles';
+import { writeChangedFiles } from '../files/writeTextFiles';
 import { retryWhileBusy } from '../process/retryWhileBusy';
 import type { System } from '../System';
 import { runInStagingDirectory } from '../workspace/staging';
@@ -26,25 +26,13 @@ interface ExampleRequest extends DependencyRequest {
   listener: CargoListener;
 }
 
-/** Cargo rebuilds a file that was written again. */
-async function writeChangedFiles(
-  { fileSystem }: System,
-  directory: string,
-  textsByPath: Record<string, string>,
-): Promise<void> {
-  for (const [path, text] of Object.entries(textsByPath)) {
-    const oldText = await readOptionalText(fileSystem, `${directory}/${path}`);
-    if (text !== oldText) await writeTextFiles(fileSystem, directory, { [path]: text });
-  }
-}
-
 async function preparePackage(
   system: System,
   request: ExampleRequest,
   directory: string,
 ): Promise<void> {
   const { example, projectDirectory, abortSignal, listener } = request;
-  const dependencies = await resolveExampleDependencies(system.processRunner, request, directory);
+  const dependencies = await resolveExampleDependencies(system, request, directory);
   const manifest = {
     package: { name: PACKAGE_NAME, edition: example.edition },
     dependencies,
@@ -54,13 +42,13 @@ async function preparePackage(
   const lockText =
     projectDirectory &&
     (await readOptionalText(system.fileSystem, `${projectDirectory}/${LOCK_FILE_NAME}`));
-  await writeChangedFiles(system, directory, {
+  await writeChangedFiles(system.fileSystem, directory, {
     [CARGO_MANIFEST_NAME]: stringifyToml(manifest),
     'src/main.rs': example.source,
     ...(lockText !== null && { [LOCK_FILE_NAME]: lockText }),
   });
 
-  if (example.crateSource === 'book' && Object.keys(dependencies).length > 0) {
+  if (projectDirectory === null && Object.keys(dependencies).length > 0) {
     const fetchListener = {
       onStatus: noop,
       onDownloadStart: noop,

@@ -3,6 +3,7 @@ import box3Line from '@iconify-icons/ri/box-3-line';
 import bracesLine from '@iconify-icons/ri/braces-line';
 import graduationCapLine from '@iconify-icons/ri/graduation-cap-line';
 import searchLine from '@iconify-icons/ri/search-line';
+import listCheck from '@iconify-icons/ri/list-check-2';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -23,6 +24,12 @@ export function LearnCommands(): ReactNode {
       label: 'Learn',
       icon: graduationCapLine,
       runCommand: () => router.navigate('/learn'),
+    },
+    {
+      id: 'showExercises',
+      label: 'Exercises',
+      icon: listCheck,
+      runCommand: () => router.navigate('/exercises'),
     },
     {
       id: 'continueReading',

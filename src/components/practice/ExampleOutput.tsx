@@ -24,6 +24,8 @@ function describeRun({ example, result, stepLabel }: ExampleRun, hasOutput: bool
   if (result === 'success' && example.subcommand === 'build')
     return 'Compiles. Its authors do not run it';
   if (result === 'success') return hasOutput ? RESULT_LABELS.success : 'Finished with no output';
+  if (result === 'compileError' && example.expectedResult === null)
+    return 'Does not compile yet. Edit it, or read on';
   return RESULT_LABELS[result] + (result === example.expectedResult ? ', as intended' : '');
 }
 

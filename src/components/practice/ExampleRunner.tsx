@@ -9,23 +9,17 @@ import { useApp, useAppStore } from '@/hooks/useApp';
 import { LocationOpenerContext } from '@/hooks/useOpenLocation';
 import type { DocAddress } from '@/lib/learn/DocAddress';
 import type { SourceLocation } from '@/lib/output/outputEvent';
-import type { Example, ExampleResult } from '@/lib/practice/Example';
+import type { Example } from '@/lib/practice/Example';
 import { selectActiveFile } from '@/stores/openFiles/selectors';
 import { selectExampleRun } from '@/stores/practice/examplesStore';
 
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
 import { ExampleOutput } from './ExampleOutput';
 
 const RUN_LABELS: Record<Example['subcommand'], string> = {
   run: 'Run example',
   test: 'Run tests',
   build: 'Compile example',
-};
-
-const WARNINGS: Partial<Record<ExampleResult, string>> = {
-  compileError: 'This example is meant not to compile.',
-  failure: 'This example is meant to panic.',
 };
 
 interface ExampleRunnerProps {
@@ -40,7 +34,6 @@ export function ExampleRunner({ example, getPage }: ExampleRunnerProps): ReactNo
   const { startExample, stopExample } = examples.getState();
   const run = useAppStore('examples', (state) => selectExampleRun(state, example));
   const isActive = run?.result === null;
-  const warning = example.expectedResult && WARNINGS[example.expectedResult];
 
   async function editExample(location?: SourceLocation): Promise<void> {
     if (!(await scratches.getState().editExample(example, getPage()))) return;
@@ -53,7 +46,6 @@ export function ExampleRunner({ example, getPage }: ExampleRunnerProps): ReactNo
 
   return (
     <View className="border-t border-border">
-      {warning && <Notice tone="warning" variant="banner" message={warning} />}
       <View className="flex-row flex-wrap justify-between">
         <Button
           label={isActive ? 'Stop example' : RUN_LABELS[example.subcommand]}

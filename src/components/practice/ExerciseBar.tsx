@@ -36,6 +36,7 @@ export function ExerciseBar({ catalog, exercise }: ExerciseBarProps): ReactNode 
   );
   const position = `${catalog.exercises.indexOf(exercise) + 1} of ${catalog.exercises.length}`;
   const status = isSolved ? `Solved · ${position}` : position;
+  const mainCommand = isSolved ? next : check;
   const helpCommand = isSolved ? solution : hint;
   const helpLabel = isSolved ? 'Solution' : 'Hint';
 
@@ -73,10 +74,11 @@ export function ExerciseBar({ catalog, exercise }: ExerciseBarProps): ReactNode 
           />
           <Button
             label={isSolved ? 'Next' : 'Check'}
+            accessibilityLabel={mainCommand.label}
             variant={isSolved ? 'filled' : 'outline'}
             size="medium"
             className="ml-1"
-            onPress={() => runCommand(isSolved ? next.id : check.id)}
+            onPress={() => runCommand(mainCommand.id)}
           />
           <CommandMenuButton
             label="Exercise actions"

@@ -11,6 +11,9 @@ import { Section } from '../ui/Section';
 import { SelectableList } from '../ui/SelectableList';
 import { SolvedIcon } from './SolvedIcon';
 
+/** The list opens with this many rows above the current exercise. */
+const CONTEXT_ROW_COUNT = 3;
+
 function ExerciseRow({ exercise }: { exercise: Exercise }): ReactNode {
   const { name } = exercise;
   const openExercise = useOpenExercise();
@@ -36,6 +39,9 @@ export function ExerciseList({ catalog }: { catalog: ExerciseCatalog }): ReactNo
   const { exercises } = catalog;
   const openExercise = useOpenExercise();
   const isFocused = useIsFocused();
+  const currentIndex = useAppStore('exercises', (state) =>
+    exercises.findIndex(({ name }) => name === state.currentExercise?.name),
+  );
   const startsTopic = (exercise: Exercise, index: number): boolean =>
     exercise.topicName !== exercises[index - 1]?.topicName;
   return (
@@ -43,6 +49,9 @@ export function ExerciseList({ catalog }: { catalog: ExerciseCatalog }): ReactNo
       data={exercises}
       keyExtractor={({ name }) => name}
       getItemType={(exercise, index) => (startsTopic(exercise, index) ? 'section' : 'row')}
+      initialScrollIndex={
+        currentIndex > CONTEXT_ROW_COUNT ? currentIndex - CONTEXT_ROW_COUNT : undefined
+      }
       initialIndex={-1}
       areKeysEnabled={isFocused}
       onActivateItem={(exercise) => void openExercise(exercise)}

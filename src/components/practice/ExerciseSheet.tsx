@@ -25,7 +25,7 @@ function getBlocks({ kind, exercise, topic }: ExerciseSheetProps): BlockToken[] 
   const { name, hint, solution } = exercise;
   if (kind === 'solution')
     return [{ type: 'code', lang: 'rust', text: solution.trimEnd(), fileName: `${name}.rs` }];
-  return parseBlocks(topic ? `${hint}\n\n### ${topic.title}\n\n${topic.introduction}` : hint);
+  return parseBlocks(topic ? `${hint}\n\n## ${topic.title}\n\n${topic.introduction}` : hint);
 }
 
 /** An exercise's solution, or its hint above the introduction to its topic. */
@@ -36,7 +36,10 @@ export function ExerciseSheet(props: ExerciseSheetProps): ReactNode {
 
   function openLink(href: string): void {
     const address = parseDocAddress(href);
-    if (address === null) { openUrl(href); return; }
+    if (address === null) {
+      openUrl(href);
+      return;
+    }
     onClose();
     openDoc(address);
   }

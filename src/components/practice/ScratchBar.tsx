@@ -1,6 +1,7 @@
 import arrowLeftLine from '@iconify-icons/ri/arrow-left-line';
 import eraserLine from '@iconify-icons/ri/eraser-line';
 import folderAddLine from '@iconify-icons/ri/folder-add-line';
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -8,6 +9,7 @@ import { useCommands } from '@/hooks/commands/useCommands';
 import { useIsEditorCompact } from '@/hooks/editor/useIsEditorCompact';
 import { useOpenDoc } from '@/hooks/learn/useOpenDoc';
 import { useApp } from '@/hooks/useApp';
+import { useBackHandler } from '@/hooks/useBackHandler';
 import type { Command } from '@/lib/commands/Command';
 import { parseDocAddress } from '@/lib/learn/DocAddress';
 import type { Scratch } from '@/lib/practice/scratches';
@@ -51,6 +53,7 @@ export function ScratchBar({ scratch }: { scratch: Scratch }): ReactNode {
     runCommand: resetScratch,
   };
   useCommands([back, save, reset]);
+  useBackHandler(useIsFocused(), returnToPage);
 
   return (
     <>

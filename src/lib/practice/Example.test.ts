@@ -26,6 +26,20 @@ test('tests a listing that has tests and no main', () => {
   expect(createTestExample('#[test]\nfn adds() {}', 'rust,noplayground').subcommand).toBe('test');
 });
 
+test("keeps the items of a book's failing library at the crate's root", () => {
+  expect(createTestExample('pub mod inn {}', 'rust,ignore,does_not_compile').source).toContain(
+    '\npub mod inn {}',
+  );
+});
+
+test('a listing that names its crate is no example', () => {
+  expect(createTestExample('#![crate_name = "rary"]')).toBeNull();
+});
+
+test('two views of one program are two examples', () => {
+  expect(createTestExample('# one();\ntwo();')).not.toEqual(createTestExample('one();\n# two();'));
+});
+
 test.each([
   ['a fragment', 'let a = b;', 'book'],
   ['a program of several files', `mod garden;\n${MAIN}`, 'book'],

@@ -1,13 +1,13 @@
 import type { DocAddress } from '@/lib/learn/DocAddress';
-import { getFullCode, type Listing, type ListingMarker } from '@/lib/learn/Listing';
+import { getFullCode, getVisibleCode, type Listing, type ListingMarker } from '@/lib/learn/Listing';
 
-import { appendMain, hasMainFunction, wrapInMain } from './createProgram';
+import { appendMain, hasLetStatement, hasMainFunction, wrapInMain } from './createProgram';
 import { listCrateNames } from './listCrateNames';
 
 const DEFAULT_EDITION = '2024';
 
-/** The crates that the Rust Book has its readers add, in the versions that it names. */
-export const BOOK_DEPENDENCIES: Record<string, string> = { rand: '0.8.5', trpl: '0.3' };
+/** The Rust Book has its readers add these. Any other crate that it names is the reader's own. */
+const BOOK_CRATE_NAMES = ['rand', 'trpl'];
 
 const TEST_PATTERN = /^\s*#\[test\]/m;
 const MODULE_FILE_PATTERN = /^\s*(pub )?mod \w+;/m;
@@ -18,39 +18,47 @@ export type ExampleResult = 'success' | 'compileError' | 'failure';
 /** A listing as a program. */
 export interface Example {
   source: string;
+  /** Tells apart the listings that show different parts of one program. */
+  visibleCode: string;
   edition: string;
   /** `build` is for a listing that must not run, such as one that deletes files. */
   subcommand: 'run' | 'test' | 'build';
   /** Null for a listing that its authors do not test. */
   expectedResult: ExampleResult | null;
-  /** Where the crates that it names come from. */
-  crateSource: 'book' | 'project';
+  /** An example of API documentation takes its crates from the open project. */
+  docSource: DocAddress['source'];
 }
 
 function hasMarker({ markers }: Listing, ...expectedMarkers: ListingMarker[]): boolean {
   return expectedMarkers.some((marker) => markers.includes(marker));
 }
 
-function getExpectedResult(listing: Listing): ExampleResult | null {
-  if (hasMarker(listing, 'compile_fail', 'does_not_compile')) return 'compileError';
-  if (hasMarker(listing, 'should_panic', 'panics')) return 'failure';
-  return hasMarker(listing, 'ignore', 'noplayground') ? null : 'success';
+function isExcludedFromPlayground(listing: Listing): boolean {
+  return hasMarker(listing, 'ignore', 'noplayground');
 }
 
-/** The Rust Book also ignores whole programs, because they read input or need a crate. */
-function isWholeProgram(code: string): boolean {
+export function getExpectedResult(listing: Listing): ExampleResult | null {
+  if (hasMarker(listing, 'compile_fail', 'does_not_compile')) return 'compileError';
+  if (hasMarker(listing, 'should_panic', 'panics')) return 'failure';
+  return isExcludedFromPlayground(listing) ? null : 'success';
+}
+
+function isSelfContained(code: string): boolean {
   return (
-    (hasMainFunction(code) || TEST_PATTERN.test(code)) &&
     !MODULE_FILE_PATTERN.test(code) &&
-    listCrateNames(code).every((name) => name in BOOK_DEPENDENCIES)
+    listCrateNames(code).every((name) => BOOK_CRATE_NAMES.includes(name))
   );
 }
 
 function isRunnable(listing: Listing, docSource: DocAddress['source']): boolean {
-  if (hasMarker(listing, 'mdbook-runnable') || !hasMarker(listing, 'ignore', 'noplayground')) {
-    return true;
-  }
-  return docSource === 'book' && isWholeProgram(getFullCode(listing));
+  const code = getFullCode(listing);
+  // Cargo names the crate, and rustc refuses a second name.
+  if (code.includes('#![crate_name')) return false;
+  if (!isExcludedFromPlayground(listing) || hasMarker(listing, 'mdbook-runnable')) return true;
+  // The Rust Book also excludes what reads input, needs a crate, has only tests or fails to compile.
+  const hasResult =
+    hasMainFunction(code) || TEST_PATTERN.test(code) || hasMarker(listing, 'does_not_compile');
+  return docSource === 'book' && hasResult && isSelfContained(code);
 }
 
 /** Returns null for a listing that is not meant to be compiled, such as a fragment. */
@@ -59,13 +67,15 @@ export function createExample(listing: Listing, docSource: DocAddress['source'])
   const code = getFullCode(listing);
   const hasMain = hasMainFunction(code);
   const isTest = hasMarker(listing, 'test_harness') || (!hasMain && TEST_PATTERN.test(code));
-  const addMain = isTest ? appendMain : wrapInMain;
+  const isLibrary = isTest || (isExcludedFromPlayground(listing) && !hasLetStatement(code));
+  const addMain = isLibrary ? appendMain : wrapInMain;
   const subcommand = isTest ? 'test' : 'run';
   return {
     source: hasMain ? `${code.trimEnd()}\n` : addMain(code),
+    visibleCode: getVisibleCode(listing),
     edition: listing.edition ?? DEFAULT_EDITION,
     subcommand: hasMarker(listing, 'no_run') ? 'build' : subcommand,
     expectedResult: getExpectedResult(listing),
-    crateSource: docSource === 'api' ? 'project' : 'book',
+    docSource,
   };
 }

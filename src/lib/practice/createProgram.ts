@@ -35,6 +35,10 @@ export function hasMainFunction(code: string): boolean {
   return MAIN_PATTERN.test(maskNestedCode(code));
 }
 
+export function hasLetStatement(code: string): boolean {
+  return /\blet\b/.test(maskNestedCode(code));
+}
+
 /** Returns a program with the statements of `code` as its `main`, by rustdoc's rules. */
 export function wrapInMain(code: string): string {
   const headerLength = CRATE_HEADER_PATTERN.exec(maskNestedCode(code))?.[0].length ?? 0;

@@ -25,6 +25,7 @@ import type { LanguageServerStore } from '../language/LanguageServerState';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { selectActiveFile } from '../openFiles/selectors';
 import { type ProjectsStore, selectActiveProject } from '../projects/ProjectsState';
+import type { TraceStore } from '../trace/traceStore';
 import { showOnlyFile } from './practiceTabs';
 
 export interface PracticeDependencies {
@@ -34,6 +35,7 @@ export interface PracticeDependencies {
   openFiles: OpenFilesStore;
   builds: BuildsStore;
   runPanel: RunPanelStore;
+  trace: TraceStore;
   languageServer: LanguageServerStore;
 }
 
@@ -68,10 +70,21 @@ export interface PracticeProject<Index> {
   loadProject: () => Promise<LoadedProject<Index> | null>;
   /** Shows a program, in a new project if needed. Resolves to false when the user cancels. */
   openProgram: (selectProgram: Selector<Index>) => Promise<boolean>;
+  /** Selects the program of the focused file, if the open project is of its kind. Never rejects. */
+  followActiveFile: () => Promise<void>;
 }
 
 export function createPracticeProject<Index>(
-  { system, feedback, projects, openFiles, builds, runPanel, languageServer }: PracticeDependencies,
+  {
+    system,
+    feedback,
+    projects,
+    openFiles,
+    builds,
+    runPanel,
+    trace,
+    languageServer,
+  }: PracticeDependencies,
   { kind, getInitialFiles, selectByPath, onChange }: PracticeOptions<Index>,
 ): PracticeProject<Index> {
   const { fileSystem, directories } = system;
@@ -137,6 +150,7 @@ export function createPracticeProject<Index>(
     runPanel.getState().setOpen(false);
     await builds.getState().deleteEndedRuns(id);
     if (projects.getState().activeProjectId !== id) return;
+    await trace.getState().closeTrace();
     await openFiles.getState().checkDiskChanges();
     // The request fails only when the server ends, and the next one loads everything anyway.
     languageServer.getState().client?.reloadWorkspace().catch(noop);
@@ -168,17 +182,12 @@ export function createPracticeProject<Index>(
     }
   }
 
-  function scheduleFollow(): void {
-    enqueueOperation(followActiveFile).catch((error: unknown) => {
-      feedback.getState().reportError('Cannot switch to this file', error);
-    });
-  }
-
-  openFiles.subscribe(({ activeFileId }, previousState) => {
-    if (activeFileId !== null && activeFileId !== previousState.activeFileId) scheduleFollow();
-  });
   return {
     loadProject: () => enqueueOperation(loadProject),
     openProgram: (selectProgram) => enqueueOperation(() => openProgram(selectProgram)),
+    followActiveFile: () =>
+      enqueueOperation(followActiveFile).catch((error: unknown) => {
+        feedback.getState().reportError('Cannot switch to this file', error);
+      }),
   };
 }

@@ -4,7 +4,6 @@ import { createFakeServices } from '@dev/fake/createFakeServices';
 import { SAMPLE_CATALOG } from '@dev/fake/learn/sampleExercises';
 import { replaceCatalog, startPractice } from '@tests/support/practice';
 import { answerDialog, createTestProject } from '@tests/support/testApp';
-import { waitUntil } from '@tests/support/waitUntil';
 
 const DIRECTORY = '/data/workspace/exercises';
 const PROGRESS_PATH = `${DIRECTORY}/peacrab-exercises.json`;
@@ -53,7 +52,7 @@ test('opening an answer from the file tree makes it the exercise that is checked
   await session.openExercise('greeting');
 
   await session.stores.openFiles.getState().openFile(`${DIRECTORY}/${LEGS.path}`);
-  await waitUntil(() => Object.keys(session.stores.openFiles.getState().files).length === 1);
+  await session.stores.exercises.getState().followActiveFile();
 
   expect(await session.runCommand('check')).toMatchObject({ state: 'failed' });
 });

@@ -45,6 +45,8 @@ interface ExercisesState {
   /** Asks first. Undo brings the answer back. */
   resetExercise: () => Promise<void>;
   createCheckJob: () => BuildJob;
+  /** Call it when the Editor shows another file. */
+  followActiveFile: () => Promise<void>;
 }
 
 export type ExercisesStore = StoreApi<ExercisesState>;
@@ -64,7 +66,10 @@ export function createExercisesStore(dependencies: PracticeDependencies): Exerci
       return exercise && { ...files, path, source: exercise.source };
     },
     onChange(loadedProject) {
-      if (loadedProject === null) { store.setState(NO_PROJECT_STATE); return; }
+      if (loadedProject === null) {
+        store.setState(NO_PROJECT_STATE);
+        return;
+      }
       store.setState({
         projectId: loadedProject.project.id,
         currentExercise: findExercise(getBinaryPath(loadedProject.manifest)) ?? null,
@@ -107,6 +112,7 @@ export function createExercisesStore(dependencies: PracticeDependencies): Exerci
   const store: ExercisesStore = createStore<ExercisesState>()((_set, get) => ({
     ...NO_PROJECT_STATE,
     catalog: null,
+    followActiveFile: practiceProject.followActiveFile,
 
     async loadExercises() {
       const catalog = await loadCatalog();

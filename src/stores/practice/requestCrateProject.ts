@@ -13,10 +13,10 @@ import { type ProjectsStore, selectActiveProject } from '../projects/ProjectsSta
  */
 export async function requestCrateProject(
   { system, projects, builds }: { system: System; projects: ProjectsStore; builds: BuildsStore },
-  { crateSource, source }: Example,
+  { docSource, source }: Example,
 ): Promise<string | null> {
   const project = selectActiveProject(projects.getState());
-  const needsProject = crateSource === 'project' && listCrateNames(source).length > 0;
+  const needsProject = docSource === 'api' && listCrateNames(source).length > 0;
   if (project === undefined || !needsProject) return null;
   if (!(await builds.getState().prepareBuild(project))) {
     throw new UserError(`This example has to build the crates of “${project.name}”.`);

@@ -57,6 +57,8 @@ interface ScratchesState {
   resetScratch: () => Promise<void>;
   /** Copies the current scratch into a new project, and opens that. */
   saveAsProject: (name: string) => Promise<void>;
+  /** Call it when the Editor shows another file. */
+  followActiveFile: () => Promise<void>;
 }
 
 export type ScratchesStore = StoreApi<ScratchesState>;
@@ -102,7 +104,10 @@ export function createScratchesStore(dependencies: PracticeDependencies): Scratc
       return scratch && selectScratch(scratches, manifest, scratch);
     },
     onChange(loadedProject) {
-      if (loadedProject === null) { store.setState({ currentScratch: null }); return; }
+      if (loadedProject === null) {
+        store.setState({ currentScratch: null });
+        return;
+      }
       const { project, index, manifest } = loadedProject;
       const scratch = findScratchByPath(listScratches(index, manifest), getBinaryPath(manifest));
       store.setState({ currentScratch: scratch ? { ...scratch, projectId: project.id } : null });
@@ -127,7 +132,7 @@ export function createScratchesStore(dependencies: PracticeDependencies): Scratc
       name: basename(page.path),
       source: example.source,
       edition: example.edition,
-      dependencies: await resolveExampleDependencies(system.processRunner, request, directory),
+      dependencies: await resolveExampleDependencies(system, request, directory),
       pageAddress: formatDocAddress(page),
       pageProjectId: projects.getState().activeProjectId,
     };
@@ -135,6 +140,7 @@ export function createScratchesStore(dependencies: PracticeDependencies): Scratc
 
   const store: ScratchesStore = createStore<ScratchesState>()(() => ({
     currentScratch: null,
+    followActiveFile: practiceProject.followActiveFile,
 
     async editExample(example, page) {
       try {
