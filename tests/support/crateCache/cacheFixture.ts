@@ -10,6 +10,7 @@ import { createRunDriver } from '../runs';
 import { createTestProject, startTestApp } from '../testApp';
 import {
   DEFAULT_MODEL,
+  DEFAULT_OUTPUT,
   getProjectFiles,
   GIT_CRATE_FILES,
   type ProjectModel,
@@ -63,3 +64,11 @@ export async function createCacheFixture(services: StandInServices) {
 }
 
 export type CacheFixture = Awaited<ReturnType<typeof createCacheFixture>>;
+
+/** The same, after a Run of the default project. */
+export async function createFilledCacheFixture(services: StandInServices) {
+  const fixture = await createCacheFixture(services);
+  const project = await fixture.createProject('first');
+  expect(await fixture.runProject(project)).toContain(DEFAULT_OUTPUT);
+  return { ...fixture, project, instancePaths: fixture.listInstancePaths() };
+}

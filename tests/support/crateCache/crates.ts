@@ -102,3 +102,8 @@ ${patchText === null ? '' : '[patch.crates-io]\nbase.path = "base"'}`;
 export function getExpectedOutput({ text, baseVersion, isLoud, patchText, flavor }: ProjectModel) {
   return `<${text} ${patchText ?? baseVersion}${isLoud ? '!' : ''} ${flavor}>`;
 }
+
+export const DEFAULT_OUTPUT = getExpectedOutput(DEFAULT_MODEL);
+
+/** What a build of the default project caches. `native` has a script, a run of it and a library. */
+export const ALL_PACKAGES = ['base', 'macros', 'middle', 'native', 'native', 'native', 'shell'];

@@ -1,0 +1,7 @@
+import { defineEdgeCaseTests } from '../support/crateCache/defineEdgeCaseTests';
+import { createSandboxServices } from '../support/sandbox/createSandboxServices';
+import { INSTALL_TIMEOUT_MS, installLocalToolchain } from '../support/sandbox/localMachine';
+
+beforeAll(installLocalToolchain, INSTALL_TIMEOUT_MS);
+
+defineEdgeCaseTests(createSandboxServices);
