@@ -99,13 +99,13 @@ test('locates the source of a dependency’s item', async () => {
 
 test('leaves the project’s build fresh', async () => {
   const { system, directory, listItemNames } = await openProject();
-  const build = () =>
+  const runBuild = () =>
     system.processRunner.runCommand({ program: 'cargo', args: ['build'], cwd: directory });
-  await build();
+  await runBuild();
 
   await listItemNames('hello');
 
-  expect((await build()).stderr).toMatch(/^\s*Finished/);
+  expect((await runBuild()).stderr).toMatch(/^\s*Finished/);
 });
 
 test('names the first error of a project that does not compile', async () => {
