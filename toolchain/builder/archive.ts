@@ -85,12 +85,18 @@ function getStorageBytes({ sizeBytes }: TreeEntry): number {
   return Math.ceil(sizeBytes / FILE_SYSTEM_BLOCK_BYTES) * FILE_SYSTEM_BLOCK_BYTES;
 }
 
-function checkLayerSize({ name, maxSize }: Layer, size: LayerSize, architecture: Architecture): void {
+function checkLayerSize(
+  { name, maxSize }: Layer,
+  size: LayerSize,
+  architecture: Architecture,
+): void {
   if (maxSize === undefined) return;
   // The amd64 archive never reaches a phone, and is compressed for speed.
   const isFrameTooLarge = architecture === 'arm64' && size.sizeBytes > maxSize.sizeBytes;
   if (isFrameTooLarge || size.unpackedSizeBytes > maxSize.unpackedSizeBytes) {
-    throw new Error(`Layer is too large: name=${name}, size=${JSON.stringify(size)}, maxSize=${JSON.stringify(maxSize)}`);
+    throw new Error(
+      `Layer is too large: name=${name}, size=${JSON.stringify(size)}, maxSize=${JSON.stringify(maxSize)}`,
+    );
   }
 }
 

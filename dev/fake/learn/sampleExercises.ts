@@ -1,4 +1,8 @@
-import { CATALOG_FILE_NAME, type ExerciseCatalog, LICENSE_FILE_NAME } from '@/lib/practice/exercises';
+import {
+  CATALOG_FILE_NAME,
+  type ExerciseCatalog,
+  LICENSE_FILE_NAME,
+} from '@/lib/practice/exercises';
 
 const GREETING_SOURCE = 'fn main() {\n    println!("Ready to practice");\n}\n';
 
@@ -62,5 +66,8 @@ export const SAMPLE_CATALOG: ExerciseCatalog = {
 };
 
 export function formatSampleExerciseFiles(): Map<string, string> {
-  return new Map([[CATALOG_FILE_NAME, JSON.stringify(SAMPLE_CATALOG)], [LICENSE_FILE_NAME, 'The MIT License\n']]);
+  return new Map([
+    [CATALOG_FILE_NAME, JSON.stringify(SAMPLE_CATALOG)],
+    [LICENSE_FILE_NAME, 'The MIT License\n'],
+  ]);
 }

@@ -61,12 +61,7 @@ export function DependencyEditor({
     const resultProps = { query, onSelect: (name: string) => openCrate({ name }) };
     if (isPastedDependencyText(query)) {
       return (
-        <PastedDependencies
-          target={target}
-          text={query}
-          onChange={onChange}
-          onAdded={clearField}
-        />
+        <PastedDependencies target={target} text={query} onChange={onChange} onAdded={clearField} />
       );
     }
     if (query !== '') {

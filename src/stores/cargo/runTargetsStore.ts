@@ -162,7 +162,9 @@ export async function createRunTargetsStore({
   }
 
   function setLastCommand(projectId: string, command: RunCommand): void {
-    store.setState(({ lastCommands }) => ({ lastCommands: { ...lastCommands, [projectId]: command } }));
+    store.setState(({ lastCommands }) => ({
+      lastCommands: { ...lastCommands, [projectId]: command },
+    }));
   }
 
   async function startCommand(project: Project, command: RunCommand): Promise<string | null> {
@@ -245,7 +247,8 @@ export async function createRunTargetsStore({
   }));
 
   exercises.subscribe(({ projectId, currentExercise }, previousState) => {
-    const isNewExercise = projectId !== previousState.projectId || currentExercise !== previousState.currentExercise;
+    const isNewExercise =
+      projectId !== previousState.projectId || currentExercise !== previousState.currentExercise;
     if (projectId !== null && isNewExercise) setLastCommand(projectId, { kind: 'check' });
   });
   projects.getState().onProjectRemoved(({ id }) => {
