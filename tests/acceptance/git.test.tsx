@@ -85,6 +85,7 @@ describe('the Git tab of a clone, offline', () => {
     await pressControl('Keep both');
     await pressControl('Continue');
     await screen.findByText('No conflicts are left');
+    await screen.findByText('Part of the merge');
     await pressControl('Finish merge');
 
     expect(await screen.findByText(/^3 ahead, 0 behind/)).toBeOnTheScreen();

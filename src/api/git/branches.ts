@@ -4,7 +4,6 @@ import { UserError } from '@/lib/errors';
 import { branchNameSchema } from '@/lib/validation/git';
 
 import type { System } from '../System';
-import { readStatus } from './changes';
 import { countCommits } from './history';
 import { assertNoPendingOperation } from './pendingOperation';
 import { type CheckoutPlan, planCheckout } from './planCheckout';
@@ -62,7 +61,7 @@ function assertNotNested(branches: readonly Branch[], name: string): void {
 export async function createBranch(repository: Repository, name: string): Promise<void> {
   const result = branchNameSchema.safeParse(name);
   if (!result.success) throw new UserError(result.error.issues[0]?.message);
-  await assertNoPendingOperation(repository, await readStatus(repository));
+  await assertNoPendingOperation(repository);
   const branches = await readBranches(repository);
   if (branches.some((branch) => branch.name === result.data)) {
     throw new UserError('A branch with this name already exists.');
@@ -103,6 +102,6 @@ export function countUniqueCommits(repository: Repository, name: string): Promis
 }
 
 export async function deleteBranch(repository: Repository, name: string): Promise<void> {
-  await assertNoPendingOperation(repository, await readStatus(repository));
+  await assertNoPendingOperation(repository);
   await repository.runGit(['branch', '--delete', '--force', '--', name]);
 }

@@ -9,7 +9,7 @@ import { readStatus } from './changes';
 import { applyCommitIndex, createCommitIndex, recoverCommitIndex } from './commitIndex';
 import { isAncestorOfHead } from './history';
 import { assertRewritable } from './lastCommit';
-import { readIdleStatus } from './readIdleStatus';
+import { readIdleStatus } from './pendingOperation';
 import { openSubmodule, type Repository } from './Repository';
 import { stageChanges } from './stageChanges';
 

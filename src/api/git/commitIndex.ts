@@ -6,6 +6,7 @@ import { encodeUtf8 } from '@/lib/utf8';
 
 import { readOptionalText } from '../files/readOptionalText';
 import { readBlob, writeBlob } from './blobs';
+import { refreshIndex, writeIndexEntries } from './indexEntries';
 import type { Repository } from './Repository';
 import { readIndexChanges, readTreeChanges } from './treeChanges';
 
@@ -18,11 +19,6 @@ export interface CommitIndex {
   baseTree: string;
   /** Runs git, and so the hooks, on this index. */
   runGit: Repository['runGit'];
-}
-
-/** The mode 0 removes the entry. */
-interface IndexEntry extends TreeEntry {
-  path: string;
 }
 
 const BASE_TREE_FILE_NAME = 'base-tree';
@@ -38,18 +34,6 @@ function getIndexPath(repository: Repository): string {
 function createIndexRunner(repository: Repository): CommitIndex['runGit'] {
   const env = { GIT_INDEX_FILE: getIndexPath(repository) };
   return (args, options) => repository.runGit(args, { ...options, env });
-}
-
-export function encodeRecords(records: readonly string[]): Uint8Array {
-  return encodeLossless(records.map((record) => `${record}\0`).join(''));
-}
-
-export async function writeIndexEntries(
-  { runGit }: Repository | CommitIndex,
-  entries: readonly IndexEntry[],
-): Promise<void> {
-  const stdin = encodeRecords(entries.map(({ mode, hash, path }) => `${mode} ${hash}\t${path}`));
-  await runGit(['update-index', '-z', '--index-info'], { stdin });
 }
 
 /** The index starts as HEAD's tree. `headHash` is null before the first commit. */
@@ -109,10 +93,9 @@ export async function applyCommitIndex(repository: Repository, index: CommitInde
   ]);
   const stagedEntries = new Map(stagedChanges.map(({ path, newEntry }) => [path, newEntry]));
 
-  async function createEntry(change: TreeChange): Promise<TreeEntry> {
+  async function createEntry(change: TreeChange): Promise<TreeEntry | null> {
     const { path, oldEntry: base, newEntry: committed } = change;
-    // git requires a hash of the right length, and ignores its value.
-    if (committed === null) return { mode: '0', hash: index.baseTree };
+    if (committed === null) return null;
     const staged = partialPaths.has(path) ? stagedEntries.get(path) : null;
     if (!base || !staged || ![base, staged, committed].every(isRegularFile)) return committed;
     if (!unstagedPaths.has(path)) return staged;
@@ -121,10 +104,10 @@ export async function applyCommitIndex(repository: Repository, index: CommitInde
 
   const entries = [];
   for (const change of committedChanges) {
-    entries.push({ path: change.path, ...(await createEntry(change)) });
+    entries.push({ path: change.path, entry: await createEntry(change) });
   }
   await writeIndexEntries(repository, entries);
-  await repository.runGit(['update-index', '-q', '--refresh']);
+  await refreshIndex(repository);
   await deleteCommitIndex(repository);
 }
 

@@ -19,9 +19,11 @@ import {
 import { decodeLossless, encodeLossless } from '@/lib/losslessText';
 
 import { MAX_FILE_SIZE_BYTES } from '../files/textFiles';
+import { readBlob } from './blobs';
+import { runOnRecords } from './indexEntries';
 import { readUnmergedPaths } from './pendingOperation';
 import type { Repository } from './Repository';
-import { restoreEntries, runOnRecords } from './restoreEntries';
+import { restoreEntries } from './restoreEntries';
 
 function listPaths({ ours, theirs }: ConflictedFile): UnmergedPath[] {
   return uniqBy([ours, theirs], ({ path }) => path);
@@ -76,7 +78,7 @@ export async function keepLines(
   const hasAddedLineBreak =
     conflict.to === text.length &&
     lastEntry !== null &&
-    /[^\n]/.test((await repository.runGit(['cat-file', 'blob', lastEntry.hash])).slice(-1));
+    /[^\n]/.test((await readBlob(repository, lastEntry.hash)).slice(-1));
   const newText = resolveConflict(text, conflict, choice, hasAddedLineBreak);
   await writeText(repository, file.ours.path, newText);
   if (parseConflicts(newText).length === 0) await stagePaths(repository, [file.ours.path]);

@@ -2,7 +2,7 @@ import { UserError } from '@/lib/errors';
 import type { ChangeKind, FileChange, GitStatus } from '@/lib/git/status';
 
 import { readStatus } from './changes';
-import { readIdleStatus } from './readIdleStatus';
+import { readIdleStatus } from './pendingOperation';
 import { type Repository, toPathspec } from './Repository';
 
 function getDiscardArgs(kind: ChangeKind): string[] {

@@ -2,22 +2,28 @@ import { differenceBy, filterAsync, intersectionBy } from 'es-toolkit';
 
 import { UserError } from '@/lib/errors';
 import { parseConflicts } from '@/lib/git/conflictMarkers';
+import type { FileSelections } from '@/lib/git/fileSelection';
 import type { ResumableCommand } from '@/lib/git/PendingOperation';
-import { parseTreeChanges } from '@/lib/git/treeChanges';
-import {
-  isAbsentOnBothSides,
-  parseUnmergedPaths,
-  type UnmergedPath,
-} from '@/lib/git/unmergedFiles';
+import { getPath, type TreeChange } from '@/lib/git/treeChanges';
+import { isAbsentOnBothSides } from '@/lib/git/unmergedFiles';
 
 import { createCommandFailure } from '../process/commandFailure';
 import { readStatus } from './changes';
 import { markUnmerged, readMergedText, stagePaths } from './conflicts';
 import { hasCommit } from './history';
+import { listOldEntries, writeIndexEntries } from './indexEntries';
+import {
+  listStagedFiles,
+  listUnrelatedChanges,
+  listUnselectedChanges,
+  readResolvedPaths,
+  readUnstagedChanges,
+} from './operationFiles';
 import { readUnmergedPaths } from './pendingOperation';
 import type { Repository } from './Repository';
-import { restoreEntries, writeIndexEntries } from './restoreEntries';
-import { readEmptyTreeHash, readIndexChanges, readTreeChanges } from './treeChanges';
+import { restoreEntries } from './restoreEntries';
+import { readUntrackedChanges } from './stashes';
+import { readIndexChanges, readTreeChanges } from './treeChanges';
 
 /** The commit that a command is applying, for those that refuse to go on when it changes nothing. */
 const APPLIED_COMMIT_REFS: Partial<Record<ResumableCommand, string>> = {
@@ -25,43 +31,37 @@ const APPLIED_COMMIT_REFS: Partial<Record<ResumableCommand, string>> = {
   revert: 'REVERT_HEAD',
 };
 
-async function readResolvedPaths({ runGit }: Repository): Promise<UnmergedPath[]> {
-  return parseUnmergedPaths(await runGit(['ls-files', '--resolve-undo', '-z']));
-}
-
 /** Lists the files that count as resolved, although they have conflict markers. */
 export async function listMarkedPaths(repository: Repository): Promise<string[]> {
   const markedPaths = await filterAsync(
     await readResolvedPaths(repository),
     async (path) => parseConflicts((await readMergedText(repository, path)) ?? '').length > 0,
   );
-  return markedPaths.map(({ path }) => path);
+  return markedPaths.map(getPath);
 }
 
 /**
- * Stages what the user has edited in the files of the operation. `--continue` would leave those
- * edits out, and `--abort` would fail on them. Resolves to a function that restores the index.
+ * `--continue` commits the index and `--abort` discards it. This unstages `excludedChanges`, and
+ * stages the user's edits to the files of the operation. Resolves to a function that undoes both.
  */
-async function stageEdits(
+async function prepareIndex(
   repository: Repository,
   command: ResumableCommand,
+  excludedChanges: readonly TreeChange[],
 ): Promise<() => Promise<void>> {
-  const getPath = ({ path }: { path: string }): string => path;
+  await writeIndexEntries(repository, listOldEntries(excludedChanges));
   const unmergedPaths = await readUnmergedPaths(repository);
-  const output = await repository.runGit(['diff-files', '-z', '--ignore-submodules=all']);
-  const allEdits = differenceBy(parseTreeChanges(output), unmergedPaths, getPath);
-  const ownFiles = [
-    ...(await readIndexChanges(repository, 'HEAD')),
-    ...(await readResolvedPaths(repository)),
-  ];
+  const allEdits = differenceBy(await readUnstagedChanges(repository), unmergedPaths, getPath);
+  const ownFiles = await listStagedFiles(repository);
   // A rebase starts without uncommitted changes, and does not go on while there are any.
   const edits = command === 'rebase' ? allEdits : intersectionBy(allEdits, ownFiles, getPath);
   const absentPaths = unmergedPaths.filter(isAbsentOnBothSides);
   await stagePaths(repository, [...edits, ...absentPaths].map(getPath));
   return async () => {
+    await writeIndexEntries(repository, listOldEntries(edits));
     await writeIndexEntries(
       repository,
-      edits.map(({ path, oldEntry }) => ({ path, entry: oldEntry })),
+      excludedChanges.map(({ path, newEntry }) => ({ path, entry: newEntry })),
     );
     await markUnmerged(repository, absentPaths);
   };
@@ -77,13 +77,15 @@ async function isEmptyStep(repository: Repository, command: ResumableCommand): P
 export async function continueOperation(
   repository: Repository,
   command: ResumableCommand,
+  selections: FileSelections,
   abortSignal: AbortSignal,
 ): Promise<void> {
   if (!(await readUnmergedPaths(repository)).every(isAbsentOnBothSides)) {
     throw new UserError('Some files still have conflicts. Resolve them first.');
   }
   const { headHash } = await readStatus(repository);
-  const restoreIndex = await stageEdits(repository, command);
+  const unselectedChanges = await listUnselectedChanges(repository, command, selections);
+  const restoreIndex = await prepareIndex(repository, command, unselectedChanges);
   const args = [command, (await isEmptyStep(repository, command)) ? '--skip' : '--continue'];
   // The editor `:` accepts the message that git has prepared.
   const result = await repository.attemptGit(args, { abortSignal, env: { GIT_EDITOR: ':' } });
@@ -98,7 +100,11 @@ export async function abortOperation(
   repository: Repository,
   command: ResumableCommand,
 ): Promise<void> {
-  const restoreIndex = await stageEdits(repository, command);
+  const restoreIndex = await prepareIndex(
+    repository,
+    command,
+    await listUnrelatedChanges(repository),
+  );
   try {
     await repository.runGit([command, '--abort']);
   } catch (error) {
@@ -109,15 +115,8 @@ export async function abortOperation(
 
 /** Lists the untracked files that a stash has brought back, and that nobody has edited since. */
 async function listRestoredNewPaths(repository: Repository, stashHash: string): Promise<string[]> {
-  const untrackedCommit = `${stashHash}^3`;
-  if (!(await hasCommit(repository, untrackedCommit))) return [];
-  const emptyTreeHash = await readEmptyTreeHash(repository);
   const paths = [];
-  for (const { path, newEntry } of await readTreeChanges(
-    repository,
-    emptyTreeHash,
-    untrackedCommit,
-  )) {
+  for (const { path, newEntry } of await readUntrackedChanges(repository, stashHash)) {
     const { stdout } = await repository.attemptGit(['hash-object', '--', path]);
     if (stdout.trim() === newEntry?.hash) paths.push(path);
   }
@@ -131,9 +130,9 @@ export async function abortStashRestore(repository: Repository, stashHash: strin
     ...(await readUnmergedPaths(repository)),
   ];
   const indexChanges = await readIndexChanges(repository, 'HEAD');
-  const changes = intersectionBy(indexChanges, stashedFiles, ({ path }) => path);
+  const changes = intersectionBy(indexChanges, stashedFiles, getPath);
   await restoreEntries(repository, [
-    ...changes.map(({ path, oldEntry }) => ({ path, entry: oldEntry })),
+    ...listOldEntries(changes),
     ...(await listRestoredNewPaths(repository, stashHash)).map((path) => ({ path, entry: null })),
   ]);
 }

@@ -1,9 +1,28 @@
+import { compact, sumBy } from 'es-toolkit';
+
 import { UserError } from '@/lib/errors';
 import { formatBytes } from '@/lib/formatBytes';
+import type { TreeChange } from '@/lib/git/treeChanges';
+import { encodeUtf8 } from '@/lib/utf8';
 import type { DeviceService } from '@/services/DeviceService';
+
+import type { Repository } from './Repository';
+
+/** The most that the file system adds to a file's size by allocating whole blocks. */
+const BLOCK_SIZE_BYTES = 4096;
 
 /** Room for a second copy of the index, the new objects of a merge, and saving the open files. */
 const RESERVED_BYTES = 10 * 1024 ** 2;
+
+/** Resolves to the bytes of storage that the new entries of `changes` take as files. */
+export async function measureNewFiles(
+  { runGit }: Repository,
+  changes: readonly TreeChange[],
+): Promise<number> {
+  const stdin = encodeUtf8(compact(changes.map(({ newEntry }) => newEntry?.hash)).join('\n'));
+  const output = await runGit(['cat-file', '--batch-check'], { stdin });
+  return sumBy([...output.matchAll(/ blob (\d+)/g)], ([, size]) => Number(size) + BLOCK_SIZE_BYTES);
+}
 
 /** git does not stop at a full disk: it truncates the files that do not fit, and goes on. */
 export async function assertFreeStorage(device: DeviceService, byteCount = 0): Promise<void> {

@@ -3,9 +3,9 @@ import { appendIgnoredPath } from '@/lib/git/ignorePattern';
 import type { FileChange } from '@/lib/git/status';
 import { decodeLossless, encodeLossless } from '@/lib/losslessText';
 
-import { encodeRecords } from './commitIndex';
-import { readIdleStatus } from './readIdleStatus';
-import { type Repository, toPathspec } from './Repository';
+import { removeIndexEntries } from './indexEntries';
+import { readIdleStatus } from './pendingOperation';
+import type { Repository } from './Repository';
 
 async function assertIgnored({ runGit }: Repository, path: string): Promise<void> {
   const args = ['check-ignore', '--no-index', '--', `./${path}`];
@@ -21,14 +21,13 @@ async function unstageNewFiles(
   changes: readonly FileChange[],
   path: string,
 ): Promise<void> {
-  const pathspecs = changes
+  const stagedPaths = changes
     .filter(({ kind }) => kind === 'added')
-    .filter((change) => (path.endsWith('/') ? change.path.startsWith(path) : change.path === path))
-    .map((change) => toPathspec(change.path));
-  if (pathspecs.length === 0) return;
-  await repository.runGit(['rm', '--cached', '--pathspec-from-file=-', '--pathspec-file-nul'], {
-    stdin: encodeRecords(pathspecs),
-  });
+    .map((change) => change.path)
+    .filter((stagedPath) =>
+      path.endsWith('/') ? stagedPath.startsWith(path) : stagedPath === path,
+    );
+  await removeIndexEntries(repository, stagedPaths);
 }
 
 /** Adds a new file, or a directory with a final `/`, to the root `.gitignore`. */

@@ -1,10 +1,15 @@
+import { differenceBy, noop } from 'es-toolkit';
+
 import { UserError } from '@/lib/errors';
 import type { Commit } from '@/lib/git/log';
 import type { GitStatus } from '@/lib/git/status';
+import { getPath } from '@/lib/git/treeChanges';
 
 import { countCommits, hasCommit, UNPUSHED_REVISIONS } from './history';
-import { readIdleStatus } from './readIdleStatus';
+import { listOldEntries, refreshIndex, writeIndexEntries } from './indexEntries';
+import { readIdleStatus } from './pendingOperation';
 import type { Repository } from './Repository';
+import { readEmptyTreeHash, readIndexChanges, readTreeChanges } from './treeChanges';
 
 /** Rejects unless `hash` is the last commit and no remote is known to have it. */
 export async function assertRewritable(
@@ -23,7 +28,19 @@ export async function readCommitMessage({ runGit }: Repository, hash: string): P
   return (await runGit(args)).trimEnd();
 }
 
-/** Removes `commit` from its branch. Like `git reset --soft`, it keeps the index and the files. */
+/** The Git tab shows no index, and a staged change would block a merge and defeat `.gitignore`. */
+async function unstageCommit(
+  repository: Repository,
+  hash: string,
+  parentRevision: string,
+): Promise<void> {
+  const changes = await readTreeChanges(repository, parentRevision, hash);
+  const laterChanges = await readIndexChanges(repository, hash);
+  await writeIndexEntries(repository, listOldEntries(differenceBy(changes, laterChanges, getPath)));
+  await refreshIndex(repository);
+}
+
+/** Removes `commit` from its branch. The files stay, and so does whatever was staged after it. */
 export async function undoCommit(repository: Repository, { hash, isMerge }: Commit): Promise<void> {
   const status = await readIdleStatus(repository);
   await assertRewritable(repository, status, hash);
@@ -31,6 +48,10 @@ export async function undoCommit(repository: Repository, { hash, isMerge }: Comm
   if (status.branchName === null) throw new UserError('You are not on a branch. Create one first.');
 
   const parent = `${hash}^`;
-  const refArgs = (await hasCommit(repository, parent)) ? ['HEAD', parent] : ['-d', 'HEAD'];
+  const hasParent = await hasCommit(repository, parent);
+  const parentRevision = hasParent ? parent : await readEmptyTreeHash(repository);
+  const refArgs = hasParent ? ['HEAD', parent] : ['-d', 'HEAD'];
   await repository.runGit(['update-ref', '-m', 'reset: undo last commit', ...refArgs, hash]);
+  // The commit is undone. If the index is locked just now, its changes stay staged.
+  await unstageCommit(repository, hash, parentRevision).catch(noop);
 }

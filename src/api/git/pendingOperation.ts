@@ -15,6 +15,7 @@ import {
 } from '@/lib/git/unmergedFiles';
 
 import { readOptionalText } from '../files/readOptionalText';
+import { readStatus } from './changes';
 import type { Repository } from './Repository';
 import { readTreeChanges } from './treeChanges';
 
@@ -116,15 +117,18 @@ export async function readPendingOperation(
     : { kind: 'stash', stashHash, labels: { ours, theirs: 'stashed changes' }, conflictedFiles };
 }
 
-export async function assertNoPendingOperation(
-  repository: Repository,
-  status: GitStatus,
-): Promise<void> {
+/** As `readStatus`, but rejects during a merge or its like, and while a file has conflicts. */
+export async function readIdleStatus(repository: Repository): Promise<GitStatus> {
+  const status = await readStatus(repository);
   const operation = await readPendingOperation(repository, status);
-  if (operation === null) return;
+  if (operation === null) return status;
   throw new UserError(
     isResumable(operation.kind)
       ? `A ${OPERATION_NAMES[operation.kind]} is in progress. Finish or abort it first.`
       : 'Some files have conflicts. Resolve them first.',
   );
+}
+
+export async function assertNoPendingOperation(repository: Repository): Promise<void> {
+  await readIdleStatus(repository);
 }

@@ -1,21 +1,16 @@
-import { compact, intersectionBy, sumBy, uniq } from 'es-toolkit';
+import { intersectionBy, trimEnd, uniq } from 'es-toolkit';
 
 import { UserError } from '@/lib/errors';
 import { formatCount } from '@/lib/formatCount';
 import type { GitStatus } from '@/lib/git/status';
 import { listSubmoduleChanges, type SubmoduleChange } from '@/lib/git/submoduleChanges';
-import { isSubmodule, listParentPaths, type TreeChange } from '@/lib/git/treeChanges';
-import { encodeUtf8 } from '@/lib/utf8';
+import { getPath, isSubmodule, listParentPaths, type TreeChange } from '@/lib/git/treeChanges';
 
 import type { System } from '../System';
-import { readStatus } from './changes';
-import { assertFreeStorage } from './freeStorage';
-import { assertNoPendingOperation } from './pendingOperation';
+import { assertFreeStorage, measureNewFiles } from './freeStorage';
+import { readIdleStatus } from './pendingOperation';
 import type { Repository } from './Repository';
 import { readEmptyTreeHash, readTreeChanges } from './treeChanges';
-
-/** The most that the file system adds to a file's size by allocating whole blocks. */
-const BLOCK_SIZE_BYTES = 4096;
 
 interface CheckoutRequest {
   /** A git command that moves HEAD and rewrites files: a switch, a checkout or a merge. */
@@ -46,23 +41,14 @@ export function describePaths([firstPath = '', ...otherPaths]: readonly string[]
 }
 
 function assertNoChangeOverwritten(status: GitStatus, fileChanges: readonly TreeChange[]): void {
-  const rewrittenPaths = new Set(fileChanges.map(({ path }) => path));
+  const rewrittenPaths = new Set(fileChanges.map(getPath));
   const paths = status.changes
     .filter(({ path, kind }) => kind !== 'untracked' && rewrittenPaths.has(path))
-    .map(({ path }) => path);
+    .map(getPath);
   if (paths.length === 0) return;
   throw new UserError(
     `That would overwrite your changes to ${describePaths(paths)}. Commit or stash them first.`,
   );
-}
-
-async function measureNewFiles(
-  { runGit }: Repository,
-  fileChanges: readonly TreeChange[],
-): Promise<number> {
-  const stdin = encodeUtf8(compact(fileChanges.map(({ newEntry }) => newEntry?.hash)).join('\n'));
-  const output = await runGit(['cat-file', '--batch-check'], { stdin });
-  return sumBy([...output.matchAll(/ blob (\d+)/g)], ([, size]) => Number(size) + BLOCK_SIZE_BYTES);
 }
 
 /** A merge overwrites ignored files even with `--no-overwrite-ignore`, so git cannot be asked. */
@@ -72,8 +58,12 @@ async function listReplacedPaths(
 ): Promise<string[]> {
   const args = ['ls-files', '--others', '--directory', '--no-empty-directory', '-z'];
   const untrackedPaths = new Set((await runGit(args)).split('\0'));
-  const replacedPaths = [];
-  for (const { path } of fileChanges.filter(({ oldEntry }) => oldEntry === null)) {
+  const newPaths = new Set(fileChanges.filter(({ oldEntry }) => oldEntry === null).map(getPath));
+  // A tracked directory that becomes a file loses its untracked content.
+  const replacedPaths = [...untrackedPaths]
+    .map((path) => trimEnd(path, '/'))
+    .filter((path) => listParentPaths(path).some((parentPath) => newPaths.has(parentPath)));
+  for (const path of newPaths) {
     const candidates = [...listParentPaths(path), path];
     if (!candidates.some((name) => untrackedPaths.has(name) || untrackedPaths.has(`${name}/`)))
       continue;
@@ -93,13 +83,12 @@ export async function planCheckout(
   repository: Repository,
   { args, targetRevision, baseRevision }: CheckoutRequest,
 ): Promise<CheckoutPlan> {
-  const status = await readStatus(repository);
-  await assertNoPendingOperation(repository, status);
+  const status = await readIdleStatus(repository);
   const headRevision = status.headHash ?? (await readEmptyTreeHash(repository));
   let changes = await readTreeChanges(repository, headRevision, targetRevision);
   if (baseRevision !== undefined) {
     const incomingChanges = await readTreeChanges(repository, baseRevision, targetRevision);
-    changes = intersectionBy(changes, incomingChanges, ({ path }) => path);
+    changes = intersectionBy(changes, incomingChanges, getPath);
   }
   const fileChanges = changes.filter(
     ({ oldEntry, newEntry }) => !isSubmodule(newEntry ?? oldEntry),

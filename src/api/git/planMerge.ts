@@ -4,9 +4,8 @@ import { UserError } from '@/lib/errors';
 
 import type { System } from '../System';
 import { getRefLabel } from './branches';
-import { readStatus } from './changes';
 import { countCommits } from './history';
-import { assertNoPendingOperation } from './pendingOperation';
+import { readIdleStatus } from './pendingOperation';
 import { type CheckoutPlan, describePaths, planCheckout } from './planCheckout';
 import type { Repository } from './Repository';
 import { readIndexChanges, readTreeChanges } from './treeChanges';
@@ -49,8 +48,7 @@ export async function planMerge(
   repository: Repository,
   ref: string,
 ): Promise<(CheckoutPlan & Divergence) | null> {
-  const status = await readStatus(repository);
-  await assertNoPendingOperation(repository, status);
+  const status = await readIdleStatus(repository);
   if (status.branchName === null) {
     throw new UserError('You are not on a branch. Switch to one, or create one.');
   }

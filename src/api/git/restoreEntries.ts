@@ -1,40 +1,12 @@
 import { chunk, filterAsync, noop, uniq } from 'es-toolkit';
 
-import { isSubmodule, listParentPaths, type TreeEntry } from '@/lib/git/treeChanges';
-import { encodeLossless } from '@/lib/losslessText';
+import { isSubmodule, listParentPaths } from '@/lib/git/treeChanges';
 
+import { type PathEntry, runOnRecords, writeIndexEntries } from './indexEntries';
 import { type Repository, toPathspec } from './Repository';
 
 /** Keeps a command line far below the kernel's limit. */
 export const MAX_PATH_ARG_COUNT = 200;
-
-export interface PathEntry {
-  path: string;
-  /** Null when the path must not exist. */
-  entry: TreeEntry | null;
-}
-
-/** Runs a plumbing command that reads NUL-terminated records, unless there are none. */
-export async function runOnRecords(
-  { runGit }: Repository,
-  args: readonly string[],
-  records: readonly string[],
-): Promise<void> {
-  if (records.length > 0) await runGit(args, { stdin: encodeLossless(`${records.join('\0')}\0`) });
-}
-
-/** Replaces every stage of each path in the index, and changes no file. */
-export async function writeIndexEntries(
-  repository: Repository,
-  entries: readonly PathEntry[],
-): Promise<void> {
-  const paths = entries.map(({ path }) => path);
-  await runOnRecords(repository, ['update-index', '--force-remove', '-z', '--stdin'], paths);
-  const records = entries.flatMap(({ path, entry }) =>
-    entry === null ? [] : [`${entry.mode} ${entry.hash}\t${path}`],
-  );
-  await runOnRecords(repository, ['update-index', '-z', '--index-info'], records);
-}
 
 /** Writes nothing, so it also works on a full disk. */
 async function deleteFiles(repository: Repository, paths: readonly string[]): Promise<void> {

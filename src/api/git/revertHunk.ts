@@ -3,7 +3,6 @@ import { removeHunk } from '@/lib/git/hunks';
 import type { FileChange } from '@/lib/git/status';
 import { decodeLossless, encodeLossless, hasEscapedBytes } from '@/lib/losslessText';
 
-import { readStatus } from './changes';
 import { readDiff } from './diff';
 import { assertNoPendingOperation } from './pendingOperation';
 import type { Repository } from './Repository';
@@ -14,7 +13,7 @@ export async function revertHunk(
   change: FileChange,
   hunkId: string,
 ): Promise<void> {
-  await assertNoPendingOperation(repository, await readStatus(repository));
+  await assertNoPendingOperation(repository);
   if (hasEscapedBytes(change.path)) {
     throw new UserError('This file’s name is not UTF-8. Use “git restore -p” in the terminal.');
   }

@@ -4,23 +4,13 @@ import { UserError } from '@/lib/errors';
 import { type FileSelections, isSelectionStale } from '@/lib/git/fileSelection';
 import { applyHunks, splitLines } from '@/lib/git/hunks';
 import type { FileChange } from '@/lib/git/status';
+import { getPath } from '@/lib/git/treeChanges';
 
 import { writeBlob } from './blobs';
-import { type CommitIndex, encodeRecords, writeIndexEntries } from './commitIndex';
+import type { CommitIndex } from './commitIndex';
 import { readDiff } from './diff';
+import { removeIndexEntries, runOnRecords, writeIndexEntries } from './indexEntries';
 import type { Repository } from './Repository';
-
-/** Passes the paths on stdin, because their number has no bound. */
-async function stageFiles(
-  { runGit }: CommitIndex,
-  actionArg: '--add' | '--force-remove',
-  changes: readonly FileChange[],
-  abortSignal: AbortSignal,
-): Promise<void> {
-  if (changes.length === 0) return;
-  const stdin = encodeRecords(changes.map(({ path }) => path));
-  await runGit(['update-index', actionArg, '-z', '--stdin'], { stdin, abortSignal });
-}
 
 /** Builds the blob from git's own diff, so line endings and filters are as `git add` leaves them. */
 async function stageHunks(
@@ -39,7 +29,7 @@ async function stageHunks(
   const selectedHunks = hunks.filter(({ id }) => selectedIds.has(id));
   const text = applyHunks(splitLines(oldFile.text), selectedHunks).join('');
   const hash = await writeBlob(repository, text);
-  await writeIndexEntries(index, [{ path: change.path, mode: oldFile.mode, hash }]);
+  await writeIndexEntries(index, [{ path: change.path, entry: { mode: oldFile.mode, hash } }]);
 }
 
 /** Stages each of `changes` whole, unless `selections` lists hunks of it. */
@@ -57,6 +47,7 @@ export async function stageChanges(
   }
   // Deletions go first, because a file can have replaced a directory, or a directory a file.
   const [deletions, otherChanges] = partition(wholeChanges, ({ kind }) => kind === 'deleted');
-  await stageFiles(index, '--force-remove', deletions, abortSignal);
-  await stageFiles(index, '--add', otherChanges, abortSignal);
+  await removeIndexEntries(index, deletions.map(getPath));
+  const addArgs = ['update-index', '--add', '-z', '--stdin'];
+  await runOnRecords(index, addArgs, otherChanges.map(getPath), abortSignal);
 }

@@ -1,13 +1,19 @@
+import { intersectionBy } from 'es-toolkit';
 import { basename } from 'pathe';
 
 import { getErrorMessage, UserError } from '@/lib/errors';
 import { type Commit, LOG_FORMAT, parseLog } from '@/lib/git/log';
-import { type FileChange, parseNameStatus } from '@/lib/git/status';
+import type { FileChange } from '@/lib/git/status';
+import { getPath, type TreeChange } from '@/lib/git/treeChanges';
 
+import type { System } from '../System';
 import { readStatus } from './changes';
 import { assertPathIsFree } from './discardChange';
-import { readIdleStatus } from './readIdleStatus';
+import { assertFreeStorage, measureNewFiles } from './freeStorage';
+import { hasCommit } from './history';
+import { readIdleStatus } from './pendingOperation';
 import type { Repository } from './Repository';
+import { readEmptyTreeHash, readIndexChanges, readTreeChanges } from './treeChanges';
 
 /** As many as fit in a row of the list of stashes. */
 const MAX_NAMED_FILE_COUNT = 3;
@@ -30,13 +36,18 @@ function describeFiles(changes: readonly FileChange[]): string {
   return names.join(', ') + (otherCount > 0 ? ` and ${otherCount} more` : '');
 }
 
-export async function createStash(repository: Repository, scope: 'all' | 'tracked'): Promise<void> {
+export async function createStash(
+  { device }: Pick<System, 'device'>,
+  repository: Repository,
+  scope: 'all' | 'tracked',
+): Promise<void> {
   const status = await readIdleStatus(repository);
   if (status.headHash === null) throw new UserError('Make a first commit before you stash.');
   const changes = status.changes.filter(({ kind }) => scope === 'all' || kind !== 'untracked');
   for (const { path, kind } of changes) {
     if (kind === 'deleted') await assertPathIsFree(repository, path);
   }
+  await assertFreeStorage(device);
 
   const scopeArgs = scope === 'all' ? ['--include-untracked'] : [];
   await repository.runGit(['stash', 'push', ...scopeArgs, `--message=${describeFiles(changes)}`]);
@@ -46,24 +57,43 @@ export async function createStash(repository: Repository, scope: 'all' | 'tracke
   }
 }
 
-/** git applies part of a stash before it finds a file in the way, and unstages other changes. */
-async function assertRestorable(repository: Repository, hash: string): Promise<void> {
-  const { runGit } = repository;
-  const changedPaths = new Set((await readIdleStatus(repository)).changes.map(({ path }) => path));
-  const listArgs = ['--name-status', '-z', '--no-renames'];
-  const stashed = parseNameStatus(
-    await runGit(['stash', 'show', '--include-untracked', ...listArgs, hash]),
-  );
-  const staged = parseNameStatus(
-    await runGit(['diff-index', '--cached', ...listArgs, 'HEAD', '--']),
-  );
-  const blockingChange = stashed.find(({ path }) => changedPaths.has(path)) ?? staged[0];
+/** A stash holds its untracked files in a third parent. */
+export async function readUntrackedChanges(
+  repository: Repository,
+  hash: string,
+): Promise<TreeChange[]> {
+  const untrackedCommit = `${hash}^3`;
+  if (!(await hasCommit(repository, untrackedCommit))) return [];
+  return readTreeChanges(repository, await readEmptyTreeHash(repository), untrackedCommit);
+}
+
+/**
+ * git applies part of a stash before it finds a file in the way, overwrites an ignored one, and
+ * unstages other changes.
+ */
+async function assertRestorable(
+  { device }: Pick<System, 'device'>,
+  repository: Repository,
+  hash: string,
+): Promise<void> {
+  const { changes } = await readIdleStatus(repository);
+  const stashedChanges = [
+    ...(await readTreeChanges(repository, `${hash}^`, hash)),
+    ...(await readUntrackedChanges(repository, hash)),
+  ];
+  const [blockingChange] = [
+    ...intersectionBy(stashedChanges, changes, getPath),
+    ...(await readIndexChanges(repository, 'HEAD')),
+  ];
   if (blockingChange !== undefined) {
     throw new UserError(`Commit, stash or discard your changes to ${blockingChange.path} first.`);
   }
-  for (const { path, kind } of stashed) {
-    if (kind === 'added') await assertPathIsFree(repository, path);
+  const laterChanges = await readTreeChanges(repository, `${hash}^`, 'HEAD');
+  const deletedPaths = new Set(laterChanges.filter(({ newEntry }) => !newEntry).map(getPath));
+  for (const { path, oldEntry, newEntry } of stashedChanges) {
+    if (newEntry && (!oldEntry || deletedPaths.has(path))) await assertPathIsFree(repository, path);
   }
+  await assertFreeStorage(device, await measureNewFiles(repository, stashedChanges));
 }
 
 async function popStash({ runGit }: Repository, ref: string): Promise<void> {
@@ -78,11 +108,12 @@ async function popStash({ runGit }: Repository, ref: string): Promise<void> {
 
 /** Applies a stash and drops it. One that conflicts with later commits is applied and kept. */
 export async function restoreStash(
+  system: Pick<System, 'device'>,
   repository: Repository,
   hash: string,
 ): Promise<'restored' | 'conflicted'> {
   const ref = await findStashRef(repository, hash);
-  await assertRestorable(repository, hash);
+  await assertRestorable(system, repository, hash);
   try {
     await popStash(repository, ref);
     return 'restored';

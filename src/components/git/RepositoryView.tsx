@@ -15,7 +15,8 @@ import { BranchChip } from './BranchChip';
 import { ChangesCard } from './ChangesCard';
 import { CommitCard } from './CommitCard';
 import { HistoryCard } from './HistoryCard';
-import { MergeCards } from './MergeCards';
+import { MergeCard } from './MergeCard';
+import { MergeChangeCards } from './MergeChangeCards';
 import { MergeIdentityDialog } from './MergeIdentityDialog';
 import { RemoteCard } from './RemoteCard';
 import { StashesCard } from './StashesCard';
@@ -44,7 +45,15 @@ export function RepositoryView({ projectId, repository, status }: RepositoryView
       <ProjectNotices variant="card" />
       <UnsavedFilesNotice projectId={projectId} />
       {operation ? (
-        <MergeCards operation={operation} changes={status.changes} />
+        <>
+          <MergeCard operation={operation} />
+          <MergeChangeCards
+            projectId={projectId}
+            repository={repository}
+            kind={operation.kind}
+            changes={status.changes}
+          />
+        </>
       ) : (
         <>
           <RemoteCard />

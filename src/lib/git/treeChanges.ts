@@ -16,6 +16,10 @@ export interface TreeChange {
   newEntry: TreeEntry | null;
 }
 
+export function getPath({ path }: { path: string }): string {
+  return path;
+}
+
 export function isSubmodule(entry: TreeEntry | null): boolean {
   return entry?.mode === SUBMODULE_MODE;
 }

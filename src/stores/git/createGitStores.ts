@@ -39,7 +39,7 @@ export function createGitStores(dependencies: Omit<GitContext, keyof GitStores>)
     diff: createDiffStore(context),
     stashes: createStashesStore(context),
     branches: createBranchesStore(context),
-    merges: createMergesStore(context),
+    merges: createMergesStore(context, commitDrafts),
     conflicts: createConflictsStore(context),
     remote: createRemoteStore(context),
     notices: createNoticesStore(context),

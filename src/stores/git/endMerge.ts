@@ -56,7 +56,7 @@ export async function finishMerge(context: MergeContext): Promise<unknown> {
   const submoduleChanges = listSubmoduleChanges(await readIndexChanges(repository, 'HEAD'));
   return transfer.getState().runTransfer(`Finishing the ${name}`, async (transferContext) => {
     transferContext.onProgress({ label: 'Waiting for Git and its hooks', fraction: null });
-    await continueOperation(repository, kind, transferContext.abortSignal);
+    await continueOperation(repository, kind, context.selections, transferContext.abortSignal);
     feedback.getState().showToast(await describeOutcome(repository, name));
     await followSubmodules(context, { repository, submoduleChanges }, transferContext);
   });

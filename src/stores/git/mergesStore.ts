@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { hasIdentity } from '@/api/git/identity';
 
+import { type CommitDraftsStore, selectSelections } from './commitDraftsStore';
 import { abortMerge, finishMerge } from './endMerge';
 import type { GitContext } from './GitContext';
 import type { MergeContext } from './MergeContext';
@@ -21,7 +22,10 @@ interface MergesState {
 
 export type MergesStore = StoreApi<MergesState>;
 
-export function createMergesStore(context: GitContext): MergesStore {
+export function createMergesStore(
+  context: GitContext,
+  commitDrafts: CommitDraftsStore,
+): MergesStore {
   const { runOnWorkingTree, reportFailure } = context.gitOperations.getState();
 
   return createStore<MergesState>()((set) => {
@@ -36,7 +40,8 @@ export function createMergesStore(context: GitContext): MergesStore {
           set({ identityRequest: { projectId, retryAction } });
           return false;
         }
-        return action({ ...context, repository, checkIdentity });
+        const selections = selectSelections(commitDrafts.getState(), projectId);
+        return action({ ...context, repository, selections, checkIdentity });
       });
       return reportFailure(failureSummary, operation);
     }

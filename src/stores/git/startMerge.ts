@@ -1,6 +1,6 @@
 import { getRefLabel } from '@/api/git/branches';
 import { readStatus } from '@/api/git/changes';
-import { assertNoPendingOperation } from '@/api/git/pendingOperation';
+import { readIdleStatus } from '@/api/git/pendingOperation';
 import { planMerge } from '@/api/git/planMerge';
 import { fetchRemote, readRemote } from '@/api/git/remote';
 import { UserError } from '@/lib/errors';
@@ -33,8 +33,7 @@ export async function mergeRef(context: MergeContext, ref: string): Promise<unkn
 /** Fetches, then merges the branch's upstream. Resolves to null when the user cancels. */
 export async function updateBranch(context: MergeContext): Promise<unknown> {
   const { system, feedback, transfer, repository } = context;
-  const status = await readStatus(repository);
-  await assertNoPendingOperation(repository, status);
+  const status = await readIdleStatus(repository);
   const remote = await readRemote(repository, status.branchName);
   if (remote === null) throw new UserError('This repository has no remote.');
 

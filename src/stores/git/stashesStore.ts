@@ -16,7 +16,7 @@ interface StashesState {
 
 export type StashesStore = StoreApi<StashesState>;
 
-export function createStashesStore({ feedback, gitOperations }: GitContext): StashesStore {
+export function createStashesStore({ system, feedback, gitOperations }: GitContext): StashesStore {
   const { runOnWorkingTree, reportFailure } = gitOperations.getState();
   const { requestChoice, requestConfirmation, showToast } = feedback.getState();
 
@@ -40,7 +40,7 @@ export function createStashesStore({ feedback, gitOperations }: GitContext): Sta
       if (scope === null) return false;
       return reportFailure(
         'Cannot stash',
-        runOnWorkingTree((repository) => createStash(repository, scope)),
+        runOnWorkingTree((repository) => createStash(system, repository, scope)),
       );
     },
 
@@ -48,7 +48,7 @@ export function createStashesStore({ feedback, gitOperations }: GitContext): Sta
       reportFailure(
         'Cannot restore the stash',
         runOnWorkingTree(async (repository) => {
-          if ((await restoreStash(repository, hash)) === 'conflicted') {
+          if ((await restoreStash(system, repository, hash)) === 'conflicted') {
             showToast('Restored with conflicts. The stash is kept until you delete it.');
           }
         }),

@@ -1,6 +1,6 @@
 import { existsSync, rmSync } from 'node:fs';
 
-import { startWithBranches } from '@tests/support/git/divergedRepository';
+import { type FileEdits, startWithBranches } from '@tests/support/git/divergedRepository';
 import { installHook, readRepositoryState } from '@tests/support/git/repositoryState';
 import { answerDialog } from '@tests/support/testApp';
 
@@ -13,7 +13,7 @@ describe.each([
   { kind: 'merge', main: { 'main.txt': 'main\n' } },
 ])('a $kind', ({ kind, main }) => {
   /** The project also has an uncommitted change and a new file. */
-  async function startCheckout(feature: Record<string, string> = FEATURE_FILES) {
+  async function startCheckout(feature: FileEdits = FEATURE_FILES) {
     const fixture = await startWithBranches({ base: BASE_FILES, main, feature });
     await fixture.writeText('b.txt', 'uncommitted');
     await fixture.writeText('new.txt', 'untracked');
@@ -70,6 +70,18 @@ describe.each([
 
     expect([isDone, dialog.title]).toEqual([true, 'Replace Cargo.lock?']);
     expect(await readText('Cargo.lock')).toBe('theirs');
+  });
+
+  test('names an ignored file in a directory that becomes a file', async () => {
+    const { app, readText, runCheckout, writeText } = await startCheckout({
+      'src/main.rs': null,
+      src: 'a file',
+    });
+    await writeText('src/Cargo.lock', 'mine');
+
+    const [, dialog] = await Promise.all([runCheckout(), answerDialog(app, 'confirm')]);
+
+    expect([dialog.title, await readText('src')]).toEqual(['Replace src/Cargo.lock?', 'a file']);
   });
 
   test('is rolled back, with the replaced file, when git dies halfway', async () => {

@@ -36,6 +36,17 @@ test('a directory can be ignored, with its staged new files', async () => {
   expect(runGit('status', '--short')).toBe(' M .gitignore');
 });
 
+test('a new file can be ignored after it was staged and then edited', async () => {
+  const { actions, runGit, writeText } = await startCommittedRepository();
+  await writeText('.env', 'KEY=1');
+  runGit('add', '.env');
+  await writeText('.env', 'KEY=22');
+
+  await actions.ignoreFile('.env');
+
+  expect(runGit('status', '--short')).toBe(' M .gitignore');
+});
+
 test('a file that a nearer .gitignore includes changes nothing', async () => {
   const { actions, app, directory } = await startCommittedRepository();
   writeFiles(directory, { 'src/.gitignore': '!.env', 'src/.env': '' });

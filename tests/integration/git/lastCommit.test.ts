@@ -3,6 +3,7 @@ import type { GitFixture } from '@tests/support/git/commitDraft';
 import { startCommittedRepository, startEmptyRepository } from '@tests/support/git/gitProject';
 import { commitAllFiles } from '@tests/support/git/hostGit';
 import { readRepositoryState } from '@tests/support/git/repositoryState';
+import { writeFiles } from '@tests/support/hostFiles';
 
 const MESSAGE = 'Empty a\nin two lines\n\nIt was wrong.';
 
@@ -33,13 +34,25 @@ test('Amend of the message alone leaves a staged file staged', async () => {
   expect(runGit('status', '--short')).toBe('D  b.txt');
 });
 
-test('Undo moves HEAD back, and keeps the index and the files', async () => {
-  const { actions, commit, directory, runGit } = await startWithUnpushedCommit();
-  const expectedState = { ...readRepositoryState(directory), head: runGit('rev-parse', 'HEAD^') };
+test('Undo restores HEAD and the index of before the commit, and keeps the files', async () => {
+  const { actions, directory, readGitTab } = await startCommittedRepository();
+  writeFiles(directory, { '.env': 'KEY=1\n', 'a.txt': '' });
+  const expectedState = readRepositoryState(directory);
+  await actions.commitFiles(['.env', 'a.txt'], 'Commit too much');
+
+  await actions.undoCommit((await readGitTab()).commits[0]!);
+
+  expect(readRepositoryState(directory)).toEqual(expectedState);
+});
+
+test('Undo keeps a version that was staged after the commit', async () => {
+  const { actions, commit, runGit, writeText } = await startWithUnpushedCommit();
+  await writeText('a.txt', 'staged');
+  runGit('add', 'a.txt');
 
   await actions.undoCommit(commit);
 
-  expect(readRepositoryState(directory)).toEqual(expectedState);
+  expect(runGit('show', ':a.txt')).toBe('staged');
 });
 
 test('Undo puts the message before what the user has typed', async () => {

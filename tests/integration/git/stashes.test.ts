@@ -75,6 +75,40 @@ test.each<[string, string, (fixture: GitFixture) => unknown]>([
   expect(readRepositoryState(fixture.directory)).toEqual(expectedState);
 });
 
+test('a restore does not overwrite a file that has been untracked and ignored since', async () => {
+  const { directory, runGit, stashChanges, stashes, writeText } = await startWithChanges();
+  const stash = await stashChanges();
+  runGit('rm', 'a.txt');
+  commitAllFiles(directory, 'Ignore a', { '.gitignore': 'a.txt\n' });
+  await writeText('a.txt', 'ignored\n');
+  const expectedState = readRepositoryState(directory);
+
+  await stashes.restoreStash(stash);
+
+  expect(readRepositoryState(directory)).toEqual(expectedState);
+});
+
+describe('with 100 KB free', () => {
+  test('stashing is refused', async () => {
+    const { getToast, services, stashChanges } = await startWithChanges();
+    services.device.state.freeStorageBytes = 100_000;
+
+    await stashChanges();
+
+    expect(getToast()).toMatch(/This needs .* of storage/);
+  });
+
+  test('a restore is refused', async () => {
+    const { getToast, services, stashChanges, stashes } = await startWithChanges();
+    const stash = await stashChanges();
+    services.device.state.freeStorageBytes = 100_000;
+
+    await stashes.restoreStash(stash);
+
+    expect(getToast()).toMatch(/This needs .* of storage/);
+  });
+});
+
 test('a stash that conflicts with a later commit is applied and kept', async () => {
   const { directory, readGitTab, stashChanges, stashes } = await startWithChanges();
   const stash = await stashChanges();

@@ -17,8 +17,8 @@ export const CONFLICTING_EDITS = {
 
 function commitEdits(directory: string, message: string, edits: FileEdits) {
   for (const [path, content] of Object.entries(edits)) {
-    if (content === null) rmSync(`${directory}/${path}`);
-    else writeFiles(directory, { [path]: content });
+    rmSync(`${directory}/${path}`, { recursive: true, force: true });
+    if (content !== null) writeFiles(directory, { [path]: content });
   }
   commitAllFiles(directory, message);
 }

@@ -105,6 +105,8 @@ export function getCommitsByRef({
 /** `name` is `HEAD`, a full ref or a hash. Anything else has no history. */
 export function listHistory({ repository, commits }: FakeGitContext, name = ''): FakeCommit[] {
   if (name === 'HEAD') return commits;
+  const stash = repository.stashes?.find(({ hash }) => hash === name);
+  if (stash !== undefined) return [stash, { ...stash, files: stash.baseFiles }];
   const commitsByRef = getCommitsByRef(repository);
   const histories = Object.values(commitsByRef).map((history) =>
     dropWhile(history, ({ hash }) => hash !== name),

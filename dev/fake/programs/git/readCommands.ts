@@ -23,7 +23,7 @@ function formatPatch(oldText: string, newText: string): string {
   return createPatch('file', oldText, newText, undefined, undefined, { context: 0 });
 }
 
-export function formatChange(
+function formatChange(
   args: readonly string[],
   path: string,
   oldFiles: FileTexts,
@@ -134,7 +134,9 @@ const printTreeChanges: FakeGitCommand = (context) => {
 export const READ_COMMANDS: Record<string, FakeGitCommand> = {
   status: printStatus,
   diff: printDiff,
-  'diff-index --cached': () => '',
+  // Only a merge stages files.
+  'diff-index --cached': ({ repository }) =>
+    (repository.merge?.paths ?? []).map((path) => `:100644 100644 0 0 M\0${path}\0`).join(''),
   'diff-index': ({ args, committedFiles, workingFiles }) =>
     formatChanges(args, committedFiles, workingFiles),
   // The fake has no index to compare the files with.

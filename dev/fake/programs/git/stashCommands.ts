@@ -10,14 +10,12 @@ import {
   listChangedPaths,
   saveRepository,
 } from './FakeRepository';
-import { formatChange, formatLog } from './readCommands';
+import { formatLog } from './readCommands';
 
-/** The last argument is the stash's hash or its `stash@{N}`. */
+/** The last argument is the stash's `stash@{N}`. */
 function findStash({ args, repository }: FakeGitContext): FakeStash {
   const name = args.at(-1);
-  const stash = repository.stashes?.find(
-    ({ hash }, index) => name === hash || name === `stash@{${index}}`,
-  );
+  const stash = repository.stashes?.find((_stash, index) => name === `stash@{${index}}`);
   if (stash === undefined) throw new Error(`Stash not found: args=${args.join(' ')}`);
   return stash;
 }
@@ -34,13 +32,6 @@ const pushStash: FakeGitCommand = async (context) => {
   saveRepository(context, { ...repository, stashes: [stash, ...(repository.stashes ?? [])] });
   await checkOutPaths(context, committedFiles, paths);
   return '';
-};
-
-const printStash: FakeGitCommand = (context) => {
-  const { baseFiles, files } = findStash(context);
-  return listChangedPaths(baseFiles, files)
-    .map((path) => formatChange(context.args, path, baseFiles, files))
-    .join('');
 };
 
 const dropStash: FakeGitCommand = (context) => {
@@ -60,7 +51,6 @@ const popStash: FakeGitCommand = async (context) => {
 export const STASH_COMMANDS: Record<string, FakeGitCommand> = {
   'stash list': ({ repository }) => formatLog(repository.stashes ?? []),
   'stash push': pushStash,
-  'stash show': printStash,
   'stash drop': dropStash,
   'stash pop': popStash,
 };
