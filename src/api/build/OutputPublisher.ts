@@ -23,6 +23,7 @@ export function createOutputPublisher(): OutputPublisher {
   const buffer = createOutputBuffer();
   const outputChanged = createEmitter();
   let pendingTextLength = 0;
+  let previousEventType: OutputEvent['type'] | undefined;
   const floodTimer = createBatchTimer(FLOOD_PUBLISH_DELAY_MS, publishOutput);
   const publishTimer = createBatchTimer(PUBLISH_DELAY_MS, () => {
     if (pendingTextLength > FLOOD_TEXT_LENGTH) floodTimer.startTimer();
@@ -40,7 +41,10 @@ export function createOutputPublisher(): OutputPublisher {
     showEvent(event) {
       buffer.applyEvent(event);
       if (event.type === 'text') pendingTextLength += event.text.length;
-      publishTimer.startTimer();
+      // The user is waiting for the program's first output.
+      if (previousEventType === 'start') publishOutput();
+      else publishTimer.startTimer();
+      previousEventType = event.type;
     },
     watchOutput(listener) {
       listener(buffer.getOutput());
