@@ -11,6 +11,7 @@ import {
   listComponentSources,
   listWrappers,
   RUNTIME_DIRECTORY,
+  TRACE_LIBRARY_NAME,
 } from '@toolchain/builder/compileRuntime';
 import { ensureCacheEntry } from '@toolchain/builder/ensureCacheEntry';
 
@@ -29,6 +30,10 @@ async function prepareWrappers(sysroot: string): Promise<string> {
       ...INTERPOSER_FLAGS,
       join(__dirname, 'preload.c'),
       ...(await listComponentSources([])),
+    ]);
+    await compileForHost(join(directory, TRACE_LIBRARY_NAME), [
+      ...INTERPOSER_FLAGS,
+      ...(await listComponentSources(['trace'])),
     ]);
     for (const { name, componentNames, flags } of wrappers) {
       const sourcePaths = await listComponentSources(componentNames);

@@ -23,6 +23,9 @@ export const INTERPOSER_FLAGS = [
   '-Wl,-z,defs',
 ];
 
+/** The wrappers preload it by this name, so it must be on the library path. */
+export const TRACE_LIBRARY_NAME = 'libpeacrab-trace.so';
+
 interface Wrapper {
   name: string;
   componentNames: string[];
@@ -69,13 +72,14 @@ async function compileComponents(
 
 /** Writes the launcher, the libraries, the wrappers and toolchain/runtime/files/. */
 export async function compileRuntime(sysroot: Sysroot, outputDirectory: string): Promise<void> {
+  const libraryDirectory = getLibraryDirectory(sysroot.architecture);
   await cp(join(RUNTIME_DIRECTORY, 'files'), outputDirectory, { recursive: true });
   await compileComponents(sysroot, ['launcher'], join(outputDirectory, LAUNCHER_PATH));
   await compileComponents(sysroot, ['preload'], join(outputDirectory, PRELOAD_LIBRARY_PATH), [
     ...INTERPOSER_FLAGS,
     // Argument vectors are copied onto the stack, and can be longer than its guard page.
     '-fstack-clash-protection',
-    `-DLIBRARY_DIRECTORY="${getLibraryDirectory(sysroot.architecture)}"`,
+    `-DLIBRARY_DIRECTORY="${libraryDirectory}"`,
     `-DPRELOAD_LIBRARY_PATH="${PRELOAD_LIBRARY_PATH}"`,
     '-Wl,-z,initfirst',
     // Its own calls, some between vfork and execve, must not reach the overlay library.
@@ -83,6 +87,8 @@ export async function compileRuntime(sysroot: Sysroot, outputDirectory: string):
   ]);
   const overlayPath = join(outputDirectory, OVERLAY_LIBRARY_PATH);
   await compileComponents(sysroot, ['overlay'], overlayPath, INTERPOSER_FLAGS);
+  const tracePath = join(outputDirectory, libraryDirectory, TRACE_LIBRARY_NAME);
+  await compileComponents(sysroot, ['trace'], tracePath, INTERPOSER_FLAGS);
   for (const { name, componentNames, flags } of listWrappers('/usr/bin/cargo')) {
     const outputPath = join(outputDirectory, WRAPPER_DIRECTORY, name);
     await compileComponents(sysroot, componentNames, outputPath, flags);

@@ -17,7 +17,7 @@ import type { System } from '../System';
 
 /** Its own, so that documentation outdates no unit of Run or of the check, and takes no lock. */
 function getTargetDirectory(cacheDirectory: string): string {
-  return `${cacheDirectory}/docs`;
+  return `${cacheDirectory}/docs/target`;
 }
 
 /** Where cargo puts each crate's directory. A GUI project's macro crates are in the first. */

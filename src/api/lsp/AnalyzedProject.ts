@@ -12,7 +12,10 @@ import type { System } from '../System';
 export interface AnalyzedProject {
   projectId: string;
   projectDirectory: string;
-  /** Holds their build output, so that neither takes the lock on the user's `target/`. */
+  /**
+   * Holds their build output, so that neither takes the lock on the user's `target/`. The crate
+   * cache serves only a build directory that is named `target` too.
+   */
   cacheDirectory: string;
   /** The one that Run uses. */
   configuration: BuildConfiguration;
@@ -32,7 +35,7 @@ export function describeAnalyzedProject(
 }
 
 export function getServerOutputDirectory({ cacheDirectory }: AnalyzedProject): string {
-  return `${cacheDirectory}/server-output`;
+  return `${cacheDirectory}/server-output/target`;
 }
 
 /**

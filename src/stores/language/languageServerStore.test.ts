@@ -230,7 +230,7 @@ test('a project’s first server starts only after its build', async () => {
 test('a later server starts beside a build', async () => {
   const session = await createFakeLanguageSession();
   const cacheDirectory = `${session.system.directories.projectCache}/${session.project.id}`;
-  session.services.fileSystem.writeText(`${cacheDirectory}/server-output/file`, '');
+  session.services.fileSystem.writeText(`${cacheDirectory}/server-output/target/file`, '');
   await session.startBuild();
 
   await session.startServer();

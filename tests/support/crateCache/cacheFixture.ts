@@ -20,13 +20,16 @@ import {
 const INSTANCE_PATH_PATTERN = /^(.+)-[\da-f]{32}\/[\da-f]{16}$/;
 
 /** Starts the app with a registry and a Git repository of tiny crates. */
-export async function createCacheFixture(services: StandInServices) {
+export async function createCacheFixture(
+  services: StandInServices,
+  changedGitFiles: Record<string, string> = {},
+) {
   const app = await startTestApp(services);
   const { directories, processRunner } = app.system;
   const repositoryDirectory = `${directories.data}/repository`;
   mkdirSync(repositoryDirectory);
   runHostGit(repositoryDirectory, 'init');
-  commitAllFiles(repositoryDirectory, 'Add crates', GIT_CRATE_FILES);
+  commitAllFiles(repositoryDirectory, 'Add crates', { ...GIT_CRATE_FILES, ...changedGitFiles });
   await startLoopbackRegistry(app.system, REGISTRY_CRATES);
 
   const getDirectory = (project: Project) => getProjectDirectory(directories, project);

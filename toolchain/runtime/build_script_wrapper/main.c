@@ -12,11 +12,12 @@
 #include "../crate_cache/environment.h"
 #include "../crate_cache/files.h"
 #include "../crate_cache/process.h"
+#include "../crate_cache/project_access.h"
 #include "../crate_cache/wrappers.h"
 
 #define RUN_LABEL "run"
 
-// In an instance: the script's stdout, with a placeholder for OUT_DIR, and a copy of OUT_DIR.
+// In an instance: the script's stdout and a copy of OUT_DIR, with a placeholder for that path.
 #define STDOUT_NAME "stdout"
 #define GENERATED_DIRECTORY_NAME "generated"
 #define OUT_DIR_PLACEHOLDER "${PEACRAB_OUT_DIR}"
@@ -62,21 +63,26 @@ static void record_run(char *const command[], const char *entry_directory,
                        const char *output_directory) {
   char *instance_directory = start_instance(entry_directory);
   char *stdout_path = join_path(instance_directory, STDOUT_NAME);
+  start_trace(instance_directory, output_directory);
   run_or_exit(command, stdout_path);
+  bool is_independent = finish_trace(instance_directory);
 
   char *output = replace_all(read_text(stdout_path), output_directory, OUT_DIR_PLACEHOLDER);
   struct directives directives = parse_directives(output);
-  if (!directives.links_static_library || directives.has_outside_input) {
+  if (!is_independent || !directives.links_static_library || directives.has_outside_input) {
     return;
   }
   write_text(stdout_path, output);
-  copy_tree(output_directory, join_path(instance_directory, GENERATED_DIRECTORY_NAME));
+  char *generated_directory = join_path(instance_directory, GENERATED_DIRECTORY_NAME);
+  copy_tree(output_directory, generated_directory);
+  replace_in_tree(generated_directory, output_directory, OUT_DIR_PLACEHOLDER);
   finish_instance(instance_directory);
   publish_instance(instance_directory, RUN_LABEL, &directives.input_paths);
 }
 
 static void replay_run(const char *instance_directory, const char *output_directory) {
   copy_tree(join_path(instance_directory, GENERATED_DIRECTORY_NAME), output_directory);
+  replace_in_tree(output_directory, OUT_DIR_PLACEHOLDER, output_directory);
   char *output = read_text(join_path(instance_directory, STDOUT_NAME));
   fputs(replace_all(output, OUT_DIR_PLACEHOLDER, output_directory), stdout);
 }
@@ -97,7 +103,7 @@ int main(int argc, char **argv) {
   struct digest key = create_digest();
   hash_string(&key, command[0]);
   bool is_sharable = getenv(CRATE_CACHE_VARIABLE) != NULL && is_first_run(output_directory) &&
-                     hash_environment(&key);
+                     find_target_parent(output_directory) != NULL && hash_environment(&key);
   char *entry_directory = is_sharable ? lock_entry(&key) : NULL;
   if (entry_directory == NULL) {
     replace_process(command);

@@ -5,9 +5,8 @@
 #include <string.h>
 #include <unistd.h>
 
+#include "../trace/trace.h"
 #include "text.h"
-
-#define WORKSPACE_VARIABLE "PEACRAB_WORKSPACE"
 
 // What differs between Run, tests, the check, the language server and the terminal.
 static const char *const IGNORED_PATTERNS[] = {

@@ -65,6 +65,26 @@ void write_text(const char *path, const char *text) {
   }
 }
 
+void replace_in_tree(const char *path, const char *pattern, const char *replacement) {
+  struct stat status;
+  char link_content[PATH_MAX] = "";
+  if (readlink(path, link_content, sizeof link_content - 1) > 0) {
+    replace_symlink(replace_all(link_content, pattern, replacement), path);
+  } else if (stat(path, &status) == 0 && S_ISREG(status.st_mode)) {
+    // Reading ends at the first NUL byte.
+    const char *text = read_text(path);
+    if (strlen(text) == (size_t)status.st_size && strstr(text, pattern) != NULL) {
+      chmod(path, status.st_mode | S_IWUSR);
+      write_text(path, replace_all(text, pattern, replacement));
+    }
+  } else {
+    struct string_list names = list_directory(path);
+    for (size_t index = 0; index < names.count; index++) {
+      replace_in_tree(join_path(path, names.items[index]), pattern, replacement);
+    }
+  }
+}
+
 void ensure_directory(const char *directory) {
   if (mkdir(directory, ACCESSPERMS) != 0 && errno != EEXIST) {
     err(EXIT_FAILURE, "cannot create a directory: path=%s", directory);

@@ -17,6 +17,9 @@ struct string_list list_directory(const char *directory);
 char *read_text(const char *path);
 void write_text(const char *path, const char *text);
 
+// Rewrites the text files and the symlinks in a tree. Binary files stay as they are.
+void replace_in_tree(const char *path, const char *pattern, const char *replacement);
+
 void ensure_directory(const char *directory);
 void replace_symlink(const char *target_path, const char *link_path);
 

@@ -2,15 +2,10 @@
 
 #include <errno.h>
 #include <fcntl.h>
-#include <stdarg.h>
 #include <stdio.h>
 #include <string.h>
 
 #include "overlay.h"
-
-// On 64-bit targets, open64 is just open.
-#define DEFINE_ALIAS(alias_name, name)                                                             \
-  INTERPOSE __typeof__(alias_name) alias_name __attribute__((alias(#name)));
 
 static int open_file(int directory_fd, const char *path, int flags, mode_t mode) {
   struct overlay_lookup lookup;
@@ -22,25 +17,12 @@ static int open_file(int directory_fd, const char *path, int flags, mode_t mode)
   return NEXT(openat)(directory_fd, lookup.path, flags, mode);
 }
 
-static mode_t read_mode(int flags, va_list arguments) {
-  bool has_mode = (flags & O_CREAT) != 0 || (flags & O_TMPFILE) == O_TMPFILE;
-  return has_mode ? va_arg(arguments, mode_t) : 0;
-}
-
 INTERPOSE int open(const char *path, int flags, ...) {
-  va_list arguments;
-  va_start(arguments, flags);
-  mode_t mode = read_mode(flags, arguments);
-  va_end(arguments);
-  return open_file(AT_FDCWD, path, flags, mode);
+  return open_file(AT_FDCWD, path, flags, READ_MODE(flags));
 }
 
 INTERPOSE int openat(int directory_fd, const char *path, int flags, ...) {
-  va_list arguments;
-  va_start(arguments, flags);
-  mode_t mode = read_mode(flags, arguments);
-  va_end(arguments);
-  return open_file(directory_fd, path, flags, mode);
+  return open_file(directory_fd, path, flags, READ_MODE(flags));
 }
 
 INTERPOSE int creat(const char *path, mode_t mode) {

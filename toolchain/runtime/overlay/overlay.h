@@ -3,24 +3,11 @@
 
 #pragma once
 
-#include <dlfcn.h>
 #include <limits.h>
 #include <stdbool.h>
 #include <time.h>
 
-// Marks a replacement for the libc function of the same name. Every other symbol is hidden.
-#define INTERPOSE __attribute__((visibility("default")))
-
-// Evaluates to the next definition of `function`: libpreload's on a phone, and otherwise libc's.
-// It is resolved on first use, because the constructors of other libraries already open files.
-#define NEXT(function)                                                                             \
-  ({                                                                                               \
-    static void *_Atomic address;                                                                  \
-    if (address == NULL) {                                                                         \
-      address = dlsym(RTLD_NEXT, #function);                                                       \
-    }                                                                                              \
-    (__typeof__(&function))address;                                                                \
-  })
+#include "../common/next_function.h"
 
 struct overlay_lookup {
   // The path to give the kernel: the caller's own, or `text_path`.

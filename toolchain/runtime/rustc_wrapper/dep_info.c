@@ -18,3 +18,11 @@ struct dep_info parse_dep_info(const char *text) {
   }
   return dep_info;
 }
+
+static char *format_input_prefix(const char *directory) {
+  return format_string("%s/", replace_all(directory, " ", "\\ "));
+}
+
+char *relocate_inputs(const char *text, const char *old_directory, const char *new_directory) {
+  return replace_all(text, format_input_prefix(old_directory), format_input_prefix(new_directory));
+}

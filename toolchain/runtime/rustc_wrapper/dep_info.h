@@ -10,3 +10,6 @@ struct dep_info {
 };
 
 struct dep_info parse_dep_info(const char *text);
+
+// Returns `text` with each input in `old_directory` replaced by the same file in `new_directory`.
+char *relocate_inputs(const char *text, const char *old_directory, const char *new_directory);

@@ -51,14 +51,18 @@ bool emits_code(const struct unit *unit) {
   return strstr(unit->emitted_kinds, "link") != NULL;
 }
 
-bool has_crate_type(const struct unit *unit, const char *crate_type) {
-  struct string_list crate_types = list_option_values(&unit->command, "--crate-type");
-  for (size_t index = 0; index < crate_types.count; index++) {
-    if (strcmp(crate_types.items[index], crate_type) == 0) {
+bool has_option(const struct unit *unit, const char *option, const char *value) {
+  struct string_list values = list_option_values(&unit->command, option);
+  for (size_t index = 0; index < values.count; index++) {
+    if (strcmp(values.items[index], value) == 0) {
       return true;
     }
   }
   return false;
+}
+
+bool has_crate_type(const struct unit *unit, const char *crate_type) {
+  return has_option(unit, "--crate-type", crate_type);
 }
 
 bool is_downloaded_dependency(const struct string_list *command) {

@@ -22,6 +22,7 @@ struct string_list list_option_values(const struct string_list *command, const c
 
 // False in a check, which needs only metadata.
 bool emits_code(const struct unit *unit);
+bool has_option(const struct unit *unit, const char *option, const char *value);
 bool has_crate_type(const struct unit *unit, const char *crate_type);
 
 // True for a crate of a registry or Git package.

@@ -10,12 +10,23 @@
 #include "../common/program_search.h"
 #include "../crate_cache/environment.h"
 #include "../crate_cache/files.h"
+#include "../crate_cache/project_access.h"
 
 // A program, as of `cargo install`, must outlive the cache. So must a dylib that a program loads.
+static bool has_sharable_crate_type(const struct unit *unit) {
+  bool is_build_script = has_crate_type(unit, "bin") && getenv("CARGO_BIN_NAME") == NULL;
+  return list_option_values(&unit->command, "--crate-type").count == 1 &&
+         (is_build_script || has_crate_type(unit, "lib") || has_crate_type(unit, "rlib") ||
+          has_crate_type(unit, "proc-macro"));
+}
+
 static bool has_sharable_output(const struct unit *unit) {
-  return unit->output_directory != NULL && unit->emitted_kinds != NULL && unit->metadata != NULL &&
-         unit->file_name_suffix != NULL && getenv("CARGO_PRIMARY_PACKAGE") == NULL &&
-         getenv("CARGO_BIN_NAME") == NULL && !has_crate_type(unit, "dylib");
+  // rustc splits the value of `--emit` at commas.
+  bool can_emit_to_cache = strchr(getenv(CRATE_CACHE_VARIABLE), ',') == NULL;
+  return can_emit_to_cache && unit->output_directory != NULL && unit->emitted_kinds != NULL &&
+         unit->metadata != NULL && unit->file_name_suffix != NULL &&
+         getenv("CARGO_PRIMARY_PACKAGE") == NULL && has_sharable_crate_type(unit) &&
+         find_target_parent(unit->output_directory) != NULL;
 }
 
 // The executable is small, and names the build of the library that holds the compiler.

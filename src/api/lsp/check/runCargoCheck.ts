@@ -59,7 +59,7 @@ export function getCheckDirectory(project: AnalyzedProject): string {
 function createCheckCommand(options: CheckOptions, overlayEnvironment: Environment): Command {
   const { project, jobCount, abortSignal, rustcWrapper } = options;
   // In the project's own directories, other cargo commands would replay results of unsaved text.
-  const outputDirectory = `${getCheckDirectory(project)}/output`;
+  const outputDirectory = `${getCheckDirectory(project)}/output/target`;
   return {
     program: 'cargo',
     args: [
