@@ -62,7 +62,7 @@ const SAMPLE_ITEMS: SampleItem[] = [
 ];
 
 async function encodeSamplePage(item: SampleItem): Promise<Uint8Array> {
-  const context = { pagePath: item.path, resolvePath: formatApiAddress };
+  const context = { pagePath: item.path, resolvePath: formatApiAddress, isNoRun: () => false };
   return encodeApiPageFile(
     await convertRustdocPage(formatRustdocPage(item, SAMPLE_ITEMS), context),
   );

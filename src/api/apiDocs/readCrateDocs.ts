@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 import type { LoadedApiPage } from '@/lib/apiDocs/ApiPage';
 import { decodeApiPageFile, encodeApiPageFile } from '@/lib/apiDocs/apiPageFile';
 import { formatApiAddress, getCrateName, STD_CRATE_NAMES } from '@/lib/apiDocs/apiPaths';
+import type { ProjectCrate } from '@/lib/apiDocs/projectCrates';
 import { convertRustdocPage } from '@/lib/apiDocs/rustdoc/convertRustdocPage';
 import { findRedirectPath, MAX_REDIRECT_SIZE_BYTES } from '@/lib/apiDocs/rustdoc/links';
 import { APP_VERSION } from '@/lib/appVersion';
@@ -22,6 +23,7 @@ import { readOptionalText } from '../files/readOptionalText';
 import { createRipgrepError, hasRipgrepFailed } from '../ripgrep/ripgrepCommand';
 import type { System } from '../System';
 import { listHtmlDirectories } from './generateCrateDocs';
+import { readNoRunPredicate } from './readNoRunPredicate';
 
 /** The converter holds a page's element tree in memory, which takes ten times its size. */
 const MAX_PAGE_SIZE_BYTES = 16 * 1024 * 1024;
@@ -46,15 +48,16 @@ async function readDerivedFile(
 
 /**
  * Reads a page that `generateCrateDocs` has written, and converts it the first time. Links to
- * `crateNames` and to std stay in the app. Resolves to null when there is no such page.
+ * `crates` and to std stay in the app. Resolves to null when there is no such page.
  */
-export async function readCratePage(
-  fileSystem: FileSystemService,
+export async function readCrateApiPage(
+  system: System,
   cacheDirectory: string,
   path: string,
-  crateNames: readonly string[],
+  crates: readonly ProjectCrate[],
 ): Promise<LoadedApiPage | null> {
-  const linkedNames = new Set([...crateNames, ...STD_CRATE_NAMES]);
+  const { fileSystem } = system;
+  const linkedNames = new Set([...crates.map(({ name }) => name), ...STD_CRATE_NAMES]);
   const resolvePath = (linkPath: string): string | null =>
     linkedNames.has(getCrateName(linkPath)) ? formatApiAddress(linkPath) : null;
 
@@ -68,11 +71,13 @@ export async function readCratePage(
     const shortHtml = await readOptionalText(fileSystem, htmlPath, MAX_REDIRECT_SIZE_BYTES);
     const publicPath = findRedirectPath(shortHtml ?? '', path) ?? path;
     if (publicPath !== path)
-      return readCratePage(fileSystem, cacheDirectory, publicPath, crateNames);
+      return readCrateApiPage(system, cacheDirectory, publicPath, crates);
 
     const bytes = await readDerivedFile(fileSystem, htmlPath, fileInfo, async () => {
       const html = await decodeUtf8InSlices(await fileSystem.readFile(htmlPath));
-      return encodeApiPageFile(await convertRustdocPage(html, { pagePath: path, resolvePath }));
+      const isNoRun = await readNoRunPredicate(system, html, crates);
+      const context = { pagePath: path, resolvePath, isNoRun };
+      return encodeApiPageFile(await convertRustdocPage(html, context));
     });
     return { path, page: decodeApiPageFile(bytes) };
   }

@@ -12,6 +12,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
+import { useRevealFocusedInput } from '@/hooks/useRevealFocusedInput';
 import {
   findBlockIndex,
   formatScrollAddress,
@@ -81,6 +82,11 @@ export function MarkdownReader({
   const blockIndex = findBlockIndex(page, address);
   const [initialIndex] = useState(blockIndex);
 
+  const { viewportProps, revealFocusedInput } = useRevealFocusedInput((distance) => {
+    const list = listRef.current;
+    list?.scrollToOffset({ offset: list.getAbsoluteLastScrollOffset() + distance, animated: false });
+  });
+
   const reportAddress = useMemo(
     () =>
       debounce((newAddress: string) => {
@@ -109,7 +115,7 @@ export function MarkdownReader({
   }, [width]);
 
   return (
-    <View className="flex-1" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View {...viewportProps} className="flex-1" onLayout={({ nativeEvent }) => {setWidth(nativeEvent.layout.width); revealFocusedInput();}}>
       <FlashList
         ref={listRef}
         accessibilityLabel={label}
@@ -120,6 +126,7 @@ export function MarkdownReader({
         ListHeaderComponent={header}
         ListFooterComponent={<View className={clsx(COLUMN_CLASSES, 'py-6')}>{footer}</View>}
         onEndReached={onEndReached}
+        onContentSizeChange={revealFocusedInput}
         extraData={page}
         renderItem={({ item }) => renderBlock(page, item)}
         onScroll={() => {

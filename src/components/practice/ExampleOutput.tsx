@@ -24,14 +24,22 @@ function describeRun({ example, result, stepLabel }: ExampleRun, hasOutput: bool
   if (result === 'success' && example.subcommand === 'build')
     return 'Compiles. Its authors do not run it';
   if (result === 'success') return hasOutput ? RESULT_LABELS.success : 'Finished with no output';
-  if (result === 'compileError' && example.expectedResult === null)
-    return 'Does not compile yet. Edit it, or read on';
   return RESULT_LABELS[result] + (result === example.expectedResult ? ', as intended' : '');
+}
+
+/** A beginner takes an error that nothing announces for their own. */
+function explainUnexpectedFailure({ example, result }: ExampleRun): string | null {
+  const hasFailed = result === 'compileError' || result === 'failure';
+  if (!hasFailed || result === example.expectedResult) return null;
+  return example.expectedResult === null
+    ? 'You did nothing wrong. The book leaves this example unfinished, or shows an error on purpose. Read on, or tap Edit to fix it.'
+    : 'This example may need a crate, a file or an operating system that is not here.';
 }
 
 export function ExampleOutput({ run }: { run: ExampleRun }): ReactNode {
   const { example, result, output, input } = run;
   const items = output === null ? [] : listExampleItems(output);
+  const explanation = explainUnexpectedFailure(run);
   return (
     <View className="border-t border-border bg-background">
       <View className="gap-1 px-3 py-2">
@@ -46,6 +54,7 @@ export function ExampleOutput({ run }: { run: ExampleRun }): ReactNode {
             {describeRun(run, items.length > 0)}
           </Text>
         </View>
+        {explanation !== null && <Notice tone="info" message={explanation} />}
         {output?.failure && <Notice tone="error" message={output.failure.message} />}
         <View role="log" aria-label="Example output">
           {items.map((item) =>

@@ -80,6 +80,14 @@ test('a listing that is meant to fail says so, and shows its error', async () =>
   expect(screen.getByText('error E0308')).toBeOnTheScreen();
 });
 
+test('a listing that fails without a marker says that the reader is not at fault', async () => {
+  await renderListing(TYPE_ERROR_SOURCE, 'rust,ignore,mdbook-runnable');
+
+  await pressControl('Run example');
+
+  expect(await screen.findByText(/^You did nothing wrong/)).toBeOnTheScreen();
+});
+
 test('a tap on an error opens its line in a scratch', async () => {
   const { getFile } = await renderListing(TYPE_ERROR_SOURCE, 'rust,compile_fail');
   await pressControl('Run example');

@@ -1,6 +1,7 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 
 import { getTargetKind } from '@/lib/cargo/workspace';
+import { getParentDirectory } from '@/lib/paths';
 
 /** The order in which crates of the same name take precedence. */
 const CRATE_ROLES = ['member', 'direct', 'indirect'] as const;
@@ -15,6 +16,7 @@ interface CrateMetadata {
     name: string;
     version: string;
     description: string | null;
+    manifest_path: string;
     targets: { name: string; kind: string[]; src_path: string }[];
   }[];
   resolve: {
@@ -29,6 +31,7 @@ export interface ProjectCrate {
   role: CrateRole;
   packageId: string;
   packageName: string;
+  packageDirectory: string;
   version: string;
   description: string;
   /** Null for a library. */
@@ -67,7 +70,7 @@ export function parseProjectCrates(json: string): ProjectCrate[] {
 
   const crates = packages
     .filter(({ id }) => usedIds.has(id))
-    .flatMap(({ id, name, version, description, targets }) =>
+    .flatMap(({ id, name, version, description, manifest_path, targets }) =>
       targets.flatMap((target): ProjectCrate | [] => {
         const kind = getTargetKind(target.kind);
         const role = getRole(id);
@@ -77,6 +80,7 @@ export function parseProjectCrates(json: string): ProjectCrate[] {
           role,
           packageId: id,
           packageName: name,
+          packageDirectory: getParentDirectory(manifest_path),
           version,
           description: description?.trim().replace(/\s+/g, ' ') ?? '',
           binaryName: kind === 'bin' ? target.name : null,

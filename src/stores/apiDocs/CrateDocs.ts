@@ -1,5 +1,5 @@
 import { generateCrateDocs, listProjectCrates } from '@/api/apiDocs/generateCrateDocs';
-import { readCratePage } from '@/api/apiDocs/readCrateDocs';
+import { readCrateApiPage } from '@/api/apiDocs/readCrateDocs';
 import { readWorkspace } from '@/api/cargo/readWorkspace';
 import { type AnalyzedProject, describeAnalyzedProject } from '@/api/lsp/AnalyzedProject';
 import type { System } from '@/api/System';
@@ -105,8 +105,7 @@ export function openCrateDocs(
       generationsByCrate.get(crate) ?? documentCrate(crate, currentGraph, abortSignal);
     generationsByCrate.set(crate, generation);
     await generation;
-    const crateNames = crates.map(({ name }) => name);
-    return readCratePage(system.fileSystem, analyzedProject.cacheDirectory, path, crateNames);
+    return readCrateApiPage(system, analyzedProject.cacheDirectory, path, crates);
   }
 
   return {

@@ -102,6 +102,14 @@ export function defineCrateDocsTests(createServices: () => Promise<SystemService
     expect(result).toEqual({ exitCode: 0, stdout: '', stderr: '' });
   });
 
+  test('keeps the `no_run` of an example', async () => {
+    const { readPage } = await openShapes();
+
+    const { item } = await readPage('shapes/units/fn.convert');
+
+    expect(listExamples(item)).toMatchObject([{ markers: ['no_run'] }]);
+  });
+
   test('links to pages of the crate and of std', async () => {
     const { readPage } = await openShapes();
 

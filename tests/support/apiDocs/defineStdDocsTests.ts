@@ -20,7 +20,7 @@ import { buildLearnSection } from '@toolchain/learn/buildLearnSection';
 import type { LearnSource } from '@toolchain/learn/LearnSource';
 import { readBookPages, readStdPages } from '@toolchain/learn/readSections';
 
-import { getDescriptionText, listItemRows, listItems, listPageLinks } from './pageQueries';
+import { getDescriptionText, listExamples, listItemRows, listItems, listPageLinks } from './pageQueries';
 
 const FIRST_RESULTS = [
   ['vec push', 'api/std/vec/struct.Vec#method.push'],
@@ -129,6 +129,14 @@ export function defineStdDocsTests(createSource: () => Promise<LearnSource>) {
 
     expect(expectedTexts.length).toBeGreaterThan(3);
     expect(expectedTexts.filter((text) => !letters.includes(getLetters(text)))).toEqual([]);
+  });
+
+  test.each([
+    ['std/fs/fn.remove_dir_all', ['no_run']],
+    ['std/net/struct.TcpListener', ['no_run']],
+    ['std/mem/fn.swap', []],
+  ])('gives the first example of %s the markers %j', (path, expectedMarkers) => {
+    expect(listExamples(pagesByPath.get(path)!.item)[0]?.markers).toEqual(expectedMarkers);
   });
 
   test('finds first each method of a stable type that is typed as Type::method', () => {

@@ -87,6 +87,11 @@ pub mod units {
     pub type Length = f64;
 
     /// Converts from inches.
+    ///
+    /// ```no_run
+    /// # use shapes::units::convert;
+    /// while convert(1.0) > 0.0 {}
+    /// ```
     pub fn convert(inches: f64) -> Length {
         inches * INCH
     }

@@ -6,11 +6,13 @@ import { memoize } from 'es-toolkit';
 import { encodeApiPageFile, getApiPageFilePath } from '@/lib/apiDocs/apiPageFile';
 import { formatApiAddress, getStdPath, STD_REDIRECTS_FILE_NAME } from '@/lib/apiDocs/apiPaths';
 import { convertRustdocPage } from '@/lib/apiDocs/rustdoc/convertRustdocPage';
+import { createNoRunPredicate } from '@/lib/apiDocs/rustdoc/noRunExamples';
 import { parseDocAddress } from '@/lib/learn/DocAddress';
 
 import { runCachedStep } from '../../builder/cache';
 import type { LearnSource } from '../LearnSource';
 import { followRedirect, listStdPages } from './listStdPages';
+import { readNoRunSources } from './readNoRunSources';
 
 /** For what the app does not hold, such as the Rustonomicon. */
 const WEB_ROOT_URL = 'https://doc.rust-lang.org/stable';
@@ -18,6 +20,7 @@ const WEB_ROOT_URL = 'https://doc.rust-lang.org/stable';
 async function writeStdDocs(source: LearnSource, outputDirectory: string): Promise<void> {
   const htmlDirectory = await source.prepareHtmlDirectory();
   const { paths, redirects } = listStdPages(htmlDirectory);
+  const isNoRun = createNoRunPredicate(readNoRunSources(htmlDirectory));
 
   const resolvePath = memoize((path: string): string => {
     const stdPath = redirects.get(path) ?? getStdPath(path);
@@ -29,7 +32,7 @@ async function writeStdDocs(source: LearnSource, outputDirectory: string): Promi
 
   for (const pagePath of paths) {
     const html = await readFile(join(htmlDirectory, `${pagePath}.html`), 'utf8');
-    const content = await convertRustdocPage(html, { pagePath, resolvePath });
+    const content = await convertRustdocPage(html, { pagePath, resolvePath, isNoRun });
     const filePath = join(outputDirectory, getApiPageFilePath(pagePath));
     await mkdir(dirname(filePath), { recursive: true });
     await writeFile(filePath, await encodeApiPageFile(content));

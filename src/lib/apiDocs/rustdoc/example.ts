@@ -6,8 +6,9 @@ import { formatListingSource, type ListingLine } from '@/lib/learn/Listing';
 import type { CodeToken } from '@/lib/markdown/tokens';
 
 import { findElement, getText } from './dom';
+import type { NoRunPredicate } from './noRunExamples';
 
-/** rustdoc shows these attributes of an example as classes. It does not show `no_run`. */
+/** rustdoc shows these attributes of an example as classes. */
 const MARKER_CLASSES = ['ignore', 'compile_fail', 'should_panic'];
 
 function readQueryParameter(url: string, name: string): string | undefined {
@@ -36,7 +37,7 @@ export function markHiddenLines(program: string, shownCode: string): ListingLine
 }
 
 /** Converts a `div.example-wrap`. The whole program of a Rust example is in its playground link. */
-export function convertExample(wrapper: Element): CodeToken {
+export function convertExample(wrapper: Element, isNoRun: NoRunPredicate): CodeToken {
   const pre = findElement(wrapper, ({ name }) => name === 'pre') ?? wrapper;
   const shownCode = getText(pre).trimEnd();
   if (!hasClass(pre, 'rust')) {
@@ -46,6 +47,7 @@ export function convertExample(wrapper: Element): CodeToken {
   const url = findElement(wrapper, (link) => hasClass(link, 'test-arrow'))?.attribs.href ?? '';
   const edition = readQueryParameter(url, 'edition');
   const markers = MARKER_CLASSES.filter((name) => hasClass(wrapper, name));
+  if (isNoRun(shownCode)) markers.push('no_run');
   const program = readQueryParameter(url, 'code') ?? shownCode;
   return {
     type: 'code',

@@ -19,12 +19,17 @@ export function findBadge(elements: readonly Element[]): Badge | undefined {
   return hasNote('deprecated') ? 'Deprecated' : undefined;
 }
 
-const convertElement: HtmlOptions['convertElement'] = (element, convertBlocks) => {
-  if (hasClass(element, 'example-wrap')) return [convertExample(element)];
-  if (!hasClass(element, 'stab')) return undefined;
-  const tone = hasClass(element, 'portability') ? 'info' : 'warning';
-  return [{ type: 'note', tone, tokens: convertBlocks(element.children) }];
-};
+function createHtmlOptions(context: PageContext): HtmlOptions {
+  return {
+    resolveHref: (href) => resolveHref(href, context),
+    convertElement(element, convertBlocks) {
+      if (hasClass(element, 'example-wrap')) return [convertExample(element, context.isNoRun)];
+      if (!hasClass(element, 'stab')) return undefined;
+      const tone = hasClass(element, 'portability') ? 'info' : 'warning';
+      return [{ type: 'note', tone, tokens: convertBlocks(element.children) }];
+    },
+  };
+}
 
 /** Completes `identity` with what every kind of entry has. */
 export function convertItem(
@@ -41,7 +46,7 @@ export function convertItem(
     source: parseSourceHref(sourceHref ?? '', context.pagePath),
     description: convertHtml(
       descriptions.flatMap(({ children }) => children),
-      { resolveHref: (href) => resolveHref(href, context), convertElement },
+      createHtmlOptions(context),
     ),
   };
 }

@@ -3,6 +3,7 @@ import { dirname, join } from 'pathe';
 
 import type { SourceLink } from '../ApiPage';
 import { normalizeAnchor } from '../apiPaths';
+import type { NoRunPredicate } from './noRunExamples';
 
 /** What precedes a crate's directory on the two sites that host rustdoc's output. */
 const SITE_ROOT_PATTERN =
@@ -18,6 +19,7 @@ export interface PageContext {
   pagePath: string;
   /** Returns the formatted `DocAddress` or the URL of a page, or null when it has neither. */
   resolvePath: (path: string) => string | null;
+  isNoRun: NoRunPredicate;
 }
 
 interface LinkTarget {
