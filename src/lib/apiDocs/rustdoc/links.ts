@@ -14,11 +14,14 @@ const SCHEME_PATTERN = /^(?:[a-z][\w+.-]*:|\/)/i;
 /** A redirect takes about 500 bytes, and a page with content more than this. */
 export const MAX_REDIRECT_SIZE_BYTES = 2_048;
 
-export interface PageContext {
+export interface LinkContext {
   /** Such as `std/vec/struct.Vec`. */
   pagePath: string;
   /** Returns the formatted `DocAddress` or the URL of a page, or null when it has neither. */
   resolvePath: (path: string) => string | null;
+}
+
+export interface PageContext extends LinkContext {
   isNoRun: NoRunPredicate;
 }
 
@@ -50,7 +53,7 @@ export function readAnchor(id: string): string {
 }
 
 /** Returns null for a link that leads nowhere, or whose scheme could start another app. */
-export function resolveHref(href: string, { pagePath, resolvePath }: PageContext): string | null {
+export function resolveHref(href: string, { pagePath, resolvePath }: LinkContext): string | null {
   const target = parseHref(href, pagePath);
   const address = target && resolvePath(target.path);
   if (target !== null && address !== null) return address + target.fragment;

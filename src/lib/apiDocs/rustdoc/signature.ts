@@ -1,9 +1,9 @@
 import { type ChildNode, type Element, isTag, isText } from 'domhandler';
 
 import type { Signature } from '../ApiPage';
-import { type PageContext, resolveHref } from './links';
+import { type LinkContext, resolveHref } from './links';
 
-export function convertSignature(element: Element, context: PageContext): Signature {
+export function convertSignature(element: Element, context: LinkContext): Signature {
   const signature: Signature = { code: '', links: [] };
 
   function appendNode(node: ChildNode): void {
