@@ -64,7 +64,7 @@ async function writeDistribution(
   );
 }
 
-/** Brings `toolchain/dist/<architecture>/` up to date. It takes a moment when nothing changed. */
+/** Brings `toolchain/dist/<architecture>/` up to date. Steps with unchanged inputs are cached. */
 export async function buildToolchain(architecture: Architecture): Promise<BuiltToolchain> {
   const { sysroot, layers } = await buildLayers(architecture);
   const buildTools = await prepareBuildTools(sysroot);

@@ -17,7 +17,7 @@ const RETENTION_MS = 60 * 60_000;
 export interface BuildStep {
   /** Running a step removes the old outputs of the same name. */
   name: string;
-  /** JSON values that determine the output. Another step's directory stands for its inputs. */
+  /** JSON values that determine the output. To depend on another step, pass its directory. */
   inputs: readonly unknown[];
   /** Files and directories, relative to the project, whose content determines the output. */
   sourcePaths?: readonly string[];

@@ -20,7 +20,7 @@ test('concurrent calls write the entry once', async () => {
 test('a call after a failed write tries again', async () => {
   const directory = join(await createTemporaryDirectory(), 'entry');
   await expect(
-    ensureCacheEntry(directory, () => Promise.reject(new Error('Planted error'))),
+    ensureCacheEntry(directory, () => Promise.reject(new Error('Injected write error'))),
   ).rejects.toThrow('Planted error');
 
   await ensureCacheEntry(directory, () => Promise.resolve());

@@ -2,7 +2,10 @@ import { sumBy } from 'es-toolkit';
 
 import type { ToolchainManifest } from '@/lib/runtime/manifest';
 
-/** With the app, both must fit in the 2 GB that setup asks for and leave room for projects. */
+/**
+ * These limits keep the archives and the app within the 2 GB that setup requires, with space left
+ * for projects.
+ */
 const MAX_TOTAL_ARCHIVE_BYTES = 340_000_000;
 const MAX_SETUP_BYTES = 1_100_000_000;
 

@@ -9,7 +9,7 @@ import { linkTrees } from '../builder/fileTree';
 import { buildLearnSection } from './buildLearnSection';
 import { createDebianSource } from './debianSource';
 
-/** Those who never open Learn download and store it too. */
+/** The layer is part of every install, whether or not Learn is used. */
 const MAX_LAYER_SIZE = { sizeBytes: 15_000_000, unpackedSizeBytes: 60_000_000 };
 
 /** Returns the archive's layer with every section of Learn. */

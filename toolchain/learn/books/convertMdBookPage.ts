@@ -20,7 +20,7 @@ export const OMITTED_CLASSES = [
   'grammar-railroad',
 ];
 
-/** Spans to which only the books' style sheets give a look. */
+/** The standard tag for each span class that only the books' style sheets format. */
 const TAG_NAMES_BY_CLASS = {
   'grammar-comment': 'em',
   'grammar-literal': 'code',
@@ -51,7 +51,7 @@ function isPermalink(element: Element): boolean {
   return hasClass(element, 'header') || isListingNumber || href.includes('#railroad-');
 }
 
-/** Replaces what a class means with the standard element that means the same. */
+/** Replaces an element that has an mdBook class with the equivalent standard element. */
 function simplifyElement(element: Element): void {
   const classNames = listClasses(element);
   if (classNames.some((name) => OMITTED_CLASSES.includes(name))) DomUtils.removeElement(element);

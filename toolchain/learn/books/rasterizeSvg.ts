@@ -2,7 +2,7 @@ import { type RenderedImage, Resvg } from '@resvg/resvg-js';
 
 import type { Figure } from '@/lib/markdown/tokens';
 
-/** Pixels per dp on the sharpest common phones. */
+/** Pixels per dp on the highest-density common phones. */
 const PIXEL_RATIO = 3;
 
 /** The app's own typeface, so that the result does not depend on this computer's fonts. */
@@ -18,13 +18,13 @@ const FONT_OPTIONS = {
 /** Graphviz sized the boxes for Times, which is this much narrower. */
 const FONT_SIZE_FACTOR = 0.88;
 
-/** Gives a diagram's text about the size of the page's. */
+/** Scales a diagram's text to about the font size of the page. */
 const DP_PER_GRAPH_UNIT = 1.2;
 
-/** In dp. The only drawings that are no diagrams are mascots. */
+/** The width in dp of an SVG that is not a diagram. Only the mascot images are such. */
 const DRAWING_WIDTH = 96;
 
-/** Gives each pixel the opacity of its darkness, and lightens grays so that text on them reads. */
+/** Sets each pixel's opacity to its darkness, and lightens gray fills to keep text legible. */
 const LINE_ART_FILTER = `<filter id="line-art" color-interpolation-filters="sRGB">
   <feColorMatrix values="0 0 0 0 0  0 0 0 0 0  0 0 0 0 0  -1 0 0 1 0"/>
   <feComponentTransfer><feFuncA type="gamma" exponent="1.5"/></feComponentTransfer>

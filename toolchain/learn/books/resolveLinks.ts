@@ -20,7 +20,7 @@ const PAGE_REDIRECT_PATTERN = /<meta http-equiv="refresh" content="0; ?URL='?([^
 /** The script in which mdBook lists the new addresses of a page's old anchors. */
 const ANCHOR_REDIRECTS_PATTERN = /const fragmentMap =\s*(\{.*\})/;
 
-/** More than any chain has. It ends a cycle. */
+/** Longer than any real redirect chain. It terminates a redirect cycle. */
 const MAX_REDIRECT_COUNT = 5;
 
 /** Returns a path such as `std/vec/index`, without a release channel or an extension. */
@@ -36,7 +36,7 @@ function readRedirects(htmlPath: string): Record<string, string | undefined> {
   return { ...anchorRedirects, '': PAGE_REDIRECT_PATTERN.exec(html)?.[1] };
 }
 
-/** An anchor that the page lacks, as some links of the originals have, leads to its top. */
+/** A link to a missing anchor, which the originals contain, resolves to the top of the page. */
 function findBookAddress(books: readonly ConvertedBook[], url: URL): DocAddress | null {
   const [bookId, ...segments] = getPagePath(url).split('/');
   const path = segments.join('/');

@@ -8,7 +8,7 @@ import { type Figure, listSpans } from '@/lib/markdown/tokens';
 import type { ConvertedBook } from './ConvertedBook';
 import { rasterizeSvg } from './rasterizeSvg';
 
-/** In dp. A taller screenshot would fill a phone's screen, and be taken for the app itself. */
+/** In dp. A taller screenshot would fill a phone's screen and look like the app's own UI. */
 const MAX_SCREENSHOT_HEIGHT = 480;
 
 async function convertImage(path: string): Promise<{ png: Uint8Array; figure: Figure }> {

@@ -16,14 +16,14 @@ const exerciseInfoSchema = z.object({
 
 const infoSchema = z.object({ exercises: z.array(exerciseInfoSchema) });
 
-/** The hints are written for a terminal. */
+/** Matches a URL outside a Markdown link. The hints have these because they target a terminal. */
 const BARE_URL_PATTERN = /(?<!\]\()https:\/\/doc\.rust-lang\.org\/[^\s)]*[^\s.,)]/g;
 
 /** The groups are the manual, the page without `.html`, and the anchor. */
 const MANUAL_LINK_PATTERN =
   /\]\(https:\/\/doc\.rust-lang\.org\/(?:stable\/)?(book|rust-by-example|std)\/([^)#]*?)(?:\.html)?(#[^)]*)?\)/g;
 
-/** A topic's chapter is its first link into the first of these that it has. */
+/** In priority order. A topic's chapter is its first link that has the earliest prefix. */
 const CHAPTER_PREFIXES = ['book/', 'rust-by-example/', 'api/'];
 
 /** The introductions of these topics link to no chapter. */
@@ -63,7 +63,7 @@ function describeUrl(url: string): string {
   return name.replace(/^ch[\d-]+/, '').replace(/-+/g, ' ');
 }
 
-/** Makes the links into Rust's manuals lead to the pages in the app. */
+/** Rewrites links into Rust's online manuals as doc addresses. */
 function convertLinks(markdown: string): string {
   return markdown
     .trim()

@@ -7,7 +7,7 @@ import { getBlockText } from '@/lib/markdown/tokens';
 
 import type { BuiltBookPage } from '../readSections';
 
-/** A learner is best served by the Book's chapter on a subject. */
+/** The ranking weight of each book. The Book ranks first, since it is written for beginners. */
 const IMPORTANCES_BY_BOOK: Record<BookId, number> = {
   book: 1,
   'rust-by-example': 0.72,
@@ -16,17 +16,17 @@ const IMPORTANCES_BY_BOOK: Record<BookId, number> = {
   error_codes: 0.55,
 };
 
-/** How much less a book's last page counts than its first, since basics come before details. */
+/** The importance that a book's last page loses against its first, so that basics rank higher. */
 const LAST_PAGE_PENALTY = 0.12;
 
-/** For a section other than the one at the top of its page. */
+/** Multiplies the importance of each section but the first of its page. */
 const SUBSECTION_FACTOR = 0.85;
 
-/** A word of the heading has the first weight, and an equal share of the second. */
+/** A heading word weighs `HEADING_WORD_WEIGHT + SHARED_HEADING_WEIGHT / wordCount`. */
 const HEADING_WORD_WEIGHT = 0.45;
 const SHARED_HEADING_WEIGHT = 0.3;
 
-/** A word's weight in the text approaches this, and has half of it at this many uses. */
+/** A body word's weight approaches `MAX_TEXT_WEIGHT`, and is half at `HALF_WEIGHT_USE_COUNT`. */
 const MAX_TEXT_WEIGHT = 0.25;
 const HALF_WEIGHT_USE_COUNT = 6;
 
@@ -68,7 +68,7 @@ function getTextWeight(useCount = 0): number {
   return (MAX_TEXT_WEIGHT * useCount) / (useCount + HALF_WEIGHT_USE_COUNT);
 }
 
-/** `subjectText` is all the text that the section's heading stands for. */
+/** `subjectText` is all the text under the section's heading. */
 function weighTerms(
   section: BookSection,
   subjectText: string,

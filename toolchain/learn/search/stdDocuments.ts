@@ -6,17 +6,17 @@ import { TRAIT_METHODS_TITLE } from '@/lib/apiDocs/rustdoc/convertRustdocPage';
 import { createApiDocument } from '@/lib/docSearch/apiDocument';
 import type { SearchDocument } from '@/lib/docSearch/buildSearchIndex';
 
-/** That of an item which nothing mentions. The most mentioned one has 1. */
+/** The importance of an item that no page links to. The most linked item has 1. */
 const MIN_IMPORTANCE = 0.7;
 
-/** For what is deprecated, or cannot be used with the phone's stable Rust. */
+/** Multiplies the importance of a deprecated or unstable item. */
 const BADGE_FACTOR = 0.6;
 
-/** So that the page which defines a method comes before those that inherit it. */
+/** These rank the page that defines a method above the pages that inherit it. */
 const DEREF_FACTOR = 0.9;
 const TRAIT_METHOD_FACTOR = 0.8;
 
-/** A method that more types inherit, such as `into` or `map`, is found under its trait alone. */
+/** A method with more inheritors, such as `into` or `map`, is indexed only under its trait. */
 const MAX_INHERITOR_COUNT = 100;
 
 interface Member {

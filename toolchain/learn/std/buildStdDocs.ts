@@ -14,7 +14,7 @@ import type { LearnSource } from '../LearnSource';
 import { followRedirect, listStdPages } from './listStdPages';
 import { readNoRunSources } from './readNoRunSources';
 
-/** For what the app does not hold, such as the Rustonomicon. */
+/** The base URL of manuals that are not bundled, such as the Rustonomicon. */
 const WEB_ROOT_URL = 'https://doc.rust-lang.org/stable';
 
 async function writeStdDocs(source: LearnSource, outputDirectory: string): Promise<void> {

@@ -17,7 +17,8 @@
 
 #define RUN_LABEL "run"
 
-// In an instance: the script's stdout and a copy of OUT_DIR, with a placeholder for that path.
+// File names in an instance: the script's stdout and a copy of OUT_DIR, with a placeholder for that
+// path.
 #define STDOUT_NAME "stdout"
 #define GENERATED_DIRECTORY_NAME "generated"
 #define OUT_DIR_PLACEHOLDER "${PEACRAB_OUT_DIR}"

@@ -1,6 +1,6 @@
 // Precedes cargo on PATH, so that the app and the terminal get the same defaults in any directory.
-// A variable overrides a project's files, so each is set only where those say nothing.
-// See docs/crate-cache.md.
+// A variable overrides a project's files, so each is set only when those files do not set the
+// option. See docs/crate-cache.md.
 
 #include <fcntl.h>
 #include <stdlib.h>

@@ -2,7 +2,8 @@
 
 #include <stdbool.h>
 
-// What the user has chosen. A doubtful case counts as chosen, which leaves cargo as it is.
+// The options that the project sets itself. An ambiguous case counts as set, so that the wrapper
+// applies no default.
 struct project_settings {
   bool has_debug_level;
   bool has_rustc_wrapper;

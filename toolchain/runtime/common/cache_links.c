@@ -7,8 +7,8 @@
 #include <time.h>
 #include <unistd.h>
 
-// Spares the flash a write for each entry in each check. Must stay below MIN_IDLE_DURATION_MS in
-// src/lib/cargo/crateCacheEviction.ts.
+// An entry's mtime is updated at most this often, to avoid a flash write per entry per check. Must
+// stay below MIN_IDLE_DURATION_MS in src/lib/cargo/crateCacheEviction.ts.
 #define USE_TIME_RESOLUTION_SECONDS 600
 
 bool read_cache_link(int directory_fd, const char *path, char target_path[PATH_MAX]) {

@@ -1,4 +1,4 @@
-// The symlinks that stand for shared crates in a build directory. See docs/crate-cache.md.
+// The symlinks that point from a build directory to shared crates. See docs/crate-cache.md.
 
 #pragma once
 
@@ -6,7 +6,7 @@
 #include <stdbool.h>
 #include <sys/stat.h>
 
-// Names the cache's directory. Without it, cargo behaves as it does anywhere else.
+// The variable that holds the cache's directory. When it is unset, the cache is disabled.
 #define CRATE_CACHE_VARIABLE "PEACRAB_CRATE_CACHE"
 
 // Returns false unless `path` is a symlink into the cache.

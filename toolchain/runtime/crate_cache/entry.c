@@ -11,11 +11,12 @@
 #include "../common/cache_links.h"
 #include "files.h"
 
-// In an entry.
+// File names in an entry's directory.
 #define LOCK_NAME "lock"
 #define UNFINISHED_LABEL "unfinished"
 
-// Beside an instance: the digest of its files and inputs, then one input path a line.
+// The stamp file beside an instance holds the digest of its files and inputs, then one input path
+// per line.
 #define STAMP_SUFFIX ".stamp"
 
 #define LOCK_POLL_INTERVAL_MICROSECONDS 20000
@@ -35,7 +36,7 @@ char *lock_entry(const struct digest *key) {
       format_string("%s/%s-%s", cache_directory, getenv("CARGO_PKG_NAME"), format_digest(key));
   ensure_directory(cache_directory);
   ensure_directory(directory);
-  // Eviction spares an entry with a recent mtime.
+  // Eviction skips an entry with a recent mtime.
   utimensat(AT_FDCWD, directory, NULL, 0);
 
   int lock_fd = open(join_path(directory, LOCK_NAME), O_RDWR | O_CREAT | O_CLOEXEC, DEFFILEMODE);

@@ -8,13 +8,13 @@
 #include "../trace/trace.h"
 #include "text.h"
 
-// What differs between Run, tests, the check, the language server and the terminal.
+// The variables that differ between Run, tests, the check, the language server and the terminal.
 static const char *const IGNORED_PATTERNS[] = {
     // The app and its libraries
     "PEACRAB_*", "LD_PRELOAD", "GIT_TERMINAL_PROMPT", "MALLOC_ARENA_MAX", "RUSTDOC",
     // The shell and the terminal
     "_", "COLORTERM", "COLUMNS", "LINES", "OLDPWD", "PWD", "SHLVL", "TERM",
-    // Cargo's jobs, messages and directories. The content of OUT_DIR is hashed in its place.
+    // Cargo's jobs, messages and directories. The content of OUT_DIR is hashed instead of its path.
     "CARGO_BUILD_*", "CARGO_MAKEFLAGS", "CARGO_NET_*", "CARGO_RESOLVER_*", "CARGO_TARGET_DIR",
     "CARGO_TERM_*", "LD_LIBRARY_PATH", "NUM_JOBS", "OUT_DIR",
     // Clippy, rust-analyzer and rustup

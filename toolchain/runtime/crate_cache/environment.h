@@ -4,10 +4,10 @@
 
 #include "digest.h"
 
-// True for a variable that is in no key. What is known to have read one is not shared.
+// True for a variable that no key includes. A unit that declares a read of one is not shared.
 bool is_ignored_variable(const char *name);
 
-// True when `text` holds a path in any project. The file there can change, unseen by a key.
+// True when `text` contains a path in any project. The key does not cover that file's content.
 bool mentions_project(const char *text);
 
 // Hashes every variable that is not ignored, because a macro or a build script can read one without

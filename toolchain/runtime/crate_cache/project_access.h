@@ -1,4 +1,4 @@
-// Tells whether a child process has touched a project, by means of ../trace/.
+// Detects whether a child process has accessed a project's files, using ../trace/.
 
 #pragma once
 
@@ -10,8 +10,8 @@
 // look for the project. Without one it returns NULL: their search would leave nothing to trace.
 char *find_target_parent(const char *output_directory);
 
-// Traces the processes that start from now on. Of a project, they may use `allowed_directory`.
+// Traces the processes that start from now on. Accesses in `allowed_directory` are ignored.
 void start_trace(const char *instance_directory, const char *allowed_directory);
 
-// Returns true when they have used nothing else of any project.
+// Returns true when no traced process accessed a project outside `allowed_directory`.
 bool finish_trace(const char *instance_directory);

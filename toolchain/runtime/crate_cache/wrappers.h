@@ -1,4 +1,4 @@
-// What the three wrappers know of each other. Their names must match those in
+// Constants that the three wrappers share. The wrappers' names must match those in
 // toolchain/builder/compileRuntime.ts.
 
 #pragma once
@@ -6,7 +6,7 @@
 #define RUSTC_WRAPPER_NAME "peacrab-rustc"
 #define BUILD_SCRIPT_WRAPPER_NAME "peacrab-build-script"
 
-// In the instance of a wrapped build script: its executable.
+// The file name of a wrapped build script's executable in its instance.
 #define WRAPPED_SCRIPT_NAME "script"
 
 // Set when the dev profile's `debug` is this default, and not the project's choice.

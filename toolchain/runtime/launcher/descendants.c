@@ -57,7 +57,7 @@ static bool has_children(void) {
 }
 
 void kill_descendants(void) {
-  // Each round ends one generation, whose children the kernel then reparents to this process.
+  // Each iteration kills the direct children. The kernel then reparents theirs to this process.
   while (has_children()) {
     int child_count = kill_children();
     if (child_count == 0) {

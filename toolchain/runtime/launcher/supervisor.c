@@ -107,7 +107,7 @@ static void handle_next_events(struct supervisor *supervisor) {
   }
 }
 
-// Waits for stdout as long as it takes, but not for the pty: every writer is already dead.
+// Blocks on stdout without a timeout, but not on the pty, whose writers have all exited.
 static void drain_pty(struct supervisor *supervisor) {
   close(supervisor->program->pty_slave_fd);
   for (;;) {

@@ -10,7 +10,7 @@
 #define PROJECT_VARIABLE "PEACRAB_OVERLAY_PROJECT"
 #define READ_ONLY_VARIABLE "PEACRAB_OVERLAY_READ_ONLY"
 
-// The entry that replaces a file, and the one whose mtime tells when that was last removed.
+// The text entry replaces a file. The tombstone's mtime is when the text entry was last removed.
 #define TEXT_SUFFIX ".overlay-text"
 #define TOMBSTONE_SUFFIX ".overlay-tombstone"
 

@@ -1,5 +1,6 @@
-// Each function first asks about the caller's path, which validates it and tells a symlink that is
-// not to be followed. A file that is missing on disk stays missing, and each keeps its mode.
+// Each function first calls libc on the caller's path, which validates it and detects a symlink
+// that is not to be followed. A file that is missing on disk stays missing, and each keeps its
+// mode.
 
 #include <fcntl.h>
 #include <sys/stat.h>

@@ -46,7 +46,7 @@ static const char *get_library_path_variable(char *const environment[]) {
 
 // Must match buildLaunchCommand in src/lib/runtime/launchCommand.ts.
 static int start_elf_file(const struct start_method *method, char *path, char *const argv[]) {
-  // The raw syscall gives the kernel's answer, which is the loader.
+  // The raw syscall bypasses this library's readlink, and so returns the loader's path.
   char loader_path[PATH_MAX] = "";
   if (syscall(SYS_readlinkat, AT_FDCWD, "/proc/self/exe", loader_path, PATH_MAX - 1) < 0) {
     return errno;

@@ -8,7 +8,7 @@ struct start_method {
   int directory_fd;
   char *const *environment;
   int (*start_command)(const struct start_method *method, const char *path, char *const argv[]);
-  // Whatever else `start_command` needs.
+  // Caller-defined data for `start_command`.
   const void *context;
 };
 

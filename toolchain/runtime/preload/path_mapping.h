@@ -19,7 +19,7 @@ const char *get_root_directory(void);
 // Returns the canonical path of the program that the loader is running.
 const char *get_program_path(void);
 
-// The kernel resolves /proc/self/exe to the loader, but programs mean themselves by it.
+// The kernel resolves /proc/self/exe to the loader, but programs expect their own executable.
 bool is_self_executable_link(const char *path);
 
 // True for /proc/self/exe and for paths in the standard directories that Android lacks.

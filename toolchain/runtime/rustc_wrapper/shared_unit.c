@@ -18,11 +18,11 @@
 #include "outputs.h"
 #include "unit_key.h"
 
-// An instance with code also serves a check.
+// The labels that publish an instance. A check can also use a `CODE_LABEL` instance.
 #define CODE_LABEL "code"
 #define METADATA_LABEL "metadata"
 
-// In an instance: the copy of OUT_DIR that its spans and its dep-info name.
+// The directory in an instance that holds the copy of OUT_DIR named by its spans and dep-info.
 #define GENERATED_DIRECTORY_NAME "generated"
 
 // False when the compilation has declared an input that the key does not cover.
@@ -127,7 +127,7 @@ static void compile_instance(const struct unit *unit, const struct digest *key,
   }
   bool is_independent = run_compiler(unit, key, directory);
 
-  // A script without dependencies is quick: it compiles no C.
+  // A build script without dependencies compiles no C, so its runs are not worth caching.
   if (has_crate_type(unit, "bin") && list_option_values(&unit->command, "--extern").count > 0) {
     wrap_build_script(unit, directory);
   }

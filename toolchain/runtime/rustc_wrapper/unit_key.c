@@ -41,7 +41,7 @@ static bool hash_compiler(struct digest *key, const char *compiler_name) {
 }
 
 // `value` is `NAME=PATH`, or the name of a crate in the sysroot. A dependency outside the cache
-// keeps every crate above it out too.
+// makes all of its dependents unshareable too.
 static bool hash_dependency(struct digest *key, const char *value) {
   const char *separator = strchrnul(value, '=');
   hash_string(key, strndup(value, separator - value));

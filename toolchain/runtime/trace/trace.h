@@ -1,6 +1,6 @@
-// Detects a compiler, macro or build script that touches a project's files, whether they exist or
-// not. The wrappers load this library into each process whose result they might share.
-// See docs/crate-cache.md.
+// Detects a compiler, macro or build script that accesses a project's files, whether they exist or
+// not. The wrappers load this library into each process whose result they might share. See
+// docs/crate-cache.md.
 
 #pragma once
 

@@ -9,7 +9,7 @@ import shlex
 
 import gdb
 
-# The preload library answers /proc/self/exe with gdb's own path.
+# The preload library resolves /proc/self/exe to gdb's own path.
 LOADER_PATH = os.readlink(f"/proc/{os.getpid()}/exe")
 
 # l_addr of the first link map entry, which is the program's.
