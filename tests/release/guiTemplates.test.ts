@@ -1,5 +1,6 @@
 import { readFileSync, statSync } from 'node:fs';
-import { join, relative } from 'node:path';
+import { cp } from 'node:fs/promises';
+import { join, relative, resolve } from 'node:path';
 
 import { difference, pick, uniq } from 'es-toolkit';
 
@@ -38,6 +39,9 @@ import { waitUntil } from '../support/waitUntil';
 const CHECKED_SYMBOLS = readFileSync(join(__dirname, 'checkedAndroidSymbols.txt'), 'utf8')
   .replace(/^#.*/gm, '')
   .split(/\s+/);
+
+/** The APKs outlive the test here, to be measured, inspected or installed without another build. */
+const OUTPUT_DIRECTORY = resolve('.cache/template-packages');
 
 const MAX_MEGABYTES = { debug: 30, release: 12 };
 const PERMISSIONS = ['android.permission.CAMERA', 'android.permission.INTERNET'];
@@ -86,6 +90,7 @@ describe.each(TEMPLATE_NAMES)('the %s template', (templateName) => {
 
     beforeAll(async () => {
       ({ apkPath } = await buildPackage(app, project, { variant, permissions: PERMISSIONS }));
+      await cp(apkPath, join(OUTPUT_DIRECTORY, `${templateName}-${variant}.apk`));
     }, TEMPLATE_BUILD_TIMEOUT_MS);
 
     test('has a signature that an independent verifier accepts', async () => {
