@@ -36,7 +36,7 @@ export interface MethodCall {
 }
 
 /** Returns `source` with spaces in place of its comments, and quotes in place of its strings. */
-export function blankOutLiterals(source: string): string {
+export function maskLiterals(source: string): string {
   const lines = highlightCode(source, rustLanguage).map((spans) =>
     spans.map(({ text, kind }) => {
       if (kind === 'comment') return ' '.repeat(text.length);
@@ -46,7 +46,7 @@ export function blankOutLiterals(source: string): string {
   return lines.map((parts) => parts.join('')).join('\n');
 }
 
-/** `code` comes from `blankOutLiterals`. */
+/** `code` comes from `maskLiterals`. */
 export function listMethodCalls(code: string): MethodCall[] {
   return Array.from(code.matchAll(/(?<=[^\s.])(\s*\.)([a-z_]\w*)(?=\(|::<)/g), (match) => {
     const [, separator = '', name = ''] = match;

@@ -16,7 +16,7 @@ import { runCleanups } from '@tests/support/cleanup';
 import { createLanguageSession } from '@tests/support/languageSession';
 import { createTestHostServices } from '@tests/support/testServices';
 
-import { blankOutLiterals, listMethodCalls, readCrateSources } from './crateSources';
+import { maskLiterals, listMethodCalls, readCrateSources } from './crateSources';
 
 const OUTPUT_PATH = join(__dirname, '../src/lib/language/ranking/stdMethodCounts.json');
 
@@ -51,7 +51,7 @@ async function listStdCalls(crateSpec: string): Promise<StdCall[]> {
       path: `${session.directory}/${path}`,
       ...getPositionAtOffset(content, offset),
     });
-    return listMethodCalls(blankOutLiterals(source)).map((call) => ({ ...call, getLocation }));
+    return listMethodCalls(maskLiterals(source)).map((call) => ({ ...call, getLocation }));
   });
 
   const stride = Math.ceil(calls.length / MAX_CALL_COUNT_PER_CRATE);

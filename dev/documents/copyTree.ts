@@ -25,8 +25,8 @@ interface CopyContext {
 function assertStorable(entries: DirectoryEntry[]): void {
   const foldedNames = new Set<string>();
   for (const { name, isSymlink } of entries) {
-    const isTaken = foldedNames.has(name.toLowerCase());
-    if (isSymlink || isTaken || UNSTORABLE_CHARACTER_PATTERN.test(name)) {
+    const isNameInUse = foldedNames.has(name.toLowerCase());
+    if (isSymlink || isNameInUse || UNSTORABLE_CHARACTER_PATTERN.test(name)) {
       throw createPosixError('EINVAL', name);
     }
     foldedNames.add(name.toLowerCase());

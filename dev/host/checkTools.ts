@@ -5,24 +5,24 @@ import type { Environment } from '@/services/ProcessService';
 interface Tool {
   command: string;
   feature: string;
-  remedy: string;
+  fixHint: string;
   isRequired?: boolean;
 }
 
 const TOOLS: Tool[] = [
-  { command: 'cargo', feature: 'projects', remedy: 'install Rust with rustup', isRequired: true },
-  { command: 'git', feature: 'Clone and Git', remedy: 'install git', isRequired: true },
+  { command: 'cargo', feature: 'projects', fixHint: 'install Rust with rustup', isRequired: true },
+  { command: 'git', feature: 'Clone and Git', fixHint: 'install git', isRequired: true },
   {
     command: 'rust-analyzer',
     feature: 'code intelligence',
-    remedy: 'run `rustup component add rust-analyzer rust-src`',
+    fixHint: 'run `rustup component add rust-analyzer rust-src`',
   },
-  { command: 'rustfmt', feature: 'Format', remedy: 'run `rustup component add rustfmt`' },
-  { command: 'cargo-clippy', feature: 'Clippy', remedy: 'run `rustup component add clippy`' },
-  { command: 'gdb', feature: 'Debug and Trace', remedy: 'install gdb' },
-  { command: 'bash', feature: 'the terminal', remedy: 'install bash' },
-  { command: 'rg', feature: 'search and Open file', remedy: 'install ripgrep' },
-  { command: 'bsdtar', feature: 'Import and Save to storage', remedy: 'install libarchive-tools' },
+  { command: 'rustfmt', feature: 'Format', fixHint: 'run `rustup component add rustfmt`' },
+  { command: 'cargo-clippy', feature: 'Clippy', fixHint: 'run `rustup component add clippy`' },
+  { command: 'gdb', feature: 'Debug and Trace', fixHint: 'install gdb' },
+  { command: 'bash', feature: 'the terminal', fixHint: 'install bash' },
+  { command: 'rg', feature: 'search and Open file', fixHint: 'install ripgrep' },
+  { command: 'bsdtar', feature: 'Import and Save to storage', fixHint: 'install libarchive-tools' },
 ];
 
 /** Names each missing tool on stderr. Returns false when the app cannot start without one. */
@@ -31,8 +31,8 @@ export function checkTools(environment: Environment): boolean {
   const missingTools = TOOLS.filter(
     ({ command }) => spawnSync(command, ['--version'], { env }).status !== 0,
   );
-  for (const { command, feature, remedy } of missingTools) {
-    console.error(`Missing tool: ${command}, needed for ${feature}. To fix this, ${remedy}.`);
+  for (const { command, feature, fixHint } of missingTools) {
+    console.error(`Missing tool: ${command}, needed for ${feature}. To fix this, ${fixHint}.`);
   }
   return !missingTools.some((tool) => tool.isRequired);
 }

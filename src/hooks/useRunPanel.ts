@@ -66,13 +66,13 @@ export function useIsProgramFocused(): boolean {
 }
 
 /** Above a small phone's keyboard the panel needs the symbol row's room, until typing closes it. */
-export function useIsSymbolRowDisplaced(): boolean {
+export function useIsSymbolRowHidden(): boolean {
   const { setOpen } = useApp().stores.runPanel.getState();
   const isOpen = useAppStore('runPanel', (state) => state.isOpen);
   const isNarrow = useWindowLayout() === 'narrow';
-  const isDisplaced = useIsCompactLayout() && isNarrow && isOpen;
-  useCodeActivity(isDisplaced, () => setOpen(false));
-  return isDisplaced;
+  const isSymbolRowHidden = useIsCompactLayout() && isNarrow && isOpen;
+  useCodeActivity(isSymbolRowHidden, () => setOpen(false));
+  return isSymbolRowHidden;
 }
 
 /** A paused program's values need the keyboard's room. */

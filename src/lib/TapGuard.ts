@@ -28,9 +28,9 @@ export class TapGuard {
   acceptTap(tap: ControlTap): boolean {
     const recentTap = this.getRecentTap(tap);
     const isRepeated = recentTap?.controlId === tap.controlId || this.isRepeatedTap(tap);
-    const isIntendedSeries = tap.isRepeatable && recentTap?.isRepeatable === true;
+    const isRepeatableSeries = tap.isRepeatable && recentTap?.isRepeatable === true;
     this.lastTap = tap;
-    return !isRepeated || isIntendedSeries;
+    return !isRepeated || isRepeatableSeries;
   }
 
   /** Whether `tap` closely follows a tap on a control at the same position. */

@@ -27,8 +27,8 @@ test('shortens a message of a million characters', () => {
 
 test('leaves out the credentials of a URL, wherever the message is cut', () => {
   fc.assert(
-    fc.property(fc.nat(600), (prefixLength) => {
-      const message = `${'x'.repeat(prefixLength)} https://user:QQQQ@Q@example.com/a.git`;
+    fc.property(fc.nat(600), (addLengthPrefix) => {
+      const message = `${'x'.repeat(addLengthPrefix)} https://user:QQQQ@Q@example.com/a.git`;
 
       expect(formatErrorChain({ message })).not.toContain('Q');
     }),

@@ -2,9 +2,9 @@
 export function findUniqueName(
   stem: string,
   extension: string,
-  isTaken: (name: string) => boolean,
+  isNameInUse: (name: string) => boolean,
 ): string {
   let name = stem + extension;
-  for (let number = 2; isTaken(name); number++) name = `${stem}-${number}${extension}`;
+  for (let number = 2; isNameInUse(name); number++) name = `${stem}-${number}${extension}`;
   return name;
 }

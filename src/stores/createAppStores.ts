@@ -44,7 +44,10 @@ import { createTerminalStore, type TerminalStore } from './terminal/terminalStor
 import { createTraceStore, type TraceStore } from './trace/traceStore';
 import { createExportStore, type ExportStore } from './transfer/exportStore';
 import { createImportStore, type ImportStore } from './transfer/importStore';
-import { createTransferStore, type TransferStore } from './transfer/transferStore';
+import {
+  createCancellableTaskStore,
+  type CancellableTaskStore,
+} from './transfer/cancellableTaskStore';
 
 export interface AppStores extends LanguageStores, GitStores {
   feedback: FeedbackStore;
@@ -71,7 +74,7 @@ export interface AppStores extends LanguageStores, GitStores {
   scratches: ScratchesStore;
   runTargets: RunTargetsStore;
   storage: StorageStore;
-  transfer: TransferStore;
+  cancellableTask: CancellableTaskStore;
   imports: ImportStore;
   exports: ExportStore;
   packaging: PackagingStore;
@@ -173,10 +176,17 @@ export async function createAppStores(system: System): Promise<AppStores> {
   });
   limitCrateCache({ system, feedback, settings, builds });
 
-  const transfer = createTransferStore({ system });
-  const gitStores = createGitStores({ system, feedback, projects, openFiles, terminal, transfer });
-  const imports = createImportStore({ system, feedback, projects, transfer });
-  const exportStore = createExportStore({ system, feedback, projects, openFiles, transfer });
+  const cancellableTask = createCancellableTaskStore({ system });
+  const gitStores = createGitStores({
+    system,
+    feedback,
+    projects,
+    openFiles,
+    terminal,
+    cancellableTask,
+  });
+  const imports = createImportStore({ system, feedback, projects, cancellableTask });
+  const exportStore = createExportStore({ system, feedback, projects, openFiles, cancellableTask });
   const apiDocs = createApiDocsStore({ system, openFiles, dependencies, runTargets });
   const docSearch = createDocSearchStore({ system, feedback, projects });
 
@@ -235,7 +245,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
     scratches,
     runTargets,
     storage,
-    transfer,
+    cancellableTask,
     ...gitStores,
     imports,
     exports: exportStore,

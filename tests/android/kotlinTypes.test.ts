@@ -8,7 +8,7 @@ import { createTemporaryDirectory } from '@tests/support/temporaryDirectory';
 // The compiler gets the modules and Expo's sources, and no Android class. It fails in each file
 // that needs one, and still checks the others, their calls into the failing files included.
 
-const PLANTED_ERRORS_PATH = resolve('tests/android/fixtures/PlantedErrors.kt');
+const INJECTED_ERRORS_PATH = resolve('tests/android/fixtures/PlantedErrors.kt');
 
 /** An import, or the definition of a view, whose class must extend Android's. */
 const ANDROID_CLASS_PATTERN = /^import android\.|^ +View\(/m;
@@ -49,9 +49,9 @@ test('the Kotlin that needs no Android class has no type error', () => {
 });
 
 test('the type check finds the planted errors', () => {
-  const lines = readFileSync(PLANTED_ERRORS_PATH, 'utf8').split('\n');
+  const lines = readFileSync(INJECTED_ERRORS_PATH, 'utf8').split('\n');
 
-  expect(listErrors(PLANTED_ERRORS_PATH).map(({ line }) => line)).toEqual(
+  expect(listErrors(INJECTED_ERRORS_PATH).map(({ line }) => line)).toEqual(
     lines.filter((line) => line.endsWith('// error')),
   );
 });

@@ -23,10 +23,10 @@ test('a double tap on Discard discards one file', async ({ page, peacrab }) => {
   await peacrab.openApp('/editor');
   await performLongPress(page, await getCenter(page.getByRole('tab', { name: 'main.rs' })));
   await tapControl(page, 'Close all tabs', 'menuitem');
-  const secondQuestion = page.getByText('Save changes to Cargo.toml?');
+  const secondDialog = page.getByText('Save changes to Cargo.toml?');
 
   await performDoubleTap(page, await getCenter(getButton(page, 'Discard')), () =>
-    secondQuestion.waitFor(),
+    secondDialog.waitFor(),
   );
 
   await tapControl(page, 'Cancel');

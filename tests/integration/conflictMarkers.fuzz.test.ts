@@ -56,14 +56,14 @@ test('resolving every conflict gives what git merge-file gives for that choice',
         fc.pre(status !== 0);
 
         const conflicts = parseConflicts(markedText);
-        const lacksLineBreak = /[^\n]$/.test(files[choice === 'ours' ? 'ours' : 'theirs']);
+        const isLineBreakMissing = /[^\n]$/.test(files[choice === 'ours' ? 'ours' : 'theirs']);
         const resolvedText = conflicts.reduceRight(
           (text, conflict) =>
             resolveConflict(
               text,
               conflict,
               choice,
-              lacksLineBreak && conflict.to === markedText.length,
+              isLineBreakMissing && conflict.to === markedText.length,
             ),
           markedText,
         );

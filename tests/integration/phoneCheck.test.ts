@@ -33,10 +33,10 @@ async function writeRustcWrapper(pattern: string, command: string) {
   return path;
 }
 
-function matchFailure(remedy: string, details: string) {
+function matchFailure(fixHint: string, details: string) {
   return {
     status: 'failed',
-    remedy: expect.stringContaining(remedy),
+    fixHint: expect.stringContaining(fixHint),
     details: expect.stringContaining(details),
   };
 }

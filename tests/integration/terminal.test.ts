@@ -5,7 +5,7 @@ import { listProcesses } from '@/api/device/listProcesses';
 import { isProcessAlive } from '../support/isProcessAlive';
 import { createRunDriver } from '../support/runs';
 import { startTestSession } from '../support/terminal';
-import { answerDialog, createTestProject, startTestApp } from '../support/testApp';
+import { respondToDialog, createTestProject, startTestApp } from '../support/testApp';
 import { createTestHostServices } from '../support/testServices';
 import { waitUntil } from '../support/waitUntil';
 
@@ -215,7 +215,7 @@ describe('a suspended job', () => {
 
     const [, dialog] = await Promise.all([
       app.stores.terminal.getState().requestCloseSession(getSession()),
-      answerDialog(app, null),
+      respondToDialog(app, null),
     ]);
 
     expect(dialog.message).toContain('suspended');

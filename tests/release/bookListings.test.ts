@@ -33,7 +33,7 @@ const CRATES_BY_PAGE: Record<string, Record<string, string>> = {
 };
 
 /** The Rust Book marks these two as not compiling, although their `unimplemented!()` compiles. */
-const WRONGLY_MARKED_LISTINGS = {
+const MISLABELED_LISTINGS = {
   book: [
     { path: 'ch12-03-improving-error-handling-and-modularity', result: 'success' },
     { path: 'ch12-04-testing-the-librarys-functionality', result: 'failure' },
@@ -75,7 +75,7 @@ test.each(['book', 'rust-by-example'] as const)(
       }
     }
 
-    expect(mismatches).toMatchObject(WRONGLY_MARKED_LISTINGS[bookId]);
+    expect(mismatches).toMatchObject(MISLABELED_LISTINGS[bookId]);
     expect(cratesByPage).toEqual(CRATES_BY_PAGE[bookId]);
     expect(matchCount).toBeGreaterThan(150);
   },

@@ -46,9 +46,9 @@ test(
     for (const exercise of exercises) {
       const { name, solution } = exercise;
       await session.openExercise(name);
-      const isGivenSolved = await checkWithApp();
+      const isStarterSolved = await checkWithApp();
       session.setText(solution);
-      results.push([name, isGivenSolved, await checkWithApp()]);
+      results.push([name, isStarterSolved, await checkWithApp()]);
       expectedResults.push([
         name,
         await checkWithRustlings(exercise),
@@ -57,7 +57,7 @@ test(
     }
 
     expect(results).toEqual(expectedResults);
-    expect(results.filter(([, isGivenSolved]) => isGivenSolved).map(([name]) => name)).toEqual([
+    expect(results.filter(([, isStarterSolved]) => isStarterSolved).map(([name]) => name)).toEqual([
       'intro1',
     ]);
     expect(session.getSolvedNames()).toHaveLength(94);

@@ -45,7 +45,7 @@ test('a name that does not resolve gets the remedy for DNS', async () => {
   injectVariables({ PEACRAB_DNS_PORT: String(await startFailingDnsServer()) });
 
   expect(await runCheck(NETWORK_CHECK)).toMatchObject({
-    remedy: expect.stringContaining('Private DNS'),
+    fixHint: expect.stringContaining('Private DNS'),
   });
 });
 
@@ -54,6 +54,6 @@ test('a certificate that is not trusted gets the remedy for TLS', async () => {
   await replaceRegistry((await startHttpsServer()).indexUrl);
 
   expect(await runCheck(NETWORK_CHECK)).toMatchObject({
-    remedy: expect.stringContaining('date and time'),
+    fixHint: expect.stringContaining('date and time'),
   });
 });

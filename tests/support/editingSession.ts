@@ -111,17 +111,17 @@ export async function relaunchEditor(session: EditingSession, services = session
 }
 
 /** Resolves at the next call of `method` for `path`, which then waits for `release`. */
-export function holdFileCall(
+export function blockFileCall(
   { fileSystem }: SystemServices,
   method: 'readFile' | 'writeFileAtomically' | 'movePath',
   path: string,
 ) {
   const callOriginal = fileSystem[method] as (...args: unknown[]) => Promise<unknown>;
-  return new Promise<{ release: () => void }>((resolveHold) => {
+  return new Promise<{ release: () => void }>((resolveBlockedCall) => {
     async function interceptCall(...args: unknown[]) {
       if (args[0] === path) {
         Object.assign(fileSystem, { [method]: callOriginal });
-        await new Promise<void>((release) => resolveHold({ release }));
+        await new Promise<void>((release) => resolveBlockedCall({ release }));
       }
       return callOriginal(...args);
     }

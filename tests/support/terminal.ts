@@ -15,7 +15,7 @@ export function readBufferText(emulator: Emulator) {
 /** An emulator of 20 columns by 5 rows, with no process. */
 export function createTestEmulator() {
   const listeners = {
-    onReply: jest.fn(),
+    onResponse: jest.fn(),
     onShellReport: jest.fn(),
     onBackpressureChange: jest.fn(),
   };

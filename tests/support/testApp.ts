@@ -46,7 +46,7 @@ export async function createTestProject(
 }
 
 /** Waits for a dialog, submits `value` (`confirm`, or null for Cancel) and returns the dialog. */
-export async function answerDialog({ stores }: AppRuntime, value: string | null) {
+export async function respondToDialog({ stores }: AppRuntime, value: string | null) {
   await waitUntil(() => stores.feedback.getState().dialogs.length > 0);
   const dialog = stores.feedback.getState().dialogs[0]!;
   dialog.submitChoice(value);

@@ -51,7 +51,7 @@ function createWorkspace<Session extends EditingSession>(session: Session) {
     getTab,
     getText: (path: string) => getTab(path).content.toString(),
     waitForDialog,
-    answerDialog: async (value: string | null) => {
+    respondToDialog: async (value: string | null) => {
       (await waitForDialog()).submitChoice(value);
       await waitForReplay();
     },

@@ -7,8 +7,8 @@ import type { OutputEvent } from '@/lib/output/outputEvent';
 const PUBLISH_DELAY_MS = 30;
 
 /** Nobody can read a batch of this many characters, so it waits longer and touches get the time. */
-const FLOOD_TEXT_LENGTH = 4_000;
-const FLOOD_PUBLISH_DELAY_MS = 250;
+const LARGE_BATCH_LENGTH = 4_000;
+const LARGE_BATCH_DELAY_MS = 250;
 
 /** Sends output to the screen in batches. */
 export interface OutputPublisher {
@@ -24,15 +24,15 @@ export function createOutputPublisher(): OutputPublisher {
   const outputChanged = createEmitter();
   let pendingTextLength = 0;
   let previousEventType: OutputEvent['type'] | undefined;
-  const floodTimer = createBatchTimer(FLOOD_PUBLISH_DELAY_MS, publishOutput);
+  const largeBatchTimer = createBatchTimer(LARGE_BATCH_DELAY_MS, publishOutput);
   const publishTimer = createBatchTimer(PUBLISH_DELAY_MS, () => {
-    if (pendingTextLength > FLOOD_TEXT_LENGTH) floodTimer.startTimer();
+    if (pendingTextLength > LARGE_BATCH_LENGTH) largeBatchTimer.startTimer();
     else publishOutput();
   });
 
   function publishOutput(): void {
     publishTimer.cancelTimer();
-    floodTimer.cancelTimer();
+    largeBatchTimer.cancelTimer();
     pendingTextLength = 0;
     outputChanged.emitEvent();
   }

@@ -96,7 +96,7 @@ export function createLogWriter(
   }
 
   /** Results and messages go to the head for longer than text, so that a flood cannot evict them. */
-  function belongsInHead(event: OutputEvent, byteCount: number): boolean {
+  function shouldStoreInHead(event: OutputEvent, byteCount: number): boolean {
     const newByteCount = headByteCount + byteCount;
     if (event.type === 'text' || event.type === 'erase') {
       return segmentByteCount === 0 && newByteCount <= HEAD_TEXT_FRACTION * maxByteCount;
@@ -109,7 +109,7 @@ export function createLogWriter(
     if (hasFailed) return;
     const line = formatEvent(event);
     const byteCount = encodeUtf8(line).length;
-    if (belongsInHead(event, byteCount)) {
+    if (shouldStoreInHead(event, byteCount)) {
       headByteCount += byteCount;
       queueLine(logPath, line);
       return;

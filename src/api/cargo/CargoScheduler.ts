@@ -84,7 +84,7 @@ export interface CargoScheduler {
 interface QueueEntry {
   request: CargoRequest;
   leaseController: AbortController;
-  startTurn: () => void;
+  grantLease: () => void;
 }
 
 function getRank({ request }: QueueEntry): number {
@@ -148,19 +148,19 @@ export function createCargoScheduler(
     const runnableEntries = waitingEntries.filter((entry) => !isSuspended(entry));
     const nextEntry = minBy(runnableEntries, getRank);
     if (activeEntry !== null) {
-      const isOutranked = nextEntry !== undefined && canPreempt(nextEntry, activeEntry);
-      if (isOutranked || isSuspended(activeEntry)) activeEntry.leaseController.abort();
+      const shouldPreempt = nextEntry !== undefined && canPreempt(nextEntry, activeEntry);
+      if (shouldPreempt || isSuspended(activeEntry)) activeEntry.leaseController.abort();
     } else if (nextEntry !== undefined) {
       remove(waitingEntries, (entry) => entry === nextEntry);
       activeEntry = nextEntry;
-      nextEntry.startTurn();
+      nextEntry.grantLease();
     }
   }
 
-  function waitForTurn(request: CargoRequest): Promise<CargoLease> {
+  function enqueueLeaseRequest(request: CargoRequest): Promise<CargoLease> {
     return new Promise((resolve, reject) => {
       const leaseController = new AbortController();
-      const entry = { request, leaseController, startTurn };
+      const entry = { request, leaseController, grantLease };
       const release = once(() => {
         request.abortSignal?.removeEventListener('abort', handleAbort);
         remove(waitingEntries, (candidate) => candidate === entry);
@@ -171,7 +171,7 @@ export function createCargoScheduler(
         entryReleased.emitEvent();
       });
 
-      function startTurn(): void {
+      function grantLease(): void {
         const jobCount = getJobCount(request.projectId);
         resolve({ jobCount, abortSignal: leaseController.signal, release });
       }
@@ -194,7 +194,7 @@ export function createCargoScheduler(
 
   async function acquireLease(request: CargoRequest): Promise<CargoLease> {
     if (request.abortSignal?.aborted) throw createAbortError(request);
-    const lease = await waitForTurn(request);
+    const lease = await enqueueLeaseRequest(request);
     try {
       await checkDeviceLimits(request);
       return lease;

@@ -35,7 +35,7 @@ export interface GdbConnection extends Pick<DebugSession, 'sendCommand' | 'runPy
   closeConnection: () => void;
 }
 
-interface Settlers<Result> {
+interface PromiseResolvers<Result> {
   resolve: (result: Result) => void;
   reject: (error: Error) => void;
 }
@@ -47,9 +47,9 @@ export async function connectToGdb(
   fifoDirectory: string,
 ): Promise<GdbConnection> {
   const records = createEmitter<MiRecord>();
-  const pendingCommands = new Map<number | null, Settlers<MiResponse>>();
+  const pendingCommands = new Map<number | null, PromiseResolvers<MiResponse>>();
   const decodeLines = createUtf8LineDecoder();
-  let pendingStop: Settlers<MiTuple> | undefined;
+  let pendingStop: PromiseResolvers<MiTuple> | undefined;
   let exitError: GdbExitError | undefined;
   let nextToken = 1;
   let consoleText = '';

@@ -71,13 +71,13 @@ function createSession(
 
   const ended = gdb.exited.then(async (exitError) => {
     // A running program can exit by itself, which also kills gdb.
-    const wasHeld = state.type === 'starting' || state.type === 'stopped';
+    const wasSuspended = state.type === 'starting' || state.type === 'stopped';
     const isExpected = isStopRequested;
     abortSignal?.removeEventListener('abort', killProcesses);
     controller.killProgram();
     setState({ type: 'exited' });
     const { hasKilledProgram } = await controller.exited;
-    if (!isExpected && (wasHeld || hasKilledProgram)) throw exitError;
+    if (!isExpected && (wasSuspended || hasKilledProgram)) throw exitError;
   });
   const settled = ended.catch(noop);
 

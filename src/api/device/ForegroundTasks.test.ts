@@ -21,8 +21,8 @@ function createTask(label: string) {
 test('names every held task in the notification', async () => {
   const { device, tasks } = createFixture();
 
-  tasks.holdTask(createTask('Building hello'));
-  tasks.holdTask(createTask('Cloning demo'));
+  tasks.acquireTask(createTask('Building hello'));
+  tasks.acquireTask(createTask('Cloning demo'));
   await flushPromises();
 
   expect(device.state.notificationText).toBe('Building hello, Cloning demo');
@@ -31,8 +31,8 @@ test('names every held task in the notification', async () => {
 test('keeps the service when one of two holders releases twice', async () => {
   const { device, tasks } = createFixture();
   const task = createTask('Terminal');
-  const releaseTask = tasks.holdTask(task);
-  tasks.holdTask(task);
+  const releaseTask = tasks.acquireTask(task);
+  tasks.acquireTask(task);
 
   releaseTask();
   releaseTask();
@@ -57,11 +57,11 @@ test('stops the service when the last operation fails', async () => {
 test('does not stop the service when one task directly replaces another', async () => {
   const { device, tasks } = createFixture();
   const stopService = jest.spyOn(device, 'stopForegroundService');
-  const releaseTask = tasks.holdTask(createTask('Building hello'));
+  const releaseTask = tasks.acquireTask(createTask('Building hello'));
   await flushPromises();
 
   releaseTask();
-  tasks.holdTask(createTask('Testing hello'));
+  tasks.acquireTask(createTask('Testing hello'));
   await flushPromises();
 
   expect(stopService).not.toHaveBeenCalled();
@@ -69,14 +69,14 @@ test('does not stop the service when one task directly replaces another', async 
 
 test('forwards Stop only to the tasks that are still held', () => {
   const { device, tasks } = createFixture();
-  const heldTask = createTask('Building hello');
+  const activeTask = createTask('Building hello');
   const releasedTask = createTask('Cloning demo');
-  tasks.holdTask(heldTask);
-  tasks.holdTask(releasedTask)();
+  tasks.acquireTask(activeTask);
+  tasks.acquireTask(releasedTask)();
 
   device.emitStopRequest();
 
-  expect(heldTask.onStopRequest).toHaveBeenCalledTimes(1);
+  expect(activeTask.onStopRequest).toHaveBeenCalledTimes(1);
   expect(releasedTask.onStopRequest).not.toHaveBeenCalled();
 });
 
@@ -85,7 +85,7 @@ test('takes no wake lock for a task that starts after dispose', () => {
   const renewWakeLock = jest.spyOn(device, 'renewWakeLock');
   tasks.dispose();
 
-  tasks.holdTask(createTask('Building hello'));
+  tasks.acquireTask(createTask('Building hello'));
 
   expect(renewWakeLock).not.toHaveBeenCalled();
 });

@@ -22,7 +22,7 @@ interface ForegroundTask {
  */
 export interface ForegroundTasks {
   /** Returns the function that releases `task`. Calling it again has no effect. */
-  holdTask: (task: ForegroundTask) => () => void;
+  acquireTask: (task: ForegroundTask) => () => void;
   /** Holds `task` until `operation` settles. */
   runTask: <Result>(task: ForegroundTask, operation: () => Promise<Result>) => Promise<Result>;
   dispose: () => void;
@@ -30,17 +30,17 @@ export interface ForegroundTasks {
 
 export function createForegroundTasks(dependencies: WakeLockDependencies): ForegroundTasks {
   const { device } = dependencies;
-  const heldTasks = new Map<symbol, ForegroundTask>();
+  const activeTasks = new Map<symbol, ForegroundTask>();
   const enqueueUpdate = createSerialQueue();
   let wakeLock: WakeLock | null = null;
   let isDisposed = false;
 
   function isWakeLockRequired(): boolean {
-    return [...heldTasks.values()].some((task) => !task.canIdle);
+    return [...activeTasks.values()].some((task) => !task.canIdle);
   }
 
   function areAllTasksPaused(): boolean {
-    return [...heldTasks.values()].every((task) => task.isPaused?.());
+    return [...activeTasks.values()].every((task) => task.isPaused?.());
   }
 
   function disposeWakeLock(): void {
@@ -49,7 +49,7 @@ export function createForegroundTasks(dependencies: WakeLockDependencies): Foreg
   }
 
   function updateService(): Promise<void> {
-    const labels = new Set([...heldTasks.values()].map((task) => task.label));
+    const labels = new Set([...activeTasks.values()].map((task) => task.label));
     return labels.size === 0
       ? device.stopForegroundService()
       : device.startForegroundService([...labels].join(', '));
@@ -60,31 +60,31 @@ export function createForegroundTasks(dependencies: WakeLockDependencies): Foreg
     enqueueUpdate(updateService).catch(noop);
   }
 
-  function holdTask(task: ForegroundTask): () => void {
+  function acquireTask(task: ForegroundTask): () => void {
     // Work that is still unwinding must not restart the wake lock's timer.
     if (isDisposed) return noop;
     const key = Symbol(task.label);
     const unsubscribe = device.onStopRequest(() => task.onStopRequest());
-    heldTasks.set(key, task);
+    activeTasks.set(key, task);
     wakeLock ??= createWakeLock(dependencies, isWakeLockRequired, areAllTasksPaused);
     wakeLock.renewLock();
     scheduleServiceUpdate();
     return () => {
-      if (!heldTasks.delete(key)) return;
+      if (!activeTasks.delete(key)) return;
       unsubscribe();
-      if (heldTasks.size === 0) disposeWakeLock();
+      if (activeTasks.size === 0) disposeWakeLock();
       scheduleServiceUpdate();
     };
   }
 
   return {
-    holdTask,
+    acquireTask,
     dispose() {
       isDisposed = true;
       disposeWakeLock();
     },
     async runTask(task, operation) {
-      const releaseTask = holdTask(task);
+      const releaseTask = acquireTask(task);
       try {
         return await operation();
       } finally {

@@ -39,7 +39,7 @@ async function createFixture({ canIdle = true } = {}) {
     fileSystem,
     computeForAnHour,
     emitTraffic: traffic.emitEvent,
-    releaseTask: tasks.holdTask({ label: 'Running', canIdle, onStopRequest: jest.fn() }),
+    releaseTask: tasks.acquireTask({ label: 'Running', canIdle, onStopRequest: jest.fn() }),
     isLockHeld: () => device.state.wakeLockEndsAtMs > Date.now(),
   };
 }

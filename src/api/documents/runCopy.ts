@@ -1,12 +1,12 @@
 import { createId } from '@/lib/createId';
 import { formatBytes } from '@/lib/formatBytes';
-import type { TransferContext } from '@/lib/model/transfer';
+import type { TaskContext } from '@/lib/model/cancellableTask';
 import type { DocumentService } from '@/services/DocumentService';
 
 /** Connects the copy that `startCopy` begins to the progress and cancellation of `context`. */
 export async function runCopy<Result>(
   documents: DocumentService,
-  { abortSignal, onProgress }: TransferContext,
+  { abortSignal, onProgress }: TaskContext,
   startCopy: (copyId: string) => Promise<Result>,
 ): Promise<Result> {
   onProgress({ label: 'Copying', fraction: null });

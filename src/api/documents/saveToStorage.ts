@@ -1,7 +1,7 @@
 import { parse as parsePath } from 'pathe';
 
 import { UserError } from '@/lib/errors';
-import type { TransferContext } from '@/lib/model/transfer';
+import type { TaskContext } from '@/lib/model/cancellableTask';
 import { findUniqueName } from '@/lib/uniqueName';
 import type { StorageDocument } from '@/services/DocumentService';
 
@@ -31,7 +31,7 @@ export async function saveToStorage(
   system: Pick<System, 'documents' | 'fileSystem' | 'processRunner'>,
   source: { path: string; name: string },
   { directory, replacedDocuments }: SaveDestination,
-  context: TransferContext,
+  context: TaskContext,
 ): Promise<string> {
   const { documents, fileSystem } = system;
   const isDirectory = (await fileSystem.getFileInfo(source.path))?.kind === 'directory';

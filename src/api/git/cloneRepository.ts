@@ -1,7 +1,7 @@
 import { UserError } from '@/lib/errors';
 import { describeRemoteFailure } from '@/lib/git/cloneOutput';
 import { type CloneSource, findPageRef } from '@/lib/git/cloneUrl';
-import type { TransferContext } from '@/lib/model/transfer';
+import type { TaskContext } from '@/lib/model/cancellableTask';
 
 import { createCommandFailure } from '../process/commandFailure';
 import { downloadMissingSubmodules, type SubmoduleSystem } from './missingSubmodules';
@@ -15,7 +15,7 @@ function createCloneError(stderr: string): Error {
 async function getBranchArgs(
   system: SubmoduleSystem,
   { repositoryUrl, pagePath }: CloneSource,
-  context: TransferContext,
+  context: TaskContext,
 ): Promise<string[]> {
   if (pagePath === null) return [];
   const args = ['ls-remote', '--heads', '--tags', '--', repositoryUrl];
@@ -40,7 +40,7 @@ export async function cloneRepository(
   system: SubmoduleSystem,
   source: CloneSource,
   directory: string,
-  context: TransferContext,
+  context: TaskContext,
 ): Promise<void> {
   context.onProgress({ label: 'Connecting', fraction: null });
   const branchArgs = await getBranchArgs(system, source, context);

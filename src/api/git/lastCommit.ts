@@ -35,8 +35,11 @@ async function unstageCommit(
   parentRevision: string,
 ): Promise<void> {
   const changes = await readTreeChanges(repository, parentRevision, hash);
-  const laterChanges = await readIndexChanges(repository, hash);
-  await writeIndexEntries(repository, listOldEntries(differenceBy(changes, laterChanges, getPath)));
+  const subsequentChanges = await readIndexChanges(repository, hash);
+  await writeIndexEntries(
+    repository,
+    listOldEntries(differenceBy(changes, subsequentChanges, getPath)),
+  );
   await refreshIndex(repository);
 }
 

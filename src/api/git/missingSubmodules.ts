@@ -1,7 +1,7 @@
 import { UserError } from '@/lib/errors';
 import { describeRemoteFailure } from '@/lib/git/cloneOutput';
 import { listSubsections, parseConfig } from '@/lib/git/config';
-import type { TransferContext } from '@/lib/model/transfer';
+import type { TaskContext } from '@/lib/model/cancellableTask';
 
 import { createCommandFailure } from '../process/commandFailure';
 import type { System } from '../System';
@@ -24,7 +24,7 @@ interface MissingSubmodule {
 export async function runSubmoduleDownload(
   { device, processRunner }: SubmoduleSystem,
   { path, ...command }: { path: string; args: readonly string[]; cwd: string },
-  context: TransferContext,
+  context: TaskContext,
 ): Promise<void> {
   context.onProgress({ label: `Updating ${path}`, fraction: null });
   const { exitCode, stderr } = await runRemoteCommand(processRunner, command, context);
@@ -90,7 +90,7 @@ export async function listMissingSubmodules(
 export async function downloadMissingSubmodules(
   system: SubmoduleSystem,
   projectDirectory: string,
-  context: TransferContext,
+  context: TaskContext,
   isIncluded: (path: string) => boolean = () => true,
 ): Promise<unknown[]> {
   const attemptedPaths = new Set<string>();

@@ -1,7 +1,7 @@
 import { UserError } from '@/lib/errors';
 import { describeRemoteFailure } from '@/lib/git/cloneOutput';
 import { listSubsections, parseConfig } from '@/lib/git/config';
-import type { TransferContext } from '@/lib/model/transfer';
+import type { TaskContext } from '@/lib/model/cancellableTask';
 
 import { createCommandFailure } from '../process/commandFailure';
 import type { System } from '../System';
@@ -45,7 +45,7 @@ export async function fetchRemote(
   { device, processRunner }: Pick<System, 'device' | 'processRunner'>,
   { directory }: Repository,
   { name, url }: Remote,
-  context: TransferContext,
+  context: TaskContext,
 ): Promise<void> {
   if (!PUBLIC_URL_PATTERN.test(url)) {
     throw new UserError(`${name} is not a public HTTPS address. Run git pull in the terminal.`);

@@ -2,7 +2,7 @@ import { debounce } from 'es-toolkit';
 
 import { UserError } from '@/lib/errors';
 import { parseCloneProgress } from '@/lib/git/cloneOutput';
-import type { TransferContext } from '@/lib/model/transfer';
+import type { TaskContext } from '@/lib/model/cancellableTask';
 import { createUtf8StreamDecoder } from '@/lib/utf8';
 
 import type { Command, CommandResult, ProcessRunner } from '../process/ProcessRunner';
@@ -23,7 +23,7 @@ const REMOTE_ENVIRONMENT = {
 export async function runRemoteCommand(
   processRunner: ProcessRunner,
   { args, cwd }: Pick<Command, 'args' | 'cwd'>,
-  { abortSignal, onProgress }: TransferContext,
+  { abortSignal, onProgress }: TaskContext,
 ): Promise<CommandResult> {
   const decodeStdout = createUtf8StreamDecoder();
   const decodeStderr = createUtf8StreamDecoder();

@@ -88,8 +88,8 @@ async function assertRestorable(
   if (blockingChange !== undefined) {
     throw new UserError(`Commit, stash or discard your changes to ${blockingChange.path} first.`);
   }
-  const laterChanges = await readTreeChanges(repository, `${hash}^`, 'HEAD');
-  const deletedPaths = new Set(laterChanges.filter(({ newEntry }) => !newEntry).map(getPath));
+  const subsequentChanges = await readTreeChanges(repository, `${hash}^`, 'HEAD');
+  const deletedPaths = new Set(subsequentChanges.filter(({ newEntry }) => !newEntry).map(getPath));
   for (const { path, oldEntry, newEntry } of stashedChanges) {
     if (newEntry && (!oldEntry || deletedPaths.has(path))) await assertPathIsFree(repository, path);
   }

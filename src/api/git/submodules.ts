@@ -1,6 +1,6 @@
 import { UserError } from '@/lib/errors';
 import type { SubmoduleChange } from '@/lib/git/submoduleChanges';
-import type { TransferContext } from '@/lib/model/transfer';
+import type { TaskContext } from '@/lib/model/cancellableTask';
 
 import { readStatus } from './changes';
 import { hasCommit } from './history';
@@ -20,7 +20,7 @@ async function fetchMissingCommit(
   system: SubmoduleSystem,
   submodule: Repository,
   { path, newHash }: SubmoduleChange,
-  context: TransferContext,
+  context: TaskContext,
 ): Promise<void> {
   for (const sourceArgs of [['origin'], ['origin', newHash]]) {
     if (await hasCommit(submodule, newHash)) return;
@@ -33,7 +33,7 @@ async function fetchMissingCommit(
 async function planSubmoduleCheckouts(
   system: SubmoduleSystem,
   { repository, submoduleChanges }: SubmoduleUpdate,
-  context: TransferContext,
+  context: TaskContext,
 ): Promise<{ path: string; plan: CheckoutPlan }[]> {
   const checkouts = [];
   for (const change of submoduleChanges) {
@@ -67,7 +67,7 @@ async function planSubmoduleCheckouts(
 export async function moveSubmodules(
   system: SubmoduleSystem,
   update: SubmoduleUpdate,
-  context: TransferContext,
+  context: TaskContext,
   action?: () => Promise<void>,
 ): Promise<void> {
   const completedPlans = [];
@@ -88,7 +88,7 @@ export async function moveSubmodules(
 export async function updateSubmodules(
   system: SubmoduleSystem,
   update: SubmoduleUpdate,
-  context: TransferContext,
+  context: TaskContext,
 ): Promise<void> {
   const { repository, submoduleChanges } = update;
   await moveSubmodules(system, update, context);

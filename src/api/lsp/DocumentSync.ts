@@ -74,10 +74,10 @@ export function createDocumentSync(connection: lsp.MessageConnection): DocumentS
     changeDocument({ path, content, version }, transaction) {
       if (!openContents.has(path)) return;
       openContents.set(path, content);
-      const earlierChanges = pendingChanges.get(path)?.contentChanges ?? [];
+      const previousChanges = pendingChanges.get(path)?.contentChanges ?? [];
       pendingChanges.set(path, {
         textDocument: { uri: convertPathToUri(path), version },
-        contentChanges: [...earlierChanges, ...encodeChanges(transaction)],
+        contentChanges: [...previousChanges, ...encodeChanges(transaction)],
       });
       changeCount++;
       scheduleFlush();

@@ -51,7 +51,7 @@ export function createIndexingMonitor(
   let stallDurationMs = 0;
 
   /** Rejects when the lease ends, so that the scheduler repeats it after a preemption. */
-  function holdLease(lease: CargoLease): Promise<never> {
+  function retainLease(lease: CargoLease): Promise<never> {
     latestLease = lease;
     return new Promise((_resolve, reject) => {
       const handleAbort = (): void => reject(new Error('The indexing lease was aborted'));
@@ -68,7 +68,7 @@ export function createIndexingMonitor(
       loadController = new AbortController();
       const request = createIndexingRequest(projectId, loadController.signal);
       // A refusal leaves the server without a lease, which `checkCompilation` handles.
-      cargoScheduler.runTask(request, holdLease).catch(noop);
+      cargoScheduler.runTask(request, retainLease).catch(noop);
     }
   }
 

@@ -64,16 +64,16 @@ test('cancels an aborted request and drops its answer', async () => {
 
 test('repeats a request that the server abandoned', async () => {
   const { client, server } = createFixture();
-  const answers = [createContentModifiedError(), 'answer'];
-  server.onRequest(QUERY, () => answers.shift()!);
+  const responses = [createContentModifiedError(), 'answer'];
+  server.onRequest(QUERY, () => responses.shift()!);
 
   expect(await client.sendRequest(QUERY, {})).toBe('answer');
 });
 
 test('does not repeat a request whose positions an edit has outdated', async () => {
   const { client, server, editText } = createFixture();
-  const answers = [createContentModifiedError(), 'answer'];
-  server.onRequest(QUERY, () => answers.shift()!);
+  const responses = [createContentModifiedError(), 'answer'];
+  server.onRequest(QUERY, () => responses.shift()!);
 
   const request = client.sendRequest(QUERY, {});
   editText({ from: 0, insert: 'x' });

@@ -10,7 +10,7 @@ import { decodeRange, skipBom } from './conversions';
 import { createDocumentSync, type DocumentSync } from './DocumentSync';
 import type { StdSources } from './StdSources';
 import { superviseRequests } from './superviseRequests';
-import { UnansweredRequestError } from './UnansweredRequestError';
+import { NoResponseError } from './NoResponseError';
 
 /** The server abandons its requests whenever any file changes, also one that is not open. */
 const MAX_ATTEMPT_COUNT = 3;
@@ -38,7 +38,7 @@ export interface LanguageClient {
   ) => Promise<Result | null>;
   /**
    * For a request that the user waits for, where no answer must not pass for an empty one. It
-   * rejects with an `UnansweredRequestError` in those cases.
+   * rejects with an `NoResponseError` in those cases.
    */
   sendUserRequest: <Params, Result>(
     type: lsp.RequestType<Params, Result, unknown>,
@@ -101,8 +101,8 @@ export function createLanguageClient({
     const changeCount = documents.getChangeCount();
 
     function assertRequestIsActive(): void {
-      if (abortSignal?.aborted) throw new UnansweredRequestError('cancelled');
-      if (isDisposed) throw new UnansweredRequestError('serverExited');
+      if (abortSignal?.aborted) throw new NoResponseError('cancelled');
+      if (isDisposed) throw new NoResponseError('serverExited');
     }
 
     assertRequestIsActive();
@@ -121,7 +121,7 @@ export function createLanguageClient({
         abortSignal?.removeEventListener('abort', cancelRequest);
       }
     }
-    throw new UnansweredRequestError('contentModified');
+    throw new NoResponseError('contentModified');
   };
 
   return {
@@ -132,7 +132,7 @@ export function createLanguageClient({
       try {
         return await sendUserRequest(type, params, abortSignal);
       } catch (error) {
-        if (error instanceof UnansweredRequestError) return null;
+        if (error instanceof NoResponseError) return null;
         throw error;
       }
     },

@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 import type * as lsp from 'vscode-languageserver-protocol';
 
-import { UnansweredRequestError } from './UnansweredRequestError';
+import { NoResponseError } from './NoResponseError';
 
 /** The server's main loop rejects an unknown request at once, also while its workers are busy. */
 export const PING_METHOD = '$/ping';
@@ -34,7 +34,7 @@ export function superviseRequests<Result>(
       elapsedMs += PING_INTERVAL_MS;
       if (isPingPending || elapsedMs >= REQUEST_TIMEOUT_MS) {
         clearInterval(timer);
-        reject(new UnansweredRequestError(isPingPending ? 'serverUnresponsive' : 'timeout'));
+        reject(new NoResponseError(isPingPending ? 'serverUnresponsive' : 'timeout'));
       } else {
         sendPing().catch(noop);
       }

@@ -84,7 +84,7 @@ function attachProcess(
 ): RunningProcess {
   let killTimer: ReturnType<typeof setTimeout> | undefined;
   let hasExited = false;
-  let isEnding = false;
+  let isTerminating = false;
 
   function relayOutput(bytes: Uint8Array, listener: OutputListener | undefined): void {
     onTraffic();
@@ -109,7 +109,7 @@ function attachProcess(
     service.signal(pid, signal);
     if (signal === 'KILL') {
       // The exit is reported only after the remaining output has been read.
-      isEnding = true;
+      isTerminating = true;
       service.resumeOutput(pid);
     }
   }
@@ -124,7 +124,7 @@ function attachProcess(
     closeStdin: () => service.closeStdin(pid),
     resizePty: (size) => service.resizePty(pid, size),
     pauseOutput() {
-      if (!isEnding) service.pauseOutput(pid);
+      if (!isTerminating) service.pauseOutput(pid);
     },
     resumeOutput: () => service.resumeOutput(pid),
     stopProcess() {

@@ -31,7 +31,7 @@ export function createBusySessionTask(foregroundTasks: ForegroundTasks): BusySes
       killTimers.delete(session);
     }
     if (sessions.length > 0) {
-      releaseTask ??= foregroundTasks.holdTask({
+      releaseTask ??= foregroundTasks.acquireTask({
         label: 'Running a terminal command',
         canIdle: true,
         onStopRequest: stopSessions,

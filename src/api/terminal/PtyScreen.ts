@@ -30,7 +30,7 @@ export function createPtyScreen(
   const emulator = createEmulator({
     size,
     onShellReport,
-    onReply: sendText,
+    onResponse: sendText,
     onBackpressureChange: (shouldPause) =>
       shouldPause ? getProcess().pauseOutput() : getProcess().resumeOutput(),
   });

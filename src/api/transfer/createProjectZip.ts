@@ -1,5 +1,5 @@
 import { isEscapingSymlink } from '@/lib/archive/ArchiveScanner';
-import type { TransferContext } from '@/lib/model/transfer';
+import type { TaskContext } from '@/lib/model/cancellableTask';
 import { getParentDirectory, getRelativePath, isSameOrInside } from '@/lib/paths';
 
 import { type BuildOutputSystem, findBuildOutput } from '../files/buildOutput';
@@ -57,7 +57,7 @@ export async function createProjectZip(
   processRunner: ProcessRunner,
   { projectDirectory, buildOutputPaths, escapingSymlinkPaths }: ZipPlan,
   outputPath: string,
-  { abortSignal, onProgress }: TransferContext,
+  { abortSignal, onProgress }: TaskContext,
 ): Promise<void> {
   const cwd = getParentDirectory(projectDirectory);
   const name = getRelativePath(cwd, projectDirectory);

@@ -3,7 +3,7 @@ import { attempt } from 'es-toolkit';
 import { DuplicateNameError, type ExtractionPlan } from '@/lib/archive/ArchiveScanner';
 import { createByteLimitError } from '@/lib/archive/importRules';
 import { unmarkDecomposedNames } from '@/lib/archive/unmarkDecomposedNames';
-import type { TransferContext } from '@/lib/model/transfer';
+import type { TaskContext } from '@/lib/model/cancellableTask';
 
 import { measureDiskUsage } from '../storage/measureDiskUsage';
 import type { System } from '../System';
@@ -40,7 +40,7 @@ interface Extraction {
 async function planExtraction(
   { fileSystem, processRunner }: ExtractionSystem,
   { archivePath, maxByteCount }: Extraction,
-  context: TransferContext,
+  context: TaskContext,
 ): Promise<ExtractionPlan> {
   try {
     return await scanArchive(processRunner, archivePath, maxByteCount, context);
@@ -60,7 +60,7 @@ async function planExtraction(
 export async function extractArchive(
   system: ExtractionSystem,
   extraction: Extraction,
-  context: TransferContext,
+  context: TaskContext,
 ): Promise<StagedImport> {
   const { abortSignal, onProgress } = context;
   const { processRunner } = system;

@@ -67,10 +67,10 @@ async function findSubmoduleNotice(
   const nameList = formatPathList(names).replaceAll('\n', ', ');
   const subject = names.length === 1 ? `submodule ${nameList} is` : `submodules ${nameList} are`;
   const canRetry = (await system.fileSystem.getFileInfo(`${directory}/.git`)) !== null;
-  const advice = canRetry
+  const hint = canRetry
     ? 'Peacrab can download only public ones, over HTTPS.'
     : 'Submodules come only with a clone.';
-  return { message: `The ${subject} missing. ${advice}`, canRetry };
+  return { message: `The ${subject} missing. ${hint}`, canRetry };
 }
 
 /** Returns what keeps a cloned or imported project from building as its authors intend. */

@@ -1,6 +1,6 @@
 import { parseArchiveEntry } from '@/lib/archive/archiveEntry';
 import { createArchiveScanner, type ExtractionPlan } from '@/lib/archive/ArchiveScanner';
-import type { TransferContext } from '@/lib/model/transfer';
+import type { TaskContext } from '@/lib/model/cancellableTask';
 import { getParentDirectory } from '@/lib/paths';
 
 import type { ProcessRunner } from '../process/ProcessRunner';
@@ -14,7 +14,7 @@ export async function scanArchive(
   processRunner: ProcessRunner,
   archivePath: string,
   maxByteCount: number,
-  { abortSignal, onProgress }: TransferContext,
+  { abortSignal, onProgress }: TaskContext,
 ): Promise<ExtractionPlan> {
   onProgress({ label: 'Checking the archive', fraction: null });
   const scanner = createArchiveScanner(maxByteCount);

@@ -7,7 +7,7 @@ import {
 } from '@/lib/archive/importRules';
 import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
 import { hasErrorCode } from '@/lib/errors';
-import type { TransferContext } from '@/lib/model/transfer';
+import type { TaskContext } from '@/lib/model/cancellableTask';
 import type { StorageDocument } from '@/services/DocumentService';
 
 import { runCopy } from '../documents/runCopy';
@@ -21,7 +21,7 @@ async function copyWithinLimits(
   { device, documents }: ImportSystem,
   { uri, excludedPaths }: { uri: string; excludedPaths?: string[] },
   destinationPath: string,
-  context: TransferContext,
+  context: TaskContext,
 ): Promise<void> {
   const maxByteCount = getMaxImportByteCount(await device.getFreeStorageBytes());
   const rules = { maxByteCount, maxEntryCount: MAX_IMPORT_ENTRY_COUNT, excludedPaths };
@@ -41,7 +41,7 @@ export async function stageImport(
   system: ImportSystem,
   source: StorageDocument,
   stagingDirectory: string,
-  context: TransferContext,
+  context: TaskContext,
 ): Promise<StagedImport> {
   const outputDirectory = `${stagingDirectory}/project`;
   if (source.isDirectory) {

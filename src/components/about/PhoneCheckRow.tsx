@@ -43,7 +43,7 @@ export function PhoneCheckRow({ check }: { check: PhoneCheck }): ReactNode {
   return (
     <Row
       title={check.title}
-      subtitle={result?.status === 'failed' ? result.remedy : undefined}
+      subtitle={result?.status === 'failed' ? result.fixHint : undefined}
       trailing={<CheckStatus check={check} />}
     />
   );

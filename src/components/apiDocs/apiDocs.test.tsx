@@ -5,7 +5,7 @@ import { selectActiveFile } from '@/stores/openFiles/selectors';
 import storedRecentDocs from '@tests/fixtures/stored-data/recent-docs/v1.json';
 import { formatManifest, NOT_FETCHED_MESSAGE } from '@tests/support/loopbackRegistry';
 import { fillField, pressControl, renderApp } from '@tests/support/renderApp';
-import { answerDialog, createTestProject } from '@tests/support/testApp';
+import { respondToDialog, createTestProject } from '@tests/support/testApp';
 
 const PROJECT_FILES = {
   'Cargo.toml': formatManifest('hello', '[dependencies]\nrand = "1"'),
@@ -149,7 +149,7 @@ describe('the project’s crates', () => {
     await openLearnCard(/^Crates/);
 
     await pressControl('Trust project');
-    await act(() => answerDialog(app, 'confirm'));
+    await act(() => respondToDialog(app, 'confirm'));
 
     expect(await screen.findByRole('button', { name: 'rand' })).toBeOnTheScreen();
   });

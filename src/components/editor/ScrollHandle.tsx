@@ -21,7 +21,7 @@ export interface ScrollHandleProps {
 /** The handle covers code, so it goes away once the thumb has had time to reach it. */
 const HIDE_TIMEOUT_MS = 2_000;
 
-const gripStyles = tv({
+const thumbStyles = tv({
   base: 'h-10 w-6 items-center justify-center rounded-l-xl',
   variants: {
     isDragging: { true: 'bg-accent', false: 'border border-r-0 border-border bg-muted' },
@@ -82,7 +82,7 @@ export function ScrollHandle({ onDrag }: ScrollHandleProps): ReactNode {
           className="w-11 items-end justify-center"
           style={{ height: SCROLL_HANDLE_HEIGHT }}
         >
-          <View className={gripStyles({ isDragging })}>
+          <View className={thumbStyles({ isDragging })}>
             <Icon
               icon={expandUpDownFill}
               size={18}

@@ -35,7 +35,7 @@ interface ExtraKeyRowProps {
 }
 
 /** Both match Gboard's defaults. */
-const HOLD_DELAY_MS = 300;
+const LONG_PRESS_DELAY_MS = 300;
 const REPEAT_INTERVAL_MS = 50;
 
 function KeyButton({ extraKey }: { extraKey: ExtraKey }): ReactNode {
@@ -53,7 +53,7 @@ function KeyButton({ extraKey }: { extraKey: ExtraKey }): ReactNode {
   useInterval(isHeld && isRepeating, REPEAT_INTERVAL_MS, onPress);
   const { tooltip, pressHandlers: tooltipHandlers } = useTooltip(label);
   const hasTooltip = (icon !== undefined || text !== label) && !isRepeating;
-  const holdHandlers = {
+  const longPressHandlers = {
     onLongPress(): void {
       playHaptic('selection');
       setIsHeld(true);
@@ -69,12 +69,12 @@ function KeyButton({ extraKey }: { extraKey: ExtraKey }): ReactNode {
       aria-selected={isLatched}
       isRepeatable={isLatched === undefined}
       className="h-11 min-w-11 px-0.5 py-1"
-      delayLongPress={HOLD_DELAY_MS}
+      delayLongPress={LONG_PRESS_DELAY_MS}
       onPress={() => {
         playHaptic('selection');
         onPress();
       }}
-      {...(hasTooltip ? tooltipHandlers : holdHandlers)}
+      {...(hasTooltip ? tooltipHandlers : longPressHandlers)}
     >
       {({ pressed }) => (
         <View

@@ -11,7 +11,7 @@ import { FONT_FAMILIES } from '@/theme/fonts';
 import { GRID_TEXT_STYLE } from './gridTextStyle';
 
 /** Spare width in each text view, so that rounding or a wide fallback glyph never wraps it. */
-const SPARE_COLUMN_COUNT = 2;
+const PADDING_COLUMN_COUNT = 2;
 
 interface GridRowProps {
   runs: readonly GridRun[];
@@ -55,8 +55,8 @@ function renderGroup(
   const [{ column, text }] = runs;
   const isCentered = !isPrintableAscii(text);
   const style: TextStyle = {
-    left: (isCentered ? column - SPARE_COLUMN_COUNT / 2 : column) * metrics.cellWidth,
-    width: (sumBy(runs, (run) => run.columnCount) + SPARE_COLUMN_COUNT) * metrics.cellWidth,
+    left: (isCentered ? column - PADDING_COLUMN_COUNT / 2 : column) * metrics.cellWidth,
+    width: (sumBy(runs, (run) => run.columnCount) + PADDING_COLUMN_COUNT) * metrics.cellWidth,
     textAlign: isCentered ? 'center' : 'left',
     fontSize: metrics.fontSize,
     lineHeight: metrics.rowHeight,

@@ -31,7 +31,7 @@ const DRAG_INTERVAL_MS = 40;
 /** Less than a scroll view's touch slop of 8 dp, so that the handle takes the drag first. */
 const MIN_DRAG_DISTANCE = 3;
 /** Shorter than a long press on the text, so that holding the handle never opens the menu. */
-const HOLD_DURATION_MS = 250;
+const LONG_PRESS_DURATION_MS = 250;
 const MAX_TAP_DISTANCE = 8;
 /** The second tap of a double tap on the text may land this far inside the handle's top edge. */
 const DOUBLE_TAP_MARGIN = 6;
@@ -62,7 +62,7 @@ export function SelectionHandle({
   const [isDragging, setIsDragging] = useState(false);
   const touchRef = useRef<Point>({ x: 0, y: 0 });
   /** From the touch to the middle of the handle's row, which stays visible above the finger. */
-  const gripOffsetRef = useRef<Point>({ x: 0, y: 0 });
+  const touchOffsetRef = useRef<Point>({ x: 0, y: 0 });
   const { left, top, height } = getCellRectangle(position, metrics);
 
   function getScrolledTouch(): Point {
@@ -72,8 +72,8 @@ export function SelectionHandle({
 
   function reportDrag(): void {
     const { x, y } = getScrolledTouch();
-    const gripOffset = gripOffsetRef.current;
-    onDrag(getPositionAtPoint({ x: x + gripOffset.x, y: y + gripOffset.y }, metrics));
+    const touchOffset = touchOffsetRef.current;
+    onDrag(getPositionAtPoint({ x: x + touchOffset.x, y: y + touchOffset.y }, metrics));
   }
 
   useInterval(isDragging, DRAG_INTERVAL_MS, reportDrag);
@@ -85,7 +85,7 @@ export function SelectionHandle({
     .onBegin(({ absoluteX, absoluteY }) => {
       touchRef.current = { x: absoluteX, y: absoluteY };
       const { x, y } = getScrolledTouch();
-      gripOffsetRef.current = { x: left - x, y: top + height / 2 - y };
+      touchOffsetRef.current = { x: left - x, y: top + height / 2 - y };
     })
     .onStart(() => {
       setIsDragging(true);
@@ -99,7 +99,7 @@ export function SelectionHandle({
       reportDrag();
       onDragEnd?.();
     });
-  const hold = Gesture.LongPress().runOnJS(true).minDuration(HOLD_DURATION_MS);
+  const longPress = Gesture.LongPress().runOnJS(true).minDuration(LONG_PRESS_DURATION_MS);
   const tap = Gesture.Tap()
     .withTestId(`${side}-handle-tap`)
     .runOnJS(true)
@@ -109,7 +109,7 @@ export function SelectionHandle({
     .onStart(() => onTap?.());
 
   return (
-    <GestureDetector gesture={Gesture.Simultaneous(pan, hold, tap)}>
+    <GestureDetector gesture={Gesture.Simultaneous(pan, longPress, tap)}>
       <View
         collapsable={false}
         aria-label={accessibilityLabel}

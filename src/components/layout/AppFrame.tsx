@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
-import { TransferDialog } from '../transfer/TransferDialog';
+import { CancellableTaskDialog } from '../transfer/CancellableTaskDialog';
 import { DialogHost } from './DialogHost';
 import { ToastHost } from './ToastHost';
 
@@ -34,7 +34,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
             <PortalProvider>{children}</PortalProvider>
           </View>
         </View>
-        <TransferDialog />
+        <CancellableTaskDialog />
         <DialogHost />
         <ToastHost />
       </KeyboardProvider>

@@ -10,7 +10,7 @@ import { ErrorBoundary } from './ErrorBoundary';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(() => Promise.resolve(true)) }));
 
-function throwPlantedError(): never {
+function throwInjectedError(): never {
   throw new Error('planted');
 }
 
@@ -21,7 +21,7 @@ function silenceConsoleErrors() {
 
 async function renderFailingSettings() {
   silenceConsoleErrors();
-  jest.spyOn(AboutSection, 'AboutSection').mockImplementation(throwPlantedError);
+  jest.spyOn(AboutSection, 'AboutSection').mockImplementation(throwInjectedError);
   const app = await renderApp();
   await pressControl('Settings', 'tab');
   await screen.findByText(/Simulated phone.*planted/s);
@@ -84,7 +84,7 @@ test('Continue leaves a screen that fails on every render', async () => {
 test('the boundary around the routes renders its children again on retry', async () => {
   silenceConsoleErrors();
   let isFailing = true;
-  const Child = () => (isFailing ? throwPlantedError() : <Text>Recovered</Text>);
+  const Child = () => (isFailing ? throwInjectedError() : <Text>Recovered</Text>);
   render(
     <ErrorBoundary renderFallback={(_error, retry) => <Button label="Retry" onPress={retry} />}>
       <Child />

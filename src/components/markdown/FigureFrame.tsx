@@ -9,7 +9,7 @@ import type { Figure } from '@/lib/markdown/tokens';
 import { Button } from '../ui/Button';
 
 /** A figure that must shrink below this scale to fit the page has text that is hard to read. */
-const MIN_LEGIBLE_SCALE = 0.7;
+const MIN_FIGURE_SCALE = 0.7;
 
 interface FigureFrameProps {
   figure: Figure;
@@ -24,7 +24,7 @@ export function FigureFrame({ figure, children }: FigureFrameProps): ReactNode {
   const [isEnlarged, setIsEnlarged] = useState(false);
   const width = figure.width * (figure.isLineArt ? fontScale : 1);
   const aspectRatio = figure.width / figure.height;
-  const canEnlarge = pageWidth < width * MIN_LEGIBLE_SCALE;
+  const canEnlarge = pageWidth < width * MIN_FIGURE_SCALE;
 
   return (
     <View onLayout={({ nativeEvent }) => setPageWidth(nativeEvent.layout.width)}>

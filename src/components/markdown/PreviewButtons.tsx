@@ -15,7 +15,7 @@ import { IconButton } from '../ui/IconButton';
 export function PreviewButton({ tab }: { tab: Tab }): ReactNode {
   const { openPage } = useApp().stores.openFiles.getState();
   const path = useAppStore('openFiles', (state) => selectTabFile(state, tab)?.path);
-  const isBeside = useWindowLayout() !== 'narrow';
+  const isSplit = useWindowLayout() !== 'narrow';
   const command = {
     id: 'showPreview',
     label: 'Preview Markdown',
@@ -23,7 +23,7 @@ export function PreviewButton({ tab }: { tab: Tab }): ReactNode {
     shortcuts: ['Ctrl+Shift+V'],
     scope: 'editor',
     isEnabled: path !== undefined && isMarkdownPath(path),
-    runCommand: () => void openPage({ kind: 'markdown', path, isBeside }),
+    runCommand: () => void openPage({ kind: 'markdown', path, isSplit }),
   } as const;
   useCommands([command]);
 

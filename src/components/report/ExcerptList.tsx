@@ -35,12 +35,12 @@ function ContinuationLines({ excerpt, level }: ExcerptProps): ReactNode {
 
 function ExcerptContent({ excerpt, level }: ExcerptProps): ReactNode {
   const { line, text, marks, continuation } = excerpt;
-  const isCut = continuation === undefined && marks.some(({ endLine }) => endLine > line);
+  const isTruncated = continuation === undefined && marks.some(({ endLine }) => endLine > line);
   return (
     <>
       <MarkedLine
         gutterText={String(line + 1)}
-        text={isCut ? `${text} …` : text}
+        text={isTruncated ? `${text} …` : text}
         marks={marks.map((mark) => ({
           ...mark,
           tone: getMarkTone(mark, level),

@@ -17,16 +17,16 @@ const KEY_ROW_HEIGHT = 45;
 interface RunContentProps {
   runId: string;
   /** How much the view grows for a full-screen program. */
-  spareHeight?: number;
+  extraHeight?: number;
 }
 
 /** Reports the size that a terminal would have here, since a program can read it only once. */
-function LineOutput({ runId, spareHeight = 0 }: RunContentProps): ReactNode {
+function LineOutput({ runId, extraHeight = 0 }: RunContentProps): ReactNode {
   const { resizeDisplay } = useApp().stores.builds.getState();
   const { setFocus } = useApp().stores.runPanel.getState();
   const input = useAppStore('builds', (state) => state.programs[runId]?.input);
   const metrics = useCellMetrics(useAppStore('settings', (state) => state.fontSize));
-  const handleLayout = useTerminalResize(metrics, resizeDisplay, spareHeight - KEY_ROW_HEIGHT);
+  const handleLayout = useTerminalResize(metrics, resizeDisplay, extraHeight - KEY_ROW_HEIGHT);
   return (
     <View className="flex-1" onLayout={handleLayout}>
       <RunLog runId={runId} />

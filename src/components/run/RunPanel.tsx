@@ -54,7 +54,7 @@ export function RunPanel(): ReactNode {
           </View>
         )}
         {isOpen && run && (
-          <RunContent runId={run.id} spareHeight={size && maxHeight - size.height} />
+          <RunContent runId={run.id} extraHeight={size && maxHeight - size.height} />
         )}
       </ContainerWidthContext>
       {isOpen && !run && (

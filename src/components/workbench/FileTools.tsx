@@ -6,7 +6,7 @@ import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import {
   useHideKeyboardAtPause,
   useIsProgramFocused,
-  useIsSymbolRowDisplaced,
+  useIsSymbolRowHidden,
 } from '@/hooks/useRunPanel';
 
 import { CodeInput } from '../editor/CodeInput';
@@ -21,11 +21,11 @@ function FileToolbar(): ReactNode {
   const isKeyboardOpen = useIsKeyboardOpen();
   const isFindFocused = useAppStore('find', (state) => state.hasFocus);
   const isCodeFocused = !useIsProgramFocused() && !isFindFocused;
-  const isDisplaced = useIsSymbolRowDisplaced();
+  const isSymbolRowHidden = useIsSymbolRowHidden();
   useHideKeyboardAtPause();
   if (isCompact && !isCodeFocused) return null;
   return (
-    <EditorToolbar hasSymbolRow={isKeyboardOpen && isCodeFocused && !isDisplaced}>
+    <EditorToolbar hasSymbolRow={isKeyboardOpen && isCodeFocused && !isSymbolRowHidden}>
       <ProblemsButton />
       <RunButton />
     </EditorToolbar>

@@ -46,8 +46,8 @@ export function Workbench({
   const sidebarWidth = useAppStore('fileTree', selectIsSidebarVisible) ? SIDEBAR_WIDTH : 0;
   const hasTwoPanes = useAppStore('openFiles', selectHasTwoPanes);
   // A third column would be too narrow, unless there is no height for a second row.
-  const isPanelBeside = windowLayout !== 'narrow' && (!hasTwoPanes || isShortWindow);
-  const arePanesHidden = isPanelOpen && isPanelMaximized && !isPanelBeside;
+  const isPanelAtSide = windowLayout !== 'narrow' && (!hasTwoPanes || isShortWindow);
+  const arePanesHidden = isPanelOpen && isPanelMaximized && !isPanelAtSide;
   const maximizedPart = arePanesHidden ? 'second' : undefined;
   // Above a small phone's keyboard, the panel's header would leave a half only two lines.
   const narrowFraction = useIsCompactLayout() ? 1 / 3 : 0.5;
@@ -71,7 +71,7 @@ export function Workbench({
           >
             <SplitView
               dividerId="panel"
-              direction={isPanelOpen && isPanelBeside ? 'row' : 'column'}
+              direction={isPanelOpen && isPanelAtSide ? 'row' : 'column'}
               initialFraction={windowLayout === 'narrow' ? narrowFraction : 0.58}
               dividerLabel="Resize panel"
               expandedPart={isPanelOpen ? maximizedPart : 'first'}

@@ -11,7 +11,7 @@ import { useEditorContext } from './editorContext';
 export function useCodeFocus(): void {
   const { hardwareKeyboard, stores } = useApp();
   const { editor, keyboardRef } = useEditorContext();
-  const isInFront = useHardwareFocus(keyboardRef, editor);
+  const isTopLayer = useHardwareFocus(keyboardRef, editor);
 
   // The screen stays mounted behind others, where keys must not edit the file.
   useFocusEffect(useCallback(() => () => keyboardRef.current?.hideKeyboard(), [keyboardRef]));
@@ -21,9 +21,9 @@ export function useCodeFocus(): void {
       editor.onTransaction((transaction) => {
         // The find bar jumps to each match while the user types in it.
         const isJump = transaction.isUserEvent('select.jump') && !stores.find.getState().hasFocus;
-        if (isJump && isInFront && hardwareKeyboard.isConnected()) editor.showKeyboard();
+        if (isJump && isTopLayer && hardwareKeyboard.isConnected()) editor.showKeyboard();
       }),
-    [editor, hardwareKeyboard, stores, isInFront],
+    [editor, hardwareKeyboard, stores, isTopLayer],
   );
 
   useCommands([
@@ -32,7 +32,7 @@ export function useCodeFocus(): void {
       label: 'Focus the code',
       icon: inputCursorMove,
       scope: 'editor',
-      isEnabled: isInFront,
+      isEnabled: isTopLayer,
       runCommand: editor.showKeyboard,
     },
   ]);

@@ -16,11 +16,11 @@ export function useHardwareFocus(
 ): boolean {
   const { hardwareKeyboard } = useApp();
   const hasModalLayer = useAppStore('keyLayers', selectHasModalLayer);
-  const isInFront = useIsFocused() && !hasModalLayer;
+  const isTopLayer = useIsFocused() && !hasModalLayer;
   useEffect(() => {
     if (!hardwareKeyboard.isConnected()) return;
-    if (isInFront) keyboardRef.current?.showKeyboard();
+    if (isTopLayer) keyboardRef.current?.showKeyboard();
     else keyboardRef.current?.hideKeyboard();
-  }, [hardwareKeyboard, keyboardRef, isInFront, resetKey]);
-  return isInFront;
+  }, [hardwareKeyboard, keyboardRef, isTopLayer, resetKey]);
+  return isTopLayer;
 }

@@ -29,8 +29,8 @@ export function useOpenDoc(): (address: DocAddress) => void {
       const oldAddress = parseDocAddress(tab?.address ?? '');
       if (tab && oldAddress) docHistory.getState().pushAddress(tab.id, oldAddress);
       const isInFocusedPane = tab && findPaneIndex(layout, tab.id) === layout.focusedPaneIndex;
-      const isBeside = !isNarrow && layout.panes.length > 0 && !isInFocusedPane;
-      void openFiles.getState().openPage({ kind: 'docs', address, isBeside });
+      const isSplit = !isNarrow && layout.panes.length > 0 && !isInFocusedPane;
+      void openFiles.getState().openPage({ kind: 'docs', address, isSplit });
       showTab('/editor');
     },
     [docHistory, isNarrow, openFiles, projects],

@@ -13,13 +13,13 @@ export interface SymbolSearch {
   errorMessage?: string;
 }
 
-type SymbolAnswer = Omit<SymbolSearch, 'isSearching'> & { term?: string };
+type SymbolResponse = Omit<SymbolSearch, 'isSearching'> & { term?: string };
 
 /** Asks the language server for the symbols that match `term`, unless that is null. */
 export function useProjectSymbols(term: string | null): SymbolSearch {
   const status = useAppStore('languageServer', (state) => state.status);
   const client = useAppStore('languageServer', (state) => state.client);
-  const [answer, setAnswer] = useState<SymbolAnswer>({ symbols: [] });
+  const [response, setResponse] = useState<SymbolResponse>({ symbols: [] });
 
   useEffect(() => {
     if (term === null || client === null || status !== 'ready') return undefined;
@@ -30,7 +30,7 @@ export function useProjectSymbols(term: string | null): SymbolSearch {
         (error: unknown) => ({ symbols: [], errorMessage: describeError(error) }),
       )
       .then((outcome) => {
-        if (!abortController.signal.aborted) setAnswer({ ...outcome, term });
+        if (!abortController.signal.aborted) setResponse({ ...outcome, term });
       });
     return () => abortController.abort();
   }, [client, status, term]);
@@ -38,5 +38,5 @@ export function useProjectSymbols(term: string | null): SymbolSearch {
   if (status !== 'ready' && status !== 'indexing') {
     return { symbols: [], isSearching: false, errorMessage: 'Code intelligence is not running.' };
   }
-  return { ...answer, isSearching: status === 'indexing' || answer.term !== term };
+  return { ...response, isSearching: status === 'indexing' || response.term !== term };
 }

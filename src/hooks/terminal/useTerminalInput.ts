@@ -1,7 +1,7 @@
 import { getStringAsync } from 'expo-clipboard';
 import { type RefObject, useRef, useState } from 'react';
 
-import { createKeyboardMirror } from '@/api/terminal/KeyboardMirror';
+import { createImeKeyTranslator } from '@/api/terminal/ImeKeyTranslator';
 import type { PtyScreen } from '@/api/terminal/PtyScreen';
 import { canBypassTerminal, formatShortcut } from '@/lib/commands/shortcuts';
 import type { KeyPress } from '@/lib/terminal/keyEncoding';
@@ -46,7 +46,7 @@ export function useTerminalInput(
   const runShortcut = useAppStore('commands', (state) => state.runShortcut);
   const keyboardRef = useRef<KeyboardInputHandle>(null);
   const sequenceNumberRef = useRef(0);
-  const [mirror] = useState(createKeyboardMirror);
+  const [translator] = useState(createImeKeyTranslator);
   const [latchedModifiers, setLatchedModifiers] = useState(NO_MODIFIERS);
   // Several keys can arrive between two renders, and only the first takes the modifiers.
   const modifiersRef = useRef(NO_MODIFIERS);
@@ -58,14 +58,14 @@ export function useTerminalInput(
 
   function updateKeyboardContext(): void {
     const sequenceNumber = sequenceNumberRef.current;
-    keyboardRef.current?.setContext({ ...mirror.getContext(), sequenceNumber });
+    keyboardRef.current?.setContext({ ...translator.getContext(), sequenceNumber });
   }
 
   function sendKeys([firstKey, ...otherKeys]: KeyPress[]): void {
     if (firstKey === undefined) return;
     const isCtrlPressed = modifiersRef.current.isCtrlPressed || firstKey.isCtrlPressed;
     const isAltPressed = modifiersRef.current.isAltPressed || firstKey.isAltPressed;
-    if (isCtrlPressed || isAltPressed) mirror.resetText();
+    if (isCtrlPressed || isAltPressed) translator.resetText();
     setModifiers(NO_MODIFIERS);
     pty.sendKeys([{ ...firstKey, isCtrlPressed, isAltPressed }, ...otherKeys]);
     onSend();
@@ -73,13 +73,13 @@ export function useTerminalInput(
 
   function pressKey(press: KeyPress): void {
     sendKeys([press]);
-    mirror.resetText();
+    translator.resetText();
     updateKeyboardContext();
   }
 
   function pasteText(text: string): void {
     pty.pasteText(text);
-    mirror.resetText();
+    translator.resetText();
     updateKeyboardContext();
     onSend();
   }
@@ -116,8 +116,8 @@ export function useTerminalInput(
     },
     handleKeyboardEvent(event) {
       sequenceNumberRef.current = event.sequenceNumber;
-      if (event.type === 'edit') sendKeys(mirror.applyEdit(event));
-      else if (event.type === 'selection') sendKeys(mirror.applySelection(event));
+      if (event.type === 'edit') sendKeys(translator.applyEdit(event));
+      else if (event.type === 'selection') sendKeys(translator.applySelection(event));
       else if (event.type === 'key') handleHardwareKey(event);
       else performAction(event.action);
       updateKeyboardContext();

@@ -26,17 +26,17 @@ interface Signer {
   publicKey: Uint8Array;
 }
 
-function prefixLength(...parts: Uint8Array[]): Uint8Array {
+function addLengthPrefix(...parts: Uint8Array[]): Uint8Array {
   const bytes = concatBytes(...parts);
   return concatBytes(encodeUint32(bytes.length), bytes);
 }
 
 function encodeSequence(...items: Uint8Array[]): Uint8Array {
-  return prefixLength(...items.map((item) => prefixLength(item)));
+  return addLengthPrefix(...items.map((item) => addLengthPrefix(item)));
 }
 
 function encodeAlgorithmValue(value: Uint8Array): Uint8Array {
-  return concatBytes(encodeUint32(RSA_PKCS1_SHA256_ALGORITHM_ID), prefixLength(value));
+  return concatBytes(encodeUint32(RSA_PKCS1_SHA256_ALGORITHM_ID), addLengthPrefix(value));
 }
 
 /** Splits one section of the APK into the chunks that are digested separately. */
@@ -72,9 +72,9 @@ export function encodeSignedData(contentDigest: Uint8Array, certificate: Uint8Ar
 
 export function encodeSigningBlock({ signedData, signature, publicKey }: Signer): Uint8Array {
   const signer = concatBytes(
-    prefixLength(signedData),
+    addLengthPrefix(signedData),
     encodeSequence(encodeAlgorithmValue(signature)),
-    prefixLength(publicKey),
+    addLengthPrefix(publicKey),
   );
   const idAndValue = concatBytes(encodeUint32(V2_BLOCK_ID), encodeSequence(signer));
   const pair = concatBytes(encodeUint64(idAndValue.length), idAndValue);

@@ -91,7 +91,7 @@ export function createCargoOutputParser(listener: CargoOutputListener): CargoOut
   const { outputFilter } = listener;
   let isBuildFinished = false;
   /** A CR at the end of a chunk, which the next chunk can make a CRLF. */
-  let heldText = '';
+  let pendingText = '';
   let programStartText = '';
 
   function emitText(text: string): void {
@@ -164,9 +164,9 @@ export function createCargoOutputParser(listener: CargoOutputListener): CargoOut
 
   return {
     appendText(chunk) {
-      const text = (heldText + chunk).replaceAll('\r\n', '\n');
-      heldText = text.endsWith('\r') ? '\r' : '';
-      lines.appendText(text.slice(0, text.length - heldText.length));
+      const text = (pendingText + chunk).replaceAll('\r\n', '\n');
+      pendingText = text.endsWith('\r') ? '\r' : '';
+      lines.appendText(text.slice(0, text.length - pendingText.length));
       // The CR that ends a progress bar is held, so the bar is read before its line is complete.
       if (!summary.hasProgramStarted) text.split(/[\r\n]/).forEach(handleProgressLine);
       while (!summary.hasProgramStarted) {
@@ -178,7 +178,7 @@ export function createCargoOutputParser(listener: CargoOutputListener): CargoOut
     },
     finishParsing() {
       if (summary.hasProgramStarted) outputFilter?.finishOutput();
-      else if (heldText === '') handleCargoLine(lines.takeRemainder());
+      else if (pendingText === '') handleCargoLine(lines.takeRemainder());
       return { ...summary, isBinaryBusy: BUSY_BINARY_PATTERN.test(stripAnsi(programStartText)) };
     },
   };

@@ -92,8 +92,8 @@ function findCodePosition(
   if (panic === null || codeLines.some((line) => MOVED_CODE_PATTERN.test(line))) return null;
   if (panic.path !== failure.fence.path && !BUNDLE_PATH_PATTERN.test(panic.path)) return null;
   const line = findCodeLine(failure, panic, codeLines);
-  const isPlausible = WORD_START_PATTERN.test(` ${codeLines[line] ?? ''}`.slice(panic.column));
-  return isPlausible ? { line, column: panic.column } : null;
+  const isAtWordStart = WORD_START_PATTERN.test(` ${codeLines[line] ?? ''}`.slice(panic.column));
+  return isAtWordStart ? { line, column: panic.column } : null;
 }
 
 /**
@@ -111,6 +111,10 @@ export function locateInDoctest(
   const position = findCodePosition(failure, codeLines);
   const blockLine = position === null ? undefined : blockLines[position.line];
   if (position === null || blockLine === undefined) return fence;
-  const prefixLength = CODE_PREFIX_PATTERN.exec(blockLine)?.[0].length ?? 0;
-  return { ...fence, line: fence.line + 1 + position.line, column: prefixLength + position.column };
+  const addLengthPrefix = CODE_PREFIX_PATTERN.exec(blockLine)?.[0].length ?? 0;
+  return {
+    ...fence,
+    line: fence.line + 1 + position.line,
+    column: addLengthPrefix + position.column,
+  };
 }

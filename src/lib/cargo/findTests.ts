@@ -56,7 +56,7 @@ export function findTests(source: string): TestItem[] {
   }
 
   /** Code inside another block, such as a macro definition, has no path to run it by. */
-  function markAsHavingTests(...functions: TestItem[]): void {
+  function markContainsTests(...functions: TestItem[]): void {
     if (scopes.includes(null)) return;
     for (const item of [...compact(scopes), ...functions]) itemsWithTests.add(item);
   }
@@ -67,9 +67,9 @@ export function findTests(source: string): TestItem[] {
     lineOffset = match.index;
 
     if (functionName !== undefined && hasTestAttribute) {
-      markAsHavingTests(addItem('function', functionName));
+      markContainsTests(addItem('function', functionName));
     } else if (macroCall !== undefined && scopes.some((scope) => testOnlyModules.has(scope))) {
-      markAsHavingTests();
+      markContainsTests();
     } else if (moduleName !== undefined) {
       const module = addItem('module', moduleName);
       if (hasCfgAttribute) testOnlyModules.add(module);

@@ -81,7 +81,7 @@ export function createHarnessStreamParser(listener: {
   onEvent: (event: HarnessEvent) => void;
   onText: (text: string) => void;
 }): HarnessStreamParser {
-  let heldText = '';
+  let pendingText = '';
   let plainText = '';
 
   function flushText(): void {
@@ -100,18 +100,18 @@ export function createHarnessStreamParser(listener: {
 
   return {
     appendText(text) {
-      const lines = (heldText + text).split('\n');
+      const lines = (pendingText + text).split('\n');
       const incompleteLine = lines.pop() ?? '';
       lines.forEach(handleLine);
       const eventIndex = findPossibleEvent(incompleteLine);
       plainText += incompleteLine.slice(0, eventIndex);
-      heldText = incompleteLine.slice(eventIndex);
-      if (heldText.length > MAX_EVENT_LENGTH) heldText = shortenEvent(heldText);
+      pendingText = incompleteLine.slice(eventIndex);
+      if (pendingText.length > MAX_EVENT_LENGTH) pendingText = shortenEvent(pendingText);
       flushText();
     },
     finishOutput() {
-      plainText = heldText;
-      heldText = '';
+      plainText = pendingText;
+      pendingText = '';
       flushText();
     },
   };

@@ -14,13 +14,13 @@ const PROGRAM_ONLY_VARIABLES = ['CARGO_HOME', 'HOME', 'LD_PRELOAD', 'PATH', 'TMP
 
 type Variables = Record<string, string>;
 
-/** `advice` is shown beside the field. The message, which a run shows, also names the field. */
+/** `hint` is shown beside the field. The message, which a run shows, also names the field. */
 class FieldError extends UserError {
-  readonly advice: string;
+  readonly hint: string;
 
-  constructor(fieldLabel: string, advice: string) {
-    super(`Check ${fieldLabel} under Run target. ${advice}`);
-    this.advice = advice;
+  constructor(fieldLabel: string, hint: string) {
+    super(`Check ${fieldLabel} under Run target. ${hint}`);
+    this.hint = hint;
   }
 }
 
@@ -77,7 +77,7 @@ function createParsedTextSchema(parseText: (text: string) => unknown): z.ZodStri
       parseText(text);
     } catch (error) {
       if (!(error instanceof FieldError)) throw error;
-      context.addIssue(error.advice);
+      context.addIssue(error.hint);
     }
   });
 }

@@ -9,7 +9,7 @@ interface TextChange {
 /** Converts 1-based line numbers between the text that was built and the edited text. */
 export interface LineMap {
   recordEdit: (path: string, transaction: Transaction) => void;
-  forgetEdits: (path: string) => void;
+  clearEdits: (path: string) => void;
   getEditedLine: (path: string, builtLine: number) => number;
   getBuiltLine: (path: string, editedLine: number) => number;
 }
@@ -34,14 +34,14 @@ export function createLineMap(): LineMap {
       const change = getTextChange(transaction);
       // The earlier edits were discarded, or the file has changed while it was closed.
       if (!changesByPath.get(path)?.newContent.eq(change.oldContent)) changesByPath.delete(path);
-      const earlierChange = changesByPath.get(path);
+      const previousChange = changesByPath.get(path);
       changesByPath.set(path, {
-        oldContent: earlierChange?.oldContent ?? change.oldContent,
-        changes: earlierChange?.changes.composeDesc(change.changes) ?? change.changes,
+        oldContent: previousChange?.oldContent ?? change.oldContent,
+        changes: previousChange?.changes.composeDesc(change.changes) ?? change.changes,
         newContent: change.newContent,
       });
     },
-    forgetEdits: (path) => changesByPath.delete(path),
+    clearEdits: (path) => changesByPath.delete(path),
     getEditedLine(path, builtLine) {
       const change = changesByPath.get(path);
       return change === undefined ? builtLine : mapLineNumber(builtLine, change);

@@ -52,13 +52,13 @@ export function applyTransaction(
   const contextBefore = { selection: file.editorState.selection, textFormat: file.textFormat };
   const contextAfter = { selection: editorState.selection, textFormat };
   const isMerged = lastOp !== undefined && mergedReplacement !== null;
-  const earlierOps = isMerged ? file.undoStack.slice(0, -1) : file.undoStack;
+  const previousOps = isMerged ? file.undoStack.slice(0, -1) : file.undoStack;
   const editOp = isMerged
     ? { ...lastOp, ...mergedReplacement, timestamp, contextAfter }
     : { ...createReplacement(transaction), timestamp, contextBefore, contextAfter };
   const history = hasEffect(editOp)
-    ? { undoStack: earlierOps.concat(editOp), redoStack: [], isTyping }
-    : { undoStack: earlierOps, isTyping: false };
+    ? { undoStack: previousOps.concat(editOp), redoStack: [], isTyping }
+    : { undoStack: previousOps, isTyping: false };
   return updateOpenFile(file, { editorState, textFormat, ...history });
 }
 

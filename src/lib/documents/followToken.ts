@@ -31,10 +31,12 @@ function pairMatchAt(
   const oldMatch = oldMatches.find(({ from, to }) => from <= offset && offset <= to);
   if (oldMatch === undefined) return undefined;
   const key = getKey(oldMatch);
-  const oldPeers = oldMatches.filter((match) => getKey(match) === key);
-  const newPeers = newMatches.filter((match) => getKey(match) === key);
-  const newMatch = newPeers[oldPeers.indexOf(oldMatch)];
-  return newMatch && oldPeers.length === newPeers.length ? [oldMatch, newMatch] : undefined;
+  const oldSameKeyMatches = oldMatches.filter((match) => getKey(match) === key);
+  const newSameKeyMatches = newMatches.filter((match) => getKey(match) === key);
+  const newMatch = newSameKeyMatches[oldSameKeyMatches.indexOf(oldMatch)];
+  return newMatch && oldSameKeyMatches.length === newSameKeyMatches.length
+    ? [oldMatch, newMatch]
+    : undefined;
 }
 
 /** rustfmt also sorts the names inside an item. */

@@ -18,8 +18,10 @@ const FRAGMENTS = [
 
 test('reads the last progress line after any earlier output', () => {
   fc.assert(
-    fc.property(createTextArbitrary(FRAGMENTS, 20), fc.nat(100), (earlierOutput, percent) => {
-      const progress = parseCloneProgress(`${earlierOutput}\rReceiving objects: ${percent}% (1/2)`);
+    fc.property(createTextArbitrary(FRAGMENTS, 20), fc.nat(100), (previousOutput, percent) => {
+      const progress = parseCloneProgress(
+        `${previousOutput}\rReceiving objects: ${percent}% (1/2)`,
+      );
 
       expect(progress).toEqual({ label: 'Downloading', fraction: percent / 100 });
     }),

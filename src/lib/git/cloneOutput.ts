@@ -1,4 +1,4 @@
-import type { TransferProgress } from '@/lib/model/transfer';
+import type { TaskProgress } from '@/lib/model/cancellableTask';
 
 const PROGRESS_LABELS: Readonly<Record<string, string>> = {
   'Counting objects': 'Waiting for the server',
@@ -41,7 +41,7 @@ const FAILURE_MESSAGES: readonly (readonly [RegExp, string])[] = [
 ];
 
 /** Returns the last progress that `git clone --progress` reported in `stderr`. */
-export function parseCloneProgress(stderr: string): TransferProgress | null {
+export function parseCloneProgress(stderr: string): TaskProgress | null {
   const matches = [...stderr.matchAll(/([A-Z][a-z]+ [a-z]+): +(\d+)%/g)];
   const [, phase = '', percent] = matches.at(-1) ?? [];
   const label = PROGRESS_LABELS[phase];

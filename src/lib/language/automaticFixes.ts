@@ -35,11 +35,11 @@ function isConflicting(first: FileReplacement, second: FileReplacement): boolean
 /** Returns the replacements of each automatic fix that conflicts with no earlier one. */
 export function selectCompatibleFixes(diagnostics: readonly Diagnostic[]): FileReplacement[][] {
   const fixes: FileReplacement[][] = [];
-  const isTaken = (replacement: FileReplacement): boolean =>
+  const overlapsAcceptedFix = (replacement: FileReplacement): boolean =>
     fixes.some((parts) => parts.some((part) => isConflicting(part, replacement)));
   for (const fix of diagnostics.map(findAutomaticFix)) {
     const replacements = fix && listReplacements(fix);
-    if (replacements && !replacements.some(isTaken)) fixes.push(replacements);
+    if (replacements && !replacements.some(overlapsAcceptedFix)) fixes.push(replacements);
   }
   return fixes;
 }

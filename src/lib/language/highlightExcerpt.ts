@@ -26,8 +26,8 @@ export function highlightExcerpt(
   const centeredOffset = column - Math.floor(rowLength / 2);
   const endAlignedOffset = lineText.length - rowLength + ELLIPSIS_SPAN.text.length;
   const startOffset = Math.min(centeredOffset, endAlignedOffset);
-  const isCut = nameEnd - indentLength >= rowLength && startOffset > indentLength;
-  return isCut
+  const isTruncated = nameEnd - indentLength >= rowLength && startOffset > indentLength;
+  return isTruncated
     ? [ELLIPSIS_SPAN, ...highlightFromOffset(lineText, startOffset)]
     : highlightFromOffset(lineText, indentLength);
 }

@@ -41,13 +41,13 @@ export function findValueRange(manifestText: string, key: string, value: string)
   const lines = listLines(manifestText);
   const keyPattern = createKeyPattern(key);
   const keyLines = lines.filter(({ text }) => keyPattern.test(text));
-  const laterLines = lines.filter(({ index }) => index > (keyLines[0]?.index ?? Infinity));
+  const subsequentLines = lines.filter(({ index }) => index > (keyLines[0]?.index ?? Infinity));
   const valueSource = escapeRegExp(value.replace(/^\^/, ''));
   const valuePattern = new RegExp(String.raw`(["'])(\^?${valueSource})["']`);
   const featurePattern = new RegExp(String.raw`(["']${escapeRegExp(key)}\??/)(${valueSource})["']`);
   return (
     findRange(keyLines, valuePattern) ??
     findRange(lines, featurePattern) ??
-    findRange(laterLines, valuePattern)
+    findRange(subsequentLines, valuePattern)
   );
 }

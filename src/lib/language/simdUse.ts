@@ -7,7 +7,7 @@ export const SIMD_PATH_PATTERN = /\b(std|core)::(\{[^;]*)?\b(arch|simd)\b/;
 const CONTEXT_LENGTH = 1_000;
 
 /** True when the text around a change names a module that the reduced standard library lacks. */
-export function namesSimdNearChange({ changes, newDoc }: Transaction): boolean {
+export function hasSimdReferenceNearChange({ changes, newDoc }: Transaction): boolean {
   const excerpts: string[] = [];
   changes.iterChangedRanges((_oldFrom, _oldTo, from, to) => {
     excerpts.push(newDoc.sliceString(Math.max(0, from - CONTEXT_LENGTH), to + CONTEXT_LENGTH));

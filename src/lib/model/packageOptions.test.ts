@@ -47,8 +47,8 @@ test.each([
   ['1.0.9', '1.0.10'],
   ['1.0.999', '1.1.0'],
   ['1.999.999', '2.0.0'],
-])('the version code grows from %s to %s', (earlierVersion, laterVersion) => {
-  expect(getVersionCode(laterVersion)).toBeGreaterThan(getVersionCode(earlierVersion));
+])('the version code grows from %s to %s', (previousVersion, nextVersion) => {
+  expect(getVersionCode(nextVersion)).toBeGreaterThan(getVersionCode(previousVersion));
 });
 
 test('the default package id is valid for any project name', () => {

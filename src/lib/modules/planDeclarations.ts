@@ -79,8 +79,8 @@ export async function planDeclarations(
   const replacements: FileReplacement[] = [];
   for (let stem = moduleStem; stem !== crateDirectory; stem = getParentDirectory(stem)) {
     const declarations = await readDeclarations(sources, stem);
-    const isNameTaken = declarations.some(({ hasOwnFile }) => !hasOwnFile);
-    if (isNameTaken || !isValidModuleName(basename(stem))) return null;
+    const isNameInUse = declarations.some(({ hasOwnFile }) => !hasOwnFile);
+    if (isNameInUse || !isValidModuleName(basename(stem))) return null;
     if (declarations.length > 0) continue;
 
     const owners = await readOwners(sources, stem);
@@ -98,8 +98,10 @@ export async function planDeclarations(
     const statement = `${prefix}${visibility}mod ${getModuleName(stem)};`;
     replacements.unshift({ ...owner, ...insertDeclaration(owner.content.toString(), statement) });
   }
-  const [outermost, ...others] = replacements;
-  return outermost ? { modulePath, creations, replacements: [outermost, ...others] } : null;
+  const [outermost, ...innerReplacements] = replacements;
+  return outermost
+    ? { modulePath, creations, replacements: [outermost, ...innerReplacements] }
+    : null;
 }
 
 /** Plans a module for a file that is to be created. One beside `Cargo.toml` goes into `src/`. */
@@ -109,8 +111,8 @@ export async function planNewModule(
   preferredRootPath: string | undefined,
 ): Promise<DeclarationPlan | null> {
   const directory = getParentDirectory(path);
-  const isBesideManifest = await isPackageDirectory(sources, directory);
-  if (isBesideManifest && basename(path) === 'build.rs') return null;
-  const modulePath = isBesideManifest ? `${directory}/src/${basename(path)}` : path;
+  const isInManifestDirectory = await isPackageDirectory(sources, directory);
+  if (isInManifestDirectory && basename(path) === 'build.rs') return null;
+  const modulePath = isInManifestDirectory ? `${directory}/src/${basename(path)}` : path;
   return planDeclarations(sources, modulePath, { preferredRootPath });
 }

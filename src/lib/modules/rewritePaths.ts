@@ -107,7 +107,7 @@ export function rewriteReferences(
   const { oldSegments, newSegments } = change;
   const [oldName = '', newName = ''] = [oldSegments.at(-1), newSegments.at(-1)];
   const parentSegments = oldSegments.slice(0, -1);
-  const staysInParent = parentSegments.every((segment, index) => segment === newSegments[index]);
+  const hasSameParent = parentSegments.every((segment, index) => segment === newSegments[index]);
   const code = maskSource(source);
   const references = parseReferences(code, offsets, oldName);
   const isImported =
@@ -124,7 +124,7 @@ export function rewriteReferences(
     if (isImported && qualifierOffset === from && !isSelfImport && !isInGroup(reference, code)) {
       return { from, to, insert: newName };
     }
-    return staysInParent
+    return hasSameParent
       ? { from, to, insert: newSegments.slice(parentSegments.length).join('::') }
       : replaceQualifier(reference, code, getAbsolutePath(reference, code, change));
   });

@@ -147,13 +147,13 @@ export function findLocatedNode(node: FlowNode): FlowNode | null {
  */
 function locateMacroUses(graph: FlowGraph, name: string): void {
   const { body, source, nodes } = graph;
-  const namesakes = graph.variables.filter((variable) => variable.name === name);
+  const sameNameVariables = graph.variables.filter((variable) => variable.name === name);
   const uses = nodes.filter(({ accesses, code }) =>
     accesses.some(
       ({ kind, mirPlace }) =>
         kind !== 'assign' &&
         kind !== 'storageLive' &&
-        namesakes.some((variable) => isWithinPlace(mirPlace, variable.mirPlace)) &&
+        sameNameVariables.some((variable) => isWithinPlace(mirPlace, variable.mirPlace)) &&
         !UNORDERED_STATEMENT_PATTERN.test(code),
     ),
   );
@@ -161,7 +161,7 @@ function locateMacroUses(graph: FlowGraph, name: string): void {
   if (macroUses.length === 0) return;
 
   const knownRanges = [
-    ...namesakes.map(({ range }) => range),
+    ...sameNameVariables.map(({ range }) => range),
     ...uses.flatMap(({ closureRange, range }) => closureRange ?? range ?? []),
   ];
   let occurrences = listOccurrences(source, name, graph.range)

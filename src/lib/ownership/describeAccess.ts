@@ -172,8 +172,8 @@ function describeAssignment(trace: VariableTrace, access: VariableAccess): Descr
     return { kind: 'assign', sentence };
   }
   const oldValue = mayBeUninitialized ? 'any old one' : 'its old one';
-  const consequence = hasDestructor(trace) ? `, and ${oldValue} is dropped` : '';
-  return { kind: 'assign', sentence: `${subject} gets a new value${consequence}.` };
+  const dropClause = hasDestructor(trace) ? `, and ${oldValue} is dropped` : '';
+  return { kind: 'assign', sentence: `${subject} gets a new value${dropClause}.` };
 }
 
 function describeUse(trace: VariableTrace, access: VariableAccess): Description {

@@ -60,14 +60,14 @@ function findExitNodes(node: FlowNode, block: OffsetRange, offset: number): Flow
  */
 export function findNodesAtOffset({ nodes, source }: FlowGraph, offset: number): FlowNode[] {
   const block = findEnclosingBlock(source, offset);
-  const [laterNodes, earlierNodes] = partition(
+  const [subsequentNodes, precedingNodes] = partition(
     nodes.filter((node) => node.position !== null && isInBlock(node, block)),
     ({ position }) => (position ?? 0) > offset,
   );
-  const nextNode = findFirstExecutedNode(laterNodes);
+  const nextNode = findFirstExecutedNode(subsequentNodes);
   if (nextNode !== undefined) return [nextNode];
 
-  const exits = earlierNodes
+  const exits = precedingNodes
     .map((node) => ({ node, exitNodes: findExitNodes(node, block, offset) }))
     .filter(({ exitNodes }) => exitNodes.length > 0);
   const fallthroughs = exits.filter(({ node }) => !isBeforeJump(source, node, block));

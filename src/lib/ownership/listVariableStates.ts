@@ -64,7 +64,7 @@ export function listVariableStates(
   const lineNodes = listNodesOnLine(graph, lineNumber);
   // Every path out of a block, such as an early return, passes its closing brace.
   const isBlockEnd = /^\s*\};?\s*$/.test(line.text);
-  const laterNodes = isInsideLine
+  const subsequentNodes = isInsideLine
     ? lineNodes
         .filter(({ position }) => position !== null)
         .flatMap((node) => [node, ...node.successors])
@@ -82,11 +82,11 @@ export function listVariableStates(
       mergeFacts(nodes.map(getFacts)),
       variable,
     );
-    if (state === 'live' && laterNodes.some((node) => getFacts(node).moves.length > 0))
+    if (state === 'live' && subsequentNodes.some((node) => getFacts(node).moves.length > 0))
       state = 'maybeMoved';
     if (
       state === 'live' &&
-      [...nodes, ...laterNodes].some(
+      [...nodes, ...subsequentNodes].some(
         (node) => endedBorrows.has(node) && getFacts(node).mayHaveValue,
       )
     ) {

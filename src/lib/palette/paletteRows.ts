@@ -98,7 +98,7 @@ function listInitialRows(sources: PaletteSources): PaletteRow[] {
   ];
 }
 
-function findEverything(sources: PaletteSources, term: string): PaletteRow[] {
+function findRowsInAllSources(sources: PaletteSources, term: string): PaletteRow[] {
   const files = findFiles(sources, term);
   const commands = findCommands(sources, term, MIN_MIXED_COMMAND_SCORE);
   // Symbols arrive last, and so go where they move none of the first rows.
@@ -115,7 +115,7 @@ export function listPaletteRows(sources: PaletteSources, query: PaletteQuery): P
   const { mode, term } = query;
   switch (mode) {
     case 'all':
-      return term === '' ? listInitialRows(sources) : findEverything(sources, term);
+      return term === '' ? listInitialRows(sources) : findRowsInAllSources(sources, term);
     case 'commands':
       return term === '' ? listAllCommands(sources) : findCommands(sources, term);
     case 'symbols':

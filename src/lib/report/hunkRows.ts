@@ -18,11 +18,14 @@ export interface HunkRow {
 
 /** Otherwise the `)` of an added call would be taken for the old one that ends the line. */
 function trimCommonPunctuation(oldText: string, newText: string): [string, string] {
-  let prefixLength = 0;
-  while (prefixLength < oldText.length && oldText[prefixLength] === newText[prefixLength]) {
-    prefixLength++;
+  let addLengthPrefix = 0;
+  while (
+    addLengthPrefix < oldText.length &&
+    oldText[addLengthPrefix] === newText[addLengthPrefix]
+  ) {
+    addLengthPrefix++;
   }
-  const punctuation = /[)\]};,]*$/.exec(oldText.slice(prefixLength))?.[0] ?? '';
+  const punctuation = /[)\]};,]*$/.exec(oldText.slice(addLengthPrefix))?.[0] ?? '';
   if (punctuation === '' || !newText.endsWith(punctuation)) return [oldText, newText];
   return [oldText.slice(0, -punctuation.length), newText.slice(0, -punctuation.length)];
 }

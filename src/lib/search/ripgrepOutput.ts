@@ -53,9 +53,9 @@ function convertByteRanges(
 
 function createPreview(lineText: string, from: number, to: number): LineResult['preview'] {
   const before = lineText.slice(0, from).trimStart();
-  const isPrefixCut = before.length > MAX_PREVIEW_PREFIX_LENGTH;
+  const isPrefixTruncated = before.length > MAX_PREVIEW_PREFIX_LENGTH;
   return {
-    before: isPrefixCut ? `…${before.slice(-MAX_PREVIEW_PREFIX_LENGTH)}` : before,
+    before: isPrefixTruncated ? `…${before.slice(-MAX_PREVIEW_PREFIX_LENGTH)}` : before,
     match: lineText.slice(from, Math.min(to, from + MAX_PREVIEW_PART_LENGTH)),
     after: lineText.slice(to, to + MAX_PREVIEW_PART_LENGTH),
   };

@@ -84,12 +84,12 @@ export function showTab(layout: TabLayout, tab: Tab): TabLayout {
 }
 
 /** Shows `tab` in the pane that does not have the focus, which opens if there is none. */
-export function showTabBeside(layout: TabLayout, tab: Tab): TabLayout {
+export function showTabInSplit(layout: TabLayout, tab: Tab): TabLayout {
   return showTabInPane(layout, tab, 1 - layout.focusedPaneIndex);
 }
 
 export function moveTabToOtherPane(layout: TabLayout, tab: Tab): TabLayout {
   const remainingLayout = removeTabs(activateTab(layout, tab.id), ({ id }) => id === tab.id);
   const hasPaneClosed = remainingLayout.panes.length < layout.panes.length;
-  return hasPaneClosed ? showTab(remainingLayout, tab) : showTabBeside(remainingLayout, tab);
+  return hasPaneClosed ? showTab(remainingLayout, tab) : showTabInSplit(remainingLayout, tab);
 }

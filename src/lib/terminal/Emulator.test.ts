@@ -28,11 +28,11 @@ test('pauses the process during a backlog and resumes it afterwards', async () =
 });
 
 test('answers a cursor position query', async () => {
-  const { writeText, onReply } = createTestEmulator();
+  const { writeText, onResponse } = createTestEmulator();
 
   await writeText('abc\x1b[6n');
 
-  expect(onReply.mock.lastCall).toContain('\x1b[1;4R');
+  expect(onResponse.mock.lastCall).toContain('\x1b[1;4R');
 });
 
 test('passes on the reports of the shell', async () => {

@@ -29,7 +29,7 @@ const BACKLOG_FRAME_INTERVAL_MS = 200;
 interface EmulatorOptions {
   size: GridSize;
   /** The terminal's answer to a query from the program, such as the cursor position. */
-  onReply: (text: string) => void;
+  onResponse: (text: string) => void;
   onShellReport?: (report: ShellReport) => void;
   onBackpressureChange: (shouldPause: boolean) => void;
 }
@@ -63,7 +63,7 @@ export function createEmulator(options: EmulatorOptions): Emulator {
   terminal.loadAddon(new Unicode11Addon());
   terminal.unicode.activeVersion = '11';
   limitRepeatCounts(terminal);
-  terminal.onData(options.onReply);
+  terminal.onData(options.onResponse);
   const mouse = trackMouseProtocol(terminal);
   const rowDirectories = trackRowDirectories(terminal);
   terminal.parser.registerOscHandler(SHELL_REPORT_OSC_CODE, (payload) => {

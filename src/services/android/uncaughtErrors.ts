@@ -26,10 +26,10 @@ export function interceptUncaughtErrors({
 }: ErrorGlobals): (listener: ErrorListener) => Unsubscribe {
   const uncaughtErrors = createEmitter<unknown>();
   /** What was thrown while the app was starting, or null once a listener has got it. */
-  let earlyErrors: unknown[] | null = [];
+  let startupErrors: unknown[] | null = [];
 
   function reportError(error: unknown): void {
-    earlyErrors?.push(error);
+    startupErrors?.push(error);
     uncaughtErrors.emitEvent(error);
   }
 
@@ -41,8 +41,8 @@ export function interceptUncaughtErrors({
   });
 
   return (listener) => {
-    for (const error of earlyErrors ?? []) listener(error);
-    earlyErrors = null;
+    for (const error of startupErrors ?? []) listener(error);
+    startupErrors = null;
     return uncaughtErrors.subscribe(listener);
   };
 }

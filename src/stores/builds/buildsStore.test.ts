@@ -7,7 +7,7 @@ import type { FakeProgram } from '@dev/fake/FakeProgram';
 import { runFakeCargo } from '@dev/fake/programs/cargo';
 import { registerCleanup } from '@tests/support/cleanup';
 import { createRunFixture, ECHO_SOURCE, TYPE_ERROR_SOURCE } from '@tests/support/runs';
-import { answerDialog } from '@tests/support/testApp';
+import { respondToDialog } from '@tests/support/testApp';
 import { waitUntil } from '@tests/support/waitUntil';
 
 function createFixture(mainSource = 'fn main() {}', cargoProgram = runFakeCargo) {
@@ -178,7 +178,7 @@ describe('before a build', () => {
       .getState()
       .updateProject(fixture.project.id, { isTrusted: false });
 
-    await Promise.all([fixture.startRun(), answerDialog(fixture, null)]);
+    await Promise.all([fixture.startRun(), respondToDialog(fixture, null)]);
 
     expect(fixture.services.process.spawnRecords.map(({ args }) => args[0])).toEqual(['new']);
   });
@@ -186,11 +186,11 @@ describe('before a build', () => {
   test.each([
     ['confirm', 1],
     [null, 0],
-  ])('warns of low storage, and answer %s starts %i runs', async (answer, expectedRunCount) => {
+  ])('warns of low storage, and answer %s starts %i runs', async (response, expectedRunCount) => {
     const fixture = await createFixture();
     fixture.services.device.state.freeStorageBytes = 400_000_000;
 
-    const [dialog] = await Promise.all([answerDialog(fixture, answer), fixture.startRun()]);
+    const [dialog] = await Promise.all([respondToDialog(fixture, response), fixture.startRun()]);
 
     expect(dialog.title).toBe('Storage is low');
     expect(Object.keys(fixture.stores.builds.getState().runs)).toHaveLength(expectedRunCount);
@@ -207,7 +207,7 @@ describe('before a build', () => {
     );
     services.device.state.freeStorageBytes = 0;
 
-    await Promise.all([fixture.startRun(), answerDialog(fixture, null)]);
+    await Promise.all([fixture.startRun(), respondToDialog(fixture, null)]);
 
     expect(services.fileSystem.listFilePaths(system.directories.projectCache)).toEqual([
       openCachePath,

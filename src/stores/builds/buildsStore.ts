@@ -190,7 +190,7 @@ export async function createBuildsStore({
   function enqueueJob(project: Project, job: BuildJob): string {
     const run = history.createRun(project.id, job.command);
     const request = { runId: run.id, project, job, recorder: history.startRecording(run) };
-    const releaseTask = system.foregroundTasks.holdTask({
+    const releaseTask = system.foregroundTasks.acquireTask({
       label: `Building or running ${project.name}`,
       canIdle: true,
       isPaused: () => store.getState().programs[run.id]?.isPaused === true,

@@ -109,7 +109,7 @@ export function createDependenciesStore({
     await fetchMissingDependencies(system, project, options, {
       onStatus: (status) => store.getState().recordStatus(project.id, status),
       onDownloadStart() {
-        releaseTask = system.foregroundTasks.holdTask({
+        releaseTask = system.foregroundTasks.acquireTask({
           label: `Downloading dependencies of ${project.name}`,
           onStopRequest: () => void store.getState().stopOperations(project.id),
         });

@@ -1,7 +1,7 @@
 import { createFakeServices } from '@dev/fake/createFakeServices';
 import storedRecord from '@tests/fixtures/stored-data/v2/breakpoints.json';
 import { AREA_SOURCE, createDebugFixture } from '@tests/support/debugFixture';
-import { answerDialog, startTestApp } from '@tests/support/testApp';
+import { respondToDialog, startTestApp } from '@tests/support/testApp';
 
 import { selectBreakpoints } from './breakpointsStore';
 
@@ -40,7 +40,7 @@ test('discarding an edit moves a breakpoint back', async () => {
   fixture.insertText(0, '\n');
 
   const closing = fixture.openFiles.closeFile(fixture.fileId);
-  await answerDialog(fixture, 'discard');
+  await respondToDialog(fixture, 'discard');
   await closing;
 
   expect(fixture.listBreakpoints()).toMatchObject([{ line: 3 }]);

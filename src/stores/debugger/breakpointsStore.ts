@@ -142,7 +142,7 @@ export async function createBreakpointsStore({
       // The user has discarded the edits.
       moveBreakpoints(file, (line) => unsavedEdits.getBuiltLine(file.path, line));
     }
-    if (type === 'closed' || !file.isDirty) unsavedEdits.forgetEdits(file.path);
+    if (type === 'closed' || !file.isDirty) unsavedEdits.clearEdits(file.path);
     // The other listeners must see this event before the markers' transaction.
     if (listFileBreakpoints(file.id).length > 0) void Promise.resolve(file.id).then(drawMarkers);
   }

@@ -47,7 +47,7 @@ describe('the screen-off check', () => {
     jest.setSystemTime(Date.now() + 90_000);
     await jest.advanceTimersByTimeAsync(2_000);
 
-    expect(getResult()).toMatchObject({ remedy: expect.stringContaining('Unrestricted') });
+    expect(getResult()).toMatchObject({ fixHint: expect.stringContaining('Unrestricted') });
   });
 
   test('names the child process limit when the process was killed', async () => {
@@ -56,7 +56,7 @@ describe('the screen-off check', () => {
     process.signal(process.spawnRecords.at(-1)!.pid, 'KILL');
     await jest.advanceTimersByTimeAsync(2_000);
 
-    expect(getResult()).toMatchObject({ remedy: expect.stringContaining('child process') });
+    expect(getResult()).toMatchObject({ fixHint: expect.stringContaining('child process') });
   });
 
   test('does not pass while the screen stays on', async () => {
@@ -65,7 +65,7 @@ describe('the screen-off check', () => {
 
     await jest.advanceTimersByTimeAsync(125_000);
 
-    expect(getResult()).toMatchObject({ remedy: expect.stringContaining('was not off') });
+    expect(getResult()).toMatchObject({ fixHint: expect.stringContaining('was not off') });
   });
 
   test("ends its process and has no result after the notification's Stop", async () => {

@@ -12,7 +12,7 @@ import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 const RECORD_ID = 'last';
 
 /** After Continue, an error that a timer repeats must leave the user time to save and leave. */
-const QUIET_PERIOD_MS = 60_000;
+const SUPPRESSION_PERIOD_MS = 60_000;
 
 const errorReportSchema = z.object({ occurredAt: z.iso.datetime(), text: z.string() });
 
@@ -40,7 +40,7 @@ interface ErrorsDependencies {
 export function createErrorsStore({ system, openFiles }: ErrorsDependencies): ErrorsStore {
   const records = createRecordCollection(system.keyValue, 'errorReports', errorReportSchema);
   /** Infinite from an error until Continue: the errors that follow one are mostly its effects. */
-  let quietUntilMs = 0;
+  let suppressedUntilMs = 0;
 
   async function recordError(error: unknown): Promise<ErrorReport> {
     await openFiles.getState().flushSession().catch(noop);
@@ -53,8 +53,8 @@ export function createErrorsStore({ system, openFiles }: ErrorsDependencies): Er
 
   return createStore<ErrorsState>()((set) => {
     async function handleUncaughtError(error: unknown): Promise<void> {
-      if (Date.now() < quietUntilMs) return;
-      quietUntilMs = Infinity;
+      if (Date.now() < suppressedUntilMs) return;
+      suppressedUntilMs = Infinity;
       set({ visibleReport: await recordError(error) });
     }
 
@@ -63,7 +63,7 @@ export function createErrorsStore({ system, openFiles }: ErrorsDependencies): Er
       recordError,
       readLastReport: () => records.readRecord(RECORD_ID),
       dismissReport() {
-        quietUntilMs = Date.now() + QUIET_PERIOD_MS;
+        suppressedUntilMs = Date.now() + SUPPRESSION_PERIOD_MS;
         set({ visibleReport: null });
       },
       dispose: system.device.onUncaughtError((error) => void handleUncaughtError(error)),

@@ -4,7 +4,7 @@ import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import type { ProjectsStore } from '../projects/ProjectsState';
 import type { TerminalStore } from '../terminal/terminalStore';
-import type { TransferStore } from '../transfer/transferStore';
+import type { CancellableTaskStore } from '../transfer/cancellableTaskStore';
 import type { GitOperationsStore } from './gitOperationsStore';
 import type { GitStore } from './GitState';
 
@@ -15,7 +15,7 @@ export interface GitContext {
   projects: ProjectsStore;
   openFiles: OpenFilesStore;
   terminal: TerminalStore;
-  transfer: TransferStore;
+  cancellableTask: CancellableTaskStore;
   git: GitStore;
   gitOperations: GitOperationsStore;
 }

@@ -4,7 +4,7 @@ import { moveSubmodules, type SubmoduleUpdate, updateSubmodules } from '@/api/gi
 import { readIndexChanges } from '@/api/git/treeChanges';
 import { formatPathList } from '@/lib/formatPathList';
 import { listSubmoduleChanges } from '@/lib/git/submoduleChanges';
-import type { TransferContext } from '@/lib/model/transfer';
+import type { TaskContext } from '@/lib/model/cancellableTask';
 
 import type { GitContext } from './GitContext';
 
@@ -27,13 +27,13 @@ export async function confirmReplacedPaths(
 export async function followSubmodules(
   { system, feedback }: GitContext,
   update: SubmoduleUpdate,
-  transferContext: TransferContext,
+  taskContext: TaskContext,
 ): Promise<void> {
   try {
-    await updateSubmodules(system, update, transferContext);
+    await updateSubmodules(system, update, taskContext);
   } catch (error) {
     const summary = 'Done, but a submodule is not up to date';
-    if (transferContext.abortSignal.aborted) feedback.getState().showToast(summary);
+    if (taskContext.abortSignal.aborted) feedback.getState().showToast(summary);
     else feedback.getState().reportError(summary, error);
   }
 }
@@ -42,17 +42,17 @@ export async function followSubmodules(
 export async function applyCheckout(
   context: GitContext,
   plan: CheckoutPlan,
-  transferContext: TransferContext,
+  taskContext: TaskContext,
   onApplied?: () => Promise<void>,
 ): Promise<void> {
   const { system } = context;
   const { repository, headRevision } = plan;
-  const { abortSignal, onProgress } = transferContext;
-  await moveSubmodules(system, plan, transferContext, () => {
+  const { abortSignal, onProgress } = taskContext;
+  await moveSubmodules(system, plan, taskContext, () => {
     onProgress({ label: 'Writing files', fraction: null });
     return runCheckout(system, plan, { abortSignal });
   });
   await onApplied?.();
   const submoduleChanges = listSubmoduleChanges(await readIndexChanges(repository, headRevision));
-  await followSubmodules(context, { repository, submoduleChanges }, transferContext);
+  await followSubmodules(context, { repository, submoduleChanges }, taskContext);
 }

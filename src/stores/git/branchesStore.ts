@@ -20,8 +20,8 @@ interface BranchesState {
 export type BranchesStore = StoreApi<BranchesState>;
 
 export function createBranchesStore(context: GitContext): BranchesStore {
-  const { system, feedback, transfer, gitOperations } = context;
-  const { runTransfer } = transfer.getState();
+  const { system, feedback, cancellableTask, gitOperations } = context;
+  const { runCancellableTask } = cancellableTask.getState();
   const { runOperation, runOnWorkingTree, reportFailure } = gitOperations.getState();
 
   async function switchBranch(repository: Repository, name: string): Promise<unknown> {
@@ -29,8 +29,8 @@ export function createBranchesStore(context: GitContext): BranchesStore {
     if (!(await confirmReplacedPaths(context, plan, name))) return null;
     // With nothing to download, a progress dialog would only flash.
     if (plan.submoduleChanges.length === 0) return runCheckout(system, plan);
-    return runTransfer(`Switching to ${name}`, (transferContext) =>
-      applyCheckout(context, plan, transferContext),
+    return runCancellableTask(`Switching to ${name}`, (taskContext) =>
+      applyCheckout(context, plan, taskContext),
     );
   }
 

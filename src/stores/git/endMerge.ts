@@ -46,7 +46,7 @@ async function describeOutcome(repository: Repository, name: string): Promise<st
 
 /** Resolves to null when the user cancels. */
 export async function finishMerge(context: MergeContext): Promise<unknown> {
-  const { system, feedback, transfer, repository } = context;
+  const { system, feedback, cancellableTask, repository } = context;
   const kind = (await readOperation(repository))?.kind;
   if (kind === undefined || !isResumable(kind)) throw new UserError(ALREADY_ENDED_MESSAGE);
   await assertFreeStorage(system.device);
@@ -54,12 +54,14 @@ export async function finishMerge(context: MergeContext): Promise<unknown> {
 
   const name = OPERATION_NAMES[kind];
   const submoduleChanges = listSubmoduleChanges(await readIndexChanges(repository, 'HEAD'));
-  return transfer.getState().runTransfer(`Finishing the ${name}`, async (transferContext) => {
-    transferContext.onProgress({ label: 'Waiting for Git and its hooks', fraction: null });
-    await continueOperation(repository, kind, context.selections, transferContext.abortSignal);
-    feedback.getState().showToast(await describeOutcome(repository, name));
-    await followSubmodules(context, { repository, submoduleChanges }, transferContext);
-  });
+  return cancellableTask
+    .getState()
+    .runCancellableTask(`Finishing the ${name}`, async (taskContext) => {
+      taskContext.onProgress({ label: 'Waiting for Git and its hooks', fraction: null });
+      await continueOperation(repository, kind, context.selections, taskContext.abortSignal);
+      feedback.getState().showToast(await describeOutcome(repository, name));
+      await followSubmodules(context, { repository, submoduleChanges }, taskContext);
+    });
 }
 
 function describeAbort({ kind }: PendingOperation): string {
@@ -74,7 +76,7 @@ function describeAbort({ kind }: PendingOperation): string {
 
 /** Resolves to null when the user cancels. */
 export async function abortMerge(context: MergeContext): Promise<unknown> {
-  const { system, feedback, transfer, repository } = context;
+  const { system, feedback, cancellableTask, repository } = context;
   const operation = await readOperation(repository);
   if (operation === null || operation.kind === 'unknown')
     throw new UserError(ALREADY_ENDED_MESSAGE);
@@ -94,8 +96,8 @@ export async function abortMerge(context: MergeContext): Promise<unknown> {
   const submoduleChanges = listSubmoduleChanges(reversedChanges);
   await abortOperation(repository, operation.kind);
   if (submoduleChanges.length === 0) return undefined;
-  const { runTransfer } = transfer.getState();
-  return runTransfer('Restoring submodules', (transferContext) =>
-    followSubmodules(context, { repository, submoduleChanges }, transferContext),
+  const { runCancellableTask } = cancellableTask.getState();
+  return runCancellableTask('Restoring submodules', (taskContext) =>
+    followSubmodules(context, { repository, submoduleChanges }, taskContext),
   );
 }

@@ -40,10 +40,10 @@ interface GitActionsState {
 export type GitActionsStore = StoreApi<GitActionsState>;
 
 export function createGitActionsStore(
-  { system, feedback, transfer, gitOperations }: GitContext,
+  { system, feedback, cancellableTask, gitOperations }: GitContext,
   commitDrafts: CommitDraftsStore,
 ): GitActionsStore {
-  const { runTransfer } = transfer.getState();
+  const { runCancellableTask } = cancellableTask.getState();
   const { runOperation, runOnWorkingTree, reportFailure } = gitOperations.getState();
   const { requestChoice, requestConfirmation, showToast } = feedback.getState();
   const { updateMessages, setSelection } = commitDrafts.getState();
@@ -80,7 +80,7 @@ export function createGitActionsStore(
       runOnWorkingTree(async (repository, projectId) => {
         if (!(await hasIdentity(repository))) return 'needsIdentity';
         const request = { ...options, paths: new Set(paths), message };
-        const result = await runTransfer('Committing', ({ abortSignal, onProgress }) => {
+        const result = await runCancellableTask('Committing', ({ abortSignal, onProgress }) => {
           onProgress({ label: 'Waiting for Git and its hooks', fraction: null });
           return commitFiles(repository, request, abortSignal);
         });

@@ -26,17 +26,19 @@ export type NoticesStore = StoreApi<NoticesState>;
 export function createNoticesStore({
   system,
   projects,
-  transfer,
+  cancellableTask,
   gitOperations,
 }: GitContext): NoticesStore {
   const { runOnWorkingTree, reportFailure } = gitOperations.getState();
   const enqueueRead = createSerialQueue();
 
   function downloadSubmodules(directory: string): Promise<unknown> {
-    return transfer.getState().runTransfer('Downloading submodules', async (context) => {
-      const errors = await downloadMissingSubmodules(system, directory, context);
-      if (errors.length > 0) throw errors[0];
-    });
+    return cancellableTask
+      .getState()
+      .runCancellableTask('Downloading submodules', async (context) => {
+        const errors = await downloadMissingSubmodules(system, directory, context);
+        if (errors.length > 0) throw errors[0];
+      });
   }
 
   return createStore<NoticesState>()((set, get) => ({

@@ -11,7 +11,7 @@ import type { MergeContext } from './MergeContext';
 
 /** Resolves to null when the user cancels. A merge that stops at conflicts has succeeded. */
 export async function mergeRef(context: MergeContext, ref: string): Promise<unknown> {
-  const { system, feedback, transfer, repository } = context;
+  const { system, feedback, cancellableTask, repository } = context;
   const { showToast } = feedback.getState();
   const label = getRefLabel(ref);
   const plan = await planMerge(system, repository, ref);
@@ -22,8 +22,8 @@ export async function mergeRef(context: MergeContext, ref: string): Promise<unkn
   if (plan.aheadCount > 0 && !(await context.checkIdentity())) return null;
   if (!(await confirmReplacedPaths(context, plan, label))) return null;
 
-  return transfer.getState().runTransfer(`Merging ${label}`, (transferContext) =>
-    applyCheckout(context, plan, transferContext, async () => {
+  return cancellableTask.getState().runCancellableTask(`Merging ${label}`, (taskContext) =>
+    applyCheckout(context, plan, taskContext, async () => {
       const isFinished = (await readStatus(repository)).headHash !== plan.status.headHash;
       if (isFinished) showToast(`Merged ${formatCount(plan.behindCount, 'commit')} from ${label}.`);
     }),
@@ -32,14 +32,14 @@ export async function mergeRef(context: MergeContext, ref: string): Promise<unkn
 
 /** Fetches, then merges the branch's upstream. Resolves to null when the user cancels. */
 export async function updateBranch(context: MergeContext): Promise<unknown> {
-  const { system, feedback, transfer, repository } = context;
+  const { system, feedback, cancellableTask, repository } = context;
   const status = await readIdleStatus(repository);
   const remote = await readRemote(repository, status.branchName);
   if (remote === null) throw new UserError('This repository has no remote.');
 
-  const { runTransfer } = transfer.getState();
-  const result = await runTransfer(`Updating from ${remote.name}`, (transferContext) =>
-    fetchRemote(system, repository, remote, transferContext),
+  const { runCancellableTask } = cancellableTask.getState();
+  const result = await runCancellableTask(`Updating from ${remote.name}`, (taskContext) =>
+    fetchRemote(system, repository, remote, taskContext),
   );
   if (result === null) return null;
 

@@ -3,8 +3,8 @@ import { isEqual } from 'es-toolkit';
 import { FULL_SCOPE } from '@/api/lsp/AnalysisScope';
 import type { LanguageClient } from '@/api/lsp/LanguageClient';
 import {
-  checkLacksDefinition,
-  checkLacksFile,
+  isDefinitionOutOfScope,
+  isFileOutOfScope,
   type ScopeCheck,
 } from '@/api/lsp/requests/scopeChecks';
 import type { System } from '@/api/System';
@@ -115,8 +115,8 @@ export function createLanguageToolsContext(
     ...dependencies,
     getState,
     setState,
-    runQuery: (failureSummary, query) => runScopedQuery(failureSummary, query, checkLacksFile),
+    runQuery: (failureSummary, query) => runScopedQuery(failureSummary, query, isFileOutOfScope),
     runSymbolQuery: (failureSummary, query) =>
-      runScopedQuery(failureSummary, query, checkLacksDefinition),
+      runScopedQuery(failureSummary, query, isDefinitionOutOfScope),
   };
 }

@@ -44,7 +44,7 @@ test('a check adds no build output to the project', async () => {
 
 test('checks once after a burst of typing', async () => {
   const session = await startSession();
-  const earlierCheckCount = session.listChecks().length;
+  const previousCheckCount = session.listChecks().length;
 
   for (const character of TYPE_ERROR) {
     session.typeText(character);
@@ -52,20 +52,20 @@ test('checks once after a burst of typing', async () => {
   }
   await advancePastDebounces();
 
-  expect(session.listChecks()).toHaveLength(earlierCheckCount + 1);
+  expect(session.listChecks()).toHaveLength(previousCheckCount + 1);
 });
 
 test('postpones the check until a build ends', async () => {
   const session = await startSession();
-  const earlierCheckCount = session.listChecks().length;
+  const previousCheckCount = session.listChecks().length;
   const finishBuild = await session.startBuild();
 
   session.typeText(TYPE_ERROR);
   await advancePastDebounces();
-  expect(session.listChecks()).toHaveLength(earlierCheckCount);
+  expect(session.listChecks()).toHaveLength(previousCheckCount);
 
   await finishBuild();
-  expect(session.listChecks().length).toBeGreaterThan(earlierCheckCount);
+  expect(session.listChecks().length).toBeGreaterThan(previousCheckCount);
 });
 
 test('postpones the check while the server is indexing', async () => {

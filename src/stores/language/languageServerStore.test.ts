@@ -76,12 +76,12 @@ describe('start', () => {
     const session = await createFakeLanguageSession();
     const { updateProject } = session.stores.projects.getState();
     await updateProject(session.project.id, { isTrusted: false });
-    const earlierSpawnCount = session.services.process.spawnRecords.length;
+    const previousSpawnCount = session.services.process.spawnRecords.length;
 
     await session.startServer();
     session.typeText('s.co');
     await advancePastDebounces();
-    expect(session.services.process.spawnRecords).toHaveLength(earlierSpawnCount);
+    expect(session.services.process.spawnRecords).toHaveLength(previousSpawnCount);
 
     await updateProject(session.project.id, { isTrusted: true });
     await advancePastDebounces();

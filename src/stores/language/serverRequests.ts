@@ -1,5 +1,5 @@
 import type { LanguageClient } from '@/api/lsp/LanguageClient';
-import { UnansweredRequestError } from '@/api/lsp/UnansweredRequestError';
+import { NoResponseError } from '@/api/lsp/NoResponseError';
 import { createDisposableStore } from '@/lib/DisposableStore';
 
 import type { FeedbackStore } from '../feedback/feedbackStore';
@@ -25,10 +25,7 @@ function selectIsStarting({ status, client }: LanguageServerState): boolean {
 function waitForIndexing(languageServer: LanguageServerStore): Promise<void> {
   const disposables = createDisposableStore();
   return new Promise<void>((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new UnansweredRequestError('timeout')),
-      INDEXING_TIMEOUT_MS,
-    );
+    const timer = setTimeout(() => reject(new NoResponseError('timeout')), INDEXING_TIMEOUT_MS);
     disposables.add(
       () => clearTimeout(timer),
       languageServer.subscribe((state) => {
@@ -38,8 +35,8 @@ function waitForIndexing(languageServer: LanguageServerStore): Promise<void> {
   }).finally(disposables.dispose);
 }
 
-function hasReason(error: unknown, reason: UnansweredRequestError['reason']): boolean {
-  return error instanceof UnansweredRequestError && error.reason === reason;
+function hasReason(error: unknown, reason: NoResponseError['reason']): boolean {
+  return error instanceof NoResponseError && error.reason === reason;
 }
 
 /** Runs `sendRequests` once indexing has ended. If the server hangs, it rejects and restarts it. */

@@ -17,7 +17,7 @@ import { selectProjectFiles } from '../openFiles/selectors';
 import type { DiagnosticsSession } from './DiagnosticsSession';
 import { trackBuildErrors } from './trackBuildErrors';
 
-function outdatesCheck({ type, file }: OpenFileEvent, projectDirectory: string): boolean {
+function invalidatesCheck({ type, file }: OpenFileEvent, projectDirectory: string): boolean {
   // Once saved, a build script may change the project's files.
   if (type === 'saved') return canAffectBuildScript(projectDirectory, file.path);
   // Closing a dirty tab discards text that the last check saw.
@@ -123,7 +123,7 @@ export function trackCompilerDiagnostics(session: DiagnosticsSession): () => Pro
   function handleFileEvent(event: OpenFileEvent): void {
     if (event.file.projectId !== projectId) return;
     if (event.type === 'saved') urisSavedDuringCheck.add(convertPathToUri(event.file.path));
-    if (outdatesCheck(event, project.projectDirectory)) requestCheck(event.file.path);
+    if (invalidatesCheck(event, project.projectDirectory)) requestCheck(event.file.path);
   }
 
   const disposables = createDisposableStore(

@@ -5,7 +5,7 @@ import type { AnalyzedProject } from '@/api/lsp/AnalyzedProject';
 import type { System } from '@/api/System';
 import { createDisposableStore, type Disposable } from '@/lib/DisposableStore';
 import { createEmitter } from '@/lib/emitter';
-import { namesSimdNearChange } from '@/lib/language/simdUse';
+import { hasSimdReferenceNearChange } from '@/lib/language/simdUse';
 import { isRustFile } from '@/lib/language/sourceFile';
 
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
@@ -40,7 +40,7 @@ export function watchSimdUse(
     openFiles.getState().onDiskChange(scheduleSearch),
     openFiles.getState().onFileEvent((event) => {
       const isRecovered = event.type === 'opened' && event.file.isDirty;
-      const isTyped = event.type === 'changed' && namesSimdNearChange(event.transaction);
+      const isTyped = event.type === 'changed' && hasSimdReferenceNearChange(event.transaction);
       if (isRecovered || isTyped) scheduleSearch();
     }),
   );

@@ -28,7 +28,7 @@ interface PageRequest {
   /** See `PageTab.address`. */
   address?: string;
   /** Opens it in the other pane, and leaves the focus where it is. */
-  isBeside?: boolean;
+  isSplit?: boolean;
 }
 
 export interface OpenFilesData {

@@ -2,7 +2,7 @@ import { getProjectDataDirectory } from '@/lib/appDirectories';
 import { createPosixError } from '@dev/posixError';
 import {
   type EditingSession,
-  holdFileCall,
+  blockFileCall,
   launchEditor,
   relaunchEditor,
   startEditing,
@@ -111,7 +111,7 @@ describe('after the app is killed', () => {
   test('nothing is written while a restored tab is still being read', async () => {
     const { actions, disk, services } = await startUnsavedEdit(AUTO_SAVE);
     actions.dispose();
-    const pendingRead = holdFileCall(services, 'readFile', disk.resolvePath(MAIN));
+    const pendingRead = blockFileCall(services, 'readFile', disk.resolvePath(MAIN));
     const newSession = await launchEditor(services);
     await pendingRead;
     const writeFile = jest.spyOn(services.fileSystem, 'writeFileAtomically');

@@ -1,4 +1,4 @@
-import { holdFileCall } from '@tests/support/editingSession';
+import { blockFileCall } from '@tests/support/editingSession';
 import { createReplacement, startWorkspace } from '@tests/support/workspaceEdits';
 
 const MAIN = 'src/main.rs';
@@ -88,7 +88,7 @@ describe('Undo of a workspace edit', () => {
       createReplacement(MAIN, 'Dot', 'mod dot;'),
     );
     await saveAll();
-    const pendingSave = holdFileCall(services, 'writeFileAtomically', disk.resolvePath(MAIN));
+    const pendingSave = blockFileCall(services, 'writeFileAtomically', disk.resolvePath(MAIN));
 
     void undoIn(MAIN);
     await pendingSave;
@@ -164,24 +164,24 @@ describe('when another file has changed since', () => {
   });
 
   test('Undo changes nothing', async () => {
-    const { answerDialog, saveAndRead } = await undoAfterTyping();
+    const { respondToDialog, saveAndRead } = await undoAfterTyping();
 
-    await answerDialog(null);
+    await respondToDialog(null);
 
     expect(await saveAndRead()).toEqual(['mod b;', 'use b;!', 'b.rs']);
   });
 
   test('the user can undo the current file alone', async () => {
-    const { answerDialog, saveAndRead } = await undoAfterTyping();
+    const { respondToDialog, saveAndRead } = await undoAfterTyping();
 
-    await answerDialog('confirm');
+    await respondToDialog('confirm');
 
     expect(await saveAndRead()).toEqual(['mod a;', 'use b;!', 'b.rs']);
   });
 
   test('Undo works again once that change is undone', async () => {
-    const { answerDialog, saveAndRead, undoIn } = await undoAfterTyping();
-    await answerDialog(null);
+    const { respondToDialog, saveAndRead, undoIn } = await undoAfterTyping();
+    await respondToDialog(null);
     await undoIn(LIB);
 
     await undoIn(MAIN);
@@ -194,10 +194,10 @@ describe('Discard', () => {
   async function discardTab(
     session: Awaited<ReturnType<typeof renameModule>>,
     path: string,
-    ...laterAnswers: (string | null)[]
+    ...nextResponses: (string | null)[]
   ) {
     const closing = session.actions.closeFile(session.getTab(path).id);
-    for (const answer of ['discard', ...laterAnswers]) await session.answerDialog(answer);
+    for (const response of ['discard', ...nextResponses]) await session.respondToDialog(response);
     await closing;
   }
 

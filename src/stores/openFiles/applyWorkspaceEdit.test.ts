@@ -1,5 +1,5 @@
 import type { FileOperation } from '@/lib/documents/FileOperation';
-import { holdFileCall } from '@tests/support/editingSession';
+import { blockFileCall } from '@tests/support/editingSession';
 import { createEdit, createReplacement, startWorkspace } from '@tests/support/workspaceEdits';
 
 const MAIN = 'src/main.rs';
@@ -93,7 +93,7 @@ test.each<[string, FileOperation]>([
 
 test('typing in an edited file during the operations cancels them', async () => {
   const { applyEdit, disk, fileId, getText, services, typeText } = await startProject();
-  const pendingMove = holdFileCall(services, 'movePath', disk.resolvePath(LIB));
+  const pendingMove = blockFileCall(services, 'movePath', disk.resolvePath(LIB));
   const applying = applyEdit(createReplacement(MAIN, 'main', 'refactored'), {
     type: 'rename',
     path: LIB,

@@ -1,4 +1,4 @@
-import { holdFileCall, startEditing } from '@tests/support/editingSession';
+import { blockFileCall, startEditing } from '@tests/support/editingSession';
 
 const MAIN = 'src/main.rs';
 
@@ -60,7 +60,7 @@ describe('a clean tab', () => {
       [MAIN]: '',
     });
     await disk.writeFile(MAIN, 'theirs');
-    const pendingRead = holdFileCall(services, 'readFile', disk.resolvePath(MAIN));
+    const pendingRead = blockFileCall(services, 'readFile', disk.resolvePath(MAIN));
     const checking = actions.checkDiskChanges();
     const { release } = await pendingRead;
 

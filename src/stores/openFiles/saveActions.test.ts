@@ -1,5 +1,5 @@
 import { createPosixError } from '@dev/posixError';
-import { type EditingSession, holdFileCall, startEditing } from '@tests/support/editingSession';
+import { type EditingSession, blockFileCall, startEditing } from '@tests/support/editingSession';
 
 const MAIN = 'src/main.rs';
 const AUTO_SAVE = { settings: { autoSaveDelaySec: 3 } };
@@ -56,7 +56,7 @@ describe('saving', () => {
       [MAIN]: '',
     });
     typeText(fileId, 'a');
-    const pendingWrite = holdFileCall(services, 'writeFileAtomically', disk.resolvePath(MAIN));
+    const pendingWrite = blockFileCall(services, 'writeFileAtomically', disk.resolvePath(MAIN));
     const saving = actions.saveFile(fileId);
     const { release } = await pendingWrite;
 
@@ -73,7 +73,7 @@ describe('saving', () => {
     const { actions, disk, fileId: mainId, services, typeText } = session;
     const libId = await session.openFile('src/lib.rs');
     typeText(mainId, 'main 1');
-    const pendingWrite = holdFileCall(services, 'writeFileAtomically', disk.resolvePath(MAIN));
+    const pendingWrite = blockFileCall(services, 'writeFileAtomically', disk.resolvePath(MAIN));
     const saves = [actions.saveFile(mainId)];
     const { release } = await pendingWrite;
 

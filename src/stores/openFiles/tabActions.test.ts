@@ -126,10 +126,10 @@ describe('two views of one file', () => {
 });
 
 describe('a page', () => {
-  async function openReadme(isBeside = false) {
+  async function openReadme(isSplit = false) {
     const session = await startEditing(FILES);
     const request = { kind: 'markdown', path: session.disk.resolvePath('README.md') } as const;
-    await session.actions.openPage({ ...request, isBeside });
+    await session.actions.openPage({ ...request, isSplit });
     return { ...session, request };
   }
 
@@ -240,7 +240,7 @@ describe('after any edits and tab commands', () => {
     const view = views[tabSeed % views.length];
     if (action === 'open' || view === undefined) await session.openFile(path);
     else if (action === 'page')
-      await actions.openPage({ kind: 'markdown', path: disk.resolvePath(path), isBeside: true });
+      await actions.openPage({ kind: 'markdown', path: disk.resolvePath(path), isSplit: true });
     else if (action === 'split') actions.splitTab(view.viewId);
     else if (action === 'move') actions.moveTab(view.viewId);
     else if (action === 'undo') actions.undoEdit(view.fileId);

@@ -11,7 +11,7 @@ import {
   putTab,
   removeTabs,
   showTab,
-  showTabBeside,
+  showTabInSplit,
   type TabLayout,
 } from '@/lib/tabs/TabLayout';
 
@@ -64,11 +64,11 @@ export function createTabActions(
       openDocument(normalizePath(path), (layout, fileId) =>
         showTab(layout, { id: createId(), kind: 'code', fileId }),
       ),
-    async openPage({ kind, path, address = '', isBeside = false }) {
+    async openPage({ kind, path, address = '', isSplit = false }) {
       function showPage(layout: TabLayout, fileId: string | null): TabLayout {
         const tab = { id: createId(), kind, fileId, address };
-        if (!isBeside) return showTab(layout, tab);
-        return { ...showTabBeside(layout, tab), focusedPaneIndex: layout.focusedPaneIndex };
+        if (!isSplit) return showTab(layout, tab);
+        return { ...showTabInSplit(layout, tab), focusedPaneIndex: layout.focusedPaneIndex };
       }
       const { activeProjectId } = projects.getState();
       if (path !== undefined) {
@@ -88,7 +88,7 @@ export function createTabActions(
     activateTab: (tabId) => changeTab(tabId, (layout) => activateTab(layout, tabId)),
     splitTab: (tabId) =>
       changeTab(tabId, (layout, tab) =>
-        showTabBeside(activateTab(layout, tabId), { ...tab, id: createId() }),
+        showTabInSplit(activateTab(layout, tabId), { ...tab, id: createId() }),
       ),
     moveTab: (tabId) => changeTab(tabId, moveTabToOtherPane),
     async closeTab(tabId) {

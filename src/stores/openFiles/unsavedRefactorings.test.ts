@@ -21,9 +21,9 @@ function renameModule({ applyEdit }: Workspace, name: string, newName: string) {
   );
 }
 
-async function discardTab({ actions, answerDialog, getTab }: Workspace, path: string) {
+async function discardTab({ actions, respondToDialog, getTab }: Workspace, path: string) {
   const closing = actions.closeFile(getTab(path).id);
-  await answerDialog('discard');
+  await respondToDialog('discard');
   await closing;
 }
 

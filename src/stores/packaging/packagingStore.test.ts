@@ -4,7 +4,7 @@ import { pickEmptyDirectory } from '@tests/support/git/transfers';
 import { buildPackage, createGuiProject } from '@tests/support/packaging/guiProject';
 import { SAMPLE_OPTIONS } from '@tests/support/packaging/sampleApk';
 import { createRunDriver } from '@tests/support/runs';
-import { answerDialog, startTestApp } from '@tests/support/testApp';
+import { respondToDialog, startTestApp } from '@tests/support/testApp';
 import { waitUntil } from '@tests/support/waitUntil';
 
 async function createFixture() {
@@ -134,11 +134,11 @@ test('Save to storage copies the APK under its id, version and variant', async (
 test.each([
   ['confirm', 0],
   [null, 1],
-])('answering %s to Delete leaves %d artifacts', async (answer, expectedCount) => {
+])('answering %s to Delete leaves %d artifacts', async (response, expectedCount) => {
   const { app, project, getState, listApkPaths, relaunchApp } = await createFixture();
   const { artifact } = await buildPackage(app, project);
 
-  await Promise.all([getState().deleteArtifact(artifact), answerDialog(app, answer)]);
+  await Promise.all([getState().deleteArtifact(artifact), respondToDialog(app, response)]);
 
   expect(listApkPaths()).toHaveLength(expectedCount);
   expect((await relaunchApp()).artifacts).toHaveLength(expectedCount);

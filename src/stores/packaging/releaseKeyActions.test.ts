@@ -7,7 +7,7 @@ import {
   getOnlyFilePath,
 } from '@tests/support/packaging/guiProject';
 import { createRunDriver } from '@tests/support/runs';
-import { answerDialog, startTestApp } from '@tests/support/testApp';
+import { respondToDialog, startTestApp } from '@tests/support/testApp';
 
 const PASSWORD = 'correct horse';
 
@@ -52,7 +52,7 @@ test('a different key is replaced after confirmation', async () => {
 
   await Promise.all([
     device.restoreReleaseKey(backup, PASSWORD),
-    answerDialog(device.app, 'confirm'),
+    respondToDialog(device.app, 'confirm'),
   ]);
 
   expect(await device.getReleaseKey()).toEqual(await oldDevice.getReleaseKey());
@@ -63,7 +63,10 @@ test('a different key is kept when the user cancels', async () => {
   const device = await startDevice();
   const key = await device.getReleaseKey();
 
-  await Promise.all([device.restoreReleaseKey(backup, PASSWORD), answerDialog(device.app, null)]);
+  await Promise.all([
+    device.restoreReleaseKey(backup, PASSWORD),
+    respondToDialog(device.app, null),
+  ]);
 
   expect(await device.getReleaseKey()).toEqual(key);
 });
@@ -79,7 +82,7 @@ test('the backups of two keys have different file names', async () => {
 });
 
 describe('a release build with an unreadable key', () => {
-  async function startRelease(answer: string | null) {
+  async function startRelease(response: string | null) {
     const { app, services } = await startDevice();
     const keyDirectory = `${app.system.directories.data}/keys`;
     const { writeText, readText, listFilePaths } = services.fileSystem;
@@ -87,7 +90,7 @@ describe('a release build with an unreadable key', () => {
     const project = await createGuiProject(app);
     const [runId] = await Promise.all([
       app.stores.packaging.getState().startPackaging(project, 'release'),
-      answerDialog(app, answer),
+      respondToDialog(app, response),
     ]);
     const { waitForRunEnd } = createRunDriver(app, project);
     return { runId, waitForRunEnd, keyFileTexts: listFilePaths(keyDirectory).map(readText) };

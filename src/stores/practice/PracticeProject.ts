@@ -142,11 +142,11 @@ export function createPracticeProject<Index>(
     const selection = selectProgram(files);
     const directory = getProjectDirectory(directories, project);
     onChange({ project, ...(await writeSelection(directory, selection)) });
-    if (selection.path !== getBinaryPath(files.manifest)) await forgetPreviousProgram(project);
+    if (selection.path !== getBinaryPath(files.manifest)) await clearPreviousProgram(project);
     return `${directory}/${selection.path}`;
   }
 
-  async function forgetPreviousProgram({ id }: Project): Promise<void> {
+  async function clearPreviousProgram({ id }: Project): Promise<void> {
     runPanel.getState().setOpen(false);
     await builds.getState().deleteEndedRuns(id);
     if (projects.getState().activeProjectId !== id) return;

@@ -2,7 +2,7 @@ import { createFakeServices } from '@dev/fake/createFakeServices';
 import { NOT_FETCHED_MESSAGE } from '@tests/support/loopbackRegistry';
 import { createTestExample, startPractice } from '@tests/support/practice';
 import { ECHO_SOURCE } from '@tests/support/runs';
-import { answerDialog, createTestProject } from '@tests/support/testApp';
+import { respondToDialog, createTestProject } from '@tests/support/testApp';
 import { waitUntil } from '@tests/support/waitUntil';
 
 const GREETING_EXAMPLE = createTestExample('println!("hello");');
@@ -63,7 +63,7 @@ test('an example does not build the crates of a project that is not trusted', as
   await session.stores.projects.getState().updateProject(project.id, { isTrusted: false });
 
   const run = session.runExample(createTestExample('hello::greet();', 'rust', 'api'));
-  await answerDialog(session, null);
+  await respondToDialog(session, null);
 
   expect(await run).toMatchObject({ result: 'error', text: '' });
 });

@@ -110,7 +110,7 @@ export function createExamplesStore(dependencies: {
     addRun(example);
     const publisher = createOutputPublisher();
     publisher.watchOutput((output) => updateActiveRun({ output }));
-    const releaseTask = system.foregroundTasks.holdTask({
+    const releaseTask = system.foregroundTasks.acquireTask({
       label: 'Running an example',
       canIdle: true,
       onStopRequest: () => void stopExample(),

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { createFakeServices } from '@dev/fake/createFakeServices';
 import { SAMPLE_CATALOG } from '@dev/fake/learn/sampleExercises';
 import { replaceCatalog, startPractice } from '@tests/support/practice';
-import { answerDialog, createTestProject } from '@tests/support/testApp';
+import { respondToDialog, createTestProject } from '@tests/support/testApp';
 
 const DIRECTORY = '/data/workspace/exercises';
 const PROGRESS_PATH = `${DIRECTORY}/peacrab-exercises.json`;
@@ -116,7 +116,7 @@ test('writes nothing in a copy that the user does not trust', async () => {
     .updateProject(session.getProject().id, { isTrusted: false });
 
   const isOpened = session.openExercise('claws');
-  await answerDialog(session, null);
+  await respondToDialog(session, null);
 
   expect(await isOpened).toBe(false);
   expect(session.services.fileSystem.hasPath(`${DIRECTORY}/exercises/tests`)).toBe(false);
@@ -127,7 +127,7 @@ describe('Reset', () => {
     const session = await solveLegs();
     await Promise.all([
       session.stores.exercises.getState().resetExercise(),
-      answerDialog(session, 'confirm'),
+      respondToDialog(session, 'confirm'),
     ]);
     return session;
   }

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { createFakeServices } from '@dev/fake/createFakeServices';
 import { createTestExample, startPractice } from '@tests/support/practice';
-import { answerDialog } from '@tests/support/testApp';
+import { respondToDialog } from '@tests/support/testApp';
 
 const DIRECTORY = '/data/workspace/scratch';
 const MANIFEST_PATH = `${DIRECTORY}/Cargo.toml`;
@@ -76,7 +76,7 @@ test('Reset restores the example', async () => {
 
   await Promise.all([
     session.stores.scratches.getState().resetScratch(),
-    answerDialog(session, 'confirm'),
+    respondToDialog(session, 'confirm'),
   ]);
 
   expect(session.getText()).toBe(FIRST_EXAMPLE.source);

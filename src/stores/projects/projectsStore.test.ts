@@ -1,6 +1,6 @@
 import { createFakeServices } from '@dev/fake/createFakeServices';
 import { createRunDriver } from '@tests/support/runs';
-import { answerDialog, createTestProject, startTestApp } from '@tests/support/testApp';
+import { respondToDialog, createTestProject, startTestApp } from '@tests/support/testApp';
 
 import { findProject } from './ProjectsState';
 
@@ -205,11 +205,11 @@ test('marks a build that the app did not outlive as failed', async () => {
 test.each([
   ['confirm', true],
   [null, false],
-])('stores the answer %s to the trust confirmation', async (answer, isTrusted) => {
+])('stores the answer %s to the trust confirmation', async (response, isTrusted) => {
   const { app, project, getState, relaunchApp } = await createFixture();
   await getState().updateProject(project.id, { isTrusted: false });
 
-  await Promise.all([getState().requestTrust(project.id), answerDialog(app, answer)]);
+  await Promise.all([getState().requestTrust(project.id), respondToDialog(app, response)]);
 
   expect((await relaunchApp()).projects).toMatchObject([{ isTrusted }]);
 });

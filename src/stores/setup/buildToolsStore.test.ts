@@ -3,7 +3,7 @@ import { createFakeServices, type FakeServices } from '@dev/fake/createFakeServi
 import { FAKE_MANIFEST, FAKE_ROOT_DIRECTORY } from '@dev/fake/fakeToolchainService';
 import { createPosixError } from '@dev/posixError';
 import { createRunDriver, ECHO_SOURCE } from '@tests/support/runs';
-import { answerDialog, createTestProject, startTestApp } from '@tests/support/testApp';
+import { respondToDialog, createTestProject, startTestApp } from '@tests/support/testApp';
 import { waitUntil } from '@tests/support/waitUntil';
 
 const TOOLS_DIRECTORY = `${FAKE_ROOT_DIRECTORY}/${BUILD_TOOLS_PATH}`;
@@ -165,7 +165,7 @@ test('an update that changes only the build tools removes the old ones', async (
 test('serves requests after the toolchain is reinstalled', async () => {
   const fixture = await createFixture();
   const setup = fixture.stores.setup.getState();
-  await Promise.all([setup.reinstallToolchain(), answerDialog(fixture, 'confirm')]);
+  await Promise.all([setup.reinstallToolchain(), respondToDialog(fixture, 'confirm')]);
   await setup.startSetup();
 
   await fixture.requestTools();

@@ -1,7 +1,7 @@
 import { createFakeServices, type FakeServices } from '@dev/fake/createFakeServices';
 import { FAKE_MANIFEST, FAKE_ROOT_DIRECTORY } from '@dev/fake/fakeToolchainService';
 import { createPosixError } from '@dev/posixError';
-import { answerDialog, createTestProject, startTestApp } from '@tests/support/testApp';
+import { respondToDialog, createTestProject, startTestApp } from '@tests/support/testApp';
 import { waitUntil } from '@tests/support/waitUntil';
 
 const MIB = 1024 ** 2;
@@ -219,7 +219,7 @@ describe('later launches', () => {
   test('a confirmed reinstallation requires an installation', async () => {
     const app = await runSetup(createServicesWithBundle());
 
-    await Promise.all([app.getSetup().reinstallToolchain(), answerDialog(app, 'confirm')]);
+    await Promise.all([app.getSetup().reinstallToolchain(), respondToDialog(app, 'confirm')]);
 
     expect(app.getSetup().isInstallationPending).toBe(true);
   });

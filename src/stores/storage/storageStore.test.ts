@@ -1,7 +1,7 @@
 import { createFakeServices } from '@dev/fake/createFakeServices';
 import { FAKE_MANIFEST } from '@dev/fake/fakeToolchainService';
 import { createRunFixture, ECHO_SOURCE } from '@tests/support/runs';
-import { answerDialog } from '@tests/support/testApp';
+import { respondToDialog } from '@tests/support/testApp';
 
 async function createFixture(files?: Record<string, string>) {
   const fixture = await createRunFixture(createFakeServices(), files);
@@ -38,7 +38,7 @@ test('lists the run logs until they are deleted', async () => {
   await fixture.runToEnd();
   expect((await storage.measureUsage()).runLogBytes).toBeGreaterThan(0);
 
-  await Promise.all([storage.deleteRunLogs(), answerDialog(fixture, 'confirm')]);
+  await Promise.all([storage.deleteRunLogs(), respondToDialog(fixture, 'confirm')]);
 
   expect((await storage.measureUsage()).runLogBytes).toBe(0);
 });
@@ -51,7 +51,7 @@ test('keeps installed programs when the dependency cache is cleared', async () =
     fileSystem.writeText(`${cargoHome}/${path}`, '');
   }
 
-  await Promise.all([fixture.storage.clearDependencyCache(), answerDialog(fixture, 'confirm')]);
+  await Promise.all([fixture.storage.clearDependencyCache(), respondToDialog(fixture, 'confirm')]);
 
   expect(fileSystem.listFilePaths(cargoHome)).toEqual([`${cargoHome}/bin/rg`]);
 });

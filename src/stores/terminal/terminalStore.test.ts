@@ -1,6 +1,6 @@
 import { createFakeServices } from '@dev/fake/createFakeServices';
 import { readBufferText, startTestSession } from '@tests/support/terminal';
-import { answerDialog, createTestProject, startTestApp } from '@tests/support/testApp';
+import { respondToDialog, createTestProject, startTestApp } from '@tests/support/testApp';
 import { waitUntil } from '@tests/support/waitUntil';
 
 async function createFixture() {
@@ -42,7 +42,7 @@ test('starts no shell in a project that the user declines to trust', async () =>
   const { app, terminal, projects, project, getShells } = await createFixture();
   await projects.getState().updateProject(project.id, { isTrusted: false });
 
-  await Promise.all([terminal.getState().startSession(project), answerDialog(app, null)]);
+  await Promise.all([terminal.getState().startSession(project), respondToDialog(app, null)]);
 
   expect(getShells()).toEqual([]);
 });

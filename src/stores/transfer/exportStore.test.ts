@@ -4,7 +4,7 @@ import { decodeUtf8 } from '@/lib/utf8';
 import { createFakeServices } from '@dev/fake/createFakeServices';
 import { createPosixError } from '@dev/posixError';
 import { cancelAtStep, pickEmptyDirectory } from '@tests/support/git/transfers';
-import { answerDialog, createTestProject, startTestApp } from '@tests/support/testApp';
+import { respondToDialog, createTestProject, startTestApp } from '@tests/support/testApp';
 
 async function startExporter(storedFiles: Record<string, string> = {}) {
   const services = createFakeServices();
@@ -19,8 +19,8 @@ async function startExporter(storedFiles: Record<string, string> = {}) {
     app,
     services,
     actions,
-    saveOverClash: (choice: string | null) =>
-      Promise.all([actions.saveFile('/source', 'a.zip'), answerDialog(app, choice)]),
+    saveWithNameConflict: (choice: string | null) =>
+      Promise.all([actions.saveFile('/source', 'a.zip'), respondToDialog(app, choice)]),
     readStorage: () =>
       Object.fromEntries(
         fileSystem
@@ -31,25 +31,27 @@ async function startExporter(storedFiles: Record<string, string> = {}) {
 }
 
 test('Cancel at a name clash writes nothing', async () => {
-  const { saveOverClash, readStorage } = await startExporter({ 'a.zip': 'old' });
+  const { saveWithNameConflict, readStorage } = await startExporter({ 'a.zip': 'old' });
 
-  await saveOverClash(null);
+  await saveWithNameConflict(null);
 
   expect(readStorage()).toEqual({ 'a.zip': 'old' });
 });
 
 test('Keep both numbers the new copy, ignoring case as storage does', async () => {
-  const { saveOverClash, readStorage } = await startExporter({ 'A.zip': 'old' });
+  const { saveWithNameConflict, readStorage } = await startExporter({ 'A.zip': 'old' });
 
-  await saveOverClash('keepBoth');
+  await saveWithNameConflict('keepBoth');
 
   expect(readStorage()).toEqual({ 'A.zip': 'old', 'a-2.zip': 'new' });
 });
 
 test('no old bytes remain when a shorter file replaces a longer one', async () => {
-  const { saveOverClash, readStorage } = await startExporter({ 'a.zip': 'much longer text' });
+  const { saveWithNameConflict, readStorage } = await startExporter({
+    'a.zip': 'much longer text',
+  });
 
-  await saveOverClash('replace');
+  await saveWithNameConflict('replace');
 
   expect(readStorage()).toEqual({ 'a.zip': 'new' });
 });
@@ -61,8 +63,8 @@ test('no old files remain when a directory replaces another', async () => {
   });
   const save = actions.saveProject((await createTestProject(app)).project);
 
-  await answerDialog(app, 'directory');
-  await answerDialog(app, 'replace');
+  await respondToDialog(app, 'directory');
+  await respondToDialog(app, 'replace');
   await save;
 
   expect(Object.keys(readStorage()).filter((path) => path.endsWith('.rs'))).toEqual([
@@ -74,18 +76,20 @@ test('a directory that is not a project is never offered for replacement', async
   const { app, actions } = await startExporter({ 'Hello/photo.jpg': '' });
   const { project } = await createTestProject(app);
 
-  await Promise.all([actions.saveProject(project), answerDialog(app, 'directory')]);
+  await Promise.all([actions.saveProject(project), respondToDialog(app, 'directory')]);
 
   expect(app.stores.feedback.getState().toast?.message).toBe('Saved hello-2 to Documents');
 });
 
 test('a replacement that fails keeps the earlier copy', async () => {
-  const { app, services, saveOverClash, readStorage } = await startExporter({ 'a.zip': 'old' });
+  const { app, services, saveWithNameConflict, readStorage } = await startExporter({
+    'a.zip': 'old',
+  });
   jest
     .spyOn(services.documents, 'copyToStorage')
     .mockRejectedValue(createPosixError('ENOSPC', 'a'));
 
-  await saveOverClash('replace');
+  await saveWithNameConflict('replace');
 
   expect(readStorage()).toEqual({ 'a.zip': 'old' });
   expect(app.stores.feedback.getState().toast?.message).toMatch(
@@ -94,10 +98,10 @@ test('a replacement that fails keeps the earlier copy', async () => {
 });
 
 test('a replacement that is cancelled keeps the earlier copy', async () => {
-  const { app, saveOverClash, readStorage } = await startExporter({ 'a.zip': 'old' });
+  const { app, saveWithNameConflict, readStorage } = await startExporter({ 'a.zip': 'old' });
   cancelAtStep(app, 'Copying');
 
-  await saveOverClash('replace');
+  await saveWithNameConflict('replace');
 
   expect(readStorage()).toEqual({ 'a.zip': 'old' });
 });
@@ -131,7 +135,7 @@ describe.each([
   ['Cancel', null, ['a.zip'], 'Saved 1 of 3 projects to Documents\nNot saved: b.zip, c.zip'],
 ])(
   '%s at a question about the second of three projects',
-  (_label, answer, expectedNames, expectedSummary) => {
+  (_label, response, expectedNames, expectedSummary) => {
     async function saveAllProjects() {
       const exporter = await startExporter();
       const { app, services, actions } = exporter;
@@ -139,7 +143,7 @@ describe.each([
       for (const name of ['a', 'b', 'c'])
         projects.push((await createTestProject(app, name)).project);
       await services.fileSystem.deletePath('/data/workspace/b/Cargo.toml');
-      await Promise.all([actions.saveProjectsAsZips(projects), answerDialog(app, answer)]);
+      await Promise.all([actions.saveProjectsAsZips(projects), respondToDialog(app, response)]);
       return exporter;
     }
 

@@ -13,7 +13,7 @@ import { describeError, hasErrorCode } from '@/lib/errors';
 import { formatCount } from '@/lib/formatCount';
 import { formatPathList } from '@/lib/formatPathList';
 import type { Project } from '@/lib/model/project';
-import type { TransferContext } from '@/lib/model/transfer';
+import type { TaskContext } from '@/lib/model/cancellableTask';
 import { getRelativePath } from '@/lib/paths';
 
 import type { FeedbackStore } from '../feedback/feedbackStore';
@@ -21,7 +21,7 @@ import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import type { ProjectsStore } from '../projects/ProjectsState';
 import { chooseDestination } from './chooseDestination';
 import { type SaveResult, summarizeSave } from './summarizeSave';
-import type { TransferStore } from './transferStore';
+import type { CancellableTaskStore } from './cancellableTaskStore';
 
 /** Each action reports its own result to the user, and resolves to whether it succeeded. */
 interface ExportState {
@@ -34,7 +34,7 @@ interface ExportState {
 
 export type ExportStore = StoreApi<ExportState>;
 
-interface ExportContext extends TransferContext {
+interface ExportContext extends TaskContext {
   /** Whether the item is one of several, so that a question about it offers Skip. */
   canSkip: boolean;
 }
@@ -60,15 +60,15 @@ export function createExportStore({
   feedback,
   projects,
   openFiles,
-  transfer,
+  cancellableTask,
 }: {
   system: System;
   feedback: FeedbackStore;
   projects: ProjectsStore;
   openFiles: OpenFilesStore;
-  transfer: TransferStore;
+  cancellableTask: CancellableTaskStore;
 }): ExportStore {
-  const { cancelTransfer, runTransfer } = transfer.getState();
+  const { cancelTask, runCancellableTask } = cancellableTask.getState();
   const { requestChoice, reportError, showToast } = feedback.getState();
 
   async function prepareDirectory(project: Project): Promise<string> {
@@ -79,14 +79,14 @@ export function createExportStore({
   /** Rejects unless the user confirms. Cancel also ends the transfer, and Skip does not. */
   async function requireConfirmation(
     { canSkip }: ExportContext,
-    { confirmLabel, ...question }: { title: string; message: string; confirmLabel: string },
+    { confirmLabel, ...dialogText }: { title: string; message: string; confirmLabel: string },
   ): Promise<void> {
     const choices = [{ value: 'confirm', label: confirmLabel }];
     if (canSkip) choices.push({ value: 'skip', label: 'Skip this project' });
-    const choice = await requestChoice({ ...question, choices });
+    const choice = await requestChoice({ ...dialogText, choices });
     if (choice === 'confirm') return;
-    if (choice === null) cancelTransfer();
-    throw new UnconfirmedExportError(`Export was not confirmed: title=${question.title}`);
+    if (choice === null) cancelTask();
+    throw new UnconfirmedExportError(`Export was not confirmed: title=${dialogText.title}`);
   }
 
   /** Asks before a copy that Import refuses is taken for a backup, or replaces a good one. */
@@ -172,7 +172,7 @@ export function createExportStore({
   async function saveEachItem(
     items: readonly ExportItem[],
     destination: SaveDestination,
-    context: TransferContext,
+    context: TaskContext,
   ): Promise<boolean> {
     const result: SaveResult = { savedNames: [], skippedNames: [], failureMessages: [] };
     const canSkip = items.length > 1;
@@ -197,7 +197,7 @@ export function createExportStore({
     try {
       const destination = await chooseDestination(system.documents, feedback, names);
       if (destination === null) return false;
-      const isSaved = await runTransfer('Saving to storage', (context) =>
+      const isSaved = await runCancellableTask('Saving to storage', (context) =>
         saveEachItem(items, destination, context),
       );
       return isSaved ?? false;
@@ -230,7 +230,7 @@ export function createExportStore({
     async shareProject(project) {
       try {
         const { name, prepareSource } = createZipItem(project);
-        const zipPath = await runTransfer(`Preparing ${name}`, async (context) =>
+        const zipPath = await runCancellableTask(`Preparing ${name}`, async (context) =>
           prepareSource(await createSharedFilePath(system, name), { ...context, canSkip: false }),
         );
         if (zipPath !== null) await system.documents.shareFile(zipPath, 'application/zip');

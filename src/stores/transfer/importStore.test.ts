@@ -8,7 +8,7 @@ import {
   expectNoProjectFiles,
   importPath,
 } from '@tests/support/git/transfers';
-import { answerDialog, startTestApp } from '@tests/support/testApp';
+import { respondToDialog, startTestApp } from '@tests/support/testApp';
 import { waitUntil } from '@tests/support/waitUntil';
 
 const MIB = 1024 ** 2;
@@ -41,7 +41,7 @@ describe('clone', () => {
     const { app, services } = await startImporter();
     services.device.state.freeStorageBytes = 400 * MIB;
 
-    await Promise.all([cloneUrl(app, DEMO_URL), answerDialog(app, null)]);
+    await Promise.all([cloneUrl(app, DEMO_URL), respondToDialog(app, null)]);
 
     expect(services.process.spawnRecords).toEqual([]);
   });

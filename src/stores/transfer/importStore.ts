@@ -14,7 +14,7 @@ import type { StorageDocument } from '@/services/DocumentService';
 import { confirmFreeStorage } from '../device/confirmFreeStorage';
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { ProjectsStore } from '../projects/ProjectsState';
-import type { TransferStore } from './transferStore';
+import type { CancellableTaskStore } from './cancellableTaskStore';
 
 /** Both actions open the new project. They resolve to null when the user cancels. */
 interface ImportState {
@@ -28,14 +28,14 @@ export function createImportStore({
   system,
   feedback,
   projects,
-  transfer,
+  cancellableTask,
 }: {
   system: System;
   feedback: FeedbackStore;
   projects: ProjectsStore;
-  transfer: TransferStore;
+  cancellableTask: CancellableTaskStore;
 }): ImportStore {
-  const { runTransfer } = transfer.getState();
+  const { runCancellableTask } = cancellableTask.getState();
 
   async function addProject(
     stagedProject: StagedProject,
@@ -51,7 +51,7 @@ export function createImportStore({
         throw new UserError('You are offline. Connect to the internet to clone a repository.');
       }
       if (!(await confirmFreeStorage(system.device, feedback))) return null;
-      return runTransfer(`Cloning ${name}`, (context) =>
+      return runCancellableTask(`Cloning ${name}`, (context) =>
         runInStagingDirectory(system, async (stagingDirectory) => {
           const directory = `${stagingDirectory}/project`;
           await cloneRepository(system, source, directory, context);
@@ -64,7 +64,7 @@ export function createImportStore({
     },
 
     importProject: (source, name) =>
-      runTransfer(`Importing ${name}`, (context) =>
+      runCancellableTask(`Importing ${name}`, (context) =>
         runInStagingDirectory(system, async (stagingDirectory) => {
           const { directory, skippedFileCount } = await stageImport(
             system,

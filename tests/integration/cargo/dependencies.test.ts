@@ -6,7 +6,7 @@ import {
   startLoopbackRegistry,
 } from '@tests/support/loopbackRegistry';
 import { createRunDriver, createRunFixture } from '@tests/support/runs';
-import { answerDialog, createTestProject } from '@tests/support/testApp';
+import { respondToDialog, createTestProject } from '@tests/support/testApp';
 import { createTestHostServices } from '@tests/support/testServices';
 
 async function createFixture(files: Record<string, string> = {}) {
@@ -38,7 +38,7 @@ async function createFixtureWithClearedCache() {
   await fixture.stores.dependencies.getState().downloadDependencies(fixture.project);
   await Promise.all([
     fixture.stores.storage.getState().clearDependencyCache(),
-    answerDialog(fixture, 'confirm'),
+    respondToDialog(fixture, 'confirm'),
   ]);
   return fixture;
 }

@@ -3,7 +3,7 @@ import { selectActiveFile } from '@/stores/openFiles/selectors';
 import { startWithBranches } from '@tests/support/git/divergedRepository';
 import { startCommittedRepository, startEmptyRepository } from '@tests/support/git/gitProject';
 import { commitAllFiles } from '@tests/support/git/hostGit';
-import { answerDialog } from '@tests/support/testApp';
+import { respondToDialog } from '@tests/support/testApp';
 
 const startWithFeatureBranch = () => startWithBranches({ feature: { 'a.txt': 'feature text\n' } });
 
@@ -90,7 +90,10 @@ describe('deleting a branch', () => {
   test('asks about the commits that only it has', async () => {
     const { app, actions, runGit } = await startWithFeatureBranch();
 
-    const [dialog] = await Promise.all([answerDialog(app, null), actions.deleteBranch('feature')]);
+    const [dialog] = await Promise.all([
+      respondToDialog(app, null),
+      actions.deleteBranch('feature'),
+    ]);
 
     expect(dialog.message).toContain('You will lose 1 commit');
     expect(runGit('branch')).toContain('feature');
@@ -101,7 +104,7 @@ describe('deleting a branch', () => {
     runGit('merge', 'feature');
 
     const [dialog] = await Promise.all([
-      answerDialog(app, 'confirm'),
+      respondToDialog(app, 'confirm'),
       actions.deleteBranch('feature'),
     ]);
 

@@ -18,7 +18,7 @@ async function cancelCommitDuringHook(hookName: string) {
   const commit = actions.commitFiles(['a.txt', '.env'], 'Empty a');
   await waitUntil(async () => (await readText('.git/pid')) !== '');
 
-  app.stores.transfer.getState().cancelTransfer();
+  app.stores.cancellableTask.getState().cancelTask();
 
   return {
     directory,

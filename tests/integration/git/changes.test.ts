@@ -7,7 +7,7 @@ import { startCommittedRepository, startEmptyRepository } from '@tests/support/g
 import { commitAllFiles, runHostGit } from '@tests/support/git/hostGit';
 import { installHook } from '@tests/support/git/repositoryState';
 import { readTree, writeFiles } from '@tests/support/hostFiles';
-import { answerDialog } from '@tests/support/testApp';
+import { respondToDialog } from '@tests/support/testApp';
 import { waitUntil } from '@tests/support/waitUntil';
 
 type Fixture = Awaited<ReturnType<typeof startCommittedRepository>>;
@@ -22,10 +22,10 @@ async function insertUnsavedLine({ app, directory }: Fixture) {
 
 async function discardFirstChange(
   { app, actions, readGitTab }: Fixture,
-  answer: string | null = 'confirm',
+  response: string | null = 'confirm',
 ) {
   const { changes } = await readGitTab();
-  await Promise.all([actions.discardChange(changes[0]!), answerDialog(app, answer)]);
+  await Promise.all([actions.discardChange(changes[0]!), respondToDialog(app, response)]);
 }
 
 describe('status', () => {
@@ -221,7 +221,7 @@ describe('discard', () => {
 
     await Promise.all([
       actions.discardChange({ path: 'b.txt', kind: 'added' }),
-      answerDialog(app, 'confirm'),
+      respondToDialog(app, 'confirm'),
     ]);
 
     expect(await readText('b.txt')).toBe('b\n');

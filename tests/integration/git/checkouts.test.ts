@@ -2,7 +2,7 @@ import { existsSync, rmSync } from 'node:fs';
 
 import { type FileEdits, startWithBranches } from '@tests/support/git/divergedRepository';
 import { installHook, readRepositoryState } from '@tests/support/git/repositoryState';
-import { answerDialog } from '@tests/support/testApp';
+import { respondToDialog } from '@tests/support/testApp';
 
 const BASE_FILES = { '.gitignore': 'Cargo.lock\n' };
 const FEATURE_FILES = { 'a.txt': 'feature\n', 'data/large.txt': 'x'.repeat(300_000), 'z.txt': 'z' };
@@ -66,7 +66,7 @@ describe.each([
   test('names an ignored file that it would overwrite, and replaces it on request', async () => {
     const { app, readText, runCheckout } = await startWithIgnoredLockFile();
 
-    const [isDone, dialog] = await Promise.all([runCheckout(), answerDialog(app, 'confirm')]);
+    const [isDone, dialog] = await Promise.all([runCheckout(), respondToDialog(app, 'confirm')]);
 
     expect([isDone, dialog.title]).toEqual([true, 'Replace Cargo.lock?']);
     expect(await readText('Cargo.lock')).toBe('theirs');
@@ -79,7 +79,7 @@ describe.each([
     });
     await writeText('src/Cargo.lock', 'mine');
 
-    const [, dialog] = await Promise.all([runCheckout(), answerDialog(app, 'confirm')]);
+    const [, dialog] = await Promise.all([runCheckout(), respondToDialog(app, 'confirm')]);
 
     expect([dialog.title, await readText('src')]).toEqual(['Replace src/Cargo.lock?', 'a file']);
   });
@@ -89,7 +89,7 @@ describe.each([
     await breakLastFile();
     const expectedState = readRepositoryState(directory);
 
-    const [isDone] = await Promise.all([runCheckout(), answerDialog(app, 'confirm')]);
+    const [isDone] = await Promise.all([runCheckout(), respondToDialog(app, 'confirm')]);
 
     expect(isDone).toBe(false);
     expect(readRepositoryState(directory)).toEqual(expectedState);
@@ -124,7 +124,7 @@ test('nothing changes when the user declines to replace a file', async () => {
 
   const [isDone, dialog] = await Promise.all([
     actions.switchBranch('feature'),
-    answerDialog(app, null),
+    respondToDialog(app, null),
   ]);
 
   expect([isDone, dialog.title]).toEqual([false, 'Replace data?']);

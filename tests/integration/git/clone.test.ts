@@ -23,7 +23,9 @@ afterEach(() => jest.useRealTimers());
 test('reports the progress of the transfer', async () => {
   const { app, server } = await startAppAndServer();
   const progressReports: unknown[] = [];
-  app.stores.transfer.subscribe(({ transfer }) => progressReports.push(transfer?.progress));
+  app.stores.cancellableTask.subscribe(({ activeTask }) =>
+    progressReports.push(activeTask?.progress),
+  );
 
   await cloneUrl(app, server.getUrl('demo.git'));
 
@@ -37,7 +39,7 @@ test.each([
   ['429', 'limited', 'The server is limiting requests.'],
   ['500', 'broken', 'The server has a problem.'],
   ['a redirect to HTTP', 'insecure', 'redirects to an insecure address'],
-])('explains %s and leaves no partial project', async (_answer, name, expectedMessage) => {
+])('explains %s and leaves no partial project', async (_response, name, expectedMessage) => {
   const { app, server } = await startAppAndServer();
 
   await expect(cloneUrl(app, server.getUrl(name))).rejects.toThrow(expectedMessage);
@@ -69,7 +71,7 @@ test('a cancelled clone leaves no partial project', async () => {
   const clone = cloneUrl(app, server.getUrl('stalled'));
   await waitUntil(() => server.requestedNames.includes('stalled'));
 
-  app.stores.transfer.getState().cancelTransfer();
+  app.stores.cancellableTask.getState().cancelTask();
 
   expect(await clone).toBeNull();
   await expectNoProjectFiles(app);

@@ -7,7 +7,7 @@ import {
   startWithBranches,
 } from '@tests/support/git/divergedRepository';
 import { readRepositoryState } from '@tests/support/git/repositoryState';
-import { answerDialog } from '@tests/support/testApp';
+import { respondToDialog } from '@tests/support/testApp';
 
 const LONG_TEXT = '1\n2\n3\n4\n5\n6\n7\n8\n9\n';
 
@@ -143,7 +143,7 @@ test('keeping a deletion asks before it drops an edit', async () => {
   await typeUnsavedText('a.txt', 'unsaved ');
   await actions.openConflict('a.txt');
 
-  await Promise.all([actions.keepSide('ours'), answerDialog(app, null)]);
+  await Promise.all([actions.keepSide('ours'), respondToDialog(app, null)]);
 
   expect(await readText('a.txt')).toBe('unsaved changed');
 });

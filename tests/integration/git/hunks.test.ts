@@ -5,7 +5,7 @@ import { startCommittedRepository } from '@tests/support/git/gitProject';
 import { commitAllFiles } from '@tests/support/git/hostGit';
 import { installHook, readRepositoryState } from '@tests/support/git/repositoryState';
 import { writeFiles } from '@tests/support/hostFiles';
-import { answerDialog } from '@tests/support/testApp';
+import { respondToDialog } from '@tests/support/testApp';
 
 /** Each character is one line. */
 const toLines = (characters: string) => characters.replace(/./g, '$&\n');
@@ -113,7 +113,7 @@ describe('reverting a hunk', () => {
     const { change, hunks } = await readHunks(fixture, 'a.txt');
     await Promise.all([
       fixture.actions.revertHunk(change, hunks[0]!.id!),
-      answerDialog(fixture.app, 'confirm'),
+      respondToDialog(fixture.app, 'confirm'),
     ]);
 
     await commitSelection(fixture);
@@ -133,7 +133,7 @@ describe('reverting a hunk', () => {
 
     await Promise.all([
       fixture.actions.revertHunk(change, hunks[0]!.id!),
-      answerDialog(fixture.app, 'confirm'),
+      respondToDialog(fixture.app, 'confirm'),
     ]);
 
     expect(readFileSync(`${fixture.directory}/c.txt`, 'latin1')).toBe(
@@ -144,14 +144,14 @@ describe('reverting a hunk', () => {
   test.each([
     ['without confirmation', 'AbCdE', null],
     ['that has changed since it was shown', 'XbCdE', 'confirm'],
-  ])('%s changes nothing', async (_description, currentLines, answer) => {
+  ])('%s changes nothing', async (_description, currentLines, response) => {
     const fixture = await startWithThreeHunks();
     const { change, hunks } = await readHunks(fixture, 'a.txt');
     await fixture.writeLines(currentLines);
 
     await Promise.all([
       fixture.actions.revertHunk(change, hunks[0]!.id!),
-      answerDialog(fixture.app, answer),
+      respondToDialog(fixture.app, response),
     ]);
 
     expect(await fixture.readText('a.txt')).toBe(toLines(currentLines));

@@ -1,7 +1,7 @@
 import { startCommittedRepository } from '@tests/support/git/gitProject';
 import { readRepositoryState } from '@tests/support/git/repositoryState';
 import { writeFiles } from '@tests/support/hostFiles';
-import { answerDialog } from '@tests/support/testApp';
+import { respondToDialog } from '@tests/support/testApp';
 
 test('a pattern matches its own file alone, whatever the name', async () => {
   const { actions, directory, readGitTab } = await startCommittedRepository();
@@ -31,7 +31,7 @@ test('a directory can be ignored, with its staged new files', async () => {
   writeFiles(directory, { 'out/debug/a': '', 'out/b': '' });
   runGit('add', 'out/b');
 
-  await Promise.all([actions.ignoreFile('out/debug/a'), answerDialog(app, 'out/')]);
+  await Promise.all([actions.ignoreFile('out/debug/a'), respondToDialog(app, 'out/')]);
 
   expect(runGit('status', '--short')).toBe(' M .gitignore');
 });
@@ -52,7 +52,7 @@ test('a file that a nearer .gitignore includes changes nothing', async () => {
   writeFiles(directory, { 'src/.gitignore': '!.env', 'src/.env': '' });
   const expectedState = readRepositoryState(directory);
 
-  await Promise.all([actions.ignoreFile('src/.env'), answerDialog(app, 'src/.env')]);
+  await Promise.all([actions.ignoreFile('src/.env'), respondToDialog(app, 'src/.env')]);
 
   expect(readRepositoryState(directory)).toEqual(expectedState);
 });

@@ -4,7 +4,7 @@ import { getUserSide } from '@/lib/git/PendingOperation';
 import { CONFLICTING_EDITS, startWithBranches } from '@tests/support/git/divergedRepository';
 import { commitAllFiles } from '@tests/support/git/hostGit';
 import { installHook, readRepositoryState } from '@tests/support/git/repositoryState';
-import { answerDialog } from '@tests/support/testApp';
+import { respondToDialog } from '@tests/support/testApp';
 import { waitUntil } from '@tests/support/waitUntil';
 
 const INDEPENDENT_EDITS = { main: { 'main.txt': '' }, feature: { 'a.txt': '', 'new/file': '' } };
@@ -65,7 +65,7 @@ describe('a merge without conflicts', () => {
     const isMerged = mergeFeature();
     await waitUntil(() => existsSync(`${directory}/.git/started`));
 
-    app.stores.transfer.getState().cancelTransfer();
+    app.stores.cancellableTask.getState().cancelTask();
 
     expect(await isMerged).toBe(false);
     expect(readRepositoryState(directory)).toEqual(expectedState);
@@ -82,7 +82,7 @@ describe('during a merge', () => {
     await expect(actions.createBranch('other')).rejects.toThrow('merge is in progress');
     await Promise.all([
       actions.discardChange({ path: 'a.txt', kind: 'modified' }),
-      answerDialog(app, 'confirm'),
+      respondToDialog(app, 'confirm'),
     ]);
     await actions.switchBranch('feature');
 
@@ -134,7 +134,7 @@ describe('Finish merge', () => {
 
     const [isFinished, dialog] = await Promise.all([
       actions.finishMerge(),
-      answerDialog(app, null),
+      respondToDialog(app, null),
     ]);
 
     expect([isFinished, dialog.message]).toEqual([false, expect.stringContaining('a.txt')]);
@@ -174,7 +174,7 @@ test('Abort undoes the merge with its later edits, and keeps earlier changes', a
   await chooseLines('a.txt', 'both');
   await writeText('a.txt', 'edited');
 
-  await Promise.all([actions.abortMerge(), answerDialog(app, 'confirm')]);
+  await Promise.all([actions.abortMerge(), respondToDialog(app, 'confirm')]);
 
   expect(readRepositoryState(directory)).toEqual(expectedState);
 });
@@ -224,7 +224,7 @@ describe.each([
   test('can be aborted', async () => {
     const { app, actions, directory, initialState } = await startInTerminal();
 
-    await Promise.all([actions.abortMerge(), answerDialog(app, 'confirm')]);
+    await Promise.all([actions.abortMerge(), respondToDialog(app, 'confirm')]);
 
     expect(readRepositoryState(directory)).toEqual(initialState);
   });
@@ -280,7 +280,7 @@ describe('a stash that is restored into a conflict', () => {
   test('can be aborted, which keeps the stash and other staged changes', async () => {
     const { app, actions, directory, initialState } = await startRestoring();
 
-    await Promise.all([actions.abortMerge(), answerDialog(app, 'confirm')]);
+    await Promise.all([actions.abortMerge(), respondToDialog(app, 'confirm')]);
 
     expect(readRepositoryState(directory)).toEqual(initialState);
   });

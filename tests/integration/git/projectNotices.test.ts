@@ -6,7 +6,7 @@ import { startGitServer } from '@tests/support/git/gitServer';
 import { commitAllFiles, runHostGit } from '@tests/support/git/hostGit';
 import { cloneUrl } from '@tests/support/git/transfers';
 import { writeFiles } from '@tests/support/hostFiles';
-import { answerDialog, startTestApp } from '@tests/support/testApp';
+import { respondToDialog, startTestApp } from '@tests/support/testApp';
 import { waitUntil } from '@tests/support/waitUntil';
 
 function addSubmodules(directory: string, sourcesByName: Record<string, string>) {
@@ -45,7 +45,7 @@ describe('a clone with a private submodule, and a public one that has its own', 
       retrySubmodules: () =>
         Promise.all([
           app.stores.notices.getState().retrySubmodules(),
-          answerDialog(app, 'confirm'),
+          respondToDialog(app, 'confirm'),
         ]),
       relaunchApp: () => app.dispose().then(() => startTestApp(services)),
     };

@@ -2,7 +2,7 @@ import { listIncludedPaths } from '@/api/git/operationFiles';
 import { CONFLICTING_EDITS, startWithBranches } from '@tests/support/git/divergedRepository';
 import { installHook, readRepositoryState } from '@tests/support/git/repositoryState';
 import { writeFiles } from '@tests/support/hostFiles';
-import { answerDialog } from '@tests/support/testApp';
+import { respondToDialog } from '@tests/support/testApp';
 
 /** `git add .` has resolved the merge, and staged two older changes, of which `.env` is unselected. */
 async function startWithAllFilesStaged() {
@@ -23,7 +23,7 @@ async function startWithAllFilesStaged() {
 test('Abort keeps the changes that are not part of the merge', async () => {
   const { actions, app, directory, initialState } = await startWithAllFilesStaged();
 
-  await Promise.all([actions.abortMerge(), answerDialog(app, 'confirm')]);
+  await Promise.all([actions.abortMerge(), respondToDialog(app, 'confirm')]);
 
   expect(readRepositoryState(directory)).toEqual(initialState);
 });

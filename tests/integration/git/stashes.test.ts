@@ -5,7 +5,7 @@ import { startCommittedRepository } from '@tests/support/git/gitProject';
 import { commitAllFiles } from '@tests/support/git/hostGit';
 import { readRepositoryState } from '@tests/support/git/repositoryState';
 import { writeFiles } from '@tests/support/hostFiles';
-import { answerDialog } from '@tests/support/testApp';
+import { respondToDialog } from '@tests/support/testApp';
 
 /** `a.txt` has a staged and an unstaged change, and `new.txt` is untracked. */
 async function startWithChanges() {
@@ -17,7 +17,7 @@ async function startWithChanges() {
 
   async function stashChanges(scope = 'all') {
     const { changes } = await fixture.readGitTab();
-    await Promise.all([stashes.stashChanges(changes), answerDialog(fixture.app, scope)]);
+    await Promise.all([stashes.stashChanges(changes), respondToDialog(fixture.app, scope)]);
     return (await fixture.readGitTab()).stashes[0]!;
   }
   return { ...fixture, stashes, stashChanges };
@@ -128,7 +128,7 @@ test('Delete drops the stash that was shown, after the terminal has added anothe
   await writeText('b.txt', '');
   runGit('stash', 'push', '--message=Later');
 
-  await Promise.all([stashes.deleteStash(stash), answerDialog(app, 'confirm')]);
+  await Promise.all([stashes.deleteStash(stash), respondToDialog(app, 'confirm')]);
 
   expect(runGit('stash', 'list', '--format=%s')).toBe('On main: Later');
 });

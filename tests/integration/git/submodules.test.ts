@@ -4,7 +4,7 @@ import { createBackendServices } from '@tests/support/backend';
 import { startEmptyRepository } from '@tests/support/git/gitProject';
 import { startGitServer } from '@tests/support/git/gitServer';
 import { commitAllFiles, runHostGit } from '@tests/support/git/hostGit';
-import { answerDialog } from '@tests/support/testApp';
+import { respondToDialog } from '@tests/support/testApp';
 import { waitUntil } from '@tests/support/waitUntil';
 
 /**
@@ -107,7 +107,7 @@ describe('a switch to another commit of a submodule', () => {
     const isSwitched = actions.switchBranch('next');
     await waitUntil(() => server.requestedNames.includes('stalled'));
 
-    app.stores.transfer.getState().cancelTransfer();
+    app.stores.cancellableTask.getState().cancelTask();
 
     expect(await isSwitched).toBe(false);
     expect(getToast()).toBeUndefined();
@@ -236,7 +236,7 @@ describe('a merge', () => {
     await actions.mergeRef('refs/heads/next');
     expect(await readText('library/lib.rs')).toBe('new');
 
-    await Promise.all([actions.abortMerge(), answerDialog(app, 'confirm')]);
+    await Promise.all([actions.abortMerge(), respondToDialog(app, 'confirm')]);
 
     expect(await readText('library/lib.rs')).toBe('old');
   });

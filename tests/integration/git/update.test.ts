@@ -7,7 +7,7 @@ import { startGitServer } from '@tests/support/git/gitServer';
 import { commitAllFiles, runHostGit } from '@tests/support/git/hostGit';
 import { readRepositoryState } from '@tests/support/git/repositoryState';
 import { readBufferText, startTestSession } from '@tests/support/terminal';
-import { answerDialog } from '@tests/support/testApp';
+import { respondToDialog } from '@tests/support/testApp';
 import { waitUntil } from '@tests/support/waitUntil';
 
 /** The server has one commit that the project has not fetched. */
@@ -118,7 +118,7 @@ describe('Update', () => {
     const isUpdated = actions.updateBranch();
     await waitUntil(() => server.requestedNames.includes('stalled'));
 
-    app.stores.transfer.getState().cancelTransfer();
+    app.stores.cancellableTask.getState().cancelTask();
 
     expect(await isUpdated).toBe(false);
     expect(readRepositoryState(directory)).toEqual(expectedState);
@@ -164,7 +164,7 @@ test('commits that include a merge are shared as a bundle, which git pull reads'
   commitAllFiles(directory, 'Edit here', { 'b.txt': 'phone' });
   await actions.updateBranch();
 
-  await Promise.all([actions.sharePatch(), answerDialog(app, 'confirm')]);
+  await Promise.all([actions.sharePatch(), respondToDialog(app, 'confirm')]);
 
   runHostGit(remoteDirectory, 'pull', services.documents.state.sharedFiles[0]!.path);
   expect(runHostGit(remoteDirectory, 'rev-parse', 'HEAD')).toBe(runGit('rev-parse', 'HEAD'));

@@ -2,7 +2,7 @@ import { type SharedLanguageSession, startSharedSession } from '@tests/support/l
 import { waitUntil } from '@tests/support/waitUntil';
 
 const VALID_MAIN = 'fn main() {}\n';
-const ODD_PATH = 'src/-a b#%[é].rs';
+const SPECIAL_CHARACTER_PATH = 'src/-a b#%[é].rs';
 
 let session: SharedLanguageSession;
 
@@ -11,7 +11,7 @@ beforeAll(async () => {
     'Cargo.toml':
       '[package]\nname = "demo"\nedition = "2021"\n\n[workspace]\nmembers = ["member"]\n',
     'src/main.rs': VALID_MAIN,
-    [ODD_PATH]: '',
+    [SPECIAL_CHARACTER_PATH]: '',
     'src/bin/windows.rs': '\uFEFFfn main() {\r\n    let _a = 1;\r\n}\r\n',
     'benches/nightly.rs': '#![feature(test)]\nextern crate test;\n',
     'member/Cargo.toml': '[package]\nname = "member"\nedition = "2021"\n',
@@ -116,18 +116,18 @@ test('the position is right in a file with CRLF and a BOM', async () => {
 });
 
 test('a path with special characters gets the diagnostics of the compiler', async () => {
-  await session.setText(`#[path = "../${ODD_PATH}"] mod odd; fn main() {}`);
-  await session.setText('fn _run(a: String) { drop(a); drop(a); }', ODD_PATH);
+  await session.setText(`#[path = "../${SPECIAL_CHARACTER_PATH}"] mod odd; fn main() {}`);
+  await session.setText('fn _run(a: String) { drop(a); drop(a); }', SPECIAL_CHARACTER_PATH);
 
-  expect(await listCheckedErrors()).toEqual([`${ODD_PATH} E0382 a`]);
+  expect(await listCheckedErrors()).toEqual([`${SPECIAL_CHARACTER_PATH} E0382 a`]);
 });
 
 test('the server reports a syntax error in a file that no module declares', async () => {
-  await session.setText('fn run() { let a = 1 }', ODD_PATH);
+  await session.setText('fn run() { let a = 1 }', SPECIAL_CHARACTER_PATH);
 
   await waitUntil(() => session.listDiagnostics().some(({ code }) => code === 'syntax-error'));
 
-  expect(await listCheckedErrors()).toEqual([`${ODD_PATH} syntax-error `]);
+  expect(await listCheckedErrors()).toEqual([`${SPECIAL_CHARACTER_PATH} syntax-error `]);
 });
 
 test('an invalid manifest is reported on its line', async () => {

@@ -6,7 +6,7 @@ import { importPath, pickEmptyDirectory } from '../../support/git/transfers';
 import { replaceCatalog, startPractice } from '../../support/practice';
 import { disableLanguageServer } from '../../support/problems/problemsSession';
 import { ECHO_SOURCE } from '../../support/runs';
-import { answerDialog } from '../../support/testApp';
+import { respondToDialog } from '../../support/testApp';
 import { createTestHostServices } from '../../support/testServices';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -72,7 +72,7 @@ test('answers and progress come back on another phone from Save all projects', a
   const session = await startExercises();
   await session.openExercise('greeting');
   await importPath(session, `${directory}/exercises.zip`);
-  await Promise.all([session.openExercise('greeting'), answerDialog(session, 'confirm')]);
+  await Promise.all([session.openExercise('greeting'), respondToDialog(session, 'confirm')]);
 
   expect([session.getText(), session.getSolvedNames()]).toEqual(['fn main() {}', ['greeting']]);
 });

@@ -7,7 +7,7 @@ import type { AppRuntime } from '@/stores/startApp';
 import { commitAllFiles } from '@tests/support/git/hostGit';
 import { importPath, pickEmptyDirectory } from '@tests/support/git/transfers';
 import { readTree, writeFiles } from '@tests/support/hostFiles';
-import { answerDialog, createTestProject, startTestApp } from '@tests/support/testApp';
+import { respondToDialog, createTestProject, startTestApp } from '@tests/support/testApp';
 import { createTestHostServices } from '@tests/support/testServices';
 import { createTextArbitrary } from '@tests/support/textArbitraries';
 import { waitUntil } from '@tests/support/waitUntil';
@@ -31,7 +31,7 @@ async function startWithProject() {
   async function saveProject(format: keyof typeof EXPORT_NAMES) {
     await Promise.all([
       app.stores.exports.getState().saveProject(project),
-      answerDialog(app, format),
+      respondToDialog(app, format),
     ]);
     return `${storageDirectory}/${EXPORT_NAMES[format]}`;
   }
@@ -48,12 +48,12 @@ async function startWithProject() {
 }
 
 /** Answers the dialog that an export shows once it is running, after the choice of a format. */
-async function answerWarning(app: AppRuntime, answer: string | null) {
-  const { feedback, transfer } = app.stores;
+async function respondToWarning(app: AppRuntime, response: string | null) {
+  const { feedback, cancellableTask } = app.stores;
   await waitUntil(
-    () => transfer.getState().transfer !== null && feedback.getState().dialogs.length > 0,
+    () => cancellableTask.getState().activeTask !== null && feedback.getState().dialogs.length > 0,
   );
-  return answerDialog(app, answer);
+  return respondToDialog(app, response);
 }
 
 describe.each(['zip', 'directory'] as const)('a project saved as a %s', (format) => {
@@ -144,7 +144,7 @@ describe('a symlink that leaves the project', () => {
     symlinkSync(linkTarget, `${directory}/${path}`);
 
     const importedDirectory = runRoundTrip('zip');
-    await answerWarning(app, 'confirm');
+    await respondToWarning(app, 'confirm');
 
     expect(readTree(await importedDirectory)).toEqual(expectedTree);
   });
@@ -155,7 +155,7 @@ describe('a symlink that leaves the project', () => {
     symlinkSync('/absent', `${directory}/fuzz/target/link`);
     symlinkSync('/absent', `${directory}/src/link`);
 
-    const [, warning] = await Promise.all([saveProject('zip'), answerWarning(app, null)]);
+    const [, warning] = await Promise.all([saveProject('zip'), respondToWarning(app, null)]);
 
     expect(warning.message.match(/\S+\/link/g)).toEqual(['src/link']);
   });
@@ -164,7 +164,7 @@ describe('a symlink that leaves the project', () => {
     const { app, directory, saveProject } = await startWithProject();
     symlinkSync('../other', `${directory}/other`);
 
-    const [savedPath] = await Promise.all([saveProject('zip'), answerWarning(app, null)]);
+    const [savedPath] = await Promise.all([saveProject('zip'), respondToWarning(app, null)]);
 
     expect(existsSync(savedPath)).toBe(false);
   });
@@ -174,17 +174,17 @@ describe('a symlink that leaves the project', () => {
     const other = await createTestProject(app, 'other', { 'secret.txt': '' });
     symlinkSync(other.directory, `${directory}/other`);
 
-    const [savedPath] = await Promise.all([saveProject('zip'), answerWarning(app, 'confirm')]);
+    const [savedPath] = await Promise.all([saveProject('zip'), respondToWarning(app, 'confirm')]);
 
     expect(readFileSync(savedPath, 'latin1')).not.toContain('secret.txt');
   });
 });
 
 describe.each(['zip', 'directory'] as const)('a %s without a Cargo.toml', (format) => {
-  async function saveWithoutManifest(answer: string | null) {
+  async function saveWithoutManifest(response: string | null) {
     const { app, directory, saveProject } = await startWithProject();
     rmSync(`${directory}/Cargo.toml`);
-    return Promise.all([saveProject(format), answerWarning(app, answer)]);
+    return Promise.all([saveProject(format), respondToWarning(app, response)]);
   }
 
   test('has a warning that names the cause', async () => {
@@ -197,8 +197,8 @@ describe.each(['zip', 'directory'] as const)('a %s without a Cargo.toml', (forma
   test.each([
     ['confirm', true],
     [null, false],
-  ])('is saved only after a confirmation: answer=%s', async (answer, isSaved) => {
-    const [savedPath] = await saveWithoutManifest(answer);
+  ])('is saved only after a confirmation: answer=%s', async (response, isSaved) => {
+    const [savedPath] = await saveWithoutManifest(response);
 
     expect(existsSync(savedPath)).toBe(isSaved);
   });

@@ -10,7 +10,7 @@ import { commitAllFiles, runHostGit } from '@tests/support/git/hostGit';
 import { importPath } from '@tests/support/git/transfers';
 import { writeFiles } from '@tests/support/hostFiles';
 import { createTemporaryDirectory } from '@tests/support/temporaryDirectory';
-import { answerDialog, startTestApp } from '@tests/support/testApp';
+import { respondToDialog, startTestApp } from '@tests/support/testApp';
 import { createTestHostServices } from '@tests/support/testServices';
 import { waitUntil } from '@tests/support/waitUntil';
 
@@ -107,7 +107,7 @@ test('the same project writes every marker once it is trusted', async () => {
   const { app, project, listMarkers } = await importMarkerProject();
   await Promise.all([
     app.stores.projects.getState().requestTrust(project.id),
-    answerDialog(app, 'confirm'),
+    respondToDialog(app, 'confirm'),
   ]);
 
   await visitEveryFeature(app);

@@ -20,7 +20,13 @@ import { buildLearnSection } from '@toolchain/learn/buildLearnSection';
 import type { LearnSource } from '@toolchain/learn/LearnSource';
 import { readBookPages, readStdPages } from '@toolchain/learn/readSections';
 
-import { getDescriptionText, listExamples, listItemRows, listItems, listPageLinks } from './pageQueries';
+import {
+  getDescriptionText,
+  listExamples,
+  listItemRows,
+  listItems,
+  listPageLinks,
+} from './pageQueries';
 
 const FIRST_RESULTS = [
   ['vec push', 'api/std/vec/struct.Vec#method.push'],
@@ -148,12 +154,12 @@ export function defineStdDocsTests(createSource: () => Promise<LearnSource>) {
           .map(({ name }) => `${item.name}::${name}`.toLowerCase()),
       );
 
-    const missedTitles = uniq(titles).filter(
+    const missingTitles = uniq(titles).filter(
       (title) => searchDocs([searchIndex], title)[0]?.title.toLowerCase() !== title,
     );
 
     expect(titles.length).toBeGreaterThan(3_000);
-    expect(missedTitles).toEqual([]);
+    expect(missingTitles).toEqual([]);
   });
 
   test.each(FIRST_RESULTS)('finds for "%s" first %s', (query, expectedAddress) => {

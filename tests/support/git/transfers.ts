@@ -22,8 +22,8 @@ export async function pickEmptyDirectory({ documents, fileSystem }: StandInServi
 
 /** Cancels the next transfer as soon as its progress label starts with `labelPrefix`. */
 export function cancelAtStep({ stores }: AppRuntime, labelPrefix: string) {
-  stores.transfer.subscribe(({ transfer, cancelTransfer }) => {
-    if (transfer?.progress.label.startsWith(labelPrefix)) cancelTransfer();
+  stores.cancellableTask.subscribe(({ activeTask, cancelTask }) => {
+    if (activeTask?.progress.label.startsWith(labelPrefix)) cancelTask();
   });
 }
 

@@ -20,7 +20,7 @@ export const OWNERSHIP_CASES = { ...BASIC_CASES, ...CONTROL_FLOW_CASES, ...ADVAN
 const PROBE_PREFIXES = { use: 'let _ = &', mutation: 'let _ = &mut ' };
 type ProbeKind = keyof typeof PROBE_PREFIXES;
 
-const VERDICTS_BY_CODE: Record<string, string> = {
+const RESULTS_BY_CODE: Record<string, string> = {
   E0381: 'uninitialized',
   E0382: 'moved',
   E0425: 'out of scope',
@@ -32,10 +32,10 @@ interface Probe {
   caseName: string;
   label: string;
   code: string;
-  expectedVerdict: string;
+  expectedResult: string;
 }
 
-function predictVerdict(state: LineState | undefined, kind: ProbeKind) {
+function predictResult(state: LineState | undefined, kind: ProbeKind) {
   switch (state) {
     case undefined:
       return 'out of scope';
@@ -59,13 +59,15 @@ function predictVerdict(state: LineState | undefined, kind: ProbeKind) {
 function listProbes(cases: AnalyzedCases): Probe[] {
   return [...cases].flatMap(([caseName, { variableName, lines, states }]) =>
     lines.flatMap((line, index) => {
-      const isInFunction = lines.slice(0, index).some((earlier) => earlier.includes('fn run'));
+      const isInFunction = lines
+        .slice(0, index)
+        .some((precedingLine) => precedingLine.includes('fn run'));
       if (!isInFunction || line.includes('no probe') || states[index] === 'conflict') return [];
       return (['use', 'mutation'] as const).map((kind) => ({
         caseName,
         label: `${kind} before line ${index + 1}`,
         code: lines.toSpliced(index, 0, `${PROBE_PREFIXES[kind]}${variableName};`).join('\n'),
-        expectedVerdict: predictVerdict(states[index], kind),
+        expectedResult: predictResult(states[index], kind),
       }));
     }),
   );
@@ -78,8 +80,8 @@ async function runProbes(system: System, probes: Probe[]) {
     const lineIndex = probe.code.split('\n').findIndex((line) => line.startsWith('let _ = &'));
     const lineNumber = firstLineNumbers[index]! + lineIndex;
     const error = errors.find(({ range }) => range.startLine + 1 === lineNumber);
-    const verdict = error ? (VERDICTS_BY_CODE[error.code ?? ''] ?? error.message) : 'compiles';
-    return { ...probe, verdict };
+    const result = error ? (RESULTS_BY_CODE[error.code ?? ''] ?? error.message) : 'compiles';
+    return { ...probe, result };
   });
 }
 
@@ -95,7 +97,7 @@ export function defineOracleTests(createServices: () => Promise<SystemServices>)
     // An unresolved name can end the compilation before the borrow checker runs.
     const batches = partition(
       listProbes(cases),
-      (probe) => probe.expectedVerdict === 'out of scope',
+      (probe) => probe.expectedResult === 'out of scope',
     );
     results = (await Promise.all(batches.map((probes) => runProbes(system, probes)))).flat();
   });
@@ -107,8 +109,8 @@ export function defineOracleTests(createServices: () => Promise<SystemServices>)
       const probes = results.filter((probe) => probe.caseName === caseName);
 
       expect(probes).not.toEqual([]);
-      expect(probes.map(({ label, expectedVerdict }) => `${label}: ${expectedVerdict}`)).toEqual(
-        probes.map(({ label, verdict }) => `${label}: ${verdict}`),
+      expect(probes.map(({ label, expectedResult }) => `${label}: ${expectedResult}`)).toEqual(
+        probes.map(({ label, result }) => `${label}: ${result}`),
       );
     },
   );

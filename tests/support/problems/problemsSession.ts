@@ -9,7 +9,7 @@ import type { StandInServices } from '@dev/StandInServices';
 
 import { createLanguageSession } from '../languageSession';
 import { createRunDriver } from '../runs';
-import { answerDialog } from '../testApp';
+import { respondToDialog } from '../testApp';
 import { createTestHostServices } from '../testServices';
 import { waitUntil } from '../waitUntil';
 
@@ -61,7 +61,7 @@ export async function createProblemsSession(
 
     discardText: async (path: string) => {
       const isClosed = openFiles.closeFile(session.getFile(path).id);
-      await answerDialog(session, 'discard');
+      await respondToDialog(session, 'discard');
       await isClosed;
     },
 

@@ -61,8 +61,8 @@ function collectReportedDefects({ stores }: AppRuntime, errors: unknown[]) {
   const { reportError } = stores.feedback.getState();
   stores.feedback.setState({
     reportError(summary, error) {
-      const isDefect = error instanceof Error && /^(Type|Range|)Error$/.test(error.name);
-      if (isDefect && !('code' in error)) errors.push(error);
+      const isProgrammingError = error instanceof Error && /^(Type|Range|)Error$/.test(error.name);
+      if (isProgrammingError && !('code' in error)) errors.push(error);
       reportError(summary, error);
     },
   });

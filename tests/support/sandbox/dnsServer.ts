@@ -17,7 +17,7 @@ async function findAnswers({ type, name }: Question): Promise<Answer[]> {
   return [{ type, name, data: address }];
 }
 
-async function answerQuery(query: Buffer): Promise<Buffer> {
+async function resolveQuery(query: Buffer): Promise<Buffer> {
   const { id, questions } = decode(query);
   const answers = await findAnswers(questions![0]!).catch(() => undefined);
   const flags = RECURSION_AVAILABLE | (answers === undefined ? NXDOMAIN_RESPONSE_CODE : 0);
@@ -26,13 +26,13 @@ async function answerQuery(query: Buffer): Promise<Buffer> {
 
 /** Stands in for the app's DNS forwarder until the end of the current test. Returns its port. */
 export async function startDnsServer(): Promise<number> {
-  const replies: Promise<void>[] = [];
+  const responses: Promise<void>[] = [];
   const socket = createSocket('udp4', (query, { port, address }) => {
-    replies.push(answerQuery(query).then((response) => socket.send(response, port, address)));
+    responses.push(resolveQuery(query).then((response) => socket.send(response, port, address)));
   });
   socket.bind(0, '127.0.0.1');
   await once(socket, 'listening');
   // Sending on a closed socket throws.
-  registerCleanup(() => Promise.all(replies).finally(() => socket.close()));
+  registerCleanup(() => Promise.all(responses).finally(() => socket.close()));
   return socket.address().port;
 }

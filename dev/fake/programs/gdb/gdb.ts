@@ -15,8 +15,8 @@ const DECLARATION_PATTERN = /let (?:mut )?(\w+) = (\d+);/;
 type Operations = Partial<Record<string, (args: string[]) => string>>;
 
 function readFrame(source: string, lineNumber: number): RawFrame {
-  const earlierLines = source.split('\n').slice(0, lineNumber - 1);
-  const variables = earlierLines.flatMap((lineText, index): RawFrame['variables'] => {
+  const precedingLines = source.split('\n').slice(0, lineNumber - 1);
+  const variables = precedingLines.flatMap((lineText, index): RawFrame['variables'] => {
     const [, name, text = ''] = DECLARATION_PATTERN.exec(lineText) ?? [];
     if (name === undefined) return [];
     const value = { kind: 'literal', text } as const;

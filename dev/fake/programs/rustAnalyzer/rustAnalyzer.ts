@@ -116,7 +116,7 @@ export const runRustAnalyzer: FakeProgram = async (context) => {
     }));
   }
 
-  function answerRequest(method: string, params: lsp.TextDocumentPositionParams): object | null {
+  function handleRequest(method: string, params: lsp.TextDocumentPositionParams): object | null {
     switch (method) {
       case lsp.InitializeRequest.method:
         return frames.initialize;
@@ -145,7 +145,7 @@ export const runRustAnalyzer: FakeProgram = async (context) => {
   }
 
   connection.onRequest((method, params) =>
-    answerRequest(method, params as lsp.TextDocumentPositionParams),
+    handleRequest(method, params as lsp.TextDocumentPositionParams),
   );
   connection.onRequest(lsp.RenameRequest.type, createRenameEdit);
   connection.onRequest('rust-analyzer/viewFileText', ({ uri }: lsp.TextDocumentIdentifier) =>

@@ -13,16 +13,16 @@ export type PhoneCheckSystem = Pick<
 export interface PhoneCheck {
   title: string;
   /** What the user can do when it fails. */
-  remedy: string;
+  fixHint: string;
   timeoutMs: number;
-  /** Rejects when it fails. The message of a `UserError` replaces `remedy`. */
+  /** Rejects when it fails. The message of a `UserError` replaces `fixHint`. */
   runCheck: (system: PhoneCheckSystem, abortSignal: AbortSignal) => Promise<void>;
 }
 
 export type PhoneCheckResult =
-  { status: 'passed'; durationMs: number } | { status: 'failed'; remedy: string; details: string };
+  { status: 'passed'; durationMs: number } | { status: 'failed'; fixHint: string; details: string };
 
-export const REINSTALL_REMEDY =
+export const REINSTALL_HINT =
   'Choose Reinstall tools in About. If that does not help, send the report to the developers.';
 
 export function assertCommandOutput(

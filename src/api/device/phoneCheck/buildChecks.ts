@@ -1,6 +1,6 @@
 import { formatTestManifest, writeTestPackage } from '../../toolchain/testPackage';
 import { runInStagingDirectory } from '../../workspace/staging';
-import { assertCommandOutput, type PhoneCheck, REINSTALL_REMEDY } from './PhoneCheck';
+import { assertCommandOutput, type PhoneCheck, REINSTALL_HINT } from './PhoneCheck';
 
 /** Each build takes seconds. */
 const TIMEOUT_MS = 120_000;
@@ -28,12 +28,12 @@ fn main() {
 /** The check passes when the package of `files` prints `EXPECTED_OUTPUT`. */
 function createBuildCheck(
   title: string,
-  remedy: string,
+  fixHint: string,
   files: Record<string, string>,
 ): PhoneCheck {
   return {
     title,
-    remedy,
+    fixHint,
     timeoutMs: TIMEOUT_MS,
     runCheck: (system, abortSignal) =>
       runInStagingDirectory(system, async (cwd) => {
@@ -50,13 +50,13 @@ function createBuildCheck(
 
 export const COMPILE_CHECK = createBuildCheck(
   'Compile and run',
-  `No project can be built. ${REINSTALL_REMEDY}`,
+  `No project can be built. ${REINSTALL_HINT}`,
   { 'src/main.rs': `fn main() { println!("${EXPECTED_OUTPUT}"); }` },
 );
 
 export const BUILD_SCRIPT_CHECK = createBuildCheck(
   'Run a build script',
-  `Crates with a build.rs cannot be built. ${REINSTALL_REMEDY}`,
+  `Crates with a build.rs cannot be built. ${REINSTALL_HINT}`,
   {
     'build.rs': `fn main() { println!("cargo::rustc-env=MESSAGE=${EXPECTED_OUTPUT}"); }`,
     'src/main.rs': 'fn main() { println!(env!("MESSAGE")); }',
@@ -65,7 +65,7 @@ export const BUILD_SCRIPT_CHECK = createBuildCheck(
 
 export const PROC_MACRO_CHECK = createBuildCheck(
   'Load a procedural macro',
-  `Crates that use macros such as serde’s cannot be built. ${REINSTALL_REMEDY}`,
+  `Crates that use macros such as serde’s cannot be built. ${REINSTALL_HINT}`,
   {
     'Cargo.toml': formatTestManifest(
       'check',

@@ -14,7 +14,7 @@ const PACKAGE_FILES = {
 };
 
 /** The codes of libcurl-errors(3). */
-const REMEDIES_BY_CURL_CODE: Partial<Record<string, string>> = {
+const FIX_HINTS_BY_CURL_CODE: Partial<Record<string, string>> = {
   6: 'The server’s name was not found (DNS). Allow network access in Peacrab’s app info, check Private DNS and any VPN, then force-stop Peacrab and open it again.',
   7: 'The server could not be reached. Allow network access in Peacrab’s app info, and check any firewall, VPN or Data Saver.',
   28: 'The server did not answer in time. Try another network.',
@@ -37,13 +37,13 @@ async function fetchCrate(
   // Only the codes are kept: the text can quote the token of the user's mirror or proxy.
   const curlCode = /^ +\[(\d+)\] /m.exec(stderr)?.[1] ?? 'none';
   const cause = new Error(`cargo fetch failed: exitCode=${exitCode} curlCode=${curlCode}`);
-  const remedy = REMEDIES_BY_CURL_CODE[curlCode];
-  throw remedy === undefined ? cause : new UserError(remedy, { cause });
+  const fixHint = FIX_HINTS_BY_CURL_CODE[curlCode];
+  throw fixHint === undefined ? cause : new UserError(fixHint, { cause });
 }
 
 export const NETWORK_CHECK: PhoneCheck = {
   title: 'Download a crate',
-  remedy: 'Run “cargo info itoa” in the terminal to see the cause.',
+  fixHint: 'Run “cargo info itoa” in the terminal to see the cause.',
   timeoutMs: TIMEOUT_MS,
   async runCheck(system, abortSignal) {
     if (!(await system.device.isOnline())) {

@@ -10,7 +10,7 @@ import {
   assertCommandOutput,
   type PhoneCheck,
   type PhoneCheckSystem,
-  REINSTALL_REMEDY,
+  REINSTALL_HINT,
 } from './PhoneCheck';
 
 /** These programs end at once, but a phone can be busy with a build. */
@@ -21,7 +21,7 @@ const SIGINT_EXIT_CODE = 130;
 
 export const PROGRAM_CHECK: PhoneCheck = {
   title: 'Start a program',
-  remedy: `Peacrab cannot start its tools. On GrapheneOS, first allow “Dynamic code loading via storage” in its app info. ${REINSTALL_REMEDY}`,
+  fixHint: `Peacrab cannot start its tools. On GrapheneOS, first allow “Dynamic code loading via storage” in its app info. ${REINSTALL_HINT}`,
   timeoutMs: TIMEOUT_MS,
   async runCheck({ directories, processRunner }, abortSignal) {
     const command = { program: 'rustc', args: ['--version'], cwd: directories.data, abortSignal };
@@ -31,7 +31,7 @@ export const PROGRAM_CHECK: PhoneCheck = {
 
 export const PTY_CHECK: PhoneCheck = {
   title: 'Open a terminal',
-  remedy:
+  fixHint:
     'The terminal and Run cannot work. Restart the phone and check again. If that does not help, send the report to the developers.',
   timeoutMs: TIMEOUT_MS,
   async runCheck({ directories, processRunner }, abortSignal) {
@@ -77,7 +77,7 @@ async function assertInterruptible(
 
 export const SIGNAL_CHECK: PhoneCheck = {
   title: 'Stop a program',
-  remedy:
+  fixHint:
     'Stop and Ctrl-C do not interrupt programs on this phone. To end one, close its terminal session. Send the report to the developers.',
   timeoutMs: TIMEOUT_MS,
   async runCheck(system, abortSignal) {
@@ -100,7 +100,7 @@ async function assertObservable(system: PhoneCheckSystem, pid: number): Promise<
 /** The features that read `/proc` take a denial for an ended process, and so report no error. */
 export const PROCFS_CHECK: PhoneCheck = {
   title: 'Watch a program',
-  remedy:
+  fixHint:
     'Start programs that read single keys in the terminal, and keep the screen on while a program computes for long. Send the report to the developers.',
   timeoutMs: TIMEOUT_MS,
   async runCheck(system, abortSignal) {
@@ -119,7 +119,7 @@ export const PROCFS_CHECK: PhoneCheck = {
 
 export const PTRACE_CHECK: PhoneCheck = {
   title: 'Debug a program',
-  remedy: `Debug and Trace cannot work. ${REINSTALL_REMEDY}`,
+  fixHint: `Debug and Trace cannot work. ${REINSTALL_HINT}`,
   timeoutMs: TIMEOUT_MS,
   async runCheck({ directories, processRunner }, abortSignal) {
     const cwd = directories.data;

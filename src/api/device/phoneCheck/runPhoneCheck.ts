@@ -8,14 +8,14 @@ const MAX_DETAILS_LENGTH = 2_000;
 /** The exit code of a killed process, and how cargo and gcc report a killed child. */
 const KILLED_PATTERN = /exitCode=137|SIGKILL|signal 9/;
 
-const KILLED_REMEDY =
+const KILLED_HINT =
   'Android ended the program. Close other apps. On Android 14 or later, also turn on “Disable child process restrictions” in Developer options.';
 
-function chooseRemedy(check: PhoneCheck, error: unknown): string {
+function chooseFixHint(check: PhoneCheck, error: unknown): string {
   if (error instanceof UserError || hasErrorCode(error, 'ENOSPC')) return describeError(error);
   const message = getErrorMessage(error);
   if (message.includes('No space left on device')) return describeError({ code: 'ENOSPC' });
-  return KILLED_PATTERN.test(message) ? KILLED_REMEDY : check.remedy;
+  return KILLED_PATTERN.test(message) ? KILLED_HINT : check.fixHint;
 }
 
 function formatDetails(error: unknown): string {
@@ -43,7 +43,11 @@ export async function runPhoneCheck(
     await Promise.race([interruption, check.runCheck(system, abortController.signal)]);
     return { status: 'passed', durationMs: Date.now() - startTimeMs };
   } catch (error) {
-    return { status: 'failed', remedy: chooseRemedy(check, error), details: formatDetails(error) };
+    return {
+      status: 'failed',
+      fixHint: chooseFixHint(check, error),
+      details: formatDetails(error),
+    };
   } finally {
     clearTimeout(timer);
     abortSignal.removeEventListener('abort', abortCheck);

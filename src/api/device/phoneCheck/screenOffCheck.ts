@@ -14,7 +14,7 @@ const SCREEN_ON_TIMEOUT_MS = 120_000;
 const PING_INTERVAL_MS = 1_000;
 
 /** A longer silence means that the app or its child was frozen, or the CPU suspended. */
-const MAX_SILENCE_MS = 15_000;
+const MAX_RESPONSE_GAP_MS = 15_000;
 
 /** Exchanges a line with `cat` each second, as the app reads the output of a build. */
 async function pingWhileScreenIsOff(
@@ -22,24 +22,25 @@ async function pingWhileScreenIsOff(
   abortSignal: AbortSignal,
 ): Promise<void> {
   const startTimeMs = Date.now();
-  let lastReplyTimeMs = startTimeMs;
+  let lastResponseTimeMs = startTimeMs;
   let lastScreenOnTimeMs = startTimeMs;
   const child = await processRunner.startProcess(
     { program: 'cat', args: [], cwd: directories.data },
-    { onStdout: () => (lastReplyTimeMs = Date.now()) },
+    { onStdout: () => (lastResponseTimeMs = Date.now()) },
   );
   try {
-    while (lastReplyTimeMs - lastScreenOnTimeMs < REQUIRED_SCREEN_OFF_MS) {
+    while (lastResponseTimeMs - lastScreenOnTimeMs < REQUIRED_SCREEN_OFF_MS) {
       // A reply that arrives after a freeze must not hide it.
-      const previousReplyTimeMs = lastReplyTimeMs;
+      const previousResponseTimeMs = lastResponseTimeMs;
       child.write(encodeUtf8('ping\n'));
       const pingInterval = delay(PING_INTERVAL_MS, { signal: abortSignal });
       const exitCode = await Promise.race([child.exitCode, pingInterval]);
       if (exitCode !== undefined) throw new Error(`cat ended: exitCode=${exitCode}`);
 
       if (await device.isScreenOn()) lastScreenOnTimeMs = Date.now();
-      const silenceMs = Date.now() - previousReplyTimeMs;
-      if (silenceMs > MAX_SILENCE_MS) throw new Error(`cat was paused: silenceMs=${silenceMs}`);
+      const responseGapMs = Date.now() - previousResponseTimeMs;
+      if (responseGapMs > MAX_RESPONSE_GAP_MS)
+        throw new Error(`cat was paused: responseGapMs=${responseGapMs}`);
       if (lastScreenOnTimeMs - startTimeMs > SCREEN_ON_TIMEOUT_MS) {
         throw new UserError('The screen was not off for a whole minute. Start the check again.');
       }
@@ -51,7 +52,7 @@ async function pingWhileScreenIsOff(
 
 export const SCREEN_OFF_CHECK: PhoneCheck = {
   title: 'Run with the screen off',
-  remedy:
+  fixHint:
     'Android pauses builds while the screen is off. Set battery use to Unrestricted in Peacrab’s app info, and exempt Peacrab from the phone’s own battery manager.',
   // The check ends itself. Until then this must not fire, even after a long freeze.
   timeoutMs: 60 * 60_000,

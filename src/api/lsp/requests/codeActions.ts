@@ -5,7 +5,7 @@ import type { TextRange } from '@/lib/model/position';
 
 import { encodeRange } from '../conversions';
 import type { LanguageClient } from '../LanguageClient';
-import { UnansweredRequestError } from '../UnansweredRequestError';
+import { NoResponseError } from '../NoResponseError';
 import { requestWorkspaceEdit } from './workspaceEdit';
 
 export interface ServerCodeAction {
@@ -44,7 +44,7 @@ async function computeEdit(
       : (await listActions(client, params, abortSignal)).find(
           ({ title }) => title === action.title,
         );
-  if (resolvedAction === undefined) throw new UnansweredRequestError('contentModified');
+  if (resolvedAction === undefined) throw new NoResponseError('contentModified');
   return resolvedAction.edit;
 }
 

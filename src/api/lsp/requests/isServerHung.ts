@@ -2,7 +2,7 @@ import * as lsp from 'vscode-languageserver-protocol';
 
 import type { LanguageClient } from '../LanguageClient';
 import { PING_METHOD } from '../superviseRequests';
-import { UnansweredRequestError } from '../UnansweredRequestError';
+import { NoResponseError } from '../NoResponseError';
 
 const PING_REQUEST = new lsp.RequestType<object, null, unknown>(PING_METHOD);
 
@@ -12,6 +12,6 @@ export async function isServerHung(client: LanguageClient): Promise<boolean> {
     await client.superviseRequests(client.sendRequest(PING_REQUEST, {}));
     return false;
   } catch (error) {
-    return error instanceof UnansweredRequestError && error.reason === 'serverUnresponsive';
+    return error instanceof NoResponseError && error.reason === 'serverUnresponsive';
   }
 }

@@ -32,10 +32,10 @@ async function requestTokenTypes(
   }
 }
 
-export const checkLacksFile: ScopeCheck = async (client, location, abortSignal) =>
+export const isFileOutOfScope: ScopeCheck = async (client, location, abortSignal) =>
   (await requestTokenTypes(client, location, abortSignal)) === null;
 
-export const checkLacksDefinition: ScopeCheck = async (client, location, abortSignal) => {
+export const isDefinitionOutOfScope: ScopeCheck = async (client, location, abortSignal) => {
   const tokenTypes = await requestTokenTypes(client, location, abortSignal);
   return tokenTypes === null || tokenTypes.includes('unresolvedReference');
 };

@@ -8,7 +8,7 @@ import { parseSnippet } from '@/lib/language/snippet';
 
 import { decodeRange, decodeTemplate, skipBom } from '../conversions';
 import type { LanguageClient } from '../LanguageClient';
-import { UnansweredRequestError } from '../UnansweredRequestError';
+import { NoResponseError } from '../NoResponseError';
 
 const VIEW_FILE_TEXT_REQUEST = new lsp.RequestType<lsp.TextDocumentIdentifier, string, unknown>(
   'rust-analyzer/viewFileText',
@@ -52,7 +52,7 @@ function decodeChange(
 
   const path = client.decodeUri(change.textDocument.uri);
   const serverText = textsByPath.get(path);
-  if (serverText === undefined) throw new UnansweredRequestError('contentModified');
+  if (serverText === undefined) throw new NoResponseError('contentModified');
   const edits = (change.edits as ServerTextEdit[]).map((edit) => {
     const { text, tabStops } = parseSnippet(decodeTemplate(edit.newText, edit.insertTextFormat));
     const range = decodeRange(serverText.hasBom ? skipBom(edit.range) : edit.range);

@@ -6,7 +6,7 @@ import { addAutoClosedPair, getAutoClosedPair } from './autoClosedPairs';
 import { replaceRange } from './editSpec';
 
 /** A pair is closed only before these characters, or at the end of the document. */
-const PAIR_FOLLOWER_PATTERN = /^[\s)\]},;]?$/;
+const PAIRABLE_NEXT_CHARACTER_PATTERN = /^[\s)\]},;]?$/;
 /** A quote is paired after a string prefix, but not after a word, a quote or a raw string's `#`. */
 const STRING_START_PATTERN = /(?:^|[^\w#"])[bc]?r?$/;
 /** The format string of a macro up to the cursor. Its braces must be balanced, or doubled. */
@@ -28,11 +28,11 @@ function isInFormatString(state: EditorState, offset: number): boolean {
 
 function shouldClosePair(state: EditorState, opener: string): boolean {
   const { head } = state.selection.main;
-  const follower = state.sliceDoc(head, head + 1);
-  if (opener === '{' && isInFormatString(state, head)) return !/[\w{}:]/.test(follower);
+  const nextCharacter = state.sliceDoc(head, head + 1);
+  if (opener === '{' && isInFormatString(state, head)) return !/[\w{}:]/.test(nextCharacter);
   const { textBefore, literalKind } = getSyntaxContext(state, head);
   if (opener === '"' && !STRING_START_PATTERN.test(textBefore)) return false;
-  return literalKind === null && PAIR_FOLLOWER_PATTERN.test(follower);
+  return literalKind === null && PAIRABLE_NEXT_CHARACTER_PATTERN.test(nextCharacter);
 }
 
 /** Returns the closer to add after the cursor when `text` is typed. */

@@ -34,7 +34,7 @@ const MIN_COVERAGE = 0.8;
 const MIN_RECOGNIZABLE_CALL_COUNT = 300;
 
 /** The share that is assumed for a method that the counted crates never call on this type. */
-const UNSEEN_SHARE = 0.001;
+const UNCOUNTED_METHOD_FREQUENCY = 0.001;
 
 /** On a type that the table lacks, this share of the calls goes to the type's own members. */
 const OWN_MEMBER_SHARE = 0.85;
@@ -107,7 +107,7 @@ function createShareEstimator(
   const ownShare = isCounted ? 0 : OWN_MEMBER_SHARE;
   const ownMemberCount = completions.filter(isOwnMember).length;
   return (completion) =>
-    UNSEEN_SHARE +
+    UNCOUNTED_METHOD_FREQUENCY +
     ((1 - ownShare) * (callCounts.get(completion.name) ?? 0)) / totalCount +
     (isOwnMember(completion) ? ownShare / ownMemberCount : 0);
 }

@@ -8,13 +8,13 @@ const MESSAGES = {
   timeout: 'rust-analyzer took too long. Try again, or choose Restart analysis.',
 };
 
-type UnansweredReason = keyof typeof MESSAGES;
+type NoResponseReason = keyof typeof MESSAGES;
 
 /** The server gave neither a result nor an error of its own. */
-export class UnansweredRequestError extends UserError {
-  readonly reason: UnansweredReason;
+export class NoResponseError extends UserError {
+  readonly reason: NoResponseReason;
 
-  constructor(reason: UnansweredReason) {
+  constructor(reason: NoResponseReason) {
     super(MESSAGES[reason]);
     this.reason = reason;
   }

@@ -2,19 +2,19 @@ import fc from 'fast-check';
 
 import { createSimulatedKeyboard } from '@tests/support/SimulatedKeyboard';
 
-import { createKeyboardMirror } from './KeyboardMirror';
+import { createImeKeyTranslator } from './ImeKeyTranslator';
 
 function createFixture() {
-  const mirror = createKeyboardMirror();
+  const translator = createImeKeyTranslator();
   const sentKeys: string[] = [];
   const keyboard = createSimulatedKeyboard((event) => {
-    if (event.type === 'edit') sentKeys.push(...mirror.applyEdit(event).map(({ key }) => key));
+    if (event.type === 'edit') sentKeys.push(...translator.applyEdit(event).map(({ key }) => key));
     if (event.type === 'selection') {
-      sentKeys.push(...mirror.applySelection(event).map(({ key }) => key));
+      sentKeys.push(...translator.applySelection(event).map(({ key }) => key));
     }
-    keyboard.setContext({ ...mirror.getContext(), sequenceNumber: event.sequenceNumber });
+    keyboard.setContext({ ...translator.getContext(), sequenceNumber: event.sequenceNumber });
   });
-  keyboard.setContext({ ...mirror.getContext(), sequenceNumber: 0 });
+  keyboard.setContext({ ...translator.getContext(), sequenceNumber: 0 });
   return { keyboard, sentKeys };
 }
 

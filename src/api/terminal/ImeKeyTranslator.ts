@@ -8,10 +8,10 @@ const PADDING = ' '.repeat(32);
 const MAX_TEXT_LENGTH = 256;
 
 /**
- * A soft keyboard edits a text field, and a terminal takes key presses. The mirror holds the text
+ * A soft keyboard edits a text field, and a terminal takes key presses. The translator holds the text
  * of that field, and turns each change of it into the keys that make that change.
  */
-export interface KeyboardMirror {
+export interface ImeKeyTranslator {
   applyEdit: (edit: KeyboardEdit) => KeyPress[];
   applySelection: (selection: KeyboardSelection) => KeyPress[];
   /** Call it when anything but the keyboard's own edits has changed the terminal's input line. */
@@ -37,7 +37,7 @@ function getReplacementKeys(deletedText: string, insertedText: string): KeyPress
   ];
 }
 
-export function createKeyboardMirror(): KeyboardMirror {
+export function createImeKeyTranslator(): ImeKeyTranslator {
   // Ends at the terminal's cursor. The keyboard's selection is its last `selectedLength` units.
   let text = PADDING;
   let selectedLength = 0;

@@ -10,14 +10,14 @@ import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 
 /** Shows the running clone, import, export or long git command. */
-export function TransferDialog(): ReactNode {
-  const transfer = useAppStore('transfer', (state) => state.transfer);
-  const cancelTransfer = useAppStore('transfer', (state) => state.cancelTransfer);
-  if (transfer === null) return null;
+export function CancellableTaskDialog(): ReactNode {
+  const activeTask = useAppStore('cancellableTask', (state) => state.activeTask);
+  const cancelTask = useAppStore('cancellableTask', (state) => state.cancelTask);
+  if (activeTask === null) return null;
 
-  const { label, fraction } = transfer.progress;
+  const { label, fraction } = activeTask.progress;
   return (
-    <Dialog title={transfer.title} onCancel={cancelTransfer}>
+    <Dialog title={activeTask.title} onCancel={cancelTask}>
       <View className="flex-row items-center gap-3">
         <Text tone="mutedForeground" numberOfLines={1} className="flex-1">
           {label}
@@ -28,8 +28,8 @@ export function TransferDialog(): ReactNode {
           <Text variant="mono">{Math.round(fraction * 100)}%</Text>
         )}
       </View>
-      <ProgressBar label={transfer.title} fraction={fraction ?? 0} />
-      <Button label="Cancel" variant="outline" onPress={cancelTransfer} />
+      <ProgressBar label={activeTask.title} fraction={fraction ?? 0} />
+      <Button label="Cancel" variant="outline" onPress={cancelTask} />
     </Dialog>
   );
 }
