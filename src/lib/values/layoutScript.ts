@@ -1,9 +1,11 @@
+import { POINTER_KIND_SCRIPT } from './pointerKindScript';
+
 /**
  * Python for gdb that knows the memory layout of Rust's types. `inspect` returns a leaf of `RawValue`,
  * or a container whose items are read on demand. Rust's own pretty printers cannot start at an index,
  * and walk a whole hash table before they return its first entry.
  */
-export const LAYOUT_SCRIPT = String.raw`
+export const LAYOUT_SCRIPT = String.raw`${POINTER_KIND_SCRIPT}
 import collections, itertools, json, re
 import gdb
 
@@ -13,10 +15,11 @@ MAX_BTREE_HEIGHT = 32
 HASH_GROUP_SIZE = 4096
 # Types whose Debug output is that of one field. An integer is the index of the field.
 INNER_FIELDS = {
-    "NonNull": 0, "Unique": 0, "UnsafeCell": 0, "NonZero": 0, "Pin": 0, "PathBuf": 0,
-    "Nanoseconds": 0, "BinaryHeap": "data", "Rc": "ptr", "Arc": "ptr", "RcInner": "value",
-    "ArcInner": "data", "Ref": "value", "RefMut": "value",
+    "NonNull": 0, "UnsafeCell": 0, "NonZero": 0, "Pin": 0, "PathBuf": 0, "Nanoseconds": 0,
+    "BinaryHeap": "data", "RcInner": "value", "ArcInner": "data",
 }
+# Types that keep the target of their NonNull field valid.
+OWNED_POINTER_FIELDS = {"Unique": 0, "Rc": "ptr", "Arc": "ptr", "Ref": "value", "RefMut": "value"}
 CELL_FIELDS = {"Cell": "value", "RefCell": "value", "Mutex": "data", "RwLock": "data"}
 
 def list_fields(value):
@@ -24,6 +27,40 @@ def list_fields(value):
 
 def get_field(value, key):
     return value[list_fields(value)[key] if isinstance(key, int) else key]
+
+class DeclaredValue(gdb.Value):
+    """A pointer or an array of pointers, with the result of read_pointer_kinds for its type."""
+
+def has_pointers(value_type):
+    if value_type.code == gdb.TYPE_CODE_ARRAY:
+        return has_pointers(value_type.target())
+    return value_type.strip_typedefs().code == gdb.TYPE_CODE_PTR
+
+def attach_pointer_kinds(value, pointer_kinds):
+    if pointer_kinds is None or not has_pointers(value.type):
+        return value
+    declared_value = DeclaredValue(value)
+    declared_value.pointer_kinds = pointer_kinds
+    return declared_value
+
+def get_pointer_kinds(value):
+    """Returns None for a variable, whose type verifyVariables checks."""
+    return getattr(value, "pointer_kinds", None)
+
+def find_pointer_kinds(struct_type, member_name, member_type):
+    if not has_pointers(member_type):
+        return None
+    return read_pointer_kinds(struct_type.objfile.filename, struct_type.name or "", member_name)
+
+def read_declared_field(value, key):
+    field_name = list_fields(value)[key].name if isinstance(key, int) else key
+    field_value = get_field(value, key)
+    return attach_pointer_kinds(field_value, find_pointer_kinds(value.type, field_name, field_value.type))
+
+def read_type_argument(value, index, parameter_name):
+    """Returns the type and its pointer kinds."""
+    argument_type = value.type.template_argument(index)
+    return argument_type, find_pointer_kinds(value.type, parameter_name, argument_type)
 
 def unwrap_scalar(value):
     while value.type.code == gdb.TYPE_CODE_STRUCT:
@@ -33,9 +70,9 @@ def unwrap_scalar(value):
 def read_bytes(address, length):
     return bytes(gdb.selected_inferior().read_memory(int(address), length)) if length else b""
 
-def read_element(address, element_type, index):
+def read_element(address, element_type, pointer_kinds, index):
     pointer = gdb.Value(int(address) + index * element_type.sizeof)
-    return pointer.cast(element_type.pointer()).dereference()
+    return attach_pointer_kinds(pointer.cast(element_type.pointer()).dereference(), pointer_kinds)
 
 def inspect_string(address, length):
     if length > MAX_STRING_BYTES:
@@ -43,12 +80,12 @@ def inspect_string(address, length):
     text = read_bytes(address, min(length, MAX_STRING_BYTES)).decode("utf-8", "replace")
     return {"kind": "string", "text": text, "isTruncated": length > MAX_STRING_BYTES}
 
-def inspect_sequence(address, element_type, count, get_slot=lambda index: index):
+def inspect_sequence(address, element_type, pointer_kinds, count, get_slot=lambda index: index):
     if count and element_type.sizeof:
         # Raises for a garbage length, whose last element is not mapped.
         read_bytes(int(address) + get_slot(count - 1) * element_type.sizeof, 1)
     return Container("list", "", count, lambda start: (
-        (str(index), read_element(address, element_type, get_slot(index)))
+        (str(index), read_element(address, element_type, pointer_kinds, get_slot(index)))
         for index in range(start, count)))
 
 def inspect_fields(kind, name, items):
@@ -69,8 +106,8 @@ def inspect_hash_table(kind, table):
             tags = read_bytes(control + start, min(HASH_GROUP_SIZE, bucket_count - start))
             for index, tag in enumerate(tags, start):
                 if tag < 0x80:
-                    pair = read_element(control, pair_type, -index - 1)
-                    yield pair["__0"], pair["__1"]
+                    pair = read_element(control, pair_type, None, -index - 1)
+                    yield read_declared_field(pair, 0), read_declared_field(pair, 1)
     return inspect_entries(kind, int(table["table"]["items"]), iterate_entries)
 
 def inspect_btree(kind, tree):
@@ -82,15 +119,24 @@ def inspect_btree(kind, tree):
         for index in range(length + 1):
             if height > 0:
                 # An internal node is a leaf followed by its edges.
-                edge = read_element(int(pointer) + pointer.type.target().sizeof, pointer.type, index)
+                edge = read_element(int(pointer) + pointer.type.target().sizeof, pointer.type, None, index)
                 yield from iterate_node(edge, height - 1)
             if index < length:
-                yield (read_element(leaf["keys"].address, tree.type.template_argument(0), index),
-                       read_element(leaf["vals"].address, tree.type.template_argument(1), index))
+                yield (read_element(leaf["keys"].address, *read_type_argument(tree, 0, "K"), index),
+                       read_element(leaf["vals"].address, *read_type_argument(tree, 1, "V"), index))
     def iterate_entries():
         root = tree["root"]["Some"]["__0"]
         yield from iterate_node(unwrap_scalar(root["node"]), int(root["height"]))
     return inspect_entries(kind, int(tree["length"]), iterate_entries)
+
+def inspect_linked_list(linked_list):
+    def iterate_entries():
+        link = linked_list["head"]
+        while True:
+            node = unwrap_scalar(link["Some"]["__0"]).dereference()
+            yield read_declared_field(node, "element"), None
+            link = node["next"]
+    return inspect_entries("list", int(linked_list["len"]), iterate_entries)
 
 def count_dimensions(value_type):
     return 1 + count_dimensions(value_type.target()) if value_type.code == gdb.TYPE_CODE_ARRAY else 0
@@ -99,15 +145,19 @@ def inspect_slice(value):
     address, length = value["data_ptr"], int(value["length"])
     element_type = address.type.target()
     inner_name = element_type.name or ""
+    pointer_kinds = find_pointer_kinds(value.type, "data_ptr", element_type)
+    # The first kind is that of data_ptr itself.
+    pointer_kinds = pointer_kinds and pointer_kinds[1:]
     if re.match(r"alloc::\w+::(Rc|Arc)Inner<", inner_name):
         field = element_type.fields()[-1]
+        pointer_kinds = find_pointer_kinds(element_type, field.name, field.type)
         address, element_type = int(address) + field.bitpos // 8, field.type
         # Depending on the versions of rustc and gdb, the field is one element or an array of them.
         if count_dimensions(element_type) >= max(len(re.search(r"<(\[*)", inner_name)[1]), 1):
             element_type = element_type.target()
     if re.match(r"(&(mut )?|[^<\[]*<)(str|std::path::Path|std::ffi::os_str::OsStr)\b", value.type.name):
         return inspect_string(address, length)
-    return inspect_sequence(address, element_type, length)
+    return inspect_sequence(address, element_type, pointer_kinds, length)
 
 def find_concrete_value(value):
     """Returns what a trait object points to. gdb finds the type by the vtable."""
@@ -118,7 +168,9 @@ def inspect_standard_type(value, name, ancestors):
     if re.search(r"::Atomic(Bool|<bool>)$", value.type.name):
         return {"kind": "literal", "text": "true" if int(unwrap_scalar(value)) else "false"}
     if name in INNER_FIELDS or re.match(r"Atomic|Align\d|NonZero", name):
-        return inspect(get_field(value, INNER_FIELDS.get(name, 0)), ancestors)
+        return inspect(read_declared_field(value, INNER_FIELDS.get(name, 0)), ancestors)
+    if name in OWNED_POINTER_FIELDS:
+        return inspect_valid_value(get_field(get_field(value, OWNED_POINTER_FIELDS[name]), 0), ancestors)
     if name in CELL_FIELDS:
         return inspect_fields("struct", name, [(CELL_FIELDS[name], value[CELL_FIELDS[name]])])
     if name == "MutexGuard":
@@ -133,11 +185,13 @@ def inspect_standard_type(value, name, ancestors):
         return inspect_string(unwrap_scalar(value["buf"]["inner"]["ptr"]), int(value["len"]))
     if name in ("Vec", "VecDeque"):
         buffer = value["buf"]["inner"]
-        sequence = (unwrap_scalar(buffer["ptr"]), value.type.template_argument(0), int(value["len"]))
+        sequence = (unwrap_scalar(buffer["ptr"]), *read_type_argument(value, 0, "T"), int(value["len"]))
         if name == "Vec":
             return inspect_sequence(*sequence)
         head, capacity = int(unwrap_scalar(value["head"])), int(unwrap_scalar(buffer["cap"]))
         return inspect_sequence(*sequence, lambda index: (head + index) % max(capacity, 1))
+    if name == "LinkedList":
+        return inspect_linked_list(value)
     if name == "HashMap":
         return inspect_hash_table("map", value["base"]["table"])
     if name == "HashSet":
@@ -167,11 +221,25 @@ def inspect_struct(value, ancestors):
     if len(fields) == 1 and fields[0].type.name == type_name + "::" + names[0]:
         return inspect_struct(value[fields[0]], ancestors)
     is_tuple = all(re.fullmatch(r"__\d+", name) for name in names)
-    items = [(field.name[2:] if is_tuple else field.name, value[field]) for field in fields]
+    items = [(name[2:] if is_tuple else name, read_declared_field(value, index))
+             for index, name in enumerate(names)]
     return inspect_fields("tuple" if is_tuple else "struct", type_name, items)
 
+def is_raw_pointer(value):
+    """A pointer of an unknown kind counts as raw. One to a slice or a trait object is a struct."""
+    if value.type.strip_typedefs().code != gdb.TYPE_CODE_PTR:
+        return (value.type.name or "").startswith(RAW_POINTER)
+    pointer_kinds = get_pointer_kinds(value)
+    return pointer_kinds is not None and not pointer_kinds.startswith(SAFE_POINTER)
+
 def inspect(value, ancestors):
-    """Adds each pointer that it follows to the set ancestors."""
+    """Adds each pointer that it follows to the set ancestors. The target of a raw one may be freed."""
+    if is_raw_pointer(value):
+        return {"kind": "literal", "text": hex(int(unwrap_scalar(value)))}
+    return inspect_valid_value(value, ancestors)
+
+def inspect_valid_value(value, ancestors):
+    pointer_kinds = get_pointer_kinds(value)
     value_type = value.type.strip_typedefs()
     code = value_type.code
     if value_type.name == "()":
@@ -185,9 +253,10 @@ def inspect(value, ancestors):
         if target in ancestors:
             return {"kind": "cycle"}
         ancestors.add(target)
-        return inspect(value.dereference(), ancestors)
+        target_kinds = pointer_kinds and pointer_kinds[1:]
+        return inspect(attach_pointer_kinds(value.dereference(), target_kinds), ancestors)
     if code == gdb.TYPE_CODE_ARRAY:
-        return inspect_sequence(value.address, value_type.target(), value_type.range()[1] + 1)
+        return inspect_sequence(value.address, value_type.target(), pointer_kinds, value_type.range()[1] + 1)
     if code == gdb.TYPE_CODE_FLT:
         return {"kind": "float", "text": repr(float(value)), "byteCount": value_type.sizeof}
     if code == gdb.TYPE_CODE_CHAR:

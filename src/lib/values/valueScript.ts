@@ -119,9 +119,24 @@ def peacrab_evaluate(expression):
                 lambda match: evaluate_collection_access(match, next(variable_names)), expression, count=1)
         return gdb.parse_and_eval(TEXT_COMPARISON_PATTERN.sub(evaluate_text_comparison, expression))
 
+LAST_ACCESS_PATTERN = re.compile(r"((?:[\w.]|\[[^\]]+\])+)(?:\.(\w+)|\[([^\]]+)\])")
+
+def evaluate_watch(expression):
+    """Takes a pointer in a field or an element from its container, which knows whether it is raw."""
+    value = peacrab_evaluate(expression)
+    match = LAST_ACCESS_PATTERN.fullmatch(expression.strip())
+    if match is None or not has_pointers(value.type):
+        return value
+    shape = inspect(peacrab_evaluate(match[1]), set())
+    if not isinstance(shape, Container):
+        return value
+    if match[2] is None:
+        return next(shape.read_items(int(peacrab_evaluate(match[3]))))[1]
+    return dict(shape.read_items(0)).get(match[2], value) if shape.kind in ("struct", "tuple") else value
+
 def read_watch(expression):
     try:
-        result = describe_value(peacrab_evaluate(expression))
+        result = describe_value(evaluate_watch(expression))
     except READ_ERRORS as error:
         result = str(error)
     return {"frame": read_variables(), "result": result}

@@ -31,6 +31,8 @@ const STATE_TEXTS: Record<Exclude<VariableState, 'live' | 'error'>, string> = {
 };
 const PENDING_TEXT = 'checking ownership…';
 const PRIMITIVE_TYPE_PATTERN = /^([iuf]\d+|[iu]size|bool|char|\(\))$/;
+/** A raw pointer, also behind references, in an array or in a `Box`. */
+const RAW_POINTER_TYPE_PATTERN = /^(&(mut )?|\[|Box<)*\*/;
 
 /** The variables of macros, `for`, `?` and `.await` are not written on the line that declares them. */
 function isWrittenInSource(
@@ -117,7 +119,7 @@ export function verifyVariables(
       return { ...variable, type, state, summary, children: null };
     }
     // Nothing tells whether the target of a raw pointer still exists.
-    if (analyzedType.startsWith('*'))
+    if (RAW_POINTER_TYPE_PATTERN.test(analyzedType))
       return { ...variable, type, summary: '<raw pointer>', children: null };
     return { ...variable, type };
   });

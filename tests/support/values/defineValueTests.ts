@@ -45,6 +45,15 @@ export function defineValueTests(createServices: () => Promise<StandInServices>)
     test.each(DIFFERING_CASES)('shows %s', (type, _expression, expectedSummary) => {
       expect(summaries[`v${findIndex(type)}`]).toMatch(expectedSummary!);
     });
+
+    test.each([
+      ['a raw pointer in a field', '.raw'],
+      ['raw pointers in a Vec', '.0[0]'],
+    ])('a watch does not follow %s', async (type, accessor) => {
+      const { summary } = await program.readWatch(`v${findIndex(type)}${accessor}`);
+
+      expect(summary).toMatch(/^0x[0-9a-f]+$/);
+    });
   });
 
   describe('before any move', () => {

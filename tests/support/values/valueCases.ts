@@ -10,6 +10,8 @@ use std::{borrow::Cow, cell::*, collections::*, path::*, rc::*, sync::{Arc, Mute
 #[derive(Debug)] enum Color { Red, Green }
 #[derive(Debug)] enum Shape { Circle { radius: f64 }, Square(u8), Empty }
 #[derive(Debug)] enum List { Cons(i32, Box<List>), Nil }
+#[derive(Debug)] struct Pointers<'a> { raw: *const i32, borrowed: &'a i32, owned: Box<i32> }
+fn create_dangling() -> *mut i32 { &mut *Box::new(1) }
 `;
 
 export const MATCHING_CASES: ValueCase[] = [
@@ -34,6 +36,7 @@ export const MATCHING_CASES: ValueCase[] = [
   ['&mut Vec', '&mut vec!["a"]'],
   ['&&i32', '&&5'],
   ['VecDeque', '{ let mut d = VecDeque::with_capacity(4); d.push_back(2); d.push_front(1); d }'],
+  ['LinkedList', '[LinkedList::from([1, 2]), LinkedList::new()]'],
   ['BinaryHeap', 'BinaryHeap::from([1, 3, 2])'],
   ['HashMap', 'HashMap::from([("a", 1), ("b", 2), ("c", 3)])'],
   ['an empty HashMap', 'HashMap::<u8, u8>::new()'],
@@ -53,6 +56,7 @@ export const MATCHING_CASES: ValueCase[] = [
   ['Box of a slice', '(Box::<[i32]>::from([1, 2]), Box::<str>::from("a"))'],
   ['a trait object', 'Box::new(Point { x: 1, y: 2 }) as Box<dyn std::fmt::Debug>'],
   ['Rc<RefCell>', 'Rc::new(RefCell::new(vec![1]))'],
+  ['RefMut', 'Box::leak(Box::new(RefCell::new(1))).borrow_mut()'],
   ['Rc of a slice', '(Rc::<[i32]>::from([1, 2]), Rc::<str>::from("a"))'],
   ['one Rc twice', '{ let a = Rc::new(1); (a.clone(), a) }'],
   ['Weak', 'Weak::<i32>::new()'],
@@ -63,6 +67,19 @@ export const MATCHING_CASES: ValueCase[] = [
   ['PathBuf', '(PathBuf::from("/a"), Path::new("b"))'],
   ['Range', "(0..3, 'a'..='z')"],
   ['NonZero', 'std::num::NonZeroU8::new(3)'],
+  [
+    'a raw pointer in a field',
+    'Pointers { raw: create_dangling(), borrowed: &2, owned: 3.into() }',
+  ],
+  ['a raw pointer in a variant', '(Some(create_dangling()), Some(&2))'],
+  ['raw pointers in a tuple', '([create_dangling()], &create_dangling(), [&&2])'],
+  ['raw pointers in a slice', '(&[create_dangling()][..], &[&2][..])'],
+  ['raw pointers in a Vec', '(vec![create_dangling()], vec![&2])'],
+  ['raw pointers in a HashMap', 'HashMap::from([(&2, create_dangling())])'],
+  ['raw pointers in a BTreeMap', 'BTreeMap::from([(&2, create_dangling())])'],
+  ['a raw pointer in an Rc', '(Rc::new(create_dangling()), Rc::new(&2))'],
+  ['a raw pointer in a Cell', '(Cell::new(create_dangling()), AtomicPtr::new(create_dangling()))'],
+  ['NonNull', 'std::ptr::NonNull::new(create_dangling())'],
 ];
 
 export const DIFFERING_CASES: ValueCase[] = [
@@ -72,6 +89,8 @@ export const DIFFERING_CASES: ValueCase[] = [
     'std::time::Duration::from_millis(1500)',
     /^Duration \{ secs: 1, nanos: 500000000 \}$/,
   ],
+  ['a raw slice pointer, without its length', '(&[1][..] as *const [i32],)', /^\(0x[0-9a-f]+,\)$/],
+  ['raw pointers in an array variable', '[create_dangling()]', /^<raw pointer>$/],
   ['a long Vec, cut', '(0..1000).collect::<Vec<_>>()', /^\[0, 1, .*, 39, …\]$/],
   ['a long String, cut between characters', '"€".repeat(200)', /^"€{133}"…$/],
 ];
