@@ -1,5 +1,4 @@
-import { basename } from 'pathe';
-
+import { getBaseName } from '@/lib/paths';
 import type { DocumentService, StorageDocument } from '@/services/DocumentService';
 import type { SystemServices } from '@/services/Services';
 
@@ -22,7 +21,7 @@ export function createBrowserDocuments({
   async function offerDownload(title: string, path: string): Promise<void> {
     const link = document.createElement('a');
     link.href = URL.createObjectURL(new Blob([(await fileSystem.readFile(path)).slice()]));
-    link.download = basename(path);
+    link.download = getBaseName(path);
     const dialog = openSystemDialog();
     const downloadButton = createButton('Download to this computer', () => {
       link.click();

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
-import { dirname } from 'pathe';
 
+import { getParentDirectory } from '@/lib/paths';
 import type { DirectoryEntry, FileSystemService } from '@/services/FileSystemService';
 
 import { createButton, openSystemDialog } from './systemDialog';
@@ -27,7 +27,7 @@ export async function pickStoragePath(
   async function uploadFiles(directory: string): Promise<void> {
     for (const file of await chooseComputerFiles(picksDirectory)) {
       const path = `${directory}/${file.webkitRelativePath || file.name}`;
-      await fileSystem.createDirectory(dirname(path));
+      await fileSystem.createDirectory(getParentDirectory(path));
       await fileSystem.writeFileAtomically(path, new Uint8Array(await file.arrayBuffer()));
     }
     await showDirectory(directory);
@@ -46,7 +46,9 @@ export async function pickStoragePath(
     const entries = sortBy(await fileSystem.listDirectory(directory), ['kind', 'name']);
     const children: Node[] = entries.map((entry) => createEntryButton(directory, entry));
     if (directory !== storageDirectory) {
-      children.unshift(createButton('../', () => void showDirectory(dirname(directory))));
+      children.unshift(
+        createButton('../', () => void showDirectory(getParentDirectory(directory))),
+      );
     }
     children.push(
       document.createElement('br'),

@@ -1,6 +1,5 @@
-import { basename, dirname } from 'pathe';
-
 import { createEmitter } from '@/lib/emitter';
+import { getBaseName, getParentDirectory } from '@/lib/paths';
 import type { DocumentService, StorageDocument } from '@/services/DocumentService';
 import type { FileSystemService } from '@/services/FileSystemService';
 
@@ -28,7 +27,7 @@ export function getStorageDirectory(dataDirectory: string): string {
 }
 
 export function createStorageDocument(path: string, isDirectory: boolean): StorageDocument {
-  return { uri: URI_PREFIX + encodeURIComponent(path), name: basename(path), isDirectory };
+  return { uri: URI_PREFIX + encodeURIComponent(path), name: getBaseName(path), isDirectory };
 }
 
 function getPath(uri: string): string {
@@ -74,7 +73,7 @@ export function createSimulatedDocuments(
       );
     },
     renameDocument: (uri, name) =>
-      fileSystem.movePath(getPath(uri), `${dirname(getPath(uri))}/${name}`),
+      fileSystem.movePath(getPath(uri), `${getParentDirectory(getPath(uri))}/${name}`),
     deleteDocument: (uri) => fileSystem.deletePath(getPath(uri)),
     copyFromStorage: (uri, destinationPath, options) =>
       runCopy({ ...options, sourcePath: getPath(uri), destinationPath, isToStorage: false }),

@@ -1,6 +1,11 @@
-import { basename, dirname, normalize } from 'pathe';
-
-import { isInsideDirectory, isSameOrInside, mapPathThroughMove } from '@/lib/paths';
+import {
+  getBaseName,
+  getParentDirectory,
+  isInsideDirectory,
+  isSameOrInside,
+  mapPathThroughMove,
+  normalizePath,
+} from '@/lib/paths';
 import { decodeUtf8, encodeUtf8 } from '@/lib/utf8';
 import type { FileSystemService } from '@/services/FileSystemService';
 
@@ -39,13 +44,13 @@ export function createFakeFileSystem(): FakeFileSystem {
   function setNode(path: string, kind: FakeNode['kind'], bytes = new Uint8Array()): void {
     lastModifiedAtMs = Math.max(Date.now(), lastModifiedAtMs + 1);
     const fileKey = String(nodeCount++);
-    nodes.set(normalize(path), { kind, bytes, modifiedAtMs: lastModifiedAtMs, fileKey });
-    const parentNode = findNode(dirname(path));
+    nodes.set(normalizePath(path), { kind, bytes, modifiedAtMs: lastModifiedAtMs, fileKey });
+    const parentNode = findNode(getParentDirectory(path));
     if (parentNode !== undefined) parentNode.modifiedAtMs = lastModifiedAtMs;
   }
 
   function findNode(path: string): FakeNode | undefined {
-    return nodes.get(normalize(path));
+    return nodes.get(normalizePath(path));
   }
 
   function getNode(path: string, expectedKind: FakeNode['kind']): FakeNode {
@@ -62,7 +67,7 @@ export function createFakeFileSystem(): FakeFileSystem {
   }
 
   function writeFile(path: string, bytes: Uint8Array): void {
-    getNode(dirname(path), 'directory');
+    getNode(getParentDirectory(path), 'directory');
     if (findNode(path)?.kind === 'directory') throw createPosixError('EISDIR', path);
     setNode(path, 'file', bytes.slice());
   }
@@ -79,7 +84,7 @@ export function createFakeFileSystem(): FakeFileSystem {
     const node = findNode(path);
     if (node?.kind === 'file') throw createPosixError('EEXIST', path);
     if (node !== undefined) return;
-    createDirectory(dirname(path));
+    createDirectory(getParentDirectory(path));
     setNode(path, 'directory');
   }
 
@@ -88,7 +93,7 @@ export function createFakeFileSystem(): FakeFileSystem {
     if (findNode(destinationPath) !== undefined) throw createPosixError('EEXIST', destinationPath);
     if (isInsideDirectory(destinationPath, sourcePath))
       throw createPosixError('EINVAL', sourcePath);
-    getNode(dirname(destinationPath), 'directory');
+    getNode(getParentDirectory(destinationPath), 'directory');
     for (const [path, node] of listSubtree(sourcePath)) {
       nodes.delete(path);
       nodes.set(mapPathThroughMove(path, sourcePath, destinationPath), node);
@@ -101,11 +106,11 @@ export function createFakeFileSystem(): FakeFileSystem {
     hasPath: (path) => findNode(path) !== undefined,
     readText: (path) => decodeUtf8(getNode(path, 'file').bytes),
     writeText(path, text) {
-      createDirectory(dirname(path));
+      createDirectory(getParentDirectory(path));
       writeFile(path, encodeUtf8(text));
     },
     writeBytes(path, bytes) {
-      createDirectory(dirname(path));
+      createDirectory(getParentDirectory(path));
       writeFile(path, bytes);
     },
     listFilePaths: (directory) =>
@@ -119,8 +124,8 @@ export function createFakeFileSystem(): FakeFileSystem {
     listDirectory: wrapInPromise((directory) => {
       getNode(directory, 'directory');
       return listSubtree(directory)
-        .filter(([path]) => dirname(path) === directory)
-        .map(([path, { kind }]) => ({ name: basename(path), kind, isSymlink: false }));
+        .filter(([path]) => getParentDirectory(path) === directory)
+        .map(([path, { kind }]) => ({ name: getBaseName(path), kind, isSymlink: false }));
     }),
     getFileInfo: wrapInPromise((path) => {
       const node = findNode(path);

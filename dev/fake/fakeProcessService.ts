@@ -1,7 +1,6 @@
-import { basename } from 'pathe';
-
 import { createEmitter } from '@/lib/emitter';
 import { getErrorMessage } from '@/lib/errors';
+import { getBaseName } from '@/lib/paths';
 import { createUtf8StreamDecoder, encodeUtf8 } from '@/lib/utf8';
 import type { Environment, ProcessService, ProcessSignal } from '@/services/ProcessService';
 
@@ -106,7 +105,7 @@ export function createFakeProcessService(
     programs,
     spawnRecords,
     spawn(command, args, cwd, env, options) {
-      const name = basename(command);
+      const name = getBaseName(command);
       const program = programs.get(name);
       if (program === undefined) return Promise.reject(createPosixError('ENOENT', command));
       if (!machine.fileSystem.hasPath(cwd)) return Promise.reject(createPosixError('ENOENT', cwd));

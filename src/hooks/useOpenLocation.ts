@@ -1,8 +1,8 @@
-import { resolve } from 'pathe';
 import { createContext, use, useCallback } from 'react';
 
 import { getProjectDirectory } from '@/lib/appDirectories';
 import type { SourceLocation } from '@/lib/output/outputEvent';
+import { resolvePath } from '@/lib/paths';
 import { selectActiveProject } from '@/stores/projects/ProjectsState';
 
 import { showTab } from './navigation';
@@ -20,7 +20,7 @@ export function useOpenLocation(): LocationOpener {
     async ({ path, line, column }) => {
       const project = selectActiveProject(stores.projects.getState());
       if (project === undefined) return;
-      const absolutePath = resolve(getProjectDirectory(system.directories, project), path);
+      const absolutePath = resolvePath(getProjectDirectory(system.directories, project), path);
       const { openLocation } = stores.openFiles.getState();
       if ((await openLocation({ path: absolutePath, line, column })) !== null) showTab('/editor');
     },

@@ -1,20 +1,51 @@
-import { relative } from 'pathe';
+// POSIX path functions. A backslash is an ordinary character of a file name on Android, so the
+// cross-platform libraries, which read it as a separator, would return the wrong file.
 
-/**
- * Resolves `.` and `..` in an absolute path. pathe's `normalize` reads a backslash as a separator,
- * which would make a file named `\` the directory that holds it.
- */
-export function normalizePath(path: string): string {
-  const segments: string[] = [];
-  for (const segment of path.split('/')) {
-    if (segment === '..') segments.pop();
-    else if (segment !== '.' && segment !== '') segments.push(segment);
-  }
-  return `/${segments.join('/')}`;
+import { takeWhile } from 'es-toolkit';
+
+export function isAbsolutePath(path: string): boolean {
+  return path.startsWith('/');
 }
 
+/** Resolves `.` and `..`. Only a relative path keeps a leading `..`. */
+function splitSegments(path: string): string[] {
+  const segments: string[] = [];
+  for (const segment of path.split('/')) {
+    if (segment === '' || segment === '.') continue;
+    if (segment !== '..') segments.push(segment);
+    else if (segments.length > 0 && segments.at(-1) !== '..') segments.pop();
+    else if (!isAbsolutePath(path)) segments.push('..');
+  }
+  return segments;
+}
+
+/** Resolves `.` and `..`, and removes repeated and trailing slashes. An empty result is `.`. */
+export function normalizePath(path: string): string {
+  const joinedSegments = splitSegments(path).join('/');
+  return isAbsolutePath(path) ? `/${joinedSegments}` : joinedSegments || '.';
+}
+
+/** Returns `path` normalized if it is absolute, and otherwise joined to `directory`. */
+export function resolvePath(directory: string, path: string): string {
+  return normalizePath(isAbsolutePath(path) ? path : `${directory || '.'}/${path}`);
+}
+
+/** The parent of `/` is `/`, and that of a relative path with one segment is `.`. */
 export function getParentDirectory(path: string): string {
-  return normalizePath(`${path}/..`);
+  return resolvePath(path, '..');
+}
+
+/** Returns the last segment of `path`, without `extension` if it ends with that. */
+export function getBaseName(path: string, extension = ''): string {
+  const name = path.split('/').findLast((segment) => segment !== '') ?? '';
+  return name.endsWith(extension) ? name.slice(0, name.length - extension.length) : name;
+}
+
+/** Includes the dot. The leading dot of a name such as `.env` starts no extension. */
+export function getExtension(path: string): string {
+  const name = getBaseName(path);
+  const dotIndex = name.lastIndexOf('.');
+  return dotIndex > 0 ? name.slice(dotIndex) : '';
 }
 
 /** Both paths must be normalized. A directory is not inside itself. */
@@ -26,11 +57,16 @@ export function isSameOrInside(path: string, ancestorPath: string): boolean {
   return path === ancestorPath || isInsideDirectory(path, ancestorPath);
 }
 
-/** pathe's `relative` serves only outside `directory`, since it turns a backslash into a slash. */
+/** Both paths must be absolute, or relative to the same directory. Equal paths give `''`. */
 export function getRelativePath(directory: string, path: string): string {
-  return isInsideDirectory(path, directory)
-    ? path.slice(directory.length + 1)
-    : relative(directory, path);
+  const directorySegments = splitSegments(directory);
+  const pathSegments = splitSegments(path);
+  const commonCount = takeWhile(
+    directorySegments,
+    (segment, index) => segment === pathSegments[index],
+  ).length;
+  const parentSegments = directorySegments.slice(commonCount).map(() => '..');
+  return [...parentSegments, ...pathSegments.slice(commonCount)].join('/');
 }
 
 /** Returns where `path` is after the file or directory `sourcePath` has moved. */

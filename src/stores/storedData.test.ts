@@ -1,10 +1,9 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 
-import { dirname } from 'pathe';
-
 import { createPackageStorage } from '@/api/packaging/PackageStorage';
 import { createSigningKeys } from '@/api/packaging/SigningKeys';
 import { getPlainText } from '@/lib/output/OutputBuffer';
+import { getParentDirectory } from '@/lib/paths';
 import { decodeUtf8 } from '@/lib/utf8';
 import { createFakeServices } from '@dev/fake/createFakeServices';
 import records from '@tests/fixtures/stored-data/v1/records.json';
@@ -29,7 +28,7 @@ async function startAppOnFixture() {
   }
   for (const path of readdirSync(FIXTURE_DIRECTORY, { recursive: true, encoding: 'utf8' })) {
     if (statSync(`${FIXTURE_DIRECTORY}/${path}`).isDirectory()) continue;
-    await services.fileSystem.createDirectory(dirname(`/data/${path}`));
+    await services.fileSystem.createDirectory(getParentDirectory(`/data/${path}`));
     await services.fileSystem.writeFileAtomically(`/data/${path}`, readFixtureFile(path));
   }
   const { system, stores } = await startTestApp(services);

@@ -1,7 +1,6 @@
-import { dirname, relative } from 'pathe';
-
 import { createSystem } from '@/api/System';
 import type { Settings } from '@/lib/model/settings';
+import { getParentDirectory, getRelativePath } from '@/lib/paths';
 import { encodeUtf8 } from '@/lib/utf8';
 import type { SystemServices } from '@/services/Services';
 import { createFeedbackStore } from '@/stores/feedback/feedbackStore';
@@ -29,7 +28,7 @@ async function createProjectDisk({ fileSystem, toolchain }: SystemServices) {
     readText: async (path: string) =>
       Buffer.from(await fileSystem.readFile(resolvePath(path))).toString(),
     writeFile: async (path: string, data: string | Uint8Array) => {
-      await fileSystem.createDirectory(dirname(resolvePath(path)));
+      await fileSystem.createDirectory(getParentDirectory(resolvePath(path)));
       const bytes = typeof data === 'string' ? encodeUtf8(data) : data;
       await fileSystem.writeFileAtomically(resolvePath(path), bytes);
     },
@@ -68,7 +67,9 @@ export async function launchEditor(services: SystemServices) {
     getActiveFile: () => selectActiveFile(openFiles.getState())!,
     getToast: () => feedback.getState().toast?.message,
     listTabs: () =>
-      Object.values(openFiles.getState().files).map(({ path }) => relative(disk.directory, path)),
+      Object.values(openFiles.getState().files).map(({ path }) =>
+        getRelativePath(disk.directory, path),
+      ),
     openFile: async (path: string) => (await actions.openFile(disk.resolvePath(path)))!,
     /** Types `text` at `offset`, which defaults to the end of the file. */
     typeText: (fileId: string, text: string, offset = getFile(fileId).content.length) => {

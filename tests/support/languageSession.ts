@@ -1,7 +1,6 @@
-import { relative } from 'pathe';
-
 import { getOffsetRange } from '@/lib/documents/positions';
 import { convertUriToPath } from '@/lib/language/fileUri';
+import { getRelativePath } from '@/lib/paths';
 import type { SystemServices } from '@/services/Services';
 import type { LanguageServerState } from '@/stores/language/LanguageServerState';
 import type { LanguagePanel } from '@/stores/language/LanguageToolsState';
@@ -74,7 +73,7 @@ export async function createLanguageSession(
       listDiagnostics()
         .filter(({ severity }) => severity === 'error')
         .map(({ fileUri, code = 'error', range }) => {
-          const path = relative(fixture.directory, convertUriToPath(fileUri));
+          const path = getRelativePath(fixture.directory, convertUriToPath(fileUri));
           const { from, to } = getOffsetRange(getFile(path).content, range);
           return `${path} ${code} ${getFile(path).content.sliceString(from, to)}`;
         }),

@@ -1,7 +1,6 @@
-import { basename, dirname } from 'pathe';
-
 import { createDocument } from '@/lib/documents/textFormat';
 import type { ProjectSources } from '@/lib/modules/moduleFiles';
+import { getBaseName, getParentDirectory } from '@/lib/paths';
 
 /** A package at `/demo` with a manifest and `files`, by relative path. */
 export function createMemorySources(files: Record<string, string>): ProjectSources {
@@ -19,8 +18,8 @@ export function createMemorySources(files: Record<string, string>): ProjectSourc
     listEntryNames: (directory) =>
       Promise.resolve(
         [...contentsByPath.keys()]
-          .filter((path) => dirname(path) === directory)
-          .map((path) => basename(path)),
+          .filter((path) => getParentDirectory(path) === directory)
+          .map((path) => getBaseName(path)),
       ),
   };
 }

@@ -1,13 +1,13 @@
 import { readFile } from 'node:fs/promises';
 
 import { uniq } from 'es-toolkit';
-import { dirname, resolve } from 'pathe';
 import { z } from 'zod';
 
 import { runCargoCommand } from '@/api/cargo/runCargoCommand';
 import type { System } from '@/api/System';
 import type { CargoPackage } from '@/lib/cargo/workspace';
 import type { TextRange } from '@/lib/model/position';
+import { getParentDirectory, resolvePath } from '@/lib/paths';
 
 /** Makes rustc report each dependency that appears in the public API of a downloaded crate. */
 const LINT_ENVIRONMENT = {
@@ -47,7 +47,7 @@ export async function listExportedCrates(system: System, cwd: string, dependency
     env: LINT_ENVIRONMENT,
   });
   if (exitCode !== 0) throw new Error(`cargo check failed: stderr=${stderr.slice(-2_000)}`);
-  const crateDirectory = `${dirname(dependency.manifestPath)}/`;
+  const crateDirectory = `${getParentDirectory(dependency.manifestPath)}/`;
   const warnings = stderr.split('\n').filter((line) => line.startsWith(crateDirectory));
   return uniq(warnings.flatMap((line) => /private dependency '(\w+)'/.exec(line)?.[1] ?? []));
 }
@@ -78,6 +78,6 @@ export async function listPublicItems(system: System, cwd: string, dependency: C
       endLine: end[0] - 1,
       endCol: end[1] - 1,
     };
-    return [{ path: resolve(dirname(dependency.manifestPath), filename), range }];
+    return [{ path: resolvePath(getParentDirectory(dependency.manifestPath), filename), range }];
   });
 }

@@ -1,6 +1,5 @@
-import { dirname } from 'pathe';
-
 import { getProjectDirectory } from '@/lib/appDirectories';
+import { getParentDirectory } from '@/lib/paths';
 import { decodeUtf8, encodeUtf8 } from '@/lib/utf8';
 import type { SystemServices } from '@/services/Services';
 import { type AppRuntime, startApp } from '@/stores/startApp';
@@ -22,7 +21,7 @@ export async function createTestProject(
   files: Record<string, string> = {},
 ) {
   async function writeFile(path: string, text: string) {
-    await system.fileSystem.createDirectory(dirname(path));
+    await system.fileSystem.createDirectory(getParentDirectory(path));
     await system.fileSystem.writeFileAtomically(path, encodeUtf8(text));
   }
 

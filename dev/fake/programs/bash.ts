@@ -1,5 +1,4 @@
-import { basename } from 'pathe';
-
+import { getBaseName } from '@/lib/paths';
 import { createSerialQueue } from '@/lib/serialQueue';
 import { SHELL_REPORT_OSC_CODE } from '@/lib/terminal/shellIntegration';
 import { decodeUtf8 } from '@/lib/utf8';
@@ -35,7 +34,7 @@ export const runFakeBash: FakeProgram = (context) => {
 
   function showPrompt(): void {
     reportState('prompt');
-    context.writeStdout(`${exitCode === 0 ? '' : `[${exitCode}] `}${basename(context.cwd)} $ `);
+    context.writeStdout(`${exitCode === 0 ? '' : `[${exitCode}] `}${getBaseName(context.cwd)} $ `);
   }
 
   async function runCommand(name: string, args: string[]): Promise<number> {

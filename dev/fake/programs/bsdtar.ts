@@ -1,6 +1,7 @@
 import { gunzipSync, unzipSync, zipSync } from 'fflate';
 import { parseTar } from 'nanotar';
-import { dirname, normalize } from 'pathe';
+
+import { getParentDirectory, isSameOrInside, normalizePath } from '@/lib/paths';
 
 import type { FakeProgram, FakeProgramContext } from '../FakeProgram';
 import { findOption } from './findOption';
@@ -11,7 +12,7 @@ const EXCLUDE_PREFIX = '--exclude=^';
 function isExcluded(args: readonly string[], path: string): boolean {
   return args
     .filter((arg) => arg.startsWith(EXCLUDE_PREFIX))
-    .some((arg) => normalize(path).startsWith(`${arg.slice(EXCLUDE_PREFIX.length)}/`));
+    .some((arg) => isSameOrInside(normalizePath(path), arg.slice(EXCLUDE_PREFIX.length)));
 }
 
 function readFiles(archive: Uint8Array): [path: string, bytes: Uint8Array][] {
@@ -43,7 +44,7 @@ export const runFakeBsdtar: FakeProgram = async (context) => {
     if (args.includes('-tvf')) {
       writeStdout(`-rw-r--r--  0 0      0      ${bytes.length} Jan  1  1980 ${path}\n`);
     } else if (!isExcluded(args, path)) {
-      await fileSystem.createDirectory(dirname(`${cwd}/${path}`));
+      await fileSystem.createDirectory(getParentDirectory(`${cwd}/${path}`));
       await fileSystem.writeFileAtomically(`${cwd}/${path}`, bytes);
     }
   }

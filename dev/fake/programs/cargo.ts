@@ -1,6 +1,5 @@
-import { dirname } from 'pathe';
-
 import { getErrorMessage } from '@/lib/errors';
+import { getParentDirectory } from '@/lib/paths';
 
 import type { FakeProgram } from '../FakeProgram';
 import { replayBuild } from './cargo/build';
@@ -58,7 +57,7 @@ const SUBCOMMANDS = new Map([
 export const runFakeCargo: FakeProgram = async (context) => {
   const [name = ''] = context.args;
   const manifestPath = findOption(context.args, '--manifest-path');
-  const cwd = manifestPath === undefined ? context.cwd : dirname(manifestPath);
+  const cwd = manifestPath === undefined ? context.cwd : getParentDirectory(manifestPath);
   try {
     const runSubcommand = SUBCOMMANDS.get(name);
     if (runSubcommand === undefined) throw new Error(`no such command: \`${name}\``);

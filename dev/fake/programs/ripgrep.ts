@@ -1,7 +1,6 @@
 import { attempt } from 'es-toolkit';
-import { basename, relative } from 'pathe';
 
-import { isSameOrInside } from '@/lib/paths';
+import { getBaseName, getRelativePath, isSameOrInside } from '@/lib/paths';
 import { createLineMatcher, type TextMatch } from '@/lib/search/lineMatcher';
 import type { SearchQuery } from '@/lib/search/SearchQuery';
 import { encodeUtf8 } from '@/lib/utf8';
@@ -18,9 +17,9 @@ function listFilePaths({ args, cwd, fileSystem }: FakeProgramContext): string[] 
   const excludedPaths = matchArgs(/^--glob=!\/(.*)/);
   return fileSystem
     .listFilePaths(cwd)
-    .map((path) => relative(cwd, path))
+    .map((path) => getRelativePath(cwd, path))
     .filter((path) => !GIT_PATH_PATTERN.test(path))
-    .filter((path) => selectedNames.length === 0 || selectedNames.includes(basename(path)))
+    .filter((path) => selectedNames.length === 0 || selectedNames.includes(getBaseName(path)))
     .filter((path) => !excludedPaths.some((excludedPath) => isSameOrInside(path, excludedPath)));
 }
 

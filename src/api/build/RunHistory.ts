@@ -1,5 +1,3 @@
-import { relative } from 'pathe';
-
 import { getRunLogDirectory } from '@/lib/appDirectories';
 import { createId } from '@/lib/createId';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
@@ -7,6 +5,7 @@ import { describeError } from '@/lib/errors';
 import { type BuildRun, buildRunSchema, isRunActive } from '@/lib/model/buildRun';
 import { replayEvents, type RunOutput } from '@/lib/output/OutputBuffer';
 import { createFailureEvent } from '@/lib/output/outputEvent';
+import { getRelativePath } from '@/lib/paths';
 
 import { createRecordCollection } from '../records/RecordCollection';
 import type { System } from '../System';
@@ -61,7 +60,7 @@ export function createRunHistory({
     createRun(projectId, command) {
       const id = createId();
       const logDirectory = getRunLogDirectory(directories, projectId);
-      const logPath = relative(directories.data, `${logDirectory}/${id}.jsonl`);
+      const logPath = getRelativePath(directories.data, `${logDirectory}/${id}.jsonl`);
       const startedAt = new Date().toISOString();
       return { id, projectId, command, startedAt, state: 'queued', logPath };
     },

@@ -1,7 +1,6 @@
-import { dirname } from 'pathe';
-
 import { hasErrorCode } from '@/lib/errors';
 import { type OutputEvent, outputEventSchema } from '@/lib/output/outputEvent';
+import { getParentDirectory } from '@/lib/paths';
 import { decodeUtf8, encodeUtf8 } from '@/lib/utf8';
 import type { FileSystemService } from '@/services/FileSystemService';
 
@@ -127,7 +126,7 @@ export function createLogWriter(
     }
   }
 
-  queueOperation(() => fileSystem.createDirectory(dirname(logPath)));
+  queueOperation(() => fileSystem.createDirectory(getParentDirectory(logPath)));
   return {
     appendEvent,
     finishLog() {

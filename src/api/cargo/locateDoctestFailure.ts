@@ -1,5 +1,3 @@
-import { resolve } from 'pathe';
-
 import {
   type DoctestFailure,
   findIncludedFence,
@@ -7,6 +5,7 @@ import {
   locateInDoctest,
 } from '@/lib/cargo/doctestFailure';
 import type { SourceLocation } from '@/lib/output/outputEvent';
+import { resolvePath } from '@/lib/paths';
 import type { FileSystemService } from '@/services/FileSystemService';
 
 import { readOptionalText } from '../files/readOptionalText';
@@ -18,7 +17,7 @@ export async function locateDoctestFailure(
   failure: DoctestFailure,
 ): Promise<SourceLocation> {
   async function readSource({ path }: SourceLocation): Promise<string> {
-    const absolutePath = resolve(projectDirectory, path);
+    const absolutePath = resolvePath(projectDirectory, path);
     return (await readOptionalText(fileSystem, absolutePath).catch(() => null)) ?? '';
   }
 

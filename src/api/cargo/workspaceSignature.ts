@@ -1,10 +1,10 @@
 import { flatMapAsync, uniq } from 'es-toolkit';
-import { dirname, resolve } from 'pathe';
 import { parse as parseToml } from 'smol-toml';
 import { z } from 'zod';
 
 import type { AppDirectories } from '@/lib/appDirectories';
 import type { CargoWorkspace } from '@/lib/cargo/workspace';
+import { getParentDirectory, resolvePath } from '@/lib/paths';
 import type { FileSystemService } from '@/services/FileSystemService';
 
 import { readOptionalText } from '../files/readOptionalText';
@@ -36,10 +36,8 @@ async function expandSegments(
   segments: readonly string[],
 ): Promise<string[]> {
   const wildcardIndex = segments.findIndex((segment) => /[*?[]/.test(segment));
-  const basePath = resolve(
-    path,
-    ...(wildcardIndex < 0 ? segments : segments.slice(0, wildcardIndex)),
-  );
+  const literalSegments = wildcardIndex < 0 ? segments : segments.slice(0, wildcardIndex);
+  const basePath = resolvePath(path, literalSegments.join('/'));
   const fileInfo = await fileSystem.getFileInfo(basePath);
   if (wildcardIndex < 0) return fileInfo === null ? [] : [basePath];
   if (fileInfo?.kind !== 'directory') return [];
@@ -92,7 +90,7 @@ export async function readWorkspaceSignature(
   workspace: CargoWorkspace | undefined,
 ): Promise<string> {
   const memberDirectories = (workspace?.packages ?? []).map(({ manifestPath }) =>
-    dirname(manifestPath),
+    getParentDirectory(manifestPath),
   );
   const descriptions = await Promise.all([
     ...uniq([projectDirectory, ...memberDirectories]).map((directory) =>

@@ -1,5 +1,6 @@
-import { normalize } from 'pathe';
 import { z } from 'zod';
+
+import { normalizePath } from '@/lib/paths';
 
 import type { DebugThread, SourceLine, StackFrame } from './DebugSession';
 import type { GdbConnection } from './GdbConnection';
@@ -40,7 +41,7 @@ export function convertFrame(
   { level, func, fullname, line }: z.infer<typeof frameSchema>,
   projectDirectory: string,
 ): StackFrame {
-  const source = fullname && line ? { path: normalize(fullname), lineNumber: line } : null;
+  const source = fullname && line ? { path: normalizePath(fullname), lineNumber: line } : null;
   const isProjectCode = source?.path.startsWith(`${projectDirectory}/`) ?? false;
   return { index: level, functionName: func, source, isProjectCode };
 }

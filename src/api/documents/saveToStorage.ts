@@ -1,7 +1,6 @@
-import { parse as parsePath } from 'pathe';
-
 import { UserError } from '@/lib/errors';
 import type { TaskContext } from '@/lib/model/cancellableTask';
+import { getBaseName, getExtension } from '@/lib/paths';
 import { findUniqueName } from '@/lib/uniqueName';
 import type { StorageDocument } from '@/services/DocumentService';
 
@@ -37,9 +36,9 @@ export async function saveToStorage(
   const isDirectory = (await fileSystem.getFileInfo(source.path))?.kind === 'directory';
   const excludedPaths = isDirectory ? await findBuildOutput(system, source.path) : [];
   const siblings = await documents.listDocuments(directory.uri);
-  const { name: stem, ext: extension } = parsePath(source.name);
+  const extension = getExtension(source.name);
   const uniqueName = findUniqueName(
-    stem,
+    getBaseName(source.name, extension),
     extension,
     (name) => findDocument(siblings, name) !== undefined,
   );

@@ -1,9 +1,8 @@
-import { basename } from 'pathe';
-
 import { getProjectDataDirectory } from '@/lib/appDirectories';
 import { parseRecoveryFile, type RecoveryCopy } from '@/lib/documents/recoveryFormat';
 import { parseUnsavedSteps, serializeUnsavedSteps } from '@/lib/documents/refactoringsFormat';
 import type { UnsavedStep } from '@/lib/documents/unsavedRefactorings';
+import { getBaseName } from '@/lib/paths';
 import { type TabsRecord, tabsRecordSchema } from '@/lib/tabs/tabsRecord';
 import { decodeUtf8, encodeUtf8 } from '@/lib/utf8';
 
@@ -49,7 +48,7 @@ export function createSessionStorage({
       // The filter skips the temporary file of an interrupted write.
       return (await fileSystem.listDirectory(directory))
         .filter(({ name }) => name.endsWith(RECOVERY_FILE_EXTENSION))
-        .map(({ name }) => basename(name, RECOVERY_FILE_EXTENSION));
+        .map(({ name }) => getBaseName(name, RECOVERY_FILE_EXTENSION));
     },
     async readRecoveryCopy(projectId, fileId) {
       const bytes = await fileSystem.readFile(getCopyPath(projectId, fileId));

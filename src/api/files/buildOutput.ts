@@ -1,5 +1,4 @@
 import { filterAsync, partition, uniq } from 'es-toolkit';
-import { basename } from 'pathe';
 
 import {
   BUILD_MARKER_NAMES,
@@ -7,7 +6,7 @@ import {
   DEFAULT_TARGET_DIRECTORY_NAME,
   isBuildOutputDirectory,
 } from '@/lib/cargo/projectLayout';
-import { getParentDirectory, getRelativePath, isInsideDirectory } from '@/lib/paths';
+import { getBaseName, getParentDirectory, getRelativePath, isInsideDirectory } from '@/lib/paths';
 import type { FileSystemService } from '@/services/FileSystemService';
 
 import { listFiles } from '../ripgrep/ripgrepCommand';
@@ -26,7 +25,7 @@ export async function isBuildOutput(
     );
     if (markers.every((marker) => marker === null)) return false;
     const entryNames = (await fileSystem.listDirectory(directory)).map(({ name }) => name);
-    return isBuildOutputDirectory(basename(directory), entryNames);
+    return isBuildOutputDirectory(getBaseName(directory), entryNames);
   } catch {
     return false;
   }
@@ -48,7 +47,7 @@ export async function findBuildOutput(
   ]);
   const [compilerCachePaths, markerPaths] = partition(
     filePaths.map((path) => `${projectDirectory}/${path}`),
-    (path) => basename(path) === COMPILER_CACHE_NAME,
+    (path) => getBaseName(path) === COMPILER_CACHE_NAME,
   );
   // ripgrep does not follow a symlink, which the default directory can be.
   const candidates = uniq([

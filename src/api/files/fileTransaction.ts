@@ -1,8 +1,6 @@
-import { basename } from 'pathe';
-
 import { createStagingPath } from '@/lib/appDirectories';
 import { UserError } from '@/lib/errors';
-import { getParentDirectory } from '@/lib/paths';
+import { getBaseName, getParentDirectory } from '@/lib/paths';
 
 import type { System } from '../System';
 
@@ -29,14 +27,14 @@ export async function runFileTransaction(
 
   async function prepareNewPath(path: string): Promise<void> {
     if ((await fileSystem.getFileInfo(path)) !== null) {
-      throw new UserError(`“${basename(path)}” already exists.`);
+      throw new UserError(`“${getBaseName(path)}” already exists.`);
     }
     const parentPath = getParentDirectory(path);
     const parentInfo = await fileSystem.getFileInfo(parentPath);
     if (parentInfo === null) {
       await createDirectory(parentPath);
     } else if (parentInfo.kind !== 'directory') {
-      throw new UserError(`“${basename(parentPath)}” is not a folder.`);
+      throw new UserError(`“${getBaseName(parentPath)}” is not a folder.`);
     }
   }
 

@@ -1,7 +1,7 @@
 import { str as computeCrc32 } from 'crc-32';
-import { dirname } from 'pathe';
 
 import { hasErrorCode } from '@/lib/errors';
+import { getParentDirectory } from '@/lib/paths';
 import { encodeUtf8 } from '@/lib/utf8';
 
 import type { System } from '../System';
@@ -24,13 +24,13 @@ export async function installScripts(
 
   await runInStagingDirectory(system, async (cwd) => {
     for (const [path, text] of Object.entries(textsByPath)) {
-      await fileSystem.createDirectory(dirname(`${cwd}/${path}`));
+      await fileSystem.createDirectory(getParentDirectory(`${cwd}/${path}`));
       await fileSystem.writeFileAtomically(`${cwd}/${path}`, encodeUtf8(text));
     }
     const args = ['-R', 'u+x', '.'];
     const { exitCode, stderr } = await processRunner.runCommand({ program: 'chmod', args, cwd });
     if (exitCode !== 0) throw new Error(`chmod failed: exitCode=${exitCode}, stderr=${stderr}`);
-    await fileSystem.createDirectory(dirname(directory));
+    await fileSystem.createDirectory(getParentDirectory(directory));
     await fileSystem.movePath(cwd, directory).catch((error: unknown) => {
       // A concurrent call has installed the same files.
       if (!hasErrorCode(error, 'EEXIST')) throw error;

@@ -1,5 +1,4 @@
-import { dirname } from 'pathe';
-
+import { getParentDirectory } from '@/lib/paths';
 import { encodeUtf8 } from '@/lib/utf8';
 import type { FileSystemService } from '@/services/FileSystemService';
 
@@ -12,7 +11,7 @@ export async function writeTextFiles(
   textsByPath: Record<string, string>,
 ): Promise<void> {
   for (const [path, text] of Object.entries(textsByPath)) {
-    await fileSystem.createDirectory(dirname(`${directory}/${path}`));
+    await fileSystem.createDirectory(getParentDirectory(`${directory}/${path}`));
     await fileSystem.writeFileAtomically(`${directory}/${path}`, encodeUtf8(text));
   }
 }

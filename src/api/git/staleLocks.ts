@@ -1,7 +1,7 @@
 import { delay, isEqual } from 'es-toolkit';
-import { basename } from 'pathe';
 
 import { UserError } from '@/lib/errors';
+import { getBaseName } from '@/lib/paths';
 import type { FileSystemService } from '@/services/FileSystemService';
 
 import { listVisibleProcesses, readProcessFile } from '../device/listProcesses';
@@ -45,7 +45,7 @@ async function isGitRunning(
       // The app's own commands take locks only in an operation, and operations never overlap.
       if (childPids.includes(pid)) return false;
       const args = (await readProcessFile(fileSystem, pid, 'cmdline'))?.split('\0') ?? [];
-      if (!args.some((arg) => GIT_PROGRAM_PATTERN.test(basename(arg)))) return false;
+      if (!args.some((arg) => GIT_PROGRAM_PATTERN.test(getBaseName(arg)))) return false;
       const cwdInfo = await fileSystem.getFileInfo(`/proc/${pid}/cwd`).catch(() => null);
       return childPids.includes(sessionId) || cwdInfo?.fileKey === directoryInfo?.fileKey;
     }),

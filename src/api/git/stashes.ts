@@ -1,10 +1,10 @@
 import { intersectionBy } from 'es-toolkit';
-import { basename } from 'pathe';
 
 import { getErrorMessage, UserError } from '@/lib/errors';
 import { type Commit, LOG_FORMAT, parseLog } from '@/lib/git/log';
 import type { FileChange } from '@/lib/git/status';
 import { getPath, type TreeChange } from '@/lib/git/treeChanges';
+import { getBaseName } from '@/lib/paths';
 
 import type { System } from '../System';
 import { readStatus } from './changes';
@@ -31,7 +31,7 @@ async function findStashRef(repository: Repository, hash: string): Promise<strin
 }
 
 function describeFiles(changes: readonly FileChange[]): string {
-  const names = changes.slice(0, MAX_NAMED_FILE_COUNT).map(({ path }) => basename(path));
+  const names = changes.slice(0, MAX_NAMED_FILE_COUNT).map(({ path }) => getBaseName(path));
   const otherCount = changes.length - names.length;
   return names.join(', ') + (otherCount > 0 ? ` and ${otherCount} more` : '');
 }

@@ -1,5 +1,4 @@
 import { minBy } from 'es-toolkit';
-import { basename } from 'pathe';
 
 import type { OffsetRange } from '@/lib/documents/positions';
 import { UserError } from '@/lib/errors';
@@ -16,6 +15,7 @@ import {
   listEnclosingFunctionNames,
   type SourceCode,
 } from '@/lib/ownership/SourceCode';
+import { getBaseName } from '@/lib/paths';
 
 import type { System } from '../System';
 import { dumpMir, type DumpRequest } from './dumpMir';
@@ -26,7 +26,9 @@ const CONSTANT_PATTERN = /^(const|static) /m;
 export function createFlowGraphs(dumps: readonly string[], source: SourceCode): FlowGraph[] {
   try {
     return dumps
-      .filter((dump) => dump.includes(`${basename(source.path)}:`) && !CONSTANT_PATTERN.test(dump))
+      .filter(
+        (dump) => dump.includes(`${getBaseName(source.path)}:`) && !CONSTANT_PATTERN.test(dump),
+      )
       .map((dump) => createFlowGraph(parseMirDump(dump), source));
   } catch (error) {
     if (!(error instanceof MirFormatError)) throw error;
@@ -37,7 +39,7 @@ export function createFlowGraphs(dumps: readonly string[], source: SourceCode): 
 }
 
 function describeBlockingError({ fileUri, range, message }: Diagnostic): string {
-  const location = `line ${range.startLine + 1} of ${basename(convertUriToPath(fileUri))}`;
+  const location = `line ${range.startLine + 1} of ${getBaseName(convertUriToPath(fileUri))}`;
   const [title = ''] = message.split('\n');
   return `Ownership is unknown until the error on ${location} is fixed: ${title}.`;
 }

@@ -1,10 +1,10 @@
 import { orderBy, pick } from 'es-toolkit';
-import { basename, relative } from 'pathe';
 
 import { getProjectDataDirectory } from '@/lib/appDirectories';
 import { createId } from '@/lib/createId';
 import { type PackageArtifact, packageArtifactSchema } from '@/lib/model/packageArtifact';
 import type { PackageOptions } from '@/lib/model/packageOptions';
+import { getBaseName, getRelativePath } from '@/lib/paths';
 
 import { createRecordCollection } from '../records/RecordCollection';
 import type { System } from '../System';
@@ -46,12 +46,12 @@ export function createPackageStorage({
   async function addArtifact(projectId: string, apk: SignedApk): Promise<PackageArtifact> {
     const id = createId();
     const directory = getArtifactDirectory(projectId, id);
-    const path = `${directory}/${basename(apk.path)}`;
+    const path = `${directory}/${getBaseName(apk.path)}`;
     const artifact: PackageArtifact = {
       ...pick(apk.options, ['label', 'packageId', 'version', 'variant']),
       id,
       projectId,
-      filePath: relative(directories.data, path),
+      filePath: getRelativePath(directories.data, path),
       sizeBytes: apk.sizeBytes,
       createdAt: new Date().toISOString(),
     };

@@ -1,8 +1,8 @@
-import { dirname } from 'pathe';
 import { parse as parseToml } from 'smol-toml';
 import { z } from 'zod';
 
 import { renderTemplate, type TemplateName } from '@/lib/gui/templates';
+import { getParentDirectory } from '@/lib/paths';
 import { decodeUtf8, encodeUtf8 } from '@/lib/utf8';
 import type { FileSystemService } from '@/services/FileSystemService';
 
@@ -18,7 +18,7 @@ export async function applyTemplate(
   const crateName = manifestSchema.parse(parseToml(manifestText)).package.name;
   for (const { relativePath, text } of renderTemplate(templateName, crateName)) {
     const path = `${directory}/${relativePath}`;
-    await fileSystem.createDirectory(dirname(path));
+    await fileSystem.createDirectory(getParentDirectory(path));
     await fileSystem.writeFileAtomically(path, encodeUtf8(text));
   }
 }

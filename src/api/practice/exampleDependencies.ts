@@ -1,9 +1,8 @@
 import { pick, sortBy } from 'es-toolkit';
-import { relative } from 'pathe';
 
 import { parseDependencyGraph, type ResolvedPackage } from '@/lib/cargo/dependencyGraph';
 import { UserError } from '@/lib/errors';
-import { getParentDirectory, isInsideDirectory } from '@/lib/paths';
+import { getParentDirectory, getRelativePath, isInsideDirectory } from '@/lib/paths';
 import type { Example } from '@/lib/practice/Example';
 import { listCrateNames } from '@/lib/practice/listCrateNames';
 
@@ -40,7 +39,7 @@ function formatDependency(resolvedPackage: ResolvedPackage, packageDirectory: st
   const { version, isFromCratesIo, manifestPath, enabledFeatures } = resolvedPackage;
   const origin = isFromCratesIo
     ? { version: `=${version}` }
-    : { path: relative(packageDirectory, getParentDirectory(manifestPath)) };
+    : { path: getRelativePath(packageDirectory, getParentDirectory(manifestPath)) };
   return { ...origin, 'default-features': false, features: enabledFeatures };
 }
 

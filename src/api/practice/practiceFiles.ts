@@ -1,9 +1,9 @@
-import { basename } from 'pathe';
 import { parse as parseToml } from 'smol-toml';
 import type { z } from 'zod';
 
 import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
 import { UserError } from '@/lib/errors';
+import { getBaseName } from '@/lib/paths';
 import {
   formatPracticeManifest,
   type PracticeManifest,
@@ -39,7 +39,7 @@ async function readParsedFile<Value>(
   try {
     return text === null ? null : parseText(text);
   } catch (error) {
-    const message = `${fileName} in “${basename(directory)}” has an error. Open it there and undo the last change.`;
+    const message = `${fileName} in “${getBaseName(directory)}” has an error. Open it there and undo the last change.`;
     throw new UserError(message, { cause: error });
   }
 }

@@ -1,4 +1,4 @@
-import { getParentDirectory, normalizePath } from '@/lib/paths';
+import { getParentDirectory, resolvePath } from '@/lib/paths';
 import type { FileSystemService } from '@/services/FileSystemService';
 
 /**
@@ -10,7 +10,7 @@ export async function resolveLinkPath(
   cwd: string,
   linkPath: string,
 ): Promise<string | null> {
-  const path = normalizePath(linkPath.startsWith('/') ? linkPath : `${cwd}/${linkPath}`);
+  const path = resolvePath(cwd, linkPath);
   // Android denies access to some ancestors of the data directory.
   const fileInfo = await fileSystem.getFileInfo(path).catch(() => null);
   if (fileInfo?.kind === 'file') return path;

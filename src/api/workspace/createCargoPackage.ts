@@ -1,6 +1,5 @@
-import { dirname } from 'pathe';
-
 import { createCommandFailure } from '@/api/process/commandFailure';
+import { getParentDirectory } from '@/lib/paths';
 
 import type { CommandResult, ProcessRunner } from '../process/ProcessRunner';
 
@@ -21,7 +20,7 @@ export async function createCargoPackage(
     return processRunner.runCommand({
       program: 'cargo',
       args: ['new', `--${kind}`, '--vcs', 'none', '--color=never', '--name', crateName, directory],
-      cwd: dirname(directory),
+      cwd: getParentDirectory(directory),
     });
   }
 

@@ -1,9 +1,9 @@
-import { join } from 'pathe';
 import { parse as parseToml } from 'smol-toml';
 import { z } from 'zod';
 
 import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
 import type { ProjectKind } from '@/lib/model/project';
+import { getParentDirectory, resolvePath } from '@/lib/paths';
 import type { FileSystemService } from '@/services/FileSystemService';
 
 import { readOptionalText } from '../files/readOptionalText';
@@ -32,7 +32,7 @@ async function readManifest(
   fileSystem: FileSystemService,
   directory: string,
 ): Promise<Manifest | null> {
-  const path = join(directory, CARGO_MANIFEST_NAME);
+  const path = resolvePath(directory, CARGO_MANIFEST_NAME);
   try {
     const text = await readOptionalText(fileSystem, path, MAX_MANIFEST_BYTES);
     return text === null ? null : manifestSchema.parse(parseToml(text));
@@ -62,7 +62,7 @@ async function detectPackageKind(
   if (dependencyNames.some((name) => GUI_CRATE_NAMES.includes(name))) return 'gui';
 
   const hasPath = async (path: string): Promise<boolean> =>
-    (await fileSystem.getFileInfo(join(directory, path))) !== null;
+    (await fileSystem.getFileInfo(resolvePath(directory, path))) !== null;
   if (manifest.bin.length > 0 || (await hasPath('src/main.rs')) || (await hasPath('src/bin'))) {
     return 'bin';
   }
@@ -75,11 +75,11 @@ async function expandMemberPattern(
   pattern: string,
 ): Promise<string[]> {
   if (!pattern.endsWith('*')) return [pattern];
-  const parentDirectory = join(pattern, '..');
+  const parentDirectory = getParentDirectory(pattern);
   if ((await fileSystem.getFileInfo(parentDirectory))?.kind !== 'directory') return [];
   const entries = await fileSystem.listDirectory(parentDirectory);
   return entries
-    .map((entry) => join(parentDirectory, entry.name))
+    .map((entry) => resolvePath(parentDirectory, entry.name))
     .filter((path) => path.startsWith(pattern.slice(0, -1)));
 }
 
@@ -96,7 +96,9 @@ export async function detectProjectKind(
 
   const memberPatterns = (await readManifest(fileSystem, directory))?.workspace?.members ?? [];
   const memberDirectories = await Promise.all(
-    memberPatterns.map((pattern) => expandMemberPattern(fileSystem, join(directory, pattern))),
+    memberPatterns.map((pattern) =>
+      expandMemberPattern(fileSystem, resolvePath(directory, pattern)),
+    ),
   );
   const memberKinds = await Promise.all(
     memberDirectories.flat().map((member) => detectPackageKind(fileSystem, member)),

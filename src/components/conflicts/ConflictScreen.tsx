@@ -3,13 +3,13 @@ import checkLine from '@iconify-icons/ri/check-line';
 import fileLine from '@iconify-icons/ri/file-line';
 import moreLine from '@iconify-icons/ri/more-2-line';
 import { Redirect } from 'expo-router';
-import { basename, dirname } from 'pathe';
 import type { ReactNode } from 'react';
 
 import { useCommands } from '@/hooks/commands/useCommands';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { getUserSide } from '@/lib/git/PendingOperation';
 import { SIDES } from '@/lib/git/unmergedFiles';
+import { getBaseName, getParentDirectory } from '@/lib/paths';
 import type { ConflictSession } from '@/stores/git/conflictsStore';
 
 import { StackScreen } from '../layout/StackScreen';
@@ -82,8 +82,8 @@ export function ConflictScreen(): ReactNode {
   const { path } = session.view.file.ours;
   return (
     <StackScreen
-      title={basename(path)}
-      subtitle={path.includes('/') ? dirname(path) : undefined}
+      title={getBaseName(path)}
+      subtitle={path.includes('/') ? getParentDirectory(path) : undefined}
       actions={<ConflictActions {...session} />}
     >
       {session.view.isResolved ? <ResolvedState path={path} /> : <ConflictList {...session} />}

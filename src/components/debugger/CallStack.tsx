@@ -1,12 +1,12 @@
 import { clsx } from 'clsx';
 import { noop } from 'es-toolkit';
-import { basename } from 'pathe';
 import { type ReactNode, useCallback } from 'react';
 import { FlatList, ScrollView } from 'react-native';
 
 import type { DebugSession, StackFrame } from '@/api/debugger/DebugSession';
 import { findProjectFrame, type Pause, type PauseInspector } from '@/api/debugger/PauseInspector';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { getBaseName } from '@/lib/paths';
 
 import { Notice } from '../ui/Notice';
 import { Pressable } from '../ui/Pressable';
@@ -30,7 +30,7 @@ function FrameRow({
   isSelected,
   onPress,
 }: FrameRowProps): ReactNode {
-  const location = source === null ? '' : `${basename(source.path)}:${source.lineNumber}`;
+  const location = source === null ? '' : `${getBaseName(source.path)}:${source.lineNumber}`;
   return (
     <Pressable
       role="button"

@@ -1,10 +1,9 @@
-import { extname } from 'pathe';
 import type { ReactNode } from 'react';
 
 import { useApp } from '@/hooks/useApp';
 import { useUnmountSignal } from '@/hooks/useUnmountSignal';
 import type { TreeEntry } from '@/lib/fileTree/treeRows';
-import { getParentDirectory, getRelativePath } from '@/lib/paths';
+import { getExtension, getParentDirectory, getRelativePath } from '@/lib/paths';
 
 import { PromptDialog } from '../ui/PromptDialog';
 import { MoveSheet } from './MoveSheet';
@@ -21,7 +20,7 @@ interface EntryFormProps {
 }
 
 function getStemLength({ name, isDirectory }: TreeEntry): number {
-  return isDirectory ? name.length : name.length - extname(name).length;
+  return isDirectory ? name.length : name.length - getExtension(name).length;
 }
 
 /** Asks for the name or destination that a change to the tree needs. */

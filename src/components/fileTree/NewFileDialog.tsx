@@ -1,10 +1,9 @@
-import { basename } from 'pathe';
 import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { useApp } from '@/hooks/useApp';
 import type { DeclarationPlan } from '@/lib/modules/planDeclarations';
-import { getParentDirectory } from '@/lib/paths';
+import { getBaseName, getParentDirectory } from '@/lib/paths';
 
 import { PromptDialog } from '../ui/PromptDialog';
 import { SwitchRow } from '../ui/SwitchRow';
@@ -50,7 +49,7 @@ export function NewFileDialog({
         <View className="-mx-4 border-t border-border">
           <SwitchRow
             title="Add as a module"
-            subtitle={`“${plan.replacements[0].insert.trim()}” in ${basename(plan.replacements[0].path)}`}
+            subtitle={`“${plan.replacements[0].insert.trim()}” in ${getBaseName(plan.replacements[0].path)}`}
             value={declaresModule}
             onChange={setDeclaresModule}
           />

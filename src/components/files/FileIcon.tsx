@@ -6,10 +6,10 @@ import imageLine from '@iconify-icons/ri/image-line';
 import markdownLine from '@iconify-icons/ri/markdown-line';
 import settingsLine from '@iconify-icons/ri/settings-3-line';
 import terminalLine from '@iconify-icons/ri/terminal-box-line';
-import { extname } from 'pathe';
 import type { ReactNode } from 'react';
 
 import { useTheme } from '@/hooks/useTheme';
+import { getExtension } from '@/lib/paths';
 import type { SyntaxColors } from '@/theme/Theme';
 
 import { Icon, type IconData } from '../ui/Icon';
@@ -36,7 +36,7 @@ const APPEARANCES_BY_EXTENSION: Record<string, FileAppearance> = {
 
 export function FileIcon({ path }: { path: string }): ReactNode {
   const { syntax } = useTheme();
-  const { icon, colorName } = APPEARANCES_BY_EXTENSION[extname(path)] ?? DEFAULT_APPEARANCE;
+  const { icon, colorName } = APPEARANCES_BY_EXTENSION[getExtension(path)] ?? DEFAULT_APPEARANCE;
   return <Icon icon={icon} size={ICON_SIZE} color={syntax[colorName]} />;
 }
 

@@ -1,9 +1,9 @@
 import { clsx } from 'clsx';
-import { basename, dirname } from 'pathe';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ChangeKind, FileChange, LineCounts } from '@/lib/git/status';
+import { getBaseName, getParentDirectory } from '@/lib/paths';
 
 import { Pressable } from '../ui/Pressable';
 import { Text, type Tone } from '../ui/Text';
@@ -25,7 +25,7 @@ interface ChangeRowProps {
 
 export function ChangeRow({ change, lineCounts, checkbox, onPress }: ChangeRowProps): ReactNode {
   const { letter, tone } = STATUS_LETTERS[change.kind];
-  const directory = dirname(change.path);
+  const directory = getParentDirectory(change.path);
   const { addedCount = 0, removedCount = 0 } = lineCounts ?? {};
   return (
     <View className="flex-row border-t border-border">
@@ -45,7 +45,7 @@ export function ChangeRow({ change, lineCounts, checkbox, onPress }: ChangeRowPr
         </Text>
         <View className="flex-1 py-1.5 pl-1">
           <Text variant="mono" numberOfLines={1}>
-            {basename(change.path)}
+            {getBaseName(change.path)}
           </Text>
           {directory !== '.' && (
             <Text

@@ -1,11 +1,11 @@
 import arrowDownLine from '@iconify-icons/ri/arrow-down-s-line';
 import arrowUpLine from '@iconify-icons/ri/arrow-up-s-line';
 import { Redirect } from 'expo-router';
-import { basename, dirname } from 'pathe';
 import type { ReactNode } from 'react';
 
 import { useActiveProject } from '@/hooks/useActiveProject';
 import { useAppStore } from '@/hooks/useApp';
+import { getBaseName, getParentDirectory } from '@/lib/paths';
 
 import { StackScreen } from '../layout/StackScreen';
 import { IconButton } from '../ui/IconButton';
@@ -41,8 +41,8 @@ export function DiffScreen(): ReactNode {
 
   return (
     <StackScreen
-      title={basename(path)}
-      subtitle={dirname(path) === '.' ? undefined : dirname(path)}
+      title={getBaseName(path)}
+      subtitle={getParentDirectory(path) === '.' ? undefined : getParentDirectory(path)}
       actions={changes.length > 1 && stepButtons}
     >
       <DiffView projectId={project.id} repository={state.repository} target={target} />

@@ -1,8 +1,8 @@
-import { basename } from 'pathe';
 import { type ReactNode, useCallback } from 'react';
 
 import { useApp } from '@/hooks/useApp';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { getBaseName } from '@/lib/paths';
 
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -25,7 +25,7 @@ export function UnlinkedFileBanner({ path }: { path: string }): ReactNode {
   return (
     <Notice variant="banner" tone="info" message="This file needs a mod line to be compiled.">
       <Button
-        label={`Add to ${basename(plan.value.replacements[0].path)}`}
+        label={`Add to ${getBaseName(plan.value.replacements[0].path)}`}
         variant="ghost"
         size="medium"
         className="max-w-1/2"

@@ -1,7 +1,6 @@
-import { resolve } from 'pathe';
-
 import type { Diagnostic } from '@/lib/model/diagnostic';
 import type { SourceLocation } from '@/lib/output/outputEvent';
+import { resolvePath } from '@/lib/paths';
 
 import { useApp } from '../useApp';
 
@@ -12,7 +11,7 @@ export function useGoToProblem(): (diagnostic: Diagnostic, location?: SourceLoca
     const projectDirectory = languageServer.getState().project?.projectDirectory ?? '/';
     const fileLocation = location && {
       ...location,
-      path: resolve(projectDirectory, location.path),
+      path: resolvePath(projectDirectory, location.path),
     };
     languageTools.getState().closePanel();
     void problems.getState().showProblem(diagnostic, fileLocation);

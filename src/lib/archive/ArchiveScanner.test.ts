@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { dirname, join } from 'pathe';
+
+import { getParentDirectory, normalizePath } from '@/lib/paths';
 
 import { parseArchiveEntry } from './archiveEntry';
 import { createArchiveScanner } from './ArchiveScanner';
@@ -119,7 +120,11 @@ test('refuses every symlink that resolves outside the project', () => {
   fc.assert(
     fc.property(createPaths('a', '.', ''), createPaths('a', '..', '.'), (directory, linkTarget) => {
       const path = `demo/${directory}/link`;
-      fc.pre(!`${join('/staging', dirname(path), linkTarget)}/`.startsWith('/staging/demo/'));
+      fc.pre(
+        !`${normalizePath(`/staging/${getParentDirectory(path)}/${linkTarget}`)}/`.startsWith(
+          '/staging/demo/',
+        ),
+      );
       expect(() => createPlan('demo/Cargo.toml', listSymlink(`${path} -> ${linkTarget}`))).toThrow(
         'points outside',
       );

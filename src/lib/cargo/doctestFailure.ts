@@ -1,9 +1,9 @@
 import { takeWhile } from 'es-toolkit';
-import { dirname, join } from 'pathe';
 
 import { stripAnsi } from '@/lib/output/ansiLines';
 import { formatLocation } from '@/lib/output/fileLinks';
 import type { SourceLocation } from '@/lib/output/outputEvent';
+import { getParentDirectory, resolvePath } from '@/lib/paths';
 
 import { createLocation, findFatalPanic } from './testFailure';
 
@@ -55,7 +55,7 @@ export function findIncludedFence(source: string, fence: SourceLocation): Source
   if (includedPath === undefined) return null;
   return {
     ...fence,
-    path: join(dirname(fence.path), includedPath),
+    path: resolvePath(getParentDirectory(fence.path), includedPath),
     line: fence.line - includeLine,
   };
 }

@@ -1,6 +1,7 @@
-import { dirname, resolve } from 'pathe';
 import { parse as parseToml, stringify as stringifyToml } from 'smol-toml';
 import { z } from 'zod';
+
+import { getParentDirectory, resolvePath } from '@/lib/paths';
 
 /** One `runner` in the output of `cargo config get --show-origin`: its key, then its value. */
 const RUNNER_STATEMENT_PATTERN = /^target\.(.+)\.runner = (\[\n[^]*?^\]|.*)$/gm;
@@ -26,14 +27,15 @@ interface ConfiguredRunner {
 /** Cargo resolves a program with a slash against `baseDirectory`, and finds another on PATH. */
 function resolveRunner(runner: string | string[], baseDirectory: string): string[] {
   const [program = '', ...args] = Array.isArray(runner) ? runner : runner.trim().split(/\s+/);
-  return [program.includes('/') ? resolve(baseDirectory, program) : program, ...args];
+  return [program.includes('/') ? resolvePath(baseDirectory, program) : program, ...args];
 }
 
 function parseRunners(configText: string, cwd: string): ConfiguredRunner[] {
   return [...configText.matchAll(RUNNER_STATEMENT_PATTERN)].flatMap(([, key = '', value = '']) => {
     const { platforms } = statementSchema.parse(parseToml(`platforms.${key} = ${value}`));
     const configPath = ORIGIN_COMMENT_PATTERN.exec(value)?.[1];
-    const baseDirectory = configPath === undefined ? cwd : dirname(dirname(configPath));
+    const baseDirectory =
+      configPath === undefined ? cwd : getParentDirectory(getParentDirectory(configPath));
     return Object.entries(platforms).map(([platform, runner]) => ({
       platform,
       command: resolveRunner(runner, baseDirectory),

@@ -1,6 +1,7 @@
-import { relative } from 'pathe';
 import { parse as parseToml } from 'smol-toml';
 import { z } from 'zod';
+
+import { getRelativePath } from '@/lib/paths';
 
 import type { CargoPackage, CargoTarget } from './workspace';
 
@@ -43,7 +44,7 @@ export function listTestExecutables(
     return {
       key: `${cargoPackage.name}/${crateName}`,
       crateName,
-      sourcePath: relative(projectDirectory, target.sourcePath),
+      sourcePath: getRelativePath(projectDirectory, target.sourcePath),
       hasCustomHarness: findSection(target)?.harness === false,
     };
   });

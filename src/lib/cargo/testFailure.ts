@@ -1,7 +1,6 @@
-import { isAbsolute, normalize } from 'pathe';
-
 import { stripAnsi } from '@/lib/output/ansiLines';
 import type { SourceLocation } from '@/lib/output/outputEvent';
+import { isAbsolutePath, normalizePath } from '@/lib/paths';
 
 const MAX_FAILURE_OUTPUT_LENGTH = 8_000;
 
@@ -18,7 +17,7 @@ export function limitFailureOutput(output: string): string {
 
 /** Converts the 1-based line and column that the tools print. */
 export function createLocation(path: string, line: number, column: number): SourceLocation {
-  return { path: normalize(path), line: line - 1, column: column - 1 };
+  return { path: normalizePath(path), line: line - 1, column: column - 1 };
 }
 
 /**
@@ -41,5 +40,5 @@ export function findFatalPanic(
 
 /** An absolute path lies in std or a dependency, where the test's own line is of more use. */
 export function isInProject(location: SourceLocation | null): location is SourceLocation {
-  return location !== null && !isAbsolute(location.path);
+  return location !== null && !isAbsolutePath(location.path);
 }

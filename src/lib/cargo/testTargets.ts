@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit';
-import { dirname, relative } from 'pathe';
 
 import { UserError } from '@/lib/errors';
+import { getParentDirectory, getRelativePath } from '@/lib/paths';
 
 import { getPackageArgs, getWorkspaceArgs, resolveBuildConfiguration } from './BuildConfiguration';
 import type { RunConfiguration } from './runConfiguration';
@@ -37,7 +37,7 @@ function findClosestOwners<Item>(
   filePath: string,
   getRootPath: (item: Item) => string,
 ): Item[] {
-  const getDirectory = (item: Item): string => `${dirname(getRootPath(item))}/`;
+  const getDirectory = (item: Item): string => `${getParentDirectory(getRootPath(item))}/`;
   const ancestors = items.map(getDirectory).filter((directory) => filePath.startsWith(directory));
   const closestAncestor = maxBy(ancestors, (directory) => directory.length);
   return items.filter((item) => getDirectory(item) === closestAncestor);
@@ -52,7 +52,7 @@ function findOwningTargets(targets: readonly CargoTarget[], filePath: string): C
 
 function getModulePath({ sourcePath }: CargoTarget, filePath: string): string[] {
   if (sourcePath === filePath) return [];
-  return relative(dirname(sourcePath), filePath)
+  return getRelativePath(getParentDirectory(sourcePath), filePath)
     .replace(/(\/mod)?\.rs$/, '')
     .split('/');
 }

@@ -1,8 +1,8 @@
 import type { Text } from '@codemirror/state';
-import { basename } from 'pathe';
 
 import { UserError } from '@/lib/errors';
 import type { TextRange } from '@/lib/model/position';
+import { getBaseName } from '@/lib/paths';
 
 export interface TextEdit {
   range: TextRange;
@@ -41,7 +41,7 @@ export class StaleTextError extends UserError {
   readonly path: string;
 
   constructor(path: string) {
-    super(`${basename(path)} changed in the meantime. Try again.`);
+    super(`${getBaseName(path)} changed in the meantime. Try again.`);
     this.path = path;
   }
 }

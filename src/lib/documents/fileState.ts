@@ -1,8 +1,8 @@
 import { EditorState, type Text } from '@codemirror/state';
-import { extname } from 'pathe';
 
 import { createId } from '@/lib/createId';
 import { createEditorExtensions } from '@/lib/editor/extensions';
+import { getExtension } from '@/lib/paths';
 
 import { createEditorView, type EditorView } from './EditorView';
 import type { OpenFile } from './OpenFile';
@@ -81,7 +81,7 @@ export function markFileSaved(
 }
 
 export function setFilePath(file: OpenFile, path: string): OpenFile {
-  if (extname(path) === extname(file.path)) return { ...file, path };
+  if (getExtension(path) === getExtension(file.path)) return { ...file, path };
   // The extension selects the language, which is part of the state's configuration.
   function recreateView({ viewId, editorState: { doc, selection } }: EditorView): EditorView {
     const { state } = createEditorState({ ...file, path }, doc).update({ selection });

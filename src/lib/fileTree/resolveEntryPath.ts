@@ -4,7 +4,7 @@ import { encodeUtf8 } from '@/lib/utf8';
 /** `NAME_MAX` of Android's file systems. */
 const MAX_NAME_BYTES = 255;
 
-/** pathe reads a backslash as a separator, and no tool prints control characters usefully. */
+/** Windows reads a backslash as a separator, and tools escape control characters in paths. */
 const FORBIDDEN_CHARACTER_PATTERN = /[\\\p{Cc}]/u;
 
 /** Validates a typed name, in which `/` separates directories, and returns its absolute path. */

@@ -1,9 +1,9 @@
 import { compact, uniq } from 'es-toolkit';
-import { resolve } from 'pathe';
 
 import { findUnmetRequirement } from '@/lib/cargo/explainFailure';
 import type { Diagnostic } from '@/lib/model/diagnostic';
 import type { TextRange } from '@/lib/model/position';
+import { resolvePath } from '@/lib/paths';
 
 import {
   type DiagnosticLocation,
@@ -52,12 +52,12 @@ async function locateReport(
 ): Promise<DiagnosticLocation> {
   const [, positionPath, line, column] = POSITION_PATTERN.exec(report) ?? [];
   if (positionPath !== undefined) {
-    const path = resolve(projectDirectory, positionPath);
+    const path = resolvePath(projectDirectory, positionPath);
     return getManifestLocation(path, Number(line) - 1, Number(column) - 1);
   }
 
   const [, manifestDirectory = '.'] = findFirstMatch(MANIFEST_DIRECTORY_PATTERNS, report);
-  const manifestPath = resolve(projectDirectory, manifestDirectory, 'Cargo.toml');
+  const manifestPath = resolvePath(projectDirectory, `${manifestDirectory}/Cargo.toml`);
   async function searchManifests(
     findRange: (manifestText: string) => TextRange | null,
   ): Promise<DiagnosticLocation | null> {

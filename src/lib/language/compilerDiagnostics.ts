@@ -9,7 +9,7 @@ import {
 } from '@/lib/cargo/rustcDiagnostic';
 import { findReportedSpan, getSpanRange, isWorkspaceSpan, type Span } from '@/lib/cargo/rustcSpan';
 import type { Diagnostic, DiagnosticFix } from '@/lib/model/diagnostic';
-import { getParentDirectory, isInsideDirectory, normalizePath } from '@/lib/paths';
+import { getParentDirectory, isInsideDirectory, resolvePath } from '@/lib/paths';
 import { createReport } from '@/lib/report/createReport';
 
 import { convertPathToUri } from './fileUri';
@@ -48,10 +48,6 @@ function parseCompilerMessage(line: string): CompilerMessage | null {
   }
 }
 
-function getSpanPath({ file_name: name }: Span, projectDirectory: string): string {
-  return normalizePath(name.startsWith('/') ? name : `${projectDirectory}/${name}`);
-}
-
 /** Follows macro expansions out of std, downloaded crates and `<generated>` code. */
 function findLocalSpan(span: Span | undefined, localDirectories: string[]): Span | undefined {
   if (span === undefined || isWorkspaceSpan(span)) return span;
@@ -63,7 +59,10 @@ function convertSuggestion(
   { index, note, spans }: RustcSuggestion,
   projectDirectory: string,
 ): Suggestion[] {
-  const parts = spans.map((span) => ({ ...span, file_name: getSpanPath(span, projectDirectory) }));
+  const parts = spans.map((span) => ({
+    ...span,
+    file_name: resolvePath(projectDirectory, span.file_name),
+  }));
   if (!parts.every((span) => isInsideDirectory(span.file_name, projectDirectory))) return [];
 
   const preview = parts.length === 1 ? parts[0]?.suggested_replacement?.trim() : undefined;
@@ -124,7 +123,7 @@ export function parseCompilerDiagnostic(
   }
   return {
     ...details,
-    fileUri: convertPathToUri(getSpanPath(span, projectDirectory)),
+    fileUri: convertPathToUri(resolvePath(projectDirectory, span.file_name)),
     range: getSpanRange(span),
     message: compact([message, primarySpan?.label]).join('\n'),
     suggestions: listSuggestions(diagnostic).flatMap((suggestion) =>

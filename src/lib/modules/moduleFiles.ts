@@ -1,9 +1,8 @@
 import { compact } from 'es-toolkit';
-import { basename } from 'pathe';
 
 import type { SourceFile } from '@/lib/documents/Replacement';
 import type { SourceReader } from '@/lib/language/compilerFixes';
-import { getParentDirectory, getRelativePath, isSameOrInside } from '@/lib/paths';
+import { getBaseName, getParentDirectory, getRelativePath, isSameOrInside } from '@/lib/paths';
 
 import { findDeclarations, type ModuleDeclaration } from './declarations';
 
@@ -50,7 +49,7 @@ function escapeKeyword(name: string): string {
 }
 
 export function getModuleName(stem: string): string {
-  return escapeKeyword(basename(stem));
+  return escapeKeyword(getBaseName(stem));
 }
 
 /** Returns the names that follow `crate::` in the module's path. */
@@ -101,7 +100,7 @@ export async function readDeclarations(
 ): Promise<OwnedDeclaration[]> {
   return (await readOwners(sources, stem)).flatMap((owner) =>
     findDeclarations(owner.content.toString())
-      .filter(({ name }) => name.replace('r#', '') === basename(stem))
+      .filter(({ name }) => name.replace('r#', '') === getBaseName(stem))
       .map((declaration) => ({ ...declaration, owner })),
   );
 }

@@ -1,9 +1,8 @@
 import { Text } from '@codemirror/state';
-import { basename } from 'pathe';
 
 import type { CreateOperation } from '@/lib/documents/FileOperation';
 import type { FileReplacement, SourceFile } from '@/lib/documents/Replacement';
-import { getParentDirectory, getRelativePath } from '@/lib/paths';
+import { getBaseName, getParentDirectory, getRelativePath } from '@/lib/paths';
 
 import { findLastDeclaration, insertDeclaration, type ModuleDeclaration } from './declarations';
 import {
@@ -80,7 +79,7 @@ export async function planDeclarations(
   for (let stem = moduleStem; stem !== crateDirectory; stem = getParentDirectory(stem)) {
     const declarations = await readDeclarations(sources, stem);
     const isNameInUse = declarations.some(({ hasOwnFile }) => !hasOwnFile);
-    if (isNameInUse || !isValidModuleName(basename(stem))) return null;
+    if (isNameInUse || !isValidModuleName(getBaseName(stem))) return null;
     if (declarations.length > 0) continue;
 
     const owners = await readOwners(sources, stem);
@@ -112,7 +111,7 @@ export async function planNewModule(
 ): Promise<DeclarationPlan | null> {
   const directory = getParentDirectory(path);
   const isInManifestDirectory = await isPackageDirectory(sources, directory);
-  if (isInManifestDirectory && basename(path) === 'build.rs') return null;
-  const modulePath = isInManifestDirectory ? `${directory}/src/${basename(path)}` : path;
+  if (isInManifestDirectory && getBaseName(path) === 'build.rs') return null;
+  const modulePath = isInManifestDirectory ? `${directory}/src/${getBaseName(path)}` : path;
   return planDeclarations(sources, modulePath, { preferredRootPath });
 }

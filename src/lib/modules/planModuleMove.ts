@@ -1,5 +1,4 @@
 import { uniq, uniqWith } from 'es-toolkit';
-import { basename } from 'pathe';
 
 import type { FileOperation, RenameOperation } from '@/lib/documents/FileOperation';
 import { getOffsetAtPosition, getPositionAtOffset } from '@/lib/documents/positions';
@@ -10,7 +9,7 @@ import {
 } from '@/lib/documents/Replacement';
 import { UserError } from '@/lib/errors';
 import type { FileLocation } from '@/lib/model/position';
-import { getParentDirectory, getRelativePath, isSameOrInside } from '@/lib/paths';
+import { getBaseName, getParentDirectory, getRelativePath, isSameOrInside } from '@/lib/paths';
 
 import {
   findCrateDirectory,
@@ -85,7 +84,7 @@ async function validateDestination({ sources, newStem }: ModuleMove): Promise<vo
   }
   const files = await readModuleFiles(sources, newStem);
   if (files.length > 0 || (await readDeclarations(sources, newStem)).length > 0) {
-    throw new UserError(`A module named “${basename(newStem)}” already exists.`);
+    throw new UserError(`A module named “${getBaseName(newStem)}” already exists.`);
   }
 }
 

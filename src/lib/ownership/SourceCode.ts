@@ -4,7 +4,7 @@ import { escapeRegExp } from 'es-toolkit';
 import type { OffsetRange } from '@/lib/documents/positions';
 import { INITIAL_LINE_STATE } from '@/lib/editor/syntax/Language';
 import { rustLanguage } from '@/lib/editor/syntax/rust';
-import { normalizePath } from '@/lib/paths';
+import { resolvePath } from '@/lib/paths';
 
 import type { MirSpan } from './mir';
 
@@ -46,9 +46,8 @@ export function convertSpan(source: SourceCode, span: MirSpan | null): OffsetRan
   const { content, path, workspaceDirectory } = source;
   if (span === null) return null;
   const { fileName, startLine, endLine } = span;
-  const spanPath = fileName.startsWith('/') ? fileName : `${workspaceDirectory}/${fileName}`;
   const isInBounds = startLine >= 1 && startLine <= endLine && endLine <= content.lines;
-  if (!isInBounds || normalizePath(spanPath) !== path) return null;
+  if (!isInBounds || resolvePath(workspaceDirectory, fileName) !== path) return null;
 
   function getOffset(lineNumber: number, column: number): number {
     const { from, text } = content.line(lineNumber);

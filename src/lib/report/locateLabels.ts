@@ -1,8 +1,7 @@
-import { resolve } from 'pathe';
-
 import { getOffsetAtPosition, type OffsetRange } from '@/lib/documents/positions';
 import type { SourceFile } from '@/lib/documents/Replacement';
 import { type CompilerReport, listExcerpts } from '@/lib/model/compilerReport';
+import { resolvePath } from '@/lib/paths';
 
 import type { ReportLabel } from './reportLabels';
 
@@ -13,7 +12,7 @@ export function locateLabels(
   { path, content }: SourceFile,
 ): (ReportLabel & OffsetRange)[] {
   return listExcerpts(report).flatMap((excerpt) => {
-    if (resolve(projectDirectory, excerpt.path) !== path) return [];
+    if (resolvePath(projectDirectory, excerpt.path) !== path) return [];
     const offset = getOffsetAtPosition(content, excerpt);
     if (content.sliceString(offset, offset + excerpt.text.length) !== excerpt.text) return [];
     const isInNote = !report.excerpts.includes(excerpt);

@@ -1,4 +1,4 @@
-import { dirname } from 'pathe';
+import { getParentDirectory } from '@/lib/paths';
 
 import type { OpenFile } from '../documents/OpenFile';
 import {
@@ -55,6 +55,9 @@ export function findFunctionAtCursor({
   editorState,
 }: OpenFile): TracedFunction | undefined {
   const { number } = content.lineAt(editorState.selection.main.head);
-  const name = findFunctionAtLine(createSourceCode(dirname(path), path, content), number)?.name;
+  const name = findFunctionAtLine(
+    createSourceCode(getParentDirectory(path), path, content),
+    number,
+  )?.name;
   return name === undefined ? undefined : { path, name };
 }

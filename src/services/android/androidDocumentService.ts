@@ -2,11 +2,11 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
-import { basename, dirname } from 'pathe';
 
 import { APK_MIME_TYPE } from '@/lib/apk/mimeType';
 import { hasErrorCode } from '@/lib/errors';
 import { convertPathToUri } from '@/lib/language/fileUri';
+import { getBaseName, getParentDirectory } from '@/lib/paths';
 import { requireDocumentsModule } from '@modules/toolchain/src/DocumentsModule';
 
 import type { DocumentService } from '../DocumentService';
@@ -35,7 +35,10 @@ export function createAndroidDocumentService(): DocumentService {
     renameDocument: (uri, name) => native.renameDocument(uri, name),
     deleteDocument: (uri) => native.deleteDocument(uri),
     async copyFromStorage(uri, destinationPath, options) {
-      const destination = { parentId: dirname(destinationPath), name: basename(destinationPath) };
+      const destination = {
+        parentId: getParentDirectory(destinationPath),
+        name: getBaseName(destinationPath),
+      };
       await native.copyFromStorage({ ...options, sourceId: uri, ...destination });
     },
     copyToStorage: (sourcePath, directoryUri, name, options) =>

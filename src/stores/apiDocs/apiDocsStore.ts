@@ -1,5 +1,4 @@
 import { debounce } from 'es-toolkit';
-import { dirname } from 'pathe';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { readStdPage } from '@/api/apiDocs/readStdDocs';
@@ -11,6 +10,7 @@ import { createEmitter, type Unsubscribe } from '@/lib/emitter';
 import { UserError } from '@/lib/errors';
 import type { FileLocation } from '@/lib/model/position';
 import type { Project } from '@/lib/model/project';
+import { getParentDirectory } from '@/lib/paths';
 
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import {
@@ -54,7 +54,7 @@ export function createApiDocsStore(
     if (!STD_CRATE_NAMES.includes(crateName)) {
       const crates = await getCrateDocs().listCrates();
       return crates.flatMap(({ name, rootFilePath }) =>
-        name === crateName ? dirname(rootFilePath) : [],
+        name === crateName ? getParentDirectory(rootFilePath) : [],
       );
     }
     // `std::simd` and `std::arch` are in directories beside the crates.

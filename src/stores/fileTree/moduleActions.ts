@@ -1,5 +1,4 @@
 import { memoize } from 'es-toolkit';
-import { basename } from 'pathe';
 
 import { readTextFile } from '@/api/files/textFiles';
 import { requestLocations } from '@/api/lsp/requests/navigation';
@@ -16,7 +15,7 @@ import {
   planNewModule,
 } from '@/lib/modules/planDeclarations';
 import { planModuleMove } from '@/lib/modules/planModuleMove';
-import { isInsideDirectory } from '@/lib/paths';
+import { getBaseName, isInsideDirectory } from '@/lib/paths';
 
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { LanguageServerStore } from '../language/LanguageServerState';
@@ -86,7 +85,7 @@ export function createModuleActions(dependencies: FileTreeDependencies): ModuleA
       planDeclarations(createSources(), path, { preferredRootPath: undefined }),
 
     applyPlan: ({ modulePath, creations, replacements }, ...firstOperations) =>
-      applyWorkspaceEdit(`Add module ${basename(modulePath)}`, [
+      applyWorkspaceEdit(`Add module ${getBaseName(modulePath)}`, [
         ...firstOperations,
         ...creations,
         ...createEditOperations(replacements),
@@ -102,7 +101,7 @@ export function createModuleActions(dependencies: FileTreeDependencies): ModuleA
       if (operations === null) {
         await applyFileOperations([rename]);
       } else {
-        await applyWorkspaceEdit(`Move ${basename(path)}`, operations);
+        await applyWorkspaceEdit(`Move ${getBaseName(path)}`, operations);
         feedback.getState().showToast(summary);
       }
       return true;

@@ -1,4 +1,3 @@
-import { basename } from 'pathe';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { readStatus } from '@/api/git/changes';
@@ -19,6 +18,7 @@ import { UserError } from '@/lib/errors';
 import type { Conflict, ConflictChoice } from '@/lib/git/conflictMarkers';
 import type { PendingOperation } from '@/lib/git/PendingOperation';
 import type { ConflictedFile, Side } from '@/lib/git/unmergedFiles';
+import { getBaseName } from '@/lib/paths';
 
 import type { GitContext } from './GitContext';
 
@@ -82,7 +82,7 @@ export function createConflictsStore({
 
   function confirmWholeFile({ ours }: ConflictedFile): Promise<boolean> {
     return feedback.getState().requestConfirmation({
-      title: `Replace all of ${basename(ours.path)}?`,
+      title: `Replace all of ${getBaseName(ours.path)}?`,
       message: 'It loses your edits since the conflict, and every change from the other side.',
       confirmLabel: 'Replace',
       isDestructive: true,

@@ -1,5 +1,4 @@
 import { uniq } from 'es-toolkit';
-import { basename } from 'pathe';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { commitFiles, type CommitOptions } from '@/api/git/commitFiles';
@@ -12,6 +11,7 @@ import { revertHunk } from '@/api/git/revertHunk';
 import { getSelection } from '@/lib/git/fileSelection';
 import type { Commit } from '@/lib/git/log';
 import { type FileChange, isNewFile } from '@/lib/git/status';
+import { getBaseName } from '@/lib/paths';
 import type { GitIdentity } from '@/lib/validation/git';
 
 import { type CommitDraftsStore, selectMessages, selectSelections } from './commitDraftsStore';
@@ -125,7 +125,7 @@ export function createGitActionsStore(
 
     async discardChange(change) {
       const isConfirmed = await requestConfirmation({
-        title: `Discard changes to ${basename(change.path)}?`,
+        title: `Discard changes to ${getBaseName(change.path)}?`,
         message: isNewFile(change)
           ? `${change.path} is in no commit, so it will be deleted. This cannot be undone.`
           : `${change.path} goes back to its last commit, and loses any unsaved edits too. This cannot be undone.`,

@@ -1,4 +1,3 @@
-import { basename } from 'pathe';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createSharedFilePath } from '@/api/documents/createSharedFilePath';
@@ -6,6 +5,7 @@ import { countCommits, UNPUSHED_REVISIONS } from '@/api/git/history';
 import type { Repository } from '@/api/git/Repository';
 import { writeBundle, writePatch } from '@/api/git/shareCommits';
 import type { Commit } from '@/lib/git/log';
+import { getBaseName } from '@/lib/paths';
 
 import { selectActiveProject } from '../projects/ProjectsState';
 import type { GitContext } from './GitContext';
@@ -38,7 +38,10 @@ export function createRemoteStore(context: GitContext): RemoteStore {
     name: string,
     extension: keyof typeof MIME_TYPES,
   ): Promise<SharedFile> {
-    const path = await createSharedFilePath(system, `${basename(directory)}-${name}.${extension}`);
+    const path = await createSharedFilePath(
+      system,
+      `${getBaseName(directory)}-${name}.${extension}`,
+    );
     return { path, mimeType: MIME_TYPES[extension] };
   }
 

@@ -1,18 +1,17 @@
-import { basename } from 'pathe';
-
 import { readCrate, type RegistrySystem } from '@/api/crates/registry';
 import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
 import { listManifestSuggestions } from '@/lib/crates/manifestSuggestions';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import { getPositionAtOffset } from '@/lib/documents/positions';
 import type { Completion, CompletionPrefix } from '@/lib/language/completion';
+import { getBaseName } from '@/lib/paths';
 import { findCursorContext, type TomlCursorContext } from '@/lib/toml/cursorContext';
 
 /** Each keystroke scans the text before the cursor. Only a generated manifest is longer. */
 const MAX_CURSOR_OFFSET = 20_000;
 
 export function isManifestFile(file: OpenFile): boolean {
-  return basename(file.path) === CARGO_MANIFEST_NAME;
+  return getBaseName(file.path) === CARGO_MANIFEST_NAME;
 }
 
 function findFileContext({ editorState }: OpenFile): TomlCursorContext | null {

@@ -1,11 +1,9 @@
-import { basename } from 'pathe';
-
 import { readTextFile, writeTextFile } from '@/api/files/textFiles';
 import type { DiskConflict } from '@/lib/documents/Document';
 import { markFileSaved } from '@/lib/documents/fileState';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import { describeError, UserError } from '@/lib/errors';
-import { getParentDirectory } from '@/lib/paths';
+import { getBaseName, getParentDirectory } from '@/lib/paths';
 
 import { reloadFile, synchronizeFile } from './diskChanges';
 import type { OpenFilesContext } from './OpenFilesContext';
@@ -67,7 +65,7 @@ export function createFileWriter(
       try {
         await task(file);
       } catch (error) {
-        throw new UserError(`Cannot ${verb} ${basename(file.path)}: ${describeError(error)}`);
+        throw new UserError(`Cannot ${verb} ${getBaseName(file.path)}: ${describeError(error)}`);
       }
     });
   }

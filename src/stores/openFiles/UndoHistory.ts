@@ -1,6 +1,5 @@
 import type { Text } from '@codemirror/state';
 import { partition } from 'es-toolkit';
-import { basename } from 'pathe';
 
 import {
   getNextEditOp,
@@ -16,6 +15,7 @@ import {
   listUnsavedWorkspaceEdits,
 } from '@/lib/documents/workspaceHistory';
 import { describeError } from '@/lib/errors';
+import { getBaseName } from '@/lib/paths';
 
 import { writeUnlessConflicting } from './FileWriter';
 import { loadFile, type OpenFilesContext } from './OpenFilesContext';
@@ -33,7 +33,7 @@ export interface UndoHistory extends Pick<OpenFilesActions, 'undoEdit' | 'redoEd
 
 function describeReplayFailure(error: unknown): string {
   return error instanceof StaleTextError
-    ? `${basename(error.path)} has changed since.`
+    ? `${getBaseName(error.path)} has changed since.`
     : describeError(error);
 }
 
@@ -109,7 +109,7 @@ export function createUndoHistory(
   ): Promise<boolean> {
     const isConfirmed = await feedback.getState().requestConfirmation({
       title: `Cannot ${direction} “${workspaceEdit.label}”`,
-      message: `${describeReplayFailure(error)} If you ${direction} it only in ${basename(path)}, the project may not build.`,
+      message: `${describeReplayFailure(error)} If you ${direction} it only in ${getBaseName(path)}, the project may not build.`,
       confirmLabel: 'Only this file',
       isDestructive: true,
     });

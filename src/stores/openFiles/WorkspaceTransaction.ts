@@ -1,11 +1,16 @@
 import { ChangeSet, type Text } from '@codemirror/state';
-import { basename } from 'pathe';
 
 import { type FileTransaction, runFileTransaction } from '@/api/files/fileTransaction';
 import { type PathOperation, StaleTextError } from '@/lib/documents/FileOperation';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import { UserError } from '@/lib/errors';
-import { isInsideDirectory, isSameOrInside, mapPathThroughMove, normalizePath } from '@/lib/paths';
+import {
+  getBaseName,
+  isInsideDirectory,
+  isSameOrInside,
+  mapPathThroughMove,
+  normalizePath,
+} from '@/lib/paths';
 
 import type { FileTable } from './FileTable';
 import { loadFile, type OpenFilesContext, resolveProjectDirectory } from './OpenFilesContext';
@@ -79,7 +84,7 @@ function createWorkspaceTransaction(
   function validatePath(rawPath: string): string {
     const path = normalizePath(rawPath);
     if (!isInsideDirectory(path, projectDirectory)) {
-      throw new UserError(`${basename(path)} is outside the project.`);
+      throw new UserError(`${getBaseName(path)} is outside the project.`);
     }
     return path;
   }
@@ -87,7 +92,8 @@ function createWorkspaceTransaction(
   /** A tab can outlive its file, and two tabs must never share a path. */
   function assertPathHasNoTab(path: string): void {
     const draft = drafts.find((other) => !other.isDeleted && isSameOrInside(other.path, path));
-    if (draft !== undefined) throw new UserError(`Close the tab of ${basename(draft.path)} first.`);
+    if (draft !== undefined)
+      throw new UserError(`Close the tab of ${getBaseName(draft.path)} first.`);
   }
 
   async function addDraft(path: string): Promise<TabDraft> {

@@ -1,5 +1,4 @@
 import { isEqual } from 'es-toolkit';
-import { basename } from 'pathe';
 
 import { decodeFileBytes, readFileBytes } from '@/api/files/textFiles';
 import type { DiskConflict } from '@/lib/documents/Document';
@@ -9,6 +8,7 @@ import type { OpenFile } from '@/lib/documents/OpenFile';
 import { replaceContent } from '@/lib/documents/replaceContent';
 import { serializeText } from '@/lib/documents/textFormat';
 import { UserError } from '@/lib/errors';
+import { getBaseName } from '@/lib/paths';
 import type { FileInfo } from '@/services/FileSystemService';
 
 import type { FileTable } from './FileTable';
@@ -83,7 +83,7 @@ export async function synchronizeFile(context: OpenFilesContext, fileId: string)
     table.putFile(updateOpenFile(file, { conflict: diskState.conflict }));
   } else {
     table.removeFile(fileId);
-    feedback.getState().showToast(`Closed ${basename(file.path)}: ${diskState.reason}`);
+    feedback.getState().showToast(`Closed ${getBaseName(file.path)}: ${diskState.reason}`);
   }
 }
 

@@ -1,5 +1,4 @@
 import { noop, orderBy, uniq, uniqBy } from 'es-toolkit';
-import { basename } from 'pathe';
 
 import type { SessionStorage } from '@/api/files/SessionStorage';
 import { readTextFile } from '@/api/files/textFiles';
@@ -8,7 +7,7 @@ import type { OpenFile } from '@/lib/documents/OpenFile';
 import type { RecoveryCopy } from '@/lib/documents/recoveryFormat';
 import { restoreUnsavedSteps, type UnsavedStep } from '@/lib/documents/unsavedRefactorings';
 import { TEMPLATE_START_PATHS } from '@/lib/gui/templates';
-import { normalizePath } from '@/lib/paths';
+import { getBaseName, normalizePath } from '@/lib/paths';
 import type { TabSession } from '@/lib/tabs/reconcileTabs';
 import { restoreTabSession, type TabsRecord, tabsRecordSchema } from '@/lib/tabs/tabsRecord';
 
@@ -113,7 +112,7 @@ export async function readSession(
   for (const path of uniq([...tabPaths, ...recoveredFiles.map((file) => file.path)])) {
     const file =
       recoveredFiles.find((recoveredFile) => recoveredFile.path === path) ??
-      (await reportFailure(`Cannot open ${basename(path)}`, reopenFile(path)));
+      (await reportFailure(`Cannot open ${getBaseName(path)}`, reopenFile(path)));
     if (file !== null) files.push(file);
   }
 

@@ -1,8 +1,7 @@
-import { basename } from 'pathe';
-
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import { listUnsavedWorkspaceEdits } from '@/lib/documents/workspaceHistory';
 import { describeError } from '@/lib/errors';
+import { getBaseName } from '@/lib/paths';
 
 import { createAutoSaver } from './AutoSaver';
 import { createFileWriter } from './FileWriter';
@@ -60,7 +59,7 @@ export function createSaveActions(
   async function closeDirtyFile(file: OpenFile): Promise<boolean> {
     const { id, path } = file;
     const choice = await feedback.getState().requestChoice({
-      title: `Save changes to ${basename(path)}?`,
+      title: `Save changes to ${getBaseName(path)}?`,
       message: describeDiscard(file),
       choices: CLOSE_CHOICES,
     });

@@ -1,7 +1,5 @@
-import { basename } from 'pathe';
-
 import { createId } from '@/lib/createId';
-import { normalizePath } from '@/lib/paths';
+import { getBaseName, normalizePath } from '@/lib/paths';
 import type { Tab } from '@/lib/tabs/Tab';
 import {
   activateTab,
@@ -54,7 +52,7 @@ export function createTabActions(
         return file.id;
       });
     } catch (error) {
-      feedback.getState().reportError(`Cannot open ${basename(path)}`, error);
+      feedback.getState().reportError(`Cannot open ${getBaseName(path)}`, error);
       return null;
     }
   }

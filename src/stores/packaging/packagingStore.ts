@@ -1,5 +1,4 @@
 import { omit } from 'es-toolkit';
-import { basename } from 'pathe';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { BuildJob } from '@/api/build/BuildJob';
@@ -11,6 +10,7 @@ import { APK_MIME_TYPE } from '@/lib/apk/mimeType';
 import type { PackageArtifact } from '@/lib/model/packageArtifact';
 import type { PackageVariant } from '@/lib/model/packageOptions';
 import type { Project } from '@/lib/model/project';
+import { getBaseName } from '@/lib/paths';
 
 import type { BuildsStore } from '../builds/BuildsState';
 import { type RunTargetsStore, selectConfiguration } from '../cargo/runTargetsStore';
@@ -106,7 +106,7 @@ export async function createPackagingStore(
     saveArtifact: (artifact) =>
       dependencies.exports
         .getState()
-        .saveFile(storage.getArtifactPath(artifact), basename(artifact.filePath)),
+        .saveFile(storage.getArtifactPath(artifact), getBaseName(artifact.filePath)),
     installArtifact: (artifact) =>
       reportFailure('Cannot install', documents.installPackage(storage.getArtifactPath(artifact))),
     async deleteArtifact(artifact) {

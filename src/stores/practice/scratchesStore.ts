@@ -1,4 +1,3 @@
-import { basename } from 'pathe';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { copyScratch } from '@/api/practice/copyScratch';
@@ -8,6 +7,7 @@ import { getProjectDirectory } from '@/lib/appDirectories';
 import { createId } from '@/lib/createId';
 import { UserError } from '@/lib/errors';
 import { type DocAddress, formatDocAddress } from '@/lib/learn/DocAddress';
+import { getBaseName } from '@/lib/paths';
 import type { Example } from '@/lib/practice/Example';
 import { getBinaryPath, type PracticeManifest } from '@/lib/practice/practiceManifest';
 import {
@@ -129,7 +129,7 @@ export function createScratchesStore(dependencies: PracticeDependencies): Scratc
     // A relative path is the same from every other project, so any unused name will do.
     const directory = `${system.directories.workspace}/${createId()}`;
     return {
-      name: basename(page.path),
+      name: getBaseName(page.path),
       source: example.source,
       edition: example.edition,
       dependencies: await resolveExampleDependencies(system, request, directory),

@@ -1,5 +1,4 @@
-import { basename } from 'pathe';
-
+import { getBaseName } from '@/lib/paths';
 import { type SharedLanguageSession, startSharedSession } from '@tests/support/languageSession';
 import { waitUntil } from '@tests/support/waitUntil';
 
@@ -45,7 +44,7 @@ const getTree = () => session.stores.fileTree.getState();
 const resolvePath = (path: string) => `${session.directory}/${path}`;
 
 function getEntry(path: string) {
-  return { path: resolvePath(path), name: basename(path), isDirectory: !path.endsWith('.rs') };
+  return { path: resolvePath(path), name: getBaseName(path), isDirectory: !path.endsWith('.rs') };
 }
 
 /** Resolves to the errors and warnings of plain cargo on the saved project. */

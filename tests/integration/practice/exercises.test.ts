@@ -1,5 +1,4 @@
-import { basename } from 'pathe';
-
+import { getBaseName } from '@/lib/paths';
 import { SAMPLE_CATALOG } from '@dev/fake/learn/sampleExercises';
 
 import { importPath, pickEmptyDirectory } from '../../support/git/transfers';
@@ -46,7 +45,7 @@ test('Problems has the errors of the open exercise alone', async () => {
   const session = await startExercises();
   const { diagnostics } = session.stores;
   const listFileNames = () =>
-    Array.from(diagnostics.getState().diagnosticsByPath.keys(), (path) => basename(path));
+    Array.from(diagnostics.getState().diagnosticsByPath.keys(), (path) => getBaseName(path));
   session.stores.session.getState().reportScreenChange({ isEditor: true });
   await session.openExercise('legs');
   await session.runCommand('check');

@@ -1,10 +1,10 @@
 import { symlinkSync } from 'node:fs';
 
 import { uniq } from 'es-toolkit';
-import { relative, resolve } from 'pathe';
 
 import { createStagingPath } from '@/lib/appDirectories';
 import { convertUriToPath } from '@/lib/language/fileUri';
+import { getRelativePath, resolvePath } from '@/lib/paths';
 import type { StandInServices } from '@dev/StandInServices';
 
 import { createLanguageSession } from '../languageSession';
@@ -33,7 +33,7 @@ export async function createProblemsSession(
   const openFiles = stores.openFiles.getState();
 
   function formatProblem(path: string, lineNumber: number, label: string) {
-    return `${relative(directory, resolve(directory, path))}:${lineNumber} ${label}`;
+    return `${getRelativePath(directory, resolvePath(directory, path))}:${lineNumber} ${label}`;
   }
 
   function runCargo(args: string[], env: Record<string, string> = {}) {

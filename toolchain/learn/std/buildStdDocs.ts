@@ -51,6 +51,7 @@ export function buildStdDocs(source: LearnSource): Promise<string> {
       'src/lib/apiDocs/rustdoc',
       'src/lib/html',
       'src/lib/learn/Listing.ts',
+      'src/lib/paths.ts',
       'toolchain/learn/std',
     ],
     writeOutput: (outputDirectory) => writeStdDocs(source, outputDirectory),

@@ -1,5 +1,6 @@
 import { escape } from 'es-toolkit';
-import { basename } from 'pathe';
+
+import { getBaseName } from '@/lib/paths';
 
 import type { FakeProgram, FakeProgramContext } from '../../FakeProgram';
 import { formatRustdocPage, type SampleItem } from '../../learn/rustdocPages';
@@ -22,7 +23,7 @@ function listItems(context: FakeProgramContext, crateName: string): SampleItem[]
       kind: keyword === 'fn' ? 'function' : keyword,
       name,
       comment: escape(comment),
-      source: `${crateName}/${basename(target.src_path)}.html#${lineNumber}`,
+      source: `${crateName}/${getBaseName(target.src_path)}.html#${lineNumber}`,
     };
   });
 }

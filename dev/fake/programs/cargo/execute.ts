@@ -1,6 +1,5 @@
-import { relative } from 'pathe';
-
 import { findTests } from '@/lib/cargo/findTests';
+import { getRelativePath } from '@/lib/paths';
 import { decodeUtf8 } from '@/lib/utf8';
 
 import type { FakeProgram, FakeProgramContext } from '../../FakeProgram';
@@ -55,7 +54,7 @@ export const runCargoRun: FakeProgram = async (context) => {
     const [, macroName, text = ''] = MACRO_PATTERN.exec(lineText) ?? [];
     if (macroName === 'println') writeStdout(`${text.replace(/\{.*?\}/g, () => input)}\n`);
     if (macroName === 'panic') {
-      writeStderr(formatPanic('main', relative(cwd, target.src_path), lineIndex, lineText));
+      writeStderr(formatPanic('main', getRelativePath(cwd, target.src_path), lineIndex, lineText));
       return PANIC_EXIT_CODE;
     }
   }
@@ -83,7 +82,7 @@ export const runCargoTest: FakeProgram = (context) => {
   const modulePrefix = args.find((arg) => arg.endsWith('::')) ?? '';
   const tests = readFakePackage(context)
     .targets.flatMap(({ src_path }) =>
-      listFakeTests(relative(cwd, src_path), fileSystem.readText(src_path)),
+      listFakeTests(getRelativePath(cwd, src_path), fileSystem.readText(src_path)),
     )
     .filter(({ name }) =>
       args.includes('--exact') ? args.includes(name) : name.startsWith(modulePrefix),

@@ -1,6 +1,7 @@
-import { basename, relative } from 'pathe';
 import { parse as parseToml } from 'smol-toml';
 import { z } from 'zod';
+
+import { getBaseName, getRelativePath } from '@/lib/paths';
 
 import type { FakeProgramContext } from '../../FakeProgram';
 
@@ -43,14 +44,14 @@ export function readFakePackage({ cwd, fileSystem }: FakeProgramContext): FakePa
   const manifest = manifestSchema.parse(parseToml(fileSystem.readText(`${cwd}/Cargo.toml`)));
   const rustPaths = fileSystem
     .listFilePaths(cwd)
-    .map((path) => relative(cwd, path))
+    .map((path) => getRelativePath(cwd, path))
     .filter((path) => path.endsWith('.rs'));
 
   const targets = rustPaths.flatMap((path) => {
     const binary = manifest.bin.find((declaredBinary) => declaredBinary.path === path);
     if (binary) return [{ name: binary.name, kind: ['bin'], src_path: `${cwd}/${path}` }];
     const kind = TARGET_KINDS_BY_PATTERN.find(([pattern]) => pattern.test(path))?.[1];
-    const name = /^src\/\w+\.rs$/.test(path) ? manifest.package.name : basename(path, '.rs');
+    const name = /^src\/\w+\.rs$/.test(path) ? manifest.package.name : getBaseName(path, '.rs');
     return kind === undefined ? [] : [{ name, kind: [kind], src_path: `${cwd}/${path}` }];
   });
   const dependencies = Object.entries(manifest.dependencies).map(([name, value]) => ({
@@ -58,7 +59,9 @@ export function readFakePackage({ cwd, fileSystem }: FakeProgramContext): FakePa
     req: `^${typeof value === 'string' ? value : value.version}`,
   }));
   const sourcePaths =
-    manifest.bin.length > 0 ? targets.map(({ src_path }) => relative(cwd, src_path)) : rustPaths;
+    manifest.bin.length > 0
+      ? targets.map(({ src_path }) => getRelativePath(cwd, src_path))
+      : rustPaths;
   return { ...manifest.package, features: manifest.features, dependencies, targets, sourcePaths };
 }
 

@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
-import { basename } from 'pathe';
+
+import { getBaseName } from '@/lib/paths';
 
 import type { FakeProgram } from '../../FakeProgram';
 import { checkOutPaths, createCommit, type FileTexts, saveRepository } from './FakeRepository';
@@ -16,7 +17,7 @@ const CLONED_FILES: FileTexts = {
 /** Every URL has one small project, except the names in `CLONE_FAILURES` and `stalled`. */
 export const runFakeClone: FakeProgram = async ({ args, fileSystem, writeStderr }) => {
   const [url = '', cwd = ''] = args.slice(-2);
-  const repositoryName = basename(url, '.git');
+  const repositoryName = getBaseName(url, '.git');
   const failure = CLONE_FAILURES[repositoryName];
   if (failure !== undefined) {
     writeStderr(failure);

@@ -1,5 +1,6 @@
 import { attempt } from 'es-toolkit';
-import { dirname, join } from 'pathe';
+
+import { getParentDirectory, resolvePath } from '@/lib/paths';
 
 import type { SourceLink } from '../ApiPage';
 import { normalizeAnchor } from '../apiPaths';
@@ -40,9 +41,9 @@ export function parseHref(href: string, pagePath: string): LinkTarget | null {
     /^([^?#]*)[^#]*#?(.*)/s.exec(href.replace(SITE_ROOT_PATTERN, '')) ?? [];
   const fragment = anchor === '' ? '' : `#${readAnchor(anchor)}`;
   if (file === '' && !isOnSite) return { path: pagePath, fragment };
-  const path = isOnSite ? file : join(dirname(pagePath), file);
+  const path = isOnSite ? file : resolvePath(getParentDirectory(pagePath), file);
   return {
-    path: path.endsWith('.html') ? path.slice(0, -'.html'.length) : join(path, 'index'),
+    path: path.endsWith('.html') ? path.slice(0, -'.html'.length) : resolvePath(path, 'index'),
     fragment,
   };
 }
