@@ -37,8 +37,9 @@ async function hashSourcePath(sourcePath: string): Promise<string[]> {
 
 async function computeKey({ inputs, sourcePaths = [] }: BuildStep): Promise<string> {
   const sourceHashes = await Promise.all(sourcePaths.map(hashSourcePath));
-  const hash = createHash('sha256').update(JSON.stringify([inputs, sourceHashes]));
-  return hash.digest('hex').slice(0, KEY_LENGTH);
+  // No output depends on the checkout's path, so a moved or shared cache stays valid.
+  const text = JSON.stringify([inputs, sourceHashes]).replaceAll(PROJECT_DIRECTORY, '');
+  return createHash('sha256').update(text).digest('hex').slice(0, KEY_LENGTH);
 }
 
 async function removeOldOutputs(stepDirectory: string): Promise<void> {
