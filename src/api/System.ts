@@ -8,7 +8,7 @@ import { getToolEnvironment } from './cargo/toolEnvironment';
 import { createForegroundTasks, type ForegroundTasks } from './device/ForegroundTasks';
 import { createProcessRunner, type ProcessRunner } from './process/ProcessRunner';
 
-/** What API clients and stores are built on. Each takes the members that it needs. */
+/** The shared dependencies of API clients and stores. Each declares the members that it needs. */
 export interface System extends Omit<SystemServices, 'process'> {
   directories: AppDirectories;
   processRunner: ProcessRunner;

@@ -11,7 +11,7 @@ export interface DeviceService {
   onLowMemory: (listener: () => void) => Unsubscribe;
   /** Fires for an exception or a rejection that no code handled. The app keeps running. */
   onUncaughtError: (listener: (error: unknown) => void) => Unsubscribe;
-  /** Resolves whatever the user answers: the service also runs with its notification hidden. */
+  /** Resolves even when the user denies it: the service also runs with its notification hidden. */
   requestNotificationPermission: () => Promise<void>;
   /** Keeps Android from freezing child processes. A second call replaces the text. */
   startForegroundService: (notificationText: string) => Promise<void>;

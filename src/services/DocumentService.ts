@@ -36,8 +36,8 @@ export interface DocumentService {
   copyFromStorage: (uri: string, destinationPath: string, options: CopyOptions) => Promise<void>;
   /**
    * Copies a file or a tree to a new document, and resolves to its URI. It never overwrites.
-   * Rejects with `EINVAL` when storage cannot hold an entry exactly: a symlink, or a name that is
-   * taken, differs from another only in case, or has a character such as `:`.
+   * Rejects with `EINVAL` when storage cannot represent an entry exactly: a symlink, or a name that
+   * already exists, differs from another only in case, or has a character such as `:`.
    */
   copyToStorage: (
     sourcePath: string,
@@ -51,6 +51,6 @@ export interface DocumentService {
   onCopyProgress: (copyId: string, listener: (byteCount: number) => void) => Unsubscribe;
   /** Opens the share sheet. The receiving app can read `path` later, so keep the file. */
   shareFile: (path: string, mimeType: string) => Promise<void>;
-  /** Hands the APK at `path` to the system installer. */
+  /** Opens the APK at `path` in the system installer. */
   installPackage: (path: string) => Promise<void>;
 }

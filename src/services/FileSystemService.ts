@@ -11,7 +11,7 @@ export interface FileInfo {
   kind: FileKind;
   sizeBytes: number;
   modifiedAtMs: number;
-  /** The device and inode. A move keeps it, and a new file can get that of a deleted one. */
+  /** The device and inode. A move preserves it, and a new file can reuse that of a deleted one. */
   fileKey: string;
 }
 
@@ -22,8 +22,8 @@ export interface FileInfo {
 export interface FileSystemService {
   readFile: (path: string) => Promise<Uint8Array>;
   /**
-   * Leaves the file wholly old or wholly new, whenever the process dies. It keeps the file's mode,
-   * writes through a symlink, and rejects with `ENOENT` when the parent directory is missing.
+   * If the process is killed, the file has either its old or its new content. It keeps the file's
+   * mode, writes through a symlink, and rejects with `ENOENT` when the parent directory is missing.
    */
   writeFileAtomically: (path: string, bytes: Uint8Array) => Promise<void>;
   /** Creates the file when it is missing. */

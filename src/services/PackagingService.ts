@@ -12,7 +12,10 @@ export interface SigningKey extends KeyPair {
   certificate: Uint8Array;
 }
 
-/** The work on bulk bytes and keys that Hermes is too slow for. It knows no APK format. */
+/**
+ * Native bulk I/O and cryptography, for which Hermes is too slow. It is independent of the APK
+ * format.
+ */
 export interface PackagingPrimitives {
   /** Creates the file when it is missing, and never truncates it. */
   writeBytesAt: (path: string, offset: number, bytes: Uint8Array) => Promise<void>;

@@ -16,7 +16,7 @@ export interface SpawnOptions {
 
 /**
  * Starts child processes and relays their bytes. Every method but `spawn` ignores a `pid` whose
- * exit has been reported, because a caller can always lose that race.
+ * exit has been reported, because any call can race with the exit.
  */
 export interface ProcessService {
   /**

@@ -11,7 +11,7 @@ export interface ToolchainLayout {
   baseEnvironment: Environment;
   /** Holds the `reduced/` and `full/` standard library sources that the language server reads. */
   stdSourceDirectory: string;
-  /** The `LD_PRELOAD` entry of the library that shows unsaved text to the compiler. */
+  /** The `LD_PRELOAD` entry of the library that redirects the compiler's reads to unsaved text. */
   overlayLibrary: string;
 }
 

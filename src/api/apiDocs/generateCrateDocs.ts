@@ -15,12 +15,17 @@ import { installScripts } from '../files/installScripts';
 import { type AnalyzedProject, prepareCompileTarget } from '../lsp/AnalyzedProject';
 import type { System } from '../System';
 
-/** Its own, so that documentation outdates no unit of Run or of the check, and takes no lock. */
+/**
+ * A separate target directory, so that `cargo doc` neither invalidates nor locks the build output
+ * of Run or of the check.
+ */
 function getTargetDirectory(cacheDirectory: string): string {
   return `${cacheDirectory}/docs/target`;
 }
 
-/** Where cargo puts each crate's directory. A GUI project's macro crates are in the first. */
+/**
+ * The parents of the per-crate HTML directories. The first also has a GUI project's proc macros.
+ */
 export function listHtmlDirectories(cacheDirectory: string): string[] {
   const targetDirectory = getTargetDirectory(cacheDirectory);
   return [`${targetDirectory}/doc`, `${targetDirectory}/${ANDROID_TARGET}/doc`];
@@ -48,7 +53,9 @@ function createFailureError({ name }: ProjectCrate, stderr: string): UserError {
   );
 }
 
-/** Runs `cargo doc` for one of `crates`, which takes a moment when nothing has changed. */
+/**
+ * Runs `cargo doc` for `crate`. It is incremental, so an unchanged crate is not documented again.
+ */
 export async function generateCrateDocs(
   system: System,
   project: AnalyzedProject,

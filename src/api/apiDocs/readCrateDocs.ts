@@ -29,8 +29,9 @@ import { readNoRunPredicate } from './readNoRunPredicate';
 const MAX_PAGE_SIZE_BYTES = 16 * 1024 * 1024;
 
 /**
- * Keeps what was computed from one of rustdoc's files beside it. Cargo deletes a crate's directory
- * before it documents the crate again, and the time in the name covers a write that comes after that.
+ * Caches a value computed from a rustdoc output file in a sibling file. Cargo deletes the crate's
+ * directory before regenerating it, and the mtime in the file name invalidates a cache write that
+ * happens after that deletion.
  */
 async function readDerivedFile(
   fileSystem: FileSystemService,
@@ -41,14 +42,14 @@ async function readDerivedFile(
   const path = `${htmlPath}.${modifiedAtMs}.${APP_VERSION}.cache`;
   if ((await fileSystem.getFileInfo(path)) !== null) return fileSystem.readFile(path);
   const bytes = await computeBytes();
-  // A full disk costs only another conversion.
+  // A failed cache write, as on a full disk, only repeats the conversion next time.
   await fileSystem.writeFileAtomically(path, bytes).catch(noop);
   return bytes;
 }
 
 /**
- * Reads a page that `generateCrateDocs` has written, and converts it the first time. Links to
- * `crates` and to std stay in the app. Resolves to null when there is no such page.
+ * Reads a page that `generateCrateDocs` has written, and converts it on the first read. Links to
+ * `crates` and to std become in-app links. Resolves to null when the page does not exist.
  */
 export async function readCrateApiPage(
   system: System,
@@ -70,8 +71,7 @@ export async function readCrateApiPage(
     }
     const shortHtml = await readOptionalText(fileSystem, htmlPath, MAX_REDIRECT_SIZE_BYTES);
     const publicPath = findRedirectPath(shortHtml ?? '', path) ?? path;
-    if (publicPath !== path)
-      return readCrateApiPage(system, cacheDirectory, publicPath, crates);
+    if (publicPath !== path) return readCrateApiPage(system, cacheDirectory, publicPath, crates);
 
     const bytes = await readDerivedFile(fileSystem, htmlPath, fileInfo, async () => {
       const html = await decodeUtf8InSlices(await fileSystem.readFile(htmlPath));

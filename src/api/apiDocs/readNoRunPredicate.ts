@@ -10,7 +10,7 @@ import {
 import { createRipgrepError, hasRipgrepFailed, PROJECT_FILE_ARGS } from '../ripgrep/ripgrepCommand';
 import type { System } from '../System';
 
-/** Its group is the name of the crate. */
+/** Capture group 1 is the crate name. */
 const SOURCE_HREF_PATTERN = /\/src\/(\w+)\//g;
 
 /** Searches each crate whose source `html` links to, since a page has re-exports and `Deref` methods. */

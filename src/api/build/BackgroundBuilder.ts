@@ -7,13 +7,13 @@ import type { Command } from '../process/ProcessRunner';
 import type { System } from '../System';
 import { runBackgroundCargo } from './runBackgroundCargo';
 
-/** Repeating a longer build after each save would cost too much battery. */
+/** The longest compilation that is repeated after each save. A longer one uses too much battery. */
 export const MAX_SHORT_BUILD_MS = 15_000;
 
-/** Ends a build that is no longer short, as after a pull that changed the dependencies. */
+/** Stops a background build that has become slow, as after a pull that changed the dependencies. */
 const BUILD_TIMEOUT_MS = 2 * MAX_SHORT_BUILD_MS;
 
-/** The part of a Run that compiled. */
+/** The compilation step of a Run. */
 export interface Compilation {
   projectId: string;
   /** Compiles the same units, and runs nothing. */
@@ -23,11 +23,11 @@ export interface Compilation {
 }
 
 /**
- * Repeats the compilation of a project's last Run, so that the next Run finds it done. It has no
- * output and no BuildRun.
+ * Repeats the compilation of a project's last Run, so that the next Run has nothing to compile. It
+ * has no output and no BuildRun.
  */
 export interface BackgroundBuilder {
-  /** Null, or a long compilation, turns the builder off. */
+  /** Null, or a compilation longer than `MAX_SHORT_BUILD_MS`, disables the builder. */
   setCompilation: (compilation: Compilation | null) => void;
   /** Replaces any build in progress. */
   startBuild: () => void;
@@ -47,7 +47,7 @@ export function createBackgroundBuilder({
     { command, targetDirectory }: Compilation,
     lease: CargoLease,
   ): Promise<void> {
-    // After a clean the build is no longer short, and would refill the storage that was freed.
+    // After `cargo clean` this would be a full build, and would use the freed storage again.
     if ((await fileSystem.getFileInfo(targetDirectory)) === null) return;
     const result = await runBackgroundCargo(processRunner, command, lease, BUILD_TIMEOUT_MS);
     if (result.hasTimedOut) lastCompilation = null;
@@ -67,7 +67,7 @@ export function createBackgroundBuilder({
       void builds.cancelTasks();
       const compilation = lastCompilation;
       if (compilation === null || compilation.durationMs > MAX_SHORT_BUILD_MS) return;
-      // The next Run meets the same failure, and reports it.
+      // Errors are ignored: the next Run fails in the same way and reports them.
       builds.runTask(null, (abortSignal) => scheduleBuild(compilation, abortSignal)).catch(noop);
     },
     cancelBuild: () => builds.cancelTasks(),

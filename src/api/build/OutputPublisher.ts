@@ -6,7 +6,9 @@ import type { OutputEvent } from '@/lib/output/outputEvent';
 /** Output that arrives within this time is rendered together. */
 const PUBLISH_DELAY_MS = 30;
 
-/** Nobody can read a batch of this many characters, so it waits longer and touches get the time. */
+/**
+ * A batch of this many characters is delayed longer, so the JavaScript thread can handle touches.
+ */
 const LARGE_BATCH_LENGTH = 4_000;
 const LARGE_BATCH_DELAY_MS = 250;
 
@@ -41,7 +43,7 @@ export function createOutputPublisher(): OutputPublisher {
     showEvent(event) {
       buffer.applyEvent(event);
       if (event.type === 'text') pendingTextLength += event.text.length;
-      // The user is waiting for the program's first output.
+      // The program's first output skips the batch delay, to reduce perceived latency.
       if (previousEventType === 'start') publishOutput();
       else publishTimer.startTimer();
       previousEventType = event.type;

@@ -11,7 +11,9 @@ import { isReadingKeys } from '../terminal/isReadingKeys';
 import { createKeyModeMonitor } from '../terminal/KeyModeMonitor';
 import { createPtyScreen, type PtyScreen } from '../terminal/PtyScreen';
 
-/** The earlier output that a new emulator starts with: a full screen, and less than its scrollback. */
+/**
+ * The most output replayed into a new emulator: at least one screen, and less than its scrollback.
+ */
 const MAX_REPLAY_LENGTH = 8_000;
 
 /** A control sequence can start this far back in the previous chunk. */
@@ -20,14 +22,14 @@ const MAX_SEQUENCE_LENGTH = 64;
 export interface ProgramInput {
   /** Writes `text` and a line feed to the program's stdin. The pty echoes them to the output. */
   sendLine: (text: string) => void;
-  /** Reports the unsent text of the input field, which a program that reads keys gets at once. */
+  /** Reports the input field's unsent text, which is sent at once to a program in raw mode. */
   setDraft: (text: string) => void;
   endInput: () => void;
 }
 
 export interface ProgramScreen {
   pty: PtyScreen;
-  /** False for a program that only draws, such as one with progress bars. */
+  /** False for a program that only writes control sequences, such as one with progress bars. */
   readsKeys: boolean;
 }
 
@@ -40,9 +42,9 @@ export interface ProgramDisplay {
 
 export interface ProgramConsole {
   input: ProgramInput;
-  /** Takes the pty's unchanged output. Returns false while it is to be shown as lines. */
+  /** Receives raw pty output. Returns false while the output should still be rendered as lines. */
   takeOutput: (text: string) => boolean;
-  /** Call it after the exit. Turns the emulator's content back into lines, which the log keeps. */
+  /** Call it after the exit. Converts the emulator's content to lines for the log. */
   closeConsole: () => Promise<void>;
 }
 
@@ -62,7 +64,7 @@ export function createProgramConsole(
     () => showScreen(true),
   );
 
-  /** Starts at a line, unless one line fills it. */
+  /** The text starts at a line boundary, unless a single line exceeds `MAX_REPLAY_LENGTH`. */
   function getReplayText(): string {
     const isTruncated = recentText.length === MAX_REPLAY_LENGTH;
     return isTruncated ? recentText.slice(recentText.indexOf('\n') + 1) : recentText;

@@ -16,13 +16,15 @@ const INTERRUPTION_MESSAGE = 'Peacrab was closed before this run finished.';
 
 /** The stored BuildRun records and their logs. */
 export interface RunHistory {
-  /** A run that was active when the app died is returned as ended, with no `endedAt`. */
+  /**
+   * A run that was active when the app process was killed is returned as ended, with no `endedAt`.
+   */
   readRuns: (projectId: string) => Promise<BuildRun[]>;
   createRun: (projectId: string, command: string) => BuildRun;
   saveRun: (run: BuildRun) => Promise<void>;
   deleteRun: (run: BuildRun) => Promise<void>;
   startRecording: (run: BuildRun) => RunRecorder;
-  /** Follows the run's recorder while it has one, and otherwise reads its log once. */
+  /** Subscribes to the run's recorder while the run is active, and otherwise reads its log once. */
   watchOutput: (run: BuildRun, listener: (output: RunOutput) => void) => Unsubscribe;
 }
 
@@ -30,7 +32,9 @@ function getRecordId(run: BuildRun): string {
   return `${run.projectId}/${run.id}`;
 }
 
-/** A program that ended with the app was stopped, whereas an unfinished build has failed. */
+/**
+ * For a run interrupted by the app's exit: a started program counts as stopped, a build as failed.
+ */
 function endInterruptedRun(run: BuildRun): BuildRun {
   return { ...run, state: run.hasProgramStarted ? 'cancelled' : 'failed' };
 }

@@ -7,11 +7,11 @@ import type { ProgramInput, ProgramScreen } from './ProgramConsole';
 export interface RunningProgram {
   runId: string;
   projectId: string;
-  /** What it does, such as "Testing". */
+  /** The current activity, such as "Testing". */
   label: string;
   /** True when Run started it, so that the next Run replaces it. */
   isRunTarget: boolean;
-  /** True while the debugger holds it. */
+  /** True while it is stopped in the debugger. */
   isPaused?: boolean;
   /** Null for tests and previews, and after the end of input. */
   input: ProgramInput | null;

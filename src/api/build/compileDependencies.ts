@@ -9,10 +9,10 @@ import { readWorkspace } from '../cargo/readWorkspace';
 import type { System } from '../System';
 import { runBackgroundCargo } from './runBackgroundCargo';
 
-/** Ends a build whose script or macro never returns. */
+/** Stops a build whose build script or macro never returns. */
 const BUILD_TIMEOUT_MS = 30 * 60_000;
 
-/** Builds what Run builds, since only that gives each dependency the features that Run needs. */
+/** Builds the same targets as Run, so that each dependency gets the same feature set. */
 export async function compileDependencies(
   { directories, packaging, processRunner }: System,
   { project, configuration }: { project: Project; configuration: RunConfiguration },

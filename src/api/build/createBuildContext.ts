@@ -50,7 +50,7 @@ export interface BuildContextOptions {
   observer: BuildObserver;
 }
 
-/** How a cargo command starts its executables, and who reads their output. */
+/** The runner that starts a cargo command's executables, and the consumer of their output. */
 interface ProgramSetup extends Partial<TestRun> {
   listener?: Partial<CargoListener>;
 }
@@ -113,7 +113,7 @@ export function createBuildContext(options: BuildContextOptions): BuildContext {
       onDownloadStart: () => startStep('Downloading dependencies'),
       onOutputEvent: observer.onOutputEvent,
     });
-    // The cache watches only the members' manifests, and any other can gain a dependency too.
+    // The cache tracks only the members' manifests, and a non-member's can add a dependency too.
     const workspace = await readWorkspaceOnce();
     const pathNames = await readPathDependencies(system.fileSystem, projectDirectory, workspace);
     preparation.hasAllDependencies = pathNames.length === 0;

@@ -71,7 +71,7 @@ async function runSelectedTest(
   });
 }
 
-/** A failure of gdb also kills the program, and explains more than cargo's exit code then does. */
+/** A gdb failure also kills the program, so gdb's error takes precedence over cargo's exit code. */
 async function superviseProgram(
   session: DebugSession,
   preparation: Promise<void>,

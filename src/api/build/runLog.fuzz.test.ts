@@ -7,7 +7,7 @@ import { createLogWriter, readLogEvents } from './runLog';
 
 const LOG_PATH = '/logs/run.jsonl';
 
-test('a log that is cut at any byte reads as its first events', async () => {
+test('a log that is truncated at any byte reads as its first events', async () => {
   const texts = fc.array(createTextArbitrary(['a', '\n', '"}', '\\', '\x1b', '🦀'], 6), {
     minLength: 1,
   });
@@ -22,7 +22,7 @@ test('a log that is cut at any byte reads as its first events', async () => {
       const keptBytes = bytes.subarray(0, lengthSeed % bytes.length);
       await fileSystem.writeFileAtomically(LOG_PATH, keptBytes);
 
-      // A line is complete even when the cut took exactly its line feed.
+      // A line is complete even when only its line feed was truncated.
       const lineCount = bytes
         .subarray(0, keptBytes.length + 1)
         .filter((byte) => byte === 0x0a).length;

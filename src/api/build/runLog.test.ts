@@ -61,7 +61,7 @@ test('has the start and the end on disk before the run ends', async () => {
   expect(await readText()).toMatch(/^0 1 2 .*not stored.* 4998 4999 $/s);
 });
 
-test('keeps a result from the middle of a flood', async () => {
+test('keeps a result from the middle of output that exceeds the limit', async () => {
   const { appendEvent, appendNumbers, finishLog, readEvents } = createFixture();
   const event = createFailureEvent('The program aborted.');
 

@@ -7,7 +7,7 @@ import type { FileSystemService } from '@/services/FileSystemService';
 /** With 20 runs kept per project, this bounds a project's logs at 200 MB. */
 export const MAX_LOG_BYTES = 10_000_000;
 
-/** The parts of the limit for the first text, for that with all results, and for one segment. */
+/** Fractions of the byte limit: the head's text, the head with results, and one tail segment. */
 const HEAD_TEXT_FRACTION = 0.1;
 const HEAD_FRACTION = 0.38;
 const SEGMENT_FRACTION = 0.3;
@@ -23,7 +23,7 @@ export interface LogWriter {
   finishLog: () => Promise<void>;
 }
 
-/** The end of a long log is in two segments until the run ends. The older comes first. */
+/** The tail of a long log is in two segment files until the run ends. The older comes first. */
 function getSegmentPaths(logPath: string): [string, string] {
   return [`${logPath}.1`, `${logPath}.2`];
 }
@@ -42,8 +42,9 @@ async function readIfPresent(fileSystem: FileSystemService, path: string): Promi
 }
 
 /**
- * Keeps the start and the end of a run's output within `maxByteCount`. Both are on disk at every
- * moment, in case the app dies. A failed write goes to `onError` and ends the log, but not the run.
+ * Keeps the head and the tail of a run's output within `maxByteCount`. Both are always on disk, in
+ * case the app process is killed. A failed write goes to `onError` and ends the log, but not the
+ * run.
  */
 export function createLogWriter(
   fileSystem: FileSystemService,
@@ -70,7 +71,7 @@ export function createLogWriter(
       });
   }
 
-  /** Lines that arrive during a write share the next one. */
+  /** Lines that arrive during a write are batched into the next write. */
   function queueLine(path: string, line: string): void {
     const lines = pendingLinesByPath.get(path) ?? [];
     lines.push(line);
@@ -94,7 +95,7 @@ export function createLogWriter(
     });
   }
 
-  /** Results and messages go to the head for longer than text, so that a flood cannot evict them. */
+  /** Results and messages have a higher head limit than text, so heavy output cannot evict them. */
   function shouldStoreInHead(event: OutputEvent, byteCount: number): boolean {
     const newByteCount = headByteCount + byteCount;
     if (event.type === 'text' || event.type === 'erase') {
@@ -136,7 +137,7 @@ export function createLogWriter(
   };
 }
 
-/** Returns no event for a line that the death of the app left incomplete. */
+/** Returns no event for a line that was truncated when the app process was killed. */
 function parseLogLine(line: string): OutputEvent[] {
   try {
     return [outputEventSchema.parse(JSON.parse(line))];

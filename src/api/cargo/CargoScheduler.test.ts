@@ -73,7 +73,7 @@ describe('priorities', () => {
     },
   );
 
-  test('grants the most urgent waiting request first', async () => {
+  test('grants the waiting request with the highest priority first', async () => {
     const { sendRequest } = createFixture();
     const build = await sendRequest('user');
     const check = await sendRequest('check');
@@ -131,7 +131,7 @@ describe('limits', () => {
     expect((await sendRequest('check')).outcome.lease?.jobCount).toBe(1);
   });
 
-  test('holds the check until a terminal build has ended', async () => {
+  test('defers the check until a terminal build has ended', async () => {
     const { scheduler, sendRequest } = createFixture();
     scheduler.setTerminalUsage(TERMINAL_BUILD);
 
@@ -152,7 +152,7 @@ describe('limits', () => {
     expect(check.getState()).toBe('aborted');
   });
 
-  test('gives a build one job beside a terminal build', async () => {
+  test('gives a build one job during a terminal build', async () => {
     const { scheduler, sendRequest } = createFixture();
 
     scheduler.setTerminalUsage(TERMINAL_BUILD);

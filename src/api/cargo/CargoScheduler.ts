@@ -8,8 +8,8 @@ import type { DeviceService } from '@/services/DeviceService';
 import { checkFreeStorage } from '../device/lowStorage';
 
 /**
- * The most urgent comes first. A download yields to a build because it holds cargo's lock on the
- * package cache, for a minute on a stalled connection.
+ * In descending priority. A build preempts a download, which holds cargo's package cache lock for
+ * up to a minute on a stalled connection.
  */
 const PRIORITIES = [
   'user',
@@ -20,7 +20,7 @@ const PRIORITIES = [
   'background',
 ] as const;
 
-/** Analysis stops above a full disk, so that files can still be saved. */
+/** Analysis needs this much free storage, so that it leaves enough to save files. */
 const MIN_ANALYSIS_STORAGE_BYTES = 100 * 1024 * 1024;
 
 /** Android reports when memory runs low, but not when it has recovered. */
@@ -32,22 +32,24 @@ export interface CargoRequest {
   /** Null for work that belongs to no single project. */
   projectId: string | null;
   priority: CargoPriority;
-  /** Why it runs, in words that complete "Waiting for", such as `cargo run in hello`. */
+  /** A description that completes "Waiting for", such as `cargo run in hello`. */
   cause: string;
   abortSignal?: AbortSignal;
   /** Lets the project's background build finish first, because it compiles the same units. */
   reusesBackgroundBuild?: boolean;
-  /** Marks a background build that nothing waits for, since the user would see no progress. */
+  /**
+   * Marks a background build that other requests preempt instead of awaiting: it shows no progress.
+   */
   isLongRunning?: boolean;
-  /** Called with the cause of an equally or more urgent request that has to finish first. */
+  /** Called with the `cause` of a request of equal or higher priority that has to finish first. */
   onWait?: (cause: string) => void;
 }
 
-/** The right to run cargo. Its holder releases it when its process has exited or stops compiling. */
+/** Exclusive permission to run cargo. Release it when the process has exited or stops compiling. */
 export interface CargoLease {
   /** The value for `CARGO_BUILD_JOBS`. */
   jobCount: number;
-  /** Aborted with the request's own signal, and when a more urgent request or a limit preempts. */
+  /** Aborted with the request's own signal, and on preemption by a higher priority or a limit. */
   abortSignal: AbortSignal;
   release: () => void;
 }
@@ -59,7 +61,9 @@ interface TerminalUsage {
   isCompiling: boolean;
 }
 
-/** Decides which cargo command may run. One lease exists at a time, with the whole job budget. */
+/**
+ * Decides which cargo command may run. One lease exists at a time, and it gets all parallel jobs.
+ */
 export interface CargoScheduler {
   /** Rejects when the request is aborted first, or with a `UserError` when a limit forbids it. */
   acquireLease: (request: CargoRequest) => Promise<CargoLease>;
@@ -108,7 +112,7 @@ export function createCargoScheduler(
   let isAnalysisPaused = false;
   let backgroundResumeTimeMs = 0;
 
-  /** The limits whose end is reported. A request waits for that, and a lease is preempted. */
+  /** Checks the limits that emit an event when they end. Requests wait and leases are preempted. */
   function isSuspended({ request: { priority } }: QueueEntry): boolean {
     if (priority === 'user' || priority === 'download') return false;
     // A terminal command would have to wait for the background build's lock on `target`.
@@ -116,7 +120,9 @@ export function createCargoScheduler(
     return isAnalysisPaused || terminalUsage.isCompiling;
   }
 
-  /** The limits whose end is not reported. A request that meets one is refused. */
+  /**
+   * Checks the limits that emit no event when they end. A request that violates one is rejected.
+   */
   async function checkDeviceLimits({ priority }: CargoRequest): Promise<void> {
     if (priority === 'user' || priority === 'download') return;
     const storage = await checkFreeStorage(device);
@@ -130,7 +136,7 @@ export function createCargoScheduler(
   }
 
   function getJobCount(projectId: string | null): number {
-    // A build in the terminal has taken the whole budget, and cannot be preempted.
+    // A build in the terminal already uses all parallel jobs, and cannot be preempted.
     if (singleJobProjectIds.has(projectId) || terminalUsage.isCompiling) return 1;
     return chooseJobCount(totalMemoryBytes, terminalUsage.sessionCount);
   }

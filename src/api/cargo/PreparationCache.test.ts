@@ -44,7 +44,7 @@ test.each([
   ['src/bin/other.rs', ''],
   ['examples/demo/main.rs', ''],
   ['crates/tool/Cargo.toml', ''],
-])('Run asks cargo again after a change to %s', async (path, text) => {
+])('Run reads the metadata again after a change to %s', async (path, text) => {
   const { writeText, listSubcommandsOfRun } = await runProject();
 
   await writeText(path, text);
@@ -60,7 +60,7 @@ test('Run always checks the downloads of a project with a path dependency', asyn
   expect(await listSubcommandsOfRun()).toEqual(['fetch', 'run']);
 });
 
-test('Run always asks cargo about members that a recursive pattern selects', async () => {
+test('Run always reads the metadata when a recursive pattern selects members', async () => {
   const { listSubcommandsOfRun } = await runProject({ 'Cargo.toml': MANIFEST.replace('*', '**') });
 
   expect(await listSubcommandsOfRun()).toEqual(ALL_SUBCOMMANDS);

@@ -2,13 +2,13 @@ import type { CargoWorkspace } from '@/lib/cargo/workspace';
 
 import { readWorkspaceSignature, type SignatureSystem } from './workspaceSignature';
 
-/** What a build has learned from cargo before compiling. The build fills it in. */
+/** The results of the cargo commands that precede compilation. The build sets the fields. */
 interface Preparation {
   workspace?: CargoWorkspace;
   hasAllDependencies?: boolean;
 }
 
-/** Spares a build `cargo metadata` and `cargo fetch` while their inputs are unchanged. */
+/** Lets a build skip `cargo metadata` and `cargo fetch` while their inputs are unchanged. */
 export interface PreparationCache {
   /** Resolves to the project's last preparation, or to an empty one after a change. */
   loadPreparation: (projectDirectory: string) => Promise<Preparation>;
@@ -19,7 +19,7 @@ export function createPreparationCache(system: SignatureSystem): PreparationCach
 
   async function loadPreparation(projectDirectory: string): Promise<Preparation> {
     const entry = entries.get(projectDirectory);
-    // Without a signature the build asks cargo, which reports whatever is wrong.
+    // A null signature is a cache miss, so the build runs cargo, which reports the cause.
     const signature = await readWorkspaceSignature(
       system,
       projectDirectory,

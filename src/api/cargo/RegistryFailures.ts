@@ -1,8 +1,8 @@
 import { findRegistryRequirement, findUnknownPackage } from '@/lib/cargo/explainFailure';
 
 /**
- * The names, versions and features that a registry has reported as missing. Offline, cargo reports
- * the same of anything that is only missing from its cached index.
+ * The crate names, versions and features that a registry has reported as missing. Offline, cargo
+ * prints the same errors for anything that is only missing from its cached index.
  */
 export interface RegistryFailures {
   /** `errorText` is the stderr of a cargo command that ran online. */

@@ -24,7 +24,8 @@ export type CargoSystem = Pick<System, 'device' | 'fileSystem' | 'processRunner'
 
 /**
  * Cargo edits the manifest first and then updates Cargo.lock, which fails when the registry's index
- * is neither cached nor reachable. The edit has then succeeded, and the next build does the rest.
+ * is neither cached nor reachable. The edit then counts as successful, and the next build updates
+ * Cargo.lock.
  */
 async function runManifestCommand(
   { fileSystem, processRunner }: CargoSystem,
@@ -71,7 +72,7 @@ export async function readDependencyEntry(
   cargoPackage: CargoPackage,
   { name, kind, platform }: CargoDependency,
 ): Promise<ManifestDependency> {
-  // Metadata respaces a `cfg(...)` expression.
+  // `cargo metadata` normalizes the whitespace of a `cfg(...)` expression.
   const removeSpaces = (text?: string | null): string | undefined => text?.replace(/\s/g, '');
   const entry = (await readDependencies(system, cargoPackage)).find(
     ({ request }) =>

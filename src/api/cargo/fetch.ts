@@ -42,7 +42,7 @@ function describeFetchError(errorText: string): string {
   return explainBuildError(errorText) ?? `Cargo cannot fetch the dependencies: ${cause}`;
 }
 
-/** Leaves out other platforms' crates. A build for another target also downloads the host's. */
+/** Excludes other platforms' crates. A cross-compilation also downloads the host's crates. */
 function getFetchArgs(project: Pick<Project, 'kind'>): string[] {
   const targets = compact(['host-tuple', getCompileTarget(project)]);
   return ['fetch', ...targets.map((target) => `--target=${target}`)];

@@ -13,13 +13,13 @@ import type { Environment } from '@/services/ProcessService';
 import { installScripts, type ScriptSystem } from '../files/installScripts';
 import { locateDoctestFailure } from './locateDoctestFailure';
 
-/** With one of these the user asks libtest for another output than its events. */
+/** Matches the libtest options that select an output format other than JSON events. */
 const OUTPUT_OPTION_PATTERN = /^(--format(=|$)|--list$|-Z)/;
 
 interface TestRunRequest {
   projectDirectory: string;
   workspace: CargoWorkspace;
-  /** Those of `cargo test`. */
+  /** The arguments of `cargo test`. */
   args: readonly string[];
   env?: Environment;
   /** Limits the run to the tests whose names start with it. */

@@ -31,10 +31,10 @@ const DISPLAY_ENVIRONMENT = {
   CARGO_TERM_HYPERLINKS: 'false',
 };
 
-/** Nothing can answer a prompt for a Git dependency's password. */
+/** Disables password prompts for Git dependencies, which would block the build. */
 const PTY_ENVIRONMENT = { GIT_TERMINAL_PROMPT: '0' };
 
-/** Without a display the output is shown as lines, between which no cursor can move. */
+/** Without a display the output is rendered as lines, which do not support cursor movement. */
 const LINE_ENVIRONMENT = { ...PTY_ENVIRONMENT, TERM: 'dumb' };
 
 export interface CargoListener extends Omit<CargoOutputListener, 'onProgramStart'> {
@@ -87,7 +87,7 @@ export async function streamCargo(
     { ...command, program: 'cargo', env },
     { pty: display?.getSize() ?? PTY_SIZE, onStdout: handleOutput },
   );
-  // The view can have been measured while the process was starting.
+  // The display size may have changed while the process was starting.
   if (display !== undefined) child.resizePty(display.getSize());
   const stopResizing = display?.onResize(child.resizePty);
   const exitCode = await child.exitCode;

@@ -9,7 +9,7 @@ import type { FileSystemService } from '@/services/FileSystemService';
 
 import { readOptionalText } from '../files/readOptionalText';
 
-/** The files that cargo makes targets of without being told. */
+/** The files from which cargo auto-discovers targets. */
 const TARGET_PATTERNS = [
   ...['build.rs', 'src/lib.rs', 'src/main.rs'],
   ...['src/bin', 'examples', 'tests', 'benches'].flatMap((path) => [
@@ -80,9 +80,9 @@ function describePackage(fileSystem: FileSystemService, directory: string): Prom
 }
 
 /**
- * Resolves to a text that changes with the files that decide the project's packages, targets and
- * downloads. `workspace` is the last result of `cargo metadata`, which names the members. Rejects
- * when it cannot tell which files those are.
+ * Resolves to a string that changes with the files that determine the project's packages, targets
+ * and downloads. `workspace` is the last result of `cargo metadata`, which lists the members.
+ * Rejects when those files cannot be determined.
  */
 export async function readWorkspaceSignature(
   { directories: { cargoHome }, fileSystem }: SignatureSystem,

@@ -11,7 +11,7 @@ import { addDependency, type CargoSystem, readDependencies } from '../cargo/edit
 import { isNetworkFailure, NETWORK_ENVIRONMENT } from '../cargo/fetch';
 import { captureCargoOutput, type CargoOptions } from '../cargo/runCargoCommand';
 
-/** A release that can need changes to the code, and so is applied by itself. */
+/** A semver-incompatible release. It may need code changes, so it is applied individually. */
 export interface BreakingUpdate {
   dependency: ManifestDependency;
   lockedVersion: string;
@@ -21,7 +21,7 @@ export interface BreakingUpdate {
 export interface DependencyUpdates {
   /** What `cargo update` would change among the package's own dependencies. */
   compatibleChanges: VersionChange[];
-  /** How many other crates it would change. */
+  /** The number of indirect dependencies that `cargo update` would change. */
   indirectChangeCount: number;
   breakingUpdates: BreakingUpdate[];
 }

@@ -25,7 +25,7 @@ async function readSummary(
   directory: string,
 ): Promise<CrateSummary | undefined> {
   const text = await readOptionalText(fileSystem, `${directory}/${CARGO_MANIFEST_NAME}`);
-  // The other tables of hundreds of manifests would take seconds to parse.
+  // Only `[package]` is parsed: parsing hundreds of complete manifests would take seconds.
   const packageTable = /^\[package\]\n(?:(?!\[).*\n)*/m.exec(text ?? '')?.[0] ?? '';
   const [, manifest] = attempt(() => manifestSchema.parse(parseTomlData(packageTable)));
   if (manifest === null) return undefined;

@@ -43,12 +43,15 @@ class PeacrabLog(gdb.Function):
 PeacrabCondition("peacrab_condition")
 PeacrabLog("peacrab_log")`;
 
-/** An index, a length or a string, which gdb cannot evaluate. It validates other conditions early. */
+/**
+ * Matches a condition with an index, a length or a string, which only the script can evaluate. gdb
+ * validates any other condition when the breakpoint is inserted.
+ */
 const SCRIPTED_CONDITION_PATTERN = /[["]|\.len\(\)/;
 
 const CONDITION_ERROR_PATTERN = /^Error in testing .*\n(.+)/m;
 
-/** Prints nothing for 0. */
+/** A printf format that prints nothing for the value 0. */
 const SILENT_FORMAT = '%.0d';
 
 const logSchema = z.tuple([z.string(), z.number(), z.string()]);
@@ -60,7 +63,7 @@ const breakpointSchema = z.object({
   }),
 });
 
-/** Keeps gdb's breakpoints equal to the user's. */
+/** Synchronizes gdb's breakpoints with the user's. */
 export interface BreakpointTable {
   setBreakpoints: (requests: readonly BreakpointRequest[]) => Promise<void>;
   findBreakpointId: (breakpointNumber: string) => string | undefined;

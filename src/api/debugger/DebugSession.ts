@@ -13,7 +13,7 @@ export interface BreakpointRequest extends SourceLine {
   id: string;
   /** A Rust expression. Hits at which it is false do not count. */
   condition?: string;
-  /** The breakpoint acts from this hit on. */
+  /** The number of the first hit at which the breakpoint triggers. */
   hitCount?: number;
   /** Emits a `log` event instead of stopping. Each `{expression}` is replaced by its value. */
   logMessage?: string;
@@ -23,7 +23,7 @@ export type BreakpointResolution =
   /** The program is not loaded yet, or has no code at or after the line. */
   | { status: 'pending' }
   | { status: 'resolved'; lineNumber: number }
-  /** The condition cannot be evaluated at the line, so the breakpoint never acts. */
+  /** The condition cannot be evaluated at the line, so the breakpoint never triggers. */
   | { status: 'invalidCondition'; lineNumber: number };
 
 export interface StackFrame {
@@ -42,7 +42,7 @@ export interface DebugThread {
 export type StopCause =
   /** gdb also stops when it cannot evaluate the condition. */
   | { reason: 'breakpoint'; breakpointId: string; conditionError: string | undefined }
-  /** Also the end of `runToLine`. */
+  /** Also reported when `runToLine` reaches its line. */
   | { reason: 'step' }
   | { reason: 'pause' }
   /** `message` is null for a payload that is not text, as from `panic_any`. */
@@ -60,7 +60,7 @@ export type DebugEvent =
   | StopEvent
   | { type: 'running' }
   | { type: 'breakpoint'; breakpointId: string; resolution: BreakpointResolution }
-  /** With a `ValueReader`, `text` has to pass its `formatLogMessage`. */
+  /** When a `ValueReader` is in use, pass `text` through its `formatLogMessage`. */
   | { type: 'log'; source: SourceLine; text: string }
   /** What gdb or a script inside it prints. The program's own output is not included. */
   | { type: 'console'; text: string }
@@ -74,7 +74,7 @@ export interface MiResponse {
 }
 
 export interface DebugSessionOptions {
-  /** Source files in it are the project's code. */
+  /** Source files below this directory count as the project's code. */
   projectDirectory: string;
   /** Aborting has the effect of `stopSession`. */
   abortSignal?: AbortSignal;
@@ -89,9 +89,9 @@ export interface DebugSessionOptions {
  * They do nothing unless the program is stopped.
  */
 export interface DebugSession {
-  /** A command prefix, fit for cargo's `runner`, that holds the program until `startProgram`. */
+  /** A command prefix for cargo's `runner` setting. It blocks the program until `startProgram`. */
   runner: string[];
-  /** Resolves when gdb and the program are gone. Rejects with a UserError if gdb crashed. */
+  /** Resolves when gdb and the program have exited. Rejects with a UserError if gdb crashed. */
   ended: Promise<void>;
   onEvent: (listener: (event: DebugEvent) => void) => Unsubscribe;
   /** Replaces all breakpoints, at any time. `breakpoint` events tell where each one resolved. */
@@ -110,6 +110,6 @@ export interface DebugSession {
   sendCommand: (operation: string, args?: readonly string[]) => Promise<MiResponse>;
   /** Runs `source` in gdb's one Python namespace, and returns what it printed. */
   runPython: (source: string) => Promise<string>;
-  /** Kills the program and gdb. Resolves when they are gone. */
+  /** Kills the program and gdb. Resolves when both have exited. */
   stopSession: () => Promise<void>;
 }

@@ -10,14 +10,14 @@ import { createUtf8LineDecoder, encodeUtf8 } from '@/lib/utf8';
 import type { ProcessRunner } from '../process/ProcessRunner';
 import type { DebugSession, MiResponse } from './DebugSession';
 
-/** Joins its own stdin and stdout to gdb's FIFOs, and exits when gdb does. */
+/** Relays its stdin and stdout to gdb's FIFOs, and exits when gdb does. */
 const RELAY_SCRIPT = 'cat <&0 >"$0/commands" & exec cat "$0/records"';
 
 const PROMPT = '(gdb) ';
 
 const errorSchema = z.object({ msg: z.string() });
 
-/** gdb's refusal of one command. */
+/** An `^error` result of one MI command. */
 export class GdbCommandError extends Error {
   override name = 'GdbCommandError';
 }

@@ -32,7 +32,7 @@ const RUNNER_SCRIPT =
   '{ (set -m; rust-gdb --interpreter=mi3 --nh --quiet &) <"$0/commands" &>"$0/records" && ' +
   'echo $$ >"$0/pid" && read -r; } <"$0/start" && exec "$@"';
 
-/** Holds a program that someone else starts until gdb has attached, and signals it without gdb. */
+/** Blocks a program started by the caller until gdb has attached, and signals it without gdb. */
 export interface ProgramController {
   runner: string[];
   fifoDirectory: string;

@@ -5,12 +5,14 @@ import { decodeUtf8 } from '@/lib/utf8';
 import type { GdbConnection } from './GdbConnection';
 
 /**
- * The function that std calls between the panic hook and unwinding. gdb knows it by the first name
- * if std has debug info, and by the second if not.
+ * The function that std calls between the panic hook and unwinding. The first name applies when std
+ * has debug info, and the second when it has none.
  */
 export const PANIC_FUNCTION_NAMES = ['std::panicking::rust_panic', '__rustc::rust_panic'];
 
-/** A failed `assert_eq!` prints both values, and the program's output has all of it. */
+/**
+ * Truncates long messages, such as those of `assert_eq!`. The program's output has the full text.
+ */
 const MAX_MESSAGE_BYTES = 4_096;
 
 /** The registers of the function's `&mut dyn PanicPayload`, for which std has no debug info. */
@@ -22,7 +24,7 @@ const ARGUMENT_REGISTERS: Record<string, { payload: string; vtable: string }> = 
 /** The vtable entry of `take_box`, whose symbol names the payload's type. */
 const METHOD_INDEX = 4;
 
-/** The word of each payload that points at its text. The next word is the length. */
+/** For each payload type, the index of the word that points at its text. The next is the length. */
 const TEXT_PAYLOADS = [
   { symbolPattern: /FormatStringPayload/, pointerIndex: 1 },
   { symbolPattern: /StaticStrPayload|Payload(<&str>|ReE)/, pointerIndex: 0 },

@@ -5,7 +5,7 @@ import { normalizePath } from '@/lib/paths';
 import type { DebugThread, SourceLine, StackFrame } from './DebugSession';
 import type { GdbConnection } from './GdbConnection';
 
-/** Endless recursion leaves some 100,000 frames, which gdb takes minutes to unwind. */
+/** Unbounded recursion leaves about 100,000 frames, which gdb takes minutes to unwind. */
 const MAX_FRAME_COUNT = 200;
 
 const frameSchema = z.object({

@@ -81,7 +81,7 @@ function createSession(
   });
   const settled = ended.catch(noop);
 
-  /** The program goes first, because it would run on once gdb is gone. */
+  /** Kills the program first, because it would resume when gdb exits. */
   function killProcesses(): void {
     isStopRequested = true;
     controller.killProgram();
@@ -114,7 +114,9 @@ function createSession(
     setState({ type: 'stopped', threadId, frame, ...(await findStopCause(stop)) });
   }
 
-  /** `ended` reports the end of gdb, so an operation that it interrupts has no error of its own. */
+  /**
+   * `ended` reports gdb's exit, so the error of an operation that the exit interrupts is ignored.
+   */
   function rethrowUnlessEnded(error: unknown): void {
     if (!isStopRequested && !(error instanceof GdbExitError)) throw error;
   }

@@ -16,14 +16,17 @@ interface StepContext {
   projectDirectory: string;
 }
 
-/** Steps `threadId` until it is in the project's code again, or something else stops the program. */
+/**
+ * Steps `threadId` until it is in the project's code again, or the program stops for another
+ * reason.
+ */
 export async function stepInProject(
   { gdb, entryBreakpoints, projectDirectory }: StepContext,
   kind: StepKind,
   threadId: number,
   lastStop: StopEvent,
 ): Promise<GdbStop> {
-  // The usual step starts without waiting for this round trip, and fails by itself if gdb is gone.
+  // Not awaited here, to save a round trip. If gdb has exited, the step command fails too.
   const originFrameCount = countFrames(gdb, threadId);
   originFrameCount.catch(noop);
   const candidates =
@@ -37,7 +40,9 @@ export async function stepInProject(
     return gdbStopSchema.parse(await gdb.runUntilStop(operation, args));
   }
 
-  /** Runs until the nearest of the project's callers of frame `frameIndex`, if there is one. */
+  /**
+   * Runs until the nearest caller of frame `frameIndex` that is in the project, if there is one.
+   */
   async function returnToProject(frameIndex: number): Promise<GdbStop> {
     const frames = await listFrames(gdb, threadId, projectDirectory);
     const caller = frames.slice(frameIndex + 1).find((frame) => frame.isProjectCode);

@@ -18,7 +18,7 @@ function createTask(label: string) {
   return { label, onStopRequest: jest.fn() };
 }
 
-test('names every held task in the notification', async () => {
+test('names every active task in the notification', async () => {
   const { device, tasks } = createFixture();
 
   tasks.acquireTask(createTask('Building hello'));
@@ -28,7 +28,7 @@ test('names every held task in the notification', async () => {
   expect(device.state.notificationText).toBe('Building hello, Cloning demo');
 });
 
-test('keeps the service when one of two holders releases twice', async () => {
+test('keeps the service when one of two tasks is released twice', async () => {
   const { device, tasks } = createFixture();
   const task = createTask('Terminal');
   const releaseTask = tasks.acquireTask(task);
@@ -67,7 +67,7 @@ test('does not stop the service when one task directly replaces another', async 
   expect(stopService).not.toHaveBeenCalled();
 });
 
-test('forwards Stop only to the tasks that are still held', () => {
+test('forwards Stop only to the tasks that are still active', () => {
   const { device, tasks } = createFixture();
   const activeTask = createTask('Building hello');
   const releasedTask = createTask('Cloning demo');

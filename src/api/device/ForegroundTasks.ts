@@ -7,7 +7,7 @@ import { createWakeLock, type WakeLock, type WakeLockDependencies } from './Wake
 interface ForegroundTask {
   /** Shown in the notification, such as "Building hello". */
   label: string;
-  /** The task can wait for input without end. The CPU may then suspend until it continues. */
+  /** True when the task can wait for input indefinitely. The CPU may suspend while it waits. */
   canIdle?: boolean;
   /** While it returns true, the task needs no wake lock. */
   isPaused?: () => boolean;
@@ -16,14 +16,14 @@ interface ForegroundTask {
 }
 
 /**
- * Shares one foreground service among all work that must survive the screen turning off.
- * Android refuses to start the service from the background, so hold one task across consecutive
- * steps instead of one for each.
+ * Shares one foreground service among all work that must continue with the screen off. Android
+ * refuses to start the service from the background, so acquire one task for consecutive steps
+ * instead of one for each.
  */
 export interface ForegroundTasks {
   /** Returns the function that releases `task`. Calling it again has no effect. */
   acquireTask: (task: ForegroundTask) => () => void;
-  /** Holds `task` until `operation` settles. */
+  /** Acquires `task`, and releases it when `operation` settles. */
   runTask: <Result>(task: ForegroundTask, operation: () => Promise<Result>) => Promise<Result>;
   dispose: () => void;
 }
@@ -56,12 +56,12 @@ export function createForegroundTasks(dependencies: WakeLockDependencies): Foreg
   }
 
   function scheduleServiceUpdate(): void {
-    // When Android refuses the service, the work continues for as long as Android lets it.
+    // When Android refuses the service, the task continues without it.
     enqueueUpdate(updateService).catch(noop);
   }
 
   function acquireTask(task: ForegroundTask): () => void {
-    // Work that is still unwinding must not restart the wake lock's timer.
+    // A task acquired after `dispose` must not restart the wake lock's timer.
     if (isDisposed) return noop;
     const key = Symbol(task.label);
     const unsubscribe = device.onStopRequest(() => task.onStopRequest());

@@ -99,7 +99,7 @@ test('keeps the lock for a task that works without a child process', async () =>
   expect(isLockHeld()).toBe(true);
 });
 
-test('renews the lock once for a flood of output', async () => {
+test('renews the lock once for a burst of output', async () => {
   const { device, emitTraffic } = await createFixture();
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
   const renewWakeLock = jest.spyOn(device, 'renewWakeLock');

@@ -11,7 +11,7 @@ export const WAKE_LOCK_TIMEOUT_MS = 10 * 60_000;
 
 const POLL_INTERVAL_MS = 60_000;
 
-/** Less CPU time than this in one interval is the housekeeping of an idle process. */
+/** A process that uses less CPU time than this in one poll interval counts as idle. */
 const MIN_ACTIVE_CPU_TIME_MS = 100;
 
 export interface WakeLockDependencies {
@@ -21,18 +21,18 @@ export interface WakeLockDependencies {
 }
 
 /**
- * Keeps the CPU running while child processes compute, print or get input. Android ends the lock
- * when it is not renewed, so a forgotten pager or prompt does not drain the battery.
+ * Keeps the CPU running while child processes compute, print or receive input. The lock expires
+ * unless it is renewed, so an idle pager or prompt does not drain the battery.
  */
 export interface WakeLock {
-  /** Reaches Android at most once in each poll interval. */
+  /** Throttled to one native call per poll interval. */
   renewLock: () => void;
   dispose: () => void;
 }
 
 /**
- * While `isRequired` returns true, the lock is renewed whatever the child processes do. While
- * `isPaused` does, each poll releases it.
+ * While `isRequired` returns true, the lock is renewed regardless of process activity. While
+ * `isPaused` returns true, each poll releases it.
  */
 export function createWakeLock(
   { device, fileSystem, processRunner }: WakeLockDependencies,
@@ -53,7 +53,7 @@ export function createWakeLock(
     const previousCpuTimeMs = cpuTimeMs;
     const processes = await listProcesses(fileSystem, processRunner.listPids());
     cpuTimeMs = sumBy(processes, (liveProcess) => liveProcess.cpuTimeMs);
-    // The sum falls when a process ends.
+    // The absolute difference is used because the total decreases when a process exits.
     if (Math.abs(cpuTimeMs - previousCpuTimeMs) >= MIN_ACTIVE_CPU_TIME_MS) renewLock();
   }
 
@@ -62,7 +62,7 @@ export function createWakeLock(
     isRenewed = false;
     if (isRequired()) renewLock();
     else if (isPaused()) device.renewWakeLock(0).catch(noop);
-    // Work that cannot be measured counts as active.
+    // When CPU time cannot be read, the processes count as active.
     else pollCpuTime().catch(renewLock);
   }, POLL_INTERVAL_MS);
 

@@ -3,8 +3,8 @@ import { createId } from '@/lib/createId';
 import type { System } from '../System';
 
 /**
- * Returns a path for a file that is made only to be shared. The receiving app can read it at any
- * time, so it stays until the next such file is made or the app restarts.
+ * Returns a path for a temporary file to share. The receiving app can read it at any time, so it is
+ * deleted only by the next call or an app restart.
  */
 export async function createSharedFilePath(
   { directories, fileSystem }: Pick<System, 'directories' | 'fileSystem'>,

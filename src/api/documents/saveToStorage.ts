@@ -10,7 +10,7 @@ import { runCopy } from './runCopy';
 
 export interface SaveDestination {
   directory: StorageDocument;
-  /** The documents that the user agreed to replace. Any other is kept. */
+  /** The documents that the user confirmed replacing. All others are kept. */
   replacedDocuments: readonly StorageDocument[];
 }
 
@@ -23,8 +23,8 @@ export function findDocument(
 }
 
 /**
- * Copies a file, or a directory without its build output, and resolves to the name that it got.
- * A replaced copy is deleted only after the new one is complete.
+ * Copies a file, or a directory without its build output, and resolves to the new document's name.
+ * A replaced document is deleted only after the new one is complete.
  */
 export async function saveToStorage(
   system: Pick<System, 'documents' | 'fileSystem' | 'processRunner'>,

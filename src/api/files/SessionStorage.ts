@@ -12,7 +12,7 @@ import { readOptionalText } from './readOptionalText';
 
 const RECOVERY_FILE_EXTENSION = '.json';
 
-/** What the editor needs to continue after the death of the app. */
+/** The state that the editor restores after the app process was killed. */
 export interface SessionStorage {
   /** One record per project id. */
   tabsRecords: RecordCollection<TabsRecord>;
@@ -21,7 +21,7 @@ export interface SessionStorage {
   readRecoveryCopy: (projectId: string, fileId: string) => Promise<RecoveryCopy>;
   /** Replaces the copy atomically with the result of `serializeSnapshot`. */
   writeRecoverySnapshot: (projectId: string, fileId: string, snapshot: string) => Promise<void>;
-  /** Appends the result of `serializeJournalEntry`. A failure can leave a part of it. */
+  /** Appends the result of `serializeJournalEntry`. A failure can leave a partial entry. */
   appendRecoveryEntry: (projectId: string, fileId: string, entry: string) => Promise<void>;
   deleteRecoveryCopy: (projectId: string, fileId: string) => Promise<void>;
   readUnsavedSteps: (projectId: string) => Promise<UnsavedStep[]>;

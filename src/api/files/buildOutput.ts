@@ -33,8 +33,8 @@ export async function isBuildOutput(
 
 /**
  * Resolves to the outermost paths of build output, relative to `projectDirectory`. It runs no
- * cargo, so it is safe in a project that is not trusted. With `skipsIgnoredPaths` it saves the
- * time to look where `.gitignore` points.
+ * cargo, so it is safe in an untrusted project. With `skipsIgnoredPaths`, paths that `.gitignore`
+ * matches are not searched.
  */
 export async function findBuildOutput(
   { fileSystem, processRunner }: BuildOutputSystem,

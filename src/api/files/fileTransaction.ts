@@ -10,7 +10,7 @@ export interface FileTransaction {
   createDirectory: (path: string) => Promise<void>;
   movePath: (sourcePath: string, destinationPath: string) => Promise<void>;
   deletePath: (path: string) => Promise<void>;
-  /** Leaves a directory that has entries, and accepts a missing one. */
+  /** Does nothing for a directory that is not empty or does not exist. */
   deleteEmptyDirectory: (path: string) => Promise<void>;
   /** The directories created so far, outermost first. */
   createdDirectories: readonly string[];

@@ -15,7 +15,7 @@ async function isHidden(fileSystem: FileSystemService, entry: TreeEntry): Promis
   return entry.isDirectory && isBuildOutput(fileSystem, entry.path);
 }
 
-/** Lists what the tree shows of `directory`: everything but Git's data and build output. */
+/** Lists the file tree's entries for `directory`: all except `.git` and build output. */
 export async function listTreeEntries(
   fileSystem: FileSystemService,
   directory: string,

@@ -15,7 +15,7 @@ export interface LoadedImage {
   height: number;
 }
 
-/** Resolves to null for a file that is missing, too large or no bitmap. */
+/** Resolves to null for a file that is missing, too large or not a bitmap. */
 export async function readImage(
   fileSystem: FileSystemService,
   path: string,

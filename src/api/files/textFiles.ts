@@ -25,7 +25,7 @@ function assertFileSizeWithinLimit(sizeBytes: number): void {
 }
 
 function assertLineCountWithinLimit({ content }: FormattedText): void {
-  // The editor shows an empty line after the last line break, which is no line of the file.
+  // The empty line that the editor shows after the final line break is not counted.
   const lineCount = content.line(content.lines).length === 0 ? content.lines - 1 : content.lines;
   if (lineCount > MAX_LINE_COUNT) {
     const limit = MAX_LINE_COUNT.toLocaleString('en-US');
@@ -33,7 +33,7 @@ function assertLineCountWithinLimit({ content }: FormattedText): void {
   }
 }
 
-/** A NUL, which only a paste can bring in, would make the file count as binary. */
+/** A pasted NUL character would make the saved file count as binary. */
 function assertNoNulCharacter(bytes: Uint8Array, { content }: FormattedText): void {
   if (!bytes.includes(0)) return;
   const { line, column } = getPositionAtOffset(content, content.toString().indexOf('\0'));

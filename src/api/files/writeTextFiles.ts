@@ -16,7 +16,7 @@ export async function writeTextFiles(
   }
 }
 
-/** Skips each file that already has its text, since cargo takes any write for a change. */
+/** Skips each file whose text is unchanged, since a new mtime makes cargo rebuild. */
 export async function writeChangedFiles(
   fileSystem: FileSystemService,
   directory: string,

@@ -25,19 +25,21 @@ interface GitOptions {
 
 export interface Repository {
   directory: string;
-  /** For the app's own files about the project. It may not exist yet. */
+  /** The directory of the app's own data for the project. It may not exist yet. */
   dataDirectory: string;
   fileSystem: FileSystemService;
   /** Whether the project has a `.git` of its own. */
   isInitialized: () => Promise<boolean>;
-  /** Looks at the working tree, where git does not report ignored files. Null when absent. */
+  /**
+   * Reads the working tree directly, so it also finds ignored files. Null when `path` is missing.
+   */
   getFileKind: (path: string) => Promise<FileKind | null>;
   /**
    * Resolves to stdout, and rejects with git's explanation when the command fails. Paths and file
    * contents are bytes to git, so `args` and stdout are in the encoding of `decodeLossless`.
    */
   runGit: (args: readonly string[], options?: GitOptions) => Promise<string>;
-  /** As `runGit`, but resolves whatever the exit code. */
+  /** Like `runGit`, but resolves for any exit code. */
   attemptGit: (args: readonly string[], options?: GitOptions) => Promise<CommandResult>;
 }
 

@@ -14,7 +14,7 @@ const REMOTE_PREFIX = 'refs/remotes/origin/';
 
 export interface Branch {
   name: string;
-  /** True for a branch that came from the server and has not been checked out yet. */
+  /** True for a remote-tracking branch that has no local branch yet. */
   isRemote: boolean;
   /** The local ref, then the remote one if it differs. A branch without a commit has neither. */
   refs: string[];
@@ -70,7 +70,7 @@ export async function createBranch(repository: Repository, name: string): Promis
   await repository.runGit(['switch', `--create=${result.data}`]);
 }
 
-/** The switch carries uncommitted changes along. */
+/** Uncommitted changes are preserved across the switch. */
 export async function planSwitch(
   system: Pick<System, 'device'>,
   repository: Repository,
@@ -95,7 +95,7 @@ export async function planSwitch(
   return plan;
 }
 
-/** Counts the commits that no other branch or tag holds, here or on a server. */
+/** Counts the commits that are unreachable from every other local or remote branch and tag. */
 export function countUniqueCommits(repository: Repository, name: string): Promise<number> {
   const otherRefArgs = [`--exclude=${name}`, '--branches', '--remotes', '--tags'];
   return countCommits(repository, [LOCAL_PREFIX + name, '--not', ...otherRefArgs]);

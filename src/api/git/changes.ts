@@ -9,7 +9,7 @@ import {
 
 import { type Repository, toPathspec } from './Repository';
 
-/** Counting reads each file, and a `target` that nothing ignores holds thousands. */
+/** Counting lines reads each file, and a `target` directory that is not ignored has thousands. */
 const MAX_COUNTED_NEW_FILE_COUNT = 200;
 
 export async function readStatus({ runGit }: Repository): Promise<GitStatus> {

@@ -14,9 +14,9 @@ import { openSubmodule, type Repository } from './Repository';
 import { stageChanges } from './stageChanges';
 
 export interface CommitOptions {
-  /** Limits a file to the hunks that this lists for it. */
+  /** Limits the commit to the listed hunks of a file. */
   selections?: FileSelections;
-  /** The last commit, which the new one replaces. */
+  /** The hash of the last commit, when the new one amends it. */
   amendedHash?: string;
 }
 
@@ -25,7 +25,7 @@ interface CommitRequest extends CommitOptions {
   message: string;
 }
 
-/** git would commit it as a submodule that has no URL. Only a repository is listed with a `/`. */
+/** git would commit a nested repository as a submodule with no URL. Its status path ends in `/`. */
 function assertNotNestedRepository(path: string): void {
   if (!path.endsWith('/')) return;
   throw new UserError(
@@ -33,7 +33,10 @@ function assertNotNestedRepository(path: string): void {
   );
 }
 
-/** A pull or a switch in the terminal leaves submodules behind, and committing one reverts it. */
+/**
+ * A pull or a switch in the terminal does not update submodules, and committing an outdated one
+ * reverts it.
+ */
 async function assertNoSubmoduleReverted(
   repository: Repository,
   paths: ReadonlySet<string>,
@@ -78,7 +81,7 @@ async function assertCommittable(
   await assertNoSubmoduleReverted(repository, paths);
 }
 
-/** Commits `request.paths` as they are on disk. Other files stay as they are, staged or not. */
+/** Commits `request.paths` as they are on disk. Other files, staged or not, are not affected. */
 export async function commitFiles(
   repository: Repository,
   request: CommitRequest,
@@ -108,6 +111,6 @@ export async function commitFiles(
       throw error;
     }
   }
-  // The commit is made. If the user's index is locked just now, the next operation tries again.
+  // The commit exists. If the user's index is locked, the next operation retries this update.
   await applyCommitIndex(repository, index).catch(noop);
 }

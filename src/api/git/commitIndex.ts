@@ -11,8 +11,8 @@ import type { Repository } from './Repository';
 import { readIndexChanges, readTreeChanges } from './treeChanges';
 
 /**
- * A temporary index in which one commit is put together. The user's own index changes only after
- * the commit exists, so a failed or cancelled commit has nothing to roll back.
+ * A temporary index in which one commit is assembled. The user's own index changes only after the
+ * commit exists, so a failed or cancelled commit has nothing to roll back.
  */
 export interface CommitIndex {
   /** The hash of HEAD's tree before the commit. */
@@ -59,7 +59,9 @@ function deleteCommitIndex(repository: Repository): Promise<void> {
   return repository.fileSystem.deletePath(getCommitDirectory(repository));
 }
 
-/** Resolves to the blob with both changes to one file. Where they overlap, the commit's wins. */
+/**
+ * Resolves to a three-way merge of two versions of a file. Conflicts take the committed version.
+ */
 async function mergeBlobs(
   repository: Repository,
   { base, staged, committed }: Record<'base' | 'staged' | 'committed', TreeEntry>,
@@ -81,8 +83,8 @@ async function readUnstagedPaths({ runGit }: Repository | CommitIndex): Promise<
 }
 
 /**
- * Applies the new commit to the user's index, and deletes `index`. Of a file that was committed in
- * part, the rest of what the user has staged stays staged.
+ * Applies the new commit to the user's index, and deletes `index`. For a partially committed file,
+ * the remaining staged changes stay staged.
  */
 export async function applyCommitIndex(repository: Repository, index: CommitIndex): Promise<void> {
   const [committedChanges, stagedChanges, partialPaths, unstagedPaths] = await Promise.all([
@@ -111,7 +113,7 @@ export async function applyCommitIndex(repository: Repository, index: CommitInde
   await deleteCommitIndex(repository);
 }
 
-/** Cleans up after a commit that failed or was killed, and applies it if git had made it. */
+/** Cleans up after a commit that failed or was killed, and applies it if git had created it. */
 export async function recoverCommitIndex(repository: Repository): Promise<void> {
   const baseTreePath = `${getCommitDirectory(repository)}/${BASE_TREE_FILE_NAME}`;
   const baseTree = await readOptionalText(repository.fileSystem, baseTreePath);
@@ -123,7 +125,7 @@ export async function recoverCommitIndex(repository: Repository): Promise<void> 
     if (differences === '') await applyCommitIndex(repository, index);
   }
 
-  // This fails when HEAD is unborn or the repository has been replaced, which must block no action.
+  // This fails when HEAD is unborn or the repository was replaced. Neither may block an operation.
   await applyIfCommitted().catch(noop);
   await deleteCommitIndex(repository);
 }

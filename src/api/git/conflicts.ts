@@ -67,7 +67,9 @@ export function markUnmerged(
   return runOnRecords(repository, ['update-index', '-z', '--index-info'], records);
 }
 
-/** Resolves one conflict in `text`, which must be the file's. The last one resolves the file. */
+/**
+ * Resolves one conflict in `text`, the file's current text. The last one marks the file resolved.
+ */
 export async function keepLines(
   repository: Repository,
   { file, text }: { file: ConflictedFile; text: string },
@@ -84,7 +86,7 @@ export async function keepLines(
   if (parseConflicts(newText).length === 0) await stagePaths(repository, [file.ours.path]);
 }
 
-/** Whether the working tree holds a version of `file` that neither side has. */
+/** Whether the working tree version of `file` differs from both sides of the merge. */
 export async function hasOwnVersion(
   repository: Repository,
   file: ConflictedFile,
@@ -99,7 +101,7 @@ export async function hasOwnVersion(
   return false;
 }
 
-/** Takes the name, the content or the deletion of one side. */
+/** Resolves the conflict with the name, the content or the deletion of one side. */
 export async function keepSide(
   repository: Repository,
   file: ConflictedFile,
@@ -108,12 +110,12 @@ export async function keepSide(
   const entries = listPaths(file).map(({ path, [side]: entry }) => ({ path, entry }));
   await restoreEntries(repository, entries);
   if (!isRenamedOnBothSides(file)) return;
-  // git has put the merged content under both names, with any conflicts that it has.
+  // git has written the merged content, including any conflict markers, to both paths.
   const text = await readMergedText(repository, file[side]);
   if (parseConflicts(text ?? '').length > 0) await markUnmerged(repository, [file[side]]);
 }
 
-/** Makes `file` conflicted again. A null `text` gives the content that git left. */
+/** Marks `file` as conflicted again. A null `text` restores the content that the merge wrote. */
 export async function restoreConflict(
   repository: Repository,
   { file, text }: { file: ConflictedFile; text: string | null },

@@ -15,7 +15,7 @@ function findChangeKind({ changes }: GitStatus, path: string): ChangeKind | null
   return changes.find((change) => change.path === path)?.kind ?? null;
 }
 
-/** To restore a deleted file, git deletes whatever has taken its name or that of a parent. */
+/** To restore a deleted file, git deletes any entry that now has its path or a parent's path. */
 export async function assertPathIsFree({ getFileKind }: Repository, path: string): Promise<void> {
   const segments = path.split('/');
   for (let depth = 1; depth <= segments.length; depth++) {

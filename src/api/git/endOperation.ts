@@ -25,7 +25,10 @@ import { restoreEntries } from './restoreEntries';
 import { readUntrackedChanges } from './stashes';
 import { readIndexChanges, readTreeChanges } from './treeChanges';
 
-/** The commit that a command is applying, for those that refuse to go on when it changes nothing. */
+/**
+ * The ref of the commit being applied, for the commands whose `--continue` fails on an empty
+ * commit.
+ */
 const APPLIED_COMMIT_REFS: Partial<Record<ResumableCommand, string>> = {
   'cherry-pick': 'CHERRY_PICK_HEAD',
   revert: 'REVERT_HEAD',
@@ -53,7 +56,7 @@ async function prepareIndex(
   const unmergedPaths = await readUnmergedPaths(repository);
   const allEdits = differenceBy(await readUnstagedChanges(repository), unmergedPaths, getPath);
   const ownFiles = await listStagedFiles(repository);
-  // A rebase starts without uncommitted changes, and does not go on while there are any.
+  // A rebase starts with a clean working tree, and `--continue` fails unless it is still clean.
   const edits = command === 'rebase' ? allEdits : intersectionBy(allEdits, ownFiles, getPath);
   const absentPaths = unmergedPaths.filter(isAbsentOnBothSides);
   await stagePaths(repository, [...edits, ...absentPaths].map(getPath));
@@ -113,7 +116,7 @@ export async function abortOperation(
   }
 }
 
-/** Lists the untracked files that a stash has brought back, and that nobody has edited since. */
+/** Lists the untracked files that were restored from a stash and have not been modified since. */
 async function listRestoredNewPaths(repository: Repository, stashHash: string): Promise<string[]> {
   const paths = [];
   for (const { path, newEntry } of await readUntrackedChanges(repository, stashHash)) {

@@ -11,10 +11,10 @@ import type { Repository } from './Repository';
 /** The most that the file system adds to a file's size by allocating whole blocks. */
 const BLOCK_SIZE_BYTES = 4096;
 
-/** Room for a second copy of the index, the new objects of a merge, and saving the open files. */
+/** Storage reserved for a copy of the index, the new objects of a merge, and saving open files. */
 const RESERVED_BYTES = 10 * 1024 ** 2;
 
-/** Resolves to the bytes of storage that the new entries of `changes` take as files. */
+/** Resolves to the storage in bytes that the new entries of `changes` need in the working tree. */
 export async function measureNewFiles(
   { runGit }: Repository,
   changes: readonly TreeChange[],
@@ -24,7 +24,7 @@ export async function measureNewFiles(
   return sumBy([...output.matchAll(/ blob (\d+)/g)], ([, size]) => Number(size) + BLOCK_SIZE_BYTES);
 }
 
-/** git does not stop at a full disk: it truncates the files that do not fit, and goes on. */
+/** git does not stop on a full disk: it truncates the files that do not fit, and continues. */
 export async function assertFreeStorage(device: DeviceService, byteCount = 0): Promise<void> {
   const freeBytes = await device.getFreeStorageBytes();
   const requiredBytes = byteCount + RESERVED_BYTES;

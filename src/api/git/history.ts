@@ -6,7 +6,7 @@ import type { Repository } from './Repository';
 /** Excludes the commits that any remote is known to have. */
 const NOT_PUSHED = ['--not', '--remotes'];
 
-/** The commits of the current branch that exist only on this phone. */
+/** Selects the commits of the current branch that no remote-tracking branch contains. */
 export const UNPUSHED_REVISIONS = ['HEAD', ...NOT_PUSHED];
 
 export interface CommitFiles {

@@ -25,7 +25,7 @@ async function runGlobalConfig(
   return stdout.trim();
 }
 
-/** A missing value is empty. */
+/** An unset name or email is an empty string. */
 export async function readIdentity(system: RepositorySystem): Promise<GitIdentity> {
   return {
     name: await runGlobalConfig(system, ['--default=', '--get', 'user.name']),

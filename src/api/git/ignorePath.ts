@@ -15,7 +15,7 @@ async function assertIgnored({ runGit }: Repository, path: string): Promise<void
   );
 }
 
-/** git ignores no file that is in the index. */
+/** `.gitignore` has no effect on a file that is in the index. */
 async function unstageNewFiles(
   repository: Repository,
   changes: readonly FileChange[],

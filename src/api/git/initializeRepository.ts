@@ -3,7 +3,10 @@ import { encodeUtf8 } from '@/lib/utf8';
 import { createCommandFailure } from '../process/commandFailure';
 import type { System } from '../System';
 
-/** Like `cargo new`, it keeps build output out. Unlike it, it reads all of git's settings. */
+/**
+ * Ignores build output, like `cargo new`. Unlike `cargo new`, it applies all of git's
+ * configuration.
+ */
 export async function initializeRepository(
   { fileSystem, processRunner }: Pick<System, 'fileSystem' | 'processRunner'>,
   directory: string,

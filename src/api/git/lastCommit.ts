@@ -43,7 +43,9 @@ async function unstageCommit(
   await refreshIndex(repository);
 }
 
-/** Removes `commit` from its branch. The files stay, and so does whatever was staged after it. */
+/**
+ * Removes `commit` from its branch. The working tree and any later staged changes are preserved.
+ */
 export async function undoCommit(repository: Repository, { hash, isMerge }: Commit): Promise<void> {
   const status = await readIdleStatus(repository);
   await assertRewritable(repository, status, hash);
@@ -55,6 +57,6 @@ export async function undoCommit(repository: Repository, { hash, isMerge }: Comm
   const parentRevision = hasParent ? parent : await readEmptyTreeHash(repository);
   const refArgs = hasParent ? ['HEAD', parent] : ['-d', 'HEAD'];
   await repository.runGit(['update-ref', '-m', 'reset: undo last commit', ...refArgs, hash]);
-  // The commit is undone. If the index is locked just now, its changes stay staged.
+  // The commit is already undone. If the index is locked, its changes stay staged.
   await unstageCommit(repository, hash, parentRevision).catch(noop);
 }

@@ -84,7 +84,7 @@ export async function listMissingSubmodules(
 }
 
 /**
- * Downloads the missing submodules for which `isIncluded`, and resolves to the failures. Each has
+ * Downloads the missing submodules that `isIncluded` accepts, and resolves to the errors. Each has
  * its own command, because git checks out none when one of a command's submodules fails.
  */
 export async function downloadMissingSubmodules(

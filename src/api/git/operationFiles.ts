@@ -27,7 +27,8 @@ export async function listStagedFiles(repository: Repository): Promise<{ path: s
 
 /**
  * Lists the staged changes to files that the operation did not write, as after `git add .`.
- * `AUTO_MERGE` is the tree that it wrote. `git am` records none, so all of its files count.
+ * `AUTO_MERGE` is the tree that it wrote. `git am` has no `AUTO_MERGE`, so all staged files count
+ * as written by it.
  */
 export async function listUnrelatedChanges(repository: Repository): Promise<TreeChange[]> {
   const args = ['rev-parse', '--quiet', '--verify', 'AUTO_MERGE'];
@@ -41,7 +42,7 @@ export async function listUnrelatedChanges(repository: Repository): Promise<Tree
   return differenceBy(await readIndexChanges(repository, 'HEAD'), ownFiles, getPath);
 }
 
-/** The unrelated changes that stay out of the commit. A rebase can leave out only new files. */
+/** Lists the unrelated changes to exclude from the commit. A rebase can exclude only new files. */
 export async function listUnselectedChanges(
   repository: Repository,
   command: ResumableCommand,

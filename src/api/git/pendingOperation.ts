@@ -52,7 +52,7 @@ async function readResumableOperation(
   if ((await readState('rebase-apply/applying')) !== undefined) {
     return { kind: 'am', labels: { ours, theirs: 'the patch' } };
   }
-  // A rebase can stop in a merge or a cherry-pick of its own, so it comes before them.
+  // A rebase can stop in its own merge or cherry-pick, so it is checked first.
   for (const directory of ['rebase-merge', 'rebase-apply']) {
     const ontoHash = await readState(`${directory}/onto`);
     if (ontoHash === undefined) continue;
@@ -65,7 +65,7 @@ async function readResumableOperation(
     const theirs = await findRefName(repository, mergeHash, await readState('MERGE_MSG'));
     return { kind: 'merge', labels: { ours, theirs } };
   }
-  // Between two commits of a series, only the list of steps exists.
+  // Between two commits of a series, only the sequencer's todo list exists.
   const [stepName, stepHash] = (await readState('sequencer/todo'))?.split(' ') ?? [];
   const pickHash = (await readState('CHERRY_PICK_HEAD')) ?? (stepName === 'pick' && stepHash);
   if (pickHash) {
@@ -117,7 +117,10 @@ export async function readPendingOperation(
     : { kind: 'stash', stashHash, labels: { ours, theirs: 'stashed changes' }, conflictedFiles };
 }
 
-/** As `readStatus`, but rejects during a merge or its like, and while a file has conflicts. */
+/**
+ * Like `readStatus`, but rejects while an operation such as a merge is pending or a file has
+ * conflicts.
+ */
 export async function readIdleStatus(repository: Repository): Promise<GitStatus> {
   const status = await readStatus(repository);
   const operation = await readPendingOperation(repository, status);

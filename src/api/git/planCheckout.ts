@@ -16,7 +16,7 @@ interface CheckoutRequest {
   /** A git command that moves HEAD and rewrites files: a switch, a checkout or a merge. */
   args: readonly string[];
   targetRevision: string;
-  /** For a merge, which leaves a path alone unless it has changed since this commit. */
+  /** The merge base. A merge rewrites only the paths that have changed since this commit. */
   baseRevision?: string;
 }
 
@@ -51,7 +51,9 @@ function assertNoChangeOverwritten(status: GitStatus, fileChanges: readonly Tree
   );
 }
 
-/** A merge overwrites ignored files even with `--no-overwrite-ignore`, so git cannot be asked. */
+/**
+ * A merge overwrites ignored files even with `--no-overwrite-ignore`, so they are detected here.
+ */
 async function listReplacedPaths(
   { runGit, getFileKind }: Repository,
   fileChanges: readonly TreeChange[],

@@ -14,9 +14,9 @@ import { readIndexChanges, readTreeChanges } from './treeChanges';
 const MERGE_ARGS = ['merge', '--ff', '--no-autostash', '--no-edit', '--no-overwrite-ignore'];
 
 export interface Divergence {
-  /** The commits that only HEAD has. */
+  /** The number of commits that are reachable only from HEAD. */
   aheadCount: number;
-  /** The commits that only the other ref has. */
+  /** The number of commits that are reachable only from the other ref. */
   behindCount: number;
 }
 
@@ -33,7 +33,7 @@ async function findMergeBase({ runGit }: Repository, ref: string): Promise<strin
   throw new UserError(`${getRefLabel(ref)} has no history in common with this branch.`);
 }
 
-/** They would become part of the merge commit, so git refuses. */
+/** git refuses to merge with staged changes, which would become part of the merge commit. */
 async function assertNothingStaged(repository: Repository): Promise<void> {
   const paths = (await readIndexChanges(repository, 'HEAD')).map(({ path }) => path);
   if (paths.length === 0) return;

@@ -11,7 +11,7 @@ import { countDivergence, type Divergence } from './planMerge';
 import type { Repository } from './Repository';
 import { runRemoteCommand } from './runRemoteCommand';
 
-/** Clone's rule: HTTPS, and no user name or token. */
+/** The same restriction as for a clone: HTTPS, and no user name or token. */
 const PUBLIC_URL_PATTERN = /^https:\/\/[^/@]+\//i;
 
 export interface Remote {

@@ -11,8 +11,8 @@ const EXECUTABLE_MODE = '100755';
 const PLAIN_MODE = '100644';
 
 /**
- * Makes the files executable that the index records as such. Android's shared storage has no
- * modes. A copy in which any file has kept its mode did not pass through it, and stays as it is.
+ * Sets the executable bit on the files that have it in the index, since Android's shared storage
+ * drops file modes. Does nothing when any file still has the bit: that copy did not lose its modes.
  */
 export async function restoreFileModes(
   processRunner: ProcessRunner,

@@ -36,12 +36,15 @@ async function restoreHead({ repository: { runGit }, status }: CheckoutPlan): Pr
   if (branchName !== null) await runGit(['symbolic-ref', 'HEAD', ref]);
 }
 
-/** Undoes the command of `plan`, wherever it stopped. Earlier uncommitted changes stay. */
+/**
+ * Undoes the command of `plan` at any stage of completion. Previous uncommitted changes are kept.
+ */
 export async function rollBackCheckout(plan: CheckoutPlan): Promise<void> {
   const { repository, status, headRevision, changes } = plan;
   const editedPaths = new Set(status.changes.map(({ path }) => path));
   const dirtyPaths = new Set((await readStatus(repository)).changes.map(({ path }) => path));
-  // git reports neither an ignored new file, which must go, nor a `skip-worktree` one, which must stay.
+  // git reports neither an ignored new file, which must be deleted, nor a `skip-worktree` file,
+  // which must be kept.
   const writtenChanges = changes.filter(({ path, oldEntry }) => !oldEntry || dirtyPaths.has(path));
   const indexChanges = await readIndexChanges(repository, headRevision);
   const entries = uniqBy([...indexChanges, ...writtenChanges], ({ path }) => path)
@@ -79,7 +82,7 @@ export function runCheckout(
         await fileSystem.movePath(path, backupPath);
         backups.push({ path, backupPath });
       }
-      // A dialog or a download can lie between the plan and its run.
+      // The repository may have changed since `plan` was computed, during a dialog or a download.
       const status = await readStatus(plan.repository);
       if (status.headHash !== plan.status.headHash) {
         throw new UserError('The branch changed in the meantime. Try again.');

@@ -7,7 +7,7 @@ import { createUtf8StreamDecoder } from '@/lib/utf8';
 
 import type { Command, CommandResult, ProcessRunner } from '../process/ProcessRunner';
 
-/** git's own low-speed limit misses a stalled TLS handshake, so the app keeps the timer. */
+/** git's own low-speed limit misses a stalled TLS handshake, so the app enforces this timeout. */
 const STALL_TIMEOUT_MS = 120_000;
 
 /** Progress lines accumulate for as long as a command runs, and only the last ones matter. */
@@ -19,7 +19,10 @@ const REMOTE_ENVIRONMENT = {
   GIT_ALLOW_PROTOCOL: 'https',
 };
 
-/** Runs a git command that talks to a server, and kills it when it stops reporting progress. */
+/**
+ * Runs a git command that connects to a remote, and kills it after `STALL_TIMEOUT_MS` without
+ * progress.
+ */
 export async function runRemoteCommand(
   processRunner: ProcessRunner,
   { args, cwd }: Pick<Command, 'args' | 'cwd'>,

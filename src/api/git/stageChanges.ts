@@ -32,7 +32,7 @@ async function stageHunks(
   await writeIndexEntries(index, [{ path: change.path, entry: { mode: oldFile.mode, hash } }]);
 }
 
-/** Stages each of `changes` whole, unless `selections` lists hunks of it. */
+/** Stages each of `changes` completely, unless `selections` lists hunks of it. */
 export async function stageChanges(
   repository: Repository,
   index: CommitIndex,

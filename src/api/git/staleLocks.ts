@@ -30,8 +30,9 @@ async function listLockPaths(fileSystem: FileSystemService, directory: string): 
 }
 
 /**
- * A lock file does not name its owner, and git closes it while a hook or an editor runs. So any git
- * in the repository's root counts, as does any in a terminal, which can be inside a submodule.
+ * A lock file does not record its owner, and git closes it while a hook or an editor runs. So this
+ * is true for any git process in the repository's root, and for any in a terminal, whose directory
+ * can be inside a submodule.
  */
 async function isGitRunning(
   { fileSystem, processRunner }: RepositorySystem,

@@ -15,7 +15,7 @@ import { readIdleStatus } from './pendingOperation';
 import type { Repository } from './Repository';
 import { readEmptyTreeHash, readIndexChanges, readTreeChanges } from './treeChanges';
 
-/** As many as fit in a row of the list of stashes. */
+/** The number of file names that fit in a row of the stash list. */
 const MAX_NAMED_FILE_COUNT = 3;
 
 /** Newest first. */
@@ -68,7 +68,7 @@ export async function readUntrackedChanges(
 }
 
 /**
- * git applies part of a stash before it finds a file in the way, overwrites an ignored one, and
+ * git applies part of a stash before it detects a path collision, overwrites an ignored file, and
  * unstages other changes.
  */
 async function assertRestorable(
@@ -100,7 +100,8 @@ async function popStash({ runGit }: Repository, ref: string): Promise<void> {
   try {
     await runGit(['stash', 'pop', '--index', ref]);
   } catch (error) {
-    // Nothing has changed yet. The staged part does not apply to HEAD, but the whole can be merged.
+    // Nothing has changed yet. The stash's index does not apply to HEAD, but its working tree
+    // changes can be merged.
     if (!/conflicts in index/i.test(getErrorMessage(error))) throw error;
     await runGit(['stash', 'pop', ref]);
   }

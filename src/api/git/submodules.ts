@@ -29,7 +29,9 @@ async function fetchMissingCommit(
   }
 }
 
-/** Checks and fetches the changed submodules that are cloned, and theirs. It changes no file. */
+/**
+ * Validates and fetches the changed submodules that are cloned, recursively. It changes no file.
+ */
 async function planSubmoduleCheckouts(
   system: SubmoduleSystem,
   { repository, submoduleChanges }: SubmoduleUpdate,
@@ -61,8 +63,8 @@ async function planSubmoduleCheckouts(
 }
 
 /**
- * Moves the cloned submodules and runs `action`, or does neither. git's `--recurse-submodules` is
- * not used because it discards uncommitted work in a submodule, and does not fetch.
+ * Checks out the cloned submodules and runs `action`, or does neither. git's `--recurse-submodules`
+ * is not used because it discards uncommitted work in a submodule, and does not fetch.
  */
 export async function moveSubmodules(
   system: SubmoduleSystem,
@@ -84,7 +86,7 @@ export async function moveSubmodules(
   }
 }
 
-/** Follows a change that is already checked out, since git reads the URLs from `.gitmodules`. */
+/** Call it after the parent's checkout, since git reads the URLs from `.gitmodules`. */
 export async function updateSubmodules(
   system: SubmoduleSystem,
   update: SubmoduleUpdate,

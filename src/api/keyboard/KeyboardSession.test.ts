@@ -18,7 +18,7 @@ function commitKeys(keyboard: SimulatedKeyboard, keys: string) {
 }
 
 describe('committed text', () => {
-  test('repeated letters go in at the cursor', async () => {
+  test('repeated letters are inserted at the cursor', async () => {
     const { keyboard, getText } = await openTestEditor('a$0a');
     commitKeys(keyboard, 'aaa');
     expect(getText()).toBe('aaaa$0a');
@@ -164,7 +164,7 @@ describe('selection by the keyboard', () => {
 });
 
 describe('a key in flight', () => {
-  test('during auto-indent and pairing lands after them', async () => {
+  test('during auto-indent and pairing is inserted after them', async () => {
     const { keyboard, getText, delayInput } = await openTestEditor('$0');
     delayInput(() => commitKeys(keyboard, '{\nf();'));
     expect(getText()).toBe('{\n    f();$0\n}');
@@ -196,7 +196,7 @@ describe('a key in flight', () => {
 
   test('during a tap deletes nothing at the new cursor', async () => {
     const { keyboard, editor, getText, delayInput } = await openTestEditor('keep $0');
-    // A stopped clock keeps a busy machine from exceeding the in-flight timeout.
+    // A mocked clock keeps a slow test machine from exceeding the in-flight timeout.
     const clock = jest.spyOn(Date, 'now').mockReturnValue(0);
     registerCleanup(() => clock.mockRestore());
     composeText(keyboard, 'ㅎ');

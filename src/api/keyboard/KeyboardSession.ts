@@ -10,7 +10,7 @@ import {
   readKeyboardContext,
 } from './keyboardContext';
 
-/** Keeps one `KeyboardInput` view and the active document in step. */
+/** Synchronizes one `KeyboardInput` view with the active document. */
 export interface KeyboardSession {
   /** Call it when a document becomes the active one. */
   startDocument: (state: EditorState) => void;
@@ -18,14 +18,16 @@ export interface KeyboardSession {
   handleInput: (target: KeyboardTarget, event: KeyboardInputEvent) => void;
 }
 
-/** How long after a change an arriving event may still have been sent before that change. */
+/** An event that arrives within this time after a change may have been sent before that change. */
 const IN_FLIGHT_TIMEOUT_MS = 500;
 
 export function createKeyboardSession(
   setContext: (context: KeyboardContext) => void,
 ): KeyboardSession {
   let sequenceNumber = 0;
-  /** The text that the view holds. It does not follow each keystroke: a move ends a composition. */
+  /**
+   * The view's text. It is not re-centered on each keystroke, because that would end a composition.
+   */
   let contextRange: OffsetRange = { from: 0, to: 0 };
   let isComposing = false;
   let compositionInterruptedAt = -Infinity;

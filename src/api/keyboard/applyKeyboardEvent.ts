@@ -35,7 +35,7 @@ function applyEdit(target: KeyboardTarget, edit: KeyboardEdit): void {
   } else if (key !== undefined && !isComposingLastCharacter(edit)) {
     const changesMoreThanKey = word !== '' || deletedBeforeLength + deletedAfterLength > 0;
     if (changesMoreThanKey) target.dispatchTransaction(replaceRange('input.type', range, word));
-    // Replacing folded text has only opened its folds, and the key must not replace it instead.
+    // An edit of folded text only unfolds it, and the fallback key must not replace that text.
     if (changesMoreThanKey && range.from < range.to && target.getState().doc === state.doc) return;
     if (key === '\n') target.pressKey('Enter');
     else target.typeText(key);
@@ -47,7 +47,10 @@ function applyEdit(target: KeyboardTarget, edit: KeyboardEdit): void {
   }
 }
 
-/** Typing rules would change such text under the keyboard, which would discard its composition. */
+/**
+ * Typing rules would modify text that is being composed, and the keyboard would discard its
+ * composition.
+ */
 function isComposingLastCharacter({ composingRange }: KeyboardEdit): boolean {
   return composingRange !== null && composingRange.start < 0 && composingRange.end >= 0;
 }

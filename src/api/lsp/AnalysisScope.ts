@@ -42,7 +42,9 @@ export async function checkUsesSimd(
   return exitCode === 0;
 }
 
-/** Returns none when cargo fails, as it does for an outdated lock file or a missing download. */
+/**
+ * Resolves to an empty array when cargo fails, as for an outdated lock file or a missing download.
+ */
 async function readPackages(system: System, project: AnalyzedProject): Promise<ResolvedPackage[]> {
   const platformArg = `--filter-platform=${project.configuration.compileTarget ?? 'host-tuple'}`;
   const { exitCode, stdout } = await system.processRunner.runCommand({
@@ -65,7 +67,7 @@ export function listExcludedCrates(
   );
 }
 
-/** Returns the scope that holds everything that the project's own code can use. */
+/** Returns the scope that contains every source that the project's own code can reference. */
 export async function computeProjectScope(
   system: System,
   project: AnalyzedProject,

@@ -8,16 +8,16 @@ import type { Project } from '@/lib/model/project';
 
 import type { System } from '../System';
 
-/** All that the language server and the check know of a project. */
+/** The project settings that the language server and the check use. */
 export interface AnalyzedProject {
   projectId: string;
   projectDirectory: string;
   /**
-   * Holds their build output, so that neither takes the lock on the user's `target/`. The crate
-   * cache serves only a build directory that is named `target` too.
+   * Holds the build output of the server and the check, so that neither locks the user's `target/`.
+   * The crate cache works only for a build directory that is also named `target`.
    */
   cacheDirectory: string;
-  /** The one that Run uses. */
+  /** The same configuration as Run uses. */
   configuration: BuildConfiguration;
 }
 
@@ -39,8 +39,8 @@ export function getServerOutputDirectory({ cacheDirectory }: AnalyzedProject): s
 }
 
 /**
- * A project's first server compiles the same macros and build scripts as its first build. Beside
- * that build it would only slow it down, and afterwards it finds them in the crate cache.
+ * A project's first server compiles the same macros and build scripts as its first build. Running
+ * both at once would slow the build, and afterwards the server reuses them from the crate cache.
  */
 export async function waitForFirstBuild(
   { cargoScheduler, fileSystem }: System,

@@ -16,7 +16,10 @@ interface SyncedDocument {
   version: number;
 }
 
-/** Keeps the server's copy of each open document equal to the editor's. Nothing here waits. */
+/**
+ * Synchronizes the server's copy of each open document with the editor's. All methods are
+ * synchronous.
+ */
 export interface DocumentSync {
   openDocument: (document: SyncedDocument) => void;
   /** Like `closeDocument`, it ignores a document that is not open. */
@@ -28,7 +31,7 @@ export interface DocumentSync {
   /** Returns a new map from the path of each open document to its text. */
   getContents: () => Map<string, Text>;
   flushChanges: () => void;
-  /** Grows with every change of any open document. */
+  /** Increases with every change of any open document. */
   getChangeCount: () => number;
   dispose: () => void;
 }

@@ -28,7 +28,7 @@ async function startLoading() {
   };
 }
 
-test('holds the check back until the project has loaded', async () => {
+test('defers the check until the project has loaded', async () => {
   const { monitor, acquireLease } = await startLoading();
   const startCheck = jest.fn();
 
@@ -49,7 +49,7 @@ test('lets a server compile under its lease', async () => {
   expect(fixture.onRestartRequired).not.toHaveBeenCalled();
 });
 
-test('lets a server with nothing to compile load beside a build', async () => {
+test('lets a server with nothing to compile load during a build', async () => {
   const fixture = await startLoading();
   await fixture.acquireLease('user');
 
@@ -58,7 +58,7 @@ test('lets a server with nothing to compile load beside a build', async () => {
   expect(fixture.onRestartRequired).not.toHaveBeenCalled();
 });
 
-test('reports a server that compiles beside a build', async () => {
+test('reports a server that compiles during a build', async () => {
   const fixture = await startLoading();
   await fixture.acquireLease('user');
 
@@ -96,7 +96,7 @@ test('reports a compilation that finishes no crate, until it does', async () => 
   expect(onStallChange.mock.calls).toEqual([[true], [false]]);
 });
 
-test('gives up a compilation that never ends', async () => {
+test('times out a compilation that never ends', async () => {
   const { compileFor, onTimeout } = await startLoading();
 
   await compileFor(30 * 60_000);

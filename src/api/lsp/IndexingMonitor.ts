@@ -5,22 +5,28 @@ import type { CargoLease, CargoRequest, CargoScheduler } from '../cargo/CargoSch
 /** With nothing to compile, the server's cargo command ends sooner than this. */
 export const COMPILATION_GRACE_PERIOD_MS = 3_000;
 
-/** A compilation that finishes no crate for this long is reported, and goes on. */
+/** A compilation that finishes no crate for this long is reported as stalled, but continues. */
 const STALL_REPORT_DELAY_MS = 2 * 60_000;
 
-/** After this long it is given up, to save the battery. A dependency may be a large C library. */
+/**
+ * A compilation stalled for this long is stopped to save battery. A large C dependency needs
+ * minutes.
+ */
 const STALL_TIMEOUT_MS = 30 * 60_000;
 
 /**
- * Keeps a server within the scheduler's budget. While it loads a project, the server compiles build
- * scripts and macros with a cargo command that only the end of the server can stop. So it may load
- * without a lease, and is ended only when it really compiles without one.
+ * Makes a server obey the cargo scheduler. While it loads a project, the server compiles build
+ * scripts and macros with a cargo command that can be stopped only by stopping the server. So it
+ * may load without a lease, and is stopped only when it actually compiles without one.
  */
 export interface IndexingMonitor {
   setLoading: (isLoading: boolean) => void;
   /** A repeated call with true counts as progress. */
   setCompiling: (isCompiling: boolean) => void;
-  /** A build script or a macro has changed, and may no longer have the loop that the server runs. */
+  /**
+   * Call it when a build script or a macro changes: the edit may have removed an infinite loop that
+   * the server is running.
+   */
   recordCompileTimeChange: () => void;
   dispose: () => void;
 }
@@ -29,10 +35,10 @@ interface IndexingOptions {
   projectId: string;
   /** The server's `CARGO_BUILD_JOBS`, which is fixed when it starts. */
   jobCount: number;
-  /** The server has to end now, and start again when it may compile. */
+  /** The caller must stop the server, and restart it when a lease is available. */
   onRestartRequired: () => void;
   onStallChange: (isStalled: boolean) => void;
-  /** The server has to end, and would only stall again after a restart. */
+  /** The caller must stop the server and not restart it, since it would stall again. */
   onTimeout: () => void;
 }
 
@@ -67,7 +73,7 @@ export function createIndexingMonitor(
     } else if (loadController === null) {
       loadController = new AbortController();
       const request = createIndexingRequest(projectId, loadController.signal);
-      // A refusal leaves the server without a lease, which `checkCompilation` handles.
+      // A rejected request leaves the server without a lease, which `checkCompilation` handles.
       cargoScheduler.runTask(request, retainLease).catch(noop);
     }
   }

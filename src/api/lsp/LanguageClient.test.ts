@@ -50,7 +50,7 @@ test('sends pending edits before a request, as one incremental change', async ()
   });
 });
 
-test('cancels an aborted request and drops its answer', async () => {
+test('cancels an aborted request and drops its response', async () => {
   const { client, server } = createFixture();
   const abortController = new AbortController();
   server.onRequest(QUERY, async (_params, token) => {
@@ -62,7 +62,7 @@ test('cancels an aborted request and drops its answer', async () => {
   expect(await client.sendRequest(QUERY, {}, abortController.signal)).toBeNull();
 });
 
-test('repeats a request that the server abandoned', async () => {
+test('retries a request that the server cancelled', async () => {
   const { client, server } = createFixture();
   const responses = [createContentModifiedError(), 'answer'];
   server.onRequest(QUERY, () => responses.shift()!);
@@ -70,7 +70,7 @@ test('repeats a request that the server abandoned', async () => {
   expect(await client.sendRequest(QUERY, {})).toBe('answer');
 });
 
-test('does not repeat a request whose positions an edit has outdated', async () => {
+test('does not retry a request whose positions an edit has invalidated', async () => {
   const { client, server, editText } = createFixture();
   const responses = [createContentModifiedError(), 'answer'];
   server.onRequest(QUERY, () => responses.shift()!);
@@ -90,7 +90,7 @@ test('resolves a pending request to null when the server ends', async () => {
   expect(await request).toBeNull();
 });
 
-test('rejects a request of the user that the server keeps abandoning', async () => {
+test('rejects a user request that the server cancels repeatedly', async () => {
   const { client, server } = createFixture();
   server.onRequest(QUERY, createContentModifiedError);
 

@@ -12,7 +12,7 @@ import type { StdSources } from './StdSources';
 import { superviseRequests } from './superviseRequests';
 import { NoResponseError } from './NoResponseError';
 
-/** The server abandons its requests whenever any file changes, also one that is not open. */
+/** The server cancels its pending requests whenever any file changes, even one that is not open. */
 const MAX_ATTEMPT_COUNT = 3;
 
 const ABANDONED_REQUEST_CODES: number[] = [
@@ -28,8 +28,9 @@ export interface LanguageClient {
   scope: AnalysisScope;
   documents: DocumentSync;
   /**
-   * Resolves to null when `abortSignal` fires, the server ends, or it keeps abandoning the request.
-   * An abandoned request is repeated only while the documents are as `params` assumed.
+   * Resolves to null when `abortSignal` fires, the server exits, or it cancels the request
+   * `MAX_ATTEMPT_COUNT` times. A cancelled request is retried only while the documents are
+   * unchanged.
    */
   sendRequest: <Params, Result>(
     type: lsp.RequestType<Params, Result, unknown>,
@@ -37,15 +38,15 @@ export interface LanguageClient {
     abortSignal?: AbortSignal,
   ) => Promise<Result | null>;
   /**
-   * For a request that the user waits for, where no answer must not pass for an empty one. It
-   * rejects with an `NoResponseError` in those cases.
+   * Like `sendRequest`, but rejects with a `NoResponseError` instead of resolving to null, so that
+   * a user's command can distinguish a missing response from an empty result.
    */
   sendUserRequest: <Params, Result>(
     type: lsp.RequestType<Params, Result, unknown>,
     params: NoInfer<lsp.RequestParam<Params>>,
     abortSignal?: AbortSignal,
   ) => Promise<Result>;
-  /** Settles as `requests` does, or rejects when the server hangs or takes minutes. */
+  /** Settles as `requests` does, or rejects when the server hangs or the requests time out. */
   superviseRequests: <Result>(requests: Promise<Result>) => Promise<Result>;
   /** Makes the server read the manifests again, and find newly downloaded dependencies. */
   reloadWorkspace: () => Promise<void>;

@@ -10,7 +10,7 @@ const MESSAGES = {
 
 type NoResponseReason = keyof typeof MESSAGES;
 
-/** The server gave neither a result nor an error of its own. */
+/** The server sent neither a result nor an error response. */
 export class NoResponseError extends UserError {
   readonly reason: NoResponseReason;
 

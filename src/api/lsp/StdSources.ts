@@ -6,8 +6,8 @@ import type { System } from '../System';
 import type { AnalysisScope } from './AnalysisScope';
 
 /**
- * The standard library as the server and the user see it. The server usually reads a reduced copy
- * in which all code has the same position, and the user always reads the full one.
+ * The two copies of the standard library's sources. The server usually reads a reduced copy that
+ * preserves all source positions, and the editor always opens the full one.
  */
 export interface StdSources {
   serverDirectory: string;

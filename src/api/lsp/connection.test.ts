@@ -15,7 +15,7 @@ test('counts the length of a message in bytes', async () => {
   expect(sentText).toBe(FRAME);
 });
 
-test('decodes frames whole, whatever the size of the chunks', async () => {
+test('decodes complete frames for any chunk size', async () => {
   const bytes = encodeUtf8(FRAME.repeat(3));
   await fc.assert(
     fc.asyncProperty(fc.integer({ min: 1, max: bytes.length }), async (chunkSize) => {

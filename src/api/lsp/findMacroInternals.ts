@@ -4,7 +4,10 @@ import { getParentDirectory } from '@/lib/paths';
 
 import type { System } from '../System';
 
-/** Most of the code behind any macro. Other helpers stay, since some declare macros for their users. */
+/**
+ * The `syn` crate, which is most of the source of any macro. Other helper crates stay in scope,
+ * since some export macros.
+ */
 const PARSER_PACKAGE_NAME = 'syn';
 
 /** The header of an `impl` for a reference type. One with a `#` is a template inside `quote!`. */
@@ -29,9 +32,10 @@ async function findReferenceImplPaths(
 }
 
 /**
- * Finds what the server can leave out because it runs procedural macros from their compiled form.
- * It applies an `impl` for `&Unknown` to every reference, so the files with such an `impl` must go
- * together with the parser. When one is a crate root, which declares the macros, both stay.
+ * Finds the sources that the server need not load, because it runs procedural macros from their
+ * compiled form. It applies an `impl` for `&Unknown` to every reference, so the files with such an
+ * `impl` must be excluded together with the parser. When one is a crate root, which declares the
+ * macros, neither is excluded.
  */
 export async function findMacroInternals(
   system: System,

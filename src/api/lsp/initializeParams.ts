@@ -44,7 +44,7 @@ const CLIENT_CAPABILITIES: lsp.ClientCapabilities = {
       formats: ['relative'],
       tokenTypes: [],
       tokenModifiers: [],
-      // The server then leaves out most of what the editor's tokenizer already colors.
+      // The server then omits most tokens that the editor's tokenizer already colors.
       augmentsSyntaxTokens: true,
     },
   },

@@ -23,7 +23,7 @@ import {
 } from './serverStatus';
 import { createStdSources } from './StdSources';
 
-/** Enough of the end of the server's stderr for a panic message and its backtrace. */
+/** The length of the stderr tail that is kept: enough for a panic message and its backtrace. */
 const MAX_STDERR_LENGTH = 20_000;
 
 /** The cause is shown in a banner above the code. */
@@ -31,7 +31,7 @@ const MAX_CAUSE_LENGTH = 160;
 
 export interface PublishedDiagnostics {
   path: string;
-  /** Of the document that they describe. Undefined when it is not open. */
+  /** The version of the document that the diagnostics describe. Undefined when it is not open. */
   version: number | undefined;
   diagnostics: Diagnostic[];
 }
@@ -96,7 +96,7 @@ export async function runLanguageServer(
         ...project.configuration.env,
         CARGO_BUILD_JOBS: String(jobCount),
         RUST_SRC_PATH: stdSources.serverDirectory,
-        // Downloads belong to builds, where the user sees them.
+        // Only builds download crates, because they show the progress.
         CARGO_NET_OFFLINE: 'true',
         // glibc otherwise keeps freed memory in one arena per thread.
         MALLOC_ARENA_MAX: '1',
@@ -145,7 +145,7 @@ export async function runLanguageServer(
       reportStatus(status).catch(handleFatalError);
     });
     void connection.sendNotification(lsp.InitializedNotification.type, {});
-    // Until an excluded crate root is opened, the server answers diagnostic requests with nothing.
+    // Until an excluded crate root is opened, the server's diagnostic responses are empty.
     const rootPaths = scope.excludedCrates.map(({ libraryPath }) => libraryPath);
     // `files.exclude` applies only to directories, so a single file is replaced by an empty one.
     for (const path of [...rootPaths, ...scope.excludedFilePaths]) {

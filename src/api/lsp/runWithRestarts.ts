@@ -1,7 +1,9 @@
 const MAX_RESTART_COUNT = 3;
 const RESTART_WINDOW_MS = 5 * 60_000;
 
-/** Runs `runServer` again when it rejects. Rejects when three restarts in five minutes failed. */
+/**
+ * Restarts `runServer` when it rejects. Rejects after three failed restarts within five minutes.
+ */
 export async function runWithRestarts(runServer: () => Promise<void>): Promise<void> {
   let restartTimesMs: number[] = [];
   for (;;) {

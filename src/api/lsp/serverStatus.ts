@@ -18,7 +18,7 @@ export const SERVER_STATUS_NOTIFICATION = new lsp.NotificationType<ServerStatus>
 );
 
 export function onFileScanEnd(connection: lsp.MessageConnection, listener: () => void): void {
-  // The server asks for permission before it reports any progress.
+  // The server sends this request before it reports any progress.
   connection.onRequest(lsp.WorkDoneProgressCreateRequest.type, () => undefined);
   connection.onProgress(lsp.WorkDoneProgress.type, FILE_SCAN_TOKEN, ({ kind }) => {
     if (kind === 'end') listener();

@@ -6,7 +6,7 @@ import { NoResponseError } from './NoResponseError';
 /** The server's main loop rejects an unknown request at once, also while its workers are busy. */
 export const PING_METHOD = '$/ping';
 
-/** A ping that is unanswered when the next one is due means that the server hangs. */
+/** The server counts as hung when a ping has no response after this interval. */
 const PING_INTERVAL_MS = 10_000;
 
 /** The first request that needs a dependency analyzes it, which can take a phone over a minute. */

@@ -67,7 +67,8 @@ export async function analyzeOwnership(
   const report = explainOwnership(graphs, nameRange, fileErrors);
   if (report !== null) return report;
 
-  // rustc checks the borrows of a function only once its names and types are right.
+  // rustc runs the borrow checker on a function only after name resolution and type checking
+  // succeed.
   const isLineAnalyzed = graphs.some(({ nodes }) =>
     nodes.some(({ range }) => range !== null && getLineNumber(source, range.from) === lineNumber),
   );

@@ -29,8 +29,8 @@ export interface AndroidPackage {
 }
 
 /**
- * `packageName` is the run target's. `readWorkspace` is called only for a workspace, so a single
- * package needs neither cargo nor trust.
+ * Reads the package `packageName`, which is that of the run target. `readWorkspace` is called only
+ * for a workspace, so a single package needs neither cargo nor trust.
  */
 export async function readAndroidPackage(
   system: PackageSystem,

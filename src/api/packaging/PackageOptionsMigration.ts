@@ -12,7 +12,10 @@ import { writePackageIcon } from './packageIcon';
 /** Moves a `packageOptions` record, and the icon in `project-data`, into their project. */
 interface PackageOptionsMigration {
   isPending: (projectId: string) => Promise<boolean>;
-  /** Deletes each original only once the project holds it, so it can be interrupted. */
+  /**
+   * Deletes each original only after it is written to the project, so an interruption loses
+   * nothing.
+   */
   migrateProject: (projectId: string, androidPackage: AndroidPackage) => Promise<void>;
   deleteRecord: (projectId: string) => Promise<void>;
 }
@@ -36,7 +39,7 @@ export function createPackageOptionsMigration(
     const { permissions } = androidPackage.metadata.details;
     await writeAndroidMetadata(system, androidPackage, {
       ...details,
-      // The record's packages had the default permissions, whatever Cargo.toml listed.
+      // APKs built from the legacy record had the default permissions, regardless of Cargo.toml.
       permissions: permissions && union(permissions, DEFAULT_PERMISSIONS),
     });
     await drafts.writeRecord(projectId, { variant });

@@ -40,7 +40,8 @@ export async function checkAndroidDependencies(
   const { projectDirectory, abortSignal } = context;
   await context.ensureDependencies();
 
-  // The lock file spares most projects a cargo process. It also lists other platforms' crates.
+  // A search of the lock file avoids a cargo process for most projects. It also lists other
+  // platforms' crates, so a match must be confirmed.
   const lockText = await readOptionalText(fileSystem, `${projectDirectory}/Cargo.lock`);
   if (!UNSUPPORTED_CRATES.some(({ name }) => lockText?.includes(`name = "${name}"`))) return;
 

@@ -37,7 +37,7 @@ export function createPackageJob(jobOptions: PackageJobOptions): BuildJob {
 
   async function buildPackage(context: BuildContext, outputDirectory: string): Promise<void> {
     onStepStart('compile');
-    // Read first, so that a fault in them is reported before the long compilation.
+    // Read first, so that invalid package details are reported before the long compilation.
     const androidPackage = await readAndroidPackage(system, context, configuration.packageName);
     const icon = await readPackageIcon(system, androidPackage);
     const options = parsePackageValues({ ...androidPackage.details, variant });

@@ -42,7 +42,7 @@ async function streamPreview(
   }
 }
 
-/** What Run does for a GUI project. The run lasts until the preview closes. */
+/** The Run job of a GUI project. The run lasts until the preview closes. */
 export function createPreviewJob(
   system: Pick<System, 'directories' | 'fileSystem' | 'packaging' | 'processRunner'>,
   configuration: RunConfiguration,

@@ -22,7 +22,9 @@ const UNREADABLE_PROJECT_MESSAGE =
 
 export interface DependencyRequest {
   example: Example;
-  /** That of the trusted project whose crates the example uses. Null for the books' examples. */
+  /**
+   * The directory of the trusted project whose crates the example uses. Null for a book's example.
+   */
   projectDirectory: string | null;
   abortSignal?: AbortSignal;
 }

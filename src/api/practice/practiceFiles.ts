@@ -18,7 +18,7 @@ import { writeChangedFiles } from '../files/writeTextFiles';
 export interface PracticeKind<Index> {
   /** The name of a new project. */
   projectName: string;
-  /** The JSON file that marks such a project under any name, so that a copy is one too. */
+  /** The JSON file that identifies this kind of project, even when it is renamed or copied. */
   indexFileName: string;
   indexSchema: z.ZodType<Index>;
 }
@@ -28,7 +28,7 @@ export interface PracticeFiles<Index> {
   manifest: PracticeManifest;
 }
 
-/** Resolves to null for a missing file. One that cannot be parsed is left for the user to repair. */
+/** Resolves to null for a missing file. A file that cannot be parsed is not modified. */
 async function readParsedFile<Value>(
   fileSystem: FileSystemService,
   directory: string,

@@ -4,7 +4,7 @@ import { getBlockText } from '@/lib/markdown/tokens';
 import { readBookPage } from '../learn/readBooks';
 import type { System } from '../System';
 
-/** It has the reader add `rand`, whose version and API change between releases of the book. */
+/** The chapter that adds `rand`, whose version and API change between releases of the book. */
 const GUESSING_GAME_PATH = 'ch02-00-guessing-game-tutorial';
 
 async function readRandVersion(system: System): Promise<string> {

@@ -100,7 +100,7 @@ async function runPackage(
 
 /** Call it under a cargo lease, once the previous example has exited. */
 export async function runExample(system: System, request: ExampleRequest): Promise<ExampleResult> {
-  // Storage counts and evicts it like the cache of a closed project.
+  // The storage manager measures and evicts this directory like the cache of a closed project.
   const directory = getProjectCacheDirectory(system.directories, PACKAGE_NAME);
   await preparePackage(system, request, directory);
   // A file that one example creates must not change the result of the next.

@@ -172,7 +172,7 @@ export function createProcessRunner(
       abortSignal?.removeEventListener('abort', child.stopProcess);
     });
 
-    // Either can have happened while the spawn was pending.
+    // The abort or the disposal may have happened while the spawn was pending.
     if (abortSignal?.aborted) child.stopProcess();
     if (isDisposed) child.killProcess();
 

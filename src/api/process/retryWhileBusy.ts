@@ -1,6 +1,6 @@
 import { delay } from 'es-toolkit';
 
-/** Together, long enough for a linker or `cp` to finish a large binary. */
+/** With the retry delay, this allows enough time for a linker or `cp` to write a large binary. */
 const MAX_RETRY_COUNT = 6;
 const FIRST_RETRY_DELAY_MS = 100;
 

@@ -1,10 +1,12 @@
 import type { RunningProcess } from './ProcessRunner';
 
-/** Output is paused after this much, so that touches are handled while a program floods it. */
+/** Output is paused after this many bytes, so that touches are handled during heavy output. */
 const OUTPUT_BURST_BYTES = 64 * 1024;
 const OUTPUT_PAUSE_MS = 8;
 
-/** Its output flows only while every `pauseOutput` has had its `resumeOutput`. */
+/**
+ * Output is delivered only when each `pauseOutput` call has been matched by a `resumeOutput` call.
+ */
 export interface ThrottledProcess extends RunningProcess {
   countOutput: (byteCount: number) => void;
 }

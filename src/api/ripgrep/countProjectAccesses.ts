@@ -8,7 +8,7 @@ import { createUtf8StreamDecoder } from '@/lib/utf8';
 import type { ProcessRunner } from '../process/ProcessRunner';
 import { PROJECT_FILE_ARGS } from './ripgrepCommand';
 
-/** The chains of about 100,000 lines. More would change few ranks. */
+/** Enough for the member accesses of about 100,000 lines. More would barely change the ranking. */
 const MAX_OUTPUT_LENGTH = 1_000_000;
 
 /** Counts the fields and methods that the saved Rust files use, one chunk of output at a time. */

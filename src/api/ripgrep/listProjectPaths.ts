@@ -1,7 +1,7 @@
 import { type BuildOutputSystem, findBuildOutput } from '../files/buildOutput';
 import { listFiles } from './ripgrepCommand';
 
-/** Resolves to the arguments that keep ripgrep out of the project's build output. */
+/** Resolves to the ripgrep arguments that exclude the project's build output. */
 export async function getBuildOutputExclusionArgs(
   system: BuildOutputSystem,
   projectDirectory: string,

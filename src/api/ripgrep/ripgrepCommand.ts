@@ -5,7 +5,7 @@ import type { ProcessRunner } from '../process/ProcessRunner';
 /** ripgrep exits with 0 for a match and 1 for none. With this code it can still have output. */
 const RIPGREP_ERROR_EXIT_CODE = 2;
 
-/** Selects dotfiles too, but nothing that `.gitignore` names. */
+/** Selects hidden files too, but no file that `.gitignore` matches. */
 export const PROJECT_FILE_ARGS = [
   '--no-config',
   '--hidden',

@@ -15,7 +15,7 @@ interface RustSource {
   text: string;
 }
 
-/** rustfmt exits with 1 for most causes, so only its message tells them apart. */
+/** rustfmt exits with 1 for most causes, so only its message distinguishes them. */
 function describeFailure({ exitCode, stderr }: CommandResult): string {
   const firstLine = stderr.trim().split('\n')[0] ?? '';
   if (/^error(\[E\d+\])?: /m.test(stderr) && stderr.includes('--> <stdin>:')) {

@@ -3,8 +3,8 @@ import { createStagingPath } from '@/lib/appDirectories';
 import type { System } from '../System';
 
 /**
- * Moves each path away before deleting it. Cargo would take a half-deleted crate for a whole one.
- * It creates no directory, which would fail on the full disk that it is there to free.
+ * Moves each path before deleting it, since cargo would treat a partially deleted crate as
+ * complete. It creates no directory, so it also works on a full disk.
  */
 export async function deleteAtomically(
   { directories, fileSystem }: Pick<System, 'directories' | 'fileSystem'>,

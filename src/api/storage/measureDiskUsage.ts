@@ -5,7 +5,7 @@ import type { ProcessRunner } from '../process/ProcessRunner';
 /** The unit of `du -k`. */
 const BYTES_PER_BLOCK = 1024;
 
-/** Leaves out a missing path. */
+/** Omits a missing path. */
 export async function measureEachPath(
   processRunner: ProcessRunner,
   cwd: string,

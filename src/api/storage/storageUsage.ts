@@ -23,7 +23,7 @@ const DEPENDENCY_CACHE_DIRECTORIES = [
 
 export interface BuildToolsUsage {
   isUnpacked: boolean;
-  /** When they are unpacked. */
+  /** The size of the unpacked build tools. */
   sizeBytes: number;
 }
 

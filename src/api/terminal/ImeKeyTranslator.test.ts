@@ -48,7 +48,7 @@ test('sends one Backspace for a deleted emoji', () => {
   expect(sentKeys).toEqual(['🦀', 'Backspace']);
 });
 
-test('keeps sending Backspace past the text that was typed', () => {
+test('keeps sending Backspace after all typed text is deleted', () => {
   const { keyboard, sentKeys } = createFixture();
 
   for (let index = 0; index < 100; index++) keyboard.deleteSurroundingText(1, 0);

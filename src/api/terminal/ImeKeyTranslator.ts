@@ -1,15 +1,18 @@
 import type { KeyPress } from '@/lib/terminal/keyEncoding';
 import type { KeyboardContext, KeyboardEdit, KeyboardSelection } from '@/services/KeyboardInput';
 
-/** Gives Backspace something to delete, and a slide along the space bar somewhere to go. */
+/**
+ * Spaces on both sides of the cursor, so that Backspace and a space-bar slide always produce
+ * events.
+ */
 const PADDING = ' '.repeat(32);
 
 /** Typed text beyond this is discarded, so that the context stays small. */
 const MAX_TEXT_LENGTH = 256;
 
 /**
- * A soft keyboard edits a text field, and a terminal takes key presses. The translator holds the text
- * of that field, and turns each change of it into the keys that make that change.
+ * Translates a soft keyboard's text edits into key presses for a terminal. It stores the text of
+ * the keyboard's field, and converts each change of it to the keys that make that change.
  */
 export interface ImeKeyTranslator {
   applyEdit: (edit: KeyboardEdit) => KeyPress[];

@@ -19,7 +19,7 @@ test('stops checking an idle program', async () => {
   expect(jest.getTimerCount()).toBe(0);
 });
 
-test('checks a program that prints without end about every 5 s', async () => {
+test('checks a program that prints continuously about every 5 s', async () => {
   const { monitor, checkKeyMode } = startMonitor();
   await jest.advanceTimersByTimeAsync(10_000);
   checkKeyMode.mockClear();

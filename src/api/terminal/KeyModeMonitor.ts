@@ -1,6 +1,8 @@
 const FIRST_CHECK_DELAY_MS = 150;
 
-/** Each check starts a process, so a program that prints without end is checked this rarely. */
+/**
+ * The longest delay between checks of a program that prints continuously. Each starts a process.
+ */
 const MAX_CHECK_DELAY_MS = 4_800;
 
 interface KeyModeMonitor {
@@ -11,8 +13,8 @@ interface KeyModeMonitor {
 }
 
 /**
- * Calls `onKeyMode` once `checkKeyMode` is true. A pty announces no change of mode, so it is checked
- * at doubling intervals after input. The checks end while the program is idle.
+ * Calls `onKeyMode` once `checkKeyMode` is true. A pty emits no event for a mode change, so it is
+ * polled with exponential backoff after input. Polling stops while the program is idle.
  */
 export function createKeyModeMonitor(
   checkKeyMode: () => Promise<boolean>,

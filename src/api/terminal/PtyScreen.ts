@@ -8,7 +8,7 @@ import type { PtySize } from '@/services/ProcessService';
 
 import type { RunningProcess } from '../process/ProcessRunner';
 
-/** A phone in portrait, until a view has measured itself. */
+/** The size for a phone in portrait, used until the view reports its layout. */
 export const INITIAL_PTY_SIZE: PtySize = { columnCount: 46, rowCount: 24 };
 
 /** An emulator, and the input of the process that it shows. */

@@ -9,7 +9,7 @@ import { createShellMonitor, type ShellStatus } from './ShellMonitor';
 /** Resets the colors and the character set, and hides the cursor. */
 const END_OF_SESSION_SEQUENCE = '\x1b[!p\x1b[?25l';
 
-/** A process on a pty, joined to the emulator that shows it. */
+/** A process on a pty, connected to the emulator that renders it. */
 export interface PtySession extends PtyScreen {
   pid: number;
   /** Resolves when the exit message is in the emulator. */

@@ -6,8 +6,9 @@ import type { System } from '../System';
 const POLL_INTERVAL_MS = 1_000;
 
 /**
- * Matches the command line of rustc as cargo starts it, and of a build script. Cargo itself is no
- * sign of a build, since it also waits for tests. On the phone every process has the loader's name.
+ * Matches the command line of rustc as cargo starts it, and of a build script. A cargo process does
+ * not indicate a build, since it also waits for tests. On the phone every process has the loader's
+ * name.
  */
 const COMPILER_COMMAND_PATTERN = /\0--crate-name\0|\/build[-_]script[-_][^/\0]*\0/;
 
@@ -16,7 +17,7 @@ interface RunningSession {
   isBusy: boolean;
 }
 
-/** Tells the cargo scheduler what the terminal takes of the job budget. */
+/** Reports the terminal's commands and builds to the cargo scheduler. */
 interface TerminalUsageMonitor {
   setSessions: (sessions: readonly RunningSession[]) => void;
 }

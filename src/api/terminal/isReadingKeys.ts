@@ -3,7 +3,9 @@ import { parseProcessStat } from '@/lib/runtime/processStat';
 import { readProcessFile } from '../device/listProcesses';
 import type { System } from '../System';
 
-/** Raw mode, or a password prompt, whose answer a text field would show. */
+/**
+ * Matches raw mode, or disabled echo as at a password prompt, whose input must not be displayed.
+ */
 const KEY_MODE_PATTERN = /\s-(icanon|echo)\s/;
 
 /** Whether the process has turned off its pty's line editing or echo. False once it has exited. */

@@ -11,7 +11,7 @@ export async function prepareShellCommand({
   fileSystem,
 }: Pick<System, 'directories' | 'fileSystem'>): Promise<Omit<Command, 'cwd'>> {
   const scriptPath = `${directories.data}/bashrc`;
-  // A shell is how a user frees a full disk, so it starts even when this write fails.
+  // The user may need the shell to free a full disk, so it starts even when this write fails.
   await fileSystem.writeFileAtomically(scriptPath, encodeUtf8(SHELL_STARTUP_SCRIPT)).catch(noop);
   return { program: 'bash', args: ['--rcfile', scriptPath, '-i'] };
 }

@@ -17,7 +17,7 @@ export async function areBuildToolsUnpacked(
   return (await fileSystem.getFileInfo(getBuildToolsDirectory(bundle))) !== null;
 }
 
-/** The tools appear by one rename, so they are always whole or absent. */
+/** The directory is created by one atomic rename, so it is either complete or absent. */
 export function unpackBuildTools(
   system: System,
   bundle: ToolchainBundle,

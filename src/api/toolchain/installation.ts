@@ -5,13 +5,19 @@ import { unpackArchive, type UnpackOptions } from './unpackArchive';
 
 type InstallationSystem = Pick<System, 'device' | 'fileSystem' | 'toolchain'>;
 
-/** An empty file whose name says which archives the directory is from, and that it passed the test. */
+/**
+ * An empty marker file. Its name identifies the installed archives, and it exists once the test
+ * program has passed.
+ */
 function getMarkerPath({ rootDirectory, manifest }: ToolchainBundle): string {
   const { main, buildTools } = manifest.archives;
   return `${rootDirectory}/.installed-${main.sha256}-${buildTools.sha256}`;
 }
 
-/** A tree is written and deleted only here, so the root directory is always whole or absent. */
+/**
+ * Extraction and deletion happen only in this directory, so the root directory is either complete
+ * or absent.
+ */
 function getPartialDirectory({ rootDirectory }: ToolchainBundle): string {
   return `${rootDirectory}.partial`;
 }

@@ -6,7 +6,7 @@ import { writeTestPackage } from './testPackage';
 
 type TestProgramSystem = Pick<System, 'directories' | 'fileSystem' | 'processRunner'>;
 
-/** The build takes seconds. A tool that hangs must not keep the user in setup. */
+/** The build takes seconds. The timeout keeps a hung tool from blocking setup. */
 const TIMEOUT_MS = 180_000;
 
 const EXPECTED_OUTPUT = 'Hello from Peacrab';
@@ -34,7 +34,7 @@ async function runPackage(
   }
 }
 
-/** Proves that cargo, rustc and the linker start on this device, and that their output runs. */
+/** Verifies that cargo, rustc and the linker start on this device, and that their output runs. */
 export function runTestProgram(system: TestProgramSystem, abortSignal: AbortSignal): Promise<void> {
   return runInStagingDirectory(system, async (directory) => {
     await writeTestPackage(system.fileSystem, directory, PACKAGE_FILES);

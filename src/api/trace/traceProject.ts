@@ -12,7 +12,7 @@ import type { System } from '../System';
 import { createVariableStateCache } from '../values/VariableStateCache';
 import { recordTrace } from './recordTrace';
 
-/** Steps arrive far more often than their count can be read. */
+/** Throttles updates of the step count, which changes faster than the screen needs. */
 const UPDATE_INTERVAL_MS = 250;
 
 interface ProjectTraceOptions extends RecordingListeners {

@@ -10,7 +10,7 @@ import { getExcludeArgs, runBsdtar } from './runBsdtar';
 const BYTE_LOCALE_ENVIRONMENT = { LC_ALL: 'C' };
 const NON_ASCII_GLOB = '*[! -~]*';
 
-/** A project and what its zip leaves out. All paths are absolute. */
+/** A project and the paths that its zip excludes. All paths are absolute. */
 interface ZipPlan {
   projectDirectory: string;
   buildOutputPaths: string[];
@@ -52,7 +52,7 @@ export async function planProjectZip(
   return { projectDirectory, buildOutputPaths, escapingSymlinkPaths };
 }
 
-/** Writes the project, wrapped in one directory, with its modes and the links that stay in it. */
+/** Writes the project below one top-level directory, with its file modes and internal symlinks. */
 export async function createProjectZip(
   processRunner: ProcessRunner,
   { projectDirectory, buildOutputPaths, escapingSymlinkPaths }: ZipPlan,
@@ -64,8 +64,9 @@ export async function createProjectZip(
   onProgress({ label: `Compressing ${name}`, fraction: null });
   const excludedPaths = [...buildOutputPaths, ...escapingSymlinkPaths];
   const excludeArgs = getExcludeArgs(excludedPaths.map((path) => getRelativePath(cwd, path)));
-  // bsdtar unpacks the names that a zip marks as Unicode in NFC. Unmarked names come back exactly,
-  // but Windows misreads them, so only a project that needs it is written without the mark.
+  // bsdtar normalizes names with the zip's UTF-8 flag to NFC. Names without the flag round-trip
+  // exactly, but Windows misreads them, so the flag is omitted only for a project with decomposed
+  // names.
   const env = (await hasDecomposedName(processRunner, projectDirectory))
     ? BYTE_LOCALE_ENVIRONMENT
     : undefined;

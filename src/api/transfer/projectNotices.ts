@@ -73,7 +73,7 @@ async function findSubmoduleNotice(
   return { message: `The ${subject} missing. ${hint}`, canRetry };
 }
 
-/** Returns what keeps a cloned or imported project from building as its authors intend. */
+/** Returns the problems that can make a cloned or imported project build differently or fail. */
 export async function findProjectNotices(
   system: NoticeSystem,
   directory: string,

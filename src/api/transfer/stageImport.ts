@@ -36,7 +36,9 @@ async function copyWithinLimits(
   }
 }
 
-/** Brings a picked directory or archive into `stagingDirectory`, and resolves to the project. */
+/**
+ * Copies or extracts the picked source into `stagingDirectory`, and resolves to the staged project.
+ */
 export async function stageImport(
   system: ImportSystem,
   source: StorageDocument,

@@ -18,7 +18,7 @@ import type { System } from '../System';
 
 /** The ownership analysis of the functions that one run of a program stops in. */
 export interface VariableStateCache {
-  /** Resolves to what is known so far, without waiting for the compiler. */
+  /** Resolves to the cached analysis, without waiting for the compiler. */
   readAnalysis: (path: string) => Promise<FileAnalysis>;
   /** Analyzes the functions around the 1-based lines, each at most once. It never rejects. */
   analyzeLines: (path: string, lineNumbers: readonly number[]) => Promise<void>;
@@ -48,7 +48,7 @@ export function createVariableStateCache({
   const tasks = createTaskGroup();
   let isDisposed = false;
 
-  /** Resolves to null for a file that is no longer the one that was compiled. */
+  /** Resolves to null for a file that has changed since it was compiled. */
   async function readSource(path: string): Promise<SourceCode | null> {
     if (!isInsideDirectory(path, projectDirectory)) return null;
     const text = await readOptionalText(system.fileSystem, path);
@@ -110,7 +110,7 @@ export function createVariableStateCache({
       entry.pendingCount++;
       const graphs = await dumpFunctions(source, names, Math.max(...lineNumbers))
         .then(({ dumps }) => createFlowGraphs(dumps, source))
-        // The variables of a function without a graph say that their ownership is unknown.
+        // Without a graph, the function's variables are shown with an unknown ownership state.
         .catch(() => []);
       entry.graphs = [...entry.graphs, ...graphs];
       entry.pendingCount--;

@@ -16,7 +16,7 @@ type SourceFrame = Omit<FrameLocation, 'threadId'>;
 
 interface RawWatch {
   frame: RawFrame;
-  /** A string is gdb's error. */
+  /** A string value is gdb's error message. */
   result: RawDescription | string;
 }
 

@@ -34,12 +34,12 @@ export interface StagedProject extends Pick<
 
 /**
  * The project directories and their records. The steps of each operation are ordered so that no
- * project is lost if the app dies between them. Callers run one operation at a time.
+ * project is lost if the app process is killed between them. Callers run one operation at a time.
  */
 export interface Workspace {
   /**
-   * Lists the directories, and makes the records agree with them. A record that cannot be changed,
-   * as on a full disk, does not fail the listing: the next call tries again.
+   * Lists the directories, and reconciles the records with them. A failed record write, as on a
+   * full disk, does not fail the listing: the next call retries it.
    */
   listProjects: () => Promise<Project[]>;
   addProject: (stagedProject: StagedProject) => Promise<Project>;
@@ -71,7 +71,10 @@ export function createWorkspace({
   const records = createRecordCollection(keyValue, 'projects', projectRecordSchema);
   /** Directories whose first record could not be written. They keep their id between listings. */
   let unstoredProjects: Project[] = [];
-  /** Records whose directory is gone. A later one of that name must not inherit their trust. */
+  /**
+   * Records whose directory was deleted. A new directory with that name must not inherit their
+   * trust.
+   */
   const staleRecordIds = new Set<string>();
   const directoryIdentities = new Map<string, DirectoryIdentity | undefined>();
 
@@ -108,7 +111,7 @@ export function createWorkspace({
     { name, identity }: WorkspaceDirectory,
   ): Promise<Project> {
     const { pendingName, directoryIdentity, ...fields } = record;
-    // An archive that is unpacked after an `rm` can pass for the same directory under a new name.
+    // An archive extracted after an `rm` can be mistaken for the same directory under a new name.
     const isTrusted = record.isTrusted && (name === record.name || name === pendingName);
     const project = { ...fields, ...getNameFields(name), isTrusted };
     directoryIdentities.set(project.id, identity);
@@ -193,7 +196,7 @@ export function createWorkspace({
   }
 
   async function deleteProject(project: Project): Promise<void> {
-    // The move is atomic, so an interrupted delete never leaves half a project in the workspace.
+    // The move is atomic, so an interrupted delete never leaves a partial project in the workspace.
     const stagingDirectory = createStagingPath(directories);
     await fileSystem.movePath(getProjectDirectory(directories, project), stagingDirectory);
     await fileSystem.deletePath(getProjectDataDirectory(directories, project.id));

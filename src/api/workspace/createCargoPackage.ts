@@ -6,7 +6,9 @@ import type { CommandResult, ProcessRunner } from '../process/ProcessRunner';
 /** cargo refuses keywords and names such as `test` and `build`, which are valid project names. */
 const RESERVED_NAME_PATTERN = /invalid package name|cannot be used as a package name/;
 
-/** cargo only warns of these, but a library with such a name hides that crate from its own tests. */
+/**
+ * cargo only warns of these, but a library with such a name shadows that crate in its own tests.
+ */
 const STANDARD_CRATE_NAMES = ['std', 'core', 'alloc', 'proc_macro', 'proc-macro'];
 
 /** Runs `cargo new` to create `directory`. A reserved `name` gives the crate `<name>-app`. */

@@ -7,8 +7,8 @@ import { findBuildOutput } from '../files/buildOutput';
 import { openRepository, type RepositorySystem } from '../git/Repository';
 
 /**
- * Tools write these on their own, so a change in them is not the user's work. Local refs are not
- * among them, because a stash or another branch holds work that no file shows.
+ * Excludes files that tools generate, whose changes are not the user's work. Local refs are not
+ * excluded, because a stash or another branch can hold work that is not in the working tree.
  */
 const GENERATED_PATH_ARGS = [
   ['-name', 'Cargo.lock'],
@@ -16,7 +16,9 @@ const GENERATED_PATH_ARGS = [
   ['-o', '-path', '*/.git/refs/remotes'],
 ].flat();
 
-/** The glob matches the stash, and unlike its name is no error when there is none. */
+/**
+ * The glob matches `refs/stash`, and unlike the exact name causes no error when no stash exists.
+ */
 const LOCAL_REF_ARGS = ['HEAD', '--branches', '--glob=refs/stash*'];
 
 /** Compares status change times, since a moved or extracted file keeps its modification time. */

@@ -18,7 +18,7 @@ export async function runInStagingDirectory<Result>(
   }
 }
 
-/** Lists what an earlier app process left behind. Call it before any operation starts. */
+/** Lists the staging paths left by a previous app process. Call it before any operation starts. */
 export async function listStagingPaths({
   directories,
   fileSystem,

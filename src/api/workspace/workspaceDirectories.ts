@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { FileSystemService } from '@/services/FileSystemService';
 
-/** What recognizes a directory under another name, as of the last listing of the workspace. */
+/** The data that identifies a renamed directory, as of the last listing of the workspace. */
 export const directoryIdentitySchema = z.object({ fileKey: z.string(), modifiedAtMs: z.number() });
 
 export type DirectoryIdentity = z.infer<typeof directoryIdentitySchema>;
@@ -57,7 +57,10 @@ function hasSameFileKey(
   return identity !== undefined && identity.fileKey === directoryIdentity?.fileKey;
 }
 
-/** After `rm -r a; cargo new b`, b can have a's file key, but holds nothing as old as a. */
+/**
+ * After `rm -r a; cargo new b`, b can reuse a's file key, but has no entry from before that
+ * listing.
+ */
 async function hasEntryFromLastListing(
   fileSystem: FileSystemService,
   { directoryIdentity }: DirectoryClaim,
@@ -104,7 +107,8 @@ export async function matchDirectories<Claim extends DirectoryClaim>(
   await addMatches(
     (record, directory) => hasSameFileKey(record, directory) && hasSameName(record, directory),
   );
-  // After `mv a old; cargo new a`, the record belongs to `old`, so the name alone comes last.
+  // After `mv a old; cargo new a`, the record belongs to `old`, so matching by name alone comes
+  // last.
   await addMatches(
     (record, directory) =>
       hasSameFileKey(record, directory) &&

@@ -7,7 +7,7 @@ interface HeightReport {
   includesNavigationBar: boolean;
 }
 
-/** Keeps the keyboard's state from events, since no library lets JavaScript query it. */
+/** Tracks the keyboard's state from events, since no library lets JavaScript query it. */
 interface KeyboardHeightTracker {
   service: SoftKeyboardService;
   recordShow: (report: HeightReport) => void;

@@ -21,7 +21,7 @@ export function createKeyboardInputController(
   let latestContext: KeyboardContext | null = null;
   let isShowPending = false;
   let lastSequenceNumber = 0;
-  /** The number of events that earlier Android views sent. */
+  /** The number of events that previous Android views sent. */
   let sequenceOffset = 0;
 
   // In both functions, a rejection means that no view is mounted. handleAttach repeats the call.

@@ -21,7 +21,7 @@ export interface LaunchedProcess {
 
 interface FirstLine {
   text: string;
-  /** What followed the line break in the same chunk. */
+  /** The bytes after the line break in the same chunk. */
   remainingBytes: Uint8Array;
 }
 

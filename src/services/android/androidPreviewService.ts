@@ -34,7 +34,7 @@ export function createAndroidPreviewService(native: PreviewModule): PreviewServi
       openPreview = preview;
       try {
         await native.startPreview(libraryPath, assetArchivePath, orientationCode, LOGCAT_ARGS);
-        // A stop during the start had no process to kill.
+        // `stopPreview` may have been called during the start, before the process existed.
         if (preview.isStopRequested) native.killPreview();
         const { hasPanicked } = await forwardLog();
         if (hasPanicked) return PANIC_EXIT_CODE;

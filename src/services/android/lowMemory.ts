@@ -2,8 +2,8 @@ import type { Unsubscribe } from '@/lib/emitter';
 import type { DeviceModule } from '@modules/toolchain/src/DeviceModule';
 
 /**
- * The `ComponentCallbacks2` levels that mean memory is short. `UI_HIDDEN` (20) and `BACKGROUND`
- * (40) arrive on every switch to another app.
+ * The `ComponentCallbacks2` levels that indicate low memory. `UI_HIDDEN` (20) and `BACKGROUND` (40)
+ * arrive on every switch to another app.
  */
 const WARNING_TRIM_LEVELS = { runningLow: 10, runningCritical: 15, moderate: 60, complete: 80 };
 

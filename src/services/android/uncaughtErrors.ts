@@ -25,7 +25,7 @@ export function interceptUncaughtErrors({
   HermesInternal,
 }: ErrorGlobals): (listener: ErrorListener) => Unsubscribe {
   const uncaughtErrors = createEmitter<unknown>();
-  /** What was thrown while the app was starting, or null once a listener has got it. */
+  /** The errors thrown during start-up, or null once they have been delivered to a listener. */
   let startupErrors: unknown[] | null = [];
 
   function reportError(error: unknown): void {

@@ -7,12 +7,12 @@ export type PhoneCheckSystem = Pick<
 >;
 
 /**
- * A test of something that Android, its vendor or its kernel can deny. It runs only the app's own
- * programs, and its errors hold nothing of the user's, because they are copied into bug reports.
+ * A test of a capability that Android, its vendor or its kernel can deny. It runs only the app's
+ * own programs, and its errors contain no user data, because they are copied into bug reports.
  */
 export interface PhoneCheck {
   title: string;
-  /** What the user can do when it fails. */
+  /** The advice that is shown when the check fails. */
   fixHint: string;
   timeoutMs: number;
   /** Rejects when it fails. The message of a `UserError` replaces `fixHint`. */

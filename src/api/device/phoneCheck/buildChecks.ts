@@ -2,7 +2,7 @@ import { formatTestManifest, writeTestPackage } from '../../toolchain/testPackag
 import { runInStagingDirectory } from '../../workspace/staging';
 import { assertCommandOutput, type PhoneCheck, REINSTALL_HINT } from './PhoneCheck';
 
-/** Each build takes seconds. */
+/** Far above the few seconds that each build takes. */
 const TIMEOUT_MS = 120_000;
 
 const EXPECTED_OUTPUT = 'check passed';

@@ -4,7 +4,7 @@ import { formatTestManifest, writeTestPackage } from '../../toolchain/testPackag
 import { runInStagingDirectory } from '../../workspace/staging';
 import type { PhoneCheck, PhoneCheckSystem } from './PhoneCheck';
 
-/** Longer than cargo's own timeout of 30 s, whose error says more. */
+/** Longer than cargo's own timeout of 30 s, whose error is more specific. */
 const TIMEOUT_MS = 90_000;
 
 /** itoa has 12 KB and no dependencies. */
@@ -22,7 +22,7 @@ const FIX_HINTS_BY_CURL_CODE: Partial<Record<string, string>> = {
   60: 'The server’s certificate was refused (TLS). Check the phone’s date and time, and avoid networks that inspect traffic.',
 };
 
-/** With no lock file, cargo asks the registry even when it has the crate. */
+/** With no lock file, cargo queries the registry even when the crate is cached. */
 async function fetchCrate(
   { fileSystem, processRunner }: PhoneCheckSystem,
   cwd: string,

@@ -15,7 +15,7 @@ import {
 } from './processChecks';
 import { SCREEN_OFF_CHECK } from './screenOffCheck';
 
-/** The checks that need nothing from the user. */
+/** The checks that need no user interaction. */
 export const AUTOMATIC_CHECKS: readonly PhoneCheck[] = [
   PROGRAM_CHECK,
   PTY_CHECK,

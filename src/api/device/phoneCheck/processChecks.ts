@@ -13,7 +13,7 @@ import {
   REINSTALL_HINT,
 } from './PhoneCheck';
 
-/** These programs end at once, but a phone can be busy with a build. */
+/** These programs exit immediately, but a concurrent build can delay them. */
 const TIMEOUT_MS = 30_000;
 
 const PTY_SIZE = { columnCount: 46, rowCount: 17 };
@@ -97,7 +97,9 @@ async function assertObservable(system: PhoneCheckSystem, pid: number): Promise<
   }
 }
 
-/** The features that read `/proc` take a denial for an ended process, and so report no error. */
+/**
+ * Features that read `/proc` treat a permission error as an exited process, and so report no error.
+ */
 export const PROCFS_CHECK: PhoneCheck = {
   title: 'Watch a program',
   fixHint:

@@ -8,15 +8,19 @@ import type { PhoneCheck, PhoneCheckSystem } from './PhoneCheck';
 /** Vendors' battery managers freeze or kill an app within seconds of the screen turning off. */
 const REQUIRED_SCREEN_OFF_MS = 60_000;
 
-/** How long the user has to turn the screen off. */
+/** The time limit for the user to turn the screen off. */
 const SCREEN_ON_TIMEOUT_MS = 120_000;
 
 const PING_INTERVAL_MS = 1_000;
 
-/** A longer silence means that the app or its child was frozen, or the CPU suspended. */
+/**
+ * A longer gap between responses means that the app or its child was frozen, or the CPU suspended.
+ */
 const MAX_RESPONSE_GAP_MS = 15_000;
 
-/** Exchanges a line with `cat` each second, as the app reads the output of a build. */
+/**
+ * Sends a line to `cat` each second and reads the response, which simulates reading build output.
+ */
 async function pingWhileScreenIsOff(
   { device, directories, processRunner }: PhoneCheckSystem,
   abortSignal: AbortSignal,
@@ -30,7 +34,7 @@ async function pingWhileScreenIsOff(
   );
   try {
     while (lastResponseTimeMs - lastScreenOnTimeMs < REQUIRED_SCREEN_OFF_MS) {
-      // A reply that arrives after a freeze must not hide it.
+      // The gap is measured before a late response can update the time and hide a freeze.
       const previousResponseTimeMs = lastResponseTimeMs;
       child.write(encodeUtf8('ping\n'));
       const pingInterval = delay(PING_INTERVAL_MS, { signal: abortSignal });
@@ -54,7 +58,7 @@ export const SCREEN_OFF_CHECK: PhoneCheck = {
   title: 'Run with the screen off',
   fixHint:
     'Android pauses builds while the screen is off. Set battery use to Unrestricted in Peacrab’s app info, and exempt Peacrab from the phone’s own battery manager.',
-  // The check ends itself. Until then this must not fire, even after a long freeze.
+  // The check has its own timeouts. This one must not fire first, even after a long freeze.
   timeoutMs: 60 * 60_000,
   runCheck: pingWhileScreenIsOff,
 };

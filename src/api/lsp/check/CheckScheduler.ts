@@ -7,7 +7,7 @@ const CHECK_DEBOUNCE_MS = 600;
 
 export interface CheckScheduler {
   requestCheck: () => void;
-  /** Call it when a check reads the buffers, since it then answers every request so far. */
+  /** Call it when a check reads the buffers, since that check satisfies all pending requests. */
   clearRequests: () => void;
   isCheckRequested: () => boolean;
   /** Runs `task` between two checks, and aborts it like one. */

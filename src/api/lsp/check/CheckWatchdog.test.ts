@@ -20,7 +20,7 @@ function startCheck(watchdog: CheckWatchdog, overrides: Partial<CheckProgress> =
   return { ...listener, endCheck: watchdog.watchProgress(progress, listener) };
 }
 
-/** Returns for how many seconds a check may go on after an edit of `path`. */
+/** Returns the number of seconds for which a check continues after an edit of `path`. */
 function measureOutdatedTimeout(watchdog: CheckWatchdog, path = '/demo/src/main.rs') {
   const { onOutdated, endCheck } = startCheck(watchdog);
   const startTimeMs = Date.now();
@@ -30,7 +30,7 @@ function measureOutdatedTimeout(watchdog: CheckWatchdog, path = '/demo/src/main.
   return (Date.now() - startTimeMs) / 1_000;
 }
 
-test('gives each outdated check twice the time of the one that it stopped', () => {
+test('doubles the timeout after each outdated check that it stops', () => {
   const watchdog = createCheckWatchdog();
 
   expect([1, 2, 3].map(() => measureOutdatedTimeout(watchdog))).toEqual([3, 6, 12]);
@@ -64,7 +64,7 @@ test('neither stops nor reports a check that compiles a slow dependency', () => 
   }
 });
 
-test('withdraws its report when the check makes progress again', () => {
+test('clears the stall report when the check makes progress again', () => {
   let finishedUnitCount = 0;
   const check = startCheck(createCheckWatchdog(), {
     getFinishedUnitCount: () => finishedUnitCount,

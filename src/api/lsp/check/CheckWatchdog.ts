@@ -2,28 +2,28 @@ import type { Unsubscribe } from '@/lib/emitter';
 import { UserError } from '@/lib/errors';
 import type { CheckProgress } from '@/lib/language/CheckOutputParser';
 
-/** Time is counted in ticks, so that none passes while Android has frozen the app. */
+/** Time is counted in ticks, so that a period in which Android froze the app is not counted. */
 const TICK_INTERVAL_MS = 1_000;
 
-/** Most checks end sooner, and their result is worth showing while the user types on. */
+/** Most checks finish within this time, and their result is still useful while the user types. */
 const INITIAL_OUTDATED_TIMEOUT_MS = 3_000;
 
-/** A check that finishes no unit for this long is reported, and goes on. */
+/** A check that finishes no unit for this long is reported as stalled, but continues. */
 const STALL_REPORT_DELAY_MS = 60_000;
 
-/** After this long it is stopped, to save the battery. A dependency may be a large C library. */
+/** A check stalled for this long is stopped to save battery. A large C dependency needs minutes. */
 const STALL_TIMEOUT_MS = 10 * 60_000;
 const DEPENDENCY_STALL_TIMEOUT_MS = 60 * 60_000;
 
 interface WatchdogListener {
-  /** The check should make way for the next one. */
+  /** The caller should stop the check so that the next one can start. */
   onOutdated: () => void;
   /** `error` is null when a reported check has made progress again. */
   onStallChange: (error: UserError | null) => void;
   onTimeout: (error: UserError) => void;
 }
 
-/** Decides when a running check is no longer worth waiting for. */
+/** Detects a running check that is outdated or stalled. */
 export interface CheckWatchdog {
   /** `path` is the file that changed, when that is known. */
   recordChange: (path?: string) => void;
@@ -42,7 +42,9 @@ function createStallError(progress: CheckProgress): UserError {
 export function createCheckWatchdog(): CheckWatchdog {
   const changedPaths = new Set<string>();
   let isOutdated = false;
-  /** Doubles with each check that it stops, so that a slow crate on a local path gets compiled. */
+  /**
+   * Doubles with each stopped check, so that a slow path dependency eventually finishes compiling.
+   */
   let outdatedTimeoutMs = INITIAL_OUTDATED_TIMEOUT_MS;
 
   function watchProgress(progress: CheckProgress, listener: WatchdogListener): Unsubscribe {
@@ -55,7 +57,8 @@ export function createCheckWatchdog(): CheckWatchdog {
     function checkOutdatedDuration(): void {
       if (!isOutdated || progress.isCompilingDependency()) return;
       outdatedDurationMs += TICK_INTERVAL_MS;
-      // The edit may have removed an endless loop, and the work since that code is lost anyway.
+      // The edit may have removed an infinite loop, and it invalidates the units built from that
+      // code.
       const isRunningOldCode = [...changedPaths].some(progress.isCompileTimeSource);
       const timeoutMs = isRunningOldCode ? INITIAL_OUTDATED_TIMEOUT_MS : outdatedTimeoutMs;
       if (outdatedDurationMs < timeoutMs) return;

@@ -11,7 +11,9 @@ import type { Diagnostic } from '@/lib/model/diagnostic';
 
 import type { UnsavedFile } from './checkProject';
 
-/** The limit of `cargo fix`. Of two fixes that overlap, the second has to wait for the next pass. */
+/**
+ * The same limit as `cargo fix`. When two fixes overlap, the second is applied in the next pass.
+ */
 const MAX_PASS_COUNT = 4;
 
 export interface CombinedFixes {
@@ -19,7 +21,7 @@ export interface CombinedFixes {
   fixCount: number;
 }
 
-/** The changes of all passes so far to one file. */
+/** The accumulated changes of all passes to one file. */
 interface Draft {
   path: string;
   oldContent: Text;
@@ -52,7 +54,7 @@ function convertDraftToOperation({ path, oldContent, changes }: Draft): EditOper
 
 /**
  * Combines every automatic fix into one edit per file. `checkFiles` compiles the result of each
- * pass, and a pass that breaks the code is left out.
+ * pass, and a pass that introduces errors is discarded.
  */
 export async function combineFixes(
   checkFiles: (unsavedFiles: readonly UnsavedFile[]) => Promise<Diagnostic[]>,

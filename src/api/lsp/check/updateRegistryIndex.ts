@@ -4,7 +4,7 @@ import type { Environment } from '@/services/ProcessService';
 import type { System } from '../../System';
 import type { CheckOptions } from './runCargoCheck';
 
-/** On a stalled connection, the check goes on with the cached index after this long. */
+/** After this time on a stalled connection, the check continues with the cached index. */
 const HTTP_TIMEOUT_SECONDS = 5;
 
 /** True when a release that the cached index lacks may meet the requirement in a check's `stderr`. */

@@ -12,8 +12,8 @@ export interface ServerCodeAction {
   title: string;
   isQuickFix: boolean;
   /**
-   * Valid while the file has the text for which the action was listed. `client` can be a later one
-   * than listed it.
+   * Valid while the file has the text for which the action was listed. `client` may belong to a
+   * restarted server.
    */
   requestOperations: (
     client: LanguageClient,

@@ -17,7 +17,9 @@ import { requestExpressionType } from './expressionType';
 /** Matches the text after a function's name, up to the parenthesis that opens its arguments. */
 const ARGUMENTS_START_PATTERN = /^(::<[^(]*>)?(?=\()/;
 
-/** The server describes the enclosing expression for any other range, which would mislead. */
+/**
+ * For any other range the server describes the enclosing expression, which has a different type.
+ */
 async function requestSelectionType(
   client: LanguageClient,
   { path, content }: OpenFile,

@@ -13,8 +13,8 @@ const UNKNOWN_NAME_MESSAGE = 'No references found at position';
 const ALIAS_PATTERN = /^ ?as /;
 
 /**
- * Resolves to the range of the name at `location`, or to null when the server knows none there.
- * Rejects with why a name cannot be renamed.
+ * Resolves to the range of the name at `location`, or to null when there is none. Rejects with the
+ * reason when the name cannot be renamed.
  */
 export async function requestRenameRange(
   client: LanguageClient,

@@ -9,7 +9,7 @@ import type { LanguageClient } from '../LanguageClient';
 /** The line delta, column delta, length, type and modifiers. */
 const INTEGERS_PER_TOKEN = 5;
 
-/** Only names are listed: the editor's tokenizer gets everything else right. */
+/** Only identifier kinds are listed: the editor's tokenizer classifies all other tokens. */
 const TOKEN_KINDS: Partial<Record<string, TokenKind>> = {
   builtinType: 'type',
   const: 'constant',
@@ -69,7 +69,7 @@ export async function requestServerTokens(
   return tokens;
 }
 
-/** The same for the tokens that the editor colors. */
+/** Like `requestServerTokens`, for only the tokens that the editor colors. */
 export async function requestSemanticTokens(
   ...args: Parameters<typeof requestServerTokens>
 ): Promise<SemanticToken[] | null> {

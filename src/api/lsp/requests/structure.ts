@@ -49,7 +49,7 @@ export async function requestOutline(
   return flattenSymbols((symbols ?? []) as lsp.DocumentSymbol[], path, 0);
 }
 
-/** Resolves to the project's symbols that have the letters of `term`, at most the server's 128. */
+/** Resolves to the project's symbols that fuzzy-match `term`, up to the server's limit of 128. */
 export async function requestProjectSymbols(
   client: LanguageClient,
   term: string,

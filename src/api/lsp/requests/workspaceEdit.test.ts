@@ -24,7 +24,7 @@ test('the edit and its text agree when the server reads a closed file again mean
   ]);
 });
 
-test('rejects an edit that reaches another closed file when it is computed again', async () => {
+test('rejects an edit that affects another closed file when it is computed again', async () => {
   const { client, server } = createClientFixture();
   const paths = ['/demo/a.rs', '/demo/b.rs'];
   server.onRequest('rust-analyzer/viewFileText', () => 'total');

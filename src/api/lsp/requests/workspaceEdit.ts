@@ -21,7 +21,7 @@ interface ServerTextEdit extends lsp.TextEdit {
   insertTextFormat?: lsp.InsertTextFormat;
 }
 
-/** A file as the server has it. */
+/** The server's copy of a file. */
 interface ServerText {
   content: Text;
   hasBom: boolean;
@@ -63,8 +63,8 @@ function decodeChange(
 
 /**
  * Resolves to the edit of `requestEdit`, with the text that the server computed each part for. The
- * protocol has no version for a closed file, and the server can read one again at any time. So
- * when the edit reaches closed files, their text is requested and the edit is computed after that.
+ * protocol has no version for a closed file, and the server can reload one at any time. So when the
+ * edit affects closed files, their text is requested first and the edit is then computed again.
  */
 export async function requestWorkspaceEdit(
   client: LanguageClient,
