@@ -51,7 +51,7 @@ export interface BuildJob {
   successStatus?: BuildStatus;
   /** Any other job ends the project's background build, whose file lock would delay it. */
   reusesBackgroundBuild?: boolean;
-  /** True for what Run starts. Such a job first stops the program of the previous one. */
+  /** True for what Run starts. Such a job first stops the previous one, even in its build. */
   isRunTarget?: boolean;
   /** The run succeeds when this resolves. A rejection's message becomes the run's failure. */
   runJob: (context: BuildContext) => Promise<void>;

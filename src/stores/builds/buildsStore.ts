@@ -25,7 +25,6 @@ import {
   type BuildsState,
   type BuildsStore,
   listProjectRuns,
-  listRestartablePrograms,
 } from './BuildsState';
 import { trackRunPhases } from './trackRunPhases';
 
@@ -158,16 +157,19 @@ export async function createBuildsStore({
     void openFiles.getState().checkDiskChanges();
   }
 
-  async function stopRestartablePrograms({ project, recorder }: RunRequest): Promise<void> {
-    const programs = listRestartablePrograms(store.getState(), project.id);
-    if (programs.length > 0) recorder.recordEvent(createStatusEvent(RESTART_NOTE));
-    await Promise.all(programs.map((program) => program.stopProgram()));
+  /** A run that is queued or building would start a second copy of the program later. */
+  async function stopPreviousRuns({ runId, project, recorder }: RunRequest): Promise<void> {
+    const previousRunIds = listProjectRuns(store.getState(), project.id)
+      .filter((run) => run.id !== runId && isRunActive(run) && jobsByRunId.get(run.id)?.isRunTarget)
+      .map((run) => run.id);
+    if (previousRunIds.length > 0) recorder.recordEvent(createStatusEvent(RESTART_NOTE));
+    await tasks.cancelTasks((run) => previousRunIds.includes(run.id));
   }
 
   async function scheduleRun(request: RunRequest, abortSignal: AbortSignal): Promise<void> {
     const { project, job, recorder } = request;
     // The old program must have released its ports and files before the new one starts.
-    if (job.isRunTarget) await stopRestartablePrograms(request);
+    if (job.isRunTarget) await stopPreviousRuns(request);
     const lease = await system.cargoScheduler
       .acquireLease({
         projectId: project.id,

@@ -42,9 +42,12 @@ test('restores an earlier run with its links after a relaunch', async () => {
 });
 
 test('leaves nothing running or building after the app dies during a build', async () => {
-  const { services, startRun, getRun, relaunchApp } = await createFixture();
+  const { services, stores, project, startRun, getRun, relaunchApp } = await createFixture();
   services.process.programs.set('cargo', () => new Promise(noop));
-  const runIds = [await startRun(), await startRun()];
+  const runIds = [
+    await startRun(),
+    (await stores.runTargets.getState().runSubcommand(project, 'build'))!,
+  ];
   await waitUntil(() => getRun(runIds[0]!).state === 'running');
 
   const relaunchedApp = await relaunchApp();

@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 import { createFakeServices } from '@dev/fake/createFakeServices';
 import { runFakeCargo } from '@dev/fake/programs/cargo';
 import { createRunFixture, ECHO_SOURCE } from '@tests/support/runs';
+import { waitUntil } from '@tests/support/waitUntil';
 
 async function createRunningProgram(mainSource = ECHO_SOURCE, cargoProgram = runFakeCargo) {
   const services = createFakeServices();
@@ -19,6 +20,28 @@ test('Run replaces the program that is running', async () => {
   await waitForInput(secondRunId);
 
   expect(getRun(runId).state).toBe('cancelled');
+  expect(Object.keys(stores.builds.getState().programs)).toEqual([secondRunId]);
+});
+
+test('Run replaces a Run that is still building', async () => {
+  let finishBuild = noop;
+  const buildFinished = new Promise<void>((resolve) => (finishBuild = resolve));
+  const services = createFakeServices();
+  services.process.programs.set('cargo', async (context) => {
+    if (context.args[0] === 'run') await buildFinished;
+    return runFakeCargo(context);
+  });
+  const { stores, startRun, waitForInput, getRun } = await createRunFixture(services, {
+    'src/main.rs': ECHO_SOURCE,
+  });
+  const firstRunId = await startRun();
+  await waitUntil(() => services.process.spawnRecords.some(({ args }) => args[0] === 'run'));
+
+  const secondRunId = await startRun();
+  finishBuild();
+  await waitForInput(secondRunId);
+
+  expect(getRun(firstRunId).state).toBe('cancelled');
   expect(Object.keys(stores.builds.getState().programs)).toEqual([secondRunId]);
 });
 

@@ -16,7 +16,7 @@ import { listInlineValues } from '@/lib/debugger/inlineValues';
 import { createLineMap, type LineMap } from '@/lib/debugger/LineMap';
 import { isRunActive } from '@/lib/model/buildRun';
 
-import { type BuildsStore, listRestartablePrograms } from '../builds/BuildsState';
+import type { BuildsStore } from '../builds/BuildsState';
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import type { ProjectsStore } from '../projects/ProjectsState';
@@ -101,11 +101,6 @@ export function createDebuggerStore(dependencies: DebuggerDependencies): Debugge
 
   async function attachSession(context: DebugContext, runId: string): Promise<void> {
     const { session, project, disposables } = context;
-    // An earlier run can have started its program while this one was queued.
-    const programs = listRestartablePrograms(builds.getState(), project.projectId);
-    const otherPrograms = programs.filter((program) => program.runId !== runId);
-    await Promise.all(otherPrograms.map((program) => program.stopProgram()));
-
     const lineMap = trackEdits(context);
     const states = createVariableStateCache({
       system,
