@@ -161,6 +161,17 @@ describe.each([
   },
 );
 
+test('a saved zip that cannot be imported does not count as a backup', async () => {
+  const { app, services, actions, readStorage } = await startExporter();
+  const { project, directory } = await createTestProject(app);
+  await services.fileSystem.deletePath(`${directory}/Cargo.toml`);
+
+  await Promise.all([actions.saveProjectsAsZips([project]), respondToDialog(app, 'confirm')]);
+
+  expect(Object.keys(readStorage())).toEqual(['hello.zip']);
+  expect(app.stores.projects.getState().projects[0]!.copiedAt).toBeUndefined();
+});
+
 test('a shared zip has the edits that were not saved', async () => {
   const { app, services, actions } = await startExporter();
   const { project, directory } = await createTestProject(app);

@@ -41,12 +41,18 @@ interface ExportContext extends TaskContext {
 
 class UnconfirmedExportError extends Error {}
 
+interface ExportSource {
+  path: string;
+  /** True for a copy of a project that Import accepts. */
+  isBackup: boolean;
+}
+
 interface ExportItem {
   name: string;
   /** The project of which the item is a whole copy. */
   projectId?: string;
-  /** Resolves to the path to copy. It may write a file at `temporaryPath`. */
-  prepareSource: (temporaryPath: string, context: ExportContext) => Promise<string>;
+  /** Resolves to what to copy. It may write a file at `temporaryPath`. */
+  prepareSource: (temporaryPath: string, context: ExportContext) => Promise<ExportSource>;
 }
 
 function describeSaveError(error: unknown): string {
@@ -132,8 +138,9 @@ export function createExportStore({
         } catch (error) {
           if (context.abortSignal.aborted) throw error;
           await confirmUnimportableCopy(project, error, context);
+          return { path: zipPath, isBackup: false };
         }
-        return zipPath;
+        return { path: zipPath, isBackup: true };
       },
     };
   }
@@ -146,8 +153,9 @@ export function createExportStore({
         const directory = await prepareDirectory(project);
         if ((await system.fileSystem.getFileInfo(`${directory}/${CARGO_MANIFEST_NAME}`)) === null) {
           await confirmUnimportableCopy(project, createMissingManifestError(), context);
+          return { path: directory, isBackup: false };
         }
-        return directory;
+        return { path: directory, isBackup: true };
       },
     };
   }
@@ -161,9 +169,9 @@ export function createExportStore({
       // Saving after `copiedAt` would look like a change that the copy lacks.
       if (projectId !== undefined) await openFiles.getState().saveProjectFiles(projectId);
       const copiedAt = new Date().toISOString();
-      const path = await prepareSource(`${stagingDirectory}/${name}`, context);
+      const { path, isBackup } = await prepareSource(`${stagingDirectory}/${name}`, context);
       const savedName = await saveToStorage(system, { path, name }, destination, context);
-      if (projectId !== undefined) await projects.getState().updateProject(projectId, { copiedAt });
+      if (projectId !== undefined && isBackup) await projects.getState().updateProject(projectId, { copiedAt });
       return savedName;
     });
   }
@@ -225,16 +233,16 @@ export function createExportStore({
     saveProjectsAsZips: (projects) => saveItems(projects.map(createZipItem)),
 
     saveFile: (sourcePath, name) =>
-      saveItems([{ name, prepareSource: () => Promise.resolve(sourcePath) }]),
+      saveItems([{ name, prepareSource: () => Promise.resolve({ path: sourcePath, isBackup: false }) }]),
 
     async shareProject(project) {
       try {
         const { name, prepareSource } = createZipItem(project);
-        const zipPath = await runCancellableTask(`Preparing ${name}`, async (context) =>
+        const zip = await runCancellableTask(`Preparing ${name}`, async (context) =>
           prepareSource(await createSharedFilePath(system, name), { ...context, canSkip: false }),
         );
-        if (zipPath !== null) await system.documents.shareFile(zipPath, 'application/zip');
-        return zipPath !== null;
+        if (zip !== null) await system.documents.shareFile(zip.path, 'application/zip');
+        return zip !== null;
       } catch (error) {
         reportError(`Cannot share ${project.name}`, error);
         return false;
