@@ -5,7 +5,7 @@ export function createTarget(
   name: string,
   sourcePath = '',
 ): CargoTarget {
-  return { kind, name, sourcePath, requiredFeatures: [] };
+  return { kind, name, isProceduralMacro: false, sourcePath, requiredFeatures: [] };
 }
 
 export function createPackage(name: string, fields: Partial<CargoPackage>): CargoPackage {

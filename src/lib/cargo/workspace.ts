@@ -15,6 +15,7 @@ const targetSchema = z
   .transform((target) => ({
     name: target.name,
     kind: getTargetKind(target.kind),
+    isProceduralMacro: target.kind.includes('proc-macro'),
     sourcePath: target.src_path,
     requiredFeatures: target['required-features'],
   }));
@@ -27,6 +28,7 @@ const dependencySchema = z
     kind: z.enum(['dev', 'build']).nullable(),
     target: z.string().nullable(),
     source: z.string().nullable(),
+    path: z.string().optional(),
   })
   .transform((dependency) => ({
     /** The dependency's key in the manifest. */
@@ -37,6 +39,8 @@ const dependencySchema = z
     platform: dependency.target,
     /** `registry+URL`, `git+URL`, or null for a path dependency. */
     source: dependency.source,
+    /** The directory of a path dependency. */
+    ...(dependency.path !== undefined && { path: dependency.path }),
   }));
 
 const packageSchema = z

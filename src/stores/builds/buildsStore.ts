@@ -21,11 +21,7 @@ import { confirmFreeStorage } from '../device/confirmFreeStorage';
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { findProject, type ProjectsStore } from '../projects/ProjectsState';
-import {
-  type BuildsState,
-  type BuildsStore,
-  listProjectRuns,
-} from './BuildsState';
+import { type BuildsState, type BuildsStore, listProjectRuns } from './BuildsState';
 import { trackRunPhases } from './trackRunPhases';
 
 /** Older runs are deleted with their logs. */

@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 
 import type { CargoLease } from '@/api/cargo/CargoScheduler';
-import { canAffectBuildScript, checkProject } from '@/api/lsp/check/checkProject';
+import { checkProject } from '@/api/lsp/check/checkProject';
 import { createCheckScheduler } from '@/api/lsp/check/CheckScheduler';
 import { createCheckWatchdog } from '@/api/lsp/check/CheckWatchdog';
 import { type CombinedFixes, combineFixes } from '@/api/lsp/check/combineFixes';
@@ -17,9 +17,12 @@ import { selectProjectFiles } from '../openFiles/selectors';
 import type { DiagnosticsSession } from './DiagnosticsSession';
 import { trackBuildErrors } from './trackBuildErrors';
 
-function invalidatesCheck({ type, file }: OpenFileEvent, projectDirectory: string): boolean {
-  // Once saved, a build script may change the project's files.
-  if (type === 'saved') return canAffectBuildScript(projectDirectory, file.path);
+function invalidatesCheck(
+  { type, file }: OpenFileEvent,
+  compileTimeInputs: readonly string[],
+): boolean {
+  // Once saved, a build script or a macro may change the project's files.
+  if (type === 'saved') return compileTimeInputs.includes(file.path);
   // Closing a dirty tab discards text that the last check saw.
   if (type === 'opened' || type === 'closed') return file.isDirty;
   return type !== 'selected';
@@ -34,6 +37,8 @@ export function trackCompilerDiagnostics(session: DiagnosticsSession): () => Pro
   const urisSavedDuringCheck = new Set<string>();
   /** Clippy's warnings then stay listed, and follow the user's fixes, until another run. */
   let wasLastRunClippy = false;
+  /** The unsaved files that kept the project read-only in the latest check. */
+  let compileTimeInputs: readonly string[] = [];
 
   function isClippyOn(): boolean {
     return settings.getState().clippyHints || wasLastRunClippy;
@@ -54,7 +59,13 @@ export function trackCompilerDiagnostics(session: DiagnosticsSession): () => Pro
     const usesClippy = isClippyOn();
     const onStallChange = (checkError: unknown): void => session.setState({ checkError });
     const options = { project, usesClippy, jobCount, abortSignal, watchdog, onStallChange };
-    const diagnostics = await checkProject(system, options, unsavedFiles);
+    // Any of them can be one, until the check has read the workspace.
+    compileTimeInputs = unsavedFiles.map(({ path }) => path);
+    const diagnostics = await checkProject(
+      system,
+      { ...options, onCompileTimeInputs: (paths) => (compileTimeInputs = paths) },
+      unsavedFiles,
+    );
     // Of a file that was not in the overlay, the compiler may have read either version.
     for (const { path } of unsavedFiles) urisSavedDuringCheck.delete(convertPathToUri(path));
     return diagnostics.filter(({ fileUri }) => !urisSavedDuringCheck.has(fileUri));
@@ -123,7 +134,7 @@ export function trackCompilerDiagnostics(session: DiagnosticsSession): () => Pro
   function handleFileEvent(event: OpenFileEvent): void {
     if (event.file.projectId !== projectId) return;
     if (event.type === 'saved') urisSavedDuringCheck.add(convertPathToUri(event.file.path));
-    if (invalidatesCheck(event, project.projectDirectory)) requestCheck(event.file.path);
+    if (invalidatesCheck(event, compileTimeInputs)) requestCheck(event.file.path);
   }
 
   const disposables = createDisposableStore(

@@ -171,7 +171,8 @@ export function createExportStore({
       const copiedAt = new Date().toISOString();
       const { path, isBackup } = await prepareSource(`${stagingDirectory}/${name}`, context);
       const savedName = await saveToStorage(system, { path, name }, destination, context);
-      if (projectId !== undefined && isBackup) await projects.getState().updateProject(projectId, { copiedAt });
+      if (projectId !== undefined && isBackup)
+        await projects.getState().updateProject(projectId, { copiedAt });
       return savedName;
     });
   }
@@ -233,7 +234,9 @@ export function createExportStore({
     saveProjectsAsZips: (projects) => saveItems(projects.map(createZipItem)),
 
     saveFile: (sourcePath, name) =>
-      saveItems([{ name, prepareSource: () => Promise.resolve({ path: sourcePath, isBackup: false }) }]),
+      saveItems([
+        { name, prepareSource: () => Promise.resolve({ path: sourcePath, isBackup: false }) },
+      ]),
 
     async shareProject(project) {
       try {

@@ -6,7 +6,9 @@ import {
   createLibraryFiles,
   EMPTY_MAIN,
   formatDemoManifest,
+  formatMacro,
   formatMain,
+  MACRO_PROJECT_FILES,
   MODULE_PROJECT_FILES,
 } from '@tests/support/problems/sources';
 
@@ -40,6 +42,36 @@ test('an unsaved build script changes no file of the project', async () => {
 
   expect(await session.listProblems()).toEqual([]);
   expect(readTree(session.directory)).toEqual(treeBefore);
+});
+
+test('a procedural macro changes the project only once it is saved', async () => {
+  const session = await startCheckSession({ ...MACRO_PROJECT_FILES, 'data.txt': 'old' });
+  const body = 'std::fs::write("data.txt", "new").unwrap(); "1".parse().unwrap()';
+
+  await session.setText(formatMacro(body), 'macros/src/lib.rs');
+  expect(await session.listProblems()).toEqual([]);
+  expect(await session.readText('data.txt')).toBe('old');
+
+  await session.saveFiles();
+  await session.waitForCheck();
+  expect(await session.readText('data.txt')).toBe('new');
+});
+
+test('an unsaved build dependency changes no file of the project', async () => {
+  const session = await startCheckSession({
+    'Cargo.toml': formatDemoManifest('[build-dependencies]\ngenerator.path = "generator"'),
+    'build.rs': 'fn main() { generator::generate(); }',
+    'data.txt': 'old',
+    ...createLibraryFiles('generator', 'generator', 'pub fn generate() {}'),
+  });
+
+  await session.setText(
+    'pub fn generate() { std::fs::write("data.txt", "new").unwrap(); }',
+    'generator/src/lib.rs',
+  );
+
+  expect(await session.listProblems()).toEqual([]);
+  expect(await session.readText('data.txt')).toBe('old');
 });
 
 test('a build script generates a source from data only once that is saved', async () => {

@@ -1,5 +1,6 @@
-import { memoize, partition } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 
+import { filterCompileTimeInputs } from '@/lib/cargo/compileTimeInputs';
 import { isMissingDependencyFailure } from '@/lib/cargo/explainFailure';
 import { encodeText, type FormattedText } from '@/lib/documents/textFormat';
 import { UserError } from '@/lib/errors';
@@ -7,8 +8,8 @@ import { convertCargoReports } from '@/lib/language/cargoReports';
 import { attachFixes, type SourceReader } from '@/lib/language/compilerFixes';
 import { convertPathToUri } from '@/lib/language/fileUri';
 import type { Diagnostic } from '@/lib/model/diagnostic';
-import { getRelativePath } from '@/lib/paths';
 
+import { readWorkspace } from '../../cargo/readWorkspace';
 import { readTextFile } from '../../files/textFiles';
 import type { System } from '../../System';
 import { prepareCompileTarget } from '../AnalyzedProject';
@@ -21,11 +22,8 @@ import {
 } from './runCargoCheck';
 import { needsIndexUpdate, updateRegistryIndex } from './updateRegistryIndex';
 
-/** `strerror(EROFS)`, as a build script prints it. */
+/** `strerror(EROFS)`, as a build script or a macro prints it. */
 const REFUSED_WRITE_TEXT = 'Read-only file system';
-
-/** Manifests, and the sources of libraries, programs and tests in cargo's standard layout. */
-const COMPILER_INPUT_PATTERN = /(^|\/)(Cargo\.(toml|lock)|(src|tests|examples|benches)\/.*\.rs)$/;
 
 export class MissingDependenciesError extends UserError {}
 
@@ -33,16 +31,34 @@ export interface UnsavedFile extends FormattedText {
   path: string;
 }
 
-/** True when the file may be a build script, a module of one, or data that one reads. */
-export function canAffectBuildScript(projectDirectory: string, path: string): boolean {
-  const relativePath = getRelativePath(projectDirectory, path);
-  return path.endsWith('/build.rs') || !COMPILER_INPUT_PATTERN.test(relativePath);
+async function findCompileTimeInputs(
+  { preparationCache, processRunner }: System,
+  { project, abortSignal }: CheckOptions,
+  unsavedFiles: readonly UnsavedFile[],
+): Promise<string[]> {
+  if (unsavedFiles.length === 0) return [];
+  const cwd = project.projectDirectory;
+  const preparation = await preparationCache.loadPreparation(cwd);
+  // The check reports an invalid manifest. Without the members, every source counts as an input.
+  preparation.workspace ??= await readWorkspace(processRunner, { cwd, abortSignal }).catch(
+    () => undefined,
+  );
+  const paths = unsavedFiles.map(({ path }) => path);
+  return filterCompileTimeInputs(preparation.workspace?.packages ?? [], paths);
+}
+
+/** A build script's panic is in `stderr`, and a macro's is in a note of a diagnostic. */
+function hasRefusedWrite({ stderr, diagnostics }: CheckOutput): boolean {
+  const notes = diagnostics.flatMap(({ report }) => report?.notes ?? []);
+  const texts = [stderr, ...[...diagnostics, ...notes].map(({ message }) => message)];
+  return texts.some((text) => text.includes(REFUSED_WRITE_TEXT));
 }
 
 async function checkWithOverlay(
   system: System,
   options: CheckOptions,
   unsavedFiles: readonly UnsavedFile[],
+  { isProjectReadOnly }: { isProjectReadOnly: boolean },
 ): Promise<CheckOutput> {
   const { fileSystem } = system;
   const { projectDirectory } = options.project;
@@ -59,9 +75,7 @@ async function checkWithOverlay(
     projectDirectory,
     bytesByPath,
     touchedPath: options.rustcWrapper?.recompiledPath,
-    isProjectReadOnly: unsavedFiles.some(({ path }) =>
-      canAffectBuildScript(projectDirectory, path),
-    ),
+    isProjectReadOnly,
   });
   const output = await runCargoCheck(system, options, overlayEnvironment);
   if (!(await needsIndexUpdate(system, output.stderr))) return output;
@@ -69,25 +83,28 @@ async function checkWithOverlay(
   return runCargoCheck(system, options, overlayEnvironment);
 }
 
-/** A build script that changes the project's files runs only as saved, and on saved data. */
+/** A build script or macro that changes the project's files runs only as saved, on saved data. */
 async function checkWithoutUnsavedWrites(
   system: System,
   options: CheckOptions,
   unsavedFiles: readonly UnsavedFile[],
 ): Promise<CheckOutput> {
-  const [scriptInputs, otherFiles] = partition(unsavedFiles, ({ path }) =>
-    canAffectBuildScript(options.project.projectDirectory, path),
-  );
-  const output = await checkWithOverlay(system, options, unsavedFiles);
-  if (scriptInputs.length === 0 || !output.stderr.includes(REFUSED_WRITE_TEXT)) return output;
+  const inputPaths = await findCompileTimeInputs(system, options, unsavedFiles);
+  options.onCompileTimeInputs?.(inputPaths);
+  const isProjectReadOnly = inputPaths.length > 0;
+  const output = await checkWithOverlay(system, options, unsavedFiles, { isProjectReadOnly });
+  if (!isProjectReadOnly || !hasRefusedWrite(output)) return output;
 
-  const savedScriptOutput = await checkWithOverlay(system, options, otherFiles);
-  const scriptUris = new Set(scriptInputs.map(({ path }) => convertPathToUri(path)));
+  const otherFiles = unsavedFiles.filter(({ path }) => !inputPaths.includes(path));
+  const savedInputOutput = await checkWithOverlay(system, options, otherFiles, {
+    isProjectReadOnly: false,
+  });
+  const inputUris = new Set(inputPaths.map(convertPathToUri));
   const diagnostics = [
-    ...output.diagnostics.filter(({ fileUri }) => scriptUris.has(fileUri)),
-    ...savedScriptOutput.diagnostics.filter(({ fileUri }) => !scriptUris.has(fileUri)),
+    ...output.diagnostics.filter(({ fileUri }) => inputUris.has(fileUri)),
+    ...savedInputOutput.diagnostics.filter(({ fileUri }) => !inputUris.has(fileUri)),
   ];
-  return { ...savedScriptOutput, diagnostics };
+  return { ...savedInputOutput, diagnostics };
 }
 
 function createSourceReader(system: System, unsavedFiles: readonly UnsavedFile[]): SourceReader {

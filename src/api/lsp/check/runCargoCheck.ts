@@ -42,6 +42,8 @@ export interface CheckOptions {
   abortSignal: AbortSignal;
   watchdog: CheckWatchdog;
   onStallChange: (error: UserError | null) => void;
+  /** Receives the unsaved files that keep the project read-only. Saving one outdates the result. */
+  onCompileTimeInputs?: (paths: readonly string[]) => void;
   rustcWrapper?: RustcWrapper;
 }
 
