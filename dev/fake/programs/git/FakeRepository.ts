@@ -117,6 +117,8 @@ export function listHistory({ repository, commits }: FakeGitContext, name = ''):
 /** `revision` is a name for `listHistory`, with an optional `^` and `^{commit}`. */
 export function findCommit(context: FakeGitContext, revision = ''): FakeCommit | undefined {
   const [name, ...parentSuffixes] = revision.replace(/\^\{\w+\}/, '').split('^');
+  // A commit has one parent. A stash keeps its untracked files with the others, and not in `^3`.
+  if (parentSuffixes.some((suffix) => suffix !== '')) return undefined;
   return listHistory(context, name)[parentSuffixes.length];
 }
 
