@@ -25,7 +25,11 @@ async function runProject(files: Record<string, string>) {
     VARIABLE_NAMES.filter((name) =>
       readFileSync(`${fixture.directory}/target/debug/hello`).includes(name),
     );
-  return { ...fixture, text, listDebugVariables };
+  const hasDependencyLines = (profileDirectory: string) =>
+    readFileSync(`${fixture.directory}/target/${profileDirectory}/hello`).includes(
+      'greeting-1.0.0',
+    );
+  return { ...fixture, text, listDebugVariables, hasDependencyLines };
 }
 
 test('a project whose dev profile has no debug level gets no debuginfo for variables', async () => {
@@ -53,6 +57,37 @@ test('the debug level of one package applies to that package', async () => {
   });
 
   expect(listDebugVariables()).toEqual(['dependency_variable']);
+});
+
+test('a dependency has no line tables by default', async () => {
+  const { hasDependencyLines } = await runProject({
+    'Cargo.toml': `${MANIFEST}[profile.release]\ndebug = "line-tables-only"`,
+  });
+
+  expect(hasDependencyLines('debug')).toBe(false);
+});
+
+test('a dependency gets the line tables that the project asks for after a Run', async () => {
+  const { hasDependencyLines, runToEnd, writeText } = await runProject({});
+
+  await writeText('Cargo.toml', `${MANIFEST}[profile.dev.package."*"]\ndebug = "line-tables-only"`);
+  await runToEnd();
+
+  expect(hasDependencyLines('debug')).toBe(true);
+});
+
+test('a dependency keeps the line tables of the release profile', async () => {
+  const { system, directory, hasDependencyLines } = await runProject({
+    'Cargo.toml': `${MANIFEST}[profile.release]\ndebug = "line-tables-only"`,
+  });
+
+  await system.processRunner.runCommand({
+    program: 'cargo',
+    args: ['build', '-r'],
+    cwd: directory,
+  });
+
+  expect(hasDependencyLines('release')).toBe(true);
 });
 
 test('a debug level that is added after a Run applies to the next one', async () => {

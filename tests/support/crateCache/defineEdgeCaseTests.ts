@@ -143,6 +143,21 @@ export function defineEdgeCaseTests(createServices: () => Promise<StandInService
     expect(await runProject(project)).toContain(DEFAULT_OUTPUT);
   });
 
+  test.each([
+    ['file', 'mv older/main.rs src'],
+    ['directory', 'rm -r src; mv older src'],
+  ])('Run compiles an older %s that has replaced the source', async (_kind, script) => {
+    const { createProject, runProject, runScript } = await createFixture();
+    const project = await createProject('first', {
+      'older/main.rs': 'fn main() { println!("<moved>"); }\n',
+    });
+    await runProject(project);
+
+    await runScript(project, script);
+
+    expect(await runProject(project)).toContain('<moved>');
+  });
+
   test('a backtrace has the lines of the project and of a path dependency', async () => {
     const { createProject, runScript } = await createFixture();
     const project = await createProject('first', {

@@ -5,6 +5,7 @@
 #include <string.h>
 
 #include "../crate_cache/files.h"
+#include "../crate_cache/wrappers.h"
 
 // White space, quotes and the bytes of a byte order mark.
 #define INSIGNIFICANT_CHARACTERS " \t\r\"'\xEF\xBB\xBF"
@@ -32,9 +33,12 @@ static void scan_statement(struct project_settings *settings, const char *statem
   bool is_debug_level = matches_pattern(statement, "profile.dev.debug=*") ||
                         matches_pattern(statement, "profile.dev={*") ||
                         matches_pattern(statement, "profile={*");
+  // The rustc wrapper could not tell such a setting from the default, and would drop it.
+  bool equals_default = matches_pattern(statement, "profile.dev.*" DEFAULT_DEBUG_LEVEL "*") ||
+                        matches_pattern(statement, "profile.test[.=]*" DEFAULT_DEBUG_LEVEL "*");
   // An included configuration file can set anything.
   bool is_include = matches_pattern(statement, "include[=.]*");
-  settings->has_debug_level |= is_debug_level || is_include;
+  settings->has_debug_level |= is_debug_level || equals_default || is_include;
   settings->has_rustc_wrapper |= matches_pattern(statement, "*rustc-wrapper=*") || is_include;
 }
 

@@ -12,6 +12,7 @@
 
 #include "../common/cache_links.h"
 #include "../common/file_copy.h"
+#include "../common/moved_sources.h"
 #include "interpose.h"
 #include "path_mapping.h"
 
@@ -115,6 +116,7 @@ INTERPOSE int statx(int fd, const char *path, int flags, unsigned mask, struct s
   bool is_open_file = flags & AT_EMPTY_PATH;
   if (!is_open_file) {
     observe_cache_link(fd, path, status);
+    observe_moved_source(path, status);
   } else if (S_ISREG(status->stx_mode) && (status->stx_mode & S_IXUSR)) {
     status->stx_ino = get_shared_inode_number(status);
   }

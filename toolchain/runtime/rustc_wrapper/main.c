@@ -1,6 +1,7 @@
 // Cargo starts every rustc through this program. See docs/crate-cache.md.
 
 #include <err.h>
+#include <fnmatch.h>
 #include <stdlib.h>
 #include <string.h>
 
@@ -9,11 +10,23 @@
 #include "../crate_cache/wrappers.h"
 #include "shared_unit.h"
 
+// The other profiles have directories of their own, and the debug level that the project gave them.
+static bool has_default_profile(const struct string_list *command) {
+  const char *directory = parse_unit(command).output_directory;
+  return getenv(DEFAULT_PROFILE_VARIABLE) != NULL && directory != NULL &&
+         (fnmatch("*/debug/deps", directory, 0) == 0 ||
+          fnmatch("*/debug/build/*", directory, 0) == 0);
+}
+
+// Cargo's own option comes first. A second one is from RUSTFLAGS, and stays in the command.
 static struct string_list remove_default_debuginfo(const struct string_list *command) {
   struct string_list result = {0};
+  bool is_removed = false;
   for (size_t index = 0; index < command->count; index++) {
     const char *next_argument = command->items[index + 1];
-    if (next_argument != NULL && strcmp(next_argument, "debuginfo=" DEFAULT_DEBUG_LEVEL) == 0) {
+    if (!is_removed && next_argument != NULL &&
+        strcmp(next_argument, "debuginfo=" DEFAULT_DEBUG_LEVEL) == 0) {
+      is_removed = true;
       index++;
     } else {
       append_string(&result, command->items[index]);
@@ -41,7 +54,7 @@ int main(int argc, char **argv) {
   if (getenv(CRATE_CACHE_VARIABLE) == NULL || !is_downloaded_dependency(&command)) {
     replace_process(command.items);
   }
-  if (getenv(DEFAULT_PROFILE_VARIABLE) != NULL) {
+  if (has_default_profile(&command)) {
     command = remove_default_debuginfo(&command);
     strip_unrequested_debuginfo(&command);
   }

@@ -5,6 +5,7 @@
 #include <string.h>
 
 #include "../crate_cache/files.h"
+#include "../crate_cache/wrappers.h"
 
 char *get_instance_suffix(const char *instance_directory) {
   return format_string("-%s", basename(instance_directory));
@@ -29,6 +30,16 @@ char *get_output_name(const struct unit *unit, const char *directory, const char
   return format_output_name(directory, "lib", has_crate_type(unit, "proc-macro") ? ".so" : ".rlib");
 }
 
+// Cargo does not know that the default's debuginfo was dropped. This line makes it compile the
+// crate again once the project asks for the same level itself.
+static char *add_profile_dependency(char *dep_info_text) {
+  const char *value = getenv(DEFAULT_PROFILE_VARIABLE);
+  if (value == NULL) {
+    return dep_info_text;
+  }
+  return format_string("%s# env-dep:" DEFAULT_PROFILE_VARIABLE "=%s\n", dep_info_text, value);
+}
+
 void link_output(const struct unit *unit, const char *instance_directory, const char *name) {
   char *source_path = join_path(instance_directory, name);
   char *expected_name =
@@ -36,7 +47,7 @@ void link_output(const struct unit *unit, const char *instance_directory, const 
   char *expected_path = join_path(unit->output_directory, expected_name);
   if (fnmatch("*.d", name, 0) == 0) {
     // A rustc without this wrapper replaces its other outputs, but would write through this link.
-    write_text(expected_path, read_text(source_path));
+    write_text(expected_path, add_profile_dependency(read_text(source_path)));
     return;
   }
   replace_symlink(source_path, expected_path);
