@@ -1,3 +1,6 @@
+import { delay } from 'es-toolkit';
+
+import { runFakeCargo } from '@dev/fake/programs/cargo';
 import {
   advancePastDebounces,
   createFakeLanguageSession,
@@ -9,6 +12,9 @@ const TWO_BINARY_FILES = {
   'Cargo.toml': formatManifest('demo', '[features]\nloud = []'),
   'src/bin/other.rs': 'fn main() {}',
 };
+
+/** Ends during the second `advancePastDebounces`. */
+const SLOW_BUILD_DURATION_MS = 3_000;
 
 async function startSession(files?: Record<string, string>) {
   const session = await createFakeLanguageSession(files);
@@ -57,6 +63,29 @@ test('analyzes a renamed project in its new directory', async () => {
     status: 'ready',
     project: { projectDirectory: expect.stringMatching(/\/renamed$/) },
   });
+});
+
+test('nothing else starts while a repeated Run compiles', async () => {
+  const { stores, project, services } = await startSession();
+  const { programs, spawnRecords } = services.process;
+  async function startRun() {
+    await stores.runTargets.getState().runProject(project);
+    await advancePastDebounces();
+  }
+  // The first Run writes Cargo.lock, so the second reads the workspace once more.
+  await startRun();
+  await startRun();
+  programs.set('cargo', async (context) => {
+    if (context.args[0] === 'run') await delay(SLOW_BUILD_DURATION_MS);
+    return runFakeCargo(context);
+  });
+  const previousCount = spawnRecords.length;
+
+  await startRun();
+
+  const subcommands = spawnRecords.slice(previousCount).map(({ args }) => args[0]);
+  await advancePastDebounces();
+  expect(subcommands).toEqual(['run']);
 });
 
 describe('a change of the run target', () => {

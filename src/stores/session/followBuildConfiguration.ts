@@ -66,7 +66,9 @@ export function followBuildConfiguration(
   return createDisposableStore(
     () => analysis.disposeAsync(),
     workspaceReader.cancelTask,
-    runTargets.subscribe(() => scheduleRead()),
+    runTargets.subscribe((state, previousState) => {
+      if (state.configurations !== previousState.configurations) scheduleRead();
+    }),
     openFiles.getState().onDiskChange(() => scheduleRead(0)),
     openFiles.getState().onFileEvent(({ type, file }) => {
       if (type === 'saved' && file.path.endsWith('.toml')) scheduleRead(0);
