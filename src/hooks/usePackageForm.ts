@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { isEqual, union } from 'es-toolkit';
 import { useCallback, useEffect, useRef } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { AppState } from 'react-native';
 
 import {
   IDENTITY_FIELDS,
@@ -18,7 +19,7 @@ interface PackageFormState {
   submitForm: () => Promise<void>;
 }
 
-/** The Build & Package form. It saves its edits before a build, and when its screen closes. */
+/** The Build & Package form. It saves its edits before a build, and when it leaves the screen. */
 export function usePackageForm(
   project: Project,
   initialValues: PackageFormValues,
@@ -47,7 +48,16 @@ export function usePackageForm(
     [feedback, form, packaging, project],
   );
 
-  useEffect(() => () => void saveForm(), [saveForm]);
+  useEffect(() => {
+    // Android can end the app in the background without notice, even behind the icon picker.
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') void saveForm();
+    });
+    return () => {
+      subscription.remove();
+      void saveForm();
+    };
+  }, [saveForm]);
 
   async function startBuild({ variant }: PackageFormValues): Promise<void> {
     // The defaults follow the project's name, which an import or a rename can change.

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AppState, Keyboard } from 'react-native';
 
 import { createFakeServices } from '@dev/fake/createFakeServices';
 import { pickEmptyDirectory } from '@tests/support/git/transfers';
@@ -44,6 +45,16 @@ test('New Project creates the chosen template, and opens the file to start in', 
   expect(await screen.findByRole('tab', { name: /scoreboard\.slint/ })).toBeSelected();
 });
 
+test('choosing the kind GUI closes the keyboard, which would cover the templates', async () => {
+  await renderApp({ services: createFakeServices() });
+  await pressControl('New');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await pressControl('GUI', 'radio');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
 test('a binary project cannot be packaged', async () => {
   await renderApp({ prepareApp: createTestProject });
 
@@ -72,6 +83,20 @@ test('leaving with one invalid field keeps every edit', async () => {
 
   expect(await screen.findByLabelText('App label')).toHaveDisplayValue('Sketch');
   expect(screen.getByLabelText('Version')).toHaveDisplayValue('2.');
+});
+
+test('the form saves its edits when the app leaves the foreground', async () => {
+  const addAppStateListener = jest.spyOn(AppState, 'addEventListener').mockClear();
+  const { stores, fixture: project } = await renderPackageForm();
+  await fillField('Version', '2.5.0');
+
+  act(() => {
+    for (const [, listener] of addAppStateListener.mock.calls) listener('background');
+  });
+
+  expect(await stores.packaging.getState().readFormValues(project)).toMatchObject({
+    version: '2.5.0',
+  });
 });
 
 test('More options saves the orientation and the permissions', async () => {

@@ -40,6 +40,12 @@ export function NewProjectScreen(): ReactNode {
   });
   const { errors, isSubmitting } = form.formState;
 
+  function selectKind(nextKind: ProjectKind): void {
+    // The keyboard would cover the templates, which appear below this field.
+    if (nextKind === 'gui') Keyboard.dismiss();
+    setKind(nextKind);
+  }
+
   const submitForm = form.handleSubmit(async ({ name }) => {
     try {
       await stores.projects.getState().createProject({
@@ -80,7 +86,7 @@ export function NewProjectScreen(): ReactNode {
         autoFocus
       />
       <Field label="Kind" hint={PROJECT_KINDS[kind].description}>
-        <SegmentedControl label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+        <SegmentedControl label="Kind" options={KIND_OPTIONS} value={kind} onChange={selectKind} />
       </Field>
       {kind === 'gui' && <TemplatePicker value={templateName} onChange={setTemplateName} />}
       {errors.root?.message !== undefined && (
