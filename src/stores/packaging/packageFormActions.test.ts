@@ -84,6 +84,20 @@ test('a migration that fails is repeated when the form opens', async () => {
   expect(await actions.readFormValues(project)).toMatchObject(record.data);
 });
 
+test('a migration keeps the details when Cargo.toml has unsaved text', async () => {
+  const { app, services, project, actions } = await createFixture();
+  const { openFile, dispatchTransaction, flushSession } = app.stores.openFiles.getState();
+  const manifestPath = `${getProjectDirectory(app.system.directories, project)}/Cargo.toml`;
+  dispatchTransaction((await openFile(manifestPath))!, { changes: { from: 0, insert: '# Edit\n' } });
+  await flushSession();
+  const record = records['packageOptions/project2'];
+  await services.keyValue.setItem(`packageOptions/${project.id}`, JSON.stringify(record));
+
+  await actions.migrateStoredOptions(project);
+
+  expect(await actions.readFormValues(project)).toMatchObject(record.data);
+});
+
 describe('the icon', () => {
   test('is in the APK once it is chosen', async () => {
     const { chooseIcon, buildApk } = await createFixture();

@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
 
+import { createSessionStorage } from '@/api/files/SessionStorage';
 import {
   type AndroidPackage,
   readAndroidPackage,
@@ -12,6 +13,7 @@ import { createPackageOptionsMigration } from '@/api/packaging/PackageOptionsMig
 import { pickFileBytes } from '@/api/packaging/pickFileBytes';
 import type { System } from '@/api/System';
 import { MAX_ICON_BYTE_COUNT, validateIcon } from '@/lib/apk/icon';
+import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
 import type { CargoWorkspace } from '@/lib/cargo/workspace';
 import { UserError } from '@/lib/errors';
 import {
@@ -20,6 +22,7 @@ import {
   parseValidFields,
 } from '@/lib/model/packageOptions';
 import type { Project } from '@/lib/model/project';
+import { getBaseName } from '@/lib/paths';
 import { createSerialQueue } from '@/lib/serialQueue';
 
 import { type RunTargetsStore, selectConfiguration } from '../cargo/runTargetsStore';
@@ -40,7 +43,7 @@ export interface PackageFormActions {
   chooseIcon: (project: Project) => Promise<void>;
   /** Keeps the image file. */
   removeIcon: (project: Project) => Promise<void>;
-  /** Asks nothing and never rejects: each other action repeats a migration that has failed. */
+  /** Asks nothing and never rejects: each other action repeats a migration that did not happen. */
   migrateStoredOptions: (project: Project) => Promise<void>;
   deleteFormRecords: (projectId: string) => Promise<void>;
 }
@@ -49,6 +52,13 @@ interface PackageFormDependencies {
   system: System;
   openFiles: OpenFilesStore;
   runTargets: RunTargetsStore;
+}
+
+async function hasUnsavedManifest(system: System, projectId: string): Promise<boolean> {
+  const storage = createSessionStorage(system);
+  const fileIds = await storage.listRecoveryCopies(projectId);
+  const copies = await Promise.all(fileIds.map((id) => storage.readRecoveryCopy(projectId, id)));
+  return copies.some(({ path, isDirty }) => isDirty && getBaseName(path) === CARGO_MANIFEST_NAME);
 }
 
 export function createPackageFormActions({
@@ -132,6 +142,8 @@ export function createPackageFormActions({
     migrateStoredOptions: (project) =>
       runExclusively(async () => {
         if (!(await migration.isPending(project.id))) return;
+        // The unsaved text would conflict with the new details, and keeping it would delete them.
+        if (await hasUnsavedManifest(system, project.id)) return;
         await readPackage(project, () => readTrustedWorkspace(project));
       }).catch(noop),
     async deleteFormRecords(projectId) {
