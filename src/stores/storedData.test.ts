@@ -1,5 +1,8 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 
+import { omit } from 'es-toolkit';
+
+import { readLogEvents } from '@/api/build/runLog';
 import { createPackageStorage } from '@/api/packaging/PackageStorage';
 import { createSigningKeys } from '@/api/packaging/SigningKeys';
 import { getPlainText } from '@/lib/output/OutputBuffer';
@@ -7,29 +10,40 @@ import { getParentDirectory } from '@/lib/paths';
 import { decodeUtf8 } from '@/lib/utf8';
 import { createFakeServices } from '@dev/fake/createFakeServices';
 import records from '@tests/fixtures/stored-data/v1/records.json';
+import v2Records from '@tests/fixtures/stored-data/v2/records.json';
 import { startTestApp } from '@tests/support/testApp';
 import { waitUntil } from '@tests/support/waitUntil';
 
-import { selectActiveFile } from './openFiles/selectors';
+import { createCompletionRanker } from './language/CompletionRanker';
+import { selectActiveFile, selectTabLayout } from './openFiles/selectors';
 import { getProject } from './projects/ProjectsState';
 
 // Users' phones hold data like this fixture. When a test here fails, migrate the data in the app,
 // and never edit the fixture: see docs/data-formats.md.
-const FIXTURE_DIRECTORY = `${__dirname}/../../tests/fixtures/stored-data/v1/files`;
+const FIXTURE_DIRECTORY = `${__dirname}/../../tests/fixtures/stored-data`;
 
-function readFixtureFile(path: string) {
-  return new Uint8Array(readFileSync(`${FIXTURE_DIRECTORY}/${path}`));
+const RECORDS_BY_VERSION = { v1: records, v2: v2Records };
+
+function readFixtureFile(path: string, version = 'v1') {
+  return new Uint8Array(readFileSync(`${FIXTURE_DIRECTORY}/${version}/files/${path}`));
 }
 
-async function startAppOnFixture() {
+/** Each version's data is written over that of the versions before it. */
+async function startAppOnFixture(versions: (keyof typeof RECORDS_BY_VERSION)[] = ['v1']) {
   const services = createFakeServices();
-  for (const [key, record] of Object.entries(records)) {
-    await services.keyValue.setItem(key, JSON.stringify(record));
-  }
-  for (const path of readdirSync(FIXTURE_DIRECTORY, { recursive: true, encoding: 'utf8' })) {
-    if (statSync(`${FIXTURE_DIRECTORY}/${path}`).isDirectory()) continue;
-    await services.fileSystem.createDirectory(getParentDirectory(`/data/${path}`));
-    await services.fileSystem.writeFileAtomically(`/data/${path}`, readFixtureFile(path));
+  for (const version of versions) {
+    for (const [key, record] of Object.entries(RECORDS_BY_VERSION[version])) {
+      await services.keyValue.setItem(key, JSON.stringify(record));
+    }
+    const directory = `${FIXTURE_DIRECTORY}/${version}/files`;
+    for (const path of readdirSync(directory, { recursive: true, encoding: 'utf8' })) {
+      if (statSync(`${directory}/${path}`).isDirectory()) continue;
+      await services.fileSystem.createDirectory(getParentDirectory(`/data/${path}`));
+      await services.fileSystem.writeFileAtomically(
+        `/data/${path}`,
+        readFixtureFile(path, version),
+      );
+    }
   }
   const { system, stores } = await startTestApp(services);
   await waitUntil(() => !stores.openFiles.getState().isRestoring);
@@ -137,7 +151,7 @@ describe('data stored in format version 1', () => {
 
     const manifest = await system.fileSystem.readFile('/data/workspace/counter/Cargo.toml');
     expect(decodeUtf8(manifest)).toBe(
-      readFileSync(`${FIXTURE_DIRECTORY}/../../package-details/Cargo.toml`, 'utf8'),
+      readFileSync(`${FIXTURE_DIRECTORY}/package-details/Cargo.toml`, 'utf8'),
     );
   });
 
@@ -162,5 +176,73 @@ describe('data stored in format version 1', () => {
     );
 
     expect(await createSigningKeys(system).getKey(variant)).toEqual(expectedKey);
+  });
+});
+
+describe('data with the fields that version 1 lacks', () => {
+  const startAppOnBothFixtures = () => startAppOnFixture(['v1', 'v2']);
+
+  test('opens with no error message', async () => {
+    const { feedback } = await startAppOnBothFixtures();
+
+    expect(feedback.getState().toast).toBeNull();
+  });
+
+  test('keeps the settings', async () => {
+    const { settings } = await startAppOnBothFixtures();
+
+    expect(settings.getState()).toMatchObject(v2Records['settings/user'].data);
+  });
+
+  test('keeps the projects', async () => {
+    const { projects } = await startAppOnBothFixtures();
+
+    expect(projects.getState().projects).toMatchObject([
+      v2Records['projects/project1'].data,
+      omit(v2Records['projects/project2'].data, ['pendingName', 'directoryIdentity']),
+    ]);
+  });
+
+  test('keeps a tab of Learn with its address', async () => {
+    const { openFiles } = await startAppOnBothFixtures();
+
+    expect(selectTabLayout(openFiles.getState()).panes[1]?.tabs).toMatchObject([
+      { kind: 'docs', address: 'book/ch04-01-what-is-ownership?12.25' },
+    ]);
+  });
+
+  test('lists a run whose program had started as cancelled', async () => {
+    const { builds } = await startAppOnBothFixtures();
+
+    expect(builds.getState().runs.run2?.state).toBe('cancelled');
+  });
+
+  test('keeps a log that is still in segments', async () => {
+    const { builds } = await startAppOnBothFixtures();
+
+    const output = await builds.getState().readOutput('run2');
+
+    expect(getPlainText(output)).toMatch(/head\nolder segment\nnewer segment$/);
+  });
+
+  test('keeps every field of the events in a log', async () => {
+    const { system } = await startAppOnBothFixtures();
+    const { logPath } = v2Records['buildRuns/project1/run2'].data;
+    const lines = decodeUtf8(readFixtureFile(logPath, 'v2')).trimEnd().split('\n');
+
+    const events = await readLogEvents(system.fileSystem, `/data/${logPath}`);
+
+    expect(events.slice(0, lines.length)).toEqual(lines.map((line): unknown => JSON.parse(line)));
+  });
+
+  test('keeps the counts of accepted completions', async () => {
+    const { system } = await startAppOnBothFixtures();
+    const readRecord = () => system.keyValue.getItem('completionChoices/user');
+    const storedRecord = await readRecord();
+
+    createCompletionRanker(system).recordChoice('Vec.push');
+    await waitUntil(async () => (await readRecord()) !== storedRecord);
+
+    expect(await readRecord()).toBe('{"formatVersion":1,"data":[["String.len",1],["Vec.push",4]]}');
   });
 });

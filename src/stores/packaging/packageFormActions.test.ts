@@ -88,7 +88,9 @@ test('a migration keeps the details when Cargo.toml has unsaved text', async () 
   const { app, services, project, actions } = await createFixture();
   const { openFile, dispatchTransaction, flushSession } = app.stores.openFiles.getState();
   const manifestPath = `${getProjectDirectory(app.system.directories, project)}/Cargo.toml`;
-  dispatchTransaction((await openFile(manifestPath))!, { changes: { from: 0, insert: '# Edit\n' } });
+  dispatchTransaction((await openFile(manifestPath))!, {
+    changes: { from: 0, insert: '# Edit\n' },
+  });
   await flushSession();
   const record = records['packageOptions/project2'];
   await services.keyValue.setItem(`packageOptions/${project.id}`, JSON.stringify(record));
