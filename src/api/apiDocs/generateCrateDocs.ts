@@ -8,6 +8,7 @@ import { parseProjectCrates, type ProjectCrate } from '@/lib/apiDocs/projectCrat
 import { explainBuildError } from '@/lib/cargo/explainFailure';
 import { UserError } from '@/lib/errors';
 import { ANDROID_TARGET } from '@/lib/gui/androidTarget';
+import { describeProcessExit } from '@/lib/processExit';
 
 import type { CargoLease } from '../cargo/CargoScheduler';
 import { runCargoCommand } from '../cargo/runCargoCommand';
@@ -45,11 +46,12 @@ export async function listProjectCrates(
   return parseProjectCrates(await runCargoCommand(processRunner, args, options));
 }
 
-function createFailureError({ name }: ProjectCrate, stderr: string): UserError {
-  const firstError = /^error(?:\[\w+\])?: (.*)/m.exec(stderr)?.[1] ?? 'cargo was stopped';
+function createFailureError({ name }: ProjectCrate, exitCode: number, stderr: string): UserError {
+  const firstError = /^error(?:\[\w+\])?: (.*)/m.exec(stderr)?.[1];
+  const cause = describeProcessExit('cargo', exitCode, firstError && `The first error is: ${firstError}`);
   return new UserError(
     explainBuildError(stderr) ??
-      `${name} has to compile before it can be documented. The first error is: ${firstError}`,
+      `${name} has to compile before it can be documented. ${cause}`,
   );
 }
 
@@ -87,5 +89,5 @@ export async function generateCrateDocs(
     },
     abortSignal,
   });
-  if (exitCode !== 0) throw createFailureError(crate, stderr);
+  if (exitCode !== 0) throw createFailureError(crate, exitCode, stderr);
 }

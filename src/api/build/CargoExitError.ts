@@ -1,4 +1,5 @@
 import type { RunFailure } from '@/lib/output/outputEvent';
+import { describeProcessExit } from '@/lib/processExit';
 
 /** Cargo has already printed the cause. `failure` adds an explanation where one is known. */
 export class CargoExitError extends Error {
@@ -7,7 +8,7 @@ export class CargoExitError extends Error {
   readonly failure: RunFailure | null;
 
   constructor(exitCode: number, failure: RunFailure | null) {
-    super(`Cargo failed: exitCode=${exitCode}`);
+    super(describeProcessExit('cargo', exitCode));
     this.exitCode = exitCode;
     this.failure = failure;
   }

@@ -9,6 +9,7 @@ import {
 import { UserError } from '@/lib/errors';
 import type { Project } from '@/lib/model/project';
 import type { OutputEvent } from '@/lib/output/outputEvent';
+import { describeProcessExit } from '@/lib/processExit';
 
 import type { System } from '../System';
 import { CargoCommandError, type CargoOptions, runCargoCommand } from './runCargoCommand';
@@ -37,9 +38,9 @@ export function isNetworkFailure(errorText: string): boolean {
   return CURL_NETWORK_ERROR_PATTERN.test(errorText) || GIT_NETWORK_ERROR_PATTERN.test(errorText);
 }
 
-function describeFetchError(errorText: string): string {
-  const cause = /^error: (.*)/m.exec(errorText)?.[1] ?? 'it was stopped';
-  return explainBuildError(errorText) ?? `Cargo cannot fetch the dependencies: ${cause}`;
+function describeFetchError(exitCode: number, errorText: string): string {
+  const cause = /^error: (.*)/m.exec(errorText)?.[1];
+  return explainBuildError(errorText) ?? `Cargo cannot fetch the dependencies: ${describeProcessExit('cargo', exitCode, cause)}`;
 }
 
 /** Excludes other platforms' crates. A cross-compilation also downloads the host's crates. */
@@ -81,7 +82,7 @@ export async function fetchMissingDependencies(
   );
   if (exitCode !== 0) {
     registryFailures.recordFailure(errorText);
-    throw isNetworkFailure(errorText) ? offlineError : new UserError(describeFetchError(errorText));
+    throw isNetworkFailure(errorText) ? offlineError : new UserError(describeFetchError(exitCode, errorText));
   }
   // Cargo prints nothing when it only writes the Cargo.lock of a project without dependencies.
   listener.onStatus(errorText === '' ? 'fetched' : 'downloaded');

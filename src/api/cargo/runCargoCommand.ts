@@ -1,10 +1,11 @@
 import { UserError } from '@/lib/errors';
+import { describeProcessExit } from '@/lib/processExit';
 
 import type { Command, ProcessRunner } from '../process/ProcessRunner';
 
 export type CargoOptions = Pick<Command, 'cwd' | 'env' | 'abortSignal'>;
 
-/** Its message is cargo's own, which can span many lines. */
+/** Its message is cargo's own, which can span many lines, followed by the exit code. */
 export class CargoCommandError extends UserError {}
 
 /** Resolves to the output of a short cargo command, or rejects with a `CargoCommandError`. */
@@ -20,10 +21,8 @@ export async function captureCargoOutput(
     env: { ...options.env, CARGO_TERM_COLOR: 'never' },
   });
   if (exitCode === 0) return { stdout, stderr };
-  const errorMessage = /^error: (.*)/ms.exec(stderr)?.[1]?.trim();
-  throw new CargoCommandError(
-    errorMessage ?? `Cargo stopped with exit code ${exitCode}. ${stderr}`.trim(),
-  );
+  const errorMessage = /^error: (.*)/ms.exec(stderr)?.[1] ?? stderr;
+  throw new CargoCommandError(`${errorMessage.trim()}\n${describeProcessExit('cargo', exitCode)}`.trim());
 }
 
 /** Like `captureCargoOutput`, for stdout alone. */

@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
 
+import { describeProcessExit } from '@/lib/processExit';
 import { createUtf8LineDecoder, decodeUtf8, encodeUtf8 } from '@/lib/utf8';
 
 import type { ProcessRunner } from '../process/ProcessRunner';
@@ -69,7 +70,9 @@ export async function startProgramController(
     },
   );
   const directory = await Promise.race([directoryLine, child.exitCode.then(noop)]);
-  if (typeof directory !== 'string') throw new Error(`Program controller exited: stderr=${stderr}`);
+  if (typeof directory !== 'string') {
+throw new Error(describeProcessExit('bash', await child.exitCode, stderr));
+}
 
   const writeLine = (): void => child.write(encodeUtf8('\n'));
   return {

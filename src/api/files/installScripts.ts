@@ -2,6 +2,7 @@ import { str as computeCrc32 } from 'crc-32';
 
 import { hasErrorCode } from '@/lib/errors';
 import { getParentDirectory } from '@/lib/paths';
+import { describeProcessExit } from '@/lib/processExit';
 import { encodeUtf8 } from '@/lib/utf8';
 
 import type { System } from '../System';
@@ -29,7 +30,7 @@ export async function installScripts(
     }
     const args = ['-R', 'u+x', '.'];
     const { exitCode, stderr } = await processRunner.runCommand({ program: 'chmod', args, cwd });
-    if (exitCode !== 0) throw new Error(`chmod failed: exitCode=${exitCode}, stderr=${stderr}`);
+    if (exitCode !== 0) throw new Error(describeProcessExit('chmod', exitCode, stderr));
     await fileSystem.createDirectory(getParentDirectory(directory));
     await fileSystem.movePath(cwd, directory).catch((error: unknown) => {
       // A concurrent call has installed the same files.

@@ -85,7 +85,7 @@ export function openRepository(system: RepositorySystem, project: Project): Repo
     const { exitCode, stdout, stderr } = await attemptGit(args, options);
     if (exitCode === 0 || (exitCode === 1 && options.allowsExitCodeOne)) return stdout;
     const summary = options.failureSummary ?? 'Git reported a problem:';
-    throw createCommandFailure(summary, stdout + stderr);
+    throw createCommandFailure(summary, { program: 'git', exitCode, output: stdout + stderr });
   }
 
   async function getFileKind(path: string): Promise<FileKind | null> {

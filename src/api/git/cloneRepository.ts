@@ -7,9 +7,9 @@ import { createCommandFailure } from '../process/commandFailure';
 import { downloadMissingSubmodules, type SubmoduleSystem } from './missingSubmodules';
 import { runRemoteCommand } from './runRemoteCommand';
 
-function createCloneError(stderr: string): Error {
+function createCloneError(exitCode: number, stderr: string): Error {
   const message = describeRemoteFailure(stderr);
-  return message ? new UserError(message) : createCommandFailure('The clone failed:', stderr);
+  return message ? new UserError(message) : createCommandFailure('The clone failed:', { program: 'git', exitCode, output: stderr });
 }
 
 async function getBranchArgs(
@@ -25,7 +25,7 @@ async function getBranchArgs(
     command,
     context,
   );
-  if (exitCode !== 0) throw createCloneError(stderr);
+  if (exitCode !== 0) throw createCloneError(exitCode, stderr);
   const refName = findPageRef(pagePath, stdout);
   if (refName === undefined) {
     throw new UserError(
@@ -47,7 +47,7 @@ export async function cloneRepository(
   const args = ['clone', '--progress', ...branchArgs, '--', source.repositoryUrl, directory];
   const command = { args, cwd: system.directories.staging };
   const { exitCode, stderr } = await runRemoteCommand(system.processRunner, command, context);
-  if (exitCode !== 0) throw createCloneError(stderr);
+  if (exitCode !== 0) throw createCloneError(exitCode, stderr);
   // The project is usable without a submodule that fails, and a notice names it.
   await downloadMissingSubmodules(system, directory, context);
 }

@@ -21,7 +21,7 @@ async function runGlobalConfig(
     args: ['config', '--global', ...args],
     cwd: directories.data,
   });
-  if (exitCode !== 0) throw createCommandFailure('Git cannot use its settings:', stderr);
+  if (exitCode !== 0) throw createCommandFailure('Git cannot use its settings:', { program: 'git', exitCode, output: stderr });
   return stdout.trim();
 }
 

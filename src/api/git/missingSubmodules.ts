@@ -33,7 +33,8 @@ export async function runSubmoduleDownload(
     throw new UserError(`Connect to the internet to download the submodule “${path}”.`);
   }
   const summary = `The submodule “${path}” could not be downloaded.`;
-  throw createCommandFailure(summary, describeRemoteFailure(stderr) ?? stderr);
+  const output = describeRemoteFailure(stderr) ?? stderr;
+  throw createCommandFailure(summary, { program: 'git', exitCode, output });
 }
 
 /** git runs outside the repository and only parses the file, so the project needs no trust. */

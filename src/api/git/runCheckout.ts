@@ -63,7 +63,7 @@ async function runOrRollBack(plan: CheckoutPlan, options: CheckoutOptions): Prom
   if (isComplete && !WRITE_ERROR_PATTERN.test(stderr)) return;
   await rollBackCheckout(plan);
   const summary = options.failureSummary ?? 'Nothing was changed. Git reported a problem:';
-  throw createCommandFailure(summary, stderr);
+  throw createCommandFailure(summary, { program: 'git', exitCode, output: stderr });
 }
 
 /** Runs `plan`, or rejects and leaves HEAD, the index and the files as they were. */

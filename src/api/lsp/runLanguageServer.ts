@@ -6,6 +6,7 @@ import { SIGKILL_EXIT_CODE } from '@/lib/cargo/explainFailure';
 import { UserError } from '@/lib/errors';
 import { convertUriToPath } from '@/lib/language/fileUri';
 import type { Diagnostic } from '@/lib/model/diagnostic';
+import { describeProcessExit } from '@/lib/processExit';
 import { createUtf8StreamDecoder } from '@/lib/utf8';
 
 import type { System } from '../System';
@@ -64,7 +65,7 @@ function createExitError(exitCode: number, stderr: string): UserError {
   }
   const cause = /panicked at .*\n(.+)/.exec(stderr)?.[1] ?? stderr.trim().split('\n').at(-1) ?? '';
   return new UserError(
-    `rust-analyzer exited with code ${exitCode}. ${cause.slice(0, MAX_CAUSE_LENGTH)}`.trim(),
+    describeProcessExit('rust-analyzer', exitCode, cause.slice(0, MAX_CAUSE_LENGTH)),
   );
 }
 

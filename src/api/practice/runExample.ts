@@ -6,6 +6,7 @@ import { explainFailure, isCompilerKilled } from '@/lib/cargo/explainFailure';
 import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
 import { UserError } from '@/lib/errors';
 import type { ExampleResult } from '@/lib/practice/Example';
+import { describeProcessExit } from '@/lib/processExit';
 
 import { fetchMissingDependencies } from '../cargo/fetch';
 import { type CargoListener, streamCargo } from '../cargo/streamCargo';
@@ -94,7 +95,7 @@ async function runPackage(
     return 'compileError';
   }
   throw new UserError(
-    explainFailure(exitCode, summary)?.message ?? 'Cargo cannot build this example.',
+    explainFailure(exitCode, summary)?.message ?? `Cargo cannot build this example: ${describeProcessExit('cargo', exitCode)}`,
   );
 }
 

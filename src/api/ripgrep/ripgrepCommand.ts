@@ -1,4 +1,5 @@
 import { UserError } from '@/lib/errors';
+import { describeProcessExit } from '@/lib/processExit';
 
 import type { ProcessRunner } from '../process/ProcessRunner';
 
@@ -20,7 +21,7 @@ export function hasRipgrepFailed(exitCode: number, stderr: string): boolean {
 }
 
 export function createRipgrepError(exitCode: number, stderr: string): UserError {
-  return new UserError(stderr.trim() || `rg exited with code ${exitCode}`);
+  return new UserError(describeProcessExit('rg', exitCode, stderr));
 }
 
 /** Resolves to the sorted paths that `filterArgs` select, relative to `cwd`. */

@@ -1,5 +1,6 @@
 import { UserError } from '@/lib/errors';
 import { getParentDirectory } from '@/lib/paths';
+import { describeProcessExit } from '@/lib/processExit';
 import { encodeUtf8 } from '@/lib/utf8';
 
 import type { CommandResult } from '../process/ProcessRunner';
@@ -22,7 +23,7 @@ function describeFailure({ exitCode, stderr }: CommandResult): string {
     return 'syntax errors';
   }
   if (/Could not parse TOML|rustfmt\.toml/.test(stderr)) return 'rustfmt.toml has errors';
-  return firstLine === '' ? `rustfmt exited with code ${exitCode}` : firstLine;
+  return describeProcessExit('rustfmt', exitCode, firstLine);
 }
 
 /** Resolves to the formatted text, and changes no file. */

@@ -1,4 +1,5 @@
 import { UserError } from '@/lib/errors';
+import { describeProcessExit } from '@/lib/processExit';
 
 import type { System } from '../System';
 import { runInStagingDirectory } from '../workspace/staging';
@@ -30,7 +31,7 @@ async function runPackage(
     .runCommand({ program: 'cargo', args, cwd, abortSignal: abortController.signal })
     .finally(() => clearTimeout(timer));
   if (exitCode !== 0 || stdout.trim() !== EXPECTED_OUTPUT) {
-    throw new Error(`cargo run failed: exitCode=${exitCode}\n${stderr}${stdout}`);
+    throw new Error(describeProcessExit('cargo run', exitCode, stderr + stdout));
   }
 }
 

@@ -46,7 +46,7 @@ test("copies the tool's output when the test program fails", async () => {
   await screen.findByText('Details copied');
 
   expect(setStringAsync).toHaveBeenCalledWith(
-    expect.stringContaining('exitCode=159\nBad system call'),
+    expect.stringContaining('cargo run exited with code 159. Bad system call'),
   );
 });
 

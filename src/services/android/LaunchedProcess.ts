@@ -1,4 +1,5 @@
 import { createEmitter, type Emitter } from '@/lib/emitter';
+import { describeProcessExit } from '@/lib/processExit';
 import { parseStatusLine } from '@/lib/runtime/launcherProtocol';
 import { createUtf8StreamDecoder } from '@/lib/utf8';
 import type { ProcessModule } from '@modules/toolchain/src/ProcessModule';
@@ -56,7 +57,7 @@ async function readStatus(
   if (line === null) {
     const stderr = await readText(() => native.readStderr(handle));
     const exitCode = await native.waitForExit(handle);
-    throw new Error(`Launcher did not start: exitCode=${exitCode} stderr=${stderr.trim()}`);
+    throw new Error(describeProcessExit('The launcher', exitCode, stderr));
   }
   try {
     return { pid: parseStatusLine(line.text), firstChunk: line.remainingBytes };

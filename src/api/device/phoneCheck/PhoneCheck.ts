@@ -1,3 +1,5 @@
+import { describeProcessExit } from '@/lib/processExit';
+
 import type { Command, CommandResult } from '../../process/ProcessRunner';
 import type { System } from '../../System';
 
@@ -31,6 +33,6 @@ export function assertCommandOutput(
   expectedOutput: string,
 ): void {
   if (exitCode !== 0 || !stdout.includes(expectedOutput)) {
-    throw new Error(`${program} failed: exitCode=${exitCode}\n${stderr}${stdout}`);
+    throw new Error(describeProcessExit(program, exitCode, stderr + stdout));
   }
 }

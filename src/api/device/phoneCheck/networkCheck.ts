@@ -1,4 +1,5 @@
 import { UserError } from '@/lib/errors';
+import { describeProcessExit } from '@/lib/processExit';
 
 import { formatTestManifest, writeTestPackage } from '../../toolchain/testPackage';
 import { runInStagingDirectory } from '../../workspace/staging';
@@ -36,7 +37,7 @@ async function fetchCrate(
 
   // Only the codes are kept: the text can quote the token of the user's mirror or proxy.
   const curlCode = /^ +\[(\d+)\] /m.exec(stderr)?.[1] ?? 'none';
-  const cause = new Error(`cargo fetch failed: exitCode=${exitCode} curlCode=${curlCode}`);
+  const cause = new Error(describeProcessExit('cargo', exitCode, `curlCode=${curlCode}`));
   const fixHint = FIX_HINTS_BY_CURL_CODE[curlCode];
   throw fixHint === undefined ? cause : new UserError(fixHint, { cause });
 }

@@ -70,7 +70,7 @@ async function assertInterruptible(
   const exitCode = await child.exitCode;
   if (exitCode !== SIGINT_EXIT_CODE) {
     throw new Error(
-      `SIGINT did not end cat: hasPty=${String('pty' in options)} status=${exitCode}`,
+      `SIGINT did not end cat: hasPty=${String('pty' in options)} exitCode=${exitCode}`,
     );
   }
 }

@@ -6,7 +6,7 @@ import type { PhoneCheck, PhoneCheckResult, PhoneCheckSystem } from './PhoneChec
 const MAX_DETAILS_LENGTH = 2_000;
 
 /** The exit code of a killed process, and how cargo and gcc report a killed child. */
-const KILLED_PATTERN = /exitCode=137|SIGKILL|signal 9/;
+const KILLED_PATTERN = /exited with code 137|SIGKILL|signal 9/;
 
 const KILLED_HINT =
   'Android ended the program. Close other apps. On Android 14 or later, also turn on “Disable child process restrictions” in Developer options.';

@@ -1,6 +1,7 @@
 import { delay } from 'es-toolkit';
 
 import { UserError } from '@/lib/errors';
+import { describeProcessExit } from '@/lib/processExit';
 import { encodeUtf8 } from '@/lib/utf8';
 
 import type { PhoneCheck, PhoneCheckSystem } from './PhoneCheck';
@@ -39,7 +40,7 @@ async function pingWhileScreenIsOff(
       child.write(encodeUtf8('ping\n'));
       const pingInterval = delay(PING_INTERVAL_MS, { signal: abortSignal });
       const exitCode = await Promise.race([child.exitCode, pingInterval]);
-      if (exitCode !== undefined) throw new Error(`cat ended: exitCode=${exitCode}`);
+      if (exitCode !== undefined) throw new Error(describeProcessExit('cat', exitCode));
 
       if (await device.isScreenOn()) lastScreenOnTimeMs = Date.now();
       const responseGapMs = Date.now() - previousResponseTimeMs;

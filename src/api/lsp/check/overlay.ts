@@ -1,6 +1,7 @@
 import { zip } from 'es-toolkit';
 
 import { getParentDirectory } from '@/lib/paths';
+import { describeProcessExit } from '@/lib/processExit';
 import type { FileSystemService } from '@/services/FileSystemService';
 import type { Environment } from '@/services/ProcessService';
 
@@ -28,7 +29,7 @@ async function resolveSymlinks(system: System, paths: string[]): Promise<string[
     args: ['--canonicalize-missing', '--zero', '--', ...paths],
     cwd: system.directories.data,
   });
-  if (exitCode !== 0) throw new Error(`realpath failed: exitCode=${exitCode}, stderr=${stderr}`);
+  if (exitCode !== 0) throw new Error(describeProcessExit('realpath', exitCode, stderr));
   return stdout.split('\0').slice(0, -1);
 }
 
