@@ -1,4 +1,4 @@
-/** Handles a burst of changes with one call. Unlike a debounce, a later change adds no delay. */
+/** Coalesces a burst of changes into one call. Unlike a debounce, a later change adds no delay. */
 interface BatchTimer {
   /** Does nothing while the timer is already running. */
   startTimer: () => void;

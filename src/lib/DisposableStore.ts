@@ -1,4 +1,4 @@
-/** An unsubscribe or cancel function, or an object that owns some. Either may return a promise. */
+/** An unsubscribe or cancel function, or an object with `dispose`. Either may return a promise. */
 export type Disposable = (() => unknown) | { dispose: () => unknown };
 
 /** Owns subscriptions, timers and child objects, and releases them together, the newest first. */

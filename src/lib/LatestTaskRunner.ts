@@ -6,7 +6,7 @@ export interface LatestTaskRunner {
 
 export function createLatestTaskRunner(): LatestTaskRunner {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  /** Only a task that has started has one. Typing cancels most tasks before that. */
+  /** Created only when a task starts, since typing cancels most tasks during their delay. */
   let abortController: AbortController | undefined;
 
   function cancelTask(): void {

@@ -1,4 +1,4 @@
-/** Far above cargo's longest JSON line. It bounds the memory that an endless line can take. */
+/** Far above cargo's longest JSON line. It bounds the memory of a line that never ends. */
 const MAX_BUFFERED_LENGTH = 4 * 1024 * 1024;
 
 export interface LineBuffer {

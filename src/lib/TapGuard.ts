@@ -18,8 +18,8 @@ export interface ControlTap extends Tap {
 }
 
 /**
- * Recognizes the later taps of a double tap by their time and position. One guard serves all
- * controls, because the second tap often lands on a control that has replaced the first.
+ * Detects the repeated taps of a double tap by time and position. All controls share one guard,
+ * because the second tap often hits a control that has replaced the first.
  */
 export class TapGuard {
   private lastTap: ControlTap | null = null;

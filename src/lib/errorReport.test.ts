@@ -25,7 +25,7 @@ test('shortens a message of a million characters', () => {
   expect(formatErrorChain(new Error('  at x\n'.repeat(150_000))).length).toBeLessThan(10_000);
 });
 
-test('leaves out the credentials of a URL, wherever the message is cut', () => {
+test('omits the credentials of a URL, wherever the message is truncated', () => {
   fc.assert(
     fc.property(fc.nat(600), (addLengthPrefix) => {
       const message = `${'x'.repeat(addLengthPrefix)} https://user:QQQQ@Q@example.com/a.git`;

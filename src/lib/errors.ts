@@ -21,7 +21,7 @@ export function getErrorMessage(error: unknown): string {
   return String(hasMessage ? error.message : error);
 }
 
-/** Returns the cause of `error` in the user's words, or its own message when there are none. */
+/** Returns a user-facing message for a known error code, and otherwise the message of `error`. */
 export function describeError(error: unknown): string {
   for (const [code, userMessage] of Object.entries(USER_MESSAGES_BY_ERROR_CODE)) {
     if (hasErrorCode(error, code)) return userMessage;

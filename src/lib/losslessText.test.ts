@@ -28,6 +28,6 @@ test('keeps a BOM', () => {
   expect(decodeLossless(encodeUtf8('\uFEFFa'))).toBe('\uFEFFa');
 });
 
-test('the second half of a surrogate pair is no escaped byte', () => {
+test('the second half of a surrogate pair is not an escaped byte', () => {
   expect(hasEscapedBytes('\ud83d\udca9')).toBe(false);
 });

@@ -2,7 +2,7 @@ import { delay, range } from 'es-toolkit';
 
 import { createUtf8StreamDecoder } from './utf8';
 
-/** How long a computation runs before it lets keystrokes and taps through. */
+/** How long a computation runs before it yields to the event loop for keystrokes and taps. */
 export const TIME_SLICE_MS = 25;
 
 /** Expo's `TextDecoder` is JavaScript, and decodes this much in a fraction of a time slice. */

@@ -1,4 +1,4 @@
-/** Returns `stem + extension`, or the first of `stem-2`, `stem-3`… that is not taken. */
+/** Returns `stem + extension`, or the first of `stem-2`, `stem-3`… that is not in use. */
 export function findUniqueName(
   stem: string,
   extension: string,

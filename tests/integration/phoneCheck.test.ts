@@ -53,7 +53,9 @@ test('a process that gets no pty', async () => {
   const { spawn } = services.process;
   services.process.spawn = (program, args, cwd, env) => spawn(program, args, cwd, env);
 
-  expect(await runCheck(PTY_CHECK)).toEqual(matchFailure('Restart the phone', 'stty exited with code 1'));
+  expect(await runCheck(PTY_CHECK)).toEqual(
+    matchFailure('Restart the phone', 'stty exited with code 1'),
+  );
 });
 
 test('a SIGINT that is not delivered', async () => {

@@ -48,10 +48,13 @@ export async function listProjectCrates(
 
 function createFailureError({ name }: ProjectCrate, exitCode: number, stderr: string): UserError {
   const firstError = /^error(?:\[\w+\])?: (.*)/m.exec(stderr)?.[1];
-  const cause = describeProcessExit('cargo', exitCode, firstError && `The first error is: ${firstError}`);
+  const cause = describeProcessExit(
+    'cargo',
+    exitCode,
+    firstError && `The first error is: ${firstError}`,
+  );
   return new UserError(
-    explainBuildError(stderr) ??
-      `${name} has to compile before it can be documented. ${cause}`,
+    explainBuildError(stderr) ?? `${name} has to compile before it can be documented. ${cause}`,
   );
 }
 

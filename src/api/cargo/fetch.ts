@@ -40,7 +40,10 @@ export function isNetworkFailure(errorText: string): boolean {
 
 function describeFetchError(exitCode: number, errorText: string): string {
   const cause = /^error: (.*)/m.exec(errorText)?.[1];
-  return explainBuildError(errorText) ?? `Cargo cannot fetch the dependencies: ${describeProcessExit('cargo', exitCode, cause)}`;
+  return (
+    explainBuildError(errorText) ??
+    `Cargo cannot fetch the dependencies: ${describeProcessExit('cargo', exitCode, cause)}`
+  );
 }
 
 /** Excludes other platforms' crates. A cross-compilation also downloads the host's crates. */
@@ -82,7 +85,9 @@ export async function fetchMissingDependencies(
   );
   if (exitCode !== 0) {
     registryFailures.recordFailure(errorText);
-    throw isNetworkFailure(errorText) ? offlineError : new UserError(describeFetchError(exitCode, errorText));
+    throw isNetworkFailure(errorText)
+      ? offlineError
+      : new UserError(describeFetchError(exitCode, errorText));
   }
   // Cargo prints nothing when it only writes the Cargo.lock of a project without dependencies.
   listener.onStatus(errorText === '' ? 'fetched' : 'downloaded');

@@ -22,7 +22,9 @@ export async function captureCargoOutput(
   });
   if (exitCode === 0) return { stdout, stderr };
   const errorMessage = /^error: (.*)/ms.exec(stderr)?.[1] ?? stderr;
-  throw new CargoCommandError(`${errorMessage.trim()}\n${describeProcessExit('cargo', exitCode)}`.trim());
+  throw new CargoCommandError(
+    `${errorMessage.trim()}\n${describeProcessExit('cargo', exitCode)}`.trim(),
+  );
 }
 
 /** Like `captureCargoOutput`, for stdout alone. */

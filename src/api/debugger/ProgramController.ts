@@ -71,8 +71,8 @@ export async function startProgramController(
   );
   const directory = await Promise.race([directoryLine, child.exitCode.then(noop)]);
   if (typeof directory !== 'string') {
-throw new Error(describeProcessExit('bash', await child.exitCode, stderr));
-}
+    throw new Error(describeProcessExit('bash', await child.exitCode, stderr));
+  }
 
   const writeLine = (): void => child.write(encodeUtf8('\n'));
   return {

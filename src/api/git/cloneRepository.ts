@@ -9,7 +9,9 @@ import { runRemoteCommand } from './runRemoteCommand';
 
 function createCloneError(exitCode: number, stderr: string): Error {
   const message = describeRemoteFailure(stderr);
-  return message ? new UserError(message) : createCommandFailure('The clone failed:', { program: 'git', exitCode, output: stderr });
+  return message
+    ? new UserError(message)
+    : createCommandFailure('The clone failed:', { program: 'git', exitCode, output: stderr });
 }
 
 async function getBranchArgs(

@@ -96,7 +96,11 @@ export async function continueOperation(
   const isCommitted = (await readStatus(repository)).headHash !== headHash;
   if (isCommitted && abortSignal.aborted) return;
   if (!isCommitted) await restoreIndex();
-  throw createCommandFailure('Git reported a problem:', { program: 'git', exitCode: result.exitCode, output: result.stdout + result.stderr });
+  throw createCommandFailure('Git reported a problem:', {
+    program: 'git',
+    exitCode: result.exitCode,
+    output: result.stdout + result.stderr,
+  });
 }
 
 export async function abortOperation(

@@ -21,7 +21,12 @@ async function runGlobalConfig(
     args: ['config', '--global', ...args],
     cwd: directories.data,
   });
-  if (exitCode !== 0) throw createCommandFailure('Git cannot use its settings:', { program: 'git', exitCode, output: stderr });
+  if (exitCode !== 0)
+    throw createCommandFailure('Git cannot use its settings:', {
+      program: 'git',
+      exitCode,
+      output: stderr,
+    });
   return stdout.trim();
 }
 

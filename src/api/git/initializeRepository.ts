@@ -16,7 +16,12 @@ export async function initializeRepository(
     args: ['init'],
     cwd: directory,
   });
-  if (exitCode !== 0) throw createCommandFailure('Git reported a problem:', { program: 'git', exitCode, output: stderr });
+  if (exitCode !== 0)
+    throw createCommandFailure('Git reported a problem:', {
+      program: 'git',
+      exitCode,
+      output: stderr,
+    });
   const ignoreFilePath = `${directory}/.gitignore`;
   if ((await fileSystem.getFileInfo(ignoreFilePath)) === null) {
     await fileSystem.writeFileAtomically(ignoreFilePath, encodeUtf8('/target\n'));

@@ -63,5 +63,7 @@ export async function fetchRemote(
   );
   if (exitCode === 0) return;
   const message = describeRemoteFailure(stderr, 'updated');
-  throw message ? new UserError(message) : createCommandFailure('The download failed:', { program: 'git', exitCode, output: stderr });
+  throw message
+    ? new UserError(message)
+    : createCommandFailure('The download failed:', { program: 'git', exitCode, output: stderr });
 }

@@ -36,6 +36,11 @@ export async function restoreFileModes(
   for (const pathArgs of chunk(paths, MAX_PATH_ARG_COUNT)) {
     const command = { program: 'chmod', args: ['+x', '--', ...pathArgs], cwd: directory };
     const { exitCode, stderr } = await processRunner.runCommand(command);
-    if (exitCode !== 0) throw createCommandFailure('Some files are not executable:', { program: 'chmod', exitCode, output: stderr });
+    if (exitCode !== 0)
+      throw createCommandFailure('Some files are not executable:', {
+        program: 'chmod',
+        exitCode,
+        output: stderr,
+      });
   }
 }

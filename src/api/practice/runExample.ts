@@ -95,7 +95,8 @@ async function runPackage(
     return 'compileError';
   }
   throw new UserError(
-    explainFailure(exitCode, summary)?.message ?? `Cargo cannot build this example: ${describeProcessExit('cargo', exitCode)}`,
+    explainFailure(exitCode, summary)?.message ??
+      `Cargo cannot build this example: ${describeProcessExit('cargo', exitCode)}`,
   );
 }
 

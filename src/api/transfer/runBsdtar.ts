@@ -84,7 +84,8 @@ export async function runBsdtar(
   if (stderr.includes('Incorrect passphrase')) {
     throw new UserError('This archive has a password. Unpack it first, then import the folder.');
   }
-  if (exitCode !== 0) throw createCommandFailure(failureSummary, { program: 'bsdtar', exitCode, output: stderr });
+  if (exitCode !== 0)
+    throw createCommandFailure(failureSummary, { program: 'bsdtar', exitCode, output: stderr });
 }
 
 /** Returns the arguments that leave out exactly `paths` and what is below them. */

@@ -31,5 +31,10 @@ export async function createCargoPackage(
   if (result.exitCode !== 0 && RESERVED_NAME_PATTERN.test(result.stderr)) {
     result = await runCargoNew(substituteName);
   }
-  if (result.exitCode !== 0) throw createCommandFailure('Cargo failed.', { program: 'cargo', exitCode: result.exitCode, output: result.stderr });
+  if (result.exitCode !== 0)
+    throw createCommandFailure('Cargo failed.', {
+      program: 'cargo',
+      exitCode: result.exitCode,
+      output: result.stderr,
+    });
 }

@@ -1,6 +1,6 @@
 import type { MarkdownPage, PageContent } from '@/lib/markdown/markdownPage';
 
-/** Rust code whose names lead to their pages. */
+/** Rust code whose identifiers link to their pages. */
 export interface Signature {
   code: string;
   /** Ranges of `code`, each with a formatted `DocAddress`. */
@@ -17,12 +17,12 @@ export interface SourceLink {
 
 /** The item of a page, or one of its members or implementations. */
 export interface ApiItem<Description = MarkdownPage> {
-  /** In rustdoc's words and in lower case, such as `struct`, `type alias` or `method`. */
+  /** rustdoc's item kind in lower case, such as `struct`, `type alias` or `method`. */
   kind: string;
   name: string;
   /** The header of a member's `impl` block, if it has one, and then the declaration. */
   signatures: Signature[];
-  /** The version of Rust that made it stable. */
+  /** The Rust version that stabilized the item. */
   since?: string;
   badge?: Badge;
   source?: SourceLink;
@@ -49,10 +49,10 @@ export const LIST_NAMES = ['members', 'implementations'] as const;
 
 export type ListName = (typeof LIST_NAMES)[number];
 
-/** What the converter makes of one of rustdoc's pages. */
+/** The result of converting one rustdoc page. */
 export interface ApiPageContent extends Record<ListName, ApiRow[]> {
   item: ApiItem<PageContent>;
-  /** The members and documented implementations, each of which opens by itself. */
+  /** The members and documented implementations, each of which has its own detail view. */
   detailsByAnchor: Map<string, ApiItem<PageContent>>;
   /** For the anchors of groups of rows and of a member's headings: a formatted `ApiLocation`. */
   positionsByAnchor: Map<string, string>;

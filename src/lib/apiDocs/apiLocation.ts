@@ -8,7 +8,7 @@ const IMPLEMENTATION_ANCHOR_PATTERN = /^impl-(\w+).*-for-/;
 
 export type ViewName = (typeof VIEW_NAMES)[number];
 
-/** What the `position` of an API page's address means. */
+/** The parsed `position` of an API page's address. */
 export interface ApiLocation {
   viewName: ViewName;
   /** The member that is shown in place of the page's item. */
@@ -38,7 +38,7 @@ export function getViewStart(viewName: ViewName = 'description'): ApiLocation {
   return { viewName, scrollAddress: '0', filterText: '' };
 }
 
-/** Returns null when `page` has nothing of that name. */
+/** Returns null when `page` has no such anchor. */
 export function findAnchorLocation(page: ApiPage, anchor: string): ApiLocation | null {
   // `variant.Move.field.x` is part of `variant.Move`.
   const memberAnchor = anchor.replace(/\.field\..*|-\d+$/, '');
@@ -71,7 +71,9 @@ function parsePosition(page: ApiPage, position: string): ApiLocation | null {
   return viewName === undefined ? null : { viewName, scrollAddress, filterText };
 }
 
-/** A position that `page` does not have, as after an edit of the project, means its top. */
+/**
+ * A position that `page` lacks, as after an edit of the project, resolves to the top of the page.
+ */
 export function findApiLocation(page: ApiPage, position: string): ApiLocation {
   const viewNames = listViewNames(page);
   const location = parsePosition(page, position);

@@ -22,9 +22,9 @@ type StoredItem = ApiItem<{
 /** The last line of the file. */
 interface StoredPage extends Record<ListName, LineOffset[]> {
   item: StoredItem;
-  /** Its line maps each anchor to the line of a `StoredItem`. */
+  /** The offset of the line that maps each anchor to the offset of a `StoredItem`. */
   details: LineOffset;
-  /** Its line is `positionsByAnchor`. */
+  /** The offset of the line that holds `positionsByAnchor`. */
   positions: LineOffset;
 }
 

@@ -49,7 +49,7 @@ export function splitApiPath(path: string): {
   return { moduleNames, prefix, name };
 }
 
-/** rustdoc marks a required method with `tymethod`, and links often have the other spelling. */
+/** rustdoc marks a required method with `tymethod`, and links often use `method` instead. */
 export function normalizeAnchor(anchor: string): string {
   return anchor.replace(/^tymethod\./, 'method.');
 }

@@ -6,15 +6,15 @@ import { STD_CRATE_NAMES } from './apiPaths';
 import type { ProjectCrate } from './projectCrates';
 
 /**
- * Stands in for rustdoc. It skips every crate but PEACRAB_DOCUMENTED_CRATE, and it keeps
- * RUSTC_BOOTSTRAP, which rustdoc's unstable options need, from rustc and from build scripts.
+ * A rustdoc wrapper. It skips every crate but PEACRAB_DOCUMENTED_CRATE, and sets RUSTC_BOOTSTRAP,
+ * which rustdoc's unstable options need, without exposing it to rustc and build scripts.
  */
 export const RUSTDOC_SCRIPT = `#!/bin/bash
 [[ -n $CARGO_CRATE_NAME && $CARGO_CRATE_NAME != "$PEACRAB_DOCUMENTED_CRATE" ]] && exit 0
 RUSTC_BOOTSTRAP=1 exec rustdoc "$@"
 `;
 
-/** No host that these flags name is contacted. The converter reads the addresses. */
+/** The URLs in these flags are never requested. The converter only parses them out of the HTML. */
 export function getRustdocFlags(crates: readonly ProjectCrate[]): string[] {
   const rootUrls = [
     ...STD_CRATE_NAMES.map((name) => `${name}=https://doc.rust-lang.org/stable/`),
@@ -25,7 +25,7 @@ export function getRustdocFlags(crates: readonly ProjectCrate[]): string[] {
   return [
     '-Zunstable-options',
     '--cap-lints=allow',
-    // Only its link to the playground has an example's hidden lines.
+    // An example's hidden lines appear only in its playground link.
     '--playground-url=https://play.rust-lang.org/',
     '--extern-html-root-takes-precedence',
     ...rootUrls.map((rootUrl) => `--extern-html-root-url=${rootUrl}`),

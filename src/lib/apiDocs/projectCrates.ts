@@ -26,7 +26,7 @@ interface CrateMetadata {
 
 /** A library or binary that rustdoc can document. */
 export interface ProjectCrate {
-  /** As code names it, with underscores. */
+  /** The crate name as written in code, with underscores. */
   name: string;
   role: CrateRole;
   packageId: string;

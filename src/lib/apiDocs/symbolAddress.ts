@@ -6,7 +6,7 @@ import { parseHref } from './rustdoc/links';
 const PRIMITIVE_MEMBER_PATTERN =
   /^(?:core|alloc|std)::(array|bool|char|f\d+|num|ptr|slice|str)\b.*?\b(fn|const) (\w+)[(<:]/s;
 
-/** rust-analyzer's answer to `experimental/externalDocs`. */
+/** rust-analyzer's response to `experimental/externalDocs`. */
 export interface SymbolUrls {
   web?: string | null;
   /** Where `cargo doc` would put the page. A crate can host its `web` pages anywhere. */
@@ -18,12 +18,12 @@ export function findSymbolAddress(urls: SymbolUrls | null): DocAddress | null {
   const href = /.*\/target\/doc\/(.+)/.exec(urls?.local ?? '')?.[1] ?? urls?.web;
   const target = href ? parseHref(href, '') : null;
   if (target === null) return null;
-  // The server misspells the page of a constant.
+  // The server writes `const.` in the path of a constant's page, where rustdoc writes `constant.`.
   const path = target.path.replace('/const.', '/constant.');
   return { source: 'api', path, position: target.fragment };
 }
 
-/** All integer types have their members in one module, so `receiverType` tells them apart. */
+/** All integer types have their members in one module, so `receiverType` distinguishes them. */
 export function findPrimitiveMemberAddress(
   hoverCode: string,
   receiverType: string,

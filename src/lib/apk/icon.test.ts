@@ -23,7 +23,7 @@ test('names the limit for an image with too many pixels', () => {
   expect(() => validateIcon(wideIcon)).toThrow('at most 2048 by 2048');
 });
 
-test('rejects a PNG that is cut to any length', () => {
+test('rejects a PNG that is truncated to any length', () => {
   fc.assert(
     fc.property(fc.integer({ min: 24, max: SAMPLE_ICON.length - 1 }), (length) => {
       expect(() => validateIcon(SAMPLE_ICON.slice(0, length))).toThrow('damaged or incomplete');

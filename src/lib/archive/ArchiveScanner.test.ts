@@ -41,7 +41,7 @@ test.each([
   expect(() => createPlan(...paths)).toThrow('No Cargo.toml found');
 });
 
-test('finds the project beside loose files, and counts those', () => {
+test('finds the project beside top-level files, and counts those', () => {
   const plan = createPlan('README.md', 'all/LICENSE', 'all/a/Cargo.toml', 'all/a/b/Cargo.toml');
 
   expect(plan).toMatchObject({ rootPath: 'all/a', skippedFileCount: 2 });

@@ -19,7 +19,7 @@ const MACOS_METADATA_FILE_PATTERN = /^(\._|\.DS_Store$)/;
 const NON_ASCII_PATTERN = /[^ -~]/;
 
 export interface ExtractionPlan {
-  /** The project's directory inside the archive. Empty when nothing wraps the project. */
+  /** The project's directory inside the archive. Empty when the project is at the top level. */
   rootPath: string;
   /** The files beside that directory, such as a README. */
   skippedFileCount: number;
@@ -49,7 +49,7 @@ export class DuplicateNameError extends UserError {
 interface EntryGroup {
   entryCount: number;
   byteCount: number;
-  /** The symlink that points highest up the tree, and the depth of the directory it reaches. */
+  /** The symlink whose target has the lowest depth, and that depth. */
   outermostLink: { path: string; depth: number };
   /** The names directly inside the group's directory. */
   entryNames: Set<string>;
@@ -68,7 +68,10 @@ function isOutsideArchive(path: string): boolean {
   return /^\/|(^|\/)\.\.(\/|$)/.test(path);
 }
 
-/** A `..` after a name counts as leaving the archive, because that name can be a link too. */
+/**
+ * A `..` after a path segment counts as escaping the archive, because that segment can be a
+ * symlink.
+ */
 function getLinkDepth(linkSegments: string[], linkTarget: string): number {
   const targetSegments = splitPath(linkTarget);
   const parentCount = takeWhile(targetSegments, (segment) => segment === '..').length;
@@ -167,7 +170,7 @@ export function createArchiveScanner(maxByteCount: number): ArchiveScanner {
     const segments = splitPath(entry.path);
     if (segments[0] === MACOS_METADATA_DIRECTORY) return;
     if (entry.type !== 'directory') recordFile(segments);
-    // macOS puts `._<name>` directly before `<name>`. Such a name alone can be the user's own.
+    // macOS puts `._<name>` directly before `<name>`. Without that pair, it can be a user's file.
     hasAppleDoubleFiles ||= previousPath === getAppleDoublePath(segments);
     previousPath = segments.join('/');
     needsPermissions ||= !entry.permissions.startsWith(entry.type === 'directory' ? 'rwx' : 'rw');

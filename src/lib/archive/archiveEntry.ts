@@ -52,7 +52,7 @@ export function parseArchiveEntry(line: string): ArchiveEntry {
   const separator = LINK_SEPARATORS[typeLetter];
   const names = separator ? text.split(separator) : [text];
   const [path = '', linkTarget = '', ...extraParts] = names.map(unescapeName);
-  // A second separator makes it impossible to tell where a link points.
+  // A second separator makes the link's target ambiguous.
   const type = extraParts.length > 0 ? 'other' : (ENTRY_TYPES[typeLetter] ?? 'other');
   return { type, path, linkTarget, sizeBytes: parseInt(size, 10), permissions };
 }

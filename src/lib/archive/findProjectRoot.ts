@@ -7,8 +7,8 @@ function isAtOrBelow(path: string, directory: string): boolean {
 }
 
 /**
- * The project is the outermost directory with a manifest. Loose files above it are skipped. Another
- * directory beside it may be a part of the same work, so that archive is refused.
+ * The project is the outermost directory with a manifest. Files above it are skipped. An archive
+ * with a sibling directory is rejected, since the project may depend on that directory.
  */
 export function findProjectRoot(
   manifestDirectories: ReadonlySet<string>,

@@ -16,8 +16,8 @@ const DIRECTORY_HEADER = {
 const UNICODE_NAME_FLAG = 1 << 11;
 
 /**
- * bsdtar converts a name that a zip marks as Unicode to NFC, and takes any other as it is. This
- * clears the mark, in place, of each name that the conversion would change. It throws a `RangeError`
+ * bsdtar normalizes a name with the zip's UTF-8 flag to NFC, and leaves any other unchanged. This
+ * clears the flag, in place, of each name that normalization would change. It throws a `RangeError`
  * for an offset outside `zipBytes`.
  */
 export function unmarkDecomposedNames(zipBytes: Uint8Array): void {

@@ -5,15 +5,17 @@ import type { Project } from '../model/project';
 import { getBuildEnvironment, type RunConfiguration } from './runConfiguration';
 import type { CargoPackage, CargoWorkspace } from './workspace';
 
-/** Everything besides the sources that decides what the compiler sees. */
+/** All compiler inputs other than the sources. */
 export interface BuildConfiguration {
   /** Null in a workspace of one package, and in one that has not been read. */
   packageName: string | null;
-  /** A target triple, or null for the toolchain's own. */
+  /** A target triple, or null for the host target. */
   compileTarget: string | null;
   features: readonly string[];
   usesDefaultFeatures: boolean;
-  /** The other members that have default features, which a command for all must not turn off. */
+  /**
+   * The other members that have default features, which a `--workspace` command must keep enabled.
+   */
   otherDefaultPackageNames: readonly string[];
   profile: RunConfiguration['profile'];
   env: Readonly<Record<string, string>>;
@@ -23,16 +25,16 @@ export interface BuildConfiguration {
 export interface PackageSelection {
   workspace: CargoWorkspace;
   cargoPackage: CargoPackage;
-  /** Those of the selected binary, example or test. */
+  /** The `required-features` of the selected binary, example or test. */
   requiredFeatures?: readonly string[];
 }
 
-/** Returns the target triple that `project` is compiled for, or null for the toolchain's own. */
+/** Returns the target triple that `project` is compiled for, or null for the host target. */
 export function getCompileTarget(project: Pick<Project, 'kind'>): string | null {
   return project.kind === 'gui' ? ANDROID_TARGET : null;
 }
 
-/** Cargo ignores the Android target's own flags when RUSTFLAGS is set, so they have to join it. */
+/** Cargo ignores the Android target's own flags when RUSTFLAGS is set, so they are added to it. */
 function getEnvironment(
   runConfiguration: RunConfiguration,
   compileTarget: string | null,
@@ -73,7 +75,7 @@ export function resolveBuildConfiguration(
   };
 }
 
-/** The features to name in a command for every member. */
+/** Returns the features to pass to a `--workspace` command. */
 export function listWorkspaceFeatures(configuration: BuildConfiguration): string[] {
   const { packageName, features, usesDefaultFeatures, otherDefaultPackageNames } = configuration;
   return [

@@ -83,7 +83,7 @@ test('shows what a procedural macro prints during the build', () => {
   expect(getText()).toBe('expanding {"a": 1}');
 });
 
-test('does not take JSON that the program prints for a cargo message', () => {
+test('does not parse JSON that the program prints as a cargo message', () => {
   const { parser, getText } = createFixture();
 
   parser.appendText(BUILD_FINISHED_LINE + RUNNING_LINE + BUILD_FINISHED_LINE);

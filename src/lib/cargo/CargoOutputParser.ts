@@ -10,7 +10,7 @@ import {
 } from './cargoMessage';
 import { isErrorDiagnostic, type RustcDiagnostic } from './rustcDiagnostic';
 
-/** Holds a failed build script's whole report. Only the end of a longer text is kept. */
+/** Large enough for a failed build script's report. Only the end of a longer text is kept. */
 const MAX_ERROR_TEXT_LENGTH = 100_000;
 
 /** Cargo right-aligns verbs such as `Compiling` in 12 columns, and adds a space. */
@@ -20,7 +20,7 @@ const PROGRESS_PATTERN = /^\s*Building \[.*\] (\d+)\/(\d+)\D/;
 const PROGRAM_START_PATTERN = /^( {5}Running| {3}Doc-tests) /;
 const BUSY_BINARY_PATTERN = /^error: could not execute process .*\n\nCaused by:\n +Text file busy/;
 
-/** Holds cargo's report of a failed start, which repeats the program's arguments. */
+/** Large enough for cargo's report of a failed start, which repeats the program's arguments. */
 const MAX_START_TEXT_LENGTH = 16_000;
 
 export interface BuildProgress {
@@ -167,7 +167,8 @@ export function createCargoOutputParser(listener: CargoOutputListener): CargoOut
       const text = (pendingText + chunk).replaceAll('\r\n', '\n');
       pendingText = text.endsWith('\r') ? '\r' : '';
       lines.appendText(text.slice(0, text.length - pendingText.length));
-      // The CR that ends a progress bar is held, so the bar is read before its line is complete.
+      // The CR that ends a progress bar is buffered, so the bar is parsed before its line is
+      // complete.
       if (!summary.hasProgramStarted) text.split(/[\r\n]/).forEach(handleProgressLine);
       while (!summary.hasProgramStarted) {
         const line = lines.takeLine();

@@ -1,7 +1,7 @@
 import type { TracedFunction } from '../trace/listFunctions';
 import type { TestItemScope, TestScope } from './testTargets';
 
-/** What the user asked for. Repeating it uses the current files and run target. */
+/** A user's request. Repeating it uses the current files and run target. */
 export type RunCommand =
   | { kind: 'run' | 'build' | 'clippy' }
   /** Checks the open exercise. */
@@ -25,7 +25,7 @@ export const RUN_COMMAND_VERBS: Record<RunCommand['kind'], string> = {
   failedTests: 'Test',
 };
 
-/** In the user's words, such as "Clippy" or "Test tests::adds". */
+/** Returns a user-facing label, such as "Clippy" or "Test tests::adds". */
 export function describeRunCommand(command: RunCommand): string {
   if (command.kind === 'failedTests') return 'Test the failures';
   if (command.kind === 'debug' && command.scope) return `Debug ${command.scope.itemPath}`;

@@ -14,7 +14,7 @@ const SPAN = {
 };
 const MESSAGE = { level: 'error', message: 'mismatched types', rendered: 'error', spans: [SPAN] };
 
-test('a damaged message is skipped, or becomes an event that the log can store', () => {
+test('a corrupted message is skipped, or becomes an event that the log can store', () => {
   const lines = createDamagedJsonArbitrary({ reason: 'compiler-message', message: MESSAGE });
   fc.assert(
     fc.property(lines, (line) => {

@@ -6,7 +6,7 @@ import { createReport } from '@/lib/report/createReport';
 import { isErrorDiagnostic, type RustcDiagnostic, rustcDiagnosticSchema } from './rustcDiagnostic';
 import { findReportedSpan, findWorkspaceSpan, getSpanRange } from './rustcSpan';
 
-/** A message about generated code can run to megabytes, which no screen can show. */
+/** A message about generated code can be megabytes long, which is too large to render. */
 const MAX_RENDERED_LENGTH = 20_000;
 
 const cargoMessageSchema = z.discriminatedUnion('reason', [

@@ -10,15 +10,15 @@ const ENTRIES = [
 
 const listPaths = (entries: CacheEntry[]) => entries.map(({ path }) => path);
 
-test('a cache at its limit loses nothing', () => {
+test('a cache at its limit evicts nothing', () => {
   expect(selectExcessEntries(ENTRIES, 30)).toEqual([]);
 });
 
-test('the least recently used entry goes first', () => {
+test('the least recently used entry is evicted first', () => {
   expect(listPaths(selectExcessEntries(ENTRIES, 29))).toEqual(['last-month']);
 });
 
-test('an entry in use stays above the limit', () => {
+test('an entry in use is kept even above the limit', () => {
   expect(listPaths(selectExcessEntries(ENTRIES, 0))).toEqual(['last-month', 'yesterday']);
 });
 

@@ -3,12 +3,12 @@ import { sortBy, sumBy } from 'es-toolkit';
 const HOUR_MS = 60 * 60_000;
 
 /**
- * Every cargo command marks the entries that it needs when it starts. So this spares a build in
- * progress, and a project that exceeds the limit by itself is not compiled again after each run.
+ * Every cargo command marks the entries that it needs when it starts. So this minimum protects a
+ * build in progress, and a project that alone exceeds the limit is not recompiled after each run.
  */
 const MIN_IDLE_DURATION_MS = 2 * HOUR_MS;
 
-/** On low storage, evicting a crate that is still in use would free its space only until Run. */
+/** On low storage, recently used crates are kept, since the next Run would compile them again. */
 const LOW_STORAGE_IDLE_DURATION_MS = 7 * 24 * HOUR_MS;
 
 export interface CacheEntry {
@@ -32,7 +32,7 @@ export function selectExcessEntries(
   return selectedEntries;
 }
 
-/** Selects what is evicted on low storage, whatever the limit. */
+/** Selects the entries to evict on low storage, regardless of the size limit. */
 export function selectUnusedEntries(entries: readonly CacheEntry[]): CacheEntry[] {
   return entries.filter(({ idleDurationMs }) => idleDurationMs >= LOW_STORAGE_IDLE_DURATION_MS);
 }

@@ -13,7 +13,9 @@ interface MetadataPackage {
   dependencies: { name: string; rename: string | null; kind: string | null; optional: boolean }[];
 }
 
-/** Cargo keeps this format stable. It can take megabytes, which zod would take too long to check. */
+/**
+ * Cargo keeps this format stable. The output can be megabytes long, too slow to validate with zod.
+ */
 interface Metadata {
   packages: MetadataPackage[];
   resolve: { nodes: { id: string; dependencies: string[]; features: string[] }[] };
@@ -28,11 +30,11 @@ export interface ResolvedPackage {
   isProceduralMacro: boolean;
   manifestPath: string;
   libraryPath: string | undefined;
-  /** As code names it, such as `serde_json`. */
+  /** The crate name as written in code, such as `serde_json`. */
   libraryName: string | undefined;
   enabledFeatures: string[];
   dependencyIds: string[];
-  /** The dependencies that the library's code can name, by the names of their packages. */
+  /** The package names of the dependencies that the library's code can import. */
   importableNames: string[];
 }
 

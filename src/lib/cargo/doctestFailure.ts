@@ -38,7 +38,7 @@ export function parseDoctestName(name: string): SourceLocation | null {
   return path === undefined ? null : createLocation(path, Number(line), 1);
 }
 
-/** rustdoc deletes its bundle after the run, so a link to it would lead nowhere. */
+/** rustdoc deletes its bundle after the run, so a link to it would be broken. */
 export function replaceBundleLocations(output: string, location: SourceLocation): string {
   return output.replace(BUNDLE_LOCATION_PATTERN, () => formatLocation(location));
 }

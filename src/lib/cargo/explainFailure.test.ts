@@ -20,7 +20,7 @@ test('adds nothing to an ordinary compiler error', () => {
   expect(explainFailure(101, summary)).toBeNull();
 });
 
-test('does not take source code that names SIGKILL for a killed compiler', () => {
+test('does not report a killed compiler for source code that mentions SIGKILL', () => {
   const errorText = 'error[E0425]: cannot find value `SIGKILL` in this scope';
 
   expect(explainFailure(101, { errorText, hasProgramStarted: false })).toBeNull();

@@ -13,7 +13,7 @@ const MISSING_FEATURE_PATTERN = /package `\S+` depends on `\S+`,? with features?
 const MISSING_VERSION_PATTERN =
   /failed to select a version for the requirement `.*`(?=.*\n(?:.+\n)*?required by package `\S+ v\S+ \(\/)/;
 
-/** Unlike a registry, a directory has nothing more to download. */
+/** A missing path dependency cannot be fixed by a download, unlike a registry dependency. */
 const MISSING_PATH_PATTERN = /no matching package .*\n(?:.+\n)*?location searched: \/.*/;
 
 /** The groups are the package's name and the source that lacks it. */
@@ -100,7 +100,7 @@ export function findUnmetRequirement(errorText: string): string | undefined {
  * because cargo then chooses only among the versions that it has downloaded.
  */
 export function isMissingDependencyFailure(stderr: string): boolean {
-  // Cargo compiles only when it has every crate, and a build script can print anything.
+  // Cargo compiles only after all downloads, so any later match is a build script's own output.
   if (/could not compile|failed to run custom build command/.test(stderr)) return false;
   if (findUnmetRequirement(stderr) !== undefined) return false;
   return /--offline|--frozen|offline mode|failed to select a version/.test(stderr);

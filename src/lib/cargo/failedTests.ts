@@ -4,7 +4,7 @@ import { split } from 'shlex';
 /** More names would approach the kernel's limit on a command line. */
 const MAX_NAME_COUNT = 500;
 
-/** libtest's options whose value is the next argument, and so is no filter. */
+/** libtest's options whose value is the next argument, which therefore is not a test filter. */
 const OPTIONS_WITH_VALUE = ['--color', '--format', '--logfile', '--skip', '--test-threads', '-Z'];
 
 /** `src/lib.rs - Stack<T>::push (line 3)`, with no item for a crate's own documentation. */

@@ -55,7 +55,7 @@ export function findTests(source: string): TestItem[] {
     return item;
   }
 
-  /** Code inside another block, such as a macro definition, has no path to run it by. */
+  /** An item inside another block, such as a macro definition, has no path with which to run it. */
   function markContainsTests(...functions: TestItem[]): void {
     if (scopes.includes(null)) return;
     for (const item of [...compact(scopes), ...functions]) itemsWithTests.add(item);

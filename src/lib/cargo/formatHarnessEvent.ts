@@ -8,7 +8,7 @@ const COLORED_LABELS = {
   ignored: '\x1b[33mignored\x1b[0m',
 };
 
-/** Uses libtest's own words, but shows what a test printed directly after its result. */
+/** Uses libtest's text format, but shows a test's output directly after its result. */
 export function formatTestEvent({ event, name, stdout, message }: TestEvent): string {
   if (event === 'started') return '';
   if (event === 'timeout') return `test ${name} has been running for over 60 seconds\n`;

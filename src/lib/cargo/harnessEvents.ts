@@ -1,10 +1,10 @@
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
-/** How libtest and the app's runner begin each event. */
+/** The prefix of each JSON event from libtest and from the app's runner. */
 const EVENT_PREFIX = '{ "type": "';
 
-/** An event holds all that its test printed. Only the two ends of a longer one are kept. */
+/** An event contains all of its test's output. Only the head and tail of a longer one are kept. */
 const MAX_EVENT_LENGTH = 1024 * 1024;
 
 const harnessEventSchema = z.union([
@@ -55,7 +55,7 @@ function parseEvent(json: string): HarnessEvent | null {
   return attempt(() => harnessEventSchema.parse(JSON.parse(json)))[1];
 }
 
-/** Cuts the middle out of the event's `stdout`, without splitting an escape sequence. */
+/** Removes the middle of the event's `stdout`, without splitting an escape sequence. */
 function shortenEvent(json: string): string {
   const start = json.slice(0, MAX_EVENT_LENGTH / 4).replace(/\\+(u\w{0,3})?$/, '');
   const endIndex = json.length - MAX_EVENT_LENGTH / 4;

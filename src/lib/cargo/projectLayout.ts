@@ -20,9 +20,10 @@ const TARGET_ENTRY_NAMES = [COMPILER_CACHE_NAME, 'debug', 'release'];
 const SOURCE_NAME_PATTERN = /\.(rs|toml|md)$/;
 
 /**
- * The one definition of build output. It goes by what cargo has written into the directory, since
- * a target directory can have any name and location, and a directory named `target` can be source.
- * Where cargo shares a directory with the user's files, only its profile directories qualify.
+ * The single definition of build output. It checks the entries that cargo has written into the
+ * directory, since a target directory can have any name and location, and a directory named
+ * `target` can be source. When a directory also has the user's files, only its profile directories
+ * qualify.
  */
 export function isBuildOutputDirectory(name: string, entryNames: readonly string[]): boolean {
   if (entryNames.some((entryName) => SOURCE_NAME_PATTERN.test(entryName))) return false;

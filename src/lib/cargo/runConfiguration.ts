@@ -82,7 +82,7 @@ function createParsedTextSchema(parseText: (text: string) => unknown): z.ZodStri
   });
 }
 
-/** Holds its texts as typed, so that Run never uses a valid prefix of an invalid one. */
+/** Stores the texts as typed, so that Run never uses a valid prefix of an invalid one. */
 export const runConfigurationSchema = z.object({
   /** Null, or a name that the workspace no longer has, selects the default. So does `target`. */
   packageName: z.string().nullable(),
@@ -94,7 +94,7 @@ export const runConfigurationSchema = z.object({
   profile: z.enum(['debug', 'release']),
 });
 
-/** A configuration that can run. */
+/** A configuration whose texts all parse. */
 export const validRunConfigurationSchema = runConfigurationSchema.extend({
   argumentsText: createParsedTextSchema(parseArguments),
   environmentText: createParsedTextSchema(parseEnvironment),

@@ -40,7 +40,7 @@ function dependsOnAndroid({ dependencies }: CargoPackage): boolean {
   );
 }
 
-/** A GUI workspace often has one package for computers, and another for Android, which wins. */
+/** A GUI workspace often has a desktop package and an Android package. The latter is preferred. */
 export function selectProjectPackage(
   { kind }: Pick<Project, 'kind'>,
   workspace: CargoWorkspace,
@@ -101,7 +101,9 @@ export function isBinaryRoot(workspace: CargoWorkspace, filePath: string | undef
   return workspace.packages.flatMap(listBinaries).some(({ sourcePath }) => sourcePath === filePath);
 }
 
-/** What Run builds. `workspace` is null when cargo cannot read it. */
+/**
+ * Returns the package and target that Run builds. `workspace` is null when cargo cannot read it.
+ */
 export function resolveRunBuild(
   project: Pick<Project, 'kind'>,
   workspace: CargoWorkspace | null,

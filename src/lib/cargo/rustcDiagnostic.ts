@@ -32,8 +32,8 @@ function countStartPositions(spans: Span[]): number {
 }
 
 /**
- * rustc lists the parts of one suggestion and the alternatives to it in the same array. They can be
- * told apart when every alternative has one part at each position.
+ * rustc lists the parts of one suggestion and its alternatives in the same array. They can be
+ * separated when every alternative has one part at each position.
  */
 function splitAlternatives(spans: Span[]): Span[][] {
   const partCount = countStartPositions(spans);

@@ -6,7 +6,7 @@ export interface TargetChoice extends Pick<RunConfiguration, 'packageName' | 'ta
   label: string;
 }
 
-/** Lists the binaries, then the examples. A lone binary is no choice, since Run starts it anyway. */
+/** Lists the binaries, then the examples. A single binary is omitted, since it is the default. */
 export function listTargetChoices({ packages }: CargoWorkspace): TargetChoice[] {
   const choices = packages.flatMap((cargoPackage) =>
     listExecutables(cargoPackage).map(({ kind, name }) => {

@@ -17,7 +17,7 @@ const manifestSchema = z.object({
 
 /** A target, as `cargo test` compiles and starts it. */
 export interface TestExecutable {
-  /** `<package>/<crate>`, which is all that a runner can tell about the executable it is given. */
+  /** `<package>/<crate>`, the only identity of the executable that is available to a runner. */
   key: string;
   crateName: string;
   /** Relative to the project's directory. */

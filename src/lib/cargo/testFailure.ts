@@ -7,7 +7,7 @@ const MAX_FAILURE_OUTPUT_LENGTH = 8_000;
 /** A panic's header and the first line of its message. */
 const PANIC_PATTERN = /^thread '(.*)'(?: \(\d+\))? panicked at (.+):(\d+):(\d+):$\n?.*/gm;
 
-/** What a test prints when it returns `Err`. */
+/** Matches the output of a test that returns `Err`. */
 const RETURNED_ERROR_PATTERN = /^Error: /m;
 
 /** The panic message comes last, so the end of a failed test's output is the part to keep. */
@@ -21,8 +21,9 @@ export function createLocation(path: string, line: number, column: number): Sour
 }
 
 /**
- * Finds the panic that failed a test. That is the last one, because the test survived any other.
- * Under `--nocapture`, `output` also holds the panics of other tests, whose threads have their names.
+ * Finds the panic that failed a test. That is the last one, because any previous panic was caught.
+ * Under `--nocapture`, `output` also has the panics of other tests, identified by their thread
+ * names.
  */
 export function findFatalPanic(
   output: string,
@@ -38,7 +39,7 @@ export function findFatalPanic(
   return createLocation(path, Number(line), Number(column));
 }
 
-/** An absolute path lies in std or a dependency, where the test's own line is of more use. */
+/** An absolute path is in std or a dependency, so the test's own location is more useful. */
 export function isInProject(location: SourceLocation | null): location is SourceLocation {
   return location !== null && !isAbsolutePath(location.path);
 }

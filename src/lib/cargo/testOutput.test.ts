@@ -75,7 +75,7 @@ function formatFailingSuite(stdout: string) {
   );
 }
 
-test('shows the events in libtest’s words', () => {
+test('shows the events in libtest’s text format', () => {
   expect(parseOutput(formatFailingSuite('Error: 1\n')).text).toBe(`
 running 2 tests
 test a ... FAILED
@@ -160,7 +160,7 @@ test('passes on all text that is not an event, however the stream is split', () 
   );
 });
 
-test('keeps the end of a failure’s output, wherever a huge event is cut', () => {
+test('keeps the end of a failure’s output, wherever an oversized event is truncated', () => {
   const textArbitrary = createTextArbitrary(['\\', '"', '\n', '\x01', 'u', '1', '🦀'], 8);
   fc.assert(
     fc.property(textArbitrary, fc.nat(10), (text, paddingLength) => {

@@ -12,7 +12,7 @@ import {
 import type { TestExecutable } from './testExecutables';
 import { createLocation, findFatalPanic, isInProject, limitFailureOutput } from './testFailure';
 
-/** Bounds memory when a custom harness prints result lines without end. */
+/** Bounds memory when a custom harness prints an unbounded number of result lines. */
 const MAX_RESULT_COUNT = 50_000;
 
 export interface TestOutputListener {
@@ -21,7 +21,7 @@ export interface TestOutputListener {
   onDoctestFailure: (result: TestResult, failure: DoctestFailure) => void;
 }
 
-/** What is known of the running executable. Test names are unique only within it. */
+/** The state of the running executable. Test names are unique only within it. */
 interface ExecutableState {
   executable: TestExecutable | undefined;
   /** False for a custom harness, whose text is then the only source of results. */

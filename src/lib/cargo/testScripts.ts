@@ -120,7 +120,8 @@ export function getRunnerScriptArgs(
   modulePrefix: string,
   projectRunner: readonly string[],
 ): string[] {
-  // A library and a binary can share a key. libtest's text is understood too, so custom wins.
+  // A library and a binary can share a key. The custom harness takes precedence, since its parser
+  // also reads libtest's text.
   const libtestKeys = difference(
     executables.map(({ key }) => key),
     executables.filter(({ hasCustomHarness }) => hasCustomHarness).map(({ key }) => key),

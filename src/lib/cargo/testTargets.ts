@@ -23,7 +23,7 @@ export type TestScope =
 
 interface TestPlan {
   args: string[];
-  /** What the names of a module's tests start with. libtest's own filter matches more. */
+  /** The name prefix of a module's tests. libtest's own filter also matches substrings. */
   modulePrefix?: string;
 }
 
@@ -90,12 +90,12 @@ function planItemTests(
     const modulePrefix = `${name}::`;
     return { args: ['test', ...cargoArgs, '--', modulePrefix], modulePrefix };
   }
-  // A test that is chosen by itself runs despite `#[ignore]`, and shows what it prints.
+  // An individually selected test runs despite `#[ignore]`, and its output is shown.
   const harnessArgs = ['--exact', name, '--include-ignored', '--show-output'];
   return { args: ['test', ...cargoArgs, '--', ...harnessArgs] };
 }
 
-/** Tests have to run here, so they are never compiled for another target. */
+/** Tests run on the host, so they are never cross-compiled. */
 export function planTests(
   workspace: CargoWorkspace,
   configuration: RunConfiguration,
@@ -108,7 +108,7 @@ export function planTests(
   const owner = scope.kind === 'package' ? findOwningPackage(workspace, scope.filePath) : undefined;
   const cargoPackage = owner ?? selectPackage(workspace, packageName);
   const build = resolveBuildConfiguration(configuration, { workspace, cargoPackage });
-  // The success of an arbitrary member would pass for that of the workspace.
+  // Testing an arbitrary member would look like a result for the whole workspace.
   const isArbitrary = !owner && cargoPackage.name !== packageName && workspace.packages.length > 1;
   const testsAllMembers = scope.kind === 'workspace' || isArbitrary;
   const selectionArgs = testsAllMembers ? getWorkspaceArgs(build) : getPackageArgs(build);

@@ -26,11 +26,11 @@ export interface Command {
   /** Where the shortcuts work. The default is `app`. */
   scope?: CommandScope;
   isEnabled?: boolean;
-  /** A command without one is reached through the palette and its shortcuts. */
+  /** A command without a placement is available only through the palette and its shortcuts. */
   placement?: CommandPlacement;
   /** Sorts the commands of one placement. */
   order?: number;
-  /** Leaves the command out of the clipboard bar at a cursor. */
+  /** Hides the command in the clipboard bar while the selection is empty. */
   readsSelection?: boolean;
   /** Makes its toolbar button act on every tap of a quick series. */
   isRepeatable?: boolean;

@@ -5,7 +5,7 @@ interface KeyChord {
   isShiftPressed?: boolean;
 }
 
-/** Chords that a terminal cannot tell from a shorter one, except its own clipboard keys. */
+/** Chords that a terminal encodes like a shorter chord, except for its own clipboard keys. */
 const TERMINAL_BYPASS_PATTERN = /^Ctrl\+(Shift\+((?![ACV])[A-Z]|Tab)|Tab|[`,1])$/;
 
 /** Returns the notation of `Command.shortcuts`. */
@@ -21,7 +21,7 @@ export function formatShortcut({
     .join('+');
 }
 
-/** Returns `shortcut` as users read it. */
+/** Formats `shortcut` for display. */
 export function describeShortcut(shortcut: string): string {
   return shortcut.replace('Arrow', '').replace('+ ', '+Space');
 }

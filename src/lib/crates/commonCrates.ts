@@ -1,6 +1,6 @@
 import type { CrateSummary } from './registryOutput';
 
-/** Each description has the words that someone would search for. The most needed come first. */
+/** The descriptions contain likely search terms. The most commonly used crates come first. */
 const DESCRIPTIONS = {
   rand: 'Random numbers, shuffling and dice rolls',
   serde: 'Serialize and deserialize your own types',

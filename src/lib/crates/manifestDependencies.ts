@@ -36,7 +36,7 @@ export interface ManifestDependency {
   request: DependencyRequest;
   /** The entry's path in the manifest. */
   path: string[];
-  /** True for `name = "1.0"`, which has no place for features. */
+  /** True for `name = "1.0"`, a form that cannot list features. */
   isVersionOnly: boolean;
   /** True when the workspace's manifest has its version. */
   isInherited: boolean;

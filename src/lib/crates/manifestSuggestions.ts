@@ -42,7 +42,7 @@ async function suggestDependencyValues(
 ): Promise<string[]> {
   const getStrings = (key: string): string[] => strings.get([...entryPath, key].join('.')) ?? [];
   const [name = entryPath.at(-1) ?? ''] = getStrings('package');
-  // A registry's crate of the same name would be another one.
+  // A registry crate of the same name would be a different crate.
   if (getStrings('path').length > 0 || getStrings('registry').length > 0) return [];
 
   const key = path[entryPath.length] ?? 'version';

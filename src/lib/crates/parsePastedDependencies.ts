@@ -64,13 +64,13 @@ function parseManifestLines(lines: readonly string[]): DependencyRequest[] {
   return listManifestDependencies(text).map(({ request }) => request);
 }
 
-/** True for text that is meant as dependencies to add, and not as a search. */
+/** True for text that should be parsed as dependencies to add, and not as a search query. */
 export function isPastedDependencyText(text: string): boolean {
   return /[=@]|\bcargo add\b/.test(text);
 }
 
 /**
- * Reads what a README or a book gives: lines of Cargo.toml with or without their header,
+ * Parses the notations of READMEs and books: lines of Cargo.toml with or without their header,
  * `cargo add` commands, or `name@version`. Returns no request unless all of the text is valid.
  */
 export function parsePastedDependencies(text: string): DependencyRequest[] {

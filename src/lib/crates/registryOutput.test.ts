@@ -23,7 +23,7 @@ test('any description leaves the version and the features as they are', () => {
   );
 });
 
-test('a version that needs a newer Rust is no update', () => {
+test('a version that needs a newer Rust is not reported as an update', () => {
   const line = '   Unchanged demo v1.0.0 (available: v2.0.0, requires Rust 9.0)';
 
   expect(parseUpdateOutput(line)).toEqual([]);

@@ -17,7 +17,7 @@ export interface VersionChange {
   lockedVersion: string;
   /** The newest version that Cargo.toml allows, if that is newer. */
   compatibleVersion: string | undefined;
-  /** A still newer one, which needs another requirement. */
+  /** A newer, semver-incompatible version, which needs a different requirement. */
   latestVersion: string | undefined;
 }
 
@@ -34,7 +34,7 @@ function parseFeatures(text: string): CrateDetails['features'] {
   for (const [, name = '', list = ''] of text.matchAll(/^ [ +](\S+) += \[(.*)\]/gm)) {
     activations.set(name, list.split(', '));
   }
-  // A set's iterator also visits what is added meanwhile.
+  // A set's iterator also visits the elements that are added during iteration.
   const defaultNames = new Set(['default']);
   for (const name of defaultNames) {
     for (const activatedName of activations.get(name) ?? []) defaultNames.add(activatedName);
@@ -77,7 +77,9 @@ export function parseUpdateOutput(stderr: string): VersionChange[] {
   return compact(changes);
 }
 
-/** Returns what all compatible releases share: `1` for `^1.2.3`, and `0.8` for `0.8.5`. */
+/**
+ * Returns the prefix that all compatible releases share: `1` for `^1.2.3`, and `0.8` for `0.8.5`.
+ */
 export function getReleaseSeries(versionOrRequirement: string): string | undefined {
   return /(?:0\.){0,2}\d+/.exec(versionOrRequirement)?.[0];
 }

@@ -32,7 +32,7 @@ export function createLineMap(): LineMap {
   return {
     recordEdit(path, transaction) {
       const change = getTextChange(transaction);
-      // The earlier edits were discarded, or the file has changed while it was closed.
+      // The recorded edits were discarded, or the file has changed while it was closed.
       if (!changesByPath.get(path)?.newContent.eq(change.oldContent)) changesByPath.delete(path);
       const previousChange = changesByPath.get(path);
       changesByPath.set(path, {

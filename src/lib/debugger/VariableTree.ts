@@ -2,7 +2,7 @@ import type { DebugVariable, ValueReader } from '../values/DebugVariable';
 
 export interface VariableNode {
   kind: 'variable';
-  /** The same at every stop in one function. */
+  /** Stable across all stops in one function. */
   key: string;
   depth: number;
   variable: DebugVariable;
@@ -21,13 +21,13 @@ interface NextPageNode {
 
 export type TreeNode = VariableNode | NextPageNode;
 
-/** Remembers from stop to stop which values are expanded, and what they were. */
+/** Tracks the expanded nodes and their previous values across stops. */
 export interface VariableTree {
   /** Resolves to `roots` and their expanded descendants, in the order of display. */
   readNodes: (scopeKey: string, roots: readonly DebugVariable[]) => Promise<TreeNode[]>;
   toggleNode: (key: string) => void;
   addPage: (key: string) => void;
-  /** Makes the values read so far those that later ones are compared with. */
+  /** Stores the values read so far as the baseline for `isChanged`. */
   commitValues: () => void;
 }
 

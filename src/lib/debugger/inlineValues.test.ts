@@ -9,7 +9,7 @@ test.each([
   ['no longer name', ['let count = 1;', 'recount(count2);'], [1]],
   ['no comment', ['let count = 1;', '// count', 'run();'], [1]],
   ['no line of an earlier function', ['count();', 'fn run() {', 'step();'], []],
-])('a value goes beside %s', (_name, lines, expectedLineNumbers) => {
+])('a value is shown beside %s', (_name, lines, expectedLineNumbers) => {
   const content = Text.of(lines);
   const value = { name: 'count', text: '1', isChanged: false };
 

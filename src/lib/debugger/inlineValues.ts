@@ -10,7 +10,7 @@ export interface InlineValue {
   isChanged: boolean;
 }
 
-/** Fits in one row of a phone, with its name. The panel has the whole value. */
+/** A value of this length fits in one phone row with its name. The panel shows the full value. */
 const MAX_VALUE_LENGTH = 28;
 
 /** More than any screen shows above the current line. */

@@ -13,7 +13,7 @@ export const MAX_WEIGHT = 2 ** WEIGHT_BIT_COUNT - 1;
 const ARRAY_COUNT = 8;
 const ALIGNMENT_BYTES = Uint32Array.BYTES_PER_ELEMENT;
 
-/** What a result shows and opens. */
+/** The displayed fields and the address of one search result. */
 export interface SearchEntry {
   address: string;
   /** `Vec::push`, or a heading. */

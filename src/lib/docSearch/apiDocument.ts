@@ -7,7 +7,7 @@ import {
 import type { SearchDocument } from './buildSearchIndex';
 import { createPathTerm, splitIdentifier } from './words';
 
-/** How much a match counts in each part of `std::vec::Vec::push`, from right to left. */
+/** The weight of a match in each part of `std::vec::Vec::push`, from right to left. */
 const NAME_WEIGHT = 1;
 const PARENT_WEIGHT = 0.7;
 const ANCESTOR_WEIGHT = 0.3;
@@ -18,7 +18,7 @@ const PATH_WEIGHT = 1;
 /** Shared among the parts of an identifier, so `push` finds `push` before `push_back`. */
 const PARTS_FACTOR = 0.8;
 
-/** So that `string` finds the type before any method of that name. */
+/** Scales down members, so that `string` finds the type before any method of that name. */
 const MEMBER_FACTOR = 0.85;
 
 const KINDS_BY_PREFIX: Record<string, string> = {

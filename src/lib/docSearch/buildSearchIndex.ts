@@ -14,7 +14,7 @@ import {
 
 export interface SearchDocument {
   entry: SearchEntry;
-  /** How well the entry answers a query for each term, from 0 to 1. */
+  /** The entry's relevance for each term, from 0 to 1. */
   weightsByTerm: ReadonlyMap<string, number>;
 }
 

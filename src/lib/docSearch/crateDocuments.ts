@@ -6,7 +6,7 @@ import type { SearchDocument } from './buildSearchIndex';
 export const ITEM_ID_PATTERN =
   /id="main-content"|id="([\w.]+)(?:-\d+)?" class="(?:method|variant|associatedconstant|structfield section-header)"/;
 
-/** Below std's best-known types, and above its obscure ones. */
+/** Ranks a crate's items below std's most common types, and above its rarely used ones. */
 const IMPORTANCE = 0.8;
 
 /** For each module in an item's path, so that a re-export comes before the private path. */

@@ -7,7 +7,7 @@ import {
 } from './SearchIndex';
 import { createPathTerm, splitCasedWords } from './words';
 
-/** Three screens of a phone. Past them, typing another word is quicker than scrolling. */
+/** About three phone screens of results. */
 export const MAX_RESULT_COUNT = 30;
 
 /** Bounds the work of a keystroke. Beyond it, each term contributes only its best entries. */
@@ -16,7 +16,7 @@ const MAX_CANDIDATE_COUNT = 1_000;
 /** Bounds the work for pasted text. */
 const MAX_WORD_COUNT = 8;
 
-/** A word that only starts a term scores this share of its weight, and more the more it covers. */
+/** The minimum share of a term's weight for a prefix match. It grows with the matched length. */
 const MIN_PREFIX_FACTOR = 0.4;
 const COVERAGE_FACTOR = 0.2;
 

@@ -1,4 +1,4 @@
-/** Words that make a query a question, and that no identifier or keyword of std consists of. */
+/** Common words of a natural-language query that are not an identifier or keyword of std. */
 const STOP_WORDS = new Set(['an', 'the', 'how', 'what', 'why', 'does']);
 
 /** An identifier is one word. Letters of other scripts count, and General Punctuation does not. */
@@ -9,7 +9,7 @@ const IDENTIFIER_PART_PATTERN = /[A-Z]+(?![a-z])\d*|[A-Z]?[^A-Z_]+/g;
 /** Returns the words of a query or of indexed text, in their own case. */
 export function splitCasedWords(text: string): string[] {
   const words = text.match(WORD_PATTERN) ?? [];
-  // Alone, a stop word is the start of another word, as `an` is of `any`.
+  // A stop word that is the only word is kept as a prefix, as `an` is of `any`.
   return words.length === 1 ? words : words.filter((word) => !STOP_WORDS.has(word.toLowerCase()));
 }
 
@@ -28,8 +28,8 @@ export function listWordForms(word: string): string[] {
 }
 
 /**
- * Returns the term for a path's last two names. Its first character keeps words from matching it,
- * and the case of the last name tells `slice::iter` from `slice::Iter`.
+ * Returns the term for a path's last two names. Its first character keeps plain words from matching
+ * it, and the case of the last name distinguishes `slice::iter` from `slice::Iter`.
  */
 export function createPathTerm(names: readonly string[]): string {
   return `:${names.at(-2)?.toLowerCase() ?? ''}:${names.at(-1) ?? ''}`;

@@ -25,7 +25,7 @@ export interface EditOp {
   workspaceEdit?: WorkspaceEdit;
 }
 
-/** How the file on disk came to differ from `savedContent` while its tab had unsaved text. */
+/** How the file on disk diverged from `savedContent` while its tab had unsaved text. */
 export type DiskConflict = 'changed' | 'deleted';
 
 /** The text of an open file, its history and its state on disk. All its views share them. */
@@ -38,7 +38,9 @@ export interface Document {
   /** Line breaks are `\n` and there is no BOM: see `textFormat`. */
   content: Text;
   savedContent: Text;
-  /** Checksum of the bytes last read or written. Other bytes on disk are an outside change. */
+  /**
+   * Checksum of the bytes last read or written. A different one on disk means an external change.
+   */
   savedChecksum: number;
   textFormat: TextFormat;
   isDirty: boolean;

@@ -2,7 +2,7 @@ import type { EditorState } from '@codemirror/state';
 
 import { getPositionAtOffset } from './positions';
 
-/** What one code tab has of its own. The text and its history belong to the `Document`. */
+/** The per-tab state of a code tab. The text and its history belong to the `Document`. */
 export interface EditorView {
   /** The id of the view's tab. */
   viewId: string;

@@ -12,13 +12,13 @@ export interface TextChange {
 export type WorkspaceChange = TextChange | CreateOperation | RenameOperation;
 
 /**
- * An applied edit that reaches beyond the active file. Each tab that it concerns has one undo step
- * that refers to it, and undoing or redoing any of them replays all of `changes`.
+ * An applied edit that affects more than the active file. Each affected tab has one undo step that
+ * refers to it, and undoing or redoing any of them replays all of `changes`.
  */
 export interface WorkspaceEdit {
-  /** Names the edit to the user, such as "Rename to total". */
+  /** The user-facing name of the edit, such as "Rename to total". */
   label: string;
-  /** The project's directory at that time. All paths are inside it. */
+  /** The project's directory when the edit was applied. All paths are inside it. */
   projectDirectory: string;
   changes: readonly WorkspaceChange[];
   /** The parent directories that `changes` needed, outermost first. */

@@ -65,13 +65,13 @@ test('an edit with several ranges is one step that spans them', () => {
   ]);
 });
 
-test('replacing text with the same text is no step', () => {
+test('replacing text with the same text adds no undo step', () => {
   expect(
     applySpec(createFile(')'), { changes: { from: 0, to: 1, insert: ')' } }).undoStack,
   ).toEqual([]);
 });
 
-test('a keystroke that is deleted at once is no step', () => {
+test('a keystroke that is deleted at once adds no undo step', () => {
   const deletion = { changes: { from: 0, to: 1 }, userEvent: 'delete.backward' };
 
   expect(applySpec(insertText(createFile(), 'a', 0), deletion).undoStack).toEqual([]);

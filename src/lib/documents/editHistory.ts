@@ -19,7 +19,7 @@ export interface FileUpdate {
   transaction: Transaction;
 }
 
-/** Equal text can still differ in its bytes, when a retyped line break takes the usual ending. */
+/** Equal text can still differ in its bytes, when a retyped line break gets the default ending. */
 function hasEffect({ oldText, newText, contextBefore, contextAfter }: EditOp): boolean {
   return (
     oldText !== newText ||
@@ -28,7 +28,7 @@ function hasEffect({ oldText, newText, contextBefore, contextAfter }: EditOp): b
   );
 }
 
-/** `textFormat` replaces the file's own, which otherwise follows the changes. */
+/** `textFormat` replaces the file's format, which is otherwise mapped through the changes. */
 export function applyTransaction(
   file: OpenFile,
   transaction: Transaction,

@@ -17,7 +17,7 @@ function getChangedSpan(changes: ChangeDesc): OffsetRange {
   return span;
 }
 
-/** Returns what `transaction` makes of `span`, which must hold all of its changes. */
+/** Returns the text of `span` after `transaction`. `span` must contain all of its changes. */
 function getNewText({ changes, newDoc }: Transaction, span: OffsetRange): string {
   return newDoc.sliceString(span.from, span.to + changes.newLength - changes.length);
 }

@@ -36,7 +36,8 @@ export function applyViewUpdate(file: OpenFile, { viewId, transaction }: ViewUpd
 
 /**
  * Gives the file one view for each of `viewIds`, of which the first becomes the current one. A new
- * view starts as a copy of the current view. With no ids, that view stays to hold the text.
+ * view starts as a copy of the current view. With no ids, the current view is kept to store the
+ * text.
  */
 export function setViewIds(file: OpenFile, viewIds: readonly string[]): OpenFile {
   const [currentViewId = file.viewId, ...otherViewIds] = viewIds;

@@ -21,7 +21,7 @@ function findMatches(pattern: RegExp, { text, from }: Pick<Match, 'text' | 'from
   }));
 }
 
-/** Pairs the match at `offset` with the new match that has the same key, and the same rank in it. */
+/** Maps the match at `offset` to the new match with the same key and the same index among those. */
 function pairMatchAt(
   offset: number,
   oldMatches: Match[],
@@ -45,9 +45,9 @@ function getItemKey({ text }: Match): string {
 }
 
 /**
- * Returns where the token at `offset` is in `formattedText`, or undefined when that is not certain.
- * rustfmt keeps the order of all words outside the items that it reorders, whereas a diff loses
- * text that moves, and can pair a short word with another one.
+ * Returns the offset in `formattedText` of the token at `offset`, or undefined when it is
+ * ambiguous. rustfmt keeps the order of all words outside the items that it reorders, whereas a
+ * diff does not track moved text, and can match a short word with the wrong occurrence.
  */
 export function followToken(
   text: string,
@@ -64,7 +64,7 @@ export function followToken(
   );
   const [oldScope, newScope] = items ?? [oldFile, newFile];
 
-  // Commas and braces come and go, so their rank means nothing across a whole file.
+  // rustfmt adds and removes commas and braces, so their index is unreliable across a whole file.
   for (const pattern of items ? [WORD_PATTERN, WORD_OR_PUNCTUATION_PATTERN] : [WORD_PATTERN]) {
     const tokens = pairMatchAt(
       offset,

@@ -13,7 +13,7 @@ export function getPositionAtOffset(content: Text, offset: number): TextPosition
   return { line: line.number - 1, column: offset - line.from };
 }
 
-/** A column past its line's end means that end, and a line past the last means the document's. */
+/** A column past the end of its line, or a line past the end of the document, is clamped. */
 export function getOffsetAtPosition(content: Text, position: TextPosition): number {
   if (position.line >= content.lines) return content.length;
   const line = content.line(Math.max(position.line, 0) + 1);

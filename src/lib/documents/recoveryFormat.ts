@@ -11,13 +11,13 @@ import {
 
 const FORMAT_VERSION = 2;
 
-/** It names its own project and file, so that it can be restored without any record. */
+/** It includes its project and file path, so that it can be restored without any record. */
 const recoveryStateSchema = z.object({
   projectName: z.string(),
   path: z.string(),
   /** `OpenFile.savedChecksum`: identifies the version of the file that the text is an edit of. */
   savedChecksum: z.int(),
-  /** False after a save. The copy then only spares the next edit a new snapshot. */
+  /** False after a save. The copy is then kept only so that the next edit needs no new snapshot. */
   isDirty: z.boolean().default(true),
   writtenAt: z.iso.datetime(),
 });

@@ -6,7 +6,7 @@ import type { UnsavedStep } from './unsavedRefactorings';
 
 const FORMAT_VERSION = 1;
 
-/** `Text` and `ChangeSet` are stored as their own `toJSON` gives them. */
+/** `Text` and `ChangeSet` are stored in their `toJSON` form. */
 const textSchema = z.array(z.string()).transform((lines) => Text.of(lines));
 const changeSetSchema = z.array(z.unknown()).transform((json) => ChangeSet.fromJSON(json));
 

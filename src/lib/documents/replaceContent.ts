@@ -34,7 +34,7 @@ function diffDocuments(oldContent: Text, newContent: Text): ChangeSet {
   return ChangeSet.of(changes, oldContent.length);
 }
 
-/** An offset stays with the token that it touches. In replaced text it keeps its line and column. */
+/** An offset is mapped with its adjacent token. In replaced text it keeps its line and column. */
 function mapOffset(offset: number, changes: ChangeSet, oldContent: Text, newContent: Text): number {
   const followsToken = oldContent.sliceString(offset - 1, offset).trim() !== '';
   let newOffset = changes.mapPos(offset, followsToken ? -1 : 1);

@@ -6,7 +6,7 @@ import { encodeUtf8 } from '@/lib/utf8';
 
 const BOM = '\uFEFF';
 
-/** What a file's bytes hold beyond its document, in which every line break is one `\n`. */
+/** The encoding details of a file that its document omits. There, every line break is one `\n`. */
 export interface TextFormat {
   hasBom: boolean;
   /** The ending of most lines, and of every new line. */

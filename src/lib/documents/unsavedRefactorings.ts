@@ -37,7 +37,7 @@ export function listUnsavedSteps(file: OpenFile): UnsavedStep[] {
 
 /**
  * Gives a recovered file the undo history that Discard needs to revert its workspace edits in every
- * file. The typing before, between and after them becomes one step each.
+ * file. Each run of typing before, between and after them becomes one step.
  */
 export function restoreUnsavedSteps(
   file: OpenFile,

@@ -51,7 +51,9 @@ export function applyRefactoring(file: OpenFile, changes: ChangeSet): FileUpdate
   return { file: applyTransaction(file, transaction, Date.now()), transaction };
 }
 
-/** Applies the file's part of `workspaceEdit`. It is an undo step even when the text stays. */
+/**
+ * Applies the file's part of `workspaceEdit`. It is an undo step even when the text is unchanged.
+ */
 export function applyWorkspaceStep(
   oldFile: OpenFile,
   changes: ChangeSet,

@@ -2,7 +2,7 @@ import type { ChangeDesc, RangeSet, RangeValue } from '@codemirror/state';
 
 import type { OffsetRange } from '@/lib/documents/positions';
 
-/** A range set whose `revision` stays the same while the ranges only follow their text. */
+/** A range set whose `revision` is unchanged when its ranges are only mapped through edits. */
 export interface RevisedRanges<Value extends RangeValue> {
   ranges: RangeSet<Value>;
   revision: number;

@@ -120,7 +120,9 @@ function defineDecorationLayer<Value>(): DecorationLayer<Value> {
 
 const markLayer = defineDecorationLayer<MarkStyle>();
 const gutterLayer = defineDecorationLayer<GutterMarker>();
-/** Problems are also read for long ranges, where the other markers can be many thousands. */
+/**
+ * A separate layer, because problems are queried over long ranges with thousands of other markers.
+ */
 const problemLayer = defineDecorationLayer<GutterMarker>();
 
 export const decorationFields: Extension = [markLayer.field, gutterLayer.field, problemLayer.field];
@@ -173,7 +175,9 @@ export function findProblemMarkers(state: EditorState, range: OffsetRange): Gutt
   return findMarkers(problemLayer, state, range);
 }
 
-/** The result changes when problem markers are set, and not when they follow an edit. */
+/**
+ * The result changes when problem markers are set, but not when they are mapped through an edit.
+ */
 export function getProblemRevision(state: EditorState): object | null {
   return problemLayer.getRevision(state);
 }

@@ -14,7 +14,7 @@ test.each([
   ['one line that is indented unlike the others', 'a\n   b\nc\n    d\n        e', '    '],
   ['a line that is two levels deep', 'a\n        b', '    '],
   ['a long header without indentation', `${'//! a\n'.repeat(500)}{\n\tb`, '\t'],
-])('the indent unit is not misled by %s', (_description, text, expectedUnit) => {
+])('the indent unit is detected despite %s', (_description, text, expectedUnit) => {
   expect(getLastLineIndentUnit(text, 2)).toBe(expectedUnit);
 });
 

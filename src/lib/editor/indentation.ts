@@ -1,7 +1,7 @@
 import type { Line, Text } from '@codemirror/state';
 import { maxBy, uniq } from 'es-toolkit';
 
-/** How many lines on each side of a line are read to learn how the file is indented. */
+/** The number of lines on each side of a line that are sampled to detect the file's indentation. */
 const SAMPLE_RADIUS_LINE_COUNT = 200;
 
 /** Four comes first, so that a line which is two such levels deep does not count as one of eight. */
@@ -25,7 +25,7 @@ function usesTabs(indentations: string[]): boolean {
   return indentations.find((text) => /^(?:\t| {2})/.test(text))?.startsWith('\t') ?? false;
 }
 
-/** Returns the level width that explains most of the increases from one line to the next. */
+/** Returns the indent width that matches most of the increases from one line to the next. */
 function detectIndentWidth(indentations: string[], tabWidth: number): number | undefined {
   const candidateWidths = [Math.max(tabWidth, ...COMMON_INDENT_WIDTHS), ...COMMON_INDENT_WIDTHS];
   const widths = indentations.flatMap(({ length }, index) => {

@@ -26,7 +26,7 @@ import {
 /** Text that is drawn at `offset` and is not part of the document. */
 export interface InlayHint {
   offset: number;
-  /** Includes the spaces that set it apart from the code. */
+  /** Includes the spaces that separate it from the code. */
   label: string;
   /** A `type` belongs to the text before it, and a `parameter` to the text after it. */
   kind: 'type' | 'parameter';
@@ -91,9 +91,10 @@ function listHints(ranges: RangeSet<HintValue>, range: OffsetRange): InlayHint[]
 }
 
 /**
- * Fits `newHints` around the line being typed. Its own hints keep their width and it gets no more.
- * Those above it may grow, which scrolling makes up for, but not shrink, which at the top of a file
- * it cannot. A hint that has gone shows an ellipsis instead of a stale type.
+ * Adjusts `newHints` so that the line being typed does not move. Its hints keep their width and
+ * none is added. Hints above it may grow, which scrolling compensates for, but not shrink, which it
+ * cannot compensate for at the top of a file. A removed hint shows an ellipsis instead of a stale
+ * type.
  */
 function fitHints(
   newHints: readonly InlayHint[],
@@ -146,7 +147,7 @@ export const inlayHintExtension: Extension = [
   documentEffectTypes.of(clearEffect),
 ];
 
-/** Replaces all hints, except for what that would move in the line being typed. */
+/** Replaces all hints, except for changes that would shift the line being typed. */
 export function setInlayHints(hints: readonly InlayHint[]): TransactionSpec {
   return { effects: hintsEffect.of(hints) };
 }

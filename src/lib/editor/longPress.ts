@@ -6,8 +6,8 @@ import { getDisplayMap } from './layout/DisplayMap';
 import type { WrapOptions } from './layout/wrapLine';
 
 /**
- * A long press keeps the selection that it is in, or selects the word that it is on. Anywhere else
- * it gives a cursor, so that Paste replaces nothing.
+ * Returns the selection when the press is inside it, or else the pressed word. Anywhere else it
+ * returns a cursor, so that Paste replaces nothing.
  */
 export function getLongPressRange(
   state: EditorState,

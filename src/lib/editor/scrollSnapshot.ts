@@ -15,7 +15,7 @@ export interface ScrollSnapshot {
 
 const snapshotEffect = StateEffect.define<ScrollSnapshot>();
 
-/** Where a view was scrolled to when it left the screen. It follows the edits made meanwhile. */
+/** The scroll position of a view when it was hidden. It is mapped through later edits. */
 export const scrollSnapshotField = StateField.define<ScrollSnapshot | undefined>({
   create: () => undefined,
   update(snapshot, { effects, changes }) {

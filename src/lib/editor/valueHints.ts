@@ -16,7 +16,7 @@ import { listRanges, type RevisedRanges, reviseRanges } from './RevisedRanges';
 /** A variable's value in a paused program, drawn at the end of a line. */
 export interface ValueHint {
   offset: number;
-  /** Includes the space that sets it apart from the code. */
+  /** Includes the space that separates it from the code. */
   label: string;
   kind: 'value' | 'changedValue';
 }

@@ -19,7 +19,7 @@ test('leaves out a long fold', () => {
   ]);
 });
 
-test('joins two views that overlap, so that no hint comes twice', () => {
+test('merges two overlapping views, so that no hint is duplicated', () => {
   expect(listViewportRanges([showLines(60, 240), showLines(0, 120)])).toEqual([
     { from: 0, to: 480 },
   ]);

@@ -5,7 +5,7 @@ import { getOffsetAtPosition, type OffsetRange } from '@/lib/documents/positions
 
 import { findFolds } from './folding/folds';
 
-/** The 0-based lines on screen and near it, for which the language server is asked. */
+/** The 0-based lines on and near the screen, which are requested from the language server. */
 export interface ViewportLines {
   startLine: number;
   endLine: number;
@@ -13,9 +13,9 @@ export interface ViewportLines {
   isScrolling: boolean;
 }
 
-/** The lines change in steps of a block, and reach one more block beyond each edge of the screen. */
+/** The range changes in steps of this many lines, and extends one block past each screen edge. */
 const BLOCK_LINE_COUNT = 60;
-/** Below this length, a fold costs the server less than a further request does. */
+/** For a shorter fold, including its lines is cheaper for the server than a separate request. */
 const MIN_SKIPPED_FOLD_LENGTH = 2_000;
 
 const viewportEffect = StateEffect.define<Partial<ViewportLines>>();

@@ -10,7 +10,7 @@ export type OperationSource = { labels: Record<Side, string> } & (
   | { kind: 'unknown' }
 );
 
-/** What has stopped halfway in a repository, whether it began in the app or in the terminal. */
+/** An unfinished git operation, whether it was started in the app or in the terminal. */
 export type PendingOperation = OperationSource & { conflictedFiles: readonly ConflictedFile[] };
 
 /** Completes "Finish …" and "Abort …". */
@@ -24,7 +24,7 @@ export const OPERATION_NAMES: Record<PendingOperation['kind'], string> = {
   unknown: 'merge',
 };
 
-/** The others end when their last conflict is resolved. */
+/** An operation that is not resumable ends when its last conflict is resolved. */
 export function isResumable(kind: PendingOperation['kind']): kind is ResumableCommand {
   return kind !== 'stash' && kind !== 'unknown';
 }

@@ -24,7 +24,7 @@ function createRevertEdit(
     return { from: content.line(startIndex + 1).from, to: content.line(endIndex + 1).from, insert };
   }
   if (startIndex === 0) return { from: 0, to: content.length, insert: oldLines.join('\n') };
-  // The last line has no line break after it, so the edit takes the one before.
+  // The last line has no trailing line break, so the edit includes the preceding one.
   return {
     from: content.line(startIndex).to,
     to: content.length,

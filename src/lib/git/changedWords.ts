@@ -6,7 +6,7 @@ import type { OffsetRange } from '../documents/positions';
 /** A run of non-ASCII characters stays in one word, so that no range ends inside a grapheme. */
 const WORD_PATTERN = /[\w\u0080-\uffff]+|\s+|[^]/g;
 
-/** The comparison costs the square of the edit distance, and runs while a row renders. */
+/** The diff takes quadratic time in the edit distance, and runs while a row renders. */
 const MAX_EDIT_DISTANCE = 40;
 
 /** Below this, two lines are unrelated, and marking their differences would mark most words. */

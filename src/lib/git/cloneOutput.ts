@@ -9,7 +9,7 @@ const PROGRESS_LABELS: Readonly<Record<string, string>> = {
 };
 
 const FAILURE_MESSAGES: readonly (readonly [RegExp, string])[] = [
-  // GitHub answers 401 for a private repository and for a missing one alike.
+  // GitHub responds with 401 for both a private and a missing repository.
   [
     /could not read Username|Authentication failed/,
     'This repository is private or does not exist. Only public repositories can be cloned.',
@@ -48,7 +48,7 @@ export function parseCloneProgress(stderr: string): TaskProgress | null {
   return label === undefined ? null : { label, fraction: Number(percent) / 100 };
 }
 
-/** Returns the cause of a failed request in the user's words, when it is a known one. */
+/** Returns a user-facing message for the failure in `stderr`, when its cause is a known one. */
 export function describeRemoteFailure(
   stderr: string,
   action: 'cloned' | 'updated' = 'cloned',

@@ -6,7 +6,7 @@ import { z } from 'zod';
  */
 const PAGE_PATTERN = /^((?:\/[^/]+){2,}?)\/(?:(?:-\/)?(?:tree|blob)|src\/(?:branch|tag))\/(.+)$/;
 const SCHEME_PATTERN = /^[a-z][a-z0-9+.-]*:(\/\/|:)|^[\w.-]+@[\w.-]+:/i;
-/** An address as a browser shows it. The dot tells a host from `owner/repository`. */
+/** A URL without a scheme. The dot distinguishes a host from `owner/repository`. */
 const BARE_ADDRESS_PATTERN = /^[a-z0-9-]+(\.[a-z0-9-]+)+(:\d+)?\//i;
 
 const INVALID_URL_MESSAGE = 'Invalid URL. Enter one like https://github.com/owner/repository';
@@ -38,7 +38,7 @@ function parseHttpsUrl(text: string): CloneSource | null {
   }
 }
 
-/** Parses an address as people paste it. Credentials are refused because git stores the URL. */
+/** Parses a pasted repository URL. Credentials are rejected because git stores the URL. */
 export const cloneUrlSchema = z
   .string()
   .trim()

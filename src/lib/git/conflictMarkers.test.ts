@@ -13,7 +13,7 @@ test('finds the lines of each conflict', () => {
   ]);
 });
 
-test('takes a conflict nested in the common ancestor as text', () => {
+test('treats a conflict nested in the common ancestor as text', () => {
   const ancestor = '<<<<<<<<< one\nx\n=========\ny\n>>>>>>>>> two\n';
   const text = `<<<<<<< HEAD\na\n||||||| base\n${ancestor}=======\nb\n>>>>>>> other\n`;
 

@@ -70,8 +70,8 @@ export function parseConflicts(text: string): Conflict[] {
 }
 
 /**
- * Replaces `conflict` with the chosen lines. git ends each side with a line break for the sake of
- * the next marker, so `hasAddedLineBreak` says that the last kept side had none of its own.
+ * Replaces `conflict` with the chosen lines. git ends each side with a line break before the next
+ * marker, so `hasAddedLineBreak` is true when the last kept side originally had none.
  */
 export function resolveConflict(
   text: string,

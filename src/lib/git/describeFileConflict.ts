@@ -9,7 +9,7 @@ import {
 
 const SHORT_HASH_LENGTH = 7;
 
-/** Says why a file is a conflict as a whole. `isText` is false for a binary or oversized one. */
+/** Describes a whole-file conflict. `isText` is false for a binary or oversized file. */
 export function describeFileConflict(file: ConflictedFile, isText: boolean): string {
   const entries = SIDES.map((side) => getSideEntry(file, side));
   if (isRenamedOnBothSides(file)) return 'Each side gave this file another name.';

@@ -7,7 +7,7 @@ import { tokenizeLine } from '../editor/syntax/tokenizeLine';
 import { findChangedWords } from './changedWords';
 import { type DiffLine, getDisplayText } from './diffRows';
 
-/** How many lines a line can have moved within its hunk, and still be compared with its old self. */
+/** The farthest that a line can move within its hunk and still be compared with its old version. */
 const MAX_LINE_SHIFT = 3;
 
 type DiffSegment = { changedText: string } | { spans: HighlightedSpan[] };

@@ -3,8 +3,8 @@ import { compact, intersection, xor } from 'es-toolkit';
 import type { Hunk } from './hunks';
 
 /**
- * What the next commit takes of one file. A list has the ids of the selected hunks, so a hunk that
- * appears or changes later is never selected.
+ * The part of one file that the next commit includes. A list has the ids of the selected hunks, so
+ * a hunk that appears or changes later is never selected.
  */
 export type FileSelection = 'all' | 'none' | string[];
 

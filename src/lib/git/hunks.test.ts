@@ -32,7 +32,7 @@ test('removing one hunk leaves the others', () => {
   );
 });
 
-test('a hunk is not removed from text that the diff is not of', () => {
+test('a hunk is not removed from text that does not match its diff', () => {
   const diff = createFileDiff('a\n', 'b\n');
 
   expect(removeHunk('c\nb\n', diff, diff.hunks[0]!)).toBeNull();

@@ -1,7 +1,7 @@
 import { diffArrays } from 'diff';
 import { takeWhile } from 'es-toolkit';
 
-/** The comparison costs the square of the edit distance, and runs on the JS thread. */
+/** The diff takes quadratic time in the edit distance, and runs on the JavaScript thread. */
 const MAX_EDIT_DISTANCE = 400;
 
 /** `lineCount` current lines from `startIndex` have replaced `oldLines`. */

@@ -10,7 +10,7 @@ const STAGES = ['base', ...SIDES] as const;
 /** The index's versions of one path. A version is null when the path does not exist in it. */
 export type UnmergedPath = { path: string } & Record<(typeof STAGES)[number], TreeEntry | null>;
 
-/** One decision for the user. The sides differ in `path` when each has renamed the file. */
+/** One conflict to resolve. The sides differ in `path` when each has renamed the file. */
 export type ConflictedFile = Record<Side, UnmergedPath>;
 
 /** Parses `git ls-files -z` with `--unmerged` or `--resolve-undo`. */
@@ -37,7 +37,7 @@ export function formatUnmergedPath({ path, ...versions }: UnmergedPath): string[
   );
 }
 
-/** True for the old name of a file that both sides have renamed. It leaves nothing to choose. */
+/** True for the old name of a file that both sides have renamed. It needs no resolution. */
 export function isAbsentOnBothSides({ ours, theirs }: UnmergedPath): boolean {
   return ours === null && theirs === null;
 }

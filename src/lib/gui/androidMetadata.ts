@@ -45,10 +45,10 @@ const manifestSchema = z.object({
   package: z.object({ metadata: z.object({ android: tableSchema.optional() }).optional() }),
 });
 
-/** What a Cargo.toml says about its Android app. A key that it lacks is absent here too. */
+/** The Android app settings in a Cargo.toml. A key that is missing there is absent here too. */
 export interface AndroidMetadata {
   details: Partial<PackageDetails>;
-  /** By permission, the last API level on which the app asks for it. */
+  /** By permission, the highest API level at which the app requests it. */
   maxSdkVersions: Partial<Record<string, number>>;
   /** Such as `@mipmap/ic_launcher`, which names a file in `resourceDirectory`. */
   iconResource?: string;
@@ -74,7 +74,7 @@ function parseTable(manifestText: string): z.infer<typeof tableSchema> {
   return data.package.metadata?.android ?? {};
 }
 
-/** Throws a `UserError` that names the line or key at fault. */
+/** Throws a `UserError` that names the invalid line or key. */
 export function parseAndroidMetadata(manifestText: string): AndroidMetadata {
   const table = parseTable(manifestText);
   const { application, uses_permission: permissions } = table;
@@ -106,12 +106,12 @@ function setPermissions(manifestText: string, names: readonly string[]): string 
   return names.length === 0 ? setTomlValue(text, PERMISSIONS_PATH, []) : text;
 }
 
-/** Returns the manifest with `changes`, and otherwise as the user wrote it. */
+/** Returns the manifest with `changes` applied, and all other text preserved. */
 export function updateAndroidMetadata(manifestText: string, changes: MetadataChanges): string {
   let text = manifestText;
   let table = parseTable(text);
 
-  /** Skips an edit that would change only the notation. Parsing also proves the edit valid. */
+  /** Skips an edit that would change only the notation. Parsing also validates the edit. */
   function applyEdit(editedText: string): void {
     const editedTable = parseTable(editedText);
     if (isEqual(editedTable, table)) return;

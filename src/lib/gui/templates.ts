@@ -5,7 +5,7 @@ const PLACEHOLDER_CRATE_NAME = 'template-app';
 
 export type TemplateName = keyof typeof templateFiles;
 
-/** The file that a new project opens, which each README and the guide say to start in. */
+/** The file that a new project opens. Each template's README and the guide name the same file. */
 export const TEMPLATE_START_PATHS: Record<TemplateName, string> = {
   canvas: 'src/sketch.rs',
   egui: 'src/bill_splitter.rs',

@@ -58,7 +58,7 @@ test('keeps the hidden lines and markers of a listing', () => {
   });
 });
 
-test('code without a language is no listing', () => {
+test('code without a language is not a listing', () => {
   const { blocks } = convertText('<pre><code># a\n</code></pre>');
 
   expect(blocks).toEqual([{ type: 'code', text: '# a', lang: 'text' }]);

@@ -14,8 +14,8 @@ const BLOCK_TAG_PATTERN =
 export interface HtmlOptions {
   resolveHref: HrefResolver;
   /**
-   * Gets each block element, such as a `div` or `pre`, before the default conversion, which
-   * undefined asks for.
+   * Called for each block element, such as a `div` or `pre`. Returning undefined selects the
+   * default conversion.
    */
   convertElement?: (
     element: Element,
@@ -24,7 +24,7 @@ export interface HtmlOptions {
 }
 
 class HtmlConverter {
-  /** The first block that each node gave. */
+  /** The first block that was generated from each node. */
   readonly blocksByNode = new Map<ChildNode, BlockToken>();
 
   constructor(private readonly options: HtmlOptions) {}

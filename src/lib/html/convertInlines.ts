@@ -18,7 +18,7 @@ const SPAN_TYPES_BY_TAG = new Map<string, 'strong' | 'em' | 'del'>([
 
 const INVISIBLE_TAGS = new Set(['button', 'script', 'style', 'svg', 'template']);
 
-/** A span inside a native text view cannot leave the baseline. */
+/** A span inside a native text view cannot be drawn as a superscript or subscript. */
 const SCRIPT_NOTATIONS = {
   sup: { digits: '⁰¹²³⁴⁵⁶⁷⁸⁹', prefix: '^(' },
   sub: { digits: '₀₁₂₃₄₅₆₇₈₉', prefix: ' (' },

@@ -9,7 +9,7 @@ import { type CompilerDiagnostic, parseCompilerDiagnostic } from './compilerDiag
 /** Bounds the memory that one check takes, at about 1 KB each. */
 const MAX_DIAGNOSTIC_COUNT = 10_000;
 
-/** Holds the report of a failed build script. */
+/** Large enough for the report of a failed build script. */
 const MAX_STDERR_LENGTH = 100_000;
 
 /** A package on a local path has that path in parentheses. */
@@ -20,12 +20,12 @@ const artifactSchema = z.object({
   target: z.object({ kind: z.array(z.string()), src_path: z.string() }),
 });
 
-/** What a running check is doing. A unit is one run of the compiler or of a build script. */
+/** The progress of a running check. A unit is one run of the compiler or of a build script. */
 export interface CheckProgress {
   getFinishedUnitCount: () => number;
   /** As cargo's progress bar names them, such as `demo(build)`. */
   listActiveUnits: () => string[];
-  /** True while a unit of a registry or Git package runs, which no edit can outdate. */
+  /** True while a unit of a registry or Git package runs, which no edit can invalidate. */
   isCompilingDependency: () => boolean;
   /** True for the source of a build script or a procedural macro that this check has compiled. */
   isCompileTimeSource: (path: string) => boolean;

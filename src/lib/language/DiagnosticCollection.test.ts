@@ -51,7 +51,7 @@ test('keeps an error of the server beside a warning of the compiler', () => {
   expect(listMarkedTexts()).toEqual(['one', 'two', 'four']);
 });
 
-test('moves the results of a check through the edits made while it ran', () => {
+test('maps the results of a check through the edits made while it ran', () => {
   const { collection, createError, editText, listMarkedTexts } = createFixture();
   collection.beginCheck();
   const error = createError('three');
@@ -128,7 +128,7 @@ test('lists once an error that a build and Clippy word differently', () => {
   expect(listMarkedTexts()).toEqual(['one']);
 });
 
-test('a check that passes ends only those errors of a build that a check can find', () => {
+test('a check that passes clears only those errors of a build that a check can find', () => {
   const { collection, createError, listMarkedTexts } = createFixture();
   collection.setBuildErrors([createError('one'), createError('four')]);
   collection.finishCheck([createError('one')]);

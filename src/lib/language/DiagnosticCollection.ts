@@ -11,15 +11,18 @@ export const SYNTAX_ERROR_CODE = 'syntax-error';
 interface FileEntry {
   serverDiagnostics: readonly Diagnostic[];
   compilerDiagnostics: readonly Diagnostic[];
-  /** The server's diagnostics in code that compiled. Unless remembered, each edit shows them. */
+  /**
+   * The server's diagnostics in code that compiled. They are stored so that edits do not show them
+   * again.
+   */
   falsePositives: readonly Diagnostic[];
-  /** Edits that the two lists have not been moved through yet. */
+  /** Edits that the two lists have not been mapped through yet. */
   pendingEdits?: EditHistory;
-  /** Edits that the latest check has not seen. */
+  /** Edits made after the latest check read the buffers. */
   editsSinceCheck?: EditHistory;
 }
 
-/** Merges the language server's and the compiler's diagnostics, and follows the user's edits. */
+/** Merges the language server's and the compiler's diagnostics, and maps them through edits. */
 export interface DiagnosticCollection {
   /** Its cost does not depend on the number of diagnostics. */
   recordEdit: (path: string, transaction: Transaction) => void;
@@ -30,7 +33,10 @@ export interface DiagnosticCollection {
   beginCheck: () => void;
   /** `diagnostics` is null when the compiler could not run. */
   finishCheck: (diagnostics: readonly Diagnostic[] | null) => void;
-  /** Replaces the errors of a build. They do not follow edits, so each edit must clear them. */
+  /**
+   * Replaces the errors of a build. They are not mapped through edits, so each edit must clear
+   * them.
+   */
   setBuildErrors: (errors: readonly Diagnostic[]) => void;
   /** The compiler's diagnostics stay only when the buffer's text `isOnDisk` at `path`. */
   closeFile: (path: string, options: { isOnDisk: boolean }) => void;
@@ -70,7 +76,7 @@ function applyPendingEdits(entry: FileEntry): void {
   entry.pendingEdits = undefined;
 }
 
-/** The compiler gives no hints, and never sees the syntax of a file that no module declares. */
+/** The compiler reports no hints, and never parses a file that no module declares. */
 function isRefutable({ severity, code }: Diagnostic): boolean {
   return severity !== 'hint' && code !== SYNTAX_ERROR_CODE;
 }
@@ -83,7 +89,7 @@ function countMessages(diagnostics: readonly Diagnostic[]): Map<string, number> 
 
 /**
  * Returns those of the server's new `diagnostics` that repeat `falsePositives`. A message that the
- * server once withdrew was only stale, and one that occurs more often than before may be true.
+ * server has since cleared was only stale, and one that occurs more often than before may be valid.
  */
 function findRepeatedFalsePositives(
   falsePositives: readonly Diagnostic[],

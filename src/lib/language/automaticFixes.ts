@@ -2,7 +2,7 @@ import { getOffsetRange } from '@/lib/documents/positions';
 import type { FileReplacement } from '@/lib/documents/Replacement';
 import type { Diagnostic, DiagnosticFix } from '@/lib/model/diagnostic';
 
-/** A lint has a name. An error of the language has a number, or no code. */
+/** A lint's code is a name. A compiler error's code is a number, or absent. */
 function isLint({ code }: Diagnostic): boolean {
   return code !== undefined && !/^E\d+$/.test(code);
 }
@@ -11,7 +11,9 @@ export function isCompileError(diagnostic: Diagnostic): boolean {
   return diagnostic.severity === 'error' && !isLint(diagnostic);
 }
 
-/** The fix that `cargo fix` would apply. One for an error, such as a clone, is the user's choice. */
+/**
+ * The fix that `cargo fix` would apply. A fix for an error, such as a clone, is never automatic.
+ */
 export function findAutomaticFix(diagnostic: Diagnostic): DiagnosticFix | undefined {
   return isLint(diagnostic) ? diagnostic.fixes?.find((fix) => fix.isMachineApplicable) : undefined;
 }

@@ -40,7 +40,7 @@ function findFirstMatch(patterns: readonly RegExp[], text: string): readonly str
 }
 
 function isProblem(report: string): boolean {
-  // Without a cause, such as a crash, this only sums up errors that the compiler has reported.
+  // Without a cause, such as a crash, this only summarizes errors that the compiler has reported.
   if (report.startsWith('error: could not compile')) return report.includes('\nCaused by:');
   return /^(error: |warning: .*unused manifest key)/.test(report);
 }
@@ -80,7 +80,9 @@ async function locateReport(
   );
 }
 
-/** The first line says what failed, and the last causes say why. A row has room for few lines. */
+/**
+ * Keeps the first line, which names the failure, and the last causes, since a row shows few lines.
+ */
 function summarizeReport(report: string): string {
   const headline = /^\w+: (.*)/.exec(report)?.[1]?.replace(/ \(\/.*\)`/, '`') ?? '';
   const causes = [...report.matchAll(/^Caused by:\n +(?!process didn't exit)(\S.*)/gm)];

@@ -16,7 +16,7 @@ const MESSAGE = {
   children: [{ message: 'try this', spans: [{ ...SPAN, suggested_replacement: '1' }] }],
 };
 
-test('no damaged compiler message throws', () => {
+test('no corrupted compiler message throws', () => {
   const lines = createDamagedJsonArbitrary({ reason: 'compiler-message', message: MESSAGE });
   fc.assert(
     fc.property(lines, (line) => {

@@ -50,7 +50,7 @@ test('separates alternatives that have several parts each', () => {
   ).toEqual(['Ok()', 'Err()']);
 });
 
-test('offers no fix when the parts of alternatives cannot be told apart', () => {
+test('offers no fix when the parts of alternatives are ambiguous', () => {
   expect(
     parseSuggestions([
       [1, 'Ok('],

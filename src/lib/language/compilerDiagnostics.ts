@@ -14,7 +14,7 @@ import { createReport } from '@/lib/report/createReport';
 
 import { convertPathToUri } from './fileUri';
 
-/** A report on generated code can run to megabytes, which no screen can show. */
+/** A report on generated code can be megabytes long, which is too large to render. */
 export const MAX_FULL_MESSAGE_LENGTH = 10_000;
 
 const UNSTABLE_FEATURE_CODE = 'E0554';
@@ -99,7 +99,7 @@ export function parseCompilerDiagnostic(
   const diagnostic = compilerMessage.message;
   const { message, code, rendered, spans } = diagnostic;
 
-  // Many crates have benchmarks for nightly Rust, which no build on the phone compiles.
+  // Many crates have benchmarks that need nightly Rust, and no build in the app compiles them.
   const isBenchmark = compilerMessage.target?.kind.includes('bench');
   if (isBenchmark && code?.code === UNSTABLE_FEATURE_CODE) return null;
 

@@ -7,7 +7,10 @@ import type { Diagnostic, DiagnosticFix } from '@/lib/model/diagnostic';
 
 import type { CompilerDiagnostic, Suggestion } from './compilerDiagnostics';
 
-/** Resolves to a file's text, unsaved if the check saw that, or to null when it cannot be read. */
+/**
+ * Resolves to the text of a file as the check read it, saved or not, or to null when it is
+ * unreadable.
+ */
 export type SourceReader = (path: string) => Promise<Text | null>;
 
 /** A file on disk is read after the check, so it may have changed since the compiler read it. */

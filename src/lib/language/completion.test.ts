@@ -96,7 +96,7 @@ describe('rankCompletions', () => {
     expect(ranked.map(({ label }) => label)).toEqual(['len', 'length', 'Length', 'list_end']);
   });
 
-  test('takes a name with aliases for an exact match', () => {
+  test('treats a name with aliases as an exact match', () => {
     const vec = createCompletion('Vec<…>', { filterText: 'Veclistvector' });
 
     expect(rankCompletions([createCompletion('VecDeque'), vec], 'Vec')[0]).toBe(vec);
@@ -114,11 +114,11 @@ describe('insertCompletion', () => {
     expect(insertTemplate('\tlo', 'loop {\n    $0\n}').doc.toString()).toBe('\tloop {\n\t\t\n\t}');
   });
 
-  test('leaves Tab its usual meaning after plain text', () => {
+  test('leaves Tab its default action after plain text', () => {
     expect(selectNextTabStop(insertTemplate(' co', 'count'))).toBeNull();
   });
 
-  test('forgets the tab stops when the cursor leaves the current one', () => {
+  test('clears the tab stops when the cursor leaves the current one', () => {
     const state = insertTemplate(' a', 'add(${1:left}, ${2:right})');
 
     expect(selectNextTabStop(state.update({ selection: { anchor: 0 } }).state)).toBeNull();

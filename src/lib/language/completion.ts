@@ -71,7 +71,9 @@ export function getCompletionPrefix(
   return empty && (isTriggered || isExplicit) ? { from: head - text.length, text } : null;
 }
 
-/** `filterText` alone cannot tell, because the server appends aliases to it: `Veclistvector`. */
+/**
+ * `filterText` alone is insufficient, because the server appends aliases to it: `Veclistvector`.
+ */
 export function hasName({ filterText, label }: Completion, name: string): boolean {
   return filterText === name || (name !== '' && label.split(/[(<]/, 1)[0] === name);
 }

@@ -14,7 +14,7 @@ function compareLocations(first: FileLocation, second: FileLocation): number {
 
 /**
  * Returns the start of the problem after or before `cursor`, wrapping around the project. Only the
- * worst severity counts, so that warnings never stand between two errors.
+ * highest severity is considered, so that warnings are skipped while any error exists.
  */
 export function findAdjacentProblem(
   problems: readonly Diagnostic[],

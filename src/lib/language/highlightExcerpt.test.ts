@@ -24,6 +24,6 @@ test('fills the row when the name is near the end of the line', () => {
   expect(getRowText('margin')).toBe('…a() * scale_factor + margin);');
 });
 
-test('keeps the color of a string whose start is cut off', () => {
+test('keeps the color of a string whose start is truncated', () => {
   expect(highlightName('area')[1]).toMatchObject({ kind: 'string' });
 });

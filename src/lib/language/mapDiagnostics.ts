@@ -33,7 +33,7 @@ function mapRange({ from, to }: OffsetRange, history: EditHistory): OffsetRange 
   return from < to && newText === oldContent.sliceString(from, to) ? newRange : null;
 }
 
-/** Moves diagnostics with their text, and drops those whose text was edited. */
+/** Maps diagnostics through the edits, and drops those whose text was edited. */
 export function mapDiagnostics(
   diagnostics: readonly Diagnostic[],
   history: EditHistory,

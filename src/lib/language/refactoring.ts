@@ -6,11 +6,11 @@ import { getOffsetRange, type OffsetRange } from '@/lib/documents/positions';
 
 import { sortTabStops, type TabStop } from './snippet';
 
-/** The titles of the server's actions that invent a name. */
+/** The titles of the server's actions that generate a new name. */
 const NAMING_ACTION_PATTERN =
   /^(Extract into \w+|Extract type as type alias|Extract Module|Convert closure to fn|Generate trait from impl|Replace impl trait with type parameter|Add Label)$/;
 
-/** The invented names that the server marks with no tab stop. */
+/** The generated names that the server does not mark with a tab stop. */
 const UNMARKED_NAME_PATTERN = /\b(modname|fun_name)\b/;
 
 interface SnippetEdit extends TextEdit {
@@ -61,7 +61,9 @@ export function locateTabStops(
   return sortTabStops(tabStops);
 }
 
-/** Returns where the name that an action invents starts, or undefined when it invents none. */
+/**
+ * Returns the start offset of the name that an action generates, or undefined when there is none.
+ */
 export function locateNewName(
   actionTitle: string,
   operations: readonly RefactoringOperation[],

@@ -15,7 +15,7 @@ test.each(['[a literal][`&str`]', '[a literal][crate::str]'])(
   },
 );
 
-test('does not take indexing in an example for a link', () => {
+test('does not parse indexing in an example as a link', () => {
   expect(parseRustdocMarkdown('```\ngrid[row][Self::LAST]\n```')).toMatchObject([
     { text: 'grid[row][Self::LAST]' },
   ]);

@@ -21,7 +21,7 @@ export function getSymbolLocation({ path, content, editorState }: OpenFile): Fil
   return { path, ...getPositionAtOffset(content, offset) };
 }
 
-/** Tells whether an answer computed for `file` still fits what the user sees. */
+/** Whether a response computed for `file` is still valid for the current text and selection. */
 export function hasSameTextAndSelection(
   file: OpenFile,
   currentFile: OpenFile | undefined,

@@ -6,7 +6,7 @@ interface SignatureParts {
   suffix: string;
 }
 
-/** What opens the fields of a struct, the parameters of a function and a list of generics. */
+/** The opening delimiters of struct fields, function parameters and generics. */
 const LIST_OPENERS = [' { ', '(', '<'];
 
 /** Keeps the item's name and the opener of its list, and elides the rest of `prefix`. */

@@ -12,9 +12,9 @@ export interface DocCommentLocation {
 }
 
 /**
- * Stands for a doc comment in the reduced standard library sources. The language server passes it
- * through as documentation, and the app reads the comment itself from the full sources. It is
- * written as code, which the server's Markdown rewriting leaves unchanged.
+ * A placeholder for a doc comment in the reduced standard library sources. The language server
+ * passes it through as documentation, and the app reads the comment itself from the full sources.
+ * It is written as code, which the server's Markdown rewriting leaves unchanged.
  */
 interface StdDocReference extends DocCommentLocation {
   /** The whole reference, as it appears in the Markdown. */

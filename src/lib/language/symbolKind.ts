@@ -1,4 +1,4 @@
-/** What a completion or an outline entry stands for. */
+/** The kind of a completion or an outline entry. */
 export type SymbolKind =
   | 'function'
   | 'type'

@@ -35,7 +35,10 @@ function isActive([currentStop, nextStop]: SnippetStops, head: number): boolean 
 const startSnippet = StateEffect.define<SnippetStops>({ map: mapStops });
 const advanceSnippet = StateEffect.define();
 
-/** The snippets around the cursor, outermost first. One ends at its last stop, or when it is left. */
+/**
+ * The snippets around the cursor, outermost first. One ends at its last stop, or when the cursor
+ * exits it.
+ */
 const snippetsField = StateField.define<readonly SnippetStops[]>({
   create: () => [],
   update: (oldSnippets, { effects, changes, newSelection }) => {
@@ -65,7 +68,7 @@ export function enterTabStops(
   };
 }
 
-/** Returns null when no stop is left, and Tab has its usual meaning. */
+/** Returns null when no stop is left, so that Tab gets its default action. */
 export function selectNextTabStop(state: EditorState): TransactionSpec | null {
   const nextStop = state.field(snippetsField, false)?.at(-1)?.[1];
   if (nextStop === undefined) return null;

@@ -26,7 +26,10 @@ function findReachablePackages(
   return [...reachablePackages];
 }
 
-/** Returns the published packages whose items the user's code can neither name nor receive. */
+/**
+ * Returns the published packages whose items the user's code can neither import nor get from an
+ * API.
+ */
 export function findUnreachablePackages(packages: readonly ResolvedPackage[]): ResolvedPackage[] {
   return difference(packages, findReachablePackages(packages, canExposeDependency));
 }

@@ -6,10 +6,12 @@ import type { Size } from './windowLayout';
 
 const EDGE_MARGIN = 8;
 
-/** Clears a 44 dp control that was tapped near its center. */
+/** Keeps the popover off a 44 dp control that was tapped near its center. */
 const ANCHOR_GAP = 28;
 
-/** A title and four rows. With less room on either side, a popover covers its anchor. */
+/**
+ * The height of a title and four rows. With less space on either side, a popover covers its anchor.
+ */
 const MIN_HEIGHT = 280;
 
 /** Leaves the top bar and the tabs visible. */

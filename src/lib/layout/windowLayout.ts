@@ -14,7 +14,10 @@ const MIN_MEDIUM_WIDTH = 600;
 const MIN_WIDE_WIDTH = 840;
 export const MIN_REGULAR_HEIGHT = 480;
 
-/** A short window has no room under the code. Half of a portrait screen is narrower than this. */
+/**
+ * A short window has no space for a panel under the code. Half of a portrait screen is narrower
+ * than this.
+ */
 const MIN_SHORT_MEDIUM_WIDTH = 520;
 
 export function getWindowLayout({ width, height }: Size): WindowLayout {

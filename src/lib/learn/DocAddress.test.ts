@@ -18,7 +18,7 @@ test.each(ADDRESSES)('formats %s', (text, address) => {
 });
 
 test.each(['', 'book', 'nomicon/intro', 'api/../../secret', 'https://book/a'])(
-  '%j is no address',
+  '%j is not an address',
   (text) => {
     expect(parseDocAddress(text)).toBeNull();
   },

@@ -1,4 +1,6 @@
-/** In the order of the Learn screen. Those of Rust's books are their directories in its manuals. */
+/**
+ * In the order of the Learn screen. The id of a Rust book is its directory in Rust's documentation.
+ */
 export const BOOK_IDS = ['book', 'rust-by-example', 'reference', 'error_codes', 'guide'] as const;
 
 export type BookId = (typeof BOOK_IDS)[number];

@@ -2,7 +2,7 @@ import { findKey } from 'es-toolkit';
 
 import { type DocAddress, parseDocAddress } from './DocAddress';
 
-/** The Rust Book's page, or section of a page, that teaches what each compiler error is about. */
+/** Maps each page or section of the Rust Book to the compiler errors that it explains. */
 export const ERROR_CODES_BY_CHAPTER: Readonly<Record<string, readonly string[]>> = {
   'ch03-01-variables-and-mutability': ['E0381', 'E0384', 'E0594'],
   'ch03-02-data-types': ['E0282', 'E0283', 'E0284', 'E0308'],

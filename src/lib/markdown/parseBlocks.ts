@@ -7,7 +7,9 @@ function getAttribute(tag: string, name: string): string {
   return new RegExp(String.raw`\s${name}=["']([^"']*)`).exec(tag)?.[1] ?? '';
 }
 
-/** READMEs use HTML mostly to center a logo or a title. Of other elements only the text stays. */
+/**
+ * READMEs use HTML mostly to center a logo or a title. Other elements are reduced to their text.
+ */
 function convertTag(tag: string, name = ''): string {
   if (name === 'img') return `![${getAttribute(tag, 'alt')}](<${getAttribute(tag, 'src')}>)`;
   if (/^h[1-6]$/.test(name)) return `\n\n${'#'.repeat(Number(name[1]))} `;

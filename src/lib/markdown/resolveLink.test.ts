@@ -11,7 +11,7 @@ test.each([
   ['my%20notes.md', '/p/docs/my notes.md', ''],
   ['100%.md', '/p/docs/100%.md', ''],
   ['#install', '/p/docs/guide.md', '#install'],
-])('%s leads to %s', (href, path, fragment) => {
+])('%s resolves to %s', (href, path, fragment) => {
   expect(resolveInGuide(href)).toEqual({ type: 'file', path, fragment });
 });
 
@@ -20,13 +20,13 @@ test('a web address is external', () => {
 });
 
 test.each(['intent://scan', 'file:///etc/hosts', 'peacrab://clone', '//example.com', '../../x'])(
-  '%s is no link',
+  '%s is not a link',
   (href) => {
     expect(resolveInGuide(href)).toBeNull();
   },
 );
 
-test('no path leaves the root directory', () => {
+test('no path escapes the root directory', () => {
   const segmentsArbitrary = fc.array(fc.constantFrom('..', '%2e%2e', '.', '', 'a', '..%2f', 'p2'));
   fc.assert(
     fc.property(segmentsArbitrary, (segments) => {

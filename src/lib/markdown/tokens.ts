@@ -9,7 +9,7 @@ export interface LinkToken {
   tokens: InlineToken[];
 }
 
-/** What the converter of a book knows about an image before it is loaded. */
+/** The properties of a book's image that are known before it is loaded. */
 export interface Figure {
   /** In dp. */
   width: number;
@@ -21,7 +21,7 @@ export interface Figure {
 export interface ImageToken {
   type: 'image';
   href: string;
-  /** The description. */
+  /** The alt text. */
   text: string;
   figure?: Figure;
 }

@@ -10,7 +10,7 @@ export const breakpointSchema = z.object({
   line: z.int().positive(),
   /** A Rust expression that must be true for a stop. */
   condition: z.string().optional(),
-  /** The first hit that stops. */
+  /** The number of the first hit that stops the program. */
   hitCount: z.int().positive().optional(),
   /** Printed in place of a stop. */
   logMessage: z.string().optional(),

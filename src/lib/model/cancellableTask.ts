@@ -1,4 +1,4 @@
-/** The current step of a clone, an import or an export. */
+/** The current step of a cancellable task, such as a clone, an export or a commit. */
 export interface TaskProgress {
   label: string;
   /** From 0 to 1, or null when the step's length is unknown. */
@@ -6,7 +6,7 @@ export interface TaskProgress {
 }
 
 export interface TaskContext {
-  /** Aborting makes the transfer delete what it wrote and reject. */
+  /** Aborting makes the task delete what it wrote and reject. */
   abortSignal: AbortSignal;
   onProgress: (progress: TaskProgress) => void;
 }

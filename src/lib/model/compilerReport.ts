@@ -5,7 +5,7 @@ const markSchema = z.object({
   from: z.int(),
   to: z.int(),
   endLine: z.int(),
-  /** True for the code that is wrong, and false for code that explains why. */
+  /** True for the span of the error itself, and false for a secondary span. */
   isPrimary: z.boolean(),
   /** Numbers count from 1 through the whole report. */
   label: z.object({ number: z.int(), text: z.string() }).nullable(),
@@ -43,7 +43,7 @@ const noteSchema = z.object({
   suggestions: z.array(z.object({ index: z.int(), hunks: z.array(hunkSchema) })),
 });
 
-/** What rustc prints under the first line of a message, without a layout. Run logs store it. */
+/** The structured content of a rustc message below its first line. Run logs store it. */
 export const compilerReportSchema = z.object({
   excerpts: z.array(excerptSchema),
   notes: z.array(noteSchema),

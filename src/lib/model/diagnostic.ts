@@ -8,12 +8,12 @@ export const SEVERITIES = ['error', 'warning', 'info', 'hint'] as const;
 
 export type Severity = (typeof SEVERITIES)[number];
 
-/** A change that the compiler suggests. It applies only to the text that the compiler saw. */
+/** A change that the compiler suggests. It applies only to the text that the compiler read. */
 export interface DiagnosticFix {
   title: string;
   /** Identifies its diff in the diagnostic's report. */
   suggestionIndex: number;
-  /** True when the compiler is sure that it keeps the code's meaning. */
+  /** True when rustc marks the suggestion as `MachineApplicable`. */
   isMachineApplicable: boolean;
   operations: EditOperation[];
 }

@@ -7,7 +7,7 @@ const PACKAGE_ID_PATTERN = /^[a-z][a-z0-9_]*(\.[a-z][a-z0-9_]*)+$/;
 const VERSION_PATTERN = /^\d+\.\d+\.\d+$/;
 const PEACRAB_PACKAGE_ID = 'dev.peacrab.ide';
 
-/** Far more than a launcher shows. */
+/** Far above the length that a launcher shows. */
 const MAX_LABEL_LENGTH = 100;
 
 /** Android names a directory after the package id, and refuses to install a longer one. */
@@ -20,7 +20,9 @@ function parseVersionParts(version: string): number[] {
   return version.split('.').map(Number);
 }
 
-/** Android requires a positive code, and installs an update only when the code has not fallen. */
+/**
+ * Android requires a positive code, and installs an update only when the code has not decreased.
+ */
 export function getVersionCode(version: string): number {
   return parseVersionParts(version).reduce((code, part) => code * VERSION_PART_BASE + part) + 1;
 }
@@ -63,7 +65,10 @@ export const packageFormSchema = packageOptionsSchema.extend({
 export type PackageFormValues = z.infer<typeof packageFormSchema>;
 export type PackageFormField = keyof PackageFormValues;
 
-/** The fields that make two packages releases of one app. They are also the ones that are typed. */
+/**
+ * The fields that identify two packages as releases of one app. They are also the form's text
+ * fields.
+ */
 export const IDENTITY_FIELDS = ['label', 'packageId', 'version'] as const;
 
 /** Throws a `UserError` that gives the rule of the first invalid field. */

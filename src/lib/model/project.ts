@@ -10,15 +10,20 @@ export const projectSchema = z.object({
   remoteUrl: z.string().optional(),
   createdAt: z.iso.datetime(),
   lastOpenedAt: z.iso.datetime(),
-  /** True for a project that was added without being opened, as by the terminal, until it is. */
+  /**
+   * True for a project that was added without being opened, as by the terminal, until its first
+   * opening.
+   */
   isUnopened: z.boolean().optional(),
-  /** When a copy outside the app last had everything: at a clone, an import or a save to storage. */
+  /**
+   * The last time that an external copy was complete: at a clone, an import or a save to storage.
+   */
   copiedAt: z.iso.datetime().optional(),
   lastBuildStatus: z.enum(['none', 'building', 'success', 'failed']),
   depsFetched: z.boolean(),
   /** No cargo, git or language server command runs in a project until this is true. */
   isTrusted: z.boolean(),
-  /** True from an import until git has been asked which files are executable. */
+  /** True from an import until the executable bits have been restored from git's index. */
   mayLackFileModes: z.boolean().optional(),
   /** The messages of the warnings about this project that the user has closed. */
   dismissedNotices: z.array(z.string()).optional(),

@@ -25,7 +25,7 @@ export const settingsSchema = z.object({
   backgroundBuild: z.boolean().default(true),
   crateCacheLimitGb: z.literal(CRATE_CACHE_LIMITS_GB).default(2),
   clippyHints: z.boolean().default(false),
-  /** The share of the first part, for each divider and direction that the user has dragged. */
+  /** For each divider and direction that the user has dragged, the fraction of the first pane. */
   dividerFractions: z.record(z.string(), z.number().min(0).max(1)).default({}),
   setupDone: z.boolean().default(false),
 });

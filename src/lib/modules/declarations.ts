@@ -80,7 +80,7 @@ export function findDeclarations(source: string): ModuleDeclaration[] {
   return declarations;
 }
 
-/** A test module often stands apart, at the end of the file. */
+/** Skips a test module, which is often separate from the others, at the end of the file. */
 export function findLastDeclaration(source: string): ModuleDeclaration | undefined {
   return findDeclarations(source).findLast(
     ({ isTopLevel, hasOwnFile, prefix }) =>

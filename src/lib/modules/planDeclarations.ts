@@ -21,7 +21,7 @@ import {
 /** The changes that make the file at `modulePath` part of its crate. */
 export interface DeclarationPlan {
   modulePath: string;
-  /** A file for each directory on the way that is no module yet. */
+  /** A file for each parent directory that is not yet a module. */
   creations: CreateOperation[];
   /** The new `mod` lines, the outermost first. */
   replacements: [FileReplacement, ...FileReplacement[]];
@@ -43,13 +43,13 @@ function chooseVisibility(
     return findLastDeclaration(owner.content.toString())?.visibility ?? (isRoot ? '' : 'pub ');
   }
   if (movedDeclaration.visibility.trim() === 'pub') return 'pub ';
-  // The code that used the module must still reach it.
+  // The code that used the module must still be able to access it.
   return isRoot ? '' : 'pub(crate) ';
 }
 
 /**
- * In `tests` and the like, a module is in a directory with a `mod.rs`. Any other file there is a
- * crate of its own, or a test's data.
+ * In `tests` and similar directories, a module is in a directory with a `mod.rs`. Any other file
+ * there is a separate crate, or test data.
  */
 async function canBeModule(
   sources: ProjectSources,
@@ -62,7 +62,7 @@ async function canBeModule(
   return path === outermostPath || (await sources.readSource(outermostPath)) !== null;
 }
 
-/** Resolves to null when the file can be no module, or when no declaration is missing. */
+/** Resolves to null when the file cannot be a module, or when no declaration is missing. */
 export async function planDeclarations(
   sources: ProjectSources,
   modulePath: string,

@@ -32,7 +32,7 @@ test.each([
   await expect(planMove('parser.rs', newPath)).rejects.toThrow(expectedMessage);
 });
 
-test('a module that leaves its crate loses its mod line', async () => {
+test('a module that moves out of its crate has its mod line removed', async () => {
   const rename = { path: '/demo/src/parser.rs', newPath: '/demo/examples/parser.rs' };
 
   const operations = await planModuleMove(SOURCES, { type: 'rename', ...rename }, jest.fn());

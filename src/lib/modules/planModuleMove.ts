@@ -56,7 +56,7 @@ async function describeMove(
 ): Promise<ModuleMove | null> {
   const isModuleFile = (filePath: string): boolean =>
     filePath.endsWith('.rs') && !isCrateRoot(filePath);
-  // A `mod.rs` that moves without its directory leaves the submodules behind.
+  // Moving a `mod.rs` without its directory does not move the submodules.
   const movesFile = isModuleFile(path) && isModuleFile(newPath) && !path.endsWith('/mod.rs');
   if (!movesFile && !(await sources.isDirectory(path))) return null;
 
@@ -129,7 +129,7 @@ async function planDeclarationChanges(move: ModuleMove): Promise<DeclarationChan
   };
 }
 
-/** No path leads to a module that has left its crate, unless the user adds a dependency. */
+/** A module that moves out of its crate has no valid path, unless the user adds a dependency. */
 async function planPathChanges(
   move: ModuleMove,
   newOwnerPath: string | undefined,
@@ -159,7 +159,7 @@ async function planPathChanges(
   return [...referenceChanges, ...superChanges.map((change) => ({ ...moduleFile, ...change }))];
 }
 
-/** The earlier one stays. A declaration, for one, is among the references too. */
+/** Keeps the first of two overlapping replacements. A declaration is also listed as a reference. */
 function removeOverlaps(replacements: FileReplacement[]): FileReplacement[] {
   return uniqWith(
     replacements,

@@ -3,7 +3,7 @@ import type { Replacement } from '@/lib/documents/Replacement';
 
 import { findDeclarations, includeLineEnd, maskSource } from './declarations';
 
-/** Its group is the text before the first name. */
+/** Capture group 1 is the text before the first name. */
 const USE_PATTERN = /((?:pub(?:\([^)]*\))?\s+)?\buse\s+)[^;]*;/g;
 const QUALIFIER_PATTERN = /(?:[\w$#]+::)*$/;
 const FIRST_SEGMENT_PATTERN = /^[\w$#]+/;
@@ -83,7 +83,9 @@ function getAbsolutePath(reference: Reference, code: string, change: PathChange)
   return [isRelative ? 'crate' : firstSegment, ...change.newSegments].join('::');
 }
 
-/** A member of a group gets a `use` of its own, because the group's prefix no longer leads to it. */
+/**
+ * A member of a group gets a separate `use`, because the group's prefix no longer applies to it.
+ */
 function replaceQualifier(reference: Reference, code: string, path: string): Replacement[] {
   const { statement, qualifierOffset, to } = reference;
   if (statement === undefined || !isInGroup(reference, code)) {
@@ -130,7 +132,9 @@ export function rewriteReferences(
   });
 }
 
-/** Makes each `super::` that leaves the file of a moved module name what it named before. */
+/**
+ * Rewrites each `super::` that refers outside a moved module's file, so that it keeps its target.
+ */
 export function rewriteSuperPaths(source: string, oldSegments: string[]): Replacement[] {
   const replacements: Replacement[] = [];
   const openBraces: string[] = [];

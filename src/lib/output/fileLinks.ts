@@ -16,7 +16,9 @@ const DELIMITED_PATTERN = /(^\s*(?:-->|:::|at) | panicked at )(.+?):(\d{1,9}):(\
 
 const EXTENSION_PATTERN = /\.[a-z]\w{0,7}$/i;
 
-/** Only its extension tells a bare `notes.md:80` from a host and port, such as `example.com:80`. */
+/**
+ * Only the extension distinguishes `notes.md:80` from a host and port, such as `example.com:80`.
+ */
 const BARE_NAME_EXTENSION_PATTERN =
   /\.(rs|toml|lock|md|txt|log|csv|json|ya?ml|ron|xml|html|css|[jt]s|c|h|cpp|py|sh|sql|slint|wgsl|glsl)$/i;
 

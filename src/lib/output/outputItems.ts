@@ -1,6 +1,6 @@
 import type { OutputRow } from './OutputBuffer';
 
-/** About a screen. A longer block would be slow to lay out again for each new line. */
+/** About one screen. A longer block would be slow to lay out again for each new line. */
 export const MAX_BLOCK_LINE_COUNT = 50;
 
 export type LineRow = Extract<OutputRow, { kind: 'line' }>;

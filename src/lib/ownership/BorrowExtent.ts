@@ -9,7 +9,7 @@ import type { VariableAccess, VariableTrace } from './VariableTrace';
 export interface BorrowExtent {
   /** The variable that the reference is stored in. */
   holder: Variable | undefined;
-  /** The last code that needs the reference. Null when that is in the borrow's own statement. */
+  /** The last use of the reference. Null when that is in the borrow's own statement. */
   endRange: OffsetRange | null;
   /** What happens at `endRange`, if that is known. */
   endCause?: 'holderUse' | 'holderDrop' | 'loopEnd';

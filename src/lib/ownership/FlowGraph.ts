@@ -21,7 +21,7 @@ export interface FlowNode extends Statement {
   index: number;
   /** Null for code that is written elsewhere, as in the definition of a macro. */
   range: OffsetRange | null;
-  /** The offset that execution has reached at this statement, if its span tells that. */
+  /** The source offset that execution has reached at this statement, if its span determines one. */
   position: number | null;
   /** The closure or async block that the statement creates, or captures a variable for. */
   closureRange: OffsetRange | null;
@@ -39,7 +39,7 @@ export interface Variable {
   range: OffsetRange;
 }
 
-/** A body's control flow, tied to the source text. */
+/** A body's control flow graph, mapped to the source text. */
 export interface FlowGraph {
   body: MirBody;
   source: SourceCode;
@@ -47,8 +47,8 @@ export interface FlowGraph {
   /** The statements that run without a panic, in the order of the dump. The first is the entry. */
   nodes: FlowNode[];
   /**
-   * Of several with one declaration, the first has the value. A match guard has a reference to its
-   * binding, and an async function moves each parameter out of its captures.
+   * When several variables share a declaration, the first holds the value. A match guard has a
+   * reference to its binding, and an async function moves each parameter out of its captures.
    */
   variables: Variable[];
 }
@@ -86,7 +86,7 @@ function createNodes(body: MirBody, source: SourceCode, bodyRange: OffsetRange):
     return {
       ...statement,
       index,
-      // A closure captures where it begins.
+      // A capture is located at the start of its closure.
       range: closureRange === null ? range : getFirstLineRange(source, closureRange),
       closureRange,
       position: null,
@@ -125,7 +125,10 @@ function hasAncestor(node: FlowNode, ancestor: FlowNode): boolean {
   return current !== null;
 }
 
-/** Leads each loop's back edges past its entry, which does nothing and then holds the state before it. */
+/**
+ * Redirects each loop's back edges past its no-op entry node, which then holds the state before the
+ * loop.
+ */
 function bypassLoopEntries(nodes: FlowNode[]): void {
   for (const node of nodes) {
     node.successors = node.successors.flatMap((successor) =>

@@ -30,7 +30,7 @@ export type EventKind =
 export interface OwnershipEvent {
   kind: EventKind;
   range: OffsetRange;
-  /** In the user's words, with code in backticks. */
+  /** User-facing text, with code in backticks. */
   sentence: string;
   /** The other code that the sentence refers to. */
   relatedRanges: OffsetRange[];
@@ -38,9 +38,9 @@ export interface OwnershipEvent {
   isOverlap?: boolean;
 }
 
-/** The life of one variable. */
+/** The ownership events and states of one variable. */
 export interface OwnershipReport {
-  /** The analyzed text, for which alone the offsets and line numbers hold. */
+  /** The analyzed text. The offsets and line numbers are valid only for it. */
   content: Text;
   name: string;
   /** Null for a report on the inside of a closure that has captured the variable. */

@@ -10,7 +10,7 @@ import type { MirSpan } from './mir';
 
 const NAME_CHARACTER = String.raw`[\w\u0080-\uffff]`;
 
-/** The text that the compiler saw. */
+/** The text that the compiler read. */
 export interface SourceCode {
   path: string;
   /** The compiler's working directory, to which the file names in spans are relative. */

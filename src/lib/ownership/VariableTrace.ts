@@ -7,13 +7,13 @@ export interface VariableAccess extends Access {
   node: FlowNode;
 }
 
-/** What holds on at least one path to a statement. */
+/** The dataflow facts that hold on at least one path to a statement. */
 export interface Facts {
   mayHaveValue: boolean;
   mayBeUninitialized: boolean;
-  /** The moves out of the variable or its parts that no assignment has made up for. */
+  /** The moves out of the variable or its fields that no later assignment has reinitialized. */
   moves: VariableAccess[];
-  /** The borrows of the variable or its parts whose reference is still needed. */
+  /** The borrows of the variable or its fields that are still live. */
   borrows: VariableAccess[];
 }
 
@@ -60,8 +60,8 @@ export function isWholeAccess({ mirPlace }: Access, variable: Variable): boolean
 
 function applyAccess(facts: Facts, access: VariableAccess, variable: Variable): Facts {
   const isWhole = isWholeAccess(access, variable);
-  // What was borrowed through a reference no longer concerns a variable that loses that reference.
-  // Any other borrow that is live here is an error, and stays so that the overlap can be shown.
+  // Reborrows through a reference are dropped when the variable no longer holds that reference. Any
+  // other borrow that is live here is an error, and is kept so that the overlap can be shown.
   const remainingBorrows = facts.borrows.filter(
     ({ mirPlace }) =>
       !mirPlace.isIndirect ||
@@ -81,7 +81,8 @@ function applyAccess(facts: Facts, access: VariableAccess, variable: Variable): 
         borrows: remainingBorrows,
       };
     case 'move':
-      // rustc rejects a move out of a reference or an index, and goes on as if it had not happened.
+      // rustc rejects a move out of a reference or an index, and continues as if it had not
+      // happened.
       if (access.mirPlace.isIndirect || access.mirPlace.projections.includes('[]')) return facts;
       return {
         ...facts,

@@ -71,7 +71,10 @@ function getCalleeName({ code }: FlowNode): string | undefined {
   return /^[\w:]*?(\w+)\(/.exec(call)?.[1];
 }
 
-/** Follows a moved value through temporaries, to what the user would say receives it. */
+/**
+ * Follows a moved value through temporaries, to the variable or call that receives it in the
+ * source.
+ */
 function describeReceiver(graph: FlowGraph, node: FlowNode): string | undefined {
   if (node.closureRange !== null) return describeClosure(graph, node.closureRange);
   const destination = getDestination(node);

@@ -88,7 +88,7 @@ function isRead({ kind }: OwnershipEvent): boolean {
   return kind === 'read' || kind === 'copy';
 }
 
-/** `a += 1` and `match a` read `a` before what they do with it, which is no event of its own. */
+/** The implicit read of `a` in `a += 1` and `match a` is not reported as a separate event. */
 function isRedundant(event: OwnershipEvent, events: readonly OwnershipEvent[]): boolean {
   return events.some(
     (other) =>

@@ -13,11 +13,13 @@ import { isWholeAccess, type VariableAccess, type VariableTrace } from './Variab
 
 const UNINITIALIZED_CODE = 'E0381';
 const MOVED_CODE = 'E0382';
-/** An access that a live borrow forbids. */
+/** The error codes for an access that conflicts with a live borrow. */
 const BORROWED_CODES = ['E0499', 'E0500', 'E0501', 'E0502', 'E0503', 'E0505', 'E0506', 'E0524'];
-/** A borrow that is needed after its variable is gone. */
+/** The error codes for a borrow that outlives its variable. */
 const DANGLING_CODES = ['E0373', 'E0515', 'E0597'];
-/** A change of something immutable, or a move out of what cannot give its value up. */
+/**
+ * The error codes for a mutation of an immutable place, or a move out of a place that forbids it.
+ */
 const FORBIDDEN_ACCESS_CODES = ['E0384', 'E0507', 'E0594', 'E0596'];
 
 const PARTICIPLES: Partial<Record<AccessKind, string>> = {
@@ -146,7 +148,7 @@ function explainError(
   return code === UNINITIALIZED_CODE || FORBIDDEN_ACCESS_CODES.includes(code) ? plainConflicts : [];
 }
 
-/** Only the compiler decides what is an error. The facts of `trace` supply the reason. */
+/** Reports only the compiler's errors. The facts of `trace` supply the cause of each. */
 export function findConflicts(
   trace: VariableTrace,
   uses: readonly VariableAccess[],

@@ -36,7 +36,7 @@ function listBorrowedPlaces(graph: FlowGraph, assignment: FlowNode): MirPlace[] 
 
 function doesInvalidate({ accesses }: FlowNode, borrowedPlace: MirPlace): boolean {
   return accesses.some(({ kind, mirPlace }) => {
-    // What was borrowed through a reference outlives that reference.
+    // A reborrow through a reference outlives that reference.
     const isOuterReference =
       borrowedPlace.isIndirect && !mirPlace.isIndirect && isWithinPlace(borrowedPlace, mirPlace);
     return (

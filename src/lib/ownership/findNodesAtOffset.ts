@@ -21,8 +21,8 @@ function findFirstExecutedNode(nodes: FlowNode[]): FlowNode | undefined {
 }
 
 /**
- * True when `node` is the last before a jump out of `block`. Only the text tells, since rustc has
- * merged the jump with the statements that end the scopes.
+ * True when `node` is the last before a jump out of `block`. This is read from the source text,
+ * since rustc has merged the jump with the statements that end the scopes.
  */
 function isBeforeJump(source: SourceCode, node: FlowNode, block: OffsetRange): boolean {
   if (node.code.includes('::from_residual(')) return true;
@@ -55,8 +55,8 @@ function findExitNodes(node: FlowNode, block: OffsetRange, offset: number): Flow
 }
 
 /**
- * Returns the statements that would run next after code inserted at `offset`. There are none where
- * the dump does not tell, as in a block that only panics.
+ * Returns the statements that would run next after code inserted at `offset`. The result is empty
+ * where the dump does not determine them, as in a block that only panics.
  */
 export function findNodesAtOffset({ nodes, source }: FlowGraph, offset: number): FlowNode[] {
   const block = findEnclosingBlock(source, offset);

@@ -14,7 +14,7 @@ import {
 
 export interface AnalyzedVariable {
   name: string;
-  /** Tells a variable from the one that it shadows. */
+  /** Distinguishes a variable from the one that it shadows. */
   declarationLineNumber: number;
   /** As the dump writes it. */
   type: string;
@@ -25,7 +25,7 @@ interface Dataflow extends VariableTrace {
   endedBorrows: Set<FlowNode>;
 }
 
-/** A debugger asks about one line after another, and the dataflow is the same for all. */
+/** Cached, because the debugger queries one line at a time and the dataflow is the same for all. */
 const dataflows = new WeakMap<Variable, Dataflow>();
 
 function getDataflow(graph: FlowGraph, variable: Variable): Dataflow {

@@ -1,6 +1,6 @@
 /** The part of rustc's mid-level IR that decides ownership. The names are rustc's. */
 
-/** The dump does not have the format that the parser knows, so nothing in it can be trusted. */
+/** The dump does not have the expected format, so none of it can be used. */
 export class MirFormatError extends Error {}
 
 /** Lines and columns count from 1, and columns count code points. */
@@ -17,9 +17,12 @@ export interface MirPlace {
   localIndex: number;
   /** From the local outwards: `*`, `.0`, `as Some`, `[]` or `[0 of 2]`. */
   projections: string[];
-  /** True when the path goes through a reference or a raw pointer, and so leaves what the local owns. */
+  /**
+   * True when the path dereferences a reference or a raw pointer, so the local does not own the
+   * place.
+   */
   isIndirect: boolean;
-  /** Empty when the dump does not tell. */
+  /** Empty when the dump does not include it. */
   type: string;
 }
 
@@ -52,7 +55,7 @@ export interface Statement {
 
 interface OutlivesEdge {
   shorterRegion: string;
-  /** The statement behind the constraint, if that assigns to a variable. */
+  /** The statement that produced the constraint, if it assigns to a variable. */
   assignmentIndex: number | null;
 }
 

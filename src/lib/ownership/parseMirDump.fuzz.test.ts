@@ -32,7 +32,7 @@ const MIR_FRAGMENTS = [
   '}',
 ];
 
-test('a damaged dump is rejected, or gives events inside the source', () => {
+test('a corrupted dump is rejected, or gives events inside the source', () => {
   const content = Text.of(RECORDED_FUNCTION.split('\n'));
   const source = createSourceCode('/demo', '/demo/src/main.rs', content);
   const nameRange = findNameAt(content, RECORDED_FUNCTION.indexOf('name'))!;

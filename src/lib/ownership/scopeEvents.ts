@@ -8,7 +8,7 @@ import { type Facts, getValueState, mergeFacts, type VariableTrace } from './Var
 
 export interface ScopeEnd {
   range: OffsetRange;
-  /** Those of every path out of the scope, early returns included. */
+  /** The facts of every path out of the scope, early returns included. */
   facts: Facts;
 }
 

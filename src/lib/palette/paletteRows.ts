@@ -9,11 +9,17 @@ import type { PathRanker } from '@/lib/search/pathRanker';
 
 import type { PaletteQuery } from './paletteQuery';
 
-/** In the mixed list, so that the first commands and symbols are a short scroll away. */
+/**
+ * The number of files at the top of the mixed list, kept small so that commands and symbols are
+ * near.
+ */
 const LEADING_FILE_COUNT = 5;
 const LEADING_COMMAND_COUNT = 3;
 
-/** Of fuzzysort's 0 to 1. The letters of a file name must not run a command by coincidence. */
+/**
+ * On fuzzysort's scale of 0 to 1. It keeps a file name query from matching a command by
+ * coincidence.
+ */
 const MIN_MIXED_COMMAND_SCORE = 0.6;
 
 /** A path with the line and column of a compiler message. */
@@ -101,7 +107,7 @@ function listInitialRows(sources: PaletteSources): PaletteRow[] {
 function findRowsInAllSources(sources: PaletteSources, term: string): PaletteRow[] {
   const files = findFiles(sources, term);
   const commands = findCommands(sources, term, MIN_MIXED_COMMAND_SCORE);
-  // Symbols arrive last, and so go where they move none of the first rows.
+  // Symbols load last, so they are placed where they do not shift the first rows.
   return [
     ...findLine(sources, term),
     ...createGroup('Files', files.slice(0, LEADING_FILE_COUNT)),

@@ -32,7 +32,7 @@ test("keeps the items of a book's failing library at the crate's root", () => {
   );
 });
 
-test('a listing that names its crate is no example', () => {
+test('a listing that names its crate is not an example', () => {
   expect(createTestExample('#![crate_name = "rary"]')).toBeNull();
 });
 
@@ -45,6 +45,6 @@ test.each([
   ['a program of several files', `mod garden;\n${MAIN}`, 'book'],
   ['a program with its own library', `use minigrep::search;\n${MAIN}`, 'book'],
   ['API documentation', MAIN, 'api'],
-] as const)('an ignored listing is no example as %s', (_name, code, source) => {
+] as const)('an ignored listing is not an example as %s', (_name, code, source) => {
   expect(createTestExample(code, 'rust,ignore', source)).toBeNull();
 });

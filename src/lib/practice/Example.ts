@@ -6,7 +6,9 @@ import { listCrateNames } from './listCrateNames';
 
 const DEFAULT_EDITION = '2024';
 
-/** The Rust Book has its readers add these. Any other crate that it names is the reader's own. */
+/**
+ * The external crates that the Rust Book uses. Any other crate that it names is the reader's own.
+ */
 const BOOK_CRATE_NAMES = ['rand', 'trpl'];
 
 const TEST_PATTERN = /^\s*#\[test\]/m;
@@ -18,7 +20,7 @@ export type ExampleResult = 'success' | 'compileError' | 'failure';
 /** A listing as a program. */
 export interface Example {
   source: string;
-  /** Tells apart the listings that show different parts of one program. */
+  /** Distinguishes the listings that show different parts of one program. */
   visibleCode: string;
   edition: string;
   /** `build` is for a listing that must not run, such as one that deletes files. */

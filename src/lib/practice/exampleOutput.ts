@@ -1,7 +1,7 @@
 import type { OutputRow, RunOutput } from '@/lib/output/OutputBuffer';
 import { groupRows, isBuildRow, type OutputItem } from '@/lib/output/outputItems';
 
-/** The output is part of the page and is laid out whole. FizzBuzz up to 100 fits. */
+/** The output is part of the page and is not virtualized. FizzBuzz up to 100 fits. */
 export const SHOWN_HEAD_ROW_COUNT = 100;
 export const SHOWN_TAIL_ROW_COUNT = 20;
 

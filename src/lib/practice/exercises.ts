@@ -16,7 +16,7 @@ export interface Exercise {
   isClippyStrict: boolean;
   /** Markdown. */
   hint: string;
-  /** The task, from which the answer starts. */
+  /** The initial source of the answer's file. */
   source: string;
   solution: string;
 }
@@ -40,7 +40,7 @@ export interface ExerciseCatalog {
 
 export const exerciseProgressSchema = z.object({
   formatVersion: z.literal(1),
-  /** It keeps the names that the current content no longer has. */
+  /** Includes the names of exercises that the current content no longer has. */
   solvedNames: z.array(z.string()),
 });
 

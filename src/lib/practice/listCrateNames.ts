@@ -6,13 +6,13 @@ import { maskRustLines } from '@/lib/ownership/SourceCode';
 const BUILT_IN_PATTERN =
   /^(std|core|alloc|proc_macro|test|crate|self|super|clippy|rustfmt|rustdoc|diagnostic|bool|char|str|[fiu](\d+|size))$/;
 
-/** Each has the name as its group. */
+/** Each pattern captures the name in group 1. */
 const EXTERN_CRATE_PATTERN = /\bextern\s+crate\s+(\w+)/g;
 const PATH_ROOT_PATTERN = /(?<![\w:.$])([a-z_]\w*)::(?!<)/g;
 const USE_ROOT_PATTERN = /\buse\s+(?:::)?([a-z_]\w*)/g;
 const MODULE_PATTERN = /\bmod\s+(\w+)/g;
 
-/** Its group follows the first segment. */
+/** Capture group 1 is the text after the first path segment. */
 const IMPORT_PATTERN = /\b(?:use|extern\s+crate)\s+(?:::)?\w+([^;]*);/g;
 
 function listGroups(text: string, pattern: RegExp): string[] {

@@ -5,9 +5,9 @@ import { isInsideDirectory } from '@/lib/paths';
 import { getBinaryPath, type PracticeManifest } from './practiceManifest';
 
 const scratchSchema = z.object({
-  /** That of its directory. */
+  /** The name of the scratch's directory. */
   name: z.string().regex(/^[\w-]+$/),
-  /** The example that it started as, by which Edit finds it again. */
+  /** The source of the example that it was created from, which Edit uses to find it again. */
   source: z.string(),
   edition: z.string(),
   dependencies: z.record(z.string(), z.unknown()),

@@ -1,10 +1,10 @@
 /* eslint-disable no-control-regex -- This module escapes control characters. */
 import { chunk } from 'es-toolkit';
 
-/** Ctrl-D. It hands the line so far to the program, for which an empty one is the end of input. */
+/** Ctrl-D. It flushes the current line to the program, which reads an empty one as end of input. */
 const EOF_CHARACTER = '\x04';
 
-/** Ctrl-V. It takes the special meaning from the next character. */
+/** Ctrl-V. It makes the pty treat the next character literally. */
 const LITERAL_NEXT_CHARACTER = '\x16';
 
 /** A pty truncates a line at 4,095 bytes, and a character has up to 4 bytes. */

@@ -29,7 +29,7 @@ function parseReport(spans: object[], children: object[] = []) {
   );
 }
 
-test('numbers the labels in text order, and goes on in the notes', () => {
+test('numbers the labels in text order, and continues in the notes', () => {
   const createLabel = (lineNumber: number, label: string) =>
     createSpan(lineNumber, 'a', 'a', { label });
 

@@ -6,10 +6,12 @@ import type { CompilerReport, ReportExcerpt, ReportMark } from '@/lib/model/comp
 
 import { createHunks } from './createHunks';
 
-/** A report on generated code can run to megabytes, which no screen can show. */
+/** A report on generated code can be megabytes long, which is too large to render. */
 const MAX_REPORT_JSON_LENGTH = 20_000;
 
-/** About six rows on a phone. A longer line is cut, from shortly before its first mark. */
+/**
+ * About six rows on a phone. A longer line is truncated, starting shortly before its first mark.
+ */
 const MAX_EXCERPT_LENGTH = 240;
 const LEADING_CONTEXT_LENGTH = 40;
 

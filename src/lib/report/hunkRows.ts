@@ -16,7 +16,7 @@ export interface HunkRow {
   changedRanges: OffsetRange[];
 }
 
-/** Otherwise the `)` of an added call would be taken for the old one that ends the line. */
+/** Otherwise the diff would match the `)` of an added call with the old one that ends the line. */
 function trimCommonPunctuation(oldText: string, newText: string): [string, string] {
   let addLengthPrefix = 0;
   while (

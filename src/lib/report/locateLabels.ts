@@ -5,7 +5,7 @@ import { resolvePath } from '@/lib/paths';
 
 import type { ReportLabel } from './reportLabels';
 
-/** A report does not follow edits, so a label whose line has moved or changed is left out. */
+/** A report is not mapped through edits, so a label whose line has moved or changed is omitted. */
 export function locateLabels(
   report: CompilerReport,
   projectDirectory: string,

@@ -3,7 +3,7 @@ import { WRAPPER_DIRECTORY } from './layout';
 export interface BaseEnvironmentOptions {
   rootDirectory: string;
   homeDirectory: string;
-  /** The UDP port on 127.0.0.1 at which the app answers DNS queries, or null when it answers none. */
+  /** The UDP port of the app's DNS forwarder on 127.0.0.1, or null when it is not running. */
   dnsPort: number | null;
   /** Minutes west of UTC, as `Date.prototype.getTimezoneOffset` returns. */
   timezoneOffsetMinutes: number;

@@ -1,6 +1,6 @@
 import type { Architecture } from './manifest';
 
-/** Where one installation of the toolchain is. Both paths are absolute and canonical. */
+/** The location of one toolchain installation. Both paths are absolute and canonical. */
 export interface RuntimeLayout {
   architecture: Architecture;
   /** The directory that the archive was extracted into. */

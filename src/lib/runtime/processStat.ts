@@ -1,9 +1,9 @@
 export interface ProcessStat {
   groupId: number;
   sessionId: number;
-  /** Null when the controlling terminal is absent or is no pty. */
+  /** Null when the controlling terminal is absent or is not a pty. */
   ptyPath: string | null;
-  /** Of the process and the children that it has waited for. */
+  /** The CPU time of the process and of the children that it has waited for. */
   cpuTimeMs: number;
 }
 

@@ -19,10 +19,10 @@ export const IDENTITY_ENCODING: SearchEncoding = {
 };
 
 /**
- * RE2's `\b` knows only ASCII, and it has no lookahead to write another with. So each character is
- * put between two ASCII markers of its own kind: `w` for a word character, and a space for any
- * other. A line break, which no line contains, follows the first marker, so that the regex cannot
- * take a marker for a character.
+ * RE2's `\b` supports only ASCII, and RE2 has no lookahead with which to emulate it. So each
+ * character is put between two ASCII markers of its own kind: `w` for a word character, and a space
+ * for any other. A line break, which no line contains, follows the first marker, so that the regex
+ * cannot match a marker as a character.
  */
 export const WORD_BOUNDARY_ENCODING: SearchEncoding = {
   encodeRegex: (source) => mapAtoms(source, (atom) => `(?:.\\n${atom}.)`),

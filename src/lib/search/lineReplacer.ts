@@ -17,7 +17,10 @@ type MatchedLine = Pick<LineResult, 'text' | 'matches'>;
 /** Returns null for a line whose matches or groups are not known exactly. */
 export type LineReplacer = (line: MatchedLine) => LineChange[] | null;
 
-/** Replaces ripgrep's matches. The app's own matcher, with less syntax, adds what those lack. */
+/**
+ * Replaces ripgrep's matches. The app's own matcher, which supports less syntax, supplies the
+ * capture groups.
+ */
 export function createLineReplacer(query: SearchQuery, replacement: string): LineReplacer {
   const [, matchLine] = attempt(() => createLineMatcher(query));
   const needsGroups = query.isRegex && replacement.includes('$');

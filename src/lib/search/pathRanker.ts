@@ -1,6 +1,6 @@
 import fuzzysort from 'fuzzysort';
 
-/** More rows than anyone scrolls through instead of typing another letter. */
+/** Bounds the list. A longer query narrows it faster than scrolling does. */
 const MAX_RESULT_COUNT = 100;
 
 interface RankedPath {

@@ -29,7 +29,7 @@ test('converts the byte offsets of any match to its UTF-16 range', () => {
   );
 });
 
-test('no damaged message throws', () => {
+test('no corrupted message throws', () => {
   fc.assert(
     fc.property(createDamagedJsonArbitrary(createMessage('é', 'a')), (line) => {
       expect(() => parseRipgrepLine(line)).not.toThrow();

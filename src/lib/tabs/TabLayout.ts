@@ -56,7 +56,10 @@ export function putTab(layout: TabLayout, tab: Tab, paneIndex: number): TabLayou
   return { ...layout, panes };
 }
 
-/** The tab after a removed active tab takes over, or else the one before. An empty pane closes. */
+/**
+ * When the active tab is removed, the next tab becomes active, or else the previous. An empty pane
+ * closes.
+ */
 export function removeTabs(layout: TabLayout, isRemoved: (tab: Tab) => boolean): TabLayout {
   if (!listTabs(layout).some(isRemoved)) return layout;
   const panes = layout.panes.flatMap((pane) => {

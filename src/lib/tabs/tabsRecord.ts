@@ -27,7 +27,7 @@ export const tabsRecordSchema = z
   .object({
     tabs: z.array(storedTabSchema),
     focusedPaneIndex: z.int().default(0),
-    /** Only in a record from before panes, whose tabs have no `isActive`. */
+    /** Only in a legacy record without panes, whose tabs have no `isActive`. */
     activePath: z.string().nullish(),
   })
   .transform(({ tabs, focusedPaneIndex, activePath }) => ({

@@ -27,7 +27,7 @@ test('pauses the process during a backlog and resumes it afterwards', async () =
   expect(onBackpressureChange.mock.calls).toEqual([[true], [false]]);
 });
 
-test('answers a cursor position query', async () => {
+test('responds to a cursor position query', async () => {
   const { writeText, onResponse } = createTestEmulator();
 
   await writeText('abc\x1b[6n');

@@ -23,18 +23,21 @@ const MAX_PENDING_BYTES = 64 * 1024;
 
 const FRAME_INTERVAL_MS = 16;
 
-/** Nobody can read output that outruns the parser, so time goes to parsing instead of drawing. */
+/**
+ * The frame interval while output arrives faster than it is parsed, which leaves more time for
+ * parsing.
+ */
 const BACKLOG_FRAME_INTERVAL_MS = 200;
 
 interface EmulatorOptions {
   size: GridSize;
-  /** The terminal's answer to a query from the program, such as the cursor position. */
+  /** Receives the terminal's response to a query from the program, such as the cursor position. */
   onResponse: (text: string) => void;
   onShellReport?: (report: ShellReport) => void;
   onBackpressureChange: (shouldPause: boolean) => void;
 }
 
-/** A terminal screen with scrollback, which announces its changes once per frame. */
+/** A terminal screen with scrollback, which emits its changes once per frame. */
 export interface Emulator {
   writeOutput: (bytes: Uint8Array) => void;
   /** Resolves when all earlier output is in the buffer. */

@@ -4,10 +4,13 @@ import { range } from 'es-toolkit';
 import type { GridPosition } from '../grid/geometry';
 import { findOutputLinks, type OutputLink } from '../output/outputLinks';
 
-/** How far a wrapped line is followed in each direction. It bounds the work on an endless line. */
+/**
+ * The most rows of a wrapped line that are read in each direction. It bounds the work on a very
+ * long line.
+ */
 const MAX_WRAPPED_ROW_COUNT = 4;
 
-/** A tap follows its line further, since a part of a long URL would open the wrong page. */
+/** A higher limit for a tap, since a truncated URL would open the wrong page. */
 const MAX_TAPPED_ROW_COUNT = 100;
 
 const WORD_PATTERN = /[^\s'"`()<>[\]{},;|]+/g;
@@ -44,7 +47,7 @@ function getWrappedRows(
   return range(Math.max(0, firstRow), lastRow + 1);
 }
 
-/** xterm's rows are a ring, so an index past the end would return the first row. */
+/** xterm's rows are a ring buffer, so an index past the end would return the first row. */
 function isContinued(buffer: IBuffer, row: number): boolean {
   return row + 1 < buffer.length && buffer.getLine(row + 1)?.isWrapped === true;
 }

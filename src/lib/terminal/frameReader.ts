@@ -5,7 +5,7 @@ import type { GridPosition } from '../grid/geometry';
 /** DECTCEM, which xterm's public API does not expose. */
 const CURSOR_VISIBILITY_MODE = 25;
 
-/** What a view needs to know about the buffer at one moment. Rows count from the oldest line. */
+/** A snapshot of the buffer's state for rendering. Rows count from the oldest line. */
 export interface TerminalFrame {
   rowCount: number;
   columnCount: number;

@@ -1,7 +1,7 @@
 /* eslint-disable no-control-regex -- This module recognizes control sequences. */
 
 const EMULATOR_PATTERNS = [
-  // Cursor movement, erasing or scrolling the screen, and queries that wait for an answer.
+  // Cursor movement, erasing or scrolling the screen, and queries that wait for a response.
   /\x1b\[[\d;?>]*[@A-HJLMPSTXcdfnrsu]/,
   // Private modes other than the cursor's visibility, such as the alternate screen and the mouse.
   /\x1b\[\?(?!25h)[\d;]+h/,

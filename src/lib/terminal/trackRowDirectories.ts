@@ -4,14 +4,14 @@ import type { IMarker, Terminal } from '@xterm/headless';
 const ERASE_BELOW = 0;
 const ERASE_SCREEN = 2;
 
-/** A directory that the shell has left. */
+/** The rows that were printed in a previous working directory of the shell. */
 interface DirectorySpan {
   directory: string;
   /** Follows its row through scrolling and reflow, and is disposed with that row. */
   lastRowMarker: IMarker;
 }
 
-/** Remembers the working directory in which each row was printed. */
+/** Tracks the working directory in which each row was printed. */
 interface RowDirectories {
   /** Assigns `directory` to the cursor's row and the rows after it. */
   setDirectory: (directory: string) => void;

@@ -3,7 +3,7 @@ const TOKEN_PATTERN =
   /"""[^]*?(?:"""|$)|'''[^]*?(?:'''|$)|"(?:[^"\\\n]|\\.)*"?|'[^'\n]*'?|#.*|[\w-]+|[^ \t]/g;
 
 export interface TomlCursorContext {
-  /** What the text that ends at the cursor is the start of. */
+  /** The kind of syntax that the text before the cursor begins. */
   kind: 'header' | 'key' | 'string';
   /** For a key, its table. For a string, its key. Array indexes are left out. */
   path: string[];

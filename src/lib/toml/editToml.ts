@@ -142,7 +142,7 @@ export function deleteTomlValue(text: string, path: TomlPath): string {
   const [from, to] = item.range;
   const editedText = deleteRange(text, from, to);
   if (item.type !== 'TOMLTable') return editedText;
-  // The blank line that separated the section from the next goes with it.
+  // The blank line that separated the section from the next is deleted too.
   return editedText.slice(0, from) + editedText.slice(from).replace(/^\r?\n/, '');
 }
 

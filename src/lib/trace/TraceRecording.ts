@@ -5,7 +5,7 @@ import { describeFrame } from '../values/describeValue';
 import type { RawFrame } from '../values/RawValue';
 import { RECORD_PREFIX } from './traceScript';
 
-/** More cannot be told apart on a slider, and would keep a phone waiting for over a minute. */
+/** More steps cannot be selected on a slider, and would take a phone over a minute to record. */
 export const MAX_STEP_COUNT = 10_000;
 
 /** The state of the program before a line runs. */
@@ -36,7 +36,7 @@ type TraceRecord =
   | { type: 'limit' };
 
 interface RecordingBuilder {
-  /** Takes what gdb prints, in pieces of any size. */
+  /** Receives gdb's output, in chunks of any size. */
   appendText: (text: string) => void;
   /** Only the first call has an effect. */
   endRecording: (endReason: EndReason) => void;

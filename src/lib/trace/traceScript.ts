@@ -8,7 +8,7 @@ const MAX_OUTPUT_BYTES = 1024 * 1024;
 
 /**
  * Python for gdb that adds `-peacrab-start-trace` and `-peacrab-end-trace`. Its breakpoints print a
- * record and let the program go on, which takes no round trip.
+ * record and resume the program, which needs no round trip.
  */
 export const TRACE_SCRIPT = String.raw`${VALUE_SCRIPT}
 import codecs, functools, linecache, os

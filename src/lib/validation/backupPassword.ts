@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** Anyone who gets the backup file can try passwords on it without limit. */
+/** The backup file can be brute-forced offline, so it needs a long password. */
 export const MIN_BACKUP_PASSWORD_LENGTH = 10;
 
 export const backupPasswordSchema = z

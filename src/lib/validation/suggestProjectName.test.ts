@@ -15,7 +15,7 @@ test.each([
   expect(suggestProjectName(sourceName, [])).toBe(expectedName);
 });
 
-test('numbers a name that is taken', () => {
+test('adds a number to a name that is in use', () => {
   expect(suggestProjectName('demo', ['demo', 'demo-2'])).toBe('demo-3');
 });
 

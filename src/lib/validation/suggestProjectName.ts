@@ -10,7 +10,7 @@ const MAX_STEM_LENGTH = MAX_PROJECT_NAME_LENGTH - 4;
 /** The extension, after the version or branch that crates.io and GitHub add to the name. */
 const ARCHIVE_SUFFIX_PATTERN = /(-(v?\d+\.\d+\.\d.*|main|master))?\.(zip|tar\.gz|tgz|crate)$/;
 
-/** Converts the name of a repository, folder or archive to a valid project name that is free. */
+/** Converts the name of a repository, directory or archive to a valid, unused project name. */
 export function suggestProjectName(sourceName: string, existingNames: readonly string[]): string {
   const stem = deburr(sourceName)
     .toLowerCase()

@@ -111,7 +111,7 @@ export function formatValue(value: RawValue): string {
     case 'float':
       return formatFloat(value.text, value.byteCount);
     case 'string':
-      // The cut may fall inside a character.
+      // The truncation may split a character.
       return value.isTruncated
         ? `${quoteText(value.text.replace(/\ufffd$/, ''), '"')}…`
         : quoteText(value.text, '"');

@@ -6,7 +6,7 @@ import { listOccurrences, type SourceCode } from '../ownership/SourceCode';
 import type { DebugVariable, VariableState } from './DebugVariable';
 import { formatType } from './formatValue';
 
-/** What is known of a source file. `source` is null for one that is unreadable or has changed. */
+/** The analysis of a source file. `source` is null for one that is unreadable or has changed. */
 export interface FileAnalysis {
   source: SourceCode | null;
   graphs: readonly FlowGraph[];
@@ -64,7 +64,7 @@ function countClosures(functionName: string): number {
   return functionName.match(/\{(closure|async_fn|async_block|async_closure)#\d+\}/g)?.length ?? 0;
 }
 
-/** The history of a variable in a trace asks about one line thousands of times. */
+/** Cached, because the history of a variable in a trace queries one line thousands of times. */
 const cachedVariables = new WeakMap<readonly FlowGraph[], Map<string, AnalyzedVariable[]>>();
 
 function listAnalyzedVariables(
@@ -118,7 +118,7 @@ export function verifyVariables(
       const summary = state === 'unverified' && isPending ? PENDING_TEXT : STATE_TEXTS[state];
       return { ...variable, type, state, summary, children: null };
     }
-    // Nothing tells whether the target of a raw pointer still exists.
+    // The analysis cannot determine whether the target of a raw pointer is still valid.
     if (RAW_POINTER_TYPE_PATTERN.test(analyzedType))
       return { ...variable, type, summary: '<raw pointer>', children: null };
     return { ...variable, type };

@@ -118,5 +118,7 @@ test("rejects with the launcher's error code and releases the handle", async () 
 test("rejects with the loader's message when the launcher cannot start", async () => {
   const { spawnProcess } = createFixture([], ['libc.so.6: ', 'cannot open\n'], 127);
 
-  await expect(spawnProcess()).rejects.toThrow('The launcher exited with code 127. libc.so.6: cannot open');
+  await expect(spawnProcess()).rejects.toThrow(
+    'The launcher exited with code 127. libc.so.6: cannot open',
+  );
 });

@@ -56,7 +56,7 @@ function convertModuleItem(
   };
 }
 
-/** What stable Rust cannot use, or should not, comes last. */
+/** Unstable and deprecated items are sorted last. */
 function createGroup(title: string, rows: readonly ItemRow[]): ApiRow[] {
   if (rows.length === 0) return [];
   return [title, ...partition(rows, ({ badge }) => badge === undefined).flat()];

@@ -34,7 +34,7 @@ function getSummary({ blocks }: PageContent): string | undefined {
   return block?.type === 'paragraph' ? getInlineText(block.tokens) : undefined;
 }
 
-/** Without a comment of its own, a method has the first line of the trait's, in no paragraph. */
+/** A method without its own comment shows the first line of the trait's, outside any paragraph. */
 function hasOwnComment({ descriptions }: Entry): boolean {
   return descriptions.some(
     (element) =>
@@ -78,7 +78,7 @@ export function createEntryConverter(pageKind: string, context: PageContext): En
     };
   }
 
-  /** A method that adds nothing to the trait's documentation leads to the trait's page. */
+  /** A method that adds nothing to the trait's documentation links to the trait's page. */
   function convertTraitMethod(
     entry: Entry,
     header: Signature,

@@ -31,7 +31,7 @@ function createHtmlOptions(context: PageContext): HtmlOptions {
   };
 }
 
-/** Completes `identity` with what every kind of entry has. */
+/** Adds the fields that are common to every kind of entry to `identity`. */
 export function convertItem(
   { header, descriptions }: Entry,
   identity: Pick<ApiItem, 'kind' | 'name' | 'signatures'>,

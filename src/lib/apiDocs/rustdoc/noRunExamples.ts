@@ -5,7 +5,7 @@ export const NO_RUN_BLOCK_PATTERN = /(?:```|~~~).*\bno_run\b[\s\S]*?\n[ \t/!*]*(
 
 const COMMENT_PREFIX_PATTERN = /^\s*\/\/[/!]/;
 
-/** Tells from the lines that rustdoc shows whether an example is marked `no_run`. */
+/** Given the visible lines of an example, returns whether it is marked `no_run`. */
 export type NoRunPredicate = (shownCode: string) => boolean;
 
 function removeWhitespace(code: string): string {

@@ -49,7 +49,7 @@ test('returns null for a truncated value', () => {
   );
 });
 
-test('throws for no line', () => {
+test('never throws for any line', () => {
   const unit = fc.constantFrom('^done,', '*stopped', 'name=', ...'~&"\\{}[],7é'.split(''));
   fc.assert(
     fc.property(fc.string({ unit }), (line) => {
@@ -58,7 +58,7 @@ test('throws for no line', () => {
   );
 });
 
-test('returns null for endless nesting', () => {
+test('returns null for nesting above the depth limit', () => {
   expect(parseMiRecord(`^done,value=${'['.repeat(100_000)}`)).toBeNull();
 });
 

@@ -1,7 +1,7 @@
 import { decodeUtf8 } from '../../utf8';
 import type { MiRecord, MiTuple, MiValue } from './MiRecord';
 
-/** gdb nests a few levels deep. The limit keeps a damaged line from overflowing the stack. */
+/** gdb nests a few levels deep. The limit keeps a malformed line from overflowing the stack. */
 const MAX_DEPTH = 64;
 
 const HEADER_PATTERN = /^(\d*)([\^*=+])([\w-]+)/;

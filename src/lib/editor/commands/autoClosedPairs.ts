@@ -25,7 +25,9 @@ function mapPair(pair: AutoClosedPair, changes: ChangeDesc): AutoClosedPair[] {
   return openerOffset === null || closerOffset === null ? [] : [{ openerOffset, closerOffset }];
 }
 
-/** The pairs around the cursor. Typing steps over their closers, and never over the user's own. */
+/**
+ * The pairs around the cursor. Typing overwrites their closers, but never one that the user typed.
+ */
 export const autoClosedPairsField = StateField.define<AutoClosedPair[]>({
   create: () => [],
   update: (pairs, { changes, effects, newSelection }) => {

@@ -8,7 +8,7 @@ import { rustLanguage } from '../syntax/rust';
 import { findStatementStart, findWhereClause } from '../syntax/statements';
 
 const EXPRESSION_END_PATTERN = /[\w)\]}"'?]$/;
-/** rustfmt keeps a method call level with the call or the closing bracket above it. */
+/** rustfmt aligns a method call with the call or the closing bracket above it. */
 const CHAIN_LINE_PATTERN = /^\s*[.)\]}]/;
 
 function isRust(state: EditorState): boolean {

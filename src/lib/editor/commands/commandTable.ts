@@ -137,7 +137,9 @@ const LINE_COMMANDS: EditorCommand[] = [
   },
 ];
 
-/** A text field has its own meaning for these shortcuts, so they need the focus in the code. */
+/**
+ * These shortcuts have other meanings in a text field, so they apply only when the code has focus.
+ */
 export const TEXT_COMMANDS: readonly EditorCommand[] = [
   ...CLIPBOARD_COMMANDS.map((command): EditorCommand => ({ ...command, placement: 'clipboard' })),
   ...LINE_COMMANDS.map((command): EditorCommand => ({ ...command, placement: 'line' })),

@@ -2,7 +2,9 @@ import type { TransactionSpec } from '@codemirror/state';
 
 import type { OffsetRange } from '@/lib/documents/positions';
 
-/** Undo merges the first three with their neighbors. Each of the others is a step of its own. */
+/**
+ * Undo merges consecutive edits of the first three kinds. Each of the others is a separate step.
+ */
 type EditEvent =
   | 'input.type'
   | 'delete.backward'

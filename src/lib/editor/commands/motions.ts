@@ -15,7 +15,7 @@ export interface MotionOptions {
   pageRowCount: number;
 }
 
-/** Returns where the head of the selection goes. */
+/** Returns the new position of the selection's head. */
 export type Motion = (
   state: EditorState,
   options: MotionOptions,

@@ -87,7 +87,7 @@ function canStepOverCloser(state: EditorState, closer: string): boolean {
   const opener = OPENERS_BY_CLOSER.get(closer);
   if (opener === undefined) return false;
   if (!isInCode(state, head)) return isAutoClosed && isInFormatString(state, head);
-  // A completion or an earlier edit may have written the closer, which shows in the balance.
+  // A completion or a previous edit may have inserted the closer, so the bracket balance decides.
   return (
     isAutoClosed ||
     findOpenBrackets(state, state.doc.length, opener).every((offset) => offset > head)

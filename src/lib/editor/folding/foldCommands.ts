@@ -17,7 +17,9 @@ function getCursorLine({ doc, selection }: EditorState): Line {
   return doc.lineAt(selection.main.head);
 }
 
-/** Folds the innermost open range that has the cursor's line, so that repeating it goes outward. */
+/**
+ * Folds the innermost open range that contains the cursor's line. Repeating it folds the parents.
+ */
 function foldAtCursor(state: EditorState): TransactionSpec {
   const cursorLine = getCursorLine(state);
   for (let lineNumber = cursorLine.number; lineNumber >= 1; lineNumber--) {

@@ -25,7 +25,7 @@ test.each([
   [24, 34],
   [-19, 76],
   [24, 76],
-])("an arrow's target reaches to %d, %d", (x, y) => {
+])("an arrow's touch target extends to %d, %d", (x, y) => {
   expect(tapPoints([[x, y]])).toEqual(INNER_FOLD_ROWS);
 });
 
@@ -43,7 +43,7 @@ test('the arrow of a line without indentation covers its first letters', () => {
   expect(tapPoints([[10, 11]])).toEqual(['fn main() {...}']);
 });
 
-test('while the user edits, those letters take the tap', () => {
+test('while the user edits, a tap on those letters folds nothing', () => {
   expect(tapPoints([[10, 11]], true)).toEqual(LINES);
 });
 

@@ -30,10 +30,10 @@ function isOnPlaceholder({ line, wrappedRow }: DisplayRow, x: number, cellWidth:
 }
 
 /**
- * Returns what a tap on a fold arrow or a placeholder does, or null for a tap elsewhere. `point` is
- * relative to the first cell of the text. The targets are larger than a row, so the nearest wins.
- * They give way to the code under them, except that an arrow covers the start of its own line
- * unless `isEditing` is set.
+ * Returns the effect of a tap on a fold arrow or a placeholder, or null for a tap elsewhere.
+ * `point` is relative to the first cell of the text. The touch targets are larger than a row, so
+ * the nearest is chosen. Code under a target takes precedence, except that an arrow covers the
+ * start of its own line unless `isEditing` is set.
  */
 export function toggleFoldAtPoint(
   state: EditorState,

@@ -34,7 +34,7 @@ class FoldValue extends RangeValue {
   }
 }
 
-/** The edits whose extent the user judges by what is on the screen. */
+/** The user events of edits that should affect only visible text. */
 const DIRECT_EDIT_EVENTS = ['input.type', 'input.paste', 'input.command', 'delete'];
 
 const foldEffect = StateEffect.define<readonly Fold[]>();

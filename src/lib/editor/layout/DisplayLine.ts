@@ -31,7 +31,7 @@ const BEFORE_INLAYS = -Infinity;
 const AT_CURSOR = 0;
 const AFTER_INLAYS = Infinity;
 
-/** A type moves to the next row as a whole, and leaves its colon or space behind. */
+/** A type hint wraps to the next row as a unit, without its leading colon or space. */
 function getInlayPhrase({ from, to, label }: Inlay & OffsetRange): OffsetRange {
   return { from: from + label.search(/[^: ]|$/), to };
 }
@@ -62,7 +62,7 @@ export function createDisplayLine(
   return { text, indentation, inlays, rows: wrapLine(text, options, inlays.map(getInlayPhrase)) };
 }
 
-/** `order` tells where the result lies among the inlays at `offset`. */
+/** `order` selects the result's position among the inlays at `offset`. */
 export function getDisplayOffset(
   { indentation, inlays }: DisplayLine,
   offset: number,

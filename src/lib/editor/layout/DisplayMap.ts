@@ -44,7 +44,7 @@ export class DisplayMap implements GridSize {
   readonly columnCount: number;
   private readonly state: EditorState;
   private readonly root: NodeLayout;
-  /** Rows are read in runs, so most of them are in the same leaf as the one before. */
+  /** Rows are read sequentially, so most are in the same leaf as the previous one. */
   private lastLeaf: Leaf = { rows: [], startOffset: 0, startRow: 0 };
 
   constructor(state: EditorState, options: WrapOptions) {

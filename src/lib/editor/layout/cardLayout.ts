@@ -43,8 +43,8 @@ function getFreeHeight({ top, bottom, placements }: CardRegion<unknown>): number
 }
 
 /**
- * Shares the room around the selection between `requests`, the most important first. Cards cover
- * neither each other, a handle nor an end of the selection, and one that does not fit is left out.
+ * Distributes the space around the selection among `requests`, in priority order. Cards cover
+ * neither each other, a handle nor an end of the selection, and one that does not fit is omitted.
  */
 export function layOutCards<Card>(
   requests: readonly CardRequest<Card>[],

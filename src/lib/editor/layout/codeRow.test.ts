@@ -33,7 +33,7 @@ test('a mark follows its text through an edit', () => {
   expect(row.marks).toEqual([{ from: 1, to: 4, style: ERROR_STYLE }]);
 });
 
-test('a mark goes when its text is deleted', () => {
+test('a mark is removed when its text is deleted', () => {
   expect(getRow('a bad', 0, markError(2, 5), { changes: { from: 2, to: 5 } }).marks).toEqual([]);
 });
 

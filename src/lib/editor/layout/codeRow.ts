@@ -74,7 +74,7 @@ function getRowMarks(state: EditorState, line: Line, row: DisplayRow): Mark[] {
     .filter(({ from, to }) => from <= to);
 }
 
-/** The fill leaves out the space that sets an inlay apart from the code. */
+/** The background excludes the space that separates an inlay from the code. */
 function getInlayMarks(row: DisplayRow): Mark[] {
   return row.line.inlays
     .map(({ from, to, label, kind }) => {

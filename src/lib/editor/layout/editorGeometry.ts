@@ -25,7 +25,7 @@ export const GUTTER_GAP_WIDTH = 15;
 export const LINE_NUMBER_SCALE = 0.85;
 const MIN_DIGIT_COUNT = 2;
 
-/** Room below the last row for its selection handles and for popups. */
+/** Padding below the last row for its selection handles and for popups. */
 export const BOTTOM_PADDING = 120;
 
 /** Without soft wrap a line still wraps here, which bounds the width of a native text view. */

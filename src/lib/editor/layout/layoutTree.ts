@@ -17,9 +17,9 @@ export interface LeafRow {
   wrappedRow: WrappedRow;
 }
 
-/** The layout of one node of the document's rope. It holds nothing about the node's position. */
+/** The layout of one node of the document's rope. It is independent of the node's position. */
 export interface NodeLayout extends GridSize {
-  /** Stands for all that the layout depends on besides the node's text. */
+  /** Identifies all inputs of the layout other than the node's text. */
   cacheKey: string;
   textLength: number;
   /** The layouts of a branch's children. A leaf has none. */

@@ -11,11 +11,11 @@ export interface NarrowIndentation {
   width: number;
 }
 
-/** One level keeps its width, so that shallow code looks as it does anywhere else. */
+/** The first indent level is not scaled, so that shallow code keeps its normal width. */
 const UNSCALED_WIDTH = 4;
 const UNCHANGED: NarrowIndentation = { text: '', tabWidth: 1, fullWidth: 0, width: 0 };
 
-/** Deeper levels get half their width, a quarter past a third of the row, and none past its half. */
+/** Deeper levels are scaled to 1/2, to 1/4 past a third of the row, and to 0 past half of it. */
 export function narrowIndentation(lineText: string, options: WrapOptions): NarrowIndentation {
   if (!options.hasNarrowIndentation) return UNCHANGED;
   const { columnCount, tabWidth } = options;

@@ -20,14 +20,14 @@ export function findStringLiterals(text: string): OffsetRange[] {
     .literals.filter(({ kind }) => kind === 'string');
 }
 
-/** Only after an ASCII character can this be told without reading the whole row. */
+/** True only after an ASCII character: any other boundary requires segmenting the whole row. */
 function isGraphemeStart(text: string, offset: number): boolean {
   if (text.charAt(offset) <= '~') return true;
   if (text.charAt(offset - 1) > '~') return false;
   return collectGraphemes(text.slice(offset - 1, offset + 2))[0]?.length === 1;
 }
 
-/** Holds after a space or a comma, and before the dot of a method or a field. */
+/** True after a space or a comma, and before the dot of a method or a field. */
 function isBetweenExpressions(text: string, offset: number): boolean {
   const before = text.charAt(offset - 1);
   const after = text.charAt(offset);
@@ -35,7 +35,7 @@ function isBetweenExpressions(text: string, offset: number): boolean {
   return after === '.' && before !== '.' && /[a-z_]/i.test(text.charAt(offset + 1));
 }
 
-/** Holds after the `::` of a path and the `(` of an argument list. */
+/** True after the `::` of a path and the `(` of an argument list. */
 function isInsideCall(text: string, offset: number): boolean {
   return /^(?::[^: ]|\([^) ])$/.test(text.slice(offset - 1, offset + 1));
 }
@@ -47,7 +47,7 @@ function isTokenBoundary(text: string, offset: number): boolean {
 }
 
 /**
- * Returns where a row should end that has room for `from` to `to`, which is a grapheme boundary. A
+ * Returns the break offset for a row that can fit `from` to `to`, which is a grapheme boundary. A
  * token or one of `unbrokenRanges` is split only when it fills the row.
  */
 export function findRowBreak(
@@ -67,7 +67,7 @@ export function findRowBreak(
 
   const startsOperand = (offset: number): boolean =>
     isTokenBoundary(text, offset) && !TRAILING_PUNCTUATION.includes(text.charAt(offset));
-  // A preferred break is not worth a row that stays two thirds empty.
+  // A preferred break is skipped when it would leave two thirds of the row empty.
   const minPreferredOffset = textStart + (to - textStart) / 3;
   return (
     findLastBreak(minPreferredOffset, (offset) => isBetweenExpressions(text, offset)) ??

@@ -21,7 +21,7 @@ test('a problem in the middle of the file is in the middle of the track', () => 
   expect(findMarksOfLines([500, 'warning'])).toEqual([{ top: 200, severity: 'warning' }]);
 });
 
-test('an error wins the mark that it shares with a warning', () => {
+test('a mark shared by an error and a warning shows the error', () => {
   expect(findMarksOfLines([500, 'error'], [501, 'warning'])).toEqual([
     { top: 200, severity: 'error' },
   ]);

@@ -22,7 +22,9 @@ export function getTrackScale(contentHeight: number, viewportHeight: number): nu
   );
 }
 
-/** Each mark is where the middle of the handle is when its problem is in the middle of the screen. */
+/**
+ * Each mark is at the handle's center for the scroll position that centers its problem on screen.
+ */
 export function findProblemMarks(
   state: EditorState,
   geometry: EditorGeometry,

@@ -5,7 +5,7 @@ import { getDisplayMap } from './DisplayMap';
 import type { WrapOptions } from './wrapLine';
 
 const MAX_STICKY_ROW_COUNT = 3;
-/** Sticky rows cover code, so they get at most one row in this many. */
+/** Sticky rows cover code, so there is at most one per this many viewport rows. */
 const VIEWPORT_ROWS_PER_STICKY_ROW = 8;
 
 export function getStickyRowLimit(viewportRowCount: number): number {
@@ -15,7 +15,7 @@ export function getStickyRowLimit(viewportRowCount: number): number {
   );
 }
 
-/** Keeps the outermost headers, but gives up as many of them as the function's header needs. */
+/** Keeps the outermost headers, but drops as many as needed to include the function's header. */
 function limitHeaders(state: EditorState, headerOffsets: number[], rowCount: number): number[] {
   const functionIndex = headerOffsets.findLastIndex((offset) => isFunctionHeader(state, offset));
   const endIndex = Math.max(rowCount, functionIndex + 1);

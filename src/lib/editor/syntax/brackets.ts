@@ -24,7 +24,7 @@ export const OPENERS_BY_CLOSER = new Map(
 
 const BRACKET_PATTERN = /[()[\]{}]/g;
 
-/** Each type of bracket is matched on its own, so an unclosed `(` does not disturb the braces. */
+/** Each type of bracket is matched separately, so an unclosed `(` does not affect the braces. */
 function removeMatchedPairs(brackets: Iterable<Bracket>): Bracket[] {
   const stacks: Record<string, Bracket[]> = {};
   for (const bracket of brackets) {

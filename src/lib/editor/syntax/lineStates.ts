@@ -44,7 +44,7 @@ interface LeafStates {
   states: LineState[];
 }
 
-/** Lines are read in runs, so most of them are in the same leaf as the one before. */
+/** Lines are read sequentially, so most are in the same leaf as the previous one. */
 let lastLeaf: LeafStates | undefined;
 
 function findLeafStates(doc: Text, language: Language, lineNumber: number): LeafStates {

@@ -12,7 +12,7 @@ const PRIMITIVE_TYPES = new Set(
   'bool char str f32 f64 i8 i16 i32 i64 i128 isize u8 u16 u32 u64 u128 usize'.split(' '),
 );
 
-/** A character literal is matched whole, because only its end tells it from a lifetime. */
+/** A character literal is matched whole, because only its end distinguishes it from a lifetime. */
 const LITERAL_OPENER_PATTERN =
   /\/[/*]|"|\b(?:[bc]|[bc]?r#*)"|(?:\bb)?'(?:[^\\']|[\uD800-\uDBFF].|\\(?:x\w\w|u\{\w*\}|.))'/g;
 const COMMENT_DELIMITER_PATTERN = /\/\*|\*\//g;

@@ -5,7 +5,9 @@ import { findOpenBrackets } from './brackets';
 import { getSyntaxContext } from './lineStates';
 import { findStatementStart } from './statements';
 
-/** More than are ever shown. It bounds the work in a file with many unclosed braces. */
+/**
+ * Above the number of scopes ever shown. It bounds the work in a file with many unclosed braces.
+ */
 const MAX_SCOPE_DEPTH = 6;
 
 function findHeaderLine({ doc }: EditorState, braceOffset: number): Line {

@@ -7,7 +7,7 @@ export const ACCESS_CHAIN_PATTERN =
 
 const LINK_PATTERN = /^\w+|(?<=\.)\w+|^./g;
 
-/** Stands for the member that is being completed. */
+/** A placeholder for the member that is being completed. */
 const PLACEHOLDER = '_';
 
 /** Keyed by `member`, and by `receiver.member`, where the receiver is the previous name. */

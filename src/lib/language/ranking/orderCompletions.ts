@@ -42,7 +42,7 @@ const OWN_MEMBER_SHARE = 0.85;
 /** The server's relevance is a sum of small bonuses, which `sortText` subtracts from this value. */
 const NEUTRAL_SORT_VALUE = 0x7fffffff;
 
-/** Larger bonuses are for a matching return type, which says little before the chain is complete. */
+/** Caps the bonus for a matching return type, a weak signal before the method chain is complete. */
 const MAX_RELEVANCE = 2;
 
 /** Rounded from a softmax regression, on crates that neither the table nor the benchmark uses. */
@@ -55,11 +55,11 @@ const WEIGHTS = {
   projectName: 0.2,
 };
 
-/** The user's history could not be fitted. A choice counts about as much as a use nearby. */
+/** Not fitted, for lack of data. An accepted completion is weighted about like a nearby use. */
 const CHOICE_WEIGHT = 1.4;
 const DISCOURAGED_PENALTY = 3;
 
-/** What is known about the expression before the dot. */
+/** The expression before the dot. */
 export interface Receiver {
   name: string;
   typeFamily: string;
@@ -83,8 +83,8 @@ function isOwnMember({ kind, isFromTrait }: Completion): boolean {
 }
 
 /**
- * A receiver with nearly all methods of a family is used like it, whatever its name: a smart
- * pointer, the project's own iterator, or an argument of a macro, whose type the server cannot give.
+ * A receiver with nearly all methods of a family is assigned to it regardless of its name: a smart
+ * pointer, the project's own iterator, or a macro argument whose type the server cannot infer.
  */
 function findFamily(completions: readonly Completion[], typeFamily: string): Family {
   const names = uniq(completions.map(({ name }) => name));
@@ -135,7 +135,10 @@ function createMemberScorer(
   };
 }
 
-/** Returns the likeliest first. Other names than members keep the server's order, except in ties. */
+/**
+ * Returns the most probable first. Names that are not members keep the server's order, except in
+ * ties.
+ */
 export function orderCompletions(
   completions: readonly Completion[],
   { receiver, choiceCounts }: RankingContext,
