@@ -28,10 +28,10 @@ const CRATES = [
   ...['regex-syntax@0.8.12', 'textwrap@0.16.4'],
 ];
 
-/** Keeps the habits of one large crate from outweighing the others. */
+/** Limits the influence of any one large crate on the counts. */
 const MAX_CALL_COUNT_PER_CRATE = 2_500;
 
-/** A type that fewer crates use may be one of their own. */
+/** A type that fewer crates use is likely defined by one of them, and not by std. */
 const MIN_CRATE_COUNT_PER_FAMILY = 4;
 
 interface StdCall {

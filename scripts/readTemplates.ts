@@ -3,7 +3,7 @@ import { join, relative } from 'node:path';
 
 const TEMPLATES_DIRECTORY = join(__dirname, '../templates');
 
-/** What running a template on a computer, or browsing it, leaves behind. */
+/** Matches the build output and hidden files that running or browsing a template creates. */
 const IGNORED_NAME_PATTERN = /^target$|^\./;
 
 /** Follows symlinks, which is how a template includes the files of `templates/shared`. */

@@ -6,7 +6,7 @@ import { createStorageDocument, getStorageDirectory } from '../documents/simulat
 import { pickStoragePath } from './storagePicker';
 import { createButton, openSystemDialog } from './systemDialog';
 
-/** Gives the simulated device storage a picker, a share sheet and an installer for people to use. */
+/** Adds an interactive picker, share sheet and installer to the simulated device storage. */
 export function createBrowserDocuments({
   documents,
   fileSystem,

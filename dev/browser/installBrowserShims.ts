@@ -61,7 +61,7 @@ window.addEventListener(
 );
 
 // Android views have no focus ring or permanent scrollbar, and a long press selects no label.
-// Chromium would take a drag of a slider for a swipe to the previous page.
+// Chromium would interpret a drag of a slider as a swipe to the previous page.
 const style = document.createElement('style');
 style.textContent = `
   * { scrollbar-width: none; -webkit-tap-highlight-color: transparent; }

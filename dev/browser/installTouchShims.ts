@@ -12,7 +12,7 @@ document.addEventListener(
   { capture: true },
 );
 
-// The browser would take a pinch for its own zoom.
+// The browser would otherwise handle a pinch as page zoom.
 document.addEventListener(
   'touchstart',
   (event) => {
@@ -39,7 +39,7 @@ document.addEventListener(
   { capture: true },
 );
 
-// react-native-web would take the mouse events that follow a long touch for a second press.
+// react-native-web would interpret the mouse events that follow a long touch as a second press.
 document.addEventListener(
   'mousedown',
   (event) => {

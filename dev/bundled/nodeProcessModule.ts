@@ -17,7 +17,7 @@ interface Child {
 }
 
 interface NodeProcessModule extends ProcessModule {
-  /** Does to the children what the death of the app does, and resolves when all have exited. */
+  /** Closes each child's stdin, as the app's death does, and resolves when all have exited. */
   closeEveryStdin: () => Promise<void>;
 }
 

@@ -9,13 +9,13 @@ import { type CopyFile, copyTree, type TreeCopy } from './copyTree';
 const URI_PREFIX = 'content://simulated-storage/';
 
 interface DocumentState {
-  /** What both pickers return. Null is a user who dismisses them. */
+  /** The result of both pickers. Null simulates a dismissal. */
   pickedPath: string | null;
   sharedFiles: { path: string; mimeType: string }[];
   installedPackagePaths: string[];
 }
 
-/** Device storage as an ordinary directory, with pickers whose answer a test sets. */
+/** Device storage as an ordinary directory, with pickers whose result a test sets. */
 export interface SimulatedDocuments extends DocumentService {
   /** Exists once something has been created in it. */
   storageDirectory: string;

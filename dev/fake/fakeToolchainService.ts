@@ -60,7 +60,7 @@ interface FakeToolchainState {
 
 export interface FakeToolchainService extends ToolchainService {
   state: FakeToolchainState;
-  /** Does what the stub of a build tool does when a process starts it. */
+  /** Simulates a process starting the stub of a build tool, which requests the extraction. */
   requestBuildTools: () => void;
 }
 

@@ -11,7 +11,9 @@ import type { LearnSource } from '@toolchain/learn/LearnSource';
 /** Relative to the sysroot: rustup's `rust-docs` component, and Debian's `rust-doc` package. */
 const HTML_PATHS = ['share/doc/rust/html', 'share/doc/rust-doc/html'];
 
-/** The app asks before each file that it reads, and computing a cache key starts processes. */
+/**
+ * Cached, because the app calls this before each file read and a cache key takes several processes.
+ */
 const directoriesBySection = new Map<LearnSection, string>();
 
 export async function createHostSource(environment?: Environment): Promise<LearnSource> {

@@ -51,8 +51,9 @@ function formatCookie({ socket }: IncomingMessage, token: string): string {
 }
 
 /**
- * Serves the preview and its services on loopback. The services start arbitrary processes, so they
- * need this server's own origin, against other pages, and a token, against other accounts.
+ * Serves the preview and its services on loopback. The services start arbitrary processes, so a
+ * request needs this server's origin, which excludes other pages, and a token, which excludes other
+ * accounts.
  */
 export async function startDevHost(options: DevHostOptions): Promise<DevHost> {
   const token = randomUUID();

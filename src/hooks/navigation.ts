@@ -8,7 +8,7 @@ export function showTab(path: TabPath): void {
   router.navigate(path);
 }
 
-/** A screen that a link opened has nothing under it, and goes back to Projects. */
+/** A screen opened by a deep link has no history, so this falls back to Projects. */
 export function navigateBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');

@@ -19,7 +19,9 @@ export function acceptPress(
   return !isTouch || tapGuard.acceptTap(tap);
 }
 
-/** Whether a tap gesture is the second tap on a control, such as a menu item, that has gone. */
+/**
+ * Whether a tap gesture is the second tap on a control, such as a menu item, that has unmounted.
+ */
 export function isRepeatedTapGesture(touch: { absoluteX: number; absoluteY: number }): boolean {
   // A gesture event carries no time of its own.
   const timestamp = performance.now();

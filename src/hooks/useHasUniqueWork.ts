@@ -7,12 +7,12 @@ import type { Project } from '@/lib/model/project';
 
 import { useApp } from './useApp';
 
-/** Keeps the scan out of start-up, and merges the updates of the list that follow its focus. */
+/** Delays the scan past start-up, and debounces the list updates that follow a focus event. */
 const SCAN_DELAY_MS = 500;
 
 /**
- * Returns the latest result of `hasUniqueWork` for a project, or the likely one until there is a
- * result, so that rows seldom change. Scans one project at a time, while the screen is focused.
+ * Returns the latest result of `hasUniqueWork` for a project, or an estimate until the first scan
+ * ends. Scans one project at a time, while the screen is focused.
  */
 export function useHasUniqueWork(projects: readonly Project[]): (project: Project) => boolean {
   const { system, stores } = useApp();

@@ -9,7 +9,7 @@ import type { Size } from '@/lib/layout/windowLayout';
 import { tapGuard } from './tapGuard';
 import { useKeyboardHeight } from './useKeyboardHeight';
 
-/** A popover can wait for the language server. After longer, a key has probably opened it. */
+/** A popover can open late, after a server response. An older tap is assumed to be unrelated. */
 const MAX_ANCHOR_AGE_MS = 3_000;
 
 /** Returns bounds inside `AppFrame`, next to the control whose tap mounted the caller. */

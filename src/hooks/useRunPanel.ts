@@ -65,7 +65,9 @@ export function useIsProgramFocused(): boolean {
   return hasFocus;
 }
 
-/** Above a small phone's keyboard the panel needs the symbol row's room, until typing closes it. */
+/**
+ * True when the panel hides the symbol row above a small phone's keyboard. Typing closes the panel.
+ */
 export function useIsSymbolRowHidden(): boolean {
   const { setOpen } = useApp().stores.runPanel.getState();
   const isOpen = useAppStore('runPanel', (state) => state.isOpen);
@@ -75,7 +77,7 @@ export function useIsSymbolRowHidden(): boolean {
   return isSymbolRowHidden;
 }
 
-/** A paused program's values need the keyboard's room. */
+/** Hides the keyboard when the debugger pauses, to leave height for the variables. */
 export function useHideKeyboardAtPause(): void {
   const editor = useEditor();
   const debuggerStore = useApp().stores.debugger;
@@ -88,7 +90,7 @@ export function useHideKeyboardAtPause(): void {
   );
 }
 
-/** Gives the keyboard back to the code when the program that has it ends or leaves the screen. */
+/** Returns the focus to the code when the focused program exits or is no longer shown. */
 export function useFocusReturn(isProgramShown: boolean): void {
   const { softKeyboard, stores } = useApp();
   // A keyboard that the user has closed stays closed.

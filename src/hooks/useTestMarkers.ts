@@ -9,10 +9,10 @@ import { findProject } from '@/stores/projects/ProjectsState';
 
 import { useApp, useAppStore } from './useApp';
 
-/** The scan reads the whole file, so it waits for a pause. Markers follow the text meanwhile. */
+/** The scan reads the whole file, so it is debounced. Markers are mapped through edits. */
 const SCAN_DELAY_MS = 800;
 
-/** Scanning a longer file would hold up the next keystroke for more than 100 ms. */
+/** Scanning a longer file would delay the next keystroke for more than 100 ms. */
 const MAX_SCANNED_LENGTH = 300_000;
 
 function runTestItem(

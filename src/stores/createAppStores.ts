@@ -97,7 +97,8 @@ export async function createAppStores(system: System): Promise<AppStores> {
   const projects = await createProjectsStore({
     system,
     feedback,
-    // The one call to a later store. It happens only when the user renames or deletes a project.
+    // The only forward reference to a store. It happens only when the user renames or deletes a
+    // project.
     releaseProject: (project, reason): Promise<void> =>
       session.getState().releaseProject(project, reason),
   });

@@ -106,7 +106,7 @@ describe('Run', () => {
   test.each([
     ['Send', '42', 'You guessed: 42.'],
     ['End input', '', 'You guessed: .'],
-  ])('%s answers a program that reads a line', async (buttonLabel, input, expectedText) => {
+  ])('%s sends input to a program that reads a line', async (buttonLabel, input, expectedText) => {
     await openProject({ 'src/main.rs': ECHO_SOURCE });
     await pressControl('Run');
 

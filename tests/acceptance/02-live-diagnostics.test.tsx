@@ -19,7 +19,7 @@ test('check 2: a typed error gets a marker on its line, and Problems lists it', 
   await waitFor(() => expect(app.getMarkedText()).toContain('let y: i32 = $0"a";'));
 });
 
-test('the message for the line of the cursor leads to the explanation of the error', async () => {
+test('the message for the line of the cursor links to the explanation of the error', async () => {
   const app = await renderAnalyzedProject({ 'src/main.rs': 'fn main() {\nlet y: i32 = "a";\n}\n' });
 
   tapCode(app, 1, 0);

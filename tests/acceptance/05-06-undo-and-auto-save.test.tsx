@@ -70,7 +70,7 @@ test('check 6: auto-save clears the dot and writes the text of the editor', asyn
   expect(await app.fixture.readText(MAIN)).toBe(SOURCE.replace('one', 'one edited'));
 });
 
-test('text typed just before the app is left is back after it is killed', async () => {
+test('text typed just before the app is backgrounded is restored after it is killed', async () => {
   const addAppStateListener = jest.spyOn(AppState, 'addEventListener').mockClear();
   const app = await renderEditor();
   typeAt(app, 0, 6, '1');

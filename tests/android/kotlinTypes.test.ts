@@ -48,7 +48,7 @@ test('the Kotlin that needs no Android class has no type error', () => {
   expect(checkedPaths.flatMap(listErrors)).toEqual([]);
 });
 
-test('the type check finds the planted errors', () => {
+test('the type check finds the injected errors', () => {
   const lines = readFileSync(INJECTED_ERRORS_PATH, 'utf8').split('\n');
 
   expect(listErrors(INJECTED_ERRORS_PATH).map(({ line }) => line)).toEqual(

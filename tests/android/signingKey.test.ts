@@ -40,7 +40,7 @@ test('a later build keeps the key', async () => {
   expect(await readFile(join(keyDirectory, 'keystore.p12'))).toEqual(keyStore);
 });
 
-test('a failure of keytool leaves nothing that a later build would take for a key', async () => {
+test('a failure of keytool leaves no partial key for a later build', async () => {
   const keyDirectory = await createKeyPath();
   jest.spyOn(childProcess, 'execFile').mockImplementation(() => {
     throw new Error('spawn keytool ENOENT');

@@ -9,7 +9,7 @@ import { preparePhoneForEachTest } from './support/preparedPhone';
 
 const getPhone = preparePhoneForEachTest();
 
-/** Plants `statement` where `index.ts` runs it before the first render. */
+/** Injects `statement` where `index.ts` runs it before the first render. */
 function launchWithStatement(statement: string) {
   const bundle = compileBundle((source) =>
     source.replace('function createAndroidServices() {', `$& ${statement};`),

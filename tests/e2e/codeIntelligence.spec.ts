@@ -131,7 +131,7 @@ test('a selection that ends at a warning has its message and Cut apart', async (
   page,
   openCode,
 }) => {
-  // In less height the message gives way to the clipboard bar.
+  // In a shorter window the clipboard bar hides the message.
   await page.setViewportSize({ width: 360, height: 740 });
   await openCode('fn main() {\n    let unused = 1;\n}\n');
   await tapAtCenter(page, page.getByLabel('Code editor'));

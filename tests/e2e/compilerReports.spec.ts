@@ -29,7 +29,7 @@ function listOverflowingTexts(report: Locator) {
     );
 }
 
-test('the errors that learners meet most read whole in Problems', async ({ page, peacrab }) => {
+test('common beginner errors are fully visible in Problems', async ({ page, peacrab }) => {
   const codes = Object.keys(LEARNER_ERROR_SOURCES);
   await peacrab.prepareData((app) => createTestProject(app, 'hello', LEARNER_ERROR_FILES));
   await peacrab.openApp('/editor');
@@ -46,7 +46,7 @@ test('the errors that learners meet most read whole in Problems', async ({ page,
   }
 });
 
-test('a borrow error reads whole in Run Output', async ({ page, peacrab }) => {
+test('a borrow error is fully visible in Run Output', async ({ page, peacrab }) => {
   const source = `${LEARNER_ERROR_SOURCES.E0382!}fn main() {}\n`;
   await peacrab.prepareData((app) => createTestProject(app, 'hello', { 'src/main.rs': source }));
   await peacrab.openApp('/editor');

@@ -242,7 +242,7 @@ test('a tap on a line number goes to the start of that line', async ({ page, ope
   await expect(getInput(page)).toHaveValue('first();\n_second();\n');
 });
 
-test('a line that a search revealed is back after a visit to another tab', async ({
+test('a line that a search revealed is still visible after a visit to another tab', async ({
   page,
   openCode,
 }) => {

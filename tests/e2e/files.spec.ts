@@ -7,7 +7,7 @@ import { createTestProject } from '@tests/support/testApp';
 import { test } from './support/test';
 import { getCenter, performDrag, tapControl } from './support/touch';
 
-test('unsaved text is back after a relaunch', async ({ page, peacrab }) => {
+test('unsaved text is restored after a relaunch', async ({ page, peacrab }) => {
   await peacrab.prepareData(async (app) => {
     await app.stores.settings.getState().updateSettings({ autoSaveDelaySec: 0 });
     await createTestProject(app, 'hello', { 'src/main.rs': '' });

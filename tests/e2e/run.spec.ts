@@ -26,7 +26,7 @@ test('check 1: creates a project, changes its message and runs it', async ({ pag
   await expect(page.getByLabel('Hide output panel').getByText('Success')).toBeVisible();
 });
 
-test('answers a program, and keeps the soft keyboard for the next line', async ({
+test('sends input to a program, and keeps the soft keyboard for the next line', async ({
   page,
   peacrab,
 }) => {

@@ -14,7 +14,7 @@ test.beforeEach(async ({ peacrab }) => {
   await peacrab.openApp('/editor');
 });
 
-test('one tap leads to the next error, ready to type', async ({ page }) => {
+test('one tap moves the cursor to the next error, ready to type', async ({ page }) => {
   await tapControl(page, 'Next error');
 
   await expect(page.getByLabel('Code input')).toBeFocused();

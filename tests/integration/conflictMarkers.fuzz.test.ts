@@ -10,7 +10,7 @@ const RUN_COUNT = 300;
 const CHOICE_ARGS = { ours: '--ours', theirs: '--theirs', both: '--union' };
 
 const line = fc.constantFrom('a', 'b', 'c', '', '}', 'é🦀', '======', '<<<<<<', '>>>>>>>x', 'x\ry');
-/** What one side makes of a line of the ancestor. Null keeps it. */
+/** One side's replacement for a line of the merge base. Null keeps the line. */
 const edit = fc.option(fc.array(line, { maxLength: 2 }), { freq: 2 });
 const rows = fc.array(fc.record({ ours: edit, theirs: edit }), {
   minLength: 1,

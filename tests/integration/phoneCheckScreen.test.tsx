@@ -27,7 +27,7 @@ test('every check passes on working tools', async () => {
   expect(screen.getAllByText('Passed')).toHaveLength(AUTOMATIC_CHECKS.length);
 });
 
-test('a failure shows its remedy, and is in the copied report', async () => {
+test('a failure shows its fix hint, and is in the copied report', async () => {
   await runChecksFromAbout({ isOnline: false });
 
   await pressControl('Copy report');

@@ -104,7 +104,7 @@ test('one Undo restores every file', async () => {
   ]);
 });
 
-test('leaves an excluded file alone', async () => {
+test('skips an excluded file', async () => {
   const project = await startProject({ 'a.rs': 'old', 'b.rs': 'old' });
   await project.previewReplacement({ text: 'old' }, 'new');
   project.search.toggleExclusion('b.rs');

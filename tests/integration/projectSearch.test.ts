@@ -53,7 +53,7 @@ describe.each([
     expect((await runSearch(session, { text: 'needle' })).locations).toEqual(['a.rs:0:4']);
   });
 
-  test('covers dotfiles and odd names, but not .git or build output', async () => {
+  test('covers dotfiles and special characters, but not .git or build output', async () => {
     const paths = [
       '-a [1] #é.rs',
       '.cargo/config.toml',

@@ -210,7 +210,7 @@ describe('a suspended job', () => {
     return shell;
   }
 
-  test('is not killed without a question', async () => {
+  test('is not killed without a confirmation', async () => {
     const { app, getSession } = await suspendJob();
 
     const [, dialog] = await Promise.all([

@@ -20,7 +20,7 @@ async function createFixture() {
   return createPhoneCheckFixture(await createSandboxServices());
 }
 
-/** Answers as the app's forwarder does when Android's resolver fails. Resolves to its port. */
+/** Responds as the app's forwarder does when Android's resolver fails. Resolves to its port. */
 async function startFailingDnsServer() {
   const socket = createSocket('udp4', (query, { port, address }) => {
     const response = encode({ ...decode(query), type: 'response', flags: SERVFAIL_RESPONSE_CODE });
@@ -39,7 +39,7 @@ test('the bundled tools pass every check', async () => {
   expect([...results.values()]).toMatchObject(AUTOMATIC_CHECKS.map(() => ({ status: 'passed' })));
 });
 
-test('a name that does not resolve gets the remedy for DNS', async () => {
+test('a name that does not resolve gets the fix hint for DNS', async () => {
   const { replaceRegistry, injectVariables, runCheck } = await createFixture();
   await replaceRegistry((await startHttpsServer()).indexUrl);
   injectVariables({ PEACRAB_DNS_PORT: String(await startFailingDnsServer()) });
@@ -49,7 +49,7 @@ test('a name that does not resolve gets the remedy for DNS', async () => {
   });
 });
 
-test('a certificate that is not trusted gets the remedy for TLS', async () => {
+test('a certificate that is not trusted gets the fix hint for TLS', async () => {
   const { replaceRegistry, runCheck } = await createFixture();
   await replaceRegistry((await startHttpsServer()).indexUrl);
 

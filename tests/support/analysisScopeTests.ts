@@ -153,7 +153,7 @@ export function defineAnalysisScopeTests(createServices: () => Promise<SystemSer
     },
   );
 
-  test('navigation goes on while the manifest is broken', async () => {
+  test('navigation still works while the manifest is broken', async () => {
     const fixture = await startFixture();
 
     await fixture.writeText('Cargo.toml', `${MANIFEST}rustix = `);

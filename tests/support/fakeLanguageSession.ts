@@ -5,7 +5,7 @@ import { createFakeServices } from '@dev/fake/createFakeServices';
 import { registerCleanup } from './cleanup';
 import { createLanguageSession } from './languageSession';
 
-/** Longer than any debounce of the language stores. */
+/** Longer than any debounce delay in the language stores. */
 const SETTLING_TIME_MS = 2_000;
 
 export const advancePastDebounces = () => jest.advanceTimersByTimeAsync(SETTLING_TIME_MS);

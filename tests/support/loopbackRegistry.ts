@@ -120,7 +120,7 @@ export async function startLoopbackRegistry(
         ),
       ),
     stopRegistry: () => server.close().closeAllConnections(),
-    /** Leaves the next request unanswered, and resolves when it has arrived. */
+    /** Sends no response to the next request, and resolves when it has arrived. */
     stallNextRequest: () => new Promise<void>((resolve) => (onStalledRequest = resolve)),
   };
 }

@@ -7,7 +7,7 @@ import {
 } from '@toolchain/learn/books/ConvertedBook';
 
 interface SamplePage {
-  /** That of a real page on the same subject, so that the app's links to chapters work. */
+  /** The path of a real page on the same subject, so that the app's links to chapters work. */
   path: string;
   sectionNumber?: string;
   title: string;

@@ -21,7 +21,7 @@ const COMMANDS = new Map<string, FakeProgram>([
   ['pwd', (context) => runEcho({ ...context, args: [context.cwd] })],
 ]);
 
-/** A shell that knows `cargo`, `echo`, `pwd`, `exit` and `$?`. */
+/** A shell that supports `cargo`, `echo`, `pwd`, `exit` and `$?`. */
 export const runFakeBash: FakeProgram = (context) => {
   if (context.args.some((arg) => arg.includes('mkfifo'))) return runFakeController(context);
   if (context.args.some((arg) => arg.includes('$0/records'))) return runFakeGdb(context);

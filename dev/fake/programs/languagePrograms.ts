@@ -4,7 +4,7 @@ import { runRustc } from './rustc/rustc';
 
 const GREP_NO_MATCH_EXIT_CODE = 1;
 
-/** Answers `realpath --zero -- PATH...`. The fake file system has no symlinks. */
+/** Implements `realpath --zero -- PATH...`. The fake file system has no symlinks. */
 const runRealpath: FakeProgram = ({ args, writeStdout }) => {
   for (const path of args.slice(args.indexOf('--') + 1)) writeStdout(`${path}\0`);
   return 0;

@@ -9,7 +9,7 @@ import type { FakeProgram, FakeProgramContext } from '../FakeProgram';
 
 const GIT_PATH_PATTERN = /(^|\/)\.git\//;
 
-/** Understands the globs `NAME`, which selects files by name, and `!/PATH`. */
+/** Supports the globs `NAME`, which selects files by name, and `!/PATH`. */
 function listFilePaths({ args, cwd, fileSystem }: FakeProgramContext): string[] {
   const matchArgs = (pattern: RegExp): string[] =>
     args.flatMap((arg) => pattern.exec(arg)?.[1] ?? []);
@@ -61,7 +61,10 @@ function formatMessage(
   return `${JSON.stringify({ type: 'match', data })}\n`;
 }
 
-/** Answers `--files --null`, `--json` and `--only-matching --with-filename`. It reads no ignore files. */
+/**
+ * Implements `--files --null`, `--json` and `--only-matching --with-filename`. It reads no ignore
+ * files.
+ */
 export const runFakeRipgrep: FakeProgram = async (context) => {
   const { args, writeStdout, writeStderr } = context;
   if (args.at(-1) === '--null') {

@@ -1,6 +1,6 @@
 import type { ProcessService } from '@/services/ProcessService';
 
-/** The output of one process that may be on its way to the page: one read of a pipe. */
+/** The unacknowledged output allowed per process. It equals one read of a pipe. */
 const WINDOW_BYTES = 64 * 1024;
 
 /**

@@ -18,7 +18,9 @@ export type ClientMessage =
   | { type: 'unsubscribe'; id: number }
   | { type: 'pong' };
 
-/** The page answers `ping` with `pong`, which shows that it has handled each earlier message. */
+/**
+ * The page responds to `ping` with `pong`, which shows that it has handled each earlier message.
+ */
 export type HostMessage =
   | { type: 'ping' }
   | { type: 'result'; id: number; value?: unknown }

@@ -7,7 +7,7 @@ import type { SystemServices } from '@/services/Services';
 import { addFlowControl } from './addFlowControl';
 import { decodeClientMessage, encodeMessage, type HostMessage, type ServiceName } from './protocol';
 
-/** Answers the calls of one page, in the order in which they arrive. */
+/** Handles the calls of one page, in the order in which they arrive. */
 export function serveConnection(socket: WebSocket, hostServices: SystemServices): void {
   const subscriptions = new Map<number, Unsubscribe>();
   const sendMessage = (message: HostMessage): void => socket.send(encodeMessage(message));

@@ -13,7 +13,9 @@ import { prepareLanguageServer } from '../prepareLanguageServer';
 import { prepareLearnContent } from '../prepareLearnContent';
 import { OVERLAY_LIBRARY_NAME, prepareOverlayLibrary } from '../prepareOverlayLibrary';
 
-/** What the computer's tools need to find each other, a proxy and its certificates. */
+/**
+ * The inherited variables: those that locate the computer's tools, a proxy and its certificates.
+ */
 const INHERITED_VARIABLE_PATTERN =
   /^(PATH|TMPDIR|RUSTUP_\w+|SSL_CERT_(FILE|DIR)|GIT_SSL_CAINFO|CURL_CA_BUNDLE|(HTTPS?|NO)_PROXY)$/i;
 

@@ -7,7 +7,7 @@ import { CopyReportRow } from './CopyReportRow';
 
 interface ReportSectionProps {
   reportText: string;
-  /** Says what the report can reveal. */
+  /** Tells the user which private data the report can contain. */
   note: string;
 }
 

@@ -12,7 +12,7 @@ import { SourceButton } from './SourceButton';
 
 interface ApiItemHeaderProps {
   item: ApiItem;
-  /** The path of what contains the item. */
+  /** The linked path of the item's parent module or type. */
   breadcrumbs: Signature;
 }
 

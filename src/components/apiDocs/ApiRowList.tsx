@@ -18,7 +18,7 @@ const SCROLL_REPORT_DELAY_MS = 100;
 
 interface ApiRowListProps {
   rows: RowList;
-  /** What the rows are, such as `Methods`. */
+  /** The plural name of the row type, such as `Methods`. */
   label: string;
   /** Hidden while a filter is typed, which leaves room for matches above the keyboard. */
   introduction: ReactNode;

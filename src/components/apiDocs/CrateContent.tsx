@@ -35,7 +35,7 @@ function TrustedContent<Value>({ loadValue, children }: CrateContentProps<Value>
   );
 }
 
-/** Content that cargo makes from the open project, which therefore has to be trusted. */
+/** Loads content by running cargo in the open project, so it requires the project to be trusted. */
 export function CrateContent<Value>(props: CrateContentProps<Value>): ReactNode {
   const { requestTrust } = useApp().stores.projects.getState();
   const project = useActiveProject();

@@ -12,7 +12,7 @@ import { AsyncContent } from '../ui/AsyncContent';
 import { IconButton } from '../ui/IconButton';
 import { Sheet } from '../ui/Sheet';
 
-/** Longer than nearly every function of std. */
+/** The number of lines in the source sheet. It covers nearly every function of std. */
 const EXCERPT_LINE_COUNT = 200;
 
 function SourceExcerpt({ source }: { source: SourceLink }): ReactNode {

@@ -77,7 +77,7 @@ describe('a page of std', () => {
     expect(await screen.findAllByRole('heading', { name })).not.toHaveLength(0);
   });
 
-  test('leads from an implementation to its trait', async () => {
+  test('navigates from an implementation to its trait', async () => {
     await openVec();
     await pressControl('Traits', 'radio');
 
@@ -105,7 +105,7 @@ describe('the project’s crates', () => {
     expect(await screen.findByText('The crate rand.')).toBeOnTheScreen();
   });
 
-  test('lead from an item to its line in the editor', async () => {
+  test('navigate from an item to its line in the editor', async () => {
     const { stores } = await renderProject();
     await openLearnCard(/^Crates/);
     await pressControl('hello');

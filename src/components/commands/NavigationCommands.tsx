@@ -16,7 +16,7 @@ export function NavigationCommands(): ReactNode {
       label: `Show ${label}`,
       icon,
       shortcuts: [shortcut],
-      // As in VS Code, the terminal's shortcut also leads back to the code.
+      // As in VS Code, the terminal's shortcut also returns to the Editor.
       isEnabled: path !== pathname || path === '/terminal',
       runCommand: () => showTab(path === pathname ? '/editor' : path),
     })),

@@ -18,7 +18,7 @@ interface ConflictCardProps {
   title: string;
   subtitle: string;
   operation: PendingOperation;
-  /** Absent when the sides cannot be told apart, which leaves only Edit. */
+  /** Undefined when the conflict's sides cannot be parsed. The card then offers only Edit. */
   renderSide?: (side: Side) => ReactNode;
   onKeepSide: (side: Side) => void;
   thirdChoice?: { label: string; onPress: () => void };

@@ -16,7 +16,7 @@ const VIEWS = [
   { view: 'output', label: 'Output', icon: terminalLine },
 ] as const;
 
-/** The most used is last, nearest to the right thumb. */
+/** The most used control is last, where it is easiest to reach with the right thumb. */
 const STEP_CONTROLS = [
   DEBUG_CONTROLS.runToCursor,
   DEBUG_CONTROLS.stepOut,
@@ -32,7 +32,7 @@ interface DebugBarProps {
   onViewChange: (view: DebugView) => void;
 }
 
-/** One row, since the panel has few: its three views, then the controls. */
+/** The three view tabs and the step controls, in one row to save the panel's height. */
 export const DebugBar = memo(function DebugBar({
   isPaused,
   shownView,

@@ -61,7 +61,7 @@ function useStartCommands(project: Project): Command[] {
       id: 'debug',
       label: 'Debug',
       icon: RUN_COMMAND_ICONS.debug,
-      // During a session the key means Continue.
+      // During a debug session the shortcut runs Continue instead.
       shortcuts: isDebugging ? [] : ['F5'],
       runCommand: () => startDebugging({ kind: 'debug' }),
     },

@@ -72,7 +72,7 @@ test('Stack names the function and its line', async () => {
   expect(await screen.findByRole('button', { name: 'main, main.rs:3' })).toBeSelected();
 });
 
-test('a watch joins the variables', async () => {
+test('an added watch is listed with the variables', async () => {
   await pauseAtLine3();
 
   await pressControl('Add watch');

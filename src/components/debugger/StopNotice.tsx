@@ -4,7 +4,7 @@ import type { StopEvent } from '@/api/debugger/DebugSession';
 
 import { Notice } from '../ui/Notice';
 
-/** Renders nothing for a stop that the user asked for. */
+/** Explains an unexpected stop. Renders nothing for a stop that the user requested. */
 export function StopNotice({ stopEvent }: { stopEvent: StopEvent }): ReactNode {
   if (stopEvent.reason === 'panic') {
     const message = stopEvent.message ?? 'The panic has no message.';

@@ -48,7 +48,7 @@ interface NodeRowProps {
   inspector: PauseInspector;
 }
 
-/** A step creates every node anew, but changes few of them. */
+/** Memoized by value, because a step recreates every node but changes few of them. */
 const NodeRow = memo(function NodeRow({ node, isWatch, inspector }: NodeRowProps): ReactNode {
   const { removeWatch } = useApp().stores.debugger.getState();
   if (node.kind === 'nextPage') {

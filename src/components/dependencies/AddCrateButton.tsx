@@ -12,7 +12,10 @@ interface AddCrateButtonProps extends Pick<ButtonProps, 'variant'> {
   diagnostic: Diagnostic;
 }
 
-/** Opens the crate's page instead of adding it, since a misspelled name can be someone's crate. */
+/**
+ * Opens the crate's page instead of adding it, since a misspelled name can match an unrelated
+ * crate.
+ */
 export function AddCrateButton({ diagnostic, variant }: AddCrateButtonProps): ReactNode {
   const { stores } = useApp();
   const name = findMissingCrate(diagnostic);

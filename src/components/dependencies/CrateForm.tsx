@@ -22,7 +22,7 @@ const KIND_OPTIONS = [
 
 interface CrateFormProps extends CratePageData {
   target: PackageTarget;
-  /** Absent for a crate that is to be added. */
+  /** The existing manifest entry. Undefined when the form adds a new crate. */
   dependency?: CargoDependency;
   onSaved: () => void;
 }

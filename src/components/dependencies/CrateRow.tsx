@@ -7,7 +7,7 @@ import { Text } from '../ui/Text';
 interface CrateRowProps {
   name: string;
   description: string;
-  /** Shown in the accent color where `name` has it. */
+  /** Its match in `name` is shown in the accent color. */
   query?: string;
   /** A control of its own at the end of the row. */
   trailing?: ReactNode;

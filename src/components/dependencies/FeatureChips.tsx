@@ -14,7 +14,7 @@ const MAX_CHIP_COUNT = 60;
 
 interface FeatureChipsProps {
   crateFeatures: CrateDetails['features'];
-  /** False for an entry whose default features the workspace decides. */
+  /** False for an entry that inherits `default-features` from the workspace. */
   canDisableDefaults: boolean;
   value: FeatureSelection;
   onChange: (value: FeatureSelection) => void;

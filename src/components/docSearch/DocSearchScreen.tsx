@@ -36,7 +36,7 @@ function NoEntriesState({ hasQuery }: { hasQuery: boolean }): ReactNode {
   );
 }
 
-/** One field over the items of std and of the project's crates, and the text of the books. */
+/** Searches the items of std and of the project's crates, and the text of the books. */
 export function DocSearchScreen(): ReactNode {
   const { loadMainIndex, loadCrateIndexes, addRecentEntry } = useApp().stores.docSearch.getState();
   const recentEntries = useAppStore('docSearch', (state) => state.recentEntries);

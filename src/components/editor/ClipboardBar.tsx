@@ -14,7 +14,7 @@ import { NO_TOUCH_CONTROLS } from '@/stores/editor/editorViewStore';
 
 import { ClipboardButtons } from './ClipboardButtons';
 
-/** A button and the card's border. The label outgrows them only in very large text. */
+/** The height in dp of a button plus the card's border. Only a large font scale needs more. */
 const MIN_HEIGHT = 50;
 const ICON_AND_BORDER_HEIGHT = 20;
 const LABEL_HEIGHT = 16;
@@ -24,7 +24,9 @@ export function getClipboardBarHeights(fontScale: number): CardHeights {
   return { minHeight: height, preferredHeight: height };
 }
 
-/** Clipboard actions at the selection or the cursor. Unlike the menu, it leaves the handles free. */
+/**
+ * Clipboard actions at the selection or the cursor. Unlike the menu, it does not block the handles.
+ */
 export function ClipboardBar(): ReactNode {
   const { viewStore } = useEditorContext();
   const hasSelection = useEditorState(({ selection }) => !selection.main.empty);

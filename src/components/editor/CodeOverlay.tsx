@@ -9,7 +9,7 @@ import { Cursor } from './Cursor';
 import { GutterButtons } from './GutterButtons';
 import { SelectionHandles } from './SelectionHandles';
 
-/** What is drawn over the code and scrolls with it. */
+/** The layer that is drawn over the code and scrolls with it. */
 export function CodeOverlay(): ReactNode {
   const { gutterWidth } = useEditorContext().geometry;
   return (

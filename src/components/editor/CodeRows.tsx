@@ -17,8 +17,8 @@ interface CodeRowsProps {
 }
 
 /**
- * Every mounted row adds to the time of a keystroke, and typing scrolls by a row at a time. The rows
- * that a fling needs beyond the screen come back when a drag starts.
+ * The offscreen rows that stay mounted during typing. Each mounted row adds to keystroke latency,
+ * and typing scrolls one row at a time. A drag restores the default draw distance.
  */
 const TYPING_BUFFER_ROW_COUNT = 2;
 

@@ -27,7 +27,7 @@ const clipboard: Clipboard = { readText: getStringAsync, writeText: setStringAsy
 
 const PaneEditorsContext = createContext<readonly EditorContextValue[]>([]);
 
-/** A pane that is missing or shows a page gets the editor of no file, which ignores transactions. */
+/** A pane that is missing or shows a page gets an empty editor, which ignores transactions. */
 function usePaneEditor(
   paneIndex: number,
   keyboardRef: RefObject<KeyboardInputHandle | null>,

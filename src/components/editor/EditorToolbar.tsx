@@ -28,7 +28,7 @@ type ToolbarItem = CommandItem & { caption?: string; isSelected?: boolean };
 
 const BUTTON_WIDTH = 44;
 
-/** Three pinned keys, and two that scroll. */
+/** The width in dp of three pinned keys and two scrolling keys. */
 const MIN_KEY_ROW_WIDTH = 230;
 
 /** From this width in dp, the key row goes beside the buttons and leaves more code visible. */
@@ -71,7 +71,8 @@ export function EditorToolbar({ hasSymbolRow = false, children }: EditorToolbarP
       onSelect: () => viewStore.setState({ areLineToolsVisible: !areLineToolsVisible }),
     },
   ];
-  // The items that do not fit go to the top of the menu. More comes first, so that it never moves.
+  // The items that do not fit go to the top of the menu. The More button is first, so its position
+  // is fixed.
   const buttonsWidth = width - childrenWidth - (isSingleRow ? MIN_KEY_ROW_WIDTH : 0);
   const buttonCount = Math.max(0, Math.floor(buttonsWidth / BUTTON_WIDTH) - 1);
   const lineKeys = lineItems.map(({ label, icon, onSelect }) => ({

@@ -23,12 +23,12 @@ const MAX_POPUP_WIDTH = 340;
 const EDGE_MARGIN = 8;
 
 /**
- * These lie at the edge of the view, and leave the lines around the cursor readable. The problem is
- * outermost, so that its buttons stay where they are when the type arrives.
+ * These cards are placed at the edge of the view, clear of the lines around the cursor. The problem
+ * card is outermost, so that its buttons do not move when the type card appears.
  */
 const EDGE_CARD_TYPES: FloatingCard['type'][] = ['cursorType', 'problem'];
 
-/** From the selection outward. */
+/** The stacking order, starting next to the selection. */
 const CARD_ORDER: FloatingCard['type'][] = [
   'oldText',
   'clipboardBar',

@@ -10,7 +10,7 @@ import type { Point } from '@/lib/grid/geometry';
 import { CodeMenu } from './CodeMenu';
 import { FloatingCards } from './FloatingCards';
 
-/** The one owner of what floats over the code. It follows the cursor only while something does. */
+/** Renders all floating cards. It subscribes to the cursor only while a card is visible. */
 export function FloatingLayer(): ReactNode {
   const isFocused = useIsFocused();
   const cards = useFloatingCards();

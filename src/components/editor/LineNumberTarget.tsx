@@ -17,7 +17,7 @@ const LONG_PRESS_DURATION_MS = 500;
 export function LineNumberTarget(): ReactNode {
   const { editor, geometry } = useEditorContext();
   const { breakpoints, openFiles } = useApp().stores;
-  /** Null once the press has become a long one, or has ended. */
+  /** Null once the long press has fired or the touch has ended. */
   const longPressTimer = useRef<ReturnType<typeof setTimeout>>(null);
   const isRustFile = (): boolean => canHaveBreakpoints(openFiles.getState().files[editor.fileId]);
 

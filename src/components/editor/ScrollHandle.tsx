@@ -18,7 +18,7 @@ export interface ScrollHandleProps {
   onDrag: (scrollTop: number) => void;
 }
 
-/** The handle covers code, so it goes away once the thumb has had time to reach it. */
+/** The handle covers code, so it hides this long after the last scroll. */
 const HIDE_TIMEOUT_MS = 2_000;
 
 const thumbStyles = tv({
@@ -28,7 +28,7 @@ const thumbStyles = tv({
   },
 });
 
-/** Drags through the whole file, and names the line at the top while it does. */
+/** Scrolls the whole file by dragging, and shows the top line's number during the drag. */
 export function ScrollHandle({ onDrag }: ScrollHandleProps): ReactNode {
   const { geometry, viewStore } = useEditorContext();
   const { top, height } = useEditorView((state) => state.viewport);

@@ -11,12 +11,12 @@ import { findProblemMarks } from '@/lib/editor/layout/scrollTrack';
 
 import { ScrollHandle, type ScrollHandleProps } from './ScrollHandle';
 
-/** A shorter file is crossed with one fling. */
+/** A file with fewer screens than this gets no handle, since one fling scrolls through it. */
 const MIN_PAGE_COUNT_FOR_HANDLE = 3;
-/** Until this share of lines has come or gone, no mark would move by more than a few dp. */
+/** Marks are not recomputed until the line count changes by this fraction, which is a few dp. */
 const MARK_TOLERANCE_RATIO = 0.01;
 
-/** An error's mark is the wider one, so that color alone does not tell them apart. */
+/** An error's mark is wider than a warning's, so that color is not the only difference. */
 const MARK_CLASSES = {
   error: 'absolute right-0 -mt-0.5 h-1 w-2.5 rounded-l-full bg-error',
   warning: 'absolute right-0 -mt-0.5 h-1 w-1.5 rounded-l-full bg-warning',
@@ -30,7 +30,7 @@ function haveSameMarks(first: EditorState, second: EditorState): boolean {
   );
 }
 
-/** It keeps an earlier state for as long as it can, so that a keystroke visits no problem. */
+/** Re-renders only when `haveSameMarks` is false, so a keystroke does not iterate the problems. */
 const ProblemMarks = memo(function ProblemMarks(): ReactNode {
   const { geometry } = useEditorContext();
   const viewportHeight = useEditorView(({ viewport }) => viewport.height);
@@ -46,7 +46,7 @@ const ProblemMarks = memo(function ProblemMarks(): ReactNode {
   ));
 });
 
-/** The right edge of the code: where the problems are, and a handle while the user scrolls. */
+/** The right edge of the code: a mark per problem, and a handle while the user scrolls. */
 export const ScrollTrack = memo(function ScrollTrack({ onDrag }: ScrollHandleProps): ReactNode {
   const { geometry } = useEditorContext();
   const viewportHeight = useEditorView(({ viewport }) => viewport.height);

@@ -20,7 +20,7 @@ interface HandleProps {
 
 function Handle({ side, position }: HandleProps): ReactNode {
   const { editor, geometry, viewStore } = useEditorContext();
-  /** The end of the selection that stays where it is during a drag. */
+  /** The end of the selection that is fixed during a drag. */
   const anchorRef = useRef(0);
 
   function handleDragStart(): void {
@@ -36,7 +36,7 @@ function Handle({ side, position }: HandleProps): ReactNode {
       side === 'cursor'
         ? cursor
         : EditorSelection.range(anchorRef.current, cursor.head, undefined, undefined, cursor.assoc);
-    // An empty selection has no such handle, so the drag would end under the finger.
+    // An empty selection would unmount this handle, which would cancel the drag.
     if (side !== 'cursor' && range.empty) return;
     if (cursor.head !== state.selection.main.head) playHaptic('selection');
     editor.dispatchTransaction({
@@ -47,7 +47,7 @@ function Handle({ side, position }: HandleProps): ReactNode {
   }
 
   function handleDragEnd(): void {
-    // A tap that moves a little is a drag too, and has brought up the bar by now.
+    // A tap with slight movement also ends as a drag, and `showCursorBar` has already run.
     if (viewStore.getState().touchControls !== 'draggedHandle') return;
     viewStore.setState({ touchControls: 'handles' });
   }
@@ -72,7 +72,7 @@ function Handle({ side, position }: HandleProps): ReactNode {
   );
 }
 
-/** It covers code, so it goes away when it is not used. */
+/** The handle covers code, so it hides after `CURSOR_HANDLE_TIMEOUT_MS` without use. */
 function CursorHandle(): ReactNode {
   const { viewStore } = useEditorContext();
   const position = useCursorPosition();

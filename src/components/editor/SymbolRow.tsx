@@ -10,7 +10,9 @@ import type { IconData } from '@/components/ui/Icon';
 import { useEditorContext, useEditorView } from '@/hooks/editor/editorContext';
 import { useIsEditorCompact } from '@/hooks/editor/useIsEditorCompact';
 
-/** In pairs, by frequency in published crates. Closers come last, because pairing types them. */
+/**
+ * In pairs, by frequency in published crates. Closing brackets are last: auto-pairing inserts them.
+ */
 const SYMBOLS = '( { _ ; :: : < > = & " ! [ -> # * => \' | ? + $ ) } ]'.split(' ');
 
 /** Holding one of the ten keys that fit in 360 dp types one of the next ten symbols. */

@@ -19,7 +19,7 @@ function recordCommits(runSteps: () => void) {
   );
 }
 
-/** The first edit also renders what shows that the file is unsaved. */
+/** Makes one edit first, because the first edit also renders the unsaved indicator. */
 async function startTyping(text: string) {
   const app = await renderAnalyzedProject({ 'src/main.rs': SOURCE });
   await screen.findByText(OFFSCREEN_TEXT);
@@ -51,13 +51,13 @@ test('a character that filters the completions takes one commit', async () => {
   expect(commits).toEqual([expect.arrayContaining(['CompletionRow'])]);
 });
 
-test('typing unmounts the rows that wait beyond the screen', async () => {
+test('typing unmounts the offscreen rows', async () => {
   await startTyping('1');
 
   expect(screen.queryByText(OFFSCREEN_TEXT)).toBeNull();
 });
 
-test('a drag after typing mounts the rows beyond the screen again', async () => {
+test('a drag after typing mounts the offscreen rows again', async () => {
   await startTyping('1');
 
   fireEvent(screen.getByText('call0();'), 'scrollBeginDrag');

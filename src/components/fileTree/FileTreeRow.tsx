@@ -18,7 +18,7 @@ import { Text } from '../ui/Text';
 import { ProblemCount } from './ProblemCount';
 
 const INDENT_WIDTH = 14;
-/** Deeper rows stop moving right, so that their names keep some room. */
+/** Deeper rows get no further indentation, which leaves width for their names. */
 const MAX_INDENT_DEPTH = 8;
 
 interface FileTreeRowProps extends TreeRow {

@@ -66,7 +66,7 @@ function SubdirectoryList({ directory, excludedPath, onSelect }: SubdirectoryLis
   );
 }
 
-/** Mounted in the sheet's content, its layer lies above the sheet's modal one. */
+/** Mounted in the sheet's content, so that its key layer is above the sheet's modal layer. */
 function SheetKeys({ handlers }: { handlers: KeyHandlers }): ReactNode {
   useKeyLayer(handlers);
   return null;

@@ -145,7 +145,7 @@ test('Back returns from a search result to where the jump began', async () => {
   await expectActiveTab('main.rs');
 });
 
-test('a Save that meets an outside change lets the user keep their version', async () => {
+test('a Save that conflicts with an external change lets the user keep their version', async () => {
   const { fixture } = await renderEditor();
   typeText(' ');
   await fixture.writeText('src/main.rs', 'theirs');

@@ -12,7 +12,7 @@ import { Menu, type MenuAnchor, type MenuItem } from '../ui/Menu';
 
 interface TabMenuProps {
   anchor: MenuAnchor | null;
-  /** The row that the tab is in. */
+  /** All tabs of the tab bar that contains `tab`. */
   tabs: readonly Tab[];
   tabId: string;
   onClose: () => void;

@@ -58,7 +58,7 @@ export function CommitCard({ projectId, status }: CommitCardProps): ReactNode {
     if (isFocused && hardwareKeyboard.isConnected()) inputRef.current?.focus();
   }, [isFocused, isVisible, hardwareKeyboard]);
   useEffect(() => {
-    // Amend starts further down, in History. The focus scrolls this card into view.
+    // Amend is started from History, below this card. Focusing the field scrolls it into view.
     if (isAmending && !wasAmending.current) inputRef.current?.focus();
     wasAmending.current = isAmending;
   }, [isAmending]);

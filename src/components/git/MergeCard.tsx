@@ -28,7 +28,7 @@ function getTitle({ kind, labels: { ours, theirs } }: PendingOperation): string 
   }[kind];
 }
 
-/** Takes the place of the Commit card while an operation is pending. */
+/** Replaces the Commit card while an operation is pending. */
 export function MergeCard({ operation }: { operation: PendingOperation }): ReactNode {
   const { finishMerge, abortMerge } = useApp().stores.merges.getState();
   const showConflict = useShowConflict();

@@ -23,12 +23,12 @@ import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
-/** A touch target, the rule under it and the card's border. */
+/** The height in dp of the button row, its divider and the card's border. */
 const FRAME_HEIGHT = 47;
 const CODE_PADDING = 4;
 const PREFERRED_LINE_COUNT = 8;
 
-/** The lines are one text view. The diff screen shows any number. */
+/** The limit of the card's single text view. The diff screen has no limit. */
 const MAX_LINE_COUNT = 200;
 
 export function getOldTextHeights({ oldLines }: MarkedChange, rowHeight: number): CardHeights {
@@ -45,7 +45,7 @@ interface OldTextCardProps {
   height: number;
 }
 
-/** What the last commit has in place of the changed lines at the cursor. */
+/** Shows the HEAD version of the changed lines at the cursor. */
 export function OldTextCard({ change, height }: OldTextCardProps): ReactNode {
   const { oldLines, content, revertEdit } = change;
   const { editor, geometry, viewStore } = useEditorContext();

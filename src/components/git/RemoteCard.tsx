@@ -12,7 +12,7 @@ import { useApp, useAppStore } from '@/hooks/useApp';
 import { Button } from '../ui/Button';
 import { GitCard } from './GitCard';
 
-/** The branch's counterpart on the server. A repository without a remote has no card. */
+/** Shows the current branch's upstream. A repository without a remote has no card. */
 export function RemoteCard(): ReactNode {
   const { stores } = useApp();
   const remote = useAppStore('git', ({ details }) => details?.remote ?? null);

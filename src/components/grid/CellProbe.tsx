@@ -5,7 +5,7 @@ import { recordCellWidth } from '@/hooks/useCellMetrics';
 
 import { GRID_TEXT_STYLE } from './gridTextStyle';
 
-/** Layout rounds a width to whole pixels, and a long text divides that error. */
+/** Layout rounds a width to whole pixels. Measuring 200 characters reduces that error per cell. */
 const PROBE_TEXT = 'm'.repeat(200);
 
 /** Measures the font's advance, which differs from the nominal one where Android rounds the size. */

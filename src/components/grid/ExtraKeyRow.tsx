@@ -22,7 +22,7 @@ export interface ExtraKey {
   isRepeating?: boolean;
   /** Makes the key a toggle. */
   isLatched?: boolean;
-  /** What holding the key does. Its text shows in the corner. */
+  /** The key's long-press action. Its text is shown in the corner. */
   alternate?: { text: string; onPress: () => void };
 }
 

@@ -46,9 +46,9 @@ interface GridListProps {
  */
 const CALIBRATION_ROWS = range(-6, 0);
 const DISABLED = { disabled: true };
-/** FlashList's own default, to which it does not return once it has had another value. */
+/** FlashList's default. It must be explicit: passing undefined keeps the previous value. */
 const DEFAULT_DRAW_DISTANCE = 250;
-/** A row that waits to be recycled stays mounted, and so follows every change of its data. */
+/** A row in the recycle pool stays mounted, and so re-renders whenever its data changes. */
 const MAX_POOLED_ROW_COUNT = 2;
 
 const styles = StyleSheet.create({

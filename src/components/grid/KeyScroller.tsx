@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-/** Its indicator stays while keys are out of view. Android's own fades, or covers the keys' edge. */
+/** Draws a persistent scroll indicator, because Android's fades out or overlaps the keys. */
 export function KeyScroller({ children }: { children: ReactNode }): ReactNode {
   const [width, setWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);

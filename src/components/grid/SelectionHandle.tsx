@@ -36,7 +36,7 @@ const MAX_TAP_DISTANCE = 8;
 /** The second tap of a double tap on the text may land this far inside the handle's top edge. */
 const DOUBLE_TAP_MARGIN = 6;
 
-/** A drop whose square corner touches the middle of the touch target's top edge. */
+/** A teardrop shape whose square corner is at the middle of the touch target's top edge. */
 const dropStyles = tv({
   base: 'absolute size-5 rounded-[10px] bg-accent',
   variants: {

@@ -27,7 +27,7 @@ export function CodeBlock({ code, isRust }: { code: string; isRust: boolean }): 
   );
 }
 
-/** Wraps, so that a long type reads whole. */
+/** Wraps its lines, so that a long type is fully visible. */
 export function DeclarationBlock({ code }: { code: string }): ReactNode {
   return (
     <View className="mt-3 rounded-lg border border-border bg-background px-3 py-2">

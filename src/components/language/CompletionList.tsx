@@ -27,7 +27,7 @@ export const VISIBLE_COMPLETION_COUNT = 4.5;
 const FIRST_PAGE_COUNT = Math.ceil(VISIBLE_COMPLETION_COUNT);
 const DISABLED = { disabled: true };
 
-/** Subscribes to what it shows, since each response of the server has new objects. */
+/** Subscribes to the displayed fields only, since each server response creates new objects. */
 function CompletionRow({ index }: { index: number }): ReactNode {
   const store = useApp().stores.completion;
   const isSelected = useAppStore('completion', (state) => state.selectedIndex === index);

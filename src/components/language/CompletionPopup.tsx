@@ -18,7 +18,7 @@ import { COMPLETION_ROW_HEIGHT, CompletionList, VISIBLE_COMPLETION_COUNT } from 
 const MAX_COMPLETION_LIST_HEIGHT = VISIBLE_COMPLETION_COUNT * COMPLETION_ROW_HEIGHT;
 const BORDER_HEIGHT = 2;
 
-/** The summary takes whatever room is left, or else one row of the list. */
+/** The summary gets the remaining height, or replaces one row of the list if there is none. */
 export const COMPLETION_HEIGHTS: CardHeights = {
   minHeight: COMPLETION_ROW_HEIGHT + BORDER_HEIGHT,
   preferredHeight: MAX_COMPLETION_LIST_HEIGHT + BORDER_HEIGHT,

@@ -7,7 +7,7 @@ import type { DocLink } from '@/stores/language/LanguageToolsState';
 
 import { Button } from '../ui/Button';
 
-/** Leads from a sheet to a page of Learn. */
+/** Opens a page of Learn from a sheet. */
 export function DocLinkButton({ link: { label, address } }: { link: DocLink }): ReactNode {
   const { closeAllPanels } = useApp().stores.languageTools.getState();
   const openDoc = useOpenDoc();

@@ -13,7 +13,7 @@ import { UnlinkedFileBanner } from './UnlinkedFileBanner';
 
 function TrustBanner({ project }: { project: Project }): ReactNode {
   const requestTrust = useAppStore('projects', (state) => state.requestTrust);
-  // Unlike the other banners it is no news, so it gives its three lines to the code.
+  // This state is permanent, so the banner hides while the keyboard limits the code's height.
   if (useIsKeyboardOpen()) return null;
   return (
     <Notice
@@ -31,7 +31,7 @@ function TrustBanner({ project }: { project: Project }): ReactNode {
   );
 }
 
-/** Nothing is downloaded unasked: a half-typed crate name can belong to a stranger's crate. */
+/** Downloads only on request, because a half-typed crate name can match an unrelated crate. */
 function DependenciesBanner({ project }: { project: Project }): ReactNode {
   const { stores } = useApp();
   const [isDownloading, startDownload] = useTransition();
@@ -42,7 +42,7 @@ function DependenciesBanner({ project }: { project: Project }): ReactNode {
       await stores.dependencies.getState().downloadDependencies(project);
     } catch (error) {
       stores.feedback.getState().reportError('Cannot download', error);
-      // With the registry's index that cargo now has, a check can show the reason on its line.
+      // The attempt updated the registry index, so a new check can locate the error in Cargo.toml.
       await stores.openFiles.getState().checkDiskChanges();
     }
   }
@@ -105,6 +105,6 @@ export function LanguageBanner(): ReactNode {
     );
   }
   if (needsDependencies) return <DependenciesBanner project={project} />;
-  // When the server cannot load the manifest, it finds every file in no crate.
+  // When the server cannot load the manifest, it reports every file as unlinked.
   return isUnlinked && statusMessage === null ? <UnlinkedFileBanner path={path} /> : null;
 }

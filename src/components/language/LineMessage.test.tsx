@@ -24,7 +24,7 @@ test.each([
   await waitFor(() => expect(app.getMarkedText()).toContain(expectedText));
 });
 
-test('a dismissed message stays away until the cursor reaches another line', async () => {
+test('a dismissed message stays hidden until the cursor moves to another line', async () => {
   const app = await showFirstMessage();
 
   await pressControl('Dismiss message');

@@ -19,7 +19,7 @@ import { LineMessageButtons } from './LineMessageButtons';
 import { MessageText } from './MessageText';
 import { SeverityIcon } from './SeverityIcon';
 
-/** As many as the common borrow errors have. Details shows any others. */
+/** Covers the common borrow errors. Details shows any further labels. */
 const MAX_LABEL_COUNT = 4;
 const MAX_LINE_COUNT = 3;
 const COMPACT_LINE_COUNT = 2;
@@ -29,14 +29,14 @@ const MIN_LINE_LENGTH = 32;
 const LINE_HEIGHT = 20;
 const ROW_GAP = 4;
 const TOP_PADDING = 8;
-/** A touch target and the card's border. */
+/** The height in dp of a touch target plus the card's border. */
 const BUTTON_ROW_HEIGHT = 46;
 
 function listShownLabels({ report }: Diagnostic): ReportLabel[] {
   return listLabels(report?.excerpts).slice(0, MAX_LABEL_COUNT);
 }
 
-/** The card is placed before it is drawn, so each text gets a known number of lines. */
+/** The card's position is computed before layout, so each text gets a fixed line count. */
 function getLineLimit(text: string, fontScale: number): number {
   const getLineCount = (line: string): number =>
     Math.ceil((line.length * fontScale) / MIN_LINE_LENGTH);

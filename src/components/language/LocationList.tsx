@@ -17,7 +17,7 @@ import { SheetList } from '../ui/SheetList';
 import { Text } from '../ui/Text';
 import { LocationLabel } from './LocationLabel';
 
-/** Of the `mono` text variant, at a font scale of 1. */
+/** The character width in dp of the `mono` text variant, at a font scale of 1. */
 const CHARACTER_WIDTH = 8.4;
 const ROW_PADDING = 16;
 

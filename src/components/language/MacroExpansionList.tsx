@@ -8,7 +8,7 @@ import { HighlightedLine } from '../editor/HighlightedCode';
 import { SheetList } from '../ui/SheetList';
 import { Text } from '../ui/Text';
 
-/** In dp. A space is half a character wide, and deep nesting leaves half of a small screen. */
+/** The margin in dp per indentation space: half a character, so that deeply nested code fits. */
 const SPACE_WIDTH = 4;
 const MAX_INDENT_WIDTH = 160;
 

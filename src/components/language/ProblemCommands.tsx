@@ -10,7 +10,7 @@ import { findAdjacentProblem } from '@/lib/language/findAdjacentProblem';
 import { getSelectionStart } from '@/lib/language/sourceFile';
 import { selectActiveFile } from '@/stores/openFiles/selectors';
 
-/** Registers the commands that lead to the project's problems. */
+/** Registers the commands that navigate to the project's problems. */
 export function ProblemCommands(): ReactNode {
   const { commands, diagnostics, feedback, languageTools, openFiles } = useApp().stores;
   const hasActiveFile = useAppStore('openFiles', (state) => state.activeFileId !== null);

@@ -42,7 +42,7 @@ export function ProblemList({ initialDiagnostic }: { initialDiagnostic?: Diagnos
   const sheet = useBottomSheet();
   const initialKey = initialDiagnostic && getDiagnosticKey(initialDiagnostic);
   const [expandedKey, setExpandedKey] = useState(initialKey);
-  // A sheet holds its list at the top while it opens, so that is where the problem goes.
+  // A sheet resets its list's scroll offset while it opens, so the selected problem is first.
   const [initialProblems, otherProblems] = partition(
     problems,
     (problem) => getDiagnosticKey(problem) === initialKey,

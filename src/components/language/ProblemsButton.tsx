@@ -28,7 +28,7 @@ function StatusIcon({ severity }: { severity: Severity | undefined }): ReactNode
   if (isIndexing || isWaiting) return <Spinner label={isIndexing ? 'Indexing' : 'Searching'} />;
   if (severity !== undefined) return <SeverityIcon severity={severity} />;
   if (notice !== null) return <Icon icon={questionLine} />;
-  // A check follows every edit, so a moving spinner would never rest during typing.
+  // A check follows every edit, so an animated spinner would run constantly during typing.
   return <Icon icon={isChecking ? loaderLine : checkboxCircleLine} />;
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-/** Holds an empty state at a font scale of 1. */
+/** The height in dp of an `EmptyState` at a font scale of 1. */
 const MESSAGE_HEIGHT = 256;
 
 /** A half-open sheet is laid out at its full height, so a centered message would be off screen. */

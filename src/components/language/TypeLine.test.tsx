@@ -25,7 +25,7 @@ test("shows the type together with the message of the cursor's line", async () =
   expect(screen.getByLabelText('Dismiss message')).toBeVisible();
 });
 
-test('gives way to the ownership card', async () => {
+test('is hidden while the ownership card is shown', async () => {
   const app = await renderAnalyzedProject({ 'src/main.rs': `${RECORDED_FUNCTION}\n` });
   longPressCode(app, 1, 9);
   await pressControl('Show ownership', 'menuitem');

@@ -35,8 +35,8 @@ interface TypeLineProps {
 }
 
 /**
- * The type at the cursor. It arrives while a finger may be down, so it floats, where a row of its
- * own would resize the view and scroll the code. Touches pass through it.
+ * The type at the cursor. It is an overlay because it can appear during a touch, when a new row
+ * would resize the view and scroll the code. Touches pass through it.
  */
 export function TypeLine({ typeText, maxHeight, className }: TypeLineProps): ReactNode {
   const lineHeight = getLineHeight(useWindowDimensions().fontScale);

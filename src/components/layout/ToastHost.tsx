@@ -6,12 +6,12 @@ import { useAppStore } from '@/hooks/useApp';
 import { useTheme } from '@/hooks/useTheme';
 import { FONT_FAMILIES } from '@/theme/fonts';
 
-/** Below the top bar. The bottom of the screen belongs to the keyboard and its keys. */
+/** In dp, below the top bar. At the bottom, the keyboard and the key rows would cover a toast. */
 const TOP_OFFSET = 60;
 const MIN_DURATION_MS = 3_000;
 const DURATION_PER_CHARACTER_MS = 60;
 
-/** Shows the feedback store's latest toast, for as long as it takes to read. */
+/** Shows the feedback store's latest toast, for a duration that depends on its length. */
 export function ToastHost(): ReactNode {
   const toast = useAppStore('feedback', (state) => state.toast);
   const dismissToast = useAppStore('feedback', (state) => state.dismissToast);

@@ -24,7 +24,7 @@ const BOOK_ICONS: Record<BookId, IconData> = {
   guide: compass3Line,
 };
 
-/** Opens the book where it was left. A book that cannot be read says why once it is opened. */
+/** Opens the book at its last read position. A read error is shown only after it opens. */
 export function BookCard({ bookId }: { bookId: BookId }): ReactNode {
   const { system } = useApp();
   const openDoc = useOpenDoc();

@@ -25,7 +25,7 @@ export function ContentsButton({ bookId, path, navigation }: ContentsButtonProps
   const isFocused = useIsFocused();
   const [isOpen, setIsOpen] = useState(false);
   const loadPage = useCallback(
-    // The contents are also the way on from a page that the book no longer has.
+    // The contents must also open for a page that the book no longer has.
     async () => (await readBookPage(system, bookId, path)) ?? readBookPage(system, bookId, ''),
     [bookId, path, system],
   );

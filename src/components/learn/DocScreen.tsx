@@ -10,7 +10,10 @@ import { parseDocAddress } from '@/lib/learn/DocAddress';
 import { StackScreen } from '../layout/StackScreen';
 import { getDocKind } from './docKinds';
 
-/** Shows books and API pages while no project is open. Back retraces its links, then closes it. */
+/**
+ * Shows books and API pages while no project is open. Back pops the link history, then closes the
+ * screen.
+ */
 export function DocScreen(): ReactNode {
   const { clearHistory } = useApp().stores.docHistory.getState();
   const params = useLocalSearchParams<{ address?: string }>();

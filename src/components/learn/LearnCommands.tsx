@@ -13,7 +13,7 @@ import { useOpenDoc } from '@/hooks/learn/useOpenDoc';
 import { useAppStore } from '@/hooks/useApp';
 import { CRATE_LIST_ADDRESS, STD_ADDRESS } from '@/lib/apiDocs/apiPaths';
 
-/** Registers the commands that lead into Learn from any screen. */
+/** Registers the commands that open Learn from any screen. */
 export function LearnCommands(): ReactNode {
   const { description, continueReading } = useContinueReading();
   const openDoc = useOpenDoc();

@@ -11,7 +11,7 @@ import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
-/** The way from Projects to Learn, and straight back to the page that was read last. */
+/** The card on Projects that opens Learn, or the last read page. */
 export function LearnEntryCard(): ReactNode {
   const { description, continueReading } = useContinueReading();
   return (

@@ -14,7 +14,7 @@ import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
-/** Next comes first, where the text ends. */
+/** Next is first, so that it directly follows the page's text. */
 const DIRECTIONS = [
   { name: 'Next', step: 1, icon: arrowRightSLine, tone: 'accent', className: 'flex-row' },
   {
@@ -28,7 +28,7 @@ const DIRECTIONS = [
 
 type PageTurn = (typeof DIRECTIONS)[number] & { title: string; turnPage: () => void };
 
-/** Returns the ways to the neighboring pages, and registers them as commands. */
+/** Returns the actions that open the next and previous pages, and registers them as commands. */
 export function usePageTurns(
   { contents, entry }: BookPage,
   onTurnPage: (entry: ContentsEntry) => void,

@@ -13,7 +13,7 @@ import { BookPageView } from './BookPageView';
 import { ContentsButton } from './ContentsButton';
 import { MissingPageState } from './MissingPageState';
 
-/** What a tab or a screen shows for an address. */
+/** The title, content and actions of a tab or screen for one type of `DocAddress`. */
 interface DocKind {
   title: string;
   renderPage: (navigation: DocNavigation) => ReactNode;

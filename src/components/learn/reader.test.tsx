@@ -65,7 +65,7 @@ test('Contents lists the sections of the current page', async () => {
   expect(await screen.findByRole('button', { name: 'Moves' })).toBeOnTheScreen();
 });
 
-test('a link leads into another book', async () => {
+test('a link opens another book', async () => {
   await openBook();
 
   await pressControl('moves', 'link');
@@ -74,7 +74,7 @@ test('a link leads into another book', async () => {
   expect(await findHeading('Error index')).toBeOnTheScreen();
 });
 
-test('Back retraces the followed links before it closes the book', async () => {
+test('Back returns through the followed links before it closes the book', async () => {
   await openBook();
   await pressControl('moves', 'link');
   await findHeading('Moves');
@@ -118,7 +118,7 @@ test('a page that was read to its end counts toward its book', async () => {
   expect(await screen.findByText('1 of 5')).toBeOnTheScreen();
 });
 
-test('a page that the book lacks leads back to Learn', async () => {
+test('a missing page offers a return to Learn', async () => {
   await renderApp();
   await screen.findByRole('button', { name: 'Learn' });
 
@@ -156,7 +156,7 @@ describe('with a project open', () => {
     ).toBeOnTheScreen();
   });
 
-  test("Android's Back retraces a link", async () => {
+  test("Android's Back returns from a followed link", async () => {
     await openBookTab();
     await pressControl('The Rust Book', 'tab');
     await pressControl('moves', 'link');
@@ -167,7 +167,7 @@ describe('with a project open', () => {
     expect(await findHeading('A first program')).toBeOnTheScreen();
   });
 
-  test("an error's explanation leads to its chapter", async () => {
+  test("an error's explanation links to its chapter", async () => {
     const { stores } = await renderAnalyzedProject();
     await act(() =>
       stores.languageTools.getState().showExplanation({ code: 'E0308' } as Diagnostic),

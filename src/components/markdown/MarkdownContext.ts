@@ -3,7 +3,10 @@ import { createContext, type ReactNode } from 'react';
 import type { LoadedImage } from '@/api/files/readImage';
 import type { CodeToken } from '@/lib/markdown/tokens';
 
-/** What differs between the sources of Markdown, such as hover documentation and project files. */
+/**
+ * The options that differ between the sources of Markdown, such as hover documentation and project
+ * files.
+ */
 export interface MarkdownOptions {
   /** The default is a `CodeCard`. */
   renderCode?: (token: CodeToken) => ReactNode;

@@ -12,7 +12,7 @@ import { Text } from '../ui/Text';
 import { FigureFrame } from './FigureFrame';
 import { MarkdownContext } from './MarkdownContext';
 
-/** At its own size, or the page's width if that is less. Until that is known, a card describes it. */
+/** Renders at the image's size, limited to the page width. Shows the alt text until it loads. */
 export function MarkdownImage({ token: { href, text, figure } }: { token: ImageToken }): ReactNode {
   const { loadImage } = use(MarkdownContext);
   const { colors } = useTheme();

@@ -5,7 +5,7 @@ import { parseMarkdownPage } from '@/lib/markdown/markdownPage';
 
 import { MarkdownReader } from './MarkdownReader';
 
-/** What the test setup measures for every row. */
+/** The height that the mocked FlashList layout reports for every row. */
 const ROW_HEIGHT = 22;
 
 function renderLongPage() {

@@ -23,7 +23,7 @@ import type { BlockToken } from '@/lib/markdown/tokens';
 
 import { MarkdownBlock } from './MarkdownBlock';
 
-/** Outlasts the scroll events that a change of width causes, which are not the user's. */
+/** Longer than the burst of scroll events that a width change causes, which must be ignored. */
 const ADDRESS_REPORT_DELAY_MS = 300;
 
 /** Scrolls this far into a block's padding, so that rounding never shows the block before. */
@@ -31,7 +31,7 @@ const BLOCK_OFFSET = 2;
 
 const COLUMN_CLASSES = 'w-full max-w-178 self-center px-4';
 
-/** These belong to the block before them. */
+/** The block types that get less top spacing, because they continue the previous block. */
 const CLOSE_BLOCK_TYPES = new Set<BlockToken['type']>(['list', 'caption', 'grammar']);
 
 interface MarkdownReaderProps {
@@ -84,7 +84,10 @@ export function MarkdownReader({
 
   const { viewportProps, revealFocusedInput } = useRevealFocusedInput((distance) => {
     const list = listRef.current;
-    list?.scrollToOffset({ offset: list.getAbsoluteLastScrollOffset() + distance, animated: false });
+    list?.scrollToOffset({
+      offset: list.getAbsoluteLastScrollOffset() + distance,
+      animated: false,
+    });
   });
 
   const reportAddress = useMemo(
@@ -115,7 +118,14 @@ export function MarkdownReader({
   }, [width]);
 
   return (
-    <View {...viewportProps} className="flex-1" onLayout={({ nativeEvent }) => {setWidth(nativeEvent.layout.width); revealFocusedInput();}}>
+    <View
+      {...viewportProps}
+      className="flex-1"
+      onLayout={({ nativeEvent }) => {
+        setWidth(nativeEvent.layout.width);
+        revealFocusedInput();
+      }}
+    >
       <FlashList
         ref={listRef}
         accessibilityLabel={label}

@@ -10,11 +10,11 @@ import { Text } from '../ui/Text';
 import { MarkdownImage } from './MarkdownImage';
 import { MarkdownInline } from './MarkdownInline';
 
-/** A little over the average in a cell's text, at a font scale of 1. */
+/** Slightly more than the average character width in a cell, in dp at a font scale of 1. */
 const CHARACTER_WIDTH = 9;
 const CELL_PADDING = 12;
 
-/** A shorter word can be wider than the average suggests. */
+/** In characters. `CHARACTER_WIDTH` can underestimate the width of a shorter word. */
 const MIN_COLUMN_LENGTH = 5;
 
 /** A cell with more characters wraps. */

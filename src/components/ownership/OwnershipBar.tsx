@@ -22,7 +22,7 @@ function ReportBar({ report }: { report: OwnershipReport }): ReactNode {
   const { metrics, wrapOptions, gutterWidth } = useEditorContext().geometry;
   const { rowHeight } = metrics;
   const layout = useEditorState((state) => {
-    // The editor reports an edit before the store has withdrawn the report.
+    // An edit reaches this component before the store has marked the report as outdated.
     if (!state.doc.eq(report.content)) return null;
     const displayMap = getDisplayMap(state, wrapOptions);
     return layOutBar(report, (offset) =>

@@ -15,7 +15,7 @@ interface StateLineProps {
   isHorizontal?: boolean;
 }
 
-/** A stretch of the ownership bar, or its sample in the legend. */
+/** A segment of the ownership bar, or its sample in the legend. */
 export function StateLine({ state, length, isHorizontal = false }: StateLineProps): ReactNode {
   const { colors } = useTheme();
   const { tone, lineWidth, isDouble, dashes } = STATE_STYLES[state];

@@ -26,7 +26,7 @@ interface StateStyle {
   dashes?: number[];
 }
 
-/** No two labels share a line pattern, so that color only repeats what the pattern says. */
+/** Each label has its own line pattern, so that color is not the only difference. */
 export const STATE_STYLES: Record<LineState, StateStyle> = {
   live: { label: 'Owned', tone: 'success', lineWidth: 2.5 },
   borrowed: { label: 'Borrowed', tone: 'info', lineWidth: 2, isDouble: true },

@@ -27,7 +27,7 @@ function describeRun({ example, result, stepLabel }: ExampleRun, hasOutput: bool
   return RESULT_LABELS[result] + (result === example.expectedResult ? ', as intended' : '');
 }
 
-/** A beginner takes an error that nothing announces for their own. */
+/** Without an explanation, a beginner would assume that they caused the failure. */
 function explainUnexpectedFailure({ example, result }: ExampleRun): string | null {
   const hasFailed = result === 'compileError' || result === 'failure';
   if (!hasFailed || result === example.expectedResult) return null;

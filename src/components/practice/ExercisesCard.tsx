@@ -8,7 +8,7 @@ import { useAsyncValue } from '@/hooks/useAsyncValue';
 
 import { LearnCard } from '../learn/LearnCard';
 
-/** Exercises that cannot be read say why once they are opened. */
+/** An error in loading the exercises is shown only after the card is opened. */
 export function ExercisesCard(): ReactNode {
   const catalog = useAsyncValue(useApp().stores.exercises.getState().loadExercises);
   const doneCount = useSolvedCount();

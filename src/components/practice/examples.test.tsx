@@ -105,7 +105,7 @@ test('a fragment has no Run example', async () => {
   expect(screen.queryByRole('button', { name: 'Run example' })).toBeNull();
 });
 
-test('one tap leads from a scratch back to its page', async () => {
+test('one tap returns from a scratch to its page', async () => {
   await renderListing('println!("hello");');
 
   await pressControl('Edit');

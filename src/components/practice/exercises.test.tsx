@@ -12,7 +12,7 @@ async function renderExercise(name: string) {
   return app;
 }
 
-test('Check and Next lead from the first exercise to the second', async () => {
+test('Check and Next advance from the first exercise to the second', async () => {
   await renderApp();
 
   await pressControl('Learn');
@@ -51,7 +51,7 @@ test('Hint shows the hint', async () => {
   expect(await screen.findByText('A number has no quotes.')).toBeOnTheScreen();
 });
 
-test('an unsolved exercise withholds its solution', async () => {
+test('an unsolved exercise hides its solution', async () => {
   await renderExercise('legs');
 
   await pressControl('Exercise actions');

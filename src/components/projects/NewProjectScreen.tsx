@@ -64,7 +64,7 @@ export function NewProjectScreen(): ReactNode {
         reportError(`Cannot create ${name}`, error);
         return;
       }
-      // On a small screen the keyboard would cover the reason.
+      // On a small screen the keyboard would cover the error message.
       Keyboard.dismiss();
       form.setError('root', { message: describeError(error) });
     }

@@ -60,7 +60,7 @@ function ExcerptContent({ excerpt, level }: ExcerptProps): ReactNode {
 interface ExcerptListProps {
   excerpts: readonly ReportExcerpt[];
   level: string;
-  /** The file that the reader assumes. Any other is named. */
+  /** Excerpts from this file have no path heading. Those from other files do. */
   mainPath: string | undefined;
   onOpenLocation: (location: SourceLocation) => void;
 }

@@ -16,7 +16,7 @@ import { locateLabels } from '@/lib/report/locateLabels';
 import { Text } from '../ui/Text';
 import { getMarkTone, MARK_CLASSES, type MarkTone } from './markTone';
 
-/** The badge's height as a part of the row's, and its font size and overhang as parts of that. */
+/** `BADGE_SCALE` is a fraction of the row height. The others are fractions of the badge size. */
 const BADGE_SCALE = 0.64;
 const FONT_SCALE = 0.75;
 const LEFT_OVERHANG = 0.7;

@@ -13,7 +13,7 @@ interface MarkLabelProps {
   numberOfLines?: number;
 }
 
-/** What the compiler says about a piece of code, after the number that the code has too. */
+/** The compiler's label for one span, after the number that also marks the span in the code. */
 export function MarkLabel({ number, text, tone, numberOfLines }: MarkLabelProps): ReactNode {
   return (
     <View className="flex-row items-start gap-2">

@@ -14,7 +14,7 @@ interface BuildOutputToggleProps {
   onPress: () => void;
 }
 
-/** Stands for cargo's output once the program has started. */
+/** Replaces cargo's collapsed output once the program has started. */
 export function BuildOutputToggle({
   warningCount,
   isExpanded,

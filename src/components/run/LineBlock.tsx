@@ -14,7 +14,7 @@ const Line = memo(function Line({ row }: { row: LineRow }): ReactNode {
   return <Spans spans={linkSpans(row.spans)} />;
 });
 
-/** Consecutive lines share one text view, because a selection cannot leave its view. */
+/** Consecutive lines share one text view, because a selection cannot span views. */
 export const LineBlock = memo(
   function LineBlock({ rows }: { rows: readonly LineRow[] }): ReactNode {
     return (

@@ -11,7 +11,7 @@ import { ProgramTerminal } from './ProgramTerminal';
 import { RunLog } from './RunLog';
 import { StdinBar } from './StdinBar';
 
-/** The extra keys of `ProgramTerminal`, with their rule. */
+/** The height in dp of the extra keys of `ProgramTerminal`, with their divider. */
 const KEY_ROW_HEIGHT = 45;
 
 interface RunContentProps {

@@ -17,7 +17,7 @@ import { RunContent } from './RunContent';
 import { RunPanelHeader } from './RunPanelHeader';
 import { RunStatusRows } from './RunStatusRows';
 
-/** An ended run gives its row to the code during typing, and has none after a relaunch. */
+/** The status row of an ended run is hidden during typing and after a relaunch. */
 function useHasStatusRow(run: BuildRun | undefined): boolean {
   const { findJob } = useApp().stores.builds.getState();
   const isKeyboardOpen = useIsKeyboardOpen();

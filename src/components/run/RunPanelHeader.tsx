@@ -29,7 +29,7 @@ interface RunPanelHeaderProps {
   isOpen: boolean;
 }
 
-/** The status row, which is all of the closed panel. A tap opens or closes the rest. */
+/** The status row, which is the only part of a closed panel. A tap toggles the panel. */
 export function RunPanelHeader({ project, run, isOpen }: RunPanelHeaderProps): ReactNode {
   const { setOpen } = useApp().stores.runPanel.getState();
   const hasCommand = useContainerWidth() >= MIN_WIDTH_FOR_COMMAND;

@@ -41,7 +41,7 @@ function SummaryBar({ project, run }: { project: Project; run: BuildRun }): Reac
 }
 
 function ProjectRunScreen({ project }: { project: Project }): ReactNode {
-  // In landscape, the summary would take all the room that the keyboard leaves for the output.
+  // In landscape with the keyboard open, the summary would leave no height for the output.
   const isKeyboardOpen = useKeyboardHeight() > 0;
   const run = useShownRun();
   const actions = (

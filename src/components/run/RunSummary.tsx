@@ -35,7 +35,7 @@ function describeRun({ state, exitCode, startedAt, endedAt }: BuildRun): string 
   ]).join(' · ');
 }
 
-/** A run's state or current step, for a row with a gap. */
+/** A run's state or current step, as children of a flex row. */
 export function RunState({ run }: { run: BuildRun }): ReactNode {
   const phaseLabel = useAppStore('builds', (state) => selectPhaseLabel(state, run.id));
   const { label, dotClassName } = STATE_STYLES[run.state];

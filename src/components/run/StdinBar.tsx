@@ -10,7 +10,7 @@ import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Input } from '../ui/Input';
 
-/** In a narrower panel the field needs the room, and the keyboard's Enter sends. */
+/** A narrower panel hides Send to widen the field. The keyboard's Enter still sends. */
 const MIN_WIDTH_FOR_SEND = 300;
 
 interface StdinBarProps {

@@ -14,7 +14,7 @@ interface StopButtonProps {
   accessibilityLabel?: string;
 }
 
-/** Stays busy while a program that ignores the interrupt waits to be killed. */
+/** Shows a spinner until the process exits, which takes until SIGKILL if it ignores SIGINT. */
 export function StopButton({
   runId,
   variant,

@@ -18,7 +18,7 @@ interface TestBarProps {
   onViewChange: (view: TestView) => void;
 }
 
-/** One row, since the panel has few: the two views of a test run, and Rerun failed. */
+/** The two view tabs of a test run and Rerun failed, in one row to save the panel's height. */
 export function TestBar({ summary, view, canRerunFailed, onViewChange }: TestBarProps): ReactNode {
   const { runCommand } = useApp().stores.commands.getState();
 

@@ -66,7 +66,8 @@ export function FindBar(): ReactNode {
   function hideBar(): void {
     const isTyping = hardwareKeyboard.isConnected() || (softKeyboard.isOpen() && !isReadOnly);
     closeFind();
-    // Android hides the keyboard when the focused field unmounts, so the editor asks afterwards.
+    // Android hides the keyboard when the focused field unmounts, so the editor requests it
+    // afterwards.
     if (isTyping) requestAnimationFrame(editor.showKeyboard);
   }
 

@@ -48,7 +48,7 @@ function ReplaceRow({ className }: { className: string }): ReactNode {
 
 interface ReplaceControlsProps {
   isReadOnly: boolean;
-  /** Replace and the options then take turns in one row. */
+  /** When true, one row shows either Replace or the options. */
   isCompact: boolean;
   /** Runs before the Replace field is removed, which would otherwise close the keyboard. */
   onToggleOptions: () => void;

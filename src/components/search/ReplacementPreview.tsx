@@ -8,7 +8,7 @@ import { Text } from '../ui/Text';
 
 const MAX_LINE_COUNT = 3;
 
-/** More than fit in those lines. A generated file can have thousands in one line. */
+/** More changes than the preview can show. A generated file can have thousands in one line. */
 const MAX_CHANGE_COUNT = 40;
 
 interface ReplacementPreviewProps {

@@ -118,7 +118,7 @@ export function SearchResultList({ result, onSelect }: SearchResultListProps): R
     () => (replacement === null ? null : createLineReplacer(result.query, replacement)),
     [result.query, replacement],
   );
-  // Landscape has the width for a path in each row, and no height to spare for headings.
+  // In landscape, height is limited, so each row shows its path and there are no file headings.
   const showsPaths = width > height && replaceLine === null;
   const rows = useMemo(
     () =>

@@ -19,7 +19,7 @@ interface SliderRowProps {
   children?: ReactNode;
 }
 
-/** An integer setting. The buttons reach exact values that a thumb misses on the slider. */
+/** An integer setting. The buttons set exact values, which is hard with the slider. */
 export function SliderRow({
   title,
   value,
@@ -42,7 +42,7 @@ export function SliderRow({
         />
         <Slider
           accessibilityLabel={title}
-          // The style goes to a wrapper. Only as a row does it stretch Android's 18 dp bar.
+          // `style` applies to a wrapper view, which must be a row to stretch Android's 18 dp bar.
           style={{ flex: 1, flexDirection: 'row', height: 44 }}
           value={value}
           step={1}

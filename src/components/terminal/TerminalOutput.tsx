@@ -20,7 +20,7 @@ const SELECTION_EDGES = ['start', 'end'] as const;
 /** A touch that moves further is a scroll. */
 const MAX_TAP_DISTANCE = 10;
 
-/** The width of a selection handle's drop, in dp. */
+/** The width of a selection handle's teardrop shape, in dp. */
 const HANDLE_WIDTH = 20;
 
 interface TerminalOutputProps {
@@ -50,7 +50,7 @@ export function TerminalOutput({
     return { row: clamp(row, 0, rowCount - 1), column: Math.floor(column) };
   }
 
-  /** A drop hangs outwards from its edge, and turns inwards where the screen would clip it. */
+  /** A handle points away from the selection, and is mirrored where the screen would clip it. */
   function getHandleSide(edge: 'start' | 'end', { column }: GridPosition): 'start' | 'end' {
     if (column * metrics.cellWidth < HANDLE_WIDTH) return 'end';
     return (columnCount - column) * metrics.cellWidth < HANDLE_WIDTH ? 'start' : edge;

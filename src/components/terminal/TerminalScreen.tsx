@@ -22,7 +22,7 @@ export function TerminalScreen(): ReactNode {
   // A command can rename the open project.
   useProjectsRefresh();
 
-  // Sessions go on behind other tabs, but drawing their output there would slow the editor.
+  // Sessions keep running behind other tabs, but drawing their output there would slow the editor.
   if (!isFocused) return null;
   if (isStarting) return <LoadingState message="Starting a session…" />;
   if (session !== undefined) return <SessionView key={session.id} session={session} />;

@@ -18,7 +18,7 @@ interface TerminalViewportProps {
   terminal: TerminalController;
   onResize: (size: PtySize) => void;
   onOpenFile: (link: FileLink, row: number) => void;
-  /** A tap that neither the program nor a link has taken. */
+  /** Called for a tap that is neither a mouse click for the program nor on a link. */
   onFocusRequest: () => void;
 }
 

@@ -11,7 +11,7 @@ import { IconButton } from '../ui/IconButton';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
-/** This much is laid out again at each step. The run's own output has the rest. */
+/** In characters. The text is laid out again at each step, so only its end is shown. */
 const MAX_SHOWN_LENGTH = 4_000;
 
 function getShownText(output: string): string {

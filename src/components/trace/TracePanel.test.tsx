@@ -14,7 +14,7 @@ async function openTrace() {
   return app;
 }
 
-test('a closed trace comes back at the same step', async () => {
+test('a closed trace reopens at the same step', async () => {
   await openTrace();
   await pressControl('Next step');
 

@@ -41,7 +41,7 @@ export function TraceSlider({
       </Text>
       <Slider
         accessibilityLabel="Step"
-        // The style goes to a wrapper. Only as a row does it stretch Android's 18 dp bar.
+        // `style` applies to a wrapper view, which must be a row to stretch Android's 18 dp bar.
         style={{ flex: 1, flexDirection: 'row', height: 44 }}
         value={stepIndex}
         step={1}

@@ -64,7 +64,7 @@ export function AddProjectForm<Value, Source>({
 
   const submitForm = form.handleSubmit(async ({ name }) => {
     if (!parsedSource.success) return;
-    // On a small screen the keyboard would cover the reason for a failure.
+    // On a small screen the keyboard would cover the error message.
     Keyboard.dismiss();
     try {
       if ((await addProject(parsedSource.data, name)) !== null) showTab('/editor');

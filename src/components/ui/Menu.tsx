@@ -156,7 +156,7 @@ function OpenMenu({
   useBackHandler(true, onClose);
   useKeyLayer({ Escape: onClose });
 
-  // Two shrinkable spacers put the menu at the anchor, and give way where it would leave the screen.
+  // Two shrinkable spacers put the menu at the anchor, and shrink where it would leave the screen.
   return (
     <Portal>
       {/* On Android, gestures pass through a view that has no background. */}

@@ -25,7 +25,8 @@ function Tooltip({ label, touch }: { label: string; touch: Point }): ReactNode {
     y >= TOUCH_DISTANCE + MAX_HEIGHT
       ? ({ top: 0, height: y - TOUCH_DISTANCE, alignItems: 'flex-end' } as const)
       : { top: y + TOUCH_DISTANCE };
-  // The spacers share the free width as the touch divides the window, so the label never leaves it.
+  // The spacers split the free width in the ratio of the touch position, keeping the label on
+  // screen.
   return (
     <Portal>
       <View pointerEvents="none" className="absolute inset-x-2 flex-row" style={bounds}>

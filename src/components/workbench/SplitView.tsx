@@ -17,7 +17,7 @@ interface SplitViewProps {
   /** With `direction`, the key in `Settings.dividerFractions`. */
   dividerId: 'panel' | 'panes';
   direction: Direction;
-  /** The share of `first`, until the user drags the divider. */
+  /** The fraction of the length that `first` gets, until the user drags the divider. */
   initialFraction: number;
   dividerLabel: string;
   /** Removes the divider: this part takes all the space that the other's content leaves. */

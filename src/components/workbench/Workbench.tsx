@@ -21,9 +21,9 @@ interface WorkbenchProps {
   children: ReactNode;
   /** While closed, it lies under the panes with the height of its content. */
   panel?: ReactNode;
-  /** Gives the panel a share of the space, under or beside the panes. */
+  /** Expands the panel, under or beside the panes. */
   isPanelOpen?: boolean;
-  /** Gives an open panel under the panes their height too. */
+  /** Lets an open panel under the panes take the full height, which hides the panes. */
   isPanelMaximized?: boolean;
   /** Spans the panes and the panel, directly above the keyboard. */
   toolbar?: ReactNode;
@@ -49,7 +49,7 @@ export function Workbench({
   const isPanelAtSide = windowLayout !== 'narrow' && (!hasTwoPanes || isShortWindow);
   const arePanesHidden = isPanelOpen && isPanelMaximized && !isPanelAtSide;
   const maximizedPart = arePanesHidden ? 'second' : undefined;
-  // Above a small phone's keyboard, the panel's header would leave a half only two lines.
+  // Above a small phone's keyboard, an even split would leave the panel only two lines of output.
   const narrowFraction = useIsCompactLayout() ? 1 / 3 : 0.5;
   const [splitHeight, setSplitHeight] = useState(0);
 

@@ -7,7 +7,7 @@ import { useHardwareFocus } from '../keyboard/useHardwareFocus';
 import { useApp } from '../useApp';
 import { useEditorContext } from './editorContext';
 
-/** Decides when the code takes and gives up the focus without a tap. */
+/** Focuses and blurs the code input in response to navigation and jumps. */
 export function useCodeFocus(): void {
   const { hardwareKeyboard, stores } = useApp();
   const { editor, keyboardRef } = useEditorContext();

@@ -22,7 +22,8 @@ export function useCursorDrag(): PanGesture {
       for (; stepCount < targetCount; stepCount++) actions.pressArrowKey('ArrowRight');
       for (; stepCount > targetCount; stepCount--) actions.pressArrowKey('ArrowLeft');
     }
-    // In one chain, the Babel plugin would make worklets of the callbacks, which copy `stepCount`.
+    // In a single builder chain, the Babel plugin would turn the callbacks into worklets, which
+    // capture `stepCount` by value.
     const pan = Gesture.Pan()
       .runOnJS(true)
       .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE]);

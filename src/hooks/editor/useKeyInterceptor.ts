@@ -5,7 +5,7 @@ import type { KeyInterceptor } from '@/stores/editor/editorViewStore';
 
 import { useEditorContext } from './editorContext';
 
-/** Sees named keys and chords from every keyboard before the command table does. */
+/** Calls `onKey` for named keys and chords from every keyboard, before the command table. */
 export function useKeyInterceptor(onKey: KeyInterceptor): void {
   const { viewStore } = useEditorContext();
   const handleKey = useEffectEvent(onKey);

@@ -23,7 +23,7 @@ export function usePinchZoom(): { pinch: PinchGesture; zoomStyle: AnimatedStyle<
     () =>
       Gesture.Pinch()
         .onTouchesDown(({ numberOfTouches }, stateManager) => {
-          // Otherwise the scroll view would often take the fingers' first movement.
+          // Otherwise the scroll view would often activate first and cancel the pinch.
           if (numberOfTouches === 2) stateManager.activate();
         })
         .onUpdate((event) => {

@@ -8,7 +8,7 @@ import { useEditorState } from './useEditorState';
 
 /** The rows of the selection or the cursor, in the coordinates of the `CodeEditor`. */
 interface SelectionAnchor extends VerticalSpan {
-  /** Of `offset`, or of the start of the selection by default. */
+  /** The x coordinate of `offset`, which defaults to the start of the selection. */
   left: number;
 }
 

@@ -6,7 +6,7 @@ import { useHasDocHistory } from '../learn/useDocNavigation';
 import { useApp, useAppStore } from '../useApp';
 import { useBackHandler } from '../useBackHandler';
 
-/** Back closes the drawer, the find bar and the panel, then retraces links and jumps. */
+/** Back closes the drawer, the find bar and the panel, then pops the link and jump history. */
 export function useEditorBackHandler(isFocused: boolean): void {
   const { docHistory, fileTree, find, openFiles, runPanel } = useApp().stores;
   const isDrawerOpen = useAppStore('fileTree', (state) => state.isDrawerOpen);

@@ -10,7 +10,10 @@ import { useKeyLayer } from '../keyboard/useKeyLayer';
 import { showTab } from '../navigation';
 import { useApp, useAppStore } from '../useApp';
 
-/** The drawer always has the keys. The sidebar has them from Browse files until a file is used. */
+/**
+ * An open drawer always gets key events. The sidebar gets them from the Browse files command until
+ * the next file event.
+ */
 export function useFileTreeKeys(): { hasKeys: boolean; releaseKeys: () => void } {
   const { fileTree, openFiles } = useApp().stores;
   const { openDrawer, closeDrawer, toggleDrawer } = fileTree.getState();

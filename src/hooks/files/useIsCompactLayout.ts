@@ -2,7 +2,9 @@ import { useWindowDimensions } from 'react-native';
 
 import { useKeyboardHeight } from '../useKeyboardHeight';
 
-/** In less than this, the tabs, a banner and the two key rows leave at most six lines of code. */
+/**
+ * Below this height in dp, the tabs, a banner and the two key rows leave at most six lines of code.
+ */
 const MIN_FULL_LAYOUT_HEIGHT = 360;
 
 /** True while the keyboard leaves little height: in landscape, or on a small phone. */

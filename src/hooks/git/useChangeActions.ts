@@ -20,7 +20,7 @@ interface ShownChange {
 }
 
 export interface ChangeActions {
-  /** During a merge or its like, only `openFile` applies. */
+  /** True during a merge or other pending operation, when only `openFile` may be used. */
   isReadOnly: boolean;
   selection: FileSelection;
   toggleHunk: (hunkId: string) => void;
@@ -33,7 +33,7 @@ export interface ChangeActions {
   ignoreFile: () => Promise<void>;
 }
 
-/** What the user can do with an uncommitted change on the diff screen. */
+/** The diff screen's actions for an uncommitted change. */
 export function useChangeActions({
   projectId,
   repositoryDirectory,

@@ -6,7 +6,7 @@ import { useCommands } from '../commands/useCommands';
 import { useEditorContext } from '../editor/editorContext';
 import { useAppStore } from '../useApp';
 
-/** Registers the command that does what a tap on the cursor line's change marker does. */
+/** Registers the command equivalent of tapping the change marker on the cursor's line. */
 export function useOldTextCommand(isEnabled: boolean): void {
   const { editor, viewStore } = useEditorContext();
   const showToast = useAppStore('feedback', (state) => state.showToast);

@@ -5,11 +5,11 @@ import { type KeyHandlers, useKeyLayer } from './useKeyLayer';
 
 export interface ListSelectionOptions<Item> {
   onActivateItem: (item: Item) => void;
-  /** The arrow keys pass over the other items, such as headings. */
+  /** The arrow keys skip the other items, such as headings. */
   isItemSelectable?: (item: Item) => boolean;
-  /** Where the selection starts. -1 leaves Enter alone until an arrow key has been pressed. */
+  /** The initial selection. With -1, Enter is not handled until an arrow key has been pressed. */
   initialIndex?: number;
-  /** The selection starts over when this changes. */
+  /** The selection resets when this changes. */
   resetKey?: unknown;
   areKeysEnabled?: boolean;
 }

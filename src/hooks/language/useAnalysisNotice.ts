@@ -12,6 +12,6 @@ export function useAnalysisNotice(): string | null {
   if (status === 'paused') return 'Code intelligence is paused because memory is low.';
   if (checkError !== null)
     return `The compiler cannot check your code. ${describeError(checkError)}`;
-  // The server's first line sums up what can be pages of tool output.
+  // The first line of the server's message is a summary. The rest can be long tool output.
   return statusMessage?.split('\n')[0] ?? null;
 }

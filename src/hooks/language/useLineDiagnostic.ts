@@ -8,7 +8,7 @@ import { selectActiveFile } from '@/stores/openFiles/selectors';
 
 import { useAppStore } from '../useApp';
 
-/** Prefers the one that starts at the cursor, so that Next problem reaches each of a line. */
+/** Prefers the diagnostic that starts at the cursor, so Next problem can visit each on a line. */
 function findCursorDiagnostic(
   diagnosticsByPath: DiagnosticsData['diagnosticsByPath'],
   file: OpenFile,

@@ -4,11 +4,13 @@ import type { DocAddress } from '@/lib/learn/DocAddress';
 
 import { useApp, useAppStore } from '../useApp';
 
-/** How a page moves its viewer, which is a tab or a screen. Its identity is constant. */
+/**
+ * The navigation actions of a page's viewer, which is a tab or a screen. Its identity is constant.
+ */
 export interface DocNavigation {
   /** Follows a link. Back returns to the current position. */
   openAddress: (address: DocAddress) => void;
-  /** Turns the page, which Back does not undo. */
+  /** Replaces the page without adding a history entry. */
   replaceAddress: (address: DocAddress) => void;
   /** Stores a scroll position. It is ignored once the viewer shows another page. */
   reportPosition: (address: DocAddress) => void;

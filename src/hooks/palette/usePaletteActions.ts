@@ -13,7 +13,7 @@ export interface PaletteActions {
   dismissPalette: () => void;
 }
 
-/** Both actions close the palette, and give the code its soft keyboard back if that was open. */
+/** Both actions close the palette, and reopen the code's soft keyboard if it was open. */
 export function usePaletteActions(): PaletteActions {
   const { softKeyboard, stores } = useApp();
   const { closePalette, addRecentCommand } = stores.palette.getState();
@@ -46,7 +46,7 @@ export function usePaletteActions(): PaletteActions {
 
   function closeWithItem(item?: PaletteItem): void {
     closePalette();
-    // Android hides the keyboard when the focused field unmounts, so all of this comes afterwards.
+    // Android hides the keyboard when the focused field unmounts, so this runs after the unmount.
     requestAnimationFrame(() => {
       if (wasTyping) runCommand('focusCode');
       if (item !== undefined) void performItem(item);

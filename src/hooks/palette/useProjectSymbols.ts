@@ -7,7 +7,7 @@ import type { ProjectSymbol } from '@/lib/language/symbols';
 import { useAppStore } from '../useApp';
 
 export interface SymbolSearch {
-  /** Those of an earlier term stay until the server has answered. */
+  /** Holds the previous term's symbols until the server responds. */
   symbols: readonly ProjectSymbol[];
   isSearching: boolean;
   errorMessage?: string;

@@ -5,7 +5,7 @@ import type { DocAddress } from '@/lib/learn/DocAddress';
 
 import { useApp } from '../useApp';
 
-/** An example must not go on running where its Stop button is out of sight. */
+/** Stops the running example when `page` is left, since its Stop button is then unreachable. */
 export function useStopExampleOnLeave(page: DocAddress | null): void {
   const { stopExample } = useApp().stores.examples.getState();
   const isFocused = useIsFocused();

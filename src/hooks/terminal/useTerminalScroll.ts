@@ -53,7 +53,7 @@ export function useTerminalScroll(emulator: Emulator, rowHeight: number): Termin
     },
     handleScroll(y) {
       const isAtEnd = Math.round(y / rowHeight) >= emulator.getFrame().scrollbackRowCount;
-      // Output only ever scrolls down, so a step up is the user's.
+      // New output only scrolls down, so a decreasing offset means that the user scrolled.
       if (isAtEnd || y < lastOffsetRef.current) setIsFollowingOutput(isAtEnd);
       lastOffsetRef.current = y;
     },

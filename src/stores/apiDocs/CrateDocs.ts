@@ -21,7 +21,7 @@ export interface CrateDocsContext {
   runTargets: RunTargetsStore;
 }
 
-/** A change of sources leaves the list of crates and the downloaded ones as they are. */
+/** A `sources` change keeps the cached crate list and the downloaded crates' documentation. */
 export type ChangeScope = 'sources' | 'manifests';
 
 /** The documentation of one project's crates. Cargo runs once for each, until something changes. */
@@ -57,7 +57,7 @@ export function openCrateDocs(
       listProjectCrates(system, analyzedProject, abortSignal);
     const crates = await listCrates().catch(async (error: unknown) => {
       if (abortSignal.aborted) throw error;
-      // This writes a missing lock file too, or explains what cannot be had.
+      // The download also writes a missing lock file, or rejects with the unavailable dependency.
       await dependencies.getState().downloadDependencies(project);
       return listCrates();
     });

@@ -20,7 +20,7 @@ import {
   openCrateDocs,
 } from './CrateDocs';
 
-/** Automatic saves follow each other while the user types. */
+/** Debounces the auto-saves that occur while the user types. */
 const REFRESH_DELAY_MS = 1_000;
 
 interface ApiDocsState {

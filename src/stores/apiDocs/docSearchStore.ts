@@ -12,7 +12,7 @@ import type { SearchEntry, SearchIndex } from '@/lib/docSearch/SearchIndex';
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { ProjectsStore } from '../projects/ProjectsState';
 
-/** One screen. */
+/** About as many entries as fit on one screen. */
 const MAX_RECENT_COUNT = 12;
 
 const recentEntriesSchema = z.array(
@@ -24,7 +24,7 @@ interface DocSearchState {
   recentEntries: SearchEntry[];
   /** Reads the index of std and the books. It takes megabytes, so only the screen holds it. */
   loadMainIndex: () => Promise<SearchIndex>;
-  /** Reads those of the open project's documented crates. A failure shows a toast. */
+  /** Reads the indexes of the open project's documented crates. A failure shows a toast. */
   loadCrateIndexes: () => Promise<SearchIndex[]>;
   /** Resolves when the entry is stored. A failure shows a toast. */
   addRecentEntry: (entry: SearchEntry) => Promise<void>;

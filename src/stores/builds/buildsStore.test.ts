@@ -149,7 +149,7 @@ describe('Stop', () => {
 });
 
 describe('output', () => {
-  test('echoes input before the program’s answer', async () => {
+  test('echoes input before the program’s response', async () => {
     const { runId, input, waitForRunEnd } = await createRunningProgram();
 
     input.sendLine('42');

@@ -36,7 +36,7 @@ interface DependenciesState extends DependencyEditActions {
   closeSheet: () => void;
   /** Downloads whatever the project lacks for offline builds, or rejects with the reason. */
   downloadDependencies: (project: Project) => Promise<void>;
-  /** The same without being asked, so a failure is left for the next build to report. */
+  /** An automatic `downloadDependencies`. It ignores a failure, which the next build reports. */
   fetchDependencies: (project: Project) => Promise<void>;
   findUpdates: (target: PackageTarget) => Promise<DependencyUpdates>;
   /** Updates `depsFetched` with what cargo reported. */
@@ -100,7 +100,7 @@ export function createDependenciesStore({
     } finally {
       await openFiles.getState().checkDiskChanges();
     }
-    // The edit is complete whatever happens to the download, which the next build repeats.
+    // The manifest edit succeeds even if the download fails. The next build retries the download.
     void store.getState().fetchDependencies(project);
   }
 

@@ -40,7 +40,7 @@ interface DebuggerState {
   pause: Pause | null;
   /** True once a Rust file differs from the one that was built. */
   isOutdated: boolean;
-  /** They last until another project opens. */
+  /** Kept across sessions, and cleared when another project opens. */
   watchExpressions: readonly string[];
   createJob: (target: DebugTarget) => BuildJob;
   addWatch: (expression: string) => void;

@@ -19,7 +19,7 @@ interface SessionDependencies {
   states: VariableStateCache;
 }
 
-/** Gives gdb the project's breakpoints until the run ends, and shows where it has put them. */
+/** Sends the project's breakpoints to gdb until the run ends, and stores their resolved lines. */
 export async function synchronizeBreakpoints(
   { session, build, disposables }: DebugContext,
   breakpoints: BreakpointsStore,

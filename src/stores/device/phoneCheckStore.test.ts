@@ -26,7 +26,7 @@ describe('the screen-off check', () => {
     return { ...fixture, getResult: () => fixture.getState().results.get(SCREEN_OFF_CHECK) };
   }
 
-  test('passes when the process answers for a minute with the screen off', async () => {
+  test('passes when the process responds for a minute with the screen off', async () => {
     const { getResult } = await startCheck();
 
     await jest.advanceTimersByTimeAsync(63_000);

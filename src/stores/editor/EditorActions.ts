@@ -12,7 +12,7 @@ import type { EditorGeometry } from '@/lib/editor/layout/editorGeometry';
 import type { CommandRegistry } from '../commands/CommandRegistry';
 import { type EditorViewStore, NO_TOUCH_CONTROLS } from './editorViewStore';
 
-/** The one path from a key, a button or a menu item to the document. */
+/** The single entry point through which keys, buttons and menu items edit the document. */
 export interface EditorActions {
   /** Returns `command` as the registry holds it, bound to this document. */
   bindCommand: (command: EditorCommand) => Command;

@@ -171,7 +171,7 @@ test('records the lines around the screen when the user scrolls away from the cu
   });
 });
 
-test('its own scrolling does not bring up the scroll handle', async () => {
+test('its own scrolling does not show the scroll handle', async () => {
   const { controller, viewStore, selectLine } = await openViewport();
   selectLine(100);
 

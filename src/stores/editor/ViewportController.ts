@@ -36,7 +36,7 @@ export interface ViewportController {
   restoreSnapshot: (snapshot: ScrollSnapshot | undefined) => void;
 }
 
-/** The share of the remaining distance that each step of a handle drag scrolls. */
+/** The fraction of the remaining distance that each step of a handle drag scrolls. */
 const DRAG_SCROLL_RATIO = 0.3;
 /** A drag or a fling has ended when no scroll event has come for this long. */
 const SCROLL_END_TIMEOUT_MS = 150;

@@ -5,7 +5,10 @@ import type { Rectangle } from '@/lib/grid/geometry';
 /** Returns true to consume the key. */
 export type KeyInterceptor = (shortcut: string) => boolean;
 
-/** What a touch has brought up. With `handles`, a selection has its clipboard bar too. */
+/**
+ * The controls that a touch has made visible. With `handles`, a selection has its clipboard bar
+ * too.
+ */
 type TouchControls = 'none' | 'handles' | 'draggedHandle' | 'cursorBar' | 'menu' | 'oldText';
 
 export const NO_TOUCH_CONTROLS = { touchControls: 'none', isSelecting: false } as const;

@@ -16,7 +16,7 @@ function getTouchState(state: EditorViewState, transaction: Transaction): Partia
   return { touchControls: hasHandles ? 'handles' : 'none', isSelecting };
 }
 
-/** Keeps `touchControls` and `isSelecting` in step with the selection of `editor`. */
+/** Keeps `touchControls` and `isSelecting` synchronized with the selection of `editor`. */
 export function trackTouchControls(
   editor: EditorDocument,
   viewStore: EditorViewStore,

@@ -11,7 +11,10 @@ import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 
 const RECORD_ID = 'last';
 
-/** After Continue, an error that a timer repeats must leave the user time to save and leave. */
+/**
+ * After Continue, errors are not shown for this long, so that the user can save despite a recurring
+ * error.
+ */
 const SUPPRESSION_PERIOD_MS = 60_000;
 
 const errorReportSchema = z.object({ occurredAt: z.iso.datetime(), text: z.string() });
@@ -39,7 +42,9 @@ interface ErrorsDependencies {
 
 export function createErrorsStore({ system, openFiles }: ErrorsDependencies): ErrorsStore {
   const records = createRecordCollection(system.keyValue, 'errorReports', errorReportSchema);
-  /** Infinite from an error until Continue: the errors that follow one are mostly its effects. */
+  /**
+   * Infinite from an error until Continue, because later errors are usually caused by the first.
+   */
   let suppressedUntilMs = 0;
 
   async function recordError(error: unknown): Promise<ErrorReport> {

@@ -44,7 +44,7 @@ interface FeedbackState {
 
 export type FeedbackStore = StoreApi<FeedbackState>;
 
-/** Toasts and dialogs, for the stores that have to tell or ask the user something. */
+/** The toasts and dialogs through which other stores notify and prompt the user. */
 export function createFeedbackStore(): FeedbackStore {
   return createStore<FeedbackState>()((set, get) => ({
     toast: null,

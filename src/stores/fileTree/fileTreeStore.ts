@@ -36,7 +36,7 @@ interface FileTreeState {
   /** Lists the expanded directories again, and expands those above `revealedPath`. */
   refreshTree: (revealedPath?: string) => Promise<void>;
   toggleDirectory: (directory: string) => Promise<void>;
-  /** Asks first, and reports its own failure. The other changes reject, for their form to show. */
+  /** Asks for confirmation, and reports its own failure. The other actions reject instead. */
   deleteEntry: (entry: TreeEntry) => Promise<void>;
   createFile: (
     directory: string,
@@ -93,7 +93,8 @@ export function createFileTreeStore(dependencies: FileTreeDependencies): FileTre
     const subdirectories = [...directories].filter((path) =>
       isInsideDirectory(path, rootDirectory),
     );
-    // A subdirectory that fails has usually been deleted. It collapses, and a tap gives the cause.
+    // A subdirectory that fails has usually been deleted. It collapses, and expanding it again
+    // shows the error.
     await Promise.all([
       loadListing(rootDirectory),
       Promise.allSettled(subdirectories.map(loadListing)),

@@ -32,7 +32,7 @@ export interface FileTreeDependencies {
   languageServer: LanguageServerStore;
 }
 
-/** Keeps `mod` lines in step with the files. Each change is one undo step. */
+/** Keeps `mod` lines synchronized with the files. Each change is one undo step. */
 interface ModuleActions {
   planNewFile: (path: string) => Promise<DeclarationPlan | null>;
   planExistingFile: (path: string) => Promise<DeclarationPlan | null>;

@@ -18,7 +18,7 @@ export type RepositoryState =
       operation: PendingOperation | null;
     };
 
-/** What only the Git tab shows, and so is read only while it is on screen. */
+/** The data that only the Git tab shows. It is read only while that tab is visible. */
 export interface RepositoryDetails {
   lineCounts: ReadonlyMap<string, LineCounts>;
   commits: readonly Commit[];

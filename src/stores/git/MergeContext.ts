@@ -3,7 +3,7 @@ import type { FileSelections } from '@/lib/git/fileSelection';
 
 import type { GitContext } from './GitContext';
 
-/** What one action of the merges store runs with. */
+/** The dependencies and state of one action of the merges store. */
 export interface MergeContext extends GitContext {
   repository: Repository;
   selections: FileSelections;

@@ -34,7 +34,7 @@ interface CommitDraftsState {
   messagesByProjectId: Readonly<Record<string, CommitMessages>>;
   selectionsByProjectId: Readonly<Record<string, FileSelections>>;
   updateMessages: (projectId: string, changes: Partial<CommitMessages>) => void;
-  /** A selection outlives its file's change, so a `.env` that is stashed comes back unselected. */
+  /** A selection is kept when its file becomes clean, so a stashed `.env` stays unselected. */
   setSelection: (projectId: string, paths: readonly string[], selection: FileSelection) => void;
 }
 

@@ -104,7 +104,7 @@ export function createConflictsStore({
       set({ session: { projectId, operation, view, previousViews: [] } });
     }
 
-    /** Refuses, and shows the file again, unless it is still what the user chose from. */
+    /** Refuses the update and reloads the view if the file has changed since it was displayed. */
     async function updateSession(update: SessionUpdate): Promise<boolean> {
       const { session } = get();
       const operation = runOnWorkingTree(async (repository, projectId) => {

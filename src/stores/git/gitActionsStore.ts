@@ -17,7 +17,7 @@ import type { GitIdentity } from '@/lib/validation/git';
 import { type CommitDraftsStore, selectMessages, selectSelections } from './commitDraftsStore';
 import type { GitContext } from './GitContext';
 
-/** What the user does with the changes and the last commit of the active project. */
+/** The actions on the active project's uncommitted changes and last commit. */
 interface GitActionsState {
   // A form shows the failure of these, so they reject.
   commitFiles: (

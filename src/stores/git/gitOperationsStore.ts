@@ -16,7 +16,7 @@ type Operation<Result> = (repository: Repository, projectId: string) => Promise<
 
 interface GitOperationsState {
   runOperation: <Result>(operation: Operation<Result>) => Promise<Result>;
-  /** git sees the text in the editor, and afterwards the editor sees what git or a hook wrote. */
+  /** Saves the open files before `operation`, and reloads those that git or a hook changed. */
   runOnWorkingTree: <Result>(operation: Operation<Result>) => Promise<Result>;
   /** Resolves to whether `operation` succeeded. One that the user cancels resolves to null. */
   reportFailure: (summary: string, operation: Promise<unknown>) => Promise<boolean>;

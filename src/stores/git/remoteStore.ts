@@ -28,7 +28,7 @@ interface RemoteState {
 
 export type RemoteStore = StoreApi<RemoteState>;
 
-/** Gets commits from the phone to other repositories. */
+/** Exports commits to other repositories, as a patch, a bundle or a push. */
 export function createRemoteStore(context: GitContext): RemoteStore {
   const { system, feedback, projects, terminal, gitOperations } = context;
   const { runOperation, reportFailure } = gitOperations.getState();
@@ -68,7 +68,7 @@ export function createRemoteStore(context: GitContext): RemoteStore {
     return file;
   }
 
-  /** The share sheet can stay open for long, so it is not part of the operation. */
+  /** The share sheet can stay open indefinitely, so it runs outside the operation queue. */
   async function shareFile(
     createFile: (repository: Repository) => Promise<SharedFile | null>,
   ): Promise<unknown> {

@@ -24,14 +24,14 @@ const NEARBY_LENGTH = 4_000;
 /** Holds the last call of a chain with its arguments. */
 const RECEIVER_LENGTH = 200;
 
-/** The choices that were made longest ago are dropped. */
+/** The limit of remembered completion choices. The least recent are evicted. */
 const MAX_CHOICE_COUNT = 300;
 
 const CHOICES_RECORD_ID = 'user';
 
-/** Collects what the order of completions depends on. Without any of it the order is still valid. */
+/** Collects the inputs of completion ranking. All of them are optional. */
 interface CompletionRanker {
-  /** Counts what the project uses. The release resolves when that search has exited. */
+  /** Counts the project's uses of each name. The release resolves when that search has exited. */
   countProjectUses: (projectDirectory: string) => Disposable;
   /** `nameOffset` is where the name that is being completed starts. */
   readContext: (

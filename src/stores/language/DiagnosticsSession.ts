@@ -20,7 +20,7 @@ export interface DiagnosticsDependencies {
   languageServer: LanguageServerStore;
 }
 
-/** What the two sources of diagnostics share while one project is analyzed. */
+/** The state that the compiler's and the server's diagnostics share for one project. */
 export interface DiagnosticsSession extends DiagnosticsDependencies {
   project: AnalyzedProject;
   collection: DiagnosticCollection;

@@ -10,7 +10,7 @@ export interface DiagnosticsData {
   projectId: string | null;
   /** Keyed by absolute path. Each list is in text order, and none is empty. */
   diagnosticsByPath: ReadonlyMap<string, readonly Diagnostic[]>;
-  /** The open Rust files that rust-analyzer finds in no crate. */
+  /** The open Rust files that rust-analyzer reports as belonging to no crate. */
   unlinkedPaths: readonly string[];
   /** True from an edit until the positions in `diagnosticsByPath` have followed it. */
   isTyping: boolean;
@@ -18,7 +18,7 @@ export interface DiagnosticsData {
   isChecking: boolean;
   /** Why the compiler could not check the project, or null. */
   checkError: unknown;
-  /** Works out Fix all for the current text, and changes nothing. Null without a project. */
+  /** Computes Fix all for the current text, and changes nothing. Null without a project. */
   computeAllFixes: (() => Promise<CombinedFixes>) | null;
 }
 

@@ -16,7 +16,7 @@ import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import type { SettingsStore } from '../settings/settingsStore';
 import { getRunningClient, type LanguageServerStore } from './LanguageServerState';
 
-/** The user event of an import that arrives after the user has gone on. */
+/** The `userEvent` of an import edit that arrives after further typing. */
 export const LATE_IMPORT_USER_EVENT = 'import';
 
 /** Each keystroke cancels the request for an import, so the next one waits for typing to pause. */
@@ -72,7 +72,7 @@ async function resolveImport(
   }
 }
 
-/** Inserts `completion` at once, so that typing can go on. Resolves when its import is in too. */
+/** Inserts `completion` synchronously, and resolves when its import has been added too. */
 export async function applyCompletion(
   dependencies: ApplyCompletionDependencies,
   fileId: string,

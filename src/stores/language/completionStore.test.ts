@@ -12,7 +12,7 @@ async function startSession() {
   return { ...session, listLabels };
 }
 
-test('filters an answer by what was typed while it was pending', async () => {
+test('filters a response by what was typed while it was pending', async () => {
   const session = await startSession();
 
   session.typeText('.cou');
@@ -21,7 +21,7 @@ test('filters an answer by what was typed while it was pending', async () => {
   expect(session.listLabels()).toEqual(['count']);
 });
 
-test('drops an answer for a name that the user has left', async () => {
+test('drops a response for a name that the user has left', async () => {
   const session = await startSession();
   session.typeText('.');
   jest.advanceTimersByTime(0);

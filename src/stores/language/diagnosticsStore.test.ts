@@ -167,7 +167,7 @@ describe('a check that never ends', () => {
     });
   });
 
-  test('is stopped in the end', async () => {
+  test('is eventually stopped', async () => {
     const { stores } = await startEndlessCheck();
 
     await jest.advanceTimersByTimeAsync(11 * 60_000);

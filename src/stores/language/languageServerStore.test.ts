@@ -13,7 +13,7 @@ async function startSession() {
   return session;
 }
 
-/** Starts a server that answers `initialize`, and then does only what the test makes it do. */
+/** Starts a server that responds to `initialize`, and then does only what the test makes it do. */
 async function startManualServer() {
   const session = await createFakeLanguageSession();
   const handleOpen = jest.fn();
@@ -171,7 +171,7 @@ describe('after a crash', () => {
 });
 
 describe('on low memory', () => {
-  test('ends the server and lets the build go on', async () => {
+  test('ends the server and lets the build continue', async () => {
     const session = await startSession();
     await session.startBuild();
 

@@ -27,7 +27,7 @@ import { recoverFromEndlessLoops } from './recoverFromEndlessLoops';
 import { synchronizeDocuments } from './synchronizeDocuments';
 import { listUnsavedSources, watchSimdUse } from './watchSimdUse';
 
-/** The server's own message blames `linkedProjects`, a setting that the user cannot see. */
+/** The server's own message names `linkedProjects`, a setting that the user cannot see. */
 const LOAD_FAILURE_MESSAGE = 'Code intelligence cannot load this project. Check Cargo.toml.';
 
 /** The server's own message quotes all of cargo's output, whose cause the check reports. */
@@ -45,7 +45,9 @@ interface LanguageServerDependencies {
 
 interface StartOptions {
   usesFullScope?: boolean;
-  /** The last server was ended while it compiled, so this one starts when it may compile. */
+  /**
+   * Delays the start until a cargo lease is free. Set after a server was killed while compiling.
+   */
   waitsForLease?: boolean;
 }
 

@@ -23,7 +23,7 @@ test('a jump says that it is waiting for indexing', async () => {
   expect(session.getToast()).toBe('Waiting for indexing to finish');
 });
 
-test('a jump is dropped when the user types before the answer', async () => {
+test('a jump is dropped when the user types before the response', async () => {
   const session = await createFakeLanguageSession();
   await session.startServer();
   await session.setText(MARKED_TEXT);

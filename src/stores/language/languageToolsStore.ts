@@ -78,7 +78,7 @@ export function createLanguageToolsStore(
 
       async showOutline() {
         const activeFile = selectActiveFile(openFiles.getState());
-        // While it loads the project, the server answers every request with an empty result.
+        // While it loads the project, the server returns an empty result for every request.
         if (activeFile !== undefined && languageServer.getState().status !== 'ready') {
           showPanel({ type: 'outline', entries: scanOutline(activeFile.path, activeFile.content) });
           return;

@@ -25,7 +25,7 @@ interface ProblemsState {
 
 export type ProblemsStore = StoreApi<ProblemsState>;
 
-/** What the user does with the listed problems. */
+/** The selection, navigation and fix actions for the listed problems. */
 export function createProblemsStore({
   feedback,
   openFiles,

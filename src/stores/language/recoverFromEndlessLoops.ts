@@ -17,7 +17,7 @@ interface RecoveryDependencies {
   indexing: IndexingMonitor;
 }
 
-/** A server never gives up on a build script or a macro, even after a save has corrected it. */
+/** The server has no timeout for a build script or macro, even after a save has fixed its loop. */
 export function recoverFromEndlessLoops(
   { system, openFiles, languageServer, indexing }: RecoveryDependencies,
   { projectId, projectDirectory }: AnalyzedProject,

@@ -53,7 +53,7 @@ export function createRefactoringActions(context: LanguageToolsContext): Refacto
   const { feedback, openFiles, languageServer, diagnostics, setState, runQuery } = context;
   const { applyWorkspaceEdit, checkDiskChanges, dispatchTransaction } = openFiles.getState();
 
-  /** A position in `file` means nothing in other text, which a reload from disk can bring. */
+  /** A position in `file` is invalid once its text changes, which a reload from disk can cause. */
   function assertTextUnchanged({ id, path, content }: OpenFile): void {
     if (openFiles.getState().files[id]?.content !== content) throw new StaleTextError(path);
   }
@@ -124,7 +124,7 @@ export function createRefactoringActions(context: LanguageToolsContext): Refacto
     abortSignal: AbortSignal,
   ): Promise<RenamePanel | null> {
     const location = getSymbolLocation(file);
-    // The server accepts a foreign name here, and refuses it only when given the new one.
+    // The server accepts a name from another crate here, and refuses it only in the rename request.
     const declarations = await requestLocations(client, 'declaration', location, abortSignal);
     const { project } = languageServer.getState();
     const isOwnName = declarations.some(
@@ -178,7 +178,8 @@ export function createRefactoringActions(context: LanguageToolsContext): Refacto
             return requestRename(client, getSymbolLocation(panel.file), newName);
           }),
         );
-        // In a large project the user has seconds in which to cancel the prompt.
+        // In a large project the request takes seconds, during which the user can cancel the
+        // prompt.
         return context.getState().panel === panel ? operations : undefined;
       });
     },

@@ -29,7 +29,7 @@ async function startFaultySession(
 type Tools = Awaited<ReturnType<typeof startFaultySession>>['tools'];
 
 describe.each(['exits', 'hangs'] as const)('when the server %s during a request', (fault) => {
-  test('the next server answers it', async () => {
+  test('the next server responds to it', async () => {
     const { getPanel, tools } = await startFaultySession(fault, 'references', 1);
 
     void tools.navigateToSymbol('references');

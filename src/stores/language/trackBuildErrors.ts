@@ -14,7 +14,8 @@ import type { DiagnosticsSession } from './DiagnosticsSession';
 
 /**
  * Lists the errors of the latest build, since a check generates no code and so misses some, such as
- * a constant index out of bounds. Nothing can confirm them after a change, which therefore ends them.
+ * a constant index out of bounds. Any change clears them, since only another build could confirm
+ * them.
  */
 export function trackBuildErrors(session: DiagnosticsSession): Unsubscribe {
   const { system, openFiles, builds, project, collection } = session;

@@ -74,7 +74,7 @@ export function trackCompilerDiagnostics(session: DiagnosticsSession): () => Pro
   async function runCheck(abortSignal: AbortSignal): Promise<void> {
     let diagnostics: Diagnostic[] | null = null;
     let checkError: unknown = null;
-    // A refusal, as on a full disk, answers the requests too.
+    // Cleared first, so that a check that the scheduler refuses, as on a full disk, is not retried.
     scheduler.clearRequests();
     try {
       diagnostics = await system.cargoScheduler.runTask(
@@ -117,7 +117,7 @@ export function trackCompilerDiagnostics(session: DiagnosticsSession): () => Pro
     scheduler.requestCheck();
   }
 
-  /** The first check after a download takes minutes, too long to keep asking for that download. */
+  /** Clears the missing-dependencies error at once, since the next check can take minutes. */
   function handleDependenciesFetched(fetchedProjectId: string): void {
     if (fetchedProjectId === projectId) session.setState({ checkError: null });
     requestCheck();

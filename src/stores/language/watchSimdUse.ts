@@ -20,7 +20,7 @@ export function listUnsavedSources(openFiles: OpenFilesStore, projectId: string)
     .map((file) => file.content.toString());
 }
 
-/** Calls `listener` when the project comes to name `std::arch` or `std::simd`, saved or not. */
+/** Calls `listener` when the project first references `std::arch` or `std::simd`, saved or not. */
 export function watchSimdUse(
   { system, openFiles }: { system: System; openFiles: OpenFilesStore },
   { projectId, projectDirectory }: AnalyzedProject,

@@ -3,11 +3,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DocAddress } from '@/lib/learn/DocAddress';
 
-/** Nobody goes back further, and a tab can stay open for weeks. */
+/** Bounds the history's memory, since a tab can stay open for weeks. */
 const MAX_HISTORY_LENGTH = 100;
 
 interface DocHistoryState {
-  /** Where each followed link was, oldest first. A viewer is a tab or a screen. */
+  /** The source address of each followed link, oldest first. A viewer is a tab or a screen. */
   addressesByViewerId: Record<string, readonly DocAddress[]>;
   pushAddress: (viewerId: string, address: DocAddress) => void;
   popAddress: (viewerId: string) => DocAddress | undefined;

@@ -12,7 +12,7 @@ import type { TabLayout } from '@/lib/tabs/TabLayout';
 import type { OpenFileEvent, OpenFilesData } from './OpenFilesStore';
 import { selectFocusedTab, selectProjectFiles, selectTabLayout } from './selectors';
 
-/** The only writer of files and tabs, so that they agree and no change misses its event. */
+/** The only writer of files and tabs, which keeps them consistent and emits an event per change. */
 export interface FileTable {
   getState: () => OpenFilesData;
   setState: (fields: Partial<Omit<OpenFilesData, 'files' | 'layouts' | 'activeFileId'>>) => void;

@@ -20,13 +20,13 @@ export interface OpenFilesDependencies {
   projects: ProjectsStore;
 }
 
-/** What the parts of the open files store share. */
+/** The dependencies that the modules of the open files store share. */
 export interface OpenFilesContext extends OpenFilesDependencies {
   table: FileTable;
   /**
-   * Orders every read, write and move of the user's files, so that a save never lands at a path
-   * that a rename has left. A task must not wait for another task. Typing continues meanwhile, so
-   * a task reads a file from `table` again after each `await`.
+   * Orders every read, write and move of the user's files, so that a save never writes to the old
+   * path of a renamed file. A task must not wait for another task. Typing continues meanwhile, so a
+   * task reads a file from `table` again after each `await`.
    */
   enqueueDiskTask: SerialQueue;
   reportPathOperation: (event: PathOperationEvent) => void;

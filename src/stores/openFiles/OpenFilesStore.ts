@@ -55,7 +55,7 @@ export interface OpenFilesActions {
   openFile: (path: string) => Promise<string | null>;
   /** Jumps to `location`, selects `selectionLength` code units there and records the origin. */
   openLocation: (location: FileLocation, selectionLength?: number) => Promise<string | null>;
-  /** Returns to where the last jump began, passing over files that no longer exist. */
+  /** Returns to where the last jump began, skipping files that no longer exist. */
   jumpBack: () => Promise<void>;
   /** Shows a page in the active project. An open tab of the same kind and file is reused. */
   openPage: (request: PageRequest) => Promise<void>;

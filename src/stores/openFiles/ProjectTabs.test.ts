@@ -31,7 +31,7 @@ function failReads({ services: { fileSystem } }: EditingSession, pathSuffix: str
 }
 
 describe('after the app is killed', () => {
-  test('tabs, their order, the active tab and cursors are back', async () => {
+  test('tabs, their order, the active tab and cursors are restored', async () => {
     const session = await startEditing({ [MAIN]: '', 'b.rs': 'one\ntwo', 'a.rs': '' });
     await session.openFile('b.rs');
     await session.openFile('a.rs');
@@ -52,7 +52,7 @@ describe('after the app is killed', () => {
     });
   });
 
-  test('unsaved text is back and dirty, and the file is unchanged', async () => {
+  test('unsaved text is restored and dirty, and the file is unchanged', async () => {
     const { disk, getActiveFile } = await relaunchEditor(await startUnsavedEdit());
 
     expect(getActiveFile().content.toString()).toBe('saved\nunsaved');
@@ -60,7 +60,7 @@ describe('after the app is killed', () => {
     expect(await disk.readText(MAIN)).toBe('saved\r\n');
   });
 
-  test('unsaved text is back although typing never paused', async () => {
+  test('unsaved text is restored although typing never paused', async () => {
     const session = await startEditing({ [MAIN]: '' });
     for (const character of 'abcde') {
       session.typeText(session.fileId, character);
@@ -124,7 +124,7 @@ describe('after the app is killed', () => {
     expect(writeRecord).not.toHaveBeenCalled();
   });
 
-  test('a file that cannot be read is not written, and its unsaved text is still back', async () => {
+  test('a file that cannot be read is not written, and its unsaved text is restored', async () => {
     const session = await startUnsavedEdit(AUTO_SAVE);
     const readFile = failReads(session, MAIN);
 
@@ -149,7 +149,7 @@ describe('after the app is killed', () => {
     expect(getActiveFile().content.toString()).toBe('saved\nunsaved');
   });
 
-  test('unsaved text is back although the tabs record is corrupt', async () => {
+  test('unsaved text is restored although the tabs record is corrupt', async () => {
     const session = await startUnsavedEdit();
     await session.services.keyValue.setItem(`editorTabs/${session.projectId}`, '{');
 

@@ -76,7 +76,7 @@ export function createProjectTabs(
 
   function closeTabs(project: Project): void {
     for (const file of table.listProjectFiles(project.id)) table.removeFile(file.id);
-    // A record that stays behind is small, and no project has its id.
+    // A failure is ignored: the leftover record is small, and no project has its id.
     sessionWriter.removeProject(project.id).catch(noop);
     void enqueueRecovery();
   }

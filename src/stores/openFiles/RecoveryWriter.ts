@@ -22,7 +22,7 @@ const MAX_JOURNAL_LENGTH = 256 * 1024;
 /** The end of a recovery file that this process has written, and can therefore append to. */
 interface Journal {
   length: number;
-  /** Leads from the text in the recovery file to `content`. */
+  /** The changes from the recovery file's text to `content`. */
   pendingChanges: ChangeSet;
   content: Text;
 }

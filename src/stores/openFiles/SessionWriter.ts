@@ -13,7 +13,9 @@ import type { OpenFilesData } from './OpenFilesStore';
 import { createRecoveryWriter } from './RecoveryWriter';
 import { selectProjectFiles, selectTabLayout } from './selectors';
 
-/** The most typing that a crash in the foreground can lose. Further typing does not extend it. */
+/**
+ * The longest period of typing that a crash can lose. Further typing does not restart the timer.
+ */
 const FLUSH_DELAY_MS = 500;
 
 interface ProjectSession {
@@ -82,8 +84,8 @@ export function createSessionWriter(
   }
 
   /**
-   * Records follow the copies and describe the same moment. One that named a moved file before its
-   * copy did would reopen that file without its unsaved text.
+   * Writes the recovery copies, then the tab records, from one snapshot. A record that had a moved
+   * file's new path before its copy did would reopen the file without its unsaved text.
    */
   async function writeChanges(): Promise<void> {
     const state = table.getState();

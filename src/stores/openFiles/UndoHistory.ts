@@ -55,8 +55,9 @@ export function createUndoHistory(
   }
 
   /**
-   * Moves and deletions have no unsaved state, so a file that was saved with the edit is saved
-   * without it. That comes first: a created file can hold the only copy on disk of moved code.
+   * Moves and deletions have no unsaved state, so each file that was saved with the edit is saved
+   * again after the undo. Saving precedes deletion, because a created file can hold the only copy
+   * on disk of moved code.
    */
   async function completeUndoOnDisk(
     projectId: string,
@@ -100,7 +101,7 @@ export function createUndoHistory(
     }
   }
 
-  /** Without this choice, a change in another file would block the tab's history for good. */
+  /** Without this choice, a change in another file would block the tab's history permanently. */
   async function offerSingleFileReplay(
     { id, path }: OpenFile,
     workspaceEdit: WorkspaceEdit,

@@ -16,7 +16,7 @@ import type { FileTable } from './FileTable';
 import { loadFile, type OpenFilesContext, resolveProjectDirectory } from './OpenFilesContext';
 import { mapJumpHistory } from './trackJumpHistory';
 
-/** What becomes of one tab if the transaction succeeds. */
+/** The state that one tab gets if the transaction commits. */
 interface TabDraft {
   file: OpenFile;
   wasOpen: boolean;

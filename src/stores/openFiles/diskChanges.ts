@@ -38,7 +38,7 @@ async function readDiskState({ system }: OpenFilesContext, file: OpenFile): Prom
   }
 }
 
-/** Reloading is an undo step, so the replaced text stays within reach. */
+/** Reloading is an undo step, so the replaced text can be restored. */
 export function reloadFile(table: FileTable, file: OpenFile, savedText: SavedText): void {
   const transaction = replaceContent(file.editorState, savedText.content, 'reload');
   // New line endings alone make no undo step, so any earlier step would restore the old endings.

@@ -7,7 +7,7 @@ import { type EditingSession, relaunchEditor, startEditing } from '@tests/suppor
 import { type Fault, injectFaults } from '@tests/support/faults';
 import { countEdits, createText } from '@tests/support/numberedEdits';
 
-/** Each of the two faults strikes this many scenarios, each at one random storage call. */
+/** Each of the two faults is injected into this many scenarios, each at one random storage call. */
 const SCENARIO_COUNT = 500;
 const FILE_INDEXES = [0, 1];
 
@@ -83,7 +83,7 @@ async function runScenario(scenario: Scenario, fault: Fault, pointIndex: number)
   return { session, storage, state, models };
 }
 
-/** Counts the scenario's fault points in a run without a fault, so that the fault always strikes. */
+/** Counts the scenario's fault points in a run without a fault, so that the fault always occurs. */
 async function runUntilFault(scenario: Scenario, fault: Fault) {
   const { state } = await runScenario(scenario, fault, Infinity);
   const result = await runScenario(scenario, fault, scenario.faultSeed % state.pointCount);

@@ -123,7 +123,7 @@ describe('a jump', () => {
     expect(getActiveFile().path).toBe(newPath);
   });
 
-  test('is forgotten when the file tree deletes the file where it began', async () => {
+  test('is dropped when the file tree deletes the file where it began', async () => {
     const { actions, disk, stores } = await jumpFromMainToLib();
 
     await actions.applyFileOperations([{ type: 'delete', path: disk.resolvePath(MAIN) }]);
@@ -131,7 +131,7 @@ describe('a jump', () => {
     expect(stores.openFiles.getState().jumpHistory).toEqual([]);
   });
 
-  test('is passed over when another program has deleted the file where it began', async () => {
+  test('is skipped when another program has deleted the file where it began', async () => {
     const { actions, disk, fileId, getActiveFile } = await jumpFromMainToLib();
     await actions.openLocation({ path: disk.resolvePath('Cargo.toml'), line: 0, column: 0 });
     await disk.deletePath(LIB);

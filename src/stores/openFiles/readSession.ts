@@ -77,7 +77,7 @@ export async function readSession(
     if (savedText?.checksum === copy.savedChecksum || savedText?.content.eq(file.content)) {
       return restoreUnsavedSteps(markFileSaved(file, savedText), savedText, unsavedSteps);
     }
-    // The disk check that follows a restore tells a deleted file from a changed one.
+    // The disk check that follows a restore distinguishes a deleted file from a changed one.
     return updateOpenFile(file, { conflict: 'changed' });
   }
 
@@ -87,7 +87,7 @@ export async function readSession(
       const reading = storage.readRecoveryCopy(projectId, fileId);
       const copy = await reportFailure('Cannot recover unsaved text', reading);
       if (copy?.isDirty) copies.push({ ...copy, fileId });
-      // A saved copy that stays behind is ignored at the next start too.
+      // A failed delete is harmless: the next start ignores this already saved copy too.
       else if (copy !== null) await storage.deleteRecoveryCopy(projectId, fileId).catch(noop);
     }
     // A file has two copies when an earlier start could not read the first.

@@ -74,7 +74,7 @@ describe('when the terminal moves a project with unsaved text out of the workspa
     expect(listProjectNames(session)).toEqual(['demo-unsaved', 'demo-unsaved-2', 'other']);
   });
 
-  test('a recovery that meets a full disk is retried at the next start', async () => {
+  test('a recovery that fails on a full disk is retried at the next start', async () => {
     const session = await moveEditedProject();
     jest
       .spyOn(session.services.fileSystem, 'writeFileAtomically')

@@ -74,7 +74,7 @@ async function replayChange(
 ): Promise<void> {
   if (change.type === 'edit') return replayTextChange(transaction, change);
   if (change.type !== 'assertEmpty') return transaction.applyPathOperation(change);
-  // The edit's own text is gone by now, so any that remains in the tab or on disk is the user's.
+  // The edit's own text has been reverted, so any text in the tab or on disk is the user's.
   const content = await transaction.readContent(change.path);
   const conflict = selectFileByPath(table.getState(), change.path)?.conflict;
   if (content.length > 0 || conflict) throw new StaleTextError(change.path);

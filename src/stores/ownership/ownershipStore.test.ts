@@ -27,7 +27,7 @@ test('moves the cursor to the selected event', async () => {
   expect(session.getMarkedText()).toContain('let view = &$0name;');
 });
 
-test('withdraws the report when another file is edited', async () => {
+test('invalidates the report when another file is edited', async () => {
   const session = await createSession();
   await session.showOwnership();
 
@@ -36,7 +36,7 @@ test('withdraws the report when another file is edited', async () => {
   expect(session.getResult()).toEqual({ status: 'outdated' });
 });
 
-test('drops the answer for text that was edited meanwhile', async () => {
+test('drops the response for text that was edited meanwhile', async () => {
   const session = await createSession();
 
   const completion = session.showOwnership();

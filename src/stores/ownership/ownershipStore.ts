@@ -100,7 +100,7 @@ export function createOwnershipStore(dependencies: OwnershipDependencies): Owner
       const { fileId } = view;
       const nameOffset = report.declarationOffset ?? view.nameOffset;
       setState({ view: { ...view, nameOffset, result: { status: 'ready', report, eventIndex } } });
-      // A selection would take the focus from the tab that the user has gone on to.
+      // Changing the selection would take the focus from the tab that is active now.
       if (openFiles.getState().activeFileId !== fileId) return;
       const selection = { anchor: event.range.from };
       openFiles.getState().dispatchTransaction(fileId, { selection, scrollIntoView: true });

@@ -28,7 +28,7 @@ import { createSerialQueue } from '@/lib/serialQueue';
 import { type RunTargetsStore, selectConfiguration } from '../cargo/runTargetsStore';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 
-/** Each rejects with a `UserError` when Cargo.toml, or a file that it names, is at fault. */
+/** Each rejects with a `UserError` when Cargo.toml, or a file that it names, is invalid. */
 export interface PackageFormActions {
   readFormValues: (project: Project) => Promise<PackageFormValues>;
   /** Writes the valid `fields` to Cargo.toml, and keeps invalid text for `readFormValues`. */

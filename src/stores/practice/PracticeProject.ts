@@ -109,7 +109,7 @@ export function createPracticeProject<Index>(
     return loadedProject;
   }
 
-  /** The index comes first, because it can hold values that leave the manifest. */
+  /** Writes the index first, because it can hold values that are removed from the manifest. */
   async function writeSelection(
     directory: string,
     { path, source, index, manifest: previousManifest }: Selection<Index>,
@@ -135,7 +135,7 @@ export function createPracticeProject<Index>(
   }
 
   async function switchProgram(project: Project, selectProgram: Selector<Index>): Promise<string> {
-    // The next command of a run would build the new program.
+    // A run with several cargo commands would otherwise continue with the new program.
     await builds.getState().stopProjectRuns(project.id);
     await openFiles.getState().saveProjectFiles(project.id);
     const files = (await readProject(project)) ?? (await getInitialFiles());
@@ -158,7 +158,7 @@ export function createPracticeProject<Index>(
 
   async function openProgram(selectProgram: Selector<Index>): Promise<boolean> {
     const project = (await loadProject())?.project ?? (await createProject(selectProgram));
-    // A write follows symlinks, which in a clone can lead anywhere.
+    // A write follows symlinks, which in a cloned project can point outside it.
     if (!(await projects.getState().requestTrust(project.id))) return false;
     const path = await switchProgram(project, selectProgram);
     projects.getState().openProject(project.id);

@@ -18,12 +18,12 @@ import type { BuildsStore } from '../builds/BuildsState';
 import type { ProjectsStore } from '../projects/ProjectsState';
 import { requestCrateProject } from './requestCrateProject';
 
-/** More than a screen shows at once. Each run holds its output in memory. */
+/** More runs than fit on one screen. The limit exists because each keeps its output in memory. */
 const MAX_RUN_COUNT = 10;
 
 export interface ExampleRun {
   example: Example;
-  /** Null while it is active. `error` is a failure that is not the example's own. */
+  /** Null while it is active. `error` is a failure of the app or the tools, not of the code. */
   result: ExampleResult | 'stopped' | 'error' | null;
   /** What an active run does, such as "Compiling". */
   stepLabel: string;

@@ -40,9 +40,9 @@ interface ExercisesState {
   solvedNames: readonly string[];
   /** Also reads the progress again. */
   loadExercises: () => Promise<ExerciseCatalog>;
-  /** Resolves to whether the Editor now has it. Reports its own failure. */
+  /** Resolves to whether the exercise was opened. Reports its own failure. */
   openExercise: (exercise: Exercise) => Promise<boolean>;
-  /** Asks first. Undo brings the answer back. */
+  /** Asks for confirmation. Undo restores the user's code. */
   resetExercise: () => Promise<void>;
   createCheckJob: () => BuildJob;
   /** Call it when the Editor shows another file. */

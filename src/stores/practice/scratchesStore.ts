@@ -49,11 +49,11 @@ interface ScratchesState {
   /** The scratch that the scratch project builds. */
   currentScratch: CurrentScratch | null;
   /**
-   * Opens the scratch of `example`, with its earlier edits. Resolves to whether the Editor now has
-   * it, and reports its own failure.
+   * Opens the scratch of `example`, with its earlier edits. Resolves to whether it was opened, and
+   * reports its own failure.
    */
   editExample: (example: Example, page: DocAddress) => Promise<boolean>;
-  /** Asks first. Undo brings the edits back. */
+  /** Asks for confirmation. Undo restores the edits. */
   resetScratch: () => Promise<void>;
   /** Copies the current scratch into a new project, and opens that. */
   saveAsProject: (name: string) => Promise<void>;
@@ -76,7 +76,10 @@ function selectScratch(
   };
 }
 
-/** An example that has a scratch already gives it only its page. `newScratch.name` can be taken. */
+/**
+ * Reuses the scratch with the same source and updates its page, or adds `newScratch` under an
+ * unused name.
+ */
 function selectExample(
   { index, manifest }: PracticeFiles<ScratchIndex>,
   newScratch: Scratch,
@@ -126,7 +129,7 @@ export function createScratchesStore(dependencies: PracticeDependencies): Scratc
 
   async function createScratch(example: Example, page: DocAddress): Promise<Scratch> {
     const request = { example, projectDirectory: await requestCrateProject(dependencies, example) };
-    // A relative path is the same from every other project, so any unused name will do.
+    // Relative paths are equal from every directory in the workspace, so a random name suffices.
     const directory = `${system.directories.workspace}/${createId()}`;
     return {
       name: getBaseName(page.path),

@@ -194,7 +194,7 @@ test('deletes the data and the cache of a project with it', async () => {
   expect(fileSystem.listFilePaths('/data').join()).not.toMatch(/hello|project-|staging/);
 });
 
-test('marks a build that the app did not outlive as failed', async () => {
+test('marks a build that was running when the app died as failed', async () => {
   const { project, getState, relaunchApp } = await createFixture();
 
   await getState().updateProject(project.id, { lastBuildStatus: 'building' });

@@ -28,7 +28,7 @@ const EDIT_SEARCH_DELAY_MS = 300;
 /** Marks are mapped on every keystroke. With more matches, only the selected one is marked. */
 const MAX_MARK_COUNT = 5_000;
 
-/** A longer selection is not meant as a query. */
+/** A longer selection is not used as the initial query. */
 const MAX_INITIAL_QUERY_LENGTH = 200;
 
 interface FindState {
@@ -149,7 +149,7 @@ export function createFindStore({
         selectTabLayout(state).focusedPaneIndex !== selectTabLayout(previousState).focusedPaneIndex;
       if (state.activeFileId === previousState.activeFileId && !hasPaneChanged) return;
       clearMarks(previousState.activeFileId);
-      // The bar belongs to its pane. In the other one it would take the focus from the code.
+      // Closes when the focus moves to the other pane, where the bar would take it from the code.
       if (state.activeFileId === null || hasPaneChanged) get().closeFind();
       else scheduleSearch(0);
     });

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { selectFocusedPath } from '../openFiles/selectors';
 
-/** About a screenful of each, beyond which typing is faster than reading. */
+/** About one screen of recent paths, and one of recent commands. */
 const MAX_RECENT_PATH_COUNT = 10;
 const MAX_RECENT_COMMAND_COUNT = 5;
 

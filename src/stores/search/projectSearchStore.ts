@@ -28,7 +28,7 @@ interface ProjectSearchState {
   errorMessage: string | null;
   isReplaceVisible: boolean;
   replacement: string;
-  /** The files of `result` that Replace all leaves alone. */
+  /** The files of `result` that Replace all skips. */
   excludedPaths: readonly string[];
   isReplacing: boolean;
   updateQuery: (changes: Partial<SearchQuery>) => void;
@@ -44,7 +44,9 @@ interface ProjectSearchState {
 
 export type ProjectSearchStore = StoreApi<ProjectSearchState>;
 
-/** Returns no file for an outdated or truncated result, which is no preview of the change. */
+/**
+ * Returns no file for an outdated or truncated result, which would not preview the whole change.
+ */
 export function selectReplaceableFiles({
   result,
   isSearching,

@@ -10,17 +10,19 @@ import { listProjectRuns } from '../builds/BuildsState';
 import { selectConfiguration } from '../cargo/runTargetsStore';
 import type { SessionContext } from './SessionContext';
 
-/** Each check ends the build and loses the crates in progress, so it does not resume at once. */
+/**
+ * The delay before the build resumes. Each check preempts it and discards the crates in progress.
+ */
 export const DEPENDENCY_BUILD_DELAY_MS = 5_000;
 
-/** Compiles downloaded dependencies in the background, so that the next Run finds them done. */
+/** Compiles downloaded dependencies in the background, so that the next Run finds them fresh. */
 export function buildAfterDownload(
   { system, settings, dependencies, builds, runTargets }: SessionContext,
   project: Project,
 ): Disposable {
   const tasks = createTaskGroup();
   const scheduleBuild = debounce(() => {
-    // The next Run meets the same failure, and reports it.
+    // The next Run fails the same way, and reports the error.
     tasks.runTask(null, buildDependencies).catch(noop);
   }, DEPENDENCY_BUILD_DELAY_MS);
 

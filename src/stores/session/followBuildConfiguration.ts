@@ -21,7 +21,9 @@ function isSameAnalysis(first: BuildConfiguration, second: BuildConfiguration): 
   return isEqual([getWorkspaceArgs(first), first.env], [getWorkspaceArgs(second), second.env]);
 }
 
-/** Calls `startAnalysis` with what Run would build, and again in its place when that changes. */
+/**
+ * Calls `startAnalysis` with what Run would build, and restarts it when that configuration changes.
+ */
 export function followBuildConfiguration(
   { system, openFiles, runTargets }: SessionContext,
   project: Project,
@@ -29,7 +31,9 @@ export function followBuildConfiguration(
 ): Disposable {
   const workspaceReader = createLatestTaskRunner();
   let workspace: CargoWorkspace | null = null;
-  /** Run starts the binary whose root file is open. Analysis stays with it in its other files. */
+  /**
+   * The binary root that was last open. Analysis keeps that target while other files are active.
+   */
   let lastBinaryPath: string | undefined;
   let configuration = resolveConfiguration();
   let analysis = createDisposableStore(startAnalysis(configuration));

@@ -21,7 +21,7 @@ type BuildToolsPhase =
 /** C++, CMake, Perl, Python and libclang, which are unpacked when a process first starts one. */
 interface BuildToolsState {
   phase: BuildToolsPhase;
-  /** Grows with each success. */
+  /** The number of successful unpackings, for subscribers that must refresh after one. */
   unpackCount: number;
   /** Never rejects: a failure becomes the phase. */
   unpackTools: () => Promise<void>;

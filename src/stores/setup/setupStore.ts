@@ -34,7 +34,7 @@ interface SetupState {
   /** Checks the device, then installs. A first run on a device that fails stops at `warning`. */
   startSetup: () => Promise<void>;
   continueAfterWarning: () => Promise<void>;
-  /** Opens the app without its tools until the next launch, so projects are never locked away. */
+  /** Opens the app without its tools until the next launch, so projects stay accessible. */
   skipInstallation: () => void;
   /** Asks for confirmation. Commands in the terminal can damage the toolchain. */
   reinstallToolchain: () => Promise<void>;
@@ -92,7 +92,7 @@ export async function createSetupStore({
     async function installToolchain(): Promise<void> {
       const abortController = new AbortController();
       const task = { label: 'Setting up Rust', onStopRequest: () => abortController.abort() };
-      // The system's dialog is answered while the extraction runs.
+      // Not awaited: the extraction runs while the permission dialog is open.
       if (!settings.getState().setupDone) void system.device.requestNotificationPermission();
       try {
         await system.foregroundTasks.runTask(task, () =>

@@ -19,7 +19,7 @@ import type { PtySize } from '@/services/ProcessService';
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { ProjectsStore } from '../projects/ProjectsState';
 
-/** Android kills child processes beyond 32 on the whole device, and builds need their share. */
+/** Android kills child processes beyond 32 on the whole device, and builds need most of those. */
 const MAX_SESSION_COUNT = 5;
 
 type SessionCommand = Omit<Command, 'cwd'>;

@@ -95,7 +95,7 @@ export function createExportStore({
     throw new UnconfirmedExportError(`Export was not confirmed: title=${dialogText.title}`);
   }
 
-  /** Asks before a copy that Import refuses is taken for a backup, or replaces a good one. */
+  /** Asks before saving a copy that Import would refuse, since it could replace a valid backup. */
   function confirmUnimportableCopy(
     { name }: Project,
     importError: unknown,

@@ -1,6 +1,6 @@
 export interface SaveResult {
   savedNames: string[];
-  /** The items that the user skipped, or that a Cancel came before. */
+  /** The items that the user skipped, or that were still pending at Cancel. */
   skippedNames: string[];
   failureMessages: string[];
 }

@@ -12,7 +12,7 @@ export function createEventLoop(onUncaughtError: (error: unknown) => void) {
   let lastTimerId = 0;
   let isStopped = false;
 
-  /** Runs what a phone runs on a thread other than the JavaScript thread. */
+  /** Runs `task`, which on a phone would run on a native thread. */
   function runNativeTask(task: () => void) {
     if (isStopped) return;
     try {

@@ -72,7 +72,7 @@ export function createReactNativeModules(engine: Engine, fontScale: number) {
     DeviceInfo: {
       getConstants: () => ({ Dimensions: { window: displayMetrics, screen: displayMetrics } }),
     },
-    // Whatever it gets has also gone to console.error.
+    // Each exception that it receives has also been passed to console.error.
     ExceptionsManager: createNoOps('reportException'),
     ImageLoader: {},
     IntentAndroid: { getInitialURL: resolveTo(null) },

@@ -27,7 +27,7 @@ import { assertNoErrors, waitFor } from './waitFor';
 
 export type App = Awaited<ReturnType<typeof launchApp>>;
 
-/** Starts the app, which ends with the current test, and returns what a user can do with it. */
+/** Starts the app, which ends with the current test, and returns a driver for user actions. */
 export async function launchApp(phone: Phone, options: LaunchOptions = {}) {
   const appProcess = await startAppProcess(phone, options);
   const { engine, surface, softKeyboard } = appProcess;
@@ -64,7 +64,7 @@ export async function launchApp(phone: Phone, options: LaunchOptions = {}) {
     );
   }
 
-  /** Waits until the view stands still where a finger can reach it, and touches it once. */
+  /** Waits until the view's position is stable and uncovered, and touches it once. */
   async function touchView(
     getTouchedView: () => NativeView,
     gestureName: GestureName = 'TapGestureHandler',

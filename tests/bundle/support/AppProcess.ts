@@ -31,7 +31,7 @@ export interface LaunchOptions {
   fontScale?: number;
   keyboard?: KeyboardOptions;
   hasHardwareKeyboard?: boolean;
-  /** These two let a negative control plant a fault. */
+  /** These two let a negative control inject a fault. */
   bundle?: Script;
   kotlinMembers?: string[];
 }

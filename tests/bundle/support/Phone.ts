@@ -6,7 +6,7 @@ import { startLocalMachine } from '@tests/support/sandbox/localMachine';
 
 export type Phone = Awaited<ReturnType<typeof createPhone>>;
 
-/** What outlives the app's process. The app is installed and has never run. */
+/** The device state that persists across app processes. The app is installed and has never run. */
 export async function createPhone() {
   return {
     machine: await startLocalMachine(),

@@ -8,6 +8,6 @@ export interface Screen {
   mainSource?: string;
   /** Changes the directory of `hello` before the app starts. */
   prepareProject?: (directory: string) => void;
-  /** They lead from Projects, on the phone of `preparePhoneForEachTest`, to the loaded screen. */
+  /** Navigate from Projects, on the phone of `preparePhoneForEachTest`, to the loaded screen. */
   steps: Step[];
 }

@@ -22,7 +22,7 @@ const CLIPPING_TOLERANCE = 1;
 /** A backdrop is meant to cover what is drawn before it. */
 const BACKDROP_LABELS = ['Close menu', 'Close sheet', 'Close file tree', 'Close palette'];
 
-/** An animation ends, and a toast goes, well within this. */
+/** Longer than any animation, and than the display time of a toast. */
 const SETTLING_TIMEOUT_MS = 20_000;
 
 const formatSize = ({ width, height }: Size) => `${Math.round(width)}x${Math.round(height)}`;

@@ -15,7 +15,7 @@ export function getBundlePath(): string {
   return join(EXPORT_DIRECTORY, metadata.fileMetadata.android.bundle);
 }
 
-/** Compiles the exported bundle. A negative control passes `editSource` to plant a fault. */
+/** Compiles the exported bundle. A negative control passes `editSource` to inject a fault. */
 export function compileBundle(editSource = (source: string) => source): Script {
   const filename = getBundlePath();
   return new Script(editSource(readFileSync(filename, 'utf8')), { filename });

@@ -33,7 +33,7 @@ export async function runEditorCommand(app: App, label: string): Promise<void> {
   await chooseMenuItem(app, 'More commands', label);
 }
 
-/** Opens the Editor on the prepared phone, and waits until code intelligence answers. */
+/** Opens the Editor on the prepared phone, and waits until the language server responds. */
 export async function openAnalyzedEditor(app: App): Promise<void> {
   await openTab(app, 'Editor');
   await app.findLabel('Warning on line 2');

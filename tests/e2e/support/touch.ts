@@ -7,7 +7,9 @@ const LONG_PRESS_DURATION_MS = 900;
 const DOUBLE_TAP_INTERVAL_MS = 150;
 const DRAG_STEP_COUNT = 8;
 
-/** Without this pause Chromium takes a drag for a fling, and the next tap only stops the fling. */
+/**
+ * Without this pause Chromium interprets a drag as a fling, and the next tap only stops the fling.
+ */
 const DRAG_RELEASE_DELAY_MS = 150;
 
 interface Point {
@@ -49,7 +51,9 @@ export function performDrag(page: Page, start: Point, end: Point) {
 
 let lastTapTimeMs = 0;
 
-/** Taps once, and late enough that the app cannot take it for the second tap of a double tap. */
+/**
+ * Taps once, and late enough that the app cannot interpret it as the second tap of a double tap.
+ */
 export async function tapElement(locator: Locator) {
   await delay(Math.max(0, lastTapTimeMs + REPEATED_TAP_TIMEOUT_MS - Date.now()));
   await locator.tap();

@@ -44,7 +44,7 @@ describe('the Documentation sheet', () => {
     ['use std::collections::btree_map::$0Entry', 'std/collections/btree_map/enum.Entry'],
     ['demo::Crab::$0walk()', 'demo/struct.Crab walk'],
     ['demo::$0LIMIT', 'demo/constant.LIMIT'],
-  ])('leads from %s to %s', async (code, expected) => {
+  ])('links %s to %s', async (code, expected) => {
     const address = await getPageAddress(code);
 
     const loadedPage = await session.stores.apiDocs.getState().readPage(address!.path);
@@ -53,7 +53,7 @@ describe('the Documentation sheet', () => {
     expect(`${loadedPage!.path} ${detail?.item.name ?? filterText}`.trim()).toBe(expected);
   });
 
-  test('leads nowhere from a variable', async () => {
+  test('has no link for a variable', async () => {
     expect(await getPageAddress('$0v')).toBeUndefined();
   });
 });

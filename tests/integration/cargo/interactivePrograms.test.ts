@@ -29,7 +29,7 @@ test('gives single keys to a program in raw mode, starting with those typed befo
   expect((await waitForRunEnd(runId)).text).toMatch(/hello`\nname\nPress q\nBefore q: "ab"$/);
 });
 
-test('keeps the last picture of a full-screen program that is stopped', async () => {
+test('keeps the last frame of a full-screen program that is stopped', async () => {
   const { startRun, stopRun, waitForKeyMode, waitForRunEnd } =
     await createFixture(FULL_SCREEN_SOURCE);
   const runId = await startRun();

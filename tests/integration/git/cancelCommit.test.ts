@@ -41,7 +41,7 @@ test('Cancel leaves no lock file', async () => {
   expect(readdirSync(`${directory}/.git`).filter((name) => name.endsWith('.lock'))).toEqual([]);
 });
 
-test('Cancel leaves HEAD, the index and the files as they were', async () => {
+test('Cancel leaves HEAD, the index and the files unchanged', async () => {
   const { directory, initialState } = await cancelCommitDuringHook('pre-commit');
 
   expect(readRepositoryState(directory)).toEqual(initialState);

@@ -175,7 +175,7 @@ describe('a switch to another commit of a submodule', () => {
   });
 });
 
-test('a switch carries along the edits in a submodule that it does not change', async () => {
+test('a switch preserves the edits in a submodule that it does not change', async () => {
   const { actions, readText, runGit, writeText } = await startWithSubmodule();
   runGit('branch', 'feature');
   await writeText('library/lib.rs', 'uncommitted');

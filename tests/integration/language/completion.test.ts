@@ -37,7 +37,7 @@ function pressKey(key: 'Tab' | 'Enter') {
   editor.dispatchTransaction(createEdit(editor.getState(), 4));
 }
 
-/** Runs `runSteps` between the insertion of `name` and the server's answer with its import. */
+/** Runs `runSteps` between the insertion of `name` and the server's response with its import. */
 async function completeNameDuring(prefix: string, name: string, runSteps: () => void) {
   session.typeText(prefix);
   const completion = await session.waitForCompletion(name);

@@ -33,7 +33,7 @@ test('the server that follows a crash has the unsaved text', async () => {
   expect(session.getMarkedText()).toBe('fn $0unsaved() { unsaved() }');
 });
 
-test('Find references is answered when the server is killed during it', async () => {
+test('Find references gets a response when the server is killed during it', async () => {
   const session = await startSession();
   await session.setText('fn run() { $0run() }');
 

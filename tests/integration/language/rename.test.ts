@@ -69,7 +69,7 @@ test('says how many files a rename changed', async () => {
   expect(session.getToast()).toBe('Changed 2 files');
 });
 
-test('changes nothing when the prompt is cancelled before the answer', async () => {
+test('changes nothing when the prompt is cancelled before the response', async () => {
   await session.setText('fn main() { let $0total = 1; }');
   await session.tools.showRenamePrompt();
 

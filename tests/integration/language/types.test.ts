@@ -60,7 +60,7 @@ describe('the type at the cursor', () => {
     await waitUntil(() => getTypeText() === 'scores: Vec<u32>');
   }
 
-  test('goes at the next keystroke', async () => {
+  test('is hidden at the next keystroke', async () => {
     await showTypeOfScores();
 
     session.typeText('x');
@@ -68,7 +68,7 @@ describe('the type at the cursor', () => {
     expect(getTypeText()).toBeNull();
   });
 
-  test('goes as soon as the cursor is on another name', async () => {
+  test('is hidden as soon as the cursor is on another name', async () => {
     await showTypeOfScores();
 
     moveCursor('s; p'.length);

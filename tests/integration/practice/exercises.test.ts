@@ -58,7 +58,7 @@ test('Problems has the errors of the open exercise alone', async () => {
   expect(listFileNames()).toEqual(['greeting.rs']);
 });
 
-test('answers and progress come back on another phone from Save all projects', async () => {
+test('answers and progress are restored on another phone from Save all projects', async () => {
   const oldSession = await startExercises();
   await oldSession.openExercise('greeting');
   oldSession.setText('fn main() {}');

@@ -67,7 +67,7 @@ test.each([
   expect(readTree(directory)).toEqual({ 'Cargo.toml': 'x' });
 });
 
-test('keeps a ._ file of a zip that comes directly before its namesake', async () => {
+test('keeps a ._ file of a zip that comes directly before the file of the same name', async () => {
   const { directory, importArchive } = await startImporter();
   const files = { 'Cargo.toml': 'x', '._logo.png': 'tracked', 'logo.png': 'image' };
 

@@ -47,7 +47,7 @@ async function startWithProject() {
   return { app, project, directory, saveProject, runRoundTrip };
 }
 
-/** Answers the dialog that an export shows once it is running, after the choice of a format. */
+/** Responds to the dialog that an export shows once it is running, after the choice of a format. */
 async function respondToWarning(app: AppRuntime, response: string | null) {
   const { feedback, cancellableTask } = app.stores;
   await waitUntil(
@@ -57,7 +57,7 @@ async function respondToWarning(app: AppRuntime, response: string | null) {
 }
 
 describe.each(['zip', 'directory'] as const)('a project saved as a %s', (format) => {
-  test('comes back with identical sources, dotfiles and .git', async () => {
+  test('is imported with identical sources, dotfiles and .git', async () => {
     const { directory, runRoundTrip } = await startWithProject();
     commitAllFiles(directory, 'Initial commit');
     const expectedTree = readTree(directory);

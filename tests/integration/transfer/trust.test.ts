@@ -14,7 +14,7 @@ import { respondToDialog, startTestApp } from '@tests/support/testApp';
 import { createTestHostServices } from '@tests/support/testServices';
 import { waitUntil } from '@tests/support/waitUntil';
 
-/** Imports a project with four files that each write a marker when a tool obeys them. */
+/** Imports a project with four files that each write a marker when a tool executes them. */
 async function importMarkerProject() {
   const services = await createTestHostServices();
   const markerDirectory = `${(await services.toolchain.getLayout()).dataDirectory}/markers`;

@@ -5,7 +5,7 @@ import { buildLaunchCommand } from '@/lib/runtime/launchCommand';
 import { UNPATCHED_LOADER_FILE_NAME } from '@tests/support/sandbox/installToolchain';
 import type { Sandbox } from '@tests/support/sandbox/Sandbox';
 
-/** Shows that the sandbox forbids what Android forbids, so that the other checks mean something. */
+/** Verifies that the sandbox enforces Android's restrictions, on which the other checks depend. */
 export function defineNegativeControls(getSandbox: () => Sandbox) {
   test('kills the unpatched glibc with SIGSYS', async () => {
     const { layout, processModule } = getSandbox().machine;

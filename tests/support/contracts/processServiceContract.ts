@@ -58,7 +58,7 @@ export function testProcessServiceContract(createServices: ServicesFactory) {
     expect((await result).stdout).toHaveLength(1_000_000);
   });
 
-  test('holds output back until resumeOutput', async () => {
+  test('buffers output until resumeOutput', async () => {
     const { service, pid, output, result } = await spawnProcess(createServices, ['cat']);
 
     service.write(pid, encodeUtf8('early'));

@@ -1,6 +1,6 @@
 import { formatManifest, type RegistryCrate } from '../loopbackRegistry';
 
-/** All that decides what a test project prints. */
+/** The inputs that determine a test project's output. */
 export interface ProjectModel {
   text: string;
   baseVersion: string;
@@ -49,7 +49,7 @@ const NATIVE_BUILD_SCRIPT = String.raw`fn main() {
 }
 `;
 
-/** While ~/barrier exists, it creates ~/blocked and holds the compiler that expands it. */
+/** While ~/barrier exists, it creates ~/blocked and blocks the compiler that expands it. */
 const MACRO_SOURCE = `#[proc_macro]
 pub fn wait_at_barrier(input: proc_macro::TokenStream) -> proc_macro::TokenStream {
     let home = std::env::home_dir().unwrap();

@@ -7,7 +7,7 @@ import { createRunDriver } from '../runs';
 import { createCacheFixture, createFilledCacheFixture } from './cacheFixture';
 import { ALL_PACKAGES, DEFAULT_OUTPUT } from './crates';
 
-/** Leaves a build as job %1, with its compiler held inside the shared crate `native`. */
+/** Leaves a build as job %1, with its compiler blocked inside the shared crate `native`. */
 const BLOCKED_BUILD_SCRIPT = `
   set -m
   touch ~/barrier
@@ -122,7 +122,7 @@ export function defineEdgeCaseTests(createServices: () => Promise<StandInService
     expect(await runProject(project)).toContain(DEFAULT_OUTPUT);
   });
 
-  test('eviction spares the crates that a build has just found fresh', async () => {
+  test('eviction keeps the crates that a build has just found fresh', async () => {
     const fixture = await runFirstProject();
     const { project, createProject, getFiles, runScript } = fixture;
     await runScript(await createProject('second', getFiles({ isLoud: true })), 'cargo build');

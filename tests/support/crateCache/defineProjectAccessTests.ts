@@ -8,7 +8,10 @@ import { DEFAULT_OUTPUT, GIT_CRATE_FILES } from './crates';
 
 const OUT_DIR_EXPRESSION = 'std::env::var("OUT_DIR").unwrap()';
 
-/** Reads flavor.txt beside the `target` that holds `pathExpression`, and tells cargo nothing. */
+/**
+ * Reads flavor.txt beside the `target` that holds `pathExpression`, without declaring that input to
+ * cargo.
+ */
 function formatFlavorExpression(pathExpression: string) {
   return `std::path::Path::new(&${pathExpression})
         .ancestors()

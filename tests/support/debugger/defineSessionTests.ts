@@ -100,7 +100,7 @@ export function defineSessionTests(
     },
   );
 
-  test("a condition's error does not outlast its stop", async () => {
+  test("a condition's error is cleared after its stop", async () => {
     const breakpoint = createBreakpoint('loop-body', { condition: '1 / index == 1' });
     const { session, getStop } = await runProgram('steps', breakpoint);
 

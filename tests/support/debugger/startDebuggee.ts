@@ -7,7 +7,9 @@ import { registerCleanup } from '../cleanup';
 
 const PTY_SIZE = { columnCount: 80, rowCount: 24 };
 
-/** Starts `command` on a pty, held until `session.startProgram`. Its directory is the project. */
+/**
+ * Starts `command` on a pty, suspended until `session.startProgram`. Its directory is the project.
+ */
 export async function startDebuggee(
   processRunner: ProcessRunner,
   { abortSignal, ...command }: Command,

@@ -19,7 +19,7 @@ const STATUS_CODES: Record<string, number> = {
   broken: 500,
 };
 
-/** Answers the two requests of git's smart HTTP protocol. */
+/** Handles the two requests of git's smart HTTP protocol. */
 function serveRepository(
   directory: string,
   request: http.IncomingMessage,
@@ -42,8 +42,8 @@ function serveRepository(
 
 /**
  * Starts a loopback HTTPS server and makes `services` trust it, so call it before the app starts.
- * `private` answers 401, `forbidden` 403, `limited` 429, `broken` 500 and an unknown name 404.
- * `stalled` never answers, and `insecure` redirects to `demo` over HTTP.
+ * `private` returns 401, `forbidden` 403, `limited` 429, `broken` 500 and an unknown name 404.
+ * `stalled` never responds, and `insecure` redirects to `demo` over HTTP.
  */
 export async function startGitServer(services: Pick<StandInServices, 'toolchain'>) {
   const rootDirectory = await createTemporaryDirectory();

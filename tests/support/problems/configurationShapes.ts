@@ -11,7 +11,7 @@ import {
   INVALID_FUNCTION,
 } from './sources';
 
-/** Changes Run target, and resolves when the analysis has taken that up. */
+/** Changes Run target, and resolves when the analysis uses the new configuration. */
 async function configureRun(
   { stores, project }: ProblemsSession,
   changes: Partial<RunConfiguration>,

@@ -2,7 +2,7 @@ function wrapInFunction(...lines: string[]): string {
   return `pub fn run() {\n${lines.map((line) => `    ${line}\n`).join('')}}\n`;
 }
 
-/** One module for each of 25 errors that the Book and Rustlings lead a learner to, by error code. */
+/** One module for each of 25 errors that are common in the Book and Rustlings, by error code. */
 export const LEARNER_ERROR_SOURCES: Record<string, string> = {
   E0004: `enum Coin { Penny, Nickel, Dime }\n${wrapInFunction(
     'match Coin::Dime {',

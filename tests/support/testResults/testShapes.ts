@@ -6,7 +6,7 @@ export interface TestShape {
   name: string;
   files: Record<string, string>;
   configuration?: Partial<RunConfiguration>;
-  /** What `configuration` amounts to on cargo's command line. */
+  /** The cargo arguments that are equivalent to `configuration`. */
   cargoArgs?: string[];
   /** Keeps a shape that does not compile from agreeing with cargo on zero tests. */
   expectedCounts: [passed: number, failed: number, ignored: number];

@@ -29,7 +29,9 @@ interface FakeTarget {
   src_path: string;
 }
 
-/** The fake knows single packages with cargo's default layout or `[[bin]]`, and no workspaces. */
+/**
+ * The fake supports single packages with cargo's default layout or `[[bin]]`, and no workspaces.
+ */
 export interface FakePackage {
   name: string;
   version: string;

@@ -2,7 +2,7 @@ import type { FakeProgramContext } from '../../FakeProgram';
 // Recorded from rustc 1.95, without the liveness of regions and the comments on constants.
 import recording from './recordings/mirDump.json';
 
-/** The one function whose ownership the fake knows. */
+/** The only function for which the fake has a recorded MIR dump. */
 export const RECORDED_FUNCTION = recording.sourceLines.join('\n');
 export const RECORDED_MIR_DUMP = recording.dumpLines.join('\n');
 

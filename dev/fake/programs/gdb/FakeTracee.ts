@@ -12,7 +12,7 @@ export interface FakeLine {
   lineNumber: number;
 }
 
-/** Joins the fake cargo's interpreter to the fake gdb, as ptrace joins the real ones. */
+/** Connects the fake cargo's interpreter to the fake gdb, in place of ptrace. */
 interface FakeTracee {
   started: Emitter<void>;
   /** Null reports the exit. */
@@ -27,7 +27,7 @@ type LineGate = (line: FakeLine) => Promise<boolean>;
 
 const traceesByMachine = new WeakMap<object, FakeTracee>();
 
-/** The newest controller of a machine gets its next gdb and its next program. */
+/** The next gdb and the next program attach to the most recently started controller. */
 function createTracee({ fileSystem }: FakeProgramContext): FakeTracee {
   const tracee = {
     started: createEmitter(),

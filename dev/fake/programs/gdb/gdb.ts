@@ -26,8 +26,9 @@ function readFrame(source: string, lineNumber: number): RawFrame {
 }
 
 /**
- * Stops the fake cargo's program before a line. It knows one thread, one frame, plain breakpoints
- * and variables declared with an integer. It runs no Python, and refuses any other MI command.
+ * Stops the fake cargo's program before a line. It supports one thread, one frame, plain
+ * breakpoints and variables declared with an integer. It runs no Python, and refuses any other MI
+ * command.
  */
 export const runFakeGdb: FakeProgram = (context) => {
   const { fileSystem, writeStdout } = context;

@@ -2,7 +2,7 @@ import * as lsp from 'vscode-languageserver-protocol';
 
 type RangeFinder = (uri: string, pattern: RegExp) => lsp.Range[];
 
-/** The hints that the fake knows, in the form that rust-analyzer 1.96 gives them. */
+/** The hints that the fake supports, in the form that rust-analyzer 1.96 gives them. */
 const HINTS: [RegExp, Omit<lsp.InlayHint, 'position'>][] = [
   [/\blet (?:mut )?\w+(?= = \d+;)/g, { label: ': i32', kind: lsp.InlayHintKind.Type }],
   [

@@ -6,7 +6,7 @@ import { viewportLinesField } from '@/lib/editor/viewportLines';
 import type { DecorationSource } from './trackDecorations';
 import { listViewportInputs, listViewStates, requestForViewport } from './viewportRequests';
 
-/** Hints can add rows, and the scrolling that makes up for those would stop a fling. */
+/** Hints can add rows, and the compensating scroll would stop a fling. */
 function isScrolling(file: OpenFile): boolean {
   return listViewStates(file).some((state) => state.field(viewportLinesField).isScrolling);
 }

@@ -41,7 +41,7 @@ test('no hints arrive while the user scrolls', async () => {
   expect(hasHints(session)).toBe(false);
 });
 
-test('hints go when the server is paused, since they would go stale', async () => {
+test('hints are removed when the server is paused, since they would become stale', async () => {
   await session.setText('let a = 1;');
   await waitUntil(() => hasHints(session));
 

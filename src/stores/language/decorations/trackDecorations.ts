@@ -21,12 +21,12 @@ export interface DecorationRequest {
   abortSignal: AbortSignal;
 }
 
-/** Something that the server adds to the code on screen without being asked by the user. */
+/** One type of decoration that is requested automatically for the visible code. */
 export interface DecorationSource {
   requestDelayMs: number;
   /** What the result depends on besides the text and the server. It runs on every keystroke. */
   listInputs: (file: OpenFile, settings: Settings) => unknown[];
-  /** Removes what must not stay until the next answer, which comes only while a server runs. */
+  /** Removes the decorations that must not stay stale, since a stopped server sends no update. */
   removeStaleDecorations?: (
     file: OpenFile,
     settings: Settings,
@@ -58,7 +58,7 @@ export function trackDecorations(
   ): Promise<void> {
     for (const file of files) {
       const request = { client, file, settings: settings.getState(), abortSignal };
-      // After a failure the plain code remains, which is nothing to tell the user about.
+      // A failure only leaves the code undecorated, so it is not reported.
       const spec = await source.requestDecorations(request).catch(() => null);
       if (abortSignal.aborted) return;
       if (spec !== null) dispatchTransaction(file.id, spec);

@@ -29,7 +29,7 @@ export function listViewportInputs(file: OpenFile): number[] {
 }
 
 /**
- * Asks only for the lines around each view's screen, since the answer for a whole large file would
+ * Requests only the lines around each viewport, since the response for a whole large file would
  * drop frames. Resolves to null when a request was dropped.
  */
 export async function requestForViewport<Item extends TextPosition>(

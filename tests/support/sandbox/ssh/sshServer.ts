@@ -8,7 +8,7 @@ import { preparePythonEnvironment } from '../../pythonPackages';
 
 /**
  * Serves SSH on loopback until the end of the current test, and returns the port. It accepts only
- * `publicKey`, and answers a command with its text instead of running it.
+ * `publicKey`, and echoes a command's text instead of running it.
  */
 export async function startSshServer(publicKey: string): Promise<number> {
   const server = spawn('python3', [join(__dirname, 'serve_ssh.py'), publicKey], {

@@ -5,7 +5,7 @@ export const CLONE_PROGRESS_LINES = [
   'Receiving objects: 100% (306/306), done.\n',
 ];
 
-/** What git prints for HTTP 401, 403 and 404, by the name of the repository that answers so. */
+/** What git prints for HTTP 401, 403 and 404, by the repository name that triggers each. */
 export const CLONE_FAILURES: Readonly<Record<string, string>> = {
   private: "fatal: could not read Username for 'https://example.com': terminal prompts disabled\n",
   forbidden:
