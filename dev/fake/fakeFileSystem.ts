@@ -121,6 +121,9 @@ export function createFakeFileSystem(): FakeFileSystem {
     readFile: wrapInPromise((path) => getNode(path, 'file').bytes.slice()),
     writeFileAtomically: wrapInPromise(writeFile),
     appendFile: wrapInPromise(appendFile),
+    syncFile: wrapInPromise((path) => {
+      getNode(path, 'file');
+    }),
     listDirectory: wrapInPromise((directory) => {
       getNode(directory, 'directory');
       return listSubtree(directory)

@@ -28,6 +28,8 @@ export interface FileSystemService {
   writeFileAtomically: (path: string, bytes: Uint8Array) => Promise<void>;
   /** Creates the file when it is missing. */
   appendFile: (path: string, bytes: Uint8Array) => Promise<void>;
+  /** Calls `fsync`, so that what was appended survives a power failure. */
+  syncFile: (path: string) => Promise<void>;
   /** Lists one level, in no particular order. */
   listDirectory: (path: string) => Promise<DirectoryEntry[]>;
   /** Follows symlinks. Resolves to null when nothing exists at `path`. */

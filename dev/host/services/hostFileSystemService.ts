@@ -44,11 +44,17 @@ async function writeFileAtomically(path: string, bytes: Uint8Array): Promise<voi
   }
 }
 
+async function syncFile(path: string): Promise<void> {
+  const file = await fs.open(path, 'r');
+  await file.sync().finally(() => file.close());
+}
+
 export function createHostFileSystemService(): FileSystemService {
   return {
     readFile: async (path) => new Uint8Array(await fs.readFile(path)),
     writeFileAtomically,
     appendFile: (path, bytes) => fs.appendFile(path, bytes),
+    syncFile,
     async listDirectory(path) {
       const entries = await fs.readdir(path, { withFileTypes: true });
       return Promise.all(entries.map((entry) => describeEntry(path, entry)));

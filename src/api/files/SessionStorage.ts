@@ -58,8 +58,11 @@ export function createSessionStorage({
       await fileSystem.createDirectory(getRecoveryDirectory(projectId));
       await fileSystem.writeFileAtomically(getCopyPath(projectId, fileId), encodeUtf8(snapshot));
     },
-    appendRecoveryEntry: (projectId, fileId, entry) =>
-      fileSystem.appendFile(getCopyPath(projectId, fileId), encodeUtf8(entry)),
+    async appendRecoveryEntry(projectId, fileId, entry) {
+      const path = getCopyPath(projectId, fileId);
+      await fileSystem.appendFile(path, encodeUtf8(entry));
+      await fileSystem.syncFile(path);
+    },
     deleteRecoveryCopy: (projectId, fileId) =>
       fileSystem.deletePath(getCopyPath(projectId, fileId)),
     async readUnsavedSteps(projectId) {

@@ -25,6 +25,7 @@ export function createAndroidFileSystemService(): FileSystemService {
     readFile,
     writeFileAtomically: (path, bytes) => native.writeFileAtomically(path, bytes),
     appendFile: (path, bytes) => native.appendFile(path, bytes),
+    syncFile: (path) => native.syncFile(path),
     listDirectory: (path) => native.listDirectory(path),
     getFileInfo: (path) => native.getFileInfo(path),
     createDirectory: (path) => native.createDirectory(path),

@@ -39,6 +39,19 @@ async function readRecoveredText(session: EditingSession) {
   return (await relaunchEditor(session)).getActiveFile().content.toString();
 }
 
+test('a flush syncs the entry that it has appended', async () => {
+  const { fileSystem, typeAndFlush } = await startJournal(LARGE_TEXT);
+  const syncedTexts: string[] = [];
+  jest.spyOn(fileSystem, 'syncFile').mockImplementation((path) => {
+    syncedTexts.push(fileSystem.readText(path));
+    return Promise.resolve();
+  });
+
+  await typeAndFlush('b');
+
+  expect(syncedTexts).toEqual([expect.stringContaining('"insert":"b"')]);
+});
+
 test('a key in a large file writes only its own change', async () => {
   const session = await startJournal(LARGE_TEXT);
 

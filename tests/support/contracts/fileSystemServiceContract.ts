@@ -49,6 +49,14 @@ export function testFileSystemServiceContract(createServices: () => Promise<Syst
     expect(await readText(path)).toBe('old text!');
   });
 
+  test('syncs only a file that exists', async () => {
+    const { fileSystem, path } = await createFixture();
+
+    await fileSystem.syncFile(path);
+
+    await expect(fileSystem.syncFile(`${path}-missing`)).rejects.toMatchObject({ code: 'ENOENT' });
+  });
+
   test('lists one level, without temporary files', async () => {
     const { fileSystem, directory } = await createFixture();
     await fileSystem.createDirectory(`${directory}/-b #%[я]/nested`);
