@@ -17,6 +17,7 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { Spinner } from '../ui/Spinner';
+import { Text } from '../ui/Text';
 import { CrateRow } from './CrateRow';
 
 /** The rows are not virtualized, and a longer query finds the rest. */
@@ -89,6 +90,7 @@ export function CrateResults({
   const isUnlistedName =
     CRATE_NAME_PATTERN.test(query) &&
     normalizeCrateName(matches[0]?.name ?? '') !== normalizeCrateName(query);
+  const hasNoResults = matches.length === 0 && !isUnlistedName && !isSearchingOnline;
 
   return (
     <>
@@ -100,6 +102,11 @@ export function CrateResults({
           title="By name"
           crates={[{ name: query, description: 'Look up this exact name' }]}
         />
+      )}
+      {hasNoResults && (
+        <Text variant="caption" tone="mutedForeground" className="px-4 pt-3">
+          No downloaded or common crate matches.
+        </Text>
       )}
       {isSearchingOnline ? (
         <OnlineResults {...props} />

@@ -60,6 +60,14 @@ test('a crate that is found by its purpose is added with the checked features', 
   expect(await readText('Cargo.toml')).toMatch(/rand.*features = \["derive"\]/);
 });
 
+test('says so when no crate on the phone has the words', async () => {
+  await openSheet();
+
+  await fillField('Add a crate', 'knitting patterns');
+
+  expect(await screen.findByText('No downloaded or common crate matches.')).toBeOnTheScreen();
+});
+
 test('crates.io is searched only on request', async () => {
   const services = createFakeServices();
   await openSheet(services);

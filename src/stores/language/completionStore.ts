@@ -25,7 +25,12 @@ import type { SettingsStore } from '../settings/settingsStore';
 import { applyCompletion, LATE_IMPORT_USER_EVENT } from './applyCompletion';
 import { createCompletionRanker } from './CompletionRanker';
 import type { LanguageServerStore } from './LanguageServerState';
-import { getManifestPrefix, isManifestFile, listManifestCompletions } from './manifestCompletions';
+import {
+  getManifestPrefix,
+  isManifestFile,
+  listManifestCompletions,
+  opensString,
+} from './manifestCompletions';
 
 /** A longer name filters the last list at once, and asks for more imports when typing pauses. */
 const REFRESH_DELAY_MS = 400;
@@ -195,6 +200,7 @@ export function createCompletionStore(dependencies: CompletionDependencies): Com
     closeCompletions();
     try {
       await applyCompletion(dependencies, file.id, completion);
+      if (isManifestFile(file) && opensString(completion)) store.getState().openCompletions();
     } catch (error) {
       const { importPath, label } = completion;
       const title = importPath ? `Cannot import ${importPath}` : `Cannot insert ${label}`;

@@ -26,3 +26,16 @@ test.each([
 
   expect(session.getActiveFile().content.toString()).toBe(expectedText);
 });
+
+test('accepting a key lists its values', async () => {
+  const session = await createFakeLanguageSession();
+  const { completion } = session.stores;
+  await session.setText('[dependencies]\na = { $0 }', 'Cargo.toml');
+  session.typeText('fea');
+  await advancePastDebounces();
+
+  await completion.getState().acceptCompletion(completion.getState().completions[0]!);
+  await advancePastDebounces();
+
+  expect(completion.getState().completions.map(({ label }) => label)).toContain('derive');
+});

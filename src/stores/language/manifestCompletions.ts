@@ -30,6 +30,11 @@ export function getManifestPrefix(file: OpenFile, isExplicit: boolean): Completi
   return isExplicit || kind === 'string' || prefix !== '' ? { from, text: prefix } : null;
 }
 
+/** True for a key whose snippet leaves the cursor between quotes, where its values can be listed. */
+export function opensString({ template }: Completion): boolean {
+  return template.includes('"$0"');
+}
+
 export async function listManifestCompletions(
   system: RegistrySystem,
   file: OpenFile,
