@@ -50,3 +50,31 @@ export function applyRandomEdit(
   const to = Math.min(state.doc.length, from + deletedLength);
   return state.update({ changes: { from, to, insert } }).state;
 }
+
+/** `sample` with one to three short ranges replaced by `fragments` or by nothing. */
+export function createMutatedTextArbitrary(sample: string, fragments: string[]) {
+  const mutation = fc.record({
+    offset: fc.noBias(fc.nat(sample.length)),
+    deletedLength: fc.constantFrom(0, 1, 5, 40),
+    insert: createTextArbitrary(fragments, 2),
+  });
+  return fc
+    .array(mutation, { minLength: 1, maxLength: 3 })
+    .map((mutations) =>
+      mutations.reduce(
+        (text, { offset, deletedLength, insert }) =>
+          text.slice(0, offset) + insert + text.slice(offset + deletedLength),
+        sample,
+      ),
+    );
+}
+
+/** Up to 40 tokens of Rust in any order, as in a file that is being typed. */
+export const rustTokensArbitrary = createTextArbitrary(
+  [
+    ...['fn f()', 'use a', 'mod m ', 'impl T ', 'super::', 'shapes', 'x', 'é🦀', '::', ', ', ';'],
+    ...[' {', '{\n', '}', '\n}', '(', ')', '[', ']', '\n', '\n', '\n', '    '],
+    ...['// ', '/*', '*/', '"', "'", 'r#"', '"#', '#[a]'],
+  ],
+  40,
+);

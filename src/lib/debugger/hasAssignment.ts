@@ -1,4 +1,4 @@
-const LITERAL_PATTERN = /"(?:[^"\\]|\\.)*"|'(?:[^'\\]|\\.)'/g;
+const LITERAL_PATTERN = /\bb?r(#*)".*?"\1|"(?:[^"\\]|\\.)*"|'(?:[^'\\]|\\.)'/g;
 const ASSIGNMENT_PATTERN = /(^|[^=!<>.]|<<|>>)=(?!=)/;
 
 /** gdb would execute an assignment in `expression`, and so change the debugged program. */

@@ -1,5 +1,5 @@
 import type { Element } from 'domhandler';
-import { compact } from 'es-toolkit';
+import { attempt, compact } from 'es-toolkit';
 
 import { hasClass } from '@/lib/html/elements';
 import { formatListingSource, type ListingLine } from '@/lib/learn/Listing';
@@ -11,9 +11,10 @@ import type { NoRunPredicate } from './noRunExamples';
 /** rustdoc shows these attributes of an example as classes. */
 const MARKER_CLASSES = ['ignore', 'compile_fail', 'should_panic'];
 
+/** Returns undefined for a malformed value, which HTML in a doc comment can have. */
 function readQueryParameter(url: string, name: string): string | undefined {
   const value = new RegExp(`[?&]${name}=([^&]*)`).exec(url)?.[1];
-  return value && decodeURIComponent(value.replaceAll('+', ' '));
+  return value && (attempt(() => decodeURIComponent(value.replaceAll('+', ' ')))[1] ?? undefined);
 }
 
 /**

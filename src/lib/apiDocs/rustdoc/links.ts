@@ -66,7 +66,7 @@ export function parseSourceHref(href: string, pagePath: string): SourceLink | un
   const target = parseHref(href, pagePath);
   const [, crateName, path] = /^src\/([^/]+)\/(.+)/.exec(target?.path ?? '') ?? [];
   if (target === null || crateName === undefined || path === undefined) return undefined;
-  return { crateName, path, lineNumber: Number.parseInt(target.fragment.slice(1), 10) || 1 };
+  return { crateName, path, lineNumber: Number(/^#(\d+)/.exec(target.fragment)?.[1]) || 1 };
 }
 
 /** At the private path of a re-exported item, rustdoc writes a page that names the public one. */

@@ -52,7 +52,8 @@ function isControl({ name, attribs }: Element): boolean {
 
 async function parseMainContent(html: string): Promise<Element | undefined> {
   const handler = new DomHandler(null, null, (element) => {
-    if (isControl(element)) DomUtils.removeElement(element);
+    // After an unfinished tag, the handler also passes the document.
+    if (isTag(element) && isControl(element)) DomUtils.removeElement(element);
   });
   const parser = new Parser(handler);
   const mainOffset = Math.max(html.indexOf('<main'), 0);

@@ -21,7 +21,8 @@ export function convertSignature(element: Element, context: LinkContext): Signat
   }
 
   element.children.forEach(appendNode);
-  return { ...signature, code: signature.code.trimEnd() };
+  const code = signature.code.trimEnd();
+  return { code, links: signature.links.filter(([, to]) => to <= code.length) };
 }
 
 /** A trait's declaration repeats all of its members, which the page lists anyway. */
