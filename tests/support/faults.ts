@@ -25,8 +25,9 @@ const KILLED_COMMANDS: Partial<Record<Fault, string>> = {
  * one after. From the chosen point on, `killApp` makes every call hang, as nothing runs in a dead
  * process, and `fullDisk` fails every call that allocates. For a fault that kills a child process,
  * only the points at which that process runs are counted.
+ * `countsOnlyWrites` leaves one point before each change to the storage.
  */
-export function injectFaults(services: FakeServices) {
+export function injectFaults(services: FakeServices, { countsOnlyWrites = false } = {}) {
   const state = {
     pointCount: 0,
     plannedFault: null as { fault: Fault; pointIndex: number } | null,
@@ -49,9 +50,10 @@ export function injectFaults(services: FakeServices) {
     if (pid !== undefined) services.process.signal(pid, 'KILL');
   }
 
-  async function passFaultPoint() {
-    if (state.plannedFault)
+  async function passFaultPoint(isBeforeWrite: boolean) {
+    if (state.plannedFault && (isBeforeWrite || !countsOnlyWrites)) {
       countFaultPoint(state.plannedFault.fault, state.plannedFault.pointIndex);
+    }
     if (state.activeFault === 'killApp') await new Promise(noop);
   }
 
@@ -65,12 +67,13 @@ export function injectFaults(services: FakeServices) {
     const wrappedMethods = methods.map(([name, callMethod]) => [
       name,
       async (...args: unknown[]) => {
-        await passFaultPoint();
-        if (state.activeFault === 'fullDisk' && isAllocating(name, String(args[0]))) {
-          throw createPosixError('ENOSPC', String(args[0]));
+        const path = String(args[0]);
+        await passFaultPoint(name === 'deletePath' || isAllocating(name, path));
+        if (state.activeFault === 'fullDisk' && isAllocating(name, path)) {
+          throw createPosixError('ENOSPC', path);
         }
         const result = await callMethod(...args);
-        await passFaultPoint();
+        await passFaultPoint(false);
         return result;
       },
     ]);

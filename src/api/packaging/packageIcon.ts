@@ -1,9 +1,8 @@
 import { MAX_ICON_BYTE_COUNT, validateIcon } from '@/lib/apk/icon';
 import { describeError, UserError } from '@/lib/errors';
 import { formatBytes } from '@/lib/formatBytes';
-import { getParentDirectory, getRelativePath } from '@/lib/paths';
+import { getBaseName, getParentDirectory, getRelativePath } from '@/lib/paths';
 
-import { runInStagingDirectory } from '../workspace/staging';
 import {
   type AndroidPackage,
   type PackageSystem,
@@ -72,14 +71,13 @@ export async function writePackageIcon(
 ): Promise<void> {
   const { fileSystem } = system;
   const path = `${resolveResourceDirectory(androidPackage)}/${CHOSEN_ICON_PATH}`;
+  await fileSystem.createDirectory(getParentDirectory(path));
+  const entries = await fileSystem.listDirectory(getParentDirectory(path));
   // A write would follow a symlink at `path`, which a cloned project can point at any file.
-  await runInStagingDirectory(system, async (directory) => {
-    const stagedPath = `${directory}/icon.png`;
-    await fileSystem.writeFileAtomically(stagedPath, icon);
-    await fileSystem.createDirectory(getParentDirectory(path));
+  if (entries.some(({ name, isSymlink }) => isSymlink && name === getBaseName(path))) {
     await fileSystem.deletePath(path);
-    await fileSystem.movePath(stagedPath, path);
-  });
+  }
+  await fileSystem.writeFileAtomically(path, icon);
   await writeAndroidMetadata(system, androidPackage, {
     resourceDirectory: getResourceDirectory(androidPackage),
     iconResource: CHOSEN_ICON_RESOURCE,
