@@ -8,12 +8,14 @@ export interface RunCargoOptions {
   env?: Environment;
   /** Called when the build has succeeded, unless everything was up to date. */
   onCompiled?: (durationMs: number) => void;
-  /** Ends the input of the program of `cargo run` as soon as it starts. */
+  /** Closes the stdin of the `cargo run` program as soon as it starts. */
   hasEmptyInput?: boolean;
   /** Limits `cargo test` to the tests whose names start with it. */
   modulePrefix?: string;
   onTestResult?: () => void;
-  /** With it, a test executable runs as a program does: with input, and without test results. */
+  /**
+   * When set, a test executable runs like a binary: with stdin, and without parsed test results.
+   */
   wrapRunner?: RunnerWrapper;
 }
 
@@ -29,12 +31,12 @@ export interface BuildContext {
   reportProgramStart: (label: string) => void;
   /** Sets `RunningProgram.isPaused`. */
   reportPause: (isPaused: boolean) => void;
-  /** Replaces `BuildRun.command`, for a job that learns its arguments from the workspace. */
+  /** Replaces `BuildRun.command`, for a job that computes its arguments from the workspace. */
   setCommand: (command: string) => void;
   /** Appends `text`, which may hold ANSI colors, to the output and the log. */
   writeOutput: (text: string) => void;
   readWorkspace: () => Promise<CargoWorkspace>;
-  /** Downloads missing dependencies, or throws when offline. Later calls share the first one. */
+  /** Downloads missing dependencies, or throws when offline. Later calls reuse the first result. */
   ensureDependencies: () => Promise<void>;
   /**
    * Streams a cargo command to the output, and throws unless its exit code is 0. `args` starts with
@@ -43,13 +45,13 @@ export interface BuildContext {
   runCargo: (args: readonly string[], options?: RunCargoOptions) => Promise<CargoArtifact[]>;
 }
 
-/** The work behind one BuildRun. */
+/** The task that one BuildRun executes. */
 export interface BuildJob {
   /** Stored as `BuildRun.command`. */
   command: string;
   /** The project's `lastBuildStatus` after a successful run. The default is `success`. */
   successStatus?: BuildStatus;
-  /** Any other job ends the project's background build, whose file lock would delay it. */
+  /** When false, the job cancels the project's background build, whose file lock would delay it. */
   reusesBackgroundBuild?: boolean;
   /** True for what Run starts. Such a job first stops the previous one, even in its build. */
   isRunTarget?: boolean;

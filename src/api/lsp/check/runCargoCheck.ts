@@ -23,10 +23,10 @@ const DISPLAY_ENVIRONMENT = {
 /** The dynamic loader only warns, and the compiler would then check the saved text. */
 const PRELOAD_FAILURE_TEXT = 'from LD_PRELOAD cannot be preloaded';
 
-/** The check was stopped in favor of the next one, which is already requested. */
+/** The check was stopped because a newer one has been requested. */
 export class OutdatedCheckError extends Error {}
 
-/** A program through which cargo starts rustc. It is in no fingerprint, so it outdates no unit. */
+/** A program through which cargo starts rustc. It is not fingerprinted, so it causes no rebuild. */
 interface RustcWrapper {
   executablePath: string;
   env: Environment;
@@ -87,7 +87,7 @@ function createCheckCommand(options: CheckOptions, overlayEnvironment: Environme
   };
 }
 
-/** Runs one `cargo check` in the project. Rejects unless cargo ends by itself. */
+/** Runs one `cargo check` in the project. Rejects when cargo is aborted or killed. */
 export async function runCargoCheck(
   { processRunner }: System,
   options: CheckOptions,
