@@ -34,7 +34,7 @@ static bool has_only_keyed_inputs(const struct unit *unit, const struct dep_info
       return false;
     }
   }
-  // For LTO, rustc writes bitcode, in which holds_project_path would miss OUT_DIR.
+  // For LTO, rustc writes bitcode, in which has_project_path would miss OUT_DIR.
   bool is_bitcode = has_option(unit, "-C", "linker-plugin-lto");
   for (size_t index = 0; index < dep_info->variable_names.count; index++) {
     const char *name = dep_info->variable_names.items[index];
@@ -46,7 +46,7 @@ static bool has_only_keyed_inputs(const struct unit *unit, const struct dep_info
 }
 
 // True when the crate keeps a path such as OUT_DIR, to use it later.
-static bool holds_project_path(const char *instance_directory, const char *project_directory) {
+static bool has_project_path(const char *instance_directory, const char *project_directory) {
   struct string_list names = list_directory(instance_directory);
   for (size_t index = 0; index < names.count; index++) {
     char *path = join_path(instance_directory, names.items[index]);
@@ -90,7 +90,7 @@ static bool run_compiler(const struct unit *unit, const struct digest *key, cons
   char *project_directory = find_target_parent(unit->output_directory);
   start_trace(directory, join_path(project_directory, TARGET_DIRECTORY_NAME));
   run_or_exit(command.items, NULL);
-  return finish_trace(directory) && !holds_project_path(directory, project_directory);
+  return finish_trace(directory) && !has_project_path(directory, project_directory);
 }
 
 // Cargo examines each input in the dep-info, which therefore must not lead into this project.

@@ -8,6 +8,7 @@ import { convertCargoReports } from '@/lib/language/cargoReports';
 import { attachFixes, type SourceReader } from '@/lib/language/compilerFixes';
 import { convertPathToUri } from '@/lib/language/fileUri';
 import type { Diagnostic } from '@/lib/model/diagnostic';
+import { describeProcessExit } from '@/lib/processExit';
 
 import { readWorkspace } from '../../cargo/readWorkspace';
 import { readTextFile } from '../../files/textFiles';
@@ -142,7 +143,7 @@ export async function checkProject(
   ];
   if (exitCode !== 0 && !problems.some(({ severity }) => severity === 'error')) {
     const lastLine = stderr.trimEnd().split('\n').at(-1) ?? '';
-    throw new UserError(`Cargo stopped with exit code ${exitCode}. ${lastLine}`.trimEnd());
+    throw new UserError(describeProcessExit('cargo', exitCode, lastLine));
   }
   return problems;
 }

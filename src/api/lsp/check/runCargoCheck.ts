@@ -117,7 +117,7 @@ export async function runCargoCheck(
 
   const { diagnostics, stderr } = parser.finishParsing();
   if (stopReasons[0] !== undefined) throw stopReasons[0];
-  if (abortSignal.aborted) throw new Error(`The check was aborted: exitCode=${exitCode}`);
+  if (abortSignal.aborted) throw new Error(`cargo check was aborted: exitCode=${exitCode}`);
   if (isCompilerKilled(exitCode, stderr)) {
     throw new UserError('Android stopped the compiler, most likely to free memory.');
   }
