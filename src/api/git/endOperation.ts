@@ -110,7 +110,7 @@ export async function abortOperation(
   const restoreIndex = await prepareIndex(
     repository,
     command,
-    await listUnrelatedChanges(repository),
+    await listUnrelatedChanges(repository, command),
   );
   try {
     await repository.runGit([command, '--abort']);

@@ -9,6 +9,9 @@ import { readUnmergedPaths } from './pendingOperation';
 import type { Repository } from './Repository';
 import { readIndexChanges, readTreeChanges } from './treeChanges';
 
+/** A record of `--numstat -z`, whose counts are `-` for a binary file. */
+const NUMSTAT_RECORD_PATTERN = /[\d-]+\t[\d-]+\t([^\0]+)\0/g;
+
 export async function readResolvedPaths({ runGit }: Repository): Promise<UnmergedPath[]> {
   return parseUnmergedPaths(await runGit(['ls-files', '--resolve-undo', '-z']));
 }
@@ -25,17 +28,38 @@ export async function listStagedFiles(repository: Repository): Promise<{ path: s
   ];
 }
 
-/**
- * Lists the staged changes to files that the operation did not write, as after `git add .`.
- * `AUTO_MERGE` is the tree that it wrote. `git am` has no `AUTO_MERGE`, so all staged files count
- * as written by it.
- */
-export async function listUnrelatedChanges(repository: Repository): Promise<TreeChange[]> {
+/** git lists only the new name of a renamed file, so the reversed patch gives the old one. */
+async function listPatchFiles({ runGit, attemptGit }: Repository): Promise<{ path: string }[]> {
+  const patchPath = (await runGit(['rev-parse', '--git-path', 'rebase-apply/patch'])).trimEnd();
+  const files = [];
+  for (const directionArgs of [[], ['--reverse']]) {
+    // A patch that git cannot parse has written no file.
+    const { stdout } = await attemptGit(['apply', '--numstat', '-z', ...directionArgs, patchPath]);
+    for (const [, path = ''] of stdout.matchAll(NUMSTAT_RECORD_PATTERN)) files.push({ path });
+  }
+  return files;
+}
+
+/** Lists the files that the current step of `command` has written. */
+async function listWrittenFiles(
+  repository: Repository,
+  command: ResumableCommand,
+): Promise<{ path: string }[]> {
+  if (command === 'am') return listPatchFiles(repository);
   const args = ['rev-parse', '--quiet', '--verify', 'AUTO_MERGE'];
   const mergedTree = (await repository.runGit(args, { allowsExitCodeOne: true })).trim();
-  if (mergedTree === '') return [];
+  if (mergedTree !== '') return readTreeChanges(repository, 'HEAD', mergedTree);
+  // Only git's default strategy records its tree. Any other command has stopped between two commits.
+  return command === 'merge' ? readIndexChanges(repository, 'HEAD') : [];
+}
+
+/** Lists the staged changes to files that the operation did not write, as after `git add .`. */
+export async function listUnrelatedChanges(
+  repository: Repository,
+  command: ResumableCommand,
+): Promise<TreeChange[]> {
   const ownFiles = [
-    ...(await readTreeChanges(repository, 'HEAD', mergedTree)),
+    ...(await listWrittenFiles(repository, command)),
     ...(await readUnmergedPaths(repository)),
     ...(await readResolvedPaths(repository)),
   ];
@@ -48,7 +72,7 @@ export async function listUnselectedChanges(
   command: ResumableCommand,
   selections: FileSelections,
 ): Promise<TreeChange[]> {
-  return (await listUnrelatedChanges(repository))
+  return (await listUnrelatedChanges(repository, command))
     .filter(({ path }) => getSelection(selections, path) !== 'all')
     .filter(({ oldEntry }) => command !== 'rebase' || oldEntry === null);
 }

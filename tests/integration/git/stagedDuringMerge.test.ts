@@ -28,6 +28,35 @@ test('Abort keeps the changes that are not part of the merge', async () => {
   expect(readRepositoryState(directory)).toEqual(initialState);
 });
 
+test('Abort of git am keeps the changes that are not part of the patch', async () => {
+  const { actions, app, directory, runGit, writeText } = await startWithBranches({
+    main: CONFLICTING_EDITS.main,
+    feature: { ...CONFLICTING_EDITS.feature, 'b.txt': null, 'renamed.txt': 'b\n' },
+  });
+  writeFiles(directory, { '.env': 'KEY=1\n', 'src/main.rs': '// uncommitted\n' });
+  const initialState = readRepositoryState(directory);
+  runGit('format-patch', '--output=.git/feature.patch', 'main..feature');
+  expect(() => runGit('am', '--3way', '.git/feature.patch')).toThrow();
+  await writeText('a.txt', 'resolved\n');
+  runGit('add', '.');
+
+  await Promise.all([actions.abortMerge(), respondToDialog(app, 'confirm')]);
+
+  expect(readRepositoryState(directory)).toEqual(initialState);
+});
+
+test('Abort of a rebase that has stopped between two commits keeps a staged new file', async () => {
+  const { actions, app, directory, runGit } = await startWithBranches(CONFLICTING_EDITS);
+  writeFiles(directory, { '.env': 'KEY=1\n' });
+  const initialState = readRepositoryState(directory);
+  runGit('-c', 'sequence.editor=echo break >', 'rebase', '--interactive', 'feature');
+  runGit('add', '.');
+
+  await Promise.all([actions.abortMerge(), respondToDialog(app, 'confirm')]);
+
+  expect(readRepositoryState(directory)).toEqual(initialState);
+});
+
 test('Finish merge leaves out an unselected file', async () => {
   const { actions, runGit } = await startWithAllFilesStaged();
 
