@@ -6,6 +6,9 @@ import { convertPathToUri } from '@/lib/language/fileUri';
 import type { AnalysisScope } from './AnalysisScope';
 import { type AnalyzedProject, getServerOutputDirectory } from './AnalyzedProject';
 
+/** Code that `#[cfg]` excludes is no problem. The spelling depends on the server's version. */
+export const DISABLED_DIAGNOSTIC_CODES = ['inactive-code', 'inactive_code'];
+
 /** File watching is absent on purpose: the server then watches the project by itself. */
 const CLIENT_CAPABILITIES: lsp.ClientCapabilities = {
   general: { positionEncodings: ['utf-16'] },
@@ -83,7 +86,7 @@ export function createInitializeParams(
       // Priming analyzes every crate up front, and each thread holds memory of its own.
       cachePriming: { enable: false },
       numThreads: 2,
-      diagnostics: { disabled: ['inactive-code'] },
+      diagnostics: { disabled: DISABLED_DIAGNOSTIC_CODES },
       hover: {
         links: { enable: false },
         memoryLayout: { enable: false },

@@ -1,4 +1,5 @@
 import { createByteConnection } from '@/api/lsp/connection';
+import { DISABLED_DIAGNOSTIC_CODES } from '@/api/lsp/initializeParams';
 import { STD_SOURCE_PATH } from '@/lib/runtime/layout';
 import type { Sandbox } from '@tests/support/sandbox/Sandbox';
 
@@ -26,7 +27,7 @@ async function startLanguageServer({ machine, processRunner, copyFixture }: Sand
   await connection.sendRequest('initialize', {
     rootUri: `file://${cwd}`,
     capabilities: { experimental: { serverStatusNotification: true } },
-    initializationOptions: { checkOnSave: false, cachePriming: { enable: false } },
+    initializationOptions: { checkOnSave: false, cachePriming: { enable: false }, diagnostics: { disabled: DISABLED_DIAGNOSTIC_CODES } },
   });
   await connection.sendNotification('initialized', {});
   return { child, connection, mainUri: `file://${cwd}/src/main.rs`, status: await quiescentStatus };
@@ -55,5 +56,19 @@ export function defineLanguageServerChecks(getSandbox: () => Sandbox) {
     });
 
     expect(result).toMatchObject({ expansion: '21\n' });
+  });
+
+  test('reports no diagnostic for code that a cfg attribute excludes', async () => {
+    const { connection, mainUri: uri } = server;
+    const text = '#[cfg(windows)]\nfn excluded() {}\nfn main() {}\n';
+    await connection.sendNotification('textDocument/didOpen', {
+      textDocument: { uri, languageId: 'rust', version: 1, text },
+    });
+
+    const result = await connection.sendRequest('textDocument/diagnostic', {
+      textDocument: { uri },
+    });
+
+    expect(result).toMatchObject({ items: [] });
   });
 }
