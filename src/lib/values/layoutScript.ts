@@ -20,6 +20,8 @@ INNER_FIELDS = {
 }
 # Types that keep the target of their NonNull field valid.
 OWNED_POINTER_FIELDS = {"Unique": 0, "Rc": "ptr", "Arc": "ptr", "Ref": "value", "RefMut": "value"}
+CONTIGUOUS_ITERATOR_PREFIXES = (
+    "core::slice::iter::Iter<", "core::slice::iter::IterMut<", "alloc::vec::into_iter::IntoIter<")
 CELL_FIELDS = {"Cell": "value", "RefCell": "value", "Mutex": "data", "RwLock": "data"}
 
 def list_fields(value):
@@ -138,6 +140,20 @@ def inspect_linked_list(linked_list):
             link = node["next"]
     return inspect_entries("list", int(linked_list["len"]), iterate_entries)
 
+def read_remaining_range(iterator):
+    """Returns the address and the length in bytes of what a slice's or a Vec's iterator has left."""
+    start = int(unwrap_scalar(iterator["ptr"]))
+    end_field = "end" if iterator.type.name.startswith("alloc::") else "end_or_len"
+    return start, int(iterator[end_field]) - start
+
+def inspect_iterator(iterator):
+    element_type, pointer_kinds = read_type_argument(iterator, 0, "T")
+    # The end of an iterator of zero-sized elements is not an address.
+    if element_type.sizeof == 0:
+        return None
+    address, byte_count = read_remaining_range(iterator)
+    return inspect_sequence(address, element_type, pointer_kinds, byte_count // element_type.sizeof)
+
 def count_dimensions(value_type):
     return 1 + count_dimensions(value_type.target()) if value_type.code == gdb.TYPE_CODE_ARRAY else 0
 
@@ -190,6 +206,10 @@ def inspect_standard_type(value, name, ancestors):
             return inspect_sequence(*sequence)
         head, capacity = int(unwrap_scalar(value["head"])), int(unwrap_scalar(buffer["cap"]))
         return inspect_sequence(*sequence, lambda index: (head + index) % max(capacity, 1))
+    if value.type.name.startswith(CONTIGUOUS_ITERATOR_PREFIXES):
+        return inspect_iterator(value)
+    if name == "Chars":
+        return inspect_string(*read_remaining_range(value["iter"]))
     if name == "LinkedList":
         return inspect_linked_list(value)
     if name == "HashMap":

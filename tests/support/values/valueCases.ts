@@ -91,6 +91,12 @@ export const DIFFERING_CASES: ValueCase[] = [
   ],
   ['a raw slice pointer, without its length', '(&[1][..] as *const [i32],)', /^\(0x[0-9a-f]+,\)$/],
   ['raw pointers in an array variable', '[create_dangling()]', /^<raw pointer>$/],
+  [
+    'an iterator, by what it has left',
+    '{ let mut a = ([1, 2].iter(), vec![3, 4].into_iter()); a.0.next(); a.1.next(); a }',
+    /^\(\[2\], \[4\]\)$/,
+  ],
+  ['Chars, by the text that it has left', '{ let mut a = "née".chars(); a.next(); a }', /^"ée"$/],
   ['a long Vec, cut', '(0..1000).collect::<Vec<_>>()', /^\[0, 1, .*, 39, …\]$/],
   ['a long String, cut between characters', '"€".repeat(200)', /^"€{133}"…$/],
 ];
