@@ -1,5 +1,6 @@
 import { parseMarkedText } from '@tests/support/markedText';
 
+import { getDisplayMap } from './DisplayMap';
 import { findStickyRows } from './stickyRows';
 
 const LINES = [
@@ -35,6 +36,16 @@ function getStickyLines(topLine: string, rowLimit = 3) {
 
 test('shows the first line of each enclosing scope', () => {
   expect(getStickyLines('first')).toEqual(['impl Parser {', '    fn parse<T>(']);
+});
+
+test('shows the row with the name of a function whose header wraps', () => {
+  const state = parseMarkedText('pub fn parse_every_token() {\n    a();\n    b();\n    c();\n}');
+  const options = { columnCount: 22, tabWidth: 4 };
+
+  const rows = findStickyRows(state, 3, 1, options);
+
+  const texts = rows.map((row) => getDisplayMap(state, options).getRow(row).text);
+  expect(texts).toEqual([expect.stringContaining('parse_every_token')]);
 });
 
 test('shows the else line for its own block', () => {

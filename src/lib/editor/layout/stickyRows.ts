@@ -1,6 +1,6 @@
 import type { EditorState } from '@codemirror/state';
 
-import { findScopeHeaders, isFunctionHeader } from '../syntax/scopes';
+import { findHeaderName, findScopeHeaders, isFunctionHeader } from '../syntax/scopes';
 import { getDisplayMap } from './DisplayMap';
 import type { WrapOptions } from './wrapLine';
 
@@ -34,8 +34,9 @@ export function findStickyRows(
     if (topRowIndex + rowCount >= displayMap.rowCount) continue;
     const headerOffsets = findScopeHeaders(state, displayMap.getRow(topRowIndex + rowCount).from);
     if (headerOffsets.length < rowCount) continue;
+    // A long name wraps, which would leave only `fn` in the header's first row.
     const headerRows = limitHeaders(state, headerOffsets, rowCount).map(
-      (offset) => displayMap.getCursorPosition(offset).row,
+      (offset) => displayMap.getCursorPosition(findHeaderName(state, offset)).row,
     );
     // A header that has not scrolled past its sticky position needs no copy.
     return headerRows.filter((row, index) => row < topRowIndex + index);

@@ -10,6 +10,8 @@ import { findStatementStart } from './statements';
  */
 const MAX_SCOPE_DEPTH = 6;
 
+const FUNCTION_KEYWORD_PATTERN = /\bfn\s+(?=[^\s(])/;
+
 function findHeaderLine({ doc }: EditorState, braceOffset: number): Line {
   const braceLine = doc.lineAt(braceOffset);
   return braceLine.text.includes('} else') ? braceLine : findStatementStart(doc, braceLine);
@@ -23,5 +25,12 @@ export function findScopeHeaders(state: EditorState, offset: number): number[] {
 
 export function isFunctionHeader(state: EditorState, headerOffset: number): boolean {
   const { codeBefore } = getSyntaxContext(state, state.doc.lineAt(headerOffset).to);
-  return /\bfn\s+[^\s(]/.test(codeBefore);
+  return FUNCTION_KEYWORD_PATTERN.test(codeBefore);
+}
+
+/** Returns the offset of the function's name, or `headerOffset` for any other scope. */
+export function findHeaderName(state: EditorState, headerOffset: number): number {
+  const match = FUNCTION_KEYWORD_PATTERN.exec(state.doc.lineAt(headerOffset).text);
+  if (match === null || !isFunctionHeader(state, headerOffset)) return headerOffset;
+  return headerOffset + match.index + match[0].length;
 }
