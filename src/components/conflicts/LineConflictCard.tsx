@@ -4,6 +4,7 @@ import { useAppStore } from '@/hooks/useApp';
 import { useOpenLocation } from '@/hooks/useOpenLocation';
 import { getLanguageByPath } from '@/lib/editor/syntax/languages';
 import type { Conflict } from '@/lib/git/conflictMarkers';
+import { dedentSides } from '@/lib/git/dedentSides';
 import type { PendingOperation } from '@/lib/git/PendingOperation';
 
 import { HighlightedCode } from '../editor/HighlightedCode';
@@ -61,7 +62,7 @@ export function LineConflictCard({
       operation={operation}
       renderSide={
         sides
-          ? (side) => <SideLines path={path} lines={text.slice(sides[side].from, sides[side].to)} />
+          ? (side) => <SideLines path={path} lines={dedentSides(text, sides)[side]} />
           : undefined
       }
       onKeepSide={(side) => void keepLines(conflict, side)}

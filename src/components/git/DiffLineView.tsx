@@ -3,6 +3,8 @@ import { memo, type ReactNode } from 'react';
 import { Text as NativeText, View } from 'react-native';
 
 import { useCellMetrics } from '@/hooks/useCellMetrics';
+import { measureIndentation } from '@/lib/editor/layout/narrowIndentation';
+import type { WrapOptions } from '@/lib/editor/layout/wrapLine';
 import type { Language } from '@/lib/editor/syntax/Language';
 import { type DiffLine, getDisplayText } from '@/lib/git/diffRows';
 import { highlightDiffLine } from '@/lib/git/diffSpans';
@@ -22,6 +24,7 @@ interface DiffLineViewProps {
   fontSize: number;
   /** The length of the longest line number. */
   digitCount: number;
+  wrapOptions: WrapOptions;
 }
 
 export const DiffLineView = memo(function DiffLineView({
@@ -29,16 +32,16 @@ export const DiffLineView = memo(function DiffLineView({
   language,
   fontSize,
   digitCount,
+  wrapOptions,
 }: DiffLineViewProps): ReactNode {
-  const { rowHeight } = useCellMetrics(fontSize);
+  const { cellWidth, rowHeight } = useCellMetrics(fontSize);
   const { sign, tone, className } = LINE_STYLES[row.kind];
   const lineNumber = row.lineIndex + 1;
   const textStyle = { fontSize, lineHeight: rowHeight };
+  const changeClassName = row.kind === 'added' ? 'bg-success/20' : 'bg-error/20';
   // Syntax colors would lose their contrast on the stronger tint.
-  const wordClassName = clsx(
-    'text-foreground',
-    row.kind === 'added' ? 'bg-success/20' : 'bg-error/20',
-  );
+  const wordClassName = clsx('text-foreground', changeClassName);
+  const { indentation, isIndentationChanged, segments } = highlightDiffLine(row, language);
   return (
     <View
       accessible
@@ -48,8 +51,12 @@ export const DiffLineView = memo(function DiffLineView({
       <Text variant="mono" tone={tone} allowFontScaling={false} style={textStyle}>
         {`${String(lineNumber).padStart(digitCount)} ${sign}`}
       </Text>
-      <Text variant="mono" allowFontScaling={false} className="flex-1 pl-2" style={textStyle}>
-        {highlightDiffLine(row, language).map((segment, index) =>
+      <View
+        className={clsx('ml-2 max-w-[50%]', isIndentationChanged && changeClassName)}
+        style={{ width: measureIndentation(indentation, wrapOptions) * cellWidth }}
+      />
+      <Text variant="mono" allowFontScaling={false} className="flex-1" style={textStyle}>
+        {segments.map((segment, index) =>
           'changedText' in segment ? (
             <NativeText key={index} testID="changed-words" className={wordClassName}>
               {segment.changedText}

@@ -4,6 +4,10 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 
 import type { ChangeActions } from '@/hooks/git/useChangeActions';
 import { useAppStore } from '@/hooks/useApp';
+import { useCellMetrics } from '@/hooks/useCellMetrics';
+import { useContainerWidth } from '@/hooks/useContainerWidth';
+import { getWrapColumnCount, isNarrowView } from '@/lib/editor/layout/editorGeometry';
+import type { WrapOptions } from '@/lib/editor/layout/wrapLine';
 import { getLanguageByPath } from '@/lib/editor/syntax/languages';
 import { buildDiffRows, type DiffRow } from '@/lib/git/diffRows';
 import type { FileDiff } from '@/lib/git/hunks';
@@ -28,8 +32,25 @@ function countLineNumberDigits(rows: readonly DiffRow[]): number {
   return String(maxLineIndex + 1).length;
 }
 
+/** Indentation is as narrow as in an editor of the same width. */
+function useWrapOptions(fontSize: number): WrapOptions {
+  const metrics = useCellMetrics(fontSize);
+  const width = useContainerWidth();
+  const tabWidth = useAppStore('settings', (state) => state.tabWidth);
+  const allowsNarrowing = useAppStore('settings', (state) => state.narrowIndentation);
+  return useMemo(
+    () => ({
+      columnCount: getWrapColumnCount(width, metrics, true),
+      tabWidth,
+      hasNarrowIndentation: allowsNarrowing && isNarrowView(width, metrics),
+    }),
+    [width, metrics, tabWidth, allowsNarrowing],
+  );
+}
+
 export function DiffList({ path, diff, actions }: DiffListProps): ReactNode {
   const fontSize = useAppStore('settings', (state) => state.fontSize);
+  const wrapOptions = useWrapOptions(fontSize);
   const language = getLanguageByPath(path);
   const rows = useMemo(() => buildDiffRows(diff, language), [diff, language]);
   const digitCount = useMemo(() => countLineNumberDigits(rows), [rows]);
@@ -53,7 +74,13 @@ export function DiffList({ path, diff, actions }: DiffListProps): ReactNode {
       );
     }
     return (
-      <DiffLineView row={row} language={language} fontSize={fontSize} digitCount={digitCount} />
+      <DiffLineView
+        row={row}
+        language={language}
+        fontSize={fontSize}
+        digitCount={digitCount}
+        wrapOptions={wrapOptions}
+      />
     );
   }
 

@@ -84,13 +84,13 @@ test('no line between two hunks is shown twice', () => {
 describe('changed words', () => {
   /** Returns the rows with their changed words in brackets. */
   const drawRows = (oldText: string, newText: string) =>
-    buildLines(oldText, newText).map((row) =>
-      highlightDiffLine(row, rustLanguage)
-        .flatMap((segment) =>
-          'spans' in segment ? segment.spans.map(({ text }) => text) : `[${segment.changedText}]`,
-        )
-        .join(''),
-    );
+    buildLines(oldText, newText).map((row) => {
+      const { indentation, isIndentationChanged, segments } = highlightDiffLine(row, rustLanguage);
+      const texts = segments.flatMap((segment) =>
+        'spans' in segment ? segment.spans.map(({ text }) => text) : `[${segment.changedText}]`,
+      );
+      return [isIndentationChanged ? `[${indentation}]` : indentation, ...texts].join('');
+    });
 
   test.each([
     [

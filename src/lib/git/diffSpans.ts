@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit';
 
 import type { OffsetRange } from '../documents/positions';
+import { getIndentation } from '../editor/indentation';
 import { type HighlightedSpan, splitSpans } from '../editor/syntax/highlightCode';
 import type { Language, Token } from '../editor/syntax/Language';
 import { tokenizeLine } from '../editor/syntax/tokenizeLine';
@@ -11,6 +12,13 @@ import { type DiffLine, getDisplayText } from './diffRows';
 const MAX_LINE_SHIFT = 3;
 
 type DiffSegment = { changedText: string } | { spans: HighlightedSpan[] };
+
+interface HighlightedDiffLine {
+  /** Drawn apart from the segments, so that a wrapped line continues under its first word. */
+  indentation: string;
+  isIndentationChanged: boolean;
+  segments: DiffSegment[];
+}
 
 /** Returns the lines on the other side of the hunk that `row` may be a version of, nearest first. */
 function listCounterparts({ kind, hunk, lineIndex }: DiffLine): string[] {
@@ -37,15 +45,23 @@ function sliceSpans(
 }
 
 /** Splits a row into its changed words and the colored text between them. */
-export function highlightDiffLine(row: DiffLine, language: Language): DiffSegment[] {
+export function highlightDiffLine(row: DiffLine, language: Language): HighlightedDiffLine {
   const text = getDisplayText(row.line);
   const tokens = tokenizeLine(text, language, row.side.getStartState(row.lineIndex));
   const changedRanges = findChangedWords(text, listCounterparts(row));
-  const offsets = [0, ...changedRanges.flatMap(({ from, to }) => [from, to])];
-  return offsets.map((from, index) => {
+  const indentation = getIndentation(text);
+  const offsets = [0, ...changedRanges.flatMap(({ from, to }) => [from, to])].map((offset) =>
+    Math.max(offset, indentation.length),
+  );
+  const segments = offsets.map((from, index): DiffSegment => {
     const to = offsets[index + 1] ?? text.length;
     return index % 2 === 1
       ? { changedText: text.slice(from, to) }
       : { spans: sliceSpans(text, tokens, { from, to }) };
   });
+  return {
+    indentation,
+    isIndentationChanged: indentation !== '' && changedRanges[0]?.from === 0,
+    segments: segments.filter((segment) => 'spans' in segment || segment.changedText !== ''),
+  };
 }

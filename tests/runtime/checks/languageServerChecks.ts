@@ -27,7 +27,11 @@ async function startLanguageServer({ machine, processRunner, copyFixture }: Sand
   await connection.sendRequest('initialize', {
     rootUri: `file://${cwd}`,
     capabilities: { experimental: { serverStatusNotification: true } },
-    initializationOptions: { checkOnSave: false, cachePriming: { enable: false }, diagnostics: { disabled: DISABLED_DIAGNOSTIC_CODES } },
+    initializationOptions: {
+      checkOnSave: false,
+      cachePriming: { enable: false },
+      diagnostics: { disabled: DISABLED_DIAGNOSTIC_CODES },
+    },
   });
   await connection.sendNotification('initialized', {});
   return { child, connection, mainUri: `file://${cwd}/src/main.rs`, status: await quiescentStatus };

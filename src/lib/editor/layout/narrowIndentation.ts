@@ -28,6 +28,13 @@ export function narrowIndentation(lineText: string, options: WrapOptions): Narro
   return { text, tabWidth, fullWidth, width: Math.max(UNSCALED_WIDTH + 1, Math.ceil(scaledWidth)) };
 }
 
+/** Returns the number of columns in which the indentation of `lineText` is drawn. */
+export function measureIndentation(lineText: string, options: WrapOptions): number {
+  const indentation = narrowIndentation(lineText, options);
+  if (indentation !== UNCHANGED) return indentation.width;
+  return getColumnAtOffset(lineText, getIndentation(lineText).length, options);
+}
+
 function scaleColumn(column: number, oldWidth: number, newWidth: number): number {
   if (column <= UNSCALED_WIDTH) return column;
   const scale = (newWidth - UNSCALED_WIDTH) / (oldWidth - UNSCALED_WIDTH);
