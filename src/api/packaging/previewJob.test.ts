@@ -1,7 +1,8 @@
 import { createFakeServices } from '@dev/fake/createFakeServices';
 import { createPosixError } from '@dev/posixError';
+import { formatManifest } from '@tests/support/loopbackRegistry';
 import { createGuiProject } from '@tests/support/packaging/guiProject';
-import { createRunDriver } from '@tests/support/runs';
+import { createRunDriver, createRunFixture } from '@tests/support/runs';
 import { startTestApp } from '@tests/support/testApp';
 import { waitUntil } from '@tests/support/waitUntil';
 
@@ -28,6 +29,13 @@ test('Run opens the library that was built for Android', async () => {
   expect(packaging.getPreviewRequest()?.libraryPath).toMatch(
     /\/aarch64-linux-android\/debug\/lib\w+\.so$/,
   );
+});
+
+test('Run previews a binary project that has just gained a GUI crate', async () => {
+  const { writeText, runToEnd } = await createRunFixture(createFakeServices());
+  await writeText('Cargo.toml', formatManifest('hello', '[dependencies]\nwinit = "0.30"'));
+
+  expect(await runToEnd()).toMatchObject({ command: 'preview (debug)' });
 });
 
 test('closing the preview ends the run as a success, with its output', async () => {

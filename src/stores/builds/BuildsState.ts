@@ -24,8 +24,13 @@ export interface BuildsState {
   /** The size of the terminal that programs see. */
   displaySize: PtySize;
   resizeDisplay: (size: PtySize) => void;
-  /** Asks for trust, saves dirty files and warns of low storage. False means do not build. */
+  /**
+   * Asks for trust, saves dirty files, updates the project's kind and warns of low storage. False
+   * means do not build.
+   */
   prepareBuild: (project: Project) => Promise<boolean>;
+  /** Returns the run's id. `prepareBuild` must have succeeded first. */
+  enqueueJob: (project: Project, job: BuildJob) => string;
   /** Queues `job` after `prepareBuild`. Resolves to the run's id, or to null without a run. */
   startBuild: (project: Project, job: BuildJob) => Promise<string | null>;
   /** Resolves when the run has ended. */

@@ -207,6 +207,7 @@ export async function createBuildsStore({
       if (!(await projects.getState().requestTrust(project.id))) return false;
       await evictCachesIfStorageIsLow(system, projects.getState().activeProjectId);
       await openFiles.getState().saveProjectFiles(project.id);
+      await projects.getState().refreshProjectKind(project.id);
       return await confirmFreeStorage(system.device, feedback);
     } catch (error) {
       feedback.getState().reportError('Cannot build', error);
@@ -221,6 +222,7 @@ export async function createBuildsStore({
     displaySize: INITIAL_PTY_SIZE,
     resizeDisplay: (displaySize) => set({ displaySize }),
     prepareBuild,
+    enqueueJob,
     startBuild: async (project, job) =>
       (await prepareBuild(project)) ? enqueueJob(project, job) : null,
     stopRun: (runId) => tasks.cancelTasks((run) => run.id === runId),

@@ -113,7 +113,7 @@ export async function createRunTargetsStore({
   const storedRecords = await records.readAllRecords();
   const compilations = createEmitter<Compilation>();
   const commandsByJob = new WeakMap<BuildJob, RunCommand>();
-  const { findJob, prepareBuild, readOutput, startBuild } = builds.getState();
+  const { enqueueJob, findJob, prepareBuild, readOutput, startBuild } = builds.getState();
 
   function reportRecordError(error: unknown): void {
     feedback.getState().reportError('Cannot save the run target', error);
@@ -127,28 +127,25 @@ export async function createRunTargetsStore({
     return selectActiveFile(openFiles.getState())?.path;
   }
 
-  function createProjectJob(project: Project): BuildJob {
+  function createProjectJob(project: Project, activeFilePath?: string): BuildJob {
     return project.kind === 'gui'
       ? createPreviewJob(system, getConfiguration(project))
-      : createRunJob(getConfiguration(project), getActiveFilePath(), compilations.emitEvent);
+      : createRunJob(getConfiguration(project), activeFilePath, compilations.emitEvent);
   }
 
-  function createJob(project: Project, command: RunCommand): BuildJob {
+  function createJob(project: Project, command: RunCommand, activeFilePath?: string): BuildJob {
     const configuration = getConfiguration(project);
     switch (command.kind) {
       case 'run':
-        return { ...createProjectJob(project), isRunTarget: true };
+        return { ...createProjectJob(project, activeFilePath), isRunTarget: true };
       case 'debug':
         return debuggerStore
           .getState()
-          .createJob({ configuration, activeFilePath: getActiveFilePath(), scope: command.scope });
+          .createJob({ configuration, activeFilePath, scope: command.scope });
       case 'trace':
         return trace
           .getState()
-          .createJob(
-            { configuration, activeFilePath: getActiveFilePath() },
-            command.tracedFunction,
-          );
+          .createJob({ configuration, activeFilePath }, command.tracedFunction);
       case 'build':
       case 'clippy':
         return createSubcommandJob(command.kind, configuration, system.packaging);
@@ -168,10 +165,14 @@ export async function createRunTargetsStore({
   }
 
   async function startCommand(project: Project, command: RunCommand): Promise<string | null> {
-    const job = createJob(project, command);
+    const activeFilePath = getActiveFilePath();
+    if (!(await prepareBuild(project))) return null;
+    // Saving Cargo.toml can have changed the project's kind, which selects the job.
+    const savedProject = findProject(projects.getState(), project.id);
+    if (savedProject === undefined) return null;
+    const job = createJob(savedProject, command, activeFilePath);
     commandsByJob.set(job, command);
-    const runId = await startBuild(project, job);
-    if (runId === null) return null;
+    const runId = enqueueJob(savedProject, job);
     setLastCommand(project.id, command);
     runPanel.getState().showRun(runId);
     return runId;

@@ -1,5 +1,6 @@
 import { createFakeServices } from '@dev/fake/createFakeServices';
 import { createDebugFixture } from '@tests/support/debugFixture';
+import { createGuiProject } from '@tests/support/packaging/guiProject';
 import { createTestProject } from '@tests/support/testApp';
 
 async function createPausedProgram() {
@@ -95,10 +96,10 @@ test('a step in an outdated session marks the line where its code now is', async
 });
 
 test('a GUI preview says that it cannot be debugged', async () => {
-  const { stores, project, waitForRunEnd } = await createDebugFixture(createFakeServices());
+  const fixture = await createDebugFixture(createFakeServices());
+  const project = await createGuiProject(fixture);
 
-  const { startCommand } = stores.runTargets.getState();
-  const runId = await startCommand({ ...project, kind: 'gui' }, { kind: 'debug' });
+  const runId = await fixture.stores.runTargets.getState().startCommand(project, { kind: 'debug' });
 
-  expect((await waitForRunEnd(runId)).failure?.message).toContain('cannot be debugged');
+  expect((await fixture.waitForRunEnd(runId)).failure?.message).toContain('cannot be debugged');
 });

@@ -26,6 +26,8 @@ export interface ProjectsState {
   activeProjectId: string | null;
   /** Finds the directories that were added, removed or changed outside the app's own screens. */
   refreshProjects: () => Promise<void>;
+  /** Detects the kind again, since a dependency in Cargo.toml can make a project a GUI project. */
+  refreshProjectKind: (projectId: string) => Promise<void>;
   /** Runs `cargo new` and opens the project. */
   createProject: (request: NewProjectRequest) => Promise<Project>;
   /** Moves a staged directory into the workspace and opens the project, unless it `isUnopened`. */

@@ -19,7 +19,6 @@ import {
   type ProjectReleaser,
   type ProjectsState,
   type ProjectsStore,
-  selectActiveProject,
 } from './ProjectsState';
 
 const TRUST_MESSAGE =
@@ -107,7 +106,12 @@ export async function createProjectsStore({
 
       async refreshProjects() {
         await enqueueOperation(synchronizeProjects);
-        const project = selectActiveProject(get());
+        const { activeProjectId } = get();
+        if (activeProjectId !== null) await get().refreshProjectKind(activeProjectId);
+      },
+
+      async refreshProjectKind(projectId) {
+        const project = findProject(get(), projectId);
         if (project === undefined) return;
         const directory = getProjectDirectory(system.directories, project);
         const kind = await detectProjectKind(system.fileSystem, directory);

@@ -65,6 +65,16 @@ test('analyzes a renamed project in its new directory', async () => {
   });
 });
 
+test('a GUI crate in Cargo.toml makes the open project a GUI project', async () => {
+  const { stores, writeText } = await startSession();
+
+  await writeText('Cargo.toml', formatManifest('demo', '[dependencies]\nwinit = "0.30"'));
+  await stores.openFiles.getState().checkDiskChanges();
+  await advancePastDebounces();
+
+  expect(stores.projects.getState().projects).toMatchObject([{ kind: 'gui' }]);
+});
+
 test('nothing else starts while a repeated Run compiles', async () => {
   const { stores, project, services } = await startSession();
   const { programs, spawnRecords } = services.process;

@@ -1,9 +1,11 @@
-import { debounce, once } from 'es-toolkit';
+import { debounce, noop, once } from 'es-toolkit';
 
 import { describeAnalyzedProject } from '@/api/lsp/AnalyzedProject';
 import type { BuildConfiguration } from '@/lib/cargo/BuildConfiguration';
+import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
 import { createDisposableStore, type Disposable } from '@/lib/DisposableStore';
 import type { Project } from '@/lib/model/project';
+import { getBaseName } from '@/lib/paths';
 
 import { trackChangedLines } from '../git/trackChangedLines';
 import { trackConflicts } from '../git/trackConflicts';
@@ -57,7 +59,19 @@ function watchNotices({ notices, openFiles }: SessionContext): Disposable {
   ).disposeAsync;
 }
 
-/** A change of the project's directory, kind or trust needs a new session. */
+function watchProjectKind({ projects, openFiles }: SessionContext, project: Project): Disposable {
+  // The next build detects the kind again, and reports a failure.
+  const refreshKind = (): void =>
+    void projects.getState().refreshProjectKind(project.id).catch(noop);
+  return createDisposableStore(
+    openFiles.getState().onDiskChange(refreshKind),
+    openFiles.getState().onFileEvent(({ type, file }) => {
+      if (type === 'saved' && getBaseName(file.path) === CARGO_MANIFEST_NAME) refreshKind();
+    }),
+  ).disposeAsync;
+}
+
+/** A change of the project's directory, compile target or trust needs a new session. */
 export function openSession(context: SessionContext, project: Project): ProjectSession {
   const { system, openFiles, languageServer, diagnostics, completion, git } = context;
   const { checkActiveFile, checkDiskChanges } = openFiles.getState();
@@ -95,7 +109,7 @@ export function openSession(context: SessionContext, project: Project): ProjectS
     if (isEditor) startAnalysis();
   }
 
-  disposables.add(watchNotices(context));
+  disposables.add(watchNotices(context), watchProjectKind(context, project));
   if (project.isTrusted) {
     disposables.add(context.apiDocs.getState().trackProject(project));
     void restoreImportedModes(context, project);

@@ -1,6 +1,7 @@
-import { isEqual, pick } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { getCompileTarget } from '@/lib/cargo/BuildConfiguration';
 import type { Project } from '@/lib/model/project';
 
 import { type ProjectReleaser, selectActiveProject } from '../projects/ProjectsState';
@@ -17,8 +18,8 @@ interface SessionState {
 
 export type SessionStore = StoreApi<SessionState>;
 
-function getSessionKey(project: Project | undefined): Partial<Project> | undefined {
-  return project && pick(project, ['id', 'rootPath', 'kind', 'isTrusted']);
+function getSessionKey(project: Project | undefined): unknown[] | undefined {
+  return project && [project.id, project.rootPath, project.isTrusted, getCompileTarget(project)];
 }
 
 /** Keeps one session open, for the active project. */
