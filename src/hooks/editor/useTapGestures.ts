@@ -12,7 +12,6 @@ import { createTapCounter } from '@/lib/grid/tapCounter';
 
 import { playHaptic } from '../haptics';
 import { isRepeatedTapGesture, recordTapGesture } from '../tapGuard';
-import { useApp } from '../useApp';
 import { type EditorContextValue, useEditorContext, useEditorView } from './editorContext';
 
 interface Touch extends Point {
@@ -26,7 +25,6 @@ const MAX_TAP_DISTANCE = 12;
 function createTapGestures(
   { editor, geometry, viewStore }: EditorContextValue,
   excludedWidth: number,
-  isKeyboardOpen: () => boolean,
 ): ComposedGesture {
   const countTap = createTapCounter();
 
@@ -76,12 +74,7 @@ function createTapGestures(
       showOldText(touch);
       return;
     }
-    const spec = toggleFoldAtPoint(
-      editor.getState(),
-      getTextPoint(touch),
-      geometry,
-      isKeyboardOpen(),
-    );
+    const spec = toggleFoldAtPoint(editor.getState(), getTextPoint(touch), geometry);
     if (spec === null) {
       selectAtTouch(touch);
       return;
@@ -123,13 +116,9 @@ function createTapGestures(
 /** One tap places the cursor, two select a word, three a line. A long press opens the menu. */
 export function useTapGestures(): ComposedGesture {
   const context = useEditorContext();
-  const { softKeyboard } = useApp();
   // A gesture cancels the press of any button beneath it, so it starts at the fold arrows.
   const excludedWidth = useEditorView(({ viewport }) =>
     Math.max(0, context.geometry.gutterWidth - FOLD_ARROW_GUTTER_WIDTH - viewport.left),
   );
-  return useMemo(
-    () => createTapGestures(context, excludedWidth, softKeyboard.isOpen),
-    [context, excludedWidth, softKeyboard],
-  );
+  return useMemo(() => createTapGestures(context, excludedWidth), [context, excludedWidth]);
 }

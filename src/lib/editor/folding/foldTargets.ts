@@ -32,14 +32,12 @@ function isOnPlaceholder({ line, wrappedRow }: DisplayRow, x: number, cellWidth:
 /**
  * Returns the effect of a tap on a fold arrow or a placeholder, or null for a tap elsewhere.
  * `point` is relative to the first cell of the text. The touch targets are larger than a row, so
- * the nearest is chosen. Code under a target takes precedence, except that an arrow covers the
- * start of its own line unless `isEditing` is set.
+ * the nearest is chosen. Code under a target takes precedence.
  */
 export function toggleFoldAtPoint(
   state: EditorState,
   point: Point,
   { metrics, wrapOptions }: EditorGeometry,
-  isEditing: boolean,
 ): TransactionSpec | null {
   const displayMap = getDisplayMap(state, wrapOptions);
   const position = getPositionAtPoint(point, metrics);
@@ -54,9 +52,8 @@ export function toggleFoldAtPoint(
   rowIndexes.sort((first, second) => getDistance(first) - getDistance(second));
   for (const rowIndex of rowIndexes) {
     const row = displayMap.getRow(rowIndex);
-    const canHitArrow = isInMargin || (rowIndex === position.row && !isEditing);
     const isHit =
-      (canHitArrow && isOnArrow(row, point.x)) ||
+      (isInMargin && isOnArrow(row, point.x)) ||
       (!isOnText && isOnPlaceholder(row, point.x, metrics.cellWidth));
     const spec = isHit ? toggleFold(state, state.doc.lineAt(row.lineStart)) : null;
     if (spec !== null) return spec;
