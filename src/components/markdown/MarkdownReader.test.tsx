@@ -1,6 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import type { ContextType } from 'react';
 
+import { AppContext } from '@/hooks/useApp';
 import { parseMarkdownPage } from '@/lib/markdown/markdownPage';
 
 import { MarkdownReader } from './MarkdownReader';
@@ -16,7 +18,12 @@ function renderLongPage() {
   );
   const getBlock = jest.spyOn(page, 'getBlock');
   const onAddressChange = jest.fn();
-  render(<MarkdownReader page={page} label="Page" address="" onAddressChange={onAddressChange} />);
+  const app = { softKeyboard: { isOpen: () => false } } as ContextType<typeof AppContext>;
+  render(
+    <AppContext value={app}>
+      <MarkdownReader page={page} label="Page" address="" onAddressChange={onAddressChange} />
+    </AppContext>,
+  );
   return { getBlock, onAddressChange };
 }
 

@@ -12,7 +12,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
-import { useRevealFocusedInput } from '@/hooks/useRevealFocusedInput';
+import { RevealViewContext, useListReveal } from '@/hooks/useListReveal';
 import {
   findBlockIndex,
   formatScrollAddress,
@@ -81,14 +81,7 @@ export function MarkdownReader({
   const blockIndexes = useMemo(() => range(page.blockTypes.length), [page]);
   const blockIndex = findBlockIndex(page, address);
   const [initialIndex] = useState(blockIndex);
-
-  const { viewportProps, revealFocusedInput } = useRevealFocusedInput((distance) => {
-    const list = listRef.current;
-    list?.scrollToOffset({
-      offset: list.getAbsoluteLastScrollOffset() + distance,
-      animated: false,
-    });
-  });
+  const { viewportProps, revealFocusedInput, revealView } = useListReveal(listRef);
 
   const reportAddress = useMemo(
     () =>
@@ -114,7 +107,10 @@ export function MarkdownReader({
     scrollToAddress();
   }, [address, reportAddress]);
   useEffect(() => {
-    if (width > 0) scrollToAddress();
+    if (width === 0) return undefined;
+    // The list measures its blocks at the new width after this effect.
+    const frameId = requestAnimationFrame(() => scrollToAddress());
+    return () => cancelAnimationFrame(frameId);
   }, [width]);
 
   return (
@@ -126,23 +122,25 @@ export function MarkdownReader({
         revealFocusedInput();
       }}
     >
-      <FlashList
-        ref={listRef}
-        accessibilityLabel={label}
-        data={blockIndexes}
-        getItemType={(index) => page.blockTypes[index]}
-        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
-        keyboardShouldPersistTaps="always"
-        ListHeaderComponent={header}
-        ListFooterComponent={<View className={clsx(COLUMN_CLASSES, 'py-6')}>{footer}</View>}
-        onEndReached={onEndReached}
-        onContentSizeChange={revealFocusedInput}
-        extraData={page}
-        renderItem={({ item }) => renderBlock(page, item)}
-        onScroll={() => {
-          if (listRef.current !== null) reportAddress(getScrollAddress(listRef.current));
-        }}
-      />
+      <RevealViewContext value={revealView}>
+        <FlashList
+          ref={listRef}
+          accessibilityLabel={label}
+          data={blockIndexes}
+          getItemType={(index) => page.blockTypes[index]}
+          initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+          keyboardShouldPersistTaps="always"
+          ListHeaderComponent={header}
+          ListFooterComponent={<View className={clsx(COLUMN_CLASSES, 'py-6')}>{footer}</View>}
+          onEndReached={onEndReached}
+          onContentSizeChange={revealFocusedInput}
+          extraData={page}
+          renderItem={({ item }) => renderBlock(page, item)}
+          onScroll={() => {
+            if (listRef.current !== null) reportAddress(getScrollAddress(listRef.current));
+          }}
+        />
+      </RevealViewContext>
     </View>
   );
 }

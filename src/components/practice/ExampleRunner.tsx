@@ -1,11 +1,12 @@
 import editLine from '@iconify-icons/ri/edit-line';
 import playLine from '@iconify-icons/ri/play-line';
 import stopFill from '@iconify-icons/ri/stop-fill';
-import type { ReactNode } from 'react';
+import { type ReactNode, use, useRef } from 'react';
 import { View } from 'react-native';
 
 import { showTab } from '@/hooks/navigation';
 import { useApp, useAppStore } from '@/hooks/useApp';
+import { RevealViewContext } from '@/hooks/useListReveal';
 import { LocationOpenerContext } from '@/hooks/useOpenLocation';
 import type { DocAddress } from '@/lib/learn/DocAddress';
 import type { SourceLocation } from '@/lib/output/outputEvent';
@@ -34,6 +35,19 @@ export function ExampleRunner({ example, getPage }: ExampleRunnerProps): ReactNo
   const { startExample, stopExample } = examples.getState();
   const run = useAppStore('examples', (state) => selectExampleRun(state, example));
   const isActive = run?.result === null;
+  const revealView = use(RevealViewContext);
+  const viewRef = useRef<View>(null);
+  // An earlier run is laid out again whenever its listing scrolls into view.
+  const hasStartedRef = useRef(false);
+
+  function runExample(): void {
+    hasStartedRef.current = true;
+    void startExample(example);
+  }
+
+  function revealOutput(): void {
+    if (hasStartedRef.current && viewRef.current !== null) revealView(viewRef.current);
+  }
 
   async function editExample(location?: SourceLocation): Promise<void> {
     if (!(await scratches.getState().editExample(example, getPage()))) return;
@@ -45,7 +59,7 @@ export function ExampleRunner({ example, getPage }: ExampleRunnerProps): ReactNo
   }
 
   return (
-    <View className="border-t border-border">
+    <View ref={viewRef} className="border-t border-border" onLayout={revealOutput}>
       <View className="flex-row flex-wrap justify-between">
         <Button
           label={isActive ? 'Stop example' : RUN_LABELS[example.subcommand]}
@@ -53,7 +67,7 @@ export function ExampleRunner({ example, getPage }: ExampleRunnerProps): ReactNo
           variant="ghost"
           size="medium"
           haptic="medium"
-          onPress={() => void (isActive ? stopExample() : startExample(example))}
+          onPress={isActive ? () => void stopExample() : runExample}
         />
         <Button
           label="Edit"
