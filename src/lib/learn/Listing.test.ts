@@ -8,6 +8,12 @@ test('hides the setup lines of an example, but not its attributes', () => {
   expect(getVisibleCode(parseCode('# use a;\n#\n#[test]\nfn b() {}'))).toBe('#[test]\nfn b() {}');
 });
 
+test('the visible code is not indented by a hidden `main`', () => {
+  const listing = parseCode('# fn main() {\n    if a {\n\n        b();\n    }\n# }');
+
+  expect(getVisibleCode(listing)).toBe('if a {\n\n    b();\n}');
+});
+
 test('the full code has the hidden lines without their marks', () => {
   expect(getFullCode(parseCode('# use a;\n    # b();\nc();'))).toBe('use a;\n    b();\nc();');
 });

@@ -74,6 +74,10 @@ export function getFullCode({ lines }: Listing): string {
   return lines.map(({ text }) => text).join('\n');
 }
 
+/** Returns the lines that are not hidden, without the indentation that they all have. */
 export function getVisibleCode({ lines }: Listing): string {
-  return lines.flatMap(({ text, isHidden }) => (isHidden ? [] : text)).join('\n');
+  const texts = lines.flatMap(({ text, isHidden }) => (isHidden ? [] : text));
+  const indentLengths = texts.map((text) => text.search(/\S/)).filter((index) => index >= 0);
+  const indentLength = indentLengths.reduce((first, second) => Math.min(first, second), Infinity);
+  return texts.map((text) => text.slice(indentLength)).join('\n');
 }
