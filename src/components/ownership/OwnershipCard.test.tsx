@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { findMarks } from '@/lib/editor/decorations';
 import { selectActiveFile } from '@/stores/openFiles/selectors';
 import { RECORDED_FUNCTION } from '@dev/fake/programs/cargo/replayMirDump';
+import { registerCleanup } from '@tests/support/cleanup';
 import { longPressCode } from '@tests/support/codeEditor';
 import { renderAnalyzedProject } from '@tests/support/renderAnalyzedProject';
 import { pressControl } from '@tests/support/renderApp';
@@ -61,6 +63,18 @@ test('an edit removes the bar and the highlight', async () => {
 
   expect(listBarSegments()).toEqual([]);
   expect(listHighlightedCode()).toEqual([]);
+});
+
+test('Run closes the card in a narrow window', async () => {
+  const window = Dimensions.get('window');
+  Dimensions.set({ window: { ...window, width: 360 } });
+  registerCleanup(() => Dimensions.set({ window }));
+  await showOwnership();
+
+  await pressControl('Run');
+
+  await screen.findByRole('button', { name: 'Hide output panel' });
+  expect(screen.queryByRole('button', { name: 'Close ownership' })).toBeNull();
 });
 
 test('Update explains the edited text', async () => {

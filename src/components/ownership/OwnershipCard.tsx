@@ -1,10 +1,11 @@
 import refreshLine from '@iconify-icons/ri/refresh-line';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { useIsEditorCompact } from '@/hooks/editor/useIsEditorCompact';
 import { useOwnershipView } from '@/hooks/ownership/useOwnershipView';
 import { useApp } from '@/hooks/useApp';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 import type { OwnershipView } from '@/stores/ownership/ownershipStore';
 
 import { MessageText } from '../language/MessageText';
@@ -54,10 +55,24 @@ function OwnershipStatus({ view }: { view: OwnershipView }): ReactNode {
   );
 }
 
+/** In a narrow window, the card and the output panel together leave two lines of code. */
+function useCloseWhenPanelOpens(): void {
+  const { ownership, runPanel } = useApp().stores;
+  const isNarrow = useWindowLayout() === 'narrow';
+  useEffect(
+    () =>
+      runPanel.subscribe(({ isOpen }, previousState) => {
+        if (isNarrow && isOpen && !previousState.isOpen) ownership.getState().closeOwnership();
+      }),
+    [isNarrow, ownership, runPanel],
+  );
+}
+
 /** Explains the ownership bar. It lies below the code, so it covers none. */
 export function OwnershipCard(): ReactNode {
   const view = useOwnershipView();
   const isCompact = useIsEditorCompact();
+  useCloseWhenPanelOpens();
   if (view === null || isCompact) return null;
   return (
     <Card className="m-2 max-h-1/2">
