@@ -23,7 +23,10 @@ test('offline, a new user runs and edits a listing, and solves three exercises',
   peacrab,
 }) => {
   peacrab.device.state.isOnline = false;
-  await peacrab.prepareData();
+  await peacrab.prepareData(async ({ system }) => {
+    await system.toolchain.prepareLearnContent('books');
+    await system.toolchain.prepareLearnContent('exercises');
+  });
   await peacrab.openApp();
   await tapControl(page, 'Learn');
   await tapControl(page, /^Exercises/);
@@ -45,4 +48,19 @@ test('offline, a new user runs and edits a listing, and solves three exercises',
   await solveExercise(page, 2);
   await replaceCode(page, 'fn main() { let x = 5; }');
   await solveExercise(page, 3);
+});
+
+test('on a small phone, a check that passes closes the keyboard to show Next', async ({
+  page,
+  peacrab,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await peacrab.prepareData(({ system }) => system.toolchain.prepareLearnContent('exercises'));
+  await peacrab.openApp('/exercises');
+  await tapControl(page, 'Start');
+  await tapAtCenter(page, page.getByLabel('Code editor'));
+
+  await tapControl(page, 'Run');
+
+  await expect(page.getByRole('button', { name: 'Next exercise' })).toBeVisible();
 });

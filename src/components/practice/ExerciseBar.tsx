@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 
 import { useEditor } from '@/hooks/editor/useEditor';
@@ -20,6 +20,18 @@ interface ExerciseBarProps {
   exercise: Exercise;
 }
 
+/** On a small phone, the keyboard takes the room of the bar that has Solved and Next. */
+function useRevealBarWhenSolved(isSolved: boolean): void {
+  const editor = useEditor();
+  const isCompact = useIsEditorCompact();
+  const revealBar = useEffectEvent(() => {
+    if (isCompact) editor.hideKeyboard();
+  });
+  useEffect(() => {
+    if (isSolved) revealBar();
+  }, [isSolved]);
+}
+
 export function ExerciseBar({ catalog, exercise }: ExerciseBarProps): ReactNode {
   const { runCommand } = useApp().stores.commands.getState();
   const editor = useEditor();
@@ -34,6 +46,7 @@ export function ExerciseBar({ catalog, exercise }: ExerciseBarProps): ReactNode 
       setSheetKind(kind);
     },
   );
+  useRevealBarWhenSolved(isSolved);
   const position = `${catalog.exercises.indexOf(exercise) + 1} of ${catalog.exercises.length}`;
   const status = isSolved ? `Solved · ${position}` : position;
   const mainCommand = isSolved ? next : check;

@@ -77,6 +77,17 @@ test('Read the chapter opens the book', async () => {
   expect(await screen.findByRole('heading', { name: 'A first program' })).toBeOnTheScreen();
 });
 
+test('Read the chapter collapses the output of a failed check', async () => {
+  await renderExercise('legs');
+  await pressControl('Check exercise');
+  await screen.findByText('error E0308');
+
+  await pressControl('Exercise actions');
+  await pressControl('Read the chapter', 'menuitem');
+
+  expect(await screen.findByRole('button', { name: 'Show output panel' })).toBeOnTheScreen();
+});
+
 test('a relaunch returns to the exercise', async () => {
   const { killApp, services } = await renderExercise('legs');
   await killApp();

@@ -15,8 +15,8 @@ import { useWindowLayout } from '../useWindowLayout';
  * project open, and otherwise in the docs tab, which is beside the code where there is room.
  */
 export function useOpenDoc(): (address: DocAddress) => void {
-  const { docHistory, openFiles, projects } = useApp().stores;
-  const isNarrow = useWindowLayout() === 'narrow';
+  const { docHistory, openFiles, projects, runPanel } = useApp().stores;
+  const windowLayout = useWindowLayout();
   return useCallback(
     (docAddress) => {
       const address = formatDocAddress(docAddress);
@@ -29,10 +29,12 @@ export function useOpenDoc(): (address: DocAddress) => void {
       const oldAddress = parseDocAddress(tab?.address ?? '');
       if (tab && oldAddress) docHistory.getState().pushAddress(tab.id, oldAddress);
       const isInFocusedPane = tab && findPaneIndex(layout, tab.id) === layout.focusedPaneIndex;
-      const isSplit = !isNarrow && layout.panes.length > 0 && !isInFocusedPane;
+      const isSplit = windowLayout !== 'narrow' && layout.panes.length > 0 && !isInFocusedPane;
+      // Only a wide window has room for both a page and the output panel.
+      if (windowLayout !== 'wide') runPanel.getState().setOpen(false);
       void openFiles.getState().openPage({ kind: 'docs', address, isSplit });
       showTab('/editor');
     },
-    [docHistory, isNarrow, openFiles, projects],
+    [docHistory, openFiles, projects, runPanel, windowLayout],
   );
 }

@@ -33,7 +33,7 @@ export function useExerciseCommands(
   exercise: Exercise,
   showSheet: (kind: ExerciseSheetKind) => void,
 ): Record<CommandName, Command> {
-  const { exercises, projects, runTargets } = useApp().stores;
+  const { completion, exercises, projects, runTargets, signatureHelp } = useApp().stores;
   const solvedNames = useAppStore('exercises', (state) => state.solvedNames);
   const openExercise = useOpenExercise();
   const openDoc = useOpenDoc();
@@ -43,6 +43,8 @@ export function useExerciseCommands(
   const showList = (): void => router.navigate('/exercises');
 
   async function checkExercise(): Promise<void> {
+    completion.getState().closeCompletions();
+    signatureHelp.getState().closeSignature();
     const project = selectActiveProject(projects.getState());
     const runId = project && (await runTargets.getState().startCommand(project, { kind: 'check' }));
     if (runId) revealOutput();
