@@ -10,7 +10,8 @@ test('a new user reads about ownership, follows a link, and continues after a re
   page,
   peacrab,
 }) => {
-  await peacrab.prepareData();
+  // On a busy machine, the first conversion takes longer than the timeout of a tap.
+  await peacrab.prepareData(({ system }) => system.toolchain.prepareLearnContent('books'));
   await peacrab.openApp();
   await tapControl(page, 'Learn');
   await tapControl(page, /^The Rust Book/);
