@@ -17,7 +17,7 @@ export function ApiCards(): ReactNode {
       <LearnCard
         icon={bracesLine}
         title="Standard library"
-        description="Every type, method and macro of std"
+        description="Its types, methods and macros"
         onPress={() => openDoc(STD_ADDRESS)}
       />
       {project && (

@@ -19,11 +19,19 @@ const RESULT_LABELS: Record<NonNullable<ExampleRun['result']>, string> = {
   error: 'Did not run',
 };
 
+/** Most examples of API pages print nothing, and state their results with these macros. */
+const ASSERTION_PATTERN = /\bassert(_eq|_ne)?!/;
+
 function describeRun({ example, result, stepLabel }: ExampleRun, hasOutput: boolean): string {
   if (result === null) return stepLabel;
   if (result === 'success' && example.subcommand === 'build')
     return 'Compiles. Its authors do not run it';
-  if (result === 'success') return hasOutput ? RESULT_LABELS.success : 'Finished with no output';
+  if (result === 'success' && !hasOutput) {
+    return ASSERTION_PATTERN.test(example.visibleCode)
+      ? 'Finished. No assertion failed'
+      : 'Finished with no output';
+  }
+  if (result === 'success') return RESULT_LABELS.success;
   return RESULT_LABELS[result] + (result === example.expectedResult ? ', as intended' : '');
 }
 

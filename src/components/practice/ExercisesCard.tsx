@@ -16,7 +16,7 @@ export function ExercisesCard(): ReactNode {
     <LearnCard
       icon={listCheck}
       title="Exercises"
-      description="Rustlings: small programs for you to fix"
+      description="Rustlings: small programs to fix"
       progress={
         catalog.status === 'loaded'
           ? { doneCount, totalCount: catalog.value.exercises.length }
