@@ -95,6 +95,8 @@ export async function startAppProcess(phone: Phone, options: LaunchOptions) {
   const killProcess = once(async () => {
     engine.stopLoop();
     await phone.machine.processModule.closeEveryStdin();
+    // The wait for a request of the build tools would otherwise never end.
+    await kotlinStandIns.PeacrabToolchain.cancelFileWait();
     await engine.waitForNativeCalls();
     surface.destroySurface();
   });
