@@ -48,6 +48,12 @@ test('shows the row with the name of a function whose header wraps', () => {
   expect(texts).toEqual([expect.stringContaining('parse_every_token')]);
 });
 
+test('shows the first line of a header whose later lines are aligned with it', () => {
+  const state = parseMarkedText('fn add(a: u8,\n       b: u8) {\n    a();\n    b();\n    c();\n}');
+
+  expect(findStickyRows(state, 2, 1, { columnCount: 80, tabWidth: 4 })).toEqual([0]);
+});
+
 test('shows the else line for its own block', () => {
   expect(getStickyLines('retry')).toEqual(['fn main() {', '    } else {']);
 });

@@ -3,7 +3,7 @@ import { uniq } from 'es-toolkit';
 
 import { findOpenBrackets } from './brackets';
 import { getSyntaxContext } from './lineStates';
-import { findStatementStart } from './statements';
+import { findBlockHeader } from './statements';
 
 /**
  * Above the number of scopes ever shown. It bounds the work in a file with many unclosed braces.
@@ -14,7 +14,7 @@ const FUNCTION_KEYWORD_PATTERN = /\bfn\s+(?=[^\s(])/;
 
 function findHeaderLine({ doc }: EditorState, braceOffset: number): Line {
   const braceLine = doc.lineAt(braceOffset);
-  return braceLine.text.includes('} else') ? braceLine : findStatementStart(doc, braceLine);
+  return braceLine.text.includes('} else') ? braceLine : findBlockHeader(doc, braceLine);
 }
 
 /** Returns the start offset of the header line of each block around `offset`, outermost first. */

@@ -32,6 +32,21 @@ export function findStatementStart(doc: Text, line: Line): Line {
   return findLineUpward(doc, line, (other) => !isContinuationLine(doc, other)) ?? line;
 }
 
+/**
+ * Returns the first line of the statement whose block opens on `braceLine`. In a header that is
+ * aligned with its first line, `braceLine` is indented more than the block's content.
+ */
+export function findBlockHeader(doc: Text, braceLine: Line): Line {
+  const header = findStatementStart(doc, braceLine);
+  if (braceLine.number === doc.lines) return header;
+  const contentLine = doc.line(braceLine.number + 1);
+  if (CONTINUATION_PATTERN.test(contentLine.text)) return header;
+  const indentation = getIndentation(contentLine.text);
+  if (indentation.length >= getIndentation(header.text).length) return header;
+  const isOutdented = ({ text }: Line): boolean => !text.startsWith(indentation);
+  return findLineUpward(doc, contentLine, isOutdented) ?? header;
+}
+
 /** Returns the `where` line, if `line` holds one of its bounds. */
 export function findWhereClause(doc: Text, line: Line): Line | undefined {
   const indentation = getIndentation(line.text);
