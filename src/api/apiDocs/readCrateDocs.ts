@@ -19,6 +19,7 @@ import { formatBytes } from '@/lib/formatBytes';
 import { decodeUtf8InSlices } from '@/lib/timeSlices';
 import type { FileInfo, FileSystemService } from '@/services/FileSystemService';
 
+import { hasPath } from '../files/hasPath';
 import { readOptionalText } from '../files/readOptionalText';
 import { createRipgrepError, hasRipgrepFailed } from '../ripgrep/ripgrepCommand';
 import type { System } from '../System';
@@ -40,7 +41,7 @@ async function readDerivedFile(
   computeBytes: () => Promise<Uint8Array>,
 ): Promise<Uint8Array> {
   const path = `${htmlPath}.${modifiedAtMs}.${APP_VERSION}.cache`;
-  if ((await fileSystem.getFileInfo(path)) !== null) return fileSystem.readFile(path);
+  if ((await hasPath(fileSystem, path))) return fileSystem.readFile(path);
   const bytes = await computeBytes();
   // A failed cache write, as on a full disk, only repeats the conversion next time.
   await fileSystem.writeFileAtomically(path, bytes).catch(noop);
@@ -110,7 +111,7 @@ export async function readCrateIndexes(
   const { fileSystem } = system;
   const indexes: SearchIndex[] = [];
   for (const directory of listHtmlDirectories(cacheDirectory)) {
-    if ((await fileSystem.getFileInfo(directory)) === null) continue;
+    if (!(await hasPath(fileSystem, directory))) continue;
     for (const { name, kind } of await fileSystem.listDirectory(directory)) {
       // rustdoc writes this page after all others.
       const lastPath = `${directory}/${name}/all.html`;

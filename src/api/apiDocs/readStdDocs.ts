@@ -8,6 +8,7 @@ import {
 } from '@/lib/docSearch/SearchIndex';
 import { decodeUtf8 } from '@/lib/utf8';
 
+import { hasPath } from '../files/hasPath';
 import type { System } from '../System';
 
 type DocsSystem = Pick<System, 'fileSystem' | 'toolchain'>;
@@ -27,7 +28,7 @@ export async function readStdPage(
 
   async function readPage(path: string): Promise<LoadedApiPage | null> {
     const filePath = `${directory}/${getApiPageFilePath(path)}`;
-    if ((await fileSystem.getFileInfo(filePath)) === null) return null;
+    if (!(await hasPath(fileSystem, filePath))) return null;
     return { path, page: decodeApiPageFile(await fileSystem.readFile(filePath)) };
   }
 

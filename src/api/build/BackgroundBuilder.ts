@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 import { createTaskGroup } from '@/lib/TaskGroup';
 
 import type { CargoLease } from '../cargo/CargoScheduler';
+import { hasPath } from '../files/hasPath';
 import type { Command } from '../process/ProcessRunner';
 import type { System } from '../System';
 import { runBackgroundCargo } from './runBackgroundCargo';
@@ -48,7 +49,7 @@ export function createBackgroundBuilder({
     lease: CargoLease,
   ): Promise<void> {
     // After `cargo clean` this would be a full build, and would use the freed storage again.
-    if ((await fileSystem.getFileInfo(targetDirectory)) === null) return;
+    if (!(await hasPath(fileSystem, targetDirectory))) return;
     const result = await runBackgroundCargo(processRunner, command, lease, BUILD_TIMEOUT_MS);
     if (result.hasTimedOut) lastCompilation = null;
   }

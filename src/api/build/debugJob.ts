@@ -12,6 +12,7 @@ import { UserError } from '@/lib/errors';
 import { readPathDependencies } from '../cargo/readPathDependencies';
 import type { DebugSession } from '../debugger/DebugSession';
 import { startDebugSession } from '../debugger/startDebugSession';
+import { hasPath } from '../files/hasPath';
 import { installScripts } from '../files/installScripts';
 import { type AnalyzedProject, describeAnalyzedProject } from '../lsp/AnalyzedProject';
 import type { System } from '../System';
@@ -65,7 +66,7 @@ async function runSelectedTest(
       const runner = wrapRunner(projectRunner);
       return [`${scriptDirectory}/select-test`, markerPath, String(runner.length), ...runner];
     });
-    if ((await system.fileSystem.getFileInfo(markerPath)) === null) {
+    if (!(await hasPath(system.fileSystem, markerPath))) {
       throw new UserError(NO_TEST_MESSAGE);
     }
   });

@@ -6,6 +6,7 @@ import type { CrateSummary } from '@/lib/crates/registryOutput';
 import { parseTomlData } from '@/lib/toml/tomlNodes';
 import type { FileSystemService } from '@/services/FileSystemService';
 
+import { listOptionalDirectory } from '../files/listOptionalDirectory';
 import { readOptionalText } from '../files/readOptionalText';
 import type { System } from '../System';
 
@@ -14,8 +15,7 @@ const manifestSchema = z.object({
 });
 
 async function listSubdirectories(fileSystem: FileSystemService, path: string): Promise<string[]> {
-  if ((await fileSystem.getFileInfo(path)) === null) return [];
-  const entries = await fileSystem.listDirectory(path);
+  const entries = await listOptionalDirectory(fileSystem, path);
   return entries.filter(({ kind }) => kind === 'directory').map(({ name }) => `${path}/${name}`);
 }
 

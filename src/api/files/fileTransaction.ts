@@ -3,6 +3,7 @@ import { UserError } from '@/lib/errors';
 import { getBaseName, getParentDirectory } from '@/lib/paths';
 
 import type { System } from '../System';
+import { hasPath } from './hasPath';
 
 /** Each method creates missing parent directories, and none replaces an existing path. */
 export interface FileTransaction {
@@ -26,7 +27,7 @@ export async function runFileTransaction(
   const createdDirectories: string[] = [];
 
   async function prepareNewPath(path: string): Promise<void> {
-    if ((await fileSystem.getFileInfo(path)) !== null) {
+    if ((await hasPath(fileSystem, path))) {
       throw new UserError(`“${getBaseName(path)}” already exists.`);
     }
     const parentPath = getParentDirectory(path);

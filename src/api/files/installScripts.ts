@@ -7,6 +7,7 @@ import { encodeUtf8 } from '@/lib/utf8';
 
 import type { System } from '../System';
 import { runInStagingDirectory } from '../workspace/staging';
+import { hasPath } from './hasPath';
 
 export type ScriptSystem = Pick<System, 'directories' | 'fileSystem' | 'processRunner'>;
 
@@ -21,7 +22,7 @@ export async function installScripts(
   const { directories, fileSystem, processRunner } = system;
   const checksum = computeCrc32(JSON.stringify(textsByPath)) >>> 0;
   const directory = `${directories.data}/scripts/${checksum.toString(16)}`;
-  if ((await fileSystem.getFileInfo(directory)) !== null) return directory;
+  if ((await hasPath(fileSystem, directory))) return directory;
 
   await runInStagingDirectory(system, async (cwd) => {
     for (const [path, text] of Object.entries(textsByPath)) {

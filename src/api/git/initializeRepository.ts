@@ -1,5 +1,6 @@
 import { encodeUtf8 } from '@/lib/utf8';
 
+import { hasPath } from '../files/hasPath';
 import { createCommandFailure } from '../process/commandFailure';
 import type { System } from '../System';
 
@@ -23,7 +24,7 @@ export async function initializeRepository(
       output: stderr,
     });
   const ignoreFilePath = `${directory}/.gitignore`;
-  if ((await fileSystem.getFileInfo(ignoreFilePath)) === null) {
+  if (!(await hasPath(fileSystem, ignoreFilePath))) {
     await fileSystem.writeFileAtomically(ignoreFilePath, encodeUtf8('/target\n'));
   }
 }

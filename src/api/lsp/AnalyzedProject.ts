@@ -6,6 +6,7 @@ import {
 import type { BuildConfiguration } from '@/lib/cargo/BuildConfiguration';
 import type { Project } from '@/lib/model/project';
 
+import { hasPath } from '../files/hasPath';
 import type { System } from '../System';
 
 /** The project settings that the language server and the check use. */
@@ -47,7 +48,7 @@ export async function waitForFirstBuild(
   project: AnalyzedProject,
   abortSignal: AbortSignal,
 ): Promise<void> {
-  if ((await fileSystem.getFileInfo(getServerOutputDirectory(project))) !== null) return;
+  if ((await hasPath(fileSystem, getServerOutputDirectory(project)))) return;
   await cargoScheduler.waitForBuilds(project.projectId, abortSignal);
 }
 

@@ -5,6 +5,7 @@ import { convertPathToUri, convertUriToPath } from '@/lib/language/fileUri';
 import type { FileLocation, TextRange } from '@/lib/model/position';
 import type { FileSystemService } from '@/services/FileSystemService';
 
+import { hasPath } from '../files/hasPath';
 import type { AnalysisScope } from './AnalysisScope';
 import { decodeRange, skipBom } from './conversions';
 import { createDocumentSync, type DocumentSync } from './DocumentSync';
@@ -91,7 +92,7 @@ export function createLanguageClient({
   async function decodeFileRange(path: string, range: lsp.Range): Promise<TextRange> {
     const canFollowBom = range.start.line === 0 && !documents.isDocumentOpen(path);
     // An edit can refer to a file that an earlier step of it has yet to create.
-    const isOnDisk = canFollowBom && (await fileSystem.getFileInfo(path)) !== null;
+    const isOnDisk = canFollowBom && (await hasPath(fileSystem, path));
     const hasBom = isOnDisk && decodeText(await fileSystem.readFile(path)).textFormat.hasBom;
     return decodeRange(hasBom ? skipBom(range) : range);
   }

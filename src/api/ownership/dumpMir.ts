@@ -8,6 +8,7 @@ import type { FileSystemService } from '@/services/FileSystemService';
 
 import type { CargoLease } from '../cargo/CargoScheduler';
 import { installScripts } from '../files/installScripts';
+import { listOptionalDirectory } from '../files/listOptionalDirectory';
 import { readOptionalText } from '../files/readOptionalText';
 import type { AnalyzedProject } from '../lsp/AnalyzedProject';
 import { checkProject, type UnsavedFile } from '../lsp/check/checkProject';
@@ -33,8 +34,7 @@ interface DumpTarget {
 }
 
 async function listPaths(fileSystem: FileSystemService, directory: string): Promise<string[]> {
-  if ((await fileSystem.getFileInfo(directory)) === null) return [];
-  return (await fileSystem.listDirectory(directory)).map(({ name }) => `${directory}/${name}`);
+  return (await listOptionalDirectory(fileSystem, directory)).map(({ name }) => `${directory}/${name}`);
 }
 
 /**

@@ -3,6 +3,7 @@ import { union } from 'es-toolkit';
 import { getProjectDataDirectory } from '@/lib/appDirectories';
 import { DEFAULT_PERMISSIONS, packageOptionsSchema } from '@/lib/model/packageOptions';
 
+import { hasPath } from '../files/hasPath';
 import { createRecordCollection } from '../records/RecordCollection';
 import type { System } from '../System';
 import { type AndroidPackage, writeAndroidMetadata } from './AndroidPackage';
@@ -29,7 +30,7 @@ export function createPackageOptionsMigration(
 
   async function findIconPath(projectId: string): Promise<string | null> {
     const path = `${getProjectDataDirectory(directories, projectId)}/icon.png`;
-    return (await fileSystem.getFileInfo(path)) === null ? null : path;
+    return (await hasPath(fileSystem, path)) ? path : null;
   }
 
   async function migrateRecord(projectId: string, androidPackage: AndroidPackage): Promise<void> {

@@ -7,6 +7,7 @@ import type { PackageVariant } from '@/lib/model/packageOptions';
 import { createSerialQueue } from '@/lib/serialQueue';
 import type { PackagingPrimitives, SigningKey } from '@/services/PackagingService';
 
+import { hasPath } from '../files/hasPath';
 import type { System } from '../System';
 
 const COMMON_NAMES = { debug: 'Peacrab Debug', release: 'Peacrab Release' };
@@ -60,7 +61,7 @@ export function createSigningKeys({
   }
 
   async function hasKeyFile(variant: PackageVariant): Promise<boolean> {
-    return (await fileSystem.getFileInfo(getKeyPath(variant))) !== null;
+    return hasPath(fileSystem, getKeyPath(variant));
   }
 
   /** Resolves to null when the file is missing or cannot be decrypted. */

@@ -1,5 +1,6 @@
 import { createStagingPath } from '@/lib/appDirectories';
 
+import { hasPath } from '../files/hasPath';
 import type { System } from '../System';
 
 /**
@@ -13,7 +14,7 @@ export async function deleteAtomically(
   const stagingPaths: string[] = [];
   try {
     for (const path of paths) {
-      if ((await fileSystem.getFileInfo(path)) === null) continue;
+      if (!(await hasPath(fileSystem, path))) continue;
       const stagingPath = createStagingPath(directories);
       await fileSystem.movePath(path, stagingPath);
       stagingPaths.push(stagingPath);

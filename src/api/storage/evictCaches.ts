@@ -2,6 +2,7 @@ import { getProjectCacheDirectory } from '@/lib/appDirectories';
 import { selectUnusedEntries } from '@/lib/cargo/crateCacheEviction';
 
 import { checkFreeStorage } from '../device/lowStorage';
+import { listOptionalDirectory } from '../files/listOptionalDirectory';
 import type { System } from '../System';
 import { deleteAtomically } from './deleteAtomically';
 import { evictCrates } from './evictCrates';
@@ -13,8 +14,7 @@ export async function listEvictableCaches(
   { directories, fileSystem }: CacheSystem,
   openProjectId: string | null,
 ): Promise<string[]> {
-  if ((await fileSystem.getFileInfo(directories.projectCache)) === null) return [];
-  const entries = await fileSystem.listDirectory(directories.projectCache);
+  const entries = await listOptionalDirectory(fileSystem, directories.projectCache);
   return entries
     .filter(({ name }) => name !== openProjectId)
     .map(({ name }) => getProjectCacheDirectory(directories, name));

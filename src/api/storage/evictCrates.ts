@@ -2,6 +2,7 @@ import { chunk } from 'es-toolkit';
 
 import type { CacheEntry } from '@/lib/cargo/crateCacheEviction';
 
+import { listOptionalDirectory } from '../files/listOptionalDirectory';
 import type { System } from '../System';
 import { deleteAtomically } from './deleteAtomically';
 import { measureEachPath } from './measureDiskUsage';
@@ -13,8 +14,7 @@ type CrateCacheSystem = Pick<System, 'directories' | 'fileSystem' | 'processRunn
 
 async function listEntries(system: CrateCacheSystem): Promise<CacheEntry[]> {
   const { directories, fileSystem, processRunner } = system;
-  if ((await fileSystem.getFileInfo(directories.crateCache)) === null) return [];
-  const children = await fileSystem.listDirectory(directories.crateCache);
+  const children = await listOptionalDirectory(fileSystem, directories.crateCache);
   const allPaths = children.map(({ name }) => `${directories.crateCache}/${name}`);
   const entries: CacheEntry[] = [];
   for (const paths of chunk(allPaths, PATHS_PER_COMMAND)) {

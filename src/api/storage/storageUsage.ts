@@ -4,6 +4,7 @@ import { type AppDirectories, getProjectDirectory, getRunLogDirectory } from '@/
 import type { Project } from '@/lib/model/project';
 
 import { findBuildOutput } from '../files/buildOutput';
+import { hasPath } from '../files/hasPath';
 import type { System } from '../System';
 import { areBuildToolsUnpacked } from '../toolchain/buildTools';
 import { listEvictableCaches } from './evictCaches';
@@ -48,7 +49,7 @@ export function getDependencyCachePaths({ cargoHome }: AppDirectories): string[]
 export async function listBuildOutputPaths(system: System, project: Project): Promise<string[]> {
   const directory = getProjectDirectory(system.directories, project);
   // The terminal can have removed the project since it was listed.
-  if ((await system.fileSystem.getFileInfo(directory)) === null) return [];
+  if (!(await hasPath(system.fileSystem, directory))) return [];
   return (await findBuildOutput(system, directory)).map((path) => `${directory}/${path}`);
 }
 
@@ -60,7 +61,7 @@ function listRunLogDirectories(
   return filterAsync(
     projects.map(({ id }) => getRunLogDirectory(directories, id)),
     async (directory) =>
-      (await fileSystem.getFileInfo(directory)) !== null &&
+      (await hasPath(fileSystem, directory)) &&
       (await fileSystem.listDirectory(directory)).length > 0,
   );
 }

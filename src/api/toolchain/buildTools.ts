@@ -1,6 +1,7 @@
 import { BUILD_TOOLS_PATH, BUILD_TOOLS_REQUEST_PATH } from '@/lib/runtime/buildTools';
 import type { ToolchainBundle } from '@/services/ToolchainService';
 
+import { hasPath } from '../files/hasPath';
 import type { System } from '../System';
 import { runInStagingDirectory } from '../workspace/staging';
 import { unpackArchive, type UnpackOptions } from './unpackArchive';
@@ -14,7 +15,7 @@ export async function areBuildToolsUnpacked(
   { fileSystem }: System,
   bundle: ToolchainBundle,
 ): Promise<boolean> {
-  return (await fileSystem.getFileInfo(getBuildToolsDirectory(bundle))) !== null;
+  return hasPath(fileSystem, getBuildToolsDirectory(bundle));
 }
 
 /** The directory is created by one atomic rename, so it is either complete or absent. */

@@ -1,5 +1,6 @@
 import type { ToolchainBundle } from '@/services/ToolchainService';
 
+import { hasPath } from '../files/hasPath';
 import type { System } from '../System';
 import { unpackArchive, type UnpackOptions } from './unpackArchive';
 
@@ -26,7 +27,7 @@ export async function isToolchainInstalled(
   { fileSystem }: InstallationSystem,
   bundle: ToolchainBundle,
 ): Promise<boolean> {
-  return (await fileSystem.getFileInfo(getMarkerPath(bundle))) !== null;
+  return hasPath(fileSystem, getMarkerPath(bundle));
 }
 
 export function markToolchainInstalled(
@@ -43,7 +44,7 @@ export async function removeToolchain(
 ): Promise<void> {
   const partialDirectory = getPartialDirectory(bundle);
   await fileSystem.deletePath(partialDirectory);
-  if ((await fileSystem.getFileInfo(bundle.rootDirectory)) === null) return;
+  if (!(await hasPath(fileSystem, bundle.rootDirectory))) return;
   await fileSystem.movePath(bundle.rootDirectory, partialDirectory);
   await fileSystem.deletePath(partialDirectory);
 }

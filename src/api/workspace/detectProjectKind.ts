@@ -6,6 +6,7 @@ import type { ProjectKind } from '@/lib/model/project';
 import { getParentDirectory, resolvePath } from '@/lib/paths';
 import type { FileSystemService } from '@/services/FileSystemService';
 
+import { hasPath } from '../files/hasPath';
 import { readOptionalText } from '../files/readOptionalText';
 
 /** A cloned manifest can be of any size, and it is parsed on the JavaScript thread. */
@@ -61,12 +62,12 @@ async function detectPackageKind(
   );
   if (dependencyNames.some((name) => GUI_CRATE_NAMES.includes(name))) return 'gui';
 
-  const hasPath = async (path: string): Promise<boolean> =>
-    (await fileSystem.getFileInfo(resolvePath(directory, path))) !== null;
-  if (manifest.bin.length > 0 || (await hasPath('src/main.rs')) || (await hasPath('src/bin'))) {
+  const hasPackagePath = (path: string): Promise<boolean> =>
+    hasPath(fileSystem, resolvePath(directory, path));
+  if (manifest.bin.length > 0 || (await hasPackagePath('src/main.rs')) || (await hasPackagePath('src/bin'))) {
     return 'bin';
   }
-  return (await hasPath('src/lib.rs')) ? 'lib' : null;
+  return (await hasPackagePath('src/lib.rs')) ? 'lib' : null;
 }
 
 /** Expands a `*` in the last segment, which is how workspaces list their members. */

@@ -2,6 +2,7 @@ import { debounce } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { readStdPage } from '@/api/apiDocs/readStdDocs';
+import { hasPath } from '@/api/files/hasPath';
 import type { LoadedApiPage, SourceLink } from '@/lib/apiDocs/ApiPage';
 import { getCrateName, STD_CRATE_NAMES } from '@/lib/apiDocs/apiPaths';
 import type { ProjectCrate } from '@/lib/apiDocs/projectCrates';
@@ -75,7 +76,7 @@ export function createApiDocsStore(
     async locateSource({ crateName, path: relativePath, lineNumber }) {
       for (const directory of await listSourceDirectories(crateName)) {
         const path = `${directory}/${relativePath}`;
-        const isFound = (await system.fileSystem.getFileInfo(path)) !== null;
+        const isFound = (await hasPath(system.fileSystem, path));
         if (isFound) return { path, line: lineNumber - 1, column: 0 };
       }
       throw new UserError(`The file ${relativePath} of ${crateName} is not on this phone.`);

@@ -1,3 +1,4 @@
+import { hasPath } from '@/api/files/hasPath';
 import { readTextFile, writeTextFile } from '@/api/files/textFiles';
 import type { DiskConflict } from '@/lib/documents/Document';
 import { markFileSaved } from '@/lib/documents/fileState';
@@ -76,7 +77,7 @@ export function createFileWriter(
   }
 
   async function revertFile({ id, path }: OpenFile): Promise<void> {
-    if ((await fileSystem.getFileInfo(path)) === null) {
+    if (!(await hasPath(fileSystem, path))) {
       table.removeFile(id);
     } else {
       const savedText = await readTextFile(fileSystem, path);

@@ -1,6 +1,7 @@
 import { ChangeSet, type Text } from '@codemirror/state';
 
 import { type FileTransaction, runFileTransaction } from '@/api/files/fileTransaction';
+import { hasPath } from '@/api/files/hasPath';
 import { type PathOperation, StaleTextError } from '@/lib/documents/FileOperation';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import { UserError } from '@/lib/errors';
@@ -97,7 +98,7 @@ function createWorkspaceTransaction(
   }
 
   async function addDraft(path: string): Promise<TabDraft> {
-    if ((await system.fileSystem.getFileInfo(path)) === null) throw new StaleTextError(path);
+    if (!(await hasPath(system.fileSystem, path))) throw new StaleTextError(path);
     const draft = createDraft(await loadFile(context, projectId, path), false);
     drafts.push(draft);
     return draft;

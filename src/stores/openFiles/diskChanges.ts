@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 
+import { hasPath } from '@/api/files/hasPath';
 import { decodeFileBytes, readFileBytes } from '@/api/files/textFiles';
 import type { DiskConflict } from '@/lib/documents/Document';
 import { applyTransaction } from '@/lib/documents/editHistory';
@@ -71,7 +72,7 @@ export async function synchronizeFile(context: OpenFilesContext, fileId: string)
   if (diskState.type === 'unchanged') return;
 
   // While a project is being renamed, all of its files are missing and none is deleted.
-  if ((await system.fileSystem.getFileInfo(projectDirectory)) === null) {
+  if (!(await hasPath(system.fileSystem, projectDirectory))) {
     throw new UserError('The project’s folder was moved or deleted. Look for it in Projects.');
   }
 

@@ -1,5 +1,6 @@
 import { noop, orderBy, uniq, uniqBy } from 'es-toolkit';
 
+import { hasPath } from '@/api/files/hasPath';
 import type { SessionStorage } from '@/api/files/SessionStorage';
 import { readTextFile } from '@/api/files/textFiles';
 import { createOpenFile, markFileSaved, updateOpenFile } from '@/lib/documents/fileState';
@@ -59,7 +60,7 @@ export async function readSession(
     const storedRecord = await storage.tabsRecords.readRecord(projectId);
     if (storedRecord !== null) return storedRecord;
     for (const path of kind === 'gui' ? GUI_INITIAL_FILE_PATHS : INITIAL_FILE_PATHS) {
-      if ((await fileSystem.getFileInfo(resolvePath(path))) === null) continue;
+      if (!(await hasPath(fileSystem, resolvePath(path)))) continue;
       return tabsRecordSchema.parse({ tabs: [{ path, cursorLine: 0, cursorCol: 0 }] });
     }
     return null;

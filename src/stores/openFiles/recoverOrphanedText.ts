@@ -1,4 +1,5 @@
 import { exportRecoveryCopies } from '@/api/files/exportRecoveryCopies';
+import { listOptionalDirectory } from '@/api/files/listOptionalDirectory';
 import type { SessionStorage } from '@/api/files/SessionStorage';
 import { getProjectDataDirectory } from '@/lib/appDirectories';
 
@@ -17,8 +18,7 @@ export async function recoverOrphanedText(
   const { directories, fileSystem } = system;
 
   async function listOrphanedProjectIds(): Promise<string[]> {
-    if ((await fileSystem.getFileInfo(directories.projectData)) === null) return [];
-    return (await fileSystem.listDirectory(directories.projectData))
+    return (await listOptionalDirectory(fileSystem, directories.projectData))
       .map((entry) => entry.name)
       .filter((projectId) => findProject(projects.getState(), projectId) === undefined);
   }

@@ -1,5 +1,6 @@
 import { compact, noop, uniq } from 'es-toolkit';
 
+import { hasPath } from '@/api/files/hasPath';
 import { writeTextFiles } from '@/api/files/writeTextFiles';
 import {
   type PracticeFiles,
@@ -116,7 +117,7 @@ export function createPracticeProject<Index>(
   ): Promise<PracticeFiles<Index>> {
     const manifest = setBinaryPath(previousManifest, path);
     await writePracticeIndex(fileSystem, directory, kind, index);
-    if ((await fileSystem.getFileInfo(`${directory}/${path}`)) === null) {
+    if (!(await hasPath(fileSystem, `${directory}/${path}`))) {
       await writeTextFiles(fileSystem, directory, { [path]: source });
     }
     await writePracticeManifest(fileSystem, directory, manifest);

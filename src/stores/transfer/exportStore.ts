@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createSharedFilePath } from '@/api/documents/createSharedFilePath';
 import { type SaveDestination, saveToStorage } from '@/api/documents/saveToStorage';
+import { hasPath } from '@/api/files/hasPath';
 import type { System } from '@/api/System';
 import { createProjectZip, planProjectZip } from '@/api/transfer/createProjectZip';
 import { scanArchive } from '@/api/transfer/scanArchive';
@@ -151,7 +152,7 @@ export function createExportStore({
       projectId: project.id,
       async prepareSource(_temporaryPath, context) {
         const directory = await prepareDirectory(project);
-        if ((await system.fileSystem.getFileInfo(`${directory}/${CARGO_MANIFEST_NAME}`)) === null) {
+        if (!(await hasPath(system.fileSystem, `${directory}/${CARGO_MANIFEST_NAME}`))) {
           await confirmUnimportableCopy(project, createMissingManifestError(), context);
           return { path: directory, isBackup: false };
         }

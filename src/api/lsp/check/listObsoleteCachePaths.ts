@@ -1,3 +1,4 @@
+import { listOptionalDirectory } from '../../files/listOptionalDirectory';
 import type { System } from '../../System';
 
 /** Earlier releases left a copy of each project, and build output with unshared dependencies. */
@@ -8,8 +9,7 @@ export async function listObsoleteCachePaths({
   directories,
   fileSystem,
 }: System): Promise<string[]> {
-  if ((await fileSystem.getFileInfo(directories.projectCache)) === null) return [];
-  const entries = await fileSystem.listDirectory(directories.projectCache);
+  const entries = await listOptionalDirectory(fileSystem, directories.projectCache);
   return entries
     .filter(({ kind }) => kind === 'directory')
     .flatMap((entry) =>
