@@ -1,9 +1,9 @@
 import { createEmitter } from '@/lib/emitter';
+import { SIGKILL_EXIT_CODE } from '@/lib/process/exitCodes';
 import type { PackagingService, PreviewRequest, PreviewService } from '@/services/PackagingService';
 
 import { createPosixError } from '../posixError';
 
-const SIGKILL_EXIT_CODE = 137;
 
 /** A computer cannot load an Android library, so this preview stays open and shows nothing. */
 interface SimulatedPreview extends PreviewService {

@@ -3,11 +3,11 @@ import { str as computeCrc32 } from 'crc-32';
 import { hasErrorCode } from '@/lib/errors';
 import { getParentDirectory } from '@/lib/paths';
 import { describeProcessExit } from '@/lib/processExit';
-import { encodeUtf8 } from '@/lib/utf8';
 
 import type { System } from '../System';
 import { runInStagingDirectory } from '../workspace/staging';
 import { hasPath } from './hasPath';
+import { writeTextFiles } from './writeTextFiles';
 
 export type ScriptSystem = Pick<System, 'directories' | 'fileSystem' | 'processRunner'>;
 
@@ -25,10 +25,7 @@ export async function installScripts(
   if ((await hasPath(fileSystem, directory))) return directory;
 
   await runInStagingDirectory(system, async (cwd) => {
-    for (const [path, text] of Object.entries(textsByPath)) {
-      await fileSystem.createDirectory(getParentDirectory(`${cwd}/${path}`));
-      await fileSystem.writeFileAtomically(`${cwd}/${path}`, encodeUtf8(text));
-    }
+    await writeTextFiles(fileSystem, cwd, textsByPath);
     const args = ['-R', 'u+x', '.'];
     const { exitCode, stderr } = await processRunner.runCommand({ program: 'chmod', args, cwd });
     if (exitCode !== 0) throw new Error(describeProcessExit('chmod', exitCode, stderr));

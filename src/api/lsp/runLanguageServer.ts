@@ -2,10 +2,10 @@ import { Text } from '@codemirror/state';
 import { isEqual, once } from 'es-toolkit';
 import * as lsp from 'vscode-languageserver-protocol';
 
-import { SIGKILL_EXIT_CODE } from '@/lib/cargo/explainFailure';
 import { UserError } from '@/lib/errors';
 import { convertUriToPath } from '@/lib/language/fileUri';
 import type { Diagnostic } from '@/lib/model/diagnostic';
+import { SIGKILL_EXIT_CODE } from '@/lib/process/exitCodes';
 import { describeProcessExit } from '@/lib/processExit';
 import { createUtf8StreamDecoder } from '@/lib/utf8';
 

@@ -18,6 +18,7 @@ import { parseDocAddress } from '@/lib/learn/DocAddress';
 import { DocContent } from '../learn/DocContent';
 import { MarkdownBlock } from '../markdown/MarkdownBlock';
 import { MarkdownReader } from '../markdown/MarkdownReader';
+import { READING_COLUMN_CLASSES } from '../markdown/readingColumn';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { ApiItemHeader, DeclarationCard } from './ApiItemHeader';
 import { ApiRowList } from './ApiRowList';
@@ -109,7 +110,7 @@ function ApiView({ location, ...props }: ApiPageBodyProps & { location: ApiLocat
         page={item.description}
         label={`About ${item.name}`}
         header={
-          <View className="w-full max-w-178 gap-3 self-center px-4 pt-3">
+          <View className={`${READING_COLUMN_CLASSES} gap-3 pt-3`}>
             {title}
             {tabs}
             <DeclarationCard item={item} />

@@ -8,6 +8,7 @@ import type { ApiLocation } from '@/lib/apiDocs/apiLocation';
 import type { RowList } from '@/lib/apiDocs/ApiPage';
 import { filterRows } from '@/lib/apiDocs/filterRows';
 
+import { READING_COLUMN_CLASSES } from '../markdown/readingColumn';
 import { IconButton } from '../ui/IconButton';
 import { Input } from '../ui/Input';
 import { Text } from '../ui/Text';
@@ -69,7 +70,7 @@ export function ApiRowList({
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
-        <View className="w-full max-w-178 gap-3 self-center px-4 pt-3 pb-1">
+        <View className={`${READING_COLUMN_CLASSES} gap-3 pt-3 pb-1`}>
           {filterText === '' && introduction}
           {tabs}
           <View className="flex-row items-center">

@@ -4,13 +4,13 @@ import { Text as NativeText, View } from 'react-native';
 
 import type { ApiRow, ItemRow } from '@/lib/apiDocs/ApiPage';
 
+import { READING_COLUMN_CLASSES } from '../markdown/readingColumn';
 import { Badge } from '../ui/Badge';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { SignatureText } from './SignatureText';
 
-const COLUMN_CLASSES = 'w-full max-w-178 self-center px-4';
-const ROW_CLASSES = `${COLUMN_CLASSES} min-h-11 justify-center border-b border-border py-2`;
+const ROW_CLASSES = `${READING_COLUMN_CLASSES} min-h-11 justify-center border-b border-border py-2`;
 
 function RowContent({ row: { name, suffix, summary, badge } }: { row: ItemRow }): ReactNode {
   const isStatement = name.includes(' ');
@@ -46,7 +46,7 @@ interface ApiRowViewProps {
 export function ApiRowView({ row, onOpenTarget }: ApiRowViewProps): ReactNode {
   if (typeof row === 'string') {
     return (
-      <Text role="heading" variant="header" className={`${COLUMN_CLASSES} pt-5 pb-1`}>
+      <Text role="heading" variant="header" className={`${READING_COLUMN_CLASSES} pt-5 pb-1`}>
         {row}
       </Text>
     );

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { ChangeKind, FileChange, LineCounts } from '@/lib/git/status';
 import { getBaseName, getParentDirectory } from '@/lib/paths';
 
+import { PathCaption } from '../ui/PathCaption';
 import { Pressable } from '../ui/Pressable';
 import { Text, type Tone } from '../ui/Text';
 
@@ -48,15 +49,7 @@ export function ChangeRow({ change, lineCounts, checkbox, onPress }: ChangeRowPr
             {getBaseName(change.path)}
           </Text>
           {directory !== '.' && (
-            <Text
-              variant="mono"
-              tone="mutedForeground"
-              numberOfLines={1}
-              ellipsizeMode="head"
-              className="text-xs"
-            >
-              {directory}
-            </Text>
+            <PathCaption>{directory}</PathCaption>
           )}
         </View>
         {addedCount > 0 && (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useAppStore } from '@/hooks/useApp';
 import { formatShortLocation } from '@/lib/language/formatShortLocation';
 
-import { Text } from '../ui/Text';
+import { PathCaption } from '../ui/PathCaption';
 
 export function LocationLabel({ path, line }: { path: string; line: number }): ReactNode {
   const projectDirectory = useAppStore(
@@ -11,14 +11,6 @@ export function LocationLabel({ path, line }: { path: string; line: number }): R
     (state) => state.project?.projectDirectory,
   );
   return (
-    <Text
-      variant="mono"
-      tone="mutedForeground"
-      numberOfLines={1}
-      ellipsizeMode="head"
-      className="text-xs"
-    >
-      {formatShortLocation(path, line, projectDirectory ?? '/')}
-    </Text>
+    <PathCaption>{formatShortLocation(path, line, projectDirectory ?? '/')}</PathCaption>
   );
 }

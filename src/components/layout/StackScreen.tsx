@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { navigateBack } from '@/hooks/navigation';
 
 import { IconButton } from '../ui/IconButton';
+import { PathCaption } from '../ui/PathCaption';
 import { Text } from '../ui/Text';
 
 interface StackScreenProps {
@@ -35,15 +36,7 @@ export function StackScreen({
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text
-              variant="mono"
-              tone="mutedForeground"
-              numberOfLines={1}
-              ellipsizeMode="head"
-              className="text-xs"
-            >
-              {subtitle}
-            </Text>
+            <PathCaption>{subtitle}</PathCaption>
           )}
         </View>
         {actions}

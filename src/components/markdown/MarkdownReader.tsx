@@ -22,6 +22,7 @@ import {
 import type { BlockToken } from '@/lib/markdown/tokens';
 
 import { MarkdownBlock } from './MarkdownBlock';
+import { READING_COLUMN_CLASSES } from './readingColumn';
 
 /** Longer than the burst of scroll events that a width change causes, which must be ignored. */
 const ADDRESS_REPORT_DELAY_MS = 300;
@@ -29,7 +30,6 @@ const ADDRESS_REPORT_DELAY_MS = 300;
 /** Scrolls this far into a block's padding, so that rounding never shows the block before. */
 const BLOCK_OFFSET = 2;
 
-const COLUMN_CLASSES = 'w-full max-w-178 self-center px-4';
 
 /** The block types that get less top spacing, because they continue the previous block. */
 const CLOSE_BLOCK_TYPES = new Set<BlockToken['type']>(['list', 'caption', 'grammar']);
@@ -51,7 +51,7 @@ function renderBlock(page: MarkdownPage, index: number): ReactElement | null {
   const block = page.getBlock(index);
   if (block === undefined) return null;
   return (
-    <View className={clsx(COLUMN_CLASSES, CLOSE_BLOCK_TYPES.has(block.type) ? 'pt-2' : 'pt-4')}>
+    <View className={clsx(READING_COLUMN_CLASSES, CLOSE_BLOCK_TYPES.has(block.type) ? 'pt-2' : 'pt-4')}>
       {/* A recycled row must not keep the previous block's sideways scroll position. */}
       <MarkdownBlock key={index} token={block} />
     </View>
@@ -131,7 +131,7 @@ export function MarkdownReader({
           initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
           keyboardShouldPersistTaps="always"
           ListHeaderComponent={header}
-          ListFooterComponent={<View className={clsx(COLUMN_CLASSES, 'py-6')}>{footer}</View>}
+          ListFooterComponent={<View className={clsx(READING_COLUMN_CLASSES, 'py-6')}>{footer}</View>}
           onEndReached={onEndReached}
           onContentSizeChange={revealFocusedInput}
           extraData={page}

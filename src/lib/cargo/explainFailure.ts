@@ -1,9 +1,9 @@
 import { ANDROID_FAILURE_CAUSES } from '@/lib/gui/androidFailures';
 import type { RunFailure } from '@/lib/output/outputEvent';
+import { SIGKILL_EXIT_CODE } from '@/lib/process/exitCodes';
 
 import type { CargoSummary } from './CargoOutputParser';
 
-export const SIGKILL_EXIT_CODE = 137;
 
 /** How cargo reports a killed rustc or build script, and how gcc reports a killed linker. */
 const KILLED_CHILD_PATTERN = /signal: 9[, (]+SIGKILL|signal 9 \[Killed\]/;

@@ -1,5 +1,5 @@
-const SIGNAL_EXIT_CODE_BASE = 128;
-const SIGKILL_EXIT_CODE = SIGNAL_EXIT_CODE_BASE + 9;
+import { SIGKILL_EXIT_CODE, SIGNAL_EXIT_CODE_BASE } from '@/lib/process/exitCodes';
+
 const GENERIC_FAILURE_EXIT_CODE = 1;
 
 /** The exit code of a Rust program whose main thread panics. */

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import type { BreakpointRequest } from '@/api/debugger/DebugSession';
 import { startDebugSession } from '@/api/debugger/startDebugSession';
 import type { Command, ProcessRunner } from '@/api/process/ProcessRunner';
+import { SIGKILL_EXIT_CODE } from '@/lib/process/exitCodes';
 import { encodeUtf8 } from '@/lib/utf8';
 
 import { registerCleanup } from '../cleanup';
@@ -13,7 +14,6 @@ import { startDebuggee } from './startDebuggee';
 const SOURCE = readFileSync(join(__dirname, 'sessionProgram.rs'), 'utf8');
 const COMPILE_SCRIPT = `mkdir "$0" && cd "$0" && cat > main.rs &&
   rustc -g --edition 2021 main.rs && rustc -g --edition 2021 --test -o tests main.rs`;
-const SIGKILL_EXIT_CODE = 137;
 
 function findLineNumber(marker: string) {
   return SOURCE.split('\n').findIndex((line) => line.endsWith(`// ${marker}`)) + 1;
