@@ -4,7 +4,6 @@ import type { PackagingService, PreviewRequest, PreviewService } from '@/service
 
 import { createPosixError } from '../posixError';
 
-
 /** A computer cannot load an Android library, so this preview stays open and shows nothing. */
 interface SimulatedPreview extends PreviewService {
   /** The request of the open preview. */

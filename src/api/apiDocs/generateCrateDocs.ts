@@ -10,7 +10,7 @@ import { UserError } from '@/lib/errors';
 import { ANDROID_TARGET } from '@/lib/gui/androidTarget';
 import { describeProcessExit } from '@/lib/processExit';
 
-import type { CargoLease } from '../cargo/CargoScheduler';
+import type { CargoLease } from '../cargo/CargoRequest';
 import { runCargoCommand } from '../cargo/runCargoCommand';
 import { installScripts } from '../files/installScripts';
 import { type AnalyzedProject, prepareCompileTarget } from '../lsp/AnalyzedProject';

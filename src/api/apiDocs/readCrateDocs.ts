@@ -41,7 +41,7 @@ async function readDerivedFile(
   computeBytes: () => Promise<Uint8Array>,
 ): Promise<Uint8Array> {
   const path = `${htmlPath}.${modifiedAtMs}.${APP_VERSION}.cache`;
-  if ((await hasPath(fileSystem, path))) return fileSystem.readFile(path);
+  if (await hasPath(fileSystem, path)) return fileSystem.readFile(path);
   const bytes = await computeBytes();
   // A failed cache write, as on a full disk, only repeats the conversion next time.
   await fileSystem.writeFileAtomically(path, bytes).catch(noop);

@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit';
 
 import { createTaskGroup } from '@/lib/TaskGroup';
 
-import type { CargoLease } from '../cargo/CargoScheduler';
+import type { CargoLease } from '../cargo/CargoRequest';
 import { hasPath } from '../files/hasPath';
 import type { Command } from '../process/ProcessRunner';
 import type { System } from '../System';

@@ -5,7 +5,7 @@ import { needsEmulator } from '@/lib/terminal/needsEmulator';
 import { encodeUtf8 } from '@/lib/utf8';
 import type { PtySize } from '@/services/ProcessService';
 
-import type { RunningProcess } from '../process/ProcessRunner';
+import type { RunningProcess } from '../process/RunningProcess';
 import type { System } from '../System';
 import { isReadingKeys } from '../terminal/isReadingKeys';
 import { createKeyModeMonitor } from '../terminal/KeyModeMonitor';

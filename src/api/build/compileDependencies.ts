@@ -4,7 +4,7 @@ import type { RunConfiguration } from '@/lib/cargo/runConfiguration';
 import { planRun, resolveRunBuild } from '@/lib/cargo/runTarget';
 import type { Project } from '@/lib/model/project';
 
-import type { CargoLease } from '../cargo/CargoScheduler';
+import type { CargoLease } from '../cargo/CargoRequest';
 import { readWorkspace } from '../cargo/readWorkspace';
 import type { System } from '../System';
 import { runBackgroundCargo } from './runBackgroundCargo';

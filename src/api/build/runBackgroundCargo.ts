@@ -1,4 +1,4 @@
-import type { CargoLease } from '../cargo/CargoScheduler';
+import type { CargoLease } from '../cargo/CargoRequest';
 import type { Command, ProcessRunner } from '../process/ProcessRunner';
 
 /** Runs a build with no network and no output, and stops it after `timeoutMs`. */

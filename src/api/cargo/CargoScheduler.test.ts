@@ -5,7 +5,8 @@ import fc from 'fast-check';
 
 import { createSimulatedDevice } from '@dev/simulatedDevice';
 
-import { type CargoLease, type CargoRequest, createCargoScheduler } from './CargoScheduler';
+import type { CargoLease, CargoRequest } from './CargoRequest';
+import { createCargoScheduler } from './CargoScheduler';
 
 const TERMINAL_BUILD = { sessionCount: 1, isBusy: true, isCompiling: true };
 const TERMINAL_EDITOR = { ...TERMINAL_BUILD, isCompiling: false };

@@ -6,53 +6,13 @@ import { UserError } from '@/lib/errors';
 import type { DeviceService } from '@/services/DeviceService';
 
 import { checkFreeStorage } from '../device/lowStorage';
-
-/**
- * In descending priority. A build preempts a download, which holds cargo's package cache lock for
- * up to a minute on a stalled connection.
- */
-const PRIORITIES = [
-  'user',
-  'download',
-  'indexing',
-  'check',
-  'documentation',
-  'background',
-] as const;
+import { type CargoLease, type CargoRequest, PRIORITIES } from './CargoRequest';
 
 /** Analysis needs this much free storage, so that it leaves enough to save files. */
 const MIN_ANALYSIS_STORAGE_BYTES = 100 * 1024 * 1024;
 
 /** Android reports when memory runs low, but not when it has recovered. */
 const BACKGROUND_PAUSE_MS = 5 * 60_000;
-
-type CargoPriority = (typeof PRIORITIES)[number];
-
-export interface CargoRequest {
-  /** Null for work that belongs to no single project. */
-  projectId: string | null;
-  priority: CargoPriority;
-  /** A description that completes "Waiting for", such as `cargo run in hello`. */
-  cause: string;
-  abortSignal?: AbortSignal;
-  /** Lets the project's background build finish first, because it compiles the same units. */
-  reusesBackgroundBuild?: boolean;
-  /**
-   * Marks a background build that other requests preempt instead of awaiting: it shows no progress.
-   */
-  isLongRunning?: boolean;
-  /** Called with the `cause` of a request of equal or higher priority that has to finish first. */
-  onWait?: (cause: string) => void;
-}
-
-/** Exclusive permission to run cargo. Release it when the process has exited or stops compiling. */
-export interface CargoLease {
-  /** The value for `CARGO_BUILD_JOBS`. */
-  jobCount: number;
-  /** Aborted with the request's own signal, and on preemption by a higher priority or a limit. */
-  abortSignal: AbortSignal;
-  release: () => void;
-}
 
 interface TerminalUsage {
   sessionCount: number;

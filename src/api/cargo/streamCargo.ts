@@ -15,7 +15,8 @@ import {
   type ProgramDisplay,
   type ProgramInput,
 } from '../build/ProgramConsole';
-import type { Command, RunningProcess } from '../process/ProcessRunner';
+import type { Command } from '../process/ProcessRunner';
+import type { RunningProcess } from '../process/RunningProcess';
 import { type ThrottledProcess, throttleOutput } from '../process/throttleOutput';
 import type { System } from '../System';
 

@@ -27,7 +27,7 @@ export async function runFileTransaction(
   const createdDirectories: string[] = [];
 
   async function prepareNewPath(path: string): Promise<void> {
-    if ((await hasPath(fileSystem, path))) {
+    if (await hasPath(fileSystem, path)) {
       throw new UserError(`“${getBaseName(path)}” already exists.`);
     }
     const parentPath = getParentDirectory(path);

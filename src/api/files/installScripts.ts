@@ -22,7 +22,7 @@ export async function installScripts(
   const { directories, fileSystem, processRunner } = system;
   const checksum = computeCrc32(JSON.stringify(textsByPath)) >>> 0;
   const directory = `${directories.data}/scripts/${checksum.toString(16)}`;
-  if ((await hasPath(fileSystem, directory))) return directory;
+  if (await hasPath(fileSystem, directory)) return directory;
 
   await runInStagingDirectory(system, async (cwd) => {
     await writeTextFiles(fileSystem, cwd, textsByPath);

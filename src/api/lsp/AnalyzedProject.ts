@@ -48,7 +48,7 @@ export async function waitForFirstBuild(
   project: AnalyzedProject,
   abortSignal: AbortSignal,
 ): Promise<void> {
-  if ((await hasPath(fileSystem, getServerOutputDirectory(project)))) return;
+  if (await hasPath(fileSystem, getServerOutputDirectory(project))) return;
   await cargoScheduler.waitForBuilds(project.projectId, abortSignal);
 }
 

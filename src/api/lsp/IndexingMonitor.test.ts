@@ -1,7 +1,8 @@
 import { createSimulatedDevice } from '@dev/simulatedDevice';
 import { registerCleanup } from '@tests/support/cleanup';
 
-import { type CargoRequest, createCargoScheduler } from '../cargo/CargoScheduler';
+import type { CargoRequest } from '../cargo/CargoRequest';
+import { createCargoScheduler } from '../cargo/CargoScheduler';
 import { COMPILATION_GRACE_PERIOD_MS, createIndexingMonitor } from './IndexingMonitor';
 
 async function startLoading() {

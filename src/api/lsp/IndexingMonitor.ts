@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 
-import type { CargoLease, CargoRequest, CargoScheduler } from '../cargo/CargoScheduler';
+import type { CargoLease, CargoRequest } from '../cargo/CargoRequest';
+import type { CargoScheduler } from '../cargo/CargoScheduler';
 
 /** With nothing to compile, the server's cargo command ends sooner than this. */
 export const COMPILATION_GRACE_PERIOD_MS = 3_000;

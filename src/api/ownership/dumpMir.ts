@@ -6,7 +6,7 @@ import { DUMP_SCRIPT, UNIT_KINDS } from '@/lib/ownership/dumpScript';
 import { getRelativePath } from '@/lib/paths';
 import type { FileSystemService } from '@/services/FileSystemService';
 
-import type { CargoLease } from '../cargo/CargoScheduler';
+import type { CargoLease } from '../cargo/CargoRequest';
 import { installScripts } from '../files/installScripts';
 import { listOptionalDirectory } from '../files/listOptionalDirectory';
 import { readOptionalText } from '../files/readOptionalText';
@@ -34,7 +34,9 @@ interface DumpTarget {
 }
 
 async function listPaths(fileSystem: FileSystemService, directory: string): Promise<string[]> {
-  return (await listOptionalDirectory(fileSystem, directory)).map(({ name }) => `${directory}/${name}`);
+  return (await listOptionalDirectory(fileSystem, directory)).map(
+    ({ name }) => `${directory}/${name}`,
+  );
 }
 
 /**

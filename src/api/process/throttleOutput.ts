@@ -1,4 +1,4 @@
-import type { RunningProcess } from './ProcessRunner';
+import type { RunningProcess } from './RunningProcess';
 
 /** Output is paused after this many bytes, so that touches are handled during heavy output. */
 const OUTPUT_BURST_BYTES = 64 * 1024;

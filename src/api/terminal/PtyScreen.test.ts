@@ -5,7 +5,7 @@ import { findLinkAt } from '@/lib/terminal/bufferText';
 import { SHELL_REPORT_OSC_CODE } from '@/lib/terminal/shellIntegration';
 import { encodeUtf8 } from '@/lib/utf8';
 
-import type { RunningProcess } from '../process/ProcessRunner';
+import type { RunningProcess } from '../process/RunningProcess';
 import { createPtyScreen } from './PtyScreen';
 
 async function createScreen(output: string, columnCount = 120) {

@@ -6,7 +6,7 @@ import type { ShellReport } from '@/lib/terminal/shellIntegration';
 import { encodeUtf8 } from '@/lib/utf8';
 import type { PtySize } from '@/services/ProcessService';
 
-import type { RunningProcess } from '../process/ProcessRunner';
+import type { RunningProcess } from '../process/RunningProcess';
 
 /** The size for a phone in portrait, used until the view reports its layout. */
 export const INITIAL_PTY_SIZE: PtySize = { columnCount: 46, rowCount: 24 };

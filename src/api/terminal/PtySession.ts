@@ -1,7 +1,8 @@
 import { encodeUtf8 } from '@/lib/utf8';
 import type { PtySize } from '@/services/ProcessService';
 
-import type { Command, RunningProcess } from '../process/ProcessRunner';
+import type { Command } from '../process/ProcessRunner';
+import type { RunningProcess } from '../process/RunningProcess';
 import type { System } from '../System';
 import { createPtyScreen, type PtyScreen } from './PtyScreen';
 import { createShellMonitor, type ShellStatus } from './ShellMonitor';

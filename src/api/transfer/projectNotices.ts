@@ -39,7 +39,7 @@ async function findManifestNotice(
   { fileSystem }: NoticeSystem,
   directory: string,
 ): Promise<ProjectNotice | null> {
-  if ((await hasPath(fileSystem, `${directory}/${CARGO_MANIFEST_NAME}`))) return null;
+  if (await hasPath(fileSystem, `${directory}/${CARGO_MANIFEST_NAME}`)) return null;
   return {
     message: `This repository has no ${CARGO_MANIFEST_NAME} at its top level. You can edit it, but Run will not work.`,
   };
@@ -67,7 +67,7 @@ async function findSubmoduleNotice(
   if (names.length === 0) return null;
   const nameList = formatPathList(names).replaceAll('\n', ', ');
   const subject = names.length === 1 ? `submodule ${nameList} is` : `submodules ${nameList} are`;
-  const canRetry = (await hasPath(system.fileSystem, `${directory}/.git`));
+  const canRetry = await hasPath(system.fileSystem, `${directory}/.git`);
   const hint = canRetry
     ? 'Peacrab can download only public ones, over HTTPS.'
     : 'Submodules come only with a clone.';

@@ -2,7 +2,8 @@ import { UserError } from '@/lib/errors';
 import { createUtf8LineDecoder, createUtf8StreamDecoder } from '@/lib/utf8';
 
 import { createCommandFailure } from '../process/commandFailure';
-import type { Command, ProcessRunner, RunningProcess } from '../process/ProcessRunner';
+import type { Command, ProcessRunner } from '../process/ProcessRunner';
+import type { RunningProcess } from '../process/RunningProcess';
 
 /** Short enough that what is written between two polls fits in the storage that imports reserve. */
 const POLL_INTERVAL_MS = 200;

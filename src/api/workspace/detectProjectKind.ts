@@ -64,7 +64,11 @@ async function detectPackageKind(
 
   const hasPackagePath = (path: string): Promise<boolean> =>
     hasPath(fileSystem, resolvePath(directory, path));
-  if (manifest.bin.length > 0 || (await hasPackagePath('src/main.rs')) || (await hasPackagePath('src/bin'))) {
+  if (
+    manifest.bin.length > 0 ||
+    (await hasPackagePath('src/main.rs')) ||
+    (await hasPackagePath('src/bin'))
+  ) {
     return 'bin';
   }
   return (await hasPackagePath('src/lib.rs')) ? 'lib' : null;

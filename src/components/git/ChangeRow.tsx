@@ -48,9 +48,7 @@ export function ChangeRow({ change, lineCounts, checkbox, onPress }: ChangeRowPr
           <Text variant="mono" numberOfLines={1}>
             {getBaseName(change.path)}
           </Text>
-          {directory !== '.' && (
-            <PathCaption>{directory}</PathCaption>
-          )}
+          {directory !== '.' && <PathCaption>{directory}</PathCaption>}
         </View>
         {addedCount > 0 && (
           <Text variant="mono" tone="success">

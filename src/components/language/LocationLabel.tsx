@@ -10,7 +10,5 @@ export function LocationLabel({ path, line }: { path: string; line: number }): R
     'languageServer',
     (state) => state.project?.projectDirectory,
   );
-  return (
-    <PathCaption>{formatShortLocation(path, line, projectDirectory ?? '/')}</PathCaption>
-  );
+  return <PathCaption>{formatShortLocation(path, line, projectDirectory ?? '/')}</PathCaption>;
 }

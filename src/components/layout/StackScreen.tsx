@@ -35,9 +35,7 @@ export function StackScreen({
           <Text role="heading" variant="title" numberOfLines={1}>
             {title}
           </Text>
-          {subtitle !== undefined && (
-            <PathCaption>{subtitle}</PathCaption>
-          )}
+          {subtitle !== undefined && <PathCaption>{subtitle}</PathCaption>}
         </View>
         {actions}
       </View>

@@ -30,7 +30,6 @@ const ADDRESS_REPORT_DELAY_MS = 300;
 /** Scrolls this far into a block's padding, so that rounding never shows the block before. */
 const BLOCK_OFFSET = 2;
 
-
 /** The block types that get less top spacing, because they continue the previous block. */
 const CLOSE_BLOCK_TYPES = new Set<BlockToken['type']>(['list', 'caption', 'grammar']);
 
@@ -51,7 +50,9 @@ function renderBlock(page: MarkdownPage, index: number): ReactElement | null {
   const block = page.getBlock(index);
   if (block === undefined) return null;
   return (
-    <View className={clsx(READING_COLUMN_CLASSES, CLOSE_BLOCK_TYPES.has(block.type) ? 'pt-2' : 'pt-4')}>
+    <View
+      className={clsx(READING_COLUMN_CLASSES, CLOSE_BLOCK_TYPES.has(block.type) ? 'pt-2' : 'pt-4')}
+    >
       {/* A recycled row must not keep the previous block's sideways scroll position. */}
       <MarkdownBlock key={index} token={block} />
     </View>
@@ -131,7 +132,9 @@ export function MarkdownReader({
           initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
           keyboardShouldPersistTaps="always"
           ListHeaderComponent={header}
-          ListFooterComponent={<View className={clsx(READING_COLUMN_CLASSES, 'py-6')}>{footer}</View>}
+          ListFooterComponent={
+            <View className={clsx(READING_COLUMN_CLASSES, 'py-6')}>{footer}</View>
+          }
           onEndReached={onEndReached}
           onContentSizeChange={revealFocusedInput}
           extraData={page}

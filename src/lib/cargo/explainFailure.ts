@@ -4,7 +4,6 @@ import { SIGKILL_EXIT_CODE } from '@/lib/process/exitCodes';
 
 import type { CargoSummary } from './CargoOutputParser';
 
-
 /** How cargo reports a killed rustc or build script, and how gcc reports a killed linker. */
 const KILLED_CHILD_PATTERN = /signal: 9[, (]+SIGKILL|signal 9 \[Killed\]/;
 

@@ -76,7 +76,7 @@ export function createApiDocsStore(
     async locateSource({ crateName, path: relativePath, lineNumber }) {
       for (const directory of await listSourceDirectories(crateName)) {
         const path = `${directory}/${relativePath}`;
-        const isFound = (await hasPath(system.fileSystem, path));
+        const isFound = await hasPath(system.fileSystem, path);
         if (isFound) return { path, line: lineNumber - 1, column: 0 };
       }
       throw new UserError(`The file ${relativePath} of ${crateName} is not on this phone.`);

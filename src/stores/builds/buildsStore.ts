@@ -5,7 +5,7 @@ import type { BuildJob } from '@/api/build/BuildJob';
 import { executeJob } from '@/api/build/executeJob';
 import { createRunHistory } from '@/api/build/RunHistory';
 import type { RunRecorder } from '@/api/build/RunRecorder';
-import type { CargoLease } from '@/api/cargo/CargoScheduler';
+import type { CargoLease } from '@/api/cargo/CargoRequest';
 import { evictCachesIfStorageIsLow } from '@/api/storage/evictCaches';
 import type { System } from '@/api/System';
 import { INITIAL_PTY_SIZE } from '@/api/terminal/PtyScreen';

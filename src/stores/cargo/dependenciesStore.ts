@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { CargoRequest } from '@/api/cargo/CargoScheduler';
+import type { CargoRequest } from '@/api/cargo/CargoRequest';
 import { type DependencyStatus, fetchMissingDependencies } from '@/api/cargo/fetch';
 import type { CargoOptions } from '@/api/cargo/runCargoCommand';
 import { type DependencyUpdates, findDependencyUpdates } from '@/api/crates/dependencyUpdates';

@@ -1,4 +1,4 @@
-import type { CargoRequest } from '@/api/cargo/CargoScheduler';
+import type { CargoRequest } from '@/api/cargo/CargoRequest';
 import { addDependency, removeDependency, writeFeatures } from '@/api/cargo/editDependencies';
 import type { CargoOptions } from '@/api/cargo/runCargoCommand';
 import {

@@ -4,16 +4,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Compilation } from '@/api/build/BackgroundBuilder';
 import type { BuildJob } from '@/api/build/BuildJob';
-import {
-  type CargoSubcommand,
-  CLEAN_JOB,
-  createRunJob,
-  createSubcommandJob,
-} from '@/api/build/cargoJobs';
-import { createFailedTestsJob, createTestJob } from '@/api/build/testJobs';
+import { type CargoSubcommand, CLEAN_JOB } from '@/api/build/cargoJobs';
 import { configureRunner } from '@/api/cargo/configureRunner';
 import { readWorkspace } from '@/api/cargo/readWorkspace';
-import { createPreviewJob } from '@/api/packaging/previewJob';
 import { createRecordCollection } from '@/api/records/RecordCollection';
 import type { System } from '@/api/System';
 import { getProjectDirectory } from '@/lib/appDirectories';
@@ -44,6 +37,7 @@ import type { ExercisesStore } from '../practice/exercisesStore';
 import { findProject, type ProjectsStore } from '../projects/ProjectsState';
 import type { TerminalStore } from '../terminal/terminalStore';
 import type { TraceStore } from '../trace/traceStore';
+import { createCommandJob } from './createCommandJob';
 
 const recordSchema = z.object({ projectId: z.string(), configuration: runConfigurationSchema });
 
@@ -127,37 +121,6 @@ export async function createRunTargetsStore({
     return selectActiveFile(openFiles.getState())?.path;
   }
 
-  function createProjectJob(project: Project, activeFilePath?: string): BuildJob {
-    return project.kind === 'gui'
-      ? createPreviewJob(system, getConfiguration(project))
-      : createRunJob(getConfiguration(project), activeFilePath, compilations.emitEvent);
-  }
-
-  function createJob(project: Project, command: RunCommand, activeFilePath?: string): BuildJob {
-    const configuration = getConfiguration(project);
-    switch (command.kind) {
-      case 'run':
-        return { ...createProjectJob(project, activeFilePath), isRunTarget: true };
-      case 'debug':
-        return debuggerStore
-          .getState()
-          .createJob({ configuration, activeFilePath, scope: command.scope });
-      case 'trace':
-        return trace
-          .getState()
-          .createJob({ configuration, activeFilePath }, command.tracedFunction);
-      case 'build':
-      case 'clippy':
-        return createSubcommandJob(command.kind, configuration, system.packaging);
-      case 'check':
-        return exercises.getState().createCheckJob();
-      case 'test':
-        return createTestJob(command.scope, configuration);
-      case 'failedTests':
-        return createFailedTestsJob(command.args, configuration);
-    }
-  }
-
   function setLastCommand(projectId: string, command: RunCommand): void {
     store.setState(({ lastCommands }) => ({
       lastCommands: { ...lastCommands, [projectId]: command },
@@ -170,7 +133,16 @@ export async function createRunTargetsStore({
     // Saving Cargo.toml can have changed the project's kind, which selects the job.
     const savedProject = findProject(projects.getState(), project.id);
     if (savedProject === undefined) return null;
-    const job = createJob(savedProject, command, activeFilePath);
+    const job = createCommandJob(
+      { system, debuggerStore, trace, exercises },
+      {
+        project: savedProject,
+        command,
+        configuration: getConfiguration(project),
+        activeFilePath,
+        onCompilation: compilations.emitEvent,
+      },
+    );
     commandsByJob.set(job, command);
     const runId = enqueueJob(savedProject, job);
     setLastCommand(project.id, command);

@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
 
-import type { CargoLease } from '@/api/cargo/CargoScheduler';
+import type { CargoLease } from '@/api/cargo/CargoRequest';
 import { checkProject } from '@/api/lsp/check/checkProject';
 import { createCheckScheduler } from '@/api/lsp/check/CheckScheduler';
 import { createCheckWatchdog } from '@/api/lsp/check/CheckWatchdog';

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createOutputPublisher, type OutputPublisher } from '@/api/build/OutputPublisher';
 import type { ProgramInput } from '@/api/build/ProgramConsole';
-import type { CargoLease } from '@/api/cargo/CargoScheduler';
+import type { CargoLease } from '@/api/cargo/CargoRequest';
 import type { CargoListener } from '@/api/cargo/streamCargo';
 import { runExample } from '@/api/practice/runExample';
 import type { System } from '@/api/System';

@@ -3,7 +3,7 @@ import { noop } from 'es-toolkit';
 import { decodeUtf8, encodeUtf8 } from '@/lib/utf8';
 
 import { startDebugSession } from '../../debugger/startDebugSession';
-import type { RunningProcess, StreamOptions } from '../../process/ProcessRunner';
+import type { RunningProcess, StreamOptions } from '../../process/RunningProcess';
 import { isReadingKeys } from '../../terminal/isReadingKeys';
 import { listProcesses } from '../listProcesses';
 import {
