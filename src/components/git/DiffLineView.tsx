@@ -55,7 +55,7 @@ export const DiffLineView = memo(function DiffLineView({
         className={clsx('ml-2 max-w-[50%]', isIndentationChanged && changeClassName)}
         style={{ width: measureIndentation(indentation, wrapOptions) * cellWidth }}
       />
-      <Text variant="mono" allowFontScaling={false} className="flex-1" style={textStyle}>
+      <Text variant="mono" allowFontScaling={false} className="min-w-0 flex-1" style={textStyle}>
         {segments.map((segment, index) =>
           'changedText' in segment ? (
             <NativeText key={index} testID="changed-words" className={wordClassName}>

@@ -17,6 +17,9 @@ import { Text } from '../ui/Text';
 import { DiffLineView } from './DiffLineView';
 import { HunkHeader } from './HunkHeader';
 
+/** The sign and the padding of a row, beside its line number. */
+const MARGIN_COLUMN_COUNT = 5;
+
 interface DiffListProps {
   path: string;
   diff: FileDiff;
@@ -33,9 +36,9 @@ function countLineNumberDigits(rows: readonly DiffRow[]): number {
 }
 
 /** Indentation is as narrow as in an editor of the same width. */
-function useWrapOptions(fontSize: number): WrapOptions {
+function useWrapOptions(fontSize: number, digitCount: number): WrapOptions {
   const metrics = useCellMetrics(fontSize);
-  const width = useContainerWidth();
+  const width = useContainerWidth() - (digitCount + MARGIN_COLUMN_COUNT) * metrics.cellWidth;
   const tabWidth = useAppStore('settings', (state) => state.tabWidth);
   const allowsNarrowing = useAppStore('settings', (state) => state.narrowIndentation);
   return useMemo(
@@ -50,10 +53,10 @@ function useWrapOptions(fontSize: number): WrapOptions {
 
 export function DiffList({ path, diff, actions }: DiffListProps): ReactNode {
   const fontSize = useAppStore('settings', (state) => state.fontSize);
-  const wrapOptions = useWrapOptions(fontSize);
   const language = getLanguageByPath(path);
   const rows = useMemo(() => buildDiffRows(diff, language), [diff, language]);
   const digitCount = useMemo(() => countLineNumberDigits(rows), [rows]);
+  const wrapOptions = useWrapOptions(fontSize, digitCount);
   if (rows.length === 0) {
     return (
       <EmptyState
