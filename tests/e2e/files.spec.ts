@@ -5,7 +5,7 @@ import { expect } from '@playwright/test';
 import { createTestProject } from '@tests/support/testApp';
 
 import { test } from './support/test';
-import { getCenter, performDrag, tapControl } from './support/touch';
+import { tapControl } from './support/touch';
 
 test('unsaved text is restored after a relaunch', async ({ page, peacrab }) => {
   await peacrab.prepareData(async (app) => {
@@ -27,16 +27,14 @@ test('unsaved text is restored after a relaunch', async ({ page, peacrab }) => {
   await expect(page.getByLabel('Unsaved changes in main.rs')).toBeVisible();
 });
 
-test('dragging the file tree to the left closes it', async ({ page, peacrab }) => {
+test('a tap beside the file tree closes it', async ({ page, peacrab }) => {
   await peacrab.prepareData((app) => createTestProject(app));
   await peacrab.openApp('/editor');
   await tapControl(page, 'Files');
   const row = page.getByRole('button', { name: 'Actions for Cargo.toml' });
-  // Waits until the drawer has stopped sliding.
-  await row.tap({ trial: true });
-  const start = await getCenter(row);
+  await expect(row).toBeVisible();
 
-  await performDrag(page, start, { x: 20, y: start.y });
+  await page.touchscreen.tap(page.viewportSize()!.width - 20, 300);
 
   await expect(row).toBeHidden();
 });

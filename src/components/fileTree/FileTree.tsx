@@ -9,26 +9,27 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { useFileTreeKeys } from '@/hooks/files/useFileTreeKeys';
-import { useApp, useAppStore } from '@/hooks/useApp';
+import { useApp } from '@/hooks/useApp';
 import type { TreeEntry } from '@/lib/fileTree/treeRows';
 import { getParentDirectory } from '@/lib/paths';
-import { selectIsSidebarVisible } from '@/stores/fileTree/fileTreeStore';
 
 import { IconButton } from '../ui/IconButton';
 import { Menu, type MenuItem, useMenu } from '../ui/Menu';
 import { Text } from '../ui/Text';
-import { Drawer } from './Drawer';
 import { EntryForm, type EntryFormRequest } from './EntryForm';
+import { FileTreeDrawer } from './FileTreeDrawer';
 import { FileTreeList } from './FileTreeList';
 
-export const SIDEBAR_WIDTH = 264;
+interface FileTreeProps {
+  projectDirectory: string;
+  /** The Editor's content, which the tree is beside or over. */
+  children: ReactNode;
+}
 
-/** A sidebar or a drawer. Its forms lie outside both, and stay open when one replaces the other. */
-export function FileTree({ projectDirectory }: { projectDirectory: string }): ReactNode {
-  const { closeDrawer, deleteEntry } = useApp().stores.fileTree.getState();
+/** The menu and forms are outside the drawer, so they stay open when its content unmounts. */
+export function FileTree({ projectDirectory, children }: FileTreeProps): ReactNode {
+  const { deleteEntry } = useApp().stores.fileTree.getState();
   const { runCommand } = useApp().stores.commands.getState();
-  const isDrawerOpen = useAppStore('fileTree', (state) => state.isDrawerOpen);
-  const isSidebarVisible = useAppStore('fileTree', selectIsSidebarVisible);
   const { hasKeys, releaseKeys } = useFileTreeKeys();
   const { anchor, openMenu, closeMenu } = useMenu();
   const [menuEntry, setMenuEntry] = useState<TreeEntry>();
@@ -112,18 +113,7 @@ export function FileTree({ projectDirectory }: { projectDirectory: string }): Re
 
   return (
     <>
-      {isSidebarVisible ? (
-        <View
-          className="absolute inset-y-0 left-0 border-r border-border bg-surface"
-          style={{ width: SIDEBAR_WIDTH }}
-        >
-          {content}
-        </View>
-      ) : (
-        <Drawer isOpen={isDrawerOpen} onClose={closeDrawer}>
-          {content}
-        </Drawer>
-      )}
+      <FileTreeDrawer content={content}>{children}</FileTreeDrawer>
       {menuEntry && <Menu anchor={anchor} items={getMenuItems(menuEntry)} onClose={closeMenu} />}
       {formRequest && (
         <EntryForm

@@ -9,7 +9,8 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 import { selectIsSidebarVisible } from '@/stores/fileTree/fileTreeStore';
 import { selectHasTwoPanes } from '@/stores/openFiles/selectors';
 
-import { FileTree, SIDEBAR_WIDTH } from '../fileTree/FileTree';
+import { FileTree } from '../fileTree/FileTree';
+import { SIDEBAR_WIDTH } from '../fileTree/FileTreeDrawer';
 import { SplitView } from './SplitView';
 
 /** The height that the panel has when it is maximized. */
@@ -42,7 +43,6 @@ export function Workbench({
   const windowLayout = useWindowLayout();
   const windowWidth = useWindowDimensions().width;
   const isShortWindow = useIsShortWindow();
-  const isDrawerOpen = useAppStore('fileTree', (state) => state.isDrawerOpen);
   const sidebarWidth = useAppStore('fileTree', selectIsSidebarVisible) ? SIDEBAR_WIDTH : 0;
   const hasTwoPanes = useAppStore('openFiles', selectHasTwoPanes);
   // A third column would be too narrow, unless there is no height for a second row.
@@ -57,13 +57,7 @@ export function Workbench({
 
   return (
     <View className="flex-1 bg-background">
-      {/* Never flattened: Android would otherwise re-parent the code view when the drawer opens. */}
-      <View
-        collapsable={false}
-        aria-hidden={isDrawerOpen}
-        className="flex-1"
-        style={{ marginLeft: sidebarWidth }}
-      >
+      <FileTree projectDirectory={projectDirectory}>
         <ContainerWidthContext value={windowWidth - sidebarWidth}>
           <View
             className="flex-1"
@@ -89,8 +83,7 @@ export function Workbench({
           </View>
           {toolbar}
         </ContainerWidthContext>
-      </View>
-      <FileTree projectDirectory={projectDirectory} />
+      </FileTree>
     </View>
   );
 }

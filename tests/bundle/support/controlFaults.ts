@@ -76,9 +76,19 @@ function findControlFault(appProcess: AppProcess, control: NativeView): string |
   return null;
 }
 
+/** react-native-drawer-layout keeps its scrim mounted, in a parent that ignores touches. */
+function isClosedDrawerScrim(view: NativeView): boolean {
+  return (
+    view.props.accessibilityLabel === 'Close file tree' &&
+    listAncestors(view).some(({ props }) => props.pointerEvents === 'none')
+  );
+}
+
 /** Describes each control in front that is unlabeled, too small, off screen, covered or clipped. */
 export function listControlFaults(appProcess: AppProcess): string[] {
-  const views = listDrawnViews(appProcess.surface.getTopWindow());
+  const views = listDrawnViews(appProcess.surface.getTopWindow()).filter(
+    (view) => !isClosedDrawerScrim(view),
+  );
   const backdropIndex = views.findLastIndex(({ props }) =>
     BACKDROP_LABELS.includes(props.accessibilityLabel ?? ''),
   );

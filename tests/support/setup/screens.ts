@@ -13,6 +13,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-drawer-layout', () => jest.requireActual<object>('./drawerLayout'));
 
 // expo-linking reads the URL scheme from the manifest of a native build.
 jest.mock('expo-linking', () => ({
