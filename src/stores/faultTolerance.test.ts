@@ -26,7 +26,9 @@ const pointSeedsArbitrary = fc.array(fc.noBias(fc.nat()), {
   maxLength: POINT_COUNT_PER_SCENARIO,
 });
 
-/** Counts each scenario's fault points in a run without a fault, so that the fault always strikes. */
+/**
+ * Counts each scenario's fault points in a run without a fault, so that the fault always occurs.
+ */
 function expectAtRandomPoints(fault: Fault, expectOutcome: (outcome: Outcome) => Promise<void>) {
   return fc.assert(
     fc.asyncProperty(stepsArbitrary, pointSeedsArbitrary, async (steps, pointSeeds) => {

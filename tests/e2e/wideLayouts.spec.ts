@@ -38,7 +38,9 @@ const getPane = (page: Page, index: number) => page.getByLabel('Code editor').nt
 async function foldAndUnfold(page: Page) {
   for (const size of [PHONE, TABLET, LANDSCAPE, TABLET]) {
     await page.setViewportSize(size);
-    await expect(page.getByLabel('File tree', { exact: true })).toHaveCount(size === TABLET ? 1 : 0);
+    await expect(page.getByLabel('File tree', { exact: true })).toHaveCount(
+      size === TABLET ? 1 : 0,
+    );
   }
 }
 

@@ -8,6 +8,7 @@ import { decodeUtf8, encodeUtf8 } from '@/lib/utf8';
 
 import { createRecordCollection, type RecordCollection } from '../records/RecordCollection';
 import type { System } from '../System';
+import { listOptionalDirectory } from './listOptionalDirectory';
 import { readOptionalText } from './readOptionalText';
 
 const RECOVERY_FILE_EXTENSION = '.json';
@@ -44,9 +45,8 @@ export function createSessionStorage({
     tabsRecords: createRecordCollection(keyValue, 'editorTabs', tabsRecordSchema),
     async listRecoveryCopies(projectId) {
       const directory = getRecoveryDirectory(projectId);
-      if ((await fileSystem.getFileInfo(directory)) === null) return [];
       // The filter skips the temporary file of an interrupted write.
-      return (await fileSystem.listDirectory(directory))
+      return (await listOptionalDirectory(fileSystem, directory))
         .filter(({ name }) => name.endsWith(RECOVERY_FILE_EXTENSION))
         .map(({ name }) => getBaseName(name, RECOVERY_FILE_EXTENSION));
     },

@@ -68,7 +68,7 @@ function OnlineResults({ query, onSelect }: ResultProps): ReactNode {
 }
 
 interface CrateResultsProps extends ResultProps {
-  /** The query leaves the phone only when the user asks for that. */
+  /** True once the user has requested a registry search. No query is sent before that. */
   isSearchingOnline: boolean;
   onSearchOnline: () => void;
 }

@@ -50,7 +50,7 @@ interface RunTargetsState {
   updateConfiguration: (projectId: string, changes: Partial<RunConfiguration>) => Promise<void>;
   /** Reads the packages to choose from, after asking for trust and saving dirty manifests. */
   loadWorkspace: (projectId: string) => Promise<CargoWorkspace>;
-  /** Asks and saves nothing. An untrusted or unreadable project has none. */
+  /** Shows no dialog and saves no file. An untrusted or unreadable project gives an empty list. */
   listTargets: (projectId: string) => Promise<TargetChoice[]>;
   /** Makes `command` the one that Run repeats, and opens the panel on its run. */
   startCommand: (project: Project, command: RunCommand) => Promise<string | null>;
@@ -79,7 +79,7 @@ export function selectLastCommand(state: RunTargetsState, projectId: string): Ru
   return state.lastCommands[projectId] ?? DEFAULT_RUN_COMMAND;
 }
 
-/** What each project runs, and the commands that run it. */
+/** Each project's run configuration, and the actions that start cargo with it. */
 export async function createRunTargetsStore({
   system,
   feedback,

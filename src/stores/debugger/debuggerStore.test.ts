@@ -39,7 +39,7 @@ test('a paused program blocks no build', async () => {
   expect(getPause()).not.toBeNull();
 });
 
-test('a paused program gives up the wake lock within a minute', async () => {
+test('a paused program releases the wake lock within a minute', async () => {
   jest.useFakeTimers({ advanceTimers: true });
   const { services } = await createPausedProgram();
 

@@ -32,13 +32,13 @@ import {
   opensString,
 } from './manifestCompletions';
 
-/** A longer name filters the last list at once, and asks for more imports when typing pauses. */
+/** Typing filters the last list at once. After this pause, a request fetches more imports. */
 const REFRESH_DELAY_MS = 400;
-/** A name that starts nothing in the last list needs an import, so it asks between two keys. */
+/** The shorter delay for a prefix that matches nothing in the last list, and so needs an import. */
 const IMPORT_REFRESH_DELAY_MS = 150;
 
 interface CompletionList {
-  /** The likeliest comes first. */
+  /** Sorted by rank, best first. */
   completions: Completion[];
   receiver: Receiver | null;
 }
@@ -66,7 +66,7 @@ interface CompletionState extends CompletionData {
   selectCompletion: (index: number) => void;
   /** Inserts the text at once, and resolves when its import has been added too. */
   acceptCompletion: (completion: Completion) => Promise<void>;
-  /** Makes the order follow what the project uses, until the release. */
+  /** Makes ranking use the project's name counts, until the returned function is called. */
   countProjectUses: (projectDirectory: string) => Disposable;
   dispose: () => void;
 }
@@ -138,7 +138,7 @@ export function createCompletionStore(dependencies: CompletionDependencies): Com
     selectCompletion(0);
   }
 
-  /** A failed request shows no popup. A toast at each keystroke would only be in the way. */
+  /** A failed request shows no popup and no toast, since it could repeat at each keystroke. */
   async function fetchCompletions(
     { file, prefix }: CompletionSession,
     abortSignal: AbortSignal,
@@ -187,7 +187,7 @@ export function createCompletionStore(dependencies: CompletionDependencies): Com
     }
     session.file = file;
     session.prefix = prefix;
-    // The first request goes on, or steady typing would never let the popup open.
+    // The pending request is not cancelled, or continuous typing would keep the popup closed.
     if (session.response === null) return;
     showMatches(session);
     scheduleRefresh(session);

@@ -108,7 +108,7 @@ test('edits after the recovery of a torn journal survive the next kill', async (
   expect(await readRecoveredText(secondSession)).toBe('ab');
 });
 
-test('an append that a full disk tears is made good by the next flush', async () => {
+test('an append that a full disk tears is repaired by the next flush', async () => {
   const session = await startJournal();
   const { appendFile } = session.fileSystem;
   jest.spyOn(session.fileSystem, 'appendFile').mockImplementationOnce(async (path, bytes) => {

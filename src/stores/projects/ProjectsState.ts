@@ -10,7 +10,7 @@ export interface NewProjectRequest {
   packageKind: 'bin' | 'lib';
   /** Writes a template over the output of `cargo new`, before the project joins the workspace. */
   applyTemplate?: (directory: string) => Promise<void>;
-  /** Called when the project is ready, since the user can have gone on to another by then. */
+  /** Called when the project is ready, since the user may have opened another project by then. */
   shouldOpen?: () => boolean;
 }
 

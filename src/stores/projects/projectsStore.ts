@@ -161,7 +161,7 @@ export async function createProjectsStore({
       async renameProject(projectId, newName) {
         await workspace.validateName(newName);
         await runWhileClosed(projectId, 'rename', async () => {
-          // Drops any other record's claim to `newName`.
+          // Deletes any stale record that still has `newName`.
           await synchronizeProjects();
           const { name, rootPath } = await workspace.renameProject(
             getProject(get(), projectId),

@@ -26,8 +26,8 @@ export interface VisibleScreen {
 }
 
 /**
- * All that runs by itself for the open project. Runs, terminals and downloads are not part of it:
- * the user starts them, and they go on while another project is open.
+ * The background work of the open project. Runs, terminals and downloads are not part of it: the
+ * user starts them, and they continue while another project is open.
  */
 export interface ProjectSession {
   handleScreenChange: (screen: VisibleScreen) => void;

@@ -71,7 +71,7 @@ export async function undoAllAndCompareText(session: RandomSession) {
     for (let file = findEditedFile(); file !== undefined; file = findEditedFile()) {
       stores.openFiles.getState().undoEdit(file.id);
       await jest.advanceTimersByTimeAsync(0);
-      // Another file of a refactoring has changed since, so this answers "Only this file".
+      // Another file of a refactoring has changed since, so this chooses "Only this file".
       stores.feedback.getState().dialogs[0]?.submitChoice('confirm');
       await jest.advanceTimersByTimeAsync(0);
       if (findEditedFile()?.undoStack === file.undoStack) {
