@@ -39,6 +39,13 @@ test('a tap at the start of a blank line below a header folds nothing', () => {
   expect(toggleFoldAtPoint(state, { x: 2, y: 24 }, GEOMETRY)).toBeNull();
 });
 
+test.each([-19, -7, -1])(
+  'a tap at x=%d on the arrow of a line without indentation folds it',
+  (x) => {
+    expect(tapPoints([[x, 11]])).toEqual(['fn main() {...}']);
+  },
+);
+
 test('a tap on the first letters of a line without indentation folds nothing', () => {
   expect(tapPoints([[2, 11]])).toEqual(LINES);
 });

@@ -52,8 +52,9 @@ export function toggleFoldAtPoint(
   rowIndexes.sort((first, second) => getDistance(first) - getDistance(second));
   for (const rowIndex of rowIndexes) {
     const row = displayMap.getRow(rowIndex);
+    const canHitArrow = isInMargin || (rowIndex === position.row && point.x < 0);
     const isHit =
-      (isInMargin && isOnArrow(row, point.x)) ||
+      (canHitArrow && isOnArrow(row, point.x)) ||
       (!isOnText && isOnPlaceholder(row, point.x, metrics.cellWidth));
     const spec = isHit ? toggleFold(state, state.doc.lineAt(row.lineStart)) : null;
     if (spec !== null) return spec;
