@@ -1,6 +1,12 @@
+import { isRunActive } from '@/lib/model/buildRun';
 import { createFakeServices, type FakeServices } from '@dev/fake/createFakeServices';
 import { fillDisk } from '@tests/support/faults';
+import { createTestExample } from '@tests/support/practice';
 import { createTestProject, startTestApp } from '@tests/support/testApp';
+import { waitUntil } from '@tests/support/waitUntil';
+
+import { selectHasChanges } from './git/GitState';
+import { selectExampleRun } from './practice/examplesStore';
 
 /** Creates the project "hello", applies `changeStorage`, and relaunches with no free block. */
 async function relaunchOnFullDisk(changeStorage?: (storage: FakeServices) => unknown) {
@@ -71,4 +77,49 @@ test('deletes build output', async () => {
   await stores.storage.getState().deleteBuildOutput(project);
 
   expect(storage.fileSystem.hasPath(`${directory}/target`)).toBe(false);
+});
+
+test('keeps a breakpoint that cannot be saved', async () => {
+  const { stores, directory } = await relaunchOnFullDisk();
+  const fileId = (await stores.openFiles.getState().openFile(`${directory}/src/main.rs`))!;
+
+  stores.breakpoints.getState().toggleBreakpoint({ fileId, line: 2 });
+  await waitUntil(() => stores.feedback.getState().toast !== null);
+
+  expect(stores.breakpoints.getState().findBreakpoint({ fileId, line: 2 })).toBeDefined();
+});
+
+test('opens an API page', async () => {
+  const { stores } = await relaunchOnFullDisk();
+
+  const loadedPage = await stores.apiDocs.getState().readPage('std/vec/struct.Vec');
+
+  expect(loadedPage?.page.item.name).toBe('Vec');
+});
+
+test('lists the changes for Git', async () => {
+  const { stores } = await relaunchOnFullDisk();
+
+  await stores.git.getState().refreshStatus();
+
+  expect(selectHasChanges(stores.git.getState())).toBe(true);
+});
+
+test('explains why an example cannot run', async () => {
+  const { stores } = await relaunchOnFullDisk();
+  const example = createTestExample('println!("first");');
+
+  await stores.examples.getState().startExample(example);
+
+  const run = selectExampleRun(stores.examples.getState(), example);
+  expect(run?.output?.failure?.message).toMatch(/storage/i);
+});
+
+test.each(['run', 'debug', 'trace'] as const)('%s ends, and names the full disk', async (kind) => {
+  const { stores, project } = await relaunchOnFullDisk();
+
+  const runId = await stores.runTargets.getState().startCommand(project, { kind });
+  await waitUntil(() => !isRunActive(stores.builds.getState().runs[runId!]!));
+
+  expect(stores.feedback.getState().toast?.message).toContain('out of storage');
 });

@@ -2,7 +2,9 @@ import { setImmediate } from 'node:timers/promises';
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 
+import type { Project } from '@/lib/model/project';
 import { createFakeServices } from '@dev/fake/createFakeServices';
+import { RECORDED_FUNCTION } from '@dev/fake/programs/cargo/replayMirDump';
 import { detachCleanups } from '@tests/support/cleanup';
 import { advancePastDebounces } from '@tests/support/fakeLanguageSession';
 import { countSubscriptions } from '@tests/support/subscriptionCounter';
@@ -23,18 +25,79 @@ async function collectGarbage() {
   (runInNewContext('gc') as () => void)();
 }
 
+/** Starts a tool in the open project, and resolves to the object that holds its memory. */
+type ToolStarter = (app: AppRuntime, project: Project, fileId: string) => Promise<object>;
+
+const startRun: ToolStarter = async ({ stores }, project) => {
+  await stores.runTargets.getState().runProject(project);
+  await advancePastDebounces();
+  return stores.languageServer.getState().client!;
+};
+
+const pauseDebugger: ToolStarter = async ({ stores }, project, fileId) => {
+  stores.breakpoints.getState().setBreakpoint({ fileId, line: 3 }, {});
+  await stores.runTargets.getState().startCommand(project, { kind: 'debug' });
+  await advancePastDebounces();
+  return stores.debugger.getState().pause!;
+};
+
+const recordTrace: ToolStarter = async ({ stores }, project) => {
+  await stores.runTargets.getState().startCommand(project, { kind: 'trace' });
+  await advancePastDebounces();
+  return stores.trace.getState().trace!.recording!;
+};
+
+const showOwnership: ToolStarter = async ({ stores }, _project, fileId) => {
+  const selection = { anchor: RECORDED_FUNCTION.indexOf('name)') };
+  stores.openFiles.getState().dispatchTransaction(fileId, { selection });
+  await advancePastDebounces();
+  await Promise.all([stores.ownership.getState().showOwnership(), advancePastDebounces()]);
+  return stores.ownership.getState().view!.result;
+};
+
+const readCrateDocs: ToolStarter = async ({ stores }, project) => {
+  const path = `${project.name.replace('-', '_')}/index`;
+  const [page] = await Promise.all([
+    stores.apiDocs.getState().readPage(path),
+    advancePastDebounces(),
+  ]);
+  return page!.page;
+};
+
+const readGitDetails: ToolStarter = async ({ stores }) => {
+  await stores.git.getState().refreshStatus();
+  await stores.git.getState().refreshDetails();
+  return stores.git.getState().details!;
+};
+
+/** The projects take turns, and leave their tool running. */
+const TOOL_STARTERS = [
+  pauseDebugger,
+  recordTrace,
+  showOwnership,
+  readCrateDocs,
+  readGitDetails,
+  startRun,
+];
+
 /**
- * Opens a project with a language server, an edited tab, a run and a terminal, and closes them.
+ * Opens a project with a language server, an edited tab, a tool and a terminal, and closes them.
  * Resolves to weak references to the objects that hold their memory.
  */
-async function runCycle(app: AppRuntime, closeMethod: 'closeEach' | 'deleteProject') {
-  const { projects, openFiles, languageServer, runTargets, terminal } = app.stores;
+async function runCycle(
+  app: AppRuntime,
+  closeMethod: 'closeEach' | 'deleteProject',
+  startTool: ToolStarter,
+) {
+  const { projects, openFiles, languageServer, terminal } = app.stores;
   const name = `project-${projects.getState().projects.length}`;
-  const { project, directory } = await createTestProject(app, name);
+  const files = { 'src/main.rs': RECORDED_FUNCTION };
+  const { project, directory } = await createTestProject(app, name, files);
   app.stores.session.getState().reportScreenChange({ isEditor: true });
   const fileId = (await openFiles.getState().openFile(`${directory}/src/main.rs`))!;
-  openFiles.getState().dispatchTransaction(fileId, { changes: { from: 0, insert: '// edit\n' } });
-  await runTargets.getState().runProject(project);
+  const changes = { from: RECORDED_FUNCTION.length, insert: '\n// edit\n' };
+  openFiles.getState().dispatchTransaction(fileId, { changes });
+  const toolResult = await startTool(app, project, fileId);
   await terminal.getState().startSession(project);
   await advancePastDebounces();
 
@@ -42,6 +105,7 @@ async function runCycle(app: AppRuntime, closeMethod: 'closeEach' | 'deleteProje
   const objects: Record<string, object> = {
     content: selectActiveFile(openFiles.getState())!.content,
     client: languageServer.getState().client!,
+    [startTool.name]: toolResult,
     terminalBuffer: session.pty.emulator.getBuffer(),
   };
   if (closeMethod === 'deleteProject') {
@@ -63,7 +127,8 @@ async function runCycles(closeMethod: Parameters<typeof runCycle>[1]) {
   const subscriptionCounts = countSubscriptions(app, services);
   const referencesByCycle = [];
   for (let index = 0; index < CYCLE_COUNT; index++) {
-    referencesByCycle.push(await runCycle(app, closeMethod));
+    const startTool = TOOL_STARTERS[index % TOOL_STARTERS.length]!;
+    referencesByCycle.push(await runCycle(app, closeMethod, startTool));
   }
   // Closes the last session.
   app.stores.projects.getState().openProject(idleProject.id);
@@ -105,11 +170,11 @@ describe.each([
     expect(outcome.services.device.state.notificationText).toBeNull();
   });
 
-  test('frees their text, language clients and scrollback', async () => {
+  test('frees their text, language clients, tool results and scrollback', async () => {
     await collectGarbage();
 
-    // The handle of a cancelled timer holds objects of the last cycle until it is replaced.
-    const references = outcome.referencesByCycle.slice(0, -1).flat();
+    // The handle of a cancelled timer holds objects of a tool's last cycle until it is replaced.
+    const references = outcome.referencesByCycle.slice(0, -TOOL_STARTERS.length).flat();
     const liveReferences = references.filter(({ reference }) => reference.deref());
     expect(liveReferences.map(({ name }) => name)).toEqual([]);
   });
