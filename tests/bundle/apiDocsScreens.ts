@@ -17,6 +17,10 @@ export const API_DOCS_SCREENS: Screen[] = [
   { name: 'Search docs', route: 'search-docs', steps: [...SEARCH_VEC, findButton(/^Vec, Struct/)] },
   { name: 'the methods of a type', steps: OPEN_VEC },
   {
+    name: 'a method',
+    steps: [...OPEN_VEC, tapButton(/^new\b/), findButton('Run example')],
+  },
+  {
     name: 'the traits of a type',
     steps: [...OPEN_VEC, tapText('Traits'), findLabel('Filter traits')],
   },

@@ -18,6 +18,10 @@ const USE_AFTER_MOVE_SOURCE = `fn main() {
 }
 `;
 
+const UNUSED_VARIABLE_SOURCE = 'fn main() {\n    let unused_variable = 1;\n}\n';
+
+const OPEN_SYMBOL_MENU = [openAnalyzedEditor, longPressText(/^let unused_variable/)];
+
 /** The part of the screen table that shows answers of the language server or the compiler. */
 export const LANGUAGE_SCREENS: Screen[] = [
   {
@@ -30,14 +34,19 @@ export const LANGUAGE_SCREENS: Screen[] = [
     ],
   },
   {
+    name: 'Rename symbol',
+    mainSource: UNUSED_VARIABLE_SOURCE,
+    steps: [...OPEN_SYMBOL_MENU, tapText('Rename symbol'), findLabel('New name')],
+  },
+  {
+    name: 'References',
+    mainSource: UNUSED_VARIABLE_SOURCE,
+    steps: [...OPEN_SYMBOL_MENU, tapText('Find references'), findText(/^References \(/)],
+  },
+  {
     name: 'the ownership card',
-    mainSource: 'fn main() {\n    let unused_variable = 1;\n}\n',
-    steps: [
-      openAnalyzedEditor,
-      longPressText(/^let unused_variable/),
-      tapText('Show ownership'),
-      findButton('Next ownership step'),
-    ],
+    mainSource: UNUSED_VARIABLE_SOURCE,
+    steps: [...OPEN_SYMBOL_MENU, tapText('Show ownership'), findButton('Next ownership step')],
   },
   {
     name: 'the type at the cursor',

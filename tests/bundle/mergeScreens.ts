@@ -57,6 +57,11 @@ export const MERGE_SCREENS: Screen[] = [
     steps: [...OPEN_CONFLICT, findButton('Keep both')],
   },
   {
+    name: 'the conflict menu',
+    prepareProject: startMerge,
+    steps: [...OPEN_CONFLICT, tapButton('More choices'), findText('Keep my whole file')],
+  },
+  {
     name: 'a conflict in a binary file',
     prepareProject: startMerge,
     steps: [

@@ -1,8 +1,10 @@
 import { SINGLE_KEY_SOURCE } from '@tests/support/interactivePrograms';
 import { ECHO_SOURCE, TYPE_ERROR_SOURCE } from '@tests/support/runs';
 
-import { COMMIT_SCREENS } from './commitScreens';
 import { API_DOCS_SCREENS } from './apiDocsScreens';
+import { COMMIT_SCREENS } from './commitScreens';
+import { DEBUGGER_SCREENS } from './debuggerScreens';
+import { DEPENDENCY_SCREENS } from './dependencyScreens';
 import { LANGUAGE_SCREENS } from './languageScreens';
 import { MERGE_SCREENS } from './mergeScreens';
 import { PRACTICE_SCREENS } from './practiceScreens';
@@ -13,6 +15,7 @@ import {
   findButton,
   findLabel,
   findText,
+  longPressButton,
   longPressText,
   pressBack,
   runCommand,
@@ -82,6 +85,14 @@ export const SCREENS: Screen[] = [
     steps: [tapTab('Editor'), tapButton('More commands'), findText('Go to line')],
   },
   {
+    name: 'the tab menu',
+    steps: [tapTab('Editor'), longPressText('main.rs'), findText('Close all tabs')],
+  },
+  {
+    name: 'the Run menu',
+    steps: [tapTab('Editor'), longPressButton('Run'), findText('Trace this function')],
+  },
+  {
     name: 'the code menu',
     steps: [tapTab('Editor'), longPressText('fn main() {'), findLabel('Close menu')],
   },
@@ -104,11 +115,7 @@ export const SCREENS: Screen[] = [
   { name: 'Go to line', steps: [runCommand('Go to line'), findText(/^Enter a line number/)] },
   { name: 'All commands', steps: [runCommand('All commands'), findButton('Browse files')] },
   { name: 'Outline', steps: [runCommand('Outline'), findLabel(/^main, /)] },
-  { name: 'Dependencies', steps: [runCommand('Dependencies'), findText(/^No dependencies yet/)] },
-  {
-    name: 'a crate in Dependencies',
-    steps: [runCommand('Dependencies'), tapButton(/^rand, /), findText('Used by')],
-  },
+  ...DEPENDENCY_SCREENS,
   { name: 'the file tree', steps: [...OPEN_FILE_TREE, findLabel('Actions for Cargo.toml')] },
   {
     name: 'New file',
@@ -163,24 +170,7 @@ export const SCREENS: Screen[] = [
     mainSource: SINGLE_KEY_SOURCE,
     steps: [...START_RUN, findLabel('Terminal output')],
   },
-  {
-    name: 'the debugger at a panic',
-    mainSource: 'fn main() {\n    let count = 3;\n    panic!("{count} left");\n}\n',
-    steps: [
-      runCommand('Run Output'),
-      tapMenuItem('Cargo commands', 'Debug'),
-      findLabel('count = 3'),
-    ],
-  },
-  {
-    name: 'Trace',
-    mainSource: 'fn main() {\n    let count = 3;\n    println!("{count} left");\n}\n',
-    steps: [
-      runCommand('Run Output'),
-      tapMenuItem('Cargo commands', 'Trace'),
-      findLabel(/^Step 1 of/),
-    ],
-  },
+  ...DEBUGGER_SCREENS,
   {
     name: 'a failed build',
     mainSource: TYPE_ERROR_SOURCE,
@@ -238,6 +228,10 @@ export const SCREENS: Screen[] = [
   { name: 'Git', route: '(tabs)/git', steps: [tapTab('Git'), findLabel('Include src/main.rs')] },
   { name: 'Branches', steps: [tapTab('Git'), tapButton(/^Branch: /), findText('New branch')] },
   {
+    name: 'New branch',
+    steps: [tapTab('Git'), tapButton(/^Branch: /), tapText('New branch'), findLabel('Branch name')],
+  },
+  {
     name: 'the Git identity',
     steps: [
       tapTab('Git'),
@@ -257,6 +251,7 @@ export const SCREENS: Screen[] = [
     route: '(tabs)/settings',
     steps: [tapTab('Settings'), findText('Rust toolchain')],
   },
+  { name: 'Storage', steps: [tapTab('Settings'), findButton(/^Clear dependency cache/)] },
   {
     name: 'Back up release key',
     steps: [tapTab('Settings'), tapButton('Back up release key'), findLabel('Repeat password')],

@@ -29,6 +29,9 @@ const TALL_SNAP_POINTS = ['90%'];
 const POPOVER_SNAP_POINTS = ['99%'];
 const CORNER_RADIUS = 24;
 
+/** From this system font scale on, half of a phone's screen holds fewer than three rows. */
+const MIN_TALL_FONT_SCALE = 1.5;
+
 /** Material Design's limit for a bottom sheet. */
 const MAX_SHEET_WIDTH = 640;
 const POPOVER_SIZE = { width: 460, height: 420 };
@@ -84,12 +87,16 @@ function OpenSheet({ onClose, title, isTall, actions, children }: SheetProps): R
   const isShortWindow = useIsShortWindow();
   const isPopover = useWindowLayout() === 'wide';
   const popoverBounds = usePopoverBounds(isTall ? TALL_POPOVER_SIZE : POPOVER_SIZE);
-  const windowWidth = useWindowDimensions().width;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const width = isPopover ? popoverBounds.width : Math.min(windowWidth, MAX_SHEET_WIDTH);
   // A half-open sheet does not scroll, so the arrow keys could not reach its other rows.
   const hasHardwareKeyboard = useApp().hardwareKeyboard.isConnected();
   const snapPoints =
-    isTall || hasHardwareKeyboard || isKeyboardOpen || isShortWindow
+    isTall ||
+    hasHardwareKeyboard ||
+    isKeyboardOpen ||
+    isShortWindow ||
+    fontScale >= MIN_TALL_FONT_SCALE
       ? TALL_SNAP_POINTS
       : SNAP_POINTS;
   useBackHandler(true, onClose);

@@ -72,8 +72,10 @@ export async function launchApp(phone: Phone, options: LaunchOptions = {}) {
     let previousRect: Rect | undefined;
     const touch = await waitFor(appProcess, () => {
       const view = getTouchedView();
+      // A list that is opening can scroll back, which `locateTouch` would undo unnoticed.
+      const rect = getWindowRect(view);
       const locatedTouch = locateTouch(appProcess, view);
-      const isMoving = !isEqual(getWindowRect(view), previousRect);
+      const isMoving = !isEqual(rect, previousRect);
       previousRect = getWindowRect(view);
       if (isMoving) throw new Error(`${describeView(view)} is moving`);
       return locatedTouch;
@@ -104,6 +106,8 @@ export async function launchApp(phone: Phone, options: LaunchOptions = {}) {
     findControl: (name: TextPattern, role = 'button') =>
       waitFor(appProcess, () => getControl(name, role)),
     tapControl: (name: TextPattern, role = 'button') => touchView(() => getControl(name, role)),
+    longPressButton: (name: TextPattern) =>
+      touchView(() => getControl(name, 'button'), 'LongPressGestureHandler'),
     tapText: (text: TextPattern) => touchView(() => getText(text)),
     longPressText: (text: TextPattern) => touchView(() => getText(text), 'LongPressGestureHandler'),
     /** Taps a text field and replaces its text. */

@@ -12,6 +12,10 @@ export function tapButton(name: TextPattern): Step {
   return (app) => app.tapControl(name);
 }
 
+export function longPressButton(name: TextPattern): Step {
+  return (app) => app.longPressButton(name);
+}
+
 export function tapText(text: TextPattern): Step {
   return (app) => app.tapText(text);
 }
@@ -26,6 +30,15 @@ export function tapMenuItem(buttonLabel: string, itemLabel: string): Step {
 
 export function runCommand(label: string): Step {
   return (app) => runEditorCommand(app, label);
+}
+
+/** Runs a command that no menu has. */
+export function runPaletteCommand(label: string): Step {
+  return async (app) => {
+    await runEditorCommand(app, 'All commands');
+    await app.fillField('Palette', `>${label}`);
+    await app.tapControl(new RegExp(`^${label}`));
+  };
 }
 
 export function fillField(label: string, text: string): Step {
