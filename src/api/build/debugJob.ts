@@ -108,11 +108,9 @@ export function createDebugJob(
     const project = describeAnalyzedProject(system.directories, build.project, runBuild);
     const pathNames = await readPathDependencies(system.fileSystem, projectDirectory, workspace);
     const profileArgs = getDebugProfileArgs(workspace, pathNames, configuration.profile);
+    const env = parseEnvironment(configuration.environmentText);
     const runCargo: CargoStarter = (wrapRunner) =>
-      build.runCargo([subcommand, ...profileArgs, ...args], {
-        env: parseEnvironment(configuration.environmentText),
-        wrapRunner,
-      });
+      build.runCargo([subcommand, ...profileArgs, ...args], { env, wrapRunner });
 
     const session = await startDebugSession(system.processRunner, {
       projectDirectory,

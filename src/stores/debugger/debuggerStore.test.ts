@@ -69,6 +69,17 @@ test('a crash of gdb fails the run, and leaves no process', async () => {
   expect(listLiveProcesses()).toEqual([]);
 });
 
+test('invalid environment variables fail the run before gdb starts', async () => {
+  const fixture = await createDebugFixture(createFakeServices());
+  const { updateConfiguration } = fixture.stores.runTargets.getState();
+  await updateConfiguration(fixture.project.id, { environmentText: 'no-value' });
+
+  const { state } = await fixture.waitForRunEnd(await fixture.startDebugging());
+
+  expect(state).toBe('failed');
+  expect(fixture.services.process.spawnRecords.map(({ program }) => program)).not.toContain('bash');
+});
+
 test('opening another project ends the session', async () => {
   const fixture = await createPausedProgram();
 
