@@ -42,12 +42,12 @@ import { limitCrateCache } from './storage/limitCrateCache';
 import { createStorageStore, type StorageStore } from './storage/storageStore';
 import { createTerminalStore, type TerminalStore } from './terminal/terminalStore';
 import { createTraceStore, type TraceStore } from './trace/traceStore';
-import { createExportStore, type ExportStore } from './transfer/exportStore';
-import { createImportStore, type ImportStore } from './transfer/importStore';
 import {
   createCancellableTaskStore,
   type CancellableTaskStore,
 } from './transfer/cancellableTaskStore';
+import { createExportStore, type ExportStore } from './transfer/exportStore';
+import { createImportStore, type ImportStore } from './transfer/importStore';
 
 export interface AppStores extends LanguageStores, GitStores {
   feedback: FeedbackStore;

@@ -6,12 +6,13 @@ import { difference, pick, uniq } from 'es-toolkit';
 
 import { getProjectDirectory } from '@/lib/appDirectories';
 import { renderTemplate, type TemplateName } from '@/lib/gui/templates';
-import { encodeUtf8 } from '@/lib/utf8';
 import { IDENTITY_FIELDS } from '@/lib/model/packageOptions';
 import type { Project } from '@/lib/model/project';
+import { encodeUtf8 } from '@/lib/utf8';
 import type { AppRuntime } from '@/stores/startApp';
 
 import { detachCleanups } from '../support/cleanup';
+import { importPath } from '../support/git/transfers';
 import {
   buildPackage,
   createGuiProject,
@@ -30,7 +31,6 @@ import {
 } from '../support/packaging/inspectApk';
 import { SAMPLE_ICON, SAMPLE_OPTIONS } from '../support/packaging/sampleApk';
 import { TEMPLATE_NAMES } from '../support/packaging/templateNames';
-import { importPath } from '../support/git/transfers';
 import { createSandboxServices } from '../support/sandbox/createSandboxServices';
 import { INSTALL_TIMEOUT_MS, installLocalToolchain } from '../support/sandbox/localMachine';
 import { startTestApp } from '../support/testApp';

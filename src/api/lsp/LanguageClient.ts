@@ -9,9 +9,9 @@ import { hasPath } from '../files/hasPath';
 import type { AnalysisScope } from './AnalysisScope';
 import { decodeRange, skipBom } from './conversions';
 import { createDocumentSync, type DocumentSync } from './DocumentSync';
+import { NoResponseError } from './NoResponseError';
 import type { StdSources } from './StdSources';
 import { superviseRequests } from './superviseRequests';
-import { NoResponseError } from './NoResponseError';
 
 /** The server cancels its pending requests whenever any file changes, even one that is not open. */
 const MAX_ATTEMPT_COUNT = 3;

@@ -1,7 +1,7 @@
 import { TEMPLATE_START_PATHS } from '@/lib/gui/templates';
-import { TEMPLATE_NAMES } from '@tests/support/packaging/templateNames';
 import { createFakeServices } from '@dev/fake/createFakeServices';
 import { createGuiProject } from '@tests/support/packaging/guiProject';
+import { TEMPLATE_NAMES } from '@tests/support/packaging/templateNames';
 import { startTestApp } from '@tests/support/testApp';
 
 import { applyTemplate } from './applyTemplate';

@@ -1,11 +1,11 @@
 import { getPackageArgs, resolveBuildConfiguration } from '@/lib/cargo/BuildConfiguration';
+import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
 import type { RunConfiguration } from '@/lib/cargo/runConfiguration';
 import { selectProjectPackage } from '@/lib/cargo/runTarget';
 import { UserError } from '@/lib/errors';
 import { MISSING_ENTRY_POINT_MESSAGE } from '@/lib/gui/androidFailures';
 import { ANDROID_TARGET } from '@/lib/gui/androidTarget';
 import { getStripArgs } from '@/lib/gui/getStripArgs';
-import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
 import { decodeUtf8 } from '@/lib/utf8';
 
 import type { BuildContext } from '../build/BuildJob';

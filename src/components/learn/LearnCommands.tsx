@@ -2,8 +2,8 @@ import bookmarkLine from '@iconify-icons/ri/bookmark-line';
 import box3Line from '@iconify-icons/ri/box-3-line';
 import bracesLine from '@iconify-icons/ri/braces-line';
 import graduationCapLine from '@iconify-icons/ri/graduation-cap-line';
-import searchLine from '@iconify-icons/ri/search-line';
 import listCheck from '@iconify-icons/ri/list-check-2';
+import searchLine from '@iconify-icons/ri/search-line';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 

@@ -1,6 +1,6 @@
 import { attempt } from 'es-toolkit';
-import { zipSync } from 'fflate';
 import fc from 'fast-check';
+import { zipSync } from 'fflate';
 
 import { unmarkDecomposedNames } from './unmarkDecomposedNames';
 

@@ -8,8 +8,8 @@ import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
 import { describeError } from '@/lib/errors';
 import { formatCount } from '@/lib/formatCount';
 import { formatPathList } from '@/lib/formatPathList';
-import type { Project } from '@/lib/model/project';
 import type { TaskContext } from '@/lib/model/cancellableTask';
+import type { Project } from '@/lib/model/project';
 import { getRelativePath } from '@/lib/paths';
 
 import type { FeedbackStore } from '../feedback/feedbackStore';

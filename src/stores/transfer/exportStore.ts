@@ -4,8 +4,8 @@ import { createSharedFilePath } from '@/api/documents/createSharedFilePath';
 import { type SaveDestination, saveToStorage } from '@/api/documents/saveToStorage';
 import { runInStagingDirectory } from '@/api/workspace/staging';
 import { describeError, hasErrorCode } from '@/lib/errors';
-import type { Project } from '@/lib/model/project';
 import type { TaskContext } from '@/lib/model/cancellableTask';
+import type { Project } from '@/lib/model/project';
 
 import { chooseDestination } from './chooseDestination';
 import {

@@ -1,8 +1,8 @@
 import * as lsp from 'vscode-languageserver-protocol';
 
 import type { LanguageClient } from '../LanguageClient';
-import { PING_METHOD } from '../superviseRequests';
 import { NoResponseError } from '../NoResponseError';
+import { PING_METHOD } from '../superviseRequests';
 
 const PING_REQUEST = new lsp.RequestType<object, null, unknown>(PING_METHOD);
 
