@@ -18,7 +18,7 @@ test('a damaged zip is rejected with a RangeError, or changes in no bit but that
       for (const [offset, byte] of damages) damagedBytes[offset] = byte;
       const bytes = damagedBytes.slice();
 
-      const [error] = attempt<void, Error>(() => unmarkDecomposedNames(bytes));
+      const [error] = attempt<unknown, Error>(() => unmarkDecomposedNames(bytes));
 
       expect([undefined, 'RangeError']).toContain(error?.name);
       const setFlagBit = (byte: number) => byte | UNICODE_FLAG_BIT;

@@ -33,9 +33,10 @@ async function readWorkingTree(context: WriterContext) {
 }
 
 function createBranch(context: WriterContext) {
-  return createConflictingBranch(context, MAIN_PATH, (text) =>
-    Promise.resolve(writeProjectFile(context, MAIN_PATH, text)),
-  );
+  return createConflictingBranch(context, MAIN_PATH, (text) => {
+    writeProjectFile(context, MAIN_PATH, text);
+    return Promise.resolve();
+  });
 }
 
 async function changeFiles(context: WriterContext) {
