@@ -1,16 +1,28 @@
-import { differenceBy } from 'es-toolkit';
+import { compact, differenceBy } from 'es-toolkit';
 
 import { type FileSelections, getSelection } from '@/lib/git/fileSelection';
 import type { ResumableCommand } from '@/lib/git/PendingOperation';
 import { getPath, parseTreeChanges, type TreeChange } from '@/lib/git/treeChanges';
 import { parseUnmergedPaths, type UnmergedPath } from '@/lib/git/unmergedFiles';
 
+import { readOptionalText } from '../files/readOptionalText';
 import { readUnmergedPaths } from './pendingOperation';
 import type { Repository } from './Repository';
 import { readIndexChanges, readTreeChanges } from './treeChanges';
 
 /** A record of `--numstat -z`, whose counts are `-` for a binary file. */
 const NUMSTAT_RECORD_PATTERN = /[\d-]+\t[\d-]+\t([^\0]+)\0/g;
+
+/** Makes `git log` print only the paths that each commit changed, whatever the configuration. */
+const CHANGED_PATH_ARGS = [
+  '--name-only',
+  '--format=',
+  '-z',
+  '--root',
+  '--no-renames',
+  '--no-show-signature',
+  '--diff-merges=combined',
+];
 
 export async function readResolvedPaths({ runGit }: Repository): Promise<UnmergedPath[]> {
   return parseUnmergedPaths(await runGit(['ls-files', '--resolve-undo', '-z']));
@@ -40,6 +52,15 @@ async function listPatchFiles({ runGit, attemptGit }: Repository): Promise<{ pat
   return files;
 }
 
+/** Lists the files that the commits being merged have changed. MERGE_HEAD has one head a line. */
+async function listIncomingFiles({ fileSystem, runGit }: Repository): Promise<{ path: string }[]> {
+  const gitDirectory = (await runGit(['rev-parse', '--absolute-git-dir'])).trimEnd();
+  const headList = (await readOptionalText(fileSystem, `${gitDirectory}/MERGE_HEAD`)) ?? '';
+  const heads = compact(headList.split('\n'));
+  const output = await runGit(['log', ...CHANGED_PATH_ARGS, ...heads, '^HEAD', '--']);
+  return compact(output.split('\0')).map((path) => ({ path }));
+}
+
 /** Lists the files that the current step of `command` has written. */
 async function listWrittenFiles(
   repository: Repository,
@@ -50,7 +71,7 @@ async function listWrittenFiles(
   const mergedTree = (await repository.runGit(args, { allowsExitCodeOne: true })).trim();
   if (mergedTree !== '') return readTreeChanges(repository, 'HEAD', mergedTree);
   // Only git's default strategy records its tree. Any other command has stopped between two commits.
-  return command === 'merge' ? readIndexChanges(repository, 'HEAD') : [];
+  return command === 'merge' ? listIncomingFiles(repository) : [];
 }
 
 /** Lists the staged changes to files that the operation did not write, as after `git add .`. */

@@ -1,5 +1,6 @@
 import { listIncludedPaths } from '@/api/git/operationFiles';
 import { CONFLICTING_EDITS, startWithBranches } from '@tests/support/git/divergedRepository';
+import { commitAllFiles } from '@tests/support/git/hostGit';
 import { installHook, readRepositoryState } from '@tests/support/git/repositoryState';
 import { writeFiles } from '@tests/support/hostFiles';
 import { respondToDialog } from '@tests/support/testApp';
@@ -22,6 +23,28 @@ async function startWithAllFilesStaged() {
 
 test('Abort keeps the changes that are not part of the merge', async () => {
   const { actions, app, directory, initialState } = await startWithAllFilesStaged();
+
+  await Promise.all([actions.abortMerge(), respondToDialog(app, 'confirm')]);
+
+  expect(readRepositoryState(directory)).toEqual(initialState);
+});
+
+test.each([
+  ['the resolve strategy', ['--strategy=resolve', 'feature']],
+  ['two branches', ['other', 'feature']],
+])('Abort of a merge with %s keeps the changes that are not part of it', async (_name, args) => {
+  const { actions, app, directory, runGit } = await startWithBranches({
+    main: CONFLICTING_EDITS.main,
+    feature: { ...CONFLICTING_EDITS.feature, 'incoming.txt': '' },
+  });
+  runGit('switch', '--create', 'other', 'main^');
+  writeFiles(directory, { 'other.txt': '' });
+  commitAllFiles(directory, 'Edit on other');
+  runGit('switch', 'main');
+  writeFiles(directory, { '.env': 'KEY=1\n' });
+  const initialState = readRepositoryState(directory);
+  expect(() => runGit('merge', ...args)).toThrow();
+  runGit('add', '.');
 
   await Promise.all([actions.abortMerge(), respondToDialog(app, 'confirm')]);
 

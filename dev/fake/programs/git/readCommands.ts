@@ -144,6 +144,7 @@ export const READ_COMMANDS: Record<string, FakeGitCommand> = {
   'diff-tree': printTreeChanges,
   grep: printLineCounts,
   log: printLog,
+  'log --name-only': ({ repository }) => (repository.merge?.paths ?? []).join('\0'),
   show: printCommit,
   'check-ignore': (context) =>
     getPathArgs(context.args)
