@@ -5,15 +5,24 @@ import { Dimensions } from 'react-native';
 
 import { assertValidViews, undoAllAndCompareText } from '@tests/support/randomUser/invariants';
 import { type RandomSession, startRandomSession } from '@tests/support/randomUser/RandomSession';
-import { listReachableViews } from '@tests/support/randomUser/reachableViews';
-import { listUserActions } from '@tests/support/randomUser/userActions';
+import { getName, listReachableViews } from '@tests/support/randomUser/reachableViews';
+import {
+  openScreen,
+  SCREEN_ENTRIES,
+  type ScreenEntry,
+} from '@tests/support/randomUser/screenEntries';
+import { listControlActions, listUserActions } from '@tests/support/randomUser/userActions';
 import { createTestProject } from '@tests/support/testApp';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: jest.fn() }));
 
 /** Each session starts on a new project, which keeps a failing sequence short enough to read. */
-const SESSION_COUNT = 10;
+const SESSION_COUNT = 7;
 const STEPS_PER_SESSION = 500;
+const STEPS_PER_SCREEN = 80;
+
+/** After this many steps away from its screen, a session goes back to it. */
+const MAX_AWAY_STEP_COUNT = 6;
 
 /** From within one server response to longer than the auto-save delay. */
 const PAUSE_DURATIONS_MS = [0, 0, 0, 0, 30, 150, 450, 450, 450, 3_500];
@@ -38,7 +47,7 @@ const firstSeed = fc.readConfigureGlobal().seed! * SESSION_COUNT;
 // React captures a stack for each element, which is slow with Jest's limit of 100 frames.
 Error.stackTraceLimit = 10;
 
-function startSession(seed: number) {
+function startSession(seed: number, entry?: ScreenEntry) {
   let clipboardText = '';
   jest.mocked(clipboard.getStringAsync).mockImplementation(() => Promise.resolve(clipboardText));
   jest.mocked(clipboard.setStringAsync).mockImplementation((text) => {
@@ -50,15 +59,16 @@ function startSession(seed: number) {
   return startRandomSession(seed, async (app) => {
     const autoSaveDelaySec = seed % 2 === 0 ? 0 : 3;
     await app.stores.settings.getState().updateSettings({ autoSaveDelaySec });
-    await createTestProject(app, 'hello', FILES);
+    const testProject = await createTestProject(app, 'hello', { ...FILES, ...entry?.files });
+    await entry?.prepareProject?.(app, testProject);
   });
 }
 
 /** Resolves to the number of its steps: a typed word has one for each key. */
-async function performRandomAction(session: RandomSession) {
+async function performRandomAction(session: RandomSession, listActions = listUserActions) {
   const views = listReachableViews();
   const { length: oldStepCount } = session.steps;
-  await session.random.pickWeightedItem(listUserActions(views)).performAction(session, views);
+  await session.random.pickWeightedItem(listActions(views)).performAction(session, views);
   assertValidViews(session);
   return session.steps.length - oldStepCount;
 }
@@ -70,14 +80,31 @@ async function waitRandomDuration(session: RandomSession) {
   assertValidViews(session);
 }
 
-async function expectValidSession(seed: number) {
-  const session = await startSession(seed);
+async function editRandomly(session: RandomSession) {
+  let stepCount = 0;
+  while (stepCount < STEPS_PER_SESSION) {
+    stepCount += await performRandomAction(session);
+    await waitRandomDuration(session);
+  }
+}
+
+async function exploreScreen(session: RandomSession, entry: ScreenEntry) {
+  await openScreen(session, entry);
+  expect(listReachableViews().map(getName)).toContainEqual(expect.stringMatching(entry.viewName));
+  let awayStepCount = 0;
+  for (let stepCount = 0; stepCount < STEPS_PER_SCREEN; stepCount++) {
+    await performRandomAction(session, stepCount % 4 === 0 ? listUserActions : listControlActions);
+    await waitRandomDuration(session);
+    const isShown = listReachableViews().some((view) => entry.viewName.test(getName(view)));
+    awayStepCount = isShown ? 0 : awayStepCount + 1;
+    if (awayStepCount % MAX_AWAY_STEP_COUNT === 0 && !isShown) await openScreen(session, entry);
+  }
+}
+
+async function expectValidSession(seed: number, entry?: ScreenEntry) {
+  const session = await startSession(seed, entry);
   try {
-    let stepCount = 0;
-    while (stepCount < STEPS_PER_SESSION) {
-      stepCount += await performRandomAction(session);
-      await waitRandomDuration(session);
-    }
+    await (entry ? exploreScreen(session, entry) : editRandomly(session));
     await undoAllAndCompareText(session);
   } catch (cause) {
     throw new Error(`Failed after these steps: seed=${seed}\n${session.steps.join('\n')}`, {
@@ -86,9 +113,12 @@ async function expectValidSession(seed: number) {
   }
 }
 
-test.each(range(firstSeed, firstSeed + SESSION_COUNT))(
-  'random actions throw nothing, keep the selection valid and lose no text: seed %i',
-  async (seed) => {
+describe('random actions throw nothing, keep the selection valid and lose no text', () => {
+  test.each(range(firstSeed, firstSeed + SESSION_COUNT))('in the Editor: seed %i', async (seed) => {
     await expectValidSession(seed);
-  },
-);
+  });
+
+  test.each(SCREEN_ENTRIES)('in $name', async (entry) => {
+    await expectValidSession(firstSeed + SCREEN_ENTRIES.indexOf(entry), entry);
+  });
+});

@@ -12,7 +12,13 @@ import type { Point } from '@/lib/grid/geometry';
 /** A host view of `screen.toJSON()`. Role queries are too slow to run after each of 5,000 actions. */
 export interface HostView {
   type: string;
-  props: TextInputProps & Pick<ModalProps, 'onRequestClose'>;
+  props: TextInputProps &
+    Pick<ModalProps, 'onRequestClose'> & {
+      horizontal?: boolean;
+      minimumValue?: number;
+      maximumValue?: number;
+      disabled?: boolean;
+    };
   children: (HostView | string)[] | null;
 }
 
@@ -84,6 +90,23 @@ export function isEnabledControl({ type, props }: HostView) {
 
 export function isTextField({ type, props }: HostView) {
   return type === 'TextInput' && props.editable !== false;
+}
+
+export function isScrollView({ type }: HostView) {
+  return type === 'RCTScrollView';
+}
+
+export function isSlider({ type, props }: HostView) {
+  return type === 'RNCSlider' && props.disabled !== true;
+}
+
+export function scrollTo({ props }: HostView, offset: number) {
+  const nativeEvent = {
+    contentOffset: props.horizontal ? { x: offset, y: 0 } : { x: 0, y: offset },
+    layoutMeasurement: { width: 360, height: 640 },
+    contentSize: { width: 360 + offset, height: 640 + offset },
+  };
+  props.onScroll?.({ ...createTouchEvent({ x: 0, y: 0 }), nativeEvent } as never);
 }
 
 /** Needs fake timers. */

@@ -18,8 +18,11 @@ import {
   type HostView,
   isEnabledControl,
   isOverlay,
+  isScrollView,
+  isSlider,
   isTextField,
   listReachableViews,
+  scrollTo,
   touchControl,
 } from './reachableViews';
 
@@ -41,6 +44,7 @@ const CODE_FRAGMENTS = [...Array.from('()[]{}<>"\';, \n\n..é🦀'), 'c.c', 'add
 const KEYS = 'Backspace Backspace Delete Enter Tab Tab Escape Home End PageDown'.split(' ');
 const ARROW_KEYS = ['ArrowLeft', 'ArrowRight', 'ArrowUp', 'ArrowDown'];
 const FIELD_TEXTS = ['', 'add', 'total', 'shapes', 'notes.md', 'a/b.rs', '3', '(', '.*', 'é 🦀'];
+const SCROLL_OFFSETS = [0, 0, 30, 200, 5_000];
 const WINDOW_SIZES = [
   { width: 360, height: 640 },
   { width: 640, height: 360 },
@@ -146,8 +150,7 @@ function runCommand({ random, runStep, getApp }: RandomSession) {
 }
 
 /** Chance alone would seldom reach an edit of several files. */
-async function renameSymbol(session: RandomSession) {
-  const { random, runStep, getApp } = session;
+async function runSymbolCommand({ random, runStep, getApp }: RandomSession, commandId: string) {
   const { system, stores } = getApp();
   const { openFile, dispatchTransaction } = stores.openFiles.getState();
   const path = `${system.directories.workspace}/hello/src/main.rs`;
@@ -159,10 +162,39 @@ async function renameSymbol(session: RandomSession) {
   await runStep(`move the cursor to offset ${anchor}`, () =>
     dispatchTransaction(file.id, { selection: { anchor } }),
   );
-  await runStep('press F2', () => stores.commands.getState().runShortcut('F2', 'code'));
+  await runStep(`run the command ${commandId}`, () =>
+    stores.commands.getState().runCommand(commandId),
+  );
   await act(() => jest.advanceTimersByTimeAsync(SERVER_RESPONSE_DURATION_MS));
+}
+
+async function renameSymbol(session: RandomSession) {
+  await runSymbolCommand(session, 'renameSymbol');
   const views = listReachableViews();
   if (views.some(isTextField)) await fillField(session, views);
+}
+
+async function applyCodeAction(session: RandomSession) {
+  await runSymbolCommand(session, 'codeActions');
+  const actions = listReachableViews().filter(
+    (view) => isEnabledControl(view) && getName(view).startsWith('Rename to '),
+  );
+  if (actions.length > 0) await tapControl(session, actions);
+}
+
+function scrollView({ random, runStep }: RandomSession, views: HostView[]) {
+  const view = random.pickItem(views.filter(isScrollView));
+  const offset = random.pickItem(SCROLL_OFFSETS);
+  return runStep(`scroll "${getLabel(view) ?? ''}" to ${offset}`, () => scrollTo(view, offset));
+}
+
+function moveSlider({ random, runStep }: RandomSession, views: HostView[]) {
+  const slider = random.pickItem(views.filter(isSlider));
+  const { minimumValue = 0, maximumValue = 0, onChange } = slider.props;
+  const value = random.pickItem([minimumValue, maximumValue]);
+  return runStep(`slide "${getName(slider)}" to ${value}`, () =>
+    onChange?.({ nativeEvent: { value } } as never),
+  );
 }
 
 function pressBack({ runStep }: RandomSession, [firstView]: HostView[]) {
@@ -181,11 +213,25 @@ function resizeWindow({ random, runStep, getApp }: RandomSession) {
   });
 }
 
-/** An action has the weight 0 while `views` lacks what it needs. */
+/** Lists the actions that every screen has. One has the weight 0 while `views` lacks its control. */
+export function listControlActions(views: HostView[]): UserAction[] {
+  const hasControl = views.some(isEnabledControl);
+  return [
+    { weight: views.some(isTextField) ? 30 : 0, performAction: fillField },
+    { weight: hasControl ? 30 : 0, performAction: tapControl },
+    { weight: hasControl ? 5 : 0, performAction: doubleTapControl },
+    { weight: hasControl ? 4 : 0, performAction: longPressControl },
+    { weight: views.some(isScrollView) ? 6 : 0, performAction: scrollView },
+    { weight: views.some(isSlider) ? 6 : 0, performAction: moveSlider },
+    { weight: 2, performAction: resizeWindow },
+    { weight: 1, performAction: relaunchAndCompareText },
+  ];
+}
+
+/** Adds the Editor's actions, and those that lead back to it. */
 export function listUserActions(views: HostView[]): UserAction[] {
   const hasLabel = (pattern: RegExp) => views.some((view) => pattern.test(getLabel(view) ?? ''));
   const hasCode = hasLabel(/^Code input$/);
-  const hasControl = views.some(isEnabledControl);
   const completions = hasLabel(/^Completions$/)
     ? views.filter((view) => view.props.role === 'menuitem' && isEnabledControl(view))
     : [];
@@ -197,6 +243,7 @@ export function listUserActions(views: HostView[]): UserAction[] {
     { weight: hasCode ? 30 : 0, performAction: touchCode },
     { weight: hasCode ? 30 : 0, performAction: runCommand },
     { weight: hasCode ? 10 : 0, performAction: renameSymbol },
+    { weight: hasCode ? 5 : 0, performAction: applyCodeAction },
     { weight: hasLabel(/^(Selection end|Cursor handle)$/) ? 30 : 0, performAction: dragHandle },
     {
       weight: completions.length > 0 ? 200 : 0,
@@ -206,13 +253,8 @@ export function listUserActions(views: HostView[]): UserAction[] {
       weight: !hasCode && editorTabs.length > 0 ? 40 : 0,
       performAction: (session) => tapControl(session, editorTabs),
     },
-    { weight: views.some(isTextField) ? 30 : 0, performAction: fillField },
-    { weight: hasControl ? 30 : 0, performAction: tapControl },
-    { weight: hasControl ? 5 : 0, performAction: doubleTapControl },
-    { weight: hasControl ? 4 : 0, performAction: longPressControl },
     { weight: hasCode || views.some(isOverlay) ? 3 : 20, performAction: pressBack },
-    { weight: hasCode ? 2 : 1, performAction: resizeWindow },
     { weight: hasCode ? 3 : 0, performAction: undoAllAndCompareText },
-    { weight: 1, performAction: relaunchAndCompareText },
+    ...listControlActions(views),
   ];
 }

@@ -39,7 +39,8 @@ function applyChange(text: string, change: lsp.TextDocumentContentChangeEvent): 
 
 /**
  * Replays recorded frames at the requested position: the fields of one struct after a dot, and the
- * signature and documentation of `add`. It finds and renames names by their text.
+ * signature and documentation of `add`. It finds and renames names by their text, and its one code
+ * action renames to upper case.
  */
 export const runRustAnalyzer: FakeProgram = async (context) => {
   const { cwd, fileSystem } = context;
@@ -95,6 +96,13 @@ export const runRustAnalyzer: FakeProgram = async (context) => {
     return { documentChanges: [...textEdits, move] };
   }
 
+  function listCodeActions({ textDocument, range }: lsp.CodeActionParams): lsp.CodeAction[] {
+    const params = { textDocument, position: range.start };
+    const newName = getWord(params).toUpperCase();
+    if (newName === getWord(params)) return [];
+    return [{ title: `Rename to ${newName}`, edit: createRenameEdit({ ...params, newName }) }];
+  }
+
   function listDiagnostics(uri: string): object[] {
     const ranges = findRanges(readText(uri), TYPE_ERROR_PATTERN);
     return ranges.map((range) => ({ ...frames.diagnostic, range }));
@@ -148,6 +156,7 @@ export const runRustAnalyzer: FakeProgram = async (context) => {
     handleRequest(method, params as lsp.TextDocumentPositionParams),
   );
   connection.onRequest(lsp.RenameRequest.type, createRenameEdit);
+  connection.onRequest(lsp.CodeActionRequest.type, listCodeActions);
   connection.onRequest('rust-analyzer/viewFileText', ({ uri }: lsp.TextDocumentIdentifier) =>
     readText(uri),
   );
