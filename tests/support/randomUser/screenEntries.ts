@@ -54,6 +54,7 @@ async function changeFiles(app: AppRuntime, testProject: TestProject) {
   const source = await testProject.readText(MAIN_PATH);
   await testProject.writeText(MAIN_PATH, `// First\n${source}// Last\n`);
   await testProject.writeText('README.md', '# Changed\n');
+  await app.stores.openFiles.getState().checkDiskChanges();
 }
 
 async function startMerge(app: AppRuntime, testProject: TestProject) {
