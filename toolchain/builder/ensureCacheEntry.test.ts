@@ -21,7 +21,7 @@ test('a call after a failed write tries again', async () => {
   const directory = join(await createTemporaryDirectory(), 'entry');
   await expect(
     ensureCacheEntry(directory, () => Promise.reject(new Error('Injected write error'))),
-  ).rejects.toThrow('Planted error');
+  ).rejects.toThrow('Injected write error');
 
   await ensureCacheEntry(directory, () => Promise.resolve());
 
