@@ -73,12 +73,12 @@ export function testProgramContract(createServices: () => Promise<StandInService
     expect(state).toBe('succeeded');
   });
 
-  test('starts both of two runs that are requested at once', async () => {
+  test('starts only the later of two runs that are requested at once', async () => {
     const { runToEnd } = await createFixture('fn main() {}');
 
     const runs = await Promise.all([runToEnd(), runToEnd()]);
 
-    expect(runs.map(({ state }) => state)).toEqual(['succeeded', 'succeeded']);
+    expect(runs.map(({ state }) => state)).toEqual(['cancelled', 'succeeded']);
   });
 
   test.each([
