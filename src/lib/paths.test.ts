@@ -52,6 +52,10 @@ test("getRelativePath matches Node's relative", () => {
   );
 });
 
+test("getParentDirectory matches Node's dirname for an empty path", () => {
+  expect(getParentDirectory('')).toBe(posix.dirname(''));
+});
+
 test.each([
   ['getParentDirectory', 'dirname', getParentDirectory],
   ['getBaseName', 'basename', getBaseName],

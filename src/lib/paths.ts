@@ -30,9 +30,9 @@ export function resolvePath(directory: string, path: string): string {
   return normalizePath(isAbsolutePath(path) ? path : `${directory || '.'}/${path}`);
 }
 
-/** The parent of `/` is `/`, and that of a relative path with one segment is `.`. */
+/** The parent of `/` is `/`, and that of an empty path or a single relative segment is `.`. */
 export function getParentDirectory(path: string): string {
-  return resolvePath(path, '..');
+  return path === '' ? '.' : resolvePath(path, '..');
 }
 
 /** Returns the last segment of `path`, without `extension` if it ends with that. */
