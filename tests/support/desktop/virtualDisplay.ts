@@ -9,7 +9,7 @@ import { registerCleanup } from '../cleanup';
 import { createTemporaryDirectory } from '../temporaryDirectory';
 
 /** The size of a template's window, which fills the display. */
-export const DISPLAY_WIDTH = 360;
+const DISPLAY_WIDTH = 360;
 export const DISPLAY_HEIGHT = 600;
 
 const BYTES_PER_PIXEL = 4;
