@@ -106,7 +106,7 @@ export function scrollTo({ props }: HostView, offset: number) {
     layoutMeasurement: { width: 360, height: 640 },
     contentSize: { width: 360 + offset, height: 640 + offset },
   };
-  props.onScroll?.({ ...createTouchEvent({ x: 0, y: 0 }), nativeEvent } as never);
+  props.onScroll?.({ ...createTouchEvent({ x: 0, y: 0 }), nativeEvent });
 }
 
 /** Needs fake timers. */
