@@ -1,0 +1,3 @@
+import { defineScreenTests } from './defineScreenTests';
+
+defineScreenTests(2);
