@@ -3,6 +3,7 @@ import { createProcessTable } from '@dev/ProcessTable';
 import type { StandInServices } from '@dev/StandInServices';
 
 import { registerCleanup } from './cleanup';
+import { closeStorageAfterTest } from './closeStorageAfterTest';
 import { createTemporaryDirectory } from './temporaryDirectory';
 
 /** Real tools on a new data directory. Its files and processes end with the current test. */
@@ -10,5 +11,5 @@ export async function createTestHostServices(): Promise<StandInServices> {
   const dataDirectory = await createTemporaryDirectory();
   const processTable = createProcessTable();
   registerCleanup(processTable.killAllProcesses);
-  return createHostServices(dataDirectory, processTable);
+  return closeStorageAfterTest(createHostServices(dataDirectory, processTable));
 }

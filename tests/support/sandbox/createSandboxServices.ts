@@ -7,6 +7,7 @@ import { createHostServices } from '@dev/host/createHostServices';
 import { createProcessTable } from '@dev/ProcessTable';
 import type { StandInServices } from '@dev/StandInServices';
 
+import { closeStorageAfterTest } from '../closeStorageAfterTest';
 import { prepareBaseEnvironment } from './baseEnvironment';
 import { startLocalMachine } from './localMachine';
 import type { SandboxMachine } from './SandboxMachine';
@@ -26,7 +27,7 @@ export async function createMachineServices(machine: SandboxMachine): Promise<St
     stdSourceDirectory: join(layout.rootDirectory, STD_SOURCE_PATH),
     overlayLibrary: join(layout.rootDirectory, OVERLAY_LIBRARY_PATH),
   };
-  const services = createHostServices(dataDirectory, createProcessTable());
+  const services = closeStorageAfterTest(createHostServices(dataDirectory, createProcessTable()));
   return {
     ...services,
     process: createAndroidProcessService(processModule, layout),

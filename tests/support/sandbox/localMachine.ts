@@ -1,4 +1,4 @@
-import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { once } from 'es-toolkit';
@@ -8,6 +8,7 @@ import { HOST_ARCHITECTURE } from '@toolchain/builder/crossCompiler';
 import { linkTrees } from '@toolchain/builder/fileTree';
 
 import { registerCleanup } from '../cleanup';
+import { deleteDirectoryAfterTest } from '../temporaryDirectory';
 import {
   describeInstallation,
   installToolchain,
@@ -22,7 +23,7 @@ export const installLocalToolchain = once(() => installToolchain(HOST_ARCHITECTU
 
 async function createPrivateDirectory() {
   const directory = await mkdtemp(join(SANDBOX_CACHE_DIRECTORY, 'data-'));
-  registerCleanup(() => rm(directory, { recursive: true, force: true }));
+  deleteDirectoryAfterTest(directory);
   return directory;
 }
 
