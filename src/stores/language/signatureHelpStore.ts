@@ -24,11 +24,14 @@ interface SignatureHelpState {
 
 export type SignatureHelpStore = StoreApi<SignatureHelpState>;
 
+function getPreviousCharacter({ newDoc, newSelection }: Transaction): string {
+  const { from } = newSelection.main;
+  return newDoc.sliceString(from - 1, from);
+}
+
 /** True after `(` or `,` was typed, and after a completion that ends inside a call. */
 function startsArgument(transaction: Transaction): boolean {
-  const { from } = transaction.newSelection.main;
-  const previousCharacter = transaction.newDoc.sliceString(from - 1, from);
-  return transaction.isUserEvent('input') && /[(,]/.test(previousCharacter);
+  return transaction.isUserEvent('input') && /[(,]/.test(getPreviousCharacter(transaction));
 }
 
 export function createSignatureHelpStore({
@@ -72,9 +75,13 @@ export function createSignatureHelpStore({
     if ((event.type !== 'changed' && event.type !== 'selected') || !isRustFile(event.file)) return;
     const { file, transaction } = event;
     const hasCursorMoved = transaction.docChanged || transaction.selection !== undefined;
-    if (startsArgument(transaction)) scheduleRequest(file, 0);
-    else if (hasCursorMoved && file.viewId === followedViewId)
+    if (startsArgument(transaction)) {
+      scheduleRequest(file, 0);
+    } else if (hasCursorMoved && file.viewId === followedViewId) {
+      // Continuous typing defers the request, which would leave a finished call's popup open.
+      if (getPreviousCharacter(transaction) === ')') store.setState({ signature: null });
       scheduleRequest(file, REFRESH_DELAY_MS);
+    }
   }
 
   disposables.add(

@@ -265,3 +265,21 @@ test('signature help opens on "(", advances on "," and closes after ")"', async 
   session.typeText('2);');
   expect(await waitForActiveParameter('right: i32')).toBeUndefined();
 });
+
+test('signature help closes at ")" without a pause in typing', async () => {
+  await session.setText(`${ADD_FUNCTION}fn main() { add$0 }`);
+  session.typeText('(');
+  await waitForActiveParameter();
+
+  session.typeText('1, 2)');
+
+  expect(session.stores.signatureHelp.getState().signature).toBeNull();
+});
+
+test('signature help returns to the outer call after the ")" of an inner one', async () => {
+  await session.setText(`${ADD_FUNCTION}fn main() { add($0, 3) }`);
+
+  session.typeText('add(1, 2)');
+
+  expect(await waitForActiveParameter()).toBe('left: i32');
+});
