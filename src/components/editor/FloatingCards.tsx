@@ -73,6 +73,8 @@ interface CardViewProps {
   isAbove: boolean;
   isCompact: boolean;
   height: number;
+  /** The height of all cards on this side of the selection. */
+  regionHeight: number;
   /** True for the card that takes the region's free height as its margin. */
   isFirstAtEdge: boolean;
   /** Aligns a popup with the name at the cursor. */
@@ -84,6 +86,7 @@ function CardView({
   isAbove,
   isCompact,
   height,
+  regionHeight,
   isFirstAtEdge,
   popupStyle,
 }: CardViewProps): ReactNode {
@@ -94,7 +97,14 @@ function CardView({
     case 'oldText':
       return <OldTextCard change={card.change} height={height} />;
     case 'completions':
-      return <CompletionPopup isAboveCursor={isAbove} hasSummary={!isCompact} style={popupStyle} />;
+      return (
+        <CompletionPopup
+          isAboveCursor={isAbove}
+          hasSummary={!isCompact}
+          maxHeight={regionHeight}
+          style={popupStyle}
+        />
+      );
     case 'signature':
       return <SignaturePopup signature={card.signature} isCompact={isCompact} style={popupStyle} />;
     case 'problem':
@@ -151,6 +161,7 @@ export function FloatingCards({ cards }: { cards: FloatingCard[] }): ReactNode {
             isAbove={side === 'above'}
             isCompact={isCompact}
             height={height}
+            regionHeight={bottom - top}
             isFirstAtEdge={card.type === findFirstEdgeType(placements)}
             popupStyle={{ marginLeft, width }}
           />

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
 import { tapCode } from '@tests/support/codeEditor';
@@ -26,6 +26,7 @@ async function startTyping(text: string) {
   app.setKeyboardHeight(320);
   tapCode(app, 1, 0);
   typeText(text);
+  return app;
 }
 
 test('a character renders its row and the cursor, and nothing else in the app', async () => {
@@ -47,6 +48,17 @@ test('a character that filters the completions takes one commit', async () => {
   await screen.findByLabelText('Completions');
 
   const commits = recordCommits(() => typeText('l'));
+
+  expect(commits).toEqual([expect.arrayContaining(['CompletionRow'])]);
+});
+
+test('the completions open in one commit', async () => {
+  const store = (await startTyping('name.')).stores.completion;
+  await screen.findByLabelText('Completions');
+  const { completions, closeCompletions } = store.getState();
+  act(closeCompletions);
+
+  const commits = recordCommits(() => act(() => store.setState({ completions })));
 
   expect(commits).toEqual([expect.arrayContaining(['CompletionRow'])]);
 });

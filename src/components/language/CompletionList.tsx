@@ -1,15 +1,7 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { clsx } from 'clsx';
 import { pick, range } from 'es-toolkit';
-import {
-  memo,
-  type ReactElement,
-  type ReactNode,
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-} from 'react';
+import { memo, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { playHaptic } from '@/hooks/haptics';
@@ -21,14 +13,11 @@ import { SymbolLabel } from './SymbolLabel';
 
 export const COMPLETION_ROW_HEIGHT = 44;
 
-/** The half row shows that the list scrolls. */
-export const VISIBLE_COMPLETION_COUNT = 4.5;
-
-const FIRST_PAGE_COUNT = Math.ceil(VISIBLE_COMPLETION_COUNT);
-const DISABLED = { disabled: true };
+/** The rows that are mounted beyond each end of a scrolled list, so that a fling shows no gap. */
+const BUFFER_ROW_COUNT = 10;
 
 /** Subscribes to the displayed fields only, since each server response creates new objects. */
-function CompletionRow({ index }: { index: number }): ReactNode {
+const CompletionRow = memo(function CompletionRow({ index }: { index: number }): ReactNode {
   const store = useApp().stores.completion;
   const isSelected = useAppStore('completion', (state) => state.selectedIndex === index);
   const content = useAppStore(
@@ -65,40 +54,54 @@ function CompletionRow({ index }: { index: number }): ReactNode {
       <SymbolLabel kind={kind} name={label} detail={importPath ? `use ${importPath}` : typeText} />
     </Pressable>
   );
+});
+
+interface CompletionListProps {
+  /** How many rows can be in view at once, whole or in part. */
+  visibleRowCount: number;
 }
 
-function renderItem({ item }: ListRenderItemInfo<number>): ReactElement {
-  return <CompletionRow index={item} />;
+function CompletionRows({
+  visibleRowCount,
+  scrollRowIndex,
+}: CompletionListProps & { scrollRowIndex: number }): ReactNode {
+  const rowCount = useAppStore('completion', ({ completions }) => completions.length);
+  const bufferCount = scrollRowIndex === 0 ? 0 : BUFFER_ROW_COUNT;
+  const startIndex = Math.max(scrollRowIndex - bufferCount, 0);
+  const endIndex = scrollRowIndex + visibleRowCount + bufferCount;
+  return (
+    <View
+      style={{
+        height: rowCount * COMPLETION_ROW_HEIGHT,
+        paddingTop: Math.min(startIndex, rowCount) * COMPLETION_ROW_HEIGHT,
+      }}
+    >
+      {range(startIndex, endIndex).map((index) => (
+        <CompletionRow key={index} index={index} />
+      ))}
+    </View>
+  );
 }
-
-const FIRST_PAGE = (
-  <>
-    {range(FIRST_PAGE_COUNT).map((index) => (
-      <CompletionRow key={index} index={index} />
-    ))}
-  </>
-);
 
 /**
- * FlashList takes several commits to mount or change its items. The first page is therefore its
- * header, and it gets the other rows when the user scrolls or moves the selection.
+ * The list opens with nearly every name that is typed. It is not a FlashList, which takes several
+ * commits to mount because it measures its rows.
  */
-export const CompletionList = memo(function CompletionList(): ReactNode {
+export const CompletionList = memo(function CompletionList({
+  visibleRowCount,
+}: CompletionListProps): ReactNode {
   const store = useApp().stores.completion;
-  const [hasScrolled, setHasScrolled] = useState(false);
-  const rowCount = useAppStore('completion', ({ completions, selectedIndex }) =>
-    hasScrolled || selectedIndex > 0
-      ? Math.max(completions.length, FIRST_PAGE_COUNT)
-      : FIRST_PAGE_COUNT,
-  );
-  const listRef = useRef<FlashListRef<number>>(null);
+  const [scrollRowIndex, setScrollRowIndex] = useState(0);
+  const scrollViewRef = useRef<ScrollView>(null);
   const scrollRequest = useScrollRequest(
-    useCallback((offset) => listRef.current?.scrollToOffset({ offset, animated: false }), []),
+    useCallback((y) => scrollViewRef.current?.scrollTo({ y, animated: false }), []),
   );
 
   useEffect(() => {
     function revealSelection(): void {
-      const offset = Math.max(store.getState().selectedIndex - 1, 0) * COMPLETION_ROW_HEIGHT;
+      const rowIndex = Math.max(store.getState().selectedIndex - 1, 0);
+      const offset = rowIndex * COMPLETION_ROW_HEIGHT;
+      setScrollRowIndex(rowIndex);
       scrollRequest.cancelScroll();
       if (offset !== scrollRequest.getScrollOffset()) scrollRequest.scrollTo(offset);
     }
@@ -111,22 +114,17 @@ export const CompletionList = memo(function CompletionList(): ReactNode {
   }, [store, scrollRequest]);
 
   return (
-    <FlashList
-      ref={listRef}
-      ListHeaderComponent={FIRST_PAGE}
-      data={range(FIRST_PAGE_COUNT, rowCount)}
-      renderItem={renderItem}
-      drawDistance={COMPLETION_ROW_HEIGHT}
+    <ScrollView
+      ref={scrollViewRef}
       keyboardShouldPersistTaps="always"
-      maintainVisibleContentPosition={DISABLED}
-      onScrollBeginDrag={() => {
-        scrollRequest.cancelScroll();
-        setHasScrolled(true);
+      scrollEventThrottle={16}
+      onScrollBeginDrag={scrollRequest.cancelScroll}
+      onScroll={({ nativeEvent: { contentOffset } }) => {
+        scrollRequest.recordScrollOffset(contentOffset.y);
+        setScrollRowIndex(Math.max(Math.ceil(contentOffset.y / COMPLETION_ROW_HEIGHT), 0));
       }}
-      onScroll={({ nativeEvent }) => {
-        scrollRequest.recordScrollOffset(nativeEvent.contentOffset.y);
-        setHasScrolled(true);
-      }}
-    />
+    >
+      <CompletionRows visibleRowCount={visibleRowCount} scrollRowIndex={scrollRowIndex} />
+    </ScrollView>
   );
 });

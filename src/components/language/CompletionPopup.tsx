@@ -13,9 +13,10 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
-import { COMPLETION_ROW_HEIGHT, CompletionList, VISIBLE_COMPLETION_COUNT } from './CompletionList';
+import { COMPLETION_ROW_HEIGHT, CompletionList } from './CompletionList';
 
-const MAX_COMPLETION_LIST_HEIGHT = VISIBLE_COMPLETION_COUNT * COMPLETION_ROW_HEIGHT;
+/** The half row shows that the list scrolls. */
+const MAX_COMPLETION_LIST_HEIGHT = 4.5 * COMPLETION_ROW_HEIGHT;
 const BORDER_HEIGHT = 2;
 
 /** The summary gets the remaining height, or replaces one row of the list if there is none. */
@@ -49,6 +50,7 @@ function DocumentationSummary({ isAboveList }: { isAboveList: boolean }): ReactN
 interface CompletionPopupProps {
   isAboveCursor: boolean;
   hasSummary: boolean;
+  maxHeight: number;
   style: ViewStyle;
 }
 
@@ -56,6 +58,7 @@ interface CompletionPopupProps {
 export function CompletionPopup({
   isAboveCursor,
   hasSummary,
+  maxHeight,
   style,
 }: CompletionPopupProps): ReactNode {
   const listHeight = useAppStore('completion', ({ completions }) =>
@@ -63,6 +66,9 @@ export function CompletionPopup({
   );
   const closeCompletions = useAppStore('completion', (state) => state.closeCompletions);
   useBackHandler(true, closeCompletions);
+  const visibleRowCount = Math.ceil(
+    Math.min(maxHeight, MAX_COMPLETION_LIST_HEIGHT) / COMPLETION_ROW_HEIGHT,
+  );
 
   return (
     <Card className={clsx('shrink shadow-lg', isAboveCursor && 'flex-col-reverse')} style={style}>
@@ -72,7 +78,7 @@ export function CompletionPopup({
         className="min-h-11 shrink"
         style={{ height: listHeight }}
       >
-        <CompletionList />
+        <CompletionList visibleRowCount={visibleRowCount} />
       </View>
       {hasSummary && <DocumentationSummary isAboveList={isAboveCursor} />}
     </Card>

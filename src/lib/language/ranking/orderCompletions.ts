@@ -135,6 +135,11 @@ function createMemberScorer(
   };
 }
 
+function compareText(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
 /**
  * Returns the most probable first. Names that are not members keep the server's order, except in
  * ties.
@@ -153,7 +158,12 @@ export function orderCompletions(
       (completion.isDiscouraged ? DISCOURAGED_PENALTY : 0),
     serverOrder: completion.sortText + completion.filterText,
   }));
-  return orderBy(entries, ['group', 'score', 'serverOrder'], ['asc', 'desc', 'asc']).map(
-    ({ completion }) => completion,
-  );
+  return entries
+    .sort(
+      (first, second) =>
+        compareText(first.group, second.group) ||
+        second.score - first.score ||
+        compareText(first.serverOrder, second.serverOrder),
+    )
+    .map(({ completion }) => completion);
 }
