@@ -159,6 +159,25 @@ test('an import that opens a fold above the screen does not move the visible tex
   expect(getCursorOnScreen().row).toBe(10);
 });
 
+test('a refactoring that removes lines above the cursor leaves its row in place', async () => {
+  const { editor, selectLine, getCursorOnScreen } = await openViewport();
+  selectLine(100, 'select.jump');
+
+  editor.dispatchTransaction({ changes: { from: 0, to: 60 }, userEvent: 'refactor' });
+
+  expect(getCursorOnScreen().row).toBe(10);
+});
+
+test('a refactoring does not move text that the user has scrolled to', async () => {
+  const { editor, controller } = await openViewport();
+  controller.handleScroll({ top: 2_000 });
+  const { topOffset } = controller.takeSnapshot();
+
+  editor.dispatchTransaction({ changes: { from: 2, to: 62 }, userEvent: 'refactor' });
+
+  expect(controller.takeSnapshot().topOffset).toBe(topOffset - 60);
+});
+
 test('records the lines around the screen when the user scrolls away from the cursor', async () => {
   const { editor, controller } = await openViewport('a\n'.repeat(2_000));
 

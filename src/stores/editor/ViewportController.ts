@@ -128,12 +128,25 @@ export function createViewportController(
     anchorOffset(transaction, getOffsetAtTop(transaction.startState, getViewport().top));
   }
 
+  function wasCursorRowVisible({ startState }: Transaction): boolean {
+    const cursorCell = getCursorRectangle(startState, startState.selection.main, geometry);
+    return isRowVisible(cursorCell, getViewport());
+  }
+
+  /** An edit that a tool computed, or a reload, must not move the text that the user looks at. */
+  function followComputedEdit(transaction: Transaction): void {
+    const isAnchoredAtCursor =
+      !transaction.annotation(Transaction.remote) && wasCursorRowVisible(transaction);
+    if (isAnchoredAtCursor) anchorOffset(transaction, transaction.startState.selection.main.head);
+    else anchorTopRow(transaction);
+  }
+
   /** Hints that wrap add rows, which must not move the cursor's line while it is on screen. */
   function followHintChange(transaction: Transaction): void {
     const { startState } = transaction;
     const { main } = startState.selection;
     const viewport = getViewport();
-    if (!isRowVisible(getCursorRectangle(startState, main, geometry), viewport)) {
+    if (!wasCursorRowVisible(transaction)) {
       anchorTopRow(transaction);
       return;
     }
@@ -154,7 +167,7 @@ export function createViewportController(
       viewStore.setState({ extraPadding: 0 });
       anchorTopRow(transaction);
     } else if (docChanged) {
-      if (transaction.annotation(Transaction.remote)) anchorTopRow(transaction);
+      if (!transaction.scrollIntoView) followComputedEdit(transaction);
     } else if (
       state.field(inlayHintsField).revision !== startState.field(inlayHintsField).revision
     ) {
