@@ -47,6 +47,10 @@ export function getProjectCacheDirectory(directories: AppDirectories, projectId:
   return `${directories.projectCache}/${projectId}`;
 }
 
+export function getStorageReservePath(directories: AppDirectories): string {
+  return `${directories.data}/storage-reserve`;
+}
+
 /** Returns an unused path in the staging directory, and creates nothing there. */
 export function createStagingPath(directories: AppDirectories): string {
   return `${directories.staging}/${createId()}`;

@@ -3,8 +3,22 @@ export class UserError extends Error {
   override name = 'UserError';
 }
 
+export const DISK_FULL_MESSAGE = 'The phone is out of storage. Free some space and try again.';
+
+/** How programs report `ENOSPC`. Several omit the system's own text. */
+const DISK_FULL_PATTERNS = [
+  /No space left on device/,
+  // git, for an index, a ref and a configuration file.
+  /Out of diskspace|couldn't write '.*\.lock'|failed to write new configuration file/,
+  // bsdtar, when it creates an archive.
+  /: Write error$/m,
+  // The linker writes through mmap, so a page that cannot be allocated raises SIGBUS.
+  /ld terminated with signal 7/,
+  // SQLite, behind AsyncStorage.
+  /database or disk is full/,
+];
+
 const USER_MESSAGES_BY_ERROR_CODE = {
-  ENOSPC: 'The phone is out of storage. Free some space and try again.',
   ENOENT: 'The file or folder no longer exists.',
   EEXIST: 'A file or folder with that name already exists.',
   EACCES: 'Peacrab has no permission to use that file.',
@@ -21,8 +35,17 @@ export function getErrorMessage(error: unknown): string {
   return String(hasMessage ? error.message : error);
 }
 
-/** Returns a user-facing message for a known error code, and otherwise the message of `error`. */
+/** Accepts an error, or the output of a failed process. */
+export function isDiskFullError(error: unknown): boolean {
+  const message = getErrorMessage(error);
+  return (
+    hasErrorCode(error, 'ENOSPC') || DISK_FULL_PATTERNS.some((pattern) => pattern.test(message))
+  );
+}
+
+/** Returns a user-facing message for a known cause, and otherwise the message of `error`. */
 export function describeError(error: unknown): string {
+  if (isDiskFullError(error)) return DISK_FULL_MESSAGE;
   for (const [code, userMessage] of Object.entries(USER_MESSAGES_BY_ERROR_CODE)) {
     if (hasErrorCode(error, code)) return userMessage;
   }

@@ -123,3 +123,23 @@ test.each(['run', 'debug', 'trace'] as const)('%s ends, and names the full disk'
 
   expect(stores.feedback.getState().toast?.message).toContain('out of storage');
 });
+
+test('starts no download that could truncate Cargo.lock', async () => {
+  const { storage, stores, project } = await relaunchOnFullDisk();
+  storage.device.state.freeStorageBytes = 0;
+
+  await expect(stores.dependencies.getState().downloadDependencies(project)).rejects.toThrow(
+    'needs 10 MB of storage',
+  );
+});
+
+test('shows one toast for the records that a Run cannot write', async () => {
+  const { stores, project } = await relaunchOnFullDisk();
+  const messages: unknown[] = [];
+  stores.feedback.subscribe(({ toast }) => messages.push(toast?.message));
+
+  const runId = await stores.runTargets.getState().startCommand(project, { kind: 'run' });
+  await waitUntil(() => !isRunActive(stores.builds.getState().runs[runId!]!));
+
+  expect(messages).toHaveLength(1);
+});

@@ -11,6 +11,7 @@ import type { Project } from '@/lib/model/project';
 import type { OutputEvent } from '@/lib/output/outputEvent';
 import { describeProcessExit } from '@/lib/processExit';
 
+import { assertFreeStorage } from '../device/lowStorage';
 import type { System } from '../System';
 import { CargoCommandError, type CargoOptions, runCargoCommand } from './runCargoCommand';
 import { streamCargo } from './streamCargo';
@@ -59,6 +60,7 @@ export async function fetchMissingDependencies(
   options: CargoOptions,
   listener: FetchListener,
 ): Promise<void> {
+  await assertFreeStorage(device);
   const args = getFetchArgs(project);
   const isOnline = await device.isOnline();
   let manifestError: UserError | undefined;

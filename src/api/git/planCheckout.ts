@@ -6,8 +6,9 @@ import type { GitStatus } from '@/lib/git/status';
 import { listSubmoduleChanges, type SubmoduleChange } from '@/lib/git/submoduleChanges';
 import { getPath, isSubmodule, listParentPaths, type TreeChange } from '@/lib/git/treeChanges';
 
+import { assertFreeStorage } from '../device/lowStorage';
 import type { System } from '../System';
-import { assertFreeStorage, measureNewFiles } from './freeStorage';
+import { measureNewFiles } from './measureNewFiles';
 import { readIdleStatus } from './pendingOperation';
 import type { Repository } from './Repository';
 import { readEmptyTreeHash, readTreeChanges } from './treeChanges';

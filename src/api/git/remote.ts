@@ -3,9 +3,9 @@ import { describeRemoteFailure } from '@/lib/git/cloneOutput';
 import { listSubsections, parseConfig } from '@/lib/git/config';
 import type { TaskContext } from '@/lib/model/cancellableTask';
 
+import { assertFreeStorage } from '../device/lowStorage';
 import { createCommandFailure } from '../process/commandFailure';
 import type { System } from '../System';
-import { assertFreeStorage } from './freeStorage';
 import { hasCommit } from './history';
 import { countDivergence, type Divergence } from './planMerge';
 import type { Repository } from './Repository';

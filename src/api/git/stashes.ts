@@ -6,11 +6,12 @@ import type { FileChange } from '@/lib/git/status';
 import { getPath, type TreeChange } from '@/lib/git/treeChanges';
 import { getBaseName } from '@/lib/paths';
 
+import { assertFreeStorage } from '../device/lowStorage';
 import type { System } from '../System';
 import { readStatus } from './changes';
 import { assertPathIsFree } from './discardChange';
-import { assertFreeStorage, measureNewFiles } from './freeStorage';
 import { hasCommit } from './history';
+import { measureNewFiles } from './measureNewFiles';
 import { readIdleStatus } from './pendingOperation';
 import type { Repository } from './Repository';
 import { readEmptyTreeHash, readIndexChanges, readTreeChanges } from './treeChanges';

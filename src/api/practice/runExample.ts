@@ -4,7 +4,7 @@ import { stringify as stringifyToml } from 'smol-toml';
 import { getProjectCacheDirectory } from '@/lib/appDirectories';
 import { explainFailure, isCompilerKilled } from '@/lib/cargo/explainFailure';
 import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
-import { UserError } from '@/lib/errors';
+import { isDiskFullError, UserError } from '@/lib/errors';
 import type { ExampleResult } from '@/lib/practice/Example';
 import { describeProcessExit } from '@/lib/processExit';
 
@@ -90,7 +90,8 @@ async function runPackage(
   if (summary.hasProgramStarted) return 'failure';
   if (
     summary.errorText.includes(`could not compile \`${PACKAGE_NAME}\``) &&
-    !isCompilerKilled(exitCode, summary.errorText)
+    !isCompilerKilled(exitCode, summary.errorText) &&
+    !isDiskFullError(summary.errorText)
   ) {
     return 'compileError';
   }

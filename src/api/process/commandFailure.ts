@@ -1,4 +1,4 @@
-import { UserError } from '@/lib/errors';
+import { isDiskFullError, UserError } from '@/lib/errors';
 import { describeProcessExit } from '@/lib/processExit';
 
 /** A tool's last lines name the cause, and more would not fit in a dialog. */
@@ -22,7 +22,5 @@ export function createCommandFailure(
     .slice(-MAX_DETAIL_LINE_COUNT);
   const lines = [summary, ...detailLines, describeProcessExit(program, exitCode)];
   const error = new UserError(lines.join('\n'));
-  return output.includes('No space left on device')
-    ? Object.assign(error, { code: 'ENOSPC' })
-    : error;
+  return isDiskFullError(output) ? Object.assign(error, { code: 'ENOSPC' }) : error;
 }

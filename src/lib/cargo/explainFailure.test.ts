@@ -10,6 +10,8 @@ test.each([
   ['Could not find directory of OpenSSL installation', 'library “OpenSSL”'],
   ['/usr/bin/ld: cannot find -lsqlite3: No such file or directory', 'library “sqlite3”'],
   ['wrapper.c:1:10: fatal error: zlib.h: No such file or directory', 'header “zlib.h”'],
+  ['rustc-LLVM ERROR: IO failure on output stream: No space left on device', 'out of storage'],
+  ['collect2: fatal error: ld terminated with signal 7 [Bus error]', 'out of storage'],
 ])('explains %j', (errorText, expectedPhrase) => {
   expect(explainBuildError(errorText)).toContain(expectedPhrase);
 });

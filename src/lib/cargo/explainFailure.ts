@@ -1,3 +1,4 @@
+import { DISK_FULL_MESSAGE, isDiskFullError } from '@/lib/errors';
 import { ANDROID_FAILURE_CAUSES } from '@/lib/gui/androidFailures';
 import type { RunFailure } from '@/lib/output/outputEvent';
 import { SIGKILL_EXIT_CODE } from '@/lib/process/exitCodes';
@@ -110,6 +111,7 @@ export function isCompilerKilled(exitCode: number, errorText: string): boolean {
 }
 
 export function explainBuildError(errorText: string): string | undefined {
+  if (isDiskFullError(errorText)) return DISK_FULL_MESSAGE;
   for (const { pattern, getMessage } of BUILD_FAILURE_CAUSES) {
     const match = pattern.exec(errorText);
     if (match !== null) return getMessage(...match.slice(1));

@@ -1,3 +1,4 @@
+import { isDiskFullError } from '@/lib/errors';
 import type { TaskProgress } from '@/lib/model/cancellableTask';
 
 const PROGRESS_LABELS: Readonly<Record<string, string>> = {
@@ -54,6 +55,6 @@ export function describeRemoteFailure(
   action: 'cloned' | 'updated' = 'cloned',
 ): string | undefined {
   // A full disk also breaks the connection, and is the cause to report.
-  if (stderr.includes('No space left on device')) return undefined;
+  if (isDiskFullError(stderr)) return undefined;
   return FAILURE_MESSAGES.find(([pattern]) => pattern.test(stderr))?.[1].replace('cloned', action);
 }

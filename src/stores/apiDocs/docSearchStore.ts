@@ -42,7 +42,7 @@ export function createDocSearchStore({
   projects: ProjectsStore;
 }): DocSearchStore {
   const records = createRecordCollection(system.keyValue, 'recentDocs', recentEntriesSchema);
-  const { reportError } = feedback.getState();
+  const { reportBackgroundError, reportError } = feedback.getState();
 
   return createStore<DocSearchState>()((set, get) => ({
     recentEntries: [],
@@ -68,7 +68,7 @@ export function createDocSearchStore({
       set({ recentEntries });
       await records
         .writeRecord('user', recentEntries)
-        .catch((error: unknown) => reportError('Cannot save the recent pages', error));
+        .catch((error: unknown) => reportBackgroundError('Cannot save the recent pages', error));
     },
   }));
 }

@@ -59,7 +59,7 @@ export async function createBuildsStore({
   let isDisposed = false;
 
   function reportHistoryError(error: unknown): void {
-    feedback.getState().reportError('Cannot update the run history', error);
+    feedback.getState().reportBackgroundError('Cannot update the run history', error);
   }
 
   /** Reading the runs of every project at start would delay the first screen. */

@@ -5,6 +5,7 @@ import type { CargoRequest } from '@/api/cargo/CargoRequest';
 import { type DependencyStatus, fetchMissingDependencies } from '@/api/cargo/fetch';
 import type { CargoOptions } from '@/api/cargo/runCargoCommand';
 import { type DependencyUpdates, findDependencyUpdates } from '@/api/crates/dependencyUpdates';
+import { assertFreeStorage } from '@/api/device/lowStorage';
 import type { System } from '@/api/System';
 import { getProjectDirectory } from '@/lib/appDirectories';
 import { createEmitter, type Unsubscribe } from '@/lib/emitter';
@@ -94,6 +95,7 @@ export function createDependenciesStore({
     priority: CargoRequest['priority'],
     runCommands: (options: CargoOptions) => Promise<unknown>,
   ): Promise<void> {
+    await assertFreeStorage(system.device);
     await openFiles.getState().saveProjectFiles(project.id);
     try {
       await runOperation(project, { priority, onWait: reportWait }, runCommands);

@@ -2,6 +2,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { describeError } from '@/lib/errors';
 
+/** A cause such as a full disk fails every later write, and a toast covers the code. */
+const BACKGROUND_ERROR_INTERVAL_MS = 60_000;
+
 interface DialogChoice<Value extends string> {
   value: Value;
   label: string;
@@ -36,6 +39,8 @@ interface FeedbackState {
   dismissToast: () => void;
   /** Shows `<summary>: <cause>`, such as "Cannot save main.rs: The phone is out of storage…". */
   reportError: (summary: string, error: unknown) => void;
+  /** `reportError` for a write that the user did not start. Shows one cause once a minute at most. */
+  reportBackgroundError: (summary: string, error: unknown) => void;
   /** Resolves to null when the user cancels. */
   requestChoice: <Value extends string>(request: ChoiceRequest<Value>) => Promise<Value | null>;
   /** Shows a dialog whose one choice has the value `confirm`. */
@@ -46,12 +51,21 @@ export type FeedbackStore = StoreApi<FeedbackState>;
 
 /** The toasts and dialogs through which other stores notify and prompt the user. */
 export function createFeedbackStore(): FeedbackStore {
+  const reportTimesByCause = new Map<string, number>();
+
   return createStore<FeedbackState>()((set, get) => ({
     toast: null,
     dialogs: [],
     showToast: (message) => set({ toast: { message } }),
     dismissToast: () => set({ toast: null }),
     reportError: (summary, error) => get().showToast(`${summary}: ${describeError(error)}`),
+    reportBackgroundError(summary, error) {
+      const cause = describeError(error);
+      const lastReportTimeMs = reportTimesByCause.get(cause) ?? -Infinity;
+      if (Date.now() - lastReportTimeMs < BACKGROUND_ERROR_INTERVAL_MS) return;
+      reportTimesByCause.set(cause, Date.now());
+      get().reportError(summary, error);
+    },
     requestChoice<Value extends string>(request: ChoiceRequest<Value>) {
       return new Promise<Value | null>((resolve) => {
         const dialog: PendingDialog = {

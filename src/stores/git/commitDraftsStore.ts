@@ -78,7 +78,7 @@ export function createCommitDraftsStore({
   }
 
   function reportWriteFailure(error: unknown): void {
-    feedback.getState().reportError('Cannot save the commit draft', error);
+    feedback.getState().reportBackgroundError('Cannot save the commit draft', error);
   }
 
   const store = createStore<CommitDraftsState>()((set, get) => ({

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { assertFreeStorage } from '@/api/device/lowStorage';
 import { readStatus } from '@/api/git/changes';
 import {
   hasOwnVersion,
@@ -10,7 +11,6 @@ import {
   restoreConflict,
   stagePaths,
 } from '@/api/git/conflicts';
-import { assertFreeStorage } from '@/api/git/freeStorage';
 import { readPendingOperation } from '@/api/git/pendingOperation';
 import type { Repository } from '@/api/git/Repository';
 import { StaleTextError } from '@/lib/documents/FileOperation';

@@ -1,3 +1,4 @@
+import { assertFreeStorage } from '@/api/device/lowStorage';
 import { readStatus } from '@/api/git/changes';
 import {
   abortOperation,
@@ -5,7 +6,6 @@ import {
   continueOperation,
   listMarkedPaths,
 } from '@/api/git/endOperation';
-import { assertFreeStorage } from '@/api/git/freeStorage';
 import { readPendingOperation } from '@/api/git/pendingOperation';
 import type { Repository } from '@/api/git/Repository';
 import { readIndexChanges } from '@/api/git/treeChanges';

@@ -11,7 +11,7 @@ import type { ServerStatus } from '@/api/lsp/serverStatus';
 import type { System } from '@/api/System';
 import { createDisposableStore, type Disposable } from '@/lib/DisposableStore';
 import { createEmitter } from '@/lib/emitter';
-import { getErrorMessage } from '@/lib/errors';
+import { describeError } from '@/lib/errors';
 import { createSerialQueue } from '@/lib/serialQueue';
 import { createTaskGroup } from '@/lib/TaskGroup';
 
@@ -159,7 +159,7 @@ export function createLanguageServerStore({
       });
     } catch (error) {
       if (abortSignal.aborted) return;
-      store.setState({ status: 'stopped', statusMessage: getErrorMessage(error) });
+      store.setState({ status: 'stopped', statusMessage: describeError(error) });
     }
   }
 

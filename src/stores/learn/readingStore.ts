@@ -61,14 +61,14 @@ export function createReadingStore({
       await records.writeRecord(visit.bookId, progress);
     }
 
-    const { reportError } = feedback.getState();
+    const { reportBackgroundError, reportError } = feedback.getState();
     return {
       progressByBookId: {},
       loadProgress: () =>
         readRecords().catch((error: unknown) => reportError('Cannot read your progress', error)),
       recordVisit: (visit) =>
         writeVisit(visit).catch((error: unknown) =>
-          reportError('Cannot save your progress', error),
+          reportBackgroundError('Cannot save your progress', error),
         ),
     };
   });

@@ -1,4 +1,5 @@
 import { createDisposableStore } from '@/lib/DisposableStore';
+import type { OpenFile } from '@/lib/documents/OpenFile';
 
 import type { OpenFilesContext } from './OpenFilesContext';
 
@@ -11,14 +12,15 @@ export interface AutoSaver {
 /** Calls `saveFile` for a dirty file once the auto-save delay passes with no further edit to it. */
 export function createAutoSaver(
   { settings, table }: OpenFilesContext,
-  saveFile: (fileId: string) => void,
+  saveFile: (file: OpenFile) => void,
 ): AutoSaver {
   const timers = new Map<string, ReturnType<typeof setTimeout>>();
   const suspendedFileIds = new Set<string>();
 
   function handleTimeout(fileId: string): void {
     timers.delete(fileId);
-    if (table.getFile(fileId)?.conflict === null && !suspendedFileIds.has(fileId)) saveFile(fileId);
+    const file = table.getFile(fileId);
+    if (file?.conflict === null && !suspendedFileIds.has(fileId)) saveFile(file);
   }
 
   function restartTimer(fileId: string): void {

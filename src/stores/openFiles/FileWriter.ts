@@ -66,7 +66,9 @@ export function createFileWriter(
       try {
         await task(file);
       } catch (error) {
-        throw new UserError(`Cannot ${verb} ${getBaseName(file.path)}: ${describeError(error)}`);
+        throw new UserError(`Cannot ${verb} ${getBaseName(file.path)}: ${describeError(error)}`, {
+          cause: error,
+        });
       }
     });
   }

@@ -25,7 +25,7 @@ async function startJournal(text = '') {
   }
   await typeAndFlush('a');
   const listCopyPaths = () => fileSystem.listFilePaths('/data/project-data');
-  return { ...session, fileSystem, typeAndFlush, listCopyPaths };
+  return { ...session, services, fileSystem, typeAndFlush, listCopyPaths };
 }
 
 async function countWrittenBytes({ services }: EditingSession, runEdit: () => Promise<void>) {
@@ -203,4 +203,49 @@ test('any edits are recovered with the same text and line endings', async () => 
     }),
     { numRuns: 300 },
   );
+});
+
+describe('on a full disk', () => {
+  const RESERVE_PATH = '/data/storage-reserve';
+
+  /** Writes fail until the reserve is deleted. */
+  async function startOnFullDisk() {
+    const session = await startJournal();
+    const { fileSystem, services } = session;
+    services.device.state.freeStorageBytes = 0;
+    for (const methodName of ['appendFile', 'writeFileAtomically'] as const) {
+      const writeBytes = fileSystem[methodName];
+      jest.spyOn(fileSystem, methodName).mockImplementation(async (path, bytes) => {
+        if (fileSystem.hasPath(RESERVE_PATH)) throw createPosixError('ENOSPC', path);
+        await writeBytes(path, bytes);
+      });
+    }
+    return session;
+  }
+
+  test('typed text survives a kill', async () => {
+    const session = await startOnFullDisk();
+
+    await session.typeAndFlush('b');
+
+    expect(await readRecoveredText(session)).toBe('ab');
+  });
+
+  test('the user is asked to free some space', async () => {
+    const session = await startOnFullDisk();
+
+    await session.typeAndFlush('b');
+
+    expect(session.getToast()).toContain('Your text is backed up for now');
+  });
+
+  test('the reserve is allocated again once it fits', async () => {
+    const session = await startOnFullDisk();
+    await session.typeAndFlush('b');
+    session.services.device.state.freeStorageBytes = 1024 ** 3;
+
+    await session.typeAndFlush('c');
+
+    expect(session.fileSystem.hasPath(RESERVE_PATH)).toBe(true);
+  });
 });

@@ -1,10 +1,12 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, noop } from 'es-toolkit';
 
 import type { SessionStorage } from '@/api/files/SessionStorage';
+import { createStorageReserve } from '@/api/storage/StorageReserve';
 import { createBatchTimer } from '@/lib/BatchTimer';
 import { createDisposableStore } from '@/lib/DisposableStore';
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import { listUnsavedSteps, type UnsavedStep } from '@/lib/documents/unsavedRefactorings';
+import { isDiskFullError } from '@/lib/errors';
 import { createSerialQueue } from '@/lib/serialQueue';
 import { createTabsRecord, type TabsRecord } from '@/lib/tabs/tabsRecord';
 
@@ -17,6 +19,9 @@ import { selectProjectFiles, selectTabLayout } from './selectors';
  * The longest period of typing that a crash can lose. Further typing does not restart the timer.
  */
 const FLUSH_DELAY_MS = 500;
+
+const RESERVE_RELEASED_MESSAGE =
+  'The phone is out of storage. Your text is backed up for now, but free some space soon.';
 
 interface ProjectSession {
   projectId: string;
@@ -58,8 +63,19 @@ export function createSessionWriter(
   const enqueueWrite = createSerialQueue();
   const sessions = new Map<string, ProjectSession>();
   const recoveryWriter = createRecoveryWriter(context, storage);
+  const reserve = createStorageReserve(context.system);
   const flushTimer = createBatchTimer(FLUSH_DELAY_MS, () => void flushSession());
   let isFailing = false;
+
+  async function writeRecoveryCopies(): Promise<void> {
+    try {
+      await waitForAll(recoveryWriter.updateCopies());
+    } catch (error) {
+      if (!isDiskFullError(error) || !(await reserve.releaseReserve())) throw error;
+      await waitForAll(recoveryWriter.updateCopies());
+      feedback.getState().showToast(RESERVE_RELEASED_MESSAGE);
+    }
+  }
 
   async function writeTabsRecord(session: ProjectSession, state: OpenFilesData): Promise<void> {
     const { projectId } = session;
@@ -91,10 +107,12 @@ export function createSessionWriter(
     const state = table.getState();
     const projectSessions = [...sessions.values()];
     try {
-      await waitForAll(recoveryWriter.updateCopies());
+      await writeRecoveryCopies();
       await waitForAll(projectSessions.map((session) => writeTabsRecord(session, state)));
       await waitForAll(projectSessions.map((session) => writeUnsavedSteps(session, state)));
       isFailing = false;
+      // The next flush tries again.
+      await reserve.allocateReserve().catch(noop);
     } catch (error) {
       if (!isFailing) feedback.getState().reportError('Cannot back up open files', error);
       isFailing = true;

@@ -51,6 +51,24 @@ describe('saving', () => {
     expect(session.getToast()).toMatch('Cannot save main.rs: The phone is out of storage');
   });
 
+  test('on a full disk reports the auto-saves of one minute once', async () => {
+    const session = await startEditing({ [MAIN]: 'a' }, AUTO_SAVE);
+    session.typeText(session.fileId, 'b');
+    await session.actions.flushSession();
+    jest
+      .spyOn(session.services.fileSystem, 'writeFileAtomically')
+      .mockRejectedValue(createPosixError('ENOSPC', MAIN));
+    const messages: unknown[] = [];
+    session.stores.feedback.subscribe(({ toast }) => messages.push(toast?.message));
+
+    for (const text of 'cde') {
+      session.typeText(session.fileId, text);
+      await jest.advanceTimersByTimeAsync(3_000);
+    }
+
+    expect(messages).toEqual([expect.stringMatching('Cannot save main.rs: The phone is out of')]);
+  });
+
   test('leaves text typed during the write dirty', async () => {
     const { actions, disk, fileId, getFile, services, typeText } = await startEditing({
       [MAIN]: '',

@@ -35,10 +35,14 @@ export function createSaveActions(
 ): SaveActions {
   const { feedback, settings, table, enqueueDiskTask } = context;
   const writer = createFileWriter(context, projectTabs.flushSession);
-  const autoSaver = createAutoSaver(
-    context,
-    (fileId) => void reportFailure(writer.writeFile(fileId)),
-  );
+  const autoSaver = createAutoSaver(context, autoSaveFile);
+
+  function autoSaveFile({ id, path }: OpenFile): void {
+    writer.writeFile(id).catch((error: unknown) => {
+      const { cause } = error as Error;
+      feedback.getState().reportBackgroundError(`Cannot save ${getBaseName(path)}`, cause);
+    });
+  }
 
   async function reportFailure(task: Promise<void>): Promise<boolean> {
     try {

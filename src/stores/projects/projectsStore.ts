@@ -154,7 +154,7 @@ export async function createProjectsStore({
             if (project !== undefined) await workspace.saveProject(project);
           });
         } catch (error) {
-          feedback.getState().reportError('Cannot save project details', error);
+          feedback.getState().reportBackgroundError('Cannot save project details', error);
         }
       },
 

@@ -1,4 +1,4 @@
-import { describeError, getErrorMessage, hasErrorCode, UserError } from '@/lib/errors';
+import { describeError, getErrorMessage, isDiskFullError, UserError } from '@/lib/errors';
 
 import type { PhoneCheck, PhoneCheckResult, PhoneCheckSystem } from './PhoneCheck';
 
@@ -12,10 +12,8 @@ const KILLED_HINT =
   'Android ended the program. Close other apps. On Android 14 or later, also turn on “Disable child process restrictions” in Developer options.';
 
 function chooseFixHint(check: PhoneCheck, error: unknown): string {
-  if (error instanceof UserError || hasErrorCode(error, 'ENOSPC')) return describeError(error);
-  const message = getErrorMessage(error);
-  if (message.includes('No space left on device')) return describeError({ code: 'ENOSPC' });
-  return KILLED_PATTERN.test(message) ? KILLED_HINT : check.fixHint;
+  if (error instanceof UserError || isDiskFullError(error)) return describeError(error);
+  return KILLED_PATTERN.test(getErrorMessage(error)) ? KILLED_HINT : check.fixHint;
 }
 
 function formatDetails(error: unknown): string {
