@@ -47,9 +47,9 @@ function getUseOffset({ position, code, range }: FlowNode): number {
 }
 
 export function measureBorrow(trace: VariableTrace, borrow: VariableAccess): BorrowExtent {
-  const { graph, getFacts } = trace;
+  const { graph } = trace;
   const { source } = graph;
-  const liveNodes = graph.nodes.filter((node) => getFacts(node).borrows.includes(borrow));
+  const liveNodes = trace.listLiveNodes(borrow);
   const holder = findHolder(trace, borrow.node);
   const outlivesBody = liveNodes.some(({ code }) => code === 'return');
 

@@ -1,8 +1,8 @@
-import { escapeRegExp, isEqual, sortBy } from 'es-toolkit';
+import { escapeRegExp, memoize, sortBy, uniq } from 'es-toolkit';
 
 import type { OffsetRange } from '@/lib/documents/positions';
 
-import { isWithinPlace, type MirBody, type MirPlace, type Statement } from './mir';
+import { isWithinPlace, type MirBody, type MirPlace, type MirSpan, type Statement } from './mir';
 import {
   convertSpan,
   getLineNumber,
@@ -29,6 +29,8 @@ export interface FlowNode extends Statement {
   /** The predecessor on a shortest path from the entry, and the length of that path. */
   parent: FlowNode | null;
   depth: number;
+  /** The greatest `position` on that path, the node's own included. */
+  maxPathPosition: number;
 }
 
 /** A variable that the user has written, unlike those of macros, `for`, `?` and `.await`. */
@@ -46,6 +48,12 @@ export interface FlowGraph {
   range: OffsetRange;
   /** The statements that run without a panic, in the order of the dump. The first is the entry. */
   nodes: FlowNode[];
+  /** The nodes that access each local. This and the next two spare a search of all nodes. */
+  nodesByLocalIndex: Map<number, FlowNode[]>;
+  /** The nodes that have a `position`, sorted by it. */
+  positionedNodes: FlowNode[];
+  /** The nodes that have a `closureRange`. */
+  closureNodes: FlowNode[];
   /**
    * When several variables share a declaration, the first holds the value. A match guard has a
    * reference to its binding, and an async function moves each parameter out of its captures.
@@ -76,15 +84,21 @@ function getBodyRange({ statements }: MirBody, source: SourceCode): OffsetRange 
 }
 
 function createNodes(body: MirBody, source: SourceCode, bodyRange: OffsetRange): FlowNode[] {
-  const closureSpans = body.statements
-    .filter(({ code }) => CLOSURE_PATTERN.test(code))
-    .map(({ span }) => span);
-  return body.statements.map((statement, index) => {
-    const spanRange = convertSpan(source, statement.span);
-    const range = spanRange !== null && isWithinRange(spanRange, bodyRange) ? spanRange : null;
-    const closureRange = closureSpans.some((span) => isEqual(span, statement.span)) ? range : null;
+  const closureSpans = new Set(
+    body.statements.filter(({ code }) => CLOSURE_PATTERN.test(code)).map(({ span }) => span),
+  );
+  const getRange = memoize((span: MirSpan | null) => {
+    const range = convertSpan(source, span);
+    return range !== null && isWithinRange(range, bodyRange) ? range : null;
+  });
+  return body.statements.map(({ code, span, accesses, successorIndexes }, index) => {
+    const range = getRange(span);
+    const closureRange = closureSpans.has(span) ? range : null;
     return {
-      ...statement,
+      code,
+      span,
+      accesses,
+      successorIndexes,
       index,
       // A capture is located at the start of its closure.
       range: closureRange === null ? range : getFirstLineRange(source, closureRange),
@@ -93,6 +107,7 @@ function createNodes(body: MirBody, source: SourceCode, bodyRange: OffsetRange):
       successors: [],
       parent: null,
       depth: 0,
+      maxPathPosition: 0,
     };
   });
 }
@@ -101,18 +116,38 @@ export function getFirstLineRange(source: SourceCode, { from, to }: OffsetRange)
   return { from, to: Math.min(to, source.content.lineAt(from).to) };
 }
 
-/** Sets the edges by a breadth-first search, and returns the nodes that it reaches. */
-function linkNodes(nodes: FlowNode[]): FlowNode[] {
+/** Sets the edges by a breadth-first search, and returns the nodes that it reaches, parents first. */
+function linkNodes(nodes: FlowNode[]): Set<FlowNode> {
   const reachedNodes = new Set(nodes.slice(0, 1));
   for (const node of reachedNodes) {
-    node.successors = node.successorIndexes.flatMap((index) => nodes[index] ?? []);
-    for (const successor of node.successors.filter((other) => !reachedNodes.has(other))) {
+    for (const index of node.successorIndexes) {
+      const successor = nodes[index];
+      if (successor === undefined) continue;
+      node.successors.push(successor);
+      if (reachedNodes.has(successor)) continue;
       successor.parent = node;
       successor.depth = node.depth + 1;
       reachedNodes.add(successor);
     }
   }
-  return nodes.filter((node) => reachedNodes.has(node));
+  return reachedNodes;
+}
+
+function groupByLocalIndex(nodes: readonly FlowNode[]): Map<number, FlowNode[]> {
+  const nodesByLocalIndex = new Map<number, FlowNode[]>();
+  for (const node of nodes) {
+    for (const { mirPlace } of node.accesses) {
+      const group = nodesByLocalIndex.get(mirPlace.localIndex);
+      if (group === undefined) nodesByLocalIndex.set(mirPlace.localIndex, [node]);
+      else if (group.at(-1) !== node) group.push(node);
+    }
+  }
+  return nodesByLocalIndex;
+}
+
+/** Returns the nodes that access the local of `mirPlace`, in the order of the dump. */
+export function listLocalNodes(graph: FlowGraph, mirPlace: MirPlace): FlowNode[] {
+  return graph.nodesByLocalIndex.get(mirPlace.localIndex) ?? [];
 }
 
 export function isLoopEntry({ code }: Statement): boolean {
@@ -121,8 +156,8 @@ export function isLoopEntry({ code }: Statement): boolean {
 
 function hasAncestor(node: FlowNode, ancestor: FlowNode): boolean {
   let current: FlowNode | null = node;
-  while (current !== null && current !== ancestor) current = current.parent;
-  return current !== null;
+  while (current !== null && current.depth > ancestor.depth) current = current.parent;
+  return current === ancestor;
 }
 
 /**
@@ -130,7 +165,7 @@ function hasAncestor(node: FlowNode, ancestor: FlowNode): boolean {
  * loop.
  */
 function bypassLoopEntries(nodes: FlowNode[]): void {
-  for (const node of nodes) {
+  for (const node of nodes.filter(({ successors }) => successors.some(isLoopEntry))) {
     node.successors = node.successors.flatMap((successor) =>
       isLoopEntry(successor) && hasAncestor(node, successor) ? successor.successors : successor,
     );
@@ -149,9 +184,10 @@ export function findLocatedNode(node: FlowNode): FlowNode | null {
  * site. Such a use gets the next occurrence of the name that no other statement accounts for.
  */
 function locateMacroUses(graph: FlowGraph, name: string): void {
-  const { body, source, nodes } = graph;
+  const { body, source } = graph;
   const sameNameVariables = graph.variables.filter((variable) => variable.name === name);
-  const uses = nodes.filter(({ accesses, code }) =>
+  const nodes = uniq(sameNameVariables.flatMap(({ mirPlace }) => listLocalNodes(graph, mirPlace)));
+  const uses = sortBy(nodes, ['index']).filter(({ accesses, code }) =>
     accesses.some(
       ({ kind, mirPlace }) =>
         kind !== 'assign' &&
@@ -198,13 +234,30 @@ function getPosition(node: FlowNode): number | null {
 
 export function createFlowGraph(body: MirBody, source: SourceCode): FlowGraph {
   const range = getBodyRange(body, source);
-  const nodes = linkNodes(createNodes(body, source, range));
+  const allNodes = createNodes(body, source, range);
+  const reachedNodes = linkNodes(allNodes);
+  const nodes = allNodes.filter((node) => reachedNodes.has(node));
   bypassLoopEntries(nodes);
-  const graph = { body, source, range, nodes, variables: listVariables(body, source) };
+  const graph: FlowGraph = {
+    body,
+    source,
+    range,
+    nodes,
+    nodesByLocalIndex: groupByLocalIndex(nodes),
+    positionedNodes: [],
+    closureNodes: nodes.filter(({ closureRange }) => closureRange !== null),
+    variables: listVariables(body, source),
+  };
   for (const name of new Set(graph.variables.map((variable) => variable.name))) {
     locateMacroUses(graph, name);
   }
-  for (const node of nodes) node.position = getPosition(node);
+  for (const node of reachedNodes) {
+    node.position = getPosition(node);
+    node.maxPathPosition = Math.max(node.position ?? 0, node.parent?.maxPathPosition ?? 0);
+  }
+  graph.positionedNodes = nodes
+    .filter(({ position }) => position !== null)
+    .sort((first, second) => (first.position ?? 0) - (second.position ?? 0));
   return graph;
 }
 

@@ -4,11 +4,20 @@ import { escapeRegExp } from 'es-toolkit';
 import type { OffsetRange } from '@/lib/documents/positions';
 import { INITIAL_LINE_STATE } from '@/lib/editor/syntax/Language';
 import { rustLanguage } from '@/lib/editor/syntax/rust';
+import { findPartitionIndex } from '@/lib/findPartitionIndex';
 import { resolvePath } from '@/lib/paths';
 
 import type { MirSpan } from './mir';
 
 const NAME_CHARACTER = String.raw`[\w\u0080-\uffff]`;
+
+const SURROGATE_PATTERN = /[\ud800-\udfff]/;
+
+/** From `offset` to the next brace, `block` is the innermost pair of braces. */
+interface BlockBoundary {
+  offset: number;
+  block: OffsetRange | undefined;
+}
 
 /** The text that the compiler read. */
 export interface SourceCode {
@@ -18,6 +27,8 @@ export interface SourceCode {
   content: Text;
   /** `content` with spaces in place of its comments and literals. */
   maskedText: string;
+  /** One after each brace. */
+  blockBoundaries: BlockBoundary[];
 }
 
 /** Joins `lines` of Rust, with spaces in place of their comments and literals. */
@@ -26,6 +37,7 @@ export function maskRustLines(lines: Iterable<string>): string {
   const maskedLines = Array.from(lines, (text) => {
     const { literals, endState } = rustLanguage.scanLiterals(text, state);
     state = endState;
+    if (literals.length === 0) return text;
     const characters = text.split('');
     for (const { from, to } of literals) characters.fill(' ', from, to);
     return characters.join('');
@@ -33,12 +45,27 @@ export function maskRustLines(lines: Iterable<string>): string {
   return maskedLines.join('\n');
 }
 
+function listBlockBoundaries(maskedText: string): BlockBoundary[] {
+  const openBlocks: OffsetRange[] = [];
+  return Array.from(maskedText.matchAll(/[{}]/g), ({ index }) => {
+    if (maskedText[index] === '{') {
+      openBlocks.push({ from: index, to: maskedText.length });
+    } else {
+      const closedBlock = openBlocks.pop();
+      if (closedBlock !== undefined) closedBlock.to = index + 1;
+    }
+    return { offset: index + 1, block: openBlocks.at(-1) };
+  });
+}
+
 export function createSourceCode(
   workspaceDirectory: string,
   path: string,
   content: Text,
 ): SourceCode {
-  return { path, workspaceDirectory, content, maskedText: maskRustLines(content.iterLines()) };
+  const maskedText = maskRustLines(content.iterLines());
+  const blockBoundaries = listBlockBoundaries(maskedText);
+  return { path, workspaceDirectory, content, maskedText, blockBoundaries };
 }
 
 /** Returns null for a span in another file. */
@@ -51,6 +78,7 @@ export function convertSpan(source: SourceCode, span: MirSpan | null): OffsetRan
 
   function getOffset(lineNumber: number, column: number): number {
     const { from, text } = content.line(lineNumber);
+    if (!SURROGATE_PATTERN.test(text)) return from + text.slice(0, column - 1).length;
     const codePoints = Array.from(text).slice(0, column - 1);
     return from + codePoints.join('').length;
   }
@@ -88,18 +116,10 @@ export function listOccurrences(
 }
 
 /** Returns the innermost pair of braces around `offset`, with the braces, or else the whole text. */
-export function findEnclosingBlock({ maskedText }: SourceCode, offset: number): OffsetRange {
-  let from = offset;
-  for (let depth = 1; depth > 0 && from > 0; from--) {
-    if (maskedText[from - 1] === '}') depth++;
-    if (maskedText[from - 1] === '{') depth--;
-  }
-  let to = offset;
-  for (let depth = 1; depth > 0 && to < maskedText.length; to++) {
-    if (maskedText[to] === '{') depth++;
-    if (maskedText[to] === '}') depth--;
-  }
-  return { from, to };
+export function findEnclosingBlock(source: SourceCode, offset: number): OffsetRange {
+  const { blockBoundaries, maskedText } = source;
+  const nextIndex = findPartitionIndex(blockBoundaries, (boundary) => boundary.offset > offset);
+  return blockBoundaries[nextIndex - 1]?.block ?? { from: 0, to: maskedText.length };
 }
 
 /** Returns the last function that begins before `offset` in each block around it. */

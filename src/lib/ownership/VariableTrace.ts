@@ -1,6 +1,6 @@
-import { union } from 'es-toolkit';
+import { once, sortBy, union } from 'es-toolkit';
 
-import type { FlowGraph, FlowNode, Variable } from './FlowGraph';
+import { type FlowGraph, type FlowNode, listLocalNodes, type Variable } from './FlowGraph';
 import { type Access, doPlacesOverlap, isWithinPlace } from './mir';
 
 export interface VariableAccess extends Access {
@@ -28,6 +28,8 @@ export interface VariableTrace {
   accesses: VariableAccess[];
   /** Returns the facts before `node` runs. */
   getFacts: (node: FlowNode) => Facts;
+  /** Returns the nodes before which `borrow` is live, in the order of the dump. */
+  listLiveNodes: (borrow: VariableAccess) => FlowNode[];
 }
 
 const OUT_OF_SCOPE: Facts = {
@@ -36,6 +38,8 @@ const OUT_OF_SCOPE: Facts = {
   moves: [],
   borrows: [],
 };
+
+const NO_ACCESSES: readonly VariableAccess[] = [];
 
 export function mergeFacts(factsList: readonly Facts[]): Facts {
   return factsList.reduce(
@@ -102,10 +106,27 @@ function isBorrowLive({ body }: FlowGraph, borrow: VariableAccess, { index }: Fl
   return liveRanges.some(([firstIndex, lastIndex]) => firstIndex <= index && index <= lastIndex);
 }
 
+function removeEndedBorrows(graph: FlowGraph, facts: Facts, node: FlowNode): Facts {
+  if (facts.borrows.length === 0) return facts;
+  return { ...facts, borrows: facts.borrows.filter((borrow) => isBorrowLive(graph, borrow, node)) };
+}
+
+function groupNodesByBorrow(factsByNode: Map<FlowNode, Facts>): Map<VariableAccess, FlowNode[]> {
+  const nodesByBorrow = new Map<VariableAccess, FlowNode[]>();
+  factsByNode.forEach(({ borrows }, node) => {
+    for (const borrow of borrows) {
+      const nodes = nodesByBorrow.get(borrow) ?? [];
+      nodes.push(node);
+      nodesByBorrow.set(borrow, nodes);
+    }
+  });
+  return nodesByBorrow;
+}
+
 /** Repeats the borrow checker's forward dataflow for one variable, over the regions it inferred. */
 export function traceVariable(graph: FlowGraph, variable: Variable): VariableTrace {
   const accessesByNode = new Map(
-    graph.nodes.map((node) => [
+    listLocalNodes(graph, variable.mirPlace).map((node) => [
       node,
       node.accesses
         .filter(({ mirPlace }) => doPlacesOverlap(mirPlace, variable.mirPlace))
@@ -117,24 +138,37 @@ export function traceVariable(graph: FlowGraph, variable: Variable): VariableTra
   const factsByNode = new Map(graph.nodes.slice(0, 1).map((node) => [node, entryFacts]));
   const getFacts = (node: FlowNode): Facts => factsByNode.get(node) ?? OUT_OF_SCOPE;
 
-  const worklist = new Set(factsByNode.keys());
-  for (const node of worklist) {
-    worklist.delete(node);
-    const exitFacts = (accessesByNode.get(node) ?? []).reduce(
-      (facts, access) => applyAccess(facts, access, variable),
-      getFacts(node),
-    );
-    for (const successor of node.successors) {
-      const borrows = exitFacts.borrows.filter((borrow) => isBorrowLive(graph, borrow, successor));
-      const oldFacts = getFacts(successor);
-      const newFacts = mergeFacts([oldFacts, { ...exitFacts, borrows }]);
-      if (factsByNode.has(successor) && countFacts(newFacts) === countFacts(oldFacts)) continue;
-      factsByNode.set(successor, newFacts);
-      worklist.add(successor);
+  function propagateFacts(startNode: FlowNode): void {
+    const worklist = new Set([startNode]);
+    for (const node of worklist) {
+      worklist.delete(node);
+      let exitFacts = getFacts(node);
+      for (const access of accessesByNode.get(node) ?? NO_ACCESSES) {
+        exitFacts = applyAccess(exitFacts, access, variable);
+      }
+      for (const successor of node.successors) {
+        const facts = removeEndedBorrows(graph, exitFacts, successor);
+        const oldFacts = getFacts(successor);
+        const newFacts = oldFacts === OUT_OF_SCOPE ? facts : mergeFacts([oldFacts, facts]);
+        if (countFacts(newFacts) === countFacts(oldFacts)) continue;
+        factsByNode.set(successor, newFacts);
+        worklist.add(successor);
+      }
     }
   }
-  const accesses = [...accessesByNode.values()].flat();
-  return { graph, variable, hasValueOnEntry, accesses, getFacts };
+
+  // Facts start only at these nodes, so those outside the variable's scope are never visited.
+  sortBy([...factsByNode.keys(), ...accessesByNode.keys()], ['depth']).forEach(propagateFacts);
+
+  const getNodesByBorrow = once(() => groupNodesByBorrow(factsByNode));
+  return {
+    graph,
+    variable,
+    hasValueOnEntry,
+    accesses: [...accessesByNode.values()].flat(),
+    getFacts,
+    listLiveNodes: (borrow) => sortBy(getNodesByBorrow().get(borrow) ?? [], ['index']),
+  };
 }
 
 /** Returns null where the variable is not in scope. */

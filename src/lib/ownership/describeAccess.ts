@@ -10,6 +10,7 @@ import {
   type FlowNode,
   getDestination,
   getFirstLineRange,
+  listLocalNodes,
 } from './FlowGraph';
 import { isWithinPlace } from './mir';
 import type { OwnershipEvent } from './OwnershipReport';
@@ -87,7 +88,7 @@ function describeReceiver(graph: FlowGraph, node: FlowNode): string | undefined 
   const owner = findOwner(graph, destination);
   if (owner !== undefined) return `\`${owner.name}\``;
 
-  const consumer = graph.nodes.find(
+  const consumer = listLocalNodes(graph, destination).find(
     ({ depth, accesses }) =>
       depth > node.depth &&
       accesses.some(({ kind, mirPlace }) => kind === 'move' && isEqual(mirPlace, destination)),

@@ -1,4 +1,4 @@
-import { isEqual, range as listIntegers, sortBy, uniqBy } from 'es-toolkit';
+import { groupBy, isEqual, range as listIntegers, sortBy, uniqBy } from 'es-toolkit';
 
 import type { OffsetRange } from '@/lib/documents/positions';
 
@@ -53,11 +53,11 @@ function getLineState(
 ): LineState | null {
   const { graph, variable, accesses, getFacts } = trace;
   const offset = graph.source.content.line(lineNumber).from;
-  const closureNodes = graph.nodes.filter(
+  const closureNodes = graph.closureNodes.filter(
     ({ closureRange }) => closureRange && closureRange.from < offset && offset < closureRange.to,
   );
-  const isCaptured = accesses.some(
-    ({ kind, node }) => kind !== 'assign' && closureNodes.includes(node),
+  const isCaptured = closureNodes.some((closureNode) =>
+    accesses.some(({ kind, node }) => kind !== 'assign' && node === closureNode),
   );
   if (isCaptured) return 'captured';
 
@@ -127,9 +127,10 @@ function listEvents(
       .flatMap((borrow) => describeBorrowEnd(trace, borrow)),
     ...listScopeEnds(trace).map((scopeEnd) => describeScopeEnd(trace, scopeEnd)),
   ];
+  const eventsByOffset = groupBy(events, ({ range }) => range.from);
   const distinctEvents = uniqBy(events, ({ range, sentence }) => `${range.from} ${sentence}`);
   return sortBy(
-    distinctEvents.filter((event) => !isRedundant(event, events)),
+    distinctEvents.filter((event) => !isRedundant(event, eventsByOffset[event.range.from] ?? [])),
     [({ range }) => getLineNumber(trace.graph.source, range.from)],
   );
 }

@@ -1,18 +1,17 @@
-import { type FlowGraph, type FlowNode, getDestination } from './FlowGraph';
+import { type FlowGraph, type FlowNode, getDestination, listLocalNodes } from './FlowGraph';
 import { type AccessKind, doPlacesOverlap, isWithinPlace, type MirPlace } from './mir';
 import type { VariableTrace } from './VariableTrace';
 
 const READING_KINDS: readonly AccessKind[] = ['borrow', 'copy', 'read', 'storageLive'];
 
 /** Returns the statements whose results flow into `assignment`, and `assignment` itself. */
-function findSourceNodes({ nodes }: FlowGraph, assignment: FlowNode): FlowNode[] {
+function findSourceNodes(graph: FlowGraph, assignment: FlowNode): FlowNode[] {
   const sourceNodes = new Set([assignment]);
   for (const { accesses } of sourceNodes) {
-    const operands = accesses.filter(({ kind }) => kind !== 'assign');
-    for (const node of nodes) {
-      const localIndex = getDestination(node)?.localIndex;
-      if (operands.some(({ mirPlace }) => mirPlace.localIndex === localIndex))
-        sourceNodes.add(node);
+    for (const { mirPlace } of accesses.filter(({ kind }) => kind !== 'assign')) {
+      for (const node of listLocalNodes(graph, mirPlace)) {
+        if (getDestination(node)?.localIndex === mirPlace.localIndex) sourceNodes.add(node);
+      }
     }
   }
   return [...sourceNodes];
@@ -66,6 +65,7 @@ export function findEndedBorrows({ graph, variable, accesses }: VariableTrace): 
   return new Set(
     assignments.flatMap((assignment) => {
       const borrowedPlaces = listBorrowedPlaces(graph, assignment);
+      if (borrowedPlaces.length === 0) return [];
       const invalidations = listNodesUntilAssignment([assignment]).filter(
         (node) =>
           !assignments.includes(node) &&

@@ -1,6 +1,5 @@
-import { minBy, partition } from 'es-toolkit';
-
 import type { OffsetRange } from '@/lib/documents/positions';
+import { findPartitionIndex } from '@/lib/findPartitionIndex';
 
 import type { FlowGraph, FlowNode } from './FlowGraph';
 import { findEnclosingBlock, isWithinRange, type SourceCode } from './SourceCode';
@@ -10,12 +9,26 @@ function isInBlock({ range }: FlowNode, block: OffsetRange): boolean {
   return range !== null && isWithinRange(range, block) && range.from < block.to;
 }
 
+/** Returns the index in `positionedNodes` of the first node that is past `offset`. */
+function findIndexAfter({ positionedNodes }: FlowGraph, offset: number): number {
+  return findPartitionIndex(positionedNodes, ({ position }) => (position ?? 0) > offset);
+}
+
+/** Returns the node of `block` that is the first in the text after `offset`. */
+function findNextNode(graph: FlowGraph, block: OffsetRange, offset: number): FlowNode | undefined {
+  const endIndex = findIndexAfter(graph, block.to);
+  for (let index = findIndexAfter(graph, offset); index < endIndex; index++) {
+    const node = graph.positionedNodes[index];
+    if (node !== undefined && isInBlock(node, block)) return node;
+  }
+  return undefined;
+}
+
 /** The first statement in the text need not run first: `a = b` evaluates `b` before `a`. */
-function findFirstExecutedNode(nodes: FlowNode[]): FlowNode | undefined {
-  const candidates = new Set(nodes);
-  let firstNode = minBy(nodes, ({ position }) => position ?? 0);
-  for (let node = firstNode?.parent; node; node = node.parent) {
-    if (candidates.has(node)) firstNode = node;
+function findFirstExecutedNode(nextNode: FlowNode, block: OffsetRange, offset: number): FlowNode {
+  let firstNode = nextNode;
+  for (let node = nextNode.parent; node && node.maxPathPosition > offset; node = node.parent) {
+    if ((node.position ?? 0) > offset && isInBlock(node, block)) firstNode = node;
   }
   return firstNode;
 }
@@ -58,16 +71,15 @@ function findExitNodes(node: FlowNode, block: OffsetRange, offset: number): Flow
  * Returns the statements that would run next after code inserted at `offset`. The result is empty
  * where the dump does not determine them, as in a block that only panics.
  */
-export function findNodesAtOffset({ nodes, source }: FlowGraph, offset: number): FlowNode[] {
+export function findNodesAtOffset(graph: FlowGraph, offset: number): FlowNode[] {
+  const { positionedNodes, source } = graph;
   const block = findEnclosingBlock(source, offset);
-  const [subsequentNodes, precedingNodes] = partition(
-    nodes.filter((node) => node.position !== null && isInBlock(node, block)),
-    ({ position }) => (position ?? 0) > offset,
-  );
-  const nextNode = findFirstExecutedNode(subsequentNodes);
-  if (nextNode !== undefined) return [nextNode];
+  const nextNode = findNextNode(graph, block, offset);
+  if (nextNode !== undefined) return [findFirstExecutedNode(nextNode, block, offset)];
 
-  const exits = precedingNodes
+  const exits = positionedNodes
+    .slice(findIndexAfter(graph, block.from - 1), findIndexAfter(graph, offset))
+    .filter((node) => isInBlock(node, block))
     .map((node) => ({ node, exitNodes: findExitNodes(node, block, offset) }))
     .filter(({ exitNodes }) => exitNodes.length > 0);
   const fallthroughs = exits.filter(({ node }) => !isBeforeJump(source, node, block));

@@ -52,12 +52,14 @@ function isReentry(node: FlowNode, lineEnd: number): boolean {
 
 /**
  * Returns the variables that are in scope when execution reaches a 1-based line. With `isInsideLine`,
- * as in the frame of a caller, any part of the line may have run.
+ * as in the frame of a caller, any part of the line may have run. Each variable takes a pass over the
+ * graph, so `names` can limit the result.
  */
 export function listVariableStates(
   graph: FlowGraph,
   lineNumber: number,
   isInsideLine = false,
+  names?: readonly string[],
 ): AnalyzedVariable[] {
   const line = graph.source.content.line(lineNumber);
   const startNodes = findNodesAtOffset(graph, line.from);
@@ -70,7 +72,8 @@ export function listVariableStates(
         .flatMap((node) => [node, ...node.successors])
     : lineNodes.filter((node) => isBlockEnd || isReentry(node, line.to));
 
-  return uniqBy(graph.variables, ({ range }) => range.from).flatMap((variable) => {
+  const variables = graph.variables.filter(({ name }) => names?.includes(name) ?? true);
+  return uniqBy(variables, ({ range }) => range.from).flatMap((variable) => {
     const { getFacts, accesses, endedBorrows } = getDataflow(graph, variable);
     const declarationLineNumber = getLineNumber(graph.source, variable.range.from);
     // A pattern such as that of a match arm binds its variables before the rest of its line runs.

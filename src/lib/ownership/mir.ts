@@ -46,6 +46,7 @@ export interface Access {
 export interface Statement {
   /** Without string and character literals. */
   code: string;
+  /** Statements whose spans are equal share one object. */
   span: MirSpan | null;
   /** In the order of execution. */
   accesses: Access[];

@@ -18,6 +18,8 @@ const KINDS_BY_PREFIX: Record<string, AccessKind> = {
   'StorageDead(': 'storageDead',
 };
 
+const PREFIX_ENTRIES = Object.entries(KINDS_BY_PREFIX);
+
 /** These name a place, but neither use nor change its value. */
 const ANNOTATION_PATTERN = /^(FakeRead|AscribeUserType|BackwardIncompatibleDropHint)\(/;
 
@@ -106,7 +108,7 @@ export function parseAccesses(code: string, localTypes: ReadonlyMap<number, stri
   const operands: Access[] = [];
   const destinations: Access[] = [];
   for (const { mirPlace, startIndex, endIndex } of parsePlaces(code, localTypes)) {
-    const kind = Object.entries(KINDS_BY_PREFIX).find(([prefix]) =>
+    const kind = PREFIX_ENTRIES.find(([prefix]) =>
       code.endsWith(prefix, startIndex),
     )?.[1];
     if (kind !== undefined) {

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import {
   type Access,
   type Loan,
@@ -84,6 +86,7 @@ function parseSuccessors(terminator: string, blocks: BlocksByName): number[] {
 }
 
 function parseStatements(blocks: BlocksByName, localTypes: Map<number, string>): Statement[] {
+  const getSpan = memoize(parseSpan);
   return [...blocks.values()].flatMap(({ firstIndex, lines }) =>
     lines.map((line, offset) => {
       const [, rawCode, spanText = ''] = STATEMENT_PATTERN.exec(line) ?? [];
@@ -92,7 +95,7 @@ function parseStatements(blocks: BlocksByName, localTypes: Map<number, string>):
       const isTerminator = offset === lines.length - 1;
       return {
         code,
-        span: parseSpan(spanText),
+        span: getSpan(spanText),
         accesses: parseAccesses(code, localTypes),
         successorIndexes: isTerminator ? parseSuccessors(code, blocks) : [firstIndex + offset + 1],
       };

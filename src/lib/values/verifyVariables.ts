@@ -70,16 +70,17 @@ const cachedVariables = new WeakMap<readonly FlowGraph[], Map<string, AnalyzedVa
 function listAnalyzedVariables(
   graphs: readonly FlowGraph[],
   { functionName, lineNumber, isInsideLine }: ExecutionLocation,
+  names: readonly string[],
 ): AnalyzedVariable[] {
   const variablesByLocation = cachedVariables.get(graphs) ?? new Map<string, AnalyzedVariable[]>();
-  const key = `${functionName} ${lineNumber} ${isInsideLine}`;
+  const key = `${functionName} ${lineNumber} ${isInsideLine} ${names.join(' ')}`;
   const variables =
     variablesByLocation.get(key) ??
     graphs
       // A closure shares lines with the function around it.
       .filter((graph) => countClosures(graph.body.name) === countClosures(functionName))
       .filter((graph) => isLineInBody(graph, lineNumber))
-      .flatMap((graph) => listVariableStates(graph, lineNumber, isInsideLine));
+      .flatMap((graph) => listVariableStates(graph, lineNumber, isInsideLine, names));
   cachedVariables.set(graphs, variablesByLocation.set(key, variables));
   return variables;
 }
@@ -98,18 +99,23 @@ export function verifyVariables(
   { source, graphs, isPending }: FileAnalysis,
   location: ExecutionLocation,
 ): DebugVariable[] {
-  const analyzedVariables = listAnalyzedVariables(graphs, location);
   const writtenVariables = variables.filter(
     (variable) => source === null || isWrittenInSource(source, variable),
   );
   const visibleVariables = uniqBy(writtenVariables.reverse(), ({ name }) => name).reverse();
+  const primitives = new Set(
+    visibleVariables.filter((variable) => source !== null && isAlwaysLive(source, variable)),
+  );
+  const names = visibleVariables
+    .filter((variable) => !primitives.has(variable))
+    .map(({ name }) => name);
+  const analyzedVariables = listAnalyzedVariables(graphs, location, names);
   return visibleVariables.map((variable) => {
     const analyzedVariable = analyzedVariables.find(
       ({ name, declarationLineNumber }) =>
         name === variable.name && declarationLineNumber === variable.declarationLineNumber,
     );
-    const isPrimitive = source !== null && isAlwaysLive(source, variable);
-    const state = isPrimitive ? 'live' : (analyzedVariable?.state ?? 'unverified');
+    const state = primitives.has(variable) ? 'live' : (analyzedVariable?.state ?? 'unverified');
     // gdb writes a reference and a `Box` as `*mut T`.
     const analyzedType = formatType(analyzedVariable?.type ?? '');
     const type =
