@@ -26,18 +26,24 @@ test.each([
   expect(drawMarks(base, current)).toBe(expectedMarks);
 });
 
-test('marks one range when there are too many edits to compare', () => {
-  const createLines = (prefix: string) => [
-    'first',
-    ...range(500).map((index) => prefix + String(index)),
-    'last',
-  ];
+test('marks each of 500 rewritten lines on its own', () => {
+  const createLines = (prefix: string) =>
+    range(500).flatMap((index) => [prefix + String(index), '}']);
 
   const changes = computeLineChanges(createLines('old'), createLines('new'));
 
-  expect(changes).toEqual([
-    { startIndex: 1, lineCount: 500, oldLines: createLines('old').slice(1, -1) },
-  ]);
+  expect(changes).toEqual(
+    range(500).map((index) => ({ startIndex: 2 * index, lineCount: 1, oldLines: [`old${index}`] })),
+  );
+});
+
+test('marks one range when there are too many moved lines to compare', () => {
+  const oldLines = range(500).map(String);
+  const newLines = [...oldLines].reverse();
+
+  const changes = computeLineChanges(['first', ...oldLines, 'last'], ['first', ...newLines, 'last']);
+
+  expect(changes).toEqual([{ startIndex: 1, lineCount: 500, oldLines }]);
 });
 
 test('the lines that are not added or modified appear in the base, in order', () => {

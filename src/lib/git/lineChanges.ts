@@ -1,5 +1,5 @@
 import { diffArrays } from 'diff';
-import { takeWhile } from 'es-toolkit';
+import { range, takeWhile } from 'es-toolkit';
 
 /** The diff takes quadratic time in the edit distance, and runs on the JavaScript thread. */
 const MAX_EDIT_DISTANCE = 400;
@@ -26,21 +26,49 @@ function findOuterChange(baseLines: string[], currentLines: string[]): LineChang
   };
 }
 
+/** Returns the indexes of the `lines` that `otherLines` has too. */
+function listSharedIndexes(lines: string[], otherLines: string[]): number[] {
+  const otherLineSet = new Set<string | undefined>(otherLines);
+  return range(lines.length).filter((index) => otherLineSet.has(lines[index]));
+}
+
+/**
+ * As git does, this compares only the lines that both texts have, since no other line can match.
+ * New and rewritten lines therefore add nothing to the edit distance.
+ */
 export function computeLineChanges(baseLines: string[], currentLines: string[]): LineChange[] {
-  const parts = diffArrays(baseLines, currentLines, { maxEditLength: MAX_EDIT_DISTANCE });
+  const baseIndexes = listSharedIndexes(baseLines, currentLines);
+  const currentIndexes = listSharedIndexes(currentLines, baseLines);
+  const parts = diffArrays(
+    baseIndexes.map((index) => baseLines[index]),
+    currentIndexes.map((index) => currentLines[index]),
+    { maxEditLength: MAX_EDIT_DISTANCE },
+  );
   if (parts === undefined) return [findOuterChange(baseLines, currentLines)];
 
   const changes: LineChange[] = [];
+  let baseStartIndex = 0;
   let startIndex = 0;
-  for (const [partIndex, part] of parts.entries()) {
-    const previousPart = parts[partIndex - 1];
-    if (part.added) {
-      const oldLines = previousPart?.removed ? previousPart.value : [];
-      changes.push({ startIndex, lineCount: part.count, oldLines });
-    } else if (part.removed && !parts[partIndex + 1]?.added) {
-      changes.push({ startIndex, lineCount: 0, oldLines: part.value });
+
+  /** The lines since the previous match are a change. The end of both texts is the last match. */
+  function addMatch(baseIndex = baseLines.length, index = currentLines.length): void {
+    if (baseIndex > baseStartIndex || index > startIndex) {
+      const oldLines = baseLines.slice(baseStartIndex, baseIndex);
+      changes.push({ startIndex, lineCount: index - startIndex, oldLines });
     }
-    if (!part.removed) startIndex += part.count;
+    baseStartIndex = baseIndex + 1;
+    startIndex = index + 1;
   }
+
+  let baseCount = 0;
+  let currentCount = 0;
+  for (const { added, removed, count } of parts) {
+    for (let offset = 0; offset < count && !added && !removed; offset++) {
+      addMatch(baseIndexes[baseCount + offset], currentIndexes[currentCount + offset]);
+    }
+    if (!added) baseCount += count;
+    if (!removed) currentCount += count;
+  }
+  addMatch();
   return changes;
 }
