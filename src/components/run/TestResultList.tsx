@@ -3,7 +3,7 @@ import closeCircleLine from '@iconify-icons/ri/close-circle-line';
 import indeterminateCircleLine from '@iconify-icons/ri/indeterminate-circle-line';
 import { partition } from 'es-toolkit';
 import { usePathname } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useOpenLocation } from '@/hooks/useOpenLocation';
@@ -45,14 +45,15 @@ function TestFailure({ result }: { result: TestResult }): ReactNode {
   );
 }
 
-function renderResult({ item }: { item: TestResult }): ReactElement {
-  if (item.outcome === 'failed') return <TestFailure result={item} />;
+/** Memoized, because the list renders again for each batch of output while the tests run. */
+const TestRow = memo(function TestRow({ result }: { result: TestResult }): ReactNode {
+  if (result.outcome === 'failed') return <TestFailure result={result} />;
   return (
     <View className="px-3 py-1">
-      <TestName result={item} />
+      <TestName result={result} />
     </View>
   );
-}
+});
 
 /** Lists the failures first. */
 export function TestResultList({ results }: { results: readonly TestResult[] }): ReactNode {
@@ -62,7 +63,7 @@ export function TestResultList({ results }: { results: readonly TestResult[] }):
   return (
     <SelectableList
       data={partition(results, ({ outcome }) => outcome === 'failed').flat()}
-      renderItem={renderResult}
+      renderItem={({ item }) => <TestRow result={item} />}
       keyExtractor={(result) => String(result.index)}
       getItemType={(result) => result.outcome}
       contentContainerStyle={CONTENT_STYLE}
