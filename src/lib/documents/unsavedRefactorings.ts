@@ -15,8 +15,7 @@ export interface UnsavedStep extends Pick<OpenFile, 'savedChecksum'> {
   newContent: Text;
 }
 
-/** Returns the oldest step first. */
-export function listUnsavedSteps(file: OpenFile): UnsavedStep[] {
+function replayUnsavedSteps(file: OpenFile): UnsavedStep[] {
   const { id: fileId, savedChecksum, undoStack } = file;
   if (!undoStack.some(({ workspaceEdit }) => workspaceEdit !== undefined)) return [];
   const historyPath = findHistoryPath(file, file.savedContent);
@@ -32,6 +31,16 @@ export function listUnsavedSteps(file: OpenFile): UnsavedStep[] {
     }
     newContent = oldContent;
   }
+  return steps;
+}
+
+/** Cached, because each backup lists the steps of every open file, and few files have changed. */
+const stepsByFile = new WeakMap<OpenFile, readonly UnsavedStep[]>();
+
+/** Returns the oldest step first. */
+export function listUnsavedSteps(file: OpenFile): readonly UnsavedStep[] {
+  const steps = stepsByFile.get(file) ?? replayUnsavedSteps(file);
+  stepsByFile.set(file, steps);
   return steps;
 }
 

@@ -31,17 +31,21 @@ function listReplacements({ operations }: DiagnosticFix): FileReplacement[] {
 
 function isConflicting(first: FileReplacement, second: FileReplacement): boolean {
   const isOverlapping = first.from < second.to && second.from < first.to;
-  return first.path === second.path && (isOverlapping || first.from === second.from);
+  return isOverlapping || first.from === second.from;
 }
 
 /** Returns the replacements of each automatic fix that conflicts with no earlier one. */
 export function selectCompatibleFixes(diagnostics: readonly Diagnostic[]): FileReplacement[][] {
   const fixes: FileReplacement[][] = [];
+  const acceptedByPath = new Map<string, FileReplacement[]>();
+  const listAccepted = (path: string): FileReplacement[] => acceptedByPath.get(path) ?? [];
   const overlapsAcceptedFix = (replacement: FileReplacement): boolean =>
-    fixes.some((parts) => parts.some((part) => isConflicting(part, replacement)));
+    listAccepted(replacement.path).some((part) => isConflicting(part, replacement));
   for (const fix of diagnostics.map(findAutomaticFix)) {
     const replacements = fix && listReplacements(fix);
-    if (replacements && !replacements.some(overlapsAcceptedFix)) fixes.push(replacements);
+    if (replacements === undefined || replacements.some(overlapsAcceptedFix)) continue;
+    fixes.push(replacements);
+    for (const part of replacements) acceptedByPath.set(part.path, [...listAccepted(part.path), part]);
   }
   return fixes;
 }

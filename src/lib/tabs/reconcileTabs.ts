@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { groupBy, sortBy } from 'es-toolkit';
 
 import { setViewIds } from '@/lib/documents/fileViews';
 import type { OpenFile } from '@/lib/documents/OpenFile';
@@ -13,9 +13,8 @@ export interface TabSession {
 }
 
 /** The current view comes first: the focused one, or else the one that was current before. */
-function listViewIds(layout: TabLayout, file: OpenFile): string[] {
-  const focusedTabId = getFocusedTab(layout)?.id;
-  const tabs = listTabs(layout).filter(({ kind, fileId }) => kind === 'code' && fileId === file.id);
+function listViewIds(file: OpenFile, tabs: readonly Tab[], focusedTabId?: string): string[] {
+  if (tabs.length < 2) return tabs.map(({ id }) => id);
   const criteria = [({ id }: Tab) => id !== focusedTabId, ({ id }: Tab) => id !== file.viewId];
   return sortBy(tabs, criteria).map(({ id }) => id);
 }
@@ -28,5 +27,13 @@ export function reconcileTabs({ files, layout: oldLayout }: TabSession): TabSess
   for (const { id, viewId } of files.filter((file) => !shownFileIds.has(file.id))) {
     layout = putTab(layout, { id: viewId, kind: 'code', fileId: id }, layout.focusedPaneIndex);
   }
-  return { files: files.map((file) => setViewIds(file, listViewIds(layout, file))), layout };
+  const focusedTabId = getFocusedTab(layout)?.id;
+  const codeTabs = listTabs(layout).filter((tab) => tab.kind === 'code');
+  const tabsByFileId = groupBy(codeTabs, ({ fileId }) => fileId);
+  return {
+    files: files.map((file) =>
+      setViewIds(file, listViewIds(file, tabsByFileId[file.id] ?? [], focusedTabId)),
+    ),
+    layout,
+  };
 }

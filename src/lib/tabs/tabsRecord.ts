@@ -43,9 +43,10 @@ export function createTabsRecord(
   { files, layout }: TabSession,
   projectDirectory: string,
 ): TabsRecord {
+  const filesById = new Map<string | null, OpenFile>(files.map((file) => [file.id, file]));
   const tabs = layout.panes.flatMap((pane, paneIndex) =>
     pane.tabs.map((tab): StoredTab => {
-      const file = files.find(({ id }) => id === tab.fileId);
+      const file = filesById.get(tab.fileId);
       const view = findView(file, tab.id);
       return {
         kind: tab.kind,

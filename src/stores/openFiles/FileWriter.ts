@@ -8,6 +8,7 @@ import { getBaseName, getParentDirectory } from '@/lib/paths';
 
 import { reloadFile, synchronizeFile } from './diskChanges';
 import type { OpenFilesContext } from './OpenFilesContext';
+import type { ProjectTabs } from './ProjectTabs';
 
 const CONFLICT_MESSAGES: Record<DiskConflict, string> = {
   changed: 'It was changed outside the editor. Choose a version in its tab.',
@@ -36,11 +37,11 @@ async function overwriteFile(
 export async function writeUnlessConflicting(
   context: OpenFilesContext,
   fileToWrite: OpenFile,
-  flushSession: () => Promise<void>,
+  backUpFile: ProjectTabs['backUpFile'],
 ): Promise<void> {
   if (!fileToWrite.isDirty) return;
   // If the app died after the write, an older recovery copy would hide the saved text.
-  await flushSession();
+  await backUpFile(fileToWrite);
   await synchronizeFile(context, fileToWrite.id);
   const file = context.table.getFile(fileToWrite.id);
   if (file?.conflict) throw new UserError(CONFLICT_MESSAGES[file.conflict]);
@@ -50,7 +51,7 @@ export async function writeUnlessConflicting(
 
 export function createFileWriter(
   context: OpenFilesContext,
-  flushSession: () => Promise<void>,
+  { backUpFile, flushSession }: ProjectTabs,
 ): FileWriter {
   const { table, enqueueDiskTask } = context;
   const { fileSystem } = context.system;
@@ -91,7 +92,7 @@ export function createFileWriter(
 
   return {
     writeFile: (fileId) =>
-      runFileTask(fileId, 'save', (file) => writeUnlessConflicting(context, file, flushSession)),
+      runFileTask(fileId, 'save', (file) => writeUnlessConflicting(context, file, backUpFile)),
     keepEditorVersion: (fileId) => runFileTask(fileId, 'save', recreateFile),
     keepDiskVersion: (fileId) => runFileTask(fileId, 'reload', revertFile),
   };

@@ -10,7 +10,7 @@ import { findProject } from '../projects/ProjectsState';
 import type { OpenFilesContext } from './OpenFilesContext';
 import { readSession } from './readSession';
 import { recoverOrphanedText } from './recoverOrphanedText';
-import { createSessionWriter } from './SessionWriter';
+import { createSessionWriter, type SessionWriter } from './SessionWriter';
 
 /**
  * Makes the tabs follow their project as it is opened, renamed and deleted. A project's tabs stay
@@ -22,6 +22,7 @@ export interface ProjectTabs {
   /** Restores what the last app process left. Call it once. */
   restoreAtStartup: () => Promise<void>;
   flushSession: () => Promise<void>;
+  backUpFile: SessionWriter['backUpFile'];
   dispose: () => void;
 }
 
@@ -98,6 +99,7 @@ export function createProjectTabs(
       await Promise.all([showActiveProject(), enqueueRecovery()]);
     },
     flushSession: sessionWriter.flushSession,
+    backUpFile: sessionWriter.backUpFile,
     dispose() {
       subscriptions.dispose();
       sessionWriter.dispose();

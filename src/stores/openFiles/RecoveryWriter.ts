@@ -31,6 +31,7 @@ interface Journal {
 export interface RecoveryWriter {
   /** Registers a file whose text has just been read from its recovery copy. */
   addRecoveredFile: (file: OpenFile) => void;
+  hasCurrentCopy: (file: OpenFile) => boolean;
   /** Starts one task for each copy. Wait for all of them before the next call. */
   updateCopies: () => Promise<void>[];
   dispose: () => void;
@@ -122,6 +123,7 @@ export function createRecoveryWriter(
 
   return {
     addRecoveredFile: (file) => copiedFiles.set(file.id, file),
+    hasCurrentCopy: (file) => hasSameRecoveryCopy(file, copiedFiles.get(file.id)),
     updateCopies() {
       const { files } = table.getState();
       const closedFiles = [...copiedFiles.values()].filter(({ id }) => !(id in files));

@@ -37,6 +37,8 @@ export interface SessionWriter {
   removeProject: (projectId: string) => Promise<void>;
   /** Never rejects. A failure is reported once, until a flush succeeds. */
   flushSession: () => Promise<void>;
+  /** Flushes unless `file` is backed up, since a flush takes time for every open file. */
+  backUpFile: (file: OpenFile) => Promise<void>;
   dispose: () => void;
 }
 
@@ -137,6 +139,10 @@ export function createSessionWriter(
       return enqueueWrite(() => storage.tabsRecords.deleteRecord(projectId));
     },
     flushSession,
+    backUpFile: (file) =>
+      enqueueWrite(async () => {
+        if (isFailing || !recoveryWriter.hasCurrentCopy(file)) await writeChanges();
+      }),
     dispose: createDisposableStore(unsubscribe, flushTimer.cancelTimer, recoveryWriter).dispose,
   };
 }

@@ -41,7 +41,7 @@ function describeReplayFailure(error: unknown): string {
 export function createUndoHistory(
   context: OpenFilesContext,
   changeFiles: (task: () => Promise<void>) => Promise<void>,
-  flushSession: () => Promise<void>,
+  backUpFile: (file: OpenFile) => Promise<void>,
 ): UndoHistory {
   const { feedback, table } = context;
   /** The tabs of the files that undoing an edit deleted, kept for their redo steps. */
@@ -71,7 +71,7 @@ export function createUndoHistory(
       ({ content }) => content.length === 0,
     );
     for (const file of [...restoredFiles, ...emptiedFiles]) {
-      await writeUnlessConflicting(context, file, flushSession);
+      await writeUnlessConflicting(context, file, backUpFile);
     }
     await deleteCreatedPaths(context, projectId, workspaceEdit);
   }

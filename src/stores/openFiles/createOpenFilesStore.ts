@@ -32,7 +32,7 @@ export function createOpenFilesStore(dependencies: OpenFilesDependencies): OpenF
     const editActions = createEditActions(context);
     const diskCheckActions = createDiskCheckActions(context, diskChanged.emitEvent);
     const projectTabs = createProjectTabs(context, diskCheckActions.checkDiskChanges);
-    const history = createUndoHistory(context, changeFiles, projectTabs.flushSession);
+    const history = createUndoHistory(context, changeFiles, projectTabs.backUpFile);
     const saveActions = createSaveActions(context, projectTabs, history, editActions.formatFile);
     const tabActions = createTabActions(context, saveActions.closeFile);
     trackJumpHistory(table);

@@ -34,7 +34,7 @@ export function createSaveActions(
   formatFile: OpenFilesActions['formatFile'],
 ): SaveActions {
   const { feedback, settings, table, enqueueDiskTask } = context;
-  const writer = createFileWriter(context, projectTabs.flushSession);
+  const writer = createFileWriter(context, projectTabs);
   const autoSaver = createAutoSaver(context, autoSaveFile);
 
   function autoSaveFile({ id, path }: OpenFile): void {

@@ -33,6 +33,19 @@ async function expectOriginalProject({ disk, saveAll }: Workspace) {
   expect(texts).toEqual(['mod a;', 'use a;', 'module']);
 }
 
+test('saving the files of a refactoring does not store its steps again for each file', async () => {
+  const session = await startProject();
+  await renameModule(session, 'a', 'b');
+  await session.actions.flushSession();
+  const writeFile = jest.spyOn(session.services.fileSystem, 'writeFileAtomically');
+
+  await session.saveAll();
+
+  expect(writeFile.mock.calls.map(([path]) => path)).toEqual(
+    [MAIN, LIB].map(session.disk.resolvePath),
+  );
+});
+
 describe('after a relaunch', () => {
   test('Discard reverts each unsaved rename of a module in every file', async () => {
     const session = await startProject();

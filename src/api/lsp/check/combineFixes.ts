@@ -1,5 +1,5 @@
 import { ChangeSet, type Text } from '@codemirror/state';
-import { sortBy, unionBy, uniqBy } from 'es-toolkit';
+import { groupBy, sortBy, unionBy, uniqBy } from 'es-toolkit';
 
 import type { EditOperation, TextEdit } from '@/lib/documents/FileOperation';
 import { getTextRange } from '@/lib/documents/positions';
@@ -29,8 +29,9 @@ interface Draft {
 }
 
 function applyReplacements(drafts: readonly Draft[], replacements: FileReplacement[]): Draft[] {
+  const replacementsByPath = groupBy(replacements, ({ path }) => path);
   const changedDrafts = uniqBy(replacements, ({ path }) => path).map(({ path, content }) => {
-    const fileReplacements = replacements.filter((replacement) => replacement.path === path);
+    const fileReplacements = replacementsByPath[path] ?? [];
     const changes = ChangeSet.of(sortBy(fileReplacements, ['from', 'to']), content.length);
     const draft = drafts.find((candidate) => candidate.path === path);
     return draft
