@@ -41,7 +41,10 @@ test('marks one range when there are too many moved lines to compare', () => {
   const oldLines = range(500).map(String);
   const newLines = [...oldLines].reverse();
 
-  const changes = computeLineChanges(['first', ...oldLines, 'last'], ['first', ...newLines, 'last']);
+  const changes = computeLineChanges(
+    ['first', ...oldLines, 'last'],
+    ['first', ...newLines, 'last'],
+  );
 
   expect(changes).toEqual([{ startIndex: 1, lineCount: 500, oldLines }]);
 });

@@ -45,7 +45,8 @@ export function selectCompatibleFixes(diagnostics: readonly Diagnostic[]): FileR
     const replacements = fix && listReplacements(fix);
     if (replacements === undefined || replacements.some(overlapsAcceptedFix)) continue;
     fixes.push(replacements);
-    for (const part of replacements) acceptedByPath.set(part.path, [...listAccepted(part.path), part]);
+    for (const part of replacements)
+      acceptedByPath.set(part.path, [...listAccepted(part.path), part]);
   }
   return fixes;
 }

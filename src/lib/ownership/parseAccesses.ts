@@ -108,9 +108,7 @@ export function parseAccesses(code: string, localTypes: ReadonlyMap<number, stri
   const operands: Access[] = [];
   const destinations: Access[] = [];
   for (const { mirPlace, startIndex, endIndex } of parsePlaces(code, localTypes)) {
-    const kind = PREFIX_ENTRIES.find(([prefix]) =>
-      code.endsWith(prefix, startIndex),
-    )?.[1];
+    const kind = PREFIX_ENTRIES.find(([prefix]) => code.endsWith(prefix, startIndex))?.[1];
     if (kind !== undefined) {
       operands.push({ kind, mirPlace });
     } else if (startIndex === 0 && code.startsWith(' = ', endIndex)) {

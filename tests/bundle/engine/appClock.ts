@@ -8,7 +8,7 @@ let appTimeMs = 0;
 let appStartMs: number | null = null;
 
 /** Node.js 20 has no `threadCpuUsage`. The file's first field is that time, in nanoseconds. */
-function getThreadCpuTimeMs(): number {
+export function getThreadCpuTimeMs(): number {
   // This call makes Linux bring the field up to date. It otherwise lags by up to a scheduler tick.
   process.cpuUsage();
   readSync(schedulerStatistics, buffer, 0, buffer.length, 0);
