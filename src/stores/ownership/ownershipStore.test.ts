@@ -36,6 +36,30 @@ test('invalidates the report when another file is edited', async () => {
   expect(session.getResult()).toEqual({ status: 'outdated' });
 });
 
+test('keeps the report when its file is saved and the disk is checked, as by a build', async () => {
+  const session = await createSession();
+  await session.showOwnership();
+  const { saveFile, checkDiskChanges } = session.stores.openFiles.getState();
+
+  await saveFile(session.getActiveFile().id);
+  await checkDiskChanges();
+  await advancePastDebounces();
+
+  expect(session.getResult()?.status).toBe('ready');
+});
+
+test('invalidates the report when a file without a tab changes on disk', async () => {
+  const session = await createSession();
+  await session.showOwnership();
+  const otherPath = session.getActiveFile().path.replace('main.rs', 'other.rs');
+
+  await session.system.fileSystem.writeFileAtomically(otherPath, encodeUtf8('fn other() {}'));
+  await session.stores.openFiles.getState().checkDiskChanges();
+  await advancePastDebounces();
+
+  expect(session.getResult()).toEqual({ status: 'outdated' });
+});
+
 test('drops the response for text that was edited meanwhile', async () => {
   const session = await createSession();
 

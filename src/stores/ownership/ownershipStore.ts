@@ -16,6 +16,7 @@ import { createTaskGroup } from '@/lib/TaskGroup';
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { OpenFileEvent, OpenFilesStore } from '../openFiles/OpenFilesStore';
 import { selectActiveFile, selectProjectFiles } from '../openFiles/selectors';
+import { createSourceChangeDetector } from './createSourceChangeDetector';
 
 type OwnershipResult =
   | { status: 'loading' }
@@ -87,6 +88,8 @@ export function createOwnershipStore(dependencies: OwnershipDependencies): Owner
   const { feedback, openFiles } = dependencies;
   const tasks = createTaskGroup();
   let project: AnalyzedProject | null = null;
+  /** Belongs to the latest request. */
+  let hasSourceChanged: (() => Promise<boolean>) | null = null;
 
   return createStore<OwnershipState>()((setState, getState) => {
     function setResult(result: OwnershipResult): void {
@@ -113,6 +116,7 @@ export function createOwnershipStore(dependencies: OwnershipDependencies): Owner
         return closeView();
       }
       void tasks.cancelTasks();
+      hasSourceChanged = project && createSourceChangeDetector(dependencies, project);
       const name = file.content.sliceString(nameRange.from, nameRange.to);
       setState({
         view: { fileId: file.id, name, nameOffset: nameRange.from, result: { status: 'loading' } },
@@ -144,6 +148,13 @@ export function createOwnershipStore(dependencies: OwnershipDependencies): Owner
       if (view === null || view.result.status === 'outdated') return;
       void tasks.cancelTasks();
       setResult({ status: 'outdated' });
+    }
+
+    async function handleDiskChange(): Promise<void> {
+      const detector = hasSourceChanged;
+      const { view } = getState();
+      if (detector === null || view === null || view.result.status === 'outdated') return;
+      if ((await detector()) && detector === hasSourceChanged) markOutdated();
     }
 
     function handleFileEvent(event: OpenFileEvent): void {
@@ -188,7 +199,7 @@ export function createOwnershipStore(dependencies: OwnershipDependencies): Owner
             if (project === trackedProject) project = null;
             return closeView();
           },
-          openFiles.getState().onDiskChange(markOutdated),
+          openFiles.getState().onDiskChange(() => void handleDiskChange()),
           openFiles.getState().onFileEvent(handleFileEvent),
         ).disposeAsync;
       },
