@@ -23,3 +23,13 @@ export function createUtf8LineDecoder(): (chunk: Uint8Array) => string[] {
     return lines;
   };
 }
+
+/** Returns a function that decodes one stream, and returns its last `maxLength` code units so far. */
+export function createUtf8TailDecoder(maxLength: number): (chunk: Uint8Array) => string {
+  const decodeChunk = createUtf8StreamDecoder();
+  let tail = '';
+  return (chunk) => {
+    tail = (tail + decodeChunk(chunk)).slice(-maxLength);
+    return tail;
+  };
+}

@@ -67,7 +67,7 @@ async function listMemberManifests(
   directory: string,
 ): Promise<string[]> {
   const manifestText = (await readOptionalText(fileSystem, `${directory}/Cargo.toml`)) ?? '';
-  const { workspace } = manifestSchema.parse(parseToml(manifestText.trimStart()));
+  const { workspace } = manifestSchema.parse(parseToml(manifestText));
   const patterns = (workspace?.members ?? []).map((member) => `${member}/Cargo.toml`);
   return expandPatterns(fileSystem, directory, patterns);
 }

@@ -1,9 +1,9 @@
 import { attempt, compact, uniqBy } from 'es-toolkit';
+import { parse as parseToml } from 'smol-toml';
 import { z } from 'zod';
 
 import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
 import type { CrateSummary } from '@/lib/crates/registryOutput';
-import { parseTomlData } from '@/lib/toml/tomlNodes';
 import type { FileSystemService } from '@/services/FileSystemService';
 
 import { listOptionalDirectory } from '../files/listOptionalDirectory';
@@ -27,7 +27,7 @@ async function readSummary(
   const text = await readOptionalText(fileSystem, `${directory}/${CARGO_MANIFEST_NAME}`);
   // Only `[package]` is parsed: parsing hundreds of complete manifests would take seconds.
   const packageTable = /^\[package\]\n(?:(?!\[).*\n)*/m.exec(text ?? '')?.[0] ?? '';
-  const [, manifest] = attempt(() => manifestSchema.parse(parseTomlData(packageTable)));
+  const [, manifest] = attempt(() => manifestSchema.parse(parseToml(packageTable)));
   if (manifest === null) return undefined;
   const { name, description } = manifest.package;
   return { name, description: description.replace(/\s+/g, ' ').trim() };

@@ -3,7 +3,7 @@ import { debounce } from 'es-toolkit';
 import { UserError } from '@/lib/errors';
 import { parseCloneProgress } from '@/lib/git/cloneOutput';
 import type { TaskContext } from '@/lib/model/cancellableTask';
-import { createUtf8StreamDecoder } from '@/lib/utf8';
+import { createUtf8StreamDecoder, createUtf8TailDecoder } from '@/lib/utf8';
 
 import type { Command, CommandResult, ProcessRunner } from '../process/ProcessRunner';
 
@@ -29,7 +29,7 @@ export async function runRemoteCommand(
   { abortSignal, onProgress }: TaskContext,
 ): Promise<CommandResult> {
   const decodeStdout = createUtf8StreamDecoder();
-  const decodeStderr = createUtf8StreamDecoder();
+  const decodeStderrTail = createUtf8TailDecoder(MAX_STDERR_LENGTH);
   const state = { stdout: '', stderr: '', hasStalled: false };
   const restartStallTimer = debounce(() => {
     state.hasStalled = true;
@@ -45,7 +45,7 @@ export async function runRemoteCommand(
       },
       onStderr(bytes) {
         restartStallTimer();
-        state.stderr = (state.stderr + decodeStderr(bytes)).slice(-MAX_STDERR_LENGTH);
+        state.stderr = decodeStderrTail(bytes);
         const progress = parseCloneProgress(state.stderr);
         if (progress !== null) onProgress(progress);
       },

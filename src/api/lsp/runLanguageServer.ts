@@ -7,7 +7,7 @@ import { convertUriToPath } from '@/lib/language/fileUri';
 import type { Diagnostic } from '@/lib/model/diagnostic';
 import { SIGKILL_EXIT_CODE } from '@/lib/process/exitCodes';
 import { describeProcessExit } from '@/lib/processExit';
-import { createUtf8StreamDecoder } from '@/lib/utf8';
+import { createUtf8TailDecoder } from '@/lib/utf8';
 
 import type { System } from '../System';
 import type { AnalysisScope } from './AnalysisScope';
@@ -82,7 +82,7 @@ export async function runLanguageServer(
   const stdSources = await createStdSources(system, scope);
   await waitForFirstBuild(system, project, abortSignal);
   const { connection, receiveBytes } = createByteConnection((bytes) => server.write(bytes));
-  const decodeStderr = createUtf8StreamDecoder();
+  const decodeStderrTail = createUtf8TailDecoder(MAX_STDERR_LENGTH);
   let stderr = '';
   let fatalError: Error | undefined;
   let latestStatus: ServerStatus | null = null;
@@ -105,7 +105,7 @@ export async function runLanguageServer(
     },
     {
       onStdout: receiveBytes,
-      onStderr: (bytes) => (stderr = (stderr + decodeStderr(bytes)).slice(-MAX_STDERR_LENGTH)),
+      onStderr: (bytes) => (stderr = decodeStderrTail(bytes)),
     },
   );
 

@@ -1,5 +1,5 @@
 import { UserError } from '@/lib/errors';
-import { createUtf8LineDecoder, createUtf8StreamDecoder } from '@/lib/utf8';
+import { createUtf8LineDecoder, createUtf8TailDecoder } from '@/lib/utf8';
 
 import { createCommandFailure } from '../process/commandFailure';
 import type { Command, ProcessRunner } from '../process/ProcessRunner';
@@ -50,7 +50,7 @@ export async function runBsdtar(
   { failureSummary, onStdoutLine, onPoll, ...command }: BsdtarRun,
 ): Promise<void> {
   const decodeStdoutLines = createUtf8LineDecoder();
-  const decodeStderr = createUtf8StreamDecoder();
+  const decodeStderrTail = createUtf8TailDecoder(MAX_STDERR_LENGTH);
   const callbackErrors: unknown[] = [];
   let stderr = '';
 
@@ -68,7 +68,7 @@ export async function runBsdtar(
   }
 
   function onStderr(bytes: Uint8Array): void {
-    stderr = (stderr + decodeStderr(bytes)).slice(-MAX_STDERR_LENGTH);
+    stderr = decodeStderrTail(bytes);
   }
 
   const child = await processRunner.startProcess(

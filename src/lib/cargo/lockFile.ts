@@ -7,6 +7,6 @@ const lockFileSchema = z.object({
 
 /** Lists the members, path dependencies and `[patch]` paths in the text of a Cargo.lock. */
 export function listLocalPackageNames(lockText: string): string[] {
-  const packages = lockFileSchema.parse(parseToml(lockText.trimStart())).package;
+  const packages = lockFileSchema.parse(parseToml(lockText)).package;
   return packages.filter(({ source }) => source === undefined).map(({ name }) => name);
 }

@@ -1,8 +1,8 @@
 import { isPlainObject, pick } from 'es-toolkit';
+import { parse as parseToml } from 'smol-toml';
 import { z } from 'zod';
 
 import { deleteTomlValue, setTomlValue, updateTomlArray } from '../toml/editToml';
-import { parseTomlData } from '../toml/tomlNodes';
 import { type DependencyRequest, type FeatureSelection, SOURCE_KEYS } from './DependencyRequest';
 
 const KINDS_BY_TABLE = {
@@ -75,7 +75,7 @@ function listPlatformDependencies(parentTable: unknown, platform?: string): Mani
 
 /** Throws for invalid TOML, and for an entry whose values have the wrong types. */
 export function listManifestDependencies(manifestText: string): ManifestDependency[] {
-  const manifest = parseTomlData(manifestText);
+  const manifest = parseToml(manifestText);
   return [
     ...listPlatformDependencies(manifest),
     ...listEntries(getChild(manifest, 'target')).flatMap(([platform, table]) =>

@@ -1,7 +1,7 @@
 import { omit } from 'es-toolkit';
 import fc from 'fast-check';
+import { parse as parseToml } from 'smol-toml';
 
-import { parseTomlData } from '../toml/tomlNodes';
 import { parseAndroidMetadata, updateAndroidMetadata } from './androidMetadata';
 import { ORIENTATIONS } from './orientation';
 
@@ -81,7 +81,7 @@ test('updates keep the comments', () => {
 
 test('updates keep the other tables', () => {
   const parseOtherTables = (text: string) =>
-    omit(parseTomlData(text) as Record<string, unknown>, ['package']);
+    omit(parseToml(text), ['package']);
 
   fc.assert(
     fc.property(editedManifests, ({ originalText, text }) => {

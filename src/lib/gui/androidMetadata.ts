@@ -1,11 +1,10 @@
 import { attempt, isEqual, isUndefined, omitBy, uniq } from 'es-toolkit';
-import { TomlError } from 'smol-toml';
+import { parse as parseToml, TomlError } from 'smol-toml';
 import { z } from 'zod';
 
 import { UserError } from '../errors';
 import type { PackageDetails } from '../model/packageOptions';
 import { deleteTomlValue, setTomlValue, updateTomlArray } from '../toml/editToml';
-import { parseTomlData } from '../toml/tomlNodes';
 import { ORIENTATIONS } from './orientation';
 
 const TABLE_PATH = ['package', 'metadata', 'android'];
@@ -63,7 +62,7 @@ export type MetadataChanges = Partial<
 >;
 
 function parseTable(manifestText: string): z.infer<typeof tableSchema> {
-  const [syntaxError, manifest] = attempt(() => parseTomlData(manifestText));
+  const [syntaxError, manifest] = attempt(() => parseToml(manifestText));
   if (syntaxError instanceof TomlError) {
     throw new UserError(`Cargo.toml has a syntax error on line ${syntaxError.line}.`);
   }

@@ -1,4 +1,3 @@
-import { parse } from 'smol-toml';
 import { type AST, parseTOML } from 'toml-eslint-parser';
 
 /** A string is a key of a table, and a number an index of an array. */
@@ -11,13 +10,9 @@ export interface LocatedNode {
   node: TomlNode;
 }
 
-/** Cargo accepts a BOM, and the parsers do not. A space keeps every offset. */
+/** Cargo accepts a BOM, and this parser does not. A space keeps every offset. */
 function replaceBom(text: string): string {
   return text.replace(/^\uFEFF/, ' ');
-}
-
-export function parseTomlData(text: string): unknown {
-  return parse(replaceBom(text));
 }
 
 export function getKeyNames({ keys }: AST.TOMLKey): string[] {
