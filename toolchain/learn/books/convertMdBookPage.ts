@@ -85,8 +85,14 @@ function convertAlert(element: Element, convertBlocks: BlockConverter): BlockTok
   ];
 }
 
+/** The Rust Book marks its two listings with this stub as not compiling, although they compile. */
+function removeWrongMarker(token: CodeToken): CodeToken {
+  if (!token.text.includes('unimplemented!();')) return token;
+  return { ...token, lang: token.lang?.replace(',does_not_compile', '') };
+}
+
 function convertListing(element: Element, defaultEdition: string): CodeToken {
-  const token = { ...convertCode(element), fileName: element.attribs[FILE_NAME_ATTRIBUTE] };
+  const token = { ...removeWrongMarker(convertCode(element)), fileName: element.attribs[FILE_NAME_ATTRIBUTE] };
   const hasNoEdition = parseListing(token)?.edition === null;
   return hasNoEdition ? { ...token, lang: `${token.lang},edition${defaultEdition}` } : token;
 }
