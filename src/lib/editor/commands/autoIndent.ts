@@ -11,6 +11,9 @@ const EXPRESSION_END_PATTERN = /[\w)\]}"'?]$/;
 /** rustfmt aligns a method call with the call or the closing bracket above it. */
 const CHAIN_LINE_PATTERN = /^\s*[.)\]}]/;
 
+/** Bounds the search for the code above an empty line. */
+const MAX_BLANK_LINE_COUNT = 20;
+
 function isRust(state: EditorState): boolean {
   return state.facet(languageFacet) === rustLanguage;
 }
@@ -35,6 +38,20 @@ export function getNewLineIndentation(
   if (!isRust(state)) return null;
   if (/(?:^where| =>?)$/.test(code)) return getNestedIndentation(state, line, tabWidth);
   return /[;,]$/.test(code) ? getIndentation(findStatementStart(state.doc, line).text) : null;
+}
+
+/** Returns the indentation that Enter would have given the cursor's line, or '' unless it is empty. */
+export function getEmptyLineIndentation(state: EditorState, tabWidth: number): string {
+  const { doc, selection } = state;
+  const line = doc.lineAt(selection.main.from);
+  const isEmptyCodeLine = line.length === 0 && getSyntaxContext(state, line.from).literalKind === null;
+  if (!isRust(state) || !isEmptyCodeLine) return '';
+  const minLineNumber = Math.max(1, line.number - MAX_BLANK_LINE_COUNT);
+  for (let lineNumber = line.number - 1; lineNumber >= minLineNumber; lineNumber--) {
+    const { text, to } = doc.line(lineNumber);
+    if (text.trim() !== '') return getNewLineIndentation(state, to, tabWidth) ?? getIndentation(text);
+  }
+  return '';
 }
 
 /** A `.` indents the first link of a method chain, and a `{` returns to the start of its header. */
@@ -76,5 +93,8 @@ export function getTypedLineIndentation(
       : getIndentation(doc.lineAt(openerOffset).text);
   }
   if (!isRust(state) || line.number === 1) return null;
-  return getRustIndentation(state, doc.line(line.number - 1), text, tabWidth);
+  const indentation = getRustIndentation(state, doc.line(line.number - 1), text, tabWidth);
+  // A user who types spaces indents the line by hand.
+  if (indentation !== null || line.length > 0 || text === ' ') return indentation;
+  return getEmptyLineIndentation(state, tabWidth);
 }

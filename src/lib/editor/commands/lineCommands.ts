@@ -6,6 +6,7 @@ import { getColumnAtOffset } from '@/lib/grid/cells';
 
 import type { Direction } from '../boundaries';
 import { getIndentation, getIndentUnit, removeIndentLevel } from '../indentation';
+import { getEmptyLineIndentation } from './autoIndent';
 import { replaceRange } from './editSpec';
 import { stepOverCloser } from './pairing';
 
@@ -54,7 +55,7 @@ export function outdentLines(state: EditorState, tabWidth: number): TransactionS
   return editLines(state, changes);
 }
 
-/** Indents a selection, steps over a closer, or advances to the next tab stop. */
+/** Indents a selection, steps over a closer, or advances to the block's level or next tab stop. */
 export function insertTab(state: EditorState, tabWidth: number): TransactionSpec {
   const { head, empty } = state.selection.main;
   if (!empty) return indentLines(state, tabWidth);
@@ -64,7 +65,7 @@ export function insertTab(state: EditorState, tabWidth: number): TransactionSpec
   if (step !== null) return step;
   const column = getColumnAtOffset(line.text, head - line.from, { tabWidth });
   const indentUnit = getSelectionIndentUnit(state, tabWidth);
-  const text = indentUnit.slice(column % indentUnit.length);
+  const text = getEmptyLineIndentation(state, tabWidth) || indentUnit.slice(column % indentUnit.length);
   return replaceRange('input.type', state.selection.main, text);
 }
 

@@ -164,6 +164,19 @@ describe('a closing brace', () => {
   });
 });
 
+describe('on an empty line', () => {
+  test.each([
+    ['a letter gets the level of the block', '{\n    a;\n$0', 'b', '{\n    a;\n    b$0'],
+    ['a letter is nested below an opener', '    {\n\n$0', 'b', '    {\n\n        b$0'],
+    ['a letter stays at the top level', '{\n    a;\n}\n$0', 'b', '{\n    a;\n}\nb$0'],
+    ['Tab goes to the level of the block', '    {\n$0', '\t', '    {\n        $0'],
+    ['a space is typed as it is', '{\n    a;\n$0', ' ', '{\n    a;\n $0'],
+    ['a letter in a string is not indented', '    "a\n$0', 'b', '    "a\nb$0'],
+  ])('%s', (_description, markedText, keys, expectedText) => {
+    expect(typeKeys(markedText, keys)).toBe(expectedText);
+  });
+});
+
 describe('the first key of a line keeps its indentation', () => {
   test('when a dot starts a struct update', () => {
     expect(typeKeys('    a: 1,\n    $0', '.')).toBe('    a: 1,\n    .$0');
