@@ -1,7 +1,7 @@
 import { attempt } from 'es-toolkit';
 
 import { DuplicateNameError, type ExtractionPlan } from '@/lib/archive/ArchiveScanner';
-import { createByteLimitError } from '@/lib/archive/importRules';
+import { createByteLimitError, type ImportLimits } from '@/lib/archive/importRules';
 import { unmarkDecomposedNames } from '@/lib/archive/unmarkDecomposedNames';
 import type { TaskContext } from '@/lib/model/cancellableTask';
 
@@ -33,17 +33,17 @@ interface Extraction {
   archivePath: string;
   /** An empty directory, which the caller deletes after a failure. */
   outputDirectory: string;
-  maxByteCount: number;
+  limits: ImportLimits;
 }
 
 /** When a zip has a name both in NFC and in NFD, this rewrites it so that bsdtar keeps both. */
 async function planExtraction(
   { fileSystem, processRunner }: ExtractionSystem,
-  { archivePath, maxByteCount }: Extraction,
+  { archivePath, limits }: Extraction,
   context: TaskContext,
 ): Promise<ExtractionPlan> {
   try {
-    return await scanArchive(processRunner, archivePath, maxByteCount, context);
+    return await scanArchive(processRunner, archivePath, limits, context);
   } catch (error) {
     if (!(error instanceof DuplicateNameError)) throw error;
     const fileInfo = await fileSystem.getFileInfo(archivePath);
@@ -52,7 +52,7 @@ async function planExtraction(
     const [formatError] = attempt(() => unmarkDecomposedNames(bytes));
     if (formatError !== null) throw error;
     await fileSystem.writeFileAtomically(archivePath, bytes);
-    return scanArchive(processRunner, archivePath, maxByteCount, context);
+    return scanArchive(processRunner, archivePath, limits, context);
   }
 }
 
@@ -64,7 +64,7 @@ export async function extractArchive(
 ): Promise<StagedImport> {
   const { abortSignal, onProgress } = context;
   const { processRunner } = system;
-  const { archivePath, outputDirectory: cwd, maxByteCount } = extraction;
+  const { archivePath, outputDirectory: cwd, limits } = extraction;
   const plan = await planExtraction(system, extraction, context);
   const excludeArgs = getExcludeArgs(plan.excludedPaths);
   if (plan.hasAppleDoubleFiles) excludeArgs.push('--exclude=._*');
@@ -72,7 +72,7 @@ export async function extractArchive(
   /** The listing of a zip without a central directory has no sizes, so the output is measured. */
   async function checkOutputSize(): Promise<void> {
     const byteCount = await measureDiskUsage(processRunner, cwd, [cwd]);
-    if (byteCount > maxByteCount) throw createByteLimitError(maxByteCount);
+    if (byteCount > limits.maxByteCount) throw createByteLimitError(limits);
     onProgress({ label: 'Unpacking', fraction: Math.min(1, byteCount / plan.diskUsageBytes) });
   }
 

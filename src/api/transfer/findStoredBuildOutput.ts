@@ -1,4 +1,4 @@
-import { createEntryLimitError, MAX_IMPORT_ENTRY_COUNT } from '@/lib/archive/importRules';
+import { createEntryLimitError, type ImportLimits } from '@/lib/archive/importRules';
 import { DEFAULT_PROFILE_PATHS, isBuildOutputDirectory } from '@/lib/cargo/projectLayout';
 import type { DocumentService, StorageDocument } from '@/services/DocumentService';
 
@@ -6,6 +6,7 @@ import type { DocumentService, StorageDocument } from '@/services/DocumentServic
 export async function findStoredBuildOutput(
   documents: DocumentService,
   rootEntries: readonly StorageDocument[],
+  { maxEntryCount }: ImportLimits,
   abortSignal: AbortSignal,
 ): Promise<string[]> {
   const paths = [...DEFAULT_PROFILE_PATHS];
@@ -13,7 +14,7 @@ export async function findStoredBuildOutput(
 
   async function visitEntries(entries: readonly StorageDocument[], prefix: string): Promise<void> {
     entryCount += entries.length;
-    if (entryCount > MAX_IMPORT_ENTRY_COUNT) throw createEntryLimitError();
+    if (entryCount > maxEntryCount) throw createEntryLimitError();
     for (const { name, uri, isDirectory } of entries) {
       const path = prefix + name;
       if (!isDirectory || name === '.git' || paths.includes(path)) continue;

@@ -1,5 +1,6 @@
 import { parseArchiveEntry } from '@/lib/archive/archiveEntry';
 import { createArchiveScanner, type ExtractionPlan } from '@/lib/archive/ArchiveScanner';
+import type { ImportLimits } from '@/lib/archive/importRules';
 import type { TaskContext } from '@/lib/model/cancellableTask';
 import { getParentDirectory } from '@/lib/paths';
 
@@ -13,11 +14,11 @@ const FORMAT_LINE_PREFIX = 'Archive Format: ';
 export async function scanArchive(
   processRunner: ProcessRunner,
   archivePath: string,
-  maxByteCount: number,
+  limits: ImportLimits,
   { abortSignal, onProgress }: TaskContext,
 ): Promise<ExtractionPlan> {
   onProgress({ label: 'Checking the archive', fraction: null });
-  const scanner = createArchiveScanner(maxByteCount);
+  const scanner = createArchiveScanner(limits);
   const format = { isZip: false };
 
   function handleLine(line: string): void {

@@ -2,8 +2,8 @@ import {
   createByteLimitError,
   createEntryLimitError,
   createMissingManifestError,
-  getMaxImportByteCount,
-  MAX_IMPORT_ENTRY_COUNT,
+  type ImportLimits,
+  limitToFreeStorage,
 } from '@/lib/archive/importRules';
 import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
 import { hasErrorCode } from '@/lib/errors';
@@ -17,20 +17,24 @@ import { findStoredBuildOutput } from './findStoredBuildOutput';
 
 type ImportSystem = Pick<System, 'device' | 'documents' | 'fileSystem' | 'processRunner'>;
 
+interface ImportContext extends TaskContext {
+  limits: ImportLimits;
+}
+
 async function copyWithinLimits(
   { device, documents }: ImportSystem,
   { uri, excludedPaths }: { uri: string; excludedPaths?: string[] },
   destinationPath: string,
-  context: TaskContext,
+  context: ImportContext,
 ): Promise<void> {
-  const maxByteCount = getMaxImportByteCount(await device.getFreeStorageBytes());
-  const rules = { maxByteCount, maxEntryCount: MAX_IMPORT_ENTRY_COUNT, excludedPaths };
+  const limits = limitToFreeStorage(context.limits, await device.getFreeStorageBytes());
+  const rules = { ...limits, excludedPaths };
   try {
     await runCopy(documents, context, (copyId) =>
       documents.copyFromStorage(uri, destinationPath, { copyId, ...rules }),
     );
   } catch (error) {
-    if (hasErrorCode(error, 'EFBIG')) throw createByteLimitError(maxByteCount);
+    if (hasErrorCode(error, 'EFBIG')) throw createByteLimitError(limits);
     if (hasErrorCode(error, 'E2BIG')) throw createEntryLimitError();
     throw error;
   }
@@ -43,7 +47,7 @@ export async function stageImport(
   system: ImportSystem,
   source: StorageDocument,
   stagingDirectory: string,
-  context: TaskContext,
+  context: ImportContext,
 ): Promise<StagedImport> {
   const outputDirectory = `${stagingDirectory}/project`;
   if (source.isDirectory) {
@@ -53,6 +57,7 @@ export async function stageImport(
     const excludedPaths = await findStoredBuildOutput(
       system.documents,
       entries,
+      context.limits,
       context.abortSignal,
     );
     await copyWithinLimits(system, { uri: source.uri, excludedPaths }, outputDirectory, context);
@@ -62,7 +67,7 @@ export async function stageImport(
   const archivePath = `${stagingDirectory}/archive`;
   await copyWithinLimits(system, source, archivePath, context);
   await system.fileSystem.createDirectory(outputDirectory);
-  const maxByteCount = getMaxImportByteCount(await system.device.getFreeStorageBytes());
-  const extraction = { archivePath, outputDirectory, maxByteCount };
+  const limits = limitToFreeStorage(context.limits, await system.device.getFreeStorageBytes());
+  const extraction = { archivePath, outputDirectory, limits };
   return extractArchive(system, extraction, context);
 }

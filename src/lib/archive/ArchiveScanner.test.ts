@@ -4,10 +4,9 @@ import { getParentDirectory, normalizePath } from '@/lib/paths';
 
 import { parseArchiveEntry } from './archiveEntry';
 import { createArchiveScanner } from './ArchiveScanner';
-import { getMaxImportByteCount } from './importRules';
+import { DEFAULT_IMPORT_LIMITS } from './importRules';
 
 const GIB = 1024 ** 3;
-const MAX_BYTE_COUNT = getMaxImportByteCount(32 * GIB);
 
 function listEntry(text: string, mode = '-rw-r--r--', sizeBytes = 1) {
   return parseArchiveEntry(`${mode}  0 1000   1000   ${sizeBytes} Jan  7 21:13 ${text}`);
@@ -16,7 +15,7 @@ function listEntry(text: string, mode = '-rw-r--r--', sizeBytes = 1) {
 const listSymlink = (text: string) => listEntry(text, 'lrwxrwxrwx');
 
 function createPlan(...entries: (string | ReturnType<typeof listEntry>)[]) {
-  const scanner = createArchiveScanner(MAX_BYTE_COUNT);
+  const scanner = createArchiveScanner(DEFAULT_IMPORT_LIMITS);
   for (const entry of entries)
     scanner.addEntry(typeof entry === 'string' ? listEntry(entry) : entry);
   return scanner.createPlan();
@@ -67,7 +66,7 @@ test('does not count build output against the limit', () => {
 });
 
 test('refuses the first entry past 2 GB without waiting for the rest', () => {
-  const scanner = createArchiveScanner(MAX_BYTE_COUNT);
+  const scanner = createArchiveScanner(DEFAULT_IMPORT_LIMITS);
 
   expect(() => scanner.addEntry(listEntry('a', undefined, 2 * GIB + 1))).toThrow(
     'larger than 2 GB',
@@ -81,7 +80,7 @@ test('counts a source directory named target against the limit', () => {
 });
 
 test('refuses entry number 100,001', () => {
-  const scanner = createArchiveScanner(MAX_BYTE_COUNT);
+  const scanner = createArchiveScanner(DEFAULT_IMPORT_LIMITS);
   const entry = listEntry('a');
   for (let index = 0; index < 100_000; index++) scanner.addEntry(entry);
 

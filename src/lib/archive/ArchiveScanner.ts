@@ -10,7 +10,7 @@ import {
 } from '../cargo/projectLayout';
 import type { ArchiveEntry } from './archiveEntry';
 import { findProjectRoot } from './findProjectRoot';
-import { assertWithinLimits } from './importRules';
+import { assertWithinLimits, type ImportLimits } from './importRules';
 
 /** The phone's file system allocates whole blocks, which many small files make significant. */
 const BLOCK_SIZE_BYTES = 4096;
@@ -92,7 +92,7 @@ function createEscapeError(path: string): UserError {
   return new UserError(`The link or path “${path}” points outside the project, which is unsafe.`);
 }
 
-export function createArchiveScanner(maxByteCount: number): ArchiveScanner {
+export function createArchiveScanner(limits: ImportLimits): ArchiveScanner {
   const sourceGroup = createEntryGroup();
   // One group for each `target` directory and each directory directly in it. Whether they are build
   // output is known only at the end of the listing.
@@ -183,7 +183,7 @@ export function createArchiveScanner(maxByteCount: number): ArchiveScanner {
       const depth = getLinkDepth(segments, entry.linkTarget);
       if (depth < group.outermostLink.depth) group.outermostLink = { path: entry.path, depth };
     }
-    assertWithinLimits(sourceGroup, maxByteCount);
+    assertWithinLimits(sourceGroup, limits);
   }
 
   function createPlan(): ExtractionPlan {
@@ -202,7 +202,7 @@ export function createArchiveScanner(maxByteCount: number): ArchiveScanner {
     }
     const entryCount = sumBy(groups, (group) => group.entryCount);
     const byteCount = sumBy(groups, (group) => group.byteCount);
-    assertWithinLimits({ entryCount, byteCount }, maxByteCount);
+    assertWithinLimits({ entryCount, byteCount }, limits);
     return {
       ...root,
       excludedPaths: [...excludedPaths],

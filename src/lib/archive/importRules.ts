@@ -2,14 +2,32 @@ import { UserError } from '@/lib/errors';
 
 import { CARGO_MANIFEST_NAME } from '../cargo/projectLayout';
 
-export const MAX_IMPORT_ENTRY_COUNT = 100_000;
-export const MAX_IMPORT_BYTES = 2 * 1024 ** 3;
+export interface ImportLimits {
+  maxByteCount: number;
+  maxEntryCount: number;
+}
+
+/** A larger import needs a confirmation, since a small archive can unpack to any size. */
+export const DEFAULT_IMPORT_LIMITS: ImportLimits = {
+  maxByteCount: 2 * 1024 ** 3,
+  maxEntryCount: 100_000,
+};
+
+/** Finite, because these numbers are passed to native code. */
+export const CONFIRMED_IMPORT_LIMITS: ImportLimits = {
+  maxByteCount: Number.MAX_SAFE_INTEGER,
+  maxEntryCount: Number.MAX_SAFE_INTEGER,
+};
 
 /** Storage that an import leaves free, so that open files can still be saved. */
 const RESERVED_BYTES = 100 * 1024 ** 2;
 
-export function getMaxImportByteCount(freeStorageBytes: number): number {
-  return Math.min(MAX_IMPORT_BYTES, Math.max(0, freeStorageBytes - RESERVED_BYTES));
+/** The import exceeds `DEFAULT_IMPORT_LIMITS`, and may still fit in the free storage. */
+export class LargeImportError extends UserError {}
+
+export function limitToFreeStorage(limits: ImportLimits, freeStorageBytes: number): ImportLimits {
+  const availableBytes = Math.max(0, freeStorageBytes - RESERVED_BYTES);
+  return { ...limits, maxByteCount: Math.min(limits.maxByteCount, availableBytes) };
 }
 
 export function createMissingManifestError(): UserError {
@@ -19,21 +37,21 @@ export function createMissingManifestError(): UserError {
 }
 
 export function createEntryLimitError(): UserError {
-  return new UserError('This project has more than 100,000 files, the limit for an import.');
+  return new LargeImportError('This project has more than 100,000 files.');
 }
 
-export function createByteLimitError(maxByteCount: number): UserError {
-  return new UserError(
-    maxByteCount < MAX_IMPORT_BYTES
-      ? 'This project does not fit in the free storage on your phone.'
-      : 'This project is larger than 2 GB, the limit for an import.',
-  );
+export function createByteLimitError({ maxByteCount }: ImportLimits): UserError {
+  return maxByteCount === DEFAULT_IMPORT_LIMITS.maxByteCount
+    ? new LargeImportError('This project is larger than 2 GB.')
+    : new UserError(
+        'This project does not fit in the free storage on your phone. Free some space and try again.',
+      );
 }
 
 export function assertWithinLimits(
   size: { entryCount: number; byteCount: number },
-  maxByteCount: number,
+  limits: ImportLimits,
 ): void {
-  if (size.entryCount > MAX_IMPORT_ENTRY_COUNT) throw createEntryLimitError();
-  if (size.byteCount > maxByteCount) throw createByteLimitError(maxByteCount);
+  if (size.entryCount > limits.maxEntryCount) throw createEntryLimitError();
+  if (size.byteCount > limits.maxByteCount) throw createByteLimitError(limits);
 }

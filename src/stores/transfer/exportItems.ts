@@ -3,7 +3,7 @@ import type { System } from '@/api/System';
 import { createProjectZip, planProjectZip } from '@/api/transfer/createProjectZip';
 import { scanArchive } from '@/api/transfer/scanArchive';
 import { getProjectDirectory } from '@/lib/appDirectories';
-import { createMissingManifestError, MAX_IMPORT_BYTES } from '@/lib/archive/importRules';
+import { CONFIRMED_IMPORT_LIMITS, createMissingManifestError } from '@/lib/archive/importRules';
 import { CARGO_MANIFEST_NAME } from '@/lib/cargo/projectLayout';
 import { describeError } from '@/lib/errors';
 import { formatCount } from '@/lib/formatCount';
@@ -79,7 +79,7 @@ export function createExportItemFactory({
     throw new UnconfirmedExportError(`Export was not confirmed: title=${dialogText.title}`);
   }
 
-  /** Asks before saving a copy that Import would refuse, since it could replace a valid backup. */
+  /** Asks before saving a copy that Import would refuse. */
   function confirmUnimportableCopy(
     { name }: Project,
     importError: unknown,
@@ -87,7 +87,7 @@ export function createExportItemFactory({
   ): Promise<void> {
     return requireConfirmation(context, {
       title: `This copy of “${name}” cannot be imported again`,
-      message: `${describeError(importError)}\n\nOther apps can open it. For a backup that Peacrab can import, cancel and fix this first.`,
+      message: `${describeError(importError)}\n\nOther apps can open it, and it replaces no earlier copy. For a backup that Peacrab can import, cancel and fix this first.`,
       confirmLabel: 'Continue anyway',
     });
   }
@@ -118,7 +118,7 @@ export function createExportItemFactory({
           await confirmOmittedSymlinks(project, symlinkPaths.sort(), context);
         await createProjectZip(system.processRunner, plan, zipPath, context);
         try {
-          await scanArchive(system.processRunner, zipPath, MAX_IMPORT_BYTES, context);
+          await scanArchive(system.processRunner, zipPath, CONFIRMED_IMPORT_LIMITS, context);
         } catch (error) {
           if (context.abortSignal.aborted) throw error;
           await confirmUnimportableCopy(project, error, context);

@@ -72,6 +72,18 @@ test('no old files remain when a directory replaces another', async () => {
   ]);
 });
 
+test('a copy that cannot be imported does not replace an earlier one', async () => {
+  const { app, services, actions, readStorage } = await startExporter({ 'hello/Cargo.toml': 'old' });
+  const { project, directory } = await createTestProject(app);
+  await services.fileSystem.deletePath(`${directory}/Cargo.toml`);
+  const save = actions.saveProject(project);
+
+  for (const choice of ['directory', 'replace', 'confirm']) await respondToDialog(app, choice);
+  await save;
+
+  expect(readStorage()['hello/Cargo.toml']).toBe('old');
+});
+
 test('a directory that is not a project is never offered for replacement', async () => {
   const { app, actions } = await startExporter({ 'Hello/photo.jpg': '' });
   const { project } = await createTestProject(app);

@@ -50,7 +50,10 @@ export function createExportStore(dependencies: ExportDependencies): ExportStore
       if (projectId !== undefined) await openFiles.getState().saveProjectFiles(projectId);
       const copiedAt = new Date().toISOString();
       const { path, isBackup } = await prepareSource(`${stagingDirectory}/${name}`, context);
-      const savedName = await saveToStorage(system, { path, name }, destination, context);
+      // A copy of a project that cannot be imported must not replace one that can.
+      const canReplace = isBackup || projectId === undefined;
+      const safeDestination = canReplace ? destination : { ...destination, replacedDocuments: [] };
+      const savedName = await saveToStorage(system, { path, name }, safeDestination, context);
       if (projectId !== undefined && isBackup)
         await projects.getState().updateProject(projectId, { copiedAt });
       return savedName;

@@ -141,6 +141,26 @@ describe('import', () => {
     await expectNoProjectFiles(app);
   });
 
+  test.each([
+    ['confirm', 1],
+    [null, 0],
+  ])('asks above the limits, and answer %s adds %i projects', async (response, expectedCount) => {
+    const { app, services, importDirectory } = await startImporter();
+    const { copyFromStorage } = services.documents;
+    jest.spyOn(services.documents, 'copyFromStorage').mockImplementation((uri, path, rules) => {
+      const isOverLimit = rules.maxEntryCount! < 100_001;
+      return copyFromStorage(uri, path, isOverLimit ? { ...rules, maxEntryCount: 0 } : rules);
+    });
+
+    const [dialog] = await Promise.all([
+      respondToDialog(app, response),
+      importDirectory({ 'Cargo.toml': '\n' }),
+    ]);
+
+    expect(dialog.message).toContain('more than 100,000 files');
+    expect(app.stores.projects.getState().projects).toHaveLength(expectedCount);
+  });
+
   test('leaves no partial project after Cancel', async () => {
     const { app, importDirectory } = await startImporter();
     cancelAtStep(app, 'Copying, 2 B');

@@ -5,6 +5,7 @@ import type { System } from '@/api/System';
 import { stageImport } from '@/api/transfer/stageImport';
 import { runInStagingDirectory } from '@/api/workspace/staging';
 import type { StagedProject } from '@/api/workspace/Workspace';
+import { CONFIRMED_IMPORT_LIMITS, DEFAULT_IMPORT_LIMITS, type ImportLimits, LargeImportError } from '@/lib/archive/importRules';
 import { UserError } from '@/lib/errors';
 import { formatCount } from '@/lib/formatCount';
 import type { CloneSource } from '@/lib/git/cloneUrl';
@@ -45,6 +46,30 @@ export function createImportStore({
     return projects.getState().addProject({ ...stagedProject, copiedAt: new Date().toISOString() });
   }
 
+  function importWithinLimits(source: StorageDocument, name: string, limits: ImportLimits): Promise<Project | null> {
+    return runCancellableTask(`Importing ${name}`, (context) =>
+        runInStagingDirectory(system, async (stagingDirectory) => {
+          const { directory, skippedFileCount } = await stageImport(
+            system,
+            source,
+            stagingDirectory,
+            { ...context, limits },
+          );
+          const project = await addProject(
+            { directory, name, source: 'import', mayLackFileModes: true },
+            context.abortSignal,
+          );
+          if (project !== null && skippedFileCount > 0) {
+            const files = formatCount(skippedFileCount, 'file');
+            feedback
+              .getState()
+              .showToast(`Imported the project’s folder, without the ${files} beside it.`);
+          }
+          return project;
+        }),
+      );
+  }
+
   return createStore<ImportState>()(() => ({
     async cloneProject(source, name) {
       if (!(await system.device.isOnline())) {
@@ -63,27 +88,18 @@ export function createImportStore({
       );
     },
 
-    importProject: (source, name) =>
-      runCancellableTask(`Importing ${name}`, (context) =>
-        runInStagingDirectory(system, async (stagingDirectory) => {
-          const { directory, skippedFileCount } = await stageImport(
-            system,
-            source,
-            stagingDirectory,
-            context,
-          );
-          const project = await addProject(
-            { directory, name, source: 'import', mayLackFileModes: true },
-            context.abortSignal,
-          );
-          if (project !== null && skippedFileCount > 0) {
-            const files = formatCount(skippedFileCount, 'file');
-            feedback
-              .getState()
-              .showToast(`Imported the project’s folder, without the ${files} beside it.`);
-          }
-          return project;
-        }),
-      ),
+    async importProject(source, name) {
+      try {
+        return await importWithinLimits(source, name, DEFAULT_IMPORT_LIMITS);
+      } catch (error) {
+        if (!(error instanceof LargeImportError)) throw error;
+        const isConfirmed = await feedback.getState().requestConfirmation({
+          title: 'Import a very large project?',
+          message: `${error.message} It can take a long time and fill most of your storage.`,
+          confirmLabel: 'Import anyway',
+        });
+        return isConfirmed ? importWithinLimits(source, name, CONFIRMED_IMPORT_LIMITS) : null;
+      }
+    },
   }));
 }
