@@ -35,7 +35,7 @@ test('check 3: "s.co" offers the field "count", and selecting it inserts the tex
 
   await pressControl('count', 'menuitem');
 
-  expect(app.getMarkedText()).toContain('\ns.count$0\n');
+  expect(app.getMarkedText()).toContain('\n    s.count$0\n');
 });
 
 test('the arrow keys and Tab choose a completion', async () => {
@@ -45,7 +45,7 @@ test('the arrow keys and Tab choose a completion', async () => {
   pressKey('ArrowDown');
   pressKey('Tab');
 
-  expect(app.getMarkedText()).toContain('\ns.total$0\n');
+  expect(app.getMarkedText()).toContain('\n    s.total$0\n');
 });
 
 test('Enter starts a new line after a name that is typed in full, even for a snippet', async () => {
@@ -54,7 +54,7 @@ test('Enter starts a new line after a name that is typed in full, even for a sni
 
   pressKey('Enter');
 
-  expect(app.getMarkedText()).toContain('\ns.into\n$0');
+  expect(app.getMarkedText()).toContain('\n    s.into\n    $0');
 });
 
 test('"(" shows the signature', async () => {

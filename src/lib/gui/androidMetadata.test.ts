@@ -80,8 +80,7 @@ test('updates keep the comments', () => {
 });
 
 test('updates keep the other tables', () => {
-  const parseOtherTables = (text: string) =>
-    omit(parseToml(text), ['package']);
+  const parseOtherTables = (text: string) => omit(parseToml(text), ['package']);
 
   fc.assert(
     fc.property(editedManifests, ({ originalText, text }) => {

@@ -73,7 +73,9 @@ test('no old files remain when a directory replaces another', async () => {
 });
 
 test('a copy that cannot be imported does not replace an earlier one', async () => {
-  const { app, services, actions, readStorage } = await startExporter({ 'hello/Cargo.toml': 'old' });
+  const { app, services, actions, readStorage } = await startExporter({
+    'hello/Cargo.toml': 'old',
+  });
   const { project, directory } = await createTestProject(app);
   await services.fileSystem.deletePath(`${directory}/Cargo.toml`);
   const save = actions.saveProject(project);

@@ -5,7 +5,12 @@ import type { System } from '@/api/System';
 import { stageImport } from '@/api/transfer/stageImport';
 import { runInStagingDirectory } from '@/api/workspace/staging';
 import type { StagedProject } from '@/api/workspace/Workspace';
-import { CONFIRMED_IMPORT_LIMITS, DEFAULT_IMPORT_LIMITS, type ImportLimits, LargeImportError } from '@/lib/archive/importRules';
+import {
+  CONFIRMED_IMPORT_LIMITS,
+  DEFAULT_IMPORT_LIMITS,
+  type ImportLimits,
+  LargeImportError,
+} from '@/lib/archive/importRules';
 import { UserError } from '@/lib/errors';
 import { formatCount } from '@/lib/formatCount';
 import type { CloneSource } from '@/lib/git/cloneUrl';
@@ -46,28 +51,32 @@ export function createImportStore({
     return projects.getState().addProject({ ...stagedProject, copiedAt: new Date().toISOString() });
   }
 
-  function importWithinLimits(source: StorageDocument, name: string, limits: ImportLimits): Promise<Project | null> {
+  function importWithinLimits(
+    source: StorageDocument,
+    name: string,
+    limits: ImportLimits,
+  ): Promise<Project | null> {
     return runCancellableTask(`Importing ${name}`, (context) =>
-        runInStagingDirectory(system, async (stagingDirectory) => {
-          const { directory, skippedFileCount } = await stageImport(
-            system,
-            source,
-            stagingDirectory,
-            { ...context, limits },
-          );
-          const project = await addProject(
-            { directory, name, source: 'import', mayLackFileModes: true },
-            context.abortSignal,
-          );
-          if (project !== null && skippedFileCount > 0) {
-            const files = formatCount(skippedFileCount, 'file');
-            feedback
-              .getState()
-              .showToast(`Imported the project’s folder, without the ${files} beside it.`);
-          }
-          return project;
-        }),
-      );
+      runInStagingDirectory(system, async (stagingDirectory) => {
+        const { directory, skippedFileCount } = await stageImport(
+          system,
+          source,
+          stagingDirectory,
+          { ...context, limits },
+        );
+        const project = await addProject(
+          { directory, name, source: 'import', mayLackFileModes: true },
+          context.abortSignal,
+        );
+        if (project !== null && skippedFileCount > 0) {
+          const files = formatCount(skippedFileCount, 'file');
+          feedback
+            .getState()
+            .showToast(`Imported the project’s folder, without the ${files} beside it.`);
+        }
+        return project;
+      }),
+    );
   }
 
   return createStore<ImportState>()(() => ({

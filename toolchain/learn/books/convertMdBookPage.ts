@@ -92,7 +92,10 @@ function removeWrongMarker(token: CodeToken): CodeToken {
 }
 
 function convertListing(element: Element, defaultEdition: string): CodeToken {
-  const token = { ...removeWrongMarker(convertCode(element)), fileName: element.attribs[FILE_NAME_ATTRIBUTE] };
+  const token = {
+    ...removeWrongMarker(convertCode(element)),
+    fileName: element.attribs[FILE_NAME_ATTRIBUTE],
+  };
   const hasNoEdition = parseListing(token)?.edition === null;
   return hasNoEdition ? { ...token, lang: `${token.lang},edition${defaultEdition}` } : token;
 }

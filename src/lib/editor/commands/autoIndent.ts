@@ -44,12 +44,14 @@ export function getNewLineIndentation(
 export function getEmptyLineIndentation(state: EditorState, tabWidth: number): string {
   const { doc, selection } = state;
   const line = doc.lineAt(selection.main.from);
-  const isEmptyCodeLine = line.length === 0 && getSyntaxContext(state, line.from).literalKind === null;
+  const isEmptyCodeLine =
+    line.length === 0 && getSyntaxContext(state, line.from).literalKind === null;
   if (!isRust(state) || !isEmptyCodeLine) return '';
   const minLineNumber = Math.max(1, line.number - MAX_BLANK_LINE_COUNT);
   for (let lineNumber = line.number - 1; lineNumber >= minLineNumber; lineNumber--) {
     const { text, to } = doc.line(lineNumber);
-    if (text.trim() !== '') return getNewLineIndentation(state, to, tabWidth) ?? getIndentation(text);
+    if (text.trim() !== '')
+      return getNewLineIndentation(state, to, tabWidth) ?? getIndentation(text);
   }
   return '';
 }

@@ -65,7 +65,8 @@ export function insertTab(state: EditorState, tabWidth: number): TransactionSpec
   if (step !== null) return step;
   const column = getColumnAtOffset(line.text, head - line.from, { tabWidth });
   const indentUnit = getSelectionIndentUnit(state, tabWidth);
-  const text = getEmptyLineIndentation(state, tabWidth) || indentUnit.slice(column % indentUnit.length);
+  const text =
+    getEmptyLineIndentation(state, tabWidth) || indentUnit.slice(column % indentUnit.length);
   return replaceRange('input.type', state.selection.main, text);
 }
 
