@@ -1,6 +1,11 @@
 import { join as joinArguments } from 'shlex';
 
-import { getDebugProfileArgs, TEST_SELECTION_SCRIPTS } from '@/lib/cargo/debugBuild';
+import {
+  DEBUG_COMPILER_SCRIPTS,
+  getDebugCompilerArg,
+  getDebugProfileArgs,
+  TEST_SELECTION_SCRIPTS,
+} from '@/lib/cargo/debugBuild';
 import { parseEnvironment, type RunConfiguration } from '@/lib/cargo/runConfiguration';
 import type { RunnerWrapper } from '@/lib/cargo/runnerConfig';
 import { applyActiveFile, planRun, resolveRunBuild } from '@/lib/cargo/runTarget';
@@ -108,9 +113,10 @@ export function createDebugJob(
     const project = describeAnalyzedProject(system.directories, build.project, runBuild);
     const pathNames = await readPathDependencies(system.fileSystem, projectDirectory, workspace);
     const profileArgs = getDebugProfileArgs(workspace, pathNames, configuration.profile);
+    const compilerArg = getDebugCompilerArg(await installScripts(system, DEBUG_COMPILER_SCRIPTS));
     const env = parseEnvironment(configuration.environmentText);
     const runCargo: CargoStarter = (wrapRunner) =>
-      build.runCargo([subcommand, ...profileArgs, ...args], { env, wrapRunner });
+      build.runCargo([subcommand, compilerArg, ...profileArgs, ...args], { env, wrapRunner });
 
     const session = await startDebugSession(system.processRunner, {
       projectDirectory,

@@ -21,6 +21,24 @@ exec "$@"
 `,
 };
 
+/**
+ * A rustc wrapper for the workspace's members. Even without optimization, the pass SingleUseConsts
+ * moves `let a = 7;` to the start of its function, where a breakpoint on that line would stop
+ * before the lines above it have run. Only an unstable option disables the pass, and
+ * `-Zallow-features=` keeps the source to stable Rust. Version probes have no CARGO_CRATE_NAME.
+ */
+export const DEBUG_COMPILER_SCRIPTS = {
+  'debug-rustc': `#!/bin/bash
+[[ -n $CARGO_CRATE_NAME ]] || exec "$@"
+[[ -n $RUSTC_BOOTSTRAP ]] || set -- "$@" -Zallow-features=
+RUSTC_BOOTSTRAP=1 exec "$@" -Zmir-enable-passes=-SingleUseConsts
+`,
+};
+
+export function getDebugCompilerArg(scriptDirectory: string): string {
+  return `--config=build.rustc-workspace-wrapper=${JSON.stringify(`${scriptDirectory}/debug-rustc`)}`;
+}
+
 /** Overrides the profile for the user's own packages only, so downloaded ones stay up to date. */
 export function getDebugProfileArgs(
   { packages }: CargoWorkspace,

@@ -56,6 +56,20 @@ strip = true`,
   expect(text.match(/Compiling \w+/g)).toEqual(['Compiling hello']);
 });
 
+test('a breakpoint on a variable that only holds a constant stops after the lines above it', async () => {
+  const fixture = await createProject({
+    'src/main.rs': `fn main() {
+    let total = u32::pow(2, 3);
+    let _count = 7;
+    println!("{total}");
+}`,
+  });
+
+  await fixture.pauseAtLine(3);
+
+  expect(fixture.listValueLabels()).toEqual(['total = 8']);
+});
+
 test('a path dependency has its variables', async () => {
   const { stores, directory, startDebugging, getPause } = await createProject({
     'Cargo.toml': formatManifest('hello', '[dependencies]\nhelper.path = "helper"'),

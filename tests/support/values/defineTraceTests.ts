@@ -58,6 +58,12 @@ export function defineTraceTests(createServices: () => Promise<StandInServices>)
     return { ...getTrace(), ...getTrace().recording!, runState: getRunState() };
   }
 
+  test('records a variable that only holds a constant after the lines above it', async () => {
+    const { steps } = await traceSource('fn main() {\n    println!("a");\n    let _count = 7;\n}');
+
+    expect(steps.map(({ lineNumber }) => lineNumber)).toEqual([2, 3, 4]);
+  });
+
   describe('a whole program', () => {
     let trace: Awaited<ReturnType<typeof traceSource>>;
     beforeAll(async () => {
