@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 
+import recordedMessages from '@dev/fake/programs/cargo/recordings/messages.json';
+
 import { createCheckOutputParser } from './CheckOutputParser';
 
 const STATUS_LINES = '   Compiling ring v0.17.8\n\x1b[K    Checking demo v0.1.0 (/demo)\n';
@@ -18,6 +20,14 @@ test.each([
   parser.appendStderr(STATUS_LINES + formatProgressLine(units));
 
   expect(parser.isCompilingDependency()).toBe(expected);
+});
+
+test('lists a problem once when two units report it', () => {
+  const parser = createCheckOutputParser('/demo');
+
+  parser.appendStdout(`${JSON.stringify(recordedMessages.mismatchedTypes)}\n`.repeat(2));
+
+  expect(parser.finishParsing().diagnostics).toHaveLength(1);
 });
 
 test('keeps only the reports of stderr, wherever it is split', () => {

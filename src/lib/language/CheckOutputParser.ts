@@ -6,7 +6,7 @@ import { getParentDirectory, isSameOrInside } from '@/lib/paths';
 
 import { type CompilerDiagnostic, parseCompilerDiagnostic } from './compilerDiagnostics';
 
-/** Bounds the memory that one check takes, at about 1 KB each. */
+/** Bounds the memory that one check takes, at about 4 KB each with its line. */
 const MAX_DIAGNOSTIC_COUNT = 10_000;
 
 /** Large enough for the report of a failed build script. */
@@ -58,6 +58,8 @@ export function createCheckOutputParser(projectDirectory: string): CheckOutputPa
   const stderrBuffer = createLineBuffer();
   // Code that is compiled with and without `cfg(test)` has each problem reported twice.
   const diagnosticsByKey = new Map<string, CompilerDiagnostic>();
+  // The two lines are usually identical, so the second need not be parsed.
+  const diagnosticLines = new Set<string>();
   const dependencyNames = new Set<string | undefined>();
   const compileTimePaths: string[] = [];
   let activeUnits: string[] = [];
@@ -70,9 +72,12 @@ export function createCheckOutputParser(projectDirectory: string): CheckOutputPa
     if (target?.kind.includes('proc-macro')) {
       compileTimePaths.push(getParentDirectory(target.src_path));
     }
-    if (diagnosticsByKey.size >= MAX_DIAGNOSTIC_COUNT) return;
+    if (diagnosticsByKey.size >= MAX_DIAGNOSTIC_COUNT || diagnosticLines.has(line)) return;
     const diagnostic = parseCompilerDiagnostic(line, projectDirectory);
-    if (diagnostic !== null) diagnosticsByKey.set(getDiagnosticKey(diagnostic), diagnostic);
+    if (diagnostic === null) return;
+    const key = getDiagnosticKey(diagnostic);
+    if (!diagnosticsByKey.has(key)) diagnosticLines.add(line);
+    diagnosticsByKey.set(key, diagnostic);
   }
 
   function handleStderrLine(rawLine: string): void {
