@@ -4,6 +4,7 @@ import { UserError } from '@/lib/errors';
 import type { FileSelections } from '@/lib/git/fileSelection';
 import { type FileChange, type GitStatus, isNewFile } from '@/lib/git/status';
 import { parseSubmoduleChanges } from '@/lib/git/submoduleChanges';
+import { getPath, listParentPaths } from '@/lib/git/treeChanges';
 
 import { readStatus } from './changes';
 import { applyCommitIndex, createCommitIndex, recoverCommitIndex } from './commitIndex';
@@ -51,20 +52,38 @@ async function assertNoSubmoduleReverted(
   }
 }
 
+/** Returns the first of `paths` that is inside one of `directories`, with that directory. */
+function findNestedPath(
+  paths: readonly string[],
+  directories: readonly string[],
+): { path: string; directory: string } | undefined {
+  const directorySet = new Set(directories);
+  for (const path of paths) {
+    const directory = listParentPaths(path).find((parentPath) => directorySet.has(parentPath));
+    if (directory !== undefined) return { path, directory };
+  }
+  return undefined;
+}
+
+function createReplacementError(newPath: string, oldPath: string): UserError {
+  return new UserError(`${newPath} replaces ${oldPath}. Select both or neither.`);
+}
+
 /** A commit cannot hold a file and a directory of the same name. */
 function assertReplacementsSelected(
   changes: readonly FileChange[],
   paths: ReadonlySet<string>,
 ): void {
-  const newFiles = changes.filter((change) => isNewFile(change) && paths.has(change.path));
-  for (const { path: oldPath, kind } of changes) {
-    if (kind !== 'deleted' || paths.has(oldPath)) continue;
-    const newFile = newFiles.find(
-      ({ path }) => path.startsWith(`${oldPath}/`) || oldPath.startsWith(`${path}/`),
-    );
-    if (newFile)
-      throw new UserError(`${newFile.path} replaces ${oldPath}. Select both or neither.`);
-  }
+  const newPaths = changes
+    .filter((change) => isNewFile(change) && paths.has(change.path))
+    .map(getPath);
+  const oldPaths = changes
+    .filter(({ path, kind }) => kind === 'deleted' && !paths.has(path))
+    .map(getPath);
+  const newFile = findNestedPath(newPaths, oldPaths);
+  if (newFile) throw createReplacementError(newFile.path, newFile.directory);
+  const oldFile = findNestedPath(oldPaths, newPaths);
+  if (oldFile) throw createReplacementError(oldFile.directory, oldFile.path);
 }
 
 async function assertCommittable(

@@ -77,6 +77,14 @@ test('a new directory does not commit the unselected deletion of the file that i
   await expect(actions.commitFiles(['a.txt/inner.txt'], 'Add')).rejects.toThrow('Select both');
 });
 
+test('a new file does not commit the unselected deletion of the directory that it replaces', async () => {
+  const { actions, directory } = await startCommittedRepository();
+  rmSync(`${directory}/src`, { recursive: true });
+  writeFiles(directory, { src: '' });
+
+  await expect(actions.commitFiles(['src'], 'Add')).rejects.toThrow('src replaces src/main.rs.');
+});
+
 test('a saved author name that git refuses is asked for again', async () => {
   const fixture = await startCommittedRepository();
   await fixture.actions.saveIdentity({ name: '.', email: 'ada@example.com' });
