@@ -1,3 +1,5 @@
+import { compact, uniq } from 'es-toolkit';
+
 import type { OpenFile } from '@/lib/documents/OpenFile';
 import type { Tab } from '@/lib/tabs/Tab';
 import {
@@ -40,7 +42,7 @@ export function selectActiveFile({ files, activeFileId }: OpenFilesData): OpenFi
 export function selectPaneFiles(state: OpenFilesData): OpenFile[] {
   const layout = selectTabLayout(state);
   const fileIds = layout.panes.map((_pane, index) => getActiveTab(layout, index)?.fileId);
-  return Object.values(state.files).filter(({ id }) => fileIds.includes(id));
+  return compact(uniq(compact(fileIds)).map((id) => state.files[id]));
 }
 
 export function selectFileByPath({ files }: OpenFilesData, path: string): OpenFile | undefined {
