@@ -3,9 +3,12 @@ import { once } from 'node:events';
 import { createReadStream } from 'node:fs';
 import { mkdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 
 import { createEmitter } from '@/lib/emitter';
+import { isDiskFullError } from '@/lib/errors';
+import { describeProcessExit } from '@/lib/processExit';
 import type { ToolchainModule } from '@modules/toolchain/src/ToolchainModule';
 
 import { createPosixError } from '../posixError';
@@ -29,8 +32,9 @@ export function createNodeToolchainModule(
     const { signal } = abortController;
     await mkdir(outputDirectory);
     const tar = spawn('tar', ['--extract', '--zstd', '--directory', outputDirectory], {
-      stdio: ['pipe', 'inherit', 'inherit'],
+      stdio: ['pipe', 'inherit', 'pipe'],
     });
+    const stderr = text(tar.stderr);
     const archive = createReadStream(join(assetDirectory, assetName), {
       highWaterMark: Math.ceil(sizeBytes / 100),
     });
@@ -39,7 +43,9 @@ export function createNodeToolchainModule(
     );
     await Promise.allSettled([pipeline(archive, tar.stdin, { signal }), once(tar, 'close')]);
     if (signal.aborted) throw createPosixError('ECANCELED', outputDirectory);
-    if (tar.exitCode !== 0) throw new Error(`tar failed: exitCode=${String(tar.exitCode)}`);
+    if (tar.exitCode === 0) return;
+    if (isDiskFullError(await stderr)) throw createPosixError('ENOSPC', outputDirectory);
+    throw new Error(describeProcessExit('tar', tar.exitCode ?? -1, await stderr));
   }
 
   return {

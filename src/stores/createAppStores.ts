@@ -175,7 +175,6 @@ export async function createAppStores(system: System): Promise<AppStores> {
     terminal,
     languageServer: language.languageServer,
   });
-  limitCrateCache({ system, feedback, settings, builds });
 
   const cancellableTask = createCancellableTaskStore({ system });
   const gitStores = createGitStores({
@@ -192,6 +191,7 @@ export async function createAppStores(system: System): Promise<AppStores> {
   const docSearch = createDocSearchStore({ system, feedback, projects });
 
   const setup = await createSetupStore({ system, feedback, settings });
+  limitCrateCache({ system, feedback, settings, setup, builds });
   const packaging = await createPackagingStore({
     system,
     feedback,

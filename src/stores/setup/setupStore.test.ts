@@ -1,3 +1,5 @@
+import { delay } from 'es-toolkit';
+
 import { createFakeServices, type FakeServices } from '@dev/fake/createFakeServices';
 import { FAKE_MANIFEST, FAKE_ROOT_DIRECTORY } from '@dev/fake/fakeToolchainService';
 import { createPosixError } from '@dev/posixError';
@@ -223,4 +225,14 @@ describe('later launches', () => {
 
     expect(app.getSetup().isInstallationPending).toBe(true);
   });
+});
+
+test('starts no tool for the crate cache before the tools are installed', async () => {
+  const services = createServicesWithBundle();
+  services.fileSystem.writeText('/data/crate-cache/entry/lock', '');
+
+  await launchApp(services);
+  await delay(0);
+
+  expect(services.process.spawnRecords).toEqual([]);
 });

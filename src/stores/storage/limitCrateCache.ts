@@ -7,6 +7,7 @@ import { selectExcessEntries } from '@/lib/cargo/crateCacheEviction';
 import type { BuildsStore } from '../builds/BuildsState';
 import type { FeedbackStore } from '../feedback/feedbackStore';
 import type { SettingsStore } from '../settings/settingsStore';
+import { isSetupComplete, type SetupStore } from '../setup/setupStore';
 
 const BYTES_PER_GIGABYTE = 1024 ** 3;
 
@@ -15,17 +16,21 @@ export function limitCrateCache({
   system,
   feedback,
   settings,
+  setup,
   builds,
 }: {
   system: System;
   feedback: FeedbackStore;
   settings: SettingsStore;
+  setup: SetupStore;
   builds: BuildsStore;
 }): void {
   const mutex = new Mutex();
   let lastState: { limitBytes: number; modifiedAtMs: number } | undefined;
 
   async function evictExcessCrates(): Promise<void> {
+    // Measuring runs `du`, which is missing while an update replaces the toolchain.
+    if (!isSetupComplete(setup.getState())) return;
     const fileInfo = await system.fileSystem.getFileInfo(system.directories.crateCache);
     if (fileInfo === null) return;
     const limitBytes = settings.getState().crateCacheLimitGb * BYTES_PER_GIGABYTE;
