@@ -45,6 +45,21 @@ test('numbers the labels in text order, and continues in the notes', () => {
   ]);
 });
 
+test('omits the notes that point to the file of a long type name', () => {
+  const messages = [
+    'this is a note',
+    "the full name for the type has been written to '/hello/target/hello.long-type-1.txt'",
+    'consider using `--verbose` to print the full type name to the console',
+  ];
+
+  const report = parseReport(
+    [],
+    messages.map((message) => ({ message, spans: [] })),
+  )!;
+
+  expect(report.notes.map(({ message }) => message)).toEqual(['this is a note']);
+});
+
 test.each([
   ['an indented line', '\t    drop(name);'],
   ['a line with an emoji', 'f("🦀", name);'],

@@ -18,6 +18,10 @@ const LEADING_CONTEXT_LENGTH = 40;
 /** Enough for a short chain or call. A longer span keeps its first lines and its last. */
 const MAX_CONTINUATION_LINE_COUNT = 4;
 
+/** rustc shortens a type to the terminal's width, and then adds these two notes. */
+const LONG_TYPE_NOTE_PATTERN =
+  /^(the full name for the type has been written to|consider using `--verbose` to print)/;
+
 function findOutermostCall(span: Span): Span {
   return span.expansion ? findOutermostCall(span.expansion.span) : span;
 }
@@ -106,9 +110,10 @@ export function createReport(diagnostic: RustcDiagnostic): CompilerReport | unde
   let labelCount = 0;
   const takeNumber = (): number => ++labelCount;
   const suggestions = listSuggestions(diagnostic);
+  const notes = diagnostic.children.filter(({ message }) => !LONG_TYPE_NOTE_PATTERN.test(message));
   const report = {
     excerpts: createExcerpts(diagnostic.spans, takeNumber),
-    notes: diagnostic.children.map((note) => ({
+    notes: notes.map((note) => ({
       level: note.level,
       message: note.message,
       excerpts: createExcerpts(note.spans, takeNumber),
