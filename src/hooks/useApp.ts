@@ -5,7 +5,7 @@ import type { System } from '@/api/System';
 import type { KeyboardServices } from '@/services/Services';
 import type { AppStores } from '@/stores/createAppStores';
 
-interface AppContextValue extends KeyboardServices {
+export interface AppContextValue extends KeyboardServices {
   system: System;
   stores: AppStores;
 }

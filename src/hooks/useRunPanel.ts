@@ -1,9 +1,10 @@
 import { noop } from 'es-toolkit';
-import { usePathname } from 'expo-router';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useIsFocused, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useSyncExternalStore } from 'react';
 
 import type { BuildRun } from '@/lib/model/buildRun';
 import { listProjectRuns } from '@/stores/builds/BuildsState';
+import { selectHasModalLayer } from '@/stores/commands/keyLayersStore';
 
 import { useEditor } from './editor/useEditor';
 import { useIsCompactLayout } from './files/useIsCompactLayout';
@@ -65,8 +66,25 @@ export function useIsProgramFocused(): boolean {
   return hasFocus;
 }
 
+/** Calls `onOpen` when the keyboard opens for the code or Find, and leaves little height. */
+function useCompactKeyboardOpening(onOpen: () => void): void {
+  const { keyLayers, runPanel } = useApp().stores;
+  const isScreenFocused = useIsFocused();
+  const isCompact = useIsCompactLayout();
+  const wasCompact = useRef(isCompact);
+  const handleOpening = useEffectEvent(() => {
+    const hasOtherField = runPanel.getState().hasFocus || selectHasModalLayer(keyLayers.getState());
+    if (isScreenFocused && !hasOtherField) onOpen();
+  });
+  useEffect(() => {
+    if (isCompact && !wasCompact.current) handleOpening();
+    wasCompact.current = isCompact;
+  }, [isCompact]);
+}
+
 /**
- * True when the panel hides the symbol row above a small phone's keyboard. Typing closes the panel.
+ * True when the panel hides the symbol row above a small phone's keyboard, as after Run. The panel
+ * closes when the user types, or opens that keyboard.
  */
 export function useIsSymbolRowHidden(): boolean {
   const { setOpen } = useApp().stores.runPanel.getState();
@@ -74,6 +92,9 @@ export function useIsSymbolRowHidden(): boolean {
   const isNarrow = useWindowLayout() === 'narrow';
   const isSymbolRowHidden = useIsCompactLayout() && isNarrow && isOpen;
   useCodeActivity(isSymbolRowHidden, () => setOpen(false));
+  useCompactKeyboardOpening(() => {
+    if (isSymbolRowHidden) setOpen(false);
+  });
   return isSymbolRowHidden;
 }
 

@@ -137,6 +137,22 @@ test('a new watch scrolls into view on a small phone', async ({ page, openSource
   await expect(page.getByLabel('c + d = 70')).toBeInViewport();
 });
 
+test('in paused code, only the second tap on a line opens the keyboard', async ({
+  page,
+  openSource,
+}) => {
+  await openSource(CALL_SOURCE);
+  await pauseAtLine(page, 6);
+  const { y } = await getCenter(getCode(page, '2'));
+
+  await page.touchscreen.tap(100, y);
+  await expect(page.getByLabel('Cursor handle')).toBeVisible();
+  await expect(page.getByLabel('Code input')).not.toBeFocused();
+
+  await page.touchscreen.tap(250, y);
+  await expect(page.getByLabel('Code input')).toBeFocused();
+});
+
 test("after Pause, a thread's chip shows its line", async ({ page, openSource }) => {
   await openSource(WAITING_SOURCE);
   await startDebugging(page);

@@ -46,23 +46,26 @@ export function VariableRow(props: VariableRowProps): ReactNode {
             <Icon icon={isExpanded ? arrowDownSLine : arrowRightSLine} size={16} />
           )}
         </View>
-        <Text variant="mono" numberOfLines={MAX_LINE_COUNT} className="flex-1">
-          <Text variant="mono" tone="mutedForeground">{`${name} = `}</Text>
-          <Text variant="mono" tone={isChanged ? 'accent' : plainTone}>
-            {text}
+        {/* A type that does not fit beside the value wraps to a line of its own. */}
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <Text variant="mono" numberOfLines={MAX_LINE_COUNT} className="shrink">
+            <Text variant="mono" tone="mutedForeground">{`${name} = `}</Text>
+            <Text variant="mono" tone={isChanged ? 'accent' : plainTone}>
+              {text}
+            </Text>
           </Text>
-        </Text>
+          {typeName !== undefined && (
+            <Text
+              variant="mono"
+              tone="mutedForeground"
+              numberOfLines={1}
+              className="ml-auto shrink text-xs"
+            >
+              {typeName}
+            </Text>
+          )}
+        </View>
         {isChanged && <View className="ml-2 size-1.5 rounded-full bg-accent" />}
-        {typeName !== undefined && (
-          <Text
-            variant="mono"
-            tone="mutedForeground"
-            numberOfLines={1}
-            className="ml-2 max-w-24 text-xs"
-          >
-            {typeName}
-          </Text>
-        )}
       </Pressable>
       {props.children}
     </View>

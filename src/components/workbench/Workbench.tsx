@@ -51,6 +51,8 @@ export function Workbench({
   const maximizedPart = arePanesHidden ? 'second' : undefined;
   // Above a small phone's keyboard, an even split would leave the panel only two lines of output.
   const narrowFraction = useIsCompactLayout() ? 1 / 3 : 0.5;
+  // On a phone in landscape, a narrower panel would wrap its bars and have no height left.
+  const sideFraction = isShortWindow ? 0.53 : 0.58;
   const [splitHeight, setSplitHeight] = useState(0);
 
   useLayoutEffect(() => setDocked(windowLayout === 'wide'), [setDocked, windowLayout]);
@@ -66,7 +68,7 @@ export function Workbench({
             <SplitView
               dividerId="panel"
               direction={isPanelOpen && isPanelAtSide ? 'row' : 'column'}
-              initialFraction={windowLayout === 'narrow' ? narrowFraction : 0.58}
+              initialFraction={windowLayout === 'narrow' ? narrowFraction : sideFraction}
               dividerLabel="Resize panel"
               expandedPart={isPanelOpen ? maximizedPart : 'first'}
               first={

@@ -12,6 +12,7 @@ import { createTapCounter } from '@/lib/grid/tapCounter';
 
 import { playHaptic } from '../haptics';
 import { isRepeatedTapGesture, recordTapGesture } from '../tapGuard';
+import { type AppContextValue, useApp } from '../useApp';
 import { type EditorContextValue, useEditorContext, useEditorView } from './editorContext';
 
 interface Touch extends Point {
@@ -22,7 +23,15 @@ interface Touch extends Point {
 const LONG_PRESS_DURATION_MS = 400;
 const MAX_TAP_DISTANCE = 12;
 
+/** Whether the user reads a paused or traced program, whose panel a keyboard would displace. */
+function isInspectingProgram({ stores, softKeyboard, hardwareKeyboard }: AppContextValue): boolean {
+  const hasKeyboard = softKeyboard.isOpen() || hardwareKeyboard.isConnected();
+  const hasExecutionPoint = stores.executionPoint.getState().point !== null;
+  return hasExecutionPoint && stores.runPanel.getState().isOpen && !hasKeyboard;
+}
+
 function createTapGestures(
+  app: AppContextValue,
   { editor, geometry, viewStore }: EditorContextValue,
   excludedWidth: number,
 ): ComposedGesture {
@@ -54,11 +63,16 @@ function createTapGestures(
     // Later taps start from the selection: the first may have opened the keyboard and moved the text.
     const { from } = state.selection.main;
     const line = state.doc.lineAt(from);
+    const wasLineTapped = viewStore.getState().touchControls !== 'none';
     const tapCount = countTap({ x: touch.absoluteX, y: touch.absoluteY }, Date.now());
     if (tapCount === 1) selectRange(getCursorAtTouch(touch));
     else if (tapCount === 2) selectRange(state.wordAt(from) ?? state.selection.main);
     else selectRange(EditorSelection.range(line.from, line.to));
-    if (!state.readOnly) editor.showKeyboard();
+
+    const isSameLine =
+      state.doc.lineAt(editor.getState().selection.main.from).number === line.number;
+    const isSecondTapOnLine = wasLineTapped && isSameLine;
+    if (!state.readOnly && (isSecondTapOnLine || !isInspectingProgram(app))) editor.showKeyboard();
   }
 
   function showOldText(touch: Touch): void {
@@ -115,10 +129,14 @@ function createTapGestures(
 
 /** One tap places the cursor, two select a word, three a line. A long press opens the menu. */
 export function useTapGestures(): ComposedGesture {
+  const app = useApp();
   const context = useEditorContext();
   // A gesture cancels the press of any button beneath it, so it starts at the fold arrows.
   const excludedWidth = useEditorView(({ viewport }) =>
     Math.max(0, context.geometry.gutterWidth - FOLD_ARROW_GUTTER_WIDTH - viewport.left),
   );
-  return useMemo(() => createTapGestures(context, excludedWidth), [context, excludedWidth]);
+  return useMemo(
+    () => createTapGestures(app, context, excludedWidth),
+    [app, context, excludedWidth],
+  );
 }

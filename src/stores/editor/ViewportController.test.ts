@@ -1,5 +1,6 @@
 import { setInlayHints } from '@/lib/editor/inlayHints';
 import { getCursorRectangle } from '@/lib/editor/layout/editorGeometry';
+import { setValueHints } from '@/lib/editor/valueHints';
 import { viewportLinesField } from '@/lib/editor/viewportLines';
 import { registerCleanup } from '@tests/support/cleanup';
 import { openTestEditor } from '@tests/support/testEditor';
@@ -114,6 +115,16 @@ test('a snapshot restores the scroll position', async () => {
   controller.restoreSnapshot(snapshot);
 
   expect(scrollViewTo).toHaveBeenLastCalledWith({ x: 0, y: 2_000 });
+});
+
+test('keeps two rows below the wrapped values of a paused line', async () => {
+  const { editor, getCursorOnScreen } = await openViewport();
+  const { from, to } = editor.getState().doc.line(50);
+  const values = setValueHints([{ offset: to, label: ` ${'v'.repeat(50)}`, kind: 'value' }]);
+
+  editor.dispatchTransaction({ ...values, selection: { anchor: from }, scrollIntoView: true });
+
+  expect(getCursorOnScreen().row).toBeLessThan(17);
 });
 
 const WRAPPING_HINT = { offset: 1, label: ` ${'T'.repeat(50)}`, kind: 'type' } as const;

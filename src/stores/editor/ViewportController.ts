@@ -14,6 +14,7 @@ import {
   isRowVisible,
 } from '@/lib/editor/layout/editorGeometry';
 import type { ScrollSnapshot } from '@/lib/editor/scrollSnapshot';
+import { valueHintsField } from '@/lib/editor/valueHints';
 import {
   getLinesAround,
   updateViewportLines,
@@ -40,6 +41,10 @@ export interface ViewportController {
 const DRAG_SCROLL_RATIO = 0.3;
 /** A drag or a fling has ended when no scroll event has come for this long. */
 const SCROLL_END_TIMEOUT_MS = 150;
+
+function hasNewValues({ startState, state, docChanged }: Transaction): boolean {
+  return !docChanged && state.field(valueHintsField) !== startState.field(valueHintsField);
+}
 
 export function createViewportController(
   { getState, dispatchTransaction }: TextTarget,
@@ -114,6 +119,21 @@ export function createViewportController(
 
   function getRowTop(state: EditorState, offset: number): number {
     return getCursorRectangle(state, { head: offset, assoc: 1 }, geometry).top;
+  }
+
+  /** Reveals the cursor's line down to its last row, where a paused program's values are. */
+  function revealCursorLine(): void {
+    const state = getState();
+    const { to } = state.doc.lineAt(state.selection.main.head);
+    const cell = getCursorCell();
+    const nextLineTop =
+      to < state.doc.length
+        ? getRowTop(state, to + 1)
+        : getDisplayMap(state, geometry.wrapOptions).rowCount * cell.height;
+    scrollTo(
+      getRevealPosition({ ...cell, top: nextLineTop - cell.height }, geometry, getViewport()),
+    );
+    revealCursor();
   }
 
   /** Scrolls so that the text at `offset` stays where it was before `transaction`. */
@@ -192,6 +212,7 @@ export function createViewportController(
       if (!transaction.scrollIntoView) return;
       if (transaction.isUserEvent('select.pointer')) revealCursor(DRAG_SCROLL_RATIO);
       else if (transaction.isUserEvent('select.jump') && !isCursorVisible()) centerCursor();
+      else if (hasNewValues(transaction)) revealCursorLine();
       else revealCursor();
     },
     handleResize(width, height) {
