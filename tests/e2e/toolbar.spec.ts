@@ -40,6 +40,24 @@ test('the arrows and the ten commonest symbols need no scrolling', async ({ page
   }
 });
 
+test('a phone in landscape shows symbols beside the buttons', async ({ page }) => {
+  await page.setViewportSize({ width: 800, height: 360 });
+  await page.getByLabel('Next error').waitFor();
+
+  await tapAtCenter(page, page.getByLabel('Code editor'));
+
+  await expect(page.getByRole('button', { name: '{', exact: true })).toBeInViewport({ ratio: 1 });
+});
+
+test('the tap that opens the keyboard closes the output panel', async ({ page }) => {
+  await tapControl(page, 'Run');
+  await page.getByText('Failed').waitFor();
+
+  await tapAtCenter(page, page.getByLabel('Code editor'));
+
+  await expect(page.getByRole('button', { name: 'Hide output panel' })).toBeHidden();
+});
+
 test("a long press shows a button's label and does not press it", async ({ page }) => {
   await performLongPress(page, await getCenter(page.getByLabel('More commands')));
 

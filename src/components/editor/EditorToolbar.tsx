@@ -28,8 +28,8 @@ type ToolbarItem = CommandItem & { caption?: string; isSelected?: boolean };
 
 const BUTTON_WIDTH = 44;
 
-/** The width in dp of three pinned keys and two scrolling keys. */
-const MIN_KEY_ROW_WIDTH = 230;
+/** The width in dp of three pinned keys and six scrolling keys, of which three are symbols. */
+const MIN_KEY_ROW_WIDTH = 400;
 
 /** From this width in dp, the key row goes beside the buttons and leaves more code visible. */
 const MIN_SINGLE_ROW_WIDTH = 640;
@@ -86,19 +86,21 @@ export function EditorToolbar({ hasSymbolRow = false, children }: EditorToolbarP
       <GestureDetector gesture={cursorDrag}>
         <View role="toolbar" collapsable={false} className="flex-row items-center">
           <IconButton icon={more2Line} label="More commands" caption="More" onPress={openMenu} />
-          {toolbarItems.slice(0, buttonCount).map((item) => (
-            <IconButton
-              key={item.id}
-              icon={item.icon}
-              label={item.label}
-              caption={item.caption ?? item.label}
-              isDisabled={item.isDisabled}
-              isSelected={item.isSelected}
-              isRepeatable={item.isRepeatable}
-              onPress={item.onSelect}
-            />
-          ))}
-          <View className="flex-1" />
+          {/* Until the new width of `children` is measured, it clips this and not the Run button. */}
+          <View className="shrink grow flex-row overflow-hidden">
+            {toolbarItems.slice(0, buttonCount).map((item) => (
+              <IconButton
+                key={item.id}
+                icon={item.icon}
+                label={item.label}
+                caption={item.caption ?? item.label}
+                isDisabled={item.isDisabled}
+                isSelected={item.isSelected}
+                isRepeatable={item.isRepeatable}
+                onPress={item.onSelect}
+              />
+            ))}
+          </View>
           <View
             className="flex-row items-center"
             onLayout={({ nativeEvent }) => setChildrenWidth(nativeEvent.layout.width)}

@@ -1,5 +1,6 @@
 import arrowDownSLine from '@iconify-icons/ri/arrow-down-s-line';
 import arrowUpSLine from '@iconify-icons/ri/arrow-up-s-line';
+import { clsx } from 'clsx';
 import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -7,6 +8,8 @@ import { ScrollView, View } from 'react-native';
 import { useCommands } from '@/hooks/commands/useCommands';
 import { useEventMarks } from '@/hooks/ownership/useEventMarks';
 import { useApp } from '@/hooks/useApp';
+import { useContainerWidth } from '@/hooks/useContainerWidth';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { OwnershipEvent, OwnershipReport } from '@/lib/ownership/OwnershipReport';
 
 import { MessageText } from '../language/MessageText';
@@ -18,6 +21,8 @@ import { EVENT_STYLES, STATE_STYLES } from './ownershipStyles';
 import { StateLine } from './StateLine';
 
 const LEGEND_SAMPLE_LENGTH = 22;
+/** From this width in dp, a short window has the buttons beside the sentence. */
+const MIN_SINGLE_ROW_WIDTH = 640;
 const NO_BREAK_SPACE = '\u00a0';
 
 const STEP_COMMANDS = [
@@ -86,21 +91,28 @@ function StepButtons({ report, eventIndex }: StepProps): ReactNode {
   ));
 }
 
-/** One event at a time. The buttons are below the sentence, so that its length never moves them. */
+/** One event at a time. The buttons are at the bottom, so that the sentence never moves them. */
 export function OwnershipSteps({ report, eventIndex }: StepProps): ReactNode {
+  const isShortWindow = useIsShortWindow();
+  const isSingleRow = useContainerWidth() >= MIN_SINGLE_ROW_WIDTH && isShortWindow;
   const event = report.events[eventIndex];
   if (event === undefined) return null;
   const { label, icon, tone } = EVENT_STYLES[event.kind];
   const lineNumber = report.content.lineAt(event.range.from).number;
   return (
-    <>
+    <View className={clsx('shrink', isSingleRow && 'flex-row')}>
       <ScrollView persistentScrollbar keyboardShouldPersistTaps="always">
         <View className="gap-2 px-3 py-2.5">
           <EventSentence event={event} />
           <Legend report={report} />
         </View>
       </ScrollView>
-      <View className="flex-row items-center border-t border-border pl-3">
+      <View
+        className={clsx(
+          'flex-row items-center border-border pl-3',
+          isSingleRow ? 'w-2/5 self-end' : 'border-t',
+        )}
+      >
         <Icon icon={icon} tone={tone} />
         <View className="flex-1 px-2 py-1">
           <Text variant="label" tone={tone}>
@@ -113,6 +125,6 @@ export function OwnershipSteps({ report, eventIndex }: StepProps): ReactNode {
         <StepButtons report={report} eventIndex={eventIndex} />
         <CloseOwnershipButton />
       </View>
-    </>
+    </View>
   );
 }

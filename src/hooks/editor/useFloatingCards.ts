@@ -30,10 +30,12 @@ export function useFloatingCards(): FloatingCard[] {
   const typeText = useAppStore('cursorType', (state) => state.typeText);
   // The ownership card moves the cursor at each step, and leaves few lines of code in view.
   const isOwnershipShown = useOwnershipView()?.result.status === 'ready';
+  // So does Find at each match.
+  const isFindFocused = useAppStore('find', (state) => state.hasFocus);
   const signatureCards: FloatingCard[] = signature ? [{ type: 'signature', signature }] : [];
   const problemCards: FloatingCard[] = diagnostic ? [{ type: 'problem', diagnostic }] : [];
   const typeCards: FloatingCard[] =
-    typeText && !isOwnershipShown ? [{ type: 'cursorType', typeText }] : [];
+    typeText && !isOwnershipShown && !isFindFocused ? [{ type: 'cursorType', typeText }] : [];
 
   if (touchControls === 'menu' || touchControls === 'draggedHandle') return [];
   if (change !== undefined) return [{ type: 'oldText', change }];
