@@ -3,9 +3,11 @@ import { readFile } from 'node:fs/promises';
 
 import { THEMES } from '@/theme/themes';
 
+import { getWindowRect } from './fabric/geometry';
 import { type App, launchApp } from './support/App';
 import { createPhone, getProjectPath } from './support/Phone';
 import { preparePhoneForEachTest } from './support/preparedPhone';
+import { listTexts } from './support/queries';
 import {
   createProject,
   expectText,
@@ -94,6 +96,18 @@ test('a search result opens its file', async () => {
   await app.tapControl(/^Cargo.toml, line 4/);
 
   await expectText(app, '[package]');
+});
+
+test('a drag to the left closes the file tree', async () => {
+  const app = await launchApp(getPhone());
+  await openTab(app, 'Editor');
+  await app.tapControl('Files');
+  const row = await app.findControl('Cargo.toml');
+  await waitFor(app, () => expect(getWindowRect(row).x).toBe(0));
+
+  app.gestureHandlers.recognizeDrag(row, -100);
+
+  await waitFor(app, () => expect(listTexts(app.surface.root)).not.toContain('Cargo.toml'));
 });
 
 test('the terminal runs a command in the project', async () => {

@@ -44,6 +44,24 @@ test('a tap beside a sheet closes it', async ({ page, peacrab }) => {
   await expect(getButton(page, 'Close')).toBeHidden();
 });
 
+test('a double tap beside the file tree does not press the button under it', async ({
+  page,
+  peacrab,
+}) => {
+  await peacrab.prepareData((app) => createTestProject(app));
+  await peacrab.openApp('/editor');
+  const point = await getCenter(getButton(page, 'Choose what to run'));
+  await tapControl(page, 'Files');
+  await getButton(page, 'Actions for Cargo.toml').tap({ trial: true });
+
+  await performDoubleTap(page, point, () =>
+    getButton(page, 'Actions for Cargo.toml').waitFor({ state: 'hidden' }),
+  );
+
+  await tapControl(page, 'Files');
+  await expect(page.getByRole('menu')).toBeHidden();
+});
+
 test('a long press on a project shows its menu', async ({ page, peacrab }) => {
   await peacrab.prepareData((app) => createTestProject(app));
   await peacrab.openApp();

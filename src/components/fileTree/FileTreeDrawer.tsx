@@ -1,23 +1,46 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
-import { Drawer } from 'react-native-drawer-layout';
+import { StyleSheet, View } from 'react-native';
+import { Drawer, useDrawerProgress } from 'react-native-drawer-layout';
 import type { PanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { useTheme } from '@/hooks/useTheme';
 import { selectIsSidebarVisible } from '@/stores/fileTree/fileTreeStore';
+
+import { Pressable } from '../ui/Pressable';
 
 export const SIDEBAR_WIDTH = 264;
 
 /** In dp. The library's 5 would turn an imprecise tap or scroll in the list into a drag. */
 const DRAG_THRESHOLD = 16;
 
-const SCRIM_STYLE = { backgroundColor: 'rgba(0, 0, 0, 0.4)' };
+const styles = StyleSheet.create({ hidden: { display: 'none' } });
 
 function setDragThreshold(gesture: PanGesture): PanGesture {
   return gesture
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD]);
+}
+
+/** Replaces the library's overlay, whose taps `TapGuard` does not see. */
+function Scrim({ isOpen, onPress }: { isOpen: boolean; onPress: () => void }): ReactNode {
+  const progress = useDrawerProgress();
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.value }));
+  return (
+    <Animated.View
+      aria-hidden={!isOpen}
+      pointerEvents={isOpen ? 'auto' : 'none'}
+      style={[StyleSheet.absoluteFill, fadeStyle]}
+    >
+      <Pressable
+        role="button"
+        aria-label="Close file tree"
+        className="flex-1 bg-black/40"
+        onPress={onPress}
+      />
+    </Animated.View>
+  );
 }
 
 interface FileTreeDrawerProps {
@@ -41,8 +64,7 @@ export function FileTreeDrawer({ content, children }: FileTreeDrawerProps): Reac
       open={isOpen}
       drawerType={isSidebar ? 'permanent' : 'front'}
       drawerStyle={[{ backgroundColor: colors.surface }, isSidebar && { width: SIDEBAR_WIDTH }]}
-      overlayStyle={SCRIM_STYLE}
-      overlayAccessibilityLabel="Close file tree"
+      overlayStyle={styles.hidden}
       // A swipe from the edge is Android's Back gesture, so a swipe only closes the drawer.
       swipeEnabled={isOpen}
       configureGestureHandler={setDragThreshold}
@@ -65,6 +87,7 @@ export function FileTreeDrawer({ content, children }: FileTreeDrawerProps): Reac
       )}
     >
       {children}
+      {isOpenOrClosing && !isSidebar && <Scrim isOpen={isOpen} onPress={closeDrawer} />}
     </Drawer>
   );
 }

@@ -1,7 +1,8 @@
 import type { Engine } from '../engine/Engine';
-import { addHitSlop, containsPoint, getWindowRect } from '../fabric/geometry';
+import { addHitSlop, containsPoint, getCenter, getWindowRect } from '../fabric/geometry';
 import { type Insets, listAncestors, type NativeView, type Point } from '../fabric/NativeView';
 import { createNoOps } from './noOps';
+import type { Reanimated } from './reanimated';
 
 const STATES = { undetermined: 0, began: 2, active: 4, end: 5 };
 
@@ -10,12 +11,15 @@ export type GestureName = 'TapGestureHandler' | 'LongPressGestureHandler';
 interface GestureHandler {
   tag: number;
   name: string;
-  config: { enabled?: boolean; hitSlop?: number | Insets };
+  config: { enabled?: boolean; hitSlop?: number | Insets; activeOffsetXEnd?: number };
   viewTag?: number;
 }
 
-/** The native side of react-native-gesture-handler, for taps and long presses with `runOnJS`. */
-export function createGestureHandlers(engine: Engine) {
+/**
+ * The native side of react-native-gesture-handler, for taps and long presses with `runOnJS`, and
+ * for horizontal drags with worklets.
+ */
+export function createGestureHandlers(engine: Engine, reanimated: Reanimated) {
   const handlers = new Map<number, GestureHandler>();
 
   function findHandler(gestureName: GestureName, view: NativeView, point: Point) {
@@ -52,8 +56,31 @@ export function createGestureHandlers(engine: Engine) {
     return false;
   }
 
+  /** Drags sideways from `target`, for the innermost pan handler whose threshold that exceeds. */
+  function recognizeDrag(target: NativeView, translationX: number) {
+    const handler = [target, ...listAncestors(target)]
+      .flatMap((view) => [...handlers.values()].filter(({ viewTag }) => viewTag === view.tag))
+      .filter(({ name, config }) => name === 'PanGestureHandler' && config.enabled !== false)
+      .find(({ config }) => Math.abs(translationX) > (config.activeOffsetXEnd ?? Infinity));
+    if (handler === undefined) return;
+    const { x } = getCenter(getWindowRect(target));
+    const startEvent = { handlerTag: handler.tag, x, translationX: 0, velocityX: 0 };
+    const endEvent = { ...startEvent, x: x + translationX, translationX };
+    for (const event of [
+      { ...startEvent, oldState: STATES.undetermined, state: STATES.began },
+      { ...startEvent, oldState: STATES.began, state: STATES.active },
+      { ...endEvent, state: STATES.active },
+      { ...endEvent, oldState: STATES.active, state: STATES.end },
+    ]) {
+      const eventName =
+        'oldState' in event ? 'onGestureHandlerStateChange' : 'onGestureHandlerEvent';
+      reanimated.dispatchEvent(handler.viewTag!, eventName, event);
+    }
+  }
+
   return {
     recognizeGesture,
+    recognizeDrag,
     turboModule: {
       ...createNoOps('flushOperations', 'handleClearJSResponder', 'handleSetJSResponder'),
       install: () => true,

@@ -14,6 +14,8 @@ const ARGUMENTS_PER_UNPACKER = 3;
 
 type AnyFunction = (...args: unknown[]) => unknown;
 
+export type Worklets = ReturnType<typeof createWorklets>;
+
 /** The native side of react-native-worklets. As on a phone, worklets run in a realm of their own. */
 export function createWorklets(engine: Engine) {
   const appRealm = engine.realm as WorkletRealm;
@@ -78,6 +80,9 @@ export function createWorklets(engine: Engine) {
 
   return {
     uiRealm,
+    /** Calls `worklet` in a task of the UI thread, as native code does for an event. */
+    postWorkletCall: (worklet: Reference, ...args: unknown[]) =>
+      postUiTask(() => void (readReference(worklet, uiRealm) as AnyFunction)(...args)),
     turboModule: {
       installTurboModule() {
         Object.assign(appRealm, { __workletsModuleProxy: createModuleProxy(appRealm) });

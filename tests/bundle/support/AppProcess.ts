@@ -19,7 +19,7 @@ import { exposeKotlinModule, listKotlinMembers } from '../native/kotlinBindings'
 import { createLibraryModules } from '../native/libraryModules';
 import { createPeacrabModules } from '../native/peacrabModules';
 import { createReactNativeModules } from '../native/reactNativeModules';
-import { createReanimatedModule } from '../native/reanimated';
+import { createReanimated } from '../native/reanimated';
 import { createSoftKeyboard, type KeyboardOptions } from '../native/SoftKeyboard';
 import { createWorklets } from '../native/worklets';
 import { compileBundle } from './exportedBundle';
@@ -47,8 +47,9 @@ export async function startAppProcess(phone: Phone, options: LaunchOptions) {
   const softKeyboard = createSoftKeyboard(engine, surface, options.keyboard);
   const { viewFunctions, getInputConnection } = createKeyboardInputViews(surface, softKeyboard);
   const hardwareKeyboard = createHardwareKeyboard(options.hasHardwareKeyboard ?? false);
-  const gestureHandlers = createGestureHandlers(engine);
   const worklets = createWorklets(engine);
+  const reanimated = createReanimated(engine.realm, worklets, surface);
+  const gestureHandlers = createGestureHandlers(engine, reanimated);
   connectScrollViews(surface);
   surface.onMount((view) => {
     if (isModal(view)) surface.dispatchEvent(view, 'topShow');
@@ -58,7 +59,7 @@ export async function startAppProcess(phone: Phone, options: LaunchOptions) {
     ...createReactNativeModules(engine, fontScale),
     ...createLibraryModules(engine, surface, phone.records),
     KeyboardController: softKeyboard.turboModule,
-    ReanimatedModule: createReanimatedModule(engine.realm, worklets.uiRealm, surface),
+    ReanimatedModule: reanimated.turboModule,
     RNGestureHandlerModule: gestureHandlers.turboModule,
     WorkletsModule: worklets.turboModule,
   };
@@ -104,6 +105,7 @@ export async function startAppProcess(phone: Phone, options: LaunchOptions) {
   return {
     engine,
     surface,
+    textMeasurer,
     softKeyboard,
     hardwareKeyboard,
     gestureHandlers,

@@ -1,6 +1,9 @@
 import { useEffect, useEffectEvent } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Drawer as LibraryDrawer } from 'react-native-drawer-layout';
+import { useSharedValue } from 'react-native-reanimated';
+
+export const useDrawerProgress = () => useSharedValue(1);
 
 /**
  * Replaces react-native-drawer-layout. That hides and shows its parts through Reanimated's animated
@@ -8,8 +11,6 @@ import type { Drawer as LibraryDrawer } from 'react-native-drawer-layout';
  */
 export const Drawer: typeof LibraryDrawer = ({
   open,
-  overlayAccessibilityLabel,
-  onClose,
   onTransitionEnd,
   renderDrawerContent,
   children,
@@ -20,7 +21,6 @@ export const Drawer: typeof LibraryDrawer = ({
   return (
     <>
       <View aria-hidden={open}>{children}</View>
-      {open && <Pressable role="button" aria-label={overlayAccessibilityLabel} onPress={onClose} />}
       {renderDrawerContent()}
     </>
   );
