@@ -1,3 +1,4 @@
+import arrowRightSLine from '@iconify-icons/ri/arrow-right-s-line';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -5,6 +6,7 @@ import { View } from 'react-native';
 import type { ChangeKind, FileChange, LineCounts } from '@/lib/git/status';
 import { getBaseName, getParentDirectory } from '@/lib/paths';
 
+import { Icon } from '../ui/Icon';
 import { PathCaption } from '../ui/PathCaption';
 import { Pressable } from '../ui/Pressable';
 import { Text, type Tone } from '../ui/Text';
@@ -50,6 +52,7 @@ export function ChangeRow({ change, lineCounts, checkbox, onPress }: ChangeRowPr
           </Text>
           {directory !== '.' && <PathCaption>{directory}</PathCaption>}
         </View>
+        {change.kind === 'conflicted' && <Icon icon={arrowRightSLine} />}
         {addedCount > 0 && (
           <Text variant="mono" tone="success">
             +{addedCount}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { TextWithActions } from '../ui/TextWithActions';
 
 interface GitCardProps {
   title: string;
@@ -15,16 +16,15 @@ interface GitCardProps {
 export function GitCard({ title, subtitle, action, children }: GitCardProps): ReactNode {
   return (
     <Card>
-      <View className="flex-row items-center gap-2 py-3 pr-1 pl-3">
-        <View className="flex-1">
+      <View className="flex-row py-3 pr-1 pl-3">
+        <TextWithActions actions={action}>
           <Text role="heading" variant="header">
             {title}
           </Text>
           <Text variant="caption" tone="mutedForeground">
             {subtitle}
           </Text>
-        </View>
-        {action}
+        </TextWithActions>
       </View>
       {children}
     </Card>

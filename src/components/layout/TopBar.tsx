@@ -14,6 +14,9 @@ import { Text } from '../ui/Text';
 import { MAIN_TABS } from './mainTabTable';
 import { TopBarTab } from './TopBarTab';
 
+/** Beside five tabs on a small phone, a larger name would show only its first letters. */
+const MAX_NAME_FONT_SCALE = 1.3;
+
 /** Hidden while the keyboard is open in the Editor or Terminal, or leaves little height. */
 export function TopBar({ activeRouteName }: { activeRouteName: string | undefined }): ReactNode {
   const project = useActiveProject();
@@ -33,7 +36,12 @@ export function TopBar({ activeRouteName }: { activeRouteName: string | undefine
           <Logo size={28} />
         </View>
       )}
-      <Text variant="header" numberOfLines={1} className="flex-1">
+      <Text
+        variant="header"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+        className="flex-1"
+      >
         {project?.name ?? 'Peacrab'}
       </Text>
       <View role="tablist" className="flex-row self-stretch">

@@ -79,14 +79,16 @@ export function ProjectRow({
             {!project.isTrusted && <Badge label="Not trusted" tone="warning" />}
             {hasUniqueWork && <Badge label="No backup" tone="warning" />}
           </View>
-          <View className="flex-row items-center gap-1">
-            <Text variant="caption" tone="mutedForeground" numberOfLines={1} className="flex-1">
+          <View className="flex-row flex-wrap justify-between gap-x-2">
+            <Text variant="caption" tone="mutedForeground" className="shrink">
               {formatDistance(project.lastOpenedAt, nowMs)} ago
             </Text>
-            {status.icon && <Icon icon={status.icon} size={16} tone={status.tone} />}
-            <Text variant="caption" tone={status.tone}>
-              {status.label}
-            </Text>
+            <View className="flex-row items-center gap-1">
+              {status.icon && <Icon icon={status.icon} size={16} tone={status.tone} />}
+              <Text variant="caption" tone={status.tone}>
+                {status.label}
+              </Text>
+            </View>
           </View>
         </View>
       </Pressable>

@@ -40,9 +40,9 @@ export function ProjectsScreen(): ReactNode {
         />
       )}
       <LearnEntryCard />
-      <View className="flex-row gap-2 border-t border-border p-3">
+      <View className="flex-row flex-wrap gap-2 border-t border-border p-3">
         {PROJECT_SOURCES.map(({ path, ...button }) => (
-          <Button key={path} {...button} className="flex-1" onPress={() => router.navigate(path)} />
+          <Button key={path} {...button} className="grow" onPress={() => router.navigate(path)} />
         ))}
       </View>
     </CenteredColumn>

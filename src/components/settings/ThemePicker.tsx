@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { playHaptic } from '@/hooks/haptics';
+import { useIsLargeFont } from '@/hooks/useIsLargeFont';
 import { useTheme } from '@/hooks/useTheme';
 import { THEME_NAMES, type ThemeName } from '@/lib/model/settings';
 import type { Theme } from '@/theme/Theme';
@@ -35,8 +36,9 @@ function ThemeSwatch({ colors, syntax }: Theme): ReactNode {
 
 export function ThemePicker({ value, onChange }: ThemePickerProps): ReactNode {
   const variant = useTheme().isDark ? 'dark' : 'light';
+  const isLargeFont = useIsLargeFont();
   return (
-    <View role="radiogroup" aria-label="Theme" className="flex-row gap-2">
+    <View role="radiogroup" aria-label="Theme" className="flex-row flex-wrap gap-2">
       {THEME_NAMES.map((themeName) => {
         const isSelected = themeName === value;
         return (
@@ -44,7 +46,7 @@ export function ThemePicker({ value, onChange }: ThemePickerProps): ReactNode {
             key={themeName}
             role="radio"
             aria-checked={isSelected}
-            className="flex-1 gap-1 active:opacity-60"
+            className={clsx('gap-1 active:opacity-60', isLargeFont ? 'w-2/5 grow' : 'flex-1')}
             onPress={() => {
               playHaptic('selection');
               onChange(themeName);

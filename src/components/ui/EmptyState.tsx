@@ -1,5 +1,8 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { Icon, type IconData } from './Icon';
 import { Text, type Tone } from './Text';
@@ -20,12 +23,16 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactNode {
+  const isShortWindow = useIsShortWindow();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow items-center justify-center gap-2 p-6"
+      contentContainerClassName={clsx(
+        'grow items-center justify-center gap-2 px-6',
+        isShortWindow ? 'py-2' : 'py-6',
+      )}
     >
-      <Icon icon={icon} size={48} tone={tone} />
+      {!isShortWindow && <Icon icon={icon} size={48} tone={tone} />}
       <Text role="heading" variant="title" className="mt-2 text-center">
         {title}
       </Text>

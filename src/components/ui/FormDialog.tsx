@@ -2,11 +2,13 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+
 import { Button } from './Button';
 import { Dialog, type DialogProps } from './Dialog';
 import { Notice } from './Notice';
 
-/** From this window width in dp, the buttons go beside the fields, to fit above the keyboard. */
+/** From this width in dp, a short window has the buttons beside the fields, above the keyboard. */
 const MIN_WIDE_LAYOUT_WIDTH = 640;
 
 interface FormDialogProps extends Omit<DialogProps, 'isWide'> {
@@ -29,7 +31,8 @@ export function FormDialog({
   children,
   ...dialogProps
 }: FormDialogProps): ReactNode {
-  const isWide = useWindowDimensions().width >= MIN_WIDE_LAYOUT_WIDTH;
+  const isShortWindow = useIsShortWindow();
+  const isWide = useWindowDimensions().width >= MIN_WIDE_LAYOUT_WIDTH && isShortWindow;
   return (
     <Dialog {...dialogProps} isWide={isWide}>
       <View className={clsx('gap-3', isWide && 'flex-row items-center')}>
@@ -37,16 +40,16 @@ export function FormDialog({
           {children}
           {errorMessage !== undefined && <Notice tone="error" message={errorMessage} />}
         </View>
-        <View className={clsx('flex-row gap-3', isWide && 'w-56')}>
+        <View className={clsx('flex-row flex-wrap gap-3', isWide && 'w-56')}>
           <Button
             label="Cancel"
             variant="outline"
-            className="flex-1"
+            className="grow"
             onPress={dialogProps.onCancel}
           />
           <Button
             label={submitLabel}
-            className="flex-1"
+            className="grow"
             isBusy={isSubmitting}
             onPress={() => void onSubmit()}
           />

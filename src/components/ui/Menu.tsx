@@ -18,6 +18,8 @@ import { SelectionBar } from './SelectableList';
 import { Text } from './Text';
 
 const FADE_DURATION_MS = 150;
+/** At font scale 1. It grows with the font, up to the window's width. */
+const MENU_WIDTH = 220;
 const ROW_HEIGHT = 44;
 const EDGE_MARGIN = 8;
 /** With less room than this on either side of its anchor, a menu covers the anchor. */
@@ -153,6 +155,7 @@ function OpenMenu({
 }: MenuProps & { anchor: MenuAnchor }): ReactNode {
   const insets = useSafeAreaInsets();
   const bounds = useMenuBounds(anchor, items.length + (header ? 1 : 0));
+  const { fontScale } = useWindowDimensions();
   useBackHandler(true, onClose);
   useKeyLayer({ Escape: onClose });
 
@@ -176,7 +179,11 @@ function OpenMenu({
           className="shrink"
           style={{ width: Math.max(0, anchor.x - insets.left) }}
         />
-        <View pointerEvents="box-none" className="w-55">
+        <View
+          pointerEvents="box-none"
+          className="max-w-full"
+          style={{ width: MENU_WIDTH * Math.max(1, fontScale) }}
+        >
           <View
             pointerEvents="none"
             className="shrink"

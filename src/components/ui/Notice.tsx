@@ -8,6 +8,7 @@ import { tv } from 'tailwind-variants';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { TextWithActions } from './TextWithActions';
 
 const ICONS_BY_TONE = {
   info: informationLine,
@@ -41,13 +42,12 @@ export function Notice({
   return (
     <View aria-live="polite" className={noticeStyles({ variant })}>
       <Icon icon={ICONS_BY_TONE[tone]} tone={tone} />
-      <View className="flex-1 py-2">
+      <TextWithActions actions={children} className="py-2">
         {title !== undefined && <Text variant="label">{title}</Text>}
         <Text variant="caption" tone={title === undefined ? 'foreground' : 'mutedForeground'}>
           {message}
         </Text>
-      </View>
-      {children}
+      </TextWithActions>
     </View>
   );
 }

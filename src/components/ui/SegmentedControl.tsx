@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { playHaptic } from '@/hooks/haptics';
+import { useIsLargeFont } from '@/hooks/useIsLargeFont';
 
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -20,11 +21,12 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
+  const isLargeFont = useIsLargeFont();
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className="flex-row rounded-[10px] border border-border bg-surface p-0.5"
+      className="flex-row flex-wrap rounded-[10px] border border-border bg-surface p-0.5"
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -34,7 +36,8 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             className={clsx(
-              'min-h-11 flex-1 items-center justify-center rounded-lg px-2',
+              'min-h-11 items-center justify-center rounded-lg px-2',
+              isLargeFont ? 'min-w-11 grow' : 'flex-1',
               isSelected ? 'bg-accent' : 'active:bg-muted',
             )}
             onPress={() => {

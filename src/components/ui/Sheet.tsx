@@ -9,10 +9,12 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsCompactLayout } from '@/hooks/files/useIsCompactLayout';
 import { useKeyLayer } from '@/hooks/keyboard/useKeyLayer';
 import { useApp } from '@/hooks/useApp';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { ContainerWidthContext } from '@/hooks/useContainerWidth';
+import { useIsLargeFont } from '@/hooks/useIsLargeFont';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { usePopoverBounds } from '@/hooks/usePopoverBounds';
@@ -26,11 +28,8 @@ import { Text } from './Text';
 const SNAP_POINTS = ['50%', '90%'];
 const TALL_SNAP_POINTS = ['90%'];
 /** The library does not move a sheet to offset 0 without an animation. */
-const POPOVER_SNAP_POINTS = ['99%'];
+const FULL_SNAP_POINTS = ['99%'];
 const CORNER_RADIUS = 24;
-
-/** From this system font scale on, half of a phone's screen holds fewer than three rows. */
-const MIN_TALL_FONT_SCALE = 1.5;
 
 /** Material Design's limit for a bottom sheet. */
 const MAX_SHEET_WIDTH = 640;
@@ -38,7 +37,7 @@ const POPOVER_SIZE = { width: 460, height: 420 };
 const TALL_POPOVER_SIZE = { width: 460, height: 620 };
 
 const styles = StyleSheet.create({
-  popoverHandle: { height: 1, padding: 0, opacity: 0 },
+  hiddenHandle: { height: 1, padding: 0, opacity: 0 },
 });
 
 interface SheetProps {
@@ -77,28 +76,31 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
+/** Omits the half-open position where it would show fewer than three rows. */
+function useSnapPoints(isTall = false): string[] {
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const isShortWindow = useIsShortWindow();
+  const isLargeFont = useIsLargeFont();
+  // A half-open sheet does not scroll, so the arrow keys could not reach its other rows.
+  const hasHardwareKeyboard = useApp().hardwareKeyboard.isConnected();
+  return isTall || hasHardwareKeyboard || isKeyboardOpen || isShortWindow || isLargeFont
+    ? TALL_SNAP_POINTS
+    : SNAP_POINTS;
+}
+
 /**
  * A popover is the same `BottomSheet` in a smaller frame, so that the content keeps its state when
  * the window changes between the two.
  */
 function OpenSheet({ onClose, title, isTall, actions, children }: SheetProps): ReactNode {
   const { colors } = useTheme();
-  const isKeyboardOpen = useKeyboardHeight() > 0;
-  const isShortWindow = useIsShortWindow();
   const isPopover = useWindowLayout() === 'wide';
+  // Above a phone's keyboard, the margin and the handle would take the height of a row.
+  const isFullHeight = useIsCompactLayout() || isPopover;
+  const snapPoints = useSnapPoints(isTall);
   const popoverBounds = usePopoverBounds(isTall ? TALL_POPOVER_SIZE : POPOVER_SIZE);
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const windowWidth = useWindowDimensions().width;
   const width = isPopover ? popoverBounds.width : Math.min(windowWidth, MAX_SHEET_WIDTH);
-  // A half-open sheet does not scroll, so the arrow keys could not reach its other rows.
-  const hasHardwareKeyboard = useApp().hardwareKeyboard.isConnected();
-  const snapPoints =
-    isTall ||
-    hasHardwareKeyboard ||
-    isKeyboardOpen ||
-    isShortWindow ||
-    fontScale >= MIN_TALL_FONT_SCALE
-      ? TALL_SNAP_POINTS
-      : SNAP_POINTS;
   useBackHandler(true, onClose);
   useKeyLayer({ Escape: onClose }, { isModal: true });
 
@@ -122,7 +124,7 @@ function OpenSheet({ onClose, title, isTall, actions, children }: SheetProps): R
       >
         <BottomSheet
           accessible={false}
-          snapPoints={isPopover ? POPOVER_SNAP_POINTS : snapPoints}
+          snapPoints={isFullHeight ? FULL_SNAP_POINTS : snapPoints}
           animateOnMount={!isPopover}
           enableDynamicSizing={false}
           enableOverDrag={!isPopover}
@@ -132,7 +134,7 @@ function OpenSheet({ onClose, title, isTall, actions, children }: SheetProps): R
           backdropComponent={isPopover ? undefined : Backdrop}
           containerStyle={{ marginHorizontal: isPopover ? 0 : (windowWidth - width) / 2 }}
           backgroundStyle={{ backgroundColor: colors.surface, borderRadius: CORNER_RADIUS }}
-          handleStyle={isPopover && styles.popoverHandle}
+          handleStyle={isFullHeight && styles.hiddenHandle}
           handleIndicatorStyle={{ backgroundColor: colors.border, width: 48, height: 5 }}
           onClose={onClose}
         >

@@ -20,7 +20,7 @@ export function ToggleChip({ role, label, isChecked, onPress }: ToggleChipProps)
     <Pressable
       role={role}
       aria-checked={isChecked}
-      className="min-h-11 min-w-11 justify-center active:opacity-60"
+      className="min-h-11 min-w-11 justify-center py-1 active:opacity-60"
       onPress={() => {
         playHaptic('selection');
         onPress();

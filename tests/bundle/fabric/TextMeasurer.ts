@@ -23,6 +23,12 @@ const INHERITED_PROP_NAMES = [
   'textTransform',
 ];
 
+/** Layout rounds each edge to a pixel. */
+const ROUNDING_TOLERANCE = 1;
+
+/** A word of prose. An identifier, a path or an address may be longer than any line. */
+const PROSE_WORD_PATTERN = /^\p{L}{2,12}\p{P}?$/u;
+
 interface Glyph extends Size {
   character: string;
 }
@@ -50,6 +56,15 @@ function breakLines(glyphs: Glyph[], maxWidth: number): Glyph[][] {
     lineWidth += glyph.width;
   }
   return lines;
+}
+
+function splitWords(glyphs: Glyph[]): Glyph[][] {
+  const words: Glyph[][] = [[]];
+  for (const glyph of glyphs) {
+    if (/\s/.test(glyph.character)) words.push([]);
+    else words.at(-1)!.push(glyph);
+  }
+  return words;
 }
 
 export type TextMeasurer = ReturnType<typeof createTextMeasurer>;
@@ -95,6 +110,14 @@ export function createTextMeasurer(fontScale: number) {
 
   return {
     loadFont: (fontFamily: string, path: string) => void fonts.set(fontFamily, readFont(path)),
+    /** Returns a word that is wider than the paragraph `view`, and so is split across lines. */
+    findSplitWord: (view: NativeView): string | undefined => {
+      if (view.props.numberOfLines === 1) return undefined;
+      return splitWords(listGlyphs(view))
+        .filter((word) => sumBy(word, ({ width }) => width) > view.frame.width + ROUNDING_TOLERANCE)
+        .map((word) => word.map(({ character }) => character).join(''))
+        .find((word) => PROSE_WORD_PATTERN.test(word));
+    },
     /** Returns the size of the content of a paragraph or a text input. */
     measureText: (view: NativeView, maxWidth: number): Size => {
       const { numberOfLines = 0, multiline } = view.props;

@@ -76,27 +76,28 @@ function findControlFault(appProcess: AppProcess, control: NativeView): string |
   return null;
 }
 
-/** react-native-drawer-layout keeps its scrim mounted, in a parent that ignores touches. */
-function isClosedDrawerScrim(view: NativeView): boolean {
-  return (
-    view.props.accessibilityLabel === 'Close file tree' &&
-    listAncestors(view).some(({ props }) => props.pointerEvents === 'none')
-  );
+function findTextFault({ textMeasurer }: AppProcess, paragraph: NativeView): string | null {
+  const word = textMeasurer.findSplitWord(paragraph);
+  if (word === undefined) return null;
+  return `"${word}" is split across lines: size=${formatSize(paragraph.frame)}`;
 }
 
-/** Describes each control in front that is unlabeled, too small, off screen, covered or clipped. */
+/**
+ * Describes each control in front that is unlabeled, too small, off screen, covered or clipped, and
+ * each text that is narrower than one of its words.
+ */
 export function listControlFaults(appProcess: AppProcess): string[] {
-  const views = listDrawnViews(appProcess.surface.getTopWindow()).filter(
-    (view) => !isClosedDrawerScrim(view),
-  );
+  const views = listDrawnViews(appProcess.surface.getTopWindow());
   const backdropIndex = views.findLastIndex(({ props }) =>
     BACKDROP_LABELS.includes(props.accessibilityLabel ?? ''),
   );
-  const controls = views.slice(backdropIndex + 1).filter(isControl);
+  const frontViews = views.slice(backdropIndex + 1);
+  const controls = frontViews.filter(isControl);
   if (controls.length === 0) return ['The screen has no control'];
-  return controls
-    .map((control) => findControlFault(appProcess, control))
-    .filter((fault) => fault !== null);
+  return [
+    ...controls.map((control) => findControlFault(appProcess, control)),
+    ...frontViews.filter(isParagraph).map((paragraph) => findTextFault(appProcess, paragraph)),
+  ].filter((fault) => fault !== null);
 }
 
 export async function expectUsableControls(appProcess: AppProcess): Promise<void> {
