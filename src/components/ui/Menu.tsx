@@ -18,7 +18,7 @@ import { SelectionBar } from './SelectableList';
 import { Text } from './Text';
 
 const FADE_DURATION_MS = 150;
-/** At font scale 1. It grows with the font, up to the window's width. */
+/** At font scale 1. It grows with the font, but leaves room for a tap beside it. */
 const MENU_WIDTH = 220;
 const ROW_HEIGHT = 44;
 const EDGE_MARGIN = 8;
@@ -181,7 +181,7 @@ function OpenMenu({
         />
         <View
           pointerEvents="box-none"
-          className="max-w-full"
+          className="max-w-7/8"
           style={{ width: MENU_WIDTH * Math.max(1, fontScale) }}
         >
           <View
