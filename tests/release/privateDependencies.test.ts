@@ -124,10 +124,12 @@ async function findPublicUses(
     analyzedProject.projectDirectory,
     dependency,
   );
-  const items = await listPublicItems(system, analyzedProject.projectDirectory, dependency);
+  const publicItems = await listPublicItems(system, analyzedProject.projectDirectory, dependency);
   const listedPackages = packages.filter(({ name }) => crateNames.includes(name));
 
   const scope = await computeProjectScope(system, analyzedProject);
+  // The server has an excluded file as an empty document.
+  const items = publicItems.filter(({ path }) => !scope.excludedFilePaths.includes(path));
   const expected = await queryServer(fixture, items, FULL_SCOPE);
   const actual = await queryServer(fixture, items, {
     ...scope,
