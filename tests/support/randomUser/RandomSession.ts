@@ -91,11 +91,18 @@ export async function startRandomSession(
   }
 
   async function launchApp(prepareLaunch?: typeof prepareApp): Promise<RenderedApp> {
-    const newApp = await renderApp({ services, prepareApp: prepareLaunch });
+    const newApp = await renderApp({
+      services,
+      async prepareApp(runtime) {
+        // Tracking starts first, since `prepareLaunch` can add undo steps by reloading a file.
+        const initialContents = trackInitialContents(runtime.stores.openFiles);
+        await prepareLaunch?.(runtime);
+        return initialContents;
+      },
+    });
     collectReportedDefects(newApp, errors);
-    const initialContents = trackInitialContents(newApp.stores.openFiles);
     await runStep('launch the app', () => jest.advanceTimersByTimeAsync(LAUNCH_DURATION_MS));
-    return { ...newApp, initialContents };
+    return { ...newApp, initialContents: newApp.fixture };
   }
 
   let app = await launchApp(prepareApp);
