@@ -4,7 +4,11 @@ import { createLineBuffer, type LineBuffer } from '@/lib/LineBuffer';
 import { getDiagnosticKey } from '@/lib/model/diagnostic';
 import { getParentDirectory, isSameOrInside } from '@/lib/paths';
 
-import { type CompilerDiagnostic, parseCompilerDiagnostic } from './compilerDiagnostics';
+import {
+  type CompilerDiagnostic,
+  isOmittedError,
+  parseCompilerDiagnostic,
+} from './compilerDiagnostics';
 
 /** Bounds the memory that one check takes, at about 4 KB each with its line. */
 const MAX_DIAGNOSTIC_COUNT = 10_000;
@@ -31,11 +35,18 @@ export interface CheckProgress {
   isCompileTimeSource: (path: string) => boolean;
 }
 
+export interface ParsedCheck {
+  diagnostics: CompilerDiagnostic[];
+  /** True when an error that is not in `diagnostics` explains a failure of cargo. */
+  hasOmittedError: boolean;
+  /** It has no status or progress lines. */
+  stderr: string;
+}
+
 interface CheckOutputParser extends CheckProgress {
   appendStdout: (text: string) => void;
   appendStderr: (text: string) => void;
-  /** `stderr` has no status or progress lines. */
-  finishParsing: () => { diagnostics: CompilerDiagnostic[]; stderr: string };
+  finishParsing: () => ParsedCheck;
 }
 
 function parseArtifact(line: string): z.infer<typeof artifactSchema> | null {
@@ -64,6 +75,7 @@ export function createCheckOutputParser(projectDirectory: string): CheckOutputPa
   const compileTimePaths: string[] = [];
   let activeUnits: string[] = [];
   let finishedUnitCount = 0;
+  let hasOmittedError = false;
   let stderr = '';
 
   function handleStdoutLine(line: string): void {
@@ -74,7 +86,10 @@ export function createCheckOutputParser(projectDirectory: string): CheckOutputPa
     }
     if (diagnosticsByKey.size >= MAX_DIAGNOSTIC_COUNT || diagnosticLines.has(line)) return;
     const diagnostic = parseCompilerDiagnostic(line, projectDirectory);
-    if (diagnostic === null) return;
+    if (diagnostic === null) {
+      hasOmittedError ||= isOmittedError(line);
+      return;
+    }
     const key = getDiagnosticKey(diagnostic);
     if (!diagnosticsByKey.has(key)) diagnosticLines.add(line);
     diagnosticsByKey.set(key, diagnostic);
@@ -106,6 +121,7 @@ export function createCheckOutputParser(projectDirectory: string): CheckOutputPa
       compileTimePaths.some((sourcePath) => isSameOrInside(path, sourcePath)),
     finishParsing: () => ({
       diagnostics: [...diagnosticsByKey.values()],
+      hasOmittedError,
       stderr: stderr + stderrBuffer.takeRemainder(),
     }),
   };

@@ -48,6 +48,17 @@ function parseCompilerMessage(line: string): CompilerMessage | null {
   }
 }
 
+/** Many crates have benchmarks that need nightly Rust, and no build in the app compiles them. */
+function isNightlyBenchmarkError({ target, message }: CompilerMessage): boolean {
+  return target?.kind.includes('bench') === true && message.code?.code === UNSTABLE_FEATURE_CODE;
+}
+
+/** True for a line whose error fails cargo, but which `parseCompilerDiagnostic` omits. */
+export function isOmittedError(line: string): boolean {
+  const compilerMessage = parseCompilerMessage(line);
+  return compilerMessage !== null && isNightlyBenchmarkError(compilerMessage);
+}
+
 /** Follows macro expansions out of std, downloaded crates and `<generated>` code. */
 function findLocalSpan(span: Span | undefined, localDirectories: string[]): Span | undefined {
   if (span === undefined || isWorkspaceSpan(span)) return span;
@@ -95,13 +106,9 @@ export function parseCompilerDiagnostic(
   projectDirectory: string,
 ): CompilerDiagnostic | null {
   const compilerMessage = parseCompilerMessage(line);
-  if (compilerMessage === null) return null;
+  if (compilerMessage === null || isNightlyBenchmarkError(compilerMessage)) return null;
   const diagnostic = compilerMessage.message;
   const { message, code, rendered, spans } = diagnostic;
-
-  // Many crates have benchmarks that need nightly Rust, and no build in the app compiles them.
-  const isBenchmark = compilerMessage.target?.kind.includes('bench');
-  if (isBenchmark && code?.code === UNSTABLE_FEATURE_CODE) return null;
 
   const isError = isErrorDiagnostic(diagnostic);
   const report = createReport(diagnostic);

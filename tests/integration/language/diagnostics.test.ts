@@ -41,6 +41,12 @@ test('a benchmark that needs nightly Rust is no error', async () => {
   expect(await listCheckedErrors()).toEqual([]);
 });
 
+test('a benchmark that needs nightly Rust does not fail the check', async () => {
+  await session.waitForCheck();
+
+  expect(session.stores.diagnostics.getState().checkError).toBeNull();
+});
+
 test.each([
   {
     name: 'use after move',

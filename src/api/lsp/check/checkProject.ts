@@ -125,7 +125,7 @@ export async function checkProject(
 ): Promise<Diagnostic[]> {
   const { project } = options;
   await prepareCompileTarget(system, project);
-  const { exitCode, diagnostics, stderr } = await checkWithoutUnsavedWrites(
+  const { exitCode, diagnostics, hasOmittedError, stderr } = await checkWithoutUnsavedWrites(
     system,
     options,
     unsavedFiles,
@@ -141,7 +141,8 @@ export async function checkProject(
     ...(await Promise.all(diagnostics.map((diagnostic) => attachFixes(diagnostic, readSource)))),
     ...(await convertCargoReports(stderr, project.projectDirectory, readSource)),
   ];
-  if (exitCode !== 0 && !problems.some(({ severity }) => severity === 'error')) {
+  const hasError = hasOmittedError || problems.some(({ severity }) => severity === 'error');
+  if (exitCode !== 0 && !hasError) {
     const lastLine = stderr.trimEnd().split('\n').at(-1) ?? '';
     throw new UserError(describeProcessExit('cargo', exitCode, lastLine));
   }

@@ -1,8 +1,7 @@
 import { getWorkspaceArgs } from '@/lib/cargo/BuildConfiguration';
 import { isCompilerKilled } from '@/lib/cargo/explainFailure';
 import { UserError } from '@/lib/errors';
-import { createCheckOutputParser } from '@/lib/language/CheckOutputParser';
-import type { CompilerDiagnostic } from '@/lib/language/compilerDiagnostics';
+import { createCheckOutputParser, type ParsedCheck } from '@/lib/language/CheckOutputParser';
 import { createUtf8StreamDecoder } from '@/lib/utf8';
 import type { Environment } from '@/services/ProcessService';
 
@@ -47,10 +46,8 @@ export interface CheckOptions {
   rustcWrapper?: RustcWrapper;
 }
 
-export interface CheckOutput {
+export interface CheckOutput extends ParsedCheck {
   exitCode: number;
-  diagnostics: CompilerDiagnostic[];
-  stderr: string;
 }
 
 /** Holds the overlay and the results that were computed from it, which are deleted together. */
@@ -115,7 +112,7 @@ export async function runCargoCheck(
   const exitCode = await cargo.exitCode;
   stopWatching();
 
-  const { diagnostics, stderr } = parser.finishParsing();
+  const { diagnostics, hasOmittedError, stderr } = parser.finishParsing();
   if (stopReasons[0] !== undefined) throw stopReasons[0];
   if (abortSignal.aborted) throw new Error(`cargo check was aborted: exitCode=${exitCode}`);
   if (isCompilerKilled(exitCode, stderr)) {
@@ -124,5 +121,5 @@ export async function runCargoCheck(
   if (stderr.includes(PRELOAD_FAILURE_TEXT)) {
     throw new Error(`Cannot load the overlay library: name=${overlayEnvironment.LD_PRELOAD ?? ''}`);
   }
-  return { exitCode, diagnostics, stderr };
+  return { exitCode, diagnostics, hasOmittedError, stderr };
 }
