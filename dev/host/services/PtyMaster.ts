@@ -34,7 +34,8 @@ export function createPtyMaster(pty: IPty, onOutput: (bytes: Uint8Array) => void
   const unixPty = pty as UnixPty;
   let pendingInput = Buffer.alloc(0);
   let writeTimer: NodeJS.Timeout | undefined;
-  let exitPollTimer: NodeJS.Timeout | undefined;
+  // A blocked event loop runs its timers before it reads, so this polls while unpaused too.
+  const exitPollTimer = setInterval(drainAfterExit, POLL_INTERVAL_MS).unref();
   let isClosed = false;
 
   /** A read fails with EAGAIN or EIO once the pty is empty. */
@@ -67,13 +68,8 @@ export function createPtyMaster(pty: IPty, onOutput: (bytes: Uint8Array) => void
   }
 
   function setPaused(isPaused: boolean): void {
-    clearInterval(exitPollTimer);
-    if (isPaused && !isClosed && isProcessAlive(pty.pid)) {
-      pty.pause();
-      exitPollTimer = setInterval(drainAfterExit, POLL_INTERVAL_MS);
-    } else {
-      pty.resume();
-    }
+    if (isPaused && !isClosed && isProcessAlive(pty.pid)) pty.pause();
+    else pty.resume();
   }
 
   // node-pty types its data as strings, but passes Buffers when `encoding` is null.

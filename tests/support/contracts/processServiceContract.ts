@@ -131,6 +131,16 @@ export function testRealProcessServiceContract(createServices: ServicesFactory) 
     expect((await result).stdout).toHaveLength(72_001);
   });
 
+  test('delivers the rest of a pty’s output while a listener blocks the event loop', async () => {
+    // The descendant keeps the pty open, so that the exit is reported before any hangup.
+    const command = ['bash', '-c', 'trap "" HUP; sleep 5 & printf %040000d. 0'];
+    const { service, pid, result } = await startProcess(createServices, command, ON_PTY);
+
+    service.onStdout(pid, () => Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 300));
+
+    expect((await result).stdout).toHaveLength(40_001);
+  });
+
   test('stays responsive while a process does not read the input of its pty', async () => {
     const { service, pid, result } = await startProcess(createServices, ['sleep', '600'], ON_PTY);
 
