@@ -252,6 +252,16 @@ test('keeps the arguments of an imported function as tab stops', async () => {
   expect(session.getMarkedText()).toMatch(/^use [^]+add\(left, \$1right\$0\)/);
 });
 
+test('lists a method once when the type and its Deref target both have it', async () => {
+  await session.setText('fn main() { String::new()$0 }');
+  session.typeText('.');
+  await session.waitForCompletion('push_str');
+
+  const { completions } = session.stores.completion.getState();
+
+  expect(completions.filter(({ label }) => label === 'len()')).toHaveLength(1);
+});
+
 test('signature help opens on "(", advances on "," and closes after ")"', async () => {
   await session.setText(`${ADD_FUNCTION}fn main() { add$0 }`);
   session.stores.signatureHelp.getState().closeSignature();

@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit';
 import * as lsp from 'vscode-languageserver-protocol';
 
 import type { TextEdit } from '@/lib/documents/FileOperation';
@@ -54,6 +55,13 @@ function decodeCompletion(client: LanguageClient, item: lsp.CompletionItem): Com
   };
 }
 
+/** The server lists a method for both a type and its `Deref` target, as two identical rows. */
+function getItemKey({ label, kind, labelDetails, textEdit }: lsp.CompletionItem): string {
+  return [label, kind, labelDetails?.detail, labelDetails?.description, textEdit?.newText].join(
+    '\n',
+  );
+}
+
 /** The items are neither filtered nor sorted. */
 export async function requestCompletions(
   client: LanguageClient,
@@ -65,7 +73,7 @@ export async function requestCompletions(
   const items = Array.isArray(result) ? result : (result?.items ?? []);
   // This kind marks an unresolved import, which the server offers even when it is private.
   const knownItems = items.filter(({ kind }) => kind !== lsp.CompletionItemKind.Reference);
-  return knownItems.map((item) => decodeCompletion(client, item));
+  return uniqBy(knownItems, getItemKey).map((item) => decodeCompletion(client, item));
 }
 
 /**
